@@ -1,0 +1,14 @@
+import { defineConfig } from 'vitest/config';
+
+// Vitest runs the code that loads in plain Node. Jest runs the code that imports React Native.
+export default defineConfig({
+  test: {
+    globals: true,
+    include: [
+      '{common,backend,dev,integration}/**/*.test.js',
+      'client/src/{database,sync}/**/*.test.js',
+    ],
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+  },
+});
