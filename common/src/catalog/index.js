@@ -1,1 +1,5 @@
-export {};
+export { findCatalogEntry, getCatalogEntries } from './catalogEntries.js';
+export { foldName } from './foldName.js';
+export { findCategoryMatch, matchCategory } from './matchCategory.js';
+export { prepareCatalogIndex } from './prepareCatalogIndex.js';
+export { suggestCorrections, suggestItems } from './suggestItems.js';
