@@ -1,1 +1,3 @@
 export * from './fieldGroups.js';
+export * from './fieldSchemas.js';
+export * from './valueSchemas.js';

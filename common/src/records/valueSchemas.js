@@ -1,0 +1,68 @@
+import { z } from 'zod';
+
+import {
+  amountMinorSchema,
+  categoryIconSchema,
+  categoryIdSchema,
+  categoryLabelSchema,
+  categoryOrderSchema,
+  currencySchema,
+  itemNameSchema,
+  itemSourceSchema,
+  listNameSchema,
+  listTypeSchema,
+  noteSchema,
+  priceBasisSchema,
+  quantitySchema,
+  recordIdSchema,
+  timestampSchema,
+  unitSchema,
+} from './fieldSchemas.js';
+
+/** For each record type, the schema of the stored values of every field in `FIELD_GROUPS`. */
+export const RECORD_VALUE_SCHEMAS = {
+  list: z.object({
+    name: listNameSchema,
+    type: listTypeSchema,
+    budgetMinor: amountMinorSchema.nullable(),
+    currency: currencySchema,
+    sortOrder: z.int(),
+    categoryOrder: categoryOrderSchema.nullable(),
+    createdAt: timestampSchema,
+  }),
+  item: z.object({
+    name: itemNameSchema,
+    quantity: quantitySchema,
+    unit: unitSchema.nullable(),
+    unitPriceMinor: amountMinorSchema.nullable(),
+    priceBasis: priceBasisSchema,
+    priceUnit: unitSchema.nullable(),
+    priceCurrency: currencySchema.nullable(),
+    categoryId: categoryIdSchema,
+    categoryLabel: categoryLabelSchema.nullable(),
+    categoryIcon: categoryIconSchema.nullable(),
+    note: noteSchema.nullable(),
+    checkedAt: timestampSchema.nullable(),
+    source: itemSourceSchema,
+    createdAt: timestampSchema,
+  }),
+  purchase: z.object({
+    listId: recordIdSchema,
+    listType: listTypeSchema,
+    itemId: recordIdSchema,
+    completedAt: timestampSchema,
+    name: itemNameSchema,
+    quantity: quantitySchema,
+    unit: unitSchema.nullable(),
+    unitPriceMinor: amountMinorSchema.nullable(),
+    priceBasis: priceBasisSchema,
+    currency: currencySchema,
+    categoryId: categoryIdSchema,
+    isReversed: z.boolean(),
+  }),
+  category: z.object({
+    label: categoryLabelSchema,
+    icon: categoryIconSchema,
+    createdAt: timestampSchema,
+  }),
+};
