@@ -1,0 +1,84 @@
+import { RECORD_TYPES } from '@tallybag/common';
+
+import { findChangedGroups, purgeRecords, updateRecords } from './records.js';
+import { JSON_ARRAY_SQL, RECORD_TABLES, selectRecordsByIds } from './recordTables.js';
+
+export { UNDO_WINDOW_MS } from './records.js';
+
+/** Like `database.write`, and adds an `undoToken` to the object that `callback` returns. */
+export function writeUndoable(database, callback, options) {
+  return database.write(async (transaction) => {
+    const result = await callback(transaction);
+    return { ...result, undoToken: { journal: transaction.undoJournal } };
+  }, options);
+}
+
+/** Returns the number of records restored. */
+async function revertDeletion(transaction, { type, ids, deletedAt }) {
+  const table = RECORD_TABLES[type];
+  const { changes } = await transaction.modifyTable(
+    table,
+    `UPDATE ${table} SET deletedAt = NULL, undoExpiresAt = NULL
+     WHERE id IN ${JSON_ARRAY_SQL} AND deletedAt = ?`,
+    [JSON.stringify(ids), deletedAt],
+  );
+  return changes;
+}
+
+/** Restores each field group that still has the values that the action wrote. */
+async function revertUpdate(transaction, { type, edits }) {
+  const editsById = new Map(edits.map((edit) => [edit.id, edit]));
+  const records = await selectRecordsByIds(transaction, type, [...editsById.keys()]);
+  const updates = records.map((record) => {
+    const { before, after } = editsById.get(record.id);
+    const fieldsEditedSince = findChangedGroups(type, record, after).flat();
+    const entries = Object.entries(before).filter(([field]) => !fieldsEditedSince.includes(field));
+    return { record, changes: Object.fromEntries(entries) };
+  });
+  await updateRecords(transaction, type, updates);
+}
+
+/**
+ * Reverts the action that returned `undoToken`. Returns false and changes nothing if the records
+ * that it deleted have been purged: reverting the rest of a move would then lose the item.
+ */
+export function undoAction(database, undoToken) {
+  return database.write(async (transaction) => {
+    const deletions = undoToken.journal.filter(({ operation }) => operation === 'delete');
+    let restoredCount = 0;
+    for (const deletion of deletions) {
+      restoredCount += await revertDeletion(transaction, deletion);
+    }
+    if (deletions.length > 0 && restoredCount === 0) {
+      return false;
+    }
+
+    for (const entry of [...undoToken.journal].reverse()) {
+      if (entry.operation === 'insert') {
+        await purgeRecords(transaction, entry.type, entry.ids);
+      } else if (entry.operation === 'update') {
+        await revertUpdate(transaction, entry);
+      }
+    }
+    return true;
+  });
+}
+
+/** Purges the soft-deleted records whose undo window has ended, or all with `includeUnexpired`. */
+export function completeDeletions(database, { now, includeUnexpired = false } = {}) {
+  return database.write(
+    async (transaction) => {
+      const deadline = includeUnexpired ? Number.MAX_SAFE_INTEGER : transaction.now;
+      // Lists precede items in RECORD_TYPES, so a list's items need no tombstones of their own.
+      for (const type of RECORD_TYPES) {
+        const rows = await transaction.getAll(
+          `SELECT id FROM ${RECORD_TABLES[type]} WHERE undoExpiresAt <= ?`,
+          [deadline],
+        );
+        const ids = rows.map(({ id }) => id);
+        await purgeRecords(transaction, type, ids);
+      }
+    },
+    { now },
+  );
+}
