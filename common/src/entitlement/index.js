@@ -1,1 +1,2 @@
-export {};
+export * from './entitlement.js';
+export * from './signInSchemas.js';

@@ -1,0 +1,10 @@
+/** An error that reaches the client as `{ code, message }` with `statusCode`. */
+export class ApiError extends Error {
+  constructor(statusCode, code, message, { retryAfterSeconds, cause } = {}) {
+    super(message, { cause });
+    this.name = 'ApiError';
+    this.statusCode = statusCode;
+    this.code = code;
+    this.retryAfterSeconds = retryAfterSeconds;
+  }
+}

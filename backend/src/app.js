@@ -1,0 +1,62 @@
+import compress from '@fastify/compress';
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import Fastify from 'fastify';
+import { validatorCompiler } from 'fastify-type-provider-zod';
+import { createLoggerOptions } from './logging.js';
+import { accountRoutes } from './routes/accountRoutes.js';
+import { aiRoutes } from './routes/aiRoutes.js';
+import { billingRoutes } from './routes/billingRoutes.js';
+import { handleError } from './routes/errorHandler.js';
+import { healthRoutes } from './routes/healthRoutes.js';
+import { sharingRoutes } from './routes/sharingRoutes.js';
+import { syncRoutes } from './routes/syncRoutes.js';
+import { webAppRoutes } from './routes/webAppRoutes.js';
+
+const DEFAULT_BODY_LIMIT_BYTES = 128 * 1024;
+const REQUEST_TIMEOUT_MS = 120_000;
+
+// Merged into Helmet's default policy.
+const CONTENT_SECURITY_POLICY_DIRECTIVES = {
+  // SQLite runs as WebAssembly in a worker, and the microphone's AudioWorklet is a blob.
+  scriptSrc: ["'self'", "'wasm-unsafe-eval'", 'blob:'],
+  workerSrc: ["'self'", 'blob:'],
+  imgSrc: ["'self'", 'data:', 'blob:'],
+  // The build's EXPO_PUBLIC_API_URL may name another origin than the one that serves the page.
+  connectSrc: ["'self'", 'data:', 'blob:', 'http:', 'https:', 'ws:', 'wss:'],
+  // This directive would break a page served over plain HTTP.
+  upgradeInsecureRequests: null,
+};
+
+// Any origin is safe to allow: requests are authorized by a bearer header, never by a cookie.
+const CORS_OPTIONS = { methods: ['GET', 'HEAD', 'POST', 'DELETE'], maxAge: 7200 };
+
+/** The caller owns `pool`, `mailer` and `aiEngine`, and closes them after the app. */
+export function createApp({ pool, mailer, aiEngine, config, logStream }) {
+  const app = Fastify({
+    logger: createLoggerOptions({ level: config.logLevel, stream: logStream }),
+    trustProxy: config.trustProxy,
+    bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: handleError,
+  });
+  app.decorate('pool', pool);
+  app.decorateRequest('account', null);
+  app.setValidatorCompiler(validatorCompiler);
+  app.setErrorHandler(handleError);
+
+  app.register(helmet, {
+    contentSecurityPolicy: { directives: CONTENT_SECURITY_POLICY_DIRECTIVES },
+  });
+  app.register(cors, CORS_OPTIONS);
+  app.register(compress, { globalDecompression: false });
+
+  app.register(healthRoutes, { pool });
+  app.register(accountRoutes, { pool, mailer, config });
+  app.register(billingRoutes, { pool, config });
+  app.register(aiRoutes, { pool, aiEngine, config });
+  app.register(syncRoutes, { pool, config });
+  app.register(sharingRoutes, { pool, config });
+  app.register(webAppRoutes, { config });
+  return app;
+}

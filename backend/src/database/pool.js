@@ -1,0 +1,71 @@
+import pg from 'pg';
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+const QUERY_TIMEOUT_MS = 60_000;
+
+const NETWORK_ERROR_CODES = new Set([
+  'EAI_AGAIN',
+  'ECONNREFUSED',
+  'ECONNRESET',
+  'EHOSTUNREACH',
+  'ENOTFOUND',
+  'EPIPE',
+  'ETIMEDOUT',
+]);
+// Connection exception, insufficient resources, and server shutdown or startup.
+const UNAVAILABLE_SQLSTATE_PREFIXES = ['08', '53', '57P'];
+// pg gives these errors no code.
+const CONNECTION_ERROR_MESSAGE_PREFIXES = [
+  'Client has encountered a connection error',
+  'Connection terminated',
+  'Query read timeout',
+  'timeout exceeded when trying to connect',
+];
+
+function ignoreError() {}
+
+export function createPool(databaseUrl) {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    query_timeout: QUERY_TIMEOUT_MS,
+    keepAlive: true,
+    pipeline: true,
+  });
+  // An 'error' event without a listener ends the process. A lost connection needs no handling
+  // here: its queries reject, and the pool opens a new one.
+  pool.on('error', ignoreError);
+  pool.on('connect', (client) => client.on('error', ignoreError));
+  return pool;
+}
+
+/** Runs `callback(client)` in a transaction and returns its result. A throw rolls back. */
+export async function withTransaction(pool, callback) {
+  const client = await pool.connect();
+  let rollbackError;
+  try {
+    await client.query('BEGIN');
+    const result = await callback(client);
+    await client.query('COMMIT');
+    return result;
+  } catch (error) {
+    await client.query('ROLLBACK').catch((cause) => {
+      rollbackError = cause;
+    });
+    throw error;
+  } finally {
+    // Given an error, release() closes the connection instead of returning it to the pool.
+    client.release(rollbackError);
+  }
+}
+
+/** Distinguishes an unreachable PostgreSQL server from a failed statement. */
+export function isConnectionError(error) {
+  if (error instanceof pg.DatabaseError) {
+    return UNAVAILABLE_SQLSTATE_PREFIXES.some((prefix) => error.code.startsWith(prefix));
+  }
+  return (
+    NETWORK_ERROR_CODES.has(error.code) ||
+    CONNECTION_ERROR_MESSAGE_PREFIXES.some((prefix) => error.message?.startsWith(prefix))
+  );
+}

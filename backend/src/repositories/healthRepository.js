@@ -1,0 +1,3 @@
+export async function pingDatabase(client) {
+  await client.query('SELECT 1');
+}

@@ -1,0 +1,31 @@
+import { emailSchema, signInCodeSchema } from '@tallybag/common';
+import { z } from 'zod';
+import { deleteAccount } from '../services/accountService.js';
+import { createSignInService } from '../services/createSignInService.js';
+import { revokeSession } from '../services/sessionService.js';
+import { getBearerToken, requireAccount } from './guards.js';
+
+const codeRequestSchema = z.object({ email: emailSchema });
+const verifyRequestSchema = z.object({ email: emailSchema, code: signInCodeSchema });
+
+export async function accountRoutes(app, { pool, mailer, config }) {
+  const signInService = createSignInService({ pool, mailer, config });
+
+  app.post('/auth/code', { schema: { body: codeRequestSchema } }, (request) =>
+    signInService.sendCode({ ...request.body, ip: request.ip }),
+  );
+
+  app.post('/auth/verify', { schema: { body: verifyRequestSchema } }, (request) =>
+    signInService.verifyCode({ ...request.body, ip: request.ip }),
+  );
+
+  app.post('/auth/sign-out', { onRequest: requireAccount }, async (request, reply) => {
+    await revokeSession(pool, getBearerToken(request));
+    return reply.code(204).send();
+  });
+
+  app.delete('/account', { onRequest: requireAccount }, async (request, reply) => {
+    await deleteAccount(pool, request.account.id);
+    return reply.code(204).send();
+  });
+}

@@ -1,0 +1,119 @@
+import { LIMITS, LIST_TYPES } from '@tallybag/common';
+import { z } from 'zod';
+import { ApiError } from '../ApiError.js';
+import { createRateLimit } from '../services/createRateLimit.js';
+import { requirePro } from './guards.js';
+
+const JPEG_CONTENT_TYPES = ['image/jpeg'];
+const WAV_CONTENT_TYPES = ['audio/wav', 'audio/wave', 'audio/x-wav', 'audio/vnd.wave'];
+
+function isLocale(value) {
+  try {
+    Intl.getCanonicalLocales(value);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+const querySchema = z.object({
+  listType: z.enum(LIST_TYPES).optional(),
+  locale: z.string().refine(isLocale, 'Expected a BCP 47 language tag').optional(),
+  currency: z
+    .string()
+    .regex(/^[A-Z]{3}$/, 'Expected an ISO 4217 currency code')
+    .optional(),
+});
+const textRequestSchema = z.object({ text: z.string().max(LIMITS.importTextLength) });
+const namesRequestSchema = z.object({
+  names: z
+    .array(z.string().trim().min(1).max(LIMITS.itemNameLength))
+    .max(LIMITS.categorizeNameCount),
+});
+
+/** Calls `runEngine(options, signal)`, and aborts it on a disconnect or after `timeoutMs`. */
+async function runCancellable({ request, reply, timeoutMs }, runEngine) {
+  const controller = new AbortController();
+  const abortOnDisconnect = () =>
+    controller.abort(new ApiError(499, 'request_cancelled', 'The client closed the connection'));
+  const abortOnTimeout = () =>
+    controller.abort(new ApiError(504, 'ai_timeout', `The engine took over ${timeoutMs} ms`));
+
+  const timeout = setTimeout(abortOnTimeout, timeoutMs);
+  reply.raw.once('close', abortOnDisconnect);
+  if (reply.raw.destroyed) {
+    abortOnDisconnect();
+  }
+  try {
+    return await runEngine(request.query, controller.signal);
+  } catch (error) {
+    throw controller.signal.aborted ? controller.signal.reason : error;
+  } finally {
+    clearTimeout(timeout);
+    reply.raw.off('close', abortOnDisconnect);
+  }
+}
+
+export async function aiRoutes(app, { pool, aiEngine, config }) {
+  const requestLimit = createRateLimit(pool, {
+    name: 'ai',
+    description: 'AI requests per account',
+    limit: config.aiRequestsPerMinute,
+    windowSeconds: 60,
+  });
+
+  function createHandler(runEngine) {
+    return (request, reply) =>
+      runCancellable({ request, reply, timeoutMs: config.aiTimeoutMs }, (options, signal) =>
+        runEngine(request.body, options, signal),
+      );
+  }
+
+  /** Each media route has its own scope, in which any other content type gets a 415. */
+  function registerMediaRoute({ path, contentTypes, bodyLimit, runEngine }) {
+    app.register(async (scope) => {
+      scope.removeAllContentTypeParsers();
+      scope.addContentTypeParser(contentTypes, { parseAs: 'buffer' }, async (_, body) => body);
+      scope.post(path, {
+        bodyLimit,
+        config: { bodyLimitErrorCode: 'media_too_large' },
+        schema: {
+          querystring: querySchema,
+          body: z.instanceof(Buffer, { error: 'Expected media' }),
+        },
+        handler: createHandler(runEngine),
+      });
+    });
+  }
+
+  app.addHook('onRequest', requirePro);
+  app.addHook('onRequest', (request) => requestLimit.consume(request.account.id));
+
+  app.post('/ai/parse-text', {
+    schema: { querystring: querySchema, body: textRequestSchema },
+    handler: createHandler(({ text }, options, signal) =>
+      aiEngine.parseText(text, options, signal),
+    ),
+  });
+
+  app.post('/ai/categorize', {
+    schema: { querystring: querySchema, body: namesRequestSchema },
+    handler: createHandler(({ names }, options, signal) =>
+      aiEngine.categorizeNames(names, options, signal),
+    ),
+  });
+
+  registerMediaRoute({
+    path: '/ai/parse-photo',
+    contentTypes: JPEG_CONTENT_TYPES,
+    bodyLimit: LIMITS.photoBytes,
+    runEngine: aiEngine.parsePhoto,
+  });
+
+  registerMediaRoute({
+    path: '/ai/parse-voice',
+    contentTypes: WAV_CONTENT_TYPES,
+    bodyLimit: LIMITS.audioBytes,
+    runEngine: aiEngine.parseVoice,
+  });
+}

@@ -1,0 +1,5 @@
+import { deleteAccountRow } from '../repositories/accountRepository.js';
+
+export async function deleteAccount(pool, accountId) {
+  await deleteAccountRow(pool, accountId);
+}

@@ -1,0 +1,30 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { upsertAccount } from '../repositories/accountRepository.js';
+import {
+  deleteSession,
+  findSessionAccount,
+  insertSession,
+} from '../repositories/sessionRepository.js';
+
+const TOKEN_BYTES = 32;
+
+function hashToken(token) {
+  return createHash('sha256').update(token).digest('hex');
+}
+
+/** Starts a session for a verified `email`. The first session creates the account. */
+export async function createSession(client, email) {
+  const accountId = await upsertAccount(client, email);
+  const token = randomBytes(TOKEN_BYTES).toString('base64url');
+  await insertSession(client, { tokenHash: hashToken(token), accountId });
+  return { token, accountId };
+}
+
+/** Returns `{ id, email, isPro }`, or null when `token` is unknown or revoked. */
+export function findAccountByToken(pool, token) {
+  return findSessionAccount(pool, hashToken(token));
+}
+
+export async function revokeSession(pool, token) {
+  await deleteSession(pool, hashToken(token));
+}

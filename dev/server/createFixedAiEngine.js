@@ -1,0 +1,40 @@
+import { setTimeout } from 'node:timers/promises';
+
+export const FIXED_TRANSCRIPT = 'two eggs five hundred grams of flour and milk';
+export const FIXED_ENTRIES = [
+  { name: 'eggs', quantity: 2, unit: null, categoryId: 'dairy' },
+  { name: 'flour', quantity: 500, unit: 'g', categoryId: 'pantry' },
+  { name: 'milk', quantity: 1, unit: null, categoryId: 'dairy' },
+];
+
+// Longer than the request timeout, so that by default a delayed request is cancelled or times out.
+const DEFAULT_DELAY_MS = 60_000;
+
+/** A stand-in for `createAiEngine`. `mode` is 'fixed', 'delay', 'fail' or 'empty'. */
+export function createFixedAiEngine({ mode = 'fixed', delayMs = DEFAULT_DELAY_MS } = {}) {
+  async function getResult({ fixedResult, emptyResult = [], signal }) {
+    if (mode === 'fail') {
+      throw new Error('The fixed AI engine is in fail mode');
+    }
+    if (mode === 'delay') {
+      await setTimeout(delayMs, undefined, { signal });
+    }
+    return mode === 'empty' ? emptyResult : fixedResult;
+  }
+
+  return {
+    parseText: (text, options, signal) => getResult({ fixedResult: FIXED_ENTRIES, signal }),
+    parsePhoto: (bytes, options, signal) => getResult({ fixedResult: FIXED_ENTRIES, signal }),
+    parseVoice: (bytes, options, signal) =>
+      getResult({
+        fixedResult: { transcript: FIXED_TRANSCRIPT, items: FIXED_ENTRIES },
+        emptyResult: { transcript: '', items: [] },
+        signal,
+      }),
+    categorizeNames: (names, options, signal) =>
+      getResult({
+        fixedResult: names.map((name) => ({ name, quantity: 1, unit: null, categoryId: 'pantry' })),
+        signal,
+      }),
+  };
+}
