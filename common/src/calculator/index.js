@@ -1,1 +1,2 @@
-export {};
+export { appendCalculatorKey } from './appendCalculatorKey.js';
+export { evaluateExpression } from './evaluateExpression.js';

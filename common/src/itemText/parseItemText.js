@@ -1,0 +1,33 @@
+import { normalizeWhitespace } from '../normalizeName.js';
+import { splitAmount } from './splitAmount.js';
+import { splitPrice } from './splitPrice.js';
+import { getDefaultPriceBasis } from './units.js';
+
+function parseUnpricedText(text, options) {
+  const amount = splitAmount(text, options) ?? { name: text, quantity: 1, unit: null };
+  return { ...amount, unitPriceMinor: null, priceBasis: getDefaultPriceBasis(amount.unit) };
+}
+
+/**
+ * Reads an amount before or after the name, and a marked price at the end: "2 milk $1.20".
+ * Whatever is not a valid amount or price stays in `name` as typed, and so does all of the text
+ * when `listType` is 'tasks'. Returns `{ name, quantity, unit, unitPriceMinor, priceBasis }`.
+ */
+export function parseItemText(text, { currency, locale, listType } = {}) {
+  const itemText = normalizeWhitespace(text);
+  if (listType === 'tasks') {
+    return { name: itemText, quantity: 1, unit: null, unitPriceMinor: null, priceBasis: 'unit' };
+  }
+  const price = splitPrice(itemText, { currency, locale });
+  if (!price) {
+    return parseUnpricedText(itemText, { locale });
+  }
+  const item = parseUnpricedText(price.rest, { locale });
+  const unit = item.unit ?? (item.quantity === 1 ? price.priceUnit : null);
+  // A price per kg does not apply to an amount in grams or pieces.
+  if (price.priceUnit !== null && price.priceUnit !== unit) {
+    return parseUnpricedText(itemText, { locale });
+  }
+  const priceBasis = price.priceBasis ?? item.priceBasis;
+  return { ...item, unit, unitPriceMinor: price.unitPriceMinor, priceBasis };
+}

@@ -1,0 +1,94 @@
+import { LIMITS } from '../limits.js';
+import { formatQuantity, parseQuantity } from '../money/quantities.js';
+import { findUnit } from './units.js';
+
+/*
+ * Each reader takes single-spaced text and returns what it found at the start, with the unread text
+ * as `rest`, or null. `rest` keeps its leading space, so that "9V" differs from "9 V".
+ */
+
+const MIXED_NUMBER = /^(\p{Nd}{1,3})(?: and | & |[ -])(\p{Nd}{1,2}[/⁄]\p{Nd}{1,2}|[¼-¾⅐-⅞])/u;
+const FRACTION = /^(?:\p{Nd}{1,2}[/⁄]\p{Nd}{1,2}|\p{Nd}{0,3}[¼-¾⅐-⅞])/u;
+const DECIMAL = /^[.,]?\p{Nd}+(?:[.,٫．]\p{Nd}+)*/u;
+const RANGE_SEPARATOR = /^(?: ?[-–—~] ?|-? (?:to|or) )/i;
+const MULTIPLIER = /^ ?(?:[×*]|x(?![\p{L}-])) ?/iu;
+const UNIT_WORDS = /^ ?(\p{L}+\.?)( ?\p{L}+\.?)?/u;
+const UNIT_END = /^(?:$|[ ,;:()/+])/;
+
+function readNumber(text, options) {
+  const mixedMatch = MIXED_NUMBER.exec(text);
+  const fractionMatch = FRACTION.exec(text);
+  const match = mixedMatch ?? fractionMatch ?? DECIMAL.exec(text);
+  if (!match) {
+    return null;
+  }
+  const numberText = mixedMatch ? `${mixedMatch[1]} ${mixedMatch[2]}` : match[0];
+  const quantity = parseQuantity(numberText, options);
+  // "80/20" and "50/50" are ratios in a product's name.
+  const isRatio = match === fractionMatch && /[/⁄]/.test(numberText) && quantity >= 1;
+  return quantity === null || isRatio ? null : { quantity, rest: text.slice(match[0].length) };
+}
+
+/** Reads a number, or the upper bound of a range such as "4-6". */
+export function readQuantity(text, options) {
+  const lowerBound = readNumber(text, options);
+  const separator = lowerBound && RANGE_SEPARATOR.exec(lowerBound.rest);
+  const upperBound = separator && readNumber(lowerBound.rest.slice(separator[0].length), options);
+  return upperBound && upperBound.quantity > lowerBound.quantity ? upperBound : lowerBound;
+}
+
+/** Reads a unit of one or two words. Returns `{ unit, spelling, rest }`; see `findUnit`. */
+export function readUnit(text) {
+  const match = UNIT_WORDS.exec(text);
+  if (!match) {
+    return null;
+  }
+  const [, firstWord, secondWord = ''] = match;
+  for (const spelling of [firstWord + secondWord, firstWord]) {
+    const unit = findUnit(spelling);
+    const rest = text.trimStart().slice(spelling.length);
+    if (unit && UNIT_END.test(rest)) {
+      return { unit, spelling, rest };
+    }
+  }
+  return null;
+}
+
+/** Reads the size of one pack, such as "330 ml", as a unit. */
+function readPackSize(text, options) {
+  const size = readNumber(text, options);
+  const measure = size && readUnit(size.rest);
+  if (!measure?.unit.isMeasure || size.quantity > LIMITS.maxQuantity) {
+    return null;
+  }
+  const unit = `${formatQuantity(size.quantity, options)} ${measure.unit.name}`;
+  return unit.length <= LIMITS.unitLength ? { unit, rest: measure.rest } : null;
+}
+
+/**
+ * Reads "2", "2x", "x2" or "4 x 330 ml". Returns `{ quantity, unit, hasMultiplier, rest }`, where
+ * `unit` is a pack size or null. The caller reads any other unit from `rest`.
+ */
+export function readCount(text, options) {
+  const prefix = MULTIPLIER.exec(text)?.[0] ?? '';
+  const number = readQuantity(text.slice(prefix.length), options);
+  if (!number) {
+    return null;
+  }
+  const { quantity } = number;
+  const suffix = MULTIPLIER.exec(number.rest)?.[0];
+  if (!suffix) {
+    return { quantity, unit: null, hasMultiplier: prefix !== '', rest: number.rest };
+  }
+  const afterSuffix = number.rest.slice(suffix.length);
+  const packSize = readPackSize(afterSuffix, options);
+  if (packSize) {
+    return { quantity, hasMultiplier: true, ...packSize };
+  }
+  // "2x4" and "8 x 10 frame" are dimensions, but "2 x 9V battery" and "2 × 7 Up" are counts.
+  const isDimension =
+    /^\d/.test(afterSuffix) &&
+    (!suffix.endsWith(' ') || (suffix === ' x ' && /^\d+(?: |$)/.test(afterSuffix)));
+  const rest = afterSuffix && ` ${afterSuffix}`;
+  return isDimension ? null : { quantity, unit: null, hasMultiplier: true, rest };
+}

@@ -1,0 +1,50 @@
+import { formatQuantity } from '../money/quantities.js';
+import { normalizeWhitespace } from '../normalizeName.js';
+import { COUNT_UNITS, LARGE_MEASURES, SMALL_MEASURES } from './unitData.js';
+
+function parseUnitTable(table, { isMeasure, priceBasis }) {
+  return table
+    .trim()
+    .split('\n')
+    .flatMap((line) => {
+      const spellings = line.trim().split(', ');
+      const unit = { name: spellings[0], plural: spellings[1], isMeasure, priceBasis };
+      return spellings.map((spelling) => [spelling, unit]);
+    });
+}
+
+const UNITS_BY_SPELLING = new Map([
+  ...parseUnitTable(SMALL_MEASURES, { isMeasure: true, priceBasis: 'total' }),
+  ...parseUnitTable(LARGE_MEASURES, { isMeasure: true, priceBasis: 'unit' }),
+  ...parseUnitTable(COUNT_UNITS, { isMeasure: false, priceBasis: 'unit' }),
+]);
+
+/** Returns `{ name, plural, isMeasure, priceBasis }` for a known spelling of a unit, or null. */
+export function findUnit(spelling) {
+  return UNITS_BY_SPELLING.get(spelling.toLowerCase().replaceAll('.', '')) ?? null;
+}
+
+/** Returns the canonical spelling of a known unit, else the trimmed text, or null when empty. */
+export function normalizeUnit(text) {
+  const spelling = normalizeWhitespace(text ?? '');
+  return findUnit(spelling)?.name ?? (spelling || null);
+}
+
+/** Returns 'total' for small measures such as g and ml, and 'unit' for any other or no unit. */
+export function getDefaultPriceBasis(unit) {
+  return findUnit(normalizeWhitespace(unit ?? ''))?.priceBasis ?? 'unit';
+}
+
+/** Returns an amount for display: "2", "0.5 kg", "1.5 cups" or "4 × 330 ml". */
+export function formatAmount({ quantity, unit }, { locale } = {}) {
+  const quantityText = formatQuantity(quantity, { locale });
+  if (!unit) {
+    return quantityText;
+  }
+  if (/^\p{N}/u.test(unit)) {
+    return `${quantityText} × ${unit}`;
+  }
+  const knownUnit = findUnit(unit);
+  const isPlural = quantity > 1 && knownUnit?.name === unit;
+  return `${quantityText} ${isPlural ? knownUnit.plural : unit}`;
+}
