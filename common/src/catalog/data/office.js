@@ -1,0 +1,25 @@
+export const OFFICE = {
+  staple: `
+    Pens 🖊️, Notebook 📓, Printer paper 📄, Stamps, Envelopes ✉️, Pencils ✏️, Tape
+  `,
+  common: `
+    Paper 📄, Sticky notes, Post-it notes, Scissors ✂️, Glue, Glue sticks, Markers, Highlighters,
+    Printer ink 🖨️, Folders 📁, Binders, Stapler, Staples, Paper clips 📎, Eraser, Ruler 📏,
+    Crayons 🖍️, Sellotape, Scotch tape, Packing tape, Calendar 📅, Labels 🏷️, Notepad, Sharpies
+  `,
+  occasional: `
+    Ballpoint pens, Gel pens, Fountain pen, Biros, Felt tips, Permanent markers, Dry erase markers,
+    Colored pencils, Mechanical pencils, Pencil sharpener, Pencil case, Correction fluid, Chalk,
+    Ink, Ink cartridges, Toner cartridge, Copy paper, Graph paper, Lined paper, Construction paper,
+    Cardstock, Poster board, Index cards, Flash cards, Legal pads, Exercise books, Journal, Diary,
+    Planner, Address book, Sketchbook, Stationery, School supplies, Business cards, Bookmarks,
+
+    Binder clips, Rubber bands, Push pins, Thumbtacks, Drawing pins, Blu Tack, Hole punch,
+    Staple remover, Tape dispenser, Double-sided tape, Dividers, Sheet protectors, File folders,
+    Files, Filing cabinet, Clipboard, Whiteboard, Bulletin board, Corkboard, Flip chart, Easel,
+    Desk, Desk organizer, Office chair, Letter opener, Paperweight, Label maker, Laminator,
+    Shredder, Calculator 🧮, Protractor, Lanyard, Rubber stamp, Padded envelopes, Mailers,
+    Shipping labels, Postage, Bubble wrap, Moving boxes, Stickers, Glitter, Watercolors,
+    Acrylic paint, Pipe cleaners
+  `,
+};
