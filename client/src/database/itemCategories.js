@@ -1,0 +1,54 @@
+import { CATEGORY_IDS } from '@tallybag/common';
+
+export function createBuiltInCategoryFields(categoryId) {
+  return { categoryId, categoryLabel: null, categoryIcon: null };
+}
+
+/** Returns the category group of an item record, or null if `categoryId` is unknown. */
+async function findCategoryFields(reader, listId, categoryId) {
+  if (CATEGORY_IDS.includes(categoryId)) {
+    return createBuiltInCategoryFields(categoryId);
+  }
+  const ownCategory = await reader.getFirst(
+    `SELECT id AS categoryId, label AS categoryLabel, icon AS categoryIcon FROM categories
+     WHERE id = ? AND deletedAt IS NULL`,
+    [categoryId],
+  );
+  if (ownCategory) {
+    return ownCategory;
+  }
+  // Another member's custom category is known only from the items that carry it.
+  return reader.getFirst(
+    `SELECT categoryId, categoryLabel, categoryIcon FROM items
+     WHERE listId = ? AND categoryId = ? AND categoryLabel IS NOT NULL AND deletedAt IS NULL
+     LIMIT 1`,
+    [listId, categoryId],
+  );
+}
+
+/** Returns the category group for the first known id in `candidateIds`, or null. */
+export async function resolveCategoryFields(reader, listId, candidateIds) {
+  for (const categoryId of candidateIds.filter(Boolean)) {
+    const fields = await findCategoryFields(reader, listId, categoryId);
+    if (fields) {
+      return fields;
+    }
+  }
+  return null;
+}
+
+export async function findCategoryChoice(reader, normalizedName) {
+  const row = await reader.getFirst(
+    'SELECT categoryId FROM category_choices WHERE normalizedName = ?',
+    [normalizedName],
+  );
+  return row?.categoryId ?? null;
+}
+
+export async function saveCategoryChoice(transaction, normalizedName, categoryId) {
+  await transaction.modifyTable(
+    'category_choices',
+    'INSERT OR REPLACE INTO category_choices (normalizedName, categoryId) VALUES (?, ?)',
+    [normalizedName, categoryId],
+  );
+}
