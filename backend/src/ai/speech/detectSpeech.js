@@ -1,0 +1,80 @@
+export const FRAME_SECONDS = 0.01;
+
+/** Frames below this level, in dB relative to one 16-bit step, are digital silence. */
+const SILENCE_DB = 0;
+const MIN_SPEECH_DB = 20;
+const NOISE_PERCENTILE = 0.1;
+const PEAK_PERCENTILE = 0.98;
+/** A region must rise this far above the noise floor. It extends while it exceeds the edge margin. */
+const PEAK_MARGIN_DB = 9;
+const EDGE_MARGIN_DB = 4;
+/** In a clean recording, breaths and echo stand above the noise floor but far below the speech. */
+const PEAK_RANGE_DB = 25;
+const EDGE_RANGE_DB = 35;
+
+const SMOOTHING_FRAME_COUNT = 3;
+const MIN_PAUSE_FRAME_COUNT = 30;
+const MIN_PEAK_FRAME_COUNT = 6;
+
+const BAND_LOW_HZ = 200;
+const BAND_HIGH_HZ = 3500;
+
+/** Returns each frame's mean power in the speech band, which excludes DC offset, hum and hiss. */
+function measurePowers(samples, sampleRate) {
+  const frameLength = Math.round(sampleRate * FRAME_SECONDS);
+  const lowCoefficient = 1 - Math.exp((-2 * Math.PI * BAND_LOW_HZ) / sampleRate);
+  const highCoefficient = 1 - Math.exp((-2 * Math.PI * BAND_HIGH_HZ) / sampleRate);
+  const powers = new Float64Array(Math.floor(samples.length / frameLength));
+  let belowLow = samples[0];
+  let belowHigh = samples[0];
+  for (let frameIndex = 0; frameIndex < powers.length; frameIndex += 1) {
+    let energy = 0;
+    for (let index = frameIndex * frameLength; index < (frameIndex + 1) * frameLength; index += 1) {
+      belowLow += lowCoefficient * (samples[index] - belowLow);
+      belowHigh += highCoefficient * (samples[index] - belowHigh);
+      energy += (belowHigh - belowLow) ** 2;
+    }
+    powers[frameIndex] = energy / frameLength;
+  }
+  return powers;
+}
+
+/** Returns the smoothed level of each frame in dB. */
+export function measureLevels(samples, sampleRate) {
+  const powers = measurePowers(samples, sampleRate);
+  return powers.map((_, index) => {
+    const window = powers.subarray(index, index + SMOOTHING_FRAME_COUNT);
+    return 10 * Math.log10(window.reduce((sum, power) => sum + power) / window.length);
+  });
+}
+
+function getThresholds(levels) {
+  const sortedLevels = levels.filter((level) => level > SILENCE_DB).sort();
+  const noiseLevel = sortedLevels[Math.floor(sortedLevels.length * NOISE_PERCENTILE)] ?? SILENCE_DB;
+  const peakLevel = sortedLevels[Math.floor(sortedLevels.length * PEAK_PERCENTILE)] ?? SILENCE_DB;
+  return {
+    edgeThreshold: Math.max(noiseLevel + EDGE_MARGIN_DB, peakLevel - EDGE_RANGE_DB),
+    peakThreshold: Math.max(noiseLevel + PEAK_MARGIN_DB, peakLevel - PEAK_RANGE_DB, MIN_SPEECH_DB),
+  };
+}
+
+/** Returns the `{ start, end }` frame ranges between pauses that are loud enough to be speech. */
+export function detectSpeech(levels) {
+  const { edgeThreshold, peakThreshold } = getThresholds(levels);
+  const regions = [];
+  levels.forEach((level, index) => {
+    if (level <= edgeThreshold) {
+      return;
+    }
+    const region = regions.at(-1);
+    if (region && index - region.end < MIN_PAUSE_FRAME_COUNT) {
+      region.end = index + 1;
+    } else {
+      regions.push({ start: index, end: index + 1 });
+    }
+  });
+  return regions.filter(({ start, end }) => {
+    const peakLevels = levels.subarray(start, end).filter((level) => level > peakThreshold);
+    return peakLevels.length >= MIN_PEAK_FRAME_COUNT;
+  });
+}

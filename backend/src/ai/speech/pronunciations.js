@@ -1,0 +1,62 @@
+import { EXTRA_PRONUNCIATIONS } from './extraPronunciations.js';
+
+const DICTIONARY_LINE = /^([a-z']+)(?:\(\d+\))? (.+)$/gm;
+const MIN_COMPOUND_PART_LENGTH = 3;
+const SIBILANT_ENDING = /\b(S|Z|SH|ZH|CH|JH)$/;
+const VOICELESS_ENDING = /\b(P|T|K|F|TH)$/;
+
+/** Parses CMU dictionary text into a Map from each word to its ARPAbet pronunciations. */
+export function parseDictionary(text) {
+  const dictionary = new Map();
+  for (const [, word, phones] of `${text}\n${EXTRA_PRONUNCIATIONS}`.matchAll(DICTIONARY_LINE)) {
+    dictionary.set(word, [...(dictionary.get(word) ?? []), phones]);
+  }
+  return dictionary;
+}
+
+function appendPluralPhones(phones) {
+  if (SIBILANT_ENDING.test(phones)) {
+    return `${phones} IH Z`;
+  }
+  return VOICELESS_ENDING.test(phones) ? `${phones} S` : `${phones} Z`;
+}
+
+function lookUpInflectedWord(word, dictionary) {
+  if (dictionary.has(word)) {
+    return dictionary.get(word);
+  }
+  const singulars = [word.replace(/'?s$/, ''), word.replace(/es$/, ''), word.replace(/ies$/, 'y')];
+  const singular = singulars.find((candidate) => dictionary.has(candidate));
+  return singular ? dictionary.get(singular).map(appendPluralPhones) : [];
+}
+
+/** Reads a word that the dictionary lacks as two that it has, preferring the most even split. */
+function lookUpCompoundWord(word, dictionary) {
+  const splits = [];
+  const lastIndex = word.length - MIN_COMPOUND_PART_LENGTH;
+  for (let index = MIN_COMPOUND_PART_LENGTH; index <= lastIndex; index += 1) {
+    const [head] = dictionary.get(word.slice(0, index)) ?? [];
+    const [tail] = lookUpInflectedWord(word.slice(index), dictionary);
+    if (head && tail) {
+      splits.push({ phones: `${head} ${tail}`, imbalance: Math.abs(word.length / 2 - index) });
+    }
+  }
+  splits.sort((first, second) => first.imbalance - second.imbalance);
+  return splits.slice(0, 1).map(({ phones }) => phones);
+}
+
+function getWordPronunciations(word, dictionary) {
+  const pronunciations = lookUpInflectedWord(word, dictionary);
+  return pronunciations.length > 0 ? pronunciations : lookUpCompoundWord(word, dictionary);
+}
+
+/** Returns the pronunciations of a lower-case phrase, or none if one of its words has none. */
+export function getPronunciations(phrase, dictionary) {
+  const [firstWord, ...otherWords] = phrase.split(' ');
+  const heads = getWordPronunciations(firstWord, dictionary);
+  if (otherWords.length === 0) {
+    return heads;
+  }
+  const tails = getPronunciations(otherWords.join(' '), dictionary);
+  return heads.flatMap((head) => tails.map((tail) => `${head} ${tail}`));
+}

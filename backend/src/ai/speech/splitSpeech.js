@@ -1,0 +1,80 @@
+import { detectSpeech, FRAME_SECONDS, measureLevels } from './detectSpeech.js';
+
+/** Long enough for a stable cepstral mean, short enough to spread over workers and to cancel. */
+const MAX_SEGMENT_FRAME_COUNT = 1000;
+const PADDING_FRAME_COUNT = 15;
+
+function mixChannels({ samples, channelCount }) {
+  if (channelCount === 1) {
+    return samples;
+  }
+  const monoSamples = new Int16Array(samples.length / 2);
+  for (let index = 0; index < monoSamples.length; index += 1) {
+    monoSamples[index] = (samples[2 * index] + samples[2 * index + 1]) / 2;
+  }
+  return monoSamples;
+}
+
+function padRegion({ start, end }, frameCount) {
+  return {
+    start: Math.max(0, start - PADDING_FRAME_COUNT),
+    end: Math.min(frameCount, end + PADDING_FRAME_COUNT),
+  };
+}
+
+/** Cuts a region that has no pause at its lowest level, where a word most likely ends. */
+function splitLongRegion({ start, end }, levels) {
+  if (end - start <= MAX_SEGMENT_FRAME_COUNT) {
+    return [{ start, end }];
+  }
+  const searchStart = start + MAX_SEGMENT_FRAME_COUNT / 4;
+  const searchEnd = Math.min(start + MAX_SEGMENT_FRAME_COUNT, end - MAX_SEGMENT_FRAME_COUNT / 4);
+  const candidateLevels = levels.subarray(searchStart, searchEnd);
+  const cutIndex = searchStart + candidateLevels.indexOf(Math.min(...candidateLevels));
+  return [{ start, end: cutIndex }, ...splitLongRegion({ start: cutIndex, end }, levels)];
+}
+
+function countFrames(regions) {
+  return regions.reduce((sum, { start, end }) => sum + end - start, 0);
+}
+
+function groupRegions(regions) {
+  const groups = [];
+  for (const region of regions) {
+    const group = groups.at(-1);
+    if (group && countFrames([...group, region]) <= MAX_SEGMENT_FRAME_COUNT) {
+      group.push(region);
+    } else {
+      groups.push([region]);
+    }
+  }
+  return groups;
+}
+
+function concatenateRegions(regions, samples, frameLength) {
+  const segmentSamples = new Int16Array(countFrames(regions) * frameLength);
+  let offset = 0;
+  for (const { start, end } of regions) {
+    segmentSamples.set(samples.subarray(start * frameLength, end * frameLength), offset);
+    offset += (end - start) * frameLength;
+  }
+  return segmentSamples;
+}
+
+/**
+ * Splits the result of decodeWav at pauses into mono `{ sampleRate, samples }` segments of at most
+ * 10 seconds, with long pauses shortened. Silence and steady noise give no segments.
+ */
+export function splitSpeech(audio) {
+  const { sampleRate } = audio;
+  const samples = mixChannels(audio);
+  const frameLength = Math.round(sampleRate * FRAME_SECONDS);
+  const levels = measureLevels(samples, sampleRate);
+  const regions = detectSpeech(levels)
+    .map((region) => padRegion(region, levels.length))
+    .flatMap((region) => splitLongRegion(region, levels));
+  return groupRegions(regions).map((group) => ({
+    sampleRate,
+    samples: concatenateRegions(group, samples, frameLength),
+  }));
+}

@@ -1,0 +1,62 @@
+import { getTokenPhrase } from './compileGrammar.js';
+import { createDecoder } from './createDecoder.js';
+import { NOISE, SILENCE, UNKNOWN_SPEECH } from './grammar.js';
+import { joinTranscripts } from './joinTranscripts.js';
+import { HESITATIONS } from './phrases.js';
+
+const NON_WORDS = [SILENCE, NOISE, UNKNOWN_SPEECH, '(NULL)', ...HESITATIONS];
+const MIN_PAUSE_SECONDS = 0.15;
+const PEAK_AMPLITUDE = 0.5;
+const DITHER_AMPLITUDE = 0.0003;
+
+let decoderPromise = null;
+
+/** Scales `samples` to a fixed peak and adds faint noise: the model never saw digital silence. */
+function normalizeSamples(samples) {
+  const peak = samples.reduce((maximum, sample) => Math.max(maximum, Math.abs(sample)), 1);
+  const gain = PEAK_AMPLITUDE / peak;
+  // A Lehmer generator with a fixed seed keeps the result repeatable.
+  let seed = 1;
+  return new Float32Array(samples).map((sample) => {
+    seed = (seed * 48271) % 0x7fffffff;
+    return sample * gain + DITHER_AMPLITUDE * (seed / 0x40000000 - 1);
+  });
+}
+
+/** Returns the text between each two pauses of the decoder's alignment. */
+function splitAtPauses(alignedTokens) {
+  const phraseGroups = [[]];
+  let pauseSeconds = 0;
+  for (const { t: token, d: durationSeconds } of alignedTokens) {
+    const phrase = getTokenPhrase(token);
+    if (NON_WORDS.includes(phrase)) {
+      pauseSeconds += durationSeconds;
+      continue;
+    }
+    if (pauseSeconds >= MIN_PAUSE_SECONDS) {
+      phraseGroups.push([]);
+    }
+    phraseGroups.at(-1).push(phrase);
+    pauseSeconds = 0;
+  }
+  return phraseGroups.map((group) => group.join(' '));
+}
+
+/** Returns this thread's decoder, building it on the first call. */
+export function prepareSpeechDecoder() {
+  decoderPromise ??= createDecoder();
+  return decoderPromise;
+}
+
+/** Returns the lower-case text of one segment from splitSpeech, with commas at its pauses. */
+export async function transcribeSegment({ samples, sampleRate }) {
+  const decoder = await prepareSpeechDecoder();
+  decoder.set_config('samprate', sampleRate);
+  await decoder.reinitialize_audio();
+
+  decoder.start();
+  // As a whole utterance, the segment is normalized by its own cepstral mean and no earlier one.
+  decoder.process_audio(normalizeSamples(samples), false, true);
+  decoder.stop();
+  return joinTranscripts(splitAtPauses(decoder.get_alignment().w));
+}
