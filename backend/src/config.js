@@ -17,13 +17,6 @@ function isWebhookSecret(secret) {
   }
 }
 
-function parseTrustProxy(value) {
-  if (value === 'true' || value === 'false') {
-    return value === 'true';
-  }
-  return /^\d+$/.test(value) ? Number(value) : value;
-}
-
 const requiredSchema = z.string('is required');
 const secretSchema = requiredSchema.min(
   MIN_SECRET_LENGTH,
@@ -43,7 +36,7 @@ const environmentSchema = z.object({
   ),
   HOST: z.string().default('0.0.0.0'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
-  TRUST_PROXY: z.string().transform(parseTrustProxy).default(false),
+  TRUST_PROXY: z.union([z.stringbool(), z.string()]).default(false),
   BILLING_CHECKOUT_URL: httpUrlSchema.nullable().default(null),
   BILLING_PORTAL_URL: httpUrlSchema.nullable().default(null),
   AI_REQUESTS_PER_MINUTE: positiveIntegerSchema.default(120),

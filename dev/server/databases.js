@@ -1,22 +1,19 @@
 import pg from 'pg';
 
 const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/postgres';
+const MAINTENANCE_DATABASE_NAME = 'postgres';
 const CONNECTION_TIMEOUT_MS = 10_000;
 
-/** The PostgreSQL server on which development and tests create their own databases. */
-export function getServerUrl() {
-  return process.env.DATABASE_URL || DEFAULT_DATABASE_URL;
-}
-
+/** Development and tests use their own databases, on the server that DATABASE_URL names. */
 export function getDatabaseUrl(databaseName) {
-  const url = new URL(getServerUrl());
+  const url = new URL(process.env.DATABASE_URL || DEFAULT_DATABASE_URL);
   url.pathname = databaseName;
   return url.href;
 }
 
 async function queryServer(text, values) {
   const client = new pg.Client({
-    connectionString: getServerUrl(),
+    connectionString: getDatabaseUrl(MAINTENANCE_DATABASE_NAME),
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
   });
   await client.connect();

@@ -1,4 +1,4 @@
-import { LIMITS, LIST_TYPES } from '@tallybag/common';
+import { CURRENCY_CODES, LIMITS, LIST_TYPES } from '@tallybag/common';
 import { z } from 'zod';
 import { ApiError } from '../ApiError.js';
 import { createRateLimit } from '../services/createRateLimit.js';
@@ -19,10 +19,7 @@ function isLocale(value) {
 const querySchema = z.object({
   listType: z.enum(LIST_TYPES).optional(),
   locale: z.string().refine(isLocale, 'Expected a BCP 47 language tag').optional(),
-  currency: z
-    .string()
-    .regex(/^[A-Z]{3}$/, 'Expected an ISO 4217 currency code')
-    .optional(),
+  currency: z.enum(CURRENCY_CODES, 'Expected an ISO 4217 currency code').optional(),
 });
 const textRequestSchema = z.object({ text: z.string().max(LIMITS.importTextLength) });
 const namesRequestSchema = z.object({

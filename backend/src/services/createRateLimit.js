@@ -1,5 +1,11 @@
+import { createHash } from 'node:crypto';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { ApiError } from '../ApiError.js';
+
+/** Keeps account ids out of the table, whose rows outlive a deleted account. */
+function hashKey(key) {
+  return createHash('sha256').update(key).digest('base64url');
+}
 
 /**
  * Allows `limit` uses per key in each window, counted in PostgreSQL and so across processes.
@@ -18,7 +24,7 @@ export function createRateLimit(pool, { name, description, limit, windowSeconds 
 
   async function consume(key) {
     try {
-      await limiter.consume(key);
+      await limiter.consume(hashKey(key));
     } catch (rejection) {
       if (!(rejection instanceof RateLimiterRes)) {
         throw rejection;
@@ -30,7 +36,7 @@ export function createRateLimit(pool, { name, description, limit, windowSeconds 
   }
 
   async function refund(key) {
-    await limiter.reward(key);
+    await limiter.reward(hashKey(key));
   }
 
   return { consume, refund };

@@ -1,0 +1,89 @@
+import sharp from 'sharp';
+import { createWorkerPool } from './createWorkerPool.js';
+import { validatePhoto } from './handwriting/validatePhoto.js';
+import { decodeWav } from './speech/decodeWav.js';
+import { joinTranscripts } from './speech/joinTranscripts.js';
+
+const SPEECH_THREAD_COUNT = 2;
+
+// The catalog does not know this name, so it also loads the category classifier.
+const WARM_UP_TEXT = '2 marimbas';
+const WARM_UP_IMAGE = { width: 64, height: 64, channels: 3, background: 'white' };
+
+/**
+ * Each engine has its own threads, so that its models are loaded only there and a text request
+ * never waits behind a photo or a recording. An engine loads on first use or on `warmUp()`.
+ */
+export function createAiEngine() {
+  const textPool = createWorkerPool({
+    tasksUrl: new URL('./tasks/textTasks.js', import.meta.url),
+    threadCount: 1,
+    maxRequestCount: 256,
+  });
+  const photoPool = createWorkerPool({
+    tasksUrl: new URL('./handwriting/parsePhoto.js', import.meta.url),
+    threadCount: 1,
+    maxRequestCount: 8,
+  });
+  const speechPool = createWorkerPool({
+    tasksUrl: new URL('./tasks/speechTasks.js', import.meta.url),
+    threadCount: SPEECH_THREAD_COUNT,
+    maxRequestCount: 12,
+  });
+
+  function parseText(text, options, signal) {
+    return textPool.admitRequest(() =>
+      textPool.runTask('parseText', { input: text, options, signal }),
+    );
+  }
+
+  function categorizeNames(names, options, signal) {
+    return textPool.admitRequest(() =>
+      textPool.runTask('categorizeNames', { input: names, options, signal }),
+    );
+  }
+
+  function parsePhoto(bytes, options, signal) {
+    return photoPool.admitRequest(async () => {
+      // Validated before it is queued, so that a refusal does not wait for other photos.
+      await validatePhoto(bytes);
+      return photoPool.runTask('parsePhoto', { input: bytes, options, signal });
+    });
+  }
+
+  /** Queues one segment per thread at a time, so that other recordings are served in between. */
+  async function transcribeSegments(segments, signal) {
+    const texts = [];
+    const remainingSegments = segments.entries();
+    async function transcribeRemainingSegments() {
+      for (const [index, segment] of remainingSegments) {
+        texts[index] = await speechPool.runTask('transcribeSegment', { input: segment, signal });
+      }
+    }
+    await Promise.all(Array.from({ length: SPEECH_THREAD_COUNT }, transcribeRemainingSegments));
+    return joinTranscripts(texts);
+  }
+
+  function parseVoice(bytes, options, signal) {
+    return speechPool.admitRequest(async () => {
+      const segments = await speechPool.runTask('splitSpeech', { input: decodeWav(bytes), signal });
+      const transcript = await transcribeSegments(segments, signal);
+      const items = await textPool.runTask('parseText', { input: transcript, options, signal });
+      return { transcript, items };
+    });
+  }
+
+  /** Loads the engines one after another, the most used first. */
+  async function warmUp(signal) {
+    await parseText(WARM_UP_TEXT, {}, signal);
+    const loadDecoder = () => speechPool.runTask('loadDecoder', { signal });
+    await Promise.all(Array.from({ length: SPEECH_THREAD_COUNT }, loadDecoder));
+    await parsePhoto(await sharp({ create: WARM_UP_IMAGE }).jpeg().toBuffer(), {}, signal);
+  }
+
+  async function close() {
+    await Promise.all([textPool.close(), photoPool.close(), speechPool.close()]);
+  }
+
+  return { parseText, categorizeNames, parsePhoto, parseVoice, warmUp, close };
+}

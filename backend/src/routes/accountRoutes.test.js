@@ -1,0 +1,235 @@
+import { randomInt } from 'node:crypto';
+import { createEmail, createTestBackend } from '../../test/createTestBackend.js';
+
+vi.mock('node:crypto', async (importOriginal) => {
+  const crypto = await importOriginal();
+  return { ...crypto, randomInt: vi.fn(crypto.randomInt) };
+});
+
+let backend;
+beforeAll(async () => {
+  backend = await createTestBackend();
+});
+afterAll(() => backend.close());
+
+function requestCode(email) {
+  return backend.request('POST', '/auth/code', { body: { email } });
+}
+
+async function receiveCode(email) {
+  await requestCode(email);
+  return backend.mailSink.getLatestMail(email).code;
+}
+
+function verifyCode(email, code) {
+  return backend.request('POST', '/auth/verify', { body: { email, code } });
+}
+
+function getWrongCode(code) {
+  return code === '000000' ? '000001' : '000000';
+}
+
+async function repeatRequest(count, sendRequest) {
+  for (let index = 0; index < count; index += 1) {
+    await sendRequest();
+  }
+}
+
+function getEntitlement(account) {
+  return backend.request('GET', '/billing/entitlement', { account });
+}
+
+/** Returns the content of every table as text. */
+async function dumpDatabase() {
+  const { rows } = await backend.pool.query(`SELECT schema_to_xml('public', true, false, '') xml`);
+  return rows[0].xml;
+}
+
+describe('sign-in', () => {
+  test('the emailed code gives a token that authorizes requests', async () => {
+    const email = createEmail();
+
+    const response = await verifyCode(email, await receiveCode(email));
+
+    expect((await getEntitlement(response.json())).statusCode).toBe(200);
+  });
+
+  test.each(['subject', 'text', 'html'])('the mail %s keeps leading zeros', async (part) => {
+    const email = createEmail();
+    randomInt.mockReturnValueOnce(42);
+
+    await requestCode(email);
+
+    expect(backend.mailSink.getLatestMail(email)[part]).toContain('000042');
+  });
+
+  test('an address is compared without case or surrounding spaces', async () => {
+    const { accountId } = await backend.signIn('ada@example.com');
+
+    const response = await verifyCode('ADA@example.com', await receiveCode(' Ada@Example.com '));
+
+    expect(response.json().accountId).toBe(accountId);
+  });
+
+  test('a code pasted with spaces is accepted', async () => {
+    const email = createEmail();
+    randomInt.mockReturnValueOnce(123456);
+    await requestCode(email);
+
+    expect((await verifyCode(email, ' 123 456\n')).statusCode).toBe(200);
+  });
+
+  test('known and unknown addresses get the same answer', async () => {
+    const { email } = await backend.signIn();
+
+    const responses = [await requestCode(email), await requestCode(createEmail())];
+
+    expect(responses.map((response) => response.body)).toEqual([
+      '{"expiresInSeconds":600}',
+      '{"expiresInSeconds":600}',
+    ]);
+  });
+
+  test('the database holds neither a token nor an unverified address', async () => {
+    const { token } = await backend.signIn();
+    await requestCode('unverified@example.com');
+
+    expect(await dumpDatabase()).not.toMatch(new RegExp(`${token}|unverified@`));
+  });
+});
+
+describe('refused codes', () => {
+  test('a wrong code gets 401', async () => {
+    const email = createEmail();
+
+    const response = await verifyCode(email, getWrongCode(await receiveCode(email)));
+
+    expect([response.statusCode, response.json().code]).toEqual([401, 'invalid_code']);
+  });
+
+  test("another address's code gets 401", async () => {
+    const code = await receiveCode(createEmail());
+
+    expect((await verifyCode(createEmail(), code)).statusCode).toBe(401);
+  });
+
+  test.each([
+    ['9 minutes', 200],
+    ['10 minutes', 401],
+  ])('a code that is %s old gets %i', async (age, expectedStatus) => {
+    const email = createEmail();
+    const code = await receiveCode(email);
+
+    await backend.pool.query('UPDATE sign_in_codes SET expires_at = expires_at - $1::interval', [
+      age,
+    ]);
+
+    expect((await verifyCode(email, code)).statusCode).toBe(expectedStatus);
+  });
+
+  test('a reused code gets 401', async () => {
+    const email = createEmail();
+    const code = await receiveCode(email);
+    await verifyCode(email, code);
+
+    expect((await verifyCode(email, code)).statusCode).toBe(401);
+  });
+
+  test('a new code invalidates the previous one', async () => {
+    const email = createEmail();
+    randomInt.mockReturnValueOnce(111111).mockReturnValueOnce(222222);
+    await repeatRequest(2, () => requestCode(email));
+
+    expect((await verifyCode(email, '111111')).statusCode).toBe(401);
+  });
+
+  test.each([
+    [4, 200],
+    [5, 401],
+  ])('after %i wrong attempts the right code gets %i', async (attemptCount, expectedStatus) => {
+    const email = createEmail();
+    const code = await receiveCode(email);
+    await repeatRequest(attemptCount, () => verifyCode(email, getWrongCode(code)));
+
+    expect((await verifyCode(email, code)).statusCode).toBe(expectedStatus);
+  });
+
+  test('a new code has five new attempts', async () => {
+    const email = createEmail();
+    const code = await receiveCode(email);
+    await repeatRequest(6, () => verifyCode(email, getWrongCode(code)));
+
+    expect((await verifyCode(email, await receiveCode(email))).statusCode).toBe(200);
+  });
+});
+
+describe('rate limits', () => {
+  test('a sixth code for one address gets 429 with the time to wait', async () => {
+    const email = createEmail();
+    await repeatRequest(5, () => requestCode(email));
+
+    const response = await requestCode(email);
+
+    expect([response.statusCode, response.json()]).toMatchObject([
+      429,
+      { code: 'rate_limited', retryAfterSeconds: Number(response.headers['retry-after']) },
+    ]);
+  });
+
+  test.each([
+    [19, 200],
+    [20, 429],
+  ])('after %i failed attempts in a day the right code gets %i', async (count, expectedStatus) => {
+    const email = createEmail();
+    await repeatRequest(count, () => verifyCode(email, '000000'));
+
+    expect((await verifyCode(email, await receiveCode(email))).statusCode).toBe(expectedStatus);
+  });
+
+  test('a successful sign-in does not count as a failed attempt', async () => {
+    const email = createEmail();
+    await repeatRequest(19, () => verifyCode(email, '000000'));
+    await verifyCode(email, await receiveCode(email));
+
+    expect((await verifyCode(email, await receiveCode(email))).statusCode).toBe(200);
+  });
+
+  test('one IP address is limited across email addresses', async () => {
+    const limitedBackend = await createTestBackend({ config: { signInRequestsPerIp: 2 } });
+    onTestFinished(limitedBackend.close);
+    const sendRequest = () =>
+      limitedBackend.request('POST', '/auth/code', { body: { email: createEmail() } });
+    await repeatRequest(2, sendRequest);
+
+    expect((await sendRequest()).statusCode).toBe(429);
+  });
+});
+
+describe('sign-out and deletion', () => {
+  test('sign-out revokes only the token that was sent', async () => {
+    const phone = await backend.signIn();
+    const tablet = await backend.signIn(phone.email);
+
+    await backend.request('POST', '/auth/sign-out', { account: phone });
+
+    const responses = [await getEntitlement(phone), await getEntitlement(tablet)];
+    expect(responses.map((response) => response.statusCode)).toEqual([401, 200]);
+  });
+
+  test('deletion leaves no row with the account id or address', async () => {
+    const account = await backend.signInPro();
+    await backend.request('POST', '/ai/parse-text', { account, body: { text: 'milk' } });
+
+    await backend.request('DELETE', '/account', { account });
+
+    expect(await dumpDatabase()).not.toMatch(new RegExp(`${account.accountId}|${account.email}`));
+  });
+
+  test('deletion leaves other accounts signed in', async () => {
+    const otherAccount = await backend.signIn();
+
+    await backend.request('DELETE', '/account', { account: await backend.signIn() });
+
+    expect((await getEntitlement(otherAccount)).statusCode).toBe(200);
+  });
+});

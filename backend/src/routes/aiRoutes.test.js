@@ -1,0 +1,168 @@
+import { once } from 'node:events';
+import { request as sendHttpRequest } from 'node:http';
+import { createFixedAiEngine } from '../../../dev/server/createFixedAiEngine.js';
+import { createTestBackend } from '../../test/createTestBackend.js';
+import { MediaError } from '../ai/MediaError.js';
+
+const MEBIBYTE = 1024 * 1024;
+const JPEG_HEADERS = { 'content-type': 'image/jpeg' };
+const WAV_HEADERS = { 'content-type': 'audio/wav' };
+const VALID_REQUESTS = {
+  '/ai/parse-text': { body: { text: 'milk' } },
+  '/ai/categorize': { body: { names: ['milk'] } },
+  '/ai/parse-photo': { body: Buffer.from('photo'), headers: JPEG_HEADERS },
+  '/ai/parse-voice': { body: Buffer.from('audio'), headers: WAV_HEADERS },
+};
+
+const fixedEngine = createFixedAiEngine();
+const delayedEngine = createFixedAiEngine({ mode: 'delay' });
+const aiEngine = {
+  ...fixedEngine,
+  parseText: vi.fn(fixedEngine.parseText),
+  parseVoice: vi.fn(fixedEngine.parseVoice),
+};
+
+let backend;
+let account;
+beforeAll(async () => {
+  backend = await createTestBackend({ aiEngine, config: { aiRequestsPerMinute: 2 } });
+});
+beforeEach(async () => {
+  vi.clearAllMocks();
+  account = await backend.signInPro();
+});
+afterAll(() => backend.close());
+
+function post(path, overrides) {
+  const [route] = path.split('?');
+  return backend.request('POST', path, { account, ...VALID_REQUESTS[route], ...overrides });
+}
+
+function getFailure(response) {
+  return [response.statusCode, response.json().code];
+}
+
+describe.each(Object.keys(VALID_REQUESTS))('%s', (path) => {
+  test('answers a Pro account', async () => {
+    expect((await post(path)).statusCode).toBe(200);
+  });
+
+  test('answers 401 without a token', async () => {
+    expect(getFailure(await post(path, { account: null }))).toEqual([401, 'unauthorized']);
+  });
+
+  test('answers 403 to a free account', async () => {
+    const response = await post(path, { account: await backend.signIn() });
+
+    expect(getFailure(response)).toEqual([403, 'pro_required']);
+  });
+});
+
+test('a lapse takes effect on the next request', async () => {
+  await backend.lapsePro(account.accountId);
+
+  expect((await post('/ai/parse-text')).statusCode).toBe(403);
+});
+
+test('the query parameters reach the engine', async () => {
+  await post('/ai/parse-text?listType=travel&locale=de-DE&currency=EUR');
+
+  const [, options] = aiEngine.parseText.mock.lastCall;
+  expect(options).toEqual({ listType: 'travel', locale: 'de-DE', currency: 'EUR' });
+});
+
+test('the rate limit counts all AI routes together, per account', async () => {
+  await post('/ai/parse-text');
+  await post('/ai/categorize');
+
+  const responses = [
+    await post('/ai/parse-photo'),
+    await post('/ai/parse-photo', { account: await backend.signInPro() }),
+  ];
+
+  expect(responses.map((response) => response.statusCode)).toEqual([429, 200]);
+});
+
+test('8,000 characters of multi-byte text are accepted', async () => {
+  const response = await post('/ai/parse-text', { body: { text: '米'.repeat(8000) } });
+
+  expect(response.statusCode).toBe(200);
+});
+
+test.each([
+  ['body.text', '/ai/parse-text', { body: { text: 'a'.repeat(8001) } }],
+  ['body.names', '/ai/categorize', { body: { names: Array(201).fill('milk') } }],
+  ['body.names.1', '/ai/categorize', { body: { names: ['milk', ' '] } }],
+  ['querystring.listType', '/ai/parse-text?listType=wishes', {}],
+  ['querystring.locale', '/ai/parse-text?locale=not_a_tag', {}],
+  ['querystring.currency', '/ai/parse-text?currency=dollars', {}],
+])('an invalid %s gets 400 naming it', async (field, path, overrides) => {
+  const response = await post(path, overrides);
+
+  expect([response.statusCode, response.json().message.split(':')[0]]).toEqual([400, field]);
+});
+
+test.each([
+  ['/ai/parse-photo', 5],
+  ['/ai/parse-voice', 12],
+])('%s refuses more than %i MB', async (path, limitMebibytes) => {
+  const response = await post(path, { body: Buffer.alloc(limitMebibytes * MEBIBYTE + 1) });
+
+  expect(getFailure(response)).toEqual([413, 'media_too_large']);
+});
+
+test('audio sent to the photo route gets 415', async () => {
+  const response = await post('/ai/parse-photo', { headers: WAV_HEADERS });
+
+  expect(getFailure(response)).toEqual([415, 'unsupported_media_type']);
+});
+
+test.each([
+  ['empty_media', 400],
+  ['invalid_media', 400],
+  ['audio_too_long', 413],
+])('the MediaError %s is answered with %i', async (code, expectedStatus) => {
+  aiEngine.parseVoice.mockRejectedValueOnce(new MediaError(code, 'The cause'));
+
+  expect(getFailure(await post('/ai/parse-voice'))).toEqual([expectedStatus, code]);
+});
+
+test('an engine failure is answered without its details', async () => {
+  aiEngine.parseText.mockRejectedValueOnce(new Error('Internal detail'));
+
+  expect((await post('/ai/parse-text')).json()).toEqual({
+    code: 'internal_error',
+    message: 'Unexpected server error',
+  });
+});
+
+test('an engine that passes the timeout is answered with 504', async () => {
+  const slowBackend = await createTestBackend({
+    databaseUrl: backend.databaseUrl,
+    aiEngine: delayedEngine,
+    config: { aiTimeoutMs: 1 },
+  });
+  onTestFinished(slowBackend.close);
+
+  const response = await slowBackend.request('POST', '/ai/parse-text', {
+    account,
+    body: { text: 'milk' },
+  });
+
+  expect(getFailure(response)).toEqual([504, 'ai_timeout']);
+});
+
+test('a client disconnect aborts the engine', async () => {
+  aiEngine.parseVoice.mockImplementationOnce(delayedEngine.parseVoice);
+  const request = sendHttpRequest(`${await backend.listen()}/ai/parse-voice`, {
+    method: 'POST',
+    headers: { ...WAV_HEADERS, authorization: `Bearer ${account.token}` },
+  });
+  request.end('audio');
+  const [, , signal] = await vi.waitUntil(() => aiEngine.parseVoice.mock.lastCall, 30_000);
+
+  request.destroy();
+  await Promise.all([once(request, 'error'), once(signal, 'abort')]);
+
+  expect(signal.reason.code).toBe('request_cancelled');
+});

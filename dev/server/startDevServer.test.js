@@ -1,0 +1,96 @@
+import { createTemporaryDatabase } from '../../backend/test/createTemporaryDatabase.js';
+import { createEmail } from '../../backend/test/createTestBackend.js';
+import { startDevServer } from './startDevServer.js';
+
+let database;
+let server;
+beforeAll(async () => {
+  database = await createTemporaryDatabase();
+  server = await startDevServer({ databaseUrl: database.url, logLevel: 'silent' });
+});
+afterAll(async () => {
+  await server.close();
+  await database.drop();
+});
+
+async function request(path, { body, account, origin = server.url } = {}) {
+  const response = await fetch(origin + path, {
+    method: body ? 'POST' : 'GET',
+    headers: { 'content-type': 'application/json', authorization: `Bearer ${account?.token}` },
+    body: JSON.stringify(body),
+  });
+  return response.json();
+}
+
+function logIn({ isPro }) {
+  return request('/dev/login', { body: { email: createEmail(), isPro } });
+}
+
+function parseText(account) {
+  return request('/ai/parse-text', { account, body: { text: '3 lemons' } });
+}
+
+test('the code that arrived over SMTP signs in', async () => {
+  await request('/auth/code', { body: { email: 'ada@example.com' } });
+  const { code } = await request('/dev/codes?email=ada@example.com');
+
+  const session = await request('/auth/verify', { body: { email: 'ada@example.com', code } });
+
+  expect(session).toHaveProperty('token');
+});
+
+test('a Pro login holds on a second instance of the same database', async () => {
+  const secondServer = await startDevServer({ databaseUrl: database.url });
+  onTestFinished(secondServer.close);
+  const account = await logIn({ isPro: true });
+
+  const entitlement = await request('/billing/entitlement', { account, origin: secondServer.url });
+
+  expect(entitlement.isPro).toBe(true);
+});
+
+test.each([
+  ['grant', { isPro: true, willRenew: true }],
+  ['cancel', { isPro: true, willRenew: false }],
+  ['lapse', { isPro: false, willRenew: false }],
+])('the billing action %s changes the entitlement', async (action, expected) => {
+  const account = await logIn({ isPro: true });
+
+  await request('/dev/billing', { body: { accountId: account.accountId, action } });
+
+  expect(await request('/billing/entitlement', { account })).toMatchObject(expected);
+});
+
+test('submitting the checkout form grants the selected plan', async () => {
+  const account = await logIn({ isPro: false });
+  const { checkoutUrl } = await request('/billing/plans');
+
+  await fetch(`${checkoutUrl}?accountId=${account.accountId}&productId=pro_monthly`, {
+    method: 'POST',
+    body: new URLSearchParams(),
+  });
+
+  const entitlement = await request('/billing/entitlement', { account });
+  expect(entitlement).toMatchObject({ isPro: true, productId: 'pro_monthly' });
+});
+
+test.each([
+  [{ mode: 'fixed' }, [{ name: 'eggs' }, { name: 'flour' }, { name: 'milk' }]],
+  [{ mode: 'delay', delayMs: 1 }, [{ name: 'eggs' }, { name: 'flour' }, { name: 'milk' }]],
+  [{ mode: 'empty' }, []],
+  [{ mode: 'fail' }, { code: 'internal_error' }],
+])('the AI setting %j selects the stand-in', async (body, expected) => {
+  const account = await logIn({ isPro: true });
+
+  await request('/dev/ai', { account, body });
+
+  expect(await parseText(account)).toMatchObject(expected);
+});
+
+test("one account's AI mode leaves another account on the real engine", async () => {
+  await request('/dev/ai', { account: await logIn({ isPro: true }), body: { mode: 'fail' } });
+
+  const entries = await parseText(await logIn({ isPro: true }));
+
+  expect(entries).toMatchObject([{ quantity: 3, categoryId: 'produce' }]);
+});
