@@ -1,5 +1,6 @@
 export { findCatalogEntry, getCatalogEntries } from './catalogEntries.js';
-export { foldName } from './foldName.js';
+export { foldName, splitWords } from './foldName.js';
 export { findCategoryMatch, matchCategory } from './matchCategory.js';
 export { prepareCatalogIndex } from './prepareCatalogIndex.js';
 export { suggestCorrections, suggestItems } from './suggestItems.js';
+export { splitHeadWords } from './splitHeadWords.js';

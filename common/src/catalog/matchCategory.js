@@ -1,25 +1,59 @@
 import { FALLBACK_CATEGORY_ID } from '../enums.js';
-import { getCatalogEntries, getEntriesById } from './catalogEntries.js';
-import { splitStems } from './foldName.js';
-import { createLazyGetter } from './memoize.js';
+import { getCategoryWords } from './categoryWords.js';
+import { findModifierCategory, FOOD_CATEGORY_IDS } from './findModifierCategory.js';
+import { findEntryByStems, findPhraseMatch } from './findPhraseMatch.js';
+import { splitWords, stemWord } from './foldName.js';
+import { splitHeadWords } from './splitHeadWords.js';
 
-const MAX_PHRASE_WORD_COUNT = 4;
+/** Words whose other grammatical number is a different product, and is the one in the catalog. */
+const NUMBER_SENSITIVE_CATEGORIES = new Map([
+  ['glass', 'hardware'],
+  ['mints', 'snacks'],
+  ['pepper', 'spices'],
+  ['plaster', 'hardware'],
+]);
 
-export const getHeadNounCategories = createLazyGetter(
-  () => new Map(getCatalogEntries().map(({ id, categoryId }) => [id.split(' ').pop(), categoryId])),
-);
+function isTaskPhrase([firstWord, secondWord]) {
+  const { taskVerbs, ambiguousVerbs, verbComplements } = getCategoryWords();
+  return (
+    taskVerbs.has(firstWord) || (ambiguousVerbs.has(firstWord) && verbComplements.has(secondWord))
+  );
+}
 
-export function findCategoryMatch(name) {
-  const stems = splitStems(name);
-  for (let end = stems.length; end > 0; end -= 1) {
-    for (let start = Math.max(0, end - MAX_PHRASE_WORD_COUNT); start < end; start += 1) {
-      const entry = getEntriesById().get(stems.slice(start, end).join(' '));
-      if (entry) {
-        return { categoryId: entry.categoryId };
-      }
-    }
+function getEvidence(match, headWordCount) {
+  if (match.end !== headWordCount) {
+    return 'keyword';
   }
-  return null;
+  const isSpecific = match.end - match.start > 1 || FOOD_CATEGORY_IDS.includes(match.categoryId);
+  return isSpecific ? 'specificHead' : 'generalHead';
+}
+
+/**
+ * Returns `{ categoryId, evidence }` for `name`, or null. From the strongest, `evidence` is:
+ * - `name`: the whole name is in the catalog.
+ * - `rule`: a verb or a modifier decides.
+ * - `specificHead`: a food, or a catalog name of several words, ends at the head noun.
+ * - `generalHead`: the head noun is another word of the catalog. Many aisles have a "brush".
+ * - `keyword`: a catalog name occurs elsewhere.
+ */
+export function findCategoryMatch(name) {
+  const words = splitWords(name);
+  const stems = words.map(stemWord);
+  const nameCategoryId =
+    NUMBER_SENSITIVE_CATEGORIES.get(words.join(' ')) ?? findEntryByStems(stems)?.categoryId;
+  if (nameCategoryId) {
+    return { categoryId: nameCategoryId, evidence: 'name' };
+  }
+  if (isTaskPhrase(words)) {
+    return { categoryId: 'tasks', evidence: 'rule' };
+  }
+  const headWordCount = splitHeadWords(name).length;
+  const match = findPhraseMatch(stems.slice(0, headWordCount)) ?? findPhraseMatch(stems);
+  const modifierCategoryId = findModifierCategory(stems, match);
+  if (modifierCategoryId) {
+    return { categoryId: modifierCategoryId, evidence: 'rule' };
+  }
+  return match && { categoryId: match.categoryId, evidence: getEvidence(match, headWordCount) };
 }
 
 /** Returns the id of the built-in category for an item named `name`. */

@@ -1,10 +1,13 @@
 import { getEntriesById } from './catalogEntries.js';
-import { getHeadNounCategories } from './matchCategory.js';
+import { getCategoryWords } from './categoryWords.js';
+import { getCategoriesByHeadNoun, getEntriesByCompactId } from './findPhraseMatch.js';
 import { getCatalogRecords } from './suggestItems.js';
 
-/** Builds the lazy indexes, so that the first keystroke does not pay for them. */
+/** Builds the lazy indexes, so that the first keystroke and the first item do not pay for them. */
 export function prepareCatalogIndex() {
-  getEntriesById();
-  getHeadNounCategories();
   getCatalogRecords();
+  getEntriesById();
+  getEntriesByCompactId();
+  getCategoriesByHeadNoun();
+  getCategoryWords();
 }

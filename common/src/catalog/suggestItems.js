@@ -1,19 +1,21 @@
 import Fuse from 'fuse.js';
 
 import { findCatalogEntry, getCatalogEntries } from './catalogEntries.js';
-import { foldName, splitWords, stemWord } from './foldName.js';
+import { foldName, splitWords } from './foldName.js';
 import { getCategoryWeight } from './listTypeWeights.js';
 import { createLazyGetter, memoizeByIdentity } from './memoize.js';
 
 const DEFAULT_LIMIT = 5;
 const NO_OWN_ITEMS = [];
 
-const MATCH_WEIGHTS = { wholeName: 20, wholeFirstWord: 5, firstWordPrefix: 4, laterWord: 1 };
+/** `wholeName` exceeds every ratio of popularity, so that a fully typed name ranks first. */
+const MATCH_WEIGHTS = { wholeName: 1000, wholeFirstWord: 5, firstWordPrefix: 4, laterWord: 1 };
 
 const MIN_CORRECTION_LENGTH = 3;
 /** fuse.js splits a longer pattern into chunks, each of which costs a full search. */
 const MAX_CORRECTION_LENGTH = 32;
-const MAX_LENGTH_DIFFERENCE = 2;
+const TRANSPOSITION_SCORE = 0.2;
+const MAX_SCORE_GAP = 0.12;
 const FUSE_OPTIONS = { keys: ['text'], threshold: 0.4, distance: 30, includeScore: true };
 /** How far popularity can outweigh a fuse.js score, which runs from 0 (exact) to 1. */
 const CORRECTION_POPULARITY_WEIGHT = 0.15;
@@ -42,12 +44,10 @@ function findPrefixMatches(records, words) {
   }, records);
 }
 
-/** Falls back to stems, so that "strawberry jams" and "blueberry" find the other number. */
-function findMatches(records, words) {
-  const queryId = words.map(stemWord).join(' ');
-  const matches = findPrefixMatches(records, words);
-  const sameNameMatches = records.filter((record) => record.id === queryId);
-  return [...sameNameMatches, ...matches];
+/** Also compares the folded names, since "blueberry" is not a prefix of "blueberries". */
+function findMatches(records, { id, words }) {
+  const sameNameMatches = records.filter((record) => record.id === id);
+  return [...sameNameMatches, ...findPrefixMatches(records, words)];
 }
 
 function getMatchWeight(record, { id, text }) {
@@ -104,23 +104,35 @@ export function suggestItems(
   if (words.length === 0) {
     return [];
   }
-  const queryRecord = { id: foldName(query), text: createSearchText(query) };
+  const parsedQuery = { id: foldName(query), text: createSearchText(query), words };
   const ownMatches = sortByScore(
-    findMatches(getOwnRecords(ownItems), words),
-    (record) => getMatchWeight(record, queryRecord) * (record.item.useCount + 1),
+    findMatches(getOwnRecords(ownItems), parsedQuery),
+    (record) => getMatchWeight(record, parsedQuery) * (record.item.useCount + 1),
   );
   const catalogMatches = sortByScore(
-    findMatches(getCatalogRecords(), words),
-    (record) => getMatchWeight(record, queryRecord) * getCatalogScore(record, listType),
+    findMatches(getCatalogRecords(), parsedQuery),
+    (record) => getMatchWeight(record, parsedQuery) * getCatalogScore(record, listType),
   );
   return createSuggestions(ownMatches, catalogMatches, limit);
 }
 
-function searchFuzzy(records, text) {
-  const candidates = records.filter(
-    (record) => record.text.length >= text.length - MAX_LENGTH_DIFFERENCE,
+/** Returns `text` with each pair of adjacent characters swapped in turn. */
+function listTranspositions(text) {
+  return Array.from(
+    { length: text.length - 1 },
+    (_, index) => text.slice(0, index) + text[index + 1] + text[index] + text.slice(index + 2),
   );
-  return new Fuse(candidates, FUSE_OPTIONS).search(text.trim());
+}
+
+/** Returns the closest records as `{ item: record, score }`, where a lower score is closer. */
+function findCorrections(records, text) {
+  // fuse.js counts a transposition as two errors, which is too many for a short word like "mlik".
+  const transposedResults = listTranspositions(text)
+    .flatMap((transposedText) => findPrefixMatches(records, [transposedText]))
+    .map((record) => ({ item: record, score: TRANSPOSITION_SCORE }));
+  const results = [...transposedResults, ...new Fuse(records, FUSE_OPTIONS).search(text)];
+  const bestScore = results.reduce((best, { score }) => Math.min(best, score), 1);
+  return results.filter(({ score }) => score <= bestScore + MAX_SCORE_GAP);
 }
 
 /** Returns suggestions for a misspelled `query`, as `suggestItems` does. Debounce calls to it. */
@@ -128,14 +140,13 @@ export function suggestCorrections(
   query,
   { listType = 'shopping', ownItems = NO_OWN_ITEMS, limit = DEFAULT_LIMIT } = {},
 ) {
-  const text = createSearchText(query);
-  const queryLength = text.trim().length;
-  if (queryLength < MIN_CORRECTION_LENGTH || queryLength > MAX_CORRECTION_LENGTH) {
+  const text = splitWords(query).join(' ');
+  if (text.length < MIN_CORRECTION_LENGTH || text.length > MAX_CORRECTION_LENGTH) {
     return [];
   }
-  const ownResults = searchFuzzy(getOwnRecords(ownItems), text);
+  const ownResults = findCorrections(getOwnRecords(ownItems), text);
   const catalogResults = sortByScore(
-    searchFuzzy(getCatalogRecords(), text),
+    findCorrections(getCatalogRecords(), text),
     ({ item, score }) => CORRECTION_POPULARITY_WEIGHT * getCatalogScore(item, listType) - score,
   );
   return createSuggestions(

@@ -15,6 +15,10 @@ export const ALCOHOL = {
     Scotch, Brandy, Cognac, Armagnac, Calvados, Mezcal, Cachaça, Pisco, Grappa, Ouzo, Absinthe,
     Schnapps, Kirsch, Liqueur, Amaretto, Baileys, Irish cream, Kahlúa, Cointreau, Triple sec,
     Grand Marnier, Curaçao, Crème de cassis, Limoncello, Sambuca, Aperol, Campari, Pimm's, Bitters,
-    Cocktails, Margarita mix, Liquor, Spirits, Booze, Alcohol
+    Cocktails, Margarita mix, Liquor, Spirits, Booze, Alcohol,
+
+    Budweiser, Bud Light, Coors, Heineken, Corona, Stella, Modelo, Peroni, White Claw, Smirnoff,
+    Bacardi, Jack Daniel's, Jameson, Malibu, Jägermeister, Martini, Pernod, Pastis, Chartreuse,
+    Drambuie, Frangelico, Aquavit, Tempranillo, Syrah, Beaujolais, Perry
   `,
 };

@@ -22,6 +22,11 @@ export const BAKERY = {
     Baklava, Strudel, Turnovers, Tarts, Apple pie, Pumpkin pie, Pecan pie, Mince pies, Cheesecake,
     Carrot cake, Chocolate cake, Sponge cake, Pound cake, Coffee cake, Angel food cake, Fruitcake,
     Swiss roll, Tiramisu, Panettone, Stollen, Babka, Gingerbread, Flapjacks, Pancakes 🥞, Crêpes,
-    Cobbler, Crumble, Dessert
+    Cobbler, Crumble, Dessert,
+
+    Italian bread, Wheat bread, Seeded bread, Potato bread, Texas toast, Crusty bread, Barm cakes,
+    Muffuletta, Pretzel buns, Bialys, Kolaches, Conchas, Pandesal, Simit, Pikelets, Fritters,
+    Beignets, Crullers, Bear claws, Eccles cakes, Battenberg, Victoria sponge, Gateau, Torte,
+    Pavlova, Shortcake, Blondies, Yule log, Crostini
   `,
 };

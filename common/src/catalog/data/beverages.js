@@ -18,6 +18,10 @@ export const BEVERAGES = {
     Coca-Cola, Pepsi, Sprite, Fanta, Dr Pepper, Mountain Dew, Red Bull, Lucozade, Ribena, La Croix,
     Root beer, Ginger beer, Cream soda, Grape juice, Grapefruit juice, Pineapple juice,
     Tomato juice, Nectar, Apple cider, Orange squash, Cordial, Limeade, Punch, Kool-Aid, Horchata,
-    Drink mix, Mixers, Grenadine, Beverages
+    Drink mix, Mixers, Grenadine, Beverages,
+
+    7 Up, Irn-Bru, Schweppes, Perrier, San Pellegrino, Powerade, Snapple, Capri Sun, Tropicana,
+    Vimto, Nesquik, Nescafé, Folgers, Yorkshire Tea, PG Tips, Darjeeling, Mocha, Fruit juice,
+    Mango juice, Pomegranate juice, Carrot juice, Protein shakes
   `,
 };

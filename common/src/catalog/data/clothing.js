@@ -25,6 +25,12 @@ export const CLOTHING = {
     Heels 👠, Flats, Loafers, Clogs, Cleats, Shoelaces, Sun hat, Baseball cap, Beanie, Visor,
     Balaclava, Earmuffs, Mittens, Bandana, Shawl, Gaiters, Tie, Bow tie, Suspenders, Cufflinks,
     Handkerchiefs, Handbag 👜, Purse, Jewelry, Jewellery, Necklace, Bracelet, Earrings, Ring 💍,
-    Brooch, Watch ⌚
+    Brooch, Watch ⌚,
+
+    Tunic, Kaftan, Kurta, Hijab, Abaya, Turban, Veil, Cape, Overcoat, Trench coat, Puffer jacket,
+    Ski jacket, Sport coat, Khakis, Capris, Jeggings, Culottes, Yoga pants, Bodysuit, Corset,
+    Petticoat, Garters, Thongs, Hosiery, Leg warmers, Loungewear, Maternity clothes, Coveralls,
+    Hi-vis vest, Moccasins, Espadrilles, Brogues, Plimsolls, Uggs, Converse, Footwear, Beret,
+    Fedora, Fascinator, Snood, Necktie, Belt buckle, Pendant, Anklet, Bangles
   `,
 };

@@ -16,6 +16,10 @@ export const DELI = {
     Houmous, Tzatziki, Taramasalata, Baba ganoush, Pico de gallo, Spinach dip, Pimento cheese,
     Falafel, Dolmas, Tabbouleh, Pasta salad, Macaroni salad, Egg salad, Chicken salad, Tuna salad,
     Kimchi, Fresh pasta, Sausage rolls, Pork pies, Scotch eggs, Pasties, Samosas, Empanadas,
-    Tamales, Ready meals, Lunchables, Party platter
+    Tamales, Ready meals, Lunchables, Party platter,
+
+    Sliced chicken, Turkey slices, Ox tongue, Saucisson, Chicken wrap, Panini, Subs, Salad bar,
+    Caesar salad, Greek salad, Slaw, Onion dip, Cheese ball, Cheese board, Pakoras, Bhajis,
+    Arancini, Frittata, Knishes
   `,
 };

@@ -22,6 +22,14 @@ export const ELECTRONICS = {
     Bluetooth speaker, Amplifier, Subwoofer, Stereo, Radio 📻, Turntable, MP3 player, DVD player,
     Game console, Controller 🎮, Video games 🎮, Xbox, PlayStation, Nintendo Switch, Camcorder,
     GoPro, Camera lens, Tripod, Film, Drone, Dash cam, GPS, Sat nav, Walkie-talkies, Smart plug,
-    Security camera, AirTag
+    Security camera, AirTag,
+
+    MacBook, Chromebook, PC, Apple Watch, Fitbit, Roku, Chromecast, Fire Stick, Smart speaker,
+    Video doorbell, Network switch, Access point, Hotspot, Server, Processor, Circuit board,
+    Raspberry Pi, Thumb drive, Memory stick, Trackpad, Joystick, VR headset, Graphics tablet,
+    Laptop stand, Monitor stand, TV mount, Coaxial cable, Audio cable, Splitter, Receiver,
+    Transmitter, Satellite dish, Set-top box, Blu-ray player, CD player, Record player,
+    Voice recorder, Car stereo, Radar detector, Camera bag, Lens filter, Ring light, Gimbal,
+    Landline, Fax machine, Barcode scanner, Watch battery, Compressed air
   `,
 };

@@ -25,6 +25,14 @@ export const GARDEN = {
     Netting, Chicken wire, Fence, Fence panels, Gate, Greenhouse, Shed, Compost bin,
     Yard waste bags, Bird bath, Birdhouse, Gnome, Wind chimes, Solar lights, Patio furniture,
     Parasol, Gazebo, Pergola, Hammock, Fire pit, Grill, Barbecue, Grill brush, Briquettes,
-    Lighter fluid, Citronella candles, Chlorine, Pool chemicals
+    Lighter fluid, Citronella candles, Chlorine, Pool chemicals,
+
+    Weeder, Dibber, Aerator, Scarifier, Pruning saw, Sickle, Machete, Wood chipper, Log splitter,
+    Mower blades, Trimmer line, Riding mower, Garden cart, Kneeling pad, Plant labels, Plant ties,
+    Plant stand, Propagator, Cold frame, Cloche, Grow light, Frost cover, Soil test kit, Rain gauge,
+    Soaker hose, Hose connector, Miracle-Gro, Roundup, Moss killer, Deer repellent, Scarecrow,
+    Wildflower seeds, Bonsai, Fountain, Pond liner, Pond pump, Arbor, Awning, Shade sail,
+    Garden bench, Deck chairs, Sun lounger, Patio heater, Patio umbrella, Grill cover, Smoker,
+    Swing set, Hot tub, Paddling pool, Pool skimmer
   `,
 };

@@ -44,6 +44,18 @@ export const HARDWARE = {
 
     Engine oil, Oil filter, Antifreeze, Coolant, Brake fluid, Brake pads, Washer fluid, Screenwash,
     Wiper blades, Spark plugs, Jumper cables, Car battery, Car wax, Tires, Tyres, Tire gauge,
-    Inner tube, Ice scraper, De-icer, Ice melt
+    Inner tube, Ice scraper, De-icer, Ice melt,
+
+    Lathe, Drill press, Band saw, Table saw, Hole saw, Planer, Router bits, Rotary tool,
+    Sanding discs, Grinding wheel, Wire brush, Awl, Hand file, Torque wrench, Pry bar, Pickaxe,
+    Blowtorch, Welding rods, Tile cutter, Pipe cutter, Laser level, Carpenter's square, Plumb bob,
+    Voltage tester, Pressure gauge, Scaffolding, Hand truck, Winch, Hoist, Car jack, Work light,
+    Shop vac, Cotter pins, Threaded rod, Grommets, Bearings, Shackles, Hasp, Door closer,
+    Door frame, Garage door opener, Window screen, Window sill, Shutters, Skylight, Handrail,
+    Joists, Studs, Beams, Decking, Paneling, Veneer, Sheet metal, Plexiglass, Stucco, Asphalt,
+    Cinder blocks, Roofing felt, Downspout, Flue, Vent, Ductwork, Extractor fan, Boiler, Sump pump,
+    Garbage disposal, Bathtub, Basin, Cistern, Toilet flapper, P-trap, Couplings, Hose clamps,
+    Tubing, Flux, Electrical wire, Heat shrink, Terminals, Relay, Transformer, Motor, Inverter,
+    Solar panel, Floodlight, Motion sensor, Countertop, Spare key
   `,
 };

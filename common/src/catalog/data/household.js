@@ -48,6 +48,18 @@ export const HOUSEHOLD = {
     Mirror, Clock, Alarm clock ⏰, Vase, Picture frames 🖼️, Hangers, Clothespins, Pegs, Clothesline,
     Drying rack, Laundry basket 🧺, Hamper, Baskets, Storage bins, Boxes 📦, Trash can, Bin,
     Shoe rack, Chairs 🪑, Table, Stool, Sofa, Couch, Bed, Dresser, Wardrobe, Bookcase, Furniture,
-    Sewing kit, Needles, Thread 🧵, Safety pins
+    Sewing kit, Needles, Thread 🧵, Safety pins,
+
+    Tide, Persil, Ariel, Downy, Lenor, OxiClean, Cascade, Fairy liquid, Dettol, Domestos, Pine-Sol,
+    Brillo pads, Charmin, Andrex, Drano, Glade, Soda crystals, Deodorizer, Polish, Carpet shampoo,
+    Mop heads, Steam cleaner, Garment steamer, Dryer balls, Spray bottle, Rubbish bags,
+    Recycling bin, Wastebasket, Rat poison, Roach bait, Moisture absorber, Shelf liner,
+    Drawer organizer, Coat rack, Shoehorn, Shower caddy, Towel rack, Toilet roll holder, Soap dish,
+    Bathroom scale, Flannels, Throw blanket, Bedspread, Electric blanket, Slipcover, Headboard,
+    Nightstand, Armchair, Ottoman, Futon, Coffee table, Drapes, Candle holders, Wax melts,
+    Potpourri, Wall art, Ashtray, Spice rack, Bread bin, Canisters, Butter dish, Carafe, Decanter,
+    Saucers, Dinnerware, Cookware, Bakeware, Griddle, Steamer, Waffle maker, Bread maker,
+    Deep fryer, Mandoline, Zester, Baster, Pastry brush, Pizza cutter, Ice cream scoop, Cleaver,
+    Nutcracker, Bag clips, Serviettes, Range hood
   `,
 };

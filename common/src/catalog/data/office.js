@@ -20,6 +20,13 @@ export const OFFICE = {
     Desk, Desk organizer, Office chair, Letter opener, Paperweight, Label maker, Laminator,
     Shredder, Calculator 🧮, Protractor, Lanyard, Rubber stamp, Padded envelopes, Mailers,
     Shipping labels, Postage, Bubble wrap, Moving boxes, Stickers, Glitter, Watercolors,
-    Acrylic paint, Pipe cleaners
+    Acrylic paint, Pipe cleaners,
+
+    Ring binder, Lever arch file, Hanging folders, Clip file, Document wallet, Portfolio,
+    Page flags, Memo pad, Ledger, Receipt book, Checkbook, Invoice pad, Letterhead, Photo paper,
+    Tracing paper, Carbon paper, Laminating pouches, Binding combs, Paper cutter, Bulldog clips,
+    Ink pad, Wite-Out, Tipp-Ex, Pencil lead, Pen holder, Letter tray, Bookends, Desk pad, Desk lamp,
+    Badge holders, Chalkboard, Lectern, Magnifying glass, Geometry set, Dictionary, Textbooks,
+    Postal scale, Packing peanuts, Cash register
   `,
 };

@@ -64,6 +64,20 @@ export const PANTRY = {
     Coconut aminos, Sweet chilli sauce, Sriracha, Tabasco, Sambal, Gochujang, Harissa, Miso, Tahini,
     Tamarind, Curry paste, Curry sauce, Tikka masala sauce, Chili crisp, Liquid smoke, Chutney,
     Mango chutney, Piccalilli, Marmalade, Preserves, Strawberry jam, Compote, Lemon curd,
-    Apple butter, Almond butter, Nut butter, Chocolate spread, Marmite, Vegemite, Condiments
+    Apple butter, Almond butter, Nut butter, Chocolate spread, Marmite, Vegemite, Condiments,
+
+    Rye flour, Rice flour, Coconut flour, Cake flour, Potato starch, Wheat gluten, Besan, Atta,
+    Sago, Teff, Kasha, Groats, Wheat berries, Oat bran, Farina, Poha, Coconut sugar, Palm sugar,
+    Turbinado sugar, Sugar cubes, Erythritol, Xylitol, Simple syrup, Pomegranate molasses,
+    Malt extract, Carob, Candy melts, Marshmallow fluff, Crystallized ginger, Stem ginger, Rennet,
+    Lecithin, Guar gum, Aquafaba, Dripping, Tallow, Schmaltz, Grapeseed oil, Corn oil, Palm oil,
+    Ditalini, Gemelli, Cavatappi, Conchiglie, Manicotti, Capellini, Elbows, Spaetzle, Glass noodles,
+    Chow mein, Pad thai, Pot Noodle, Rice-A-Roni, Hamburger Helper, SpaghettiOs, Frosted Flakes,
+    Special K, Raisin bran, Froot Loops, Lucky Charms, Coco Pops, Chex, Shreddies, Grape-Nuts,
+    Ready Brek, Oxo, Bovril, Bisto, Miracle Whip, Branston pickle, Catsup, Thousand Island,
+    Buffalo sauce, Cocktail sauce, Hollandaise, Béchamel, Bolognese, Ragù, Demi-glace, Satay,
+    Peri-peri sauce, Kecap manis, Doubanjiang, Doenjang, Ajvar, Giardiniera, Shrimp paste,
+    Garlic paste, Chili con carne, Gumbo, Stew, Legumes, Pulses, Pigeon peas,
+    Textured vegetable protein
   `,
 };

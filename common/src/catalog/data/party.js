@@ -25,6 +25,11 @@ export const PARTY = {
     Gift wrap, Gift tags, Gift box, Tissue paper, Bows, Greeting card, Christmas cards,
     Wedding card, Anniversary card, Birthday present, Christmas tree 🎄, Christmas lights,
     Christmas crackers, Ornaments, Baubles, Tinsel, Wreath, Mistletoe, Advent calendar,
-    Stocking stuffers, Menorah, Easter basket, Halloween decorations, Valentines
+    Stocking stuffers, Menorah, Easter basket, Halloween decorations, Valentines,
+
+    Party decorations, Party invitations, Table confetti, Place settings, Chair covers, Yard sign,
+    Photo booth, Flower arrangements, Wedding favors, Ring pillow, Masquerade masks,
+    Temporary tattoos, Water balloons, Drinking games, Bingo, Medals, Wristbands, Caterer, Venue,
+    Photographer
   `,
 };

@@ -28,6 +28,15 @@ export const PERSONAL_CARE = {
     Cleanser, Toner, Serum, Retinol, Face cream, Eye cream, Night cream, Face mask, Exfoliator,
     Micellar water, Makeup remover, Makeup wipes, Makeup brushes, Foundation, Concealer,
     Face powder, Blush, Bronzer, Eyeliner, Eyeshadow, Eyebrow pencil, False eyelashes, Lipstick 💄,
-    Lip gloss, Lip liner, ChapStick, Setting spray, Cosmetics, Skincare
+    Lip gloss, Lip liner, ChapStick, Setting spray, Cosmetics, Skincare,
+
+    Colgate, Sensodyne, Listerine, Oral-B, Dove, Nivea, Aveeno, CeraVe, Cetaphil, Neutrogena, Olay,
+    Pantene, Head & Shoulders, Gillette, Old Spice, Tampax, Aquaphor, Water flosser, Floss picks,
+    Tongue scraper, Denture adhesive, Night guard, Facial scrub, Sheet masks, Pore strips,
+    Blotting paper, Facial roller, Makeup sponge, Makeup bag, Compact mirror, Eyelash curler,
+    BB cream, Nail buffer, Press-on nails, Cuticle cream, Acetone, Foot file, Foot powder,
+    Hair removal cream, Nose hair trimmer, Shaving brush, Hair wax, Hair serum, Hair rollers,
+    Hairpins, Hair bands, Hair extensions, Hair net, Henna, Bath sponge, Bath oil, Shea butter,
+    Tanning oil, Massager, Period pants
   `,
 };

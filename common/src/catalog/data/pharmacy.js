@@ -32,6 +32,14 @@ export const PHARMACY = {
     Hydrogen peroxide, Epsom salts, Wart remover, Lice treatment, Mosquito repellent, Syringes,
     Lancets, Test strips, Blood pressure monitor, Pulse oximeter, Pill organizer, Surgical masks,
     Reading glasses, Contacts, Contact solution, Hearing aid, Insoles, Incontinence pads, Nebulizer,
-    CPAP
+    CPAP,
+
+    Voltaren, Deep Heat, Icy Hot, Bengay, Tiger Balm, Midol, Robitussin, Theraflu, Beechams, Halls,
+    Emergen-C, Berocca, Alka-Seltzer, Pepcid, Prilosec, Gas-X, Miralax, Senna, Lactaid, Canesten,
+    Monistat, Germolene, Bonjela, Orajel, Visine, Lidocaine, Statins, Antidepressants, Enema,
+    Neti pot, Nasal strips, Eye patch, Earwax remover, Corn pads, Wound dressing, Sterile pads,
+    Tourniquet, Kinesiology tape, Back brace, Ankle support, Neck brace, Orthotics, Walking frame,
+    Commode, Catheter, Stethoscope, Glucose meter, TENS machine, Oxygen, Sharps container,
+    Pill cutter, Latex gloves, Drug test
   `,
 };

@@ -55,6 +55,12 @@ export const PRODUCE = {
 
     Fresh herbs, Fresh coriander, Flat-leaf parsley, Thai basil, Sage, Tarragon, Chervil,
     Lemongrass, Lemon balm, Lovage, Spearmint, Peppermint, Shiso, Curry leaves, Lime leaves,
-    Banana leaves, Pandan, Epazote, Tempeh, Seitan, Firm tofu, Silken tofu
+    Banana leaves, Pandan, Epazote, Tempeh, Seitan, Firm tofu, Silken tofu,
+
+    Mixed berries, Stone fruit, Pluots, Ugli fruit, Custard apples, Sapodilla, Tamarillo, Ackee,
+    Kaffir lime, Cloudberries, Loganberries, Sloes, Crab apples, Sunchokes, Cardoons,
+    Dandelion greens, Turnip greens, Water spinach, Tatsoi, Broccoflower, Calabrese, Pattypan,
+    Delicata squash, Pimientos, Anaheim peppers, Banana peppers, Fresno chiles, Shimeji, Wood ear,
+    Methi, Karela, Brinjal, Borage, Hyssop, Courgette flowers, Root vegetables, Crudités, Produce
   `,
 };

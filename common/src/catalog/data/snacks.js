@@ -23,6 +23,12 @@ export const SNACKS = {
     Toffee, Caramel, Butterscotch, Nougat, Brittle, Halva, Turkish delight, Licorice, Liquorice,
     Lollipops 🍭, Gummies, Gummy bears, Jelly beans, Wine gums, Candy canes, Cotton candy,
     Easter eggs, Peanut butter cups, M&M's, Skittles, Snickers, Kit Kat, Haribo, Maltesers,
-    Breath mints, Treats
+    Breath mints, Treats,
+
+    Tostitos, Fritos, Lay's, Ruffles, Takis, Sun Chips, Wotsits, Quavers, Hula Hoops, Monster Munch,
+    Twiglets, Chex Mix, Wheat Thins, Ryvita, Clif bars, Kind bars, Belvita, Chips Ahoy, Biscoff,
+    Rich Tea, Jammie Dodgers, Tim Tams, Twinkies, Pocky, Twix, Reese's, Hershey's, Cadbury,
+    Toblerone, Lindt, Kinder, Smarties, Starburst, Twizzlers, Mentos, Altoids, Taffy, Gumdrops,
+    Candy corn, Kettle corn, Nibbles
   `,
 };

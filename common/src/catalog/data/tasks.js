@@ -30,6 +30,15 @@ export const TASKS = {
     Dentist, Vet, Optician, Eye test, Checkup, Blood test, Flu shot, Therapy, Gym, Yoga, Run, Walk,
     Stretch, Meditate, Read, Practice piano, Volunteer, Date night, RSVP, Send invitations,
     Order the cake, Wrap presents, Book a table, Book a babysitter, Check in online, Print tickets,
-    Exchange currency, Hold the mail, Set out-of-office, Unpack
+    Exchange currency, Hold the mail, Set out-of-office, Unpack,
+
+    Schedule appointment, Make reservation, Reply to emails, Write thank-you notes, Finish project,
+    Prepare slides, Review notes, Revision, Reading, Research, Thesis, Coursework, Lecture, Lesson,
+    Class, Quiz, Project, Proposal, Application, Registration, Contract, Lease, Mortgage, Loan,
+    Insurance, Pension, Payroll, Payment, Refund, Expenses, Invoices, Accounts, Banking,
+    Subscription, Membership, Inspection, Repairs, Maintenance, Training, Rehearsal, Conference,
+    Webinar, Blog post, Website, Newsletter, Resume, Cover letter, Plumber, Electrician, Mechanic,
+    Accountant, Lawyer, Physio, Library, Church, Shopping, Packing, Filing, Painting, Mowing,
+    Washing, Swimming, Lunch, Dinner
   `,
 };

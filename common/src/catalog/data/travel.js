@@ -21,6 +21,10 @@ export const TRAVEL = {
     Mess kit, Cooler, Cool box, Thermos, Flask, Canteen, Hydration pack, Water purification tablets,
     Lantern, Headlamp, Head torch, Compass 🧭, Binoculars, Whistle, Pocket knife, Swiss Army knife,
     Multi-tool, Carabiners, Paracord, Trekking poles, Mosquito net, Bear spray, Hand warmers,
-    Emergency blanket, Picnic blanket, Beach chairs, Beach umbrella, Snorkel 🤿, Goggles, Ski pass
+    Emergency blanket, Picnic blanket, Beach chairs, Beach umbrella, Snorkel 🤿, Goggles, Ski pass,
+
+    Travel bag, Weekend bag, Messenger bag, Suitcase cover, Compression bags, Travel wallet,
+    Travel kit, Travel card, Vouchers, Permits, Directions, Camp bed, Camping gear, Fire starter,
+    Crampons, Life jacket
   `,
 };
