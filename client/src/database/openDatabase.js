@@ -3,7 +3,7 @@ import { Mutex } from 'async-mutex';
 import { failPendingAiJobs } from './aiJobs.js';
 import { RepositoryError } from './errors.js';
 import { MIGRATIONS } from './migrations/index.js';
-import { completeDeletions } from './undo.js';
+import { purgeDeletedRecords } from './undo.js';
 
 // expo-sqlite's withTransactionAsync mixes overlapping calls and its exclusive variant throws in
 // browsers, so transactions are plain statements that the mutex serializes.
@@ -100,7 +100,7 @@ export async function openDatabase(connection, { createId, getNow = Date.now }) 
   await connection.execAsync('PRAGMA journal_mode = WAL');
   await migrateSchema(connection);
   const database = createDatabase(connection, { createId, getNow });
-  await completeDeletions(database, { includeUnexpired: true });
+  await database.write((transaction) => purgeDeletedRecords(transaction));
   await failPendingAiJobs(database);
   return database;
 }

@@ -64,21 +64,23 @@ export function undoAction(database, undoToken) {
   });
 }
 
-/** Purges the soft-deleted records whose undo window has ended, or all with `includeUnexpired`. */
-export function completeDeletions(database, { now, includeUnexpired = false } = {}) {
+/** Purges the soft-deleted records whose undo window ends by `deadline`; by default, all. */
+export async function purgeDeletedRecords(transaction, deadline = Number.MAX_SAFE_INTEGER) {
+  // Lists precede items in RECORD_TYPES, so a list's items need no tombstones of their own.
+  for (const type of RECORD_TYPES) {
+    const rows = await transaction.getAll(
+      `SELECT id FROM ${RECORD_TABLES[type]} WHERE undoExpiresAt <= ?`,
+      [deadline],
+    );
+    const ids = rows.map(({ id }) => id);
+    await purgeRecords(transaction, type, ids);
+  }
+}
+
+/** Makes the deletions whose undo window has ended permanent. */
+export function completeDeletions(database, options) {
   return database.write(
-    async (transaction) => {
-      const deadline = includeUnexpired ? Number.MAX_SAFE_INTEGER : transaction.now;
-      // Lists precede items in RECORD_TYPES, so a list's items need no tombstones of their own.
-      for (const type of RECORD_TYPES) {
-        const rows = await transaction.getAll(
-          `SELECT id FROM ${RECORD_TABLES[type]} WHERE undoExpiresAt <= ?`,
-          [deadline],
-        );
-        const ids = rows.map(({ id }) => id);
-        await purgeRecords(transaction, type, ids);
-      }
-    },
-    { now },
+    (transaction) => purgeDeletedRecords(transaction, transaction.now),
+    options,
   );
 }

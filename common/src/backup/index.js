@@ -1,1 +1,4 @@
-export {};
+export { BackupError } from './BackupError.js';
+export { MAX_BACKUP_BYTES, parseBackup, serializeBackup } from './backupFormat.js';
+export { deriveRecordId } from './deriveRecordId.js';
+export { formatSpendingCsv } from './formatSpendingCsv.js';

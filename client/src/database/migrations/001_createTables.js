@@ -95,6 +95,10 @@ export const CREATE_TABLES_SQL = `
   );
   CREATE INDEX tombstones_pending ON tombstones (isPending) WHERE isPending = 1;
 
+  CREATE TABLE restored_records (
+    id TEXT PRIMARY KEY NOT NULL
+  );
+
   CREATE TABLE settings (
     key TEXT PRIMARY KEY NOT NULL,
     value TEXT NOT NULL

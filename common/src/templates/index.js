@@ -1,0 +1,1 @@
+export { LIST_TEMPLATES } from './listTemplates.js';
