@@ -6,7 +6,7 @@ const CURRENCY_SIGN = /^[a-z]{0,3}\p{Sc}[a-z]{0,2}$/u;
 const IGNORED_CHARACTERS = /[\s.,٫\p{Nd}\p{Cf}]/gu;
 
 const CURRENCY_WORDS = new Set(
-  `dollar dollars euro euros rupee rupees peso pesos yen kr kč zł ft fr lei rs rp rm tl
+  `dollar dollars euro euros rupee rupees peso pesos yen kr kč zł fr lei rs rp rm tl
   руб грн лв 円 元 원`.split(/\s+/),
 );
 
@@ -29,10 +29,10 @@ export function isOwnCurrencySymbol(text, { currency, locale } = {}) {
 
 /** Returns whether `text` is the sign, code or abbreviation of any currency. */
 export function isCurrencySymbol(text, options) {
-  const symbol = foldSymbol(text);
+  // Another currency's code must be in upper case, because "cup" and "pen" are also words.
   return (
-    isCurrencyCode(symbol.toUpperCase()) ||
-    CURRENCY_WORDS.has(symbol) ||
+    isCurrencyCode(text.trim()) ||
+    CURRENCY_WORDS.has(foldSymbol(text)) ||
     isOwnCurrencySymbol(text, options)
   );
 }

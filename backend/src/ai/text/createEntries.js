@@ -1,0 +1,46 @@
+import { LIMITS } from '@tallybag/common';
+
+import { categorizeName } from '../categories/categorizeName.js';
+
+const ELLIPSIS = '…';
+/** Low enough for Review to mark the row. */
+const OVERFLOW_CONFIDENCE = 0.3;
+
+/** Splits `text` at a word boundary into a head of at most `maxLength` and the overflow. */
+function splitAtLimit(text, maxLength) {
+  if (text.length <= maxLength) {
+    return { head: text, overflow: '' };
+  }
+  const lastIndex = maxLength - ELLIPSIS.length;
+  const spaceIndex = text.lastIndexOf(' ', lastIndex);
+  const characterIndex = text.slice(0, lastIndex).isWellFormed() ? lastIndex : lastIndex - 1;
+  const index = spaceIndex > lastIndex / 2 ? spaceIndex : characterIndex;
+  return { head: text.slice(0, index) + ELLIPSIS, overflow: text.slice(index).trim() };
+}
+
+/**
+ * Returns the entries for one parsed item: normally one. No text is dropped at a limit. The end of
+ * a long name moves to the note, and the end of a long note continues in further entries.
+ */
+export function createEntries(item, options) {
+  const { quantity = 1, unit = null, unitPriceMinor = null, priceBasis } = item;
+  const name = splitAtLimit(item.name, LIMITS.itemNameLength);
+  const noteText = [name.overflow, item.note].filter(Boolean).join(', ');
+  const note = splitAtLimit(noteText, LIMITS.noteLength);
+
+  const entry = { name: name.head, quantity, unit, categoryId: categorizeName(name.head, options) };
+  if (note.head) {
+    entry.note = note.head;
+  }
+  if (unitPriceMinor !== null) {
+    Object.assign(entry, { unitPriceMinor, priceBasis });
+  }
+  if (name.overflow || note.overflow) {
+    entry.confidence = OVERFLOW_CONFIDENCE;
+  }
+  if (!note.overflow) {
+    return [entry];
+  }
+  const continuations = createEntries({ name: note.overflow }, options);
+  return [entry, ...continuations.map((next) => ({ ...next, confidence: OVERFLOW_CONFIDENCE }))];
+}

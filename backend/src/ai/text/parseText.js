@@ -1,0 +1,32 @@
+import { createEntries } from './createEntries.js';
+import { hasName } from './matchWords.js';
+import { readChecklist } from './readChecklist.js';
+import { readIngredientItems, readLineItems } from './readLineItems.js';
+import { readLines } from './readLines.js';
+import { readTask } from './readRequest.js';
+import { readCells, readTable } from './readTable.js';
+import { selectItemLines, selectTaskLines } from './selectItemLines.js';
+
+function readTasks(lines) {
+  return selectTaskLines(lines)
+    .map((line) => ({ name: line.marker ? line.text : readTask(line.text) }))
+    .filter(({ name }) => hasName(name));
+}
+
+function readItems(lines, options) {
+  const { itemLines, isRecipe } = selectItemLines(lines);
+  const readText = isRecipe ? readIngredientItems : readLineItems;
+  return itemLines.flatMap((line) => readCells(line, options) ?? readText(line, options));
+}
+
+/**
+ * Returns the entries in a list, message, table, recipe or transcript. An entry is `{ name,
+ * quantity, unit, categoryId, note?, confidence?, unitPriceMinor?, priceBasis? }`, within LIMITS.
+ * `options` is `{ listType, locale, currency }`, all optional. On a tasks list, lines stay whole.
+ */
+export function parseText(text, options = {}) {
+  const { items: checklistItems, otherLines } = readChecklist(readLines(text), options);
+  const readOtherItems = options.listType === 'tasks' ? readTasks : readItems;
+  const otherItems = readTable(otherLines, options) ?? readOtherItems(otherLines, options);
+  return [...checklistItems, ...otherItems].flatMap((item) => createEntries(item, options));
+}

@@ -1,0 +1,174 @@
+import {
+  addQuantities,
+  findCatalogEntry,
+  formatQuantity,
+  parseItemText,
+  readCount,
+  readQuantity,
+  readUnit,
+} from '@tallybag/common';
+
+import { foldWord, hasName, splitWords } from './matchWords.js';
+import { readSpokenFraction, readSpokenNumber } from './readSpokenNumber.js';
+import {
+  CONTAINER_UNITS,
+  MEASURE_ADJECTIVES,
+  SIZE_WORDS,
+  STANDALONE_UNITS,
+} from './words/ingredientWords.js';
+
+const MAX_QUALIFIER_COUNT = 6;
+const LENGTH_UNIT = /^[ -]?(?:inch(?:es)?|in\b\.?|cm|mm|["”])(?:[ -](?:thick|long|wide))?/i;
+const MEASURE_JOINER = /^ ?(?:\/|\||or |plus |\+|and ) ?/i;
+const ADDITION_JOINER = /plus|\+|and/i;
+
+/* Each reader takes text and returns the unread text after its match, or null. */
+
+function skipAdjective(text) {
+  const [word = ''] = text.trimStart().split(' ', 1);
+  const key = foldWord(word);
+  const isAdjective = SIZE_WORDS.has(key) || MEASURE_ADJECTIVES.has(key);
+  return isAdjective ? text.trimStart().slice(word.length) : null;
+}
+
+/** Skips "2cm" or "1-inch". */
+export function skipLength(text, options) {
+  const number = readQuantity(text.replace(/^ ?(?:\/|x |by )? ?/, ''), options);
+  const unitMatch = number && LENGTH_UNIT.exec(number.rest);
+  return unitMatch ? number.rest.slice(unitMatch[0].length) : null;
+}
+
+/** Skips "400g", "14-ounce" or "/7oz". */
+function skipWeight(text, options) {
+  const number = readQuantity(text.replace(/^ ?\/? ?/, ''), options);
+  const unitMatch = number && readUnit(number.rest.replace(/^-/, ''));
+  return unitMatch?.unit.isMeasure ? unitMatch.rest : null;
+}
+
+/** Splits off what stands between a number and its unit: "2 [large 14-ounce] cans". */
+function splitQualifiers(text, options) {
+  let rest = text;
+  for (let count = 0; count < MAX_QUALIFIER_COUNT; count += 1) {
+    const nextRest = skipAdjective(rest) ?? skipLength(rest, options) ?? skipWeight(rest, options);
+    if (nextRest === null) {
+      break;
+    }
+    rest = nextRest;
+  }
+  return { qualifiers: text.slice(0, text.length - rest.length).trim(), rest };
+}
+
+/** Splits off a conversion ("/7oz"), which is dropped, or an addition ("plus 2 tbsp"). */
+function splitSecondMeasures(text, options) {
+  const notes = [];
+  let rest = text;
+  let isConversion = false;
+  for (let count = 0; count < MAX_QUALIFIER_COUNT; count += 1) {
+    const joiner = MEASURE_JOINER.exec(rest)?.[0] ?? '';
+    const number = readQuantity(rest.slice(joiner.length).trimStart(), options);
+    const unitMatch = number && readUnit(number.rest);
+    if (!unitMatch) {
+      break;
+    }
+    isConversion ||= joiner !== '' && !ADDITION_JOINER.test(joiner);
+    if (!isConversion) {
+      notes.push(rest.slice(0, rest.length - unitMatch.rest.length).trim());
+    }
+    rest = unitMatch.rest;
+  }
+  return { notes, rest };
+}
+
+/** Reads a unit that a name follows. In "2 can openers", the word is part of the name. */
+function readUnitBeforeName(text, quantity) {
+  const unitMatch = readUnit(text.replace(/^-/, ''));
+  if (!unitMatch || !hasName(unitMatch.rest)) {
+    return null;
+  }
+  const { unit, spelling, rest } = unitMatch;
+  if (/^ of /i.test(rest)) {
+    return unitMatch;
+  }
+  const isSingular = spelling.toLowerCase() === unit.name && unit.name !== unit.plural;
+  const isPartOfName =
+    (quantity === null && !STANDALONE_UNITS.has(unit.name)) ||
+    (isSingular && findCatalogEntry(text) !== null) ||
+    (isSingular && unit.name === 'pack' && quantity > 1) ||
+    (!unit.isMeasure && /^(?:,| (?:for|with|and|or|in) \D)/i.test(rest));
+  return isPartOfName ? null : unitMatch;
+}
+
+/** Reads the "and a half" of "a kilo and a half". */
+function splitSpokenFraction(text) {
+  const words = splitWords(text);
+  const fraction = readSpokenFraction(words.map(foldWord), 0);
+  return fraction
+    ? { fraction: fraction.value, rest: ` ${words.slice(fraction.endIndex).join(' ')}` }
+    : { fraction: 0, rest: text };
+}
+
+function readUnitMeasure(count, options) {
+  const { qualifiers, rest: unitText } = splitQualifiers(count.rest, options);
+  const unitMatch = readUnitBeforeName(unitText, count.quantity ?? (qualifiers ? 1 : null));
+  if (!unitMatch) {
+    return null;
+  }
+  const { fraction, rest: afterFraction } = splitSpokenFraction(unitMatch.rest);
+  const quantity = addQuantities(count.quantity ?? 1, fraction);
+  const { notes, rest } = splitSecondMeasures(afterFraction, options);
+  const unit = unitMatch.unit.name;
+
+  // In "400g tin tomatoes" the weight is the size of one container.
+  const container = unitMatch.unit.isMeasure ? readUnitBeforeName(rest, 1) : null;
+  if (container?.unit.name === container?.spelling.toLowerCase() && isContainer(container)) {
+    const size = `${formatQuantity(quantity, options)} ${unit}`;
+    return { quantity: 1, unit: container.unit.name, notes: [size], rest: container.rest };
+  }
+  return { quantity, unit, notes: [qualifiers, count.unit, ...notes], rest };
+}
+
+function isContainer(unitMatch) {
+  return CONTAINER_UNITS.has(unitMatch?.unit.name);
+}
+
+/** Returns `text` with a leading number in words replaced by its digits. */
+export function convertSpokenNumber(text, options) {
+  const words = splitWords(text);
+  const number = readSpokenNumber(words.map(foldWord));
+  if (!number || findCatalogEntry(text)) {
+    return text;
+  }
+  return [formatQuantity(number.value, options), ...words.slice(number.endIndex)].join(' ');
+}
+
+function readPlainCount(text, count, options) {
+  // Quick add knows which leading numbers belong to the name, as in "2% milk".
+  const isAmount = count.unit !== null || !parseItemText(text, options).name.startsWith(text[0]);
+  const { qualifiers, rest } = splitQualifiers(count.rest, options);
+  const isSized = count.rest.startsWith(' ') && /^\p{N}/u.test(qualifiers);
+  if (isSized) {
+    return { ...count, notes: [qualifiers], rest };
+  }
+  return isAmount ? { ...count, notes: [], rest: splitPackConversion(count, options) } : null;
+}
+
+function splitPackConversion(count, options) {
+  return count.unit === null ? count.rest : splitSecondMeasures(count.rest, options).rest;
+}
+
+/**
+ * Reads the amount at the start of an ingredient, such as "2 heaping cups of" or "half a dozen".
+ * Returns `{ quantity, unit, notes, rest }`, or null when `text` does not start with an amount.
+ */
+export function readMeasure(text, options) {
+  const digitText = convertSpokenNumber(text, options);
+  const startsWithLength = skipLength(digitText, options) !== null;
+  const count = startsWithLength ? null : readCount(digitText, options);
+  const measure =
+    readUnitMeasure(count ?? { quantity: null, unit: null, rest: digitText }, options) ??
+    (count && readPlainCount(digitText, count, options));
+  if (!measure || !hasName(measure.rest)) {
+    return null;
+  }
+  return { ...measure, rest: measure.rest.replace(/^[ ,:–-]*(?:of )?(?:an? |the )?/i, '') };
+}

@@ -1,0 +1,89 @@
+import { createPhraseSet, createWordSet } from './createWordSet.js';
+
+/* Phrases are in lower case and without apostrophes. */
+
+/** Openings that carry no item and do not by themselves make a request. */
+export const OPENING_FILLERS = createPhraseSet(`
+  please, pls, plz, hey, hi, hello, hey there, ok, okay, oh, um, uh, er, erm, hmm, so, and, also,
+  then, yes, yeah, maybe, just, actually, alexa, siri, hey google, ok google, tallybag, hey honey,
+  hi honey, babe, hun, btw, oh yeah, lets see, let me see, kindly, go ahead and, on your way home,
+  on the way home, on your way back, on the way back, when you get a chance, if you can,
+  while youre there, while youre out, can you, could you, would you, will you, can u, could u,
+  can we, can i, could we, would you mind, lets, i think, i guess, i also, we also, i have to,
+  we have to, i should, we should, i must, i gotta, i want you to, i need you to, id like you to,
+  i would like you to, i need to, we need to, need to, i want to, we want to, i would like to,
+  id like to, make sure to, make sure you, be sure to, help me
+`);
+
+/** Openings after which the rest of the sentence is a task. */
+export const REMINDER_OPENERS = createPhraseSet(`
+  remind me to, remember to, dont forget to, do not forget to, dont let me forget to
+`);
+
+/** Openings after which the rest of the sentence names items. */
+export const REQUEST_OPENERS = createPhraseSet(`
+  add, adding, put, put down, include, insert, append, write down, note down, jot down, buy,
+  buy me, buy us, buying, get, get me, get us, getting, grab, grab me, grab us, grabbing, pick up,
+  pick me up, picking up, fetch, order, reorder, purchase, bring, bring me, bring home, pack,
+  restock, stock up on, need, i need, we need, ill need, well need, youll need, you need,
+  you will need, we will need, i will need, we also need, i also need, we still need, i still need,
+  i want, we want, id like, i would like, we could use, dont forget, do not forget, remember,
+  out of, were out of, we are out of, im out of, i am out of, were almost out of,
+  we are almost out of, we ran out of, i ran out of, weve run out of, we have run out of,
+  running low on, were low on, we are low on, im low on, were running low on,
+  we are running low on, im running low on, i am running low on, were running out of,
+  we are running out of, we have no, theres no, there is no, no more
+`);
+
+export const CLOSING_FILLERS = createPhraseSet(`
+  please, pls, plz, thanks, thank you, thx, too, as well, also, for me, for us, ok, okay, today,
+  tonight, tomorrow, later, again, i think, if you can, on your way home, on the way home,
+  on your way back, on the way back, from the store, from the shop, from the supermarket,
+  at the store, at the shop, while youre there, while youre out, thats it, thats all, and, etc
+`);
+
+export const LIST_NOUNS = createWordSet(`list lists checklist wishlist groceries cart basket`);
+export const LIST_PREPOSITIONS = createWordSet(`to on onto in into`);
+export const DETERMINERS = createWordSet(`my the our a an this that your`);
+
+/** In "update my list with milk", these phrases lead from the list to its items. */
+export const LIST_CONTENT_OPENERS = createPhraseSet(`
+  with, including, containing, to include, by adding, and add, add, and put, put, that has,
+  needs, should have, should include, to have, to add
+`);
+
+/** Requests about a list that add nothing to it. */
+export const NON_ADDING_VERBS = createWordSet(`
+  remove delete erase clear cross cancel drop take show read tell what whats which is are do does
+  did how
+`);
+
+/** What people say in place of an item. */
+export const PLACEHOLDER_PHRASES = createPhraseSet(`
+  something, anything, stuff, it, this, that, these, those, them, item, items, thing, things,
+  entry, one, new item, new items, new entry, this item, that item, these items, following,
+  following items, something else, something new, one more item, one more thing, extra item
+`);
+
+/** Words that occur in sentences and not in the names of items. */
+export const SENTENCE_WORDS = createWordSet(`
+  i im ive id ill you youre youll youve u we weve he she they theyre me him them it its is isnt
+  are arent was were am be been has have had will wont would should could does doesnt dont didnt
+  cant this these those there theres what whats how why when where who because
+`);
+
+/** Whole messages that name no item. */
+export const CHATTER_PHRASES = createPhraseSet(`
+  thanks, thank you, thanks a lot, thanks so much, many thanks, thx, ty, cheers, sure, sure thing,
+  no, nope, yep, no problem, np, great, cool, perfect, sounds good, got it, done, lol, haha, bye,
+  good morning, good night, morning, sorry, x, xx, xxx, xoxo, enjoy, anything else, media omitted,
+  image omitted, all, everyone, guys, mom, mum, dad, love, dear
+`);
+
+/** What stands between two items in speech. */
+export const CONNECTOR_PHRASES = createPhraseSet(`
+  and, and also, and then, and maybe, oh and, also, then, as well as, along with, and get, and add,
+  and buy, and i need, and we need, i need, we need, i also need, we also need, comma
+`);
+
+export const HESITATION_WORDS = createWordSet(`um umm uh uhm er erm hmm`);

@@ -1,0 +1,79 @@
+import { parseItemText } from '../itemText/parseItemText.js';
+import { formatAmount, getDefaultPriceBasis, normalizeUnit } from '../itemText/units.js';
+import { LIMITS } from '../limits.js';
+import { formatMoney } from '../money/formatMoney.js';
+import { parseMoney } from '../money/parseMoney.js';
+import { parseQuantity } from '../money/quantities.js';
+import { normalizeWhitespace } from '../normalizeName.js';
+
+/*
+ * One item of a shared list is "name · amount · price", where the last two fields are optional:
+ * "Salmon · 0.35 kg · $21.00 per kg". Fields are read from the right, so a name can hold any text.
+ */
+
+export const NOTE_MARKER = '↳';
+const FIELD_SEPARATOR = ' · ';
+
+const PRICE_FIELD = /^(.+?) (each|total|per .+)$/i;
+const AMOUNT_FIELD = /^([\d.,]+)(?: (?:× )?(.+))?$/;
+
+function formatPrice({ unit, unitPriceMinor, priceBasis }, options) {
+  const price = formatMoney(unitPriceMinor, options);
+  if (priceBasis === 'total') {
+    return `${price} total`;
+  }
+  return unit ? `${price} per ${unit}` : `${price} each`;
+}
+
+/** Returns the fields of `item` as one line. `options` is `{ currency, locale }`. */
+export function formatItemLine(item, options) {
+  const name = normalizeWhitespace(item.name);
+  // An explicit "1" marks the end of a name that would otherwise be read as having an amount.
+  const isAmbiguous = name.includes('·') || parseItemText(name, options).name !== name;
+  const fields = [name];
+  if (item.quantity !== 1 || item.unit || isAmbiguous) {
+    fields.push(formatAmount(item, options));
+  }
+  if (typeof item.unitPriceMinor === 'number') {
+    fields.push(formatPrice(item, options));
+  }
+  return fields.join(FIELD_SEPARATOR);
+}
+
+function parsePriceField(field, options) {
+  const match = PRICE_FIELD.exec(field);
+  const unitPriceMinor = match && parseMoney(match[1], options);
+  if (unitPriceMinor === null || unitPriceMinor > LIMITS.amountMinor) {
+    return null;
+  }
+  return { unitPriceMinor, priceBasis: match[2].toLowerCase() === 'total' ? 'total' : 'unit' };
+}
+
+function parseAmountField(field, options) {
+  const match = AMOUNT_FIELD.exec(field);
+  const quantity = match && parseQuantity(match[1], options);
+  if (quantity === null || quantity < LIMITS.minQuantity || quantity > LIMITS.maxQuantity) {
+    return null;
+  }
+  const unit = normalizeUnit(match[2]);
+  return unit?.length > LIMITS.unitLength ? null : { quantity, unit };
+}
+
+/**
+ * Reads a line written by `formatItemLine`. A line with no fields, such as one from a notes app,
+ * is read by `parseItemText`, whose options and result this function shares.
+ */
+export function parseItemLine(line, options) {
+  const fields = normalizeWhitespace(line).split(FIELD_SEPARATOR);
+  const price = fields.length > 1 ? parsePriceField(fields[fields.length - 1], options) : null;
+  if (price) {
+    fields.pop();
+  }
+  const amount = fields.length > 1 ? parseAmountField(fields[fields.length - 1], options) : null;
+  if (!amount) {
+    return { ...parseItemText(fields.join(FIELD_SEPARATOR), options), ...price };
+  }
+  const name = fields.slice(0, -1).join(FIELD_SEPARATOR);
+  const priceBasis = getDefaultPriceBasis(amount.unit);
+  return { name, ...amount, unitPriceMinor: null, priceBasis, ...price };
+}
