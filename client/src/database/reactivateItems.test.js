@@ -1,0 +1,71 @@
+import {
+  createDatabaseWithItem,
+  createDatabaseWithList,
+  DAY_MS,
+} from '../../test/databaseFixtures.js';
+import { checkItem } from './checkItems.js';
+import { listItems } from './items.js';
+import { listPurchases } from './purchases.js';
+import { reactivateItems } from './reactivateItems.js';
+import { undoAction } from './undo.js';
+
+const MILK = { name: 'Milk', quantity: 2, unit: 'l', unitPriceMinor: 120, priceBasis: 'unit' };
+const MILK_PURCHASE = { ...MILK, currency: 'USD', categoryId: 'dairy' };
+
+test('an item that is no longer listed is added with its last amount and price', async () => {
+  const { database, list } = await createDatabaseWithList();
+
+  await reactivateItems(database, list.id, [MILK_PURCHASE]);
+
+  expect(await listItems(database, list.id)).toMatchObject([
+    { ...MILK, checked: false, source: 'reactivation' },
+  ]);
+});
+
+test('a checked row is replaced by an open row under a new id', async () => {
+  const { database, clock, list, item } = await createDatabaseWithItem({ ...MILK, note: 'Whole' });
+  await checkItem(database, item.id);
+  clock.now += 7 * DAY_MS;
+
+  await reactivateItems(database, list.id, await listPurchases(database));
+
+  const items = await listItems(database, list.id);
+  expect(items).toMatchObject([{ ...MILK, note: 'Whole', checked: false }]);
+  expect(items[0].id).not.toBe(item.id);
+});
+
+test('an open item is skipped', async () => {
+  const { database, list, item } = await createDatabaseWithItem();
+
+  const { skippedCount } = await reactivateItems(database, list.id, [MILK_PURCHASE]);
+
+  expect(skippedCount).toBe(1);
+  expect(await listItems(database, list.id)).toEqual([item]);
+});
+
+test('a repeated entry is added once', async () => {
+  const { database, list } = await createDatabaseWithList();
+
+  await reactivateItems(database, list.id, [MILK_PURCHASE, MILK_PURCHASE]);
+
+  expect(await listItems(database, list.id)).toMatchObject([{ quantity: 2 }]);
+});
+
+test('a price is not carried into another currency', async () => {
+  const { database, list } = await createDatabaseWithList({ currency: 'JPY' });
+
+  const { items } = await reactivateItems(database, list.id, [MILK_PURCHASE]);
+
+  expect(items).toMatchObject([{ quantity: 2, unitPriceMinor: null }]);
+});
+
+test('undo restores the list as it was', async () => {
+  const { database, list, item } = await createDatabaseWithItem();
+  await checkItem(database, item.id);
+  const before = await listItems(database, list.id);
+  const { undoToken } = await reactivateItems(database, list.id, [MILK_PURCHASE, { name: 'Eggs' }]);
+
+  await undoAction(database, undoToken);
+
+  expect(await listItems(database, list.id)).toEqual(before);
+});
