@@ -1,0 +1,69 @@
+import { readFileSync } from 'node:fs';
+import sharp from 'sharp';
+import { repeatWav } from '../../test/repeatWav.js';
+import { createAiEngine } from './createAiEngine.js';
+
+// "Two bananas, milk, bread, and a dozen eggs."
+const SPOKEN_LIST = readFileSync(new URL('../../test/fixtures/spokenList.wav', import.meta.url));
+const SPOKEN_LIST_SECONDS = 4.65;
+
+const engine = createAiEngine();
+afterAll(() => engine.close());
+
+function createBlankPhoto() {
+  const create = { width: 320, height: 240, channels: 3, background: 'white' };
+  return sharp({ create }).jpeg().toBuffer();
+}
+
+test('text is parsed with the given locale', async () => {
+  const entries = await engine.parseText('1,500 kg potatoes', { locale: 'de-DE' });
+
+  expect(entries).toMatchObject([{ quantity: 1.5, unit: 'kg', categoryId: 'produce' }]);
+});
+
+test('categorizeNames returns one entry per name, in order', async () => {
+  const entries = await engine.categorizeNames(['milk', 'passport', 'milk'], {});
+
+  expect(entries).toEqual([
+    { name: 'milk', quantity: 1, unit: null, categoryId: 'dairy' },
+    { name: 'passport', quantity: 1, unit: null, categoryId: 'travel' },
+    { name: 'milk', quantity: 1, unit: null, categoryId: 'dairy' },
+  ]);
+});
+
+test('a recording gives its transcript and its items', async () => {
+  const { transcript, items } = await engine.parseVoice(SPOKEN_LIST, {});
+
+  expect([transcript, items[0]]).toMatchObject([
+    expect.stringContaining('two bananas'),
+    { quantity: 2, categoryId: 'produce' },
+  ]);
+});
+
+test('every segment of a long recording is transcribed once', async () => {
+  const recording = repeatWav([SPOKEN_LIST], 4 * SPOKEN_LIST_SECONDS);
+
+  const { transcript } = await engine.parseVoice(recording, {});
+
+  expect(transcript.match(/bananas/g)).toHaveLength(4);
+});
+
+test('text does not wait for a long recording', async () => {
+  const controller = new AbortController();
+  const voicePromise = engine.parseVoice(repeatWav([SPOKEN_LIST], 120), {}, controller.signal);
+
+  const firstResult = await Promise.race([voicePromise, engine.parseText('milk', {})]);
+  controller.abort();
+
+  expect(firstResult).toMatchObject([{ categoryId: 'dairy' }]);
+});
+
+test('a blank photo gives no items', async () => {
+  expect(await engine.parsePhoto(await createBlankPhoto(), {})).toEqual([]);
+});
+
+test.each(['parsePhoto', 'parseVoice'])('%s refuses a mislabelled body', async (methodName) => {
+  const promise = engine[methodName](Buffer.from('This is plain text, not media.'), {});
+
+  await expect(promise).rejects.toMatchObject({ name: 'MediaError', code: 'invalid_media' });
+});
