@@ -51,7 +51,8 @@ export const CREATE_TABLES_SQL = `
     createdAt INTEGER NOT NULL,
     ${RECORD_COLUMNS}
   );
-  CREATE INDEX items_by_list ON items (listId, normalizedName);
+  CREATE INDEX items_by_name ON items (listId, normalizedName);
+  CREATE INDEX items_by_creation ON items (listId, createdAt);
   ${createRecordIndexes('items')}
 
   CREATE TABLE purchases (
