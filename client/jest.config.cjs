@@ -1,0 +1,41 @@
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@?expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@gorhom',
+  '@shopify',
+  'uuid',
+  'country-to-currency',
+  'react-error-boundary',
+];
+
+function createProject(platform, testMatch) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    rootDir: __dirname,
+    testMatch,
+    // Vitest runs these directories, which load in plain Node.
+    testPathIgnorePatterns: ['<rootDir>/src/(database|sync)/'],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/setUpJest.js'],
+    transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+    // Metro bundles these from source; their compiled builds contain no worklets.
+    moduleNameMapper: {
+      '^react-native-gesture-handler$': 'react-native-gesture-handler/src/index.ts',
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    createProject('ios', ['<rootDir>/src/**/*.test.js']),
+    createProject('android', ['<rootDir>/src/**/*.acceptance.test.js']),
+  ],
+};

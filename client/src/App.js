@@ -1,0 +1,72 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import * as SplashScreen from 'expo-splash-screen';
+import { useMemo, useState } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { AppThemeProvider } from './components/launch/AppThemeProvider.js';
+import { ErrorBoundary } from './components/launch/ErrorBoundary.js';
+import { DatabaseErrorView } from './components/launch/LaunchErrorViews.js';
+import { SessionProvider } from './components/account/SessionProvider.js';
+import { useLaunch } from './hooks/useLaunch.js';
+import { ServicesContext } from './hooks/useServices.js';
+import { useSetting } from './hooks/useSetting.js';
+import { i18n } from './locales/i18n.js';
+import { RootNavigator } from './navigation/RootNavigator.js';
+
+SplashScreen.preventAutoHideAsync();
+
+// SQLite works offline, and screens show their own offline state, so nothing waits for a network.
+const QUERY_DEFAULTS = {
+  queries: { networkMode: 'always', retry: false, refetchOnWindowFocus: false },
+  mutations: { networkMode: 'always' },
+};
+
+/** `services` is the app's whole access to the device and the backend: see `createServices`. */
+export function App({ services }) {
+  const [queryClient] = useState(() => new QueryClient({ defaultOptions: QUERY_DEFAULTS }));
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <I18nextProvider i18n={i18n}>
+            <QueryClientProvider client={queryClient}>
+              <LaunchGate services={services} />
+            </QueryClientProvider>
+          </I18nextProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+function LaunchGate({ services }) {
+  const { isSettled, database, retry } = useLaunch(services);
+  const openedServices = useMemo(() => ({ ...services, database }), [services, database]);
+
+  if (!isSettled) {
+    return null;
+  }
+  if (!database) {
+    return <DatabaseErrorView onRetry={retry} />;
+  }
+  return (
+    <ServicesContext value={openedServices}>
+      <ErrorBoundary>
+        <ThemedApp />
+      </ErrorBoundary>
+    </ServicesContext>
+  );
+}
+
+function ThemedApp() {
+  const [appearance] = useSetting('appearance');
+  return (
+    <AppThemeProvider appearance={appearance}>
+      <SessionProvider>
+        <RootNavigator />
+      </SessionProvider>
+    </AppThemeProvider>
+  );
+}

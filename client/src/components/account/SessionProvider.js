@@ -1,0 +1,3 @@
+export function SessionProvider({ children }) {
+  return children;
+}

@@ -1,0 +1,106 @@
+import { FlashList } from '@shopify/flash-list';
+import { calculateLineTotal } from '@tallybag/common';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
+import { SPACING } from '../../constants/theme.js';
+import { useColors } from '../../hooks/useColors.js';
+import { useFormatters } from '../../hooks/useFormatters.js';
+import { Text } from '../common/Text.js';
+import { Touchable } from '../common/Touchable.js';
+
+const ROW_HEIGHT = 44;
+// The title, totals, display, keypad and button, with room for the safe areas.
+const OTHER_CONTENT_HEIGHT = 670;
+// Half a row shows that the list scrolls.
+const MIN_VISIBLE_ROW_COUNT = 1.5;
+
+export function CalculatorItems({ items, currency, selectedItemId, onSelect }) {
+  const { t } = useTranslation('calculator');
+  const listRef = useRef(null);
+  const [isLoaded, setIsLoaded] = useState(false);
+  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const rowHeight = ROW_HEIGHT * fontScale;
+  const availableHeight = Math.max(
+    MIN_VISIBLE_ROW_COUNT * rowHeight,
+    windowHeight - OTHER_CONTENT_HEIGHT,
+  );
+  const selectedIndex = items.findIndex((item) => item.id === selectedItemId);
+
+  useEffect(() => {
+    if (isLoaded && selectedIndex >= 0) {
+      listRef.current.scrollToIndex({ index: selectedIndex, viewPosition: 0.5 });
+    }
+  }, [isLoaded, selectedIndex]);
+
+  return (
+    <View
+      role="radiogroup"
+      aria-label={t('selectItem')}
+      style={{ height: Math.min(items.length * rowHeight, availableHeight) }}
+    >
+      <FlashList
+        ref={listRef}
+        data={items}
+        keyExtractor={(item) => item.id}
+        renderScrollComponent={ScrollView}
+        nestedScrollEnabled
+        onLoad={() => setIsLoaded(true)}
+        renderItem={({ item }) => (
+          <CalculatorRow
+            item={item}
+            currency={currency}
+            isSelected={item.id === selectedItemId}
+            onPress={() => onSelect(item.id)}
+          />
+        )}
+      />
+    </View>
+  );
+}
+
+function CalculatorRow({ item, currency, isSelected, onPress }) {
+  const { t } = useTranslation('calculator');
+  const colors = useColors();
+  const { formatMoney, formatAmount, formatPricedAmount } = useFormatters(currency);
+  const lineTotalMinor = calculateLineTotal(item);
+  const amount =
+    lineTotalMinor === null ? `${formatAmount(item)} × ${t('noPrice')}` : formatPricedAmount(item);
+  const total = lineTotalMinor === null ? null : formatMoney(lineTotalMinor);
+  return (
+    <Touchable
+      role="radio"
+      aria-label={[item.name, amount, total].filter(Boolean).join(', ')}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[styles.row, isSelected && { backgroundColor: colors.primaryContainer }]}
+    >
+      <Text numberOfLines={1} style={styles.name}>
+        {item.name}
+      </Text>
+      <Text variant="caption" color="textSecondary" isNumeric>
+        {amount}
+      </Text>
+      <Text variant="button" isNumeric style={styles.total}>
+        {total ?? '–'}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: ROW_HEIGHT,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.sm,
+    paddingHorizontal: 10,
+    borderRadius: 14,
+  },
+  name: { flexGrow: 1, flexBasis: 80 },
+  total: { minWidth: 60, textAlign: 'right' },
+});

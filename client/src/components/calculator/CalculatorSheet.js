@@ -1,0 +1,106 @@
+import { calculateTotals } from '@tallybag/common';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { RADIUS, SPACING } from '../../constants/theme.js';
+import { useCalculator } from '../../hooks/useCalculator.js';
+import { useColors } from '../../hooks/useColors.js';
+import { useFormatters } from '../../hooks/useFormatters.js';
+import { Button } from '../common/Button.js';
+import { IconButton } from '../common/IconButton.js';
+import { Sheet, SheetTitle } from '../common/Sheet.js';
+import { Text } from '../common/Text.js';
+import { CalculatorDisplay } from './CalculatorDisplay.js';
+import { CalculatorItems } from './CalculatorItems.js';
+import { Keypad } from './Keypad.js';
+
+export function CalculatorSheet({ isOpen, onClose, ...props }) {
+  const { t } = useTranslation('calculator');
+  return (
+    // Dragging the sheet would compete with scrolling its items.
+    <Sheet isOpen={isOpen} onClose={onClose} isDraggable={false} label={t('title')}>
+      <SheetTitle
+        title={t('title')}
+        trailing={
+          <IconButton
+            icon="close"
+            label={t('common:done')}
+            background="surfaceVariant"
+            size={40}
+            onPress={onClose}
+          />
+        }
+      />
+      <Calculator {...props} />
+    </Sheet>
+  );
+}
+
+function Calculator({ list, items, initialItemId }) {
+  const { t } = useTranslation('calculator');
+  const { formatMoney } = useFormatters(list.currency);
+  const calculator = useCalculator({ list, items, initialItemId });
+  const { spentMinor, totalMinor } = calculateTotals(items);
+
+  return (
+    <View style={styles.calculator}>
+      {items.length === 0 ? (
+        <Text variant="paragraph" color="textSecondary">
+          {t('noItems')}
+        </Text>
+      ) : (
+        <>
+          <CalculatorItems
+            items={items}
+            currency={list.currency}
+            selectedItemId={calculator.draft?.id}
+            onSelect={calculator.selectItem}
+          />
+          <View style={styles.totals}>
+            <Total label={t('checked')} amount={formatMoney(spentMinor)} />
+            <Total label={t('allItems')} amount={formatMoney(totalMinor)} />
+          </View>
+        </>
+      )}
+      <CalculatorDisplay
+        calculator={calculator}
+        currency={list.currency}
+        hasItems={items.length > 0}
+      />
+      <Keypad onPressKey={calculator.pressKey} onSubmit={calculator.applyPrice} />
+      <Button
+        label={t('apply')}
+        isDisabled={!calculator.canApply}
+        onPress={calculator.applyPrice}
+      />
+    </View>
+  );
+}
+
+function Total({ label, amount }) {
+  const colors = useColors();
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${label}, ${amount}`}
+      style={[styles.total, { backgroundColor: colors.surfaceVariant }]}
+    >
+      <Text variant="caption" color="textSecondary">
+        {label}
+      </Text>
+      <Text isNumeric>{amount}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  calculator: { gap: SPACING.sm },
+  totals: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  total: {
+    flexGrow: 1,
+    minWidth: '45%',
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.control,
+  },
+});

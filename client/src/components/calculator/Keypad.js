@@ -1,0 +1,103 @@
+import { getDecimalSeparator } from '@tallybag/common';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { RADIUS, SIZES, SPACING } from '../../constants/theme.js';
+import { useBrowserKeys } from '../../hooks/useBrowserKeys.js';
+import { useColors } from '../../hooks/useColors.js';
+import { useLocale } from '../../hooks/useLocale.js';
+import { Icon } from '../common/Icon.js';
+import { Text } from '../common/Text.js';
+import { Touchable } from '../common/Touchable.js';
+
+const KEY_ROWS = [
+  ['clear', '%', 'backspace', '÷'],
+  ['7', '8', '9', '×'],
+  ['4', '5', '6', '−'],
+  ['1', '2', '3', '+'],
+  ['00', '0', '.', '='],
+];
+const OPERATOR_KEYS = KEY_ROWS.map((keys) => keys.at(-1));
+
+const KEY_NAMES = {
+  clear: 'clear',
+  backspace: 'backspace',
+  '%': 'percent',
+  '÷': 'divide',
+  '×': 'multiply',
+  '−': 'subtract',
+  '+': 'add',
+  '=': 'equals',
+  '.': 'decimal',
+};
+
+const KEYBOARD_ALIASES = {
+  Backspace: 'backspace',
+  Delete: 'clear',
+  '/': '÷',
+  '*': '×',
+  '-': '−',
+  ',': '.',
+};
+
+export function Keypad({ onPressKey, onSubmit }) {
+  useBrowserKeys((event) => {
+    const key = KEYBOARD_ALIASES[event.key] ?? event.key;
+    if (KEY_ROWS.flat().includes(key) && !event.ctrlKey && !event.metaKey) {
+      event.preventDefault();
+      // Moving focus off the last clicked control lets Enter apply instead of pressing it again.
+      document.activeElement.blur();
+      onPressKey(key);
+    } else if (key === 'Enter' && event.target === document.body) {
+      onSubmit();
+    }
+  });
+
+  return (
+    <View style={styles.keypad}>
+      {KEY_ROWS.map((keys) => (
+        <View key={keys[0]} style={styles.row}>
+          {keys.map((key) => (
+            <Key key={key} value={key} onPress={() => onPressKey(key)} />
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function Key({ value, onPress }) {
+  const { t } = useTranslation('calculator');
+  const colors = useColors();
+  const symbols = { clear: 'C', '.': getDecimalSeparator(useLocale()) };
+  const isOperator = OPERATOR_KEYS.includes(value);
+  return (
+    <Touchable
+      aria-label={KEY_NAMES[value] ? t(`keys.${KEY_NAMES[value]}`) : value}
+      onPress={onPress}
+      style={[
+        styles.key,
+        { backgroundColor: isOperator ? colors.primaryContainer : colors.surfaceVariant },
+      ]}
+    >
+      {value === 'backspace' ? (
+        <Icon name="backspace-outline" size={24} color="text" />
+      ) : (
+        <Text variant="headline" color={isOperator ? 'primary' : 'text'}>
+          {symbols[value] ?? value}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  keypad: { gap: SPACING.sm },
+  row: { flexDirection: 'row', gap: SPACING.sm },
+  key: {
+    flex: 1,
+    minHeight: SIZES.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.control,
+  },
+});

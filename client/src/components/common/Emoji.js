@@ -1,0 +1,34 @@
+import { Image } from 'expo-image';
+import { StyleSheet, View } from 'react-native';
+import { CATEGORY_ICONS } from '../../constants/categoryIcons.js';
+import { EMOJI_IMAGES } from '../../constants/emojiImages.js';
+import { useColors } from '../../hooks/useColors.js';
+
+/** A decorative illustration. `emoji` is a key of `EMOJI_IMAGES`. */
+export function Emoji({ emoji, size = 28, style }) {
+  const source = EMOJI_IMAGES[emoji] ?? EMOJI_IMAGES[CATEGORY_ICONS.other];
+  return (
+    <View aria-hidden style={style}>
+      <Image source={source} style={{ width: size, height: size }} accessibilityLabel="" />
+    </View>
+  );
+}
+
+/** An emoji on a rounded square. `color` is a colour token. */
+export function EmojiTile({ emoji, color = 'primaryContainer', size = 52 }) {
+  const colors = useColors();
+  return (
+    <View
+      style={[
+        styles.tile,
+        { width: size, height: size, borderRadius: size * 0.3, backgroundColor: colors[color] },
+      ]}
+    >
+      <Emoji emoji={emoji} size={size * 0.66} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { alignItems: 'center', justifyContent: 'center' },
+});

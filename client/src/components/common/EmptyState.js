@@ -1,0 +1,55 @@
+import { StyleSheet, View } from 'react-native';
+import { RADIUS, SPACING } from '../../constants/theme.js';
+import { useColors } from '../../hooks/useColors.js';
+import { Emoji } from './Emoji.js';
+import { Text } from './Text.js';
+
+/** An illustration of one to three `emojis`, a title, a message and the next step as children. */
+export function EmptyState({ emojis, title, message, children }) {
+  const colors = useColors();
+  const [mainEmoji, leftEmoji, rightEmoji] = emojis;
+  return (
+    <View style={styles.container}>
+      <View
+        style={[
+          styles.circle,
+          { backgroundColor: colors.surface, borderColor: colors.primaryContainer },
+        ]}
+      >
+        <Emoji emoji={mainEmoji} size={104} />
+        {leftEmoji && <Emoji emoji={leftEmoji} size={50} style={styles.leftEmoji} />}
+        {rightEmoji && <Emoji emoji={rightEmoji} size={50} style={styles.rightEmoji} />}
+      </View>
+      <Text role="heading" variant="headline" isCentered style={styles.text}>
+        {title}
+      </Text>
+      <Text variant="paragraph" color="textSecondary" isCentered style={styles.text}>
+        {message}
+      </Text>
+      {children && <View style={styles.actions}>{children}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.xl,
+  },
+  circle: {
+    width: 200,
+    height: 200,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: SPACING.md,
+    borderWidth: 16,
+    borderRadius: RADIUS.full,
+  },
+  leftEmoji: { position: 'absolute', top: 6, left: -24, transform: [{ rotate: '-12deg' }] },
+  rightEmoji: { position: 'absolute', bottom: 6, right: -24, transform: [{ rotate: '12deg' }] },
+  text: { flexShrink: 0, maxWidth: 340 },
+  actions: { alignSelf: 'stretch', alignItems: 'center', gap: SPACING.sm, marginTop: SPACING.md },
+});

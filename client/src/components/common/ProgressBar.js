@@ -1,0 +1,24 @@
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { RADIUS } from '../../constants/theme.js';
+import { useColors } from '../../hooks/useColors.js';
+
+/** A decorative bar: the text beside it carries the meaning. The colours are tokens. */
+export function ProgressBar({ fraction, color = 'primaryFill', trackColor = 'divider', testID }) {
+  const colors = useColors();
+  const percent = Math.min(1, Math.max(0, fraction)) * 100;
+  const widthStyle = useAnimatedStyle(() => ({ width: withTiming(`${percent}%`) }));
+  return (
+    <View aria-hidden style={[styles.track, { backgroundColor: colors[trackColor] }]}>
+      <Animated.View
+        testID={testID}
+        style={[styles.fill, { backgroundColor: colors[color] }, widthStyle]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { height: 8, overflow: 'hidden', borderRadius: RADIUS.full },
+  fill: { height: '100%', borderRadius: RADIUS.full },
+});

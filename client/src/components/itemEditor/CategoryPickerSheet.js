@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { useCategories } from '../../hooks/useCategories.js';
+import { OptionRow } from '../common/OptionRow.js';
+import { RowList } from '../common/Row.js';
+import { Sheet, SheetTitle } from '../common/Sheet.js';
+
+export function CategoryPickerSheet({ isOpen, onClose, value, onChange }) {
+  const { t } = useTranslation('items');
+  const { categories } = useCategories();
+
+  function selectCategory(categoryId) {
+    onClose();
+    onChange(categoryId);
+  }
+
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} label={t('editor.category')}>
+      <SheetTitle title={t('editor.category')} />
+      <RowList role="radiogroup" aria-label={t('editor.category')}>
+        {categories.map(({ id, label, icon }) => (
+          <OptionRow
+            key={id}
+            emoji={icon}
+            title={label}
+            isSelected={id === value}
+            onPress={() => selectCategory(id)}
+          />
+        ))}
+      </RowList>
+    </Sheet>
+  );
+}

@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/theme.js';
+import { Chip } from '../common/Chip.js';
+import { EmptyState } from '../common/EmptyState.js';
+
+const ILLUSTRATIONS = {
+  shopping: ['🛒', '🥑', '🥖'],
+  travel: ['🧳', '🕶️', '🎫'],
+  event: ['🎉', '🎈', '🎁'],
+  tasks: ['✅', '📞', '🧺'],
+};
+
+const STARTER_ITEMS = {
+  shopping: { milk: '🥛', bread: '🍞', eggs: '🥚', bananas: '🍌', coffee: '☕' },
+  travel: { passport: '🛂', phoneCharger: '🔌', toothbrush: '🪥', sunscreen: '🧴', socks: '🧦' },
+  event: { balloons: '🎈', cake: '🎂', drinks: '🥤', snacks: '🍿', ice: '🧊' },
+  tasks: { laundry: '🧺', bills: '🧾', dentist: '📞', plants: '🌱' },
+};
+
+export function EmptyList({ listType, onAdd }) {
+  const { t } = useTranslation('lists');
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <EmptyState
+        emojis={ILLUSTRATIONS[listType]}
+        title={t('detail.emptyTitle')}
+        message={t('detail.emptyMessage')}
+      >
+        <View style={styles.chips}>
+          {Object.entries(STARTER_ITEMS[listType]).map(([key, emoji]) => {
+            const name = t(`starters.${key}`);
+            return <Chip key={key} emoji={emoji} label={name} onPress={() => onAdd({ name })} />;
+          })}
+        </View>
+      </EmptyState>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: SPACING.lg },
+  chips: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+  },
+});

@@ -1,0 +1,135 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useKeepScreenOn } from '../../hooks/useKeepScreenOn.js';
+import { useItems, useList } from '../../hooks/useLists.js';
+import { useItemActions } from '../../hooks/useItemActions.js';
+import { useProAccess } from '../../hooks/useProAccess.js';
+import { useQuickAdd } from '../../hooks/useQuickAdd.js';
+import { useSheet } from '../../hooks/useSheet.js';
+import { CalculatorSheet } from '../calculator/CalculatorSheet.js';
+import { IconButton } from '../common/IconButton.js';
+import { Pane } from '../common/Screen.js';
+import { ScreenHeader } from '../common/ScreenHeader.js';
+import { ReactivationSheet } from '../history/ReactivationSheet.js';
+import { ItemEditorSheet } from '../itemEditor/ItemEditorSheet.js';
+import { ListAccessNotice } from '../sharing/ListAccessNotice.js';
+import { SyncIndicator } from '../sync/SyncIndicator.js';
+import { EmptyList } from './EmptyList.js';
+import { ItemList } from './ItemList.js';
+import { MissingListPane } from './MissingListPane.js';
+import { QuickActionsSheet } from './QuickActionsSheet.js';
+import { QuickAddField } from './QuickAddField.js';
+import { SuggestionPanel } from './SuggestionPanel.js';
+
+/** One list, on its own screen or beside Home. `dismissal` is as in `ScreenHeader`. */
+export function ListPane({ listId, dismissal, style }) {
+  const list = useList(listId);
+  const items = useItems(listId);
+
+  if (list === null) {
+    return <MissingListPane style={style} />;
+  }
+  if (!list || !items) {
+    return <Pane style={style} />;
+  }
+  return <LoadedListPane list={list} items={items} dismissal={dismissal} style={style} />;
+}
+
+function LoadedListPane({ list, items, dismissal, style }) {
+  const { t } = useTranslation('lists');
+  const { requirePro } = useProAccess();
+  const quickAdd = useQuickAdd(list);
+  const { toggleItem, deleteItem } = useItemActions(list);
+  const actionsSheet = useSheet();
+  const calculatorSheet = useSheet();
+  const editorSheet = useSheet();
+  const reactivationSheet = useSheet();
+  useKeepScreenOn();
+
+  const isTyping = quickAdd.entry !== null;
+  const openReactivation = () => requirePro('restock', () => reactivationSheet.open());
+
+  const header = (
+    <>
+      <ScreenHeader title={list.name} dismissal={dismissal}>
+        <IconButton
+          icon="bulb-outline"
+          label={t('detail.reactivateLabel')}
+          onPress={openReactivation}
+        />
+        <IconButton
+          icon="ellipsis-horizontal"
+          label={t('detail.quickActions')}
+          onPress={() => actionsSheet.open()}
+        />
+      </ScreenHeader>
+      <SyncIndicator />
+      <ListAccessNotice list={list} />
+    </>
+  );
+
+  return (
+    <Pane
+      header={header}
+      footer={<QuickAddField list={list} quickAdd={quickAdd} />}
+      isScrollable={false}
+      style={style}
+    >
+      {/* The rows stay mounted under the suggestions, which keeps their scroll position. */}
+      <View
+        aria-hidden={isTyping}
+        inert={isTyping}
+        collapsable={false}
+        style={[styles.rows, isTyping && styles.hidden]}
+      >
+        {items.length === 0 ? (
+          <EmptyList listType={list.type} onAdd={quickAdd.addSuggestion} />
+        ) : (
+          <ItemList
+            list={list}
+            items={items}
+            revealedItemId={quickAdd.addedItemId}
+            onToggle={toggleItem}
+            onEdit={editorSheet.open}
+            onDelete={deleteItem}
+            onOpenCalculator={calculatorSheet.open}
+          />
+        )}
+      </View>
+      {isTyping && <SuggestionPanel list={list} items={items} quickAdd={quickAdd} />}
+
+      <QuickActionsSheet
+        list={list}
+        items={items}
+        isOpen={actionsSheet.isOpen}
+        onClose={actionsSheet.close}
+        onReactivate={openReactivation}
+      />
+      <CalculatorSheet
+        list={list}
+        items={items}
+        initialItemId={calculatorSheet.value}
+        isOpen={calculatorSheet.isOpen}
+        onClose={calculatorSheet.close}
+      />
+      <ItemEditorSheet
+        list={list}
+        item={editorSheet.value}
+        isOpen={editorSheet.isOpen}
+        onClose={editorSheet.close}
+        onDelete={deleteItem}
+      />
+      <ReactivationSheet
+        list={list}
+        items={items}
+        isOpen={reactivationSheet.isOpen}
+        onClose={reactivationSheet.close}
+      />
+    </Pane>
+  );
+}
+
+const styles = StyleSheet.create({
+  rows: { flex: 1 },
+  hidden: { opacity: 0, pointerEvents: 'none' },
+});

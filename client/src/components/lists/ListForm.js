@@ -1,0 +1,119 @@
+import {
+  convertFaceValue,
+  convertToMinorUnits,
+  formatMoney,
+  getCurrencyName,
+} from '@tallybag/common';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PRICED_LIST_TYPES } from '../../constants/listTypes.js';
+import { useListForm } from '../../hooks/forms/useListForm.js';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
+import { useLocale } from '../../hooks/useLocale.js';
+import { useOpenList } from '../../hooks/useOpenList.js';
+import { useSheet } from '../../hooks/useSheet.js';
+import { Button } from '../common/Button.js';
+import { Card } from '../common/Card.js';
+import { DiscardSheet } from '../common/ConfirmSheet.js';
+import { FormField } from '../common/FormField.js';
+import { Notice } from '../common/Notice.js';
+import { PickerField } from '../common/PickerField.js';
+import { Screen } from '../common/Screen.js';
+import { ScreenHeader } from '../common/ScreenHeader.js';
+import { CurrencyPickerSheet } from './CurrencyPickerSheet.js';
+import { ListTypePicker } from './ListTypePicker.js';
+
+const EXAMPLE_AMOUNT = '12.50';
+
+/** Edits `list`, or creates a list without one. */
+export function ListForm({ list }) {
+  const { t } = useTranslation('lists');
+  const openList = useOpenList();
+  const currencySheet = useSheet();
+  const [isBudgetRequested, setIsBudgetRequested] = useState(false);
+  const form = useListForm({ list, onSaved: handleSaved });
+  const discardGuard = useDiscardGuard(form.isDirty);
+  const { type, currency, budgetMinor: budgetText } = form.fields;
+  const isBudgetVisible =
+    isBudgetRequested || budgetText !== '' || PRICED_LIST_TYPES.includes(type);
+
+  function handleSaved(savedList) {
+    discardGuard.allowRemoval();
+    openList(savedList.id);
+  }
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader title={t(list ? 'editor.editTitle' : 'editor.newTitle')} dismissal="close" />
+      }
+      footer={<Button label={t('common:save')} isLoading={form.isSaving} onPress={form.submit} />}
+    >
+      <Card>
+        <FormField
+          control={form.control}
+          name="name"
+          label={t('editor.name')}
+          autoFocus={!list}
+          returnKeyType="done"
+          onSubmitEditing={form.submit}
+        />
+        <ListTypePicker value={type} onChange={form.changeType} />
+
+        {isBudgetVisible ? (
+          <FormField
+            control={form.control}
+            name="budgetMinor"
+            label={t('editor.budget')}
+            inputMode="decimal"
+            autoFocus={isBudgetRequested}
+            onChangeText={() => setIsBudgetRequested(true)}
+            onSubmitEditing={form.submit}
+          />
+        ) : (
+          <Button
+            icon="add"
+            label={t('editor.addBudget')}
+            variant="tonal"
+            onPress={() => setIsBudgetRequested(true)}
+          />
+        )}
+        <PickerField
+          label={t('editor.currency')}
+          value={`${currency} · ${getCurrencyName(currency)}`}
+          onPress={() => currencySheet.open()}
+        />
+      </Card>
+      {list && currency !== list.currency && (
+        <CurrencyChangeNotice fromCurrency={list.currency} toCurrency={currency} />
+      )}
+      <CurrencyPickerSheet
+        isOpen={currencySheet.isOpen}
+        onClose={currencySheet.close}
+        value={currency}
+        onChange={form.changeCurrency}
+      />
+      <DiscardSheet {...discardGuard.sheetProps} />
+    </Screen>
+  );
+}
+
+function CurrencyChangeNotice({ fromCurrency, toCurrency }) {
+  const { t } = useTranslation('lists');
+  const locale = useLocale();
+  const exampleMinor = convertToMinorUnits(EXAMPLE_AMOUNT, fromCurrency);
+  const before = formatMoney(exampleMinor, { currency: fromCurrency, locale });
+  const after = formatMoney(convertFaceValue(exampleMinor, { fromCurrency, toCurrency }), {
+    currency: toCurrency,
+    locale,
+  });
+  return (
+    <Notice
+      role="alert"
+      tone="warning"
+      icon="swap-horizontal"
+      title={t('editor.currencyChangeTitle')}
+      message={t('editor.currencyChangeMessage', { before, after })}
+    />
+  );
+}

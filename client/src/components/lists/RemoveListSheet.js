@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+import { useDeleteList } from '../../hooks/useListActions.js';
+import { ConfirmSheet } from '../common/ConfirmSheet.js';
+import { LeaveListSheet } from '../sharing/LeaveListSheet.js';
+
+/** Confirms deleting a list, or leaving it when the user is a guest. `list` is a list summary. */
+export function RemoveListSheet({ list, isOpen, onClose }) {
+  const { t } = useTranslation('lists');
+  const deleteList = useDeleteList();
+
+  if (list.role === 'guest') {
+    return <LeaveListSheet list={list} isOpen={isOpen} onClose={onClose} />;
+  }
+  return (
+    <ConfirmSheet
+      isOpen={isOpen}
+      onClose={onClose}
+      onConfirm={() => deleteList(list)}
+      emoji="🗑️"
+      title={t('delete.title', { name: list.name })}
+      message={t('delete.message', { count: list.itemCount })}
+      confirmLabel={t('delete.confirm')}
+      isDestructive
+    />
+  );
+}

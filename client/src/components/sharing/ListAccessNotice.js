@@ -1,0 +1,3 @@
+export function ListAccessNotice() {
+  return null;
+}

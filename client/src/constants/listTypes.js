@@ -1,0 +1,10 @@
+/** The emoji and tile colour token of each list type. */
+export const LIST_TYPE_ICONS = {
+  shopping: { emoji: '🛒', color: 'primaryContainer' },
+  travel: { emoji: '🧳', color: 'aiContainer' },
+  event: { emoji: '🎉', color: 'warningContainer' },
+  tasks: { emoji: '✅', color: 'primaryContainer' },
+};
+
+/** The list types that show a budget field and prices by default. */
+export const PRICED_LIST_TYPES = ['shopping', 'event'];

@@ -1,0 +1,83 @@
+import {
+  amountMinorSchema,
+  formatMoney,
+  formatMoneyInput,
+  formatQuantity,
+  LIMITS,
+  parseMoney,
+  parseQuantity,
+  quantitySchema,
+} from '@tallybag/common';
+import { z } from 'zod';
+
+// These wrap the shared storage schemas with parsing of typed text and messages for users.
+// Each takes a context of `{ t, locale, currency }`.
+
+const EXAMPLE_AMOUNT_MINOR = 1250;
+
+/** Applies `storageSchema` to the field's value and reports a failure as `getMessage(issue, value)`. */
+function validateWith(storageSchema, getMessage) {
+  return z.unknown().transform((value, context) => {
+    const result = storageSchema.safeParse(value);
+    if (result.success) {
+      return result.data;
+    }
+    context.addIssue({ code: 'custom', message: getMessage(result.error.issues[0], value) });
+    return z.NEVER;
+  });
+}
+
+export function createTextField(storageSchema, { t }) {
+  return validateWith(storageSchema, (issue, text) => {
+    if (issue.code === 'too_small') {
+      return t('items:validation.nameRequired');
+    }
+    if (issue.code === 'too_big') {
+      return t('items:validation.tooLong', { limit: issue.maximum, length: text.trim().length });
+    }
+    return t('items:validation.unsupportedCharacter');
+  });
+}
+
+export function createQuantityValue({ t, locale }) {
+  return validateWith(quantitySchema, () =>
+    t('items:validation.quantity', {
+      min: formatQuantity(LIMITS.minQuantity, { locale }),
+      max: LIMITS.maxQuantity.toLocaleString(locale),
+    }),
+  );
+}
+
+export function createQuantityField(context) {
+  return z.preprocess((text) => parseQuantity(text, context), createQuantityValue(context));
+}
+
+/** Accepts minor units, or null for no amount. */
+export function createAmountValue({ t, locale, currency }) {
+  return validateWith(amountMinorSchema.nullable(), (issue) =>
+    issue.code === 'too_big'
+      ? t('items:validation.amountTooLarge', {
+          max: formatMoney(LIMITS.amountMinor, { currency, locale }),
+        })
+      : t('items:validation.amount', {
+          example: formatMoneyInput(EXAMPLE_AMOUNT_MINOR, { currency, locale }),
+        }),
+  );
+}
+
+/** Blank text is no amount; unreadable text is an error. */
+export function createAmountField(context) {
+  const parseAmount = (text) => (text.trim() ? (parseMoney(text, context) ?? NaN) : null);
+  return z.preprocess(parseAmount, createAmountValue(context));
+}
+
+export function formatAmountField(amountMinor, context) {
+  return amountMinor === null ? '' : formatMoneyInput(amountMinor, context);
+}
+
+/** Returns the entries of `values` that differ from `original`, so that other devices' edits survive. */
+export function pickChangedValues(values, original) {
+  return Object.fromEntries(
+    Object.entries(values).filter(([field, value]) => value !== original[field]),
+  );
+}

@@ -1,0 +1,94 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  convertFaceValue,
+  currencySchema,
+  listNameSchema,
+  listTypeSchema,
+  parseMoney,
+} from '@tallybag/common';
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { createList, updateList } from '../../database/lists.js';
+import { useDatabaseMutation } from '../useDatabaseMutation.js';
+import { useDefaultCurrency } from '../useDefaultCurrency.js';
+import { useListCreation } from '../useListLimit.js';
+import { useLocale } from '../useLocale.js';
+import {
+  createAmountField,
+  createTextField,
+  formatAmountField,
+  pickChangedValues,
+} from './fieldSchemas.js';
+
+function createListFormSchema(context) {
+  return z.object({
+    name: createTextField(listNameSchema, context),
+    type: listTypeSchema,
+    budgetMinor: createAmountField(context),
+    currency: currencySchema,
+  });
+}
+
+/** The list editor's form: edits `list`, or creates a list without one. */
+export function useListForm({ list, onSaved }) {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const defaultCurrency = useDefaultCurrency();
+  const [original] = useState(
+    list ?? { name: '', type: 'shopping', budgetMinor: null, currency: defaultCurrency },
+  );
+  const { control, handleSubmit, setValue, formState } = useForm({
+    resolver: (values, ...rest) =>
+      zodResolver(createListFormSchema({ t, locale, currency: values.currency }))(values, ...rest),
+    defaultValues: {
+      name: original.name,
+      type: original.type,
+      budgetMinor: formatAmountField(original.budgetMinor, { locale, currency: original.currency }),
+      currency: original.currency,
+    },
+  });
+  const fields = useWatch({ control });
+  const changeField = (name, value) => setValue(name, value, { shouldDirty: true });
+
+  const creation = useListCreation(createList, { onSuccess: onSaved });
+  const update = useDatabaseMutation(
+    (database, changes) => updateList(database, list.id, changes),
+    { onSuccess: onSaved },
+  );
+
+  function changeCurrency(currency) {
+    const budgetMinor = parseMoney(fields.budgetMinor, { locale, currency: fields.currency });
+    if (budgetMinor !== null) {
+      const convertedMinor = convertFaceValue(budgetMinor, {
+        fromCurrency: fields.currency,
+        toCurrency: currency,
+      });
+      changeField('budgetMinor', formatAmountField(convertedMinor, { locale, currency }));
+    }
+    changeField('currency', currency);
+  }
+
+  function saveList(values) {
+    if (!list) {
+      creation.mutate(values);
+      return;
+    }
+    const changes = pickChangedValues(values, original);
+    update.mutate(
+      'currency' in changes ? { ...changes, budgetMinor: values.budgetMinor } : changes,
+    );
+  }
+
+  return {
+    control,
+    fields,
+    isDirty: formState.isDirty,
+    isSaving:
+      formState.isSubmitting || creation.isPending || creation.isSuccess || update.isPending,
+    changeType: (type) => changeField('type', type),
+    changeCurrency,
+    submit: handleSubmit(saveList),
+  };
+}

@@ -1,0 +1,24 @@
+import { formatAmount, formatMoney } from '@tallybag/common';
+import { useMemo } from 'react';
+import { useLocale } from './useLocale.js';
+
+/** Returns the formatters for the device's locale and `currency`. */
+export function useFormatters(currency) {
+  const locale = useLocale();
+  return useMemo(
+    () => ({
+      formatMoney: (amountMinor) => formatMoney(amountMinor, { currency, locale }),
+      formatAmount: (item) => formatAmount(item, { locale }),
+
+      /** Returns "3 × $1.25", or only the amount when no unit price multiplies it. */
+      formatPricedAmount(item) {
+        const amount = formatAmount(item, { locale });
+        if (item.unitPriceMinor === null || item.priceBasis === 'total') {
+          return amount;
+        }
+        return `${amount} × ${formatMoney(item.unitPriceMinor, { currency, locale })}`;
+      },
+    }),
+    [currency, locale],
+  );
+}

@@ -1,0 +1,86 @@
+import { PortalProvider } from '@gorhom/portal';
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { useReducedMotion } from 'react-native-reanimated';
+import { LIBRARY_THEMES } from '../constants/libraryThemes.js';
+import { AccountScreen } from '../screens/AccountScreen.js';
+import { AisleOrderScreen } from '../screens/AisleOrderScreen.js';
+import { BackupScreen } from '../screens/BackupScreen.js';
+import { CategoriesScreen } from '../screens/CategoriesScreen.js';
+import { ImportTextScreen } from '../screens/ImportTextScreen.js';
+import { JoinListScreen } from '../screens/JoinListScreen.js';
+import { ListDetailScreen } from '../screens/ListDetailScreen.js';
+import { ListEditorScreen } from '../screens/ListEditorScreen.js';
+import { PaywallScreen } from '../screens/PaywallScreen.js';
+import { ReorderListsScreen } from '../screens/ReorderListsScreen.js';
+import { ReviewScreen } from '../screens/ReviewScreen.js';
+import { ScanPhotoScreen } from '../screens/ScanPhotoScreen.js';
+import { SignInScreen } from '../screens/SignInScreen.js';
+import { TemplatesScreen } from '../screens/TemplatesScreen.js';
+import { VoiceAddScreen } from '../screens/VoiceAddScreen.js';
+import { useSheetStore } from '../store/useSheetStore.js';
+import { LINKING } from './linking.js';
+import { TabNavigator } from './TabNavigator.js';
+
+const Stack = createNativeStackNavigator();
+
+export function RootNavigator() {
+  const { t } = useTranslation();
+  const theme = LIBRARY_THEMES[useTheme().dark ? 'dark' : 'light'].navigation;
+  const hasOpenSheet = useSheetStore(({ sheetIds }) => sheetIds.length > 0);
+  const isMotionReduced = useReducedMotion();
+
+  // Modals are cards that slide up: a native iOS modal would cover the sheets that it opens.
+  const modalOptions = {
+    animation: isMotionReduced ? 'none' : 'slide_from_bottom',
+    gestureEnabled: false,
+  };
+
+  return (
+    <NavigationContainer
+      theme={theme}
+      linking={LINKING}
+      documentTitle={{ formatter: () => t('appName') }}
+    >
+      <PortalProvider>
+        <View
+          role="main"
+          aria-hidden={hasOpenSheet}
+          inert={hasOpenSheet}
+          collapsable={false}
+          style={styles.screens}
+        >
+          <Stack.Navigator
+            screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
+          >
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="ListDetail" component={ListDetailScreen} />
+            <Stack.Screen name="Account" component={AccountScreen} />
+            <Stack.Screen name="AisleOrder" component={AisleOrderScreen} />
+            <Stack.Screen name="Backup" component={BackupScreen} />
+            <Stack.Screen name="Categories" component={CategoriesScreen} />
+            <Stack.Screen name="ReorderLists" component={ReorderListsScreen} />
+            <Stack.Screen name="Review" component={ReviewScreen} />
+            <Stack.Screen name="SignIn" component={SignInScreen} />
+            <Stack.Group screenOptions={modalOptions}>
+              <Stack.Screen name="ListEditor" component={ListEditorScreen} />
+              <Stack.Screen name="Templates" component={TemplatesScreen} />
+              <Stack.Screen name="JoinList" component={JoinListScreen} />
+              <Stack.Screen name="VoiceAdd" component={VoiceAddScreen} />
+              <Stack.Screen name="ImportText" component={ImportTextScreen} />
+              <Stack.Screen name="ScanPhoto" component={ScanPhotoScreen} />
+              <Stack.Screen name="Paywall" component={PaywallScreen} />
+            </Stack.Group>
+          </Stack.Navigator>
+        </View>
+      </PortalProvider>
+    </NavigationContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  screens: { flex: 1 },
+});

@@ -1,0 +1,6 @@
+import { Screen } from '../components/common/Screen.js';
+import { ScreenHeader } from '../components/common/ScreenHeader.js';
+
+export function SettingsScreen() {
+  return <Screen header={<ScreenHeader title="Settings" />} />;
+}

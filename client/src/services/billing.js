@@ -1,0 +1,3 @@
+export function createBilling() {
+  return {};
+}

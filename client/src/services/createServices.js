@@ -1,0 +1,56 @@
+import { randomUUID } from 'expo-crypto';
+import { getLocales } from 'expo-localization';
+import { openDatabaseAsync } from 'expo-sqlite';
+import { Platform } from 'react-native';
+import { openDatabase } from '../database/openDatabase.js';
+import { createBilling } from './billing.js';
+import { createCamera } from './camera.js';
+import { createApiClient } from './createApiClient.js';
+import { createBrowserFiles, createDeviceFiles } from './files.js';
+import { createBrowserMicrophone } from './microphone/browserMicrophone.js';
+import { createDeviceMicrophone } from './microphone/deviceMicrophone.js';
+import { createBrowserNetworkStatus, createDeviceNetworkStatus } from './networkStatus.js';
+import { createBrowserTokenStore, createSecureTokenStore } from './tokenStores.js';
+
+const DATABASE_NAME = 'tallybag.db';
+
+function createDeviceServices(apiUrl) {
+  return {
+    apiUrl,
+    files: createDeviceFiles(),
+    microphone: createDeviceMicrophone(),
+    networkStatus: createDeviceNetworkStatus(apiUrl),
+    tokenStore: createSecureTokenStore(),
+  };
+}
+
+function createBrowserServices(apiUrl) {
+  return {
+    // By default the backend serves the web build itself.
+    apiUrl: apiUrl || window.location.origin,
+    files: createBrowserFiles(),
+    microphone: createBrowserMicrophone(),
+    networkStatus: createBrowserNetworkStatus(),
+    tokenStore: createBrowserTokenStore(),
+  };
+}
+
+/** Creates everything through which the app reaches the device and the backend. */
+export function createServices({ apiUrl = process.env.EXPO_PUBLIC_API_URL } = {}) {
+  const platformServices =
+    Platform.OS === 'web' ? createBrowserServices(apiUrl) : createDeviceServices(apiUrl);
+  const apiClient = createApiClient({
+    baseUrl: platformServices.apiUrl,
+    getToken: platformServices.tokenStore.getToken,
+  });
+  return {
+    ...platformServices,
+    apiClient,
+    billing: createBilling({ apiClient }),
+    camera: createCamera(),
+    createWebSocket: (url) => new WebSocket(url),
+    deviceLocale: getLocales()[0],
+    openDatabase: async () =>
+      openDatabase(await openDatabaseAsync(DATABASE_NAME), { createId: randomUUID }),
+  };
+}

@@ -1,0 +1,6 @@
+export function createBrowserFiles() {
+  return {};
+}
+export function createDeviceFiles() {
+  return {};
+}

@@ -1,0 +1,74 @@
+import { createFakeBilling } from '../../dev/app/createFakeBilling.js';
+import { createApiClient } from '../src/services/createApiClient.js';
+
+/** Network status that a test switches with `setIsOnline`. */
+function createFakeNetworkStatus(initialIsOnline) {
+  let isOnline = initialIsOnline;
+  const listeners = new Set();
+  return {
+    isOnline: () => isOnline,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    setIsOnline(value) {
+      isOnline = value;
+      listeners.forEach((listener) => listener());
+    },
+  };
+}
+
+function createMemoryTokenStore(initialToken) {
+  let token = initialToken;
+  return {
+    getToken: async () => token,
+    setToken: async (value) => {
+      token = value;
+    },
+    clearToken: async () => {
+      token = null;
+    },
+  };
+}
+
+/**
+ * An axios adapter that answers from `routes`, which maps "METHOD /path" to a handler. A handler
+ * takes the request config and returns `{ status?, data }`. Other requests fail as unreachable.
+ */
+function createRouteAdapter(routes) {
+  return async (config) => {
+    const routeKey = `${config.method.toUpperCase()} ${config.url}`;
+    if (!routes[routeKey]) {
+      throw new Error(`no route for ${routeKey}`);
+    }
+    const response = { status: 200, headers: {}, config, ...(await routes[routeKey](config)) };
+    if (response.status >= 400) {
+      throw Object.assign(new Error(`${routeKey} returned ${response.status}`), { response });
+    }
+    return response;
+  };
+}
+
+export function createTestServices({ database, token, isOnline, routes, overrides }) {
+  const apiUrl = 'http://tallybag.test';
+  const tokenStore = createMemoryTokenStore(token);
+  const services = {
+    apiUrl,
+    apiClient: createApiClient({
+      baseUrl: apiUrl,
+      getToken: tokenStore.getToken,
+      adapter: createRouteAdapter(routes),
+    }),
+    createWebSocket: () => ({
+      addEventListener() {},
+      removeEventListener() {},
+      send() {},
+      close() {},
+    }),
+    deviceLocale: { languageTag: 'en-US', currencyCode: 'USD', regionCode: 'US' },
+    networkStatus: createFakeNetworkStatus(isOnline),
+    openDatabase: async () => database,
+    tokenStore,
+  };
+  return { ...services, billing: createFakeBilling(services), ...overrides };
+}

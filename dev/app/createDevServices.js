@@ -1,0 +1,31 @@
+import { createServices } from '@tallybag/client/src/services/createServices.js';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+import { createFakeBilling } from './createFakeBilling.js';
+
+const BACKEND_PORT = 3000;
+
+/** The backend runs on the computer that serves the bundle, so a phone needs no configuration. */
+function getDevApiUrl() {
+  const hostname =
+    Platform.OS === 'web' ? window.location.hostname : Constants.expoConfig.hostUri.split(':')[0];
+  return `http://${hostname}:${BACKEND_PORT}`;
+}
+
+/** The production services with the fake Billing, and a database that the dev actions share. */
+export function createDevServices({ apiUrl }) {
+  const services = createServices({
+    apiUrl: apiUrl ?? process.env.EXPO_PUBLIC_API_URL ?? getDevApiUrl(),
+  });
+  let databasePromise = null;
+
+  function openDatabase() {
+    databasePromise ??= services.openDatabase().catch((error) => {
+      databasePromise = null;
+      throw error;
+    });
+    return databasePromise;
+  }
+
+  return { ...services, openDatabase, billing: createFakeBilling({ ...services, openDatabase }) };
+}

@@ -1,0 +1,18 @@
+import { App } from '@tallybag/client/src/App.js';
+import { registerRootComponent } from 'expo';
+import { createDevActions } from './app/createDevActions.js';
+import { createDevServices } from './app/createDevServices.js';
+import { DevControls } from './app/DevControls.js';
+
+// Browser tests set these options before the page loads, and call the actions directly.
+const { apiUrl, hasControls = true } = globalThis.tallybagDevOptions ?? {};
+const services = createDevServices({ apiUrl });
+const actions = createDevActions(services);
+globalThis.tallybagDev = { services, actions };
+
+registerRootComponent(() => (
+  <>
+    <App services={services} />
+    {hasControls && <DevControls actions={actions} />}
+  </>
+));

@@ -1,0 +1,20 @@
+import { defineConfig } from '@playwright/test';
+import { findChromium } from './support/findChromium.js';
+
+export default defineConfig({
+  globalSetup: './support/globalSetup.js',
+  outputDir: `../test-results/${process.env.E2E_OUTPUT_NAME ?? 'e2e'}`,
+  reporter: 'list',
+  fullyParallel: true,
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  use: {
+    actionTimeout: 30_000,
+    launchOptions: { executablePath: findChromium() },
+    screenshot: 'only-on-failure',
+  },
+  projects: [
+    { name: 'journeys', testDir: './journeys' },
+    { name: 'screenshots', testDir: './screenshots' },
+  ],
+});

@@ -1,0 +1,115 @@
+import { captureState } from '../support/captureState.js';
+import { runDevAction, tapControl, test } from '../support/fixtures.js';
+import { longPress, swipeLeft } from '../support/gestures.js';
+
+const LONGEST_LIST_NAME = 'Grandma Wilhelmina’s ninetieth birthday weekend at the lake!';
+const LONGEST_ITEM_NAME =
+  'Organic cold-pressed extra virgin olive oil from the little shop by the harbour!';
+
+const getRow = (page, name) => page.getByRole('checkbox', { name });
+
+async function openSampleList(page, name = 'Weekly groceries') {
+  await runDevAction(page, 'loadSampleLists');
+  await tapControl(page, name);
+}
+
+async function openSeededList(page, list) {
+  await runDevAction(page, 'seedLists', [list]);
+  await tapControl(page, list.name);
+}
+
+test('shopping list', async ({ page }) => {
+  await openSampleList(page);
+  await captureState(page, 'list');
+  await swipeLeft(getRow(page, 'Milk'));
+  await captureState(page, 'list-swiped');
+  await tapControl(page, 'Done');
+  await page.mouse.move(200, 500);
+  await page.mouse.wheel(0, 500);
+  await captureState(page, 'list-done-expanded');
+});
+
+test('quick add', async ({ page }) => {
+  await openSampleList(page);
+  await page.getByLabel('Add an item').fill('dog');
+  await captureState(page, 'list-suggestions');
+  await page.getByLabel('Add an item').fill('2 zqxwv @1.20');
+  await captureState(page, 'list-no-match');
+  await page.getByLabel('Add an item').fill(`${LONGEST_ITEM_NAME} please`);
+  await tapControl(page, 'Add item');
+  await captureState(page, 'list-quick-add-invalid');
+});
+
+test('quick actions', async ({ page }) => {
+  await openSampleList(page);
+  await tapControl(page, 'Quick actions');
+  await captureState(page, 'list-quick-actions');
+  await tapControl(page, 'Clear done');
+  await captureState(page, 'list-clear-done');
+});
+
+test('amber and red budget', async ({ page }) => {
+  await openSampleList(page, 'Birthday party');
+  await captureState(page, 'list-amber');
+  await getRow(page, 'Balloons').tap();
+  await getRow(page, 'Birthday candles').tap();
+  await captureState(page, 'list-red');
+});
+
+test('packing list', async ({ page }) => {
+  await openSampleList(page, 'Lisbon weekend');
+  await captureState(page, 'list-packing');
+});
+
+test('empty list', async ({ page }) => {
+  await openSeededList(page, { name: 'Lisbon weekend', type: 'travel' });
+  await captureState(page, 'list-empty');
+});
+
+test('all done without a budget', async ({ page }) => {
+  await openSeededList(page, {
+    name: 'Corner shop',
+    items: [{ name: 'Milk', unitPriceMinor: 120, checked: true }],
+  });
+  await captureState(page, 'list-all-done');
+});
+
+test('longest names', async ({ page }) => {
+  const item = {
+    name: LONGEST_ITEM_NAME,
+    quantity: 9999,
+    unit: 'hand-painted bottles',
+    unitPriceMinor: 99_999,
+    note: 'Ask at the counter. '.repeat(25),
+  };
+  await openSeededList(page, { name: LONGEST_LIST_NAME, budgetMinor: 999_999_999, items: [item] });
+  await captureState(page, 'list-longest-names');
+  await tapControl(page, `Price of ${LONGEST_ITEM_NAME}`);
+  await captureState(page, 'calculator-longest-names');
+});
+
+test('item editor', async ({ page }) => {
+  await openSampleList(page);
+  await longPress(getRow(page, 'Tomatoes'));
+  await captureState(page, 'item-editor');
+  await tapControl(page, 'Move to another list');
+  await captureState(page, 'item-editor-move');
+  await page.keyboard.press('Escape');
+  await page.getByLabel('Name', { exact: true }).fill('');
+  await page.getByLabel('Quantity', { exact: true }).fill('0');
+  await page.getByLabel('Price per kg').fill('abc');
+  await tapControl(page, 'Save');
+  await captureState(page, 'item-editor-invalid');
+  await tapControl(page, 'Category');
+  await captureState(page, 'item-editor-category-picker');
+});
+
+test('calculator', async ({ page }) => {
+  await openSampleList(page);
+  await tapControl(page, 'Calculator');
+  await page.getByRole('dialog').waitFor();
+  await page.keyboard.type('2.99');
+  await captureState(page, 'calculator');
+  await page.keyboard.type('/0');
+  await captureState(page, 'calculator-invalid');
+});

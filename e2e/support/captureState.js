@@ -1,0 +1,102 @@
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+import { join } from 'node:path';
+import { expect } from '@playwright/test';
+import sharp from 'sharp';
+import { MAX_FONT_SCALES, TYPOGRAPHY } from '../../client/src/constants/theme.js';
+
+const OUTPUT_DIRECTORY = join(import.meta.dirname, '../../screenshots');
+const AXE_PATH = createRequire(import.meta.url).resolve('axe-core/axe.min.js');
+const SETTLE_TIME_MS = 450;
+const OVERVIEW_GAP = 16;
+
+const PHONE = { width: 390, height: 844 };
+const VARIANTS = [
+  { name: 'light', viewport: PHONE, colorScheme: 'light', textScale: 1 },
+  { name: 'dark', viewport: PHONE, colorScheme: 'dark', textScale: 1 },
+  { name: 'small', viewport: { width: 320, height: 640 }, colorScheme: 'light', textScale: 1 },
+  { name: 'large-text', viewport: PHONE, colorScheme: 'light', textScale: 2 },
+  { name: 'tablet', viewport: { width: 900, height: 844 }, colorScheme: 'light', textScale: 1 },
+];
+
+const MAX_SCALES_BY_FONT_SIZE = Object.fromEntries(
+  Object.entries(MAX_FONT_SCALES).map(([variant, scale]) => [TYPOGRAPHY[variant].fontSize, scale]),
+);
+
+/** Runs in the page. The browser has no system text size, so this scales text as a phone does. */
+function scaleText({ textScale, maxScales }) {
+  document
+    .querySelectorAll('[data-scaled-text]')
+    .forEach((element) => element.removeAttribute('data-scaled-text'));
+  if (textScale === 1) {
+    return;
+  }
+  const elements = [...document.querySelectorAll('[dir="auto"], span, input, textarea')];
+  const styles = elements.map((element) => {
+    const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
+    return {
+      element,
+      isIcon: fontFamily.includes('ionicons'),
+      size: parseFloat(fontSize),
+      height: parseFloat(lineHeight),
+    };
+  });
+  for (const { element, size, height } of styles.filter(({ isIcon }) => !isIcon)) {
+    const scale = Math.min(textScale, maxScales[size] ?? textScale);
+    element.style.setProperty('--size', `${size * scale}px`);
+    element.style.setProperty('--height', height ? `${height * scale}px` : 'normal');
+    element.setAttribute('data-scaled-text', '');
+  }
+}
+
+async function applyVariant(page, { viewport, colorScheme, textScale }) {
+  await page.setViewportSize(viewport);
+  await page.emulateMedia({ colorScheme });
+  await page.evaluate(scaleText, { textScale, maxScales: MAX_SCALES_BY_FONT_SIZE });
+  // Reanimated's JavaScript animations expose no signal that they have finished.
+  await page.waitForTimeout(SETTLE_TIME_MS);
+}
+
+export async function findSeriousViolations(page) {
+  await page.evaluate(await readFile(AXE_PATH, 'utf8'));
+  const { violations } = await page.evaluate(() =>
+    globalThis.axe.run({ resultTypes: ['violations'] }),
+  );
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)} ${nodes[0].failureSummary}`);
+}
+
+async function writeOverview(path, images) {
+  let width = 0;
+  const layers = images.map(({ input, viewport }) => {
+    const layer = { input, left: width, top: 0 };
+    width += viewport.width + OVERVIEW_GAP;
+    return layer;
+  });
+  await sharp({ create: { width, height: PHONE.height, channels: 3, background: 'gray' } })
+    .composite(layers)
+    .toFile(path);
+}
+
+/**
+ * Saves the page's current state in every variant as screenshots/`name`/VARIANT.png, and side by
+ * side as screenshots/`name`.png. Fails the test on a serious accessibility violation.
+ */
+export async function captureState(page, name) {
+  await mkdir(join(OUTPUT_DIRECTORY, name), { recursive: true });
+  await page.addStyleTag({
+    content:
+      '[data-scaled-text] { font-size: var(--size) !important; line-height: var(--height) !important }',
+  });
+  const images = [];
+  for (const variant of VARIANTS) {
+    await applyVariant(page, variant);
+    const input = await page.screenshot({ scale: 'css' });
+    await writeFile(join(OUTPUT_DIRECTORY, name, `${variant.name}.png`), input);
+    images.push({ input, viewport: variant.viewport });
+  }
+  await writeOverview(join(OUTPUT_DIRECTORY, `${name}.png`), images);
+  await applyVariant(page, VARIANTS[0]);
+  expect.soft(await findSeriousViolations(page), name).toEqual([]);
+}

@@ -1,0 +1,56 @@
+import { test as baseTest, expect } from '@playwright/test';
+
+const PHONE_OPTIONS = { viewport: { width: 390, height: 844 }, hasTouch: true, locale: 'en-US' };
+
+export const test = baseTest.extend({
+  /** `openDevice(options)` opens the app in a new browser profile and returns its page. */
+  async openDevice({ browser }, provide) {
+    const contexts = [];
+    const pageErrors = [];
+
+    await provide(
+      async ({ apiUrl = process.env.E2E_API_URL, path = '/', ...contextOptions } = {}) => {
+        const context = await browser.newContext({
+          ...PHONE_OPTIONS,
+          baseURL: process.env.E2E_APP_URL ?? apiUrl,
+          ...contextOptions,
+        });
+        contexts.push(context);
+        await context.addInitScript(
+          (options) => {
+            globalThis.tallybagDevOptions = options;
+          },
+          { apiUrl, hasControls: false },
+        );
+        const page = await context.newPage();
+        page.on('pageerror', (error) => pageErrors.push(error.stack));
+        await page.goto(path);
+        await page.getByRole('main').waitFor({ timeout: 90_000 });
+        return page;
+      },
+    );
+
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(pageErrors).toEqual([]);
+  },
+
+  async page({ openDevice }, provide) {
+    await provide(await openDevice());
+  },
+});
+
+export { expect };
+
+/** Runs one of the actions in dev/app/actions inside the page. */
+export function runDevAction(page, name, argument) {
+  return page.evaluate(
+    ([actionName, value]) => globalThis.tallybagDev.actions[actionName].run(value),
+    [name, argument],
+  );
+}
+
+/** Taps the visible control whose label is, or starts with, `name`. */
+export function tapControl(page, name, role = 'button') {
+  const pattern = new RegExp(`^${name.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}(,|$)`);
+  return page.getByRole(role, { name: pattern }).tap();
+}
