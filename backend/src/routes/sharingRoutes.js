@@ -1,1 +1,66 @@
-export async function sharingRoutes() {}
+import { recordIdSchema } from '@tallybag/common';
+import { z } from 'zod';
+import { createRateLimit } from '../services/createRateLimit.js';
+import {
+  acceptInvitation,
+  createInvitation,
+  listMembers,
+  removeMember,
+  revokeInvitations,
+} from '../services/sharingService.js';
+import { requireAccount, requirePro } from './guards.js';
+
+const INVITATIONS_PER_HOUR = 100;
+
+const uuidSchema = recordIdSchema.toLowerCase();
+const listSchema = { params: z.object({ listId: uuidSchema }) };
+const memberSchema = { params: z.object({ listId: uuidSchema, accountId: uuidSchema }) };
+const acceptSchema = { body: z.object({ code: z.string() }) };
+
+function getListAccess(request) {
+  return { accountId: request.account.id, listId: request.params.listId };
+}
+
+export async function sharingRoutes(app, { pool }) {
+  const invitationLimit = createRateLimit(pool, {
+    name: 'invitations',
+    description: 'invitations per account',
+    limit: INVITATIONS_PER_HOUR,
+    windowSeconds: 3600,
+  });
+
+  app.post(
+    '/lists/:listId/invitations',
+    { onRequest: requirePro, schema: listSchema },
+    async (request) => {
+      await invitationLimit.consume(request.account.id);
+      return createInvitation(pool, getListAccess(request));
+    },
+  );
+
+  app.delete(
+    '/lists/:listId/invitations',
+    { onRequest: requireAccount, schema: listSchema },
+    async (request, reply) => {
+      await revokeInvitations(pool, getListAccess(request));
+      return reply.code(204).send();
+    },
+  );
+
+  app.post('/invitations/accept', { onRequest: requireAccount, schema: acceptSchema }, (request) =>
+    acceptInvitation(pool, { accountId: request.account.id, codeText: request.body.code }),
+  );
+
+  app.get('/lists/:listId/members', { onRequest: requireAccount, schema: listSchema }, (request) =>
+    listMembers(pool, getListAccess(request)),
+  );
+
+  app.delete(
+    '/lists/:listId/members/:accountId',
+    { onRequest: requireAccount, schema: memberSchema },
+    async (request, reply) => {
+      await removeMember(pool, { ...getListAccess(request), memberId: request.params.accountId });
+      return reply.code(204).send();
+    },
+  );
+}

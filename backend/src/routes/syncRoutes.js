@@ -1,1 +1,52 @@
-export async function syncRoutes() {}
+import { LIMITS } from '@tallybag/common';
+import { z } from 'zod';
+import { createChangeNotifier } from '../services/sync/createChangeNotifier.js';
+import { pullChanges } from '../services/sync/pullChanges.js';
+import { pushRecords } from '../services/sync/pushRecords.js';
+import { requirePushAccess } from '../services/sync/syncAccess.js';
+import { requireAccount } from './guards.js';
+import { liveRoutes } from './liveRoutes.js';
+
+const PUSH_BODY_LIMIT_BYTES = 8 * 1024 * 1024;
+
+// Records are validated one by one, so that an invalid record does not fail the others.
+const pushSchema = z.object({ records: z.array(z.unknown()).max(LIMITS.pushRecordCount) });
+const pullSchema = z.object({
+  since: z
+    .string()
+    .regex(/^([^.]+\.\d+)?$/, 'must be empty or the cursor of an earlier pull')
+    .default(''),
+});
+
+/** Records are stored as JSON text, which goes into the response without being parsed. */
+function serializePage({ recordJsons, ...fields }) {
+  const fieldsJson = JSON.stringify(fields).slice(1, -1);
+  return `{${fieldsJson},"records":[${recordJsons.join(',')}]}`;
+}
+
+export async function syncRoutes(app, { pool, config }) {
+  const notifier = createChangeNotifier({ pool, databaseUrl: config.databaseUrl, logger: app.log });
+  app.addHook('onListen', notifier.start);
+  app.addHook('onClose', async () => notifier.stop());
+  app.register(liveRoutes, { pool, notifier });
+
+  app.post(
+    '/sync/push',
+    {
+      onRequest: [requireAccount, (request) => requirePushAccess(pool, request.account)],
+      bodyLimit: PUSH_BODY_LIMIT_BYTES,
+      schema: { body: pushSchema },
+    },
+    ({ account, body }) => pushRecords({ pool, notifier }, { account, records: body.records }),
+  );
+
+  app.get(
+    '/sync/pull',
+    { onRequest: requireAccount, schema: { querystring: pullSchema } },
+    async ({ account, query }, reply) => {
+      const page = await pullChanges(pool, { accountId: account.id, cursor: query.since });
+      reply.type('application/json').header('cache-control', 'no-store');
+      return reply.send(serializePage(page));
+    },
+  );
+}

@@ -1,4 +1,5 @@
 import { CREATE_TABLES_SQL } from './001_createTables.js';
+import { CREATE_SYNC_TABLES_SQL } from './002_createSyncTables.js';
 
 /** The SQL of each migration. `PRAGMA user_version` is the number of migrations applied. */
-export const MIGRATIONS = [CREATE_TABLES_SQL];
+export const MIGRATIONS = [CREATE_TABLES_SQL, CREATE_SYNC_TABLES_SQL];

@@ -1,0 +1,64 @@
+-- Up Migration
+
+-- One row. Restoring the database from a backup must be followed by a new value: see docs/sync.md.
+CREATE TABLE sync_epoch (
+  epoch uuid NOT NULL
+);
+
+INSERT INTO sync_epoch (epoch) VALUES (gen_random_uuid());
+
+-- Versions must increase in the order in which they are taken, so the sequence has no cache.
+CREATE SEQUENCE sync_versions CACHE 1;
+
+ALTER TABLE accounts
+  -- No record or removal that this account can see has a greater version.
+  ADD COLUMN sync_version bigint NOT NULL DEFAULT 0,
+  ADD COLUMN record_count integer NOT NULL DEFAULT 0,
+  -- True while pulls leave out the account's own records, because it is a guest but not Pro.
+  ADD COLUMN is_sync_paused boolean NOT NULL DEFAULT false;
+
+-- One row for each list. An account's private scope has the account's id and needs no row.
+CREATE TABLE scopes (
+  id uuid PRIMARY KEY,
+  owner_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
+  is_deleted boolean NOT NULL DEFAULT false
+);
+
+CREATE INDEX scopes_owner_id_index ON scopes (owner_id);
+
+-- The guests of a list. owner_id repeats the scope's, so that a pull reads shared lists only.
+CREATE TABLE memberships (
+  scope_id uuid NOT NULL REFERENCES scopes ON DELETE CASCADE,
+  account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
+  owner_id uuid NOT NULL,
+  -- True while the guest's pulls leave out this scope, because its owner is not Pro.
+  is_paused boolean NOT NULL DEFAULT false,
+  joined_at timestamptz NOT NULL DEFAULT now(),
+  PRIMARY KEY (scope_id, account_id)
+);
+
+CREATE INDEX memberships_account_id_index ON memberships (account_id);
+CREATE INDEX memberships_owner_id_index ON memberships (owner_id);
+
+-- Why a guest lost access. A row outlives its scope, which goes with the owner's account.
+CREATE TABLE scope_removals (
+  account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
+  scope_id uuid NOT NULL,
+  reason text NOT NULL CHECK (reason IN ('removed', 'left', 'list_deleted', 'owner_deleted')),
+  version bigint NOT NULL DEFAULT nextval('sync_versions'),
+  PRIMARY KEY (account_id, scope_id)
+);
+
+-- A foreign key would cost one lookup for each pushed record, so account deletion deletes these
+-- rows itself. record_json is the record as a pull returns it.
+CREATE TABLE records (
+  scope_id uuid NOT NULL,
+  type text COLLATE "C" NOT NULL,
+  id text COLLATE "C" NOT NULL,
+  owner_id uuid NOT NULL,
+  version bigint NOT NULL DEFAULT nextval('sync_versions'),
+  record_json text NOT NULL,
+  PRIMARY KEY (scope_id, type, id)
+);
+
+CREATE INDEX records_owner_id_version_index ON records (owner_id, version);

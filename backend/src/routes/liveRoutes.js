@@ -1,0 +1,70 @@
+import websocket from '@fastify/websocket';
+import { UNAUTHORIZED_CLOSE_CODE } from '@tallybag/common';
+import { z } from 'zod';
+import { findAccountByToken } from '../services/sessionService.js';
+
+const MAX_MESSAGE_BYTES = 1024;
+const AUTHENTICATION_TIMEOUT_MS = 10_000;
+const PING_INTERVAL_MS = 30_000;
+const TRY_AGAIN_CLOSE_CODE = 1013;
+const PULL_MESSAGE = JSON.stringify({ type: 'pull' });
+
+const firstMessageSchema = z.object({ token: z.string() });
+
+function parseToken(message) {
+  try {
+    return firstMessageSchema.parse(JSON.parse(message)).token;
+  } catch {
+    return null;
+  }
+}
+
+/** Pings keep proxies from closing an idle socket, and a missing pong reveals a lost peer. */
+function startHeartbeat(socket) {
+  let hasAnswered = true;
+  const interval = setInterval(() => {
+    if (!hasAnswered) {
+      socket.terminate();
+      return;
+    }
+    hasAnswered = false;
+    socket.ping();
+  }, PING_INTERVAL_MS);
+  socket.on('pong', () => {
+    hasAnswered = true;
+  });
+  socket.once('close', () => clearInterval(interval));
+}
+
+export async function liveRoutes(app, { pool, notifier }) {
+  await app.register(websocket, { options: { maxPayload: MAX_MESSAGE_BYTES } });
+
+  async function subscribeSocket(socket, message) {
+    const token = parseToken(message);
+    const account = token === null ? null : await findAccountByToken(pool, token);
+    if (account === null) {
+      socket.close(UNAUTHORIZED_CLOSE_CODE, 'unauthorized');
+      return;
+    }
+    if (socket.readyState !== socket.OPEN) {
+      return;
+    }
+    const unsubscribe = notifier.subscribe(account.id, () => socket.send(PULL_MESSAGE));
+    socket.once('close', unsubscribe);
+    startHeartbeat(socket);
+    // Covers the changes between the client's last pull and this subscription.
+    socket.send(PULL_MESSAGE);
+  }
+
+  app.get('/sync/live', { websocket: true }, (socket, request) => {
+    const timeout = setTimeout(() => socket.terminate(), AUTHENTICATION_TIMEOUT_MS);
+    socket.once('close', () => clearTimeout(timeout));
+    socket.once('message', (message) => {
+      clearTimeout(timeout);
+      subscribeSocket(socket, message).catch((error) => {
+        request.log.error({ err: error }, 'The WebSocket token could not be verified');
+        socket.close(TRY_AGAIN_CLOSE_CODE);
+      });
+    });
+  });
+}

@@ -1,0 +1,106 @@
+import {
+  areRecordsEqual,
+  completeNewRecord,
+  isPrivateType,
+  LIMITS,
+  mergeRecords,
+} from '@tallybag/common';
+
+function getRecordKey({ scopeId, type, id }) {
+  return `${scopeId} ${type} ${id}`;
+}
+
+function isListDeletion({ type, deletedAt }) {
+  return type === 'list' && deletedAt !== null;
+}
+
+/** Returns the code with which to reject `record`, or null if `accountId` may write it. */
+function checkAccess(record, { accountId, scope, accounts }) {
+  if (scope?.ownerId === accountId) {
+    return accounts.get(accountId).isPro ? null : 'pro_required';
+  }
+  if (!scope?.guestIds.includes(accountId)) {
+    // The answer is the same for another account's list and for one that does not exist.
+    return accounts.get(accountId).isPro ? 'forbidden' : 'pro_required';
+  }
+  if (!accounts.get(scope.ownerId).isPro) {
+    return 'owner_not_pro';
+  }
+  return isListDeletion(record) ? 'owner_only' : null;
+}
+
+/** `sortOrder` is the list's position on its owner's Home screen. */
+function omitSortOrder(record) {
+  const { sortOrder: omittedValue, ...values } = record.values;
+  const { sortOrder: omittedTimestamp, ...timestamps } = record.timestamps;
+  return { ...record, values, timestamps };
+}
+
+/**
+ * Decides what a push of `entries`, each `{ index, record }`, writes and rejects. `scopes` and
+ * `accounts` are the result of `lockScopes`.
+ */
+export function planPush({ accountId, entries, storedRecords, scopes, accounts }) {
+  const privateScope = { id: accountId, ownerId: accountId, guestIds: [], isDeleted: false };
+  const recordsByKey = new Map(storedRecords.map((record) => [getRecordKey(record), record]));
+  const writesByKey = new Map();
+  const addedRecordCounts = new Map();
+  const memberIds = new Set();
+  const deletedScopeIds = new Set();
+
+  /** Returns a rejection code, or null if the record is acknowledged. */
+  function planRecord(pushedRecord) {
+    const scope = isPrivateType(pushedRecord.type)
+      ? privateScope
+      : scopes.get(pushedRecord.scopeId);
+    const accessCode = checkAccess(pushedRecord, { accountId, scope, accounts });
+    if (accessCode !== null) {
+      return accessCode;
+    }
+    if (pushedRecord.type === 'item' && scope.isDeleted) {
+      return null;
+    }
+
+    const { ownerId } = scope;
+    const record = ownerId === accountId ? pushedRecord : omitSortOrder(pushedRecord);
+    const key = getRecordKey(record);
+    const storedRecord = recordsByKey.get(key);
+    const mergedRecord = storedRecord
+      ? mergeRecords(storedRecord, record)
+      : completeNewRecord(record);
+    if (mergedRecord === null) {
+      return 'invalid_record';
+    }
+    if (!storedRecord) {
+      const addedCount = (addedRecordCounts.get(ownerId) ?? 0) + 1;
+      if (accounts.get(ownerId).recordCount + addedCount > LIMITS.accountRecordCount) {
+        return 'account_full';
+      }
+      addedRecordCounts.set(ownerId, addedCount);
+    }
+
+    // A record that loses the merge gets a new version too: its sender may have skipped the winner
+    // while its own timestamps were in the future, and must pull it again.
+    if (!storedRecord || !areRecordsEqual(storedRecord, record)) {
+      recordsByKey.set(key, mergedRecord);
+      writesByKey.set(key, { record: mergedRecord, ownerId });
+    }
+    if (isListDeletion(record)) {
+      deletedScopeIds.add(scope.id);
+    }
+    // A repeated push notifies again, because the first may have ended between commit and NOTIFY.
+    [ownerId, ...scope.guestIds].forEach((memberId) => memberIds.add(memberId));
+    return null;
+  }
+
+  const rejected = entries
+    .map(({ index, record }) => ({ index, code: planRecord(record) }))
+    .filter(({ code }) => code !== null);
+  return {
+    rejected,
+    writes: [...writesByKey.values()],
+    addedRecordCounts,
+    memberIds: [...memberIds],
+    deletedScopeIds: [...deletedScopeIds],
+  };
+}

@@ -1,0 +1,94 @@
+import {
+  getLatestTimestamp,
+  isPrivateType,
+  MAX_CLOCK_AHEAD_MS,
+  parseRecord,
+} from '@tallybag/common';
+import { withTransaction } from '../../database/pool.js';
+import { deleteInvitations } from '../../repositories/invitationRepository.js';
+import { removeMemberships } from '../../repositories/membershipRepository.js';
+import {
+  deleteScopeItems,
+  findStoredRecords,
+  upsertRecords,
+} from '../../repositories/recordRepository.js';
+import { insertScopes, lockScopes, markScopesDeleted } from '../../repositories/scopeRepository.js';
+import { advanceSyncVersions } from '../../repositories/syncAccountRepository.js';
+import { planPush } from './planPush.js';
+import { createDeletedAccountError } from './syncAccess.js';
+
+function validateRecords(inputs, { accountId, serverTime }) {
+  const entries = [];
+  const rejected = [];
+  inputs.forEach((input, index) => {
+    const record = parseRecord(input, { privateScopeId: accountId });
+    if (record === null) {
+      rejected.push({ index, code: 'invalid_record' });
+    } else if (getLatestTimestamp(record) > serverTime + MAX_CLOCK_AHEAD_MS) {
+      rejected.push({ index, code: 'clock_ahead' });
+    } else {
+      entries.push({ index, record, isGuest: input.isGuest === true });
+    }
+  });
+  return { entries, rejected };
+}
+
+function getListScopeIds(entries) {
+  const listEntries = entries.filter(({ record }) => !isPrivateType(record.type));
+  return [...new Set(listEntries.map(({ record }) => record.scopeId))];
+}
+
+/** Leaves only the tombstone of each list, and ends its guests' access. */
+async function deleteLists(client, { ownerId, scopeIds }) {
+  const deletedItemCount = await deleteScopeItems(client, scopeIds);
+  await markScopesDeleted(client, scopeIds);
+  await deleteInvitations(client, scopeIds);
+  await removeMemberships(client, { scopeIds, reason: 'list_deleted' });
+  return new Map([[ownerId, -deletedItemCount]]);
+}
+
+async function storeEntries(client, { account, entries }) {
+  const accountId = account.id;
+  const ownScopeIds = account.isPro
+    ? getListScopeIds(entries.filter((entry) => !entry.isGuest))
+    : [];
+  const records = entries.map(({ record }) => record);
+
+  // The connection is pipelined: these statements run in order, in one round trip.
+  const [, { scopes, accounts, epoch }, storedRecords] = await Promise.all([
+    insertScopes(client, { ownerId: accountId, scopeIds: ownScopeIds }),
+    lockScopes(client, { accountId, scopeIds: getListScopeIds(entries) }),
+    findStoredRecords(client, records),
+  ]);
+  if (!accounts.has(accountId)) {
+    throw createDeletedAccountError();
+  }
+
+  const plan = planPush({ accountId, entries, storedRecords, scopes, accounts });
+  if (plan.writes.length > 0) {
+    await Promise.all([
+      upsertRecords(client, plan.writes),
+      advanceSyncVersions(client, plan.memberIds, plan.addedRecordCounts),
+    ]);
+  }
+  if (plan.deletedScopeIds.length > 0) {
+    const scopeIds = plan.deletedScopeIds;
+    const addedRecordCounts = await deleteLists(client, { ownerId: accountId, scopeIds });
+    await advanceSyncVersions(client, plan.memberIds, addedRecordCounts);
+  }
+  return { epoch, rejected: plan.rejected, memberIds: plan.memberIds };
+}
+
+/** Merges `records` into the stored ones in one transaction. Returns the push response. */
+export async function pushRecords({ pool, notifier }, { account, records }) {
+  const serverTime = Date.now();
+  const validation = validateRecords(records, { accountId: account.id, serverTime });
+  const { epoch, rejected, memberIds } = await withTransaction(pool, (client) =>
+    storeEntries(client, { account, entries: validation.entries }),
+  );
+  notifier.publish(memberIds);
+
+  const allRejected = [...validation.rejected, ...rejected];
+  allRejected.sort((first, second) => first.index - second.index);
+  return { epoch, serverTime, rejected: allRejected };
+}

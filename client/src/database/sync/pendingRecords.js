@@ -1,0 +1,102 @@
+import { createTombstone, RECORD_TYPES } from '@tallybag/common';
+
+import { RECORD_TABLES, selectRecords } from '../recordTables.js';
+import { convertToSyncRecord, SCOPE_COLUMNS } from './syncRecords.js';
+
+/** A pending row's version is positive, so a deletion also ends the rejection of its record. */
+export const TOMBSTONE_VERSION = 0;
+
+const ACTIVE_GUEST_LISTS_SQL = `SELECT listId FROM shared_lists WHERE role = 'guest' AND NOT isPaused`;
+const PAUSED_GUEST_LISTS_SQL = `SELECT listId FROM shared_lists WHERE role = 'guest' AND isPaused`;
+
+/** Pro pushes all but paused lists. A free account pushes only its joined, unpaused lists. */
+function getScopeCondition(scopeSql, isPro) {
+  return isPro
+    ? `(${scopeSql} IS NULL OR ${scopeSql} NOT IN (${PAUSED_GUEST_LISTS_SQL}))`
+    : `${scopeSql} IN (${ACTIVE_GUEST_LISTS_SQL})`;
+}
+
+function getRowCondition(type, isPro) {
+  const table = RECORD_TABLES[type];
+  return `pendingVersion > 0 AND ${getScopeCondition(SCOPE_COLUMNS[type] ?? 'NULL', isPro)}
+    AND NOT EXISTS (
+      SELECT 1 FROM rejected_records AS rejected
+      WHERE rejected.type = '${type}' AND rejected.id = ${table}.id
+        AND rejected.pendingVersion = ${table}.pendingVersion
+    )`;
+}
+
+function getTombstoneCondition(isPro) {
+  return `isPending = 1 AND ${getScopeCondition('scopeId', isPro)}
+    AND NOT EXISTS (
+      SELECT 1 FROM rejected_records AS rejected
+      WHERE rejected.type = tombstones.type AND rejected.id = tombstones.id
+        AND rejected.pendingVersion = ${TOMBSTONE_VERSION}
+    )`;
+}
+
+async function selectPendingEntries(reader, { accountId, isPro, limit }) {
+  const tombstones = await reader.getAll(
+    `SELECT * FROM tombstones WHERE ${getTombstoneCondition(isPro)} LIMIT ?`,
+    [limit],
+  );
+  const entries = tombstones.map(({ type, id, scopeId, deletedAt }) => ({
+    record: createTombstone({ type, id, scopeId: scopeId ?? accountId }, deletedAt),
+    pendingVersion: TOMBSTONE_VERSION,
+  }));
+
+  for (const type of RECORD_TYPES) {
+    const condition = `${getRowCondition(type, isPro)} LIMIT ?`;
+    const rows = await selectRecords(reader, type, condition, [limit - entries.length]);
+    for (const row of rows) {
+      const record = convertToSyncRecord(type, row, accountId);
+      entries.push({ record, pendingVersion: row.pendingVersion });
+    }
+  }
+  return entries;
+}
+
+/** Returns up to `limit` changes that may be pushed now, each as `{ record, pendingVersion }`. */
+export function listPendingEntries(database, options) {
+  return database.read(async (reader) => {
+    const entries = await selectPendingEntries(reader, options);
+    const guestRows = await reader.getAll(ACTIVE_GUEST_LISTS_SQL);
+    const guestListIds = new Set(guestRows.map(({ listId }) => listId));
+    // `isGuest` keeps a server that does not know the list from making this account its owner.
+    return entries.map(({ record, pendingVersion }) => ({
+      record: guestListIds.has(record.scopeId) ? { ...record, isGuest: true } : record,
+      pendingVersion,
+    }));
+  });
+}
+
+/** Counts the changes that `listPendingEntries` would return without a limit. */
+export async function countPendingRecords(reader, { isPro }) {
+  const counts = [
+    ...RECORD_TYPES.map(
+      (type) =>
+        `(SELECT count(*) FROM ${RECORD_TABLES[type]} WHERE ${getRowCondition(type, isPro)})`,
+    ),
+    `(SELECT count(*) FROM tombstones WHERE ${getTombstoneCondition(isPro)})`,
+  ];
+  const { pendingCount } = await reader.getFirst(`SELECT ${counts.join(' + ')} AS pendingCount`);
+  return pendingCount;
+}
+
+/** Returns `{ type, id, name, code }` for each rejected record that has not changed since. */
+export function selectRejectedRecords(reader) {
+  const unchangedConditions = RECORD_TYPES.map(
+    (type) => `(type = '${type}' AND pendingVersion = (
+      SELECT pendingVersion FROM ${RECORD_TABLES[type]} WHERE id = rejected_records.id
+    ))`,
+  );
+  return reader.getAll(
+    `SELECT type, id, name, code FROM rejected_records
+     WHERE pendingVersion = ${TOMBSTONE_VERSION} OR ${unchangedConditions.join(' OR ')}`,
+  );
+}
+
+/** Returns the rejected records to the queue. */
+export function clearRejections(database) {
+  return database.write((transaction) => transaction.run('DELETE FROM rejected_records'));
+}

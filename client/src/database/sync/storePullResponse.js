@@ -1,0 +1,94 @@
+import { areRecordsEqual, isPrivateType, mergeRecords, RECORD_TYPES } from '@tallybag/common';
+
+import { JSON_ARRAY_SQL, RECORD_TABLES, saveRecords, selectRecordsByIds } from '../recordTables.js';
+import { preserveRestoredRecords } from '../restoredRecords.js';
+import { markListsUploaded, writeResponse } from './serverState.js';
+import { replaceSharedLists } from './sharedLists.js';
+import { convertToRow, convertToSyncRecord } from './syncRecords.js';
+
+async function selectDeletedIds(reader, type, ids) {
+  const rows = await reader.getAll(
+    `SELECT id FROM tombstones WHERE type = ? AND id IN ${JSON_ARRAY_SQL}`,
+    [type, JSON.stringify(ids)],
+  );
+  return new Set(rows.map(({ id }) => id));
+}
+
+async function storeTombstones(transaction, type, tombstones) {
+  if (tombstones.length === 0) {
+    return;
+  }
+  const table = RECORD_TABLES[type];
+  const idsJson = JSON.stringify(tombstones.map(({ id }) => id));
+  const rows = tombstones.map(({ id, scopeId, deletedAt }) => [
+    id,
+    isPrivateType(type) ? null : scopeId,
+    deletedAt,
+  ]);
+  await transaction.run(
+    `INSERT INTO tombstones (type, id, scopeId, deletedAt, isPending)
+     SELECT ?, value ->> 0, value ->> 1, value ->> 2, 0 FROM json_each(?) WHERE true
+     ON CONFLICT (type, id) DO UPDATE SET deletedAt = min(deletedAt, excluded.deletedAt)`,
+    [type, JSON.stringify(rows)],
+  );
+  await transaction.modifyTable(table, `DELETE FROM ${table} WHERE id IN ${JSON_ARRAY_SQL}`, [
+    idsJson,
+  ]);
+  if (type === 'list') {
+    await transaction.modifyTable('items', `DELETE FROM items WHERE listId IN ${JSON_ARRAY_SQL}`, [
+      idsJson,
+    ]);
+  }
+}
+
+async function mergeRemoteRecords(transaction, type, records) {
+  const ids = records.map(({ id }) => id);
+  const scopeIds = [...new Set(records.map(({ scopeId }) => scopeId))];
+  const localRows = await selectRecordsByIds(transaction, type, ids);
+  const rowsById = new Map(localRows.map((row) => [row.id, row]));
+  const deletedIds = await selectDeletedIds(transaction, type, ids);
+  const deletedListIds = await selectDeletedIds(transaction, 'list', scopeIds);
+
+  const changedRows = [];
+  const tombstones = [];
+  for (const record of records) {
+    const localRow = rowsById.get(record.id);
+    // A member of one list cannot reach an item of another list by reusing its id.
+    if (type === 'item' && localRow && localRow.listId !== record.scopeId) {
+      continue;
+    }
+    if (record.deletedAt !== null) {
+      tombstones.push(record);
+    } else if (localRow) {
+      const localRecord = convertToSyncRecord(type, localRow, record.scopeId);
+      const mergedRecord = mergeRecords(localRecord, record);
+      if (!areRecordsEqual(localRecord, mergedRecord)) {
+        changedRows.push(convertToRow(mergedRecord, localRow));
+      }
+    } else if (!deletedIds.has(record.id) && !deletedListIds.has(record.scopeId)) {
+      changedRows.push(convertToRow(record));
+    }
+  }
+  await saveRecords(transaction, type, changedRows);
+  await storeTombstones(transaction, type, tombstones);
+}
+
+/** Merges one page of a pull and stores its cursor, in one transaction. */
+export function storePullResponse(database, { response, signal }) {
+  return writeResponse(database, { response, signal }, async (transaction) => {
+    const deletions = response.records.filter(({ deletedAt }) => deletedAt !== null);
+    await preserveRestoredRecords(transaction, deletions, { isLastPage: !response.hasMore });
+    for (const type of RECORD_TYPES) {
+      const records = response.records.filter((record) => record.type === type);
+      if (records.length > 0) {
+        await mergeRemoteRecords(transaction, type, records);
+      }
+    }
+    await markListsUploaded(transaction, response.records);
+    await replaceSharedLists(transaction, response);
+    await transaction.run('UPDATE sync_state SET cursor = ?', [response.cursor]);
+    if (!response.hasMore) {
+      await transaction.run('UPDATE sync_state SET lastSyncAt = ?', [transaction.now]);
+    }
+  });
+}

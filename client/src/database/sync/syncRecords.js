@@ -1,0 +1,36 @@
+import { FIELD_GROUPS, getLatestTimestamp } from '@tallybag/common';
+
+import { pickFields } from '../records.js';
+
+/** The column that holds the scope id of each type that belongs to a list. */
+export const SCOPE_COLUMNS = { list: 'id', item: 'listId' };
+
+export function pickSyncedFields(type, row) {
+  return pickFields(row, FIELD_GROUPS[type].flat());
+}
+
+/** Converts a row to the protocol's shape. A deletion that can still be undone counts as live. */
+export function convertToSyncRecord(type, row, accountId) {
+  const scopeColumn = SCOPE_COLUMNS[type];
+  return {
+    type,
+    id: row.id,
+    scopeId: scopeColumn ? row[scopeColumn] : accountId,
+    deletedAt: null,
+    values: pickSyncedFields(type, row),
+    timestamps: row.timestamps,
+  };
+}
+
+/** Returns the row for a live `record`, with the device's own columns of `localRow` kept. */
+export function convertToRow(record, localRow) {
+  return {
+    pendingVersion: 0,
+    ...localRow,
+    ...record.values,
+    ...(record.type === 'item' && { listId: record.scopeId }),
+    id: record.id,
+    timestamps: record.timestamps,
+    updatedAt: getLatestTimestamp(record),
+  };
+}

@@ -1,0 +1,68 @@
+import { FIELD_GROUPS } from '../records/fieldGroups.js';
+
+const ABSENT_GROUP_TIMESTAMP = -1;
+
+export function createTombstone({ type, id, scopeId }, deletedAt) {
+  return { type, id, scopeId, deletedAt, values: {}, timestamps: {} };
+}
+
+/** Returns the latest timestamp among the fields of `group`, or -1 if none has one. */
+export function getGroupTimestamp(timestamps, group) {
+  return group.reduce(
+    (latest, field) => Math.max(latest, timestamps[field] ?? ABSENT_GROUP_TIMESTAMP),
+    ABSENT_GROUP_TIMESTAMP,
+  );
+}
+
+function serializeGroup(record, group) {
+  return JSON.stringify(group.map((field) => record.values[field]));
+}
+
+/** Returns a positive number if `first` wins `group`, a negative one if `second` does, else 0. */
+function compareGroups(first, second, group) {
+  const timeDifference =
+    getGroupTimestamp(first.timestamps, group) - getGroupTimestamp(second.timestamps, group);
+  if (timeDifference !== 0) {
+    return timeDifference;
+  }
+  // Code-unit order is the same on every device, unlike localeCompare.
+  const firstText = serializeGroup(first, group);
+  const secondText = serializeGroup(second, group);
+  if (firstText === secondText) {
+    return 0;
+  }
+  return firstText > secondText ? 1 : -1;
+}
+
+/**
+ * Merges two versions of one record. The result does not depend on the order of the versions or on
+ * their repetition, so replicas that have seen the same versions hold the same record.
+ */
+export function mergeRecords(first, second) {
+  if (first.deletedAt !== null || second.deletedAt !== null) {
+    const deletedAt = Math.min(first.deletedAt ?? Infinity, second.deletedAt ?? Infinity);
+    return createTombstone(first, deletedAt);
+  }
+
+  const { type, id, scopeId } = first;
+  const merged = { type, id, scopeId, deletedAt: null, values: {}, timestamps: {} };
+  for (const group of FIELD_GROUPS[type]) {
+    const winner = compareGroups(first, second, group) >= 0 ? first : second;
+    const timestamp = getGroupTimestamp(winner.timestamps, group);
+    if (timestamp === ABSENT_GROUP_TIMESTAMP) {
+      continue;
+    }
+    for (const field of group) {
+      merged.values[field] = winner.values[field];
+      merged.timestamps[field] = timestamp;
+    }
+  }
+  return merged;
+}
+
+export function areRecordsEqual(first, second) {
+  return (
+    first.deletedAt === second.deletedAt &&
+    FIELD_GROUPS[first.type].every((group) => compareGroups(first, second, group) === 0)
+  );
+}

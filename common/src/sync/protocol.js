@@ -1,0 +1,15 @@
+/** The server rejects a record with a timestamp further ahead of its own clock than this. */
+export const MAX_CLOCK_AHEAD_MS = 60_000;
+
+/** The WebSocket close code for a missing, unknown or revoked token. */
+export const UNAUTHORIZED_CLOSE_CODE = 4401;
+
+/** Lists and items belong to a list's scope. The other types are private to one account. */
+export function isPrivateType(type) {
+  return type === 'purchase' || type === 'category';
+}
+
+/** Returns the time of the latest edit or deletion in `record`. */
+export function getLatestTimestamp({ deletedAt, timestamps }) {
+  return Math.max(deletedAt ?? 0, ...Object.values(timestamps));
+}

@@ -1,0 +1,175 @@
+import { RECORD_TYPES } from '@tallybag/common';
+import fc from 'fast-check';
+import { createSyncCaller } from '../backend/test/syncFixtures.js';
+import { selectRecords } from '../client/src/database/recordTables.js';
+import { convertToSyncRecord } from '../client/src/database/sync/syncRecords.js';
+import { createNetworkError, createTestDevice } from './test/createTestDevice.js';
+import { COMMAND_WEIGHTS, COMMANDS } from './test/historyCommands.js';
+import { addList, setUpSyncTests, syncInOrder } from './test/setUpSyncTests.js';
+
+const HISTORY_COUNT = Number(process.env.SYNC_HISTORY_COUNT ?? 10);
+const SEED = Number(process.env.SYNC_SEED ?? 1);
+const HISTORY_TIMEOUT_MS = 30_000;
+
+const context = setUpSyncTests();
+
+const commandNameArbitrary = fc.oneof(
+  ...Object.keys(COMMANDS).map((name) => ({
+    arbitrary: fc.constant(name),
+    weight: COMMAND_WEIGHTS[name] ?? 1,
+  })),
+);
+const historyArbitrary = fc.array(fc.tuple(commandNameArbitrary, fc.nat(2), fc.nat(999)), {
+  maxLength: 60,
+  size: 'max',
+});
+
+/** Applies the device's queued faults, and logs every record that the server acknowledged. */
+function interceptRequests(device, acknowledgedRecords) {
+  device.faults = [];
+  device.interceptRequest = async ({ name, argument, send }) => {
+    const fault = device.faults[0]?.requestName === name ? device.faults.shift() : {};
+    if (fault.isRequestLost) {
+      throw createNetworkError();
+    }
+    const response = await send();
+    if (name === 'push') {
+      const rejectedIndexes = response.rejected.map(({ index }) => index);
+      acknowledgedRecords.push(...argument.filter((_, index) => !rejectedIndexes.includes(index)));
+    }
+    await fault.beforeResponse?.();
+    if (fault.isResponseLost) {
+      throw createNetworkError();
+    }
+    return response;
+  };
+}
+
+/** Two devices of a Pro owner and one of a free guest, who all hold one list with two items. */
+async function createWorld(devices) {
+  const { backend } = context;
+  const [phone, tablet, guest] = devices;
+  let nameCount = 0;
+  const world = {
+    backend,
+    devices,
+    phone,
+    guest,
+    createName: () => `Name ${(nameCount += 1)}`,
+    acknowledgedRecords: [],
+    addedItems: [],
+    noteEdits: [],
+    deletions: [],
+    leftListIds: new Set(),
+  };
+  devices.forEach((device) => interceptRequests(device, world.acknowledgedRecords));
+
+  const ownerAccount = await backend.signInPro();
+  await addList(phone, 'Groceries', ['Milk', 'Eggs']);
+  await phone.signIn(ownerAccount);
+  await tablet.signIn(ownerAccount);
+  await guest.signIn(await backend.signIn(), { isPro: false });
+  await COMMANDS.join(world, phone, 0);
+  return world;
+}
+
+async function settleWorld({ backend, devices, phone }) {
+  await backend.grantPro(phone.account.accountId);
+  devices.forEach((device) => device.setOnline(true));
+  // One round resumes paused lists, the next pushes their changes, and the last delivers them.
+  await syncInOrder(...devices, ...devices, ...devices);
+}
+
+function indexById(records) {
+  return Object.fromEntries(records.map((record) => [record.id, record]));
+}
+
+async function readDeviceRecords({ database, account }) {
+  const records = [];
+  for (const type of RECORD_TYPES) {
+    const rows = await database.read((reader) => selectRecords(reader, type, 'true'));
+    records.push(...rows.map((row) => convertToSyncRecord(type, row, account.accountId)));
+  }
+  return indexById(records);
+}
+
+async function readServerRecords({ account }) {
+  const { records = [] } = await createSyncCaller(context.backend, account).pull();
+  return indexById(records.filter(({ deletedAt }) => deletedAt === null));
+}
+
+async function expectConvergence(device) {
+  expect(await readDeviceRecords(device)).toEqual(await readServerRecords(device));
+  expect(device.getState()).toMatchObject({ pendingCount: 0, rejectedRecords: [] });
+  expect(device.errors).toEqual([]);
+}
+
+function expectAcknowledgedRecordsKept({ acknowledgedRecords }, finalRecords) {
+  const tombstones = acknowledgedRecords.filter(({ deletedAt }) => deletedAt !== null);
+  const deletedIds = new Set(tombstones.map(({ id }) => id));
+  for (const { id, scopeId, timestamps } of acknowledgedRecords) {
+    if (deletedIds.has(id) || deletedIds.has(scopeId)) {
+      expect(finalRecords[id]).toBeUndefined();
+      continue;
+    }
+    for (const [field, timestamp] of Object.entries(timestamps)) {
+      expect(finalRecords[id].timestamps[field]).toBeGreaterThanOrEqual(timestamp);
+    }
+  }
+}
+
+/** Checks the result against what the users did, without reference to timestamps. */
+function expectUserActionsKept(world, finalRecords) {
+  // The unsynced changes of a guest who lost access are in the private copy, not on the server.
+  const mustArrive = (device, listId) => device !== world.guest || !world.leftListIds.has(listId);
+  const deletedIds = new Set(world.deletions.map(({ id }) => id));
+
+  for (const { id, listId, device } of world.addedItems) {
+    if (mustArrive(device, listId) && !deletedIds.has(id) && !deletedIds.has(listId)) {
+      expect(finalRecords[id]).toBeDefined();
+    }
+  }
+  for (const { id, device } of world.deletions) {
+    if (finalRecords[id]) {
+      expect(mustArrive(device, finalRecords[id].scopeId)).toBe(false);
+    }
+  }
+  for (const { itemId, device, replacedNote } of world.noteEdits) {
+    const item = finalRecords[itemId];
+    if (item && mustArrive(device, item.scopeId)) {
+      expect(item.values.note).not.toBe(replacedNote);
+    }
+  }
+}
+
+async function checkHistory(history) {
+  const devices = await Promise.all(
+    [0, 1, 2].map(() => createTestDevice({ baseUrl: context.baseUrl })),
+  );
+  try {
+    const world = await createWorld(devices);
+    for (const [name, deviceIndex, choice] of history) {
+      await COMMANDS[name](world, devices[deviceIndex], choice);
+    }
+    await settleWorld(world);
+
+    for (const device of devices) {
+      await expectConvergence(device);
+    }
+    const finalRecords = await readDeviceRecords(world.phone);
+    expectAcknowledgedRecordsKept(world, finalRecords);
+    expectUserActionsKept(world, finalRecords);
+  } finally {
+    await Promise.all(devices.map((device) => device.close()));
+  }
+}
+
+test(
+  'three devices converge after any history, and no acknowledged edit is lost',
+  { timeout: HISTORY_COUNT * HISTORY_TIMEOUT_MS },
+  async () => {
+    const property = fc.asyncProperty(historyArbitrary, checkHistory);
+
+    await fc.assert(property, { seed: SEED, numRuns: HISTORY_COUNT });
+  },
+);

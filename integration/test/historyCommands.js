@@ -1,0 +1,172 @@
+import { addItem } from '../../client/src/database/addItems.js';
+import { checkItem, uncheckItem } from '../../client/src/database/checkItems.js';
+import { deleteItem, listItems, updateItem } from '../../client/src/database/items.js';
+import { deleteList, listListSummaries, updateList } from '../../client/src/database/lists.js';
+import { undoAction } from '../../client/src/database/undo.js';
+import { ApiError } from '../../client/src/services/ApiError.js';
+import { addList, endUndoWindow, YEAR_MS } from './setUpSyncTests.js';
+
+// A command receives the history's `world`, one of its devices, and a number to choose with.
+
+function pickElement(elements, choice) {
+  const sorted = [...elements].sort((first, second) => first.name.localeCompare(second.name));
+  return sorted[choice % sorted.length];
+}
+
+async function pickList(device, choice) {
+  return pickElement(await listListSummaries(device.database), choice);
+}
+
+function onList(callback) {
+  return async (world, device, choice) => {
+    const list = await pickList(device, choice);
+    if (list) {
+      await callback({ world, device, list, choice });
+    }
+  };
+}
+
+function onItem(callback) {
+  return onList(async ({ world, device, list, choice }) => {
+    const item = pickElement(await listItems(device.database, list.id), Math.floor(choice / 7));
+    if (item) {
+      await callback({ world, device, item, choice });
+    }
+  });
+}
+
+/** A sharing call may be refused, because of a lapse or because another device acted first. */
+function ignoreRefusal(error) {
+  if (!(error instanceof ApiError) || error.status >= 500) {
+    throw error;
+  }
+}
+
+const editNote = onItem(async ({ world, device, item }) => {
+  const note = world.createName();
+  await updateItem(device.database, item.id, { note });
+  world.noteEdits.push({ itemId: item.id, device, note, replacedNote: item.note });
+});
+
+function syncWithFault(fault) {
+  return async (world, device, choice) => {
+    device.faults.push({
+      requestName: choice % 3 === 0 ? 'pull' : 'push',
+      ...fault(world, device),
+    });
+    await device.sync();
+    device.faults.length = 0;
+  };
+}
+
+const EDIT_COMMANDS = {
+  async createList(world, device) {
+    if (device !== world.guest) {
+      await addList(device, world.createName());
+    }
+  },
+  addItem: onList(async ({ world, device, list }) => {
+    const { item } = await addItem(device.database, list.id, { name: world.createName() });
+    world.addedItems.push({ ...item, device });
+  }),
+  editNote,
+  editPrice: onItem(({ device, item, choice }) =>
+    updateItem(device.database, item.id, { unitPriceMinor: choice }),
+  ),
+  editAmount: onItem(({ device, item, choice }) =>
+    updateItem(device.database, item.id, { quantity: choice + 1, unit: choice % 2 ? 'kg' : null }),
+  ),
+  editBudget: onList(({ device, list, choice }) =>
+    updateList(device.database, list.id, { budgetMinor: choice }),
+  ),
+  toggleItem: onItem(({ device, item }) =>
+    (item.checked ? uncheckItem : checkItem)(device.database, item.id),
+  ),
+  deleteItem: onItem(async ({ world, device, item }) => {
+    await deleteItem(device.database, item.id);
+    await endUndoWindow(device);
+    world.deletions.push({ id: item.id, device });
+  }),
+  deleteItemAndUndo: onItem(async ({ device, item }) => {
+    const { undoToken } = await deleteItem(device.database, item.id);
+    await device.sync();
+    await undoAction(device.database, undoToken);
+  }),
+  deleteList: onList(async ({ world, device, list }) => {
+    if (list.role === 'owner') {
+      await deleteList(device.database, list.id);
+      await endUndoWindow(device);
+      world.deletions.push({ id: list.id, device });
+    }
+  }),
+};
+
+const SYNC_COMMANDS = {
+  sync: (world, device) => device.sync(),
+  syncAllAtOnce: (world) => Promise.all(world.devices.map((device) => device.sync())),
+  syncLosingRequest: syncWithFault(() => ({ isRequestLost: true })),
+  syncLosingResponse: syncWithFault(() => ({ isResponseLost: true })),
+  syncDuringEdit: syncWithFault((world, device) => ({
+    beforeResponse: () => editNote(world, device, 0),
+  })),
+  async toggleNetwork(world, device) {
+    device.setOnline(!device.isOnline);
+    await device.sync();
+  },
+  restart: (world, device) => device.restart(),
+  async crashBeforeResponse(world, device) {
+    const isHeld = new Promise((resolve) => {
+      const beforeResponse = () => new Promise(() => resolve());
+      device.faults.push({ requestName: 'push', beforeResponse });
+    });
+    await Promise.race([isHeld, device.sync()]);
+    device.faults.length = 0;
+    await device.restart();
+  },
+  setClock(world, device, choice) {
+    device.clockErrorMs = [YEAR_MS, -YEAR_MS, 0][choice % 3];
+  },
+  rotateEpoch: ({ backend }) =>
+    backend.pool.query('UPDATE sync_epoch SET epoch = gen_random_uuid()'),
+};
+
+const SHARING_COMMANDS = {
+  async join({ phone, guest }, device, choice) {
+    const list = await pickList(phone, choice);
+    if (list) {
+      await phone.engine
+        .createInvitation(list.id)
+        .then(({ code }) => guest.engine.joinList(code))
+        .catch(ignoreRefusal);
+    }
+  },
+  async leave({ guest, leftListIds }, device, choice) {
+    const list = await pickList(guest, choice);
+    if (list) {
+      leftListIds.add(list.id);
+      await guest.engine.leaveList(list.id);
+    }
+  },
+  async removeGuest({ phone, guest, leftListIds }, device, choice) {
+    const list = await pickList(guest, choice);
+    if (list) {
+      leftListIds.add(list.id);
+      await phone.engine.removeMember(list.id, guest.account.accountId).catch(ignoreRefusal);
+    }
+  },
+  lapseOwner: ({ backend, phone }) => backend.lapsePro(phone.account.accountId),
+  renewOwner: ({ backend, phone }) => backend.grantPro(phone.account.accountId),
+};
+
+export const COMMANDS = { ...EDIT_COMMANDS, ...SYNC_COMMANDS, ...SHARING_COMMANDS };
+
+/** The relative frequency of each command that is more frequent than the others. */
+export const COMMAND_WEIGHTS = {
+  addItem: 4,
+  editNote: 6,
+  toggleItem: 2,
+  sync: 6,
+  setClock: 2,
+  join: 2,
+  renewOwner: 3,
+};
