@@ -1,6 +1,6 @@
 import { normalizeWhitespace } from '../normalizeName.js';
 import { splitAmount } from './splitAmount.js';
-import { splitPrice } from './splitPrice.js';
+import { applyPrice, splitPrice } from './splitPrice.js';
 import { getDefaultPriceBasis } from './units.js';
 
 function parseUnpricedText(text, options) {
@@ -19,15 +19,6 @@ export function parseItemText(text, { currency, locale, listType } = {}) {
     return { name: itemText, quantity: 1, unit: null, unitPriceMinor: null, priceBasis: 'unit' };
   }
   const price = splitPrice(itemText, { currency, locale });
-  if (!price) {
-    return parseUnpricedText(itemText, { locale });
-  }
-  const item = parseUnpricedText(price.rest, { locale });
-  const unit = item.unit ?? (item.quantity === 1 ? price.priceUnit : null);
-  // A price per kg does not apply to an amount in grams or pieces.
-  if (price.priceUnit !== null && price.priceUnit !== unit) {
-    return parseUnpricedText(itemText, { locale });
-  }
-  const priceBasis = price.priceBasis ?? item.priceBasis;
-  return { ...item, unit, unitPriceMinor: price.unitPriceMinor, priceBasis };
+  const pricedItem = price && applyPrice(parseUnpricedText(price.rest, { locale }), price);
+  return pricedItem ?? parseUnpricedText(itemText, { locale });
 }

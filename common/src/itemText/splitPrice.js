@@ -1,7 +1,7 @@
 import { LIMITS } from '../limits.js';
 import { isOwnCurrencySymbol } from '../money/currencySymbols.js';
 import { parseMoney } from '../money/parseMoney.js';
-import { findUnit } from './units.js';
+import { findUnit, getDefaultPriceBasis } from './units.js';
 
 const MAX_PRICE_WORD_COUNT = 4;
 
@@ -61,4 +61,16 @@ export function splitPrice(text, options) {
     }
   }
   return null;
+}
+
+/**
+ * Returns `item` with a price from `splitPrice`, or null when the price is for another unit: a price
+ * per kg does not apply to an amount in grams or pieces.
+ */
+export function applyPrice(item, { unitPriceMinor, priceBasis, priceUnit }) {
+  const unit = item.unit ?? (item.quantity === 1 ? priceUnit : null);
+  if (priceUnit !== null && priceUnit !== unit) {
+    return null;
+  }
+  return { ...item, unit, unitPriceMinor, priceBasis: priceBasis ?? getDefaultPriceBasis(unit) };
 }

@@ -80,10 +80,12 @@ export const COUNT_UNITS = `
   splash, splashes
   sprig, sprigs
   stalk, stalks
+  stem, stems
   stick, sticks
   strip, strips
   tin, tins
   tray, trays
   tub, tubs
   tube, tubes
+  wedge, wedges
 `;

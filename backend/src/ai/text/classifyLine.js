@@ -1,23 +1,38 @@
 import { findCatalogEntry, readCount, readUnit } from '@tallybag/common';
 
 import { matchPhrase, splitKeys } from './matchWords.js';
+import { readRequest } from './readRequest.js';
 import {
+  AISLE_HEADINGS,
   COOKING_VERBS,
+  GROUP_HEADINGS,
   INGREDIENT_HEADINGS,
   METADATA_LABELS,
   METHOD_HEADINGS,
   PAGE_PHRASES,
   STEP_OPENERS,
   STEP_WORDS,
+  TITLE_WORDS,
 } from './words/headingWords.js';
 import { COOKING_UNITS } from './words/ingredientWords.js';
-import { LIST_NOUNS, SENTENCE_WORDS } from './words/requestWords.js';
+import { LIST_NOUNS, PERSONAL_PRONOUNS, SENTENCE_WORDS } from './words/requestWords.js';
 
-const MIN_SENTENCE_WORD_COUNT = 7;
-const MAX_HEADING_WORD_COUNT = 6;
-const DURATION = /^\d[\d\s/.-]{0,8}(?:min|mins|minutes|hrs?|hours?|servings|kcal|calories)\b/i;
+const MIN_SENTENCE_WORD_COUNT = 4;
+const MIN_PROSE_WORD_COUNT = 7;
+const MAX_HEADING_WORD_COUNT = 8;
+const MIN_COOKING_MEASURE_COUNT = 2;
+/** Categories of prepared dishes, whose names are also the titles of recipes. */
+const DISH_CATEGORY_IDS = new Set(['bakery', 'deli', 'frozen', 'snacks']);
+
+const DURATION = /^\d[\d /.-]{0,8}(?:mins?|minutes|hrs?|hours?|servings|kcal|calories)$/i;
 const WEB_ADDRESS = /^(?:https?:\/\/|www\.)\S+$/i;
 const SCALE_BUTTONS = /^(?:[\d/.½]{1,3}x ?){2,5}$/i;
+const PART_HEADING = /^(?:for .+|to (?:serve|garnish|finish|decorate))$/;
+const UNDERLINE = /^[-=_]{3,}$/;
+
+export function isListed(line) {
+  return line.marker === 'bullet' || line.marker === 'number';
+}
 
 export function startsWithNumber({ text }) {
   return readCount(text) !== null;
@@ -28,35 +43,82 @@ export function hasCookingMeasure({ text }) {
   return count !== null && COOKING_UNITS.has(readUnit(count.rest)?.unit.name);
 }
 
+/** Returns whether the folded words name an aisle or a part of a recipe. */
+export function isGroupName(keys) {
+  return AISLE_HEADINGS.has(keys.join(' ')) || GROUP_HEADINGS.has(keys.join(' '));
+}
+
 /** Returns the folded words before the first bracket or comma, where an item's name is. */
 function getHeadKeys(text) {
   return splitKeys(text.split(/[(,;]| [-–—] /, 1)[0]);
 }
 
-function getHeadingPhrase({ text }) {
+/** Returns the folded words before the first bracket or colon, as one phrase. */
+function getLabel({ text }) {
   return splitKeys(text.split(/[(:]/, 1)[0]).join(' ');
 }
 
-/** Matches "Ingredients", "Ingredients (serves 4)", "Ingredients for the sauce" and the like. */
+/** Returns whether `text` is in the catalog as something other than a prepared dish. */
+function isProduct(text) {
+  const entry = findCatalogEntry(text);
+  return entry !== null && !DISH_CATEGORY_IDS.has(entry.categoryId);
+}
+
+/** Matches an instruction such as "Whisk the eggs" or "In a bowl, mix everything". */
+export function isStep({ text, keys, marker }) {
+  const hasStepWord = keys.some((key) => STEP_WORDS.has(key));
+  if (STEP_OPENERS.has(keys[0])) {
+    return hasStepWord && keys.some((key) => COOKING_VERBS.has(key));
+  }
+  if (!COOKING_VERBS.has(keys[0]) || keys[1] === 'of' || keys.some((key) => LIST_NOUNS.has(key))) {
+    return false;
+  }
+  // "Cream cheese for the party" starts with a name and not with a verb.
+  const startsWithName = [1, 2, 3].some((length) => {
+    const isWholeName = length > 1 || getHeadKeys(text).length === 1;
+    return isWholeName && findCatalogEntry(keys.slice(0, length).join(' '));
+  });
+  const isNumberedSentence = marker === 'number' && keys.length >= MIN_SENTENCE_WORD_COUNT;
+  return !startsWithName && (hasStepWord || isNumberedSentence || /[.!]$/.test(text));
+}
+
+/** Matches "see you at six" and "that would be great", but not "IT supplies" or "Wii U". */
+export function isSentence(text) {
+  const keys = getHeadKeys(text);
+  const isLong = keys.length >= MIN_SENTENCE_WORD_COUNT;
+  return keys.some((key) => PERSONAL_PRONOUNS.has(key) || (isLong && SENTENCE_WORDS.has(key)));
+}
+
+/** Matches running text, such as the introduction of a recipe. */
+export function isProse(line) {
+  if (startsWithNumber(line)) {
+    return false;
+  }
+  const isLong = line.keys.length >= MIN_PROSE_WORD_COUNT && line.marker !== 'bullet';
+  const hasSentenceWord = line.keys.some((key) => SENTENCE_WORDS.has(key));
+  return isSentence(line.text) || (isLong && (hasSentenceWord || /[.!?]$/.test(line.text)));
+}
+
+/** Matches "Ingredients", "Ingredients (serves 4)", "Dry ingredients" and the like. */
 export function isIngredientHeading(line) {
-  const isShort = line.keys.length <= MAX_HEADING_WORD_COUNT;
-  const hasIngredientWord = line.keys[0] === 'ingredients' || line.keys.at(-1) === 'ingredients';
+  const { keys } = line;
+  const isShort = keys.length <= MAX_HEADING_WORD_COUNT && !isListed(line);
+  const hasIngredientWord = keys[0] === 'ingredients' || keys.at(-1) === 'ingredients';
   return (
-    INGREDIENT_HEADINGS.has(getHeadingPhrase(line)) ||
-    (isShort && hasIngredientWord && !line.marker?.match(/bullet|number/) && !isStep(line))
+    INGREDIENT_HEADINGS.has(getLabel(line)) ||
+    (isShort && hasIngredientWord && !isStep(line) && !readRequest(line.text).isRequest)
   );
 }
 
 export function isMethodHeading(line) {
-  return line.marker !== 'bullet' && METHOD_HEADINGS.has(getHeadingPhrase(line));
+  return line.marker !== 'bullet' && METHOD_HEADINGS.has(getLabel(line));
 }
 
 /** Matches "Prep time: 10 min", "Serves 4", a web address and the buttons of a recipe page. */
 export function isMetadata(line) {
   const { text, keys } = line;
   const labelLength = matchPhrase(keys, METADATA_LABELS);
-  const hasValue =
-    METADATA_LABELS.has(getHeadingPhrase(line)) || /^(?:\d|about$)/.test(keys[labelLength] ?? '');
+  const hasValue = METADATA_LABELS.has(getLabel(line)) || /^(?:\d|about$)/.test(keys[labelLength]);
   return (
     (labelLength > 0 && hasValue) ||
     PAGE_PHRASES.has(keys.join(' ')) ||
@@ -64,30 +126,48 @@ export function isMetadata(line) {
   );
 }
 
-/** Matches an instruction such as "Whisk the eggs" or "In a bowl, mix everything". */
-export function isStep({ text, keys, marker }) {
-  if (keys.some((key) => LIST_NOUNS.has(key))) {
+/** Matches the heading of the lines below it: "Dairy", "For the sauce", "Saturday:". */
+export function isHeading(line, nextLine) {
+  const { text, keys, marker } = line;
+  if (marker === 'heading' || (nextLine && text.endsWith(':'))) {
+    return true;
+  }
+  const isShort = keys.length <= MAX_HEADING_WORD_COUNT && !text.includes(',');
+  if (marker || !nextLine || !isShort || startsWithNumber(line)) {
     return false;
   }
-  if (STEP_OPENERS.has(keys[0])) {
-    return keys.some((key) => COOKING_VERBS.has(key)) && keys.some((key) => STEP_WORDS.has(key));
+  if (isListed(nextLine) && !isStep(nextLine)) {
+    return isGroupName(keys) || (!isProduct(text) && !readRequest(text).isRequest);
   }
-  if (!COOKING_VERBS.has(keys[0]) || findCatalogEntry(getHeadKeys(text).join(' '))) {
-    return false;
-  }
-  const isSentence = /[.!]$/.test(text) || (marker === 'number' && keys.length >= 4);
-  return keys[1] !== 'of' && (isSentence || keys.some((key) => STEP_WORDS.has(key)));
+  const startsGroup = line.startsBlock && !line.isFirst && !nextLine.startsBlock;
+  return (
+    PART_HEADING.test(keys.join(' ')) ||
+    AISLE_HEADINGS.has(keys.join(' ')) ||
+    (isGroupName(keys) && (startsGroup || hasCookingMeasure(nextLine)))
+  );
 }
 
-/** Matches a sentence, such as a recipe's introduction or a chat message. */
-export function isProse(line) {
-  if (startsWithNumber(line)) {
+/** Returns whether the first of `lines` is the title of the others. */
+export function isTitle([line, ...otherLines]) {
+  if (otherLines.length === 0 || line.marker) {
     return false;
   }
-  const headKeys = getHeadKeys(line.text);
-  const isLong = line.keys.length >= MIN_SENTENCE_WORD_COUNT;
-  const hasSentenceWord = (isLong && !line.marker ? line.keys : headKeys).some((key) =>
-    SENTENCE_WORDS.has(key),
-  );
-  return hasSentenceWord || (isLong && line.marker !== 'bullet' && /[.!?]$/.test(line.text));
+  const { keys, text } = line;
+  const wordKeys = keys.filter((key) => !/^\d/.test(key));
+  if (wordKeys.length > 0 && wordKeys.every((key) => TITLE_WORDS.has(key))) {
+    return true;
+  }
+  if (startsWithNumber(line) || /,|: \S/.test(text) || readRequest(text).isRequest) {
+    return false;
+  }
+  if (keys.includes('recipe') || UNDERLINE.test(otherLines[0].text)) {
+    return true;
+  }
+  if (isGroupName(keys)) {
+    return otherLines.some((other) => other.startsBlock && isGroupName(other.keys));
+  }
+  const hasAmount = /\p{N}/u.test(text) && !keys.some((key) => TITLE_WORDS.has(key));
+  const isSetApart = otherLines[0].startsBlock && otherLines.some((other) => !other.startsBlock);
+  const isRecipe = otherLines.filter(hasCookingMeasure).length >= MIN_COOKING_MEASURE_COUNT;
+  return !hasAmount && ((isSetApart && !findCatalogEntry(text)) || (isRecipe && !isProduct(text)));
 }

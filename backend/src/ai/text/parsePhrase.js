@@ -1,7 +1,8 @@
 import {
+  applyPrice,
   findCatalogEntry,
   findUnit,
-  getDefaultPriceBasis,
+  formatAmount,
   LIMITS,
   normalizeWhitespace,
   parseAmount,
@@ -44,53 +45,62 @@ function splitBrackets(text) {
   return { rest: normalizeWhitespace(rest).replaceAll(' ,', ','), notes };
 }
 
-/** Splits off "about", "some" or "juice of", which stand before the amount. */
-function splitIntroduction(text) {
-  const words = splitWords(text);
-  const keys = words.map(foldWord);
+/** Returns the number of words in an opening such as "grated zest and juice of", or 0. */
+function matchFruitPart(keys) {
   const ofIndex = keys.findIndex((key) => key === 'of' || key === 'from');
-  const partKeys = keys.slice(0, Math.max(ofIndex, 0));
-  const isFruitPart =
-    partKeys.some((key) => FRUIT_PART_WORDS.has(key)) &&
-    partKeys.every(
-      (key) => FRUIT_PART_WORDS.has(key) || isModifier(key) || /^(and|the)$/.test(key),
-    );
-  const partLength = isFruitPart ? ofIndex + 1 : 0;
-  const length = partLength + matchPhrase(keys, APPROXIMATION_PHRASES, partLength);
-  if (length === 0 || length === words.length || findCatalogEntry(text)) {
-    return { rest: text, notes: [] };
-  }
-  const partNote = isFruitPart ? words.slice(0, ofIndex).join(' ') : '';
-  const notes = [partNote, keys[0] === 'optional' ? 'optional' : ''];
-  return { rest: words.slice(length).join(' '), notes };
+  const partKeys = keys.slice(0, Math.max(ofIndex, 0)).filter((key) => !isModifier(key));
+  const isPartWord = (key) => FRUIT_PART_WORDS.has(key);
+  const isPart =
+    partKeys.some(isPartWord) &&
+    partKeys.every((key) => isPartWord(key) || /^(and|the)$/.test(key));
+  return isPart ? ofIndex + 1 : 0;
 }
 
-/** Returns `text` with a closing amount in words, as in "milk two litres", replaced by digits. */
-function convertTrailingSpokenAmount(text, options) {
-  const words = splitWords(text);
-  if (!findUnit(words.at(-1) ?? '')) {
-    return text;
+/** Splits off "about", "some" or "juice of", which stand before the amount. */
+export function splitIntroduction(text) {
+  const words = splitWords(text.replace(/^[~≈]/, ''));
+  const keys = words.map(foldWord);
+  const partLength = matchFruitPart(keys);
+  const length = partLength + matchPhrase(keys, APPROXIMATION_PHRASES, partLength);
+  if (length === words.length || (length > 0 && findCatalogEntry(text))) {
+    return { rest: text, notes: [], isPart: false };
   }
+  const partNote = words.slice(0, Math.max(partLength - 1, 0)).join(' ');
+  const notes = [partNote, keys[0] === 'optional' ? 'optional' : ''];
+  return { rest: words.slice(length).join(' '), notes, isPart: partLength > 0 };
+}
+
+/** Returns `name` with a closing amount in words, as in "milk two litres", replaced by digits. */
+function convertTrailingSpokenAmount(name, options) {
+  const words = splitWords(name);
   const firstIndex = Math.max(1, words.length - MAX_SPOKEN_AMOUNT_WORD_COUNT);
-  for (let index = firstIndex; index < words.length - 1; index += 1) {
+  for (let index = firstIndex; index < words.length && !findCatalogEntry(name); index += 1) {
+    const nameText = words.slice(0, index).join(' ');
     const amountText = convertSpokenNumber(words.slice(index).join(' '), options);
-    if (parseAmount(amountText, options)) {
-      return [...words.slice(0, index), amountText].join(' ');
+    const amount = parseAmount(amountText, options);
+    // "Eggs six" has an amount, and "vitamin A" and "Formula One" do not.
+    if (amount && (amount.unit !== null || (amount.quantity > 1 && findCatalogEntry(nameText)))) {
+      return `${nameText} ${amountText}`;
     }
   }
-  return text;
+  return name;
 }
 
-/** Reads an amount after the name or in a note: "flour 500 g", "milk (2)", "eggs, 6, large". */
-function readLateAmount({ name, notes }, options) {
-  const item = parseItemText(convertTrailingSpokenAmount(name, options), {
+/** Returns `{ name, quantity, unit }` for "flour 500 g", or null when no amount follows the name. */
+function splitTrailingAmount(text, options) {
+  const itemText = convertTrailingSpokenAmount(text, options);
+  const { name, quantity, unit, unitPriceMinor } = parseItemText(itemText, {
     locale: options.locale,
   });
-  if (item.unitPriceMinor === null && (item.quantity !== 1 || item.name !== name)) {
-    const isLeading = name.endsWith(item.name) && item.name !== name;
-    if (!isLeading) {
-      return { name: item.name, quantity: item.quantity, unit: item.unit, notes };
-    }
+  const isTrailing = name !== itemText && itemText.startsWith(name) && unitPriceMinor === null;
+  return isTrailing ? { name, quantity, unit } : null;
+}
+
+/** Reads the amount of an item that has none before its name: "flour 500 g", "eggs, 6, large". */
+function readLateAmount({ name, notes }, options) {
+  const trailing = splitTrailingAmount(name, options);
+  if (trailing) {
+    return { ...trailing, notes };
   }
   const noteParts = notes.flatMap((note) => note.split(', ')).map(trimPunctuation);
   const amounts = noteParts.map((part) => parseAmount(convertSpokenNumber(part, options), options));
@@ -102,21 +112,26 @@ function readLateAmount({ name, notes }, options) {
   return { name, quantity, unit, notes: noteParts.toSpliced(index, 1) };
 }
 
-/** Reads "2 garlic cloves" as 2 cloves of garlic. */
+/** Moves a second measure to the note, as in "1 cup milk 250 ml" and "2 milk 1 l". */
+function moveTrailingMeasure(item, options) {
+  const trailing = splitTrailingAmount(item.name, options);
+  if (!findUnit(trailing?.unit ?? '')?.isMeasure) {
+    return item;
+  }
+  return { ...item, name: trailing.name, notes: [formatAmount(trailing, options), ...item.notes] };
+}
+
+/** Reads "2 garlic cloves" as 2 cloves of garlic. "2 fish sticks" stays one name. */
 function moveTrailingUnit(item) {
   const words = splitWords(item.name);
-  const unit = findUnit(words.at(-1) ?? '');
-  const name = words.slice(0, -1).join(' ');
-  const isMovable =
-    item.unit === null &&
-    TRAILING_UNITS.has(unit?.name) &&
-    words.length > 1 &&
-    !isModifier(foldWord(words.at(-2))) &&
-    (unit.name === 'clove' ||
-      unit.name === 'sprig' ||
-      !findCatalogEntry(item.name) ||
-      /celery/i.test(name));
-  return isMovable ? { ...item, name, unit: unit.name } : item;
+  const unitName = findUnit(words.at(-1) ?? '')?.name;
+  if (item.unit !== null || !TRAILING_UNITS.has(unitName) || words.length < 2) {
+    return item;
+  }
+  const entry = findCatalogEntry(words.at(-2));
+  const isPlantPart = entry?.categoryId === 'produce' && !isModifier(foldWord(words.at(-2)));
+  const isMovable = isPlantPart || (entry !== null && !findCatalogEntry(item.name));
+  return isMovable ? { ...item, name: words.slice(0, -1).join(' '), unit: unitName } : item;
 }
 
 function isValidQuantity(quantity) {
@@ -125,24 +140,20 @@ function isValidQuantity(quantity) {
 
 function parseUnpricedPhrase(text, options) {
   const brackets = splitBrackets(text);
-  const introduction = splitIntroduction(hasName(brackets.rest) ? brackets.rest : text);
+  if (!hasName(brackets.rest)) {
+    return { name: text, quantity: 1, unit: null, notes: [] };
+  }
+  const introduction = splitIntroduction(brackets.rest);
   const measure = readMeasure(introduction.rest, options);
   if (!measure || !isValidQuantity(measure.quantity)) {
-    const nameText = introduction.rest.replace(/^the (?=\S)/i, '');
-    const { name, notes } = splitName(nameText, { isProductKept: true });
-    return readLateAmount(
-      { name, notes: [...introduction.notes, ...notes, ...brackets.notes] },
-      options,
-    );
+    const { name, notes } = splitName(introduction.rest.replace(/^the (?=\S)/i, ''), null);
+    const allNotes = [...introduction.notes, ...notes, ...brackets.notes];
+    return readLateAmount({ name, notes: allNotes }, options);
   }
-  const isProductKept = !findUnit(measure.unit ?? '')?.isMeasure;
-  const { name, notes } = splitName(measure.rest, { isProductKept });
-  return moveTrailingUnit({
-    name,
-    quantity: measure.quantity,
-    unit: measure.unit,
-    notes: [...introduction.notes, ...measure.notes, ...notes, ...brackets.notes],
-  });
+  const { quantity, unit } = measure;
+  const { name, notes } = splitName(measure.rest, unit);
+  const allNotes = [...introduction.notes, ...measure.notes, ...notes, ...brackets.notes];
+  return moveTrailingUnit(moveTrailingMeasure({ name, quantity, unit, notes: allNotes }, options));
 }
 
 function joinNotes(notes) {
@@ -169,10 +180,7 @@ export function parsePhrase(phrase, options) {
   if (!price) {
     return { ...convertDozens(item), note: joinNotes(notes) };
   }
-  // A price per kg does not apply to an amount in grams or pieces.
-  if (price.priceUnit !== null && price.priceUnit !== item.unit) {
-    return { ...item, note: joinNotes([...notes, phrase.slice(price.rest.length)]) };
-  }
-  const priceBasis = price.priceBasis ?? getDefaultPriceBasis(item.unit);
-  return { ...item, note: joinNotes(notes), unitPriceMinor: price.unitPriceMinor, priceBasis };
+  const note = joinNotes(notes);
+  const pricedItem = applyPrice({ ...item, note }, price);
+  return pricedItem ?? { ...item, note: joinNotes([note, phrase.slice(price.rest.length)]) };
 }

@@ -5,7 +5,8 @@ import { readIngredientItems, readLineItems } from './readLineItems.js';
 import { readLines } from './readLines.js';
 import { readTask } from './readRequest.js';
 import { readCells, readTable } from './readTable.js';
-import { selectItemLines, selectTaskLines } from './selectItemLines.js';
+import { selectListLines, selectTaskLines } from './selectListLines.js';
+import { selectRecipeLines } from './selectRecipeLines.js';
 
 function readTasks(lines) {
   return selectTaskLines(lines)
@@ -14,7 +15,9 @@ function readTasks(lines) {
 }
 
 function readItems(lines, options) {
-  const { itemLines, isRecipe } = selectItemLines(lines);
+  const recipeLines = selectRecipeLines(lines);
+  const isRecipe = recipeLines.length > 0;
+  const itemLines = isRecipe ? recipeLines : selectListLines(lines);
   const readText = isRecipe ? readIngredientItems : readLineItems;
   return itemLines.flatMap((line) => readCells(line, options) ?? readText(line, options));
 }

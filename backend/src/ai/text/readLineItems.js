@@ -1,15 +1,14 @@
 import { findCatalogEntry, findUnit, parseAmount } from '@tallybag/common';
 
-import { isProse } from './classifyLine.js';
+import { isGroupName, isSentence } from './classifyLine.js';
 import { hasName, splitKeys } from './matchWords.js';
-import { parsePhrase } from './parsePhrase.js';
+import { parsePhrase, splitIntroduction } from './parsePhrase.js';
 import { readMeasure } from './readMeasure.js';
 import { readRequest } from './readRequest.js';
 import { segmentPhrase } from './segmentPhrase.js';
 import { trimPunctuation } from './splitName.js';
 import { splitPhrases } from './splitPhrases.js';
-import { AISLE_HEADINGS, GROUP_HEADINGS } from './words/headingWords.js';
-import { CHATTER_PHRASES, PLACEHOLDER_PHRASES } from './words/requestWords.js';
+import { CHATTER_PHRASES, DETERMINERS, PLACEHOLDER_PHRASES } from './words/requestWords.js';
 
 const LABELED_TEXT = /^([^:,(\d]{1,60}): (.+)$/;
 /** The space after a sentence. A word of three letters or fewer can be an abbreviation: "St. ". */
@@ -21,11 +20,10 @@ function removeLabel(text, options) {
   if (!label || /^optional$/i.test(label)) {
     return text;
   }
-  const phrase = splitKeys(label).join(' ');
-  const firstContent = content.split(', ', 1)[0];
-  const isGroup = AISLE_HEADINGS.has(phrase) || GROUP_HEADINGS.has(phrase);
-  const isItem = !isGroup && findCatalogEntry(label) && !findCatalogEntry(firstContent);
-  return isItem || parseAmount(firstContent, options) ? text : content;
+  const [firstContent] = content.split(', ', 1);
+  const isItemWithNote =
+    findCatalogEntry(label) && !isGroupName(splitKeys(label)) && !findCatalogEntry(firstContent);
+  return isItemWithNote || parseAmount(firstContent, options) ? text : content;
 }
 
 function splitSentences(text) {
@@ -40,17 +38,18 @@ function splitSentences(text) {
   return sentences;
 }
 
-function isChatter(text, options) {
-  const keys = splitKeys(text);
-  if (CHATTER_PHRASES.has(keys.join(' '))) {
+function isChatter(text, line, options) {
+  if (CHATTER_PHRASES.has(splitKeys(text).join(' '))) {
     return true;
   }
-  const isSentence = isProse({ text: trimPunctuation(text), keys: [], marker: null });
-  return isSentence && !findCatalogEntry(text) && !readMeasure(text, options);
+  const isItem = line.marker || findCatalogEntry(text) || readMeasure(text, options);
+  return !isItem && isSentence(text);
 }
 
-function isItem({ name }) {
-  return hasName(name) && !PLACEHOLDER_PHRASES.has(splitKeys(name).join(' '));
+function hasItemName({ name }) {
+  const keys = splitKeys(name);
+  const nounKeys = DETERMINERS.has(keys[0]) && keys.length > 1 ? keys.slice(1) : keys;
+  return hasName(name) && !PLACEHOLDER_PHRASES.has(nounKeys.join(' '));
 }
 
 function readSentence(sentence, line, options) {
@@ -58,24 +57,25 @@ function readSentence(sentence, line, options) {
   if (request.isTask) {
     return [{ name: trimPunctuation(request.text) }];
   }
-  const phrases = splitPhrases([request.text, request.remainder].join(', '), options);
-  const isEnumeration = request.isRequest || phrases.length > 1;
-  return phrases.flatMap((phrase, index) => {
-    const { text } = index === 0 ? { text: phrase } : readRequest(phrase);
-    const measure = /^\p{N}/u.test(text) ? readMeasure(text, options) : null;
-    const isTypedAmount = measure !== null && !/ \d+ ?\p{L}+ ?\p{L}/u.test(measure.rest);
-    const canBeDictated = !line.marker && !isTypedAmount;
-    return segmentPhrase(text, { canBeDictated, isEnumeration })
-      .filter((itemText) => !isChatter(itemText, options))
-      .map((itemText) => parsePhrase(itemText, options));
-  });
+  const phrases = splitPhrases(request.text, options);
+  const context = {
+    canBeDictated: !line.marker,
+    isEnumeration: request.isRequest || phrases.length > 1,
+  };
+  return phrases
+    .map((phrase, index) => (index === 0 ? phrase : readRequest(phrase).text))
+    .flatMap((phrase) =>
+      splitIntroduction(phrase).isPart ? phrase : segmentPhrase(phrase, context),
+    )
+    .filter((itemText) => !isChatter(itemText, line, options))
+    .map((itemText) => parsePhrase(itemText, options));
 }
 
 /** Returns the items in one line of a list, a message or a transcript. */
 export function readLineItems(line, options) {
   return splitSentences(line.text)
     .flatMap((sentence) => readSentence(removeLabel(sentence, options), line, options))
-    .filter(isItem);
+    .filter(hasItemName);
 }
 
 /** Returns the items in one line of a recipe's ingredients, which is normally one item. */
@@ -84,6 +84,14 @@ export function readIngredientItems(line, options) {
     return readLineItems(line, options);
   }
   return splitPhrases(removeLabel(line.text, options), { ...options, isRecipe: true })
+    .flatMap((phrase) => splitSeasonings(phrase))
     .map((phrase) => parsePhrase(phrase, options))
-    .filter(isItem);
+    .filter(hasItemName);
+}
+
+/** Splits "salt and pepper, to taste", but not a name such as "Shiitake and lotus stuffing". */
+function splitSeasonings(phrase) {
+  const texts = segmentPhrase(phrase, { canBeDictated: false, isEnumeration: false });
+  const isPair = texts.length === 2 && findCatalogEntry(texts[0]) !== null;
+  return isPair && !splitIntroduction(phrase).isPart ? texts : [phrase];
 }

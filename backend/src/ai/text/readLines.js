@@ -3,6 +3,7 @@ import { normalizeWhitespace, NOTE_MARKER } from '@tallybag/common';
 import { splitKeys } from './matchWords.js';
 
 const LINE_END = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
+const INLINE_NUMBER_BREAK = /\s(?=\d{1,2}[.)]\s?\p{L})/u;
 /** Control characters but the tab, and invisible characters that no script needs. */
 const IGNORED_CHARACTERS = /[^\P{Cc}\t]|[\u00ad\u200b\u2060\ufeff\u200e\u200f\u202a-\u202e]/gu;
 
@@ -31,6 +32,12 @@ function splitMarker(text) {
   return { marker: null, text };
 }
 
+/** Removes the checkbox of "1. [ ] milk" or "- ☐ milk". */
+function splitNestedMarker(text) {
+  const nested = splitMarker(text);
+  return nested.marker === 'bullet' || nested.marker === 'ballot' ? nested.text : text;
+}
+
 /** Removes Markdown emphasis and link targets. */
 function removeMarkup(text) {
   return text
@@ -52,19 +59,20 @@ export function readLine(rawLine) {
   return { source, text: plainText, keys: splitKeys(plainText), marker };
 }
 
-/** Removes the checkbox of "1. [ ] milk" or "- ☐ milk". */
-function splitNestedMarker(text) {
-  const nested = splitMarker(text);
-  return nested.marker === 'bullet' || nested.marker === 'ballot' ? nested.text : text;
+/** Splits "1. milk 2. eggs" into one line for each number. */
+function splitInlineNumbers(rawLine) {
+  const parts = rawLine.split(INLINE_NUMBER_BREAK);
+  const isSequence = parts.every((part, index) => Number.parseInt(part, 10) === index + 1);
+  return isSequence ? parts : [rawLine];
 }
 
-/** Returns the non-empty lines of `text`. `startsBlock` is true after an empty line. */
+/** Returns the non-empty lines of `text`, with `isFirst`, and `startsBlock` after an empty line. */
 export function readLines(text) {
   const lines = [];
   let startsBlock = true;
-  for (const line of text.split(LINE_END).map(readLine)) {
+  for (const line of text.split(LINE_END).flatMap(splitInlineNumbers).map(readLine)) {
     if (line.text !== '') {
-      lines.push({ ...line, startsBlock });
+      lines.push({ ...line, startsBlock, isFirst: lines.length === 0 });
     }
     startsBlock = line.text === '';
   }

@@ -19,7 +19,7 @@ import {
 
 const MAX_QUALIFIER_COUNT = 6;
 const LENGTH_UNIT = /^[ -]?(?:inch(?:es)?|in\b\.?|cm|mm|["”])(?:[ -](?:thick|long|wide))?/i;
-const MEASURE_JOINER = /^ ?(?:\/|\||or |plus |\+|and ) ?/i;
+const MEASURE_JOINER = /^ ?(?:[/|+–-]|or |plus |and ) ?/i;
 const ADDITION_JOINER = /plus|\+|and/i;
 
 /* Each reader takes text and returns the unread text after its match, or null. */
@@ -32,7 +32,7 @@ function skipAdjective(text) {
 }
 
 /** Skips "2cm" or "1-inch". */
-export function skipLength(text, options) {
+function skipLength(text, options) {
   const number = readQuantity(text.replace(/^ ?(?:\/|x |by )? ?/, ''), options);
   const unitMatch = number && LENGTH_UNIT.exec(number.rest);
   return unitMatch ? number.rest.slice(unitMatch[0].length) : null;
@@ -118,17 +118,18 @@ function readUnitMeasure(count, options) {
   const { notes, rest } = splitSecondMeasures(afterFraction, options);
   const unit = unitMatch.unit.name;
 
+  // "6 pack of beer" is one pack of six.
+  if (unitMatch.spelling.toLowerCase() === 'pack' && quantity > 1) {
+    return { quantity: 1, unit, notes: [`${quantity} pack`], rest };
+  }
+
   // In "400g tin tomatoes" the weight is the size of one container.
   const container = unitMatch.unit.isMeasure ? readUnitBeforeName(rest, 1) : null;
-  if (container?.unit.name === container?.spelling.toLowerCase() && isContainer(container)) {
+  if (CONTAINER_UNITS.has(container?.spelling.toLowerCase())) {
     const size = `${formatQuantity(quantity, options)} ${unit}`;
     return { quantity: 1, unit: container.unit.name, notes: [size], rest: container.rest };
   }
   return { quantity, unit, notes: [qualifiers, count.unit, ...notes], rest };
-}
-
-function isContainer(unitMatch) {
-  return CONTAINER_UNITS.has(unitMatch?.unit.name);
 }
 
 /** Returns `text` with a leading number in words replaced by its digits. */
@@ -142,18 +143,17 @@ export function convertSpokenNumber(text, options) {
 }
 
 function readPlainCount(text, count, options) {
-  // Quick add knows which leading numbers belong to the name, as in "2% milk".
-  const isAmount = count.unit !== null || !parseItemText(text, options).name.startsWith(text[0]);
   const { qualifiers, rest } = splitQualifiers(count.rest, options);
-  const isSized = count.rest.startsWith(' ') && /^\p{N}/u.test(qualifiers);
-  if (isSized) {
+  const hasSize = count.rest.startsWith(' ') && /^\p{N}/u.test(qualifiers);
+  if (hasSize) {
     return { ...count, notes: [qualifiers], rest };
   }
-  return isAmount ? { ...count, notes: [], rest: splitPackConversion(count, options) } : null;
-}
-
-function splitPackConversion(count, options) {
-  return count.unit === null ? count.rest : splitSecondMeasures(count.rest, options).rest;
+  if (count.unit !== null) {
+    return { ...count, ...splitSecondMeasures(count.rest, options) };
+  }
+  // Quick add knows which leading numbers belong to the name, as in "2% milk".
+  const isPartOfName = parseItemText(text, { locale: options.locale }).name.startsWith(text[0]);
+  return isPartOfName ? null : { ...count, notes: [] };
 }
 
 /**

@@ -1,152 +1,123 @@
 import { findCatalogEntry } from '@tallybag/common';
 
+import { findListReference } from './findListReference.js';
 import { foldWord, matchPhrase, matchPhraseBefore, splitWords } from './matchWords.js';
 import {
+  ADDING_VERBS,
   CLOSING_FILLERS,
-  DETERMINERS,
+  CONNECTOR_PHRASES,
+  ITEM_OPENINGS,
   LIST_CONTENT_OPENERS,
-  LIST_NOUNS,
-  LIST_PREPOSITIONS,
+  LIST_NAME_OPENERS,
   NON_ADDING_VERBS,
   OPENING_FILLERS,
   REMINDER_OPENERS,
   REQUEST_OPENERS,
 } from './words/requestWords.js';
 
-const MAX_LIST_NAME_WORD_COUNT = 6;
-const MAX_PRODUCT_WORD_COUNT = 3;
+/** "Assistant, add milk": the verb can follow a name that no word list holds. */
+const MAX_ADDRESS_WORD_COUNT = 2;
+const ITEM_OPENERS = new Set([...REMINDER_OPENERS, ...REQUEST_OPENERS]);
 
-/** Returns whether a product such as "get well card" starts at `index`. */
+/** Returns whether a product such as "order forms" or "get well card" starts at `index`. */
 function startsProductName(keys, index) {
-  for (let length = 2; length <= MAX_PRODUCT_WORD_COUNT; length += 1) {
-    const isInRange = index + length <= keys.length;
-    if (isInRange && findCatalogEntry(keys.slice(index, index + length).join(' '))) {
-      return true;
-    }
-  }
-  return keys[index + 1] === 'of' && keys[index] === 'pack';
+  const isCatalogName = (length) =>
+    index + length <= keys.length && findCatalogEntry(keys.slice(index, index + length).join(' '));
+  return matchPhrase(keys, ITEM_OPENINGS, index) > 0 || [2, 3].some(isCatalogName);
 }
 
-/** Skips "hey, can you please get". Returns `{ index, isRequest }`. */
-function skipOpeners(keys, startIndex, requestOpeners) {
+/** Skips "hey, can you please" and any of `openers`. Returns `{ index, isRequest }`. */
+function skipOpeners(keys, startIndex, openers) {
   let index = startIndex;
   let isRequest = false;
   while (index < keys.length) {
-    const fillerLength = keys[index] === '' ? 0 : matchPhrase(keys, OPENING_FILLERS, index);
-    const requestLength = Math.max(
-      matchPhrase(keys, REMINDER_OPENERS, index),
-      matchPhrase(keys, requestOpeners, index),
-    );
-    const length = Math.max(fillerLength, requestLength);
+    const openerLength = matchPhrase(keys, openers, index);
+    const length = Math.max(openerLength, matchPhrase(keys, OPENING_FILLERS, index));
     if (length === 0 || startsProductName(keys, index)) {
       break;
     }
-    isRequest ||= requestLength > 0;
+    isRequest ||= openerLength > 0;
     index += length;
   }
   return { index, isRequest };
 }
 
-function skipClosers(keys, startIndex, endIndex) {
+/** Returns the words in the range as text, without closing words such as "please". */
+function joinRange({ words, keys }, startIndex, endIndex) {
   let index = endIndex;
   let length = matchPhraseBefore(keys, CLOSING_FILLERS, index);
   while (length > 0 && index - length >= startIndex) {
     index -= length;
     length = matchPhraseBefore(keys, CLOSING_FILLERS, index);
   }
-  return index;
+  return words.slice(startIndex, index).join(' ');
 }
 
-/** Returns the index of the preposition of "to my to do list", or -1. */
-function findListPreposition(keys, nounIndex) {
-  const indexes = [];
-  for (let index = Math.max(0, nounIndex - MAX_LIST_NAME_WORD_COUNT); index < nounIndex; index++) {
-    const isToDo = keys[index] === 'to' && keys[index + 1] === 'do';
-    const isVerb = keys[index] === 'to' && matchPhrase(keys, LIST_VERBS, index + 1) > 0;
-    if (LIST_PREPOSITIONS.has(keys[index]) && !isToDo && !isVerb) {
-      indexes.push(index);
-    }
-  }
-  return indexes.findLast((index) => DETERMINERS.has(keys[index + 1])) ?? indexes.at(-1) ?? -1;
+function readItemsInRange(sentence, startIndex, endIndex = sentence.keys.length) {
+  return joinRange(sentence, skipOpeners(sentence.keys, startIndex, ITEM_OPENERS).index, endIndex);
 }
 
-const LIST_VERBS = new Set('make create start open update begin set build see have'.split(' '));
-
-/** Returns the index of the noun that names the list, or -1. "Laundry basket" is an item. */
-function findListNoun(keys) {
-  return keys.findIndex((key, index) => {
-    const isAlsoProduct = key === 'cart' || key === 'basket' || key === 'groceries';
-    const isReference = !isAlsoProduct || findListPreposition(keys, index) >= 0;
-    return LIST_NOUNS.has(key) && isReference;
-  });
+/** Reads "add [milk] to my list and [eggs]". */
+function readItemsBeforeList(sentence, { prepositionIndex, nounIndex }) {
+  const { keys } = sentence;
+  const verbIndex = keys.slice(0, MAX_ADDRESS_WORD_COUNT + 1).indexOf('add');
+  const text = readItemsInRange(sentence, Math.max(0, verbIndex), prepositionIndex);
+  const isContinued = matchPhrase(keys, CONNECTOR_PHRASES, nounIndex + 1) > 0;
+  return isContinued ? `${text}, ${readItemsInRange(sentence, nounIndex + 1)}` : text;
 }
 
-/** Returns the range of the words that name items, in a sentence that mentions a list. */
-function findItemRange({ words, keys, nounIndex, startIndex }) {
-  const emptyRange = [keys.length, keys.length];
-  if (NON_ADDING_VERBS.has(keys[startIndex]) && !startsProductName(keys, startIndex)) {
-    return emptyRange;
-  }
-  const prepositionIndex = findListPreposition(keys, nounIndex);
-  if (prepositionIndex > startIndex) {
-    return [startIndex, prepositionIndex];
-  }
-  if (/[:,]$/.test(words[nounIndex])) {
-    return [nounIndex + 1, keys.length];
-  }
+/** Reads "update my list with [milk]" and "add to my list [milk]". */
+function readItemsAfterList(sentence, { prepositionIndex, nounIndex }) {
+  const { words, keys } = sentence;
   for (let index = nounIndex + 1; index < keys.length; index += 1) {
     const openerLength = matchPhrase(keys, LIST_CONTENT_OPENERS, index);
     if (openerLength > 0) {
-      return [index + openerLength, keys.length];
+      return readItemsInRange(sentence, index + openerLength);
     }
   }
-  const nextIndex = skipOpeners(keys, nounIndex + 1, REQUEST_OPENERS).index;
-  const isListName = /^(?:of|for|called|named|titled|to|in|on|from)$/.test(keys[nextIndex] ?? '');
-  const hasItems = prepositionIndex >= 0 || findCatalogEntry(keys[nextIndex] ?? '') !== null;
-  return hasItems && !isListName ? [nextIndex, keys.length] : emptyRange;
+  const nextKey = keys[nounIndex + 1] ?? '';
+  const startsItems =
+    /[:,]$/.test(words[nounIndex]) ||
+    findCatalogEntry(nextKey) !== null ||
+    (prepositionIndex >= 0 && !LIST_NAME_OPENERS.has(nextKey));
+  return startsItems ? readItemsInRange(sentence, nounIndex + 1) : '';
+}
+
+function splitSentence(text) {
+  const words = splitWords(text);
+  return { words, keys: words.map(foldWord) };
+}
+
+/** Returns the task in "remind me to [call Ana]" or "add [call Ana] to my list", else `text`. */
+export function readTask(text) {
+  const sentence = splitSentence(text);
+  const { index, isRequest } = skipOpeners(sentence.keys, 0, REMINDER_OPENERS);
+  const prepositionIndex = findListReference(sentence.keys)?.prepositionIndex ?? -1;
+  if (ADDING_VERBS.has(sentence.keys[index]) && prepositionIndex > index) {
+    return sentence.words.slice(index + 1, prepositionIndex).join(' ');
+  }
+  return isRequest ? sentence.words.slice(index).join(' ') : text;
 }
 
 /**
- * Removes the wording of a request around its items: "please add [milk] to my list".
- * Returns `{ text, isRequest, hasListName, isTask }`. `text` is empty when no item is named.
+ * Removes the wording of a request from around its items: "please add [milk] to my list".
+ * Returns `{ text, isRequest, isTask }`, where `text` is empty when no item is named.
  */
-export function readRequest(sentence) {
-  const words = splitWords(sentence);
-  const keys = words.map(foldWord);
-  const opening = skipOpeners(keys, 0, REQUEST_OPENERS);
-  const nounIndex = findListNoun(keys);
-  const hasListName = nounIndex >= 0;
-  const [rangeStart, rangeEnd] = hasListName
-    ? findItemRange({ words, keys, nounIndex, startIndex: opening.index })
-    : [opening.index, keys.length];
-  const startIndex =
-    rangeStart > opening.index ? skipOpeners(keys, rangeStart, REQUEST_OPENERS).index : rangeStart;
-  const text = words.slice(startIndex, skipClosers(keys, startIndex, rangeEnd)).join(' ');
-  const isTask =
-    hasListName && /^(?:do|to-do|todo|tasks?|chores?)$/.test(keys[nounIndex - 1] ?? '');
-
-  // "Add milk to the list and also eggs" continues after the name of the list.
-  const continues =
-    hasListName && rangeEnd < nounIndex && /^(?:and|also|plus)$/.test(keys[nounIndex + 1] ?? '');
-  const remainder = continues ? words.slice(nounIndex + 2).join(' ') : '';
-  return {
-    text,
-    remainder,
-    isRequest: opening.isRequest || (hasListName && text !== ''),
-    hasListName,
-    isTask,
-  };
-}
-
-/** Returns the task in "remind me to call Ana" or "add call Ana to my list", else `line`. */
-export function readTask(line) {
-  const words = splitWords(line);
-  const keys = words.map(foldWord);
-  const opening = skipOpeners(keys, 0, new Set());
-  const nounIndex = findListNoun(keys);
-  const prepositionIndex = nounIndex < 0 ? -1 : findListPreposition(keys, nounIndex);
-  if (/^(?:add|put)$/.test(keys[opening.index] ?? '') && prepositionIndex > opening.index) {
-    return words.slice(opening.index + 1, prepositionIndex).join(' ');
+export function readRequest(text) {
+  const sentence = splitSentence(text);
+  const { keys } = sentence;
+  const { index, isRequest } = skipOpeners(keys, 0, ITEM_OPENERS);
+  const reference = findListReference(keys);
+  if (!reference) {
+    return { text: joinRange(sentence, index, keys.length), isRequest, isTask: false };
   }
-  return opening.isRequest ? words.slice(opening.index).join(' ') : line;
+  if (NON_ADDING_VERBS.has(keys[index]) && !isRequest) {
+    return { text: '', isRequest: false, isTask: false };
+  }
+  if (reference.isTaskList && readTask(text) !== text) {
+    return { text: readTask(text), isRequest: true, isTask: true };
+  }
+  const readItems = reference.prepositionIndex > index ? readItemsBeforeList : readItemsAfterList;
+  const itemText = readItems(sentence, reference);
+  return { text: itemText, isRequest: isRequest || itemText !== '', isTask: false };
 }

@@ -1,90 +1,12 @@
-import { findCatalogEntry, findUnit, readCount } from '@tallybag/common';
+import { foldWord } from './matchWords.js';
+import { readTokens } from './readTokens.js';
+import { COMPOUND_HEAD_WORDS, DEPENDENT_HEAD_WORDS } from './words/ingredientWords.js';
 
-import { foldWord, matchPhrase, splitWords } from './matchWords.js';
-import { readSpokenFraction, readSpokenNumber } from './readSpokenNumber.js';
-import { isModifier } from './splitName.js';
-import { COMPOUND_HEAD_WORDS, NOTE_OPENERS } from './words/ingredientWords.js';
-import { CONNECTOR_PHRASES, HESITATION_WORDS } from './words/requestWords.js';
-
-const MAX_NAME_WORD_COUNT = 5;
-const MIN_DICTATED_NAME_COUNT = 3;
-/** Categories whose names also give a flavour or material: "mango chutney", "lamb stew". */
+const LOOKAHEAD_TOKEN_COUNT = 5;
+const MIN_NAME_COUNT_WITH_UNKNOWN_WORDS = 3;
+/** Categories whose names also give a flavour: "mango chutney", "lamb stew". */
 const FLAVOR_CATEGORY_IDS = new Set(['produce', 'spices', 'meat', 'seafood', 'pantry', 'snacks']);
-
-/*
- * A phrase is first read as tokens `{ type, text, entry? }`, where `type` is 'name' (in the
- * catalog), 'amount', 'unit', 'connector', 'link', 'modifier' or 'unknown'.
- */
-
-function matchCatalogName(keys, index) {
-  for (let length = Math.min(MAX_NAME_WORD_COUNT, keys.length - index); length > 0; length -= 1) {
-    const nameKeys = keys.slice(index, index + length);
-    const isNumberedName = /^\d+$/.test(nameKeys[0]) || nameKeys.includes('');
-    const entry = isNumberedName ? null : findCatalogEntry(nameKeys.join(' '));
-    if (entry && entry.id !== 'salt and pepper') {
-      return { type: 'name', length, entry };
-    }
-  }
-  return null;
-}
-
-function matchAmount(words, keys, index) {
-  const number = readSpokenNumber(keys, index);
-  const length = number ? number.endIndex - index : 1;
-  if (keys[index + length] === 'percent') {
-    return { type: 'modifier', length: length + 1 };
-  }
-  const count = readCount(words[index]);
-  const isDigits = count !== null && (count.rest === '' || findUnit(count.rest) !== null);
-  const isAmount = number || isDigits || keys[index] === 'some';
-  return isAmount ? { type: 'amount', length } : null;
-}
-
-function matchToken(words, keys, index, previousType) {
-  const key = keys[index];
-  const isAfterAmount = previousType === 'amount' || previousType === 'unit';
-  const name = matchCatalogName(keys, index);
-  const isUnit =
-    findUnit(key) && (keys[index + 1] === 'of' || (isAfterAmount && !(name?.length > 1)));
-  if (
-    isUnit &&
-    (keys[index + 1] === 'of' ||
-      !name ||
-      findUnit(key).isMeasure ||
-      matchCatalogName(keys, index + 1))
-  ) {
-    const fraction = readSpokenFraction(keys, index + 1);
-    return { type: 'unit', length: fraction ? fraction.endIndex - index : 1 };
-  }
-  if (name && !(name.length === 1 && isModifier(key))) {
-    return name;
-  }
-  const connectorLength = matchPhrase(keys, CONNECTOR_PHRASES, index);
-  if (connectorLength > 0) {
-    return { type: 'connector', length: connectorLength };
-  }
-  if (
-    /^(?:of|or|with|in|from|without|on|to)$/.test(key) ||
-    matchPhrase(keys, NOTE_OPENERS, index)
-  ) {
-    return { type: 'link', length: 1 };
-  }
-  const type = isModifier(key) || key === 'the' ? 'modifier' : 'unknown';
-  return matchAmount(words, keys, index) ?? { type, length: 1 };
-}
-
-function readTokens(text) {
-  const words = splitWords(text).filter((word) => !HESITATION_WORDS.has(foldWord(word)));
-  const keys = words.map(foldWord);
-  const tokens = [];
-  let index = 0;
-  while (index < words.length) {
-    const { length, ...token } = matchToken(words, keys, index, tokens.at(-1)?.type);
-    tokens.push({ ...token, text: words.slice(index, index + length).join(' ') });
-    index += length;
-  }
-  return tokens;
-}
+const NOTE_START = / ?[,(]| [-–—] /;
 
 function isNoun(token) {
   return token?.type === 'name' || token?.type === 'unknown';
@@ -94,110 +16,142 @@ function isPlural(token) {
   return /[^su]s$/i.test(token.text);
 }
 
-/** Returns whether two adjacent catalog names are one product. */
+function isFlavor(token) {
+  return FLAVOR_CATEGORY_IDS.has(token.entry?.categoryId) && !isPlural(token);
+}
+
+/** Returns whether two adjacent tokens are one product that the catalog does not list. */
 function isCompound(first, second) {
+  const headWord = foldWord(second?.text ?? '');
   return (
-    !isPlural(first) &&
-    FLAVOR_CATEGORY_IDS.has(first.entry.categoryId) &&
-    COMPOUND_HEAD_WORDS.has(foldWord(second.text))
+    (isFlavor(first) && COMPOUND_HEAD_WORDS.has(headWord)) ||
+    (!isPlural(first) && DEPENDENT_HEAD_WORDS.has(headWord))
   );
 }
 
-/** Returns the type of the first token from `index` on that is not part of an amount. */
-function findTokenAfterAmount(tokens, index) {
-  return tokens
-    .slice(index, index + MAX_NAME_WORD_COUNT)
-    .find(({ type, text }) => type !== 'amount' && type !== 'unit' && foldWord(text) !== 'of');
+/** Returns the first token from `index` on that is not an amount, a unit or a modifier. */
+function findNextNoun(tokens, index) {
+  const skippedTypes = ['amount', 'unit', 'of', 'modifier'];
+  const lookahead = tokens.slice(index, index + LOOKAHEAD_TOKEN_COUNT);
+  return lookahead.find(({ type }) => !skippedTypes.includes(type));
 }
 
-function startsItemWithAmount(tokens, index) {
-  const nextToken = findTokenAfterAmount(tokens, index);
-  const isSpoken = !/\d/.test(tokens[index].text) || tokens[index - 1].type === 'name';
-  return isSpoken && (isNoun(nextToken) || nextToken?.type === 'modifier');
+function startsWithAmountAndName(tokens, index) {
+  const isAfterName = tokens[index - 1]?.type === 'name';
+  return tokens[index].type === 'amount' && isAfterName && findNextNoun(tokens, index)?.entry;
 }
 
-/** Returns whether the connector at `index` separates two items, unlike "sweet and sour sauce". */
-function isItemConnector(tokens, index, { isEnumeration }) {
-  const [previous, next, afterNext] = [tokens[index - 1], tokens[index + 1], tokens[index + 2]];
-  if (!previous || !next || previous.type === 'modifier') {
-    return !previous || !next;
+/** Returns whether the tokens are several items with nothing between them. */
+function isDictation(tokens) {
+  const countTokens = (type) => tokens.filter((token) => token.type === type).length;
+  const hasSecondAmount = tokens.some((token, index) => startsWithAmountAndName(tokens, index));
+  // A typed amount starts one ingredient, and its name can be long: "3 strips dry lasagna noodles".
+  const isIngredient = /^\p{N}/u.test(tokens[0]?.text) && !hasSecondAmount;
+  if (isIngredient) {
+    const hasUnit =
+      countTokens('unit') > 0 && countTokens('name') < MIN_NAME_COUNT_WITH_UNKNOWN_WORDS;
+    const isAllKnown = countTokens('unknown') + countTokens('link') === 0;
+    return isAllKnown && !hasUnit && hasPluralBeforeName(tokens);
+  }
+  if (countTokens('name') >= MIN_NAME_COUNT_WITH_UNKNOWN_WORDS || hasSecondAmount) {
+    return (
+      countTokens('unknown') <= countTokens('name') && countTokens('link') < countTokens('name') / 2
+    );
+  }
+  return countTokens('unknown') === 0;
+}
+
+function hasPluralBeforeName(tokens) {
+  return tokens.some((token, index) => token.entry && isPlural(token) && tokens[index + 1]?.entry);
+}
+
+/** Returns whether the "and" or "&" at `index` separates two items. */
+function isItemSeparator(tokens, index, { isEnumeration, isInNote }) {
+  const [previous, connector, next, afterNext] = [-1, 0, 1, 2].map((step) => tokens[index + step]);
+  if (!previous || !next) {
+    return true;
+  }
+  const isNextKnown = findNextNoun(tokens, index + 1)?.type === 'name';
+  // "Ben & Jerry's" is one name, and "milk & eggs" is two.
+  if (connector.type === 'symbol') {
+    return previous.type === 'name' && isNextKnown && !isInNote;
+  }
+  // "Sweet and sour sauce" and "salt and vinegar chips" share their last word.
+  const isSharedHead = isFlavor(previous) && next.type === 'name' && isCompound(next, afterNext);
+  if (previous.type === 'modifier' || isSharedHead) {
+    return false;
   }
   if (isEnumeration || next.type === 'amount') {
     return true;
   }
-  const isNextKnown = next.type === 'name' || next.type === 'modifier';
-  const isSharedHead = !isPlural(previous) && next.type === 'name' && afterNext?.type === 'unknown';
-  return !isSharedHead && (previous.type === 'name' || isNextKnown);
+  const isNextComplete = isNextKnown && afterNext?.type !== 'unknown';
+  return !isInNote && (isNextComplete || (previous.type === 'name' && !isNextKnown));
 }
 
-function isDictation(tokens) {
-  const countType = (type) => tokens.filter((token) => token.type === type).length;
-  const nameCount = countType('name');
-  const unknownCount = countType('unknown');
-  if (nameCount >= MIN_DICTATED_NAME_COUNT) {
-    return unknownCount <= nameCount / 2;
-  }
-  return unknownCount === 0;
-}
-
-/** Returns whether an item ends between two tokens that no word separates. */
-function isImplicitBoundary(tokens, index) {
+/** Returns whether an item of a dictated list starts at `index`, with no word before it. */
+function startsDictatedItem(tokens, index) {
   const [previous, token] = [tokens[index - 1], tokens[index]];
-  if (token.type === 'name' && previous.type === 'name') {
-    return !isCompound(previous, token);
+  switch (token.type) {
+    case 'name':
+      return previous.type === 'name' && !isCompound(previous, token);
+    case 'amount':
+      return isNoun(previous) && isNoun(findNextNoun(tokens, index));
+    case 'unit':
+    case 'modifier':
+      return previous.type === 'name' && findNextNoun(tokens, index)?.type === 'name';
+    default:
+      // An unknown word after a singular name usually completes it, as in "basil plant".
+      return token.type === 'unknown' && previous.type === 'name' && isPlural(previous);
   }
-  if (token.type === 'modifier' || token.type === 'unit') {
-    const following = tokens.slice(index + 1, index + MAX_NAME_WORD_COUNT);
-    const noun = following.find(({ type, text }) => type !== 'modifier' && foldWord(text) !== 'of');
-    return previous.type === 'name' && noun?.type === 'name';
+}
+
+/** "Two quinces three sapodillas" is dictated although the catalog knows neither name. */
+function startsSpokenAmount(tokens, index) {
+  const isSpoken = (token) => token.type === 'amount' && !/\p{N}|^an?$/iu.test(token.text);
+  const isSecondAmount = tokens[0].type === 'amount' || tokens[index - 1].type === 'name';
+  return (
+    isSpoken(tokens[index]) &&
+    isSecondAmount &&
+    isNoun(tokens[index - 1]) &&
+    isNoun(findNextNoun(tokens, index))
+  );
+}
+
+function splitTokens(tokens, { canBeDictated, isEnumeration }) {
+  const isDictated = canBeDictated && isDictation(tokens);
+  const groups = [[]];
+  let isInNote = false;
+  for (const [index, token] of tokens.entries()) {
+    const isConnector = token.type === 'connector' || token.type === 'symbol';
+    const isSeparator = isConnector && isItemSeparator(tokens, index, { isEnumeration, isInNote });
+    const startsItem =
+      index > 0 &&
+      ((isDictated && startsDictatedItem(tokens, index)) ||
+        (canBeDictated && startsSpokenAmount(tokens, index)));
+    if (isSeparator || startsItem) {
+      groups.push([]);
+      isInNote = false;
+    }
+    if (!isSeparator) {
+      groups.at(-1).push(token.text);
+    }
+    isInNote ||= token.type === 'link';
   }
-  // An unknown word after a singular name usually completes it, as in "basil plant".
-  return token.type === 'unknown' && previous.type === 'name' && isPlural(previous);
+  return groups.filter((group) => group.length > 0).map((group) => group.join(' '));
 }
 
 /**
- * Splits a phrase with no commas into the texts of its items, at "and" and, when `canBeDictated`,
- * at amounts and between catalog names. In an enumeration, "and" also separates unknown names.
+ * Splits a phrase into the texts of its items: at "and", and with `canBeDictated` also at amounts
+ * and between catalog names. With `isEnumeration`, "and" separates unknown names too. A note after
+ * a comma or in brackets stays with the last item.
  */
 export function segmentPhrase(text, { canBeDictated, isEnumeration }) {
-  const noteIndex = text.search(/[,(]| [-–—] /);
-  const head = noteIndex < 0 ? text : text.slice(0, noteIndex);
-  const tokens = readTokens(head);
-  const isDictated = canBeDictated && isDictation(tokens);
-  const items = [[]];
-  let isInNote = false;
-  for (const [index, token] of tokens.entries()) {
-    if (token.type === 'connector' && (!isInNote || isEnumeration || isDictated)) {
-      if (
-        isItemConnector(tokens, index, {
-          isEnumeration: isEnumeration || (isDictated && tokens.length > 3),
-        })
-      ) {
-        items.push([]);
-        isInNote = false;
-        continue;
-      }
-    }
-    const isBoundary =
-      canBeDictated &&
-      isNoun(tokens[index - 1]) &&
-      (token.type === 'amount'
-        ? startsItemWithAmount(tokens, index) &&
-          (tokens[index - 1].type === 'name' ||
-            isDictated ||
-            isEnumeration ||
-            tokens[0].type === 'amount')
-        : isDictated && isImplicitBoundary(tokens, index));
-    if (isBoundary) {
-      items.push([]);
-    }
-    isInNote ||= token.type === 'link' && foldWord(token.text) !== 'of';
-    items.at(-1).push(token.text);
+  const noteIndex = text.search(NOTE_START);
+  if (noteIndex < 0) {
+    return splitTokens(readTokens(text), { canBeDictated, isEnumeration });
   }
-  const texts = items.filter((item) => item.length > 0).map((item) => item.join(' '));
-  if (noteIndex >= 0) {
-    const note = text.slice(noteIndex);
-    texts.push(`${texts.pop() ?? ''}${note.startsWith('(') ? ' ' : ''}${note}`.trim());
-  }
-  return texts;
+  const tokens = readTokens(text.slice(0, noteIndex));
+  const texts = splitTokens(tokens, { canBeDictated: false, isEnumeration });
+  const lastText = `${texts.pop() ?? ''}${text.slice(noteIndex)}`;
+  return [...texts, lastText.trim()];
 }

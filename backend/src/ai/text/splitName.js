@@ -1,15 +1,21 @@
-import { findCatalogEntry, readQuantity } from '@tallybag/common';
+import { findCatalogEntry, findUnit, readQuantity } from '@tallybag/common';
 
 import { foldWord, hasName, matchPhrase, splitKeys, splitWords } from './matchWords.js';
 import {
+  CONTAINER_UNITS,
   DESCRIPTOR_WORDS,
   NOTE_OPENERS,
+  NOTE_PREPOSITIONS,
   PREPARATION_ADVERBS,
   PREPARATION_WORDS,
+  PRODUCT_STATE_WORDS,
   SIZE_WORDS,
 } from './words/ingredientWords.js';
 
+const MAX_CATALOG_WORD_COUNT = 5;
 const CONJUNCTIONS = new Set(['and', 'or', 'to', 'then']);
+const EMOJI_RUN = String.raw`[\p{Emoji_Presentation}\u2600-\u27bf\ufe0f\u200d ]{1,16}`;
+const OUTER_EMOJI = new RegExp(`^${EMOJI_RUN}|${EMOJI_RUN}$`, 'gu');
 const NOTE_SEPARATORS = new Set(['-', '–', '—', '--', '=']);
 
 function isNoteWord(key) {
@@ -17,7 +23,7 @@ function isNoteWord(key) {
 }
 
 export function isModifier(key) {
-  return isNoteWord(key) || DESCRIPTOR_WORDS.has(key);
+  return isNoteWord(key) || DESCRIPTOR_WORDS.has(key) || PRODUCT_STATE_WORDS.has(key);
 }
 
 /** Returns whether `text` only describes a product: "boneless", "peeled and diced". */
@@ -26,26 +32,27 @@ export function isModifierText(text) {
   return keys.some(isModifier) && keys.every((key) => isModifier(key) || CONJUNCTIONS.has(key));
 }
 
+/** "Onion finely chopped" ends in a preparation, and "Italian peeled tomatoes" does not. */
+function startsPreparation(keys, index) {
+  const isPreparation = (key) => PREPARATION_WORDS.has(key) || PREPARATION_ADVERBS.has(key);
+  const lookahead = keys.slice(index, index + MAX_CATALOG_WORD_COUNT);
+  const nextKey = lookahead.find((key) => !isModifier(key) && !CONJUNCTIONS.has(key));
+  const isBeforeName = nextKey && !NOTE_PREPOSITIONS.has(nextKey) && !NOTE_OPENERS.has(nextKey);
+  return isPreparation(keys[index]) && !isBeforeName && !CONJUNCTIONS.has(keys[index - 1]);
+}
+
 function startsNote(words, keys, index) {
-  const key = keys[index];
   if (/[,;:]$/.test(words[index - 1]) || NOTE_SEPARATORS.has(words[index])) {
     return true;
   }
-  if (key === 'or' || words[index] === '+' || words[index] === '/') {
-    const isOtherAmount = readQuantity(words[index + 1] ?? '') !== null || keys[index + 1] === 'a';
-    return isOtherAmount || matchPhrase(keys, NOTE_OPENERS, index) > 0;
-  }
-  const isPreparation = PREPARATION_WORDS.has(key) || PREPARATION_ADVERBS.has(key);
-  if (isPreparation) {
-    // "onion finely chopped" ends in a note, and "Italian peeled tomatoes" does not.
-    const nextKey = keys[index + 1];
-    const isFollowedByName = nextKey && !isNoteWord(nextKey) && !PREPOSITIONS.has(nextKey);
-    return !isFollowedByName && !CONJUNCTIONS.has(keys[index - 1]);
-  }
-  return matchPhrase(keys, NOTE_OPENERS, index) > 0;
+  const isAlternative = keys[index] === 'or' || words[index] === '+' || words[index] === '/';
+  const isBeforeAmount = readQuantity(words[index + 1] ?? '') !== null || keys[index + 1] === 'a';
+  return (
+    (isAlternative && isBeforeAmount) ||
+    startsPreparation(keys, index) ||
+    matchPhrase(keys, NOTE_OPENERS, index) > 0
+  );
 }
-
-const PREPOSITIONS = new Set('and or in into to for with at on from fine small'.split(' '));
 
 /** Returns the index of the first word of the note after the name, or `words.length`. */
 function findNoteIndex(words, keys) {
@@ -58,11 +65,18 @@ function findNoteIndex(words, keys) {
   return words.length;
 }
 
+function isLeadingPreparation(key) {
+  return isNoteWord(key) || PRODUCT_STATE_WORDS.has(key);
+}
+
 /** Returns whether `keys[index]`, before the noun, is a size or a preparation. */
 function isLeadingNoteWord(keys, index) {
   const [previousKey, key, nextKey] = [keys[index - 1], keys[index], keys[index + 1]];
   if (CONJUNCTIONS.has(key)) {
-    return isNoteWord(previousKey) && isNoteWord(nextKey);
+    return isLeadingPreparation(previousKey) && isLeadingPreparation(nextKey);
+  }
+  if (PRODUCT_STATE_WORDS.has(key)) {
+    return CONJUNCTIONS.has(previousKey) || CONJUNCTIONS.has(nextKey);
   }
   if (key === 'ground') {
     return PREPARATION_ADVERBS.has(previousKey);
@@ -73,14 +87,28 @@ function isLeadingNoteWord(keys, index) {
   return isNoteWord(key) || (key === 'extra' && SIZE_WORDS.has(nextKey));
 }
 
-function splitLeadingNote(words, keys, { isProductKept }) {
+function isCatalogName(words, index) {
+  const isShort = words.length - index <= MAX_CATALOG_WORD_COUNT;
+  return isShort && findCatalogEntry(words.slice(index).join(' ')) !== null;
+}
+
+/** Returns whether the words from `index` on name what is sold, preparation included. */
+function isProductName(words, keys, index, packaging) {
+  if (PREPARATION_WORDS.has(keys[index]) && (packaging === 'packaged' || keys[0] === 'frozen')) {
+    return true;
+  }
+  // A recipe's "minced garlic" is garlic to mince, but its "toasted sesame oil" is a product.
+  const isSpecific = packaging !== 'measured' || words.length - index > 2;
+  return isSpecific && isCatalogName(words, index);
+}
+
+function splitLeadingNote(words, keys, packaging) {
   const noteWords = [];
   const nameWords = [];
   let index = 0;
   for (; index < words.length - 1; index += 1) {
     const isModifierWord = isModifier(keys[index]) || CONJUNCTIONS.has(keys[index]);
-    const isProduct = isProductKept && isCatalogName(words, index);
-    if (!isModifierWord || isProduct) {
+    if (!isModifierWord || isProductName(words, keys, index, packaging)) {
       break;
     }
     (isLeadingNoteWord(keys, index) ? noteWords : nameWords).push(words[index]);
@@ -88,29 +116,35 @@ function splitLeadingNote(words, keys, { isProductKept }) {
   return { name: [...nameWords, ...words.slice(index)].join(' '), note: noteWords.join(' ') };
 }
 
-const MAX_CATALOG_WORD_COUNT = 5;
-
-function isCatalogName(words, index) {
-  const isShort = words.length - index <= MAX_CATALOG_WORD_COUNT;
-  return isShort && findCatalogEntry(words.slice(index).join(' ')) !== null;
+function getPackaging(unitName) {
+  if (CONTAINER_UNITS.has(unitName) && unitName !== 'piece') {
+    return 'packaged';
+  }
+  return findUnit(unitName ?? '')?.isMeasure ? 'measured' : 'loose';
 }
 
 export function trimPunctuation(text) {
-  return text.replace(/^[ ,;:*=–—-]{1,8}|[ ,;:.!?*=–—-]{1,8}$/g, '');
+  return text.replace(/^[ ,;:*=–—-]{1,8}|[ ,;:.!?。*=–—-]{1,8}$/g, '');
+}
+
+/** Removes the emoji that decorate a name, unless they are all of it. */
+function trimEmoji(name) {
+  return /\p{L}/u.test(name) ? name.replace(OUTER_EMOJI, '') : name;
 }
 
 /**
- * Splits "finely chopped red onion, to serve" into `{ name, notes }`. With `isProductKept`, a name
- * that the catalog sells, such as "sliced bread", keeps its preparation word.
+ * Splits "finely chopped red onion, to serve" into `{ name, notes }`. A product such as "sliced
+ * bread" keeps its preparation word, and so does anything whose `unit` is a can or a pack.
  */
-export function splitName(text, { isProductKept }) {
+export function splitName(text, unit) {
   const words = splitWords(text);
   const keys = words.map(foldWord);
-  const isWholeProduct = isProductKept && !text.includes(',') && isCatalogName(words, 0);
+  const isWholeProduct = !text.includes(',') && isCatalogName(words, 0);
   const noteIndex = isWholeProduct ? words.length : findNoteIndex(words, keys);
-  const { name, note } = splitLeadingNote(words.slice(0, noteIndex), keys, { isProductKept });
+  const { name, note } = splitLeadingNote(words.slice(0, noteIndex), keys, getPackaging(unit));
   if (!hasName(name)) {
     return { name: trimPunctuation(text), notes: [] };
   }
-  return { name: trimPunctuation(name), notes: [note, words.slice(noteIndex).join(' ')] };
+  const notes = [note, words.slice(noteIndex).join(' ')];
+  return { name: trimPunctuation(trimEmoji(trimPunctuation(name))), notes };
 }

@@ -4,7 +4,7 @@ import { createPhraseSet, createWordSet } from './createWordSet.js';
 export const SIZE_WORDS = createWordSet(`
   large medium small big little jumbo huge tiny extra-large x-large xl lg med sm smallish largish
   medium-size medium-sized medium-large medium-small small-medium large-size large-sized good-size
-  good-sized bite-size bite-sized size sized thick thin thick-cut thin-cut thumb-sized thumb-size
+  good-sized bite-size bite-sized thick thin thick-cut thin-cut thumb-sized thumb-size
 `);
 
 /** How full a measure is. These words occur only before a unit. */
@@ -15,20 +15,26 @@ export const MEASURE_ADJECTIVES = createWordSet(`
 
 /** What the cook does to an item. These words go to the note. */
 export const PREPARATION_WORDS = createWordSet(`
-  beaten blanched boiled boiling boned broken bruised chilled chopped cleaned cooked cooled cored
+  beaten boned broken bruised chilled chopped cleaned cooked cooled cored
   cracked crumbled crushed cubed cut de-seeded de-veined deboned defrosted deseeded destemmed
-  deveined diced dissolved divided drained filleted flaked fresh-ground fresh-grated fresh-squeezed
-  grated halved hulled husked juiced julienned leveled levelled mashed melted milled minced packed
-  pared peeled picked pitted pounded pressed pureed puréed quartered rinsed scalded scored scraped
+  deveined diced dissolved divided drained filleted fresh-ground fresh-grated fresh-squeezed
+  grated halved hulled husked juiced julienned leveled levelled melted milled minced packed
+  pared peeled picked pounded pressed pureed puréed quartered rinsed scalded scored scraped
   scrubbed seeded segmented separated shaved shelled shredded shucked sieved sifted skinned sliced
   slivered smashed snipped soaked softened spooned squeezed steamed stemmed stoned strained thawed
-  toasted torn trimmed warmed washed whisked zested room-temperature
+  toasted torn trimmed warmed washed whisked zested room-temperature hard-boiled soft-boiled julienne
+  lukewarm pulverized reconstituted stirred tied
 `);
 
 export const PREPARATION_ADVERBS = createWordSet(`
   coarsely diagonally finely firmly freshly gently lightly loosely roughly slightly thickly thinly
   tightly very well just
 `);
+
+/** After a name these are a preparation, and before it they choose the product: "pitted olives". */
+export const PRODUCT_STATE_WORDS = createWordSet(
+  `blanched boiled boiling flaked mashed pitted split`,
+);
 
 /** Words that describe a product and are not one: "boneless, skinless chicken", "eggs, brown". */
 export const DESCRIPTOR_WORDS = createWordSet(`
@@ -49,12 +55,12 @@ export const NOTE_OPENERS = createPhraseSet(`
   as needed, as required, as desired, as necessary, as a, as garnish, if, such as, like, plus,
   preferably, ideally, optional, about, approximately, approx, at room temperature,
   room temperature, or to, or more, or as, or less, or other, or another, or any, or similar,
-  e.g, eg, i.e, see, mixed with, combined with, from a, of your choice, of choice, but, weighing
+  e.g, eg, i.e, see, mixed with, stirred together, combined with, of your choice, of choice, but, weighing
 `);
 
 /** After a comma, these words start a note and not another item: "1 lemon, juice only". */
 export const COMMA_NOTE_OPENERS = createWordSet(`
-  about any approx approximately around as at available but depending each either enough from
+  about any approx approximately around as at available additional but depending out each either enough from
   ideally if in including into left less more no not of on only optional or over per plus
   preferably such to unless until use very when which with without
 `);
@@ -62,11 +68,14 @@ export const COMMA_NOTE_OPENERS = createWordSet(`
 /** A text after a comma that holds one of these words is a note: "shrimp, shells removed". */
 export const COMMA_NOTE_WORDS = createWordSet(`
   attached discarded intact kept lengthwise crosswise on off only optional removed reserved
-  separately taste temperature thick total weight
+  separately taste temperature thick total weight part parts per each into until preferred bone
+  inches heaped grade made
 `);
 
 /** These phrases start a note that can hold a list of its own: "such as cod, hake or bass". */
-export const EXAMPLE_OPENERS = createPhraseSet(`such as, like, e.g, eg, for example, or, either`);
+export const EXAMPLE_OPENERS = createPhraseSet(
+  `such as, like, preferably, ideally, e.g, eg, for example, or, either`,
+);
 
 export const APPROXIMATION_PHRASES = createPhraseSet(`
   about, approximately, approx, around, roughly, at least, up to, optional, a few, few, several,
@@ -87,7 +96,12 @@ export const CONTAINER_UNITS = createWordSet(`
 `);
 
 /** Units that recipes also write after the name: "2 garlic cloves". */
-export const TRAILING_UNITS = createWordSet(`clove sprig stalk rib slice rasher`);
+export const TRAILING_UNITS = createWordSet(`clove sprig stalk rib slice rasher stick bulb wedge`);
+
+export const NOTE_PREPOSITIONS = createWordSet(`or with without in into on at from to`);
+
+/** Pairs that a list means as two items, whether or not the catalog has them as one. */
+export const SEPARATE_ITEM_PAIRS = createPhraseSet(`salt and pepper, oil and vinegar`);
 
 /** Measures that only recipes use. */
 export const COOKING_UNITS = createWordSet(`cup tbsp tsp dessertspoon pinch dash`);
@@ -99,4 +113,11 @@ export const COMPOUND_HEAD_WORDS = createWordSet(`
   leaves liqueur marmalade mix muffins noodles oil paste pesto pie pizza powder pudding puree
   relish rolls salad salsa salt sandwich sauce sausage sausages seasoning seeds smoothie soda soup
   spread steak steaks stew stock sugar syrup tart tea vinegar water wine wraps yoghurt yogurt
+`);
+
+/** Nouns that are rarely an item by themselves, and so end the name before them: "hoisin sauce". */
+export const DEPENDENT_HEAD_WORDS = createWordSet(`
+  sauce mix filling seasoning paste powder extract dip dressing flakes crumbs leaves seeds spread
+  bag bags box boxes bottle bottles holder case cover cleaner spray brush rack set kit filter
+  filters refill refills pan pot dish bowl bowls tray knife stand cable charger
 `);

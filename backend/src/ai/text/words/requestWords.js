@@ -12,7 +12,7 @@ export const OPENING_FILLERS = createPhraseSet(`
   can we, can i, could we, would you mind, lets, i think, i guess, i also, we also, i have to,
   we have to, i should, we should, i must, i gotta, i want you to, i need you to, id like you to,
   i would like you to, i need to, we need to, need to, i want to, we want to, i would like to,
-  id like to, make sure to, make sure you, be sure to, help me
+  id like to, make sure to, make sure you, make sure, make sure that, be sure to, help me
 `);
 
 /** Openings after which the rest of the sentence is a task. */
@@ -32,17 +32,44 @@ export const REQUEST_OPENERS = createPhraseSet(`
   we are almost out of, we ran out of, i ran out of, weve run out of, we have run out of,
   running low on, were low on, we are low on, im low on, were running low on,
   we are running low on, im running low on, i am running low on, were running out of,
-  we are running out of, we have no, theres no, there is no, no more
+  we are running out of, we have no, theres no, there is no, no more,
+  an item called, an item named, a new item called, the item, an entry for, a new entry for,
+  enter, throw in, stick in
 `);
 
 export const CLOSING_FILLERS = createPhraseSet(`
   please, pls, plz, thanks, thank you, thx, too, as well, also, for me, for us, ok, okay, today,
   tonight, tomorrow, later, again, i think, if you can, on your way home, on the way home,
   on your way back, on the way back, from the store, from the shop, from the supermarket,
-  at the store, at the shop, while youre there, while youre out, thats it, thats all, and, etc
+  at the store, at the shop, while youre there, while youre out, thats it, thats all, and, etc,
+  is, are, is added, gets added, is gone, is finished, has run out, would be great, would be nice,
+  add it, add them, add that, put it, put them, put that, on it, to it, so, can you, could you, now
 `);
 
-export const LIST_NOUNS = createWordSet(`list lists checklist wishlist groceries cart basket`);
+/** Names of products that start like a request. */
+export const ITEM_OPENINGS = createPhraseSet(`get well, pack of, order of, hi vis, just for men`);
+
+export const ADDING_VERBS = createWordSet(`add put include write`);
+export const LIST_NOUNS = createWordSet(`list lists checklist wishlist playlist`);
+
+/** Nouns that name a list only after a preposition. */
+export const AMBIGUOUS_LIST_NOUNS = createWordSet(`
+  groceries cart basket order shopping todo todos to-do to-dos dos tasks reminders
+`);
+
+export const TASK_LIST_WORDS = createWordSet(`
+  do dos to-do to-dos todo todos task tasks chore chores errand errands reminders
+`);
+
+export const LIST_MANAGEMENT_VERBS = createWordSet(`
+  do dos make create start open update begin set build see have edit buy get pack
+`);
+
+/** After the noun, these words continue the name of the list: "my list of gifts". */
+export const LIST_NAME_OPENERS = createWordSet(
+  `of for called named titled to in on from at that i`,
+);
+
 export const LIST_PREPOSITIONS = createWordSet(`to on onto in into`);
 export const DETERMINERS = createWordSet(`my the our a an this that your`);
 
@@ -62,12 +89,15 @@ export const NON_ADDING_VERBS = createWordSet(`
 export const PLACEHOLDER_PHRASES = createPhraseSet(`
   something, anything, stuff, it, this, that, these, those, them, item, items, thing, things,
   entry, one, new item, new items, new entry, this item, that item, these items, following,
-  following items, something else, something new, one more item, one more thing, extra item
+  following items, something else, something new, one more item, one more thing, extra item, some things, new things,
+  another, more, list, new list, same, few things, everything
 `);
 
-/** Words that occur in sentences and not in the names of items. */
+export const PERSONAL_PRONOUNS = createWordSet(`i im ive ill you youre youll youve we weve theyre`);
+
+/** Words that occur in sentences, and only rarely in the names of items. */
 export const SENTENCE_WORDS = createWordSet(`
-  i im ive id ill you youre youll youve u we weve he she they theyre me him them it its is isnt
+  i id you u we he she they me him them it its is isnt
   are arent was were am be been has have had will wont would should could does doesnt dont didnt
   cant this these those there theres what whats how why when where who because
 `);
@@ -77,7 +107,8 @@ export const CHATTER_PHRASES = createPhraseSet(`
   thanks, thank you, thanks a lot, thanks so much, many thanks, thx, ty, cheers, sure, sure thing,
   no, nope, yep, no problem, np, great, cool, perfect, sounds good, got it, done, lol, haha, bye,
   good morning, good night, morning, sorry, x, xx, xxx, xoxo, enjoy, anything else, media omitted,
-  image omitted, all, everyone, guys, mom, mum, dad, love, dear
+  image omitted, will do, on it, on my way, its ok, its fine, me too, see ya, not sure,
+  all, everyone, guys, mom, mum, dad, love, dear
 `);
 
 /** What stands between two items in speech. */

@@ -1,0 +1,51 @@
+import {
+  AMBIGUOUS_LIST_NOUNS,
+  DETERMINERS,
+  LIST_MANAGEMENT_VERBS,
+  LIST_NOUNS,
+  LIST_PREPOSITIONS,
+  TASK_LIST_WORDS,
+} from './words/requestWords.js';
+
+const MAX_LIST_NAME_WORD_COUNT = 6;
+
+/** The "to" of "to do" and of "want to make" is not a preposition. */
+function isPreposition(keys, index) {
+  const nextKey = keys[index + 1];
+  const isInfinitive = keys[index] === 'to' && LIST_MANAGEMENT_VERBS.has(nextKey);
+  return LIST_PREPOSITIONS.has(keys[index]) && !isInfinitive;
+}
+
+function findPrepositionIndex(keys, nounIndex) {
+  const indexes = [];
+  const firstIndex = Math.max(0, nounIndex - MAX_LIST_NAME_WORD_COUNT);
+  for (let index = firstIndex; index < nounIndex; index += 1) {
+    if (isPreposition(keys, index)) {
+      indexes.push(index);
+    }
+  }
+  return indexes.findLast((index) => DETERMINERS.has(keys[index + 1])) ?? indexes.at(-1) ?? -1;
+}
+
+/** "To my basket" names a list, and "laundry basket" names an item. */
+function isListNoun(keys, index) {
+  if (!AMBIGUOUS_LIST_NOUNS.has(keys[index])) {
+    return LIST_NOUNS.has(keys[index]);
+  }
+  const followsPreposition = [1, 2, 3].some((offset) => isPreposition(keys, index - offset));
+  return followsPreposition && !keys.slice(index + 1, index + 4).includes('list');
+}
+
+/**
+ * Finds the words that name a list, such as "to my grocery list", in folded words. Returns
+ * `{ prepositionIndex, nounIndex, isTaskList }` or null. `prepositionIndex` can be -1.
+ */
+export function findListReference(keys) {
+  const nounIndex = keys.findIndex((key, index) => isListNoun(keys, index));
+  if (nounIndex < 0) {
+    return null;
+  }
+  const isTaskList =
+    TASK_LIST_WORDS.has(keys[nounIndex - 1]) || TASK_LIST_WORDS.has(keys[nounIndex]);
+  return { prepositionIndex: findPrepositionIndex(keys, nounIndex), nounIndex, isTaskList };
+}
