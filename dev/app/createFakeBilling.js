@@ -1,3 +1,40 @@
-export function createFakeBilling() {
-  return {};
+import { ApiError } from '@tallybag/client/src/services/ApiError.js';
+
+/**
+ * A `Billing` with no checkout. A purchase makes the dev server send the signed billing event, so
+ * the backend's own verification runs. `setMode` takes 'succeed', 'cancel' or 'fail'.
+ */
+export function createFakeBilling({ apiClient }) {
+  const { getPlans, getEntitlement } = apiClient.billing;
+  let mode = 'succeed';
+
+  function throwInFailMode() {
+    if (mode === 'fail') {
+      const message = "the fake Billing's mode is 'fail'";
+      throw new ApiError({ status: 500, code: 'internal_error', message });
+    }
+  }
+
+  return {
+    getPlans,
+    getEntitlement,
+
+    async purchase(productId, { accountId }) {
+      throwInFailMode();
+      if (mode === 'succeed') {
+        const data = { accountId, productId, action: 'grant' };
+        await apiClient.sendRequest({ method: 'POST', url: '/dev/billing', data });
+      }
+      return getEntitlement();
+    },
+
+    async restore() {
+      throwInFailMode();
+      return getEntitlement();
+    },
+
+    setMode(nextMode) {
+      mode = nextMode;
+    },
+  };
 }

@@ -1,30 +1,31 @@
 import { useNavigation } from '@react-navigation/native';
 import { isProAt } from '@tallybag/common';
-import { useState } from 'react';
-import { SETTING_DEFAULTS } from '../constants/settings.js';
-import { getSetting } from '../database/settings.js';
-import { useSetting } from './useSetting.js';
+import { readStoredSession } from '../services/session/storedSession.js';
+import { setContinuation } from '../store/useContinuationStore.js';
+import { useSession, useSessionState } from './useSession.js';
 
 /** Reads the stored entitlement at the time of a write, where a rendered value may be stale. */
 export async function readIsPro(database) {
-  return isProAt(
-    (await getSetting(database, 'entitlement')) ?? SETTING_DEFAULTS.entitlement,
-    Date.now(),
-  );
+  const { entitlement } = await readStoredSession(database);
+  return isProAt(entitlement, Date.now());
 }
 
+/**
+ * `requirePro(reason, action)` runs `action` now, or after the paywall succeeds. Close any open
+ * sheet first, because sheets are drawn above screens.
+ */
 export function useProAccess() {
   const navigation = useNavigation();
-  const [entitlement] = useSetting('entitlement');
-  const [now] = useState(Date.now);
-  const isPro = isProAt(entitlement, now);
+  const session = useSession();
+  const isPro = useSessionState((state) => state.isPro);
 
   function requirePro(reason, action) {
-    if (isPro) {
+    if (isProAt(session.store.getState().entitlement, Date.now())) {
       action();
-    } else {
-      navigation.navigate('Paywall', { reason });
+      return;
     }
+    setContinuation('Paywall', action);
+    navigation.navigate('Paywall', { reason });
   }
 
   return { isPro, requirePro };

@@ -1,3 +1,6 @@
+import { SessionContext, useSessionLifecycle } from '../../hooks/useSession.js';
+
 export function SessionProvider({ children }) {
-  return children;
+  const session = useSessionLifecycle();
+  return <SessionContext value={session}>{children}</SessionContext>;
 }

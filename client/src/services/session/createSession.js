@@ -1,0 +1,218 @@
+import { FREE_ENTITLEMENT, getSubscriptionStatus, isProAt } from '@tallybag/common';
+import { Mutex } from 'async-mutex';
+import { createStore } from 'zustand/vanilla';
+import { createSyncEngine } from '../../sync/createSyncEngine.js';
+import { readStoredSession, writeStoredSession } from './storedSession.js';
+
+// setTimeout fires at once when its delay exceeds 32 bits, so a later expiry takes several timers.
+const MAX_TIMER_DELAY_MS = 2 ** 31 - 1;
+
+const SIGNED_OUT = { account: null, entitlement: FREE_ENTITLEMENT };
+
+function deriveState({ account, entitlement }) {
+  const now = Date.now();
+  return {
+    account,
+    entitlement,
+    isPro: isProAt(entitlement, now),
+    subscriptionStatus: getSubscriptionStatus(entitlement, now),
+  };
+}
+
+/**
+ * Owns the account, its entitlement and the sync engine that follows them. `initialSession` is the
+ * stored `{ account, entitlement }`, which the first render needs before `start` has read it.
+ */
+export function createSession(services, initialSession) {
+  const { apiClient, billing, database, networkStatus, tokenStore } = services;
+  const store = createStore(() => ({ ...deriveState(initialSession), isTokenRefused: false }));
+  const mutex = new Mutex();
+  const syncEngine = createSyncEngine({
+    database,
+    networkStatus,
+    api: apiClient,
+    createWebSocket: services.createWebSocket,
+    onForbidden: refreshEntitlement,
+  });
+  let isStarted = false;
+  let expiryTimer = null;
+  // Incremented to discard the entitlement responses in flight, which describe an older state.
+  let entitlementVersion = 0;
+
+  function scheduleExpiry({ isPro, entitlement }) {
+    clearTimeout(expiryTimer);
+    if (isPro) {
+      const delayMs = Math.min(entitlement.expiresAt - Date.now(), MAX_TIMER_DELAY_MS);
+      expiryTimer = setTimeout(revalidateSession, delayMs);
+    }
+  }
+
+  /** Publishes the stored session and passes it to the sync engine. Requires the mutex. */
+  async function publishSession() {
+    const state = deriveState(await readStoredSession(database));
+    const token = await tokenStore.getToken();
+    if (!isStarted) {
+      return;
+    }
+    store.setState(state);
+    scheduleExpiry(state);
+    const { account, isPro } = state;
+    await syncEngine.setSession(account && token ? { accountId: account.id, token, isPro } : null);
+  }
+
+  /** Runs `task` with exclusive access to the stored session, then publishes the result. */
+  function updateSession(task) {
+    return mutex.runExclusive(async () => {
+      try {
+        await task?.();
+      } finally {
+        await publishSession();
+      }
+    });
+  }
+
+  async function clearSession() {
+    entitlementVersion += 1;
+    await writeStoredSession(database, SIGNED_OUT);
+    await tokenStore.clearToken();
+    store.setState({ isTokenRefused: false });
+  }
+
+  /** A token can outlive a reinstall, and a database can be restored without its token. */
+  async function clearPartialSession() {
+    const token = await tokenStore.getToken();
+    const { account } = await readStoredSession(database);
+    if (Boolean(token) !== Boolean(account)) {
+      await clearSession();
+    }
+  }
+
+  async function publishExternalChange() {
+    const { account, entitlement } = store.getState();
+    const storedSession = await readStoredSession(database);
+    if (JSON.stringify(storedSession) !== JSON.stringify({ account, entitlement })) {
+      await publishSession();
+    }
+  }
+
+  /** Stores the entitlement that `request` returns, unless the session has changed meanwhile. */
+  async function requestEntitlement(request) {
+    const { account } = store.getState();
+    const requestVersion = entitlementVersion;
+    const entitlement = await request().catch((error) => {
+      if (error.status === 401 && requestVersion === entitlementVersion) {
+        store.setState({ isTokenRefused: true });
+      }
+      throw error;
+    });
+    await updateSession(async () => {
+      const isSameAccount = account !== null && account.id === store.getState().account?.id;
+      // A purchase takes minutes, so its result counts even if a refresh has finished since.
+      const isCurrent = requestVersion === entitlementVersion || entitlement.isPro;
+      if (isSameAccount && isCurrent) {
+        entitlementVersion += entitlement.isPro ? 1 : 0;
+        await writeStoredSession(database, { account, entitlement });
+      }
+    });
+    return entitlement;
+  }
+
+  /** Never rejects: without an answer from the backend, the stored entitlement holds. */
+  async function refreshEntitlement() {
+    if (store.getState().account !== null && networkStatus.isOnline()) {
+      await requestEntitlement(billing.getEntitlement).catch(() => {});
+    }
+  }
+
+  /** Applies an expiry that has passed, then asks the backend, which may know of a renewal. */
+  async function revalidateSession() {
+    await updateSession();
+    await refreshEntitlement();
+  }
+
+  async function signIn({ email, code }) {
+    const { token, accountId } = await apiClient.auth.verifyCode(email, code);
+    await updateSession(async () => {
+      const { account, entitlement } = store.getState();
+      entitlementVersion += 1;
+      await tokenStore.setToken(token);
+      await writeStoredSession(database, {
+        account: { id: accountId, email },
+        entitlement: account?.id === accountId ? entitlement : FREE_ENTITLEMENT,
+      });
+      store.setState({ isTokenRefused: false });
+    });
+    await refreshEntitlement();
+  }
+
+  function endSession(options) {
+    return updateSession(async () => {
+      await syncEngine.signOut(options);
+      await clearSession();
+    });
+  }
+
+  async function signOut({ shouldRemoveData }) {
+    const token = await tokenStore.getToken();
+    await endSession({ shouldRemoveData });
+    // Signing out works offline: the token is gone from the device even if it is not revoked.
+    apiClient.auth.signOut(token).catch(() => {});
+  }
+
+  async function deleteAccount({ shouldRemoveData }) {
+    await apiClient.auth.deleteAccount();
+    await endSession({ shouldRemoveData, isAccountDeleted: true });
+  }
+
+  /** Restores the stored session and follows it. Returns the function that stops. */
+  function start() {
+    isStarted = true;
+    const unsubscribeNetwork = networkStatus.subscribe(refreshEntitlement);
+    const unsubscribeDatabase = database.subscribe(({ tables }) => {
+      if (tables.includes('settings')) {
+        mutex.runExclusive(publishExternalChange);
+      }
+    });
+    updateSession(clearPartialSession).then(refreshEntitlement);
+
+    return function stop() {
+      isStarted = false;
+      clearTimeout(expiryTimer);
+      unsubscribeNetwork();
+      unsubscribeDatabase();
+      syncEngine.stop();
+    };
+  }
+
+  function setForeground(isForeground) {
+    syncEngine.setForeground(isForeground);
+    if (isForeground) {
+      revalidateSession();
+    }
+  }
+
+  function purchasePlan(productId) {
+    const accountId = store.getState().account.id;
+    return requestEntitlement(() => billing.purchase(productId, { accountId }));
+  }
+
+  /** True when there is no account, or the backend has refused its token. */
+  function isSignInRequired() {
+    const { account, isTokenRefused } = store.getState();
+    return account === null || isTokenRefused || syncEngine.getState().status === 'needsSignIn';
+  }
+
+  return {
+    store,
+    syncEngine,
+    start,
+    setForeground,
+    isSignInRequired,
+    refreshEntitlement,
+    purchasePlan,
+    restorePurchases: () => requestEntitlement(billing.restore),
+    signIn,
+    signOut,
+    deleteAccount,
+  };
+}
