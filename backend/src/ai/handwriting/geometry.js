@@ -1,0 +1,52 @@
+// A box is { centerX, centerY, width, height, angle }, in pixels and clockwise radians.
+
+export function clamp(value, min, max) {
+  return Math.min(Math.max(value, min), max);
+}
+
+export function calculateSum(values) {
+  return values.reduce((sum, value) => sum + value, 0);
+}
+
+export function calculateMedian(values) {
+  return values.toSorted((first, second) => first - second)[Math.floor(values.length / 2)];
+}
+
+export function rotatePoint({ x, y }, angle) {
+  const cosine = Math.cos(angle);
+  const sine = Math.sin(angle);
+  return { x: x * cosine - y * sine, y: x * sine + y * cosine };
+}
+
+/** Returns the direction in which `points` vary most, between -π/2 and π/2. */
+export function calculatePrincipalAngle(points) {
+  const meanX = calculateSum(points.map(({ x }) => x)) / points.length;
+  const meanY = calculateSum(points.map(({ y }) => y)) / points.length;
+  const varianceX = calculateSum(points.map(({ x }) => (x - meanX) ** 2));
+  const varianceY = calculateSum(points.map(({ y }) => (y - meanY) ** 2));
+  const covariance = calculateSum(points.map(({ x, y }) => (x - meanX) * (y - meanY)));
+  return Math.atan2(2 * covariance, varianceX - varianceY) / 2;
+}
+
+/** Returns the smallest box at `angle` that contains `points`. */
+export function fitBox(points, angle) {
+  let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const point of points) {
+    const { x, y } = rotatePoint(point, -angle);
+    left = Math.min(left, x);
+    right = Math.max(right, x);
+    top = Math.min(top, y);
+    bottom = Math.max(bottom, y);
+  }
+  const center = rotatePoint({ x: (left + right) / 2, y: (top + bottom) / 2 }, angle);
+  return { centerX: center.x, centerY: center.y, width: right - left, height: bottom - top, angle };
+}
+
+export function getBoxCorners({ centerX, centerY, width, height, angle }) {
+  return [-width / 2, width / 2].flatMap((x) =>
+    [-height / 2, height / 2].map((y) => {
+      const offset = rotatePoint({ x, y }, angle);
+      return { x: centerX + offset.x, y: centerY + offset.y };
+    }),
+  );
+}

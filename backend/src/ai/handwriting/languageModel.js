@@ -1,0 +1,119 @@
+import { getCatalogEntries } from '@tallybag/common';
+import { foldLetters } from './alphabet.js';
+import { loadEnglishWordWeights } from './englishWords.js';
+import { Lexicon } from './Lexicon.js';
+import { SpellingModel } from './SpellingModel.js';
+import { FUNCTION_WORDS, SECTION_WORDS, TITLE_WORDS, UNIT_WORDS } from './vocabulary.js';
+
+/** The `previousWord` of a word that follows a number. */
+export const NUMBER_CONTEXT = '0';
+
+// The share of written words that each source is expected to explain.
+const ITEM_WEIGHTS = {
+  catalog: 0.6,
+  functionWords: 0.04,
+  listWords: 0.06,
+  english: 0.2,
+  unknown: 0.1,
+};
+const TASK_WEIGHTS = {
+  catalog: 0.1,
+  functionWords: 0.25,
+  listWords: 0.05,
+  english: 0.5,
+  unknown: 0.1,
+};
+// The share of the words that follow `previousWord` in a catalog name, or of units after a number.
+const SUCCESSOR_WEIGHT = 0.4;
+const OTHER_NUMBER_WEIGHT = 0.3;
+
+let sources;
+
+function addWeight(weightsByWord, word, weight) {
+  weightsByWord.set(word, (weightsByWord.get(word) ?? 0) + weight);
+}
+
+function createUniformLexicon(words) {
+  return new Lexicon(new Map(words.map((word) => [word, 1])));
+}
+
+/** Adds `word` and, with less weight, its singular or plural where English has one. */
+function addWordForms(weightsByWord, { word, weight, englishWeights }) {
+  addWeight(weightsByWord, word, weight);
+  const otherForms = word.endsWith('s')
+    ? [word.slice(0, -1), word.replace(/(?<=o|ch|sh|x|s)es$/, ''), word.replace(/ies$/, 'y')]
+    : [`${word}s`, word.replace(/(?<=o|ch|sh|x)$/, 'es'), word.replace(/y$/, 'ies')];
+  for (const form of otherForms) {
+    if (form !== word && englishWeights.has(form)) {
+      addWeight(weightsByWord, form, weight * OTHER_NUMBER_WEIGHT);
+    }
+  }
+}
+
+function countCatalogWords(englishWeights) {
+  const wordWeights = new Map();
+  const successorWeightsByWord = new Map();
+  for (const { name, popularity: weight } of getCatalogEntries()) {
+    const words = foldLetters(name).match(/[a-z]+/g) ?? [];
+    words.forEach((word, index) => {
+      addWordForms(wordWeights, { word, weight, englishWeights });
+      if (index > 0) {
+        const successorWeights = successorWeightsByWord.get(words[index - 1]) ?? new Map();
+        addWordForms(successorWeights, { word, weight, englishWeights });
+        successorWeightsByWord.set(words[index - 1], successorWeights);
+      }
+    });
+  }
+  return { wordWeights, successorWeightsByWord };
+}
+
+function loadSources() {
+  const englishWeights = loadEnglishWordWeights();
+  const { wordWeights, successorWeightsByWord } = countCatalogWords(englishWeights);
+  const successorsByWord = new Map([[NUMBER_CONTEXT, createUniformLexicon(UNIT_WORDS)]]);
+  for (const [word, successorWeights] of successorWeightsByWord) {
+    successorsByWord.set(word, new Lexicon(successorWeights));
+  }
+  return {
+    catalog: new Lexicon(wordWeights),
+    functionWords: createUniformLexicon(FUNCTION_WORDS),
+    listWords: createUniformLexicon([...UNIT_WORDS, ...TITLE_WORDS, ...SECTION_WORDS]),
+    english: new Lexicon(englishWeights),
+    unknown: new SpellingModel([...wordWeights.keys(), ...englishWeights.keys()]),
+    successorsByWord,
+  };
+}
+
+export function isKnownWord(word) {
+  sources ??= loadSources();
+  const lexicons = [sources.catalog, sources.functionWords, sources.listWords, sources.english];
+  return lexicons.some((lexicon) => lexicon.getWordProbability(word) > 0);
+}
+
+/**
+ * Returns a word bigram model for a list of `listType`. It is a mixture that includes a spelling
+ * model, so a word outside every lexicon is improbable but never impossible.
+ */
+export function createLanguageModel(listType) {
+  sources ??= loadSources();
+  const weights = Object.entries(listType === 'tasks' ? TASK_WEIGHTS : ITEM_WEIGHTS);
+
+  function mixSources(previousWord, getProbability) {
+    let probability = 0;
+    for (const [sourceName, weight] of weights) {
+      probability += weight * getProbability(sources[sourceName]);
+    }
+    const successors = sources.successorsByWord.get(previousWord);
+    if (!successors) {
+      return probability;
+    }
+    return (1 - SUCCESSOR_WEIGHT) * probability + SUCCESSOR_WEIGHT * getProbability(successors);
+  }
+
+  return {
+    getWordProbability: (word, previousWord) =>
+      mixSources(previousWord, (source) => source.getWordProbability(word)),
+    getPrefixProbability: (prefix, previousWord) =>
+      mixSources(previousWord, (source) => source.getPrefixProbability(prefix)),
+  };
+}

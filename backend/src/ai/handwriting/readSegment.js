@@ -1,0 +1,49 @@
+import { normalizeWhitespace } from '@tallybag/common';
+import { calculateLogLikelihood } from './calculateLogLikelihood.js';
+import { decodeFrames } from './decodeFrames.js';
+import { calculateSum } from './geometry.js';
+import { recognizeText } from './recognizeText.js';
+
+// The recognizer makes different errors on different crops of the same handwriting.
+const VIEWS = [
+  { heightScale: 0.85, stretch: 1, hasFullContrast: true },
+  { heightScale: 1, stretch: 1.4, hasFullContrast: true },
+  { heightScale: 0.72, stretch: 1.15, hasFullContrast: false },
+];
+export const MAX_VIEW_COUNT = VIEWS.length;
+const SUFFICIENT_LEGIBILITY = 0.85;
+
+function selectReading(candidates, framesByView) {
+  const scoredCandidates = candidates.map((candidate) => {
+    const logLikelihoods = framesByView.map((frames) =>
+      calculateLogLikelihood(candidate.text, frames),
+    );
+    const logLikelihood = calculateSum(logLikelihoods) / logLikelihoods.length;
+    return { ...candidate, logLikelihood, score: logLikelihood + candidate.priorScore };
+  });
+  const [best] = scoredCandidates.sort((first, second) => second.score - first.score);
+  return {
+    text: normalizeWhitespace(best.casedText),
+    legibility: Math.min(1, Math.exp(best.logLikelihood / Math.max(best.text.length, 1))),
+  };
+}
+
+/**
+ * Returns the `text` in `box`, and its `legibility`: the recognizer's mean probability for each of
+ * its symbols. Unclear text is read in up to `viewCount` views, and all of them score each candidate.
+ */
+export async function readSegment(image, box, { languageModel, viewCount, signal }) {
+  const framesByView = [];
+  const candidates = [];
+  let reading;
+  for (const view of VIEWS.slice(0, viewCount)) {
+    const frames = await recognizeText(image, box, { view, signal });
+    framesByView.push(frames);
+    candidates.push(...decodeFrames(frames, languageModel));
+    reading = selectReading(candidates, framesByView);
+    if (reading.legibility >= SUFFICIENT_LEGIBILITY) {
+      break;
+    }
+  }
+  return reading;
+}

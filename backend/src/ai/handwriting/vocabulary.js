@@ -1,0 +1,37 @@
+// Words that lists contain besides item names.
+
+function splitWords(text) {
+  return text.trim().split(/\s+/);
+}
+
+export const UNIT_WORDS = splitWords(`
+  x g gm gms gram grams kg kgs kilo kilos mg l ml litre litres liter liters oz lb lbs gal gallon
+  pint cup cups tsp tbsp pc pcs piece pieces pk pkt pack packs packet packets can cans tin tins
+  jar jars box boxes bag bags bottle bottles bunch loaf doz dozen pair pairs roll rolls each
+`);
+
+// WordNet has only nouns, verbs, adjectives and adverbs, and the lexicon omits its shortest ones.
+export const FUNCTION_WORDS = splitWords(`
+  a about after all an and any are at be before by do for from go her his i if in into is it me
+  my no non not of off on or our out per s some than that the their them this to up us we with
+  without you your am pm dr mr mrs tv
+`);
+
+/** A line that consists of these words is a title, a date or a total. */
+export const TITLE_WORDS = splitWords(`
+  list lists checklist shopping grocery groceries packing to do todo buy get pack bring things
+  stuff items item need needed needs ingredients task tasks notes note reminders errands
+  my our the for of this next weekly monthly daily week weekend today tomorrow date page
+  monday tuesday wednesday thursday friday saturday sunday january february march april may
+  june july august september october november december total subtotal budget price qty quantity
+  store market supermarket other others misc miscellaneous extras essentials
+`);
+
+/** A line that consists of these words is either a section heading or a vague item. */
+export const SECTION_WORDS = splitWords(`
+  and produce fruit fruits vegetable vegetables veg veggies bakery deli meat meats seafood dairy
+  frozen pantry canned dry goods food foods spices condiments snacks beverage beverages drinks
+  household cleaning supplies personal care toiletries pharmacy medicines baby pets hardware
+  garden party office electronics technology clothes clothing accessories documents
+  breakfast lunch dinner kitchen bathroom home work
+`);
