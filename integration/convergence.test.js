@@ -84,9 +84,10 @@ function indexById(records) {
   return Object.fromEntries(records.map((record) => [record.id, record]));
 }
 
-async function readDeviceRecords({ database, account }) {
+async function readDeviceRecords({ database, account, isPro }) {
   const records = [];
-  for (const type of RECORD_TYPES) {
+  // The history of a free account stays on its device.
+  for (const type of isPro ? RECORD_TYPES : ['list', 'item']) {
     const rows = await database.read((reader) => selectRecords(reader, type, 'true'));
     records.push(...rows.map((row) => convertToSyncRecord(type, row, account.accountId)));
   }

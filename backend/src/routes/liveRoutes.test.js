@@ -1,0 +1,73 @@
+import { once } from 'node:events';
+import { WebSocket } from 'ws';
+import { createTestBackend } from '../../test/createTestBackend.js';
+import { startTcpProxy } from '../../test/startTcpProxy.js';
+import { createListRecord, createSyncCaller } from '../../test/syncFixtures.js';
+
+let backend;
+let proxy;
+let secondBackend;
+let liveUrl;
+
+beforeAll(async () => {
+  backend = await createTestBackend();
+  proxy = await startTcpProxy(backend.databaseUrl);
+  secondBackend = await createTestBackend({ databaseUrl: proxy.url });
+  liveUrl = `${(await secondBackend.listen()).replace('http', 'ws')}/sync/live`;
+});
+
+afterAll(async () => {
+  await secondBackend.close();
+  await proxy.close();
+  await backend.close();
+});
+
+async function openSocket(firstMessage) {
+  const socket = new WebSocket(liveUrl);
+  await once(socket, 'open');
+  socket.send(firstMessage);
+  return socket;
+}
+
+async function readMessage(socket) {
+  const [message] = await once(socket, 'message');
+  return JSON.parse(message);
+}
+
+async function subscribeAccount() {
+  const caller = createSyncCaller(backend, await backend.signInPro());
+  const socket = await openSocket(JSON.stringify({ token: caller.token }));
+  await readMessage(socket);
+  return { caller, socket };
+}
+
+test('a push to one process notifies a socket on another', async () => {
+  const { caller, socket } = await subscribeAccount();
+  const message = readMessage(socket);
+
+  await caller.push(createListRecord());
+
+  expect(await message).toEqual({ type: 'pull' });
+});
+
+test.each(['{"token":"unknown"}', '{}', 'hello'])(
+  'the first message %s closes with 4401',
+  async (text) => {
+    const socket = await openSocket(text);
+
+    const [code] = await once(socket, 'close');
+
+    expect(code).toBe(4401);
+  },
+);
+
+test('a change during a PostgreSQL outage is announced after it', async () => {
+  const { caller, socket } = await subscribeAccount();
+  await proxy.disconnect();
+  await caller.push(createListRecord());
+  const message = readMessage(socket);
+
+  await proxy.reconnect();
+
+  expect(await message).toEqual({ type: 'pull' });
+});
