@@ -31,6 +31,19 @@ const CONTENT_SECURITY_POLICY_DIRECTIVES = {
 // Any origin is safe to allow: requests are authorized by a bearer header, never by a cookie.
 const CORS_OPTIONS = { methods: ['GET', 'HEAD', 'POST', 'DELETE'], maxAge: 7200 };
 
+/** Without this, the keep-alive connection of a request in flight would hold up `app.close()`. */
+function closeConnectionsOnShutdown(app) {
+  let isClosing = false;
+  app.addHook('preClose', async () => {
+    isClosing = true;
+  });
+  app.addHook('onSend', async (request, reply) => {
+    if (isClosing) {
+      reply.header('connection', 'close');
+    }
+  });
+}
+
 /** The caller owns `pool`, `mailer` and `aiEngine`, and closes them after the app. */
 export function createApp({ pool, mailer, aiEngine, config, logStream }) {
   const app = Fastify({
@@ -44,6 +57,7 @@ export function createApp({ pool, mailer, aiEngine, config, logStream }) {
   app.decorateRequest('account', null);
   app.setValidatorCompiler(validatorCompiler);
   app.setErrorHandler(handleError);
+  closeConnectionsOnShutdown(app);
 
   app.register(helmet, {
     contentSecurityPolicy: { directives: CONTENT_SECURITY_POLICY_DIRECTIVES },

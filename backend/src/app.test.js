@@ -48,6 +48,16 @@ describe('malformed requests', () => {
     expect(getFailure(response)).toEqual(expected);
   });
 
+  test('an oversized body is refused without closing the connection mid-upload', async () => {
+    const response = await fetch(`${await backend.listen()}/auth/code`, {
+      method: 'POST',
+      headers: JSON_HEADERS,
+      body: Buffer.alloc(6_000_000),
+    });
+
+    expect([response.status, response.headers.get('connection')]).toEqual([413, null]);
+  });
+
   test('an undecodable path gets 400', async () => {
     expect(getFailure(await backend.request('GET', '/%zz'))).toEqual([400, 'invalid_request']);
   });
@@ -67,6 +77,26 @@ test('a browser on another origin may send DELETE with a bearer token', async ()
     'access-control-allow-methods': expect.stringContaining('DELETE'),
     'access-control-allow-headers': 'authorization',
   });
+});
+
+test('shutdown answers the request in flight and then closes its connection', async () => {
+  let closePromise;
+  async function parseText() {
+    closePromise = app.close();
+    await vi.waitUntil(() => !app.server.listening);
+    return [];
+  }
+  const { app, listen, signInPro } = await createSecondBackend({ aiEngine: { parseText } });
+  const { token } = await signInPro();
+
+  const response = await fetch(`${await listen()}/ai/parse-text`, {
+    method: 'POST',
+    headers: { ...JSON_HEADERS, authorization: `Bearer ${token}` },
+    body: JSON.stringify({ text: 'milk' }),
+  });
+  await closePromise;
+
+  expect([response.status, response.headers.get('connection')]).toEqual([200, 'close']);
 });
 
 describe('with PostgreSQL down', () => {

@@ -3,6 +3,8 @@ import { ApiError } from '../ApiError.js';
 import { MediaError } from './MediaError.js';
 
 const BUSY_RETRY_AFTER_SECONDS = 2;
+// With its default limits, V8 lets each thread hold far more garbage before it collects.
+const HEAP_LIMITS = { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 256 };
 
 /** Runs the exports of the module at `tasksUrl` in worker threads, behind a bounded queue. */
 export function createWorkerPool({ tasksUrl, threadCount, maxRequestCount }) {
@@ -15,6 +17,7 @@ export function createWorkerPool({ tasksUrl, threadCount, maxRequestCount }) {
     maxThreads: threadCount,
     idleTimeout: Infinity,
     stricterFIFO: true,
+    resourceLimits: HEAP_LIMITS,
   });
   let requestCount = 0;
 

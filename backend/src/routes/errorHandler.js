@@ -50,5 +50,10 @@ export function handleError(error, request, reply) {
   if (retryAfterSeconds !== undefined) {
     reply.header('retry-after', retryAfterSeconds);
   }
+  if (statusCode === 413) {
+    // Fastify would close the connection, and a client that is still uploading would get a network
+    // error instead of this answer. Node discards the rest of the body, within the request timeout.
+    reply.removeHeader('connection');
+  }
   return reply.code(statusCode).send({ code, message, retryAfterSeconds });
 }
