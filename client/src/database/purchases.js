@@ -1,6 +1,9 @@
+import { endOfDay } from 'date-fns/endOfDay';
+import { startOfDay } from 'date-fns/startOfDay';
+
 import { isPriceReusable } from './itemPrices.js';
-import { deleteRecord, insertRecord, pickFields } from './records.js';
-import { selectRecords } from './recordTables.js';
+import { deleteRecords, insertRecord, pickFields } from './records.js';
+import { requireLiveRecord, selectRecords } from './recordTables.js';
 import { writeUndoable } from './undo.js';
 
 const COPIED_ITEM_FIELDS = [
@@ -58,8 +61,18 @@ export function listPurchases(database) {
   );
 }
 
+/**
+ * Deletes a purchase, and the item's other purchases of that day: Spending shows them as one, so
+ * an earlier one would otherwise replace it.
+ */
 export function deletePurchase(database, purchaseId) {
-  return writeUndoable(database, (transaction) =>
-    deleteRecord(transaction, 'purchase', purchaseId),
-  );
+  return writeUndoable(database, async (transaction) => {
+    const { itemId, completedAt } = await requireLiveRecord(transaction, 'purchase', purchaseId);
+    const rows = await transaction.getAll(
+      'SELECT id FROM purchases WHERE itemId = ? AND completedAt BETWEEN ? AND ? AND deletedAt IS NULL',
+      [itemId, startOfDay(completedAt).getTime(), endOfDay(completedAt).getTime()],
+    );
+    const ids = rows.map(({ id }) => id);
+    await deleteRecords(transaction, 'purchase', ids);
+  });
 }

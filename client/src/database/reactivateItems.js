@@ -1,3 +1,9 @@
+import {
+  calculateSpentReduction,
+  indexReplaceableItems,
+  restrictPriceToCurrency,
+} from '@tallybag/common';
+
 import { chooseEntryCategory } from './addItems.js';
 import { insertItems, selectItems } from './items.js';
 import { parseEntry } from './itemSchemas.js';
@@ -6,14 +12,7 @@ import { requireLiveRecord } from './recordTables.js';
 import { writeUndoable } from './undo.js';
 
 function parseReactivation(input, currency) {
-  const unitPriceMinor = input.currency === currency ? input.unitPriceMinor : null;
-  return parseEntry({ ...input, unitPriceMinor, source: 'reactivation' });
-}
-
-function indexLastCheckedByName(items) {
-  const checkedItems = items.filter((item) => item.checked);
-  checkedItems.sort((first, second) => first.checkedAt - second.checkedAt);
-  return new Map(checkedItems.map((item) => [item.normalizedName, item]));
+  return parseEntry({ ...restrictPriceToCurrency(input, currency), source: 'reactivation' });
 }
 
 /**
@@ -24,7 +23,7 @@ export function reactivateItems(database, listId, entries) {
   return writeUndoable(database, async (transaction) => {
     const list = await requireLiveRecord(transaction, 'list', listId);
     const currentItems = await selectItems(transaction, list);
-    const lastCheckedByName = indexLastCheckedByName(currentItems);
+    const replaceableItems = indexReplaceableItems(currentItems);
     const openItems = currentItems.filter((item) => !item.checked);
     const openNames = new Set(openItems.map((item) => item.normalizedName));
 
@@ -36,7 +35,7 @@ export function reactivateItems(database, listId, entries) {
         continue;
       }
       openNames.add(entry.normalizedName);
-      const replacedItem = lastCheckedByName.get(entry.normalizedName);
+      const replacedItem = replaceableItems.get(entry.normalizedName);
       const category = await chooseEntryCategory(transaction, list, entry, replacedItem);
       drafts.push({ ...entry, ...category, note: replacedItem?.note ?? null });
       if (replacedItem) {
@@ -46,6 +45,10 @@ export function reactivateItems(database, listId, entries) {
 
     await deleteRecords(transaction, 'item', replacedIds);
     const items = await insertItems(transaction, list, drafts);
-    return { items, skippedCount: entries.length - items.length };
+    return {
+      items,
+      skippedCount: entries.length - items.length,
+      spentReductionMinor: calculateSpentReduction(currentItems, drafts),
+    };
   });
 }

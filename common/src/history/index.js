@@ -1,1 +1,10 @@
-export {};
+export { getHistoryStart } from './itemHistories.js';
+export {
+  calculateSpentReduction,
+  indexReplaceableItems,
+  restrictPriceToCurrency,
+} from './reactivationEffects.js';
+export { selectSpendingPurchases } from './selectSpendingPurchases.js';
+export { suggestReactivations } from './suggestReactivations.js';
+export { suggestRestock } from './suggestRestock.js';
+export { listSpendingMonths, summarizeMonth, summarizeSpending } from './summarizeSpending.js';

@@ -1,0 +1,22 @@
+import { endOfDay } from 'date-fns/endOfDay';
+import { startOfDay } from 'date-fns/startOfDay';
+
+/**
+ * Returns `{ dayStart, purchases }` for each local calendar day with a purchase, oldest first.
+ * Time zone conversions are slow, so callers do their date arithmetic per day, not per purchase.
+ */
+export function groupByDay(purchases) {
+  const sortedPurchases = [...purchases].sort(
+    (first, second) => first.completedAt - second.completedAt,
+  );
+  const days = [];
+  let dayEnd = -Infinity;
+  for (const purchase of sortedPurchases) {
+    if (purchase.completedAt > dayEnd) {
+      dayEnd = endOfDay(purchase.completedAt).getTime();
+      days.push({ dayStart: startOfDay(purchase.completedAt).getTime(), purchases: [] });
+    }
+    days.at(-1).purchases.push(purchase);
+  }
+  return days;
+}

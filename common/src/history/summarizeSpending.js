@@ -1,0 +1,79 @@
+import { addMonths } from 'date-fns/addMonths';
+import { startOfDay } from 'date-fns/startOfDay';
+import { startOfMonth } from 'date-fns/startOfMonth';
+import { subDays } from 'date-fns/subDays';
+
+import { calculateTotals } from '../money/index.js';
+import { findPriceChanges } from './findPriceChanges.js';
+import { groupByDay } from './groupByDay.js';
+import { groupByKey } from './groupByKey.js';
+import { selectSpendingPurchases } from './selectSpendingPurchases.js';
+
+const MONTH_COUNT = 6;
+const RECENT_PRICE_WINDOW_DAYS = 30;
+
+/** Returns `{ start, end }` of the six local months up to `now`, oldest first. `end` is exclusive. */
+export function listSpendingMonths(now) {
+  const currentMonth = startOfMonth(now);
+  return Array.from({ length: MONTH_COUNT }, (_, index) => {
+    const start = addMonths(currentMonth, index + 1 - MONTH_COUNT);
+    return { start: start.getTime(), end: addMonths(start, 1).getTime() };
+  });
+}
+
+function selectMonthPurchases(purchases, { start, end }) {
+  return purchases.filter(({ completedAt }) => completedAt >= start && completedAt < end);
+}
+
+/**
+ * Returns `{ currency, purchases, months }` for each currency, the most used first. `months` are
+ * those of `listSpendingMonths`, each with its `totalMinor` and `unpricedCount`.
+ */
+export function summarizeSpending({ purchases, now }) {
+  const months = listSpendingMonths(now);
+  const period = { start: months[0].start, end: months.at(-1).end };
+  const countedPurchases = selectSpendingPurchases(selectMonthPurchases(purchases, period));
+
+  return [...groupByKey(countedPurchases, (purchase) => purchase.currency)]
+    .map(([currency, currencyPurchases]) => ({
+      currency,
+      purchases: currencyPurchases,
+      months: months.map((month) => {
+        const totals = calculateTotals(selectMonthPurchases(currencyPurchases, month));
+        return { ...month, totalMinor: totals.totalMinor, unpricedCount: totals.unpricedCount };
+      }),
+    }))
+    .sort((first, second) => second.purchases.length - first.purchases.length);
+}
+
+/** Returns `{ id, totalMinor }` for each id with a cost, largest first. */
+function calculateTotalsById(purchases, getId) {
+  return [...groupByKey(purchases, getId)]
+    .map(([id, group]) => ({ id, totalMinor: calculateTotals(group).totalMinor }))
+    .filter(({ totalMinor }) => totalMinor > 0)
+    .sort((first, second) => second.totalMinor - first.totalMinor);
+}
+
+/**
+ * Returns one month by category, by list and by day (newest first), and its price changes.
+ * `purchases` and `month` come from one currency of `summarizeSpending`.
+ */
+export function summarizeMonth({ purchases, month, now }) {
+  const monthPurchases = selectMonthPurchases(purchases, month);
+  // Early in the current month, the changes of the previous weeks are still recent.
+  const recentStart = startOfDay(subDays(now, RECENT_PRICE_WINDOW_DAYS)).getTime();
+  const priceChangeStart = now < month.end ? Math.min(month.start, recentStart) : month.start;
+
+  return {
+    categoryTotals: calculateTotalsById(monthPurchases, (purchase) => purchase.categoryId),
+    listTotals: calculateTotalsById(monthPurchases, (purchase) => purchase.listId),
+    priceChanges: findPriceChanges(purchases, { start: priceChangeStart, end: month.end }),
+    days: groupByDay(monthPurchases)
+      .reverse()
+      .map((day) => ({
+        dayStart: day.dayStart,
+        purchases: day.purchases.reverse(),
+        totalMinor: calculateTotals(day.purchases).totalMinor,
+      })),
+  };
+}

@@ -1,0 +1,24 @@
+import { parseEntry } from '@tallybag/client/src/database/itemSchemas.js';
+import { getPurchaseDetails } from '@tallybag/client/src/database/purchases.js';
+import { insertRecords } from '@tallybag/client/src/database/records.js';
+import { matchCategory } from '@tallybag/common';
+import { subDays } from 'date-fns/subDays';
+
+/** Records past purchases on `list`. Each is an entry for `addItem` with `ageDays`. */
+export function seedPurchases(database, list, purchases) {
+  return database.write((transaction) => {
+    const records = purchases.map((purchase) => {
+      const entry = parseEntry(purchase);
+      return {
+        ...getPurchaseDetails(entry, list.currency),
+        categoryId: entry.categoryId ?? matchCategory(entry.name),
+        listId: list.id,
+        listType: list.type,
+        itemId: transaction.createId(),
+        completedAt: subDays(transaction.now, purchase.ageDays).getTime(),
+        isReversed: false,
+      };
+    });
+    return insertRecords(transaction, 'purchase', records);
+  });
+}
