@@ -8,15 +8,22 @@ import { createGrammar } from './grammar.js';
 import { parseDictionary } from './pronunciations.js';
 
 const PACKAGE_DIRECTORY = dirname(createRequire(import.meta.url).resolve('soundswallower'));
+const MODEL_DIRECTORY = join(PACKAGE_DIRECTORY, 'model/');
+const DICTIONARY_PATHS = [
+  join(MODEL_DIRECTORY, 'en-us/dict.txt'),
+  join(import.meta.dirname, 'catalogWords.dict'),
+];
 const FILE_ALIGNMENT_BYTES = 16;
 
 const SEARCH_CONFIG = {
-  lw: 6.5,
-  wip: 0.65,
-  beam: 1e-48,
-  pbeam: 1e-60,
-  wbeam: 1e-40,
-  maxhmmpf: 30000,
+  // The grammar's weight against the acoustic score.
+  lw: 9,
+  // A phrase's whole probability applies at its last phone, so the phone and word beams are wider
+  // than the defaults.
+  pbeam: 1e-65,
+  wbeam: 1e-50,
+  // The beams narrow above this many active HMMs a frame, which bounds the time that noise takes.
+  maxhmmpf: 4000,
   // The grammar has its own arcs for silence, noise and alternative pronunciations.
   fsgusefiller: false,
   fsgusealtpron: false,
@@ -30,14 +37,19 @@ function writeAlignedFile(path, text) {
   return writeFile(path, `${text.padEnd(alignedLength - 1)}\n`, 'latin1');
 }
 
+async function readDictionary() {
+  const texts = await Promise.all(DICTIONARY_PATHS.map((path) => readFile(path, 'latin1')));
+  return parseDictionary(texts.join('\n'));
+}
+
 /** Returns an initialized SoundSwallower decoder with the list grammar. */
-export async function createDecoder() {
+export async function createDecoder({ isTaskList }) {
   const soundSwallower = await createSoundSwallower({
-    modelBase: join(PACKAGE_DIRECTORY, 'model/'),
+    modelBase: MODEL_DIRECTORY,
   });
-  const dictionaryPath = soundSwallower.get_model_path('en-us/dict.txt');
-  const dictionary = parseDictionary(await readFile(dictionaryPath, 'latin1'));
-  const { grammarText, dictionaryText } = compileGrammar(createGrammar(dictionary), dictionary);
+  const dictionary = await readDictionary();
+  const grammar = createGrammar(dictionary, { isTaskList });
+  const { grammarText, dictionaryText } = compileGrammar(grammar, dictionary);
 
   // SoundSwallower reads an FSG only from a file.
   const directory = await mkdtemp(join(tmpdir(), 'tallybag-speech-'));

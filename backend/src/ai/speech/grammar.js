@@ -1,7 +1,9 @@
+import { OTHER_ITEMS } from './otherItems.js';
 import * as phrases from './phrases.js';
+import * as taskPhrases from './taskPhrases.js';
 import {
   createCatalogVocabularies,
-  createNounVocabularies,
+  createNounVocabulary,
   createRankedVocabulary,
   mixVocabularies,
 } from './vocabulary.js';
@@ -12,6 +14,10 @@ export const UNKNOWN_SPEECH = '[SPEECH]';
 
 export const START_STATE = 'pause';
 export const FINAL_STATE = 'final';
+
+/** The probability that an entry is a task and not an item. */
+const TASK_LIST_TASK_SHARE = 0.85;
+const ITEM_LIST_TASK_SHARE = 0.02;
 
 const NOISE_PROBABILITY = 1e-4;
 const UNKNOWN_SPEECH_PROBABILITY = 1e-8;
@@ -51,6 +57,120 @@ function createUnitArcs(probability) {
   ];
 }
 
+function createVocabularies(dictionary) {
+  const { names, nameWords, tasks } = createCatalogVocabularies(dictionary);
+  const otherItems = createNounVocabulary(OTHER_ITEMS, dictionary);
+  const items = mixVocabularies([
+    [names, 0.93],
+    [nameWords, 0.04],
+    [otherItems, 0.03],
+  ]);
+  const taskNouns = mixVocabularies([
+    [createRankedVocabulary(taskPhrases.FREQUENT_NOUNS), 0.55],
+    [createNounVocabulary(taskPhrases.OTHER_NOUNS, dictionary), 0.35],
+    [createNounVocabulary(taskPhrases.FIRST_NAMES, new Map()), 0.07],
+    [otherItems, 0.03],
+  ]);
+  return { items, tasks, taskNouns };
+}
+
+function createTaskArcs(probability, tasks) {
+  return [
+    createArc('beforeTask', probability * 0.2, taskPhrases.OPENING_PHRASES),
+    createArc('afterTaskWord', probability * 0.65, taskPhrases.VERBS),
+    createArc('afterTask', probability * 0.15, tasks),
+  ];
+}
+
+function createItemStates({ items, tasks }, taskShare) {
+  const itemShare = 1 - taskShare;
+  return {
+    pause: [
+      ...createPauseArcs(0.5),
+      ...createTaskArcs(taskShare, tasks),
+      ...createAmountArcs(itemShare * 0.15),
+      createArc('afterName', itemShare * 0.55, items),
+      createArc('beforeItem', itemShare * 0.1, phrases.OPENING_PHRASES),
+      createArc('beforeOpening', 0.03, phrases.INTRODUCTIONS),
+      createArc('beforeItem', 0.08, ['and']),
+      createArc('beforeName', itemShare * 0.04, phrases.DETERMINERS),
+      createArc('beforeName', itemShare * 0.02, phrases.MODIFIERS),
+      createArc('noise', 0.005, phrases.HESITATIONS),
+      createArc('afterName', 0.01, phrases.CLOSING_PHRASES),
+    ],
+    noise: [...createPauseArcs(0.5), createEmptyArc('beforeItem', 0.1)],
+    beforeOpening: [
+      ...createPauseArcs(0.05),
+      createEmptyArc('beforeTask', taskShare),
+      createArc('beforeOpening', 0.15, phrases.INTRODUCTIONS),
+      createArc('beforeItem', 0.8, phrases.OPENING_PHRASES),
+    ],
+    beforeItem: [
+      ...createPauseArcs(0.1),
+      ...createAmountArcs(0.25),
+      createEmptyArc('beforeName', 0.45),
+      createEmptyArc('beforeTask', taskShare),
+      createArc('beforeItem', 0.05, phrases.OPENING_PHRASES),
+      createArc('beforeName', 0.2, phrases.DETERMINERS),
+    ],
+    afterNumber: [
+      ...createPauseArcs(0.05),
+      ...createUnitArcs(0.4),
+      createEmptyArc('beforeName', 0.5),
+      createArc('afterNumber', 0.05, phrases.NUMBER_SUFFIXES),
+    ],
+    afterUnit: [
+      ...createPauseArcs(0.05),
+      createEmptyArc('beforeName', 0.1),
+      createArc('beforeName', 0.85, ['of']),
+    ],
+    beforeName: [
+      createEmptyArc('name', 0.9),
+      createArc('beforeName', 0.07, phrases.MODIFIERS),
+      createArc('pause', 0.03, [SILENCE]),
+    ],
+    // Only an empty arc enters this state: after a word, the decoder scans every arc of the next.
+    name: [createArc('afterName', 1, items)],
+    afterName: [
+      ...createPauseArcs(0.6),
+      createEmptyArc('beforeItem', 0.15),
+      createArc('beforeItem', 0.2, ['and']),
+      createArc('afterName', 0.05, phrases.CLOSING_PHRASES),
+      createArc('afterName', 0.005, phrases.PURPOSE_PHRASES),
+      createArc('afterTaskWord', taskShare * 0.2, taskPhrases.PREPOSITIONS),
+    ],
+  };
+}
+
+function createTaskStates({ tasks, taskNouns }) {
+  return {
+    beforeTask: [...createTaskArcs(0.9, tasks), createArc('pause', 0.1, [SILENCE])],
+    afterTaskWord: [
+      ...createPauseArcs(0.02),
+      createEmptyArc('taskNoun', 0.25),
+      createArc('taskNoun', 0.55, taskPhrases.DETERMINERS),
+      createArc('afterTaskWord', 0.1, taskPhrases.PREPOSITIONS),
+      createArc('afterTask', 0.05, taskPhrases.TIMES),
+      createArc('afterTask', 0.03, phrases.NUMBERS),
+    ],
+    taskNoun: [
+      createEmptyArc('beforeName', 0.2),
+      createArc('afterTask', 0.75, taskNouns),
+      createArc('taskNoun', 0.03, taskPhrases.ADJECTIVES),
+      createArc('taskNoun', 0.02, [SILENCE]),
+    ],
+    afterTask: [
+      ...createPauseArcs(0.5),
+      createEmptyArc('taskNoun', 0.08),
+      createEmptyArc('beforeTask', 0.03),
+      createArc('afterTaskWord', 0.2, taskPhrases.PREPOSITIONS),
+      createArc('afterTask', 0.1, taskPhrases.TIMES),
+      createArc('beforeTask', 0.1, ['and']),
+      createArc('afterTask', 0.01, phrases.CLOSING_PHRASES),
+    ],
+  };
+}
+
 /**
  * Returns the weighted finite-state grammar as an object from each state to its arcs. A whole name
  * is one phrase, so "peanut butter" is far more probable than two unrelated words.
@@ -58,83 +178,12 @@ function createUnitArcs(probability) {
  * Names leave both `pause` and `name`. The decoder models the first phone of a word with one left
  * context per state, so a state that only silence enters fits words spoken after a pause better.
  */
-export function createGrammar(dictionary) {
-  const { names, nameWords } = createCatalogVocabularies(dictionary);
-  const { concreteNouns, abstractNouns } = createNounVocabularies(dictionary);
-  const items = mixVocabularies([
-    [names, 0.9],
-    [nameWords, 0.05],
-    [concreteNouns, 0.05],
-  ]);
-  const taskNouns = mixVocabularies([
-    [createRankedVocabulary(phrases.TASK_NOUNS), 0.8],
-    [abstractNouns, 0.2],
-  ]);
-
+export function createGrammar(dictionary, { isTaskList }) {
+  const vocabularies = createVocabularies(dictionary);
+  const taskShare = isTaskList ? TASK_LIST_TASK_SHARE : ITEM_LIST_TASK_SHARE;
   return {
-    pause: [
-      ...createPauseArcs(0.5),
-      ...createAmountArcs(0.15),
-      createArc('afterName', 0.55, items),
-      createArc('beforeItem', 0.08, phrases.OPENING_PHRASES),
-      createArc('beforeItem', 0.08, ['and']),
-      createArc('name', 0.03, phrases.DETERMINERS),
-      createArc('name', 0.02, phrases.MODIFIERS),
-      createArc('noise', 0.01, phrases.HESITATIONS),
-      createArc('afterName', 0.01, phrases.CLOSING_PHRASES),
-      createArc('beforeTask', 0.02, phrases.TASK_OPENING_PHRASES),
-      createArc('task', 0.05, phrases.TASK_VERBS),
-    ],
-    noise: [...createPauseArcs(0.5), createEmptyArc('beforeItem', 0.1)],
-    beforeItem: [
-      ...createPauseArcs(0.1),
-      ...createAmountArcs(0.25),
-      createEmptyArc('name', 0.45),
-      createEmptyArc('beforeTask', 0.05),
-      createArc('beforeItem', 0.04, phrases.OPENING_PHRASES),
-      createArc('name', 0.2, phrases.DETERMINERS),
-    ],
-    afterNumber: [
-      ...createPauseArcs(0.05),
-      ...createUnitArcs(0.4),
-      createEmptyArc('name', 0.5),
-      createArc('afterNumber', 0.05, phrases.NUMBER_SUFFIXES),
-    ],
-    afterUnit: [
-      ...createPauseArcs(0.05),
-      createEmptyArc('name', 0.1),
-      createArc('name', 0.85, ['of']),
-    ],
-    name: [
-      createArc('afterName', 0.9, items),
-      createArc('name', 0.07, phrases.MODIFIERS),
-      createArc('pause', 0.03, [SILENCE]),
-    ],
-    afterName: [
-      ...createPauseArcs(0.6),
-      createEmptyArc('beforeItem', 0.1),
-      createArc('beforeItem', 0.2, ['and']),
-      createArc('afterName', 0.05, phrases.CLOSING_PHRASES),
-      createArc('task', 0.01, phrases.FUNCTION_WORDS),
-    ],
-    beforeTask: [
-      createArc('task', 0.8, phrases.TASK_VERBS),
-      createArc('beforeTask', 0.1, phrases.TASK_OPENING_PHRASES),
-      createArc('pause', 0.1, [SILENCE]),
-    ],
-    task: [
-      ...createPauseArcs(0.02),
-      createEmptyArc('name', 0.15),
-      createArc('task', 0.45, phrases.FUNCTION_WORDS),
-      createArc('afterTaskNoun', 0.35, taskNouns),
-      createArc('afterTaskNoun', 0.03, phrases.NUMBERS),
-    ],
-    afterTaskNoun: [
-      ...createPauseArcs(0.5),
-      createEmptyArc('task', 0.3),
-      createEmptyArc('beforeTask', 0.05),
-      createArc('beforeTask', 0.15, ['and']),
-    ],
+    ...createItemStates(vocabularies, taskShare),
+    ...createTaskStates(vocabularies),
     [FINAL_STATE]: [],
   };
 }

@@ -3,7 +3,9 @@ import * as phrases from './phrases.js';
 /** A pause after one of these words is a hesitation inside an entry, as in "two ... apples". */
 const CONTINUING_WORDS = new Set([
   ...phrases.DETERMINERS,
-  ...phrases.FUNCTION_WORDS.filter((word) => !['up', 'out', 'off', 'back'].includes(word)),
+  'of',
+  'to',
+  'for',
   'and',
   'add',
   'buy',

@@ -1,16 +1,22 @@
 // What people say around item names. Each list is ordered from most to least frequent.
 
-function splitPhrases(text) {
+export function splitPhrases(text) {
   return text.trim().split(/,\s*/);
 }
 
 export const OPENING_PHRASES = splitPhrases(`
-  add, we need, i need, buy, get, also, please add, don't forget, pick up, put, i need to buy,
-  we need to buy, i need to get, we need to get, can you add, we're out of, we are out of,
-  i'm out of, we also need, i also need, i want, grab, pack, bring, remember, don't forget to buy,
+  add, we need, i need, buy, get, also, don't forget, pick up, put, need, i want, grab, pack, bring,
+  we're out of, maybe, then, i need to buy, we need to buy, i need to get, we need to get,
+  we are out of, i'm out of, we also need, i also need, remember, don't forget to buy,
   don't forget to get, don't forget to pack, remember to buy, remember to get, remember to pack,
-  remind me to buy, remind me to get, could you add, we're running low on, we're low on,
-  we ran out of, i would like, i'd like, let's get, please, okay, then, maybe, plus, oh
+  remind me to buy, remind me to get, we're running low on, we're low on, we ran out of,
+  i would like, i'd like, i need to pack, order, plus, include
+`);
+
+/** Words that come before an opening phrase. */
+export const INTRODUCTIONS = splitPhrases(`
+  please, can you, could you, okay, let's, i think, we should, oh, so, i should, i have to,
+  we have to, i want to, would you, make sure to, hey
 `);
 
 export const CLOSING_PHRASES = splitPhrases(`
@@ -19,7 +25,7 @@ export const CLOSING_PHRASES = splitPhrases(`
   to my packing list, as well, thanks, thank you, that's it, that's all
 `);
 
-export const DETERMINERS = splitPhrases('some, the, a, an, more, some more, my, a new, another');
+export const DETERMINERS = splitPhrases('a, some, the, an, more, my, some more, a new, another');
 
 export const MODIFIERS = splitPhrases(`
   large, small, fresh, frozen, organic, big, red, green, white, black, whole, brown, blue, yellow,
@@ -53,34 +59,9 @@ export const PLURAL_UNITS = splitPhrases(`
   feet
 `);
 
+export const PURPOSE_PHRASES = splitPhrases(`
+  for dinner, for the party, for the kids, for lunch, for breakfast, for tomorrow, for the trip,
+  for tonight, for the weekend, from the store
+`);
+
 export const HESITATIONS = splitPhrases('um, uh');
-
-export const TASK_OPENING_PHRASES = splitPhrases(`
-  i need to, remind me to, don't forget to, remember to, i have to, we need to, then, also, i should
-`);
-
-export const TASK_VERBS = splitPhrases(`
-  call, pay, clean, book, pick up, buy, email, send, make, take, check, wash, go to, do, get, fix,
-  schedule, finish, order, return, take out, drop off, water, walk, feed, write, cancel, renew,
-  text, change, plan, prepare, read, print, pack, charge, visit, meet, cook, mow, vacuum, empty,
-  update, review, submit, sign, find, ask, reply to, organize, replace, collect, confirm, tidy,
-  fold, iron, mail, post, file, study, practice, bake, paint, repair, install, invite, bring,
-  put away, set up, back up, fill, sort, sweep, move, start, wrap, lock, refill, talk to
-`);
-
-export const FUNCTION_WORDS = splitPhrases(`
-  the, to, a, for, my, at, on, up, about, with, in, of, out, from, an, our, new, by, off, before,
-  after, back, this, next, some, his, her, their, your
-`);
-
-export const TASK_NOUNS = splitPhrases(`
-  mom, dentist, doctor, car, dog, rent, bill, bills, appointment, dad, kids, laundry, dishes, trash,
-  bank, plants, kitchen, bathroom, report, tomorrow, today, tonight, house, cat, lawn, garage,
-  school, work, dinner, lunch, meeting, tickets, flight, flights, hotel, insurance, taxes, package,
-  parcel, prescription, groceries, birthday, electricity, phone, internet, gym, vet, plumber,
-  landlord, grandma, grandpa, sister, brother, boss, friend, neighbor, teacher, electrician,
-  library, post office, dry cleaning, haircut, homework, presentation, invoice, subscription,
-  recycling, dishwasher, fridge, bedroom, living room, office, pharmacy, store, airport, party,
-  emails, morning, afternoon, evening, weekend, week, monday, tuesday, wednesday, thursday, friday,
-  saturday, sunday, o'clock, noon
-`);

@@ -1,6 +1,4 @@
-import { EXTRA_PRONUNCIATIONS } from './extraPronunciations.js';
-
-const DICTIONARY_LINE = /^([a-z']+)(?:\(\d+\))? (.+)$/gm;
+const DICTIONARY_LINE = /^([a-z0-9%']+)(?:\(\d+\))? (.+)$/gm;
 const MIN_COMPOUND_PART_LENGTH = 3;
 const SIBILANT_ENDING = /\b(S|Z|SH|ZH|CH|JH)$/;
 const VOICELESS_ENDING = /\b(P|T|K|F|TH)$/;
@@ -8,7 +6,7 @@ const VOICELESS_ENDING = /\b(P|T|K|F|TH)$/;
 /** Parses CMU dictionary text into a Map from each word to its ARPAbet pronunciations. */
 export function parseDictionary(text) {
   const dictionary = new Map();
-  for (const [, word, phones] of `${text}\n${EXTRA_PRONUNCIATIONS}`.matchAll(DICTIONARY_LINE)) {
+  for (const [, word, phones] of text.matchAll(DICTIONARY_LINE)) {
     dictionary.set(word, [...(dictionary.get(word) ?? []), phones]);
   }
   return dictionary;

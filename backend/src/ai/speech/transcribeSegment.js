@@ -9,7 +9,8 @@ const MIN_PAUSE_SECONDS = 0.15;
 const PEAK_AMPLITUDE = 0.5;
 const DITHER_AMPLITUDE = 0.0003;
 
-let decoderPromise = null;
+const decoderPromises = new Map();
+let previousDecoding = Promise.resolve();
 
 /** Scales `samples` to a fixed peak and adds faint noise: the model never saw digital silence. */
 function normalizeSamples(samples) {
@@ -42,15 +43,17 @@ function splitAtPauses(alignedTokens) {
   return phraseGroups.map((group) => group.join(' '));
 }
 
-/** Returns this thread's decoder, building it on the first call. */
-export function prepareSpeechDecoder() {
-  decoderPromise ??= createDecoder();
-  return decoderPromise;
+/** Returns this thread's decoder for `listType`, building it on the first call. */
+export function prepareSpeechDecoder({ listType } = {}) {
+  const isTaskList = listType === 'tasks';
+  if (!decoderPromises.has(isTaskList)) {
+    decoderPromises.set(isTaskList, createDecoder({ isTaskList }));
+  }
+  return decoderPromises.get(isTaskList);
 }
 
-/** Returns the lower-case text of one segment from splitSpeech, with commas at its pauses. */
-export async function transcribeSegment({ samples, sampleRate }) {
-  const decoder = await prepareSpeechDecoder();
+async function decodeSegment({ samples, sampleRate }, options) {
+  const decoder = await prepareSpeechDecoder(options);
   decoder.set_config('samprate', sampleRate);
   await decoder.reinitialize_audio();
 
@@ -58,5 +61,13 @@ export async function transcribeSegment({ samples, sampleRate }) {
   // As a whole utterance, the segment is normalized by its own cepstral mean and no earlier one.
   decoder.process_audio(normalizeSamples(samples), false, true);
   decoder.stop();
-  return joinTranscripts(splitAtPauses(decoder.get_alignment().w));
+  return decoder.get_alignment().w;
+}
+
+/** Returns the lower-case text of one segment from splitSpeech, with commas at its pauses. */
+export async function transcribeSegment(segment, options) {
+  // A decoder handles one segment at a time, so overlapping calls in a thread run in sequence.
+  const decoding = previousDecoding.then(() => decodeSegment(segment, options));
+  previousDecoding = Promise.allSettled([decoding]);
+  return joinTranscripts(splitAtPauses(await decoding));
 }
