@@ -1,11 +1,14 @@
 import { ApiError } from '@tallybag/client/src/services/ApiError.js';
+import { createBilling } from '@tallybag/client/src/services/billing.js';
 
 /**
  * A `Billing` with no checkout. A purchase makes the dev server send the signed billing event, so
- * the backend's own verification runs. `setMode` takes 'succeed', 'cancel' or 'fail'.
+ * the backend's own verification runs. `setMode` takes 'succeed', 'cancel' or 'fail', or
+ * 'checkout' for the production purchase through the dev server's checkout page.
  */
 export function createFakeBilling({ apiClient }) {
-  const { getPlans, getEntitlement } = apiClient.billing;
+  const productionBilling = createBilling({ apiClient });
+  const { getPlans, getEntitlement } = productionBilling;
   let mode = 'succeed';
 
   function throwInFailMode() {
@@ -21,6 +24,9 @@ export function createFakeBilling({ apiClient }) {
 
     async purchase(productId, { accountId }) {
       throwInFailMode();
+      if (mode === 'checkout') {
+        return productionBilling.purchase(productId, { accountId });
+      }
       if (mode === 'succeed') {
         const data = { accountId, productId, action: 'grant' };
         await apiClient.sendRequest({ method: 'POST', url: '/dev/billing', data });

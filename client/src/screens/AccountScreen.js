@@ -1,6 +1,99 @@
+import { useTranslation } from 'react-i18next';
+import { AccountCard } from '../components/account/AccountCard.js';
+import { DeleteAccountSheet } from '../components/account/DeleteAccountSheet.js';
+import { PortalRow } from '../components/account/PortalRow.js';
+import { SignOutSheet } from '../components/account/SignOutSheet.js';
+import { Button } from '../components/common/Button.js';
+import { EmptyState } from '../components/common/EmptyState.js';
+import { Notice } from '../components/common/Notice.js';
+import { Row, RowGroup } from '../components/common/Row.js';
 import { Screen } from '../components/common/Screen.js';
 import { ScreenHeader } from '../components/common/ScreenHeader.js';
+import { useBillingPortal } from '../hooks/account/usePlans.js';
+import { useAccount } from '../hooks/useAccount.js';
+import { useSessionState } from '../hooks/useSession.js';
+import { useSheet } from '../hooks/useSheet.js';
+import { useSyncState } from '../hooks/useSync.js';
 
-export function AccountScreen() {
-  return <Screen header={<ScreenHeader title="Account" />} />;
+function SessionEndedNotice({ onSignIn }) {
+  const { t } = useTranslation('account');
+  const isTokenRefused = useSessionState((state) => state.isTokenRefused);
+  const isSyncRefused = useSyncState((state) => state.status === 'needsSignIn');
+  if (!isTokenRefused && !isSyncRefused) {
+    return null;
+  }
+  return (
+    <Notice
+      tone="warning"
+      icon="time-outline"
+      title={t('account.sessionEndedTitle')}
+      message={t('account.sessionEndedMessage')}
+      action={{ label: t('account.signIn'), onPress: onSignIn }}
+    />
+  );
+}
+
+export function AccountScreen({ navigation }) {
+  const { t } = useTranslation('account');
+  const { account, requireSignIn } = useAccount();
+  const { openPortal } = useBillingPortal();
+  const signOutSheet = useSheet();
+  const deletionSheet = useSheet();
+  const header = <ScreenHeader title={t('account.title')} />;
+  const closeScreen = () => navigation.isFocused() && navigation.goBack();
+
+  function signInBeforeDeletion() {
+    deletionSheet.close();
+    // The user confirms again, because they may have signed in to a different account.
+    requireSignIn(() => deletionSheet.open());
+  }
+
+  if (!account) {
+    return (
+      <Screen header={header}>
+        <EmptyState
+          emojis={['🔑']}
+          title={t('account.signedOutTitle')}
+          message={t('account.signedOutMessage')}
+        >
+          <Button label={t('account.signIn')} onPress={() => requireSignIn()} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen header={header}>
+      <AccountCard email={account.email} />
+      <SessionEndedNotice onSignIn={() => requireSignIn()} />
+      <RowGroup>
+        {openPortal && <PortalRow onPress={openPortal} />}
+        <Row
+          icon="log-out-outline"
+          title={t('signOut.action')}
+          onPress={() => signOutSheet.open()}
+        />
+      </RowGroup>
+      <RowGroup>
+        <Row
+          icon="trash-outline"
+          color="error"
+          title={t('deletion.action')}
+          subtitle={t('deletion.actionDetail')}
+          onPress={() => deletionSheet.open()}
+        />
+      </RowGroup>
+      <SignOutSheet
+        isOpen={signOutSheet.isOpen}
+        onClose={signOutSheet.close}
+        onSignedOut={closeScreen}
+      />
+      <DeleteAccountSheet
+        isOpen={deletionSheet.isOpen}
+        onClose={deletionSheet.close}
+        onDeleted={closeScreen}
+        onUnauthorized={signInBeforeDeletion}
+      />
+    </Screen>
+  );
 }

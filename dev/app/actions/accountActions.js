@@ -5,17 +5,8 @@ import {
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
-async function postToDevServer(services, path, body) {
-  const response = await fetch(`${services.apiUrl}${path}`, {
-    method: 'POST',
-    headers: { 'Content-Type': 'application/json' },
-    body: JSON.stringify(body),
-  });
-  const result = await response.json();
-  if (!response.ok) {
-    throw new Error(`POST ${path} returned ${response.status}: ${result.message}`);
-  }
-  return result;
+function postToDevServer({ apiClient }, url, data) {
+  return apiClient.sendRequest({ method: 'POST', url, data });
 }
 
 /** The running app follows the stored session, so storing one signs it in. */
@@ -69,6 +60,10 @@ export const ACCOUNT_ACTIONS = {
   makePurchasesSucceed: {
     label: 'Purchases and restores succeed',
     run: ({ services }) => services.billing.setMode('succeed'),
+  },
+  makePurchasesOpenCheckout: {
+    label: 'Purchases open the checkout page',
+    run: ({ services }) => services.billing.setMode('checkout'),
   },
   makePurchasesCancel: {
     label: 'Purchases are cancelled',

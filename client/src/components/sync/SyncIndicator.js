@@ -1,3 +1,105 @@
-export function SyncIndicator() {
-  return null;
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { RADIUS, SHADOWS, SPACING } from '../../constants/theme.js';
+import { useAccount } from '../../hooks/useAccount.js';
+import { useColors } from '../../hooks/useColors.js';
+import { useSyncEngine, useSyncState } from '../../hooks/useSync.js';
+import { Icon } from '../common/Icon.js';
+import { Text } from '../common/Text.js';
+import { Touchable } from '../common/Touchable.js';
+import { getSyncNotice } from './getSyncNotice.js';
+
+// An ordinary edit is uploaded well within this time, and so shows nothing.
+const APPEARANCE_DELAY_MS = 2000;
+
+const QUIET_COLORS = { color: 'textSecondary', background: 'surface' };
+const WARNING_COLORS = { color: 'warning', background: 'warningContainer' };
+const NOTICE_STYLES = {
+  syncing: { ...QUIET_COLORS, icon: 'sync' },
+  offline: { ...QUIET_COLORS, icon: 'cloud-offline' },
+  error: { ...WARNING_COLORS, icon: 'alert-circle' },
+  rejected: { ...WARNING_COLORS, icon: 'alert-circle' },
+  needsSignIn: { ...WARNING_COLORS, icon: 'pause-circle', isActionable: true },
+  needsConsent: { ...WARNING_COLORS, icon: 'pause-circle', isActionable: true },
+};
+
+function SyncPill({ kind, count }) {
+  const { t } = useTranslation('sync');
+  const colors = useColors();
+  const syncEngine = useSyncEngine();
+  const { requireAccount } = useAccount();
+  const [isVisible, setIsVisible] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsVisible(true), APPEARANCE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  if (!isVisible) {
+    return null;
+  }
+
+  const { color, background, icon, isActionable } = NOTICE_STYLES[kind];
+  const label = t(`indicator.${kind}`, { count });
+  const pillStyle = [
+    styles.pill,
+    { backgroundColor: colors[background], borderColor: colors.divider },
+  ];
+  const content = (
+    <>
+      <Icon name={icon} size={13} color={color} />
+      <Text variant="tab" color={color} isNumeric>
+        {label}
+      </Text>
+    </>
+  );
+
+  if (!isActionable) {
+    return <View style={[pillStyle, styles.passive]}>{content}</View>;
+  }
+  return (
+    <Touchable
+      aria-label={label}
+      hitSlop={SPACING.md}
+      onPress={() => requireAccount(syncEngine.syncNow)}
+      style={pillStyle}
+    >
+      {content}
+      <Icon name="chevron-forward" size={13} color={color} />
+    </Touchable>
+  );
 }
+
+/** A pill over the lower edge of a header. It takes no height, so no row ever moves for it. */
+export function SyncIndicator() {
+  const notice = getSyncNotice(useSyncState());
+  return (
+    <View style={styles.anchor}>
+      <View style={styles.overlay}>{notice && <SyncPill {...notice} />}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  anchor: { zIndex: 1 },
+  overlay: {
+    position: 'absolute',
+    top: -9,
+    left: 0,
+    right: 0,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  pill: {
+    ...SHADOWS.card,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: 10,
+    paddingVertical: 3,
+    borderWidth: 1,
+    borderRadius: RADIUS.full,
+  },
+  passive: { pointerEvents: 'none' },
+});

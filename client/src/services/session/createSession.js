@@ -36,8 +36,9 @@ export function createSession(services, initialSession) {
   });
   let isStarted = false;
   let expiryTimer = null;
-  // Incremented to discard the entitlement responses in flight, which describe an older state.
-  let entitlementVersion = 0;
+  // A response counts only if this token has not changed since its request.
+  let publishedToken = null;
+  let proResponseCount = 0;
 
   function scheduleExpiry({ isPro, entitlement }) {
     clearTimeout(expiryTimer);
@@ -54,7 +55,9 @@ export function createSession(services, initialSession) {
     if (!isStarted) {
       return;
     }
-    store.setState(state);
+    const isTokenRefused = token === publishedToken && store.getState().isTokenRefused;
+    publishedToken = token;
+    store.setState({ ...state, isTokenRefused });
     scheduleExpiry(state);
     const { account, isPro } = state;
     await syncEngine.setSession(account && token ? { accountId: account.id, token, isPro } : null);
@@ -72,10 +75,8 @@ export function createSession(services, initialSession) {
   }
 
   async function clearSession() {
-    entitlementVersion += 1;
     await writeStoredSession(database, SIGNED_OUT);
     await tokenStore.clearToken();
-    store.setState({ isTokenRefused: false });
   }
 
   /** A token can outlive a reinstall, and a database can be restored without its token. */
@@ -95,23 +96,31 @@ export function createSession(services, initialSession) {
     }
   }
 
-  /** Stores the entitlement that `request` returns, unless the session has changed meanwhile. */
+  async function storeEntitlement(entitlement, proResponseCountAtRequest) {
+    // A refresh that started before a purchase can finish after it, and must not undo it.
+    if (!entitlement.isPro && proResponseCount !== proResponseCountAtRequest) {
+      return;
+    }
+    if (entitlement.isPro) {
+      proResponseCount += 1;
+    }
+    const { account } = await readStoredSession(database);
+    await writeStoredSession(database, { account, entitlement });
+  }
+
+  /** Stores and returns the entitlement that `request` resolves to. */
   async function requestEntitlement(request) {
-    const { account } = store.getState();
-    const requestVersion = entitlementVersion;
+    const tokenAtRequest = publishedToken;
+    const proResponseCountAtRequest = proResponseCount;
     const entitlement = await request().catch((error) => {
-      if (error.status === 401 && requestVersion === entitlementVersion) {
+      if (error.status === 401 && publishedToken === tokenAtRequest) {
         store.setState({ isTokenRefused: true });
       }
       throw error;
     });
     await updateSession(async () => {
-      const isSameAccount = account !== null && account.id === store.getState().account?.id;
-      // A purchase takes minutes, so its result counts even if a refresh has finished since.
-      const isCurrent = requestVersion === entitlementVersion || entitlement.isPro;
-      if (isSameAccount && isCurrent) {
-        entitlementVersion += entitlement.isPro ? 1 : 0;
-        await writeStoredSession(database, { account, entitlement });
+      if (publishedToken === tokenAtRequest) {
+        await storeEntitlement(entitlement, proResponseCountAtRequest);
       }
     });
     return entitlement;
@@ -134,13 +143,11 @@ export function createSession(services, initialSession) {
     const { token, accountId } = await apiClient.auth.verifyCode(email, code);
     await updateSession(async () => {
       const { account, entitlement } = store.getState();
-      entitlementVersion += 1;
       await tokenStore.setToken(token);
       await writeStoredSession(database, {
         account: { id: accountId, email },
         entitlement: account?.id === accountId ? entitlement : FREE_ENTITLEMENT,
       });
-      store.setState({ isTokenRefused: false });
     });
     await refreshEntitlement();
   }

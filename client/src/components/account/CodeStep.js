@@ -1,0 +1,57 @@
+import { SIGN_IN_CODE_LENGTH } from '@tallybag/common';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useCodeForm } from '../../hooks/account/useCodeForm.js';
+import { useDismissal } from '../../hooks/useDismissal.js';
+import { Button } from '../common/Button.js';
+import { FieldError } from '../common/FieldError.js';
+import { Screen } from '../common/Screen.js';
+import { ScreenHeader } from '../common/ScreenHeader.js';
+import { CodeField } from './CodeField.js';
+import { StepHeading } from './StepHeading.js';
+
+function CodeAction({ form }) {
+  const { t } = useTranslation('account');
+  if (form.isVerifying) {
+    return <Button label={t('signIn.verifying')} isLoading />;
+  }
+  if (form.canRetry) {
+    return <Button label={t('common:retry')} onPress={form.retryCode} />;
+  }
+  if (form.resendDelaySeconds > 0) {
+    return <Button label={t('signIn.resendIn', { seconds: form.resendDelaySeconds })} isDisabled />;
+  }
+  return (
+    <Button
+      label={t('signIn.resend')}
+      variant="tonal"
+      isLoading={form.isResending}
+      onPress={form.resendCode}
+    />
+  );
+}
+
+export function CodeStep({ email, onChangeEmail, onSignedIn }) {
+  const { t } = useTranslation('account');
+  const form = useCodeForm({ email, onSignedIn });
+  useDismissal(true, onChangeEmail);
+
+  return (
+    <Screen header={<ScreenHeader onDismiss={onChangeEmail} />}>
+      <StepHeading
+        emoji="📬"
+        title={t('signIn.codeTitle')}
+        message={t('signIn.codeMessage', { length: SIGN_IN_CODE_LENGTH })}
+        emphasis={email}
+      />
+      <CodeField value={form.code} onChangeText={form.changeCode} isInvalid={form.isCodeRefused} />
+      <FieldError message={form.errorMessage} style={styles.error} />
+      <CodeAction form={form} />
+      <Button label={t('signIn.changeEmail')} variant="text" onPress={onChangeEmail} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  error: { justifyContent: 'center' },
+});

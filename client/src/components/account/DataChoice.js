@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { Icon } from '../common/Icon.js';
+import { Notice } from '../common/Notice.js';
+import { OptionRow } from '../common/OptionRow.js';
+
+/** An option for the data on this device. Both options show a radio mark, as neither is a link. */
+export function DataOption({ isSelected, ...props }) {
+  const mark = (
+    <Icon
+      name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+      size={24}
+      color={isSelected ? 'primary' : 'outline'}
+    />
+  );
+  return <OptionRow isSelected={isSelected} trailing={mark} {...props} />;
+}
+
+/** Names what removing the device's data would lose; renders nothing when all of it is synced. */
+export function LocalOnlyNotice({ summary }) {
+  const { t } = useTranslation('account');
+  const sentences = [];
+  if (summary.listNames.length > 0) {
+    const names = summary.listNames.map((name) => `“${name}”`).join(', ');
+    sentences.push(t('localOnly.lists', { names }));
+  }
+  if (summary.changeCount > 0) {
+    sentences.push(t('localOnly.changes', { count: summary.changeCount }));
+  }
+  if (sentences.length === 0) {
+    return null;
+  }
+  return (
+    <Notice
+      role="alert"
+      tone="error"
+      icon="warning-outline"
+      title={t('localOnly.title')}
+      message={sentences.join(' ')}
+    />
+  );
+}

@@ -1,0 +1,73 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAccountDeletion } from '../../hooks/account/useAccountActions.js';
+import { useErrorMessage } from '../../hooks/account/useErrorMessage.js';
+import { useBillingPortal } from '../../hooks/account/usePlans.js';
+import { Button } from '../common/Button.js';
+import { EmojiTile } from '../common/Emoji.js';
+import { FieldError } from '../common/FieldError.js';
+import { Notice } from '../common/Notice.js';
+import { Sheet, SheetTitle } from '../common/Sheet.js';
+import { SwitchRow } from '../common/SwitchRow.js';
+import { Text } from '../common/Text.js';
+
+function DeletionForm({ onClose, onDeleted, onUnauthorized }) {
+  const { t } = useTranslation('account');
+  const getErrorMessage = useErrorMessage();
+  const portal = useBillingPortal();
+  const deletion = useAccountDeletion({ onSuccess: onDeleted, onUnauthorized });
+  const [shouldRemoveData, setShouldRemoveData] = useState(false);
+
+  return (
+    <>
+      <SheetTitle
+        title={t('deletion.title')}
+        leading={<EmojiTile emoji="🗑️" color="errorContainer" size={44} />}
+      />
+      {portal.hasSubscribed && (
+        <Notice
+          tone="warning"
+          icon="card-outline"
+          title={t('deletion.subscriptionTitle')}
+          message={t('deletion.subscriptionMessage')}
+        />
+      )}
+      {portal.openPortal && (
+        <Button
+          role="link"
+          icon="open-outline"
+          label={t('deletion.openPortal')}
+          variant="tonal"
+          onPress={portal.openPortal}
+        />
+      )}
+      <Text variant="paragraph" color="textSecondary">
+        {t('deletion.message')}
+      </Text>
+      <SwitchRow
+        title={t('deletion.removeData')}
+        subtitle={t(shouldRemoveData ? 'deletion.removeDataOn' : 'deletion.removeDataOff')}
+        value={shouldRemoveData}
+        onValueChange={setShouldRemoveData}
+      />
+      <FieldError message={getErrorMessage(deletion.error)} />
+      <Button
+        label={t('deletion.confirm')}
+        variant="danger"
+        isDisabled={portal.isLoading}
+        isLoading={deletion.isPending}
+        onPress={() => deletion.mutate({ shouldRemoveData })}
+      />
+      <Button label={t('common:cancel')} variant="text" onPress={onClose} />
+    </>
+  );
+}
+
+export function DeleteAccountSheet({ isOpen, ...props }) {
+  const { t } = useTranslation('account');
+  return (
+    <Sheet isOpen={isOpen} onClose={props.onClose} label={t('deletion.title')}>
+      <DeletionForm {...props} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { useEmailForm } from '../../hooks/account/useEmailForm.js';
+import { Button } from '../common/Button.js';
+import { Card } from '../common/Card.js';
+import { FieldError } from '../common/FieldError.js';
+import { FormField } from '../common/FormField.js';
+import { Screen } from '../common/Screen.js';
+import { ScreenHeader } from '../common/ScreenHeader.js';
+import { StepHeading } from './StepHeading.js';
+
+/** `isRenewal` is true when the backend has refused the token of a signed-in user. */
+export function EmailStep({ initialEmail, isRenewal, onSent }) {
+  const { t } = useTranslation('account');
+  const { control, requestError, isSending, submit } = useEmailForm({ initialEmail, onSent });
+
+  return (
+    <Screen header={<ScreenHeader />}>
+      <StepHeading
+        emoji="💌"
+        title={t(isRenewal ? 'signIn.againTitle' : 'signIn.title')}
+        message={t(isRenewal ? 'signIn.againMessage' : 'signIn.message')}
+      />
+      <Card>
+        <FormField
+          control={control}
+          name="email"
+          label={t('signIn.email')}
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          autoFocus
+          enterKeyHint="send"
+          onSubmitEditing={() => !isSending && submit()}
+        />
+        <FieldError message={requestError} />
+        <Button
+          label={t(isSending ? 'signIn.sending' : 'signIn.sendCode')}
+          isLoading={isSending}
+          onPress={() => submit()}
+        />
+      </Card>
+    </Screen>
+  );
+}

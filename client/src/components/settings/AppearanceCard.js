@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import { useSetting } from '../../hooks/useSetting.js';
+import { Card } from '../common/Card.js';
+import { SegmentedControl } from '../common/SegmentedControl.js';
+import { Text } from '../common/Text.js';
+
+const APPEARANCES = ['system', 'light', 'dark'];
+
+export function AppearanceCard() {
+  const { t } = useTranslation('settings');
+  const [appearance, setAppearance] = useSetting('appearance');
+  return (
+    <Card>
+      <Text>{t('appearance.title')}</Text>
+      <SegmentedControl
+        label={t('appearance.title')}
+        options={APPEARANCES.map((value) => ({ value, label: t(`appearance.${value}`) }))}
+        value={appearance}
+        onChange={setAppearance}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,19 @@
+/**
+ * Returns the `{ kind, count }` that the indicator shows for a sync state, or null when nothing is
+ * waiting or wrong. A paused shared list has its own notice.
+ */
+export function getSyncNotice({ status, isEnabled, pendingCount, rejectedRecords }) {
+  if (!isEnabled || status === 'off') {
+    return null;
+  }
+  if (status === 'needsSignIn' || status === 'needsConsent' || status === 'error') {
+    return { kind: status };
+  }
+  if (pendingCount > 0 && status !== 'paused') {
+    return { kind: status === 'offline' ? 'offline' : 'syncing', count: pendingCount };
+  }
+  if (rejectedRecords.length > 0) {
+    return { kind: 'rejected', count: rejectedRecords.length };
+  }
+  return null;
+}

@@ -1,0 +1,87 @@
+import { SIGN_IN_CODE_LENGTH } from '@tallybag/common';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showToast } from '../../store/useToastStore.js';
+import { useServices } from '../useServices.js';
+import { useSession } from '../useSession.js';
+import { readCodeInput } from './readCodeInput.js';
+import { useErrorMessage } from './useErrorMessage.js';
+
+const RESEND_DELAY_SECONDS = 30;
+
+/** Counts against the clock, because timers stop while the user is in their mail app. */
+function useResendCountdown() {
+  const [startedAt, setStartedAt] = useState(Date.now);
+  const [now, setNow] = useState(startedAt);
+  const elapsedSeconds = Math.floor(Math.max(0, now - startedAt) / 1000);
+  const remainingSeconds = Math.max(0, RESEND_DELAY_SECONDS - elapsedSeconds);
+  const isRunning = remainingSeconds > 0;
+
+  useEffect(() => {
+    if (!isRunning) {
+      return undefined;
+    }
+    const timer = setInterval(() => setNow(Date.now()), 1000);
+    return () => clearInterval(timer);
+  }, [isRunning]);
+
+  return { remainingSeconds, restart: () => setStartedAt(Date.now()) };
+}
+
+/** The second step of signing in. The code is submitted when its last digit is entered. */
+export function useCodeForm({ email, onSignedIn }) {
+  const { t } = useTranslation('account');
+  const { apiClient } = useServices();
+  const session = useSession();
+  const getErrorMessage = useErrorMessage();
+  const countdown = useResendCountdown();
+  const [code, setCode] = useState('');
+  const [error, setError] = useState(null);
+
+  const verification = useMutation({
+    mutationFn: (enteredCode) => session.signIn({ email, code: enteredCode }),
+    onMutate: () => setError(null),
+    onSuccess: () => onSignedIn(),
+    onError: setError,
+  });
+  const resend = useMutation({
+    mutationFn: () => apiClient.auth.requestCode(email),
+    onMutate: () => setError(null),
+    onSuccess() {
+      setCode('');
+      countdown.restart();
+      showToast({ message: t('signIn.resent'), icon: 'mail' });
+    },
+    onError: setError,
+  });
+
+  const isVerifying = verification.isPending || verification.isSuccess;
+  const isCodeRefused = error?.status === 401;
+
+  function changeCode(text) {
+    const nextCode = readCodeInput(code, text);
+    if (isVerifying || nextCode === code) {
+      return;
+    }
+    setCode(nextCode);
+    setError(null);
+    if (nextCode.length === SIGN_IN_CODE_LENGTH) {
+      verification.mutate(nextCode);
+    }
+  }
+
+  return {
+    code,
+    changeCode,
+    errorMessage: getErrorMessage(error),
+    isCodeRefused,
+    isVerifying,
+    // A request that failed for another reason has not judged the code, which may be right.
+    canRetry: error !== null && error === verification.error && !isCodeRefused,
+    retryCode: () => verification.mutate(code),
+    resendCode: () => resend.mutate(),
+    isResending: resend.isPending,
+    resendDelaySeconds: isCodeRefused ? 0 : countdown.remainingSeconds,
+  };
+}

@@ -1,0 +1,76 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showToast } from '../../store/useToastStore.js';
+import { useAccount } from '../useAccount.js';
+import { useContinuation } from '../useContinuation.js';
+import { useSession, useSessionState } from '../useSession.js';
+import { useErrorMessage } from './useErrorMessage.js';
+import { useRestore } from './useRestore.js';
+
+/**
+ * Purchase and restore on the paywall. The screen closes as soon as the user is Pro, whatever the
+ * cause: a purchase, a restore, a sign-in to a Pro account, or a billing event that arrives late.
+ */
+export function usePaywall() {
+  const { t } = useTranslation('account');
+  const session = useSession();
+  const isPro = useSessionState((state) => state.isPro);
+  const isFocused = useIsFocused();
+  const { requireAccount } = useAccount();
+  const resumeAction = useContinuation();
+  const getErrorMessage = useErrorMessage();
+  const [problem, setProblem] = useState(null);
+  const restore = useRestore({ onProblem: setProblem });
+
+  const purchase = useMutation({
+    mutationFn: (productId) => session.purchasePlan(productId),
+    onSuccess(entitlement) {
+      if (!entitlement.isPro) {
+        const message = t('paywall.cancelledMessage');
+        setProblem({ tone: 'warning', title: t('paywall.cancelledTitle'), message });
+      }
+    },
+    onError: (error) =>
+      setProblem({
+        tone: 'error',
+        title: t('paywall.failedTitle'),
+        message: getErrorMessage(error),
+      }),
+  });
+
+  const handleUnlock = useEffectEvent(() => {
+    showToast({ message: t('paywall.success'), icon: 'sparkles' });
+    resumeAction();
+  });
+
+  useEffect(() => {
+    if (isPro && isFocused) {
+      handleUnlock();
+    }
+  }, [isPro, isFocused]);
+
+  function purchasePlan(productId) {
+    setProblem(null);
+    requireAccount(() => {
+      // The account that has just signed in may have subscribed on another device.
+      if (!session.store.getState().isPro) {
+        purchase.mutate(productId);
+      }
+    });
+  }
+
+  function restorePurchases() {
+    setProblem(null);
+    restore.restorePurchases();
+  }
+
+  return {
+    problem,
+    purchasePlan,
+    restorePurchases,
+    isPurchasing: purchase.isPending,
+    isRestoring: restore.isRestoring,
+  };
+}

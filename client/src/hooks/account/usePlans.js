@@ -1,0 +1,20 @@
+import { useQuery } from '@tanstack/react-query';
+import { Linking } from 'react-native';
+import { useServices } from '../useServices.js';
+import { useSessionState } from '../useSession.js';
+
+/** A query for `{ plans, checkoutUrl, portalUrl }`. */
+export function usePlans(options) {
+  const { billing } = useServices();
+  return useQuery({ queryKey: ['plans'], queryFn: () => billing.getPlans(), ...options });
+}
+
+/** `openPortal` is null for a user who has never subscribed, and while no portal URL is known. */
+export function useBillingPortal() {
+  const hasSubscribed = useSessionState((state) => state.subscriptionStatus !== 'free');
+  const { data, isLoading } = usePlans({ enabled: hasSubscribed });
+  const portalUrl = hasSubscribed ? data?.portalUrl : null;
+  // The system browser, so that coming back to the foreground re-reads the entitlement.
+  const openPortal = portalUrl ? () => Linking.openURL(portalUrl) : null;
+  return { hasSubscribed, isLoading, openPortal };
+}

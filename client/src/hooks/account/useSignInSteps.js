@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { useContinuation } from '../useContinuation.js';
+import { useSession } from '../useSession.js';
+
+/** `step` is 'email', 'code' or, when the device holds another account's data, 'consent'. */
+export function useSignInSteps() {
+  const session = useSession();
+  const resumeAction = useContinuation();
+  const isConsentPending = () => session.syncEngine.getState().status === 'needsConsent';
+  const [previousAccount] = useState(() => session.store.getState().account);
+  const [email, setEmail] = useState(previousAccount?.email ?? '');
+  const [step, setStep] = useState(() =>
+    isConsentPending() && !session.isSignInRequired() ? 'consent' : 'email',
+  );
+
+  function showCodeStep(recipientEmail) {
+    setEmail(recipientEmail);
+    setStep('code');
+  }
+
+  function completeSignIn() {
+    if (isConsentPending()) {
+      setStep('consent');
+    } else {
+      resumeAction();
+    }
+  }
+
+  return {
+    step,
+    email,
+    isRenewal: previousAccount !== null,
+    showEmailStep: () => setStep('email'),
+    showCodeStep,
+    completeSignIn,
+  };
+}
