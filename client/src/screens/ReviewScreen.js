@@ -1,6 +1,33 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ReviewForm } from '../components/ai/ReviewForm.js';
+import { EmptyState } from '../components/common/EmptyState.js';
+import { LoadingState } from '../components/common/LoadingState.js';
 import { Screen } from '../components/common/Screen.js';
 import { ScreenHeader } from '../components/common/ScreenHeader.js';
+import { useListSummaries } from '../hooks/useLists.js';
+import { useReviewStore } from '../store/useReviewStore.js';
 
 export function ReviewScreen() {
-  return <Screen header={<ScreenHeader title="Review" />} />;
+  const { t } = useTranslation('ai');
+  const lists = useListSummaries();
+  // Read once: saving clears the store while this screen is still animating out.
+  const [result] = useState(() => useReviewStore.getState().result);
+
+  if (result && lists) {
+    return <ReviewForm result={result} lists={lists} />;
+  }
+  return (
+    <Screen header={<ScreenHeader title={t('review.title')} />}>
+      {result ? (
+        <LoadingState />
+      ) : (
+        <EmptyState
+          emojis={['📋', '✨']}
+          title={t('review.emptyTitle')}
+          message={t('review.emptyMessage')}
+        />
+      )}
+    </Screen>
+  );
 }

@@ -1,0 +1,20 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
+import { DiscardSheet } from '../common/ConfirmSheet.js';
+import { Screen } from '../common/Screen.js';
+import { ScreenHeader } from '../common/ScreenHeader.js';
+
+/** The frame of an AI entry screen. It asks before closing while `hasInput`. */
+export function AiEntryLayout({ title, hasInput = false, footer, children }) {
+  // Review closes this screen from above, once the input has been added.
+  const isFocused = useIsFocused();
+  const { sheetProps } = useDiscardGuard(hasInput && isFocused);
+  return (
+    <>
+      <Screen header={<ScreenHeader title={title} dismissal="close" />} footer={footer}>
+        {children}
+      </Screen>
+      <DiscardSheet {...sheetProps} />
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
+import { Button } from '../common/Button.js';
+
+const BUILD_ACTION = { labelKey: 'buildList', icon: 'sparkles' };
+const RETRY_ACTION = { labelKey: 'common:retry', icon: 'refresh' };
+const REFUSAL_ACTIONS = {
+  unauthorized: { labelKey: 'signIn', icon: 'log-in-outline' },
+  pro_required: { labelKey: 'seePro', icon: 'sparkles' },
+};
+
+/** Sends the input of `request`, or shows progress and Cancel. Children are further actions. */
+export function AiRequestButtons({ request, isDisabled = false, onSubmit, children }) {
+  const { t } = useTranslation('ai');
+  const workingLabel = t(`${request.kind}.working`);
+  useAnnouncement(request.isWorking ? workingLabel : null);
+
+  if (request.isWorking) {
+    // Cancel is above, so that the second tap of a double tap does not land on it.
+    return (
+      <>
+        <Button label={t('common:cancel')} variant="text" onPress={request.reset} />
+        <Button label={workingLabel} variant="ai" isLoading />
+      </>
+    );
+  }
+  const { labelKey, icon } = request.failureCode
+    ? (REFUSAL_ACTIONS[request.failureCode] ?? RETRY_ACTION)
+    : BUILD_ACTION;
+  return (
+    <>
+      {children}
+      <Button
+        label={t(labelKey)}
+        icon={icon}
+        variant="ai"
+        isDisabled={isDisabled || !request.isOnline}
+        onPress={onSubmit}
+      />
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import { LIMITS } from '@tallybag/common';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { RADIUS, SPACING } from '../../constants/theme.js';
+import { useColors } from '../../hooks/useColors.js';
+import { IconButton } from '../common/IconButton.js';
+import { Text } from '../common/Text.js';
+import { LevelMeter } from './LevelMeter.js';
+
+const BUTTON_SIZE = 84;
+const HALO_WIDTH = 12;
+const HALO_OPACITY = 0.16;
+
+function formatDuration(seconds) {
+  const wholeSeconds = Math.floor(seconds);
+  return `${Math.floor(wholeSeconds / 60)}:${String(wholeSeconds % 60).padStart(2, '0')}`;
+}
+
+/** The level meter, the timer and the round button that starts or stops the recording. */
+export function RecordingControls({ recording, canStart, onStart, onStop }) {
+  const { t } = useTranslation('ai');
+  const colors = useColors();
+  const isRecording = recording.status !== 'stopped';
+  const isDisabled = !isRecording && !canStart;
+
+  return (
+    <View style={styles.controls}>
+      {isRecording && <LevelMeter levels={recording.levels} />}
+      <Text variant="label" color="textSecondary" isNumeric>
+        {t('voice.timer', {
+          elapsed: formatDuration(recording.elapsedSeconds),
+          limit: formatDuration(LIMITS.audioSeconds),
+        })}
+      </Text>
+      <View style={styles.haloFrame}>
+        {!isDisabled && <View style={[styles.halo, { backgroundColor: colors.ai }]} />}
+        <IconButton
+          icon={isRecording ? 'stop' : 'mic'}
+          label={t(isRecording ? 'voice.stop' : 'voice.start')}
+          color={isDisabled ? 'textSecondary' : 'onAi'}
+          background={isDisabled ? 'divider' : 'ai'}
+          size={BUTTON_SIZE}
+          iconSize={isRecording ? 28 : 34}
+          disabled={isDisabled}
+          onPress={isRecording ? onStop : onStart}
+        />
+      </View>
+      <Text variant="paragraph" color="textSecondary" isCentered aria-hidden>
+        {t(isRecording ? 'voice.stopHint' : 'voice.startHint')}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { alignItems: 'center', gap: SPACING.sm, paddingBottom: SPACING.sm },
+  haloFrame: { padding: HALO_WIDTH },
+  halo: { position: 'absolute', inset: 0, opacity: HALO_OPACITY, borderRadius: RADIUS.full },
+});

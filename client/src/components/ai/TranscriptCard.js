@@ -1,0 +1,86 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { FONTS, SPACING } from '../../constants/theme.js';
+import { Badge } from '../common/Badge.js';
+import { Card } from '../common/Card.js';
+import { Chip } from '../common/Chip.js';
+import { Text } from '../common/Text.js';
+
+const ACTIVE_BADGE = { icon: 'mic', color: 'ai', background: 'aiContainer' };
+const BADGES = {
+  ready: { icon: 'mic-outline', color: 'textSecondary' },
+  starting: ACTIVE_BADGE,
+  recording: ACTIVE_BADGE,
+  stopped: { icon: 'stop', color: 'textSecondary' },
+  interrupted: { icon: 'pause', color: 'textSecondary' },
+  limit: { icon: 'timer-outline', color: 'warning', background: 'warningContainer' },
+};
+
+function getDisplayStatus({ status, stopReason, elapsedSeconds }) {
+  if (stopReason === 'limit' || stopReason === 'interrupted') {
+    return stopReason;
+  }
+  return status === 'stopped' && elapsedSeconds === 0 ? 'ready' : status;
+}
+
+/** The live transcript, scrolled to its end. It is not announced: the microphone would hear it. */
+export function TranscriptCard({ recording, onClear }) {
+  const { t } = useTranslation('ai');
+  const scrollRef = useRef(null);
+  const { transcript, pendingCount, failedCount } = recording;
+  const status = getDisplayStatus(recording);
+  const isStopped = recording.status === 'stopped';
+  const isGrowing = !isStopped || pendingCount > 0;
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <Badge label={t(`voice.status.${status}`)} {...BADGES[status]} style={styles.badge} />
+        {isStopped && recording.elapsedSeconds > 0 && (
+          <Chip label={t('voice.startOver')} color="primary" background={null} onPress={onClear} />
+        )}
+      </View>
+      <ScrollView
+        ref={scrollRef}
+        nestedScrollEnabled
+        tabIndex={0}
+        onContentSizeChange={() => transcript && scrollRef.current.scrollToEnd()}
+        style={styles.scroll}
+      >
+        {transcript ? (
+          <Text variant="headline" style={styles.transcript}>
+            {transcript[0].toUpperCase() + transcript.slice(1)}
+            {isGrowing && '…'}
+          </Text>
+        ) : (
+          <Text variant="headline" color="textSecondary" style={styles.example}>
+            {t('voice.example')}
+          </Text>
+        )}
+      </ScrollView>
+      {failedCount > 0 && (
+        <Text variant="caption" color="warning">
+          {t('voice.untranscribed')}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, gap: SPACING.sm, paddingHorizontal: 20, paddingTop: SPACING.md },
+  header: {
+    minHeight: 44,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+  badge: { maxWidth: '100%' },
+  scroll: { height: 102 },
+  transcript: { fontFamily: FONTS.bold, lineHeight: 34 },
+  example: { fontFamily: FONTS.medium, lineHeight: 34 },
+});

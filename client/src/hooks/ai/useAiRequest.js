@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
+import { getErrorCode, runAiJob } from '../../services/ai/runAiJob.js';
+import { useReviewStore } from '../../store/useReviewStore.js';
+import { useAccount } from '../useAccount.js';
+import { useIsOnline } from '../useIsOnline.js';
+import { useProAccess } from '../useProAccess.js';
+import { useServices } from '../useServices.js';
+import { useAiOptions } from './useAiOptions.js';
+
+function getFailureCode({ error, data }) {
+  if (error) {
+    return getErrorCode(error);
+  }
+  return data?.entries.length === 0 ? 'nothing_recognised' : null;
+}
+
+/**
+ * The request of an AI entry screen. `submit({ inputChars, fetchEntries })` calls
+ * `fetchEntries(options)` once the user is Pro and signed in, and opens Review with its entries.
+ * `reset` cancels a running request and clears `failureCode`. The input stays with the caller.
+ */
+export function useAiRequest({ kind, listId }) {
+  const navigation = useNavigation();
+  const { database, networkStatus } = useServices();
+  const { requirePro } = useProAccess();
+  const { requireAccount, requireSignIn, refreshEntitlement } = useAccount();
+  const readAiOptions = useAiOptions(listId);
+  const isOnline = useIsOnline();
+  const controllerRef = useRef(null);
+
+  useEffect(() => () => controllerRef.current?.abort(), []);
+
+  const mutation = useMutation({
+    async mutationFn({ inputChars, fetchEntries, signal }) {
+      const options = await readAiOptions();
+      const entries = await runAiJob(database, {
+        kind,
+        inputChars,
+        fetchEntries: () => fetchEntries({ ...options, signal }),
+      });
+      return { source: kind, listId, currency: options.currency, entries };
+    },
+  });
+
+  function openReview(result) {
+    if (result.entries.length > 0) {
+      useReviewStore.setState({ result });
+      navigation.navigate('Review');
+    }
+  }
+
+  function handleRefusal(error, input) {
+    if (error.status === 401) {
+      requireSignIn(() => sendInput(input));
+    } else if (error.status === 403) {
+      refreshEntitlement();
+    }
+  }
+
+  function sendInput(input) {
+    controllerRef.current?.abort();
+    controllerRef.current = new AbortController();
+    // Callbacks passed here, unlike the mutation's own, do not run after a reset or an unmount.
+    mutation.mutate(
+      { ...input, signal: controllerRef.current.signal },
+      { onSuccess: openReview, onError: (error) => handleRefusal(error, input) },
+    );
+  }
+
+  function submit(input) {
+    if (networkStatus.isOnline()) {
+      requirePro('ai', () => requireAccount(() => sendInput(input)));
+    }
+  }
+
+  function reset() {
+    controllerRef.current?.abort();
+    mutation.reset();
+  }
+
+  return {
+    kind,
+    isOnline,
+    isWorking: mutation.isPending,
+    failureCode: getFailureCode(mutation),
+    submit,
+    reset,
+  };
+}

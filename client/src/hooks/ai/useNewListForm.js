@@ -1,0 +1,25 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { listNameSchema, listTypeSchema } from '@tallybag/common';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { createTextField } from '../forms/fieldSchemas.js';
+
+/** The name and type of the list that Review is about to create. */
+export function useNewListForm({ list, onSave }) {
+  const { t } = useTranslation();
+  const schema = z.object({ name: createTextField(listNameSchema, { t }), type: listTypeSchema });
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { name: list.name, type: list.type },
+  });
+  const { field: typeField } = useController({ control, name: 'type' });
+
+  return {
+    control,
+    type: typeField.value,
+    isDirty: formState.isDirty,
+    changeType: typeField.onChange,
+    submit: handleSubmit((values) => onSave(values)),
+  };
+}

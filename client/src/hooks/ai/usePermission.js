@@ -1,0 +1,40 @@
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+const UNDETERMINED_PERMISSION = { status: 'undetermined', canAskAgain: true };
+
+/**
+ * The permission of `device`, which is the camera or the microphone service. `status` is
+ * 'granted', 'denied', 'undetermined', or null while it loads. `request` resolves to true if granted.
+ */
+export function usePermission(device) {
+  const [permission, setPermission] = useState({ status: null, canAskAgain: true });
+
+  useEffect(() => {
+    function refreshPermission() {
+      // Some browsers cannot be queried; requesting the permission still works there.
+      device.getPermission().then(setPermission, () => setPermission(UNDETERMINED_PERMISSION));
+    }
+    refreshPermission();
+    // The user may be returning from the system settings.
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') {
+        refreshPermission();
+      }
+    });
+    return () => subscription.remove();
+  }, [device]);
+
+  async function request() {
+    const requestedPermission = await device.requestPermission();
+    setPermission(requestedPermission);
+    return requestedPermission.status === 'granted';
+  }
+
+  return {
+    status: permission.status,
+    canAskAgain: permission.canAskAgain,
+    request,
+    openSettings: device.openSettings,
+  };
+}

@@ -1,0 +1,75 @@
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import { useContext, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { addItems } from '../../database/addItems.js';
+import { createListWithItems, deleteList } from '../../database/lists.js';
+import { useReviewStore } from '../../store/useReviewStore.js';
+import { showToast } from '../../store/useToastStore.js';
+import { useDatabaseMutation } from '../useDatabaseMutation.js';
+import { useListCreation } from '../useListLimit.js';
+import { useOpenList } from '../useOpenList.js';
+import { useUndoToast } from '../useUndoToast.js';
+
+/** Returns the function that undoes the creation of a list: it deletes it and shows Home. */
+function useListCreationUndo() {
+  const { t } = useTranslation('lists');
+  const rootNavigation = useContext(NavigationContainerRefContext);
+  const showUndoToast = useUndoToast();
+
+  return useDatabaseMutation((database, list) => deleteList(database, list.id), {
+    onMutate: () => rootNavigation.navigate('Tabs', { screen: 'Lists' }, { pop: true }),
+    onSuccess: ({ undoToken }, { name }) => showUndoToast(t('delete.done', { name }), undoToken),
+  }).mutate;
+}
+
+/** `addRows(target, rows)` writes in one transaction, calls `onSaved`, then opens the list. */
+export function useReviewSubmission({ onSaved }) {
+  const { t } = useTranslation('ai');
+  const openList = useOpenList();
+  const showUndoToast = useUndoToast();
+  const undoListCreation = useListCreationUndo();
+  // A second tap can arrive before the button renders as busy.
+  const isSubmitted = useRef(false);
+
+  function closeReview(listId) {
+    onSaved();
+    useReviewStore.setState({ result: null });
+    openList(listId);
+  }
+
+  const addition = useDatabaseMutation(
+    (database, { target, rows }) => addItems(database, target.id, rows),
+    {
+      onSuccess({ undoToken }, { target, rows }) {
+        closeReview(target.id);
+        showUndoToast(t('review.added', { count: rows.length }), undoToken);
+      },
+    },
+  );
+
+  const creation = useListCreation(
+    (database, { target: { name, type, currency }, rows }, access) =>
+      createListWithItems(database, { name, type, currency, budgetMinor: null }, rows, access),
+    {
+      onSuccess(list, { rows }) {
+        closeReview(list.id);
+        showToast({
+          message: t('review.created', { count: rows.length }),
+          action: { label: t('common:undo'), onPress: () => undoListCreation(list) },
+        });
+      },
+    },
+  );
+
+  function addRows(target, rows) {
+    if (isSubmitted.current) {
+      return;
+    }
+    isSubmitted.current = true;
+    const mutation = target.id ? addition : creation;
+    mutation.mutate({ target, rows }, { onError: () => (isSubmitted.current = false) });
+  }
+
+  const isSaving = [addition, creation].some(({ isPending, isSuccess }) => isPending || isSuccess);
+  return { addRows, isSaving };
+}

@@ -1,0 +1,62 @@
+import { LIMITS } from '@tallybag/common';
+import { getStringAsync } from 'expo-clipboard';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showErrorToast, showToast } from '../../store/useToastStore.js';
+import { useServices } from '../useServices.js';
+import { useAiRequest } from './useAiRequest.js';
+
+function appendLines(text, addedText) {
+  return text.trim() ? `${text.trimEnd()}\n${addedText}` : addedText;
+}
+
+export function useTextImport(listId) {
+  const { t } = useTranslation('ai');
+  const { apiClient } = useServices();
+  const request = useAiRequest({ kind: 'import', listId });
+  const [text, setText] = useState('');
+  const hasText = text.trim() !== '';
+  const excessLength = Math.max(0, text.length - LIMITS.importTextLength);
+
+  function changeText(update) {
+    request.reset();
+    setText(update);
+  }
+
+  function appendText(addedText) {
+    changeText((currentText) => appendLines(currentText, addedText));
+  }
+
+  async function pasteText() {
+    // iOS reports a refused paste as an empty clipboard, so both get one message.
+    const clipboardText = await getStringAsync().catch(() => '');
+    if (clipboardText.trim()) {
+      appendText(clipboardText);
+    } else {
+      showErrorToast(t('import.pasteFailed'));
+    }
+  }
+
+  function clearText() {
+    changeText('');
+    showToast({
+      message: t('import.cleared'),
+      action: { label: t('common:undo'), onPress: () => appendText(text) },
+    });
+  }
+
+  return {
+    request,
+    text,
+    hasText,
+    excessLength,
+    changeText,
+    pasteText,
+    clearText,
+    buildList: () =>
+      request.submit({
+        inputChars: text.length,
+        fetchEntries: (options) => apiClient.ai.parseText(text, options),
+      }),
+  };
+}

@@ -1,0 +1,87 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { createVoiceRecorder } from '../../services/microphone/createVoiceRecorder.js';
+import { showToast } from '../../store/useToastStore.js';
+import { useServices } from '../useServices.js';
+import { useAiOptions } from './useAiOptions.js';
+import { useAiRequest } from './useAiRequest.js';
+import { usePermission } from './usePermission.js';
+
+function useVoiceRecorder(listId) {
+  const { apiClient, microphone } = useServices();
+  const readAiOptions = useAiOptions(listId);
+
+  async function transcribePhrase(wavBuffer, signal) {
+    const options = await readAiOptions();
+    const { transcript } = await apiClient.ai.parseVoice(wavBuffer, { ...options, signal });
+    return transcript;
+  }
+
+  const [recorder] = useState(() => createVoiceRecorder({ microphone, transcribePhrase }));
+  useEffect(() => recorder.clear, [recorder]);
+  useFocusEffect(useCallback(() => () => recorder.stop('interrupted'), [recorder]));
+  return recorder;
+}
+
+export function useVoiceEntry(listId) {
+  const { t } = useTranslation('ai');
+  const { apiClient, microphone } = useServices();
+  const request = useAiRequest({ kind: 'voice', listId });
+  const permission = usePermission(microphone);
+  const recorder = useVoiceRecorder(listId);
+  const recording = useStore(recorder.store);
+  const hasAutoStarted = useRef(false);
+
+  function buildList() {
+    recorder.stop();
+    request.submit({
+      async fetchEntries(options) {
+        const transcript = await recorder.completeTranscript(options.signal);
+        return transcript ? apiClient.ai.parseText(transcript, options) : [];
+      },
+    });
+  }
+
+  function handleLimit() {
+    showToast({ icon: 'timer-outline', message: t('voice.limitToast') });
+    buildList();
+  }
+
+  async function startRecording() {
+    if (permission.status === 'granted' || (await permission.request())) {
+      request.reset();
+      await recorder.start({ onLimit: handleLimit });
+    }
+  }
+
+  function clearRecording() {
+    request.reset();
+    recorder.clear();
+  }
+
+  // The user tapped a microphone to get here, so listening starts without a second tap.
+  const startAutomatically = useEffectEvent(() => {
+    if (permission.status === 'granted' && request.isOnline) {
+      recorder.start({ onLimit: handleLimit });
+    }
+  });
+  useEffect(() => {
+    if (permission.status !== null && !hasAutoStarted.current) {
+      hasAutoStarted.current = true;
+      startAutomatically();
+    }
+  }, [permission.status]);
+
+  return {
+    request,
+    permission,
+    recording,
+    isRecording: recording.status !== 'stopped',
+    hasSpeech: recording.transcript !== '' || recording.pendingCount + recording.failedCount > 0,
+    startRecording,
+    clearRecording,
+    buildList,
+  };
+}

@@ -1,0 +1,61 @@
+import {
+  amountMinorSchema,
+  CATEGORY_IDS,
+  FALLBACK_CATEGORY_ID,
+  getDefaultPriceBasis,
+  itemNameSchema,
+  matchCategory,
+  normalizeUnit,
+  noteSchema,
+  priceBasisSchema,
+  quantitySchema,
+  unitSchema,
+} from '@tallybag/common';
+import { z } from 'zod';
+
+const aiEntrySchema = z.object({
+  name: itemNameSchema,
+  quantity: quantitySchema.nullish(),
+  unit: unitSchema.nullish(),
+  categoryId: z.unknown().optional(),
+  note: noteSchema.nullish(),
+  confidence: z.number().min(0).max(1).nullish(),
+  unitPriceMinor: amountMinorSchema.nullish(),
+  priceBasis: priceBasisSchema.nullish(),
+});
+
+/** Recipes and transcripts are in lower case. A name with its own capitals, like "iPad", stays. */
+function capitalizeName(name) {
+  const isLowerCase = name === name.toLowerCase();
+  return isLowerCase ? name.replace(/^[a-zà-ÿ]/, (letter) => letter.toUpperCase()) : name;
+}
+
+function applyDefaults(entry) {
+  const unit = normalizeUnit(entry.unit ?? '');
+  const hasCategory =
+    CATEGORY_IDS.includes(entry.categoryId) && entry.categoryId !== FALLBACK_CATEGORY_ID;
+  return {
+    name: capitalizeName(entry.name),
+    quantity: entry.quantity ?? 1,
+    unit,
+    categoryId: hasCategory ? entry.categoryId : matchCategory(entry.name),
+    note: entry.note || null,
+    confidence: entry.confidence ?? 1,
+    unitPriceMinor: entry.unitPriceMinor ?? null,
+    priceBasis: entry.priceBasis ?? getDefaultPriceBasis(unit),
+  };
+}
+
+/**
+ * Returns the valid entries of an AI response with every field set. A missing value gets its
+ * default, so only a wrong one drops an entry. Throws if `responseBody` is not an array.
+ */
+export function parseAiEntries(responseBody) {
+  if (!Array.isArray(responseBody)) {
+    throw new TypeError(`responseBody must be an array, received ${typeof responseBody}`);
+  }
+  return responseBody
+    .map((entry) => aiEntrySchema.safeParse(entry))
+    .filter(({ success }) => success)
+    .map(({ data }) => applyDefaults(data));
+}
