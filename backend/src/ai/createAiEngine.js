@@ -52,12 +52,16 @@ export function createAiEngine() {
   }
 
   /** Queues one segment per thread at a time, so that other recordings are served in between. */
-  async function transcribeSegments(segments, signal) {
+  async function transcribeSegments(segments, options, signal) {
     const texts = [];
     const remainingSegments = segments.entries();
     async function transcribeRemainingSegments() {
       for (const [index, segment] of remainingSegments) {
-        texts[index] = await speechPool.runTask('transcribeSegment', { input: segment, signal });
+        texts[index] = await speechPool.runTask('transcribeSegment', {
+          input: segment,
+          options,
+          signal,
+        });
       }
     }
     await Promise.all(Array.from({ length: SPEECH_THREAD_COUNT }, transcribeRemainingSegments));
@@ -67,7 +71,7 @@ export function createAiEngine() {
   function parseVoice(bytes, options, signal) {
     return speechPool.admitRequest(async () => {
       const segments = await speechPool.runTask('splitSpeech', { input: decodeWav(bytes), signal });
-      const transcript = await transcribeSegments(segments, signal);
+      const transcript = await transcribeSegments(segments, options, signal);
       const items = await textPool.runTask('parseText', { input: transcript, options, signal });
       return { transcript, items };
     });
