@@ -1,27 +1,25 @@
 import { getCatalogEntries } from '@tallybag/common';
-import { foldLetters } from './alphabet.js';
 import { loadEnglishWordWeights } from './englishWords.js';
 import { Lexicon } from './Lexicon.js';
 import { SpellingModel } from './SpellingModel.js';
-import { FUNCTION_WORDS, SECTION_WORDS, TITLE_WORDS, UNIT_WORDS } from './vocabulary.js';
+import {
+  COMMON_TITLE_WORDS,
+  ERRAND_WORDS,
+  findWords,
+  FUNCTION_WORDS,
+  SECTION_WORDS,
+  TITLE_WORDS,
+  UNIT_WORDS,
+} from './vocabulary.js';
 
 /** The `previousWord` of a word that follows a number. */
 export const NUMBER_CONTEXT = '0';
 
 // The share of written words that each source is expected to explain.
-const ITEM_WEIGHTS = {
-  catalog: 0.6,
-  functionWords: 0.04,
-  listWords: 0.06,
-  english: 0.2,
-  unknown: 0.1,
-};
-const TASK_WEIGHTS = {
-  catalog: 0.1,
-  functionWords: 0.25,
-  listWords: 0.05,
-  english: 0.5,
-  unknown: 0.1,
+const SOURCE_WEIGHTS_BY_ROW_KIND = {
+  item: { catalog: 0.6, english: 0.2, unknown: 0.1, grammar: 0.06, headings: 0.04 },
+  titleOrItem: { catalog: 0.3, english: 0.1, unknown: 0.1, grammar: 0.05, titles: 0.45 },
+  task: { catalog: 0.1, english: 0.5, unknown: 0.1, grammar: 0.25, headings: 0.05 },
 };
 // The share of the words that follow `previousWord` in a catalog name, or of units after a number.
 const SUCCESSOR_WEIGHT = 0.4;
@@ -54,7 +52,7 @@ function countCatalogWords(englishWeights) {
   const wordWeights = new Map();
   const successorWeightsByWord = new Map();
   for (const { name, popularity: weight } of getCatalogEntries()) {
-    const words = foldLetters(name).match(/[a-z]+/g) ?? [];
+    const words = findWords(name);
     words.forEach((word, index) => {
       addWordForms(wordWeights, { word, weight, englishWeights });
       if (index > 0) {
@@ -76,8 +74,9 @@ function loadSources() {
   }
   return {
     catalog: new Lexicon(wordWeights),
-    functionWords: createUniformLexicon(FUNCTION_WORDS),
-    listWords: createUniformLexicon([...UNIT_WORDS, ...TITLE_WORDS, ...SECTION_WORDS]),
+    grammar: createUniformLexicon([...FUNCTION_WORDS, ...UNIT_WORDS]),
+    headings: createUniformLexicon([...TITLE_WORDS, ...ERRAND_WORDS, ...SECTION_WORDS]),
+    titles: createUniformLexicon(COMMON_TITLE_WORDS),
     english: new Lexicon(englishWeights),
     unknown: new SpellingModel([...wordWeights.keys(), ...englishWeights.keys()]),
     successorsByWord,
@@ -86,17 +85,17 @@ function loadSources() {
 
 export function isKnownWord(word) {
   sources ??= loadSources();
-  const lexicons = [sources.catalog, sources.functionWords, sources.listWords, sources.english];
+  const lexicons = [sources.catalog, sources.grammar, sources.headings, sources.english];
   return lexicons.some((lexicon) => lexicon.getWordProbability(word) > 0);
 }
 
 /**
- * Returns a word bigram model for a list of `listType`. It is a mixture that includes a spelling
+ * Returns a word bigram model for a row of `rowKind`. It is a mixture that includes a spelling
  * model, so a word outside every lexicon is improbable but never impossible.
  */
-export function createLanguageModel(listType) {
+export function createLanguageModel(rowKind) {
   sources ??= loadSources();
-  const weights = Object.entries(listType === 'tasks' ? TASK_WEIGHTS : ITEM_WEIGHTS);
+  const weights = Object.entries(SOURCE_WEIGHTS_BY_ROW_KIND[rowKind]);
 
   function mixSources(previousWord, getProbability) {
     let probability = 0;

@@ -1,16 +1,63 @@
-import { parseLine } from '../text/parseLine.js';
-import { readPage } from './readPage.js';
+import { findCatalogEntry } from '@tallybag/common';
+import { parseText } from '../text/parseText.js';
+import { BULLET, foldLetters } from './alphabet.js';
+import { arrangeRows } from './arrangeRows.js';
+import { capitalizeText, formatItemText, formatTaskText } from './formatRowText.js';
 import { decodeImage } from './image.js';
+import { isKnownWord } from './languageModel.js';
+import { readPage } from './readPage.js';
+import { removeHeadings } from './removeHeadings.js';
+import { removeMarkers } from './removeMarkers.js';
 import { validatePhoto } from './validatePhoto.js';
+import { findWords } from './vocabulary.js';
 
+// Below this, a segment is a drawing, a crossed-out word or writing in another script.
+const MIN_LEGIBILITY = 0.15;
+const MIN_NAME_LENGTH = 3;
+const UNKNOWN_WORD_CONFIDENCE_FACTOR = 0.7;
+
+function hasName({ name }) {
+  return (
+    findWords(name).some((word) => word.length >= MIN_NAME_LENGTH) ||
+    findCatalogEntry(name) !== null
+  );
+}
+
+/** Restores the accents and capitals of a catalog name, which the decoder folds. */
+function formatName(name) {
+  const catalogName = findCatalogEntry(name)?.name ?? '';
+  return foldLetters(catalogName) === name ? catalogName : capitalizeText(name);
+}
+
+function calculateConfidence({ name }, { legibility }) {
+  const factor = findWords(name).every(isKnownWord) ? 1 : UNKNOWN_WORD_CONFIDENCE_FACTOR;
+  return Math.round(legibility * factor * 100) / 100;
+}
+
+function parseRow(row, options) {
+  const text = options.listType === 'tasks' ? formatTaskText(row.text) : formatItemText(row.text);
+  // The bullet tells parseText that the line is neither a title nor dictation.
+  return parseText(`${BULLET} ${text}`, options)
+    .filter(hasName)
+    .map((entry) => ({
+      ...entry,
+      name: formatName(entry.name),
+      confidence: Math.min(entry.confidence ?? 1, calculateConfidence(entry, row)),
+    }));
+}
+
+/**
+ * Returns the entries of the list in a JPEG photo, in reading order, each with a `confidence`.
+ * `options` is as for `parseText`, plus a `signal` whose `throwIfAborted` stops the work. Do not
+ * terminate the calling thread instead: that aborts the process. Bad input throws a MediaError.
+ */
 export async function parsePhoto(jpegBytes, { signal, ...options } = {}) {
   await validatePhoto(jpegBytes);
-  const lines = await readPage(await decodeImage(jpegBytes), {
-    listType: options.listType,
-    signal,
-  });
-  return lines.flatMap(({ text, legibility }) => {
-    const entry = parseLine(text, options);
-    return entry ? [{ ...entry, confidence: legibility }] : [];
-  });
+  const image = await decodeImage(jpegBytes);
+  const segments = await readPage(image, { listType: options.listType, signal });
+
+  const markedRows = arrangeRows(segments.filter(({ legibility }) => legibility >= MIN_LEGIBILITY));
+  const texts = removeMarkers(markedRows.map(({ text }) => text));
+  const rows = markedRows.map((row, index) => ({ ...row, text: texts[index] }));
+  return removeHeadings(rows, options.listType).flatMap((row) => parseRow(row, options));
 }

@@ -1,17 +1,91 @@
 import { detectText } from './detectText.js';
-import { createLanguageModel } from './languageModel.js';
-import { groupLines } from './layout.js';
-import { MAX_VIEW_COUNT, readSegment } from './readSegment.js';
+import { calculateSum } from './geometry.js';
+import { groupSegments } from './groupSegments.js';
+import { rotateImage } from './image.js';
+import { createLanguageModel, isKnownWord } from './languageModel.js';
+import { readSegment } from './readSegment.js';
+import { findWords } from './vocabulary.js';
 
-export async function readPage(image, { listType, signal }) {
-  const options = {
-    languageModel: createLanguageModel(listType),
-    viewCount: MAX_VIEW_COUNT,
-    signal,
-  };
-  const lines = [];
-  for (const line of groupLines(await detectText(image, signal))) {
-    lines.push({ ...line, ...(await readSegment(image, line.box, options)) });
+const SAMPLE_SEGMENT_COUNT = 3;
+// Shorter words are found by chance in rotated text.
+const MIN_SAMPLE_WORD_LENGTH = 3;
+const UPRIGHT_SCORE = 0.55;
+// Most photos are upright, so a rotation must read clearly better.
+const ROTATION_SCORE_FACTOR = 0.8;
+// Bounds the time spent on a dense page, which gets fewer views of each segment.
+const VIEWS_PER_PAGE = 80;
+
+async function detectSegments(image, signal) {
+  return groupSegments(await detectText(image, signal));
+}
+
+/** Returns how well the widest segments read as known words, from 0 to 1. */
+async function scoreOrientation({ image, segments }, { languageModel, signal }) {
+  const samples = segments
+    .toSorted((first, second) => second.box.width - first.box.width)
+    .slice(0, SAMPLE_SEGMENT_COUNT);
+  let scoreSum = 0;
+  for (const { box } of samples) {
+    const { text, legibility } = await readSegment(image, box, {
+      languageModel,
+      maxViewCount: 1,
+      signal,
+    });
+    const words = findWords(text);
+    const knownWords = words.filter(
+      (word) => word.length >= MIN_SAMPLE_WORD_LENGTH && isKnownWord(word),
+    );
+    const knownShare = knownWords.join('').length / Math.max(words.join('').length, 1);
+    scoreSum += (legibility * (1 + knownShare)) / 2;
   }
-  return lines;
+  return scoreSum / Math.max(samples.length, 1);
+}
+
+function isSideways(segments) {
+  const widthSum = calculateSum(segments.map(({ box }) => box.width));
+  return widthSum < calculateSum(segments.map(({ box }) => box.height));
+}
+
+/** Returns `{ image, segments }` for the quarter turn of `image` that reads best. */
+async function findUprightPage(image, options) {
+  const originalPage = { image, segments: await detectSegments(image, options.signal) };
+  if (originalPage.segments.length === 0) {
+    return originalPage;
+  }
+  let best = { page: originalPage, score: 0 };
+  for (const degrees of isSideways(originalPage.segments) ? [90, 270, 0, 180] : [0, 180, 90, 270]) {
+    let page = originalPage;
+    if (degrees !== 0) {
+      const rotatedImage = await rotateImage(image, degrees);
+      page = { image: rotatedImage, segments: await detectSegments(rotatedImage, options.signal) };
+    }
+    const factor = degrees === 0 ? 1 : ROTATION_SCORE_FACTOR;
+    const score = isSideways(page.segments) ? 0 : factor * (await scoreOrientation(page, options));
+    if (score > best.score) {
+      best = { page, score };
+    }
+    if (score >= UPRIGHT_SCORE) {
+      break;
+    }
+  }
+  return best.page;
+}
+
+/** Returns the text segments of `image`, in any orientation, as extents with their readings. */
+export async function readPage(image, { listType, signal }) {
+  const languageModel = createLanguageModel(listType === 'tasks' ? 'task' : 'item');
+  const page = await findUprightPage(image, { languageModel, signal });
+  const maxViewCount = Math.ceil(VIEWS_PER_PAGE / page.segments.length);
+
+  const segments = [];
+  for (const { box, ...extent } of page.segments) {
+    const canBeTitle = segments.length === 0 && listType !== 'tasks';
+    const reading = await readSegment(page.image, box, {
+      languageModel: canBeTitle ? createLanguageModel('titleOrItem') : languageModel,
+      maxViewCount,
+      signal,
+    });
+    segments.push({ ...extent, ...reading });
+  }
+  return segments;
 }

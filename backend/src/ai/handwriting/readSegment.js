@@ -10,7 +10,6 @@ const VIEWS = [
   { heightScale: 1, stretch: 1.4, hasFullContrast: true },
   { heightScale: 0.72, stretch: 1.15, hasFullContrast: false },
 ];
-export const MAX_VIEW_COUNT = VIEWS.length;
 const SUFFICIENT_LEGIBILITY = 0.85;
 
 function selectReading(candidates, framesByView) {
@@ -30,13 +29,13 @@ function selectReading(candidates, framesByView) {
 
 /**
  * Returns the `text` in `box`, and its `legibility`: the recognizer's mean probability for each of
- * its symbols. Unclear text is read in up to `viewCount` views, and all of them score each candidate.
+ * its symbols. Unclear text is read in up to `maxViewCount` views, and all of them score each candidate.
  */
-export async function readSegment(image, box, { languageModel, viewCount, signal }) {
+export async function readSegment(image, box, { languageModel, maxViewCount, signal }) {
   const framesByView = [];
   const candidates = [];
   let reading;
-  for (const view of VIEWS.slice(0, viewCount)) {
+  for (const view of VIEWS.slice(0, maxViewCount)) {
     const frames = await recognizeText(image, box, { view, signal });
     framesByView.push(frames);
     candidates.push(...decodeFrames(frames, languageModel));

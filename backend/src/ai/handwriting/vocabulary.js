@@ -1,7 +1,12 @@
-// Words that lists contain besides item names.
+import { foldLetters } from './alphabet.js';
 
 function splitWords(text) {
   return text.trim().split(/\s+/);
+}
+
+/** Returns the runs of letters in `text`, with case and accents folded. */
+export function findWords(text) {
+  return foldLetters(text).match(/[a-z]+/g) ?? [];
 }
 
 export const UNIT_WORDS = splitWords(`
@@ -17,17 +22,26 @@ export const FUNCTION_WORDS = splitWords(`
   without you your am pm dr mr mrs tv
 `);
 
-/** A line that consists of these words is a title, a date or a total. */
+/** A row that consists of these words is a title, a date or a total. */
 export const TITLE_WORDS = splitWords(`
-  list lists checklist shopping grocery groceries packing to do todo buy get pack bring things
-  stuff items item need needed needs ingredients task tasks notes note reminders errands
+  list lists checklist to do todo things stuff items item task tasks notes note reminders
   my our the for of this next weekly monthly daily week weekend today tomorrow date page
   monday tuesday wednesday thursday friday saturday sunday january february march april may
-  june july august september october november december total subtotal budget price qty quantity
-  store market supermarket other others misc miscellaneous extras essentials
+  june july august september october november december total subtotal price qty quantity
+  other others misc miscellaneous
 `);
 
-/** A line that consists of these words is either a section heading or a vague item. */
+/** Title words too, except on a tasks list, where "buy groceries" is a task. */
+export const ERRAND_WORDS = splitWords(`
+  shopping grocery groceries packing buy get pack bring need needed needs ingredients errands
+  budget store market supermarket extras essentials
+`);
+
+export const COMMON_TITLE_WORDS = splitWords(
+  'shopping grocery groceries packing things to buy list',
+);
+
+/** A row that consists of these words is either a section heading or a vague item. */
 export const SECTION_WORDS = splitWords(`
   and produce fruit fruits vegetable vegetables veg veggies bakery deli meat meats seafood dairy
   frozen pantry canned dry goods food foods spices condiments snacks beverage beverages drinks

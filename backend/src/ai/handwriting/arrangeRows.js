@@ -1,0 +1,75 @@
+import { findCatalogEntry } from '@tallybag/common';
+import { calculateGap, isFollowingInRow } from './extents.js';
+import { calculateMedian } from './geometry.js';
+import { findWords, UNIT_WORDS } from './vocabulary.js';
+
+// In text heights. A smaller step between left edges is an indent.
+const MIN_COLUMN_STEP = 2;
+const MIN_SIDE_BY_SIDE_ROW_COUNT = 2;
+
+/** Matches "2", "500 g" and "3.", but not "6 rolls". */
+function isAmount({ text }) {
+  const words = findWords(text);
+  const hasOnlyUnits = words.every((word) => UNIT_WORDS.includes(word));
+  return /\d/.test(text) && hasOnlyUnits && !findCatalogEntry(words.join(' '));
+}
+
+function findNearestInRow(amount, rows) {
+  const getDistance = (row) => Math.max(calculateGap(row, amount), calculateGap(amount, row));
+  const [nearestRow] = rows
+    .filter((row) => isFollowingInRow(row, amount) || isFollowingInRow(amount, row))
+    .sort((first, second) => getDistance(first) - getDistance(second));
+  return nearestRow;
+}
+
+/** Returns the segments with names, each joined with the amounts written apart in its row. */
+function joinAmounts(segments) {
+  const names = segments.filter(
+    (segment) => !isAmount(segment) && findWords(segment.text).length > 0,
+  );
+  const partsByName = new Map(names.map((name) => [name, [name]]));
+  for (const amount of segments.filter(isAmount)) {
+    partsByName.get(findNearestInRow(amount, names))?.push(amount);
+  }
+  return names.map((name) => {
+    const parts = partsByName.get(name).sort((first, second) => first.left - second.left);
+    return { ...name, left: parts[0].left, text: parts.map(({ text }) => text).join(' ') };
+  });
+}
+
+/** Splits `rows` wherever their left edges are far apart. */
+function groupByLeftEdge(rows) {
+  const minStep = MIN_COLUMN_STEP * calculateMedian(rows.map(({ height }) => height));
+  const groups = [];
+  for (const row of rows.toSorted((first, second) => first.left - second.left)) {
+    const group = groups.at(-1);
+    if (group && row.left - group.at(-1).left < minStep) {
+      group.push(row);
+    } else {
+      groups.push([row]);
+    }
+  }
+  return groups;
+}
+
+/** A centered title also has a left edge of its own, but no rows beside it. */
+function isBesideColumn(group, column) {
+  const isBeside = (row, other) =>
+    Math.abs(row.leftY - other.leftY) < row.height && other.right < row.left;
+  const besideRows = group.filter((row) => column.some((other) => isBeside(row, other)));
+  return besideRows.length >= MIN_SIDE_BY_SIDE_ROW_COUNT;
+}
+
+/** Returns the rows of the page in reading order: column by column, from top to bottom. */
+export function arrangeRows(segments) {
+  const columns = [];
+  for (const group of groupByLeftEdge(joinAmounts(segments))) {
+    const column = columns.at(-1);
+    if (column && !isBesideColumn(group, column)) {
+      column.push(...group);
+    } else {
+      columns.push(group);
+    }
+  }
+  return columns.flatMap((column) => column.sort((first, second) => first.leftY - second.leftY));
+}

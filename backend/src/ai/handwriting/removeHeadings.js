@@ -1,0 +1,70 @@
+import { findCatalogEntry, matchCategory } from '@tallybag/common';
+import { calculateMedian } from './geometry.js';
+import { ERRAND_WORDS, findWords, SECTION_WORDS, TITLE_WORDS } from './vocabulary.js';
+
+const MIN_SECTION_COUNT = 2;
+const MIN_ROW_COUNT_BELOW_TITLE = 3;
+// Relative to the median of the rows below.
+const TITLE_HEIGHT_RATIO = 1.4;
+const TITLE_SPACING_RATIO = 1.5;
+
+function hasOnlyWords({ text }, ...wordLists) {
+  return findWords(text).every((word) => wordLists.some((words) => words.includes(word)));
+}
+
+/** Matches "Shopping list", "Monday 3 May" and "Total 12.50". "Groceries" can be a task. */
+function isTitleText(row, listType) {
+  if (listType === 'tasks') {
+    return hasOnlyWords(row, TITLE_WORDS);
+  }
+  const isList = findWords(row.text).at(-1) === 'list';
+  return isList || hasOnlyWords(row, TITLE_WORDS, ERRAND_WORDS);
+}
+
+/** Returns whether the first of `rows` is no known item and stands out by its size or spacing. */
+function hasProminentTitle([firstRow, ...otherRows]) {
+  if (otherRows.length < MIN_ROW_COUNT_BELOW_TITLE) {
+    return false;
+  }
+  if (/\d/.test(firstRow.text) || findCatalogEntry(firstRow.text)) {
+    return false;
+  }
+  const height = calculateMedian(otherRows.map((row) => row.height));
+  const spacing = calculateMedian(
+    otherRows.slice(1).map((row, index) => row.leftY - otherRows[index].leftY),
+  );
+  return (
+    firstRow.height > height * TITLE_HEIGHT_RATIO ||
+    otherRows[0].leftY - firstRow.leftY > spacing * TITLE_SPACING_RATIO
+  );
+}
+
+/** "Fruit" above "apples" is a heading, and "fruit" above "soap" is an item. */
+function canBeSectionHeading(row, nextRow) {
+  const isSectionName = (candidate) =>
+    hasOnlyWords(candidate, SECTION_WORDS) && !/\d/.test(candidate.text);
+  if (!nextRow || !isSectionName(row) || isSectionName(nextRow)) {
+    return false;
+  }
+  return !findCatalogEntry(row.text) || matchCategory(row.text) === matchCategory(nextRow.text);
+}
+
+function findSectionHeadings(rows) {
+  const headings = rows.filter((row, index) => canBeSectionHeading(row, rows[index + 1]));
+  return headings.length >= MIN_SECTION_COUNT ? headings : [];
+}
+
+/** Returns `rows`, which are in reading order, without titles, section headings and totals. */
+export function removeHeadings(rows, listType) {
+  const headings = new Set([
+    ...rows.filter((row) => isTitleText(row, listType)),
+    ...rows.slice(0, -1).filter(({ text }) => /: ?-?$/.test(text)),
+  ]);
+  if (listType !== 'tasks') {
+    findSectionHeadings(rows).forEach((row) => headings.add(row));
+    if (hasProminentTitle(rows)) {
+      headings.add(rows[0]);
+    }
+  }
+  return rows.filter((row) => !headings.has(row));
+}
