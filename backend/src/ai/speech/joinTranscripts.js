@@ -1,31 +1,29 @@
-import * as phrases from './phrases.js';
+import { DETERMINERS, NUMBERS, OPENING_PHRASES } from './phrases.js';
 
-/** A pause after one of these words is a hesitation inside an entry, as in "two ... apples". */
-const CONTINUING_WORDS = new Set([
-  ...phrases.DETERMINERS,
-  'of',
-  'to',
-  'for',
-  'and',
-  'add',
-  'buy',
-  'get',
-  'need',
-  'forget',
-]);
-const AMOUNT_PHRASES = new Set([...phrases.NUMBERS, ...phrases.OPENING_PHRASES]);
+const LINKING_WORDS = ['of', 'to', 'for', 'with', 'about'];
+/** A pause after one of these is a hesitation inside an entry, as in "two ... apples". */
+const UNFINISHED_ENDINGS = [...LINKING_WORDS, ...DETERMINERS, ...NUMBERS, 'and'];
+const CLOCK_TIME_ENDING = /\b(at|by|before|after) \w+$/;
 
-function isEntryComplete(text) {
-  return !CONTINUING_WORDS.has(text.split(' ').at(-1)) && !AMOUNT_PHRASES.has(text);
+function isEntryFinished(text) {
+  if (CLOCK_TIME_ENDING.test(text) && NUMBERS.includes(text.split(' ').at(-1))) {
+    return true;
+  }
+  const hasUnfinishedEnding = UNFINISHED_ENDINGS.some((ending) =>
+    ` ${text}`.endsWith(` ${ending}`),
+  );
+  return !hasUnfinishedEnding && !OPENING_PHRASES.includes(text);
 }
 
-/** Joins texts that were separated by pauses, with a comma after each one that ends an entry. */
+function getSeparator(previousText, text) {
+  const continuesEntry = LINKING_WORDS.includes(text.split(' ')[0]);
+  return isEntryFinished(previousText) && !continuesEntry ? ', ' : ' ';
+}
+
+/** Joins texts that were separated by pauses, with a comma at each pause between two entries. */
 export function joinTranscripts(texts) {
   const spokenTexts = texts.filter((text) => text !== '');
   return spokenTexts
-    .map((text, index) => {
-      const isLast = index === spokenTexts.length - 1;
-      return !isLast && isEntryComplete(text) ? `${text},` : text;
-    })
-    .join(' ');
+    .map((text, index) => (index === 0 ? text : getSeparator(spokenTexts[index - 1], text) + text))
+    .join('');
 }

@@ -1,4 +1,5 @@
 import { detectSpeech, FRAME_SECONDS, measureLevels } from './detectSpeech.js';
+import { isSteadyTone } from './isSteadyTone.js';
 
 /** Long enough for a stable cepstral mean, short enough to spread over workers and to cancel. */
 const MAX_SEGMENT_FRAME_COUNT = 1000;
@@ -34,6 +35,21 @@ function splitLongRegion({ start, end }, levels) {
   return [{ start, end: cutIndex }, ...splitLongRegion({ start: cutIndex, end }, levels)];
 }
 
+/** Returns the run of padding length whose highest level is the lowest. */
+function findBackgroundRegion(levels) {
+  let background = { start: 0, end: 0 };
+  let backgroundLevel = Infinity;
+  for (let end = PADDING_FRAME_COUNT; end <= levels.length; end += 1) {
+    const start = end - PADDING_FRAME_COUNT;
+    const level = Math.max(...levels.subarray(start, end));
+    if (level < backgroundLevel) {
+      background = { start, end };
+      backgroundLevel = level;
+    }
+  }
+  return background;
+}
+
 function countFrames(regions) {
   return regions.reduce((sum, { start, end }) => sum + end - start, 0);
 }
@@ -63,7 +79,7 @@ function concatenateRegions(regions, samples, frameLength) {
 
 /**
  * Splits the result of decodeWav at pauses into mono `{ sampleRate, samples }` segments of at most
- * 10 seconds, with long pauses shortened. Silence and steady noise give no segments.
+ * 10 seconds, with long pauses shortened. Silence, steady noise and tones give no segments.
  */
 export function splitSpeech(audio) {
   const { sampleRate } = audio;
@@ -71,8 +87,17 @@ export function splitSpeech(audio) {
   const frameLength = Math.round(sampleRate * FRAME_SECONDS);
   const levels = measureLevels(samples, sampleRate);
   const regions = detectSpeech(levels)
+    .filter(({ start, end }) => {
+      const regionSamples = samples.subarray(start * frameLength, end * frameLength);
+      return !isSteadyTone(regionSamples, sampleRate);
+    })
     .map((region) => padRegion(region, levels.length))
     .flatMap((region) => splitLongRegion(region, levels));
+  // The decoder estimates the noise from a segment's first frames and subtracts it, which would
+  // damage a word at the very start of the clip.
+  if (regions[0]?.start === 0) {
+    regions.unshift(findBackgroundRegion(levels));
+  }
   return groupRegions(regions).map((group) => ({
     sampleRate,
     samples: concatenateRegions(group, samples, frameLength),

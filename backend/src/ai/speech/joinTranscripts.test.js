@@ -1,0 +1,16 @@
+import { joinTranscripts } from './joinTranscripts.js';
+
+test.each([
+  [[], ''],
+  [['milk', '', 'eggs', ''], 'milk, eggs'],
+  [['milk and', 'eggs'], 'milk and eggs'],
+  [['two', 'apples'], 'two apples'],
+  [['milk and two', 'apples'], 'milk and two apples'],
+  [['we need', 'a bag of', 'rice'], 'we need a bag of rice'],
+  [['two bottles', 'of wine'], 'two bottles of wine'],
+  [['milk', 'to my list'], 'milk to my list'],
+  [['call mom at three', 'pay rent'], 'call mom at three, pay rent'],
+  [['remind me to', 'call mom'], 'remind me to call mom'],
+])('%j joins to %j', (texts, expectedTranscript) => {
+  expect(joinTranscripts(texts)).toBe(expectedTranscript);
+});

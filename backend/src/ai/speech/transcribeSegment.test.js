@@ -1,0 +1,88 @@
+import { readFileSync } from 'node:fs';
+import wavefile from 'wavefile';
+import { decodeWav } from './decodeWav.js';
+import { joinTranscripts } from './joinTranscripts.js';
+import { splitSpeech } from './splitSpeech.js';
+import { transcribeSegment } from './transcribeSegment.js';
+
+const SAMPLE_RATE = 16_000;
+const REQUEST_TEXT = 'please add three apples and peanut butter to my shopping list';
+
+function readFixture(fileName, sampleRate = SAMPLE_RATE) {
+  const url = new URL(`../../../test/fixtures/${fileName}`, import.meta.url);
+  const wav = new wavefile.WaveFile(readFileSync(url));
+  if (sampleRate !== SAMPLE_RATE) {
+    wav.toSampleRate(sampleRate);
+  }
+  return decodeWav(wav.toBuffer());
+}
+
+function createAudio(seconds, getSample) {
+  const length = seconds * SAMPLE_RATE;
+  const samples = Int16Array.from({ length }, (_, index) => getSample(index / SAMPLE_RATE));
+  return { sampleRate: SAMPLE_RATE, channelCount: 1, samples };
+}
+
+/** Returns repeatable white noise in (-1, 1). */
+function getNoise(seconds) {
+  return (Math.sin(seconds * 1e6) * 1e5) % 1;
+}
+
+async function transcribeAudio(audio, options) {
+  const segments = splitSpeech(audio);
+  const texts = await Promise.all(segments.map((segment) => transcribeSegment(segment, options)));
+  return joinTranscripts(texts);
+}
+
+test.each([8000, 16_000, 44_100])('transcribes a request at %i Hz', async (sampleRate) => {
+  expect(await transcribeAudio(readFixture('spokenRequest.wav', sampleRate))).toBe(REQUEST_TEXT);
+});
+
+test('transcribes speech that is 30 dB quieter', async () => {
+  const audio = readFixture('spokenRequest.wav');
+  const samples = audio.samples.map((sample) => sample / 32);
+
+  expect(await transcribeAudio({ ...audio, samples })).toBe(REQUEST_TEXT);
+});
+
+test('transcribes one word that starts at the first sample', async () => {
+  const audio = readFixture('spokenList.wav');
+  const samples = audio.samples.subarray(0.75 * SAMPLE_RATE, 1.45 * SAMPLE_RATE);
+
+  expect(await transcribeAudio({ ...audio, samples })).toBe('bananas');
+});
+
+test('puts a comma at a pause between entries', async () => {
+  const audio = readFixture('spokenList.wav');
+  const samples = Int16Array.from([...audio.samples, ...audio.samples]);
+
+  expect(await transcribeAudio({ ...audio, samples })).toContain('eggs, two bananas');
+});
+
+test('transcribes a task for a tasks list', async () => {
+  const transcript = await transcribeAudio(readFixture('spokenTask.wav'), { listType: 'tasks' });
+
+  expect(transcript).toBe('send the contract to the lawyer');
+});
+
+test.each([
+  ['noise bursts', (seconds) => 8000 * getNoise(seconds)],
+  ['beeps', (seconds) => 8000 * Math.sin(2 * Math.PI * 440 * seconds)],
+])('%s in a quiet room give no words', async (_, getSound) => {
+  const audio = createAudio(2, (seconds) => {
+    const sound = seconds % 1 > 0.6 ? getSound(seconds) : 0;
+    return sound + 40 * getNoise(seconds);
+  });
+
+  expect(await transcribeAudio(audio)).toBe('');
+});
+
+test('overlapping calls at different sample rates do not affect each other', async () => {
+  const transcripts = await Promise.all([
+    transcribeAudio(readFixture('spokenRequest.wav', 48_000)),
+    transcribeAudio(createAudio(1, (seconds) => 30_000 * seconds * getNoise(seconds))),
+    transcribeAudio(readFixture('spokenRequest.wav')),
+  ]);
+
+  expect(transcripts).toEqual([REQUEST_TEXT, '', REQUEST_TEXT]);
+});
