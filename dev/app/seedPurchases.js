@@ -2,7 +2,11 @@ import { parseEntry } from '@tallybag/client/src/database/itemSchemas.js';
 import { getPurchaseDetails } from '@tallybag/client/src/database/purchases.js';
 import { insertRecords } from '@tallybag/client/src/database/records.js';
 import { matchCategory } from '@tallybag/common';
-import { subDays } from 'date-fns/subDays';
+
+function subtractDays(time, dayCount) {
+  const date = new Date(time);
+  return date.setDate(date.getDate() - dayCount);
+}
 
 /** Records past purchases on `list`. Each is an entry for `addItem` with `ageDays`. */
 export function seedPurchases(database, list, purchases) {
@@ -15,7 +19,7 @@ export function seedPurchases(database, list, purchases) {
         listId: list.id,
         listType: list.type,
         itemId: transaction.createId(),
-        completedAt: subDays(transaction.now, purchase.ageDays).getTime(),
+        completedAt: subtractDays(transaction.now, purchase.ageDays),
         isReversed: false,
       };
     });

@@ -15,17 +15,23 @@ const COLUMNS = [
   'isReversed',
 ];
 
-const ROW_JSON_SQL = `json_object(${COLUMNS.map((column) => `'${column}', ${column}`).join(', ')})`;
+const COLUMN_ARRAYS_SQL = COLUMNS.map((name) => `json_group_array(${name}) AS ${name}`).join(', ');
 
 /**
- * Returns the live purchases that match `condition`, without their sync columns. They cross from
- * SQLite as one JSON text, which for thousands of rows is much faster than value by value.
+ * Returns the live purchases that match `condition`, without their sync columns. Each column leaves
+ * SQLite as one JSON array, which for thousands of rows is much faster than value by value.
  */
 export async function selectPurchaseRows(reader, condition, parameters) {
-  const { json } = await reader.getFirst(
-    `SELECT json_group_array(${ROW_JSON_SQL}) AS json FROM purchases
-     WHERE deletedAt IS NULL AND ${condition}`,
+  const columnArrays = await reader.getFirst(
+    `SELECT ${COLUMN_ARRAYS_SQL} FROM purchases WHERE deletedAt IS NULL AND ${condition}`,
     parameters,
   );
-  return JSON.parse(json);
+  const rows = [];
+  for (const column of COLUMNS) {
+    JSON.parse(columnArrays[column]).forEach((value, rowIndex) => {
+      rows[rowIndex] ??= {};
+      rows[rowIndex][column] = value;
+    });
+  }
+  return rows;
 }

@@ -1,6 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../components/common/Button.js';
+import { EmptyState } from '../components/common/EmptyState.js';
+import { LoadingState } from '../components/common/LoadingState.js';
 import { Screen } from '../components/common/Screen.js';
-import { ScreenHeader } from '../components/common/ScreenHeader.js';
+import { TabHeader } from '../components/common/ScreenHeader.js';
+import { SpendingReport } from '../components/spending/SpendingReport.js';
+import { useSpending } from '../hooks/useSpending.js';
 
-export function SpendingScreen() {
-  return <Screen header={<ScreenHeader title="Spending" />} />;
+export function SpendingScreen({ navigation }) {
+  const { t } = useTranslation('history');
+  const spending = useSpending();
+  const header = <TabHeader title={t('spending.title')} />;
+
+  if (!spending) {
+    return (
+      <Screen header={header}>
+        <LoadingState />
+      </Screen>
+    );
+  }
+  if (spending.currencies.length === 0) {
+    return (
+      <Screen header={header}>
+        <EmptyState
+          emojis={['📊', '🧾', '🛒']}
+          title={t('spending.noHistoryTitle')}
+          message={t('spending.noHistoryMessage')}
+        >
+          <Button
+            variant="tonal"
+            label={t('spending.goToLists')}
+            onPress={() => navigation.navigate('Lists')}
+          />
+        </EmptyState>
+      </Screen>
+    );
+  }
+  return (
+    <Screen header={header} isScrollable={false}>
+      <SpendingReport currencies={spending.currencies} listsById={spending.listsById} />
+    </Screen>
+  );
 }

@@ -1,0 +1,44 @@
+import { calculateTotals, restrictPriceToCurrency } from '@tallybag/common';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/theme.js';
+import { useFormatters } from '../../hooks/useFormatters.js';
+import { Button } from '../common/Button.js';
+import { HeroCard } from '../common/Card.js';
+import { Emoji } from '../common/Emoji.js';
+import { Text } from '../common/Text.js';
+
+/** The count and cost of a `section` of suggestions, above the tab's main action. */
+export function RestockHero({ section, currency, actionLabel, onAction }) {
+  const { t } = useTranslation('history');
+  const { formatMoney } = useFormatters(currency);
+  const { totalMinor, unpricedCount } = calculateTotals(
+    section.values.map((suggestion) => restrictPriceToCurrency(suggestion, currency)),
+  );
+  const estimateParts = [
+    t('restock.estimate', { amount: formatMoney(totalMinor) }),
+    unpricedCount > 0 && t('unpriced', { count: unpricedCount }),
+  ];
+
+  return (
+    <HeroCard>
+      <View style={styles.summary}>
+        <View style={styles.text}>
+          <Text variant="title" color="onHero">
+            {t(`restock.${section.key}Count`, { count: section.values.length })}
+          </Text>
+          <Text variant="caption" color="onHeroSecondary">
+            {totalMinor > 0 ? estimateParts.filter(Boolean).join(' · ') : t('restock.noEstimate')}
+          </Text>
+        </View>
+        <Emoji emoji="💡" size={46} />
+      </View>
+      <Button variant="hero" label={actionLabel} onPress={onAction} />
+    </HeroCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  text: { flex: 1 },
+});

@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../hooks/useFormatters.js';
+import { useIntervalDescription } from '../../hooks/useRestock.js';
+import { Button } from '../common/Button.js';
+import { EmojiTile } from '../common/Emoji.js';
+import { Row } from '../common/Row.js';
+import { Sheet, SheetTitle } from '../common/Sheet.js';
+import { describePurchase } from '../history/describePurchase.js';
+
+/** Adds or dismisses one suggestion. It closes itself first. */
+export function RestockItemSheet({
+  suggestion,
+  emoji,
+  addLabel,
+  isOpen,
+  onClose,
+  onAdd,
+  onDismiss,
+}) {
+  const { t } = useTranslation('history');
+  const describeInterval = useIntervalDescription();
+  const details = describePurchase(suggestion, useFormatters(suggestion.currency));
+
+  function selectAction(action) {
+    onClose();
+    action();
+  }
+
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} label={suggestion.name}>
+      <SheetTitle
+        leading={<EmojiTile emoji={emoji} />}
+        title={suggestion.name}
+        subtitle={describeInterval(suggestion)}
+      />
+      {details !== null && (
+        <Row icon="receipt-outline" title={t('restock.lastPurchase', { details })} />
+      )}
+      <Button label={addLabel} onPress={() => selectAction(onAdd)} />
+      <Button
+        variant="tonal"
+        icon="eye-off-outline"
+        label={t('restock.dismiss')}
+        onPress={() => selectAction(onDismiss)}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useItemEmoji } from '../../hooks/useItemEmoji.js';
+import { useIntervalDescription } from '../../hooks/useRestock.js';
+import { Button } from '../common/Button.js';
+import { EmptyState } from '../common/EmptyState.js';
+import { Icon } from '../common/Icon.js';
+import { Notice } from '../common/Notice.js';
+import { Row, RowGroup } from '../common/Row.js';
+import { SectionHeading } from '../common/SectionHeading.js';
+import { RestockHero } from './RestockHero.js';
+
+const PREVIEW_ITEM_COUNT = 2;
+
+/** What a free user sees: the real count, the first suggestions and the way to Pro. */
+export function RestockPreview({ sections, list }) {
+  const { t } = useTranslation('history');
+  const navigation = useNavigation();
+  const getEmoji = useItemEmoji();
+  const describeInterval = useIntervalDescription();
+  const openPaywall = () => navigation.navigate('Paywall', { reason: 'restock' });
+
+  if (sections.length === 0) {
+    return (
+      <EmptyState
+        emojis={['💡', '🥛', '🥚']}
+        title={t('restock.lockedTitle')}
+        message={t('restock.lockedMessage')}
+      >
+        <Button label={t('restock.seePro')} onPress={openPaywall} />
+      </EmptyState>
+    );
+  }
+
+  const [firstSection] = sections;
+  const previewSuggestions = firstSection.values.slice(0, PREVIEW_ITEM_COUNT);
+  const lockedCount = sections.flatMap(({ values }) => values).length - previewSuggestions.length;
+
+  return (
+    <>
+      <RestockHero
+        section={firstSection}
+        currency={(list ?? firstSection.values[0]).currency}
+        actionLabel={t('restock.unlock')}
+        onAction={openPaywall}
+      />
+      <SectionHeading emoji={firstSection.emoji} title={t(`restock.${firstSection.key}`)} />
+      <RowGroup>
+        {previewSuggestions.map((suggestion) => (
+          <Row
+            key={suggestion.normalizedName}
+            emoji={getEmoji(suggestion)}
+            title={suggestion.name}
+            subtitle={describeInterval(suggestion)}
+            trailing={<Icon name="lock-closed-outline" size={18} />}
+          />
+        ))}
+      </RowGroup>
+      {lockedCount > 0 && (
+        <Notice
+          emoji="✨"
+          title={t('restock.lockedCount', { count: lockedCount })}
+          message={t('restock.lockedCountMessage')}
+          action={{ label: t('restock.seePro'), onPress: openPaywall }}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SIZES, SPACING } from '../../constants/theme.js';
+import { useIntervalDescription } from '../../hooks/useRestock.js';
+import { IconButton } from '../common/IconButton.js';
+import { Row } from '../common/Row.js';
+
+export function RestockRow({ suggestion, emoji, onOpen, onAdd }) {
+  const { t } = useTranslation('history');
+  const describeInterval = useIntervalDescription();
+  return (
+    <View style={styles.row}>
+      <Row
+        emoji={emoji}
+        title={suggestion.name}
+        subtitle={describeInterval(suggestion)}
+        onPress={onOpen}
+        style={styles.details}
+      />
+      <IconButton
+        icon="add-circle"
+        label={t('restock.addItem', { name: suggestion.name })}
+        color="primary"
+        background={null}
+        size={SIZES.touchTarget}
+        iconSize={30}
+        onPress={onAdd}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.md },
+  details: { flex: 1 },
+});

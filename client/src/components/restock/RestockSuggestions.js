@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../constants/theme.js';
+import { useItemEmoji } from '../../hooks/useItemEmoji.js';
+import { useRestockActions } from '../../hooks/useRestock.js';
+import { useSheet } from '../../hooks/useSheet.js';
+import { SectionHeading } from '../common/SectionHeading.js';
+import { Text } from '../common/Text.js';
+import { SectionedList } from '../history/SectionedList.js';
+import { RestockHero } from './RestockHero.js';
+import { RestockItemSheet } from './RestockItemSheet.js';
+import { RestockRow } from './RestockRow.js';
+
+/** Adds suggestions to `list`. Without a shopping list, adding opens the list editor instead. */
+export function RestockSuggestions({ sections, list }) {
+  const { t } = useTranslation('history');
+  const navigation = useNavigation();
+  const { addSuggestions, dismissSuggestion } = useRestockActions();
+  const getEmoji = useItemEmoji();
+  const itemSheet = useSheet();
+  const [firstSection] = sections;
+
+  function addToList(suggestions) {
+    if (list) {
+      addSuggestions({ list, suggestions });
+    } else {
+      navigation.navigate('ListEditor');
+    }
+  }
+
+  function getAddLabel(count) {
+    return list ? t('restock.addAll', { count, listName: list.name }) : t('restock.createList');
+  }
+
+  return (
+    <>
+      <SectionedList
+        header={
+          <RestockHero
+            section={firstSection}
+            currency={(list ?? firstSection.values[0]).currency}
+            actionLabel={getAddLabel(firstSection.values.length)}
+            onAction={() => addToList(firstSection.values)}
+          />
+        }
+        footer={
+          <Text variant="caption" color="textSecondary" isCentered style={styles.hint}>
+            {t('restock.hint')}
+          </Text>
+        }
+        sections={sections}
+        getValueKey={(suggestion) => suggestion.normalizedName}
+        renderHeading={({ key, emoji }) => (
+          <SectionHeading emoji={emoji} title={t(`restock.${key}`)} />
+        )}
+        renderValue={(suggestion) => (
+          <RestockRow
+            suggestion={suggestion}
+            emoji={getEmoji(suggestion)}
+            onOpen={() => itemSheet.open(suggestion)}
+            onAdd={() => addToList([suggestion])}
+          />
+        )}
+      />
+      {itemSheet.value && (
+        <RestockItemSheet
+          suggestion={itemSheet.value}
+          emoji={getEmoji(itemSheet.value)}
+          addLabel={getAddLabel(1)}
+          isOpen={itemSheet.isOpen}
+          onClose={itemSheet.close}
+          onAdd={() => addToList([itemSheet.value])}
+          onDismiss={() => dismissSuggestion(itemSheet.value)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: { paddingTop: SPACING.lg },
+});

@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { LIST_TYPE_ICONS } from '../../constants/listTypes.js';
+import { useCategories } from '../../hooks/useCategories.js';
+import { SectionHeading } from '../common/SectionHeading.js';
+import { ExpandableGroup } from './ExpandableGroup.js';
+import { PriceChangeRow } from './PriceChangeRow.js';
+import { TotalsCard } from './TotalsCard.js';
+
+/** The cards of a month's `summary`: by category, price changes and by list. */
+export function MonthBreakdown({ summary, currency, listsById }) {
+  const { t } = useTranslation('history');
+  const { getCategory } = useCategories();
+  const { categoryTotals, listTotals, priceChanges } = summary;
+
+  function describeList(listId) {
+    const list = listsById.get(listId);
+    if (!list) {
+      return { label: t('spending.deletedLists'), icon: '📦' };
+    }
+    return { label: list.name, icon: LIST_TYPE_ICONS[list.type].emoji };
+  }
+
+  return (
+    <>
+      {categoryTotals.length > 0 && (
+        <TotalsCard
+          label={t('spending.byCategory')}
+          totals={categoryTotals}
+          currency={currency}
+          describeId={(categoryId) => getCategory({ categoryId })}
+        />
+      )}
+      {priceChanges.length > 0 && (
+        <>
+          <SectionHeading emoji="🏷️" title={t('spending.priceChanges')} />
+          <ExpandableGroup
+            label={t('spending.priceChanges')}
+            values={priceChanges}
+            renderValue={(change) => <PriceChangeRow key={change.purchase.id} change={change} />}
+          />
+        </>
+      )}
+      {listTotals.length > 0 && (
+        <>
+          <SectionHeading emoji="📝" title={t('spending.byList')} />
+          <TotalsCard
+            label={t('spending.byList')}
+            totals={listTotals}
+            currency={currency}
+            describeId={describeList}
+          />
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../hooks/useFormatters.js';
+import { Badge } from '../common/Badge.js';
+import { Row } from '../common/Row.js';
+
+const INCREASE_BADGE = { icon: 'arrow-up', color: 'warning', background: 'warningContainer' };
+const DECREASE_BADGE = { icon: 'arrow-down', color: 'primary', background: 'primaryContainer' };
+
+function getDescriptionKey({ priceBasis, unit }) {
+  if (priceBasis === 'total') {
+    return 'spending.priceChangeForAmount';
+  }
+  return unit ? 'spending.priceChangePerUnit' : 'spending.priceChange';
+}
+
+export function PriceChangeRow({ change: { purchase, previousPriceMinor, percent } }) {
+  const { t } = useTranslation('history');
+  const { formatAmount, formatMoney } = useFormatters(purchase.currency);
+  const isIncrease = percent > 0;
+  const description = t(getDescriptionKey(purchase), {
+    previousPrice: formatMoney(previousPriceMinor),
+    price: formatMoney(purchase.unitPriceMinor),
+    unit: purchase.unit,
+    amount: formatAmount(purchase),
+  });
+  const percentText =
+    Math.abs(percent) < 1
+      ? t('spending.underOnePercent')
+      : t('spending.percent', { percent: Math.round(Math.abs(percent)) });
+  const direction = t(isIncrease ? 'spending.priceUp' : 'spending.priceDown', {
+    percent: percentText,
+  });
+
+  return (
+    <Row
+      accessible
+      role="group"
+      aria-label={`${purchase.name}, ${description}, ${direction}`}
+      title={purchase.name}
+      subtitle={description}
+      trailing={<Badge label={percentText} {...(isIncrease ? INCREASE_BADGE : DECREASE_BADGE)} />}
+    />
+  );
+}

@@ -1,0 +1,62 @@
+import { calculateLineTotal } from '@tallybag/common';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SIZES, SPACING } from '../../constants/theme.js';
+import { useFormatters } from '../../hooks/useFormatters.js';
+import { IconButton } from '../common/IconButton.js';
+import { Text } from '../common/Text.js';
+
+export function PurchaseRow({ purchase, listName, onDelete }) {
+  const { t } = useTranslation('history');
+  const { formatMoney, formatPricedAmount } = useFormatters(purchase.currency);
+  const totalMinor = calculateLineTotal(purchase);
+  const hasAmount = purchase.quantity !== 1 || purchase.unit !== null;
+  const details = [hasAmount && formatPricedAmount(purchase), listName].filter(Boolean).join(' · ');
+
+  return (
+    <View style={styles.row}>
+      <View accessible style={styles.text}>
+        <View style={styles.title}>
+          <Text>{purchase.name}</Text>
+          {totalMinor === null ? (
+            <Text variant="caption" color="textSecondary">
+              {t('spending.noPrice')}
+            </Text>
+          ) : (
+            <Text isNumeric>{formatMoney(totalMinor)}</Text>
+          )}
+        </View>
+        {details !== '' && (
+          <Text variant="caption" color="textSecondary">
+            {details}
+          </Text>
+        )}
+      </View>
+      <IconButton
+        icon="trash-outline"
+        label={t('spending.deleteLabel', { name: purchase.name })}
+        color="textSecondary"
+        background={null}
+        iconSize={18}
+        onPress={onDelete}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: SIZES.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginRight: -SPACING.md,
+  },
+  text: { flex: 1, paddingVertical: SPACING.sm },
+  title: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+});

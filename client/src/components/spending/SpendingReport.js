@@ -1,0 +1,108 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/theme.js';
+import { useFormatters } from '../../hooks/useFormatters.js';
+import { useSheet } from '../../hooks/useSheet.js';
+import { usePurchaseDeletion, useSpendingMonth } from '../../hooks/useSpending.js';
+import { useSpendingDates } from '../../hooks/useSpendingDates.js';
+import { ConfirmSheet } from '../common/ConfirmSheet.js';
+import { Notice } from '../common/Notice.js';
+import { SectionHeading } from '../common/SectionHeading.js';
+import { SegmentedControl } from '../common/SegmentedControl.js';
+import { Text } from '../common/Text.js';
+import { SectionedList } from '../history/SectionedList.js';
+import { MonthBreakdown } from './MonthBreakdown.js';
+import { PurchaseRow } from './PurchaseRow.js';
+import { SpendingHero } from './SpendingHero.js';
+
+/** One month in one of `currencies`: the chart, the breakdown and the purchases by day. */
+export function SpendingReport({ currencies, listsById }) {
+  const { t } = useTranslation('history');
+  const { currency, months, month, summary, selectCurrency, selectMonth } =
+    useSpendingMonth(currencies);
+  const { formatMoney } = useFormatters(currency);
+  const { formatDate, formatDay, formatMonth } = useSpendingDates();
+  const deletePurchase = usePurchaseDeletion();
+  const deleteSheet = useSheet();
+
+  const header = (
+    <View style={styles.header}>
+      {currencies.length > 1 && (
+        <SegmentedControl
+          label={t('spending.currency')}
+          options={currencies.map((entry) => ({ value: entry.currency, label: entry.currency }))}
+          value={currency}
+          onChange={selectCurrency}
+        />
+      )}
+      <SpendingHero months={months} month={month} currency={currency} onSelectMonth={selectMonth} />
+      {summary.days.length === 0 && (
+        <Notice
+          emoji="🧾"
+          title={t('spending.emptyMonthTitle', { month: formatMonth(month.start) })}
+          message={t('spending.emptyMonthMessage')}
+        />
+      )}
+      <MonthBreakdown summary={summary} currency={currency} listsById={listsById} />
+      {summary.days.length > 0 && (
+        <Text role="heading" variant="title" style={styles.purchasesTitle}>
+          {t('spending.purchases')}
+        </Text>
+      )}
+    </View>
+  );
+
+  const renderDayHeading = ({ day }) => (
+    <View style={styles.dayHeading}>
+      <SectionHeading title={formatDay(day.dayStart)} />
+      <Text variant="label" color="textSecondary" isNumeric style={styles.dayTotal}>
+        {formatMoney(day.totalMinor)}
+      </Text>
+    </View>
+  );
+
+  return (
+    <>
+      <SectionedList
+        header={header}
+        sections={summary.days.map((day) => ({ key: day.dayStart, values: day.purchases, day }))}
+        getValueKey={(purchase) => purchase.id}
+        renderHeading={renderDayHeading}
+        renderValue={(purchase) => (
+          <PurchaseRow
+            purchase={purchase}
+            listName={listsById.get(purchase.listId)?.name}
+            onDelete={() => deleteSheet.open(purchase)}
+          />
+        )}
+      />
+      {deleteSheet.value && (
+        <ConfirmSheet
+          isOpen={deleteSheet.isOpen}
+          onClose={deleteSheet.close}
+          onConfirm={() => deletePurchase(deleteSheet.value.id)}
+          emoji="🧾"
+          title={t('spending.deleteTitle')}
+          message={t('spending.deleteMessage', {
+            name: deleteSheet.value.name,
+            date: formatDate(deleteSheet.value.completedAt),
+          })}
+          confirmLabel={t('spending.deleteConfirm')}
+          isDestructive
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.md },
+  purchasesTitle: { paddingTop: SPACING.md, paddingHorizontal: 6, marginBottom: -SPACING.sm },
+  dayHeading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+  },
+  dayTotal: { paddingHorizontal: 6 },
+});

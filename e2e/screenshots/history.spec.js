@@ -1,0 +1,119 @@
+import { captureState } from '../support/captureState.js';
+import { runDevAction, tapControl, test } from '../support/fixtures.js';
+
+const LONGEST_LIST_NAME = 'Grandma Wilhelmina’s ninetieth birthday weekend at the lake!';
+const LONGEST_ITEM_NAME =
+  'Extra virgin olive oil from the little shop behind the station, in the large tin';
+
+async function openReactivation(page) {
+  await tapControl(page, 'Reactivate usual items');
+  await page.getByRole('dialog').getByRole('heading').waitFor();
+}
+
+function repeatWeekly(entry) {
+  return [9, 16, 23].map((ageDays) => ({ ...entry, ageDays }));
+}
+
+test('reactivation', async ({ page }) => {
+  await runDevAction(page, 'grantDevicePro');
+  await runDevAction(page, 'loadSampleHistory');
+  await tapControl(page, 'Weekly groceries');
+  await openReactivation(page);
+  await captureState(page, 'reactivation');
+  await tapControl(page, 'Select none');
+  await captureState(page, 'reactivation-none-selected');
+});
+
+test('reactivation with little history', async ({ page }) => {
+  const listName = 'Groceries';
+  await runDevAction(page, 'grantDevicePro');
+  await runDevAction(page, 'seedLists', [{ name: listName, items: [{ name: 'Milk' }] }]);
+  await tapControl(page, listName);
+  await openReactivation(page);
+  await captureState(page, 'reactivation-no-history');
+
+  await tapControl(page, 'Done');
+  await runDevAction(page, 'seedPurchases', {
+    listName,
+    purchases: repeatWeekly({ name: 'Milk' }),
+  });
+  await openReactivation(page);
+  await captureState(page, 'reactivation-nothing-due');
+
+  await tapControl(page, 'Done');
+  const purchases = [
+    { name: 'Eggs', unitPriceMinor: 360 },
+    { name: LONGEST_ITEM_NAME, quantity: 3000, unit: 'ml', unitPriceMinor: 4250 },
+    { name: 'Basil' },
+  ].flatMap(repeatWeekly);
+  await runDevAction(page, 'seedPurchases', { listName, purchases });
+  await openReactivation(page);
+  await captureState(page, 'reactivation-few-items');
+});
+
+test('restock', async ({ page }) => {
+  await runDevAction(page, 'loadSampleHistory');
+  await tapControl(page, 'Restock');
+  await page.getByText('3 items may be running out').waitFor();
+  await captureState(page, 'restock-locked');
+  await runDevAction(page, 'grantDevicePro');
+  await captureState(page, 'restock');
+  await tapControl(page, 'Eggs');
+  await captureState(page, 'restock-item');
+  await tapControl(page, 'Hide until I buy it again');
+  await tapControl(page, 'Add all to Weekly groceries');
+  await captureState(page, 'restock-added');
+});
+
+test('restock with little history', async ({ page }) => {
+  const listName = LONGEST_LIST_NAME;
+  await tapControl(page, 'Restock');
+  await captureState(page, 'restock-locked-no-history');
+  await runDevAction(page, 'grantDevicePro');
+  await captureState(page, 'restock-no-history');
+  await runDevAction(page, 'seedLists', [{ name: listName }, { name: 'Farmers’ market' }]);
+  await runDevAction(page, 'seedPurchases', { listName, purchases: [{ name: 'Tea', ageDays: 1 }] });
+  await captureState(page, 'restock-nothing-due');
+  const purchases = repeatWeekly({ name: LONGEST_ITEM_NAME });
+  await runDevAction(page, 'seedPurchases', { listName, purchases });
+  await captureState(page, 'restock-longest-names');
+  await tapControl(page, 'Change list');
+  await captureState(page, 'restock-list-picker');
+});
+
+test('spending', async ({ page }) => {
+  await tapControl(page, 'Spending');
+  await captureState(page, 'spending-no-history');
+  await runDevAction(page, 'loadSampleHistory');
+  await page.getByRole('radio').first().waitFor();
+  await captureState(page, 'spending');
+  await page.getByRole('radio').nth(4).tap();
+  await captureState(page, 'spending-previous-month');
+  await page.getByRole('radio').last().tap();
+  await page
+    .getByRole('heading', { name: 'By list' })
+    .evaluate((heading) => heading.scrollIntoView());
+  await captureState(page, 'spending-purchases');
+  await tapControl(page, 'Delete Pizza');
+  await captureState(page, 'spending-delete');
+});
+
+test('spending in two currencies', async ({ page }) => {
+  await runDevAction(page, 'seedLists', [
+    {
+      name: LONGEST_LIST_NAME,
+      items: [
+        { name: LONGEST_ITEM_NAME, unitPriceMinor: 999_999_999, checked: true },
+        { name: 'Basil', checked: true },
+      ],
+    },
+    { name: 'Tokyo', type: 'travel', currency: 'JPY' },
+  ]);
+  const purchases = [{ name: 'Rail pass', unitPriceMinor: 50_000, ageDays: 70 }];
+  await runDevAction(page, 'seedPurchases', { listName: 'Tokyo', purchases });
+  await tapControl(page, 'Spending');
+  await page.getByRole('radio', { name: 'USD' }).waitFor();
+  await captureState(page, 'spending-currencies');
+  await tapControl(page, 'JPY', 'radio');
+  await captureState(page, 'spending-empty-month');
+});
