@@ -7,6 +7,7 @@ import { findUnit } from './units.js';
  * as `rest`, or null. `rest` keeps its leading space, so that "9V" differs from "9 V".
  */
 
+const NUMBER_START = /^[.,]?\p{N}/u;
 const MIXED_NUMBER = /^(\p{Nd}{1,3})(?: and | & |[ -])(\p{Nd}{1,2}[/⁄]\p{Nd}{1,2}|[¼-¾⅐-⅞])/u;
 const FRACTION = /^(?:\p{Nd}{1,2}[/⁄]\p{Nd}{1,2}|\p{Nd}{0,3}[¼-¾⅐-⅞])/u;
 const DECIMAL = /^[.,]?\p{Nd}+(?:[.,٫．]\p{Nd}+)*/u;
@@ -16,6 +17,9 @@ const UNIT_WORDS = /^ ?(\p{L}+\.?)( ?\p{L}+\.?)?/u;
 const UNIT_END = /^(?:$|[ ,;:()/+])/;
 
 function readNumber(text, options) {
+  if (!NUMBER_START.test(text)) {
+    return null;
+  }
   const mixedMatch = MIXED_NUMBER.exec(text);
   const fractionMatch = FRACTION.exec(text);
   const match = mixedMatch ?? fractionMatch ?? DECIMAL.exec(text);

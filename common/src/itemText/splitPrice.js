@@ -1,5 +1,5 @@
 import { LIMITS } from '../limits.js';
-import { isOwnCurrencySymbol } from '../money/currencySymbols.js';
+import { containsOwnCurrencySymbol, isOwnCurrencySymbol } from '../money/currencySymbols.js';
 import { parseMoney } from '../money/parseMoney.js';
 import { findUnit, getDefaultPriceBasis } from './units.js';
 
@@ -8,8 +8,8 @@ const MAX_PRICE_WORD_COUNT = 4;
 const EACH_SUFFIX = /(?: |\/)(?:each|ea\.?|apiece)$/i;
 const TOTAL_SUFFIX = / (?:in total|total|for all)$/i;
 const PER_UNIT_SUFFIX = /(?: per | ?\/ ?)(\p{L}{1,12})$/iu;
-const NUMBER_CHARACTERS = /[\p{Nd}\s.,'’٫٬]/gu;
-const CONNECTOR = /(?:,| at| for| [-–—=·])$/i;
+const NUMBER_CHARACTERS = /[\p{Nd}.,'’٫٬]/gu;
+const CONNECTOR = /(?<=.)(?:,| at| for| [-–—=·])$/i;
 
 /** Removes a closing "each", "total" or "per kg", which names the price basis. */
 function splitBasisSuffix(text) {
@@ -28,7 +28,7 @@ function splitBasisSuffix(text) {
 
 /** Returns the price in `text` when an "@", a currency or a basis marks it as one, else null. */
 function parseMarkedPrice(text, { hasBasis, ...options }) {
-  const symbol = text.replace(NUMBER_CHARACTERS, '');
+  const symbol = text.replace(NUMBER_CHARACTERS, '').trim();
   // In "2 $1.20", the digits before the symbol are a quantity.
   const isSymbolInside = /^\p{Nd}.*\p{Nd}$/u.test(text) && symbol !== '';
   const isDecimalWithBasis = hasBasis && /^\d+[.,]\d\d$/.test(text);
@@ -45,7 +45,8 @@ function parseMarkedPrice(text, { hasBasis, ...options }) {
  * priceBasis, priceUnit }` or null. The last two fields are null unless the text names them.
  */
 export function splitPrice(text, options) {
-  if (!/\p{Nd}/u.test(text)) {
+  const hasPriceMark = () => /@|[.,]\d\d /.test(text) || containsOwnCurrencySymbol(text, options);
+  if (!/\p{Nd}/u.test(text) || !hasPriceMark()) {
     return null;
   }
   const suffix = splitBasisSuffix(text.replace(/ \(([^()]{1,40})\)$/, ' $1'));

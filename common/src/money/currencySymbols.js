@@ -2,7 +2,7 @@ import { isCurrencyCode } from './currencies.js';
 import { getCurrencyFormat } from './numberFormats.js';
 
 /** A currency sign with an optional country prefix or suffix: "$", "R$", "US$", "$US". */
-const CURRENCY_SIGN = /^[a-z]{0,3}\p{Sc}[a-z]{0,2}$/u;
+const CURRENCY_SIGN = /^[A-Z]{0,3}\p{Sc}[A-Z]{0,2}$/u;
 const IGNORED_CHARACTERS = /[\s.,٫\p{Nd}\p{Cf}]/gu;
 
 const CURRENCY_WORDS = new Set(
@@ -10,21 +10,33 @@ const CURRENCY_WORDS = new Set(
   руб грн лв 円 元 원`.split(/\s+/),
 );
 
+const ownSymbolsByKey = new Map();
+
 function foldSymbol(text) {
   return text.replace(IGNORED_CHARACTERS, '').toLowerCase();
 }
 
+/** Returns the folded code and localized symbol of `currency`, such as "pln" and "zł". */
+function getOwnSymbols({ currency, locale } = {}) {
+  const key = `${locale} ${currency}`;
+  if (!ownSymbolsByKey.has(key)) {
+    const texts = currency ? [currency, getCurrencyFormat({ currency, locale }).format(0)] : [];
+    ownSymbolsByKey.set(key, texts.map(foldSymbol));
+  }
+  return ownSymbolsByKey.get(key);
+}
+
 /** Returns whether `text` is a currency sign, or the code or localized symbol of `currency`. */
-export function isOwnCurrencySymbol(text, { currency, locale } = {}) {
-  const symbol = foldSymbol(text);
-  if (CURRENCY_SIGN.test(symbol)) {
-    return true;
-  }
-  if (!currency || symbol === '') {
-    return false;
-  }
-  const localizedSymbol = foldSymbol(getCurrencyFormat({ currency, locale }).format(0));
-  return symbol === currency.toLowerCase() || symbol === localizedSymbol;
+export function isOwnCurrencySymbol(text, options) {
+  return CURRENCY_SIGN.test(text.trim()) || getOwnSymbols(options).includes(foldSymbol(text));
+}
+
+/** Returns whether a symbol that `isOwnCurrencySymbol` accepts can occur anywhere in `text`. */
+export function containsOwnCurrencySymbol(text, options) {
+  const foldedText = foldSymbol(text);
+  return (
+    /\p{Sc}/u.test(text) || getOwnSymbols(options).some((symbol) => foldedText.includes(symbol))
+  );
 }
 
 /** Returns whether `text` is the sign, code or abbreviation of any currency. */

@@ -6,6 +6,7 @@ const MAX_NUMBER_LENGTH = 40;
 const GROUP_SIZE = 3;
 const ARABIC_DECIMAL_MARK = '٫';
 
+const NON_ASCII_CHARACTER = /[^ -~]/;
 const INVISIBLE_CHARACTERS = /\p{Cf}/gu;
 const GROUP_ONLY_MARKS = /[\s'’٬]+/g;
 const DECIMAL_MARKS = /[.,٫]/g;
@@ -15,6 +16,9 @@ const GROUPED_INTEGER = /^[1-9]\d{0,2}([ .,])(?:\d{2,3}\1)*\d{3}$/;
 
 /** Returns `text` trimmed, with ASCII digits and punctuation and without direction marks. */
 export function normalizeNumberText(text) {
+  if (!NON_ASCII_CHARACTER.test(text)) {
+    return text.trim();
+  }
   return normalizeDigits(text.replace(INVISIBLE_CHARACTERS, ''))
     .replaceAll('．', '.')
     .replaceAll('，', ',')

@@ -5,6 +5,7 @@ import { LIMITS } from '../limits.js';
 import { getDecimalSeparator } from './numberFormats.js';
 import { normalizeNumberText, parseDecimal } from './parseDecimal.js';
 
+const SMALL_INTEGER = /^\d{1,4}$/;
 const SLASH_FRACTION = /^(?:\d{1,4} )?\d{1,3} ?[/⁄] ?\d{1,3}$/;
 const VULGAR_FRACTION = /^\d{0,4} ?[¼-¾⅐-⅞]$/;
 
@@ -17,6 +18,9 @@ function roundQuantity(value) {
  * caller checks the range.
  */
 export function parseQuantity(text, { locale } = {}) {
+  if (SMALL_INTEGER.test(text)) {
+    return Number(text);
+  }
   const quantityText = normalizeNumberText(text).replace(/\s+/g, ' ');
   if (SLASH_FRACTION.test(quantityText) || VULGAR_FRACTION.test(quantityText)) {
     const value = numericQuantity(quantityText, { round: false });

@@ -86,7 +86,10 @@ export function isStep({ text, keys, marker }) {
 export function isSentence(text) {
   const keys = getHeadKeys(text);
   const isLong = keys.length >= MIN_SENTENCE_WORD_COUNT;
-  return keys.some((key) => PERSONAL_PRONOUNS.has(key) || (isLong && SENTENCE_WORDS.has(key)));
+  return keys.some((key, index) => {
+    const isThankYou = key === 'you' && keys[index - 1] === 'thank' && index < keys.length - 1;
+    return !isThankYou && (PERSONAL_PRONOUNS.has(key) || (isLong && SENTENCE_WORDS.has(key)));
+  });
 }
 
 /** Matches running text, such as the introduction of a recipe. */
@@ -118,7 +121,8 @@ export function isMethodHeading(line) {
 export function isMetadata(line) {
   const { text, keys } = line;
   const labelLength = matchPhrase(keys, METADATA_LABELS);
-  const hasValue = METADATA_LABELS.has(getLabel(line)) || /^(?:\d|about$)/.test(keys[labelLength]);
+  const isLabel = METADATA_LABELS.has(getLabel(line)) && (text.includes(':') || labelLength > 1);
+  const hasValue = isLabel || /^(?:\d|about$)/.test(keys[labelLength]);
   return (
     (labelLength > 0 && hasValue) ||
     PAGE_PHRASES.has(keys.join(' ')) ||
@@ -147,6 +151,14 @@ export function isHeading(line, nextLine) {
   );
 }
 
+function hasSeveralItems(lines) {
+  return (
+    lines.length > 1 ||
+    lines[0].text.includes(',') ||
+    lines[0].keys.length >= MIN_SENTENCE_WORD_COUNT
+  );
+}
+
 /** Returns whether the first of `lines` is the title of the others. */
 export function isTitle([line, ...otherLines]) {
   if (otherLines.length === 0 || line.marker) {
@@ -167,7 +179,9 @@ export function isTitle([line, ...otherLines]) {
     return otherLines.some((other) => other.startsBlock && isGroupName(other.keys));
   }
   const hasAmount = /\p{N}/u.test(text) && !keys.some((key) => TITLE_WORDS.has(key));
-  const isSetApart = otherLines[0].startsBlock && otherLines.some((other) => !other.startsBlock);
+  // When every line follows an empty one, the first is not set apart from the others.
+  const isDoubleSpaced = otherLines.length > 1 && otherLines.every((other) => other.startsBlock);
+  const isSetApart = otherLines[0].startsBlock && !isDoubleSpaced && hasSeveralItems(otherLines);
   const isRecipe = otherLines.filter(hasCookingMeasure).length >= MIN_COOKING_MEASURE_COUNT;
   return !hasAmount && ((isSetApart && !findCatalogEntry(text)) || (isRecipe && !isProduct(text)));
 }

@@ -3,6 +3,8 @@ import {
   DETERMINERS,
   LIST_MANAGEMENT_VERBS,
   LIST_NOUNS,
+  LIST_OPENING_VERBS,
+  LIST_POSITION_WORDS,
   LIST_PREPOSITIONS,
   TASK_LIST_WORDS,
 } from './words/requestWords.js';
@@ -13,7 +15,8 @@ const MAX_LIST_NAME_WORD_COUNT = 6;
 function isPreposition(keys, index) {
   const nextKey = keys[index + 1];
   const isInfinitive = keys[index] === 'to' && LIST_MANAGEMENT_VERBS.has(nextKey);
-  return LIST_PREPOSITIONS.has(keys[index]) && !isInfinitive;
+  const isAfterPosition = keys[index] === 'of' && LIST_POSITION_WORDS.has(keys[index - 1]);
+  return (LIST_PREPOSITIONS.has(keys[index]) && !isInfinitive) || isAfterPosition;
 }
 
 function findPrepositionIndex(keys, nounIndex) {
@@ -33,7 +36,8 @@ function isListNoun(keys, index) {
     return LIST_NOUNS.has(keys[index]);
   }
   const followsPreposition = [1, 2, 3].some((offset) => isPreposition(keys, index - offset));
-  return followsPreposition && !keys.slice(index + 1, index + 4).includes('list');
+  const followsVerb = [1, 2].some((offset) => LIST_OPENING_VERBS.has(keys[index - offset]));
+  return (followsPreposition || followsVerb) && !keys.slice(index + 1, index + 4).includes('list');
 }
 
 /**

@@ -1,6 +1,6 @@
 const MAX_PHRASE_WORD_COUNT = 6;
 const EDGE_PUNCTUATION = /^[^\p{L}\p{N}]{1,8}|[^\p{L}\p{N}\p{M}]{1,8}$/gu;
-const PLAIN_WORD = /^[a-z]*$/;
+const PLAIN_WORD = /^[a-z\d]*$/i;
 
 /** Returns the words of single-spaced `text`. */
 export function splitWords(text) {
@@ -10,12 +10,17 @@ export function splitWords(text) {
 /** Returns `word` as the word lists spell it: lower case, no apostrophes, no outer punctuation. */
 export function foldWord(word) {
   if (PLAIN_WORD.test(word)) {
-    return word;
+    return word.toLowerCase();
   }
   if (word === '&') {
     return 'and';
   }
   return word.toLowerCase().replace(/['’]/g, '').replace(EDGE_PUNCTUATION, '');
+}
+
+export function getFirstKey(text) {
+  const spaceIndex = text.indexOf(' ');
+  return foldWord(spaceIndex < 0 ? text : text.slice(0, spaceIndex));
 }
 
 /** Returns the folded words of `text`, without those that are only punctuation or emoji. */
@@ -29,10 +34,11 @@ export function splitKeys(text) {
 export function matchPhrase(keys, phrases, index = 0) {
   let matchLength = 0;
   let phrase = '';
-  for (const [offset, key] of keys.slice(index, index + MAX_PHRASE_WORD_COUNT).entries()) {
-    phrase = offset === 0 ? key : `${phrase} ${key}`;
+  const endIndex = Math.min(keys.length, index + MAX_PHRASE_WORD_COUNT);
+  for (let keyIndex = index; keyIndex < endIndex; keyIndex += 1) {
+    phrase = keyIndex === index ? keys[keyIndex] : `${phrase} ${keys[keyIndex]}`;
     if (phrases.has(phrase)) {
-      matchLength = offset + 1;
+      matchLength = keyIndex - index + 1;
     }
   }
   return matchLength;

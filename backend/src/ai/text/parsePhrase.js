@@ -6,12 +6,13 @@ import {
   LIMITS,
   normalizeWhitespace,
   parseAmount,
-  parseItemText,
+  splitAmount,
   splitPrice,
 } from '@tallybag/common';
 
 import { foldWord, hasName, matchPhrase, splitWords } from './matchWords.js';
 import { convertSpokenNumber, readMeasure } from './readMeasure.js';
+import { canStartSpokenNumber } from './readSpokenNumber.js';
 import { isModifier, splitName, trimPunctuation } from './splitName.js';
 import {
   APPROXIMATION_PHRASES,
@@ -25,6 +26,9 @@ const PLURAL_SUFFIX = /(?<=\p{L})\((e?s)\)/giu;
 
 /** Splits off the text in brackets. An unclosed bracket runs to the end. */
 function splitBrackets(text) {
+  if (!/[([（]/.test(text)) {
+    return { rest: text, notes: [] };
+  }
   const notes = [];
   let rest = '';
   let depth = 0;
@@ -74,7 +78,10 @@ export function splitIntroduction(text) {
 function convertTrailingSpokenAmount(name, options) {
   const words = splitWords(name);
   const firstIndex = Math.max(1, words.length - MAX_SPOKEN_AMOUNT_WORD_COUNT);
-  for (let index = firstIndex; index < words.length && !findCatalogEntry(name); index += 1) {
+  for (let index = firstIndex; index < words.length; index += 1) {
+    if (!canStartSpokenNumber(words[index]) || findCatalogEntry(name)) {
+      continue;
+    }
     const nameText = words.slice(0, index).join(' ');
     const amountText = convertSpokenNumber(words.slice(index).join(' '), options);
     const amount = parseAmount(amountText, options);
@@ -89,11 +96,8 @@ function convertTrailingSpokenAmount(name, options) {
 /** Returns `{ name, quantity, unit }` for "flour 500 g", or null when no amount follows the name. */
 function splitTrailingAmount(text, options) {
   const itemText = convertTrailingSpokenAmount(text, options);
-  const { name, quantity, unit, unitPriceMinor } = parseItemText(itemText, {
-    locale: options.locale,
-  });
-  const isTrailing = name !== itemText && itemText.startsWith(name) && unitPriceMinor === null;
-  return isTrailing ? { name, quantity, unit } : null;
+  const item = splitAmount(itemText, options);
+  return item && itemText.startsWith(item.name) ? item : null;
 }
 
 /** Reads the amount of an item that has none before its name: "flour 500 g", "eggs, 6, large". */
@@ -102,7 +106,10 @@ function readLateAmount({ name, notes }, options) {
   if (trailing) {
     return { ...trailing, notes };
   }
-  const noteParts = notes.flatMap((note) => note.split(', ')).map(trimPunctuation);
+  const noteParts = notes
+    .filter(Boolean)
+    .flatMap((note) => note.split(', '))
+    .map(trimPunctuation);
   const amounts = noteParts.map((part) => parseAmount(convertSpokenNumber(part, options), options));
   const index = amounts.findIndex((amount) => amount !== null);
   if (index < 0) {
@@ -157,10 +164,7 @@ function parseUnpricedPhrase(text, options) {
 }
 
 function joinNotes(notes) {
-  return notes
-    .map((note) => trimPunctuation(note ?? ''))
-    .filter((note) => note !== '')
-    .join(', ');
+  return notes.filter(Boolean).map(trimPunctuation).filter(Boolean).join(', ');
 }
 
 function convertDozens(item) {

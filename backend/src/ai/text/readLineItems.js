@@ -8,7 +8,12 @@ import { readRequest } from './readRequest.js';
 import { segmentPhrase } from './segmentPhrase.js';
 import { trimPunctuation } from './splitName.js';
 import { splitPhrases } from './splitPhrases.js';
-import { CHATTER_PHRASES, DETERMINERS, PLACEHOLDER_PHRASES } from './words/requestWords.js';
+import {
+  CHATTER_PHRASES,
+  DETERMINERS,
+  HESITATION_WORDS,
+  PLACEHOLDER_PHRASES,
+} from './words/requestWords.js';
 
 const LABELED_TEXT = /^([^:,(\d]{1,60}): (.+)$/;
 /** The space after a sentence. A word of three letters or fewer can be an abbreviation: "St. ". */
@@ -39,11 +44,12 @@ function splitSentences(text) {
 }
 
 function isChatter(text, line, options) {
-  if (CHATTER_PHRASES.has(splitKeys(text).join(' '))) {
+  const phrase = splitKeys(text).join(' ');
+  if (CHATTER_PHRASES.has(phrase) || HESITATION_WORDS.has(phrase)) {
     return true;
   }
-  const isItem = line.marker || findCatalogEntry(text) || readMeasure(text, options);
-  return !isItem && isSentence(text);
+  const canBeChatter = !line.marker && isSentence(text);
+  return canBeChatter && !findCatalogEntry(text) && !readMeasure(text, options);
 }
 
 function hasItemName({ name }) {

@@ -2,14 +2,15 @@ import {
   addQuantities,
   findCatalogEntry,
   formatQuantity,
-  parseItemText,
+  findUnit,
+  splitAmount,
   readCount,
   readQuantity,
   readUnit,
 } from '@tallybag/common';
 
-import { foldWord, hasName, splitWords } from './matchWords.js';
-import { readSpokenFraction, readSpokenNumber } from './readSpokenNumber.js';
+import { foldWord, getFirstKey, hasName, splitWords } from './matchWords.js';
+import { canStartSpokenNumber, readSpokenFraction, readSpokenNumber } from './readSpokenNumber.js';
 import {
   CONTAINER_UNITS,
   MEASURE_ADJECTIVES,
@@ -22,13 +23,15 @@ const LENGTH_UNIT = /^[ -]?(?:inch(?:es)?|in\b\.?|cm|mm|["”])(?:[ -](?:thick|l
 const MEASURE_JOINER = /^ ?(?:[/|+–-]|or |plus |and ) ?/i;
 const ADDITION_JOINER = /plus|\+|and/i;
 
+function isAdjective(key) {
+  return SIZE_WORDS.has(key) || MEASURE_ADJECTIVES.has(key);
+}
+
 /* Each reader takes text and returns the unread text after its match, or null. */
 
 function skipAdjective(text) {
   const [word = ''] = text.trimStart().split(' ', 1);
-  const key = foldWord(word);
-  const isAdjective = SIZE_WORDS.has(key) || MEASURE_ADJECTIVES.has(key);
-  return isAdjective ? text.trimStart().slice(word.length) : null;
+  return isAdjective(foldWord(word)) ? text.trimStart().slice(word.length) : null;
 }
 
 /** Skips "2cm" or "1-inch". */
@@ -101,7 +104,7 @@ function readUnitBeforeName(text, quantity) {
 /** Reads the "and a half" of "a kilo and a half". */
 function splitSpokenFraction(text) {
   const words = splitWords(text);
-  const fraction = readSpokenFraction(words.map(foldWord), 0);
+  const fraction = /^ and /i.test(text) && readSpokenFraction(words.map(foldWord), 0);
   return fraction
     ? { fraction: fraction.value, rest: ` ${words.slice(fraction.endIndex).join(' ')}` }
     : { fraction: 0, rest: text };
@@ -134,6 +137,9 @@ function readUnitMeasure(count, options) {
 
 /** Returns `text` with a leading number in words replaced by its digits. */
 export function convertSpokenNumber(text, options) {
+  if (!canStartSpokenNumber(text)) {
+    return text;
+  }
   const words = splitWords(text);
   const number = readSpokenNumber(words.map(foldWord));
   if (!number || findCatalogEntry(text)) {
@@ -152,8 +158,19 @@ function readPlainCount(text, count, options) {
     return { ...count, ...splitSecondMeasures(count.rest, options) };
   }
   // Quick add knows which leading numbers belong to the name, as in "2% milk".
-  const isPartOfName = parseItemText(text, { locale: options.locale }).name.startsWith(text[0]);
-  return isPartOfName ? null : { ...count, notes: [] };
+  const isAmount = splitAmount(text, options)?.name.startsWith(text[0]) === false;
+  return isAmount ? { ...count, notes: [] } : null;
+}
+
+/** Most text has no amount, which its first word shows at a fraction of the cost of reading it. */
+function canStartMeasure(text) {
+  const key = getFirstKey(text);
+  return (
+    /^x?\p{N}|^x?$/u.test(key) ||
+    isAdjective(key) ||
+    findUnit(key) !== null ||
+    canStartSpokenNumber(text)
+  );
 }
 
 /**
@@ -161,6 +178,9 @@ function readPlainCount(text, count, options) {
  * Returns `{ quantity, unit, notes, rest }`, or null when `text` does not start with an amount.
  */
 export function readMeasure(text, options) {
+  if (!canStartMeasure(text)) {
+    return null;
+  }
   const digitText = convertSpokenNumber(text, options);
   const startsWithLength = skipLength(digitText, options) !== null;
   const count = startsWithLength ? null : readCount(digitText, options);

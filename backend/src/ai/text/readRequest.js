@@ -4,6 +4,7 @@ import { findListReference } from './findListReference.js';
 import { foldWord, matchPhrase, matchPhraseBefore, splitWords } from './matchWords.js';
 import {
   ADDING_VERBS,
+  ADDITION_OPENERS,
   CLOSING_FILLERS,
   CONNECTOR_PHRASES,
   ITEM_OPENINGS,
@@ -79,8 +80,9 @@ function readItemsAfterList(sentence, { prepositionIndex, nounIndex }) {
   const startsItems =
     /[:,]$/.test(words[nounIndex]) ||
     findCatalogEntry(nextKey) !== null ||
-    (prepositionIndex >= 0 && !LIST_NAME_OPENERS.has(nextKey));
-  return startsItems ? readItemsInRange(sentence, nounIndex + 1) : '';
+    ((prepositionIndex >= 0 || keys[0] === 'add') && !LIST_NAME_OPENERS.has(nextKey));
+  const startIndex = nounIndex + (nextKey === 'to' ? 2 : 1);
+  return startsItems ? readItemsInRange(sentence, startIndex) : '';
 }
 
 function splitSentence(text) {
@@ -94,7 +96,7 @@ export function readTask(text) {
   const { index, isRequest } = skipOpeners(sentence.keys, 0, REMINDER_OPENERS);
   const prepositionIndex = findListReference(sentence.keys)?.prepositionIndex ?? -1;
   if (ADDING_VERBS.has(sentence.keys[index]) && prepositionIndex > index) {
-    return sentence.words.slice(index + 1, prepositionIndex).join(' ');
+    return joinRange(sentence, index + 1, prepositionIndex);
   }
   return isRequest ? sentence.words.slice(index).join(' ') : text;
 }
@@ -108,14 +110,24 @@ export function readRequest(text) {
   const { keys } = sentence;
   const { index, isRequest } = skipOpeners(keys, 0, ITEM_OPENERS);
   const reference = findListReference(keys);
+  if (index > 0 && findCatalogEntry(text)) {
+    return { text, isRequest: false, isTask: false };
+  }
   if (!reference) {
     return { text: joinRange(sentence, index, keys.length), isRequest, isTask: false };
   }
   if (NON_ADDING_VERBS.has(keys[index]) && !isRequest) {
-    return { text: '', isRequest: false, isTask: false };
+    const additionIndex = keys.findIndex((key, start) =>
+      matchPhrase(keys, ADDITION_OPENERS, start),
+    );
+    const addition = sentence.words.slice(additionIndex + 1).join(' ');
+    return additionIndex < 0
+      ? { text: '', isRequest: false, isTask: false }
+      : readRequest(addition);
   }
-  if (reference.isTaskList && readTask(text) !== text) {
-    return { text: readTask(text), isRequest: true, isTask: true };
+  const task = reference.isTaskList ? readTask(text) : text;
+  if (task !== text && task !== '') {
+    return { text: task, isRequest: true, isTask: true };
   }
   const readItems = reference.prepositionIndex > index ? readItemsBeforeList : readItemsAfterList;
   const itemText = readItems(sentence, reference);

@@ -1,8 +1,13 @@
-import { matchPhrase } from './matchWords.js';
+import { getFirstKey, matchPhrase } from './matchWords.js';
 import { CARDINAL_VALUES, PHRASE_VALUES, SCALE_VALUES } from './words/numberWords.js';
 
 const MAX_DECIMAL_DIGIT_COUNT = 3;
 const MAX_SCALE_COUNT = 2;
+const FIRST_WORDS = new Set([
+  'an',
+  ...CARDINAL_VALUES.keys(),
+  ...[...PHRASE_VALUES.keys()].map(getFirstKey),
+]);
 
 /* Each reader takes folded words and a start index, and returns `{ value, endIndex }` or null. */
 
@@ -65,13 +70,21 @@ export function readSpokenFraction(keys, index) {
   return digits.length > 0 ? { value: Number(`0.${digits.join('')}`), endIndex } : null;
 }
 
+/** Returns whether `readSpokenNumber` can find a number at the start of `text`. */
+export function canStartSpokenNumber(text) {
+  return FIRST_WORDS.has(getFirstKey(text)) || /^\d+ (?:and|point) /i.test(text);
+}
+
 /** Reads a number in English words that starts at `keys[index]`. */
 export function readSpokenNumber(keys, index = 0) {
+  const isDigits = /^\d{1,4}$/.test(keys[index] ?? '');
+  if (!isDigits && !FIRST_WORDS.has(keys[index])) {
+    return null;
+  }
   const phrase = readNumberPhrase(keys, index);
   if (phrase) {
     return phrase;
   }
-  const isDigits = /^\d{1,4}$/.test(keys[index] ?? '');
   const integer = isDigits
     ? { value: Number(keys[index]), endIndex: index + 1 }
     : readInteger(keys, index);

@@ -70,6 +70,9 @@ function readRow(cells, columns, options) {
     return [];
   }
   const item = options.listType === 'tasks' ? { name, unit: null } : parsePhrase(name, options);
+  if (!hasName(item.name)) {
+    return [];
+  }
   const notes = [item.note, ...cells.filter((cell, index) => isNoteColumn(columns, index))];
 
   const amount = parseAmount(getCell('quantity'), options);

@@ -1,9 +1,10 @@
 import { foldWord } from './matchWords.js';
 import { readTokens } from './readTokens.js';
-import { COMPOUND_HEAD_WORDS, DEPENDENT_HEAD_WORDS } from './words/ingredientWords.js';
+import { CLASS_WORDS, COMPOUND_HEAD_WORDS, DEPENDENT_HEAD_WORDS } from './words/ingredientWords.js';
 
 const LOOKAHEAD_TOKEN_COUNT = 5;
-const MIN_NAME_COUNT_WITH_UNKNOWN_WORDS = 3;
+const MIN_DICTATED_NAME_COUNT = 3;
+const MIN_STAPLE_POPULARITY = 0.7;
 /** Categories whose names also give a flavour: "mango chutney", "lamb stew". */
 const FLAVOR_CATEGORY_IDS = new Set(['produce', 'spices', 'meat', 'seafood', 'pantry', 'snacks']);
 const NOTE_START = / ?[,(]| [-–—] /;
@@ -22,11 +23,20 @@ function isFlavor(token) {
 
 /** Returns whether two adjacent tokens are one product that the catalog does not list. */
 function isCompound(first, second) {
-  const headWord = foldWord(second?.text ?? '');
-  return (
-    (isFlavor(first) && COMPOUND_HEAD_WORDS.has(headWord)) ||
-    (!isPlural(first) && DEPENDENT_HEAD_WORDS.has(headWord))
-  );
+  if (!second || isPlural(first)) {
+    return false;
+  }
+  const headWord = foldWord(second.text);
+  const isVariety =
+    CLASS_WORDS.has(headWord) &&
+    first.entry?.categoryId === second.entry?.categoryId &&
+    first.entry?.popularity < MIN_STAPLE_POPULARITY;
+  const isFlavored = isFlavor(first) && COMPOUND_HEAD_WORDS.has(headWord);
+  return isVariety || isFlavored || DEPENDENT_HEAD_WORDS.has(headWord);
+}
+
+function countTokens(tokens, type) {
+  return tokens.filter((token) => token.type === type).length;
 }
 
 /** Returns the first token from `index` on that is not an amount, a unit or a modifier. */
@@ -41,28 +51,34 @@ function startsWithAmountAndName(tokens, index) {
   return tokens[index].type === 'amount' && isAfterName && findNextNoun(tokens, index)?.entry;
 }
 
-/** Returns whether the tokens are several items with nothing between them. */
-function isDictation(tokens) {
-  const countTokens = (type) => tokens.filter((token) => token.type === type).length;
-  const hasSecondAmount = tokens.some((token, index) => startsWithAmountAndName(tokens, index));
-  // A typed amount starts one ingredient, and its name can be long: "3 strips dry lasagna noodles".
-  const isIngredient = /^\p{N}/u.test(tokens[0]?.text) && !hasSecondAmount;
-  if (isIngredient) {
-    const hasUnit =
-      countTokens('unit') > 0 && countTokens('name') < MIN_NAME_COUNT_WITH_UNKNOWN_WORDS;
-    const isAllKnown = countTokens('unknown') + countTokens('link') === 0;
-    return isAllKnown && !hasUnit && hasPluralBeforeName(tokens);
-  }
-  if (countTokens('name') >= MIN_NAME_COUNT_WITH_UNKNOWN_WORDS || hasSecondAmount) {
-    return (
-      countTokens('unknown') <= countTokens('name') && countTokens('link') < countTokens('name') / 2
-    );
-  }
-  return countTokens('unknown') === 0;
+/** Returns whether two adjacent names are two items. "Paper napkins" is likelier to be one. */
+function areSeparateNames(first, second) {
+  const isStaple = (token) => token.entry.popularity >= MIN_STAPLE_POPULARITY;
+  return isPlural(first) || (isStaple(first) && isStaple(second) && !isCompound(first, second));
 }
 
-function hasPluralBeforeName(tokens) {
-  return tokens.some((token, index) => token.entry && isPlural(token) && tokens[index + 1]?.entry);
+/** Returns whether the tokens are several items with nothing between them. */
+function isDictation(tokens) {
+  const nameCount = countTokens(tokens, 'name');
+  const unknownCount = countTokens(tokens, 'unknown');
+  const linkCount = countTokens(tokens, 'link');
+  if (tokens.some((token, index) => startsWithAmountAndName(tokens, index))) {
+    return unknownCount <= nameCount && linkCount < nameCount / 2;
+  }
+  const hasSeparateNames = tokens.some(
+    (token, index) =>
+      token.entry && tokens[index + 1]?.entry && areSeparateNames(token, tokens[index + 1]),
+  );
+  // A typed amount starts one ingredient, whose name can be long: "3 strips dry lasagna noodles".
+  if (/^\p{N}/u.test(tokens[0]?.text)) {
+    const hasEnoughNames =
+      countTokens(tokens, 'unit') === 0 || nameCount >= MIN_DICTATED_NAME_COUNT;
+    return hasSeparateNames && hasEnoughNames && unknownCount + linkCount === 0;
+  }
+  if (nameCount - countTokens(tokens, 'connector') >= MIN_DICTATED_NAME_COUNT) {
+    return unknownCount < nameCount && linkCount < nameCount / 2;
+  }
+  return hasSeparateNames && unknownCount === 0;
 }
 
 /** Returns whether the "and" or "&" at `index` separates two items. */
@@ -146,6 +162,9 @@ function splitTokens(tokens, { canBeDictated, isEnumeration }) {
  * a comma or in brackets stays with the last item.
  */
 export function segmentPhrase(text, { canBeDictated, isEnumeration }) {
+  if (!text.includes(' ')) {
+    return [text];
+  }
   const noteIndex = text.search(NOTE_START);
   if (noteIndex < 0) {
     return splitTokens(readTokens(text), { canBeDictated, isEnumeration });

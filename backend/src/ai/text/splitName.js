@@ -14,7 +14,7 @@ import {
 
 const MAX_CATALOG_WORD_COUNT = 5;
 const CONJUNCTIONS = new Set(['and', 'or', 'to', 'then']);
-const EMOJI_RUN = String.raw`[\p{Emoji_Presentation}\u2600-\u27bf\ufe0f\u200d ]{1,16}`;
+const EMOJI_RUN = String.raw`(?:[\p{Emoji_Presentation}\u2600-\u27bf ]|\ufe0f|\u200d){1,16}`;
 const OUTER_EMOJI = new RegExp(`^${EMOJI_RUN}|${EMOJI_RUN}$`, 'gu');
 const NOTE_SEPARATORS = new Set(['-', '–', '—', '--', '=']);
 
@@ -127,9 +127,11 @@ export function trimPunctuation(text) {
   return text.replace(/^[ ,;:*=–—-]{1,8}|[ ,;:.!?。*=–—-]{1,8}$/g, '');
 }
 
-/** Removes the emoji that decorate a name, unless they are all of it. */
-function trimEmoji(name) {
-  return /\p{L}/u.test(name) ? name.replace(OUTER_EMOJI, '') : name;
+/** Removes punctuation and the emoji that decorate a name, unless they are all of it. */
+function trimName(text) {
+  const name = trimPunctuation(text);
+  const isDecorated = /\p{So}/u.test(name) && /\p{L}/u.test(name);
+  return isDecorated ? trimPunctuation(name.replace(OUTER_EMOJI, '')) : name;
 }
 
 /**
@@ -138,6 +140,9 @@ function trimEmoji(name) {
  */
 export function splitName(text, unit) {
   const words = splitWords(text);
+  if (words.length === 1) {
+    return { name: trimName(text), notes: [] };
+  }
   const keys = words.map(foldWord);
   const isWholeProduct = !text.includes(',') && isCatalogName(words, 0);
   const noteIndex = isWholeProduct ? words.length : findNoteIndex(words, keys);
@@ -146,5 +151,5 @@ export function splitName(text, unit) {
     return { name: trimPunctuation(text), notes: [] };
   }
   const notes = [note, words.slice(noteIndex).join(' ')];
-  return { name: trimPunctuation(trimEmoji(trimPunctuation(name))), notes };
+  return { name: trimName(name), notes };
 }

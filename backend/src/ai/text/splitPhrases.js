@@ -36,15 +36,24 @@ function splitAtSeparators(text) {
   return segments.map((segment) => segment.trim()).filter((segment) => segment !== '');
 }
 
-/** Returns whether `segment` is only an amount or a price. "7 rolls" is an item. */
-function isAmountText(segment, options) {
-  const amountText = convertSpokenNumber(segment.replace(/ \([^()]*\)$/, ''), options);
+/** Returns whether `text` is only an amount or a price. "7 rolls" is an item. */
+function isAmountText(text, options) {
+  const amountText = convertSpokenNumber(text.replace(/ \([^()]*\)$/, ''), options);
   const amount = parseAmount(amountText, options);
   if (amount) {
     const unit = findUnit(amount.unit ?? '');
     return !unit || unit.isMeasure || !findCatalogEntry(unit.plural);
   }
-  return !hasName(segment) || splitPrice(`item ${segment}`, options)?.rest === 'item';
+  return !hasName(text) || splitPrice(`item ${text}`, options)?.rest === 'item';
+}
+
+function readSegment(text, options) {
+  const keys = splitKeys(text.split('(', 1)[0]);
+  const isKnown = !/^\p{N}/u.test(text) && findCatalogEntry(keys.join(' ')) !== null;
+  const isAmount = !isKnown && isAmountText(text, options);
+  const measure = isKnown ? null : readMeasure(text, options);
+  const isDescription = !isKnown && isModifierText(measure?.rest ?? text);
+  return { text, keys, isKnown, isAmount, isDescription, hasMeasure: measure !== null };
 }
 
 /** Returns whether the words tell what to do with an item, unlike the name "grated parmesan". */
@@ -60,37 +69,17 @@ function isInstruction(keys) {
   );
 }
 
-/** Returns whether `segment`, after a comma, describes the item before it. */
-function isNote(segment, options) {
-  const keys = splitKeys(segment.split('(', 1)[0]);
-  if (keys.length === 0 || isAmountText(segment, options)) {
-    return true;
-  }
-  if (findCatalogEntry(keys.join(' '))) {
+/** Returns whether a segment, after a comma, describes the item before it. */
+function isNote({ keys, isKnown, isAmount, isDescription, hasMeasure }) {
+  if (isKnown) {
     return false;
   }
   const isFruitPart = FRUIT_PART_WORDS.has(keys[0]) && (keys[1] === 'and' || keys.length === 1);
-  if (isFruitPart || COMMA_NOTE_OPENERS.has(keys[0]) || matchPhrase(keys, NOTE_OPENERS) > 0) {
+  const hasNoteOpener = COMMA_NOTE_OPENERS.has(keys[0]) || matchPhrase(keys, NOTE_OPENERS) > 0;
+  if (keys.length === 0 || isAmount || isDescription || isFruitPart || hasNoteOpener) {
     return true;
   }
-  const measure = readMeasure(segment, options);
-  if (measure) {
-    return isModifierText(measure.rest) || keys.some((key) => COMMA_NOTE_WORDS.has(key));
-  }
-  return isModifierText(segment) || isInstruction(keys);
-}
-
-/** Returns whether `segment` still lacks a name: "2 lb boneless" before ", skinless chicken". */
-function isIncomplete(segment, options) {
-  const nameText = readMeasure(segment, options)?.rest ?? segment;
-  return (
-    (isModifierText(nameText) && !findCatalogEntry(nameText)) || isAmountText(segment, options)
-  );
-}
-
-/** In a recipe, an ingredient with an amount has a line of its own. The rest of it is notes. */
-function isRecipeNote(segment, firstSegment, options) {
-  return readMeasure(firstSegment, options) !== null || findCatalogEntry(segment) === null;
+  return hasMeasure ? keys.some((key) => COMMA_NOTE_WORDS.has(key)) : isInstruction(keys);
 }
 
 /**
@@ -98,30 +87,33 @@ function isRecipeNote(segment, firstSegment, options) {
  * after a comma stays with its item.
  */
 export function splitPhrases(text, { isRecipe, ...options }) {
-  const segments = splitAtSeparators(text);
+  const texts = splitAtSeparators(text);
+  if (texts.length <= 1) {
+    return texts;
+  }
+  const segments = texts.map((segmentText) => readSegment(segmentText, options));
   const phrases = [];
   let isAwaitingName = false;
   let isInExamples = false;
   for (const [index, segment] of segments.entries()) {
-    const isAfterAmount = index > 0 && isAmountText(segments[index - 1], options);
-    const isUnit = isAfterAmount && findUnit(segment)?.isMeasure === true;
-    const startsExamples = matchPhrase(splitKeys(segment), EXAMPLE_OPENERS) > 0;
-    isInExamples = startsExamples || (isInExamples && !readMeasure(segment, options));
-    const continuesPhrase =
-      isAwaitingName ||
-      isUnit ||
-      isInExamples ||
-      (isRecipe && isRecipeNote(segment, segments[0], options)) ||
-      isNote(segment, options);
+    const isAfterAmount = segments[index - 1]?.isAmount === true;
+    const isUnit = isAfterAmount && findUnit(segment.text)?.isMeasure === true;
+    // In a recipe, an ingredient with an amount has its own line, and the rest of that is notes.
+    const isRecipeNote = isRecipe && (segments[0].hasMeasure || !segment.isKnown);
+    const startsExamples = matchPhrase(segment.keys, EXAMPLE_OPENERS) > 0;
+    isInExamples = startsExamples || (isInExamples && !segment.hasMeasure);
+    const isContinuation =
+      isAwaitingName || isUnit || isInExamples || isRecipeNote || isNote(segment);
 
-    if (index === 0 || !continuesPhrase) {
-      phrases.push(segment);
-      isAwaitingName = isIncomplete(segment, options);
+    if (index === 0 || !isContinuation) {
+      phrases.push(segment.text);
+      // "2 lb boneless" has no name until ", skinless chicken" follows.
+      isAwaitingName = segment.isDescription || segment.isAmount;
     } else {
       // Cells such as "flour,500,g" and "2,milk" join without their comma.
       const separator = isUnit || (isAwaitingName && isAfterAmount) ? ' ' : ', ';
-      phrases[phrases.length - 1] += separator + segment;
-      isAwaitingName &&= isUnit || isModifierText(segment);
+      phrases[phrases.length - 1] += separator + segment.text;
+      isAwaitingName &&= isUnit || segment.isDescription;
     }
   }
   return phrases;

@@ -121,3 +121,9 @@ export const DEPENDENT_HEAD_WORDS = createWordSet(`
   bag bags box boxes bottle bottles holder case cover cleaner spray brush rack set kit filter
   filters refill refills pan pot dish bowl bowls tray knife stand cable charger
 `);
+
+/** Nouns that follow the name of one of their own varieties: "pecorino cheese", "udon noodles". */
+export const CLASS_WORDS = createWordSet(`
+  apples beans beer bread cereal cheese lettuce mushroom mushrooms noodle noodles pasta pepper
+  peppers potatoes rice sausage tea tomatoes vinegar wine
+`);

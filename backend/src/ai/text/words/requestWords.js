@@ -9,7 +9,7 @@ export const OPENING_FILLERS = createPhraseSet(`
   hi honey, babe, hun, btw, oh yeah, lets see, let me see, kindly, go ahead and, on your way home,
   on the way home, on your way back, on the way back, when you get a chance, if you can,
   while youre there, while youre out, can you, could you, would you, will you, can u, could u,
-  can we, can i, could we, would you mind, lets, i think, i guess, i also, we also, i have to,
+  can we, can i, can i have, could i have, could we, would you mind, lets, i think, i guess, i also, we also, i have to,
   we have to, i should, we should, i must, i gotta, i want you to, i need you to, id like you to,
   i would like you to, i need to, we need to, need to, i want to, we want to, i would like to,
   id like to, make sure to, make sure you, make sure, make sure that, be sure to, help me
@@ -34,7 +34,10 @@ export const REQUEST_OPENERS = createPhraseSet(`
   we are running low on, im running low on, i am running low on, were running out of,
   we are running out of, we have no, theres no, there is no, no more,
   an item called, an item named, a new item called, the item, an entry for, a new entry for,
-  enter, throw in, stick in
+  enter, throw in, stick in, write, note, make a note, make a note of, make a note to, set a reminder,
+  add a note, add a reminder, to get, to buy, to add, save, new item, a new item,
+  going to need, were going to need, we are going to need, im going to need, gonna need,
+  were gonna need, im gonna need
 `);
 
 export const CLOSING_FILLERS = createPhraseSet(`
@@ -42,7 +45,11 @@ export const CLOSING_FILLERS = createPhraseSet(`
   tonight, tomorrow, later, again, i think, if you can, on your way home, on the way home,
   on your way back, on the way back, from the store, from the shop, from the supermarket,
   at the store, at the shop, while youre there, while youre out, thats it, thats all, and, etc,
-  is, are, is added, gets added, is gone, is finished, has run out, would be great, would be nice,
+  is, are, added, is added, gets added, be added, to be added,
+  needs to be added, need to be added, should be added, should go, should be, needs to go,
+  included, put, written,
+  on that, to that, on there, in there, on this, to this, down, at the top, at the bottom,
+  at the end, to the top, to the bottom, to the end, as an item, as a new item, is gone, is finished, has run out, would be great, would be nice,
   add it, add them, add that, put it, put them, put that, on it, to it, so, can you, could you, now
 `);
 
@@ -50,27 +57,30 @@ export const CLOSING_FILLERS = createPhraseSet(`
 export const ITEM_OPENINGS = createPhraseSet(`get well, pack of, order of, hi vis, just for men`);
 
 export const ADDING_VERBS = createWordSet(`add put include write`);
-export const LIST_NOUNS = createWordSet(`list lists checklist wishlist playlist`);
+export const LIST_NOUNS = createWordSet(`list lists checklist wishlist`);
 
 /** Nouns that name a list only after a preposition. */
 export const AMBIGUOUS_LIST_NOUNS = createWordSet(`
-  groceries cart basket order shopping todo todos to-do to-dos dos tasks reminders
+  groceries playlist cart basket order shopping todo todos to-do to-dos dos tasks reminders
 `);
 
 export const TASK_LIST_WORDS = createWordSet(`
   do dos to-do to-dos todo todos task tasks chore chores errand errands reminders
 `);
 
+export const LIST_OPENING_VERBS = createWordSet(`open reopen update edit`);
+
 export const LIST_MANAGEMENT_VERBS = createWordSet(`
   do dos make create start open update begin set build see have edit buy get pack
 `);
 
 /** After the noun, these words continue the name of the list: "my list of gifts". */
-export const LIST_NAME_OPENERS = createWordSet(
-  `of for called named titled to in on from at that i`,
-);
+export const LIST_NAME_OPENERS = createWordSet(`of for called named titled in on from at that i`);
 
-export const LIST_PREPOSITIONS = createWordSet(`to on onto in into`);
+export const LIST_PREPOSITIONS = createWordSet(`to on onto in into under`);
+
+/** In "at the top of my list", these words make "of" lead to the list. */
+export const LIST_POSITION_WORDS = createWordSet(`top bottom end start beginning`);
 export const DETERMINERS = createWordSet(`my the our a an this that your`);
 
 /** In "update my list with milk", these phrases lead from the list to its items. */
@@ -85,12 +95,15 @@ export const NON_ADDING_VERBS = createWordSet(`
   did how
 `);
 
+/** After a removal, these phrases start an addition. */
+export const ADDITION_OPENERS = createPhraseSet(`and add, and put, then add, but add`);
+
 /** What people say in place of an item. */
 export const PLACEHOLDER_PHRASES = createPhraseSet(`
   something, anything, stuff, it, this, that, these, those, them, item, items, thing, things,
   entry, one, new item, new items, new entry, this item, that item, these items, following,
   following items, something else, something new, one more item, one more thing, extra item, some things, new things,
-  another, more, list, new list, same, few things, everything
+  another, more, more item, more things, task, new task, list, new list, same, few things, everything
 `);
 
 export const PERSONAL_PRONOUNS = createWordSet(`i im ive ill you youre youll youve we weve theyre`);

@@ -1,0 +1,139 @@
+import { CATEGORY_IDS, formatListAsText, LIMITS, normalizeWhitespace } from '@tallybag/common';
+import fc from 'fast-check';
+
+import { parseText } from './parseText.js';
+
+const OPTIONS = { currency: 'USD', locale: 'en-US' };
+const PROPERTY_OPTIONS = { seed: 1, numRuns: 300 };
+
+const SAMPLES = [
+  '2 eggs, flour 500 g, milk',
+  'milk\n6 eggs\n1.5 kg potatoes',
+  '- 2 cans tuna\n- salt and pepper\n- bread x2',
+  'Item\tQty\nMilk\t2\nRice\t1 kg',
+  'Ingredients\n2 cups oats\n1 tbsp honey, warmed\nMethod\nStir the honey into the oats.',
+  'two litres of milk a dozen eggs and dog treats',
+  'please add rice to my list',
+];
+
+function parseFolded(text) {
+  return parseText(text, OPTIONS).map(({ name, quantity, unit }) => [
+    name.toLowerCase(),
+    quantity,
+    unit,
+  ]);
+}
+
+test.each([
+  ['CRLF line ends', (text) => `${text.replaceAll('\n', '\r\n')}\r\n`],
+  ['CR line ends', (text) => text.replaceAll('\n', '\r')],
+  ['empty lines', (text) => text.replaceAll('\n', '\n\n')],
+  ['a byte order mark', (text) => `\ufeff${text}`],
+  ['no-break spaces', (text) => text.replaceAll(' ', '\u00a0')],
+  ['doubled and zero-width spaces', (text) => text.replaceAll(' ', ' \u200b ')],
+  ['indentation', (text) => text.replace(/^/gm, '  ')],
+  ['upper case', (text) => text.toUpperCase()],
+  ['a title line', (text) => `Shopping list\n${text}`],
+  ['a title with a date', (text) => `Groceries for Saturday 16 January\n\n${text}`],
+  ['an unknown title', (text) => `Lake cabin with Bo\n\n${text}`],
+])('text with %s gives the same items', (description, transformText) => {
+  expect(SAMPLES.map(transformText).map(parseFolded)).toEqual(SAMPLES.map(parseFolded));
+});
+
+test('any text gives entries within the limits', () => {
+  const words =
+    `2 0 ½ 99999 1/2 kg g cups can of a and half dozen milk eggs chopped large add to my list
+    Ingredients Method Item Qty x $1 @ - ☐ ↳ · ( ) " : . | the`.split(/\s+/);
+  const unit = fc.oneof(
+    { weight: 6, arbitrary: fc.constantFrom(...words).map((word) => `${word} `) },
+    { weight: 2, arbitrary: fc.constantFrom('\n', '\t', ',', ';', '\0', '\ud83e') },
+    { weight: 1, arbitrary: fc.string({ unit: 'binary', maxLength: 2 }) },
+  );
+  const listTypes = fc.constantFrom('shopping', 'tasks');
+
+  fc.assert(
+    fc.property(fc.string({ unit, maxLength: 40, size: 'max' }), listTypes, (text, listType) => {
+      for (const entry of parseText(text, { ...OPTIONS, listType })) {
+        expect(entry.name.trim()).not.toBe('');
+        expect(entry.name.length).toBeLessThanOrEqual(LIMITS.itemNameLength);
+        expect(entry.quantity).toBeGreaterThanOrEqual(LIMITS.minQuantity);
+        expect(entry.quantity).toBeLessThanOrEqual(LIMITS.maxQuantity);
+        expect((entry.unit ?? '').length).toBeLessThanOrEqual(LIMITS.unitLength);
+        expect(CATEGORY_IDS).toContain(entry.categoryId);
+      }
+    }),
+    { ...PROPERTY_OPTIONS, numRuns: 1000 },
+  );
+});
+
+test('a shared list reads back as the same items', () => {
+  const awkwardTexts = fc.constantFrom(
+    ...[
+      '2% milk',
+      'salt and pepper',
+      'Large eggs, brown',
+      '7 Up',
+      '3 Musketeers',
+      'Tea · 2',
+      'Ingredients',
+    ],
+    ...[
+      'milk $1.20',
+      'Jam · $2.00 each',
+      '- dash',
+      '☐ box',
+      '**bold**',
+      'add rice to my list',
+      '牛奶',
+      '42',
+    ],
+  );
+  const textArbitrary = fc
+    .oneof(awkwardTexts, fc.string({ maxLength: 30 }))
+    .map(normalizeWhitespace)
+    .filter((text) => text !== '');
+  const priceArbitrary = fc.record({
+    unitPriceMinor: fc.integer({ min: 0, max: LIMITS.amountMinor }),
+    priceBasis: fc.constantFrom('unit', 'total'),
+  });
+  const itemArbitrary = fc
+    .tuple(
+      fc.record({
+        name: textArbitrary,
+        quantity: fc.oneof(
+          fc.constant(1),
+          fc.integer({ min: 10, max: 9_999_000 }).map((count) => count / 1000),
+        ),
+        unit: fc.constantFrom(null, null, 'kg', 'cup', 'loaf', '330 ml', 'Bund'),
+      }),
+      fc.option(fc.record({ note: textArbitrary })),
+      fc.option(priceArbitrary),
+    )
+    .map((parts) => Object.assign({}, ...parts));
+  const optionsArbitrary = fc.record({
+    currency: fc.constantFrom('USD', 'EUR', 'JPY', 'KWD', 'PLN'),
+    locale: fc.constantFrom('en-US', 'de-DE', 'fr-FR', 'pl-PL', 'ar-EG'),
+    listType: fc.constantFrom('shopping', 'tasks'),
+  });
+
+  fc.assert(
+    fc.property(
+      fc.array(itemArbitrary, { minLength: 1 }),
+      textArbitrary.filter((title) => !title.startsWith('☐')),
+      optionsArbitrary,
+      (items, title, options) => {
+        const text = formatListAsText({
+          list: { name: title, currency: options.currency },
+          items: items.map((item) => ({ ...item, categoryId: 'other' })),
+          getCategoryLabel: () => 'Notes',
+          locale: options.locale,
+        });
+
+        const entries = parseText(text, options).map(({ categoryId, ...fields }) => fields);
+
+        expect(entries).toEqual(items);
+      },
+    ),
+    PROPERTY_OPTIONS,
+  );
+});

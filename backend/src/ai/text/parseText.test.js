@@ -1,0 +1,251 @@
+import { parseText } from './parseText.js';
+
+const OPTIONS = { currency: 'USD', locale: 'en-US' };
+
+/** Returns each entry as "quantity unit name", without a quantity of 1. */
+function parseRows(text, options = OPTIONS) {
+  return parseText(text, options).map(({ name, quantity, unit }) =>
+    [quantity === 1 && !unit ? null : quantity, unit, name].filter(Boolean).join(' '),
+  );
+}
+
+describe('lists', () => {
+  test('a comma list gives rows with quantities and categories', () => {
+    expect(parseText('2 eggs, flour 500 g, milk', OPTIONS)).toEqual([
+      { name: 'eggs', quantity: 2, unit: null, categoryId: 'dairy' },
+      { name: 'flour', quantity: 500, unit: 'g', categoryId: 'pantry' },
+      { name: 'milk', quantity: 1, unit: null, categoryId: 'dairy' },
+    ]);
+  });
+
+  test('a decimal comma does not separate items', () => {
+    expect(parseRows('2,25 kg potatoes, 3 leeks')).toEqual(['2.25 kg potatoes', '3 leeks']);
+  });
+
+  test.each([
+    ['mac and cheese, salt and pepper', ['mac and cheese', 'salt', 'pepper']],
+    ["Ben & Jerry's, milk & eggs", ["Ben & Jerry's", 'milk', 'eggs']],
+    ['salt and vinegar chips and tea', ['salt and vinegar chips', 'tea']],
+  ])('"and" separates items but not the words of one name in %j', (text, expected) => {
+    expect(parseRows(text)).toEqual(expected);
+  });
+
+  test('a note after a comma stays with its item', () => {
+    expect(parseRows('2 onions, finely diced, zarvanka, milk')).toEqual([
+      '2 onions',
+      'zarvanka',
+      'milk',
+    ]);
+  });
+
+  test.each([
+    '- milk\n- 6 eggs',
+    '• milk\n• 6 eggs',
+    '1. milk\n2. 6 eggs',
+    '1) milk 2) eggs x6',
+    '- [ ] milk\n- [x] 6 eggs',
+    '☐ milk\n☑ 6 eggs',
+    '🥛 milk\n🥚 eggs (6)',
+    'milk; eggs, 6',
+    'milk\n- 6 eggs',
+    '**Dairy**\nmilk\n6 eggs',
+    'Dairy: milk, 6 eggs',
+  ])('reads the list %j', (text) => {
+    expect(parseRows(text)).toEqual(['milk', '6 eggs']);
+  });
+
+  test('aisle headings are not items', () => {
+    expect(parseRows('Produce\napples\npears\n\nSnacks\nchips')).toEqual([
+      'apples',
+      'pears',
+      'chips',
+    ]);
+  });
+
+  test.each([
+    ['молоко, 2 кг картошки', ['молоко', '2 kg картошки']],
+    ['牛奶、鸡蛋，面包', ['牛奶', '鸡蛋', '面包']],
+    ['٢ حليب، خبز', ['2 حليب', 'خبز']],
+  ])('keeps unknown names as written in %j', (text, expected) => {
+    expect(parseRows(text)).toEqual(expected);
+  });
+
+  test('one instruction does not end a list', () => {
+    expect(parseRows('milk\neggs\nbread\nwash the van\ntea')).toHaveLength(5);
+  });
+
+  test.each(['', ' \n\t', '---', '12, 13'])('%j has no items', (text) => {
+    expect(parseRows(text)).toEqual([]);
+  });
+});
+
+describe('messages', () => {
+  test('greetings and thanks are not items', () => {
+    const text =
+      'Hey! Can you grab milk and 2 loaves of bread on your way home? Thanks. Love you x';
+
+    expect(parseRows(text)).toEqual(['milk', '2 loaf bread']);
+  });
+
+  test('an exported chat gives only what was asked for', () => {
+    const text = [
+      "[10/01/27, 14:32] Ana: we're out of coffee",
+      '[10/01/27, 14:33] Bo: sure',
+      '10/01/27, 2:34 PM - Ana: and batteries',
+      '[10/01/27, 14:35] Ana: see you at 6',
+    ].join('\n');
+
+    expect(parseRows(text)).toEqual(['coffee', 'batteries']);
+  });
+});
+
+describe('tables', () => {
+  test.each([
+    'Item\tQty\tUnit\nMilk\t2\t\nFlour\t500\tg',
+    'Week 2\n\nUnit;Product;Amount\n;Milk;2\ngrams;Flour;500',
+    'Name,Quantity,Aisle\n"Milk",2,Dairy\nFlour,500 g,Baking\nTotal,502,',
+    '| Item | Qty |\n| --- | --- |\n| Milk | 2 |\n| Flour | 500 g |',
+    'Milk\t2\n500\tg\tFlour',
+    'Milk,2\nFlour,500,g',
+  ])('reads the cells of %j', (text) => {
+    expect(parseRows(text)).toEqual(['2 Milk', '500 g Flour']);
+  });
+
+  test('reads the price and note columns', () => {
+    const [entry] = parseText('Item\tQty\tPrice\tNotes\nMilk\t2\t$1.20\tBlue cap', OPTIONS);
+
+    expect(entry).toMatchObject({ unitPriceMinor: 120, priceBasis: 'unit', note: 'Blue cap' });
+  });
+
+  test('a cell that is not valid for its column moves to the note', () => {
+    const [entry] = parseText('Item\tQty\nMilk\tplenty', OPTIONS);
+
+    expect(entry).toMatchObject({ quantity: 1, note: 'plenty' });
+  });
+
+  test('a row of names holds one item in each cell', () => {
+    expect(parseRows('milk\teggs\tbread')).toEqual(['milk', 'eggs', 'bread']);
+  });
+});
+
+describe('recipes', () => {
+  const INTRODUCTION =
+    'Barley soup\n\nWe make this when it is cold outside.\nPrep time: 10 min\nServes 4\n';
+  const INGREDIENTS = [
+    '1 cup pearl barley',
+    '2 leeks, washed, dark parts removed',
+    'Salt and pepper',
+  ];
+  const STEPS = ['Fry the leeks until soft.', 'Add the barley and simmer for 40 minutes.'];
+  const addMarkers = (lines, marker) => lines.map((line) => `${marker} ${line}`);
+
+  test.each([
+    [
+      'headings',
+      [INTRODUCTION, 'Ingredients', ...INGREDIENTS, 'Method', ...STEPS, 'Notes', 'Bread'],
+    ],
+    ['markers', [INTRODUCTION, ...addMarkers(INGREDIENTS, '*'), '', ...addMarkers(STEPS, '1.')]],
+    ['no headings or markers', [INTRODUCTION, ...INGREDIENTS, ...STEPS]],
+    [
+      'parts',
+      ['## Ingredients', 'For the soup', INGREDIENTS[0], 'Topping:', ...INGREDIENTS.slice(1)],
+    ],
+    ['one ingredient line', [`Ingredients: ${INGREDIENTS.join(', ')}`, `Method: ${STEPS[0]}`]],
+  ])('a page with %s gives only its ingredients', (description, lines) => {
+    expect(parseRows(lines.join('\n'))).toEqual([
+      '1 cup pearl barley',
+      '2 leeks',
+      'Salt',
+      'pepper',
+    ]);
+  });
+
+  test('two recipes give the ingredients of both', () => {
+    const text = 'Ingredients\n2 leeks\nMethod\nFry them.\n\nScones\nIngredients\n1 egg';
+
+    expect(parseRows(text)).toEqual(['2 leeks', 'egg']);
+  });
+});
+
+describe('speech', () => {
+  test.each([
+    [
+      'two litres of milk a dozen eggs some basil and dog treats',
+      ['2 l milk', '12 eggs', 'basil', 'dog treats'],
+    ],
+    ['milk eggs peanut butter hot dog buns', ['milk', 'eggs', 'peanut butter', 'hot dog buns']],
+    ['2 litres of milk 6 eggs 500 grams of flour', ['2 l milk', '6 eggs', '500 g flour']],
+    ['um bananas and uh udon noodles bread thanks', ['bananas', 'udon noodles', 'bread']],
+    ['two zarvankas three quillos', ['2 zarvankas', '3 quillos']],
+  ])('segments the dictation %j', (text, expected) => {
+    expect(parseRows(text)).toEqual(expected);
+  });
+
+  test.each(['fence hinge', 'rhubarb chutney', 'zarvanka butter'])('%j is one item', (text) => {
+    expect(parseRows(text)).toEqual([text]);
+  });
+
+  test.each([
+    'could you add rice to the weekend list',
+    "we're running low on rice",
+    'make a camping list with rice',
+    'to my list add rice please',
+    'rice needs to be added to the list',
+    "i'm out of rice put it on the list",
+    'put rice at the bottom of my list',
+    'take tea off the list and add rice',
+  ])('finds the item in the request %j', (text) => {
+    expect(parseRows(text)).toEqual(['rice']);
+  });
+
+  test.each([
+    'create a list called camping',
+    'put a new item on the list',
+    'add a task to my to do list',
+    'remove rice from my list',
+    "what's on my list",
+  ])('the request %j names no item', (text) => {
+    expect(parseRows(text)).toEqual([]);
+  });
+
+  test('what is added to a to-do list stays whole', () => {
+    expect(parseRows('add book a table to my to do list')).toEqual(['book a table']);
+  });
+});
+
+describe('tasks', () => {
+  const TASK_OPTIONS = { ...OPTIONS, listType: 'tasks' };
+
+  test('each line is one task, with no amount', () => {
+    const text = 'To do\n- Call Ana, then Bo\n- 2 letters to post\nBuy milk and eggs';
+
+    expect(parseRows(text, TASK_OPTIONS)).toEqual([
+      'Call Ana, then Bo',
+      '2 letters to post',
+      'Buy milk and eggs',
+    ]);
+  });
+
+  test('a spoken reminder gives its task', () => {
+    expect(parseRows('remind me to water the plants', TASK_OPTIONS)).toEqual(['water the plants']);
+  });
+});
+
+describe('limits', () => {
+  test('the end of a long name moves to the note, and the row is marked', () => {
+    const [entry] = parseText(`${'a'.repeat(70)} ${'b'.repeat(20)}`, OPTIONS);
+
+    expect(entry).toMatchObject({
+      name: `${'a'.repeat(70)}…`,
+      note: 'b'.repeat(20),
+      confidence: 0.3,
+    });
+  });
+
+  test('text past the limit of a note continues in further entries', () => {
+    const entries = parseText('z'.repeat(2000), OPTIONS);
+
+    const text = entries.map(({ name, note = '' }) => name + note).join('');
+    expect(text.replaceAll('…', '')).toBe('z'.repeat(2000));
+  });
+});

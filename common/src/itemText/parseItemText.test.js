@@ -1,0 +1,146 @@
+import fc from 'fast-check';
+
+import { LIMITS } from '../limits.js';
+import { parseItemText } from './parseItemText.js';
+
+const OPTIONS = { currency: 'USD', locale: 'en-US' };
+
+test.each([
+  ['2 milk', 'milk', 2, null],
+  ['milk x2', 'milk', 2, null],
+  ['2x milk', 'milk', 2, null],
+  ['milk × 2', 'milk', 2, null],
+  ['eggs 12', 'eggs', 12, null],
+  ['eggs (12)', 'eggs', 12, null],
+  ['salmon 0.35 kg', 'salmon', 0.35, 'kg'],
+  ['0,35kg salmon', 'salmon', 0.35, 'kg'],
+  ['flour, 500g', 'flour', 500, 'g'],
+  ['3¼ cups oats', 'oats', 3.25, 'cup'],
+  ['1 1/2 lbs of Ground Beef', 'Ground Beef', 1.5, 'lb'],
+  ['4-6 plums', 'plums', 6, null],
+  ['4 x 330 ml lemonade', 'lemonade', 4, '330 ml'],
+  ['lemonade 4x330ml', 'lemonade', 4, '330 ml'],
+  ['2 cans tuna', 'tuna', 2, 'can'],
+  ['2 can openers', 'can openers', 2, null],
+  ['7 rolls', 'rolls', 7, null],
+  ['2 9V batteries', '9V batteries', 2, null],
+  ['3 2% milk', '2% milk', 3, null],
+  ['٢ حليب', 'حليب', 2, null],
+  ['\u00a02\u2003 milk ', 'milk', 2, null],
+])('reads the amount in %j', (text, name, quantity, unit) => {
+  expect(parseItemText(text, OPTIONS)).toMatchObject({ name, quantity, unit });
+});
+
+test.each([
+  '9V battery',
+  '2% milk',
+  '60 watt bulb',
+  '2 in 1 shampoo',
+  '2x4 lumber',
+  '80/20 ground beef',
+  '00 flour',
+  '7 Up',
+  'WD-40',
+  'diapers size 4',
+  'iPhone 15',
+  'beer 6 pack',
+  '2027 calendar',
+  '$20 gift card',
+  'milk 1.20',
+  '10000 screws',
+  '500 g',
+])('%j is all name', (text) => {
+  expect(parseItemText(text, OPTIONS)).toEqual({
+    name: text,
+    quantity: 1,
+    unit: null,
+    unitPriceMinor: null,
+    priceBasis: 'unit',
+  });
+});
+
+test.each([
+  '2 milk $1.20',
+  '2 milk @1.20',
+  '2 milk @ 1,20',
+  '2 milk@1.20',
+  'milk 2 $1.20',
+  'milk x2 1,20 €',
+  '2 milk USD 1.20',
+  '2 milk at $1.20 each',
+])('reads the marked price in %j', (text) => {
+  expect(parseItemText(text, OPTIONS)).toEqual({
+    name: 'milk',
+    quantity: 2,
+    unit: null,
+    unitPriceMinor: 120,
+    priceBasis: 'unit',
+  });
+});
+
+test.each([
+  ['Butter, 250 g $2.40', 240],
+  ['7 rolls, 2.00 for all', 200],
+  ['3 limes for $1', 100],
+])('the price in %j is for the whole amount', (text, unitPriceMinor) => {
+  expect(parseItemText(text, OPTIONS)).toMatchObject({ unitPriceMinor, priceBasis: 'total' });
+});
+
+test('a short word before a price is not part of its currency symbol', () => {
+  expect(parseItemText('green tea $2', OPTIONS).name).toBe('green tea');
+});
+
+test('a price per kg gives its unit to an item that has none', () => {
+  expect(parseItemText('apples $3/kg', OPTIONS)).toMatchObject({ unit: 'kg', unitPriceMinor: 300 });
+});
+
+test('a price per kg is not applied to an amount in grams', () => {
+  expect(parseItemText('350 g salmon $20/kg', OPTIONS)).toMatchObject({
+    name: 'salmon $20/kg',
+    unitPriceMinor: null,
+  });
+});
+
+test('the text of a task is kept whole', () => {
+  const item = parseItemText('2 letters to post $5', { ...OPTIONS, listType: 'tasks' });
+
+  expect(item).toMatchObject({ name: '2 letters to post $5', quantity: 1, unitPriceMinor: null });
+});
+
+test('any text gives a name, and a quantity and price within the limits', () => {
+  const fragments = [
+    '0',
+    '2',
+    '99999',
+    '½',
+    '/',
+    '.',
+    ',',
+    ' ',
+    ' ',
+    'x',
+    'kg',
+    '$',
+    '@',
+    '-',
+    'of',
+  ];
+  const unit = fc.oneof(
+    fc.constantFrom(...fragments, 'milk'),
+    fc.string({ unit: 'binary', maxLength: 1 }),
+  );
+
+  fc.assert(
+    fc.property(fc.string({ unit }), (text) => {
+      const { name, quantity, unitPriceMinor } = parseItemText(text, OPTIONS);
+      expect(name === '').toBe(text.trim() === '');
+      expect(quantity >= LIMITS.minQuantity && quantity <= LIMITS.maxQuantity).toBe(true);
+      expect(unitPriceMinor ?? 0).toBeLessThanOrEqual(LIMITS.amountMinor);
+    }),
+    { seed: 1, numRuns: 2000 },
+  );
+});
+
+test.each(['1', '1,', '1/', '(1', '@1', '1x'])('%j repeated 50,000 times stays a name', (text) => {
+  expect(parseItemText(text.repeat(50_000), OPTIONS).name).toBe(text.repeat(50_000));
+});

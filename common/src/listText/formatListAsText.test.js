@@ -1,0 +1,55 @@
+import { formatListAsText } from './formatListAsText.js';
+
+const LABELS = { produce: 'Produce', dairy: 'Dairy', seafood: 'Seafood' };
+
+function formatItems(items, list = {}) {
+  return formatListAsText({
+    list: { name: 'Weekly shop', currency: 'USD', categoryOrder: null, ...list },
+    items: items.map((item) => ({ quantity: 1, unit: null, categoryId: 'dairy', ...item })),
+    getCategoryLabel: (categoryId) => LABELS[categoryId] ?? 'Other',
+    locale: 'en-US',
+  });
+}
+
+test('lists the items under their categories, in aisle order, with open items first', () => {
+  const text = formatItems([
+    { name: 'Butter', checked: true },
+    { name: 'Milk' },
+    { name: 'Bananas', quantity: 6, categoryId: 'produce' },
+  ]);
+
+  expect(text).toBe('Weekly shop\n\nProduce\n☐ Bananas · 6\n\nDairy\n☐ Milk\n☑ Butter');
+});
+
+test('follows the category order of the list', () => {
+  const items = [{ name: 'Bananas', categoryId: 'produce' }, { name: 'Milk' }];
+
+  const text = formatItems(items, { categoryOrder: ['dairy', 'produce'] });
+
+  expect(text).toBe('Weekly shop\n\nDairy\n☐ Milk\n\nProduce\n☐ Bananas');
+});
+
+test('categories with the same label share one heading', () => {
+  const text = formatItems([
+    { name: 'Kite', categoryId: 'deleted-category' },
+    { name: 'Rope', categoryId: 'other' },
+  ]);
+
+  expect(text).toBe('Weekly shop\n\nOther\n☐ Rope\n☐ Kite');
+});
+
+test.each([
+  [{ name: 'Milk', quantity: 2, unitPriceMinor: 120 }, '☐ Milk · 2 · $1.20 each'],
+  [
+    { name: 'Brie', quantity: 0.35, unit: 'kg', unitPriceMinor: 2100 },
+    '☐ Brie · 0.35 kg · $21.00 per kg',
+  ],
+  [
+    { name: 'Butter', quantity: 250, unit: 'g', unitPriceMinor: 240, priceBasis: 'total' },
+    '☐ Butter · 250 g · $2.40 total',
+  ],
+  [{ name: 'Milk', note: 'Blue cap\nNot UHT' }, '☐ Milk\n    ↳ Blue cap\n    ↳ Not UHT'],
+  [{ name: '3 Musketeers' }, '☐ 3 Musketeers · 1'],
+])('writes %j', (item, expected) => {
+  expect(formatItems([item])).toBe(`Weekly shop\n\nDairy\n${expected}`);
+});

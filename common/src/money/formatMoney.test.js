@@ -1,0 +1,20 @@
+import { formatMoney, formatMoneyInput } from './formatMoney.js';
+
+test.each([
+  [4620, 'USD', 'en-US', '$46.20'],
+  [240_000, 'EUR', 'de-DE', '2.400,00\u00a0€'],
+  [384, 'JPY', 'en-US', '¥384'],
+  [750, 'KWD', 'en-US', 'KWD\u00a00.750'],
+  [-200, 'USD', 'en-US', '-$2.00'],
+  [-0, 'USD', 'en-US', '$0.00'],
+])('displays %d %s in %s as %s', (minor, currency, locale, expected) => {
+  expect(formatMoney(minor, { currency, locale })).toBe(expected);
+});
+
+test.each([
+  [240_000, 'USD', 'en-US', '2400.00'],
+  [379, 'EUR', 'de-DE', '3,79'],
+  [1500, 'JPY', 'ja-JP', '1500'],
+])('fills a field with %d %s in %s as %s', (minor, currency, locale, expected) => {
+  expect(formatMoneyInput(minor, { currency, locale })).toBe(expected);
+});
