@@ -3,6 +3,8 @@ import { MISSING_SPACE_PROBABILITY } from './calculateLogLikelihood.js';
 import { NUMBER_CONTEXT } from './languageModel.js';
 
 const BEAM_WIDTH = 24;
+// A path that scores this much less than the best one is dropped. Scores are natural logarithms.
+const BEAM_MARGIN = 9;
 // A symbol below this probability is not considered, so clear writing is never overruled.
 const MIN_SYMBOL_PROBABILITY = 0.0003;
 const LANGUAGE_MODEL_WEIGHT = 0.55;
@@ -18,6 +20,8 @@ const SPACE_EMISSION = { symbolIndex: SPACE_INDEX, isUpperCase: false };
 const EMPTY_HYPOTHESIS = {
   text: '',
   casedText: '',
+  // Excludes spaces.
+  symbolCount: 0,
   symbolIndex: BLANK_INDEX,
   word: '',
   previousWord: '',
@@ -65,76 +69,96 @@ function appendSymbol(hypothesis, { symbolIndex, isUpperCase }, languageModel) {
     : appendNonLetter(hypothesis, symbol, languageModel);
   extended.text += symbol;
   extended.casedText += isUpperCase ? symbol.toUpperCase() : symbol;
+  extended.symbolCount += symbol === ' ' ? 0 : 1;
   extended.symbolIndex = symbolIndex;
   return extended;
 }
 
 function listEmissions({ probabilities, upperCaseProbabilities }) {
-  return ALPHABET.map((_, symbolIndex) => ({
-    symbolIndex,
-    probability: probabilities[symbolIndex],
-    isUpperCase: upperCaseProbabilities[symbolIndex] > probabilities[symbolIndex] / 2,
-  })).filter(
-    ({ symbolIndex, probability }) =>
-      symbolIndex !== BLANK_INDEX && probability >= MIN_SYMBOL_PROBABILITY,
-  );
+  const emissions = [];
+  probabilities.forEach((probability, symbolIndex) => {
+    if (symbolIndex !== BLANK_INDEX && probability >= MIN_SYMBOL_PROBABILITY) {
+      const isUpperCase = upperCaseProbabilities[symbolIndex] > probability / 2;
+      emissions.push({ symbolIndex, probability, isUpperCase });
+    }
+  });
+  return emissions;
 }
 
-function calculatePriorScore({ prior, text }) {
-  const symbolCount = text.replaceAll(' ', '').length;
+function calculatePriorScore({ prior, symbolCount }) {
   return LANGUAGE_MODEL_WEIGHT * Math.log(prior) + SYMBOL_BONUS * symbolCount;
 }
 
-function selectBestPaths(paths) {
-  for (const path of paths) {
-    const logLikelihood = Math.log(path.blankProbability + path.symbolProbability);
-    path.score = logLikelihood + calculatePriorScore(path.hypothesis);
-  }
-  return paths.sort((first, second) => second.score - first.score).slice(0, BEAM_WIDTH);
+// A path is { hypothesis, blankProbability, symbolProbability }: the total probability of the
+// hypothesis's CTC alignments that end in a blank, and of those that end in its last symbol.
+function calculatePathScore({ hypothesis, blankProbability, symbolProbability }) {
+  return Math.log(blankProbability + symbolProbability) + calculatePriorScore(hypothesis);
 }
 
-/** Returns the best paths after `frame`. A path sums the CTC alignments of one hypothesis. */
-function advanceBeam(beam, frame, languageModel) {
-  const pathsByText = new Map();
-  function addPath(hypothesis, blankProbability, symbolProbability) {
-    const path = pathsByText.get(hypothesis.text) ?? {
-      hypothesis,
-      blankProbability: 0,
-      symbolProbability: 0,
-    };
-    path.blankProbability += blankProbability;
-    path.symbolProbability += symbolProbability;
-    pathsByText.set(hypothesis.text, path);
+/** Returns `path` after a frame that adds no symbol. */
+function continuePath({ hypothesis, blankProbability, symbolProbability }, { probabilities }) {
+  return {
+    hypothesis,
+    blankProbability: (blankProbability + symbolProbability) * probabilities[BLANK_INDEX],
+    symbolProbability: symbolProbability * probabilities[hypothesis.symbolIndex],
+  };
+}
+
+/** Returns the paths that add one of `emissions` to `path` and can still reach `minScore`. */
+function extendPath(path, emissions, { languageModel, minScore }) {
+  const { hypothesis, blankProbability, symbolProbability } = path;
+  // A prior never grows, so this bound saves most language model lookups.
+  const minProbability = Math.exp(minScore - calculatePriorScore(hypothesis) - SYMBOL_BONUS);
+  const paths = [];
+  function addPath(prefix, emission, probability) {
+    const extended = appendSymbol(prefix, emission, languageModel);
+    paths.push({ hypothesis: extended, blankProbability: 0, symbolProbability: probability });
   }
 
-  const { probabilities } = frame;
-  for (const { hypothesis, blankProbability, symbolProbability } of beam) {
-    addPath(
-      hypothesis,
-      (blankProbability + symbolProbability) * probabilities[BLANK_INDEX],
-      symbolProbability * probabilities[hypothesis.symbolIndex],
-    );
-  }
-
-  const emissions = listEmissions(frame);
-  for (const { hypothesis, blankProbability, symbolProbability } of beam) {
-    const spaced = hypothesis.word && appendSymbol(hypothesis, SPACE_EMISSION, languageModel);
-    for (const emission of emissions) {
-      // CTC collapses a repeated symbol unless a blank separates the two.
-      const isRepeat = emission.symbolIndex === hypothesis.symbolIndex;
-      const probability =
-        (blankProbability + (isRepeat ? 0 : symbolProbability)) * emission.probability;
-      addPath(appendSymbol(hypothesis, emission, languageModel), 0, probability);
-      if (spaced && LETTERS.includes(ALPHABET[emission.symbolIndex])) {
-        addPath(
-          appendSymbol(spaced, emission, languageModel),
-          0,
-          probability * MISSING_SPACE_PROBABILITY,
-        );
-      }
+  for (const emission of emissions) {
+    // CTC collapses a repeated symbol unless a blank separates the two.
+    const isRepeat = emission.symbolIndex === hypothesis.symbolIndex;
+    const probability =
+      (blankProbability + (isRepeat ? 0 : symbolProbability)) * emission.probability;
+    if (probability > minProbability) {
+      addPath(hypothesis, emission, probability);
+    }
+    const isInsideWord = hypothesis.word !== '' && LETTERS.includes(ALPHABET[emission.symbolIndex]);
+    if (isInsideWord && probability * MISSING_SPACE_PROBABILITY > minProbability) {
+      const spaced = appendSymbol(hypothesis, SPACE_EMISSION, languageModel);
+      addPath(spaced, emission, probability * MISSING_SPACE_PROBABILITY);
     }
   }
-  return selectBestPaths([...pathsByText.values()]);
+  return paths;
+}
+
+/** Merges the `paths` that have the same text, and returns the best ones first. */
+function selectBestPaths(paths) {
+  const pathsByText = new Map();
+  for (const path of paths) {
+    const samePath = pathsByText.get(path.hypothesis.text);
+    if (samePath) {
+      samePath.blankProbability += path.blankProbability;
+      samePath.symbolProbability += path.symbolProbability;
+    } else {
+      pathsByText.set(path.hypothesis.text, path);
+    }
+  }
+  return [...pathsByText.values()]
+    .map((path) => ({ path, score: calculatePathScore(path) }))
+    .sort((first, second) => second.score - first.score)
+    .slice(0, BEAM_WIDTH)
+    .map(({ path }) => path);
+}
+
+function advanceBeam(beam, frame, languageModel) {
+  const emissions = listEmissions(frame);
+  const bestFrameScore = Math.log(Math.max(...frame.probabilities));
+  const minScore = calculatePathScore(beam[0]) + bestFrameScore - BEAM_MARGIN;
+  return selectBestPaths([
+    ...beam.map((path) => continuePath(path, frame)),
+    ...beam.flatMap((path) => extendPath(path, emissions, { languageModel, minScore })),
+  ]);
 }
 
 /**

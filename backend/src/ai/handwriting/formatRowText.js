@@ -18,10 +18,12 @@ const ITEM_REWRITES = [
   [/ x (?=\d+$)/, ' x'],
   // "salt&pepper"
   [/(?<=[a-z]{2})&(?=[a-z]{2})/g, ' & '],
-  // A closing number with two decimals is a price.
+  // "baker s yeast"
+  [/(?<=[a-z]{2}) s(?= )/g, "'s"],
+  // A closing number with two decimals is a price. After an amount, it is the price of all of it.
+  [/^(\d.*?)(?: -)? (\d+[.,]\d\d)$/, '$1 @$2 total'],
   [/(?: -)? (\d+[.,]\d\d)$/, ' @$1'],
-  // A closing number that is large, or follows an amount, is a price or a code. It becomes a note.
-  [/ - (\d{3,})$/, ' ($1)'],
+  // Any other number after an amount and a name becomes a note.
   [/^(\d.*) - (\d+)$/, '$1 ($2)'],
 ];
 

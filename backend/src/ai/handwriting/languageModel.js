@@ -83,6 +83,17 @@ function loadSources() {
   };
 }
 
+function cacheProbabilities(getProbability) {
+  const probabilitiesByKey = new Map();
+  return (text, previousWord) => {
+    const key = `${previousWord} ${text}`;
+    if (!probabilitiesByKey.has(key)) {
+      probabilitiesByKey.set(key, getProbability(text, previousWord));
+    }
+    return probabilitiesByKey.get(key);
+  };
+}
+
 export function isKnownWord(word) {
   sources ??= loadSources();
   const lexicons = [sources.catalog, sources.grammar, sources.headings, sources.english];
@@ -110,9 +121,11 @@ export function createLanguageModel(rowKind) {
   }
 
   return {
-    getWordProbability: (word, previousWord) =>
+    getWordProbability: cacheProbabilities((word, previousWord) =>
       mixSources(previousWord, (source) => source.getWordProbability(word)),
-    getPrefixProbability: (prefix, previousWord) =>
+    ),
+    getPrefixProbability: cacheProbabilities((prefix, previousWord) =>
       mixSources(previousWord, (source) => source.getPrefixProbability(prefix)),
+    ),
   };
 }

@@ -13,14 +13,16 @@ import { findWords } from './vocabulary.js';
 
 // Below this, a segment is a drawing, a crossed-out word or writing in another script.
 const MIN_LEGIBILITY = 0.15;
-const MIN_NAME_LENGTH = 3;
+const MIN_WORD_LENGTH = 3;
+// Stray marks are often read as one or two letters, so "OJ" and "TP" must be clearly written.
+const MIN_ABBREVIATION_LENGTH = 2;
+const MIN_ABBREVIATION_LEGIBILITY = 0.7;
 const UNKNOWN_WORD_CONFIDENCE_FACTOR = 0.7;
 
-function hasName({ name }) {
-  return (
-    findWords(name).some((word) => word.length >= MIN_NAME_LENGTH) ||
-    findCatalogEntry(name) !== null
-  );
+function hasName({ name }, { legibility }) {
+  const minLength =
+    legibility >= MIN_ABBREVIATION_LEGIBILITY ? MIN_ABBREVIATION_LENGTH : MIN_WORD_LENGTH;
+  return findWords(name).some((word) => word.length >= minLength);
 }
 
 /** Restores the accents and capitals of a catalog name, which the decoder folds. */
@@ -38,7 +40,7 @@ function parseRow(row, options) {
   const text = options.listType === 'tasks' ? formatTaskText(row.text) : formatItemText(row.text);
   // The bullet tells parseText that the line is neither a title nor dictation.
   return parseText(`${BULLET} ${text}`, options)
-    .filter(hasName)
+    .filter((entry) => hasName(entry, row))
     .map((entry) => ({
       ...entry,
       name: formatName(entry.name),

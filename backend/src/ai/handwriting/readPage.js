@@ -9,9 +9,8 @@ import { findWords } from './vocabulary.js';
 const SAMPLE_SEGMENT_COUNT = 3;
 // Shorter words are found by chance in rotated text.
 const MIN_SAMPLE_WORD_LENGTH = 3;
-const UPRIGHT_SCORE = 0.55;
-// Most photos are upright, so a rotation must read clearly better.
-const ROTATION_SCORE_FACTOR = 0.8;
+// Rotated text scores about 0.2, and upright handwriting 0.5 or more.
+const UPRIGHT_SCORE = 0.45;
 // Bounds the time spent on a dense page, which gets fewer views of each segment.
 const VIEWS_PER_PAGE = 80;
 
@@ -59,8 +58,7 @@ async function findUprightPage(image, options) {
       const rotatedImage = await rotateImage(image, degrees);
       page = { image: rotatedImage, segments: await detectSegments(rotatedImage, options.signal) };
     }
-    const factor = degrees === 0 ? 1 : ROTATION_SCORE_FACTOR;
-    const score = isSideways(page.segments) ? 0 : factor * (await scoreOrientation(page, options));
+    const score = isSideways(page.segments) ? 0 : await scoreOrientation(page, options);
     if (score > best.score) {
       best = { page, score };
     }

@@ -6,9 +6,9 @@ import { recognizeText } from './recognizeText.js';
 
 // The recognizer makes different errors on different crops of the same handwriting.
 const VIEWS = [
-  { heightScale: 0.85, stretch: 1, hasFullContrast: true },
-  { heightScale: 1, stretch: 1.4, hasFullContrast: true },
-  { heightScale: 0.72, stretch: 1.15, hasFullContrast: false },
+  { heightScale: 0.85, padding: 0, stretch: 1, hasFullContrast: true },
+  { heightScale: 1, padding: 0.4, stretch: 1.4, hasFullContrast: true },
+  { heightScale: 0.72, padding: 0.4, stretch: 1.15, hasFullContrast: false },
 ];
 const SUFFICIENT_LEGIBILITY = 0.85;
 
@@ -33,13 +33,15 @@ function selectReading(candidates, framesByView) {
  */
 export async function readSegment(image, box, { languageModel, maxViewCount, signal }) {
   const framesByView = [];
-  const candidates = [];
+  const candidatesByText = new Map();
   let reading;
   for (const view of VIEWS.slice(0, maxViewCount)) {
     const frames = await recognizeText(image, box, { view, signal });
     framesByView.push(frames);
-    candidates.push(...decodeFrames(frames, languageModel));
-    reading = selectReading(candidates, framesByView);
+    for (const candidate of decodeFrames(frames, languageModel)) {
+      candidatesByText.set(candidate.text, candidate);
+    }
+    reading = selectReading([...candidatesByText.values()], framesByView);
     if (reading.legibility >= SUFFICIENT_LEGIBILITY) {
       break;
     }

@@ -42,10 +42,15 @@ function createFrame(classProbabilities) {
 /**
  * Returns the CTC frames of the text in `box`, from left to right. A frame holds `probabilities`
  * by index in ALPHABET and their upper-case share. They sum to less than 1 for other scripts.
- * `view` is { heightScale, stretch, hasFullContrast }: how the box is shown to the recognizer.
+ * `view` sets how the recognizer sees the box: `heightScale`, horizontal `padding` in box heights,
+ * horizontal `stretch` and `hasFullContrast`.
  */
 export async function recognizeText(image, box, { view, signal }) {
-  const crop = cropImage(image, { ...box, height: box.height * view.heightScale });
+  const crop = cropImage(image, {
+    ...box,
+    width: box.width + box.height * view.padding,
+    height: box.height * view.heightScale,
+  });
   const scaledWidth = Math.round((crop.width / crop.height) * INPUT_HEIGHT_PIXELS * view.stretch);
   const width = clamp(scaledWidth, MIN_INPUT_WIDTH_PIXELS, MAX_INPUT_WIDTH_PIXELS);
   const scaledCrop = await resizeImage(crop, { width, height: INPUT_HEIGHT_PIXELS });

@@ -1,28 +1,60 @@
 import { BULLET } from './alphabet.js';
 
-const LEADING_MARKS = new RegExp(`^(?:[${BULLET}.,:/)&+='!?#@ -]|\\( ?[x/]? ?\\))+`);
+const LEADING_MARKS = new RegExp(`^[${BULLET}.,:/)&+='!?#@ -]+`);
+const CHECKBOX = /^\( ?[x/]? ?\) ?/i;
+const UNCLOSED_BRACKET = /^\((?!.*\))/;
 // A checkbox or a round bullet is often read as one of these characters.
 const MARKER_LOOKALIKE = /^[o0dqv] (?=\S)/i;
-const LEADING_NUMBER = /^\(?(\d{1,2})(?:[.):] ?|(?!\d) ?)/;
-const MIN_CONSECUTIVE_PAIR_COUNT = 2;
+
+const LEADING_NUMBER = /^\(?(\d{1,2})(?!\d)([.):])? ?/;
+const PUNCTUATED_NUMBER = /^\d{1,2}[.)](?!\d)/;
+const MAX_SEQUENCE_STEP = 2;
+const MIN_PUNCTUATED_SEQUENCE_LENGTH = 3;
+const MIN_BARE_SEQUENCE_LENGTH = 4;
+const MIN_BARE_SEQUENCE_SHARE = 0.75;
 
 function removeBullet(text) {
-  return text.replace(LEADING_MARKS, '').replace(MARKER_LOOKALIKE, '').replaceAll(BULLET, ' ');
+  return text
+    .replace(LEADING_MARKS, '')
+    .replace(CHECKBOX, '')
+    .replace(UNCLOSED_BRACKET, '')
+    .replace(MARKER_LOOKALIKE, '')
+    .replaceAll(BULLET, ' ');
 }
 
-/** The period after a row's number is easily lost, so only the sequence tells it from a quantity. */
-function isNumbered(texts) {
-  const numbers = texts.map((text) => Number(LEADING_NUMBER.exec(text)?.[1]));
-  const pairCount = numbers.filter((number, index) => number === numbers[index - 1] + 1).length;
-  const numberCount = numbers.filter((number) => !Number.isNaN(number)).length;
-  return pairCount >= MIN_CONSECUTIVE_PAIR_COUNT && pairCount >= numberCount / 2;
+/** Returns the `matches` whose numbers count up from 1, allowing for single unread numbers. */
+function findSequence(matches) {
+  const sequence = [];
+  for (const match of matches) {
+    const step = match.number - (sequence.at(-1)?.number ?? 0);
+    if (step > 0 && step <= MAX_SEQUENCE_STEP) {
+      sequence.push(match);
+    }
+  }
+  return sequence;
+}
+
+/** The period after a row's number is easily lost, so the sequence tells it from a quantity. */
+function findNumberedIndexes(texts) {
+  const matches = texts.flatMap((text, index) => {
+    const [, digits, punctuation] = LEADING_NUMBER.exec(text) ?? [];
+    return digits ? [{ index, number: Number(digits), punctuation }] : [];
+  });
+  const sequence = findSequence(matches);
+  const isPunctuated =
+    sequence.filter(({ punctuation }) => punctuation).length > sequence.length / 2;
+  const minLength = isPunctuated
+    ? MIN_PUNCTUATED_SEQUENCE_LENGTH
+    : Math.max(MIN_BARE_SEQUENCE_LENGTH, matches.length * MIN_BARE_SEQUENCE_SHARE);
+  return sequence.length >= minLength ? sequence.map(({ index }) => index) : [];
 }
 
 /** Returns the `texts` of a page's rows without bullets, checkboxes and row numbers. */
 export function removeMarkers(texts) {
   const unmarkedTexts = texts.map(removeBullet);
-  if (!isNumbered(unmarkedTexts)) {
-    return unmarkedTexts;
-  }
-  return unmarkedTexts.map((text) => removeBullet(text.replace(LEADING_NUMBER, '')));
+  const numberedIndexes = findNumberedIndexes(unmarkedTexts);
+  return unmarkedTexts.map((text, index) => {
+    const numberPattern = numberedIndexes.includes(index) ? LEADING_NUMBER : PUNCTUATED_NUMBER;
+    return removeBullet(text.replace(numberPattern, ''));
+  });
 }

@@ -1,0 +1,35 @@
+import { arrangeRows } from './arrangeRows.js';
+
+function createSegment(text, left, y) {
+  return { text, left, right: left + text.length * 20, leftY: y, rightY: y, height: 40 };
+}
+
+function getRowTexts(segments) {
+  return arrangeRows(segments).map(({ text }) => text);
+}
+
+test('joins an amount that is written apart to the nearest name in its row', () => {
+  const segments = [
+    createSegment('flour', 0, 0),
+    createSegment('500 g', 200, 0),
+    createSegment('tea', 700, 0),
+  ];
+
+  expect(getRowTexts(segments)).toEqual(['flour 500 g', 'tea']);
+});
+
+test('does not take a counted item for an amount', () => {
+  const segments = [createSegment('flour', 0, 0), createSegment('6 rolls', 400, 0)];
+
+  expect(getRowTexts(segments)).toEqual(['flour', '6 rolls']);
+});
+
+test('keeps a centered title above the column', () => {
+  const segments = [
+    createSegment('milk', 0, 60),
+    createSegment('tea', 0, 120),
+    createSegment('title', 300, 0),
+  ];
+
+  expect(getRowTexts(segments)).toEqual(['title', 'milk', 'tea']);
+});
