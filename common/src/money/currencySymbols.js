@@ -1,4 +1,5 @@
 import { isCurrencyCode } from './currencies.js';
+import { memoizeByLocale } from './memoizeByLocale.js';
 import { getCurrencyFormat } from './numberFormats.js';
 
 /** A currency sign with an optional country prefix or suffix: "$", "R$", "US$", "$US". */
@@ -10,21 +11,14 @@ const CURRENCY_WORDS = new Set(
   руб грн лв 円 元 원`.split(/\s+/),
 );
 
-const ownSymbolsByKey = new Map();
-
 function foldSymbol(text) {
   return text.replace(IGNORED_CHARACTERS, '').toLowerCase();
 }
 
 /** Returns the folded code and localized symbol of `currency`, such as "pln" and "zł". */
-function getOwnSymbols({ currency, locale } = {}) {
-  const key = `${locale} ${currency}`;
-  if (!ownSymbolsByKey.has(key)) {
-    const texts = currency ? [currency, getCurrencyFormat({ currency, locale }).format(0)] : [];
-    ownSymbolsByKey.set(key, texts.map(foldSymbol));
-  }
-  return ownSymbolsByKey.get(key);
-}
+const getOwnSymbols = memoizeByLocale(({ currency, locale }) =>
+  currency ? [currency, getCurrencyFormat({ currency, locale }).format(0)].map(foldSymbol) : [],
+);
 
 /** Returns whether `text` is a currency sign, or the code or localized symbol of `currency`. */
 export function isOwnCurrencySymbol(text, options) {

@@ -166,7 +166,8 @@ export function isTitle([line, ...otherLines]) {
   }
   const { keys, text } = line;
   const wordKeys = keys.filter((key) => !/^\d/.test(key));
-  if (wordKeys.length > 0 && wordKeys.every((key) => TITLE_WORDS.has(key))) {
+  const isListName = keys.at(-1) === 'list' && !readRequest(text).isRequest;
+  if (isListName || (wordKeys.length > 0 && wordKeys.every((key) => TITLE_WORDS.has(key)))) {
     return true;
   }
   if (startsWithNumber(line) || /,|: \S/.test(text) || readRequest(text).isRequest) {

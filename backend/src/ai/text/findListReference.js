@@ -1,4 +1,6 @@
+import { TITLE_WORDS } from './words/headingWords.js';
 import {
+  ADDING_VERBS,
   AMBIGUOUS_LIST_NOUNS,
   DETERMINERS,
   LIST_MANAGEMENT_VERBS,
@@ -6,10 +8,19 @@ import {
   LIST_OPENING_VERBS,
   LIST_POSITION_WORDS,
   LIST_PREPOSITIONS,
+  NON_ADDING_VERBS,
   TASK_LIST_WORDS,
 } from './words/requestWords.js';
 
 const MAX_LIST_NAME_WORD_COUNT = 6;
+const MAX_ITEM_NAME_WORD_COUNT = 3;
+const REQUEST_WORD_SETS = [
+  ADDING_VERBS,
+  DETERMINERS,
+  LIST_MANAGEMENT_VERBS,
+  LIST_PREPOSITIONS,
+  NON_ADDING_VERBS,
+];
 
 /** The "to" of "to do" and of "want to make" is not a preposition. */
 function isPreposition(keys, index) {
@@ -30,10 +41,17 @@ function findPrepositionIndex(keys, nounIndex) {
   return indexes.findLast((index) => DETERMINERS.has(keys[index + 1])) ?? indexes.at(-1) ?? -1;
 }
 
+/** "Guest list" and "price list holder" are items: no other word in them belongs to a request. */
+function isItemName(keys, nounIndex) {
+  const isRequestWord = (key) => REQUEST_WORD_SETS.some((wordSet) => wordSet.has(key));
+  const isQualified = nounIndex > 0 && !TITLE_WORDS.has(keys[nounIndex - 1]);
+  return isQualified && keys.length <= MAX_ITEM_NAME_WORD_COUNT && !keys.some(isRequestWord);
+}
+
 /** "To my basket" names a list, and "laundry basket" names an item. */
 function isListNoun(keys, index) {
   if (!AMBIGUOUS_LIST_NOUNS.has(keys[index])) {
-    return LIST_NOUNS.has(keys[index]);
+    return LIST_NOUNS.has(keys[index]) && !isItemName(keys, index);
   }
   const followsPreposition = [1, 2, 3].some((offset) => isPreposition(keys, index - offset));
   const followsVerb = [1, 2].some((offset) => LIST_OPENING_VERBS.has(keys[index - offset]));

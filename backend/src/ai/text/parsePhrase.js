@@ -4,75 +4,24 @@ import {
   findUnit,
   formatAmount,
   LIMITS,
-  normalizeWhitespace,
   parseAmount,
   splitAmount,
   splitPrice,
 } from '@tallybag/common';
 
-import { foldWord, hasName, matchPhrase, splitWords } from './matchWords.js';
+import { foldWord, hasName, splitWords } from './matchWords.js';
 import { convertSpokenNumber, readMeasure } from './readMeasure.js';
 import { canStartSpokenNumber } from './readSpokenNumber.js';
+import { splitBrackets } from './splitBrackets.js';
+import { splitIntroduction } from './splitIntroduction.js';
 import { isModifier, splitName, trimPunctuation } from './splitName.js';
-import {
-  APPROXIMATION_PHRASES,
-  FRUIT_PART_WORDS,
-  TRAILING_UNITS,
-} from './words/ingredientWords.js';
+import { TRAILING_UNITS } from './words/ingredientWords.js';
 
 const ITEMS_PER_DOZEN = 12;
 const MAX_SPOKEN_AMOUNT_WORD_COUNT = 5;
-const PLURAL_SUFFIX = /(?<=\p{L})\((e?s)\)/giu;
-
-/** Splits off the text in brackets. An unclosed bracket runs to the end. */
-function splitBrackets(text) {
-  if (!/[([（]/.test(text)) {
-    return { rest: text, notes: [] };
-  }
-  const notes = [];
-  let rest = '';
-  let depth = 0;
-  for (const part of text.replace(PLURAL_SUFFIX, '$1').split(/([()[\]（）])/)) {
-    const isOpening = /^[([（]$/.test(part);
-    const isClosing = /^[)\]）]$/.test(part) && depth > 0;
-    depth -= isClosing ? 1 : 0;
-    if (depth > 0) {
-      notes[notes.length - 1] += part;
-    } else if (isOpening) {
-      notes.push('');
-      rest += ' ';
-    } else if (!isClosing) {
-      rest += part;
-    }
-    depth += isOpening ? 1 : 0;
-  }
-  return { rest: normalizeWhitespace(rest).replaceAll(' ,', ','), notes };
-}
-
-/** Returns the number of words in an opening such as "grated zest and juice of", or 0. */
-function matchFruitPart(keys) {
-  const ofIndex = keys.findIndex((key) => key === 'of' || key === 'from');
-  const partKeys = keys.slice(0, Math.max(ofIndex, 0)).filter((key) => !isModifier(key));
-  const isPartWord = (key) => FRUIT_PART_WORDS.has(key);
-  const isPart =
-    partKeys.some(isPartWord) &&
-    partKeys.every((key) => isPartWord(key) || /^(and|the)$/.test(key));
-  return isPart ? ofIndex + 1 : 0;
-}
-
-/** Splits off "about", "some" or "juice of", which stand before the amount. */
-export function splitIntroduction(text) {
-  const words = splitWords(text.replace(/^[~≈]/, ''));
-  const keys = words.map(foldWord);
-  const partLength = matchFruitPart(keys);
-  const length = partLength + matchPhrase(keys, APPROXIMATION_PHRASES, partLength);
-  if (length === words.length || (length > 0 && findCatalogEntry(text))) {
-    return { rest: text, notes: [], isPart: false };
-  }
-  const partNote = words.slice(0, Math.max(partLength - 1, 0)).join(' ');
-  const notes = [partNote, keys[0] === 'optional' ? 'optional' : ''];
-  return { rest: words.slice(length).join(' '), notes, isPart: partLength > 0 };
-}
+const ENCLOSING_QUOTES = /^["“]([^"“”]+)["”]$/;
+/** A pasted list or receipt gives prices with two decimals and no symbol: "Milk 3.49". */
+const UNMARKED_PRICE = /(?<=\p{L}{2}) (\d{1,4}[.,]\d\d)$/u;
 
 /** Returns `name` with a closing amount in words, as in "milk two litres", replaced by digits. */
 function convertTrailingSpokenAmount(name, options) {
@@ -174,12 +123,19 @@ function convertDozens(item) {
     : item;
 }
 
+function splitUnmarkedPrice(phrase, options) {
+  return UNMARKED_PRICE.test(phrase)
+    ? splitPrice(phrase.replace(UNMARKED_PRICE, ' @$1'), options)
+    : null;
+}
+
 /**
  * Reads the text of one item, as a recipe, a list or a speaker gives it. Returns `{ name, quantity,
  * unit, note }`, with `unitPriceMinor` and `priceBasis` when the text has a price.
  */
-export function parsePhrase(phrase, options) {
-  const price = splitPrice(phrase, options);
+export function parsePhrase(text, options) {
+  const phrase = text.replace(ENCLOSING_QUOTES, '$1');
+  const price = splitPrice(phrase, options) ?? splitUnmarkedPrice(phrase, options);
   const { notes, ...item } = parseUnpricedPhrase(price?.rest ?? phrase, options);
   if (!price) {
     return { ...convertDozens(item), note: joinNotes(notes) };

@@ -1,4 +1,5 @@
 import { createEntries } from './createEntries.js';
+import { joinAmountLines } from './joinAmountLines.js';
 import { hasName } from './matchWords.js';
 import { readChecklist } from './readChecklist.js';
 import { readIngredientItems, readLineItems } from './readLineItems.js';
@@ -14,7 +15,8 @@ function readTasks(lines) {
     .filter(({ name }) => hasName(name));
 }
 
-function readItems(lines, options) {
+function readItems(separateLines, options) {
+  const lines = joinAmountLines(separateLines, options);
   const recipeLines = selectRecipeLines(lines);
   const isRecipe = recipeLines.length > 0;
   const itemLines = isRecipe ? recipeLines : selectListLines(lines);

@@ -1,11 +1,23 @@
 import { parseItemLine } from '@tallybag/common';
 
+import { isMethodHeading } from './classifyLine.js';
+
+function startsMethod(line) {
+  return line.marker !== 'ballot' && line.marker !== 'note' && isMethodHeading(line);
+}
+
 /**
  * Reads a list with ballot boxes, as Tallybag and notes apps share it: one item a line, with its
  * name as written. Returns `{ items, otherLines }`. Unmarked lines above a box are headings.
  */
 export function readChecklist(lines, options) {
   const lastBallotIndex = lines.findLastIndex((line) => line.marker === 'ballot');
+  // Recipe pages also put a box before each ingredient.
+  if (lastBallotIndex >= 0 && lines.slice(lastBallotIndex).some(startsMethod)) {
+    const markAsBullet = (line) =>
+      line.marker === 'ballot' ? { ...line, marker: 'bullet' } : line;
+    return { items: [], otherLines: lines.map(markAsBullet) };
+  }
   const items = [];
   const otherLines = [];
   for (const [index, line] of lines.entries()) {

@@ -2,10 +2,11 @@ import { findCatalogEntry, findUnit, parseAmount } from '@tallybag/common';
 
 import { isGroupName, isSentence } from './classifyLine.js';
 import { hasName, splitKeys } from './matchWords.js';
-import { parsePhrase, splitIntroduction } from './parsePhrase.js';
+import { parsePhrase } from './parsePhrase.js';
 import { readMeasure } from './readMeasure.js';
 import { readRequest } from './readRequest.js';
 import { segmentPhrase } from './segmentPhrase.js';
+import { splitIntroduction } from './splitIntroduction.js';
 import { trimPunctuation } from './splitName.js';
 import { splitPhrases } from './splitPhrases.js';
 import {
@@ -95,7 +96,7 @@ export function readIngredientItems(line, options) {
     .filter(hasItemName);
 }
 
-/** Splits "salt and pepper, to taste", but not a name such as "Shiitake and lotus stuffing". */
+/** Splits "salt and pepper, to taste", but not a name such as "leek and barley stock". */
 function splitSeasonings(phrase) {
   const texts = segmentPhrase(phrase, { canBeDictated: false, isEnumeration: false });
   const isPair = texts.length === 2 && findCatalogEntry(texts[0]) !== null;

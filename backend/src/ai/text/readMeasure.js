@@ -1,12 +1,12 @@
 import {
   addQuantities,
   findCatalogEntry,
-  formatQuantity,
   findUnit,
-  splitAmount,
+  formatQuantity,
   readCount,
   readQuantity,
   readUnit,
+  splitAmount,
 } from '@tallybag/common';
 
 import { foldWord, getFirstKey, hasName, splitWords } from './matchWords.js';

@@ -8,8 +8,10 @@ import {
   CLOSING_FILLERS,
   CONNECTOR_PHRASES,
   ITEM_OPENINGS,
+  LIST_CLOSING_FILLERS,
   LIST_CONTENT_OPENERS,
   LIST_NAME_OPENERS,
+  LIST_REQUEST_OPENERS,
   NON_ADDING_VERBS,
   OPENING_FILLERS,
   REMINDER_OPENERS,
@@ -19,6 +21,8 @@ import {
 /** "Assistant, add milk": the verb can follow a name that no word list holds. */
 const MAX_ADDRESS_WORD_COUNT = 2;
 const ITEM_OPENERS = new Set([...REMINDER_OPENERS, ...REQUEST_OPENERS]);
+const LIST_ITEM_OPENERS = new Set([...ITEM_OPENERS, ...LIST_REQUEST_OPENERS]);
+const LIST_ITEM_CLOSERS = new Set([...CLOSING_FILLERS, ...LIST_CLOSING_FILLERS]);
 
 /** Returns whether a product such as "order forms" or "get well card" starts at `index`. */
 function startsProductName(keys, index) {
@@ -44,18 +48,19 @@ function skipOpeners(keys, startIndex, openers) {
 }
 
 /** Returns the words in the range as text, without closing words such as "please". */
-function joinRange({ words, keys }, startIndex, endIndex) {
+function joinRange({ words, keys }, startIndex, endIndex, closers) {
   let index = endIndex;
-  let length = matchPhraseBefore(keys, CLOSING_FILLERS, index);
+  let length = matchPhraseBefore(keys, closers, index);
   while (length > 0 && index - length >= startIndex) {
     index -= length;
-    length = matchPhraseBefore(keys, CLOSING_FILLERS, index);
+    length = matchPhraseBefore(keys, closers, index);
   }
   return words.slice(startIndex, index).join(' ');
 }
 
 function readItemsInRange(sentence, startIndex, endIndex = sentence.keys.length) {
-  return joinRange(sentence, skipOpeners(sentence.keys, startIndex, ITEM_OPENERS).index, endIndex);
+  const { index } = skipOpeners(sentence.keys, startIndex, LIST_ITEM_OPENERS);
+  return joinRange(sentence, index, endIndex, LIST_ITEM_CLOSERS);
 }
 
 /** Reads "add [milk] to my list and [eggs]". */
@@ -96,7 +101,7 @@ export function readTask(text) {
   const { index, isRequest } = skipOpeners(sentence.keys, 0, REMINDER_OPENERS);
   const prepositionIndex = findListReference(sentence.keys)?.prepositionIndex ?? -1;
   if (ADDING_VERBS.has(sentence.keys[index]) && prepositionIndex > index) {
-    return joinRange(sentence, index + 1, prepositionIndex);
+    return joinRange(sentence, index + 1, prepositionIndex, LIST_ITEM_CLOSERS);
   }
   return isRequest ? sentence.words.slice(index).join(' ') : text;
 }
@@ -108,13 +113,17 @@ export function readTask(text) {
 export function readRequest(text) {
   const sentence = splitSentence(text);
   const { keys } = sentence;
-  const { index, isRequest } = skipOpeners(keys, 0, ITEM_OPENERS);
   const reference = findListReference(keys);
+  const { index, isRequest } = skipOpeners(keys, 0, reference ? LIST_ITEM_OPENERS : ITEM_OPENERS);
   if (index > 0 && findCatalogEntry(text)) {
     return { text, isRequest: false, isTask: false };
   }
   if (!reference) {
-    return { text: joinRange(sentence, index, keys.length), isRequest, isTask: false };
+    return {
+      text: joinRange(sentence, index, keys.length, CLOSING_FILLERS),
+      isRequest,
+      isTask: false,
+    };
   }
   if (NON_ADDING_VERBS.has(keys[index]) && !isRequest) {
     const additionIndex = keys.findIndex((key, start) =>

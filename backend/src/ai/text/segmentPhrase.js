@@ -69,7 +69,7 @@ function isDictation(tokens) {
     (token, index) =>
       token.entry && tokens[index + 1]?.entry && areSeparateNames(token, tokens[index + 1]),
   );
-  // A typed amount starts one ingredient, whose name can be long: "3 strips dry lasagna noodles".
+  // A typed amount starts one ingredient, whose name can be long: "2 cups brown rice cereal".
   if (/^\p{N}/u.test(tokens[0]?.text)) {
     const hasEnoughNames =
       countTokens(tokens, 'unit') === 0 || nameCount >= MIN_DICTATED_NAME_COUNT;

@@ -1,10 +1,23 @@
-import { isHeading, isIngredientHeading, isListed, isMetadata, isTitle } from './classifyLine.js';
+import {
+  isGroupName,
+  isHeading,
+  isIngredientHeading,
+  isListed,
+  isMetadata,
+  isTitle,
+} from './classifyLine.js';
 import { hasName } from './matchWords.js';
 import { TITLE_WORDS } from './words/headingWords.js';
 
+function removeTitle(lines) {
+  return lines.length > 0 && isTitle(lines) ? lines.slice(1) : lines;
+}
+
 /** Returns the lines of a list or a message, without its title and headings. */
 export function selectListLines(lines) {
-  const bodyLines = lines.length > 0 && isTitle(lines) ? lines.slice(1) : lines;
+  const otherLines = removeTitle(lines);
+  // The first heading can follow the title directly.
+  const bodyLines = isGroupName(otherLines[0]?.keys ?? []) ? removeTitle(otherLines) : otherLines;
   return bodyLines.filter(
     (line, index) =>
       !isHeading(line, bodyLines[index + 1]) && !isMetadata(line) && !isIngredientHeading(line),

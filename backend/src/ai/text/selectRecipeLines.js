@@ -1,5 +1,6 @@
 import {
   hasCookingMeasure,
+  isGroupName,
   isHeading,
   isIngredientHeading,
   isMetadata,
@@ -17,7 +18,9 @@ const MIN_STEP_COUNT = 2;
 
 function isIngredient(line, nextLine) {
   const isSentence = line.marker !== 'bullet' && isProse(line);
-  return !isMetadata(line) && !isHeading(line, nextLine) && !isSentence;
+  const isPartName =
+    !line.marker && isGroupName(line.keys) && nextLine && startsWithNumber(nextLine);
+  return !isMetadata(line) && !isHeading(line, nextLine) && !isSentence && !isPartName;
 }
 
 /** Returns the text after the colon of "Ingredients: eggs, milk" as an array of at most one line. */

@@ -46,13 +46,13 @@ export const GROUP_HEADINGS = createPhraseSet(`
 
 /** A first line made only of these words is a title. */
 export const TITLE_WORDS = createWordSet(`
-  a and the my our for to of this next do dos buy get pack bring need needed things stuff items
-  shopping shop grocery groceries supermarket market store run packing supplies errands todo to-do
-  todos tasks chores weekly monthly daily big week weeks weekend today todays tomorrow tonight party
-  birthday bbq picnic camping beach trip holiday vacation christmas thanksgiving dinner lunch meal
-  plan prep monday tuesday wednesday thursday friday saturday sunday january february march april
-  may june july august september october november december costco walmart target aldi lidl tesco
-  kroger sainsburys asda ikea
+  a and the my our for to of this new blank fresh next do dos buy get pack bring need needed things
+  stuff items list lists checklist shopping shop grocery groceries supermarket market store run
+  packing supplies errands todo to-do todos tasks chores weekly monthly daily big week weeks weekend
+  today todays tomorrow tonight party birthday bbq picnic camping beach trip holiday vacation
+  christmas thanksgiving dinner lunch meal plan prep monday tuesday wednesday thursday friday
+  saturday sunday january february march april may june july august september october november
+  december costco walmart target aldi lidl tesco kroger sainsburys asda ikea
 `);
 
 /** Verbs that start a method step. */
@@ -62,15 +62,15 @@ export const COOKING_VERBS = createWordSet(`
   dissolve divide drain drizzle drop dust enjoy fill finish flip fold form fry garnish grate grease
   grill grind heat keep knead ladle lay layer leave let line lower make marinate mash melt microwave
   mince mix pat peel place poach pour preheat prepare press put reduce refrigerate remove repeat
-  reserve rest return rinse roast roll rub saute sauté scoop sear season serve set shake shape
-  shred sift simmer slice soak spoon spread sprinkle squeeze start steam stir store strain stuff
-  take taste throw toast top toss transfer trim turn use wait warm wash whip whisk wrap
+  reserve rest return rinse roast roll rub saute sauté scoop sear season serve set shake shape shred
+  sift simmer slice soak spoon spread sprinkle squeeze start steam stir store strain stuff take
+  taste throw toast top toss transfer trim turn use wait warm wash whip whisk wrap
 `);
 
 /** Words that show that a cooking verb starts a sentence and not a name such as "roast beef". */
 export const STEP_WORDS = createWordSet(`
-  the until into together over onto well oven minutes minute min mins hours hour degrees bowl
-  pan pot skillet everything all it them aside immediately thoroughly gently
+  the until into together over onto well oven minutes minute min mins hours hour degrees bowl pan
+  pot skillet everything all it them aside immediately thoroughly gently
 `);
 
 /** Words that start a method step before its verb: "In a large bowl, whisk". */
@@ -80,9 +80,9 @@ export const STEP_OPENERS = createWordSet(`
 
 export const COLUMN_HEADERS = {
   name: createPhraseSet(`
-    item, items, item name, name, product, product name, ingredient, ingredients, description,
-    article, food, task, what
-  `),
+  item, items, item name, name, product, product name, ingredient, ingredients, description,
+  article, food, task, what
+`),
   quantity: createPhraseSet(`quantity, qty, amount, count, how many, number`),
   unit: createPhraseSet(`unit, units, measure, uom`),
   price: createPhraseSet(`price, unit price, price each, price per unit, cost, unit cost`),

@@ -15,15 +15,15 @@ export const MEASURE_ADJECTIVES = createWordSet(`
 
 /** What the cook does to an item. These words go to the note. */
 export const PREPARATION_WORDS = createWordSet(`
-  beaten boned broken bruised chilled chopped cleaned cooked cooled cored
-  cracked crumbled crushed cubed cut de-seeded de-veined deboned defrosted deseeded destemmed
-  deveined diced dissolved divided drained filleted fresh-ground fresh-grated fresh-squeezed
-  grated halved hulled husked juiced julienned leveled levelled melted milled minced packed
-  pared peeled picked pounded pressed pureed puréed quartered rinsed scalded scored scraped
-  scrubbed seeded segmented separated shaved shelled shredded shucked sieved sifted skinned sliced
-  slivered smashed snipped soaked softened spooned squeezed steamed stemmed stoned strained thawed
-  toasted torn trimmed warmed washed whisked zested room-temperature hard-boiled soft-boiled julienne
-  lukewarm pulverized reconstituted stirred tied
+  beaten boned broken bruised chilled chopped cleaned cooked cooled cored cracked crumbled crushed
+  cubed cut de-seeded de-veined deboned defrosted deseeded destemmed deveined diced dissolved
+  divided drained filleted fresh-ground fresh-grated fresh-squeezed grated halved hulled husked
+  juiced julienned leveled levelled melted milled minced packed pared peeled picked pounded pressed
+  pureed puréed quartered rinsed scalded scored scraped scrubbed seeded segmented separated shaved
+  shelled shredded shucked sieved sifted skinned sliced slivered smashed snipped soaked softened
+  spooned squeezed steamed stemmed stoned strained thawed toasted torn trimmed warmed washed whisked
+  zested room-temperature hard-boiled soft-boiled julienne lukewarm pulverized reconstituted stirred
+  tied
 `);
 
 export const PREPARATION_ADVERBS = createWordSet(`
@@ -40,9 +40,9 @@ export const PRODUCT_STATE_WORDS = createWordSet(
 export const DESCRIPTOR_WORDS = createWordSet(`
   baby black blue bone-in boneless brown canned cheap clean coarse cold creamy crisp crunchy crusty
   dark decaf diet dried dry extra fat-free fine firm flat free-range fresh frozen full-fat
-  gluten-free golden good good-quality green grey ground hard heavy high-quality hot lean light
-  long low-fat low-sodium lukewarm meaty mild mini mixed natural new nice non-fat nonfat organic
-  pink plain plump pure purple raw red regular ripe roasted salted seedless semi-skimmed sharp short
+  gluten-free golden good good-quality green grey ground hard heavy high-quality hot lean light long
+  low-fat low-sodium lukewarm meaty mild mini mixed natural new nice non-fat nonfat organic pink
+  plain plump pure purple raw red regular ripe roasted salted seedless semi-skimmed sharp short
   skimmed skin-on skinless smoked smooth soft sour spicy stale strong sugar-free sweet sweetened
   tart tender tinned unbleached uncooked unpeeled unsalted unsweetened unwaxed vegan warm white
   whole wild yellow young
@@ -54,15 +54,16 @@ export const NOTE_OPENERS = createPhraseSet(`
   to make, to top, to glaze, to drizzle, to sprinkle, to grease, to season, to fry, to yield,
   as needed, as required, as desired, as necessary, as a, as garnish, if, such as, like, plus,
   preferably, ideally, optional, about, approximately, approx, at room temperature,
-  room temperature, or to, or more, or as, or less, or other, or another, or any, or similar,
-  e.g, eg, i.e, see, mixed with, stirred together, combined with, of your choice, of choice, but, weighing
+  room temperature, or to, or more, or as, or less, or other, or another, or any, or similar, e.g,
+  eg, i.e, see, mixed with, stirred together, combined with, of your choice, of choice, but,
+  weighing
 `);
 
 /** After a comma, these words start a note and not another item: "1 lemon, juice only". */
 export const COMMA_NOTE_OPENERS = createWordSet(`
-  about any approx approximately around as at available additional but depending out each either enough from
-  ideally if in including into left less more no not of on only optional or over per plus
-  preferably such to unless until use very when which with without
+  about any approx approximately around as at available additional but depending out each either
+  enough from ideally if in including into left less more no not of on only optional or over per
+  plus preferably such to unless until use very when which with without
 `);
 
 /** A text after a comma that holds one of these words is a note: "shrimp, shells removed". */
@@ -110,9 +111,9 @@ export const COOKING_UNITS = createWordSet(`cup tbsp tsp dessertspoon pinch dash
 export const COMPOUND_HEAD_WORDS = createWordSet(`
   bar bars bread broth burgers butter cake cakes candy chips chutney cookies crackers cream crisps
   crumbs curry dip dough dressing extract fillet fillets filling flakes flour gravy jam jelly juice
-  leaves liqueur marmalade mix muffins noodles oil paste pesto pie pizza powder pudding puree
-  relish rolls salad salsa salt sandwich sauce sausage sausages seasoning seeds smoothie soda soup
-  spread steak steaks stew stock sugar syrup tart tea vinegar water wine wraps yoghurt yogurt
+  leaves liqueur marmalade mix muffins noodles oil paste pesto pie pizza powder pudding puree relish
+  rolls salad salsa salt sandwich sauce sausage sausages seasoning seeds smoothie soda soup spread
+  steak steaks stew stock sugar syrup tart tea vinegar water wine wraps yoghurt yogurt
 `);
 
 /** Nouns that are rarely an item by themselves, and so end the name before them: "hoisin sauce". */

@@ -9,10 +9,11 @@ export const OPENING_FILLERS = createPhraseSet(`
   hi honey, babe, hun, btw, oh yeah, lets see, let me see, kindly, go ahead and, on your way home,
   on the way home, on your way back, on the way back, when you get a chance, if you can,
   while youre there, while youre out, can you, could you, would you, will you, can u, could u,
-  can we, can i, can i have, could i have, could we, would you mind, lets, i think, i guess, i also, we also, i have to,
-  we have to, i should, we should, i must, i gotta, i want you to, i need you to, id like you to,
-  i would like you to, i need to, we need to, need to, i want to, we want to, i would like to,
-  id like to, make sure to, make sure you, make sure, make sure that, be sure to, help me
+  can we, can i, can i have, could i have, could we, would you mind, lets, i think, i guess, i also,
+  we also, i have to, we have to, i should, we should, i must, i gotta, i want you to,
+  i need you to, id like you to, i would like you to, i need to, we need to, need to, i want to,
+  we want to, i would like to, id like to, make sure to, make sure you, make sure, make sure that,
+  be sure to, help me
 `);
 
 /** Openings after which the rest of the sentence is a task. */
@@ -22,22 +23,25 @@ export const REMINDER_OPENERS = createPhraseSet(`
 
 /** Openings after which the rest of the sentence names items. */
 export const REQUEST_OPENERS = createPhraseSet(`
-  add, adding, put, put down, include, insert, append, write down, note down, jot down, buy,
-  buy me, buy us, buying, get, get me, get us, getting, grab, grab me, grab us, grabbing, pick up,
+  add, adding, put, put down, include, insert, append, write down, note down, jot down, buy, buy me,
+  buy us, buying, get, get me, get us, getting, grab, grab me, grab us, grabbing, pick up,
   pick me up, picking up, fetch, order, reorder, purchase, bring, bring me, bring home, pack,
   restock, stock up on, need, i need, we need, ill need, well need, youll need, you need,
   you will need, we will need, i will need, we also need, i also need, we still need, i still need,
   i want, we want, id like, i would like, we could use, dont forget, do not forget, remember,
   out of, were out of, we are out of, im out of, i am out of, were almost out of,
   we are almost out of, we ran out of, i ran out of, weve run out of, we have run out of,
-  running low on, were low on, we are low on, im low on, were running low on,
-  we are running low on, im running low on, i am running low on, were running out of,
-  we are running out of, we have no, theres no, there is no, no more,
-  an item called, an item named, a new item called, the item, an entry for, a new entry for,
-  enter, throw in, stick in, write, note, make a note, make a note of, make a note to, set a reminder,
-  add a note, add a reminder, to get, to buy, to add, save, new item, a new item,
-  going to need, were going to need, we are going to need, im going to need, gonna need,
-  were gonna need, im gonna need
+  running low on, were low on, we are low on, im low on, were running low on, we are running low on,
+  im running low on, i am running low on, were running out of, we are running out of, we have no,
+  theres no, there is no, no more, going to need, were going to need, we are going to need,
+  im going to need, gonna need, were gonna need, im gonna need
+`);
+
+/** Openings that also start names ("note pad"), and so count only when a list is mentioned. */
+export const LIST_REQUEST_OPENERS = createPhraseSet(`
+  an item called, an item named, a new item called, the item, an entry for, a new entry for, enter,
+  throw in, stick in, write, note, make a note, make a note of, make a note to, set a reminder,
+  add a note, add a reminder, to get, to buy, to add, save, new item, a new item
 `);
 
 export const CLOSING_FILLERS = createPhraseSet(`
@@ -45,12 +49,16 @@ export const CLOSING_FILLERS = createPhraseSet(`
   tonight, tomorrow, later, again, i think, if you can, on your way home, on the way home,
   on your way back, on the way back, from the store, from the shop, from the supermarket,
   at the store, at the shop, while youre there, while youre out, thats it, thats all, and, etc,
-  is, are, added, is added, gets added, be added, to be added,
-  needs to be added, need to be added, should be added, should go, should be, needs to go,
-  included, put, written,
-  on that, to that, on there, in there, on this, to this, down, at the top, at the bottom,
-  at the end, to the top, to the bottom, to the end, as an item, as a new item, is gone, is finished, has run out, would be great, would be nice,
-  add it, add them, add that, put it, put them, put that, on it, to it, so, can you, could you, now
+  on that, to that, on there, in there, is gone, is finished, has run out, would be great,
+  would be nice, now
+`);
+
+/** What can stand between the items and the name of a list: "milk [should go] on my list". */
+export const LIST_CLOSING_FILLERS = createPhraseSet(`
+  is, are, added, is added, gets added, be added, to be added, needs to be added, need to be added,
+  should be added, should go, should be, needs to go, included, put, written, down, at the top,
+  at the bottom, at the end, to the top, to the bottom, to the end, as an item, as a new item,
+  add it, add them, add that, put it, put them, put that, on it, to it, so, can you, could you
 `);
 
 /** Names of products that start like a request. */
@@ -85,8 +93,8 @@ export const DETERMINERS = createWordSet(`my the our a an this that your`);
 
 /** In "update my list with milk", these phrases lead from the list to its items. */
 export const LIST_CONTENT_OPENERS = createPhraseSet(`
-  with, including, containing, to include, by adding, and add, add, and put, put, that has,
-  needs, should have, should include, to have, to add
+  with, including, containing, to include, by adding, and add, add, and put, put, that has, needs,
+  should have, should include, to have, to add
 `);
 
 /** Requests about a list that add nothing to it. */
@@ -100,19 +108,20 @@ export const ADDITION_OPENERS = createPhraseSet(`and add, and put, then add, but
 
 /** What people say in place of an item. */
 export const PLACEHOLDER_PHRASES = createPhraseSet(`
-  something, anything, stuff, it, this, that, these, those, them, item, items, thing, things,
-  entry, one, new item, new items, new entry, this item, that item, these items, following,
-  following items, something else, something new, one more item, one more thing, extra item, some things, new things,
-  another, more, more item, more things, task, new task, list, new list, same, few things, everything
+  something, anything, stuff, it, this, that, these, those, them, item, items, thing, things, entry,
+  one, new item, new items, new entry, this item, that item, these items, following,
+  following items, something else, something new, one more item, one more thing, extra item,
+  some things, new things, another, more, more item, more things, task, new task, list, new list,
+  same, few things, everything
 `);
 
 export const PERSONAL_PRONOUNS = createWordSet(`i im ive ill you youre youll youve we weve theyre`);
 
 /** Words that occur in sentences, and only rarely in the names of items. */
 export const SENTENCE_WORDS = createWordSet(`
-  i id you u we he she they me him them it its is isnt
-  are arent was were am be been has have had will wont would should could does doesnt dont didnt
-  cant this these those there theres what whats how why when where who because
+  i id you u we he she they me him them it its is isnt are arent was were am be been has have had
+  will wont would should could does doesnt dont didnt cant this these those there theres what whats
+  how why when where who because
 `);
 
 /** Whole messages that name no item. */
@@ -120,8 +129,8 @@ export const CHATTER_PHRASES = createPhraseSet(`
   thanks, thank you, thanks a lot, thanks so much, many thanks, thx, ty, cheers, sure, sure thing,
   no, nope, yep, no problem, np, great, cool, perfect, sounds good, got it, done, lol, haha, bye,
   good morning, good night, morning, sorry, x, xx, xxx, xoxo, enjoy, anything else, media omitted,
-  image omitted, will do, on it, on my way, its ok, its fine, me too, see ya, not sure,
-  all, everyone, guys, mom, mum, dad, love, dear
+  image omitted, will do, on it, on my way, its ok, its fine, me too, see ya, not sure, all,
+  everyone, guys, mom, mum, dad, love, dear
 `);
 
 /** What stands between two items in speech. */
