@@ -9,6 +9,7 @@ const TRANSFORMED_PACKAGES = [
   'uuid',
   'country-to-currency',
   'react-error-boundary',
+  '@lobehub',
 ];
 
 function createProject(platform, testMatch) {
@@ -25,6 +26,7 @@ function createProject(platform, testMatch) {
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
     // Metro bundles these from source; their compiled builds contain no worklets.
     moduleNameMapper: {
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts',
       '^react-native-gesture-handler$': 'react-native-gesture-handler/src/index.ts',
       '^react-native-gesture-handler/ReanimatedSwipeable$':
         'react-native-gesture-handler/src/components/ReanimatedSwipeable',

@@ -1,8 +1,23 @@
+import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });
+
+// SQLite commits, list layout and timers update React on their own schedule. The tests wait for
+// what the user sees, so updates need not be wrapped in `act`.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+// The query cache's garbage collection timers must not keep Jest running.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  clearInterval: (timer) => clearInterval(timer),
+});
 
 jest.mock(
   'react-native-safe-area-context',
@@ -11,6 +26,9 @@ jest.mock(
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
+
+// The test renderer has no native view tags, and the sheet warns about a scroll view without one.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
 
 // Jest has no layout engine, so FlashList is given a viewport and a row size.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({

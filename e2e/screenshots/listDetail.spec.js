@@ -23,6 +23,9 @@ test('shopping list', async ({ page }) => {
   await captureState(page, 'list');
   await swipeLeft(getRow(page, 'Milk'));
   await captureState(page, 'list-swiped');
+  await tapControl(page, 'Edit');
+  await page.getByRole('dialog').waitFor();
+  await page.keyboard.press('Escape');
   await tapControl(page, 'Done');
   await page.mouse.move(200, 500);
   await page.mouse.wheel(0, 500);
@@ -53,6 +56,7 @@ test('amber and red budget', async ({ page }) => {
   await captureState(page, 'list-amber');
   await getRow(page, 'Balloons').tap();
   await getRow(page, 'Birthday candles').tap();
+  await page.getByText('You’re $0.90 over budget').first().waitFor();
   await captureState(page, 'list-red');
 });
 
@@ -95,7 +99,8 @@ test('item editor', async ({ page }) => {
   await tapControl(page, 'Move to another list');
   await captureState(page, 'item-editor-move');
   await page.keyboard.press('Escape');
-  await page.getByLabel('Name', { exact: true }).fill('');
+  await page.getByRole('dialog', { name: 'Edit item' }).waitFor();
+  await page.getByRole('textbox', { name: 'Name' }).fill('');
   await page.getByLabel('Quantity', { exact: true }).fill('0');
   await page.getByLabel('Price per kg').fill('abc');
   await tapControl(page, 'Save');

@@ -14,6 +14,7 @@ test('home', async ({ page }) => {
   await longPress(page.getByRole('button', { name: /^Birthday party/ }));
   await captureState(page, 'home-delete');
   await tapControl(page, 'Delete list');
+  await page.getByRole('button', { name: 'Undo' }).waitFor();
   await captureState(page, 'home-undo');
 });
 

@@ -55,6 +55,9 @@ async function applyVariant(page, { viewport, colorScheme, textScale }) {
   await page.evaluate(scaleText, { textScale, maxScales: MAX_SCALES_BY_FONT_SIZE });
   // Reanimated's JavaScript animations expose no signal that they have finished.
   await page.waitForTimeout(SETTLE_TIME_MS);
+  await page.evaluate(() =>
+    Promise.allSettled([...document.images].map((image) => image.decode())),
+  );
 }
 
 export async function findSeriousViolations(page) {

@@ -49,6 +49,7 @@ export function createApiClient({ baseUrl, getToken, adapter }) {
 
   return {
     baseUrl,
+    sendRequest,
     ai: createAiApi(sendRequest),
     auth: createAuthApi(sendRequest),
     billing: createBillingApi(sendRequest),

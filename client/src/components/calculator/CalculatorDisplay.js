@@ -75,7 +75,7 @@ function PriceTarget({ draft, onSwitchBasis }) {
   }
   return (
     <Touchable
-      aria-label={t('switchBasis', { current, other })}
+      aria-label={t('switchBasis', { name: draft.name, current, other })}
       hitSlop={SPACING.sm}
       onPress={onSwitchBasis}
     >

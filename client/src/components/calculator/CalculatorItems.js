@@ -12,9 +12,8 @@ import { Touchable } from '../common/Touchable.js';
 
 const ROW_HEIGHT = 44;
 // The title, totals, display, keypad and button, with room for the safe areas.
-const OTHER_CONTENT_HEIGHT = 670;
-// Half a row shows that the list scrolls.
-const MIN_VISIBLE_ROW_COUNT = 1.5;
+const OTHER_CONTENT_HEIGHT = 660;
+const MIN_VISIBLE_ROW_COUNT = 2;
 
 export function CalculatorItems({ items, currency, selectedItemId, onSelect }) {
   const { t } = useTranslation('calculator');
@@ -22,15 +21,14 @@ export function CalculatorItems({ items, currency, selectedItemId, onSelect }) {
   const [isLoaded, setIsLoaded] = useState(false);
   const { height: windowHeight, fontScale } = useWindowDimensions();
   const rowHeight = ROW_HEIGHT * fontScale;
-  const availableHeight = Math.max(
-    MIN_VISIBLE_ROW_COUNT * rowHeight,
-    windowHeight - OTHER_CONTENT_HEIGHT,
-  );
+  const fittingRowCount = Math.floor((windowHeight - OTHER_CONTENT_HEIGHT) / rowHeight);
+  const visibleRowCount = Math.max(MIN_VISIBLE_ROW_COUNT, Math.min(items.length, fittingRowCount));
   const selectedIndex = items.findIndex((item) => item.id === selectedItemId);
 
   useEffect(() => {
     if (isLoaded && selectedIndex >= 0) {
-      listRef.current.scrollToIndex({ index: selectedIndex, viewPosition: 0.5 });
+      // The row before the selected one stays visible.
+      listRef.current.scrollToIndex({ index: Math.max(0, selectedIndex - 1) });
     }
   }, [isLoaded, selectedIndex]);
 
@@ -38,7 +36,7 @@ export function CalculatorItems({ items, currency, selectedItemId, onSelect }) {
     <View
       role="radiogroup"
       aria-label={t('selectItem')}
-      style={{ height: Math.min(items.length * rowHeight, availableHeight) }}
+      style={{ height: visibleRowCount * rowHeight }}
     >
       <FlashList
         ref={listRef}
@@ -46,6 +44,7 @@ export function CalculatorItems({ items, currency, selectedItemId, onSelect }) {
         keyExtractor={(item) => item.id}
         renderScrollComponent={ScrollView}
         nestedScrollEnabled
+        persistentScrollbar
         onLoad={() => setIsLoaded(true)}
         renderItem={({ item }) => (
           <CalculatorRow

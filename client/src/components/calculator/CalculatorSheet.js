@@ -16,8 +16,7 @@ import { Keypad } from './Keypad.js';
 export function CalculatorSheet({ isOpen, onClose, ...props }) {
   const { t } = useTranslation('calculator');
   return (
-    // Dragging the sheet would compete with scrolling its items.
-    <Sheet isOpen={isOpen} onClose={onClose} isDraggable={false} label={t('title')}>
+    <Sheet isOpen={isOpen} onClose={onClose} hasNestedScroll label={t('title')}>
       <SheetTitle
         title={t('title')}
         trailing={

@@ -9,7 +9,12 @@ export function Emoji({ emoji, size = 28, style }) {
   const source = EMOJI_IMAGES[emoji] ?? EMOJI_IMAGES[CATEGORY_ICONS.other];
   return (
     <View aria-hidden style={style}>
-      <Image source={source} style={{ width: size, height: size }} accessibilityLabel="" />
+      <Image
+        source={source}
+        style={{ width: size, height: size }}
+        loading="eager"
+        accessibilityLabel=""
+      />
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { SPACING } from '../../constants/theme.js';
 import { IconButton } from './IconButton.js';
 import { Text } from './Text.js';
 
+const LONG_TITLE_LENGTH = 24;
 const DISMISS_ICONS = { back: 'chevron-back', close: 'close' };
 
 /** The header of a stack screen. `dismissal` is 'back', 'close' or null; children are actions. */
@@ -23,7 +24,11 @@ export function ScreenHeader({ title, dismissal = 'back', onDismiss, children })
       )}
       <View style={styles.title}>
         {Boolean(title) && (
-          <Text role="heading" variant="headline" numberOfLines={2}>
+          <Text
+            role="heading"
+            variant={title.length > LONG_TITLE_LENGTH ? 'title' : 'headline'}
+            numberOfLines={3}
+          >
             {title}
           </Text>
         )}

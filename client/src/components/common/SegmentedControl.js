@@ -7,6 +7,7 @@ import { Touchable } from './Touchable.js';
 /** A single choice among `options`, each `{ value, label }`. */
 export function SegmentedControl({ label, options, value, onChange }) {
   const colors = useColors();
+  const minWidth = `${Math.floor(100 / options.length)}%`;
   return (
     <View
       role="radiogroup"
@@ -23,7 +24,11 @@ export function SegmentedControl({ label, options, value, onChange }) {
             aria-checked={isSelected}
             hitSlop={{ top: SPACING.xs, bottom: SPACING.xs }}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && { backgroundColor: colors.primary }]}
+            style={[
+              styles.segment,
+              { minWidth },
+              isSelected && { backgroundColor: colors.primary },
+            ]}
           >
             <Text variant="label" color={isSelected ? 'onPrimary' : 'textSecondary'} isCentered>
               {option.label}
@@ -44,7 +49,7 @@ const styles = StyleSheet.create({
   },
   segment: {
     flexGrow: 1,
-    minWidth: '30%',
+
     maxWidth: '100%',
     minHeight: 40,
     justifyContent: 'center',

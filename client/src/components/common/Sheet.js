@@ -49,7 +49,14 @@ export function Sheet({ isOpen, ...props }) {
   );
 }
 
-function SheetOverlay({ isOpen, onClose, label, isDraggable = true, children }) {
+function SheetOverlay({
+  isOpen,
+  onClose,
+  label,
+  isDraggable = true,
+  hasNestedScroll = false,
+  children,
+}) {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -100,7 +107,8 @@ function SheetOverlay({ isOpen, onClose, label, isDraggable = true, children }) 
         animationConfigs={ANIMATION}
         topInset={insets.top + SPACING.sm}
         enablePanDownToClose={isDraggable}
-        enableContentPanningGesture={isDraggable}
+        // Changing this prop remounts the content, so it cannot follow `isDraggable`.
+        enableContentPanningGesture={!hasNestedScroll}
         keyboardBlurBehavior="restore"
         onClose={() => isOpen && onClose()}
         handleComponent={SheetHandle}

@@ -4,6 +4,7 @@ import { SPACING } from '../../constants/theme.js';
 import { useBudgetStatus } from '../../hooks/useBudgetStatus.js';
 import { useColors } from '../../hooks/useColors.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
+import { useSharedLabel } from '../../hooks/sharing/useSharedList.js';
 import { Card } from '../common/Card.js';
 import { Icon } from '../common/Icon.js';
 import { ProgressBar } from '../common/ProgressBar.js';
@@ -25,11 +26,15 @@ export function ListCard({ list, isSelected, onOpen, onRemove }) {
   const { formatMoney } = useFormatters(list.currency);
   const budget = useBudgetStatus(list);
   const counts = t('card.counts', { count: list.itemCount, openCount: list.openCount });
+  const sharedLabel = useSharedLabel(list);
+  const spent = formatMoney(list.spentMinor);
+  const ofBudget = budget && t('budget.of', { amount: formatMoney(list.budgetMinor) });
+  const budgetDetails = budget ? [`${spent} ${ofBudget}`, budget.label] : [];
   const removeLabel = t(list.role === 'guest' ? 'card.leave' : 'card.delete');
 
   return (
     <Touchable
-      aria-label={[list.name, counts, budget?.label].filter(Boolean).join(', ')}
+      aria-label={[list.name, counts, sharedLabel, ...budgetDetails].filter(Boolean).join(', ')}
       accessibilityHint={t('card.hint')}
       accessibilityActions={[{ name: 'remove', label: removeLabel }]}
       onAccessibilityAction={onRemove}
@@ -56,8 +61,7 @@ export function ListCard({ list, isSelected, onOpen, onRemove }) {
             <ProgressBar fraction={budget.fraction} color={STATUS_COLORS[budget.status].bar} />
             <View style={styles.amounts}>
               <Text variant="caption" color="textSecondary" isNumeric>
-                <Text variant="label">{formatMoney(list.spentMinor)}</Text>{' '}
-                {t('budget.of', { amount: formatMoney(list.budgetMinor) })}
+                <Text variant="label">{spent}</Text> {ofBudget}
               </Text>
               <Text variant="label" color={STATUS_COLORS[budget.status].text} isNumeric>
                 {budget.label}

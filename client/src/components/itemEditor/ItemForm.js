@@ -80,8 +80,8 @@ export function ItemForm({ item, currency, onDirtyChange, onSave }) {
           inputMode="decimal"
           selectTextOnFocus
           onSubmitEditing={submit}
-          style={styles.wideField}
-        />
+          style={styles.priceField}
+        />{' '}
         <LineTotal draft={draft} currency={currency} />
       </View>
       {draft.quantity !== 1 && (
@@ -131,6 +131,7 @@ function LineTotal({ draft, currency }) {
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   wideField: { flexGrow: 1, flexBasis: 190 },
+  priceField: { flexGrow: 2, flexBasis: 160 },
   narrowField: { flexGrow: 1, flexBasis: 80 },
   stepper: { paddingHorizontal: SPACING.xs },
   lineTotal: {

@@ -144,9 +144,11 @@ const styles = StyleSheet.create({
   first: { borderTopLeftRadius: RADIUS.group, borderTopRightRadius: RADIUS.group },
   last: { borderBottomLeftRadius: RADIUS.group, borderBottomRightRadius: RADIUS.group },
   divider: { marginHorizontal: SPACING.lg },
-  row: { flexDirection: 'row' },
+  // A price too wide for the row moves below the name.
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
   toggle: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: '55%',
     minHeight: SIZES.row,
     flexDirection: 'row',
     alignItems: 'center',
@@ -158,7 +160,8 @@ const styles = StyleSheet.create({
   text: { flex: 1 },
   struck: { textDecorationLine: 'line-through' },
   price: {
-    maxWidth: '42%',
+    maxWidth: '100%',
+    minHeight: SIZES.touchTarget,
     justifyContent: 'center',
     paddingLeft: SPACING.xs,
     paddingRight: SPACING.lg,

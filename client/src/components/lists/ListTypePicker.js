@@ -1,6 +1,6 @@
 import { LIST_TYPES } from '@tallybag/common';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { LIST_TYPE_ICONS } from '../../constants/listTypes.js';
 import { RADIUS, SPACING } from '../../constants/theme.js';
 import { useColors } from '../../hooks/useColors.js';
@@ -8,9 +8,13 @@ import { Emoji } from '../common/Emoji.js';
 import { Text } from '../common/Text.js';
 import { Touchable } from '../common/Touchable.js';
 
+const FOUR_COLUMN_MIN_WIDTH = 380;
+
 export function ListTypePicker({ value, onChange }) {
   const { t } = useTranslation();
   const colors = useColors();
+  const { width, fontScale } = useWindowDimensions();
+  const minWidth = width / fontScale >= FOUR_COLUMN_MIN_WIDTH ? '25%' : '50%';
   const selectedStyle = { backgroundColor: colors.primaryContainer, borderColor: colors.primary };
   const unselectedStyle = {
     backgroundColor: colors.surfaceVariant,
@@ -19,30 +23,30 @@ export function ListTypePicker({ value, onChange }) {
   return (
     <View role="radiogroup" aria-label={t('lists:editor.type')} style={styles.options}>
       {LIST_TYPES.map((type) => (
-        <Touchable
-          key={type}
-          role="radio"
-          aria-label={t(`listTypes.${type}`)}
-          aria-checked={type === value}
-          onPress={() => onChange(type)}
-          style={[styles.option, type === value ? selectedStyle : unselectedStyle]}
-        >
-          <Emoji emoji={LIST_TYPE_ICONS[type].emoji} size={36} />
-          <Text variant="label">{t(`listTypes.${type}`)}</Text>
-        </Touchable>
+        <View key={type} style={[styles.cell, { minWidth }]}>
+          <Touchable
+            role="radio"
+            aria-label={t(`listTypes.${type}`)}
+            aria-checked={type === value}
+            onPress={() => onChange(type)}
+            style={[styles.option, type === value ? selectedStyle : unselectedStyle]}
+          >
+            <Emoji emoji={LIST_TYPE_ICONS[type].emoji} size={36} />
+            <Text variant="label">{t(`listTypes.${type}`)}</Text>
+          </Touchable>
+        </View>
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  options: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  options: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
+  cell: { flexGrow: 1, padding: SPACING.xs },
   option: {
-    flexGrow: 1,
-    minWidth: '21%',
     alignItems: 'center',
     gap: 6,
-    paddingHorizontal: 2,
+
     paddingVertical: SPACING.md,
     borderWidth: 2,
     borderRadius: RADIUS.control,

@@ -41,7 +41,7 @@ export function CreateListSheet({ isOpen, onClose }) {
         />
         <AiEntryTiles onSelect={onClose} />
         <ActionTile
-          emoji="👥"
+          emoji="🔗"
           tone="warning"
           title={t('create.join')}
           subtitle={t('create.joinHint')}

@@ -1,0 +1,59 @@
+import { expect, runDevAction, tapControl, test } from '../support/fixtures.js';
+import { longPress, swipeLeft } from '../support/gestures.js';
+
+const getRow = (page, name) => page.getByRole('checkbox', { name });
+
+test('a shop made offline by touch is intact after a reload', async ({ page }) => {
+  await page.context().setOffline(true);
+  await tapControl(page, 'Create a list');
+  await page.getByLabel('Name').fill('Saturday');
+  await page.getByLabel('Budget (optional)').fill('10');
+  await tapControl(page, 'Save');
+  await page.getByLabel('Add an item').tap();
+  for (const text of ['2 milk $1.20', 'bread', 'salmon 0.5 kg @18', 'crisps']) {
+    await page.keyboard.type(text);
+    await page.keyboard.press('Enter');
+  }
+
+  await swipeLeft(getRow(page, 'crisps'));
+  await tapControl(page, 'Delete');
+  await tapControl(page, 'Add price for bread');
+  for (const key of ['3', 'Decimal point', '5', 'Apply', 'Done']) {
+    await tapControl(page, key);
+  }
+  await getRow(page, 'milk').tap();
+  await getRow(page, 'salmon').tap();
+  await expect(page.getByText('You’re $1.40 over budget')).toBeVisible();
+  await page.context().setOffline(false);
+  await page.reload();
+
+  await expect(page.getByRole('checkbox')).toHaveCount(1);
+  await expect(page.getByRole('button', { name: 'Price of bread, $3.50' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Done, 2 items' })).toBeVisible();
+  await expect(page.getByText('$1.40 over budget').last()).toBeVisible();
+});
+
+test('a long press deletes a list, and the deletion survives a reload', async ({ page }) => {
+  await runDevAction(page, 'loadSampleLists');
+
+  await longPress(page.getByRole('button', { name: /^Birthday party/ }));
+  await tapControl(page, 'Delete list');
+  await page.getByText('2 of 3 free lists used').waitFor();
+  await page.reload();
+
+  await expect(page.getByText('2 of 3 free lists used')).toBeVisible();
+});
+
+test('a computer adds, checks and edits with the keyboard', async ({ openDevice }) => {
+  const page = await openDevice({ viewport: { width: 1280, height: 800 }, hasTouch: false });
+  await runDevAction(page, 'seedLists', [{ name: 'Groceries', items: [{ name: 'Milk' }] }]);
+
+  await getRow(page, 'Milk').press('e');
+  await page.getByLabel('Price each').fill('1.20');
+  await page.keyboard.press('Enter');
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+  await getRow(page, 'Milk').press('Space');
+
+  await expect(page.getByRole('button', { name: /^Groceries, 0 open/ })).toBeVisible();
+  await expect(page.getByText('$1.20 for all items')).toBeVisible();
+});
