@@ -14,7 +14,10 @@ export function useSessionLifecycle() {
   const [entitlement] = useSetting('entitlement');
   const [session] = useState(() => createSession(services, { account, entitlement }));
 
-  useEffect(() => session.start(), [session]);
+  useEffect(() => {
+    session.start();
+    return session.stop;
+  }, [session]);
 
   useEffect(() => {
     // 'inactive' is a brief interruption on iOS, such as a permission prompt.

@@ -40,7 +40,14 @@ export function AccountScreen({ navigation }) {
   const signOutSheet = useSheet();
   const deletionSheet = useSheet();
   const header = <ScreenHeader title={t('account.title')} />;
-  const closeScreen = () => navigation.isFocused() && navigation.goBack();
+
+  function closeScreen() {
+    signOutSheet.close();
+    deletionSheet.close();
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
 
   function signInBeforeDeletion() {
     deletionSheet.close();

@@ -1,6 +1,7 @@
 import { formatMoney } from '@tallybag/common';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '../components/common/Button.js';
 import { LoadingState } from '../components/common/LoadingState.js';
 import { Notice } from '../components/common/Notice.js';
@@ -9,6 +10,7 @@ import { ScreenHeader } from '../components/common/ScreenHeader.js';
 import { Text } from '../components/common/Text.js';
 import { PaywallPitch } from '../components/paywall/PaywallPitch.js';
 import { PlanPicker } from '../components/paywall/PlanPicker.js';
+import { SPACING } from '../constants/theme.js';
 import { useErrorMessage } from '../hooks/account/useErrorMessage.js';
 import { usePaywall } from '../hooks/account/usePaywall.js';
 import { usePlans } from '../hooks/account/usePlans.js';
@@ -20,7 +22,14 @@ const TONE_ICONS = { warning: 'information-circle-outline', error: 'alert-circle
 function ProblemNotice({ tone, title, message }) {
   useAnnouncement(`${title}. ${message}`);
   return (
-    <Notice role="alert" tone={tone} icon={TONE_ICONS[tone]} title={title} message={message} />
+    <Notice
+      role="alert"
+      tone={tone}
+      icon={TONE_ICONS[tone]}
+      title={title}
+      message={message}
+      style={styles.notice}
+    />
   );
 }
 
@@ -98,3 +107,7 @@ export function PaywallScreen({ route }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { marginBottom: SPACING.xs },
+});

@@ -2,7 +2,7 @@ import { SIGN_IN_CODE_LENGTH } from '@tallybag/common';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { RADIUS, SIZES, SPACING } from '../../constants/theme.js';
+import { RADIUS, SHADOWS, SIZES, SPACING } from '../../constants/theme.js';
 import { useColors } from '../../hooks/useColors.js';
 import { Input } from '../common/Input.js';
 import { Text } from '../common/Text.js';
@@ -19,7 +19,7 @@ export function CodeField({ value, onChangeText, isInvalid }) {
     if (isInvalid) {
       return colors.error;
     }
-    return isFocused && index === value.length ? colors.primary : colors.divider;
+    return isFocused && index === value.length ? colors.primary : colors.cardBorder;
   }
 
   return (
@@ -60,6 +60,7 @@ const styles = StyleSheet.create({
   field: { width: '100%', maxWidth: 400, alignSelf: 'center' },
   boxes: { flexDirection: 'row', gap: SPACING.sm },
   box: {
+    ...SHADOWS.card,
     flex: 1,
     minHeight: SIZES.row,
     alignItems: 'center',

@@ -16,7 +16,7 @@ export function EmailStep({ initialEmail, isRenewal, onSent }) {
   return (
     <Screen header={<ScreenHeader />}>
       <StepHeading
-        emoji="💌"
+        emoji="✉️"
         title={t(isRenewal ? 'signIn.againTitle' : 'signIn.title')}
         message={t(isRenewal ? 'signIn.againMessage' : 'signIn.message')}
       />

@@ -16,7 +16,7 @@ export function PaywallPitch({ reason }) {
     <>
       <HeroCard style={styles.hero}>
         <View style={styles.heroText}>
-          <Text role="heading" variant="headline" color="onHero">
+          <Text role="heading" variant="display" color="onHero">
             {t('paywall.title')}
           </Text>
           <Text variant="paragraph" color="onHeroSecondary">

@@ -35,6 +35,7 @@ export function createSession(services, initialSession) {
     onForbidden: refreshEntitlement,
   });
   let isStarted = false;
+  let unsubscribers = [];
   let expiryTimer = null;
   // A response counts only if this token has not changed since its request.
   let publishedToken = null;
@@ -171,24 +172,26 @@ export function createSession(services, initialSession) {
     await endSession({ shouldRemoveData, isAccountDeleted: true });
   }
 
-  /** Restores the stored session and follows it. Returns the function that stops. */
-  function start() {
+  /** Restores the stored session, follows it until `stop`, and refreshes its entitlement. */
+  async function start() {
     isStarted = true;
-    const unsubscribeNetwork = networkStatus.subscribe(refreshEntitlement);
-    const unsubscribeDatabase = database.subscribe(({ tables }) => {
-      if (tables.includes('settings')) {
-        mutex.runExclusive(publishExternalChange);
-      }
-    });
-    updateSession(clearPartialSession).then(refreshEntitlement);
+    unsubscribers = [
+      networkStatus.subscribe(refreshEntitlement),
+      database.subscribe(({ tables }) => {
+        if (tables.includes('settings')) {
+          mutex.runExclusive(publishExternalChange);
+        }
+      }),
+    ];
+    await updateSession(clearPartialSession);
+    await refreshEntitlement();
+  }
 
-    return function stop() {
-      isStarted = false;
-      clearTimeout(expiryTimer);
-      unsubscribeNetwork();
-      unsubscribeDatabase();
-      syncEngine.stop();
-    };
+  function stop() {
+    isStarted = false;
+    clearTimeout(expiryTimer);
+    unsubscribers.forEach((unsubscribe) => unsubscribe());
+    syncEngine.stop();
   }
 
   function setForeground(isForeground) {
@@ -213,6 +216,7 @@ export function createSession(services, initialSession) {
     store,
     syncEngine,
     start,
+    stop,
     setForeground,
     isSignInRequired,
     refreshEntitlement,

@@ -1,0 +1,27 @@
+import { INITIAL_SYNC_STATE } from '../../sync/syncState.js';
+import { getSyncNotice } from './getSyncNotice.js';
+
+test.each([
+  [{ status: 'idle' }, null],
+  [{ status: 'syncing' }, null],
+  [{ status: 'offline' }, null],
+  [{ status: 'off', rejectedRecords: [{}] }, null],
+  [{ status: 'paused', pendingCount: 2 }, null],
+  [{ status: 'needsConsent', isEnabled: false }, null],
+  [
+    { status: 'syncing', pendingCount: 2 },
+    { kind: 'syncing', count: 2 },
+  ],
+  [
+    { status: 'offline', pendingCount: 3 },
+    { kind: 'offline', count: 3 },
+  ],
+  [{ status: 'error' }, { kind: 'error' }],
+  [{ status: 'needsSignIn', pendingCount: 3 }, { kind: 'needsSignIn' }],
+  [
+    { status: 'idle', rejectedRecords: [{}] },
+    { kind: 'rejected', count: 1 },
+  ],
+])('the notice for %j is %j', (state, expectedNotice) => {
+  expect(getSyncNotice({ ...INITIAL_SYNC_STATE, ...state })).toEqual(expectedNotice);
+});

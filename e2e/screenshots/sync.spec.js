@@ -1,0 +1,52 @@
+import { createEmail, holdRequests, openTab, stubResponse } from '../journeys/accountSteps.js';
+import { captureState } from '../support/captureState.js';
+import { expect, runDevAction, tapControl, test } from '../support/fixtures.js';
+
+async function captureWithText(page, text, name) {
+  await expect(page.getByText(text).last()).toBeVisible();
+  await captureState(page, name);
+}
+
+test.beforeEach(async ({ page }) => {
+  await runDevAction(page, 'loadSampleLists');
+  await runDevAction(page, 'signInPro', { email: createEmail() });
+  await openTab(page, 'Settings');
+  await expect(page.getByText('Last synced just now')).toBeVisible();
+});
+
+test('sync in settings', async ({ page }) => {
+  const releaseRequests = await holdRequests(page, '**/sync/pull*');
+  await tapControl(page, 'Sync now');
+  await captureWithText(page, 'Syncing…', 'settings-sync-syncing');
+  releaseRequests();
+
+  await stubResponse(page, '**/sync/pull*', 500, { code: 'internal_error' });
+  await tapControl(page, 'Sync now');
+  await captureWithText(page, 'Server trouble', 'settings-sync-error');
+
+  await tapControl(page, 'Sync', 'switch');
+  await captureWithText(page, 'Changes stay on this device', 'settings-sync-off');
+});
+
+test('sync without a connection', async ({ page }) => {
+  await page.route('**/sync/**', (route) => route.abort());
+  await openTab(page, 'Lists');
+  await tapControl(page, 'Weekly groceries');
+  await tapControl(page, 'Avocados', 'checkbox');
+  await captureWithText(page, /^Offline · /, 'list-sync-offline');
+
+  await tapControl(page, 'Back');
+  await openTab(page, 'Settings');
+  await captureWithText(page, /^Offline\. /, 'settings-sync-offline');
+});
+
+test('sync with a refused token', async ({ page }) => {
+  await stubResponse(page, '**/sync/**', 401, { code: 'unauthorized' });
+  await tapControl(page, 'Sync now');
+  await captureWithText(page, 'Paused until you sign in', 'settings-sync-needs-sign-in');
+
+  await openTab(page, 'Lists');
+  await captureWithText(page, 'Sign in to sync', 'home-sync-needs-sign-in');
+  await tapControl(page, 'Sign in to sync');
+  await captureWithText(page, 'Your session has ended', 'sign-in-again');
+});
