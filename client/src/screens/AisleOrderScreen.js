@@ -1,6 +1,16 @@
-import { Screen } from '../components/common/Screen.js';
-import { ScreenHeader } from '../components/common/ScreenHeader.js';
+import { Background } from '../components/common/Background.js';
+import { MissingListPane } from '../components/listDetail/MissingListPane.js';
+import { AisleOrderEditor } from '../components/reuse/AisleOrderEditor.js';
+import { useItems, useList } from '../hooks/useLists.js';
 
-export function AisleOrderScreen() {
-  return <Screen header={<ScreenHeader title="AisleOrder" />} />;
+export function AisleOrderScreen({ route }) {
+  const listId = route.params?.listId;
+  const list = useList(listId);
+  const items = useItems(listId);
+
+  if (!list || !items) {
+    const isMissing = !listId || list === null;
+    return <Background>{isMissing && <MissingListPane />}</Background>;
+  }
+  return <AisleOrderEditor list={list} items={items} />;
 }

@@ -1,6 +1,76 @@
+import { useTranslation } from 'react-i18next';
+import { FormSheet } from '../components/ai/FormSheet.js';
+import { BuiltInCategories } from '../components/categories/BuiltInCategories.js';
+import { CategoryForm } from '../components/categories/CategoryForm.js';
+import { Button } from '../components/common/Button.js';
+import { EmptyState } from '../components/common/EmptyState.js';
+import { Row, RowGroup } from '../components/common/Row.js';
 import { Screen } from '../components/common/Screen.js';
 import { ScreenHeader } from '../components/common/ScreenHeader.js';
+import { SectionHeading } from '../components/common/SectionHeading.js';
+import { Text } from '../components/common/Text.js';
+import { useDeleteCategory } from '../hooks/forms/useCategoryForm.js';
+import { useCategories } from '../hooks/useCategories.js';
+import { useSheet } from '../hooks/useSheet.js';
 
 export function CategoriesScreen() {
-  return <Screen header={<ScreenHeader title="Categories" />} />;
+  const { t } = useTranslation('categories');
+  const { categories } = useCategories();
+  const deleteCategory = useDeleteCategory();
+  const editorSheet = useSheet();
+  const editedCategory = editorSheet.value;
+  const customCategories = categories.filter(({ builtIn }) => !builtIn);
+
+  function deleteEditedCategory() {
+    editorSheet.close();
+    deleteCategory(editedCategory);
+  }
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t('title')} />}
+      footer={<Button icon="add" label={t('create')} onPress={() => editorSheet.open()} />}
+    >
+      {customCategories.length === 0 ? (
+        <EmptyState
+          emojis={['🏷️', '🎁', '🌿']}
+          title={t('emptyTitle')}
+          message={t('emptyMessage')}
+        />
+      ) : (
+        <>
+          <SectionHeading title={t('customHeading')} />
+          <RowGroup>
+            {customCategories.map((category) => (
+              <Row
+                key={category.id}
+                emoji={category.icon}
+                title={category.label}
+                hasChevron
+                onPress={() => editorSheet.open(category)}
+              />
+            ))}
+          </RowGroup>
+          <Text variant="caption" color="textSecondary" isCentered>
+            {t('customHint')}
+          </Text>
+        </>
+      )}
+      <SectionHeading title={t('builtInHeading')} />
+      <BuiltInCategories categories={categories.filter(({ builtIn }) => builtIn)} />
+      <FormSheet
+        isOpen={editorSheet.isOpen}
+        onClose={editorSheet.close}
+        title={t(editedCategory ? 'edit' : 'create')}
+        renderForm={({ onDirtyChange }) => (
+          <CategoryForm
+            category={editedCategory}
+            onDirtyChange={onDirtyChange}
+            onSaved={editorSheet.close}
+            onDelete={deleteEditedCategory}
+          />
+        )}
+      />
+    </Screen>
+  );
 }

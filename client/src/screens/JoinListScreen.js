@@ -1,6 +1,7 @@
-import { Screen } from '../components/common/Screen.js';
-import { ScreenHeader } from '../components/common/ScreenHeader.js';
+import { JoinForm } from '../components/sharing/JoinForm.js';
 
-export function JoinListScreen() {
-  return <Screen header={<ScreenHeader title="JoinList" />} />;
+export function JoinListScreen({ route }) {
+  const code = route.params?.code ?? '';
+  // A second link can arrive while the screen is open; the key restarts the form with its code.
+  return <JoinForm key={code} initialCode={code} />;
 }

@@ -1,3 +1,77 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/theme.js';
+import { useLostList } from '../../hooks/sharing/useLostList.js';
+import { useSheet } from '../../hooks/useSheet.js';
+import { useSyncState } from '../../hooks/useSync.js';
+import { Button } from '../common/Button.js';
+import { Card } from '../common/Card.js';
+import { ConfirmSheet } from '../common/ConfirmSheet.js';
+import { EmojiTile } from '../common/Emoji.js';
+import { Text } from '../common/Text.js';
+
+/** One card for each joined list that the account can no longer reach. */
 export function LostAccessNotices() {
-  return null;
+  const lostLists = useSyncState((state) => state.lostLists);
+  return lostLists.map((lostList) => <LostAccessCard key={lostList.id} lostList={lostList} />);
 }
+
+function LostAccessCard({ lostList }) {
+  const { t } = useTranslation('sharing');
+  const { id, name, reason, unsyncedCount } = lostList;
+  const { isCopying, keepCopy, discard } = useLostList(id);
+  const discardSheet = useSheet();
+  const hasUnsyncedChanges = unsyncedCount > 0;
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.heading}>
+        <EmojiTile emoji="🔒" color="warningContainer" />
+        <View role="status" style={styles.text}>
+          <Text variant="title">{t('lost.title', { name })}</Text>
+          <Text variant="caption" color="textSecondary">
+            {t(`lost.reasons.${reason}`)}
+          </Text>
+          {hasUnsyncedChanges && (
+            <Text variant="label" color="warning">
+              {t('lost.unsynced', { count: unsyncedCount })}
+            </Text>
+          )}
+        </View>
+      </View>
+      <View style={styles.actions}>
+        <Button
+          label={t('lost.keep')}
+          variant="tonal"
+          isLoading={isCopying}
+          onPress={keepCopy}
+          style={styles.button}
+        />
+        <Button
+          label={t('lost.dismiss')}
+          variant="dangerText"
+          onPress={hasUnsyncedChanges ? () => discardSheet.open() : discard}
+          style={styles.button}
+        />
+      </View>
+      <ConfirmSheet
+        isOpen={discardSheet.isOpen}
+        onClose={discardSheet.close}
+        onConfirm={discard}
+        emoji="🗑️"
+        title={t('lost.discardTitle', { name })}
+        message={t('lost.discardMessage', { count: unsyncedCount })}
+        confirmLabel={t('lost.dismiss')}
+        isDestructive
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { marginBottom: SPACING.md },
+  heading: { flexDirection: 'row', gap: SPACING.md },
+  text: { flex: 1, gap: 2 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
+  button: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: SPACING.lg },
+});

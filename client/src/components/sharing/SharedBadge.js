@@ -1,3 +1,20 @@
-export function SharedBadge() {
-  return null;
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../constants/theme.js';
+import { useSharedLabel, useSharedList } from '../../hooks/sharing/useSharedList.js';
+import { Badge } from '../common/Badge.js';
+
+const ACTIVE_STYLE = { icon: 'people', color: 'primary', background: 'primaryContainer' };
+const PAUSED_STYLE = { icon: 'pause-circle', color: 'warning', background: 'warningContainer' };
+
+export function SharedBadge({ list }) {
+  const label = useSharedLabel(list);
+  const isPaused = useSharedList(list.id)?.isPaused;
+  if (!label) {
+    return null;
+  }
+  return <Badge label={label} style={styles.badge} {...(isPaused ? PAUSED_STYLE : ACTIVE_STYLE)} />;
 }
+
+const styles = StyleSheet.create({
+  badge: { maxWidth: '100%', marginVertical: 2, paddingHorizontal: SPACING.sm, paddingVertical: 1 },
+});

@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import { countRecords } from '../../database/countRecords.js';
+import { useDatabaseQuery } from '../useDatabaseQuery.js';
+
+/** Returns the number of records of each type on this device, or undefined while loading. */
+export function useRecordCounts() {
+  return useDatabaseQuery({
+    queryKey: ['recordCounts'],
+    tables: ['lists', 'items', 'purchases', 'categories'],
+    read: countRecords,
+  }).data;
+}
+
+/** Returns a function that formats record counts as "2 lists · 9 items", or '' if all are zero. */
+export function useCountsFormatter() {
+  const { t } = useTranslation('backup');
+  return (counts) =>
+    Object.entries(counts)
+      .filter(([, count]) => count > 0)
+      .map(([key, count]) => t(`counts.${key}`, { count }))
+      .join(' · ');
+}

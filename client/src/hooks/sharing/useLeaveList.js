@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { showErrorToast, showToast } from '../../store/useToastStore.js';
+import { useAccount } from '../useAccount.js';
+import { useSyncEngine } from '../useSync.js';
+import { useSharingError } from './useSharingError.js';
+
+/** Returns `leaveList(list)`, which ends on Home. */
+export function useLeaveList() {
+  const { t } = useTranslation('sharing');
+  const navigation = useNavigation();
+  const syncEngine = useSyncEngine();
+  const { requireAccount, requireSignIn } = useAccount();
+  const describeError = useSharingError();
+
+  const mutation = useMutation({
+    mutationFn: (list) => syncEngine.leaveList(list.id),
+    onMutate: ({ name }) => showToast({ message: t('leave.pending', { name }), icon: 'sync' }),
+    onSuccess(result, { name }) {
+      if (navigation.isFocused()) {
+        navigation.navigate('Tabs', { screen: 'Lists' }, { pop: true });
+      }
+      showToast({ message: t('leave.done', { name }) });
+    },
+    onError(error, list) {
+      showErrorToast(describeError(error).message);
+      if (error.status === 401) {
+        requireSignIn(() => mutation.mutate(list));
+      }
+    },
+  });
+
+  return (list) => requireAccount(() => mutation.mutate(list));
+}

@@ -1,0 +1,103 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { showErrorToast, showToast } from '../../store/useToastStore.js';
+import { useAccount } from '../useAccount.js';
+import { useProAccess } from '../useProAccess.js';
+import { useServices } from '../useServices.js';
+import { useSheet } from '../useSheet.js';
+import { useSyncEngine } from '../useSync.js';
+import { useMembers } from './useMembers.js';
+import { useSharingError } from './useSharingError.js';
+
+/**
+ * The state and requests of the share sheet. The sheet closes for sign-in and the paywall, which
+ * it would cover, and opens again when the request continues.
+ */
+export function useListSharing(list, { isOpen, onClose }) {
+  const { t } = useTranslation('sharing');
+  const queryClient = useQueryClient();
+  const { apiClient } = useServices();
+  const syncEngine = useSyncEngine();
+  const { requireAccount, requireSignIn, refreshEntitlement } = useAccount();
+  const { requirePro } = useProAccess();
+  const describeError = useSharingError();
+  const reopenedSheet = useSheet();
+  const isSheetOpen = isOpen || reopenedSheet.isOpen;
+  const membersQuery = useMembers(list.id, { isEnabled: isSheetOpen });
+
+  function closeSheet() {
+    onClose();
+    reopenedSheet.close();
+  }
+
+  function runGuarded(guard, action) {
+    closeSheet();
+    guard(() => {
+      reopenedSheet.open();
+      action();
+    });
+  }
+
+  function reloadMembers() {
+    return queryClient.invalidateQueries({ queryKey: ['members', list.id] });
+  }
+
+  async function handleError(error, retry) {
+    if (error.status === 401) {
+      runGuarded(requireSignIn, retry);
+      return;
+    }
+    showErrorToast(describeError(error).message);
+    if (error.status === 403) {
+      await refreshEntitlement();
+    }
+  }
+
+  const invitation = useMutation({
+    mutationFn: () => syncEngine.createInvitation(list.id),
+    onSuccess: reloadMembers,
+    onError: (error) => handleError(error, invitation.mutate),
+  });
+
+  /** Revoking and removing a member both invalidate every invitation to the list. */
+  function handleRevocation(message) {
+    invitation.reset();
+    showToast({ message });
+    return reloadMembers();
+  }
+
+  const revocation = useMutation({
+    mutationFn: () => apiClient.sharing.revokeInvitations(list.id),
+    onSuccess: () => handleRevocation(t('invite.revoked')),
+    onError: (error) => handleError(error, revocation.mutate),
+  });
+
+  const removal = useMutation({
+    mutationFn: (member) => syncEngine.removeMember(list.id, member.accountId),
+    onSuccess: (result, { email }) => handleRevocation(t('members.removed', { email })),
+    onError: (error, member) => handleError(error, () => removal.mutate(member)),
+  });
+
+  const requireProAccount = (action) => requirePro('sharing', () => requireAccount(action));
+
+  return {
+    isSheetOpen,
+    closeSheet,
+    members: membersQuery.data?.members ?? [],
+    invitationCount: membersQuery.data?.invitationCount ?? 0,
+    isLoadingMembers: membersQuery.isLoading,
+    hasMembersError: membersQuery.isError,
+    retryMembers: () =>
+      runGuarded(
+        membersQuery.error?.status === 401 ? requireSignIn : requireAccount,
+        reloadMembers,
+      ),
+    invitation: invitation.data ?? null,
+    isInviting: invitation.isPending,
+    createInvitation: () => runGuarded(requireProAccount, invitation.mutate),
+    isRevoking: revocation.isPending,
+    revokeInvitations: () => revocation.mutate(),
+    pendingRemovalId: removal.isPending ? removal.variables.accountId : null,
+    removeMember: (member) => runGuarded(requireAccount, () => removal.mutate(member)),
+  };
+}

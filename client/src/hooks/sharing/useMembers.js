@@ -1,0 +1,33 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useAccount } from '../useAccount.js';
+import { useIsOnline } from '../useIsOnline.js';
+import { useServices } from '../useServices.js';
+import { useSharedList } from './useSharedList.js';
+
+const NO_MEMBERS = { members: [], invitationCount: 0 };
+
+async function fetchMembers(apiClient, listId) {
+  try {
+    return await apiClient.sharing.listMembers(listId);
+  } catch (error) {
+    // The backend does not know a list that has never been uploaded.
+    if (error.code === 'list_not_found') {
+      return NO_MEMBERS;
+    }
+    throw error;
+  }
+}
+
+/** A query for `{ members, invitationCount }` that reloads when sync reports a new member count. */
+export function useMembers(listId, { isEnabled }) {
+  const { apiClient } = useServices();
+  const { account } = useAccount();
+  const isOnline = useIsOnline();
+  const memberCount = useSharedList(listId)?.memberCount;
+  return useQuery({
+    queryKey: ['members', listId, account?.id, memberCount],
+    queryFn: () => fetchMembers(apiClient, listId),
+    enabled: isEnabled && isOnline && account !== null,
+    placeholderData: account ? keepPreviousData : undefined,
+  });
+}

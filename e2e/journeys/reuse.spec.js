@@ -1,0 +1,97 @@
+import { expect, runDevAction, tapControl, test } from '../support/fixtures.js';
+import { openTab } from './accountSteps.js';
+import { downloadFile, openBackupScreen, restoreFile } from './reuseSteps.js';
+
+const HANDLE_INSET = 28;
+const DRAG_STEP_COUNT = 12;
+
+const GROCERIES = {
+  name: 'Groceries',
+  budgetMinor: 5000,
+  items: [
+    { name: 'Apples' },
+    { name: 'Bread' },
+    { name: 'Milk', quantity: 2, unitPriceMinor: 120, checked: true },
+  ],
+};
+
+async function openAisleOrder(page) {
+  await runDevAction(page, 'seedLists', [GROCERIES]);
+  await tapControl(page, 'Groceries');
+  await tapControl(page, 'Quick actions');
+  await tapControl(page, 'Aisle order');
+}
+
+function getRow(page, name) {
+  return page.getByRole('listitem', { name: new RegExp(`^${name},`) });
+}
+
+/** Presses the mouse on the handle of `row` and moves it to `targetY` without releasing it. */
+async function startDrag(row, targetY) {
+  const { mouse } = row.page();
+  await row.hover();
+  const { x, y, width, height } = await row.boundingBox();
+  const handleX = x + width - HANDLE_INSET;
+  await mouse.move(handleX, y + height / 2);
+  await mouse.down();
+  // The row grows once the drag is active.
+  await expect.poll(async () => (await row.boundingBox()).width).toBeGreaterThan(width);
+  await mouse.move(handleX, targetY, { steps: DRAG_STEP_COUNT });
+}
+
+test('a backup restores the same lists and history in a fresh profile', async ({
+  page,
+  openDevice,
+}) => {
+  await runDevAction(page, 'seedLists', [GROCERIES]);
+  await openBackupScreen(page);
+  const download = await downloadFile(page, 'Back up to a file');
+  const freshPage = await openDevice();
+  await openBackupScreen(freshPage);
+
+  await restoreFile(freshPage, await download.path());
+
+  await expect(
+    freshPage.getByText('Added or updated: 1 list · 3 items · 1 purchase'),
+  ).toBeVisible();
+  await tapControl(freshPage, 'Back');
+  await openTab(freshPage, 'Lists');
+  await expect(
+    freshPage.getByRole('button', { name: /^Groceries, 2 open · 3 items, \$2\.40 of \$50\.00/ }),
+  ).toBeVisible();
+});
+
+test('dragging a category changes the order of the list’s items', async ({ page }) => {
+  await openAisleOrder(page);
+  const firstRow = getRow(page, 'Fruit & vegetables');
+  const firstRowBox = await firstRow.boundingBox();
+
+  await startDrag(getRow(page, 'Bakery'), firstRowBox.y);
+  await expect.poll(async () => (await firstRow.boundingBox()).y).toBeGreaterThan(firstRowBox.y);
+  await page.mouse.up();
+
+  await expect(getRow(page, 'Bakery')).toHaveAccessibleName('Bakery, 1 item, 1 of 3');
+  await tapControl(page, 'Back');
+  await expect(page.getByRole('checkbox')).toHaveText([/Bread/, /Apples/]);
+});
+
+test('a row held at the bottom edge scrolls a long list', async ({ page }) => {
+  await openAisleOrder(page);
+  await tapControl(page, 'All', 'radio');
+  await getRow(page, 'Other').waitFor();
+
+  await startDrag(getRow(page, 'Bakery'), page.viewportSize().height - HANDLE_INSET);
+
+  await expect(getRow(page, 'Other')).toBeInViewport();
+});
+
+test('the arrow keys move the focused row repeatedly', async ({ page }) => {
+  await openAisleOrder(page);
+  const row = getRow(page, 'Fruit & vegetables');
+
+  await row.press('ArrowDown');
+  await expect(row).toHaveAccessibleName(/2 of 3$/);
+  await page.keyboard.press('ArrowDown');
+
+  await expect(row).toHaveAccessibleName(/3 of 3$/);
+});

@@ -1,0 +1,81 @@
+import { expect, runDevAction, tapControl, test } from '../support/fixtures.js';
+import { createEmail, signInByMail } from './accountSteps.js';
+import { createInvitation, joinAsGuest, openShareSheet } from './sharingSteps.js';
+
+const GROCERIES = {
+  name: 'Groceries',
+  budgetMinor: 5000,
+  items: [
+    { name: 'Milk', quantity: 2, unitPriceMinor: 120 },
+    { name: 'Bread', unitPriceMinor: 350 },
+    { name: 'Apples', unitPriceMinor: 400 },
+  ],
+};
+
+function getItemRow(page, name) {
+  return page.getByRole('checkbox', { name: new RegExp(`^${name}`) });
+}
+
+async function addItem(page, name) {
+  await page.getByLabel('Add an item').fill(name);
+  await page.keyboard.press('Enter');
+  await expect(getItemRow(page, name)).toBeVisible();
+}
+
+test('an owner and a guest who was offline end with the same items and total', async ({
+  page: ownerPage,
+  openDevice,
+}) => {
+  const code = await createInvitation(ownerPage, GROCERIES);
+  await ownerPage.keyboard.press('Escape');
+  const guestPage = await openDevice({ path: `/join/${code}` });
+  await tapControl(guestPage, 'Sign in and join');
+  await signInByMail(guestPage, createEmail());
+  await expect(getItemRow(guestPage, 'Milk')).toBeVisible();
+
+  await guestPage.context().setOffline(true);
+  await getItemRow(guestPage, 'Milk').tap();
+  await addItem(guestPage, 'Lemons');
+  await getItemRow(ownerPage, 'Bread').tap();
+  await addItem(ownerPage, 'Coffee');
+  await expect(getItemRow(ownerPage, 'Lemons')).toHaveCount(0);
+  await guestPage.context().setOffline(false);
+
+  for (const page of [ownerPage, guestPage]) {
+    await expect(page.getByRole('button', { name: 'Done, 2 items' })).toBeVisible();
+    await expect(page.getByRole('checkbox')).toHaveText([/Apples/, /Lemons/, /Coffee/]);
+    await expect(page.getByText('$44.10 left').last()).toBeVisible();
+  }
+});
+
+test('a removed guest is told why and keeps a private copy', async ({
+  page: ownerPage,
+  openDevice,
+}) => {
+  const email = createEmail();
+  const code = await createInvitation(ownerPage, GROCERIES);
+  const guestPage = await joinAsGuest(openDevice, code, email);
+  await tapControl(guestPage, 'Back');
+
+  await tapControl(ownerPage, `Remove ${email}`);
+  await tapControl(ownerPage, 'Remove');
+
+  await expect(guestPage.getByText('The owner removed you from it.')).toBeVisible();
+  await tapControl(guestPage, 'Keep a private copy');
+  await expect(guestPage.getByRole('checkbox')).toHaveText([/Apples/, /Bread/, /Milk/]);
+});
+
+test('a computer without a share sheet copies the list as text', async ({ openDevice }) => {
+  const page = await openDevice({ permissions: ['clipboard-read', 'clipboard-write'] });
+  await page.evaluate(() => delete Navigator.prototype.share);
+  await runDevAction(page, 'seedLists', [{ name: 'Groceries', items: [{ name: 'Bread' }] }]);
+  await tapControl(page, 'Groceries');
+  await openShareSheet(page);
+
+  await tapControl(page, 'Send as text');
+
+  await expect(page.getByText(/^Copied/)).toBeVisible();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(
+    'Groceries\n\nBakery\n☐ Bread',
+  );
+});

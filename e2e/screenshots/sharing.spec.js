@@ -1,0 +1,90 @@
+import { createEmail, stubResponse } from '../journeys/accountSteps.js';
+import { createInvitation, joinAsGuest, openShareSheet } from '../journeys/sharingSteps.js';
+import { captureState } from '../support/captureState.js';
+import { runDevAction, tapControl, test } from '../support/fixtures.js';
+
+const GROCERIES = {
+  name: 'Weekly groceries',
+  budgetMinor: 8000,
+  items: [
+    { name: 'Avocados', quantity: 3, unitPriceMinor: 125 },
+    { name: 'Milk', quantity: 2, unitPriceMinor: 120 },
+    { name: 'Olive oil', unitPriceMinor: 950, checked: true },
+  ],
+};
+
+test('share sheet of a free user', async ({ page }) => {
+  await runDevAction(page, 'seedLists', [GROCERIES]);
+  await tapControl(page, GROCERIES.name);
+  await openShareSheet(page);
+  await captureState(page, 'share-free');
+  await page.context().setOffline(true);
+  await captureState(page, 'share-offline');
+});
+
+test('joining', async ({ page }) => {
+  await runDevAction(page, 'signInFree', { email: createEmail() });
+  await tapControl(page, 'Start a list');
+  await tapControl(page, 'Join a list');
+  await page.getByLabel('Code or link').fill('7KQM');
+  await tapControl(page, 'Join list');
+  await captureState(page, 'join-invalid');
+  await page.getByLabel('Code or link').fill('7KQM-2XWD-9HTB-4RNC');
+  await stubResponse(page, '**/invitations/accept', 410, { code: 'invitation_expired' });
+  await tapControl(page, 'Join list');
+  await page.getByText('This invitation has expired').waitFor();
+  await captureState(page, 'join-expired');
+  await stubResponse(page, '**/invitations/accept', 409, { code: 'list_full' });
+  await tapControl(page, 'Join list');
+  await page.getByText('This list is full').waitFor();
+  await captureState(page, 'join-full');
+  await page.context().setOffline(true);
+  await captureState(page, 'join-offline');
+});
+
+test('invitation link', async ({ openDevice }) => {
+  await captureState(await openDevice({ path: '/join/7KQM-2XWD-9HTB-4RNC' }), 'join-link');
+});
+
+test('members', async ({ page: ownerPage, openDevice }) => {
+  const email = `alexandra.montgomery.${createEmail()}`;
+  const code = await createInvitation(ownerPage, GROCERIES);
+  await captureState(ownerPage, 'share-invitation');
+  const guestPage = await joinAsGuest(openDevice, code, email);
+  await ownerPage.getByText(email).waitFor();
+  await captureState(ownerPage, 'share-members-owner');
+  await openShareSheet(guestPage);
+  await guestPage.getByText('You · Can edit').waitFor();
+  await captureState(guestPage, 'share-members-guest');
+  await tapControl(guestPage, 'Leave list');
+  await captureState(guestPage, 'share-leave');
+  await tapControl(guestPage, 'Leave list');
+  await guestPage.getByText('No lists yet').waitFor();
+});
+
+test('paused sharing', async ({ page: ownerPage, openDevice }) => {
+  const guestPage = await joinAsGuest(openDevice, await createInvitation(ownerPage, GROCERIES));
+  await ownerPage.keyboard.press('Escape');
+  await runDevAction(ownerPage, 'lapsePro');
+  await ownerPage.getByText('Sharing is paused').waitFor();
+  await captureState(ownerPage, 'share-paused-owner');
+  await guestPage.getByRole('checkbox', { name: /^Milk/ }).tap();
+  await guestPage.getByText('Sharing is paused').waitFor();
+  await captureState(guestPage, 'share-paused-guest');
+});
+
+test('lost access', async ({ page: ownerPage, openDevice }) => {
+  const email = createEmail();
+  const guestPage = await joinAsGuest(
+    openDevice,
+    await createInvitation(ownerPage, GROCERIES),
+    email,
+  );
+  await runDevAction(guestPage, 'seedLists', [{ name: 'Today', type: 'tasks' }]);
+  await tapControl(guestPage, 'Back');
+  await captureState(guestPage, 'share-badge');
+  await tapControl(ownerPage, `Remove ${email}`);
+  await tapControl(ownerPage, 'Remove');
+  await guestPage.getByText('The owner removed you from it.').waitFor();
+  await captureState(guestPage, 'share-access-lost');
+});
