@@ -1,8 +1,11 @@
+// In the named statements, array and limit parameters are written as subqueries. This hides their
+// values from the planner, which then reuses one plan instead of planning each call.
+
 /** Returns the stored version of each of `records` that has one. */
 export async function findStoredRecords(client, records) {
   const { rows } = await client.query({
-    name: 'find-stored-records',
-    // LIMIT keeps the planner to one index lookup for each key, whatever the table statistics say.
+    // Unnamed, because a plan cached while the table was small would scan it once for each key.
+    // LIMIT keeps the planner from joining against the whole table instead.
     text: `SELECT record_json
            FROM unnest($1::uuid[], $2::text[], $3::text[]) AS keys (scope_id, type, id),
              LATERAL (
@@ -19,23 +22,35 @@ export async function findStoredRecords(client, records) {
   return rows.map((row) => JSON.parse(row.record_json));
 }
 
-/** Stores each `{ record, ownerId }` under a new version. */
-export async function upsertRecords(client, writes) {
+/**
+ * Stores each of `writes`, `{ record, ownerId }`, under a new version, and makes those versions
+ * visible to `memberIds`. `addedRecordCounts` maps an account id to its number of new records.
+ */
+export async function upsertRecords(client, { writes, memberIds, addedRecordCounts }) {
   await client.query({
     name: 'upsert-records',
     // JSON.stringify emits no line feed, and splitting on one is faster than escaping an array.
-    text: `INSERT INTO records (scope_id, type, id, owner_id, record_json)
-           SELECT * FROM unnest(
-             $1::uuid[], $2::text[], $3::text[], $4::uuid[], string_to_array($5, E'\\n')
+    text: `WITH written AS (
+             INSERT INTO records (scope_id, type, id, owner_id, record_json)
+             SELECT * FROM unnest(
+               $1::uuid[], $2::text[], $3::text[], $4::uuid[], string_to_array($5, E'\\n')
+             )
+             ON CONFLICT (scope_id, type, id)
+             DO UPDATE SET record_json = excluded.record_json, version = excluded.version
+             RETURNING version
            )
-           ON CONFLICT (scope_id, type, id)
-           DO UPDATE SET record_json = excluded.record_json, version = excluded.version`,
+           UPDATE accounts
+           SET sync_version = (SELECT max(version) FROM written),
+             record_count = record_count + ($7::integer[])[array_position($6::uuid[], id)]
+           WHERE id = ANY ((SELECT $6::uuid[])::uuid[])`,
     values: [
       writes.map(({ record }) => record.scopeId),
       writes.map(({ record }) => record.type),
       writes.map(({ record }) => record.id),
       writes.map(({ ownerId }) => ownerId),
       writes.map(({ record }) => JSON.stringify(record)).join('\n'),
+      memberIds,
+      memberIds.map((id) => addedRecordCounts.get(id) ?? 0),
     ],
   });
 }
@@ -48,14 +63,14 @@ export async function listChangedRecords(client, { sources, afterVersion, lastVe
   const { rows } = await client.query({
     name: 'list-changed-records',
     text: `SELECT version, record_json AS "recordJson"
-           FROM unnest($1::uuid[], $2::uuid[]) AS sources (owner_id, scope_id),
+           FROM unnest((SELECT $1::uuid[]), (SELECT $2::uuid[])) AS sources (owner_id, scope_id),
              LATERAL (
                SELECT version, record_json FROM records
                WHERE owner_id = sources.owner_id AND version > $3 AND version <= $4
                  AND (sources.scope_id IS NULL OR scope_id = sources.scope_id)
-               ORDER BY version LIMIT $5
+               ORDER BY version LIMIT (SELECT $5::integer)
              ) AS changes
-           ORDER BY version LIMIT $5`,
+           ORDER BY version LIMIT (SELECT $5::integer)`,
     values: [
       sources.map(({ ownerId }) => ownerId),
       sources.map(({ scopeId }) => scopeId),
@@ -79,13 +94,12 @@ export async function renewOwnerVersions(client, ownerId) {
   await client.query('UPDATE records SET version = DEFAULT WHERE owner_id = $1', [ownerId]);
 }
 
-/** Returns the number of items deleted. */
-export async function deleteScopeItems(client, scopeIds) {
-  const { rowCount } = await client.query(
-    `DELETE FROM records WHERE scope_id = ANY ($1) AND type = 'item'`,
-    [scopeIds],
+export async function deleteScopeItems(client, { ownerId, scopeIds }) {
+  await client.query(
+    `WITH deleted AS (DELETE FROM records WHERE scope_id = ANY ($2) AND type = 'item' RETURNING id)
+     UPDATE accounts SET record_count = record_count - (SELECT count(*) FROM deleted) WHERE id = $1`,
+    [ownerId, scopeIds],
   );
-  return rowCount;
 }
 
 export async function deleteOwnerRecords(client, ownerId) {

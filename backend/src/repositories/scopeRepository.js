@@ -1,57 +1,23 @@
-/** Creates the scopes that do not exist, except those to which `ownerId` once had guest access. */
-export async function insertScopes(client, { ownerId, scopeIds }) {
-  await client.query({
-    name: 'insert-scopes',
-    text: `INSERT INTO scopes (id, owner_id)
-           SELECT id, $1 FROM unnest($2::uuid[]) AS id
-           WHERE NOT EXISTS (SELECT FROM scope_removals WHERE account_id = $1 AND scope_id = id)
-           ORDER BY id
-           ON CONFLICT DO NOTHING`,
-    values: [ownerId, scopeIds],
-  });
-}
-
 /**
- * Locks the scopes, then `accountId` and the scopes' members, each in id order. A transaction calls
- * this before it takes a version, so the versions that one account sees are in commit order.
+ * Locks the scopes, then `accountId` and the scopes' members. A transaction calls this before it
+ * takes a version, so the versions that one account sees are in commit order. Those of
+ * `ownScopeIds` that do not exist are created for `accountId` first.
  * Returns `{ scopes, accounts }`, both maps by id, and the `epoch`.
  */
-export async function lockScopes(client, { accountId, scopeIds }) {
-  // The second statement starts after the first has its locks, so it reads the current members.
-  const [scopeResult, accountResult] = await Promise.all([
-    client.query({
-      name: 'lock-scopes',
-      text: `SELECT id, owner_id AS "ownerId", is_deleted AS "isDeleted"
-             FROM scopes WHERE id = ANY ($1) ORDER BY id FOR NO KEY UPDATE`,
-      values: [scopeIds],
-    }),
-    client.query({
-      name: 'lock-member-accounts',
-      text: `SELECT id, record_count AS "recordCount",
-               (SELECT epoch FROM sync_epoch),
-               EXISTS (
-                 SELECT FROM entitlements WHERE account_id = accounts.id AND expires_at > now()
-               ) AS "isPro",
-               ARRAY (
-                 SELECT scope_id::text FROM memberships WHERE account_id = accounts.id
-               ) AS "guestScopeIds"
-             FROM accounts
-             WHERE id = ANY (ARRAY (
-               SELECT $1::uuid
-               UNION ALL SELECT owner_id FROM scopes WHERE id = ANY ($2)
-               UNION ALL SELECT account_id FROM memberships WHERE scope_id = ANY ($2)
-             ))
-             ORDER BY id FOR NO KEY UPDATE`,
-      values: [accountId, scopeIds],
-    }),
-  ]);
+export async function lockScopes(client, { accountId, scopeIds, ownScopeIds = [] }) {
+  const { rows } = await client.query({
+    name: 'lock-scopes',
+    text: 'SELECT lock_scopes($1, $2, $3) AS locked',
+    values: [accountId, scopeIds, ownScopeIds],
+  });
+  const { locked } = rows[0];
 
-  const scopes = new Map(scopeResult.rows.map((row) => [row.id, { ...row, guestIds: [] }]));
-  for (const account of accountResult.rows) {
+  const scopes = new Map(locked.scopes.map((scope) => [scope.id, { ...scope, guestIds: [] }]));
+  for (const account of locked.accounts) {
     account.guestScopeIds.forEach((scopeId) => scopes.get(scopeId)?.guestIds.push(account.id));
   }
-  const accounts = new Map(accountResult.rows.map((row) => [row.id, row]));
-  return { scopes, accounts, epoch: accounts.get(accountId)?.epoch };
+  const accounts = new Map(locked.accounts.map((account) => [account.id, account]));
+  return { scopes, accounts, epoch: locked.epoch };
 }
 
 /** Does what `lockScopes` does for every live scope that `accountId` owns or has joined. */

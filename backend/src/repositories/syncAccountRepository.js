@@ -32,19 +32,12 @@ export async function findSyncState(client, accountId) {
   return rows.length === 0 ? null : { ...rows[0], version: Number(rows[0].version) };
 }
 
-/**
- * Makes the versions that this transaction has taken visible to the pulls of `accountIds`.
- * `addedRecordCounts` maps an account id to the change in its number of stored records.
- */
-export async function advanceSyncVersions(client, accountIds, addedRecordCounts = new Map()) {
-  await client.query({
-    name: 'advance-sync-versions',
-    text: `UPDATE accounts
-           SET sync_version = nextval('sync_versions'),
-             record_count = record_count + ($2::integer[])[array_position($1, id)]
-           WHERE id = ANY ($1::uuid[])`,
-    values: [accountIds, accountIds.map((id) => addedRecordCounts.get(id) ?? 0)],
-  });
+/** Makes the versions that this transaction has taken visible to the pulls of `accountIds`. */
+export async function advanceSyncVersions(client, accountIds) {
+  await client.query(
+    `UPDATE accounts SET sync_version = nextval('sync_versions') WHERE id = ANY ($1)`,
+    [accountIds],
+  );
 }
 
 export async function setAccountPaused(client, { accountId, isPaused }) {

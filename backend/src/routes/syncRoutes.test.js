@@ -11,7 +11,6 @@ import {
 } from '../../test/syncFixtures.js';
 import { upsertRecords } from '../repositories/recordRepository.js';
 import { lockScopes } from '../repositories/scopeRepository.js';
-import { advanceSyncVersions } from '../repositories/syncAccountRepository.js';
 
 let backend;
 
@@ -228,12 +227,15 @@ describe('pull', () => {
     await slowClient.query('BEGIN');
     await lockScopes(slowClient, { accountId, scopeIds: [list.id] });
     const record = createItemRecord(list, { name: 'Slow' });
-    await upsertRecords(slowClient, [{ record, ownerId: accountId }]);
+    await upsertRecords(slowClient, {
+      writes: [{ record, ownerId: accountId }],
+      memberIds: [accountId],
+      addedRecordCounts: new Map(),
+    });
 
     const fastPush = owner.push(createListRecord({ name: 'Fast' }));
     await expect.poll(countWaitingBackends, { timeout: 20_000 }).toBe(1);
     const pageBeforeCommit = await owner.pull(cursor);
-    await advanceSyncVersions(slowClient, [accountId]);
     await slowClient.query('COMMIT');
     slowClient.release();
     await fastPush;

@@ -12,7 +12,7 @@ import {
   findStoredRecords,
   upsertRecords,
 } from '../../repositories/recordRepository.js';
-import { insertScopes, lockScopes, markScopesDeleted } from '../../repositories/scopeRepository.js';
+import { lockScopes, markScopesDeleted } from '../../repositories/scopeRepository.js';
 import { advanceSyncVersions } from '../../repositories/syncAccountRepository.js';
 import { planPush } from './planPush.js';
 import { createDeletedAccountError } from './syncAccess.js';
@@ -39,12 +39,12 @@ function getListScopeIds(entries) {
 }
 
 /** Leaves only the tombstone of each list, and ends its guests' access. */
-async function deleteLists(client, { ownerId, scopeIds }) {
-  const deletedItemCount = await deleteScopeItems(client, scopeIds);
+async function deleteLists(client, { ownerId, scopeIds, memberIds }) {
+  await deleteScopeItems(client, { ownerId, scopeIds });
   await markScopesDeleted(client, scopeIds);
   await deleteInvitations(client, scopeIds);
   await removeMemberships(client, { scopeIds, reason: 'list_deleted' });
-  return new Map([[ownerId, -deletedItemCount]]);
+  await advanceSyncVersions(client, memberIds);
 }
 
 async function storeEntries(client, { account, entries }) {
@@ -55,9 +55,8 @@ async function storeEntries(client, { account, entries }) {
   const records = entries.map(({ record }) => record);
 
   // The connection is pipelined: these statements run in order, in one round trip.
-  const [, { scopes, accounts, epoch }, storedRecords] = await Promise.all([
-    insertScopes(client, { ownerId: accountId, scopeIds: ownScopeIds }),
-    lockScopes(client, { accountId, scopeIds: getListScopeIds(entries) }),
+  const [{ scopes, accounts, epoch }, storedRecords] = await Promise.all([
+    lockScopes(client, { accountId, scopeIds: getListScopeIds(entries), ownScopeIds }),
     findStoredRecords(client, records),
   ]);
   if (!accounts.has(accountId)) {
@@ -65,18 +64,14 @@ async function storeEntries(client, { account, entries }) {
   }
 
   const plan = planPush({ accountId, entries, storedRecords, scopes, accounts });
+  const { rejected, memberIds, deletedScopeIds } = plan;
   if (plan.writes.length > 0) {
-    await Promise.all([
-      upsertRecords(client, plan.writes),
-      advanceSyncVersions(client, plan.memberIds, plan.addedRecordCounts),
-    ]);
+    await upsertRecords(client, plan);
   }
-  if (plan.deletedScopeIds.length > 0) {
-    const scopeIds = plan.deletedScopeIds;
-    const addedRecordCounts = await deleteLists(client, { ownerId: accountId, scopeIds });
-    await advanceSyncVersions(client, plan.memberIds, addedRecordCounts);
+  if (deletedScopeIds.length > 0) {
+    await deleteLists(client, { ownerId: accountId, scopeIds: deletedScopeIds, memberIds });
   }
-  return { epoch, rejected: plan.rejected, memberIds: plan.memberIds };
+  return { epoch, rejected, memberIds };
 }
 
 /** Merges `records` into the stored ones in one transaction. Returns the push response. */
