@@ -11,10 +11,10 @@ const LANGUAGE_MODEL_WEIGHT = 0.55;
 // Offsets the language model's preference for fewer symbols.
 const SYMBOL_BONUS = 1.1;
 
-const DIGIT_PROBABILITY = 0.04;
+const DIGIT_PROBABILITY = 0.1;
 const PUNCTUATION_PROBABILITY = 0.03;
 // A digit that touches a word is more often a misread letter, as in "0nion" or "mi1k".
-const DIGIT_BESIDE_LETTER_PROBABILITY = 0.03;
+const DIGIT_BESIDE_LETTER_PROBABILITY = 0.02;
 
 const SPACE_EMISSION = { symbolIndex: SPACE_INDEX, isUpperCase: false };
 const EMPTY_HYPOTHESIS = {

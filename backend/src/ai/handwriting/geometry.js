@@ -8,6 +8,10 @@ export function calculateSum(values) {
   return values.reduce((sum, value) => sum + value, 0);
 }
 
+export function calculateMean(values) {
+  return calculateSum(values) / values.length;
+}
+
 export function calculateMedian(values) {
   return values.toSorted((first, second) => first - second)[Math.floor(values.length / 2)];
 }
@@ -20,8 +24,8 @@ export function rotatePoint({ x, y }, angle) {
 
 /** Returns the direction in which `points` vary most, between -π/2 and π/2. */
 export function calculatePrincipalAngle(points) {
-  const meanX = calculateSum(points.map(({ x }) => x)) / points.length;
-  const meanY = calculateSum(points.map(({ y }) => y)) / points.length;
+  const meanX = calculateMean(points.map(({ x }) => x));
+  const meanY = calculateMean(points.map(({ y }) => y));
   const varianceX = calculateSum(points.map(({ x }) => (x - meanX) ** 2));
   const varianceY = calculateSum(points.map(({ y }) => (y - meanY) ** 2));
   const covariance = calculateSum(points.map(({ x, y }) => (x - meanX) * (y - meanY)));

@@ -1,7 +1,7 @@
 import { normalizeWhitespace } from '@tallybag/common';
 import { calculateLogLikelihood } from './calculateLogLikelihood.js';
 import { decodeFrames } from './decodeFrames.js';
-import { calculateSum } from './geometry.js';
+import { calculateMean } from './geometry.js';
 import { recognizeText } from './recognizeText.js';
 
 // The recognizer makes different errors on different crops of the same handwriting.
@@ -17,13 +17,18 @@ function selectReading(candidates, framesByView) {
     const logLikelihoods = framesByView.map((frames) =>
       calculateLogLikelihood(candidate.text, frames),
     );
-    const logLikelihood = calculateSum(logLikelihoods) / logLikelihoods.length;
-    return { ...candidate, logLikelihood, score: logLikelihood + candidate.priorScore };
+    return {
+      ...candidate,
+      logLikelihoods,
+      score: calculateMean(logLikelihoods) + candidate.priorScore,
+    };
   });
   const [best] = scoredCandidates.sort((first, second) => second.score - first.score);
+  const symbolCount = Math.max(best.text.length, 1);
+  const legibilities = best.logLikelihoods.map((value) => Math.exp(value / symbolCount));
   return {
     text: normalizeWhitespace(best.casedText),
-    legibility: Math.min(1, Math.exp(best.logLikelihood / Math.max(best.text.length, 1))),
+    legibility: Math.min(1, calculateMean(legibilities)),
   };
 }
 
