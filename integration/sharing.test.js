@@ -1,11 +1,17 @@
 import { addItem } from '../client/src/database/addItems.js';
 import { createCategory } from '../client/src/database/categories.js';
 import { checkItem } from '../client/src/database/checkItems.js';
-import { getItem, updateItem } from '../client/src/database/items.js';
+import { deleteItem, getItem, updateItem } from '../client/src/database/items.js';
 import { getList, listListSummaries, updateList } from '../client/src/database/lists.js';
 import { listPurchases } from '../client/src/database/purchases.js';
 import { createSyncCaller, deleteRecord } from '../backend/test/syncFixtures.js';
-import { addList, POLL_OPTIONS, setUpSyncTests, syncInOrder } from './test/setUpSyncTests.js';
+import {
+  addList,
+  endUndoWindow,
+  POLL_OPTIONS,
+  setUpSyncTests,
+  syncInOrder,
+} from './test/setUpSyncTests.js';
 
 const context = setUpSyncTests();
 
@@ -133,6 +139,18 @@ test("a member cannot delete an item of the owner's private list by reusing its 
   await owner.sync();
 
   expect(await owner.getItemNames(privateList.id)).toEqual(['Ring']);
+});
+
+test("a deletion refused after a Pro guest's removal is not left as a rejected record", async () => {
+  const { owner, guest, list, item } = await context.createSharedDevices();
+  await context.backend.grantPro(guest.account.accountId);
+  await deleteItem(guest.database, item.id);
+  await endUndoWindow(guest);
+  await owner.engine.removeMember(list.id, guest.account.accountId);
+
+  await guest.sync();
+
+  expect(guest.getState().rejectedRecords).toEqual([]);
 });
 
 describe('a removed guest', () => {

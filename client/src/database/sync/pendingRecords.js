@@ -90,9 +90,11 @@ export function selectRejectedRecords(reader) {
       SELECT pendingVersion FROM ${RECORD_TABLES[type]} WHERE id = rejected_records.id
     ))`,
   );
+  const tombstoneCondition = `pendingVersion = ${TOMBSTONE_VERSION}
+    AND (type, id) IN (SELECT type, id FROM tombstones WHERE isPending = 1)`;
   return reader.getAll(
     `SELECT type, id, name, code FROM rejected_records
-     WHERE pendingVersion = ${TOMBSTONE_VERSION} OR ${unchangedConditions.join(' OR ')}`,
+     WHERE (${tombstoneCondition}) OR ${unchangedConditions.join(' OR ')}`,
   );
 }
 

@@ -73,6 +73,23 @@ async function mergeRemoteRecords(transaction, type, records) {
   await storeTombstones(transaction, type, tombstones);
 }
 
+/**
+ * Another client may send a price without the unit and currency that it was entered for. Such a
+ * price applies, so it takes the item's unit and its list's currency once both have arrived.
+ */
+async function completePrices(transaction, records) {
+  const idsJson = JSON.stringify(records.map(({ id }) => id));
+  await transaction.modifyTable(
+    'items',
+    `UPDATE items
+     SET priceUnit = coalesce(priceUnit, unit),
+       priceCurrency = (SELECT currency FROM lists WHERE id = items.listId)
+     WHERE (id IN ${JSON_ARRAY_SQL} OR listId IN ${JSON_ARRAY_SQL})
+       AND unitPriceMinor IS NOT NULL AND priceCurrency IS NULL`,
+    [idsJson, idsJson],
+  );
+}
+
 /** Merges one page of a pull and stores its cursor, in one transaction. */
 export function storePullResponse(database, { response, signal }) {
   return writeResponse(database, { response, signal }, async (transaction) => {
@@ -84,6 +101,7 @@ export function storePullResponse(database, { response, signal }) {
         await mergeRemoteRecords(transaction, type, records);
       }
     }
+    await completePrices(transaction, response.records);
     await markListsUploaded(transaction, response.records);
     await replaceSharedLists(transaction, response);
     await transaction.run('UPDATE sync_state SET cursor = ?', [response.cursor]);

@@ -1,0 +1,67 @@
+import { exportBackup, restoreBackup } from '../client/src/database/backup.js';
+import { deleteItem } from '../client/src/database/items.js';
+import { deleteList, listListSummaries } from '../client/src/database/lists.js';
+import { endUndoWindow, setUpSyncTests, syncInOrder } from './test/setUpSyncTests.js';
+
+const context = setUpSyncTests();
+
+test('a device refills a server that was restored from a backup', async () => {
+  const { account, phone, list } = await context.createSyncedDevices();
+  await context.backend.pool.query(`DELETE FROM records WHERE type = 'item'`);
+  await context.backend.pool.query('UPDATE sync_epoch SET epoch = gen_random_uuid()');
+
+  await syncInOrder(phone, phone);
+
+  const laptop = await context.createDevice({ account });
+  expect(await laptop.getItemNames(list.id)).toEqual(['Milk']);
+});
+
+test('a restored server learns again of a deletion that it lost', async () => {
+  const { account, phone, tablet, list, item } = await context.createSyncedDevices();
+  const { pool } = context.backend;
+  const { rows } = await pool.query('SELECT record_json FROM records WHERE id = $1', [item.id]);
+  await deleteItem(phone.database, item.id);
+  await endUndoWindow(phone);
+  await syncInOrder(phone, tablet);
+  const restoreSql = 'UPDATE records SET record_json = $2 WHERE id = $1';
+  await pool.query(restoreSql, [item.id, rows[0].record_json]);
+  await pool.query('UPDATE sync_epoch SET epoch = gen_random_uuid()');
+
+  await syncInOrder(tablet, tablet);
+
+  const laptop = await context.createDevice({ account });
+  expect(await laptop.getItemNames(list.id)).toEqual([]);
+});
+
+async function backUpThenDeleteList() {
+  const devices = await context.createSyncedDevices();
+  const backupText = await exportBackup(devices.phone.database);
+  await deleteList(devices.phone.database, devices.list.id);
+  await endUndoWindow(devices.phone);
+  await syncInOrder(devices.phone, devices.tablet);
+  return { ...devices, backupText };
+}
+
+test('a deleted list restored from a backup file survives the next sync', async () => {
+  const { phone, tablet, backupText } = await backUpThenDeleteList();
+
+  await restoreBackup(phone.database, backupText);
+  await syncInOrder(phone, tablet);
+
+  const expectedLists = [{ name: 'Groceries', itemCount: 1 }];
+  expect(await listListSummaries(phone.database)).toMatchObject(expectedLists);
+  expect(await listListSummaries(tablet.database)).toMatchObject(expectedLists);
+});
+
+test('a deleted list restored on a fresh install survives its first sync', async () => {
+  const { account, tablet, backupText } = await backUpThenDeleteList();
+  const laptop = await context.createDevice();
+
+  await restoreBackup(laptop.database, backupText);
+  await laptop.signIn(account);
+  await tablet.sync();
+
+  const expectedLists = [{ name: 'Groceries', itemCount: 1 }];
+  expect(await listListSummaries(laptop.database)).toMatchObject(expectedLists);
+  expect(await listListSummaries(tablet.database)).toMatchObject(expectedLists);
+});
