@@ -61,6 +61,7 @@ test('restock', async ({ page }) => {
   await tapControl(page, 'Eggs');
   await captureState(page, 'restock-item');
   await tapControl(page, 'Hide until I buy it again');
+  await page.getByText('2 items may be running out').waitFor();
   await tapControl(page, 'Add all to Weekly groceries');
   await captureState(page, 'restock-added');
 });

@@ -118,7 +118,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.md,
-    marginVertical: -SPACING.sm,
+    marginTop: -SPACING.sm,
+    marginBottom: -SPACING.xs,
   },
   selection: {
     maxWidth: '100%',

@@ -10,7 +10,9 @@ import { useSpendingDates } from '../../hooks/useSpendingDates.js';
 import { Text } from '../common/Text.js';
 import { Touchable } from '../common/Touchable.js';
 
-const CHART_HEIGHT = 178;
+const CHART_HEIGHT = 170;
+// The space that BarChart leaves around its plot. It has no property to set it.
+const PLOT_PADDING = { left: 10, right: 14, bottom: 34 };
 const BAR_RADIUS = 12;
 const MIN_BAR_HEIGHT = 6;
 const UNSELECTED_BAR_OPACITY = 0.4;
@@ -92,9 +94,22 @@ export function MonthChart({ months, selectedMonth, currency, onSelect }) {
 }
 
 const styles = StyleSheet.create({
-  // The chart pads its own plot, so it extends over the card's padding.
-  chart: { height: CHART_HEIGHT, margin: -SPACING.lg, marginTop: -SPACING.xl + SPACING.xs },
+  // The chart extends over the card's padding, so that its bars align with the text above.
+  chart: {
+    marginTop: -SPACING.lg,
+    marginLeft: -PLOT_PADDING.left - SPACING.xs,
+    marginRight: -PLOT_PADDING.right - SPACING.xs,
+    marginBottom: -SPACING.xs,
+  },
   bars: { position: 'absolute', pointerEvents: 'none' },
-  columns: { flex: 1, flexDirection: 'row', paddingHorizontal: SPACING.lg },
-  column: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', paddingBottom: 10 },
+  columns: {
+    flexDirection: 'row',
+    paddingLeft: PLOT_PADDING.left,
+    paddingRight: PLOT_PADDING.right,
+  },
+  column: {
+    flex: 1,
+    alignItems: 'center',
+    paddingTop: CHART_HEIGHT - PLOT_PADDING.bottom + SPACING.sm,
+  },
 });

@@ -15,21 +15,21 @@ export function PurchaseRow({ purchase, listName, onDelete }) {
 
   return (
     <View style={styles.row}>
-      <View accessible style={styles.text}>
-        <View style={styles.title}>
+      <View accessible style={styles.body}>
+        <View style={styles.text}>
           <Text>{purchase.name}</Text>
-          {totalMinor === null ? (
+          {details !== '' && (
             <Text variant="caption" color="textSecondary">
-              {t('spending.noPrice')}
+              {details}
             </Text>
-          ) : (
-            <Text isNumeric>{formatMoney(totalMinor)}</Text>
           )}
         </View>
-        {details !== '' && (
+        {totalMinor === null ? (
           <Text variant="caption" color="textSecondary">
-            {details}
+            {t('spending.noPrice')}
           </Text>
+        ) : (
+          <Text isNumeric>{formatMoney(totalMinor)}</Text>
         )}
       </View>
       <IconButton
@@ -51,12 +51,13 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     marginRight: -SPACING.md,
   },
-  text: { flex: 1, paddingVertical: SPACING.sm },
-  title: {
+  body: {
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     columnGap: SPACING.sm,
+    paddingVertical: SPACING.sm,
   },
+  text: { flexGrow: 1, flexBasis: 140 },
 });
