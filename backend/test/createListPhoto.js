@@ -8,6 +8,7 @@ const PAGE = { width: 1200, height: 1600, channels: 3, background: '#efeadc' };
 const MARGIN_PIXELS = 100;
 const MAX_ROW_PIXELS = 110;
 const FONT_SIZE_RATIO = 0.5;
+const BLUR_SIGMA = 0.5;
 
 function renderText(text, fontSize) {
   const markup = `<span foreground="#23306b">${text.replaceAll('&', '&amp;')}</span>`;
@@ -18,7 +19,7 @@ function renderText(text, fontSize) {
 }
 
 /** Returns a JPEG of a page with `columns` of text rows, rotated clockwise by `degrees`. */
-export async function createListPhoto(columns, { degrees = 0, blurSigma = 0.5 } = {}) {
+export async function createListPhoto(columns, { degrees = 0 } = {}) {
   const rowCount = Math.max(0, ...columns.map((rows) => rows.length));
   const rowPixels = Math.min(MAX_ROW_PIXELS, (PAGE.height - 2 * MARGIN_PIXELS) / rowCount);
   const columnPixels = (PAGE.width - MARGIN_PIXELS) / columns.length;
@@ -36,7 +37,7 @@ export async function createListPhoto(columns, { degrees = 0, blurSigma = 0.5 } 
   return sharp(page)
     .rotate(degrees, { background: PAGE.background })
     .resize(PAGE.height, PAGE.height, { fit: 'inside' })
-    .blur(blurSigma)
+    .blur(BLUR_SIGMA)
     .jpeg()
     .toBuffer();
 }

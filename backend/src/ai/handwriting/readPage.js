@@ -11,8 +11,12 @@ const SAMPLE_SEGMENT_COUNT = 3;
 const MIN_SAMPLE_WORD_LENGTH = 3;
 // Rotated text scores about 0.2, and upright handwriting 0.5 or more.
 const UPRIGHT_SCORE = 0.45;
-// Bounds the time spent on a dense page, which gets fewer views of each segment.
-const VIEWS_PER_PAGE = 80;
+// Bounds the time spent on a long list, which gets fewer views of each segment.
+const VIEW_LIMITS = [
+  { maxSegmentCount: 12, maxViewCount: 3 },
+  { maxSegmentCount: 80, maxViewCount: 2 },
+  { maxSegmentCount: Infinity, maxViewCount: 1 },
+];
 
 async function detectSegments(image, signal) {
   return groupSegments(await detectText(image, signal));
@@ -73,7 +77,9 @@ async function findUprightPage(image, options) {
 export async function readPage(image, { listType, signal }) {
   const languageModel = createLanguageModel(listType === 'tasks' ? 'task' : 'item');
   const page = await findUprightPage(image, { languageModel, signal });
-  const maxViewCount = Math.ceil(VIEWS_PER_PAGE / page.segments.length);
+  const { maxViewCount } = VIEW_LIMITS.find(
+    (limit) => page.segments.length <= limit.maxSegmentCount,
+  );
 
   const segments = [];
   for (const { box, ...extent } of page.segments) {
