@@ -9,11 +9,7 @@ import {
 } from '../journeys/accountSteps.js';
 import { captureState } from '../support/captureState.js';
 import { expect, runDevAction, tapControl, test } from '../support/fixtures.js';
-
-async function captureWithText(page, text, name) {
-  await expect(page.getByText(text).last()).toBeVisible();
-  await captureState(page, name);
-}
+import { captureWithText } from './captureWithText.js';
 
 test('paywall without plans', async ({ page }) => {
   await runDevAction(page, 'loadSampleLists');

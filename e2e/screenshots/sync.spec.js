@@ -1,11 +1,6 @@
 import { createEmail, holdRequests, openTab, stubResponse } from '../journeys/accountSteps.js';
-import { captureState } from '../support/captureState.js';
 import { expect, runDevAction, tapControl, test } from '../support/fixtures.js';
-
-async function captureWithText(page, text, name) {
-  await expect(page.getByText(text).last()).toBeVisible();
-  await captureState(page, name);
-}
+import { captureWithText } from './captureWithText.js';
 
 test.beforeEach(async ({ page }) => {
   await runDevAction(page, 'loadSampleLists');
@@ -49,4 +44,14 @@ test('sync with a refused token', async ({ page }) => {
   await captureWithText(page, 'Sign in to sync', 'home-sync-needs-sign-in');
   await tapControl(page, 'Sign in to sync');
   await captureWithText(page, 'Your session has ended', 'sign-in-again');
+});
+
+test('sync with a rejected change', async ({ page }) => {
+  await page.route('**/sync/push', async (route) => {
+    const response = await route.fetch({ postData: { records: [] } });
+    const rejected = [{ index: 0, code: 'account_full' }];
+    await route.fulfill({ response, json: { ...(await response.json()), rejected } });
+  });
+  await runDevAction(page, 'seedLists', [{ name: 'Hardware shop' }]);
+  await captureWithText(page, 'Your account is full', 'settings-sync-rejected');
 });

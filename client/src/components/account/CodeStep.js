@@ -8,7 +8,7 @@ import { FieldError } from '../common/FieldError.js';
 import { Screen } from '../common/Screen.js';
 import { ScreenHeader } from '../common/ScreenHeader.js';
 import { CodeField } from './CodeField.js';
-import { StepHeading } from './StepHeading.js';
+import { StepHeading } from '../common/StepHeading.js';
 
 function CodeAction({ form }) {
   const { t } = useTranslation('account');

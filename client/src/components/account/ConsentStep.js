@@ -11,7 +11,7 @@ import { RowGroup } from '../common/Row.js';
 import { Screen } from '../common/Screen.js';
 import { ScreenHeader } from '../common/ScreenHeader.js';
 import { DataOption, LocalOnlyNotice } from './DataChoice.js';
-import { StepHeading } from './StepHeading.js';
+import { StepHeading } from '../common/StepHeading.js';
 
 /** Asks what to do with the data that another account left on this device. */
 export function ConsentStep({ email, onResolved }) {

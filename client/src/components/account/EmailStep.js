@@ -6,7 +6,7 @@ import { FieldError } from '../common/FieldError.js';
 import { FormField } from '../common/FormField.js';
 import { Screen } from '../common/Screen.js';
 import { ScreenHeader } from '../common/ScreenHeader.js';
-import { StepHeading } from './StepHeading.js';
+import { StepHeading } from '../common/StepHeading.js';
 
 /** `isRenewal` is true when the backend has refused the token of a signed-in user. */
 export function EmailStep({ initialEmail, isRenewal, onSent }) {

@@ -24,24 +24,24 @@ const NOTICE_STYLES = {
   needsConsent: { ...WARNING_COLORS, icon: 'pause-circle', isActionable: true },
 };
 
-function SyncPill({ kind, count }) {
+function SyncPill({ kind }) {
   const { t } = useTranslation('sync');
   const colors = useColors();
   const syncEngine = useSyncEngine();
   const { requireAccount } = useAccount();
-  const [isVisible, setIsVisible] = useState(false);
+  const [hasDelayElapsed, setHasDelayElapsed] = useState(false);
 
   useEffect(() => {
-    const timer = setTimeout(() => setIsVisible(true), APPEARANCE_DELAY_MS);
+    const timer = setTimeout(() => setHasDelayElapsed(true), APPEARANCE_DELAY_MS);
     return () => clearTimeout(timer);
   }, []);
 
-  if (!isVisible) {
+  const { color, background, icon, isActionable } = NOTICE_STYLES[kind];
+  if (!hasDelayElapsed && !isActionable) {
     return null;
   }
 
-  const { color, background, icon, isActionable } = NOTICE_STYLES[kind];
-  const label = t(`indicator.${kind}`, { count });
+  const label = t(`indicator.${kind}`);
   const pillStyle = [
     styles.pill,
     { backgroundColor: colors[background], borderColor: colors.divider },
@@ -49,7 +49,7 @@ function SyncPill({ kind, count }) {
   const content = (
     <>
       <Icon name={icon} size={13} color={color} />
-      <Text variant="tab" color={color} isNumeric>
+      <Text variant="tab" color={color}>
         {label}
       </Text>
     </>
@@ -73,10 +73,10 @@ function SyncPill({ kind, count }) {
 
 /** A pill over the lower edge of a header. It takes no height, so no row ever moves for it. */
 export function SyncIndicator() {
-  const notice = getSyncNotice(useSyncState());
+  const kind = useSyncState(getSyncNotice);
   return (
     <View style={styles.anchor}>
-      <View style={styles.overlay}>{notice && <SyncPill {...notice} />}</View>
+      <View style={styles.overlay}>{kind && <SyncPill kind={kind} />}</View>
     </View>
   );
 }
@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
   anchor: { zIndex: 1 },
   overlay: {
     position: 'absolute',
-    top: -9,
+    top: -6,
     left: 0,
     right: 0,
     alignItems: 'center',

@@ -1,5 +1,5 @@
 /**
- * Returns the `{ kind, count }` that the indicator shows for a sync state, or null when nothing is
+ * Returns the kind of notice that the indicator shows for a sync state, or null when nothing is
  * waiting or wrong. A paused shared list has its own notice.
  */
 export function getSyncNotice({ status, isEnabled, pendingCount, rejectedRecords }) {
@@ -7,13 +7,13 @@ export function getSyncNotice({ status, isEnabled, pendingCount, rejectedRecords
     return null;
   }
   if (status === 'needsSignIn' || status === 'needsConsent' || status === 'error') {
-    return { kind: status };
+    return status;
   }
   if (pendingCount > 0 && status !== 'paused') {
-    return { kind: status === 'offline' ? 'offline' : 'syncing', count: pendingCount };
+    return status === 'offline' ? 'offline' : 'syncing';
   }
   if (rejectedRecords.length > 0) {
-    return { kind: 'rejected', count: rejectedRecords.length };
+    return 'rejected';
   }
   return null;
 }

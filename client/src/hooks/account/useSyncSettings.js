@@ -23,7 +23,7 @@ function describeLastSync(t, { lastSyncAt, now }) {
 export function useSyncSettings() {
   const { t } = useTranslation('sync');
   const syncEngine = useSyncEngine();
-  const { status, isEnabled, pendingCount, lastSyncAt, sharedLists } = useSyncState();
+  const { status, isEnabled, lastSyncAt, sharedLists } = useSyncState();
   const { isPro, requirePro } = useProAccess();
   const { requireAccount } = useAccount();
   const now = useNow(CLOCK_INTERVAL_MS);
@@ -39,7 +39,7 @@ export function useSyncSettings() {
     if (!isOn) {
       return t(isPro || hasJoinedList ? 'status.off' : 'status.locked');
     }
-    return status === 'idle' ? lastSyncText : t(`status.${status}`, { count: pendingCount });
+    return status === 'idle' ? lastSyncText : t(`status.${status}`);
   }
 
   function setIsOn(shouldTurnOn) {

@@ -1,0 +1,8 @@
+import { captureState } from '../support/captureState.js';
+import { expect } from '../support/fixtures.js';
+
+/** Captures the state once `text` is visible on the top screen, which is last in the document. */
+export async function captureWithText(page, text, name) {
+  await expect(page.getByText(text).last()).toBeVisible();
+  await captureState(page, name);
+}
