@@ -64,7 +64,11 @@ export function PasteBox({ text, excessLength, onChangeText, onPaste, onClear })
           </Text>
         </View>
       </Card>
-      <FieldError message={isTooLong ? t('import.tooLong', counts) : null} />
+      {isTooLong ? (
+        <FieldError message={t('import.tooLong', counts)} />
+      ) : (
+        <View style={styles.toastClearance} />
+      )}
     </>
   );
 }
@@ -81,5 +85,6 @@ const styles = StyleSheet.create({
     textAlignVertical: 'top',
   },
   tools: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  toastClearance: { flexGrow: 1, maxHeight: SPACING.lg },
   counter: { marginLeft: 'auto', paddingRight: SPACING.xs },
 });

@@ -45,7 +45,13 @@ export function RecordingControls({ recording, canStart, onStart, onStop }) {
           onPress={isRecording ? onStop : onStart}
         />
       </View>
-      <Text variant="paragraph" color="textSecondary" isCentered aria-hidden>
+      <Text
+        variant="paragraph"
+        color="textSecondary"
+        isCentered
+        aria-hidden
+        style={isDisabled && styles.invisible}
+      >
         {t(isRecording ? 'voice.stopHint' : 'voice.startHint')}
       </Text>
     </View>
@@ -54,6 +60,7 @@ export function RecordingControls({ recording, canStart, onStart, onStop }) {
 
 const styles = StyleSheet.create({
   controls: { alignItems: 'center', gap: SPACING.sm, paddingBottom: SPACING.sm },
+  invisible: { opacity: 0 },
   haloFrame: { padding: HALO_WIDTH },
   halo: { position: 'absolute', inset: 0, opacity: HALO_OPACITY, borderRadius: RADIUS.full },
 });

@@ -15,7 +15,7 @@ import { Screen } from '../common/Screen.js';
 import { ScreenHeader } from '../common/ScreenHeader.js';
 import { Text } from '../common/Text.js';
 import { ItemForm } from '../itemEditor/ItemForm.js';
-import { FormSheet } from './FormSheet.js';
+import { FormSheet } from '../common/FormSheet.js';
 import { ReviewRow } from './ReviewRow.js';
 import { ReviewTarget } from './ReviewTarget.js';
 

@@ -34,7 +34,10 @@ export const ReviewRow = memo(function ReviewRow({
     isDuplicate && t('review.duplicate'),
     row.note,
   ].filter(Boolean);
-  const label = [row.name, amount, ...details, row.isUncertain && t('review.uncertain')];
+  const warning = row.isUncertain && t('review.uncertain');
+  const checkboxLabel = [row.name, amount, ...details, warning];
+  // Voice control needs the visible text in the label, in its visible order.
+  const editLabel = [t('review.editRow', { name: row.name }), details.join(' · '), warning, amount];
 
   return (
     <View
@@ -48,7 +51,7 @@ export const ReviewRow = memo(function ReviewRow({
       {!isFirst && <View style={[styles.divider, { backgroundColor: colors.divider }]} />}
       <Touchable
         role="checkbox"
-        aria-label={label.filter(Boolean).join(', ')}
+        aria-label={checkboxLabel.filter(Boolean).join(', ')}
         aria-checked={row.isSelected}
         onPress={() => onToggle(row.id)}
         style={styles.checkbox}
@@ -56,7 +59,7 @@ export const ReviewRow = memo(function ReviewRow({
         <CheckMark isChecked={row.isSelected} />
       </Touchable>
       <Touchable
-        aria-label={t('review.editRow', { name: row.name })}
+        aria-label={editLabel.filter(Boolean).join(', ')}
         onPress={() => onEdit(row)}
         style={styles.content}
       >
@@ -72,7 +75,7 @@ export const ReviewRow = memo(function ReviewRow({
             <View style={styles.detail}>
               <Icon name="help-circle" size={16} color="warning" />
               <Text variant="label" color="warning">
-                {t('review.uncertain')}
+                {warning}
               </Text>
             </View>
           )}

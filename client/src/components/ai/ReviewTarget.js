@@ -12,7 +12,7 @@ import { RowGroup } from '../common/Row.js';
 import { ListPickerSheet } from '../lists/ListPickerSheet.js';
 import { ListTypePicker } from '../lists/ListTypePicker.js';
 import { ListTypeTile } from '../lists/ListTypeTile.js';
-import { FormSheet } from './FormSheet.js';
+import { FormSheet } from '../common/FormSheet.js';
 
 const TILE_SIZE = 40;
 

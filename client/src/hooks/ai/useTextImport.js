@@ -2,6 +2,7 @@ import { LIMITS } from '@tallybag/common';
 import { getStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { showErrorToast, showToast } from '../../store/useToastStore.js';
 import { useServices } from '../useServices.js';
 import { useAiRequest } from './useAiRequest.js';
@@ -45,6 +46,14 @@ export function useTextImport(listId) {
     });
   }
 
+  function buildList() {
+    Keyboard.dismiss();
+    request.submit({
+      inputChars: text.length,
+      fetchEntries: (options) => apiClient.ai.parseText(text, options),
+    });
+  }
+
   return {
     request,
     text,
@@ -53,10 +62,6 @@ export function useTextImport(listId) {
     changeText,
     pasteText,
     clearText,
-    buildList: () =>
-      request.submit({
-        inputChars: text.length,
-        fetchEntries: (options) => apiClient.ai.parseText(text, options),
-      }),
+    buildList,
   };
 }

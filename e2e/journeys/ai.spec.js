@@ -1,0 +1,71 @@
+import {
+  createListPhoto,
+  FAKE_MICROPHONE_LAUNCH_OPTIONS,
+  openAiEntry,
+  pickFile,
+  signInToNewProAccount,
+} from '../support/aiMedia.js';
+import { expect, runDevAction, tapControl, test } from '../support/fixtures.js';
+
+test.use({ launchOptions: FAKE_MICROPHONE_LAUNCH_OPTIONS });
+
+function getRowLabels(page) {
+  return page
+    .getByRole('checkbox')
+    .evaluateAll((rows) => rows.map((row) => row.getAttribute('aria-label')));
+}
+
+test('a pasted recipe is added to the open list', async ({ openDevice }) => {
+  const page = await openDevice({ permissions: ['clipboard-read', 'clipboard-write'] });
+  await signInToNewProAccount(page);
+  await runDevAction(page, 'seedLists', [{ name: 'Groceries' }]);
+  await page.evaluate(
+    (text) => navigator.clipboard.writeText(text),
+    'Pancakes\n\nIngredients\n2 eggs\n500 g flour\n1½ cups milk\n\nMethod\nWhisk until smooth.',
+  );
+  await tapControl(page, 'Groceries');
+  await tapControl(page, 'Quick actions');
+  await tapControl(page, 'Import text');
+
+  await tapControl(page, 'Paste');
+  await tapControl(page, 'Build list');
+  await tapControl(page, 'Add selected');
+
+  await expect(page.getByText('Added 3 items')).toBeVisible();
+  await expect(page.getByRole('checkbox', { name: /^Milk, 1.5 cups/ })).toBeVisible();
+});
+
+test('a photo builds a new list with the given name', async ({ page }) => {
+  await signInToNewProAccount(page);
+  await openAiEntry(page, 'Scan photo');
+
+  await pickFile(page, await createListPhoto(['3 apples', 'butter', 'dog food']));
+  await expect
+    .poll(() => getRowLabels(page))
+    .toEqual(['Apples, 3, Fruit & vegetables', 'Butter, 1, Dairy & eggs', 'Dog food, 1, Pets']);
+  await tapControl(page, 'Name and type');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Saturday market');
+  await tapControl(page, 'Save');
+  await tapControl(page, 'Add selected');
+
+  await expect(page.getByRole('heading', { name: 'Saturday market' })).toBeVisible();
+  await expect(page.getByRole('checkbox')).toHaveCount(3);
+});
+
+test('speech is transcribed while recording and reviewed on stop', async ({ openDevice }) => {
+  const page = await openDevice({ permissions: ['microphone'] });
+  await signInToNewProAccount(page);
+  await openAiEntry(page, 'Voice add');
+
+  await expect(page.getByText(/^Two bananas.*eggs…$/)).toBeVisible();
+  await tapControl(page, 'Stop recording');
+
+  await expect
+    .poll(() => getRowLabels(page))
+    .toEqual([
+      'Bananas, 2, Fruit & vegetables',
+      'Milk, 1, Dairy & eggs',
+      'Bread, 1, Bakery',
+      'Eggs, 12, Dairy & eggs',
+    ]);
+});

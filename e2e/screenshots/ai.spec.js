@@ -1,0 +1,180 @@
+import {
+  createListPhoto,
+  FAKE_MICROPHONE_LAUNCH_OPTIONS,
+  openAiEntry,
+  pickFile,
+  signInToNewProAccount,
+} from '../support/aiMedia.js';
+import { captureState } from '../support/captureState.js';
+import { runDevAction, tapControl, test } from '../support/fixtures.js';
+
+const RECIPE = 'Pancakes for four\n\n2 eggs\nflour 500 g\n1½ cups milk\na pinch of salt';
+const TRANSCRIPT = 'two litres of milk, a dozen eggs, some basil and dog treats';
+const LONGEST_NAME =
+  'Extra virgin cold-pressed olive oil from the small stall behind the flower shops';
+const ENTRIES = [
+  { name: 'eggs', quantity: 2, categoryId: 'dairy', unitPriceMinor: 45 },
+  { name: 'flour', quantity: 500, unit: 'g', categoryId: 'pantry', note: 'sifted' },
+  { name: 'milk', quantity: 1.5, unit: 'cup', categoryId: 'dairy' },
+  { name: 'blueberries', categoryId: 'produce', confidence: 0.4 },
+  { name: 'salt', unit: 'pinch', categoryId: 'spices' },
+];
+
+test.use({ launchOptions: FAKE_MICROPHONE_LAUNCH_OPTIONS });
+
+function stubRoute(page, path, json, status = 200) {
+  return page.route(`**/ai/${path}*`, (route) => route.fulfill({ status, json }));
+}
+
+function setAiMode(page, mode) {
+  return runDevAction(page, 'setAiMode', { mode });
+}
+
+async function captureOnText(page, text, name) {
+  await page.getByText(text).first().waitFor();
+  await captureState(page, name);
+}
+
+async function captureOffline(page, name) {
+  await page.context().setOffline(true);
+  await captureOnText(page, 'Needs internet', name);
+  await page.context().setOffline(false);
+}
+
+test('import text', async ({ page }) => {
+  await signInToNewProAccount(page);
+  await openAiEntry(page, 'Import text');
+  await captureState(page, 'import-empty');
+  await page.getByLabel('Text to import').fill(`${RECIPE}\n`.repeat(120));
+  await captureState(page, 'import-too-long');
+  await page.getByLabel('Text to import').fill(RECIPE);
+  await captureOffline(page, 'import-offline');
+  await setAiMode(page, 'delay');
+  await tapControl(page, 'Build list');
+  await captureState(page, 'import-working');
+  await tapControl(page, 'Cancel');
+  await setAiMode(page, 'empty');
+  await tapControl(page, 'Build list');
+  await captureOnText(page, 'Nothing recognised', 'import-nothing');
+  await stubRoute(page, 'parse-text', { code: 'ai_timeout' }, 504);
+  await tapControl(page, 'Try again');
+  await captureOnText(page, 'That took too long', 'import-timeout');
+  await stubRoute(page, 'parse-text', { code: 'pro_required' }, 403);
+  await tapControl(page, 'Try again');
+  await captureOnText(page, 'This needs Tallybag Pro', 'import-pro-required');
+});
+
+test('scan photo', async ({ page }) => {
+  const photo = await createListPhoto(['3 apples', 'butter', 'dog food', '1 kg rice']);
+  await signInToNewProAccount(page);
+  await openAiEntry(page, 'Scan photo');
+  await captureState(page, 'scan');
+  await captureOffline(page, 'scan-offline');
+  await setAiMode(page, 'delay');
+  await pickFile(page, photo);
+  await captureOnText(page, 'Reading your photo', 'scan-working');
+  await tapControl(page, 'Cancel');
+  await setAiMode(page, 'fail');
+  await tapControl(page, 'Build list');
+  await captureOnText(page, 'Something went wrong', 'scan-failed');
+  await setAiMode(page, 'empty');
+  await tapControl(page, 'Try again');
+  await captureOnText(page, 'Nothing recognised', 'scan-nothing');
+  await pickFile(page, { ...photo, buffer: Buffer.from('not an image') });
+  await captureOnText(page, 'This photo couldn’t be opened', 'scan-unreadable');
+  await tapControl(page, 'Close');
+  await runDevAction(page, 'denyCamera');
+  await openAiEntry(page, 'Scan photo');
+  await captureOnText(page, 'Camera access is off', 'scan-denied');
+});
+
+test('voice permission', async ({ page }) => {
+  await signInToNewProAccount(page);
+  await openAiEntry(page, 'Voice add');
+  await captureOnText(page, 'Allow microphone', 'voice-permission');
+  await tapControl(page, 'Allow microphone');
+  await captureOnText(page, 'Microphone access is off', 'voice-denied');
+});
+
+test('voice add', async ({ openDevice }) => {
+  const page = await openDevice({ permissions: ['microphone'] });
+  await signInToNewProAccount(page);
+  await stubRoute(page, 'parse-voice', { transcript: TRANSCRIPT });
+  await openAiEntry(page, 'Voice add');
+  await captureOnText(page, 'Listening', 'voice-listening');
+  await page.getByText('dog treats').waitFor();
+  await setAiMode(page, 'delay');
+  await tapControl(page, 'Stop recording');
+  await captureState(page, 'voice-working');
+  await tapControl(page, 'Cancel');
+  await stubRoute(page, 'parse-voice', { code: 'ai_busy' }, 503);
+  await tapControl(page, 'Keep talking');
+  await page.getByText('isn’t written out yet').waitFor();
+  await tapControl(page, 'Stop recording');
+  await captureOnText(page, 'Tallybag is busy', 'voice-failed');
+  await tapControl(page, 'Start over');
+  await captureOffline(page, 'voice-offline');
+  await stubRoute(page, 'parse-voice', { transcript: '' });
+  await tapControl(page, 'Start recording');
+  await tapControl(page, 'Stop recording');
+  await captureOnText(page, 'Nothing recognised', 'voice-nothing');
+});
+
+test('voice add interrupted', async ({ openDevice }) => {
+  const page = await openDevice({ permissions: ['microphone'] });
+  await signInToNewProAccount(page);
+  await stubRoute(page, 'parse-voice', { transcript: TRANSCRIPT });
+  await page.evaluate(() => {
+    MediaStreamTrack.prototype.addEventListener = (type, listener) => {
+      globalThis.endTrack = listener;
+    };
+  });
+  await openAiEntry(page, 'Voice add');
+  await page.getByText('dog treats').waitFor();
+  await page.evaluate(() => globalThis.endTrack());
+  await captureOnText(page, 'Recording was interrupted', 'voice-interrupted');
+});
+
+test('voice add at the limit', async ({ openDevice }) => {
+  const page = await openDevice({ permissions: ['microphone'] });
+  await signInToNewProAccount(page);
+  await stubRoute(page, 'parse-voice', { transcript: TRANSCRIPT });
+  await setAiMode(page, 'delay');
+  // At a lower reported sample rate, the same samples last 2 minutes after a few seconds.
+  await page.evaluate(() =>
+    Object.defineProperty(BaseAudioContext.prototype, 'sampleRate', { value: 1500 }),
+  );
+  await openAiEntry(page, 'Voice add');
+  await captureOnText(page, '2-minute limit reached', 'voice-limit');
+});
+
+test('review', async ({ page }) => {
+  await signInToNewProAccount(page);
+  await runDevAction(page, 'seedLists', [
+    { name: 'Weekly groceries', items: [{ name: 'Milk' }] },
+    { name: 'Lisbon', type: 'travel', currency: 'EUR' },
+  ]);
+  await stubRoute(page, 'parse-text', ENTRIES);
+  await tapControl(page, 'Weekly groceries');
+  await tapControl(page, 'Quick actions');
+  await tapControl(page, 'Import text');
+  await page.getByLabel('Text to import').fill(RECIPE);
+  await tapControl(page, 'Build list');
+  await tapControl(page, 'Salt', 'checkbox');
+  await captureState(page, 'review');
+  await tapControl(page, 'Add to');
+  await tapControl(page, 'Lisbon', 'radio');
+  await tapControl(page, 'Select all');
+  await tapControl(page, 'Select none');
+  await captureState(page, 'review-none-selected');
+  await tapControl(page, 'Select all');
+  await tapControl(page, 'Edit Flour');
+  await captureState(page, 'review-editing');
+  await page.getByRole('textbox', { name: 'Name' }).fill(LONGEST_NAME);
+  await tapControl(page, 'Save');
+  await tapControl(page, 'Add to');
+  await tapControl(page, 'New list', 'radio');
+  await captureState(page, 'review-new-list');
+  await tapControl(page, 'Name and type');
+  await captureState(page, 'review-new-list-name');
+});
