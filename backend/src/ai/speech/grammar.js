@@ -38,7 +38,6 @@ function createPauseArcs(probability) {
     createArc('pause', probability, [SILENCE]),
     createArc('noise', NOISE_PROBABILITY, [NOISE]),
     createArc('noise', UNKNOWN_SPEECH_PROBABILITY, [UNKNOWN_SPEECH]),
-    createEmptyArc(FINAL_STATE, probability),
   ];
 }
 
@@ -181,9 +180,13 @@ function createTaskStates({ tasks, taskNouns }) {
 export function createGrammar(dictionary, { isTaskList }) {
   const vocabularies = createVocabularies(dictionary);
   const taskShare = isTaskList ? TASK_LIST_TASK_SHARE : ITEM_LIST_TASK_SHARE;
-  return {
+  const states = {
     ...createItemStates(vocabularies, taskShare),
     ...createTaskStates(vocabularies),
-    [FINAL_STATE]: [],
   };
+  // Every state can end at no cost: a search that misses the final state returns no words at all.
+  for (const arcs of Object.values(states)) {
+    arcs.push(createEmptyArc(FINAL_STATE, 1));
+  }
+  return { ...states, [FINAL_STATE]: [] };
 }

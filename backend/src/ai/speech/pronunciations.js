@@ -1,6 +1,8 @@
 const DICTIONARY_LINE = /^([a-z0-9%']+)(?:\(\d+\))? (.+)$/gm;
 const MIN_COMPOUND_PART_LENGTH = 3;
 const SIBILANT_ENDING = /\b(S|Z|SH|ZH|CH|JH)$/;
+/** Many North Americans say "caught" with the vowel of "cot". The merger does not apply before R. */
+const CAUGHT_VOWEL = /AO(?! R)/g;
 const VOICELESS_ENDING = /\b(P|T|K|F|TH)$/;
 
 /** Parses CMU dictionary text into a Map from each word to its ARPAbet pronunciations. */
@@ -45,7 +47,12 @@ function lookUpCompoundWord(word, dictionary) {
 
 function getWordPronunciations(word, dictionary) {
   const pronunciations = lookUpInflectedWord(word, dictionary);
-  return pronunciations.length > 0 ? pronunciations : lookUpCompoundWord(word, dictionary);
+  const basePronunciations =
+    pronunciations.length > 0 ? pronunciations : lookUpCompoundWord(word, dictionary);
+  const mergedPronunciations = basePronunciations.map((phones) =>
+    phones.replace(CAUGHT_VOWEL, 'AA'),
+  );
+  return [...new Set([...basePronunciations, ...mergedPronunciations])];
 }
 
 /** Returns the pronunciations of a lower-case phrase, or none if one of its words has none. */

@@ -1,5 +1,5 @@
 import { detectSpeech, FRAME_SECONDS, measureLevels } from './detectSpeech.js';
-import { isSteadyTone } from './isSteadyTone.js';
+import { isVoice } from './isVoice.js';
 
 /** Long enough for a stable cepstral mean, short enough to spread over workers and to cancel. */
 const MAX_SEGMENT_FRAME_COUNT = 1000;
@@ -78,8 +78,9 @@ function concatenateRegions(regions, samples, frameLength) {
 }
 
 /**
- * Splits the result of decodeWav at pauses into mono `{ sampleRate, samples }` segments of at most
- * 10 seconds, with long pauses shortened. Silence, steady noise and tones give no segments.
+ * Splits the result of decodeWav into mono `{ sampleRate, samples, pauseTimes }` segments of at most
+ * 10 seconds. Long pauses are shortened, and `pauseTimes` has their offsets in seconds. Silence,
+ * noise and tones give no segments.
  */
 export function splitSpeech(audio) {
   const { sampleRate } = audio;
@@ -89,7 +90,7 @@ export function splitSpeech(audio) {
   const regions = detectSpeech(levels)
     .filter(({ start, end }) => {
       const regionSamples = samples.subarray(start * frameLength, end * frameLength);
-      return !isSteadyTone(regionSamples, sampleRate);
+      return isVoice(regionSamples, sampleRate);
     })
     .map((region) => padRegion(region, levels.length))
     .flatMap((region) => splitLongRegion(region, levels));
@@ -101,5 +102,6 @@ export function splitSpeech(audio) {
   return groupRegions(regions).map((group) => ({
     sampleRate,
     samples: concatenateRegions(group, samples, frameLength),
+    pauseTimes: group.map((_, index) => countFrames(group.slice(0, index)) * FRAME_SECONDS),
   }));
 }

@@ -24,23 +24,36 @@ function normalizeSamples(samples) {
   });
 }
 
-/** Returns the text between each two pauses of the decoder's alignment. */
-function splitAtPauses(alignedTokens) {
-  const phraseGroups = [[]];
-  let pauseSeconds = 0;
-  for (const { t: token, d: durationSeconds } of alignedTokens) {
-    const phrase = getTokenPhrase(token);
-    if (NON_WORDS.includes(phrase)) {
-      pauseSeconds += durationSeconds;
-      continue;
+/** Returns the phrases of the decoder's alignment with their times in seconds. */
+function getTimedPhrases(alignedTokens) {
+  return alignedTokens
+    .map(({ t: token, b: start, d: duration }) => ({
+      text: getTokenPhrase(token),
+      start,
+      middle: start + duration / 2,
+      end: start + duration,
+    }))
+    .filter(({ text }) => !NON_WORDS.includes(text));
+}
+
+function hasPauseBetween(first, second, pauseTimes) {
+  // The decoder can stretch a word over a pause, so the pauses found by level count too.
+  return (
+    second.start - first.end >= MIN_PAUSE_SECONDS ||
+    pauseTimes.some((time) => time > first.middle && time < second.middle)
+  );
+}
+
+/** Returns the text between each two pauses. */
+function splitAtPauses(phrases, pauseTimes) {
+  const groups = [];
+  phrases.forEach((phrase, index) => {
+    if (index === 0 || hasPauseBetween(phrases[index - 1], phrase, pauseTimes)) {
+      groups.push([]);
     }
-    if (pauseSeconds >= MIN_PAUSE_SECONDS) {
-      phraseGroups.push([]);
-    }
-    phraseGroups.at(-1).push(phrase);
-    pauseSeconds = 0;
-  }
-  return phraseGroups.map((group) => group.join(' '));
+    groups.at(-1).push(phrase.text);
+  });
+  return groups.map((group) => group.join(' '));
 }
 
 /** Returns this thread's decoder for `listType`, building it on the first call. */
@@ -69,5 +82,6 @@ export async function transcribeSegment(segment, options) {
   // A decoder handles one segment at a time, so overlapping calls in a thread run in sequence.
   const decoding = previousDecoding.then(() => decodeSegment(segment, options));
   previousDecoding = Promise.allSettled([decoding]);
-  return joinTranscripts(splitAtPauses(await decoding));
+  const phrases = getTimedPhrases(await decoding);
+  return joinTranscripts(splitAtPauses(phrases, segment.pauseTimes));
 }

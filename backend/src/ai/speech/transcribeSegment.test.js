@@ -52,6 +52,13 @@ test('transcribes one word that starts at the first sample', async () => {
   expect(await transcribeAudio({ ...audio, samples })).toBe('bananas');
 });
 
+test('keeps the words of a clip that stops inside an entry', async () => {
+  const audio = readFixture('spokenList.wav');
+  const samples = audio.samples.subarray(0, 3.2 * SAMPLE_RATE);
+
+  expect(await transcribeAudio({ ...audio, samples })).toMatch(/^two bananas,? milk,? bread/);
+});
+
 test('puts a comma at a pause between entries', async () => {
   const audio = readFixture('spokenList.wav');
   const samples = Int16Array.from([...audio.samples, ...audio.samples]);
@@ -67,6 +74,7 @@ test('transcribes a task for a tasks list', async () => {
 
 test.each([
   ['noise bursts', (seconds) => 8000 * getNoise(seconds)],
+  ['noise swells', (seconds) => 8000 * Math.sin(20 * seconds) * getNoise(seconds)],
   ['beeps', (seconds) => 8000 * Math.sin(2 * Math.PI * 440 * seconds)],
 ])('%s in a quiet room give no words', async (_, getSound) => {
   const audio = createAudio(2, (seconds) => {
