@@ -1,6 +1,6 @@
 import { expect, runDevAction, tapControl, test } from '../support/fixtures.js';
 import { openTab } from './accountSteps.js';
-import { downloadFile, openBackupScreen, restoreFile } from './reuseSteps.js';
+import { downloadFile, openBackupScreen, readItemNames, restoreFile } from './reuseSteps.js';
 
 const HANDLE_INSET = 28;
 const DRAG_STEP_COUNT = 12;
@@ -72,7 +72,7 @@ test('dragging a category changes the order of the list’s items', async ({ pag
 
   await expect(getRow(page, 'Bakery')).toHaveAccessibleName('Bakery, 1 item, 1 of 3');
   await tapControl(page, 'Back');
-  await expect(page.getByRole('checkbox')).toHaveText([/Bread/, /Apples/]);
+  await expect.poll(() => readItemNames(page)).toEqual(['Bread', 'Apples']);
 });
 
 test('a row held at the bottom edge scrolls a long list', async ({ page }) => {

@@ -20,3 +20,14 @@ export async function restoreFile(page, file) {
   ]);
   await fileChooser.setFiles(file);
 }
+
+/** Returns the item names from top to bottom. Recycled rows are not in that order in the DOM. */
+export function readItemNames(page) {
+  return page
+    .getByRole('checkbox')
+    .evaluateAll((rows) =>
+      rows
+        .sort((first, second) => first.getBoundingClientRect().y - second.getBoundingClientRect().y)
+        .map((row) => row.ariaLabel.split(',')[0]),
+    );
+}

@@ -1,5 +1,6 @@
 import { expect, runDevAction, tapControl, test } from '../support/fixtures.js';
 import { createEmail, signInByMail } from './accountSteps.js';
+import { readItemNames } from './reuseSteps.js';
 import { createInvitation, joinAsGuest, openShareSheet } from './sharingSteps.js';
 
 const GROCERIES = {
@@ -43,7 +44,7 @@ test('an owner and a guest who was offline end with the same items and total', a
 
   for (const page of [ownerPage, guestPage]) {
     await expect(page.getByRole('button', { name: 'Done, 2 items' })).toBeVisible();
-    await expect(page.getByRole('checkbox')).toHaveText([/Apples/, /Lemons/, /Coffee/]);
+    await expect.poll(() => readItemNames(page)).toEqual(['Apples', 'Lemons', 'Coffee']);
     await expect(page.getByText('$44.10 left').last()).toBeVisible();
   }
 });
@@ -62,7 +63,30 @@ test('a removed guest is told why and keeps a private copy', async ({
 
   await expect(guestPage.getByText('The owner removed you from it.')).toBeVisible();
   await tapControl(guestPage, 'Keep a private copy');
-  await expect(guestPage.getByRole('checkbox')).toHaveText([/Apples/, /Bread/, /Milk/]);
+  await expect.poll(() => readItemNames(guestPage)).toEqual(['Apples', 'Bread', 'Milk']);
+});
+
+test('inviting continues after a purchase', async ({ page }) => {
+  await runDevAction(page, 'seedLists', [GROCERIES]);
+  await runDevAction(page, 'signInFree', { email: createEmail() });
+  await tapControl(page, 'Groceries');
+  await openShareSheet(page);
+  await tapControl(page, 'Invite people');
+
+  await page.getByRole('button', { name: /^Subscribe/ }).tap();
+
+  await expect(page.getByRole('button', { name: 'Send invitation' })).toBeVisible();
+});
+
+test('a revoked invitation is refused', async ({ page }) => {
+  const code = await createInvitation(page, GROCERIES);
+  await tapControl(page, 'Revoke invitations');
+  await expect(page.getByText(/^Revoked/)).toBeVisible();
+
+  await page.goto(`/join/${code}`);
+  await tapControl(page, 'Join list');
+
+  await expect(page.getByText('This invitation doesn’t work')).toBeVisible();
 });
 
 test('a computer without a share sheet copies the list as text', async ({ openDevice }) => {

@@ -6,6 +6,12 @@ import { runDevAction, tapControl, test } from '../support/fixtures.js';
 const LONGEST_LIST_NAME = 'Grandma Wilhelmina’s ninetieth birthday weekend at the lake!';
 const LONGEST_CATEGORY_LABEL = 'Wednesday farmers’ market haul';
 
+/** The tap waits for the sheet to stop moving, which `fill` does not. */
+async function typeName(page, name) {
+  await page.getByLabel('Name').tap();
+  await page.getByLabel('Name').fill(name);
+}
+
 test('templates', async ({ page }) => {
   await tapControl(page, 'Start a list');
   await tapControl(page, 'Template');
@@ -37,14 +43,14 @@ test('categories', async ({ page }) => {
   await tapControl(page, 'Categories');
   await captureState(page, 'categories-empty');
   await tapControl(page, 'New category');
-  await page.getByLabel('Name').fill('Bakery');
+  await typeName(page, 'Bakery');
   await tapControl(page, 'Save');
   await captureState(page, 'categories-duplicate');
-  await page.getByLabel('Name').fill(LONGEST_CATEGORY_LABEL);
+  await typeName(page, LONGEST_CATEGORY_LABEL);
   await tapControl(page, 'Basket', 'radio');
   await tapControl(page, 'Save');
   await tapControl(page, 'New category');
-  await page.getByLabel('Name').fill('Gifts');
+  await typeName(page, 'Gifts');
   await tapControl(page, 'Gift', 'radio');
   await tapControl(page, 'Save');
   await tapControl(page, 'Gifts');

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { FormSheet } from '../components/ai/FormSheet.js';
+import { FormSheet } from '../components/common/FormSheet.js';
 import { BuiltInCategories } from '../components/categories/BuiltInCategories.js';
 import { CategoryForm } from '../components/categories/CategoryForm.js';
 import { Button } from '../components/common/Button.js';
@@ -20,23 +20,24 @@ export function CategoriesScreen() {
   const editorSheet = useSheet();
   const editedCategory = editorSheet.value;
   const customCategories = categories.filter(({ builtIn }) => !builtIn);
+  const hasCustomCategories = customCategories.length > 0;
 
   function deleteEditedCategory() {
     editorSheet.close();
     deleteCategory(editedCategory);
   }
 
+  const createButton = <Button icon="add" label={t('create')} onPress={() => editorSheet.open()} />;
+
   return (
     <Screen
       header={<ScreenHeader title={t('title')} />}
-      footer={<Button icon="add" label={t('create')} onPress={() => editorSheet.open()} />}
+      footer={hasCustomCategories && createButton}
     >
-      {customCategories.length === 0 ? (
-        <EmptyState
-          emojis={['🏷️', '🎁', '🌿']}
-          title={t('emptyTitle')}
-          message={t('emptyMessage')}
-        />
+      {!hasCustomCategories ? (
+        <EmptyState emojis={['🏷️', '🎁', '🌿']} title={t('emptyTitle')} message={t('emptyMessage')}>
+          {createButton}
+        </EmptyState>
       ) : (
         <>
           <SectionHeading title={t('customHeading')} />

@@ -1,8 +1,10 @@
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
+import { useColors } from '../../hooks/useColors.js';
 import { Notice } from '../common/Notice.js';
 
 /** Shows and announces `result`, `{ title, message, isError? }`; renders nothing without one. */
 export function ResultNotice({ result }) {
+  const colors = useColors();
   useAnnouncement(result && `${result.title}. ${result.message}`);
   if (!result) {
     return null;
@@ -14,6 +16,8 @@ export function ResultNotice({ result }) {
       icon={result.isError ? 'alert-circle' : 'checkmark-circle'}
       title={result.title}
       message={result.message}
+      // A green notice would look like the tonal button below it.
+      style={!result.isError && { backgroundColor: colors.surfaceVariant }}
     />
   );
 }

@@ -1,15 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/theme.js';
+import { useColors } from '../../hooks/useColors.js';
 import { Card } from '../common/Card.js';
 import { Emoji } from '../common/Emoji.js';
 import { Text } from '../common/Text.js';
 
 export function BuiltInCategories({ categories }) {
+  const colors = useColors();
   return (
     <Card style={styles.card}>
       {categories.map(({ id, label, icon }) => (
-        <View key={id} style={styles.category}>
-          <Emoji emoji={icon} size={24} />
+        <View key={id} style={[styles.category, { backgroundColor: colors.surfaceVariant }]}>
+          <Emoji emoji={icon} size={20} />
           <Text variant="caption">{label}</Text>
         </View>
       ))}
@@ -18,13 +20,20 @@ export function BuiltInCategories({ categories }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 0, borderRadius: RADIUS.group },
-  // Two columns, or one when large text needs the width.
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.sm,
+    padding: SPACING.md,
+    borderRadius: RADIUS.group,
+  },
   category: {
-    minWidth: '50%',
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
+    gap: 6,
+    paddingHorizontal: 10,
+    paddingVertical: 6,
+    borderRadius: RADIUS.control,
   },
 });

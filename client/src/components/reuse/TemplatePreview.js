@@ -6,6 +6,7 @@ import { SPACING } from '../../constants/theme.js';
 import { useTemplateForm } from '../../hooks/reuse/useTemplateForm.js';
 import { useDismissal } from '../../hooks/useDismissal.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
+import { Badge } from '../common/Badge.js';
 import { Button } from '../common/Button.js';
 import { HeroCard } from '../common/Card.js';
 import { CheckMark } from '../common/CheckMark.js';
@@ -27,15 +28,16 @@ export function TemplatePreview({ template, onBack }) {
 
   function renderItem(item) {
     const isSelected = form.selectedItems.includes(item);
-    const hasAmount = item.quantity !== 1 || item.unit !== null;
+    const amount = item.quantity !== 1 || item.unit !== null ? formatAmount(item) : null;
     return (
       <Row
         key={item.name}
         role="checkbox"
+        aria-label={amount ? `${item.name}, ${amount}` : item.name}
         aria-checked={isSelected}
         leading={<CheckMark isChecked={isSelected} />}
         title={item.name}
-        subtitle={hasAmount ? formatAmount(item) : null}
+        trailing={amount && <Badge label={amount} />}
         onPress={() => form.toggleItem(item)}
       />
     );

@@ -22,15 +22,17 @@ export function InviteSection({ list, sharing }) {
   const guestCount = sharing.members.filter(({ role }) => role === 'guest').length;
 
   if (guestCount >= limit) {
-    return <Notice emoji="👥" title={t('invite.full')} message={t('invite.fullHint', { limit })} />;
+    return (
+      <Notice icon="people" title={t('invite.full')} message={t('invite.fullHint', { limit })} />
+    );
   }
-  if (sharing.invitation) {
+  if (sharing.invitation && isPro) {
     return <InvitationCard list={list} invitation={sharing.invitation} />;
   }
   return (
     <View style={[styles.section, { backgroundColor: colors.primaryContainer }]}>
       <View style={styles.heading}>
-        <Emoji emoji="👥" size={36} />
+        <Emoji emoji="💌" size={36} />
         <Text role="heading" variant="title" style={styles.title}>
           {t('invite.title')}
         </Text>

@@ -7,7 +7,7 @@ import { useJoinForm } from '../../hooks/sharing/useJoinForm.js';
 import { useAccount } from '../../hooks/useAccount.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
-import { StepHeading } from '../account/StepHeading.js';
+import { StepHeading } from '../common/StepHeading.js';
 import { Button } from '../common/Button.js';
 import { Card } from '../common/Card.js';
 import { FormField } from '../common/FormField.js';

@@ -10,7 +10,7 @@ export function LeaveListSheet({ list, isOpen, onClose }) {
       isOpen={isOpen}
       onClose={onClose}
       onConfirm={() => leaveList(list)}
-      emoji="👥"
+      emoji="🔗"
       title={t('leave.title', { name: list.name })}
       message={t('leave.message')}
       confirmLabel={t('leave.confirm')}

@@ -86,7 +86,7 @@ export function ShareSheet({ list, items, isOpen, onClose }) {
         isOpen={removeSheet.isOpen}
         onClose={removeSheet.close}
         onConfirm={() => sharing.removeMember(removeSheet.value)}
-        emoji="👥"
+        emoji="🔒"
         title={t('members.removeTitle')}
         message={t('members.removeMessage', { email: removeSheet.value?.email })}
         confirmLabel={t('members.removeConfirm')}
