@@ -8,8 +8,14 @@ function parseUnpricedText(text, options) {
   return { ...amount, unitPriceMinor: null, priceBasis: getDefaultPriceBasis(amount.unit) };
 }
 
+/** Returns `item` with the price that ends its name, as in "milk $1.20 x2", if there is one. */
+function applyPriceInName(item, options) {
+  const price = splitPrice(item.name, options);
+  return (price && applyPrice({ ...item, name: price.rest }, price)) ?? item;
+}
+
 /**
- * Reads an amount before or after the name, and a marked price at the end: "2 milk $1.20".
+ * Reads an amount before or after the name, and a marked price after the name: "2 milk $1.20".
  * Whatever is not a valid amount or price stays in `name` as typed, and so does all of the text
  * when `listType` is 'tasks'. Returns `{ name, quantity, unit, unitPriceMinor, priceBasis }`.
  */
@@ -20,5 +26,7 @@ export function parseItemText(text, { currency, locale, listType } = {}) {
   }
   const price = splitPrice(itemText, { currency, locale });
   const pricedItem = price && applyPrice(parseUnpricedText(price.rest, { locale }), price);
-  return pricedItem ?? parseUnpricedText(itemText, { locale });
+  return (
+    pricedItem ?? applyPriceInName(parseUnpricedText(itemText, { locale }), { currency, locale })
+  );
 }

@@ -144,3 +144,23 @@ test('any text gives a name, and a quantity and price within the limits', () => 
 test.each(['1', '1,', '1/', '(1', '@1', '1x'])('%j repeated 50,000 times stays a name', (text) => {
   expect(parseItemText(text.repeat(50_000), OPTIONS).name).toBe(text.repeat(50_000));
 });
+
+test.each(['milk 99c', 'milk 99p', 'milk 99¢', 'milk @99c'])('%j is a price in cents', (text) => {
+  expect(parseItemText(text, OPTIONS)).toMatchObject({
+    name: 'milk',
+    quantity: 1,
+    unitPriceMinor: 99,
+  });
+});
+
+test('one digit before "c" is a count of cups', () => {
+  expect(parseItemText('flour 2c', OPTIONS)).toMatchObject({ quantity: 2, unit: 'cup' });
+});
+
+test('reads a price that stands before the amount', () => {
+  expect(parseItemText('milk $1.20 x2', OPTIONS)).toMatchObject({
+    name: 'milk',
+    quantity: 2,
+    unitPriceMinor: 120,
+  });
+});

@@ -9,6 +9,9 @@ const EACH_SUFFIX = /(?: |\/)(?:each|ea\.?|apiece)$/i;
 const TOTAL_SUFFIX = / (?:in total|total|for all)$/i;
 const PER_UNIT_SUFFIX = /(?: per | ?\/ ?)(\p{L}{1,12})$/iu;
 const NUMBER_CHARACTERS = /[\p{Nd}.,'’٫٬]/gu;
+/** "99¢", "99p" and "99c". One digit before "c" is a count of cups. */
+const CENTS = /^@?(?:\d\d?¢|\d\d[cp])$/;
+const PRICE_MARK = /@|[.,]\d\d | \d\d[cp]\b/;
 const CONNECTOR = /(?<=.)(?:,| at| for| [-–—=·])$/i;
 
 /** Removes a closing "each", "total" or "per kg", which names the price basis. */
@@ -28,6 +31,9 @@ function splitBasisSuffix(text) {
 
 /** Returns the price in `text` when an "@", a currency or a basis marks it as one, else null. */
 function parseMarkedPrice(text, { hasBasis, ...options }) {
+  if (CENTS.test(text)) {
+    return parseMoney(`0.${text.replace(/\D/g, '').padStart(2, '0')}`, options);
+  }
   const symbol = text.replace(NUMBER_CHARACTERS, '').trim();
   // In "2 $1.20", the digits before the symbol are a quantity.
   const isSymbolInside = /^\p{Nd}.*\p{Nd}$/u.test(text) && symbol !== '';
@@ -45,7 +51,7 @@ function parseMarkedPrice(text, { hasBasis, ...options }) {
  * priceBasis, priceUnit }` or null. The last two fields are null unless the text names them.
  */
 export function splitPrice(text, options) {
-  const hasPriceMark = () => /@|[.,]\d\d /.test(text) || containsOwnCurrencySymbol(text, options);
+  const hasPriceMark = () => PRICE_MARK.test(text) || containsOwnCurrencySymbol(text, options);
   if (!/\p{Nd}/u.test(text) || !hasPriceMark()) {
     return null;
   }

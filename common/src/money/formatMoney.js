@@ -2,11 +2,18 @@ import { getCurrencyDecimals } from './currencies.js';
 import { convertToMajorUnits } from './minorUnits.js';
 import { getCurrencyFormat, getDecimalSeparator } from './numberFormats.js';
 
+const ZERO_AMOUNT = /\p{Nd}(?:[.,٫]\p{Nd}+)?/u;
+
 /** Returns `minor` for display, such as "$46.20". */
 export function formatMoney(minor, { currency, locale }) {
   const major = minor / 10 ** getCurrencyDecimals(currency);
   // Intl prints negative zero with a minus sign.
   return getCurrencyFormat({ currency, locale }).format(major === 0 ? 0 : major);
+}
+
+/** Returns the symbol with which `locale` writes `currency`, such as "$" or "CHF". */
+export function getCurrencySymbol({ currency, locale }) {
+  return formatMoney(0, { currency, locale }).replace(ZERO_AMOUNT, '').trim();
 }
 
 /** Returns `minor` for a text field, such as "46.20": no symbol and no grouping. */

@@ -1,4 +1,4 @@
-import { formatMoney, formatMoneyInput } from './formatMoney.js';
+import { formatMoney, formatMoneyInput, getCurrencySymbol } from './formatMoney.js';
 
 test.each([
   [4620, 'USD', 'en-US', '$46.20'],
@@ -17,4 +17,13 @@ test.each([
   [1500, 'JPY', 'ja-JP', '1500'],
 ])('fills a field with %d %s in %s as %s', (minor, currency, locale, expected) => {
   expect(formatMoneyInput(minor, { currency, locale })).toBe(expected);
+});
+
+test.each([
+  ['USD', 'en-US', '$'],
+  ['EUR', 'de-DE', '€'],
+  ['JPY', 'en-US', '¥'],
+  ['DKK', 'da-DK', 'kr.'],
+])('the symbol of %s in %s is %s', (currency, locale, symbol) => {
+  expect(getCurrencySymbol({ currency, locale })).toBe(symbol);
 });

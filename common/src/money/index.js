@@ -4,7 +4,7 @@ export {
   getCurrencyName,
   getDefaultCurrency,
 } from './currencies.js';
-export { formatMoney, formatMoneyInput } from './formatMoney.js';
+export { formatMoney, formatMoneyInput, getCurrencySymbol } from './formatMoney.js';
 export { convertFaceValue, convertToMinorUnits } from './minorUnits.js';
 export { getDecimalSeparator } from './numberFormats.js';
 export { parseMoney } from './parseMoney.js';
