@@ -33,6 +33,29 @@ test('a shop made offline by touch is intact after a reload', async ({ page }) =
   await expect(page.getByText('$1.40 over budget').last()).toBeVisible();
 });
 
+test('swiping a row closes the row that was swiped before', async ({ page }) => {
+  const items = [{ name: 'Milk' }, { name: 'Butter' }];
+  await runDevAction(page, 'seedLists', [{ name: 'Groceries', items }]);
+  await tapControl(page, 'Groceries');
+  await swipeLeft(getRow(page, 'Milk'));
+
+  await swipeLeft(getRow(page, 'Butter'));
+
+  await tapControl(page, 'Delete');
+  await expect(page.getByText('Deleted “Butter”').first()).toBeVisible();
+});
+
+test('the keyboard focus enters a sheet and returns to its opener', async ({ openDevice }) => {
+  const page = await openDevice({ viewport: { width: 1280, height: 800 }, hasTouch: false });
+  await runDevAction(page, 'seedLists', [{ name: 'Groceries', items: [{ name: 'Milk' }] }]);
+  await getRow(page, 'Milk').press('e');
+  await expect(page.getByRole('dialog')).toBeFocused();
+
+  await page.keyboard.press('Escape');
+
+  await expect(getRow(page, 'Milk')).toBeFocused();
+});
+
 test('a long press deletes a list, and the deletion survives a reload', async ({ page }) => {
   await runDevAction(page, 'loadSampleLists');
 

@@ -70,6 +70,13 @@ test('empty list', async ({ page }) => {
   await captureState(page, 'list-empty');
 });
 
+test('empty list with a budget', async ({ page }) => {
+  await openSeededList(page, { name: 'Saturday market', budgetMinor: 4000 });
+  await captureState(page, 'list-empty-with-budget');
+  await tapControl(page, 'Calculator');
+  await captureState(page, 'calculator-no-items');
+});
+
 test('all done without a budget', async ({ page }) => {
   await openSeededList(page, {
     name: 'Corner shop',

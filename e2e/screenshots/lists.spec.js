@@ -42,6 +42,12 @@ test('list editor', async ({ page }) => {
   await captureState(page, 'list-editor-discard');
 });
 
+test('list editor for a trip', async ({ page }) => {
+  await tapControl(page, 'Create a list');
+  await tapControl(page, 'Travel', 'radio');
+  await captureState(page, 'list-editor-add-budget');
+});
+
 test('list editor currency', async ({ page }) => {
   await runDevAction(page, 'seedLists', [{ name: 'Tokyo', type: 'travel' }]);
   await tapControl(page, 'Tokyo');
@@ -51,6 +57,19 @@ test('list editor currency', async ({ page }) => {
   await captureState(page, 'list-editor-currency-picker');
   await page.getByRole('radio', { name: /^JPY/ }).tap();
   await captureState(page, 'list-editor-currency-change');
+});
+
+test('unexpected error', async ({ page }) => {
+  // Home reads the hour for its greeting whenever it renders.
+  await page.evaluate(() => {
+    // eslint-disable-next-line no-extend-native -- the failure lasts only for this page
+    Date.prototype.getHours = () => {
+      throw new Error('forced rendering failure');
+    };
+  });
+  await runDevAction(page, 'seedLists', [{ name: 'Groceries' }]);
+  await page.getByRole('button', { name: 'Restart' }).waitFor();
+  await captureState(page, 'launch-unexpected-error');
 });
 
 test('database held by another tab', async ({ page }) => {
