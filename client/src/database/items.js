@@ -177,8 +177,13 @@ export function applyAiCategory(database, item, categoryId) {
   });
 }
 
+/** `isDeleted` is false if the item had been deleted already. */
 export function deleteItem(database, itemId) {
-  return writeUndoable(database, (transaction) => deleteRecord(transaction, 'item', itemId));
+  return writeUndoable(database, async (transaction) => {
+    const record = await findLiveRecord(transaction, 'item', itemId);
+    await deleteRecord(transaction, 'item', itemId);
+    return { isDeleted: record !== null };
+  });
 }
 
 /** Moves an open item. It gets a new id, because a record never changes its sync scope. */

@@ -10,6 +10,8 @@ import { AccessibilityInfo } from 'react-native';
 import { useFormatters } from './useFormatters.js';
 import { useUpdateItem } from './useItemActions.js';
 
+const NUMBER_KEY_PATTERN = /^[\d.]/;
+
 const isUnpriced = (item) => item.unitPriceMinor === null;
 
 function findNextUnpricedItem(items, currentItem) {
@@ -30,6 +32,22 @@ function evaluatePrice(expression, currency) {
   return priceMinor > LIMITS.amountMinor ? { error: 'too_large' } : { priceMinor };
 }
 
+function shouldShowError(error, { lastKey, hasItem }) {
+  switch (error) {
+    case 'division_by_zero':
+      return true;
+    // A sum is incomplete while it is being typed.
+    case 'invalid':
+      return lastKey === '=';
+    // These results are wrong only as a price.
+    case 'negative':
+    case 'too_large':
+      return hasItem;
+    default:
+      return false;
+  }
+}
+
 /** The calculator's state. It starts on `initialItemId`, else on the first unpriced item. */
 export function useCalculator({ list, items, initialItemId }) {
   const { t } = useTranslation('calculator');
@@ -44,10 +62,7 @@ export function useCalculator({ list, items, initialItemId }) {
   const priceBasis = chosenBasis ?? selectedItem?.priceBasis;
   const { priceMinor = null, error } = evaluatePrice(expression, list.currency);
   const canApply = Boolean(selectedItem) && priceMinor !== null && !update.isPending;
-  // A sum is incomplete while it is being typed, and a negative one is wrong only as a price.
-  const isErrorVisible =
-    { empty: false, invalid: lastKey === '=', division_by_zero: true }[error] ??
-    Boolean(error && selectedItem);
+  const isErrorVisible = shouldShowError(error, { lastKey, hasItem: Boolean(selectedItem) });
 
   function selectItem(itemId) {
     setSelectedItemId(itemId);
@@ -55,7 +70,9 @@ export function useCalculator({ list, items, initialItemId }) {
   }
 
   function pressKey(key) {
-    setExpression((current) => appendCalculatorKey(current, key));
+    // As on any calculator, a number typed after "=" replaces the result.
+    const isNewSum = lastKey === '=' && NUMBER_KEY_PATTERN.test(key);
+    setExpression((current) => appendCalculatorKey(isNewSum ? '' : current, key));
     setLastKey(key);
   }
 

@@ -1,4 +1,4 @@
-import { formatAmount, formatMoney } from '@tallybag/common';
+import { formatAmount, formatMoney, getCurrencySymbol } from '@tallybag/common';
 import { useMemo } from 'react';
 import { useLocale } from './useLocale.js';
 
@@ -8,6 +8,7 @@ export function useFormatters(currency) {
   return useMemo(
     () => ({
       formatMoney: (amountMinor) => formatMoney(amountMinor, { currency, locale }),
+      getCurrencySymbol: () => getCurrencySymbol({ currency, locale }),
       formatAmount: (item) => formatAmount(item, { locale }),
 
       /** Returns "3 × $1.25", or only the amount when no unit price multiplies it. */

@@ -39,8 +39,12 @@ export function useItemActions(list) {
   const { mutate: remove } = useDatabaseMutation(
     (database, item) => deleteItem(database, item.id),
     {
-      onSuccess: ({ undoToken }, { name }) =>
-        showUndoToast(t('toasts.deleted', { name }), undoToken),
+      onSuccess({ isDeleted, undoToken }, { name }) {
+        // The second tap of a double tap deletes nothing, and must not replace the first one's Undo.
+        if (isDeleted) {
+          showUndoToast(t('toasts.deleted', { name }), undoToken);
+        }
+      },
     },
   );
 

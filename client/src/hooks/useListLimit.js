@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ListLimitError } from '../database/errors.js';
 import { canCreateList } from '../database/lists.js';
 import { showErrorToast } from '../store/useToastStore.js';
-import { useDatabaseMutation } from './useDatabaseMutation.js';
+import { describeWriteError, useDatabaseMutation } from './useDatabaseMutation.js';
 import { readIsPro, useProAccess } from './useProAccess.js';
 
 /** `requireListCapacity(action)` runs `action` now, or after the paywall when at the free limit. */
@@ -33,7 +33,7 @@ export function useListCreation(createList, { onSuccess }) {
         if (error instanceof ListLimitError) {
           requirePro('lists', () => mutation.mutate(variables));
         } else {
-          showErrorToast(t('saveFailed'));
+          showErrorToast(describeWriteError(error, t));
         }
       },
     },

@@ -1,21 +1,14 @@
-import { normalizeWhitespace, parseItemText } from '@tallybag/common';
+import { parseItemText } from '@tallybag/common';
 import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { addItem } from '../database/addItems.js';
 import { createEntrySchema } from './forms/itemSchemas.js';
 import { useAiCategorization } from './useAiCategorization.js';
-import { useDatabaseMutation } from './useDatabaseMutation.js';
+import { describeWriteError, useDatabaseMutation } from './useDatabaseMutation.js';
 import { useFormatters } from './useFormatters.js';
 import { useLocale } from './useLocale.js';
 import { useUndoToast } from './useUndoToast.js';
-
-function parseEntry(text, { list, locale }) {
-  if (list.type === 'tasks') {
-    return { name: normalizeWhitespace(text), quantity: 1, unit: null, unitPriceMinor: null };
-  }
-  return parseItemText(text, { currency: list.currency, locale });
-}
 
 /** The state of the quick-add field. `entry` is what its text reads as, or null when it is blank. */
 export function useQuickAdd(list) {
@@ -29,8 +22,11 @@ export function useQuickAdd(list) {
   const [error, setError] = useState(null);
   const [addedItemId, setAddedItemId] = useState(null);
   const entry = useMemo(
-    () => (text.trim() ? parseEntry(text, { list, locale }) : null),
-    [list, locale, text],
+    () =>
+      text.trim()
+        ? parseItemText(text, { currency: list.currency, locale, listType: list.type })
+        : null,
+    [list.currency, list.type, locale, text],
   );
 
   const { mutate } = useDatabaseMutation(
@@ -52,7 +48,7 @@ export function useQuickAdd(list) {
       },
       onError(writeError, { typedText }) {
         setText((currentText) => currentText || typedText);
-        setError(t('common:saveFailed'));
+        setError(describeWriteError(writeError, t));
       },
     },
   );

@@ -86,6 +86,40 @@ describe('list editor', () => {
     ]);
   });
 
+  test('pressing the return key twice creates one list', async () => {
+    const { database } = await renderApp();
+    await pressControl('New list');
+    await typeText('Name', 'Market');
+
+    fireEvent(screen.getByLabelText('Name'), 'submitEditing');
+    fireEvent(screen.getByLabelText('Name'), 'submitEditing');
+
+    await screen.findByText('Add your first item');
+    expect(await listListSummaries(database)).toHaveLength(1);
+  });
+
+  test('a price too large for the new currency is named as the cause', async () => {
+    await renderList({ currency: 'JPY', items: [{ name: 'House', unitPriceMinor: 50_000_000 }] });
+    await openListEditor();
+    await pressControl('Currency');
+    fireEvent.press(await screen.findByRole('radio', { name: /^USD/ }));
+
+    await pressControl('Save');
+
+    expect(await screen.findByText(/too large for that currency/)).toBeOnTheScreen();
+  });
+
+  test('a budget is saved in the currency that was on screen', async () => {
+    const { database, list } = await renderList({});
+    await openListEditor();
+    await typeText('Budget (optional)', '80');
+    await updateList(database, list.id, { currency: 'JPY' });
+
+    await pressControl('Save');
+
+    expect(await screen.findByText('of $80.00')).toBeOnTheScreen();
+  });
+
   test('a blank name gets a message', async () => {
     await renderApp();
     await pressControl('New list');

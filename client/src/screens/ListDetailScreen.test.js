@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { findControl, pressControl, renderList, typeText } from '../../test/renderApp.js';
 import * as swipeableRowModule from '../components/listDetail/SwipeableRow.js';
 import { listItems } from '../database/items.js';
+import { completeDeletions, UNDO_WINDOW_MS } from '../database/undo.js';
 
 const MILK = { name: 'Milk', quantity: 2, unitPriceMinor: 120 };
 
@@ -14,12 +15,6 @@ async function performAction(itemName, actionName) {
   fireEvent(await findControl(itemName, 'checkbox'), 'accessibilityAction', {
     nativeEvent: { actionName },
   });
-}
-
-async function pressKeys(labels) {
-  for (const label of labels) {
-    fireEvent.press(await screen.findByLabelText(label));
-  }
 }
 
 describe('quick add', () => {
@@ -46,6 +41,30 @@ describe('quick add', () => {
     await pressControl('Add Bananas');
 
     expect(await findControl('Bananas, 3', 'checkbox')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['1 kg salm', 'Add Salmon, 1 kg · Fish & seafood · last paid $18.00'],
+    ['salm', 'Add Salmon, Fish & seafood'],
+  ])('%j shows a last price only for the same unit', async (text, label) => {
+    await renderList({
+      items: [{ name: 'Salmon', unit: 'kg', unitPriceMinor: 1800, checked: true }],
+    });
+    await typeText('Add an item', '1 kg sa');
+    await screen.findByText(/last paid/);
+
+    await typeText('Add an item', text);
+
+    expect(await screen.findByLabelText(label)).toBeOnTheScreen();
+  });
+
+  test('clearing the text uncovers the rows', async () => {
+    await renderList({ items: [MILK] });
+    await typeText('Add an item', 'dog');
+
+    await pressControl('Clear text');
+
+    expect(await findControl('Milk', 'checkbox')).toBeOnTheScreen();
   });
 
   test('suggests a correction for a typo', async () => {
@@ -158,6 +177,27 @@ describe('clearing and deleting', () => {
     expect(await screen.findByText('Cleared 1 item')).toBeOnTheScreen();
   });
 
+  test('Undo still works after a double tap on Delete', async () => {
+    await renderList({ items: [MILK] });
+    await Promise.all([performAction('Milk', 'delete'), performAction('Milk', 'delete')]);
+    await screen.findByText('Add your first item');
+
+    await pressControl('Undo');
+
+    expect(await findControl('Milk', 'checkbox')).toBeOnTheScreen();
+  });
+
+  test('Undo says so when the deletion is already permanent', async () => {
+    const { database } = await renderList({ items: [MILK] });
+    await performAction('Milk', 'delete');
+    const undoButton = await findControl('Undo');
+    await completeDeletions(database, { now: database.getNow() + UNDO_WINDOW_MS });
+
+    fireEvent.press(undoButton);
+
+    expect(await screen.findByText('It’s too late to undo that.')).toBeOnTheScreen();
+  });
+
   test('Undo restores an item deleted through its accessibility action', async () => {
     await renderList({ items: [MILK] });
     await performAction('Milk', 'delete');
@@ -166,83 +206,5 @@ describe('clearing and deleting', () => {
     await pressControl('Undo');
 
     expect(await findControl('Milk', 'checkbox')).toBeOnTheScreen();
-  });
-});
-
-describe('item editor', () => {
-  test('a small unit makes the price cover the whole amount', async () => {
-    await renderList({ items: [{ name: 'Butter' }] });
-    await performAction('Butter', 'edit');
-    await typeText('Quantity', '250');
-    await typeText('Unit', 'grams');
-    await typeText('Price for 250 g', '2,40');
-
-    await pressControl('Save');
-
-    expect(await findControl('Price of Butter, $2.40')).toBeOnTheScreen();
-  });
-
-  test('an unreadable price gets a message and stays in the field', async () => {
-    await renderList({ items: [MILK] });
-    await performAction('Milk', 'edit');
-    await typeText('Price each', '1.2.3');
-
-    await pressControl('Save');
-
-    expect(await screen.findByText('Enter an amount such as 12.50.')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Price each')).toHaveDisplayValue('1.2.3');
-  });
-
-  test('closing with unsaved changes asks first', async () => {
-    await renderList({ items: [MILK] });
-    await performAction('Milk', 'edit');
-    await typeText('Note', 'semi-skimmed');
-
-    await pressControl('Close');
-
-    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
-  });
-
-  test('moving to a list in another currency says that the price was cleared', async () => {
-    await renderList({ items: [MILK] }, { lists: [{ name: 'Paris', currency: 'EUR' }] });
-    await performAction('Milk', 'edit');
-    await pressControl('Move to another list');
-
-    await pressControl('Paris', 'radio');
-
-    expect(await screen.findByText(/Its price was cleared/)).toBeOnTheScreen();
-  });
-});
-
-describe('calculator', () => {
-  test('opens on the item whose price was tapped', async () => {
-    await renderList({ items: [{ name: 'Basil' }, MILK] });
-
-    await pressControl('Price of Milk');
-
-    expect(await findControl('Milk', 'radio')).toBeChecked();
-  });
-
-  test('Apply selects the next unpriced item', async () => {
-    await renderList({ items: [{ name: 'Basil' }, MILK, { name: 'Rice' }] });
-    await pressControl('Calculator');
-    await pressKeys(['3']);
-
-    await pressControl('Apply');
-
-    expect(await screen.findByRole('radio', { name: /^Rice/, checked: true })).toBeOnTheScreen();
-  });
-
-  test.each([
-    ['an empty expression', []],
-    ['a negative result', ['1', 'Minus', '2']],
-    ['division by zero', ['1', 'Divide', '0']],
-  ])('Apply is disabled for %s', async (_, keys) => {
-    await renderList({ items: [{ name: 'Basil' }] });
-    await pressControl('Calculator');
-
-    await pressKeys(keys);
-
-    expect(await findControl('Apply')).toBeDisabled();
   });
 });

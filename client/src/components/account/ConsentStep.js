@@ -27,7 +27,7 @@ export function ConsentStep({ email, onResolved }) {
   return (
     <Screen header={<ScreenHeader />}>
       <StepHeading
-        emoji="👥"
+        emoji="📚"
         title={t('otherAccount.title')}
         message={t('otherAccount.message', { email })}
       />

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
+import { useScreenReaderFocus } from '../../hooks/useSheetFocus.js';
 import { Button } from './Button.js';
 import { EmojiTile } from './Emoji.js';
 import { Sheet } from './Sheet.js';
@@ -28,19 +29,7 @@ export function ConfirmSheet({
 
   return (
     <Sheet isOpen={isOpen} onClose={onClose} label={title}>
-      <View style={styles.question}>
-        <EmojiTile
-          emoji={emoji}
-          color={isDestructive ? 'errorContainer' : 'primaryContainer'}
-          size={72}
-        />
-        <Text role="heading" variant="headline" isCentered>
-          {title}
-        </Text>
-        <Text variant="paragraph" color="textSecondary" isCentered>
-          {message}
-        </Text>
-      </View>
+      <Question emoji={emoji} title={title} message={message} isDestructive={isDestructive} />
       {children}
       <Button
         label={confirmLabel}
@@ -49,6 +38,25 @@ export function ConfirmSheet({
       />
       <Button label={cancelLabel ?? t('cancel')} variant="text" onPress={onClose} />
     </Sheet>
+  );
+}
+
+function Question({ emoji, title, message, isDestructive }) {
+  const questionRef = useScreenReaderFocus();
+  return (
+    <View ref={questionRef} accessible style={styles.question}>
+      <EmojiTile
+        emoji={emoji}
+        color={isDestructive ? 'errorContainer' : 'primaryContainer'}
+        size={72}
+      />
+      <Text role="heading" variant="headline" isCentered>
+        {title}
+      </Text>
+      <Text variant="paragraph" color="textSecondary" isCentered>
+        {message}
+      </Text>
+    </View>
   );
 }
 

@@ -6,6 +6,7 @@ import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZES, SPACING } from '../../constants/theme.js';
+import { useFocusedInputScroll } from '../../hooks/useFocusedInputScroll.js';
 import { useSheetStore } from '../../store/useSheetStore.js';
 import { Background } from './Background.js';
 import { Toast } from './Toast.js';
@@ -28,6 +29,7 @@ export function Pane({ header, footer, isScrollable = true, hasToast = true, sty
   const hasOpenSheet = useSheetStore(({ sheetIds }) => sheetIds.length > 0);
   const insets = useSafeAreaInsets();
   const bottomInset = useContext(BottomTabBarHeightContext) ?? insets.bottom;
+  const { scrollRef, contentRef, handleLayout } = useFocusedInputScroll();
   const { height: keyboardOffset } = useReanimatedKeyboardAnimation();
   const bottomStyle = useAnimatedStyle(() => ({
     height: Math.max(bottomInset, -keyboardOffset.get()),
@@ -39,6 +41,9 @@ export function Pane({ header, footer, isScrollable = true, hasToast = true, sty
       <View style={styles.body}>
         {isScrollable ? (
           <ScrollView
+            ref={scrollRef}
+            innerViewRef={contentRef}
+            onLayout={handleLayout}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.scrollContent}
           >

@@ -49,7 +49,6 @@ const styles = StyleSheet.create({
   },
   segment: {
     flexGrow: 1,
-
     maxWidth: '100%',
     minHeight: 40,
     justifyContent: 'center',

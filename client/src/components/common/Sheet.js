@@ -8,6 +8,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SIZES, SPACING } from '../../constants/theme.js';
 import { useColors } from '../../hooks/useColors.js';
 import { useDismissal } from '../../hooks/useDismissal.js';
+import { useFocusedInputScroll } from '../../hooks/useFocusedInputScroll.js';
+import { useDialogKeyboardFocus, useScreenReaderFocus } from '../../hooks/useSheetFocus.js';
 import { registerSheet, useSheetStore } from '../../store/useSheetStore.js';
 import { Text } from './Text.js';
 import { Toast } from './Toast.js';
@@ -22,6 +24,7 @@ export const IsInSheetContext = createContext(false);
  * children mount when it opens; keep input state in them. `label` names it for screen readers.
  */
 export function Sheet({ isOpen, ...props }) {
+  const portalId = useId();
   const [previousIsOpen, setPreviousIsOpen] = useState(isOpen);
   const [isClosing, setIsClosing] = useState(false);
   const [openCount, setOpenCount] = useState(0);
@@ -42,9 +45,10 @@ export function Sheet({ isOpen, ...props }) {
   if (!isOpen && !isClosing) {
     return null;
   }
+  // The portal host renders all sheets as siblings, so the key must be unique among them.
   return (
     <Portal>
-      <SheetOverlay key={openCount} isOpen={isOpen} {...props} />
+      <SheetOverlay key={`${portalId}:${openCount}`} isOpen={isOpen} {...props} />
     </Portal>
   );
 }
@@ -66,6 +70,8 @@ function SheetOverlay({
   const isTopSheet = useSheetStore(({ sheetIds }) => sheetIds.at(-1) === sheetId);
   const backdropOpacity = useSharedValue(0);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: backdropOpacity.get() }));
+  const dialogRef = useDialogKeyboardFocus({ isOpen, isActive: isTopSheet });
+  const { scrollRef, contentRef, handleLayout } = useFocusedInputScroll();
   useDismissal(isTopSheet, onClose);
 
   useEffect(() => {
@@ -82,13 +88,16 @@ function SheetOverlay({
 
   return (
     <View
+      ref={dialogRef}
       role="dialog"
+      tabIndex={-1}
+      collapsable={false}
       aria-label={label}
       aria-modal={isTopSheet}
       aria-hidden={!isTopSheet}
       inert={!isTopSheet}
       onAccessibilityEscape={onClose}
-      style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
+      style={[StyleSheet.absoluteFill, styles.dialog, !isOpen && styles.closing]}
     >
       <Animated.View
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }, backdropStyle]}
@@ -115,8 +124,15 @@ function SheetOverlay({
         backgroundComponent={SheetBackground}
         style={{ marginHorizontal }}
       >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}>
+        <BottomSheetScrollView
+          ref={scrollRef}
+          keyboardShouldPersistTaps="handled"
+          onLayout={handleLayout}
+        >
+          <View
+            ref={contentRef}
+            style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
+          >
             <IsInSheetContext value>{children}</IsInSheetContext>
           </View>
         </BottomSheetScrollView>
@@ -142,10 +158,11 @@ function SheetHandle() {
 
 /** A sheet's heading, with optional elements before and after it. */
 export function SheetTitle({ title, subtitle, leading, trailing }) {
+  const titleRef = useScreenReaderFocus();
   return (
     <View style={styles.title}>
       {leading}
-      <View style={styles.titleText}>
+      <View ref={titleRef} accessible style={styles.titleText}>
         <Text role="heading" variant="headline">
           {title}
         </Text>
@@ -161,7 +178,9 @@ export function SheetTitle({ title, subtitle, leading, trailing }) {
 }
 
 const styles = StyleSheet.create({
-  closing: { pointerEvents: 'none' },
+  dialog: { outlineStyle: 'solid', outlineWidth: 0 },
+  // The second tap of a double tap reaches neither the sheet's buttons nor the screen below.
+  closing: { pointerEvents: 'box-only' },
   background: { borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
   handleArea: { alignItems: 'center', paddingTop: 10, paddingBottom: SPACING.md },
   handle: { width: 40, height: 4, borderRadius: RADIUS.full, opacity: 0.5 },

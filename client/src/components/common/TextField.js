@@ -6,11 +6,12 @@ import { FieldError } from './FieldError.js';
 import { Input } from './Input.js';
 import { Text } from './Text.js';
 
-/** A labelled input with its error below. Other props go to the input. */
+/** A labelled input with its error below, and `prefix`, such as "$", before its text. Other props go to the input. */
 export function TextField({
   ref,
   label,
   error,
+  prefix,
   leading,
   trailing,
   isCentered = false,
@@ -46,17 +47,24 @@ export function TextField({
           <Text variant="caption" color="textSecondary" isCentered={isCentered} aria-hidden>
             {label}
           </Text>
-          <Input
-            ref={inputRef}
-            aria-label={label}
-            onFocus={() => setIsFocused(true)}
-            onBlur={() => {
-              setIsFocused(false);
-              onBlur?.();
-            }}
-            style={[styles.input, isCentered && styles.centered]}
-            {...inputProps}
-          />
+          <View style={styles.value}>
+            {prefix && (
+              <Text color="textSecondary" aria-hidden>
+                {prefix}
+              </Text>
+            )}
+            <Input
+              ref={inputRef}
+              aria-label={label}
+              onFocus={() => setIsFocused(true)}
+              onBlur={() => {
+                setIsFocused(false);
+                onBlur?.();
+              }}
+              style={[styles.input, isCentered && styles.centered]}
+              {...inputProps}
+            />
+          </View>
         </Pressable>
         {trailing}
       </View>
@@ -76,6 +84,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
   },
   content: { flex: 1, paddingVertical: 7 },
-  input: { minHeight: 22 },
+  value: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  input: { flex: 1, minHeight: 22 },
   centered: { textAlign: 'center' },
 });

@@ -1,18 +1,14 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMoveItem, useUpdateItem } from '../../hooks/useItemActions.js';
 import { useListSummaries } from '../../hooks/useLists.js';
 import { useSheet } from '../../hooks/useSheet.js';
-import { DiscardSheet } from '../common/ConfirmSheet.js';
+import { FormSheet } from '../common/FormSheet.js';
 import { IconButton } from '../common/IconButton.js';
-import { Sheet, SheetTitle } from '../common/Sheet.js';
 import { ListPickerSheet } from '../lists/ListPickerSheet.js';
 import { ItemForm } from './ItemForm.js';
 
 export function ItemEditorSheet({ list, item, isOpen, onClose, onDelete }) {
   const { t } = useTranslation('items');
-  const [isDirty, setIsDirty] = useState(false);
-  const discardSheet = useSheet();
   const moveSheet = useSheet();
   const update = useUpdateItem();
   const moveItem = useMoveItem();
@@ -32,11 +28,11 @@ export function ItemEditorSheet({ list, item, isOpen, onClose, onDelete }) {
     moveItem({ item, targetList });
   }
 
-  // Moving would drop unsaved edits, and only open items move.
-  const canMove = otherLists.length > 0 && !item.checked && !isDirty;
-  const actions = (
+  const canMove = otherLists.length > 0 && !item.checked;
+  // Moving would drop unsaved edits.
+  const renderActions = ({ isDirty }) => (
     <>
-      {canMove && (
+      {canMove && !isDirty && (
         <IconButton
           icon="arrow-redo-outline"
           label={t('editor.move')}
@@ -57,21 +53,22 @@ export function ItemEditorSheet({ list, item, isOpen, onClose, onDelete }) {
 
   return (
     <>
-      <Sheet
+      <FormSheet
         isOpen={isOpen}
-        onClose={isDirty ? () => discardSheet.open() : onClose}
-        isDraggable={!isDirty}
-        label={t('editor.title')}
-      >
-        <SheetTitle title={t('editor.title')} trailing={actions} />
-        <ItemForm
-          item={item}
-          currency={list.currency}
-          onDirtyChange={setIsDirty}
-          onSave={(changes) => update.mutate({ itemId: item.id, changes }, { onSuccess: onClose })}
-        />
-      </Sheet>
-      <DiscardSheet isOpen={discardSheet.isOpen} onClose={discardSheet.close} onConfirm={onClose} />
+        onClose={onClose}
+        title={t('editor.title')}
+        renderActions={renderActions}
+        renderForm={({ onDirtyChange }) => (
+          <ItemForm
+            item={item}
+            currency={list.currency}
+            onDirtyChange={onDirtyChange}
+            onSave={(changes) =>
+              update.mutate({ itemId: item.id, changes }, { onSuccess: onClose })
+            }
+          />
+        )}
+      />
       <ListPickerSheet
         isOpen={moveSheet.isOpen}
         onClose={moveSheet.close}

@@ -23,6 +23,7 @@ export function ItemForm({ item, currency, onDirtyChange, onSave }) {
   const { control, draft, isDirty, changeField, stepQuantity, selectBasisForUnit, submit } =
     useItemForm({ item, currency, onSave });
   const { getCategory } = useCategories();
+  const { getCurrencySymbol } = useFormatters(currency);
   const priceLabels = usePriceLabels(draft);
   const categorySheet = useSheet();
   const category = getCategory(draft);
@@ -77,11 +78,12 @@ export function ItemForm({ item, currency, onDirtyChange, onSave }) {
           control={control}
           name="unitPriceMinor"
           label={priceLabels[draft.priceBasis].field}
+          prefix={getCurrencySymbol()}
           inputMode="decimal"
           selectTextOnFocus
           onSubmitEditing={submit}
           style={styles.priceField}
-        />{' '}
+        />
         <LineTotal draft={draft} currency={currency} />
       </View>
       {draft.quantity !== 1 && (
@@ -131,7 +133,7 @@ function LineTotal({ draft, currency }) {
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   wideField: { flexGrow: 1, flexBasis: 190 },
-  priceField: { flexGrow: 2, flexBasis: 160 },
+  priceField: { flexGrow: 2, flexBasis: 140 },
   narrowField: { flexGrow: 1, flexBasis: 80 },
   stepper: { paddingHorizontal: SPACING.xs },
   lineTotal: {

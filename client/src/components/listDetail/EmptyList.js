@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
 import { Chip } from '../common/Chip.js';
 import { EmptyState } from '../common/EmptyState.js';
+import { BudgetHeader } from './BudgetHeader.js';
 
 const ILLUSTRATIONS = {
   shopping: ['🛒', '🥑', '🥖'],
@@ -18,17 +19,20 @@ const STARTER_ITEMS = {
   tasks: { laundry: '🧺', bills: '🧾', dentist: '📞', plants: '🌱' },
 };
 
-export function EmptyList({ listType, onAdd }) {
+export function EmptyList({ list, items, onAdd, onOpenCalculator }) {
   const { t } = useTranslation('lists');
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      {list.budgetMinor !== null && (
+        <BudgetHeader list={list} items={items} onOpenCalculator={onOpenCalculator} />
+      )}
       <EmptyState
-        emojis={ILLUSTRATIONS[listType]}
+        emojis={ILLUSTRATIONS[list.type]}
         title={t('detail.emptyTitle')}
         message={t('detail.emptyMessage')}
       >
         <View style={styles.chips}>
-          {Object.entries(STARTER_ITEMS[listType]).map(([key, emoji]) => {
+          {Object.entries(STARTER_ITEMS[list.type]).map(([key, emoji]) => {
             const name = t(`starters.${key}`);
             return <Chip key={key} emoji={emoji} label={name} onPress={() => onAdd({ name })} />;
           })}

@@ -2,10 +2,12 @@ import { FlashList } from '@shopify/flash-list';
 import { memo, useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { SPACING } from '../../constants/theme.js';
 import { isListPriced } from '../../hooks/useListProgress.js';
 import { useListRows } from '../../hooks/useListRows.js';
 import { usePinnedItems } from '../../hooks/usePinnedItems.js';
+import { setSwipedItem } from '../../store/useSwipedItemStore.js';
 import { Notice } from '../common/Notice.js';
 import { SectionHeading } from '../common/SectionHeading.js';
 import { BudgetHeader, CompactBudgetHeader } from './BudgetHeader.js';
@@ -36,6 +38,7 @@ export const ItemList = memo(function ItemList({
 
   const toggleItem = useCallback(
     (item) => {
+      setSwipedItem(null);
       pinItem(item);
       onToggle(item);
     },
@@ -98,6 +101,7 @@ export const ItemList = memo(function ItemList({
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
+        onScrollBeginDrag={() => setSwipedItem(null)}
         onScroll={({ nativeEvent }) =>
           setIsHeaderCompact(nativeEvent.contentOffset.y > COMPACT_HEADER_OFFSET)
         }
@@ -119,6 +123,7 @@ export const ItemList = memo(function ItemList({
 });
 
 function useScrollToRow(listRef, rows, rowKey) {
+  const isMotionReduced = useReducedMotion();
   const scrolledRowKey = useRef(null);
   useEffect(() => {
     if (rowKey === scrolledRowKey.current) {
@@ -127,9 +132,9 @@ function useScrollToRow(listRef, rows, rowKey) {
     const index = rows.findIndex((row) => row.key === rowKey);
     if (index >= 0) {
       scrolledRowKey.current = rowKey;
-      listRef.current.scrollToIndex({ index, viewPosition: 0.7, animated: true });
+      listRef.current.scrollToIndex({ index, viewPosition: 0.7, animated: !isMotionReduced });
     }
-  }, [listRef, rowKey, rows]);
+  }, [isMotionReduced, listRef, rowKey, rows]);
 }
 
 const styles = StyleSheet.create({

@@ -83,7 +83,12 @@ function LoadedListPane({ list, items, dismissal, style }) {
         style={[styles.rows, isTyping && styles.hidden]}
       >
         {items.length === 0 ? (
-          <EmptyList listType={list.type} onAdd={quickAdd.addSuggestion} />
+          <EmptyList
+            list={list}
+            items={items}
+            onAdd={quickAdd.addSuggestion}
+            onOpenCalculator={calculatorSheet.open}
+          />
         ) : (
           <ItemList
             list={list}

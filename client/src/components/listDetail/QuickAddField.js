@@ -30,7 +30,19 @@ export function QuickAddField({ list, quickAdd }) {
           { backgroundColor: colors.surface, borderColor: error ? colors.error : validBorderColor },
         ]}
       >
-        <Icon name="add" color="primary" />
+        {text ? (
+          <IconButton
+            icon="close"
+            label={t('quickAdd.clear')}
+            color="textSecondary"
+            background={null}
+            onPress={() => changeText('')}
+          />
+        ) : (
+          <View style={styles.icon}>
+            <Icon name="add" color="primary" />
+          </View>
+        )}
         <Input
           ref={inputRef}
           aria-label={t('quickAdd.placeholder')}
@@ -75,11 +87,12 @@ const styles = StyleSheet.create({
     minHeight: SIZES.row,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
-    paddingLeft: SPACING.lg,
-    paddingRight: SPACING.xs,
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.xs,
     borderWidth: 2,
     borderRadius: RADIUS.full,
   },
+  // As wide as the clear button that replaces it, so that the text does not shift.
+  icon: { width: 44, alignItems: 'center' },
   input: { flex: 1, alignSelf: 'stretch' },
 });

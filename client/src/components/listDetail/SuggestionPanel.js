@@ -21,7 +21,8 @@ export function SuggestionPanel({ list, items, quickAdd }) {
     entry.quantity !== 1 || entry.unit !== null || calculateLineTotal(entry) !== null;
 
   function describeSuggestion({ categoryId, ownItem }) {
-    const lastPriceMinor = ownItem?.lastPriceMinor ?? null;
+    // A price paid per kg says nothing about one piece, and is not reused for it.
+    const lastPriceMinor = ownItem?.unit === entry.unit ? ownItem.lastPriceMinor : null;
     const lastPaid =
       lastPriceMinor !== null && t('quickAdd.lastPaid', { amount: formatMoney(lastPriceMinor) });
     return [hasAmount && formatPricedAmount(entry), getCategory({ categoryId }).label, lastPaid]

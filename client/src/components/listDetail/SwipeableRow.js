@@ -1,25 +1,39 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { useColors } from '../../hooks/useColors.js';
+import {
+  releaseSwipedItem,
+  setSwipedItem,
+  useSwipedItemStore,
+} from '../../store/useSwipedItemStore.js';
 import { Icon } from '../common/Icon.js';
 import { Text } from '../common/Text.js';
 import { Touchable } from '../common/Touchable.js';
+
+// A closed row ignores drags to the right, which belong to the iOS back gesture.
+const UNREACHABLE_DRAG_OFFSET = 10_000;
 
 /** Reveals Edit and Delete on a swipe to the left. `children(isSwiped)` renders the row. */
 export function SwipeableRow({ itemId, onEdit, onDelete, style, children }) {
   const { t } = useTranslation();
   const swipeableRef = useRef(null);
-  const [swipedItemId, setSwipedItemId] = useState(null);
-  const isSwiped = swipedItemId === itemId;
+  const isSwiped = useSwipedItemStore((state) => state.itemId === itemId);
 
   // FlashList reuses this component for another item, which must not inherit an open swipe.
+  useLayoutEffect(() => {
+    swipeableRef.current.reset();
+    return () => releaseSwipedItem(itemId);
+  }, [itemId]);
+
   useEffect(() => {
-    if (swipedItemId !== null && !isSwiped) {
-      swipeableRef.current.reset();
+    if (!isSwiped) {
+      return undefined;
     }
-  }, [isSwiped, swipedItemId]);
+    const swipeable = swipeableRef.current;
+    return () => swipeable.close();
+  }, [isSwiped]);
 
   function selectAction(action) {
     swipeableRef.current.close();
@@ -55,8 +69,9 @@ export function SwipeableRow({ itemId, onEdit, onDelete, style, children }) {
       ref={swipeableRef}
       renderRightActions={renderActions}
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => setSwipedItemId(itemId)}
-      onSwipeableClose={() => setSwipedItemId(null)}
+      dragOffsetFromLeftEdge={isSwiped ? undefined : UNREACHABLE_DRAG_OFFSET}
+      onSwipeableOpenStartDrag={() => setSwipedItem(itemId)}
+      onSwipeableClose={() => releaseSwipedItem(itemId)}
       containerStyle={style}
     >
       {children(isSwiped)}

@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { PRICED_LIST_TYPES } from '../../constants/listTypes.js';
 import { useListForm } from '../../hooks/forms/useListForm.js';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
+import { useFormatters } from '../../hooks/useFormatters.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useOpenList } from '../../hooks/useOpenList.js';
 import { useSheet } from '../../hooks/useSheet.js';
@@ -34,6 +35,7 @@ export function ListForm({ list }) {
   const form = useListForm({ list, onSaved: handleSaved });
   const discardGuard = useDiscardGuard(form.isDirty);
   const { type, currency, budgetMinor: budgetText } = form.fields;
+  const { getCurrencySymbol } = useFormatters(currency);
   const isBudgetVisible =
     isBudgetRequested || budgetText !== '' || PRICED_LIST_TYPES.includes(type);
 
@@ -65,6 +67,7 @@ export function ListForm({ list }) {
             control={form.control}
             name="budgetMinor"
             label={t('editor.budget')}
+            prefix={getCurrencySymbol()}
             inputMode="decimal"
             autoFocus={isBudgetRequested}
             onChangeText={() => setIsBudgetRequested(true)}

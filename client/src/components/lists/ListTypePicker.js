@@ -46,7 +46,6 @@ const styles = StyleSheet.create({
   option: {
     alignItems: 'center',
     gap: 6,
-
     paddingVertical: SPACING.md,
     borderWidth: 2,
     borderRadius: RADIUS.control,

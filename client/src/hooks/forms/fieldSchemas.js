@@ -75,9 +75,15 @@ export function formatAmountField(amountMinor, context) {
   return amountMinor === null ? '' : formatMoneyInput(amountMinor, context);
 }
 
-/** Returns the entries of `values` that differ from `original`, so that other devices' edits survive. */
-export function pickChangedValues(values, original) {
-  return Object.fromEntries(
-    Object.entries(values).filter(([field, value]) => value !== original[field]),
-  );
+/**
+ * Returns the entries of `values` that differ from `original`, so that other devices' edits
+ * survive. If one of `dependentFields` differs, all of them are returned.
+ */
+export function pickChangedValues(values, original, dependentFields = []) {
+  const isChanged = (field) => values[field] !== original[field];
+  const changedFields = Object.keys(values).filter(isChanged);
+  const fields = dependentFields.some(isChanged)
+    ? [...changedFields, ...dependentFields]
+    : changedFields;
+  return Object.fromEntries(fields.map((field) => [field, values[field]]));
 }

@@ -15,6 +15,7 @@ import { useLocale } from '../useLocale.js';
 import { formatAmountField, pickChangedValues } from './fieldSchemas.js';
 import { createItemFormSchema } from './itemSchemas.js';
 
+// A price is entered for the unit and basis on screen, so the three are saved together.
 const DEPENDENT_FIELDS = ['unit', 'unitPriceMinor', 'priceBasis'];
 
 /** The item editor's form. `onSave` receives only the values that differ from `item`. */
@@ -55,15 +56,6 @@ export function useItemForm({ item, currency, onSave }) {
     }
   }
 
-  function saveChanges(values) {
-    const changes = pickChangedValues(values, originalItem);
-    // A price is entered for the unit and basis on screen, so the three are saved together.
-    if (DEPENDENT_FIELDS.some((field) => field in changes)) {
-      DEPENDENT_FIELDS.forEach((field) => (changes[field] = values[field]));
-    }
-    return onSave(changes);
-  }
-
   return {
     control,
     draft,
@@ -72,6 +64,8 @@ export function useItemForm({ item, currency, onSave }) {
     stepQuantity,
     selectBasisForUnit: (unitText) =>
       changeField('priceBasis', getDefaultPriceBasis(normalizeUnit(unitText))),
-    submit: handleSubmit(saveChanges),
+    submit: handleSubmit((values) =>
+      onSave(pickChangedValues(values, originalItem, DEPENDENT_FIELDS)),
+    ),
   };
 }

@@ -75,20 +75,27 @@ export function useListForm({ list, onSaved }) {
       creation.mutate(values);
       return;
     }
-    const changes = pickChangedValues(values, original);
-    update.mutate(
-      'currency' in changes ? { ...changes, budgetMinor: values.budgetMinor } : changes,
-    );
+    // A budget is in minor units of the currency on screen, so the two are saved together.
+    update.mutate(pickChangedValues(values, original, ['budgetMinor', 'currency']));
+  }
+
+  const isSaving =
+    formState.isSubmitting || creation.isPending || creation.isSuccess || update.isPending;
+
+  function submit() {
+    // The keyboard's return key stays enabled while the Save button is not.
+    if (!isSaving) {
+      handleSubmit(saveList)();
+    }
   }
 
   return {
     control,
     fields,
     isDirty: formState.isDirty,
-    isSaving:
-      formState.isSubmitting || creation.isPending || creation.isSuccess || update.isPending,
+    isSaving,
     changeType: (type) => changeField('type', type),
     changeCurrency,
-    submit: handleSubmit(saveList),
+    submit,
   };
 }
