@@ -112,8 +112,9 @@ test('signing out and switching accounts', async ({ page }) => {
   await openTab(page, 'Settings');
   await tapControl(page, 'Account');
   await tapControl(page, 'Sign out');
+  await captureState(page, 'account-sign-out');
   await tapControl(page, 'Remove them from this device', 'radio');
-  await captureWithText(page, 'You’ll lose these', 'account-sign-out');
+  await captureWithText(page, 'You’ll lose these', 'account-sign-out-remove');
 
   await tapControl(page, 'Keep my lists here', 'radio');
   await tapControl(page, 'Keep lists and sign out');

@@ -1,6 +1,6 @@
 import { formatMoney } from '@tallybag/common';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RADIUS, SHADOWS, SPACING } from '../../constants/theme.js';
 import { useColors } from '../../hooks/useColors.js';
 import { useLocale } from '../../hooks/useLocale.js';
@@ -9,6 +9,8 @@ import { Text } from '../common/Text.js';
 import { Touchable } from '../common/Touchable.js';
 
 const MONTH_COUNTS = { year: 12, month: 1 };
+// Two options fit side by side at 320 dp, and stack as the system text size grows.
+const OPTION_MIN_WIDTH = 132;
 
 function getMonthlyPriceMinor({ priceMinor, interval }) {
   return priceMinor / MONTH_COUNTS[interval];
@@ -34,6 +36,7 @@ function PlanOption({ plan, savingPercent, isSelected, ...props }) {
   const monthlyPrice = formatMoney(Math.round(getMonthlyPriceMinor(plan)), moneyOptions);
   const billing = t(`paywall.billing.${plan.interval}`, { monthlyPrice });
   const saving = savingPercent > 0 && t('paywall.saving', { percent: savingPercent });
+  const flexBasis = OPTION_MIN_WIDTH * useWindowDimensions().fontScale;
   const borderColor = isSelected ? colors.primary : colors.cardBorder;
 
   return (
@@ -41,7 +44,7 @@ function PlanOption({ plan, savingPercent, isSelected, ...props }) {
       role="radio"
       aria-checked={isSelected}
       aria-label={[title, price, billing, saving].filter(Boolean).join(', ')}
-      style={[styles.option, { backgroundColor: colors.surface, borderColor }]}
+      style={[styles.option, { backgroundColor: colors.surface, borderColor, flexBasis }]}
       {...props}
     >
       <View style={styles.title}>
@@ -81,7 +84,6 @@ const styles = StyleSheet.create({
   option: {
     ...SHADOWS.card,
     flexGrow: 1,
-    minWidth: '47%',
     maxWidth: '100%',
     padding: SPACING.md,
     borderWidth: 2,
@@ -89,7 +91,10 @@ const styles = StyleSheet.create({
   },
   title: {
     minHeight: 28,
+    flexGrow: 1,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: SPACING.xs,
