@@ -83,5 +83,7 @@ export async function transcribeSegment(segment, options) {
   const decoding = previousDecoding.then(() => decodeSegment(segment, options));
   previousDecoding = Promise.allSettled([decoding]);
   const phrases = getTimedPhrases(await decoding);
-  return joinTranscripts(splitAtPauses(phrases, segment.pauseTimes));
+  // The decoder's usual reading of a short noise is a lone "and", which adds nothing to a pause.
+  const texts = splitAtPauses(phrases, segment.pauseTimes).filter((text) => text !== 'and');
+  return joinTranscripts(texts);
 }

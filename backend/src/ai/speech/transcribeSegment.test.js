@@ -23,7 +23,7 @@ function createAudio(seconds, getSample) {
   return { sampleRate: SAMPLE_RATE, channelCount: 1, samples };
 }
 
-/** Returns repeatable white noise in (-1, 1). */
+/** Returns a repeatable, weakly periodic noise in (-1, 1). */
 function getNoise(seconds) {
   return (Math.sin(seconds * 1e6) * 1e5) % 1;
 }
