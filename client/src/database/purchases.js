@@ -1,5 +1,4 @@
-import { endOfDay } from 'date-fns/endOfDay';
-import { startOfDay } from 'date-fns/startOfDay';
+import { getDayRange } from '@tallybag/common';
 
 import { isPriceReusable } from './itemPrices.js';
 import { deleteRecords, insertRecord, pickFields } from './records.js';
@@ -68,9 +67,11 @@ export function listPurchases(database) {
 export function deletePurchase(database, purchaseId) {
   return writeUndoable(database, async (transaction) => {
     const { itemId, completedAt } = await requireLiveRecord(transaction, 'purchase', purchaseId);
+    const { start, end } = getDayRange(completedAt);
     const rows = await transaction.getAll(
-      'SELECT id FROM purchases WHERE itemId = ? AND completedAt BETWEEN ? AND ? AND deletedAt IS NULL',
-      [itemId, startOfDay(completedAt).getTime(), endOfDay(completedAt).getTime()],
+      `SELECT id FROM purchases
+       WHERE itemId = ? AND completedAt >= ? AND completedAt < ? AND deletedAt IS NULL`,
+      [itemId, start, end],
     );
     const ids = rows.map(({ id }) => id);
     await deleteRecords(transaction, 'purchase', ids);

@@ -1,18 +1,37 @@
 import {
   calculateSpentReduction,
   indexReplaceableItems,
+  normalizeName,
   restrictPriceToCurrency,
 } from '@tallybag/common';
 
 import { chooseEntryCategory } from './addItems.js';
+import { isPriceReusable } from './itemPrices.js';
 import { insertItems, selectItems } from './items.js';
 import { parseEntry } from './itemSchemas.js';
-import { deleteRecords } from './records.js';
+import { deleteRecords, pickFields } from './records.js';
 import { requireLiveRecord } from './recordTables.js';
 import { writeUndoable } from './undo.js';
 
-function parseReactivation(input, currency) {
-  return parseEntry({ ...restrictPriceToCurrency(input, currency), source: 'reactivation' });
+const PRICE_FIELDS = ['unitPriceMinor', 'priceBasis'];
+
+/**
+ * Returns `entry` with the amount and price that it reopens with, in a list with `currency`.
+ * `checkedItem` is the row that it replaces, if any. That row is more recent than the history when
+ * it was edited over 24 hours after its check, or when another member checked it.
+ */
+export function resolveReactivation(entry, checkedItem, currency) {
+  const resolvedEntry = { ...restrictPriceToCurrency(entry, currency), currency };
+  if (!checkedItem) {
+    return resolvedEntry;
+  }
+  if (checkedItem.checkedAt >= entry.completedAt) {
+    return { ...resolvedEntry, ...pickFields(checkedItem, ['quantity', 'unit', ...PRICE_FIELDS]) };
+  }
+  if (resolvedEntry.unitPriceMinor === null && isPriceReusable(checkedItem, entry)) {
+    return { ...resolvedEntry, ...pickFields(checkedItem, PRICE_FIELDS) };
+  }
+  return resolvedEntry;
 }
 
 /**
@@ -30,12 +49,14 @@ export function reactivateItems(database, listId, entries) {
     const drafts = [];
     const replacedIds = [];
     for (const input of entries) {
-      const entry = parseReactivation(input, list.currency);
-      if (openNames.has(entry.normalizedName)) {
+      const normalizedName = normalizeName(input.name);
+      if (openNames.has(normalizedName)) {
         continue;
       }
-      openNames.add(entry.normalizedName);
-      const replacedItem = replaceableItems.get(entry.normalizedName);
+      openNames.add(normalizedName);
+      const replacedItem = replaceableItems.get(normalizedName);
+      const resolvedInput = resolveReactivation(input, replacedItem, list.currency);
+      const entry = parseEntry({ ...resolvedInput, source: 'reactivation' });
       const category = await chooseEntryCategory(transaction, list, entry, replacedItem);
       drafts.push({ ...entry, ...category, note: replacedItem?.note ?? null });
       if (replacedItem) {
@@ -45,10 +66,6 @@ export function reactivateItems(database, listId, entries) {
 
     await deleteRecords(transaction, 'item', replacedIds);
     const items = await insertItems(transaction, list, drafts);
-    return {
-      items,
-      skippedCount: entries.length - items.length,
-      spentReductionMinor: calculateSpentReduction(currentItems, drafts),
-    };
+    return { items, spentReductionMinor: calculateSpentReduction(currentItems, drafts) };
   });
 }

@@ -1,6 +1,8 @@
-import { getHistoryStart, restrictPriceToCurrency, suggestReactivations } from '@tallybag/common';
+import { getHistoryStart, indexReplaceableItems, suggestReactivations } from '@tallybag/common';
 
-import { selectPurchaseRows } from './selectPurchaseRows.js';
+import { selectItems } from './items.js';
+import { resolveReactivation } from './reactivateItems.js';
+import { selectPurchaseRows, SHOPPING_PURCHASE_CONDITION } from './selectPurchaseRows.js';
 
 /**
  * Returns the `suggestions` for a list, priced only in its currency, and whether it `hasHistory`.
@@ -8,21 +10,21 @@ import { selectPurchaseRows } from './selectPurchaseRows.js';
  */
 export async function getReactivations(database, list, { now }) {
   const scopeCondition =
-    list.type === 'shopping' ? `(listId = ? OR listType = 'shopping')` : 'listId = ?';
-  const { purchases, openItems } = await database.read(async (reader) => ({
+    list.type === 'shopping' ? `(listId = ? OR ${SHOPPING_PURCHASE_CONDITION})` : 'listId = ?';
+  const { purchases, items } = await database.read(async (reader) => ({
     purchases: await selectPurchaseRows(reader, `completedAt >= ? AND ${scopeCondition}`, [
       getHistoryStart(now),
       list.id,
     ]),
-    openItems: await reader.getAll(
-      'SELECT normalizedName FROM items WHERE listId = ? AND checkedAt IS NULL AND deletedAt IS NULL',
-      [list.id],
-    ),
+    items: await selectItems(reader, list),
   }));
 
-  const suggestions = suggestReactivations({ purchases, openItems, now });
+  const openItems = items.filter((item) => !item.checked);
+  const replaceableItems = indexReplaceableItems(items);
   return {
-    suggestions: suggestions.map((entry) => restrictPriceToCurrency(entry, list.currency)),
+    suggestions: suggestReactivations({ purchases, openItems, now }).map((entry) =>
+      resolveReactivation(entry, replaceableItems.get(entry.normalizedName), list.currency),
+    ),
     hasHistory: purchases.length > 0,
   };
 }

@@ -7,6 +7,7 @@ import {
 } from '../../test/databaseFixtures.js';
 import { checkItem, clearDoneItems, uncheckAllItems } from './checkItems.js';
 import { updateItem } from './items.js';
+import { updateList } from './lists.js';
 import { getReactivations } from './reactivations.js';
 import { completeDeletions } from './undo.js';
 
@@ -23,6 +24,15 @@ async function listSuggestions(database, list) {
 test('a price typed after the check is the one suggested', async () => {
   const { database, clock, list, item } = await createDatabaseWithPurchase();
   clock.now += HOUR_MS;
+
+  await updateItem(database, item.id, { unitPriceMinor: 135 });
+
+  expect(await listSuggestions(database, list)).toMatchObject([{ unitPriceMinor: 135 }]);
+});
+
+test('a price typed days after the check is the one suggested', async () => {
+  const { database, clock, list, item } = await createDatabaseWithPurchase({ unitPriceMinor: 120 });
+  clock.now += 2 * DAY_MS;
 
   await updateItem(database, item.id, { unitPriceMinor: 135 });
 
@@ -51,6 +61,15 @@ test('a packed passport is not offered for groceries', async () => {
   const { database } = await createDatabaseWithPurchase({ name: 'Passport' }, { type: 'travel' });
 
   const groceries = await createTestList(database);
+
+  expect(await listSuggestions(database, groceries)).toEqual([]);
+});
+
+test('a passport checked before its list became a travel list is not offered for groceries', async () => {
+  const { database, list } = await createDatabaseWithPurchase({ name: 'Passport' });
+  const groceries = await createTestList(database);
+
+  await updateList(database, list.id, { type: 'travel' });
 
   expect(await listSuggestions(database, groceries)).toEqual([]);
 });

@@ -1,6 +1,6 @@
 import { getHistoryStart, suggestRestock } from '@tallybag/common';
 
-import { selectPurchaseRows } from './selectPurchaseRows.js';
+import { selectPurchaseRows, SHOPPING_PURCHASE_CONDITION } from './selectPurchaseRows.js';
 
 function sortByPurchaseCount(lists, purchases) {
   const counts = new Map();
@@ -17,9 +17,11 @@ function sortByPurchaseCount(lists, purchases) {
  */
 export async function getRestock(database, { now }) {
   const { purchases, openItems, dismissals, lists } = await database.read(async (reader) => ({
-    purchases: await selectPurchaseRows(reader, `completedAt >= ? AND listType = 'shopping'`, [
-      getHistoryStart(now),
-    ]),
+    purchases: await selectPurchaseRows(
+      reader,
+      `completedAt >= ? AND ${SHOPPING_PURCHASE_CONDITION}`,
+      [getHistoryStart(now)],
+    ),
     openItems: await reader.getAll(
       `SELECT DISTINCT normalizedName FROM items JOIN lists ON lists.id = items.listId
        WHERE lists.type = 'shopping' AND checkedAt IS NULL

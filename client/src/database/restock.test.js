@@ -6,7 +6,7 @@ import {
   START_TIME,
 } from '../../test/databaseFixtures.js';
 import { addItem } from './addItems.js';
-import { deleteList } from './lists.js';
+import { deleteList, updateList } from './lists.js';
 import { dismissRestockItem, getRestock } from './restock.js';
 
 const WEEKLY_MILK = [14, 7].map((ageDays) => ({ name: 'Milk', ageDays }));
@@ -24,6 +24,14 @@ async function listDueNames(database, now = START_TIME) {
 
 test('the history of a travel list is not restocked', async () => {
   const { database } = await createDatabaseWithDueItem({ type: 'travel' });
+
+  expect(await listDueNames(database)).toEqual([]);
+});
+
+test('the history of a list that became a travel list is not restocked', async () => {
+  const { database, list } = await createDatabaseWithDueItem();
+
+  await updateList(database, list.id, { type: 'travel' });
 
   expect(await listDueNames(database)).toEqual([]);
 });

@@ -1,5 +1,4 @@
-import { endOfDay } from 'date-fns/endOfDay';
-import { startOfDay } from 'date-fns/startOfDay';
+import { getDayRange } from './getDayRange.js';
 
 /**
  * Returns `{ dayStart, purchases }` for each local calendar day with a purchase, oldest first.
@@ -12,9 +11,10 @@ export function groupByDay(purchases) {
   const days = [];
   let dayEnd = -Infinity;
   for (const purchase of sortedPurchases) {
-    if (purchase.completedAt > dayEnd) {
-      dayEnd = endOfDay(purchase.completedAt).getTime();
-      days.push({ dayStart: startOfDay(purchase.completedAt).getTime(), purchases: [] });
+    if (purchase.completedAt >= dayEnd) {
+      const { start, end } = getDayRange(purchase.completedAt);
+      dayEnd = end;
+      days.push({ dayStart: start, purchases: [] });
     }
     days.at(-1).purchases.push(purchase);
   }

@@ -1,3 +1,4 @@
+export { getDayRange } from './getDayRange.js';
 export { getHistoryStart } from './itemHistories.js';
 export {
   calculateSpentReduction,

@@ -66,6 +66,7 @@ export function createSuggestion({ lastPurchase, purchaseAges }) {
     priceBasis: lastPurchase.priceBasis ?? 'unit',
     currency: lastPurchase.currency ?? null,
     categoryId: lastPurchase.categoryId,
+    completedAt: lastPurchase.completedAt,
     purchaseCount: purchaseAges.length,
     daysSinceLast: purchaseAges.at(-1),
     priority: calculatePriority(purchaseAges),

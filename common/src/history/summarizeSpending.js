@@ -1,6 +1,4 @@
-import { addMonths } from 'date-fns/addMonths';
 import { startOfDay } from 'date-fns/startOfDay';
-import { startOfMonth } from 'date-fns/startOfMonth';
 import { subDays } from 'date-fns/subDays';
 
 import { calculateTotals } from '../money/index.js';
@@ -14,10 +12,11 @@ const RECENT_PRICE_WINDOW_DAYS = 30;
 
 /** Returns `{ start, end }` of the six local months up to `now`, oldest first. `end` is exclusive. */
 export function listSpendingMonths(now) {
-  const currentMonth = startOfMonth(now);
+  const date = new Date(now);
+  const createMonthStart = (month) => new Date(date.getFullYear(), month, 1).getTime();
   return Array.from({ length: MONTH_COUNT }, (_, index) => {
-    const start = addMonths(currentMonth, index + 1 - MONTH_COUNT);
-    return { start: start.getTime(), end: addMonths(start, 1).getTime() };
+    const month = date.getMonth() + index + 1 - MONTH_COUNT;
+    return { start: createMonthStart(month), end: createMonthStart(month + 1) };
   });
 }
 

@@ -17,6 +17,8 @@ function getMonthSummary(purchaseFields, monthIndex = JUNE_INDEX) {
   return summarizeMonth({ purchases, month: months[monthIndex], now: NOW });
 }
 
+afterEach(() => vi.unstubAllEnvs());
+
 describe('monthly totals', () => {
   test('there are six local months, empty ones included', () => {
     const totals = listMonthTotals([
@@ -103,6 +105,31 @@ describe('one month', () => {
       { dayStart: Date.parse('2027-06-15T00:00'), totalMinor: 200 },
       { dayStart: Date.parse('2027-06-13T00:00'), totalMinor: 100 },
     ]);
+  });
+});
+
+describe('a daylight-saving change at midnight', () => {
+  test('the repeated last hour belongs to its day', () => {
+    vi.stubEnv('TZ', 'America/Santiago');
+    const times = ['2025-04-05T12:00-03:00', '2025-04-05T23:30-04:00'].map(Date.parse);
+    const now = times[1];
+    const [{ purchases, months }] = summarizeSpending({
+      purchases: times.map((completedAt) => createPurchase({ completedAt })),
+      now,
+    });
+
+    const { days } = summarizeMonth({ purchases, month: months.at(-1), now });
+
+    expect(days).toMatchObject([{ totalMinor: 200 }]);
+  });
+
+  test('a month that starts at 01:00 does not move the start of the others', () => {
+    vi.stubEnv('TZ', 'America/Asuncion');
+    const purchases = [createPurchase({ completedAt: Date.parse('2023-09-01T00:30') })];
+
+    const [{ months }] = summarizeSpending({ purchases, now: Date.parse('2023-10-15T12:00') });
+
+    expect(months.map((month) => month.totalMinor)).toEqual([0, 0, 0, 0, 100, 0]);
   });
 });
 
