@@ -34,7 +34,10 @@ export function useReactivation({ list, items, suggestions, onDone }) {
     {
       onSuccess(result) {
         onDone();
-        showUndoToast(t('reactivation.done', { count: result.items.length }), result.undoToken);
+        // The second tap of a double tap adds nothing, and must not replace the first one's Undo.
+        if (result.items.length > 0) {
+          showUndoToast(t('reactivation.done', { count: result.items.length }), result.undoToken);
+        }
       },
     },
   );

@@ -29,7 +29,7 @@ export function SpendingScreen({ navigation }) {
         >
           <Button
             variant="tonal"
-            label={t('spending.goToLists')}
+            label={t('goToLists')}
             onPress={() => navigation.navigate('Lists')}
           />
         </EmptyState>

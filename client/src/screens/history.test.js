@@ -1,8 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { seedPurchases } from '../../../dev/app/seedPurchases.js';
 import { findControl, pressControl, renderApp, renderList } from '../../test/renderApp.js';
 import { listItems } from '../database/items.js';
+import * as restockRepository from '../database/restock.js';
+import * as spendingRepository from '../database/spending.js';
 
 const readSystemTime = Date.now;
 
@@ -75,6 +77,20 @@ describe('the lightbulb', () => {
     await renderList({}, createHistoryOptions());
     await pressControl('Reactivate usual items');
     await pressControl('Reactivate');
+    await findControl('Milk, 2 × $1.20', 'checkbox');
+
+    await pressControl('Undo');
+
+    expect(await screen.findByText('Add your first item')).toBeOnTheScreen();
+  });
+
+  test('is reverted by Undo after a double tap', async () => {
+    await renderList({}, createHistoryOptions());
+    await pressControl('Reactivate usual items');
+    await screen.findByText('3 selected');
+    const button = screen.getByRole('button', { name: 'Reactivate' });
+    fireEvent.press(button);
+    fireEvent.press(button);
     await findControl('Milk, 2 × $1.20', 'checkbox');
 
     await pressControl('Undo');
@@ -171,13 +187,15 @@ describe('an unfocused tab', () => {
     return app;
   }
 
-  test('reads nothing after a purchase', async () => {
+  test('does not read its history after a purchase', async () => {
+    const getRestock = jest.spyOn(restockRepository, 'getRestock');
+    const getSpending = jest.spyOn(spendingRepository, 'getSpending');
     const { database, lists } = await renderVisitedTabs();
-    const read = jest.spyOn(database, 'read');
 
     await act(() => seedPurchases(database, lists[0], purchases));
 
-    expect(read).not.toHaveBeenCalled();
+    expect(getRestock).toHaveBeenCalledTimes(1);
+    expect(getSpending).toHaveBeenCalledTimes(1);
   });
 
   test('is up to date when it is opened again', async () => {

@@ -14,7 +14,7 @@ export function ReactivationSheet({ list, items, isOpen, onClose }) {
   const { t } = useTranslation('history');
   const title = t('reactivation.title', { context: list.type });
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} isDraggable={false} label={title}>
+    <Sheet isOpen={isOpen} onClose={onClose} hasNestedScroll label={title}>
       <ReactivationContent list={list} items={items} title={title} onClose={onClose} />
     </Sheet>
   );

@@ -12,11 +12,7 @@ export function EmptyRestock({ hasHistory }) {
       title={t(hasHistory ? 'restock.nothingDueTitle' : 'restock.noHistoryTitle')}
       message={t(hasHistory ? 'restock.nothingDueMessage' : 'restock.noHistoryMessage')}
     >
-      <Button
-        variant="tonal"
-        label={t('restock.goToLists')}
-        onPress={() => navigation.navigate('Lists')}
-      />
+      <Button variant="tonal" label={t('goToLists')} onPress={() => navigation.navigate('Lists')} />
     </EmptyState>
   );
 }

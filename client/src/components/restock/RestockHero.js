@@ -8,9 +8,10 @@ import { HeroCard } from '../common/Card.js';
 import { Emoji } from '../common/Emoji.js';
 import { Text } from '../common/Text.js';
 
-/** The count and cost of a `section` of suggestions, above the tab's main action. */
-export function RestockHero({ section, currency, actionLabel, onAction }) {
+/** The count of a `section` of suggestions and its cost on `list`, above the tab's main action. */
+export function RestockHero({ section, list, actionLabel, onAction }) {
   const { t } = useTranslation('history');
+  const currency = list?.currency ?? section.values[0].currency;
   const { formatMoney } = useFormatters(currency);
   const { totalMinor, unpricedCount } = calculateTotals(
     section.values.map((suggestion) => restrictPriceToCurrency(suggestion, currency)),

@@ -40,7 +40,7 @@ export function RestockPreview({ sections, list }) {
     <>
       <RestockHero
         section={firstSection}
-        currency={(list ?? firstSection.values[0]).currency}
+        list={list}
         actionLabel={t('restock.unlock')}
         onAction={openPaywall}
       />

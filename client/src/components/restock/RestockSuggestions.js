@@ -39,7 +39,7 @@ export function RestockSuggestions({ sections, list }) {
         header={
           <RestockHero
             section={firstSection}
-            currency={(list ?? firstSection.values[0]).currency}
+            list={list}
             actionLabel={getAddLabel(firstSection.values.length)}
             onAction={() => addToList(firstSection.values)}
           />

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LIST_TYPE_ICONS } from '../../constants/listTypes.js';
 import { useCategories } from '../../hooks/useCategories.js';
@@ -6,8 +7,11 @@ import { ExpandableGroup } from './ExpandableGroup.js';
 import { PriceChangeRow } from './PriceChangeRow.js';
 import { TotalsCard } from './TotalsCard.js';
 
-/** The cards of a month's `summary`: by category, price changes and by list. */
-export function MonthBreakdown({ summary, currency, listsById }) {
+/**
+ * The cards of a month's `summary`: by category, price changes and by list. It is memoized because
+ * an expanded card is not virtualized.
+ */
+export const MonthBreakdown = memo(function MonthBreakdown({ summary, currency, listsById }) {
   const { t } = useTranslation('history');
   const { getCategory } = useCategories();
   const { categoryTotals, listTotals, priceChanges } = summary;
@@ -53,4 +57,4 @@ export function MonthBreakdown({ summary, currency, listsById }) {
       )}
     </>
   );
-}
+});
