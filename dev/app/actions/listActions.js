@@ -1,10 +1,10 @@
-import { SAMPLE_LISTS } from '../sampleLists.js';
 import { seedLists } from '../seedLists.js';
+import { seedSampleLists } from '../seedSamples.js';
 
 export const LIST_ACTIONS = {
   loadSampleLists: {
     label: 'Load sample lists',
-    run: ({ database }) => seedLists(database, SAMPLE_LISTS),
+    run: ({ database }) => seedSampleLists(database),
   },
   seedLists: { run: ({ database }, lists) => seedLists(database, lists) },
 };
