@@ -1,5 +1,5 @@
 import { expect, runDevAction, tapControl, test } from '../support/fixtures.js';
-import { openTab } from './accountSteps.js';
+import { openTab } from '../support/accountSteps.js';
 import { downloadFile, openBackupScreen, readItemNames, restoreFile } from './reuseSteps.js';
 
 const HANDLE_INSET = 28;

@@ -1,5 +1,5 @@
 import { tapControl } from '../support/fixtures.js';
-import { openTab } from './accountSteps.js';
+import { openTab } from '../support/accountSteps.js';
 
 export async function openBackupScreen(page) {
   await openTab(page, 'Settings');

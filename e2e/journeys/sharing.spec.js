@@ -1,5 +1,5 @@
 import { expect, runDevAction, tapControl, test } from '../support/fixtures.js';
-import { createEmail, signInByMail } from './accountSteps.js';
+import { createEmail, signInByMail } from '../support/accountSteps.js';
 import { readItemNames } from './reuseSteps.js';
 import { createInvitation, joinAsGuest, openShareSheet } from './sharingSteps.js';
 

@@ -1,4 +1,4 @@
-import { openTab } from '../journeys/accountSteps.js';
+import { openTab } from '../support/accountSteps.js';
 import { downloadFile, openBackupScreen, restoreFile } from '../journeys/reuseSteps.js';
 import { captureState } from '../support/captureState.js';
 import { runDevAction, tapControl, test } from '../support/fixtures.js';

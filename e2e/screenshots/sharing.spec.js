@@ -1,4 +1,4 @@
-import { createEmail, stubResponse } from '../journeys/accountSteps.js';
+import { createEmail, stubResponse } from '../support/accountSteps.js';
 import { createInvitation, joinAsGuest, openShareSheet } from '../journeys/sharingSteps.js';
 import { captureState } from '../support/captureState.js';
 import { runDevAction, tapControl, test } from '../support/fixtures.js';

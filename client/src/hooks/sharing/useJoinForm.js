@@ -24,7 +24,7 @@ export function useJoinForm(initialCode) {
   const navigation = useNavigation();
   const { database } = useServices();
   const syncEngine = useSyncEngine();
-  const { requireAccount, requireSignIn } = useAccount();
+  const { requireAccount, requireSignIn, refreshEntitlement } = useAccount();
   const openList = useOpenList();
   const describeError = useSharingError();
   const { control, handleSubmit, setValue } = useForm({
@@ -33,6 +33,9 @@ export function useJoinForm(initialCode) {
   });
   const join = useMutation({
     async mutationFn(code) {
+      // A link opens this screen at launch, possibly before the sync engine has the session.
+      // The refresh resolves after the session has been passed to it.
+      await refreshEntitlement();
       const { listId } = await syncEngine.joinList(code);
       return getList(database, listId);
     },
