@@ -15,9 +15,15 @@ import {
   TITLE_WORDS,
 } from './words/headingWords.js';
 import { COOKING_UNITS } from './words/ingredientWords.js';
-import { LIST_NOUNS, PERSONAL_PRONOUNS, SENTENCE_WORDS } from './words/requestWords.js';
+import {
+  GRAMMAR_WORDS,
+  LIST_NOUNS,
+  PERSONAL_PRONOUNS,
+  SENTENCE_WORDS,
+} from './words/requestWords.js';
 
 const MIN_SENTENCE_WORD_COUNT = 4;
+const MIN_ENGLISH_WORD_COUNT = 2;
 const MIN_PROSE_WORD_COUNT = 7;
 const MAX_HEADING_WORD_COUNT = 8;
 const MIN_COOKING_MEASURE_COUNT = 2;
@@ -85,10 +91,18 @@ export function isStep({ text, keys, marker }) {
 /** Matches "see you at six" and "that would be great", but not "IT supplies" or "Wii U". */
 export function isSentence(text) {
   const keys = getHeadKeys(text);
+  const englishKeys = keys.filter((key) => SENTENCE_WORDS.has(key) || GRAMMAR_WORDS.has(key));
+  const isEnglish = new Set(englishKeys).size >= MIN_ENGLISH_WORD_COUNT;
   const isLong = keys.length >= MIN_SENTENCE_WORD_COUNT;
+  if (text.endsWith('?') && keys.length > 1 && SENTENCE_WORDS.has(keys[0])) {
+    return true;
+  }
   return keys.some((key, index) => {
     const isThankYou = key === 'you' && keys[index - 1] === 'thank' && index < keys.length - 1;
-    return !isThankYou && (PERSONAL_PRONOUNS.has(key) || (isLong && SENTENCE_WORDS.has(key)));
+    // "i" means "and" in several languages.
+    const isConjunction = key === 'i' && index > 0 && !isEnglish && !text.includes(' I ');
+    const isPronoun = PERSONAL_PRONOUNS.has(key) && !isThankYou && !isConjunction;
+    return isPronoun || (isLong && isEnglish && !isThankYou && SENTENCE_WORDS.has(key));
   });
 }
 
@@ -122,7 +136,8 @@ export function isMetadata(line) {
   const { text, keys } = line;
   const labelLength = matchPhrase(keys, METADATA_LABELS);
   const isLabel = METADATA_LABELS.has(getLabel(line)) && (text.includes(':') || labelLength > 1);
-  const hasValue = isLabel || /^(?:\d|about$)/.test(keys[labelLength]);
+  const hasNumber = /^(?:\d|about$)/.test(keys[labelLength]) && !text.includes('%');
+  const hasValue = isLabel || hasNumber;
   return (
     (labelLength > 0 && hasValue) ||
     PAGE_PHRASES.has(keys.join(' ')) ||

@@ -4,7 +4,7 @@ import { categorizeName } from '../categories/categorizeName.js';
 
 const ELLIPSIS = '…';
 /** Low enough for Review to mark the row. */
-const OVERFLOW_CONFIDENCE = 0.3;
+const UNCERTAIN_CONFIDENCE = 0.3;
 
 /** Splits `text` at a word boundary into a head of at most `maxLength` and the overflow. */
 function splitAtLimit(text, maxLength) {
@@ -35,12 +35,12 @@ export function createEntries(item, options) {
   if (unitPriceMinor !== null) {
     Object.assign(entry, { unitPriceMinor, priceBasis });
   }
-  if (name.overflow || note.overflow) {
-    entry.confidence = OVERFLOW_CONFIDENCE;
+  if (item.isUncertain || name.overflow || note.overflow) {
+    entry.confidence = UNCERTAIN_CONFIDENCE;
   }
   if (!note.overflow) {
     return [entry];
   }
   const continuations = createEntries({ name: note.overflow }, options);
-  return [entry, ...continuations.map((next) => ({ ...next, confidence: OVERFLOW_CONFIDENCE }))];
+  return [entry, ...continuations.map((next) => ({ ...next, confidence: UNCERTAIN_CONFIDENCE }))];
 }

@@ -27,7 +27,8 @@ function isPreposition(keys, index) {
   const nextKey = keys[index + 1];
   const isInfinitive = keys[index] === 'to' && LIST_MANAGEMENT_VERBS.has(nextKey);
   const isAfterPosition = keys[index] === 'of' && LIST_POSITION_WORDS.has(keys[index - 1]);
-  return (LIST_PREPOSITIONS.has(keys[index]) && !isInfinitive) || isAfterPosition;
+  const isForOwner = keys[index] === 'for' && nextKey === 'my';
+  return (LIST_PREPOSITIONS.has(keys[index]) && !isInfinitive) || isAfterPosition || isForOwner;
 }
 
 function findPrepositionIndex(keys, nounIndex) {
@@ -50,8 +51,16 @@ function isItemName(keys, nounIndex) {
 
 /** "To my basket" names a list, and "laundry basket" names an item. */
 function isListNoun(keys, index) {
+  const isVerb = index === 0 && keys.some((key, next) => key === 'on' && keys[next + 1] === 'my');
+  if (isVerb) {
+    return false;
+  }
   if (!AMBIGUOUS_LIST_NOUNS.has(keys[index])) {
     return LIST_NOUNS.has(keys[index]) && !isItemName(keys, index);
+  }
+  // In "when I go to the shop, get milk", the noun is a place.
+  if (keys[index] === 'shop' && keys[index - 1] === 'the') {
+    return false;
   }
   const followsPreposition = [1, 2, 3].some((offset) => isPreposition(keys, index - offset));
   const followsVerb = [1, 2].some((offset) => LIST_OPENING_VERBS.has(keys[index - offset]));

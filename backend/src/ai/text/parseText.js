@@ -8,10 +8,12 @@ import { readTask } from './readRequest.js';
 import { readCells, readTable } from './readTable.js';
 import { selectListLines, selectTaskLines } from './selectListLines.js';
 import { selectRecipeLines } from './selectRecipeLines.js';
+import { splitTasks } from './splitTasks.js';
 
 function readTasks(lines) {
   return selectTaskLines(lines)
-    .map((line) => ({ name: line.marker ? line.text : readTask(line.text) }))
+    .flatMap((line) => (line.marker ? line.text : splitTasks(line.text).map(readTask)))
+    .map((name) => ({ name }))
     .filter(({ name }) => hasName(name));
 }
 
@@ -27,7 +29,7 @@ function readItems(separateLines, options) {
 /**
  * Returns the entries in a list, message, table, recipe or transcript. An entry is `{ name,
  * quantity, unit, categoryId, note?, confidence?, unitPriceMinor?, priceBasis? }`, within LIMITS.
- * `options` is `{ listType, locale, currency }`, all optional. On a tasks list, lines stay whole.
+ * `options` is `{ listType, locale, currency }`, all optional. On a tasks list, no amount is read.
  */
 export function parseText(text, options = {}) {
   const { items: checklistItems, otherLines } = readChecklist(readLines(text), options);

@@ -57,6 +57,31 @@ describe('lists', () => {
     expect(parseRows(text)).toEqual(['milk', '6 eggs']);
   });
 
+  test.each(['no sugar yogurt', 'roll on deodorant', 'smoked zarvanka', 'ready made pastry'])(
+    '%j after a comma is an item and not a note',
+    (name) => {
+      expect(parseRows(`milk, ${name}`)).toEqual(['milk', name]);
+    },
+  );
+
+  test.each(['no sugar', 'in olive oil', 'skin on'])('%j after a comma is a note', (note) => {
+    expect(parseText(`salmon, ${note}`, OPTIONS)).toMatchObject([{ name: 'salmon', note }]);
+  });
+
+  test.each(['milk - eggs - jam', '🥛 milk 🥚 eggs 🍓 jam', 'milk。eggs。jam'])(
+    'marks within the line %j separate items',
+    (text) => {
+      expect(parseRows(text)).toEqual(['milk', 'eggs', 'jam']);
+    },
+  );
+
+  test.each(['jajka i chleb', 'Brot am Stück vom Bäcker', 'Total 0% yogurt'])(
+    'the line %j is not dropped',
+    (line) => {
+      expect(parseRows(`milk\n${line}`)).toEqual(['milk', line]);
+    },
+  );
+
   test('aisle headings are not items', () => {
     expect(parseRows('Produce\napples\npears\n\nSnacks\nchips')).toEqual([
       'apples',
@@ -93,6 +118,25 @@ describe('messages', () => {
 
     expect(parseRows(text)).toEqual(['milk', '2 loaf bread']);
   });
+
+  test('a remark after an item becomes its note', () => {
+    expect(parseText('could you get bread if they have it', OPTIONS)).toMatchObject([
+      { name: 'bread', note: 'if they have it' },
+    ]);
+  });
+
+  test('a product in any other sentence gives a marked row', () => {
+    expect(parseText('I dropped the eggs', OPTIONS)).toMatchObject([
+      { name: 'eggs', note: 'I dropped the eggs', confidence: 0.3 },
+    ]);
+  });
+
+  test.each(["we don't need eggs", 'I already have rice', 'How was work?'])(
+    '%j asks for nothing',
+    (text) => {
+      expect(parseRows(text)).toEqual([]);
+    },
+  );
 
   test('an exported chat gives only what was asked for', () => {
     const text = [
@@ -189,12 +233,16 @@ describe('speech', () => {
     expect(parseRows(text)).toEqual(expected);
   });
 
-  test.each(['shelf peg', 'rhubarb chutney', 'zarvanka butter', 'note pad', 'seating list'])(
-    '%j is one item',
-    (text) => {
-      expect(parseRows(text)).toEqual([text]);
-    },
-  );
+  test.each([
+    'shelf peg',
+    'rhubarb chutney',
+    'zarvanka butter',
+    'note pad',
+    'seating list',
+    'Best Buy voucher',
+  ])('%j is one item', (text) => {
+    expect(parseRows(text)).toEqual([text]);
+  });
 
   test.each([
     'could you add rice to the weekend list',
@@ -205,6 +253,15 @@ describe('speech', () => {
     "i'm out of rice put it on the list",
     'put rice at the bottom of my list',
     'take tea off the list and add rice',
+    'remove the tea and add rice',
+    'computer could you add rice to the list for me',
+    'remind me at five pm to pick up rice',
+    'remind me to buy rice tomorrow morning',
+    "if you're going out we need rice by friday",
+    'do you mind adding rice to the list',
+    'stick some rice on the list',
+    'add an item to the list rice',
+    "we're all out of rice too 🙏",
   ])('finds the item in the request %j', (text) => {
     expect(parseRows(text)).toEqual(['rice']);
   });
@@ -217,6 +274,14 @@ describe('speech', () => {
     "what's on my list",
   ])('the request %j names no item', (text) => {
     expect(parseRows(text)).toEqual([]);
+  });
+
+  test('an unknown name before a request is kept', () => {
+    expect(parseRows('zarvanka we need milk')).toEqual(['zarvanka', 'milk']);
+  });
+
+  test('a new list can name its items', () => {
+    expect(parseRows('create a list for milk and bread')).toEqual(['milk', 'bread']);
   });
 
   test('what is added to a to-do list stays whole', () => {
@@ -234,6 +299,16 @@ describe('tasks', () => {
       'Call Ana, then Bo',
       '2 letters to post',
       'Buy milk and eggs',
+    ]);
+  });
+
+  test('a transcript gives one task for each pause before a verb', () => {
+    const text = 'call the bank, buy milk, eggs and bread, and then pay rent';
+
+    expect(parseRows(text, TASK_OPTIONS)).toEqual([
+      'call the bank',
+      'buy milk, eggs and bread',
+      'pay rent',
     ]);
   });
 

@@ -5,6 +5,7 @@ import { hasName, splitKeys } from './matchWords.js';
 import { parsePhrase } from './parsePhrase.js';
 import { readMeasure } from './readMeasure.js';
 import { readRequest } from './readRequest.js';
+import { readSentenceItems } from './readSentenceItems.js';
 import { segmentPhrase } from './segmentPhrase.js';
 import { splitIntroduction } from './splitIntroduction.js';
 import { trimPunctuation } from './splitName.js';
@@ -18,7 +19,7 @@ import {
 
 const LABELED_TEXT = /^([^:,(\d]{1,60}): (.+)$/;
 /** The space after a sentence. A word of three letters or fewer can be an abbreviation: "St. ". */
-const SENTENCE_BREAK = /(?<=[!?。]|[\p{L})]{4}\.) /u;
+const SENTENCE_BREAK = /(?<=[!?]|[\p{L})]{4}\.) |。/u;
 
 /** Removes the speaker or the group from "Ana: milk" and "Dairy: milk", but not "Milk: 2". */
 function removeLabel(text, options) {
@@ -44,13 +45,20 @@ function splitSentences(text) {
   return sentences;
 }
 
-function isChatter(text, line, options) {
+function readItemText(text, { line, isRequest }, options) {
   const phrase = splitKeys(text).join(' ');
   if (CHATTER_PHRASES.has(phrase) || HESITATION_WORDS.has(phrase)) {
-    return true;
+    return [];
   }
-  const canBeChatter = !line.marker && isSentence(text);
-  return canBeChatter && !findCatalogEntry(text) && !readMeasure(text, options);
+  const canBeSentence = !line.marker && isSentence(text);
+  return canBeSentence && !findCatalogEntry(text) && !readMeasure(text, options)
+    ? readSentenceItems(text, { isRequest }, options)
+    : [parsePhrase(text, options)];
+}
+
+/** Each later part can have a request's wording of its own: "milk and Ana needs paper". */
+function removeLaterRequests(texts) {
+  return texts.map((text, index) => (index === 0 ? text : readRequest(text).text));
 }
 
 function hasItemName({ name }) {
@@ -69,13 +77,13 @@ function readSentence(sentence, line, options) {
     canBeDictated: !line.marker,
     isEnumeration: request.isRequest || phrases.length > 1,
   };
-  return phrases
-    .map((phrase, index) => (index === 0 ? phrase : readRequest(phrase).text))
+  return removeLaterRequests(phrases)
     .flatMap((phrase) =>
-      splitIntroduction(phrase).isPart ? phrase : segmentPhrase(phrase, context),
+      splitIntroduction(phrase).isPart
+        ? phrase
+        : removeLaterRequests(segmentPhrase(phrase, context)),
     )
-    .filter((itemText) => !isChatter(itemText, line, options))
-    .map((itemText) => parsePhrase(itemText, options));
+    .flatMap((text) => readItemText(text, { line, isRequest: request.isRequest }, options));
 }
 
 /** Returns the items in one line of a list, a message or a transcript. */

@@ -51,7 +51,7 @@ function removeMarkup(text) {
  * Returns `{ source, text, keys, marker }` for one line. `source` keeps its tabs, `text` is
  * single-spaced and has no marker, and `keys` are its folded words.
  */
-export function readLine(rawLine) {
+function readLine(rawLine) {
   const source = rawLine.toWellFormed().replace(IGNORED_CHARACTERS, '');
   const { marker, text } = splitMarker(normalizeWhitespace(source).replace(CHAT_PREFIX, ''));
   const isVerbatim = marker === 'ballot' || marker === 'note';

@@ -52,7 +52,9 @@ export const TITLE_WORDS = createWordSet(`
   today todays tomorrow tonight party birthday bbq picnic camping beach trip holiday vacation
   christmas thanksgiving dinner lunch meal plan prep monday tuesday wednesday thursday friday
   saturday sunday january february march april may june july august september october november
-  december costco walmart target aldi lidl tesco kroger sainsburys asda ikea
+  december costco walmart target aldi lidl tesco kroger sainsburys asda ikea einkaufsliste
+  einkaufszettel einkauf boodschappen boodschappenlijst lista liste de la della compra compras
+  courses spesa zakupy список покупок
 `);
 
 /** Verbs that start a method step. */

@@ -66,11 +66,21 @@ export const COMMA_NOTE_OPENERS = createWordSet(`
   plus preferably such to unless until use very when which with without
 `);
 
+export const INSTRUCTION_VERBS = createWordSet(`reserve save discard remove keep`);
+
+/** These words start a note, and also the name of a product: "no sugar yogurt". */
+export const QUALIFIER_OPENERS = createWordSet(`no on over very out less`);
+
+/** Words that join the parts of an instruction, and that are rare in names. */
+export const PHRASE_LINK_WORDS = createWordSet(`
+  and or with without in into at from to of for the a until then if as
+`);
+
 /** A text after a comma that holds one of these words is a note: "shrimp, shells removed". */
 export const COMMA_NOTE_WORDS = createWordSet(`
   attached discarded intact kept lengthwise crosswise on off only optional removed reserved
   separately taste temperature thick total weight part parts per each into until preferred bone
-  inches heaped grade made
+  inches heaped grade made size
 `);
 
 /** These phrases start a note that can hold a list of its own: "such as cod, hake or bass". */
@@ -80,7 +90,8 @@ export const EXAMPLE_OPENERS = createPhraseSet(
 
 export const APPROXIMATION_PHRASES = createPhraseSet(`
   about, approximately, approx, around, roughly, at least, up to, optional, a few, few, several,
-  some, some more, more, a little, a bit of, a lot of, lots of, plenty of, another, a good
+  some, some more, more, a little, a bit of, a lot of, lots of, plenty of, another, a good,
+  like
 `);
 
 /** The words of "finely grated zest and juice of", before the fruit that is bought. */

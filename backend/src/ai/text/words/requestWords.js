@@ -13,7 +13,10 @@ export const OPENING_FILLERS = createPhraseSet(`
   we also, i have to, we have to, i should, we should, i must, i gotta, i want you to,
   i need you to, id like you to, i would like you to, i need to, we need to, need to, i want to,
   we want to, i would like to, id like to, make sure to, make sure you, make sure, make sure that,
-  be sure to, help me
+  be sure to, help me, do you mind, do you think you could, do you think you can, is it possible to,
+  would it be possible to, is there any way you can, do me a favor and, do me a favour and,
+  id like to have, i would like to have, i want to have, basically, you know, i mean, wait, wait no,
+  oh wait, omg, oops, forgot, i forgot, almost forgot, one more thing, by the way, alright, all right
 `);
 
 /** Openings after which the rest of the sentence is a task. */
@@ -34,7 +37,10 @@ export const REQUEST_OPENERS = createPhraseSet(`
   running low on, were low on, we are low on, im low on, were running low on, we are running low on,
   im running low on, i am running low on, were running out of, we are running out of, we have no,
   theres no, there is no, no more, going to need, were going to need, we are going to need,
-  im going to need, gonna need, were gonna need, im gonna need
+  im going to need, gonna need, were gonna need, im gonna need, dont let me forget, remind me about,
+  be needing, ill be needing, well be needing, set a reminder to, set a reminder for,
+  we dont have any, i dont have any, we havent got any, there arent any, there isnt any,
+  we finished, i finished, we used up, i used up, used the last of, the last of
 `);
 
 /** Openings that also start names ("note pad"), and so count only when a list is mentioned. */
@@ -44,13 +50,42 @@ export const LIST_REQUEST_OPENERS = createPhraseSet(`
   add a note, add a reminder, to get, to buy, to add, save, new item, a new item
 `);
 
+/** Verbs that start a request after words that no list holds: "Robin, if you go out, get milk". */
+export const EMBEDDED_OPENERS = createPhraseSet(`
+  add, adding, put, putting, include, buy, get, grab, pick up, need, needs, want, wants, out of,
+  low on, forget, the last of
+`);
+
+/** After a name alone, only these verbs make a request: "Best Buy voucher" is an item. */
+export const ADDRESSED_OPENERS = createWordSet(`add need needs want wants`);
+
+/** Words that people call an assistant, and that the catalog also has as items. */
+export const ADDRESS_WORDS = createWordSet(`computer honey phone baby`);
+
+/** Verbs that are also items, and so count only as the first verb: "[pop] milk on the list". */
+export const PLACING_VERBS = createWordSet(`stick pop chuck throw toss place list slap jot`);
+
+export const NEGATIONS = createWordSet(`dont doesnt didnt wont not no never`);
+
+/** A sentence with one of these phrases names a product without asking for it. */
+export const DECLINING_PHRASES = createPhraseSet(`
+  dont need, dont get, dont buy, dont add, dont want, do not, no need, already, we have, i have,
+  weve got, ive got, i got, i bought, we bought, love you, thank you
+`);
+
+/** After a name, these words start a remark about it: "bread [if they have it]". */
+export const CLAUSE_OPENERS = createWordSet(`
+  i you we he she they when if because cause since so that which before after while is are was were
+  has have will would should
+`);
+
 export const CLOSING_FILLERS = createPhraseSet(`
   please, pls, plz, thanks, thank you, thx, too, as well, also, for me, for us, ok, okay, today,
   tonight, tomorrow, later, again, i think, if you can, on your way home, on the way home,
   on your way back, on the way back, from the store, from the shop, from the supermarket,
   at the store, at the shop, while youre there, while youre out, thats it, thats all, and, etc,
   on that, to that, on there, in there, is gone, is finished, has run out, would be great,
-  would be nice, now
+  would be nice, now, right now, thanks x, thanks xx, is running low, are running low, is low
 `);
 
 /** What can stand between the items and the name of a list: "milk [should go] on my list". */
@@ -62,14 +97,17 @@ export const LIST_CLOSING_FILLERS = createPhraseSet(`
 `);
 
 /** Names of products that start like a request. */
-export const ITEM_OPENINGS = createPhraseSet(`get well, pack of, order of, hi vis, just for men`);
+export const ITEM_OPENINGS = createPhraseSet(`
+  get well, pack of, order of, hi vis, just for men, special needs
+`);
 
+export const REMOVING_VERBS = createWordSet(`remove delete erase`);
 export const ADDING_VERBS = createWordSet(`add put include write`);
 export const LIST_NOUNS = createWordSet(`list lists checklist wishlist`);
 
 /** Nouns that name a list only after a preposition. */
 export const AMBIGUOUS_LIST_NOUNS = createWordSet(`
-  groceries playlist cart basket order shopping todo todos to-do to-dos dos tasks reminders
+  groceries playlist cart basket order shopping todo todos to-do to-dos dos tasks reminders shop
 `);
 
 export const TASK_LIST_WORDS = createWordSet(`
@@ -94,7 +132,7 @@ export const DETERMINERS = createWordSet(`my the our a an this that your`);
 /** In "update my list with milk", these phrases lead from the list to its items. */
 export const LIST_CONTENT_OPENERS = createPhraseSet(`
   with, including, containing, to include, by adding, and add, add, and put, put, that has, needs,
-  should have, should include, to have, to add
+  should have, should include, should also have, also needs, to have, to add, plus, have, include
 `);
 
 /** Requests about a list that add nothing to it. */
@@ -112,7 +150,7 @@ export const PLACEHOLDER_PHRASES = createPhraseSet(`
   one, new item, new items, new entry, this item, that item, these items, following,
   following items, something else, something new, one more item, one more thing, extra item,
   some things, new things, another, more, more item, more things, task, new task, list, new list,
-  same, few things, everything
+  same, few things, everything, one more, a new one
 `);
 
 export const PERSONAL_PRONOUNS = createWordSet(`i im ive ill you youre youll youve we weve theyre`);
@@ -124,19 +162,25 @@ export const SENTENCE_WORDS = createWordSet(`
   how why when where who because
 `);
 
+/** With one of `SENTENCE_WORDS`, a second such word shows that the text is English. */
+export const GRAMMAR_WORDS = createWordSet(
+  `the a an to at my your our that so not and for of in on`,
+);
+
 /** Whole messages that name no item. */
 export const CHATTER_PHRASES = createPhraseSet(`
   thanks, thank you, thanks a lot, thanks so much, many thanks, thx, ty, cheers, sure, sure thing,
   no, nope, yep, no problem, np, great, cool, perfect, sounds good, got it, done, lol, haha, bye,
   good morning, good night, morning, sorry, x, xx, xxx, xoxo, enjoy, anything else, media omitted,
   image omitted, will do, on it, on my way, its ok, its fine, me too, see ya, not sure, all,
-  everyone, guys, mom, mum, dad, love, dear
+  running late, how many, how much, which one, what kind, everyone, guys, mom, mum, dad, love, dear
 `);
 
 /** What stands between two items in speech. */
 export const CONNECTOR_PHRASES = createPhraseSet(`
   and, and also, and then, and maybe, oh and, also, then, as well as, along with, and get, and add,
-  and buy, and i need, and we need, i need, we need, i also need, we also need, comma
+  and buy, and i need, and we need, i need, we need, i also need, we also need, i need to get,
+  we need to get, i need to buy, we need to buy, comma
 `);
 
 export const HESITATION_WORDS = createWordSet(`um umm uh uhm er erm hmm`);

@@ -1,6 +1,12 @@
-import { parseLine } from './parseLine.js';
+import { parseText } from './parseText.js';
 
 const OPTIONS = { currency: 'USD', locale: 'en-US' };
+
+/** Returns the only entry of `line`, or null when it has none or several. */
+function parseLine(line, options) {
+  const entries = parseText(line, options);
+  return entries.length === 1 ? entries[0] : null;
+}
 
 test('an entry has a name, a quantity, a unit and a category', () => {
   expect(parseLine('- 2 l milk', OPTIONS)).toEqual({

@@ -1,0 +1,29 @@
+import { findCatalogEntry } from '@tallybag/common';
+
+import { OPENING_PHRASES, VERBS } from '../speech/taskPhrases.js';
+import { matchPhrase, splitKeys } from './matchWords.js';
+
+// The speech grammar starts every task with one of these, or with a task from the catalog.
+const TASK_OPENERS = new Set(
+  [...OPENING_PHRASES, ...VERBS].map((phrase) => splitKeys(phrase).join(' ')),
+);
+const LEADING_CONNECTOR = /^(?:and then|and also|and|then|also) /i;
+
+function startsTask(text) {
+  const isCatalogTask = findCatalogEntry(text)?.categoryId === 'tasks';
+  return isCatalogTask || matchPhrase(splitKeys(text), TASK_OPENERS) > 0;
+}
+
+/**
+ * Splits a line at each comma before another task, which is how a transcript marks its pauses:
+ * "call mum, pay rent". "Buy milk, eggs and bread" stays one task.
+ */
+export function splitTasks(text) {
+  const [firstPart, ...otherParts] = text.split(', ');
+  const tasks = [firstPart];
+  for (const part of otherParts) {
+    const taskText = part.replace(LEADING_CONNECTOR, '');
+    tasks.push(startsTask(taskText) ? taskText : `${tasks.pop()}, ${part}`);
+  }
+  return tasks;
+}
