@@ -1,11 +1,12 @@
 import {
   calculateSpentReduction,
   indexReplaceableItems,
+  matchCategory,
   normalizeName,
   restrictPriceToCurrency,
 } from '@tallybag/common';
 
-import { chooseEntryCategory } from './addItems.js';
+import { resolveCategoryFields } from './itemCategories.js';
 import { isPriceReusable } from './itemPrices.js';
 import { insertItems, selectItems } from './items.js';
 import { parseEntry } from './itemSchemas.js';
@@ -34,6 +35,12 @@ export function resolveReactivation(entry, checkedItem, currency) {
   return resolvedEntry;
 }
 
+/** Returns the user's category id by normalized name, in one query for any number of entries. */
+async function selectCategoryChoices(reader) {
+  const rows = await reader.getAll('SELECT normalizedName, categoryId FROM category_choices');
+  return new Map(rows.map(({ normalizedName, categoryId }) => [normalizedName, categoryId]));
+}
+
 /**
  * Opens an item for each entry, which has the fields of a purchase. It replaces the most recently
  * checked row of the same name, under a new id. A name that is already open is skipped.
@@ -45,6 +52,7 @@ export function reactivateItems(database, listId, entries) {
     const replaceableItems = indexReplaceableItems(currentItems);
     const openItems = currentItems.filter((item) => !item.checked);
     const openNames = new Set(openItems.map((item) => item.normalizedName));
+    const categoryChoices = await selectCategoryChoices(transaction);
 
     const drafts = [];
     const replacedIds = [];
@@ -57,7 +65,12 @@ export function reactivateItems(database, listId, entries) {
       const replacedItem = replaceableItems.get(normalizedName);
       const resolvedInput = resolveReactivation(input, replacedItem, list.currency);
       const entry = parseEntry({ ...resolvedInput, source: 'reactivation' });
-      const category = await chooseEntryCategory(transaction, list, entry, replacedItem);
+      const category = await resolveCategoryFields(transaction, list.id, [
+        categoryChoices.get(normalizedName),
+        entry.categoryId,
+        replacedItem?.categoryId,
+        matchCategory(entry.name),
+      ]);
       drafts.push({ ...entry, ...category, note: replacedItem?.note ?? null });
       if (replacedItem) {
         replacedIds.push(replacedItem.id);

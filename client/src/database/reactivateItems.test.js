@@ -4,7 +4,7 @@ import {
   DAY_MS,
 } from '../../test/databaseFixtures.js';
 import { checkItem } from './checkItems.js';
-import { listItems, updateItem } from './items.js';
+import { deleteItem, listItems, updateItem } from './items.js';
 import { listPurchases } from './purchases.js';
 import { reactivateItems } from './reactivateItems.js';
 import { undoAction } from './undo.js';
@@ -81,6 +81,30 @@ test.each([
   const { items } = await reactivateItems(database, list.id, [{ ...purchase, ...fields }]);
 
   expect(items).toMatchObject([{ unitPriceMinor }]);
+});
+
+test('the category that the user chose wins over that of the purchase', async () => {
+  const { database, list, item } = await createDatabaseWithItem();
+  await updateItem(database, item.id, { categoryId: 'baby' });
+  await deleteItem(database, item.id);
+
+  const { items } = await reactivateItems(database, list.id, [MILK_PURCHASE]);
+
+  expect(items).toMatchObject([{ categoryId: 'baby' }]);
+});
+
+test('the query count does not depend on the entry count', async () => {
+  async function countQueries(entryCount) {
+    const { database, connection, list } = await createDatabaseWithList();
+    const spies = ['getFirstAsync', 'getAllAsync', 'runAsync'].map((method) =>
+      vi.spyOn(connection, method),
+    );
+    const entries = Array.from({ length: entryCount }, (_, index) => ({ name: `Item ${index}` }));
+    await reactivateItems(database, list.id, entries);
+    return spies.flatMap((spy) => spy.mock.calls).length;
+  }
+
+  expect(await countQueries(100)).toBe(await countQueries(1));
 });
 
 test('undo restores the list as it was', async () => {
