@@ -29,7 +29,11 @@ const CONTENT_SECURITY_POLICY_DIRECTIVES = {
 };
 
 // Any origin is safe to allow: requests are authorized by a bearer header, never by a cookie.
-const CORS_OPTIONS = { methods: ['GET', 'HEAD', 'POST', 'DELETE'], maxAge: 7200 };
+const CORS_OPTIONS = {
+  methods: ['GET', 'HEAD', 'POST', 'DELETE'],
+  exposedHeaders: ['retry-after'],
+  maxAge: 7200,
+};
 
 /** Without this, the keep-alive connection of a request in flight would hold up `app.close()`. */
 function closeConnectionsOnShutdown(app) {

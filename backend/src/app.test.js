@@ -79,6 +79,14 @@ test('a browser on another origin may send DELETE with a bearer token', async ()
   });
 });
 
+test('a browser on another origin may read Retry-After', async () => {
+  const { headers } = await backend.request('GET', '/health', {
+    headers: { origin: 'http://localhost:8081' },
+  });
+
+  expect(headers['access-control-expose-headers']).toBe('retry-after');
+});
+
 test('shutdown answers the request in flight and then closes its connection', async () => {
   let closePromise;
   async function parseText() {
@@ -140,6 +148,17 @@ describe('with SMTP down', () => {
     const response = await request('POST', '/auth/code', { body: { email: createEmail() } });
 
     expect(getFailure(response)).toEqual([503, 'mail_unavailable']);
+  });
+
+  test('a failed resend leaves the previous code valid', async () => {
+    const { request } = await createBackendWithoutSmtp();
+    const email = createEmail();
+    await backend.request('POST', '/auth/code', { body: { email } });
+    const { code } = backend.mailSink.getLatestMail(email);
+
+    await request('POST', '/auth/code', { body: { email } });
+
+    expect((await request('POST', '/auth/verify', { body: { email, code } })).statusCode).toBe(200);
   });
 
   test('unsent codes do not count toward the limit per address', async () => {

@@ -17,12 +17,22 @@ function isWebhookSecret(secret) {
   }
 }
 
+function isProxyList(text) {
+  const proxySchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+  return text.split(',').every((proxy) => proxySchema.safeParse(proxy.trim()).success);
+}
+
 const requiredSchema = z.string('is required');
 const secretSchema = requiredSchema.min(
   MIN_SECRET_LENGTH,
   `must have at least ${MIN_SECRET_LENGTH} characters`,
 );
 const httpUrlSchema = z.url({ protocol: /^https?$/, error: 'must be an http(s):// URL' });
+// "1" is refused: it usually means a hop count, and must not be read as trusting every sender.
+const trustProxySchema = z.union([
+  z.stringbool({ truthy: ['true'], falsy: ['false'] }),
+  z.string().refine(isProxyList, 'must be true, false, or a list of IP addresses and CIDR ranges'),
+]);
 const positiveIntegerSchema = z.coerce.number().int().positive();
 
 const environmentSchema = z.object({
@@ -36,7 +46,7 @@ const environmentSchema = z.object({
   ),
   HOST: z.string().default('0.0.0.0'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
-  TRUST_PROXY: z.union([z.stringbool(), z.string()]).default(false),
+  TRUST_PROXY: trustProxySchema.default(false),
   BILLING_CHECKOUT_URL: httpUrlSchema.nullable().default(null),
   BILLING_PORTAL_URL: httpUrlSchema.nullable().default(null),
   AI_REQUESTS_PER_MINUTE: positiveIntegerSchema.default(120),

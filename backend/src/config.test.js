@@ -18,6 +18,8 @@ test.each([
   ['BILLING_CHECKOUT_URL', 'pay.example.com'],
   ['DATABASE_URL', 'localhost'],
   ['PORT', 'eighty'],
+  ['TRUST_PROXY', '1'],
+  ['TRUST_PROXY', '10.0.0.1, proxy.example.com'],
   ['AI_REQUESTS_PER_MINUTE', '0'],
 ])('%s=%s is refused by name', (name, value) => {
   expect(() => parseConfig({ ...ENVIRONMENT, [name]: value })).toThrow(name);
@@ -27,7 +29,7 @@ test.each([
   [undefined, false],
   ['false', false],
   ['true', true],
-  ['10.0.0.0/8', '10.0.0.0/8'],
+  ['10.0.0.0/8, ::1', '10.0.0.0/8, ::1'],
 ])('TRUST_PROXY=%s is read as %s', (value, expected) => {
   expect(parseConfig({ ...ENVIRONMENT, TRUST_PROXY: value }).trustProxy).toBe(expected);
 });

@@ -7,9 +7,10 @@ export async function startMailSink({ onMail = () => {} } = {}) {
   const latestMailByRecipient = new Map();
 
   async function storeMail(stream, session) {
-    const { subject, text, html } = await simpleParser(stream);
+    const { headers, subject, text, html } = await simpleParser(stream);
     const recipient = session.envelope.rcptTo[0].address;
-    const mail = { recipient, subject, text, html, code: text.match(/\b\d{6}\b/)?.[0] };
+    const code = text.match(/\b\d{6}\b/)?.[0];
+    const mail = { recipient, headers, subject, text, html, code };
     latestMailByRecipient.set(recipient, mail);
     onMail(mail);
   }

@@ -11,5 +11,7 @@ export function createMailer({ smtpUrl, mailFrom }) {
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,
   };
-  return nodemailer.createTransport(transportOptions, { from: mailFrom });
+  // Auto-Submitted stops vacation responders from answering, and from quoting the code.
+  const messageDefaults = { from: mailFrom, headers: { 'Auto-Submitted': 'auto-generated' } };
+  return nodemailer.createTransport(transportOptions, messageDefaults);
 }

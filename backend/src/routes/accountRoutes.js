@@ -25,7 +25,7 @@ export async function accountRoutes(app, { pool, mailer, config }) {
   });
 
   app.delete('/account', { onRequest: requireAccount }, async (request, reply) => {
-    await deleteAccount(pool, request.account.id);
+    await deleteAccount(pool, { account: request.account, authSecret: config.authSecret });
     return reply.code(204).send();
   });
 }

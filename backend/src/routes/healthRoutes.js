@@ -1,6 +1,6 @@
 import { checkHealth } from '../services/healthService.js';
 
 export async function healthRoutes(app, { pool }) {
-  // Load balancers and every online app poll this route, so only its failures are logged.
+  // Load balancers poll this route, so only its failures are logged.
   app.get('/health', { logLevel: 'warn' }, () => checkHealth(pool));
 }

@@ -1,10 +1,18 @@
 import { withTransaction } from '../database/pool.js';
 import { deleteAccountRow } from '../repositories/accountRepository.js';
+import { deleteSignInCode } from '../repositories/signInCodeRepository.js';
+import { createKeyedHash } from './createKeyedHash.js';
+import { deleteRateLimits } from './createRateLimit.js';
 import { deleteSyncData } from './sync/deleteSyncData.js';
 
-export async function deleteAccount(pool, accountId) {
+/** Deletes every row that is stored under the account's id or the hash of its address. */
+export async function deleteAccount(pool, { account, authSecret }) {
+  const emailHash = createKeyedHash(authSecret, account.email);
   await withTransaction(pool, async (client) => {
-    await deleteSyncData(client, accountId);
-    await deleteAccountRow(client, accountId);
+    // A sign-in locks the code before the account. The same order here avoids a deadlock.
+    await deleteSignInCode(client, emailHash);
+    await deleteSyncData(client, account.id);
+    await deleteAccountRow(client, account.id);
+    await deleteRateLimits(client, [account.id, emailHash]);
   });
 }

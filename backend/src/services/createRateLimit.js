@@ -1,10 +1,15 @@
 import { createHash } from 'node:crypto';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { ApiError } from '../ApiError.js';
+import { deleteRateLimitRows } from '../repositories/rateLimitRepository.js';
 
-/** Keeps account ids out of the table, whose rows outlive a deleted account. */
+/** Gives every key the same length, and keeps account ids out of the table. */
 function hashKey(key) {
   return createHash('sha256').update(key).digest('base64url');
+}
+
+export function deleteRateLimits(client, keys) {
+  return deleteRateLimitRows(client, keys.map(hashKey));
 }
 
 /**

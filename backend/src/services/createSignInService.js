@@ -1,4 +1,4 @@
-import { createHmac, randomInt, timingSafeEqual } from 'node:crypto';
+import { randomInt, timingSafeEqual } from 'node:crypto';
 import { SIGN_IN_CODE_LENGTH } from '@tallybag/common';
 import { ApiError } from '../ApiError.js';
 import { withTransaction } from '../database/pool.js';
@@ -9,7 +9,9 @@ import {
   recordSignInAttempt,
   replaceSignInCode,
 } from '../repositories/signInCodeRepository.js';
+import { createKeyedHash } from './createKeyedHash.js';
 import { createRateLimit } from './createRateLimit.js';
+import { getNetworkKey } from './getNetworkKey.js';
 import { createSession } from './sessionService.js';
 
 const CODE_LIFETIME_SECONDS = 10 * 60;
@@ -49,9 +51,8 @@ export function createSignInService({ pool, mailer, config }) {
     windowSeconds: DAY_SECONDS,
   });
 
-  // An unkeyed hash of a six-digit code could be reversed by enumeration.
   function hashValue(value) {
-    return createHmac('sha256', config.authSecret).update(value).digest('hex');
+    return createKeyedHash(config.authSecret, value);
   }
 
   function hashCode(email, code) {
@@ -61,16 +62,10 @@ export function createSignInService({ pool, mailer, config }) {
   /** Does the same work whether or not `email` has an account. */
   async function sendCode({ email, ip }) {
     const emailHash = hashValue(email);
-    await ipLimit.consume(hashValue(ip));
+    await ipLimit.consume(hashValue(getNetworkKey(ip)));
     await codeLimit.consume(emailHash);
 
     const code = generateCode();
-    await deleteExpiredSignInCodes(pool);
-    await replaceSignInCode(pool, {
-      emailHash,
-      codeHash: hashCode(email, code),
-      lifetimeSeconds: CODE_LIFETIME_SECONDS,
-    });
     try {
       const content = renderSignInMail({ code, lifetimeMinutes: CODE_LIFETIME_SECONDS / 60 });
       await mailer.sendMail({ to: email, ...content });
@@ -78,6 +73,13 @@ export function createSignInService({ pool, mailer, config }) {
       await codeLimit.refund(emailHash);
       throw createMailError(error);
     }
+    // Stored only once it is sent, so that a failed resend leaves the previous code valid.
+    await deleteExpiredSignInCodes(pool);
+    await replaceSignInCode(pool, {
+      emailHash,
+      codeHash: hashCode(email, code),
+      lifetimeSeconds: CODE_LIFETIME_SECONDS,
+    });
     return { expiresInSeconds: CODE_LIFETIME_SECONDS };
   }
 
@@ -98,7 +100,7 @@ export function createSignInService({ pool, mailer, config }) {
 
   async function verifyCode({ email, code, ip }) {
     const emailHash = hashValue(email);
-    await ipLimit.consume(hashValue(ip));
+    await ipLimit.consume(hashValue(getNetworkKey(ip)));
     // Counted first and refunded on success, so that concurrent guesses cannot pass the limit.
     await failureLimit.consume(emailHash);
 
