@@ -12,20 +12,10 @@ function getDevApiUrl() {
   return `http://${hostname}:${BACKEND_PORT}`;
 }
 
-/** The production services with the fake Billing, and a database that the dev actions share. */
+/** The production services with the fake Billing. */
 export function createDevServices({ apiUrl }) {
   const services = createServices({
     apiUrl: apiUrl ?? process.env.EXPO_PUBLIC_API_URL ?? getDevApiUrl(),
   });
-  let databasePromise = null;
-
-  function openDatabase() {
-    databasePromise ??= services.openDatabase().catch((error) => {
-      databasePromise = null;
-      throw error;
-    });
-    return databasePromise;
-  }
-
-  return { ...services, openDatabase, billing: createFakeBilling({ ...services, openDatabase }) };
+  return { ...services, billing: createFakeBilling(services) };
 }

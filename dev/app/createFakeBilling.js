@@ -1,13 +1,14 @@
 import { ApiError } from '@tallybag/client/src/services/ApiError.js';
 import { createBilling } from '@tallybag/client/src/services/billing.js';
+import { readStoredSession } from '@tallybag/client/src/services/session/storedSession.js';
 
 /**
  * A `Billing` with no checkout. A purchase makes the dev server send the signed billing event, so
  * the backend's own verification runs. `setMode` takes 'succeed', 'cancel' or 'fail', or
  * 'checkout' for the production purchase through the dev server's checkout page.
  */
-export function createFakeBilling({ apiClient }) {
-  const productionBilling = createBilling({ apiClient });
+export function createFakeBilling({ apiClient, openDatabase }) {
+  const productionBilling = createBilling({ apiClient, openDatabase });
   const { getPlans, getEntitlement } = productionBilling;
   let mode = 'succeed';
 
@@ -22,13 +23,14 @@ export function createFakeBilling({ apiClient }) {
     getPlans,
     getEntitlement,
 
-    async purchase(productId, { accountId }) {
+    async purchase(productId) {
       throwInFailMode();
       if (mode === 'checkout') {
-        return productionBilling.purchase(productId, { accountId });
+        return productionBilling.purchase(productId);
       }
       if (mode === 'succeed') {
-        const data = { accountId, productId, action: 'grant' };
+        const { account } = await readStoredSession(await openDatabase());
+        const data = { accountId: account.id, productId, action: 'grant' };
         await apiClient.sendRequest({ method: 'POST', url: '/dev/billing', data });
       }
       return getEntitlement();

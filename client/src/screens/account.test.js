@@ -11,6 +11,7 @@ import { openTab, requestCode, signInByMail } from '../../test/accountSteps.js';
 import { findControl, pressControl, renderApp, typeText } from '../../test/renderApp.js';
 import { deleteList, listListSummaries } from '../database/lists.js';
 import { getSetting, setSetting } from '../database/settings.js';
+import { createApiClient } from '../services/createApiClient.js';
 
 const SUBSCRIBE_LABEL = 'Subscribe for $19.99 a year';
 
@@ -143,6 +144,7 @@ describe('sign-in', () => {
 
   test.each([
     ['the backend is down', undefined, /^Can’t reach Tallybag/],
+    ['a proxy answers for the backend', { status: 502 }, /^Tallybag’s server is having trouble/],
     ['SMTP is down', { status: 503, data: { code: 'mail_unavailable' } }, /^We can’t send email/],
     [
       'PostgreSQL is down',
@@ -160,6 +162,14 @@ describe('sign-in', () => {
     await requestCode();
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('a build without a backend address says so', async () => {
+    await renderSignIn({ services: { apiClient: createApiClient({ baseUrl: undefined }) } });
+
+    await requestCode();
+
+    expect(await screen.findByText(/^This version of Tallybag has no server/)).toBeOnTheScreen();
   });
 
   test('a wrong code is refused and a new one is offered', async () => {
@@ -206,8 +216,8 @@ describe('sign-in', () => {
 });
 
 describe('the account screen', () => {
-  async function renderAccount() {
-    const routes = createAccountRoutes({ entitlement: createProEntitlement() });
+  async function renderAccount(entitlement = createProEntitlement()) {
+    const routes = createAccountRoutes({ entitlement });
     const app = await renderSettings({ lists: createLists(1), isPro: true, routes });
     await pressControl('Account');
     return app;
@@ -242,6 +252,16 @@ describe('the account screen', () => {
     await pressControl('Cancel subscription', 'link');
 
     expect(Linking.openURL).toHaveBeenCalledWith('https://pay.example.com/portal');
+  });
+
+  test('account deletion does not ask to cancel a cancelled plan', async () => {
+    await renderAccount(createProEntitlement({ willRenew: false }));
+    await screen.findByText('Pro, cancelled');
+
+    await pressControl('Delete account');
+
+    await findControl('Delete my account');
+    expect(screen.queryByText('Cancel your subscription first')).toBeNull();
   });
 });
 

@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 import { BillingError } from './BillingError.js';
 import { openBrowserCheckout, openDeviceCheckout } from './checkout.js';
+import { readStoredSession } from './session/storedSession.js';
 
 // The payment system's event can reach the backend a moment after the user has returned.
 const CONFIRMATION_DELAYS_MS = [1000, 1500, 2500];
@@ -16,6 +17,7 @@ function waitForDelay(delayMs) {
  */
 export function createBilling({
   apiClient,
+  openDatabase,
   openCheckout = Platform.OS === 'web' ? openBrowserCheckout : openDeviceCheckout,
 }) {
   const { getEntitlement } = apiClient.billing;
@@ -39,16 +41,17 @@ export function createBilling({
     return getEntitlement();
   }
 
-  async function purchase(productId, { accountId }) {
-    // A browser opens a tab only within a click, so nothing is awaited once the plans are known.
+  async function purchase(productId) {
+    // A browser opens a tab only just after a click, so no request is sent if the plans are known.
     if (checkoutUrl === null) {
       await getPlans();
     }
     if (checkoutUrl === null) {
       throw new BillingError('checkout_unavailable', 'the backend has no BILLING_CHECKOUT_URL');
     }
+    const { account } = await readStoredSession(await openDatabase());
     const url = new URL(checkoutUrl);
-    url.searchParams.set('accountId', accountId);
+    url.searchParams.set('accountId', account.id);
     url.searchParams.set('productId', productId);
     await openCheckout(url.toString());
     return confirmPurchase();

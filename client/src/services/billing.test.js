@@ -2,6 +2,8 @@ import { FREE_ENTITLEMENT } from '@tallybag/common';
 import { openBrowserAsync } from 'expo-web-browser';
 import { AppState } from 'react-native';
 import { createProEntitlement, OFFER } from '../../test/accountFixtures.js';
+import { createTestDatabase } from '../../test/createTestDatabase.js';
+import { setSetting } from '../database/settings.js';
 import { createBilling } from './billing.js';
 import { openBrowserCheckout } from './checkout.js';
 
@@ -11,17 +13,25 @@ jest.mock('expo-web-browser', () => ({
 }));
 
 const PRO_ENTITLEMENT = createProEntitlement();
-const BUYER = { accountId: 'account-1' };
+
+let database;
+
+beforeAll(async () => {
+  database = await createTestDatabase();
+  await setSetting(database, 'account', { id: 'account-1', email: 'sam@example.com' });
+});
 
 function createTestBilling({ offer = OFFER, openCheckout } = {}) {
   const getEntitlement = jest.fn().mockResolvedValue(FREE_ENTITLEMENT);
-  const apiClient = { billing: { getPlans: async () => offer, getEntitlement } };
-  return { billing: createBilling({ apiClient, openCheckout }), getEntitlement };
+  const getPlans = jest.fn().mockResolvedValue(offer);
+  const apiClient = { billing: { getPlans, getEntitlement } };
+  const billing = createBilling({ apiClient, openCheckout, openDatabase: async () => database });
+  return { billing, getEntitlement, getPlans };
 }
 
 async function completePurchase(billing) {
   const [entitlement] = await Promise.all([
-    billing.purchase('pro_yearly', BUYER),
+    billing.purchase('pro_yearly'),
     jest.runAllTimersAsync(),
   ]);
   return entitlement;
@@ -48,13 +58,13 @@ test('purchase adds the account and the product to the checkout URL', async () =
   );
 });
 
-test('purchase opens the checkout synchronously once the plans are known', async () => {
-  const { billing } = createTestBilling();
+test('purchase does not request plans that are already known', async () => {
+  const { billing, getPlans } = createTestBilling();
   await billing.getPlans();
 
-  billing.purchase('pro_yearly', BUYER);
+  await completePurchase(billing);
 
-  expect(openBrowserAsync).toHaveBeenCalledTimes(1);
+  expect(getPlans).toHaveBeenCalledTimes(1);
 });
 
 test('purchase waits for a billing event that arrives after the user returns', async () => {
@@ -94,7 +104,7 @@ test('on Android the entitlement is read only when the app is active again', asy
   const { billing, getEntitlement } = createTestBilling();
   getEntitlement.mockResolvedValue(PRO_ENTITLEMENT);
   openBrowserAsync.mockResolvedValue({ type: 'opened' });
-  const purchasePromise = billing.purchase('pro_yearly', BUYER);
+  const purchasePromise = billing.purchase('pro_yearly');
   await jest.runAllTimersAsync();
   const [, handleAppState] = AppState.addEventListener.mock.lastCall;
   handleAppState('background');

@@ -33,18 +33,28 @@ function convertToApiError({ response, code, message }) {
 export function createApiClient({ baseUrl, getToken, adapter }) {
   const client = axios.create({ baseURL: baseUrl, timeout: REQUEST_TIMEOUT_MS, adapter });
 
-  async function sendRequest(config) {
-    const token = await getToken();
-    const authorization = token ? { Authorization: `Bearer ${token}` } : {};
+  async function fetchResponse(config) {
     try {
-      const response = await client.request({
-        ...config,
-        headers: { ...authorization, ...config.headers },
-      });
-      return response.data;
+      const token = await getToken();
+      const authorization = token ? { Authorization: `Bearer ${token}` } : {};
+      return await client.request({ ...config, headers: { ...authorization, ...config.headers } });
     } catch (error) {
       throw convertToApiError(error);
     }
+  }
+
+  async function sendRequest(config) {
+    if (!baseUrl) {
+      const message = 'the app was built without EXPO_PUBLIC_API_URL';
+      throw new ApiError({ status: null, code: 'backend_not_configured', message });
+    }
+    const { headers, data } = await fetchResponse(config);
+    // A captive portal or a maintenance page answers 200 in place of the backend.
+    if (headers['content-type']?.startsWith('text/html')) {
+      const message = `${config.url} returned text/html, expected JSON`;
+      throw new ApiError({ status: null, code: 'network_error', message });
+    }
+    return data;
   }
 
   return {

@@ -19,7 +19,7 @@ function createDeviceServices(apiUrl) {
     apiUrl,
     files: createDeviceFiles(),
     microphone: createDeviceMicrophone(),
-    networkStatus: createDeviceNetworkStatus(apiUrl),
+    networkStatus: createDeviceNetworkStatus(),
     tokenStore: createSecureTokenStore(),
   };
 }
@@ -35,6 +35,20 @@ function createBrowserServices(apiUrl) {
   };
 }
 
+/** Returns a function that opens the database once, and tries again after a failure. */
+function createDatabaseOpener() {
+  let databasePromise = null;
+  return function openSharedDatabase() {
+    databasePromise ??= openDatabaseAsync(DATABASE_NAME)
+      .then((connection) => openDatabase(connection, { createId: randomUUID }))
+      .catch((error) => {
+        databasePromise = null;
+        throw error;
+      });
+    return databasePromise;
+  };
+}
+
 /** Creates everything through which the app reaches the device and the backend. */
 export function createServices({ apiUrl = process.env.EXPO_PUBLIC_API_URL } = {}) {
   const platformServices =
@@ -43,14 +57,14 @@ export function createServices({ apiUrl = process.env.EXPO_PUBLIC_API_URL } = {}
     baseUrl: platformServices.apiUrl,
     getToken: platformServices.tokenStore.getToken,
   });
+  const openSharedDatabase = createDatabaseOpener();
   return {
     ...platformServices,
     apiClient,
-    billing: createBilling({ apiClient }),
+    billing: createBilling({ apiClient, openDatabase: openSharedDatabase }),
     camera: createCamera(),
     createWebSocket: (url) => new WebSocket(url),
     deviceLocale: getLocales()[0],
-    openDatabase: async () =>
-      openDatabase(await openDatabaseAsync(DATABASE_NAME), { createId: randomUUID }),
+    openDatabase: openSharedDatabase,
   };
 }

@@ -1,14 +1,17 @@
 import NetInfo from '@react-native-community/netinfo';
 
-export function createDeviceNetworkStatus(apiUrl) {
-  // The default reachability probe contacts a third party. Any backend response proves a route.
-  NetInfo.configure({ reachabilityUrl: `${apiUrl}/health`, reachabilityTest: async () => true });
+/**
+ * Online means that the device has a connection. NetInfo's reachability probe is off: by default it
+ * contacts a third party, and aimed at the backend it reports an outage there as "no internet".
+ */
+export function createDeviceNetworkStatus() {
+  NetInfo.configure({ reachabilityShouldRun: () => false });
 
   let isOnline = true;
   const listeners = new Set();
-  NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
-    // Both values are null while unknown, which is not offline.
-    const isNowOnline = isConnected !== false && isInternetReachable !== false;
+  NetInfo.addEventListener(({ isConnected }) => {
+    // isConnected is null while unknown, which is not offline.
+    const isNowOnline = isConnected !== false;
     if (isNowOnline !== isOnline) {
       isOnline = isNowOnline;
       listeners.forEach((listener) => listener());

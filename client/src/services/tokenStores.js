@@ -1,12 +1,27 @@
 import * as SecureStore from 'expo-secure-store';
+import { Platform } from 'react-native';
 
 const TOKEN_KEY = 'sessionToken';
+// Sync can still be running when the screen locks. A backup does not carry the token elsewhere.
+const KEYCHAIN_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+/** Resolves to null when the token is absent or lost, and rejects while it is only unreadable. */
+async function getSecureToken() {
+  try {
+    return await SecureStore.getItemAsync(TOKEN_KEY);
+  } catch (error) {
+    // Android throws for a value that it can never decrypt, and iOS for a locked keychain.
+    if (Platform.OS === 'android') {
+      return null;
+    }
+    throw error;
+  }
+}
 
 export function createSecureTokenStore() {
   return {
-    // A value restored from another device's backup cannot be decrypted; that means signed out.
-    getToken: () => SecureStore.getItemAsync(TOKEN_KEY).catch(() => null),
-    setToken: (token) => SecureStore.setItemAsync(TOKEN_KEY, token),
+    getToken: getSecureToken,
+    setToken: (token) => SecureStore.setItemAsync(TOKEN_KEY, token, KEYCHAIN_OPTIONS),
     clearToken: () => SecureStore.deleteItemAsync(TOKEN_KEY),
   };
 }

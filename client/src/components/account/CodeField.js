@@ -1,13 +1,15 @@
 import { SIGN_IN_CODE_LENGTH } from '@tallybag/common';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { RADIUS, SHADOWS, SIZES, SPACING } from '../../constants/theme.js';
 import { useColors } from '../../hooks/useColors.js';
 import { Input } from '../common/Input.js';
 import { Text } from '../common/Text.js';
 
 const DIGIT_INDEXES = Array.from({ length: SIGN_IN_CODE_LENGTH }, (_, index) => index);
+// On Android, 'one-time-code' means a code that arrives by SMS.
+const CODE_AUTOFILL_HINT = Platform.select({ android: 'email-otp', default: 'one-time-code' });
 
 /** One input drawn as a box per digit, so that paste, autofill and screen readers see one field. */
 export function CodeField({ value, onChangeText, isInvalid }) {
@@ -47,7 +49,7 @@ export function CodeField({ value, onChangeText, isInvalid }) {
         onBlur={() => setIsFocused(false)}
         selection={{ start: value.length, end: value.length }}
         inputMode="numeric"
-        autoComplete="one-time-code"
+        autoComplete={CODE_AUTOFILL_HINT}
         autoFocus
         caretHidden
         style={[StyleSheet.absoluteFill, styles.input]}

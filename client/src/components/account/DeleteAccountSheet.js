@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAccountDeletion } from '../../hooks/account/useAccountActions.js';
 import { useErrorMessage } from '../../hooks/account/useErrorMessage.js';
 import { useBillingPortal } from '../../hooks/account/usePlans.js';
+import { useSessionState } from '../../hooks/useSession.js';
 import { Button } from '../common/Button.js';
 import { EmojiTile } from '../common/Emoji.js';
 import { FieldError } from '../common/FieldError.js';
@@ -15,6 +16,7 @@ function DeletionForm({ onClose, onDeleted, onUnauthorized }) {
   const { t } = useTranslation('account');
   const getErrorMessage = useErrorMessage();
   const portal = useBillingPortal();
+  const willRenew = useSessionState((state) => state.entitlement.willRenew);
   const deletion = useAccountDeletion({ onSuccess: onDeleted, onUnauthorized });
   const [shouldRemoveData, setShouldRemoveData] = useState(false);
 
@@ -24,7 +26,7 @@ function DeletionForm({ onClose, onDeleted, onUnauthorized }) {
         title={t('deletion.title')}
         leading={<EmojiTile emoji="🗑️" color="errorContainer" size={44} />}
       />
-      {portal.hasSubscribed && (
+      {willRenew && (
         <Notice
           tone="warning"
           icon="card-outline"
@@ -32,7 +34,7 @@ function DeletionForm({ onClose, onDeleted, onUnauthorized }) {
           message={t('deletion.subscriptionMessage')}
         />
       )}
-      {portal.openPortal && (
+      {willRenew && portal.openPortal && (
         <Button
           role="link"
           icon="open-outline"

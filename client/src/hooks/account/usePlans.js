@@ -16,5 +16,5 @@ export function useBillingPortal() {
   const portalUrl = hasSubscribed ? data?.portalUrl : null;
   // The system browser, so that coming back to the foreground re-reads the entitlement.
   const openPortal = portalUrl ? () => Linking.openURL(portalUrl) : null;
-  return { hasSubscribed, isLoading, openPortal };
+  return { isLoading, openPortal };
 }

@@ -52,7 +52,8 @@ export function createSession(services, initialSession) {
   /** Publishes the stored session and passes it to the sync engine. Requires the mutex. */
   async function publishSession() {
     const state = deriveState(await readStoredSession(database));
-    const token = await tokenStore.getToken();
+    // A locked keychain changes nothing. The token is read again on the next foreground.
+    const token = await tokenStore.getToken().catch(() => publishedToken);
     if (!isStarted) {
       return;
     }
@@ -61,7 +62,8 @@ export function createSession(services, initialSession) {
     store.setState({ ...state, isTokenRefused });
     scheduleExpiry(state);
     const { account, isPro } = state;
-    await syncEngine.setSession(account && token ? { accountId: account.id, token, isPro } : null);
+    const canSync = account && token && apiClient.baseUrl;
+    await syncEngine.setSession(canSync ? { accountId: account.id, token, isPro } : null);
   }
 
   /** Runs `task` with exclusive access to the stored session, then publishes the result. */
@@ -130,7 +132,7 @@ export function createSession(services, initialSession) {
   /** Never rejects: without an answer from the backend, the stored entitlement holds. */
   async function refreshEntitlement() {
     if (store.getState().account !== null && networkStatus.isOnline()) {
-      await requestEntitlement(billing.getEntitlement).catch(() => {});
+      await requestEntitlement(() => billing.getEntitlement()).catch(() => {});
     }
   }
 
@@ -144,11 +146,13 @@ export function createSession(services, initialSession) {
     const { token, accountId } = await apiClient.auth.verifyCode(email, code);
     await updateSession(async () => {
       const { account, entitlement } = store.getState();
-      await tokenStore.setToken(token);
+      // In this order, an interruption cannot pair one account's data with another's token.
+      await tokenStore.clearToken();
       await writeStoredSession(database, {
         account: { id: accountId, email },
         entitlement: account?.id === accountId ? entitlement : FREE_ENTITLEMENT,
       });
+      await tokenStore.setToken(token);
     });
     await refreshEntitlement();
   }
@@ -161,7 +165,7 @@ export function createSession(services, initialSession) {
   }
 
   async function signOut({ shouldRemoveData }) {
-    const token = await tokenStore.getToken();
+    const token = publishedToken;
     await endSession({ shouldRemoveData });
     // Signing out works offline: the token is gone from the device even if it is not revoked.
     apiClient.auth.signOut(token).catch(() => {});
@@ -183,7 +187,8 @@ export function createSession(services, initialSession) {
         }
       }),
     ];
-    await updateSession(clearPartialSession);
+    // If the keychain is locked, the stored session holds and the next launch checks it.
+    await updateSession(() => clearPartialSession().catch(() => {}));
     await refreshEntitlement();
   }
 
@@ -201,11 +206,6 @@ export function createSession(services, initialSession) {
     }
   }
 
-  function purchasePlan(productId) {
-    const accountId = store.getState().account.id;
-    return requestEntitlement(() => billing.purchase(productId, { accountId }));
-  }
-
   /** True when there is no account, or the backend has refused its token. */
   function isSignInRequired() {
     const { account, isTokenRefused } = store.getState();
@@ -220,8 +220,8 @@ export function createSession(services, initialSession) {
     setForeground,
     isSignInRequired,
     refreshEntitlement,
-    purchasePlan,
-    restorePurchases: () => requestEntitlement(billing.restore),
+    purchasePlan: (productId) => requestEntitlement(() => billing.purchase(productId)),
+    restorePurchases: () => requestEntitlement(() => billing.restore()),
     signIn,
     signOut,
     deleteAccount,

@@ -1,5 +1,7 @@
 import { FREE_ENTITLEMENT } from '@tallybag/common';
 import { waitFor } from '@testing-library/react-native';
+import { getItemAsync } from 'expo-secure-store';
+import { Platform } from 'react-native';
 import { seedLists } from '../../../../dev/app/seedLists.js';
 import {
   createAccountRoutes,
@@ -10,15 +12,22 @@ import {
 import { createTestDatabase } from '../../../test/createTestDatabase.js';
 import { createTestServices } from '../../../test/createTestServices.js';
 import { listListSummaries } from '../../database/lists.js';
+import { createApiClient } from '../createApiClient.js';
+import { createSecureTokenStore } from '../tokenStores.js';
 import { createSession } from './createSession.js';
 import { readStoredSession, writeStoredSession } from './storedSession.js';
+
+jest.mock('expo-secure-store', () => ({ getItemAsync: jest.fn(), deleteItemAsync: jest.fn() }));
 
 const ACCOUNT = { id: 'account-1', email: 'sam@example.com' };
 const ENTITLEMENT_ROUTE = 'GET /billing/entitlement';
 
 let stopSession;
 
-afterEach(() => stopSession());
+afterEach(() => {
+  stopSession();
+  jest.restoreAllMocks();
+});
 
 /** Starts a session with one list. A test may change `routes` while the session runs. */
 async function startSession({
@@ -26,11 +35,12 @@ async function startSession({
   entitlement = createProEntitlement(),
   token = 'stored-token',
   routes = {},
+  overrides,
 } = {}) {
   const database = await createTestDatabase();
   await seedLists(database, [{ name: 'Groceries' }]);
   await writeStoredSession(database, { account, entitlement });
-  const services = createTestServices({ database, token, isOnline: true, routes });
+  const services = createTestServices({ database, token, isOnline: true, routes, overrides });
   const session = createSession({ ...services, database }, { account, entitlement });
   stopSession = session.stop;
   await session.start();
@@ -79,6 +89,7 @@ test('a 403 from sync refreshes the entitlement', async () => {
 test.each([
   ['is unreachable', undefined],
   ['fails', () => ({ status: 503, data: { code: 'database_unavailable' } })],
+  ['is replaced by a web page', () => ({ headers: { 'content-type': 'text/html' }, data: '<p>' })],
   ['refuses the token', () => ({ status: 401, data: { code: 'unauthorized' } })],
 ])('Pro holds when the backend %s', async (_, handler) => {
   const { getState } = await startSession({ routes: { [ENTITLEMENT_ROUTE]: handler } });
@@ -179,6 +190,55 @@ test('an account whose token is lost is signed out and keeps its lists', async (
 
   expect(getState()).toMatchObject({ account: null, isPro: false });
   expect(await listListSummaries(database)).toHaveLength(1);
+});
+
+describe('when the secure store throws at launch', () => {
+  function startSecureSession() {
+    getItemAsync.mockRejectedValue(new Error('the value is unreadable'));
+    return startSession({ overrides: { tokenStore: createSecureTokenStore() } });
+  }
+
+  test('a token that Android cannot decrypt signs the user out', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+
+    const { getState } = await startSecureSession();
+
+    expect(getState().account).toBeNull();
+  });
+
+  test('a locked iOS keychain keeps the account and Pro', async () => {
+    const { getState } = await startSecureSession();
+
+    expect(getState()).toMatchObject({ account: ACCOUNT, isPro: true });
+  });
+
+  test('sync starts on the first foreground after the keychain unlocks', async () => {
+    const { session } = await startSecureSession();
+    getItemAsync.mockResolvedValue('stored-token');
+
+    session.setForeground(true);
+
+    await waitFor(() => expect(session.syncEngine.getState().status).not.toBe('off'));
+  });
+});
+
+test('a sign-in that cannot be stored leaves no token beside the previous account', async () => {
+  const { session, database, routes, services } = await startSession();
+  routes['POST /auth/verify'] = () => ({ data: { token: 'new-token', accountId: 'account-2' } });
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  jest.spyOn(database, 'write').mockRejectedValue(new Error('the disk is full'));
+
+  await session.signIn({ email: 'kim@example.com', code: SIGN_IN_CODE }).catch(() => {});
+
+  expect(await services.tokenStore.getToken()).toBeNull();
+});
+
+test('a build without a backend address does not start sync', async () => {
+  const apiClient = createApiClient({ baseUrl: undefined });
+
+  const { session } = await startSession({ overrides: { apiClient } });
+
+  expect(session.syncEngine.getState().status).toBe('off');
 });
 
 test('a failed account deletion changes nothing on the device', async () => {
