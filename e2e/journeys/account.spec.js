@@ -1,5 +1,5 @@
 import { expect, runDevAction, tapControl, test } from '../support/fixtures.js';
-import { createEmail, openTab, signInByMail } from './accountSteps.js';
+import { createEmail, openTab, signInByMail } from '../support/accountSteps.js';
 
 test('acceptance 11: Pro bought on one device is restored on another', async ({ openDevice }) => {
   const email = createEmail();

@@ -1,6 +1,6 @@
 import { expect, runDevAction, tapControl, test } from '../support/fixtures.js';
 import { startBackendProcess } from '../support/startBackendProcess.js';
-import { createEmail } from './accountSteps.js';
+import { createEmail } from '../support/accountSteps.js';
 
 const GROCERIES = { name: 'Groceries', items: [{ name: 'Milk' }, { name: 'Bread' }] };
 

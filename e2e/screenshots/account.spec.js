@@ -6,10 +6,10 @@ import {
   requestCode,
   signInByMail,
   stubResponse,
-} from '../journeys/accountSteps.js';
+} from '../support/accountSteps.js';
 import { captureState } from '../support/captureState.js';
 import { expect, runDevAction, tapControl, test } from '../support/fixtures.js';
-import { captureWithText } from './captureWithText.js';
+import { captureWithText } from '../support/captureWithText.js';
 
 test('paywall without plans', async ({ page }) => {
   await runDevAction(page, 'loadSampleLists');

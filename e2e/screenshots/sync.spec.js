@@ -1,6 +1,6 @@
-import { createEmail, holdRequests, openTab, stubResponse } from '../journeys/accountSteps.js';
+import { createEmail, holdRequests, openTab, stubResponse } from '../support/accountSteps.js';
 import { expect, runDevAction, tapControl, test } from '../support/fixtures.js';
-import { captureWithText } from './captureWithText.js';
+import { captureWithText } from '../support/captureWithText.js';
 
 test.beforeEach(async ({ page }) => {
   await runDevAction(page, 'loadSampleLists');
@@ -44,6 +44,13 @@ test('sync with a refused token', async ({ page }) => {
   await captureWithText(page, 'Sign in to sync', 'home-sync-needs-sign-in');
   await tapControl(page, 'Sign in to sync');
   await captureWithText(page, 'Your session has ended', 'sign-in-again');
+});
+
+test('sync refused before the device has learned of the lapse', async ({ page }) => {
+  await page.route('**/billing/entitlement', (route) => route.abort());
+  await stubResponse(page, '**/sync/**', 403, { code: 'pro_required' });
+  await tapControl(page, 'Sync now');
+  await captureWithText(page, 'Paused because Pro has ended', 'settings-sync-paused');
 });
 
 test('sync with a rejected change', async ({ page }) => {

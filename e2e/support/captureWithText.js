@@ -1,5 +1,5 @@
-import { captureState } from '../support/captureState.js';
-import { expect } from '../support/fixtures.js';
+import { captureState } from './captureState.js';
+import { expect } from './fixtures.js';
 
 /** Captures the state once `text` is visible on the top screen, which is last in the document. */
 export async function captureWithText(page, text, name) {

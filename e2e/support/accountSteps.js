@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { expect, tapControl } from '../support/fixtures.js';
+import { expect, tapControl } from './fixtures.js';
 
 /** Tests share one backend, so each needs its own account. */
 export function createEmail() {
