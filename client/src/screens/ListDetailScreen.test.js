@@ -85,6 +85,18 @@ describe('quick add', () => {
     expect(await findControl('Milk, 2 × $1.20', 'checkbox')).toBeOnTheScreen();
   });
 
+  test('a toast moves clear of the suggestions while the next item is typed', async () => {
+    await renderList({ items: [MILK] });
+    await submitQuickAdd('milk');
+    await findControl('Undo');
+
+    await typeText('Add an item', 'dog');
+
+    await findControl('Add Dog food');
+    const toast = screen.root.find((node) => node.type === 'View' && node.props.role === 'alert');
+    expect(toast).toHaveStyle({ top: 8 });
+  });
+
   test('a name past the limit is refused and stays in the field', async () => {
     await renderList({});
 

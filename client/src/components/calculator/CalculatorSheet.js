@@ -66,11 +66,13 @@ function Calculator({ list, items, initialItemId }) {
         hasItems={items.length > 0}
       />
       <Keypad onPressKey={calculator.pressKey} onSubmit={calculator.applyPrice} />
-      <Button
-        label={t('apply')}
-        isDisabled={!calculator.canApply}
-        onPress={calculator.applyPrice}
-      />
+      {items.length > 0 && (
+        <Button
+          label={t('apply')}
+          isDisabled={!calculator.canApply}
+          onPress={calculator.applyPrice}
+        />
+      )}
     </View>
   );
 }

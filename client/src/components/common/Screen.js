@@ -23,8 +23,17 @@ export function Screen(props) {
 /**
  * A column of a fixed `header`, a body and a fixed `footer` that stays above the keyboard, the tab
  * bar and the home indicator. Pass `isScrollable={false}` when the body is its own list.
+ * `toastEdge` is the edge of the body, 'top' or 'bottom', at which toasts appear.
  */
-export function Pane({ header, footer, isScrollable = true, hasToast = true, style, children }) {
+export function Pane({
+  header,
+  footer,
+  isScrollable = true,
+  hasToast = true,
+  toastEdge = 'bottom',
+  style,
+  children,
+}) {
   const isFocused = useIsFocused();
   const hasOpenSheet = useSheetStore(({ sheetIds }) => sheetIds.length > 0);
   const insets = useSafeAreaInsets();
@@ -52,7 +61,7 @@ export function Pane({ header, footer, isScrollable = true, hasToast = true, sty
         ) : (
           children
         )}
-        {hasToast && isFocused && !hasOpenSheet && <Toast style={styles.toast} />}
+        {hasToast && isFocused && !hasOpenSheet && <Toast style={{ [toastEdge]: SPACING.sm }} />}
       </View>
       {footer && <View style={styles.footer}>{footer}</View>}
       <Animated.View style={bottomStyle} />
@@ -70,7 +79,6 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.xs,
     paddingBottom: SPACING.xl,
   },
-  toast: { bottom: SPACING.sm },
   footer: {
     gap: SPACING.xs,
     paddingHorizontal: SPACING.lg,

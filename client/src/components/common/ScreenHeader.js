@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../constants/theme.js';
+import { MAX_FONT_SCALES, SPACING } from '../../constants/theme.js';
 import { IconButton } from './IconButton.js';
 import { Text } from './Text.js';
 
@@ -27,6 +27,7 @@ export function ScreenHeader({ title, dismissal = 'back', onDismiss, children })
           <Text
             role="heading"
             variant={title.length > LONG_TITLE_LENGTH ? 'title' : 'headline'}
+            maxFontSizeMultiplier={MAX_FONT_SCALES.headline}
             numberOfLines={3}
           >
             {title}

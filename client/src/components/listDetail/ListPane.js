@@ -73,6 +73,8 @@ function LoadedListPane({ list, items, dismissal, style }) {
       header={header}
       footer={<QuickAddField list={list} quickAdd={quickAdd} />}
       isScrollable={false}
+      // At the bottom, a toast's Undo would cover the add button of the last suggestion.
+      toastEdge={isTyping ? 'top' : 'bottom'}
       style={style}
     >
       {/* The rows stay mounted under the suggestions, which keeps their scroll position. */}
