@@ -56,6 +56,20 @@ test('the keyboard focus enters a sheet and returns to its opener', async ({ ope
   await expect(getRow(page, 'Milk')).toBeFocused();
 });
 
+test('a sheet stays at the bottom when the browser scrolls it to a focused control', async ({
+  page,
+}) => {
+  await tapControl(page, 'Start a list');
+  const heading = page.getByRole('heading', { name: 'Start a list' });
+  await heading.tap({ trial: true });
+  const restingBox = await heading.boundingBox();
+
+  await heading.evaluate((element) => element.scrollIntoView());
+
+  await heading.tap({ trial: true });
+  expect(await heading.boundingBox()).toEqual(restingBox);
+});
+
 test('a long press deletes a list, and the deletion survives a reload', async ({ page }) => {
   await runDevAction(page, 'loadSampleLists');
 

@@ -23,9 +23,10 @@ test('shopping list', async ({ page }) => {
   await captureState(page, 'list');
   await swipeLeft(getRow(page, 'Milk'));
   await captureState(page, 'list-swiped');
-  await tapControl(page, 'Edit');
-  await page.getByRole('dialog').waitFor();
-  await page.keyboard.press('Escape');
+});
+
+test('Done expanded', async ({ page }) => {
+  await openSampleList(page);
   await tapControl(page, 'Done');
   await page.mouse.move(200, 500);
   await page.mouse.wheel(0, 500);

@@ -22,6 +22,14 @@ export function useScreenReaderFocus() {
   return viewRef;
 }
 
+// A browser scrolls even a clipped container to reveal a control that is focused while the sheet
+// slides in, which would leave the sheet too high.
+function resetClippedScroll({ target }) {
+  if (window.getComputedStyle(target).overflowY === 'hidden') {
+    target.scrollTop = 0;
+  }
+}
+
 /**
  * Returns the ref of a dialog. On a computer it takes the keyboard focus while `isActive`, and
  * returns it to the control that opened it once it is neither active nor open.
@@ -45,6 +53,15 @@ export function useDialogKeyboardFocus({ isOpen, isActive }) {
       openerRef.current.focus({ preventScroll: true });
     }
   }, [isActive, isOpen]);
+
+  useEffect(() => {
+    if (Platform.OS !== 'web') {
+      return undefined;
+    }
+    const dialog = dialogRef.current;
+    dialog.addEventListener('scroll', resetClippedScroll, { capture: true });
+    return () => dialog.removeEventListener('scroll', resetClippedScroll, { capture: true });
+  }, []);
 
   return dialogRef;
 }
