@@ -161,6 +161,11 @@ function advanceBeam(beam, frame, languageModel) {
   ]);
 }
 
+function convertToCandidate(hypothesis, languageModel) {
+  const priorScore = calculatePriorScore(completeWord(hypothesis, languageModel));
+  return { text: hypothesis.text, casedText: hypothesis.casedText, priorScore };
+}
+
 /**
  * Decodes CTC `frames` by prefix beam search under `languageModel`. Returns the candidates as
  * { text, casedText, priorScore }, where `priorScore` is to be added to a log-likelihood.
@@ -170,9 +175,15 @@ export function decodeFrames(frames, languageModel) {
   for (const frame of frames) {
     beam = advanceBeam(beam, frame, languageModel);
   }
-  return beam.map(({ hypothesis }) => ({
-    text: hypothesis.text,
-    casedText: hypothesis.casedText,
-    priorScore: calculatePriorScore(completeWord(hypothesis, languageModel)),
-  }));
+  return beam.map(({ hypothesis }) => convertToCandidate(hypothesis, languageModel));
+}
+
+/** Returns `text`, which is in ALPHABET, as a candidate like those of `decodeFrames`. */
+export function createCandidate(text, languageModel) {
+  let hypothesis = EMPTY_HYPOTHESIS;
+  for (const symbol of text) {
+    const emission = { symbolIndex: ALPHABET.indexOf(symbol), isUpperCase: false };
+    hypothesis = appendSymbol(hypothesis, emission, languageModel);
+  }
+  return convertToCandidate(hypothesis, languageModel);
 }

@@ -11,6 +11,8 @@ const SAMPLE_SEGMENT_COUNT = 3;
 const MIN_SAMPLE_WORD_LENGTH = 3;
 // Rotated text scores about 0.2, and upright handwriting 0.5 or more.
 const UPRIGHT_SCORE = 0.45;
+// Segments that are this much wider than high are certainly rows.
+const MIN_HORIZONTAL_ASPECT_RATIO = 2;
 // Bounds the time spent on a long list, which gets fewer views of each segment.
 const VIEW_LIMITS = [
   { maxSegmentCount: 12, maxViewCount: 3 },
@@ -19,7 +21,8 @@ const VIEW_LIMITS = [
 ];
 
 async function detectSegments(image, signal) {
-  return groupSegments(await detectText(image, signal));
+  const segments = groupSegments(await detectText(image, signal));
+  return segments.map((segment) => ({ ...segment, framesByView: [] }));
 }
 
 /** Returns how well the widest segments read as known words, from 0 to 1. */
@@ -28,8 +31,8 @@ async function scoreOrientation({ image, segments }, { languageModel, signal }) 
     .toSorted((first, second) => second.box.width - first.box.width)
     .slice(0, SAMPLE_SEGMENT_COUNT);
   let scoreSum = 0;
-  for (const { box } of samples) {
-    const { text, legibility } = await readSegment(image, box, {
+  for (const segment of samples) {
+    const { text, legibility } = await readSegment(image, segment, {
       languageModel,
       maxViewCount: 1,
       signal,
@@ -44,9 +47,23 @@ async function scoreOrientation({ image, segments }, { languageModel, signal }) 
   return scoreSum / Math.max(samples.length, 1);
 }
 
-function isSideways(segments) {
+function calculateAspectRatio(segments) {
   const widthSum = calculateSum(segments.map(({ box }) => box.width));
-  return widthSum < calculateSum(segments.map(({ box }) => box.height));
+  return widthSum / calculateSum(segments.map(({ box }) => box.height));
+}
+
+function isSideways(segments) {
+  return calculateAspectRatio(segments) < 1;
+}
+
+/** Returns the rotations to try, in degrees and most likely first. Each costs a detection. */
+function listRotations(segments) {
+  if (isSideways(segments)) {
+    return [90, 270, 0, 180];
+  }
+  return calculateAspectRatio(segments) >= MIN_HORIZONTAL_ASPECT_RATIO
+    ? [0, 180]
+    : [0, 180, 90, 270];
 }
 
 /** Returns `{ image, segments }` for the quarter turn of `image` that reads best. */
@@ -56,7 +73,7 @@ async function findUprightPage(image, options) {
     return originalPage;
   }
   let best = { page: originalPage, score: 0 };
-  for (const degrees of isSideways(originalPage.segments) ? [90, 270, 0, 180] : [0, 180, 90, 270]) {
+  for (const degrees of listRotations(originalPage.segments)) {
     let page = originalPage;
     if (degrees !== 0) {
       const rotatedImage = await rotateImage(image, degrees);
@@ -82,13 +99,17 @@ export async function readPage(image, { listType, signal }) {
   );
 
   const segments = [];
-  for (const { box, ...extent } of page.segments) {
+  for (const { box, framesByView, ...extent } of page.segments) {
     const canBeTitle = segments.length === 0 && listType !== 'tasks';
-    const reading = await readSegment(page.image, box, {
-      languageModel: canBeTitle ? createLanguageModel('titleOrItem') : languageModel,
-      maxViewCount,
-      signal,
-    });
+    const reading = await readSegment(
+      page.image,
+      { box, framesByView },
+      {
+        languageModel: canBeTitle ? createLanguageModel('titleOrItem') : languageModel,
+        maxViewCount,
+        signal,
+      },
+    );
     segments.push({ ...extent, ...reading });
   }
   return segments;

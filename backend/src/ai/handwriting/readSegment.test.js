@@ -1,0 +1,27 @@
+import { ALPHABET } from './alphabet.js';
+import { createLanguageModel } from './languageModel.js';
+import { readSegment } from './readSegment.js';
+
+function createFrame(probabilitiesBySymbol) {
+  const probabilities = ALPHABET.map((symbol) => probabilitiesBySymbol[symbol] ?? 0);
+  return { probabilities, upperCaseProbabilities: ALPHABET.map(() => 0) };
+}
+
+/** Reads a segment whose only view is already recognized, with each symbol at `probability`. */
+async function readText(text, probability) {
+  const frames = [...text].flatMap((symbol) => [
+    createFrame({ [symbol]: probability }),
+    createFrame({ [ALPHABET[0]]: 1 }),
+  ]);
+  const options = { languageModel: createLanguageModel('item'), maxViewCount: 1 };
+  const reading = await readSegment(null, { framesByView: [frames] }, options);
+  return reading.text;
+}
+
+test('an unclear row becomes the catalog name that differs by one letter', async () => {
+  expect(await readText('cokn on the cob', 0.5)).toBe('corn on the cob');
+});
+
+test('clear English words stay, although a catalog name differs by one letter', async () => {
+  expect(await readText('paper bowels', 0.9)).toBe('paper bowels');
+});
