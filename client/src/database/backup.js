@@ -1,14 +1,27 @@
 import {
   deriveRecordId,
   FIELD_GROUPS,
+  flatMapBatches,
+  MAX_CLOCK_AHEAD_MS,
   parseBackup,
   RECORD_TYPES,
   serializeBackup,
 } from '@tallybag/common';
 
-import { findChangedGroups, pickFields, updateRecords } from './records.js';
-import { RECORD_TABLES, saveRecords, selectRecords, selectRecordsByIds } from './recordTables.js';
-import { findUndeletedId, mapReferences, selectTombstoneIds } from './restoredIds.js';
+import { findChangedGroups, pickFields } from './records.js';
+import {
+  JSON_ARRAY_SQL,
+  RECORD_TABLES,
+  saveRecords,
+  selectRecords,
+  selectRecordsByIds,
+} from './recordTables.js';
+import {
+  findUndeletedId,
+  mapReferences,
+  selectTombstoneIds,
+  updateReferences,
+} from './restoredIds.js';
 import { markRestored } from './restoredRecords.js';
 import { readSetting, writeSetting } from './settings.js';
 import { purgeDeletedRecords } from './undo.js';
@@ -18,10 +31,23 @@ const LIVE_CONDITION = 'deletedAt IS NULL';
 const LISTED_ITEM_CONDITION =
   'deletedAt IS NULL AND listId IN (SELECT id FROM lists WHERE deletedAt IS NULL)';
 
+/** Insertion order is kept, because it orders the records that have the same creation time. */
+async function selectInBatches(reader, type, condition) {
+  const rows = await reader.getAll(
+    `SELECT id FROM ${RECORD_TABLES[type]} WHERE ${condition} ORDER BY rowid`,
+  );
+  const ids = rows.map(({ id }) => id);
+  return flatMapBatches(ids, (batchIds) =>
+    selectRecords(reader, type, `id IN ${JSON_ARRAY_SQL} ORDER BY rowid`, [
+      JSON.stringify(batchIds),
+    ]),
+  );
+}
+
 /** Returns the text of a backup of every list, item, purchase and custom category. */
 export async function exportBackup(database) {
   const content = await database.read(async (reader) => {
-    const lists = await selectRecords(reader, 'list', LIVE_CONDITION);
+    const lists = await selectInBatches(reader, 'list', LIVE_CONDITION);
     return {
       exportedAt: database.getNow(),
       accountId: await readSetting(reader, 'dataAccountId'),
@@ -30,9 +56,9 @@ export async function exportBackup(database) {
         sortOrder: list.homePosition ?? list.sortOrder,
         isJoined: list.role !== 'owner',
       })),
-      items: await selectRecords(reader, 'item', LISTED_ITEM_CONDITION),
-      purchases: await selectRecords(reader, 'purchase', LIVE_CONDITION),
-      categories: await selectRecords(reader, 'category', LIVE_CONDITION),
+      items: await selectInBatches(reader, 'item', LISTED_ITEM_CONDITION),
+      purchases: await selectInBatches(reader, 'purchase', LIVE_CONDITION),
+      categories: await selectInBatches(reader, 'category', LIVE_CONDITION),
     };
   });
   return serializeBackup(content);
@@ -69,13 +95,26 @@ async function createIdMap(reader, backup, accountId) {
   );
   const localIds = new Set(localRows.map(({ id }) => id));
 
+  const isKnownId = (id) => localIds.has(id) || tombstoneIds.has(id);
+  // A backup made without an account keeps its ids, so that it merges with its source device.
+  const isOwnBackup = backup.accountId === null || backup.accountId === accountId;
   const idMap = new Map();
-  const isOwnId = (id) =>
-    backup.accountId === accountId || localIds.has(id) || tombstoneIds.has(id);
   const setId = (id, firstChoice) => idMap.set(id, findUndeletedId(firstChoice, tombstoneIds));
 
-  for (const { id, isJoined } of [...backup.lists, ...backup.purchases, ...backup.categories]) {
-    setId(id, isOwnId(id) && !isJoined ? id : deriveRecordId(id, accountId));
+  for (const { id, isJoined } of backup.lists) {
+    const copyId = deriveRecordId(id, accountId);
+    // Sync moves a list to `copyId` when another account owns `id`.
+    const isOwnId = isKnownId(id) || (isOwnBackup && !isKnownId(copyId));
+    setId(id, isOwnId && !isJoined ? id : copyId);
+  }
+  const choosePrivateId = (id) =>
+    isOwnBackup || isKnownId(id) ? id : deriveRecordId(id, accountId);
+  const privateIdPairs = await flatMapBatches(
+    [...backup.purchases, ...backup.categories],
+    (records) => records.map(({ id }) => [id, choosePrivateId(id)]),
+  );
+  for (const [id, firstChoice] of privateIdPairs) {
+    setId(id, firstChoice);
   }
   // An item cannot change its sync scope, so the items of a copied list are copies too.
   for (const { id, listId } of backup.items) {
@@ -85,9 +124,15 @@ async function createIdMap(reader, backup, accountId) {
   return idMap;
 }
 
-/** Returns `local` with the field groups that are newer in `restored`, or null if none is. */
-function mergeNewerGroups(type, local, restored) {
-  const isNewer = ([field]) => restored.timestamps[field] > (local.timestamps[field] ?? 0);
+/**
+ * Returns `local` with the field groups that are newer in `restored`, or null if none is. A
+ * timestamp after `latestValidTime` comes from a wrong clock, and does not replace a local value.
+ */
+function mergeNewerGroups(type, { local, restored, latestValidTime }) {
+  function isNewer([field]) {
+    const timestamp = restored.timestamps[field];
+    return timestamp > (local.timestamps[field] ?? 0) && timestamp <= latestValidTime;
+  }
   const fields = FIELD_GROUPS[type].filter(isNewer).flat();
   if (findChangedGroups(type, local, pickFields(restored, fields)).length === 0) {
     return null;
@@ -100,8 +145,8 @@ function mergeNewerGroups(type, local, restored) {
   };
 }
 
-/** Merges the backup's records of one type, and returns the number added or updated. */
-async function restoreRecords(transaction, type, backupRecords, idMap) {
+/** Merges `backupRecords` of one type, and returns the ids of those added or updated. */
+async function restoreBatch(transaction, type, backupRecords, { idMap, latestValidTime }) {
   const restoredRecords = backupRecords.map((record) => ({
     ...record,
     ...mapReferences(type, record, idMap),
@@ -114,24 +159,26 @@ async function restoreRecords(transaction, type, backupRecords, idMap) {
   const changedRecords = restoredRecords
     .map((restored) => {
       const local = localById.get(restored.id);
-      return local ? mergeNewerGroups(type, local, restored) : { ...restored, pendingVersion: 1 };
+      return local
+        ? mergeNewerGroups(type, { local, restored, latestValidTime })
+        : { ...restored, pendingVersion: 1 };
     })
     .filter((record) => record !== null)
     .map((record) => ({ ...record, updatedAt: Math.max(...Object.values(record.timestamps)) }));
   await saveRecords(transaction, type, changedRecords);
   const insertedIds = ids.filter((id) => !localById.has(id));
   await markRestored(transaction, insertedIds);
-  return changedRecords.length;
+  return changedRecords.map(({ id }) => id);
 }
 
-/** History outlives its list and item, so it follows them when they return under new ids. */
-async function relinkPurchases(transaction, idMap) {
-  const records = await selectRecords(transaction, 'purchase', LIVE_CONDITION);
-  const updates = records.map((record) => ({
-    record,
-    changes: mapReferences('purchase', record, idMap),
-  }));
-  await updateRecords(transaction, 'purchase', updates);
+/** Returns the number of records added or updated. */
+async function restoreRecords(transaction, type, backupRecords, idMap) {
+  const serverOffset = (await readSetting(transaction, 'serverOffset')) ?? 0;
+  const latestValidTime = transaction.now + serverOffset + MAX_CLOCK_AHEAD_MS;
+  const changedIds = await flatMapBatches(backupRecords, (records) =>
+    restoreBatch(transaction, type, records, { idMap, latestValidTime }),
+  );
+  return changedIds.length;
 }
 
 /**
@@ -139,14 +186,15 @@ async function relinkPurchases(transaction, idMap) {
  * wins. Rejects with a `BackupError`, and changes nothing, if `text` is not a valid backup.
  */
 export async function restoreBackup(database, text) {
-  const content = parseBackup(text);
+  const content = await parseBackup(text);
   return database.write(async (transaction) => {
     await purgeDeletedRecords(transaction);
     const backup = await omitJoinedLists(transaction, content);
     const accountId = await adoptAccount(transaction, backup);
     const idMap = await createIdMap(transaction, backup, accountId);
 
-    await relinkPurchases(transaction, idMap);
+    // History outlives its list and item, so it follows them when they return under new ids.
+    await updateReferences(transaction, 'purchase', idMap);
     return {
       listCount: await restoreRecords(transaction, 'list', backup.lists, idMap),
       itemCount: await restoreRecords(transaction, 'item', backup.items, idMap),

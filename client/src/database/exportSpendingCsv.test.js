@@ -18,7 +18,9 @@ test('a purchase is exported with its list and category', async () => {
   const { database, item } = await createDatabaseWithItem({ quantity: 2, unitPriceMinor: 120 });
   await checkItem(database, item.id);
 
-  expect(await exportRows(database)).toEqual(['2027-01-11,Groceries,Milk,DAIRY,2,,1.20,2.40,USD']);
+  expect(await exportRows(database)).toEqual([
+    '2027-01-11,"Groceries","Milk","DAIRY",2,,1.20,2.40,USD',
+  ]);
 });
 
 test('a custom category is exported by its label', async () => {
@@ -27,7 +29,7 @@ test('a custom category is exported by its label', async () => {
   await updateItem(database, item.id, { categoryId: category.id });
   await checkItem(database, item.id);
 
-  expect(await exportRows(database)).toEqual(['2027-01-11,Groceries,Milk,Market,1,,,,USD']);
+  expect(await exportRows(database)).toEqual(['2027-01-11,"Groceries","Milk","Market",1,,,,USD']);
 });
 
 test('a reversed purchase is left out', async () => {
@@ -45,5 +47,5 @@ test('an item checked twice on one day is exported once, as last checked', async
   await updateItem(database, item.id, { quantity: 3 });
   await checkItem(database, item.id, { now: clock.now + HOUR_MS });
 
-  expect(await exportRows(database)).toEqual(['2027-01-11,Groceries,Milk,DAIRY,3,,,,USD']);
+  expect(await exportRows(database)).toEqual(['2027-01-11,"Groceries","Milk","DAIRY",3,,,,USD']);
 });

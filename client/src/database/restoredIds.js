@@ -1,6 +1,16 @@
-import { deriveRecordId } from '@tallybag/common';
+import { deriveRecordId, flatMapBatches } from '@tallybag/common';
+
+import { updateRecords } from './records.js';
+import { JSON_ARRAY_SQL, RECORD_TABLES, selectRecordsByIds } from './recordTables.js';
 
 const DELETED_ID_SALT = 'deleted';
+
+// Whether a row may refer to an id in the table `changed_ids`.
+const REFERENCE_CONDITIONS = {
+  list: 'categoryOrder IS NOT NULL',
+  item: 'categoryId IN changed_ids',
+  purchase: 'listId IN changed_ids OR itemId IN changed_ids OR categoryId IN changed_ids',
+};
 
 export async function selectTombstoneIds(reader) {
   const rows = await reader.getAll('SELECT id FROM tombstones');
@@ -33,4 +43,23 @@ export function mapReferences(type, record, idMap) {
     default:
       return {};
   }
+}
+
+/** Applies `idMap` to the references of the stored records of `type`. */
+export async function updateReferences(transaction, type, idMap) {
+  const changedIds = [...idMap.keys()].filter((id) => idMap.get(id) !== id);
+  const rows = await transaction.getAll(
+    `WITH changed_ids AS ${JSON_ARRAY_SQL}
+     SELECT id FROM ${RECORD_TABLES[type]} WHERE ${REFERENCE_CONDITIONS[type]}`,
+    [JSON.stringify(changedIds)],
+  );
+  const ids = rows.map(({ id }) => id);
+  await flatMapBatches(ids, async (batchIds) => {
+    const records = await selectRecordsByIds(transaction, type, batchIds);
+    const updates = records.map((record) => ({
+      record,
+      changes: mapReferences(type, record, idMap),
+    }));
+    return updateRecords(transaction, type, updates);
+  });
 }

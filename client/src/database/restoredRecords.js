@@ -1,8 +1,23 @@
 import { deriveRecordId, RECORD_TYPES } from '@tallybag/common';
 
-import { insertRecords, updateRecords } from './records.js';
-import { JSON_ARRAY_SQL, selectRecords, selectRecordsByIds } from './recordTables.js';
-import { findUndeletedId, mapReferences, selectTombstoneIds } from './restoredIds.js';
+import {
+  JSON_ARRAY_SQL,
+  RECORD_TABLES,
+  saveRecords,
+  selectRecords,
+  selectRecordsByIds,
+} from './recordTables.js';
+import {
+  findUndeletedId,
+  mapReferences,
+  selectTombstoneIds,
+  updateReferences,
+} from './restoredIds.js';
+import { readSetting } from './settings.js';
+
+const PENDING_IDS_SQL = Object.values(RECORD_TABLES)
+  .map((table) => `SELECT id FROM ${table} WHERE pendingVersion > 0`)
+  .join(' UNION ALL ');
 
 /** Remembers the ids that a restore inserted, until a complete pull shows which are deleted. */
 export async function markRestored(transaction, ids) {
@@ -12,78 +27,112 @@ export async function markRestored(transaction, ids) {
   );
 }
 
-/** Returns the records to copy, by type, and the id of each copy. */
-async function planCopies(transaction, restoredIds, deletedIds) {
-  const tombstoneIds = new Set([...(await selectTombstoneIds(transaction)), ...deletedIds]);
-  const idMap = new Map(restoredIds.map((id) => [id, findUndeletedId(id, tombstoneIds)]));
-
-  const recordsByType = {};
+/** Returns the live records that `ids` name, and every item of the lists among them, by type. */
+async function selectOriginals(reader, ids) {
+  const idsJson = JSON.stringify(ids);
+  const originals = {};
   for (const type of RECORD_TYPES) {
-    const records = await selectRecordsByIds(transaction, type, restoredIds);
-    recordsByType[type] = records.filter((record) => record.deletedAt === null);
+    const columns = type === 'item' ? ['id', 'listId'] : ['id'];
+    const idCondition = columns.map((column) => `${column} IN ${JSON_ARRAY_SQL}`).join(' OR ');
+    originals[type] = await selectRecords(
+      reader,
+      type,
+      `(${idCondition}) AND deletedAt IS NULL ORDER BY rowid`,
+      columns.map(() => idsJson),
+    );
   }
+  return originals;
+}
 
-  const listItems = await selectRecords(
+/** A copy keeps its timestamps, so that it loses to edits of the same copy on another device. */
+async function saveCopies(transaction, type, originals, idMap) {
+  const copies = originals.map((record) => ({
+    ...record,
+    ...mapReferences(type, record, idMap),
+    id: idMap.get(record.id),
+    pendingVersion: 1,
+  }));
+  const ids = copies.map(({ id }) => id);
+  const existingRecords = await selectRecordsByIds(transaction, type, ids);
+  const existingIds = new Set(existingRecords.map(({ id }) => id));
+  const newCopies = copies.filter(({ id }) => !existingIds.has(id));
+  await saveRecords(transaction, type, newCopies);
+  await markRestored(
     transaction,
-    'item',
-    `listId IN ${JSON_ARRAY_SQL} AND deletedAt IS NULL`,
-    [JSON.stringify(recordsByType.list.map(({ id }) => id))],
+    newCopies.map(({ id }) => id),
   );
-  for (const item of listItems) {
-    idMap.set(item.id, deriveRecordId(item.id, idMap.get(item.listId)));
-  }
-  const otherItems = recordsByType.item.filter((item) => !idMap.has(item.listId));
-  recordsByType.item = [...listItems, ...otherItems];
-  return { recordsByType, idMap };
 }
 
-/** Returns the ids of the copies. */
-async function copyRecords(transaction, { recordsByType, idMap }) {
-  const copyIds = [];
+/** Copies each record in `ids` to the id `getCopyId(id)`, and makes other records refer to it. */
+async function copyRecords(transaction, ids, getCopyId) {
+  const originals = await selectOriginals(transaction, ids);
+  const idMap = new Map(ids.map((id) => [id, getCopyId(id)]));
+  for (const { id, listId } of originals.item) {
+    if (idMap.has(listId)) {
+      idMap.set(id, deriveRecordId(id, idMap.get(listId)));
+    }
+  }
   for (const type of RECORD_TYPES) {
-    // Another device may have restored the same backup, and its copies may have arrived already.
-    const copies = recordsByType[type].map((record) => ({ ...record, id: idMap.get(record.id) }));
-    const ids = copies.map(({ id }) => id);
-    const existingRecords = await selectRecordsByIds(transaction, type, ids);
-    const existingIds = new Set(existingRecords.map(({ id }) => id));
-    const newCopies = copies
-      .filter(({ id }) => !existingIds.has(id))
-      .map((copy) => ({ ...copy, ...mapReferences(type, copy, idMap) }));
-    await insertRecords(transaction, type, newCopies);
-    copyIds.push(newCopies.map(({ id }) => id));
+    await saveCopies(transaction, type, originals[type], idMap);
   }
-  return copyIds.flat();
-}
-
-async function updateReferences(transaction, idMap) {
   for (const type of ['list', 'item', 'purchase']) {
-    const records = await selectRecords(transaction, type, 'deletedAt IS NULL');
-    const updates = records.map((record) => ({
-      record,
-      changes: mapReferences(type, record, idMap),
-    }));
-    await updateRecords(transaction, type, updates);
+    await updateReferences(transaction, type, idMap);
   }
 }
 
-/**
- * A device that restores a backup before it pulls cannot know which ids the server has tombstones
- * for. Sync calls this before it applies the `deletions` of a pull page, so that such records
- * survive as copies, under the ids that a restore after the pull would have given them.
- */
-export async function preserveRestoredRecords(transaction, deletions, { isLastPage }) {
-  const deletedIds = deletions.map(({ id }) => id);
+/** A device that restores before it pulls cannot know which ids the server has tombstones for. */
+async function copyDeletedRecords(transaction, deletedIds) {
   const restoredRows = await transaction.getAll(
     `SELECT id FROM restored_records WHERE id IN ${JSON_ARRAY_SQL}`,
     [JSON.stringify(deletedIds)],
   );
-  if (restoredRows.length > 0) {
-    const restoredIds = restoredRows.map(({ id }) => id);
-    const plan = await planCopies(transaction, restoredIds, deletedIds);
-    await markRestored(transaction, await copyRecords(transaction, plan));
-    await updateReferences(transaction, plan.idMap);
+  if (restoredRows.length === 0) {
+    return;
   }
+  const tombstoneIds = new Set([...(await selectTombstoneIds(transaction)), ...deletedIds]);
+  const restoredIds = restoredRows.map(({ id }) => id);
+  await copyRecords(transaction, restoredIds, (id) => findUndeletedId(id, tombstoneIds));
+}
+
+/**
+ * Two people can restore a backup that was made without an account. The first to sync owns its list
+ * ids, and the server forbids them to the second, whose lists therefore move to derived ids.
+ */
+async function moveForbiddenLists(transaction) {
+  const rows = await transaction.getAll(
+    `SELECT id FROM rejected_records
+     WHERE type = 'list' AND code = 'forbidden'
+       AND id NOT IN (SELECT id FROM lists WHERE role = 'guest' OR deletedAt IS NOT NULL)`,
+  );
+  if (rows.length === 0) {
+    return;
+  }
+  const listIds = rows.map(({ id }) => id);
+  const accountId = await readSetting(transaction, 'dataAccountId');
+  const tombstoneIds = await selectTombstoneIds(transaction);
+  await copyRecords(transaction, listIds, (id) =>
+    findUndeletedId(deriveRecordId(id, accountId), tombstoneIds),
+  );
+
+  const idColumns = { lists: 'id', items: 'listId', tombstones: 'scopeId', rejected_records: 'id' };
+  for (const [table, column] of Object.entries(idColumns)) {
+    const sql = `DELETE FROM ${table} WHERE ${column} IN ${JSON_ARRAY_SQL}`;
+    await transaction.modifyTable(table, sql, [JSON.stringify(listIds)]);
+  }
+}
+
+/**
+ * Gives new ids to the restored records whose ids the server cannot accept. Sync calls this before
+ * it applies the `deletions` of a pull page.
+ */
+export async function preserveRestoredRecords(transaction, deletions, { isLastPage }) {
+  await moveForbiddenLists(transaction);
+  await copyDeletedRecords(
+    transaction,
+    deletions.map(({ id }) => id),
+  );
   if (isLastPage) {
-    await transaction.run('DELETE FROM restored_records');
+    // A free guest pushes and pulls only joined lists, so its own records stay marked until Pro.
+    await transaction.run(`DELETE FROM restored_records WHERE id NOT IN (${PENDING_IDS_SQL})`);
   }
 }

@@ -4,6 +4,7 @@ import { FIELD_GROUPS } from '../records/fieldGroups.js';
 import { recordIdSchema, storableTextSchema, timestampSchema } from '../records/fieldSchemas.js';
 import { RECORD_VALUE_SCHEMAS } from '../records/valueSchemas.js';
 import { BackupError } from './BackupError.js';
+import { flatMapBatches } from './batches.js';
 
 export const MAX_BACKUP_BYTES = 200 * 1024 * 1024;
 
@@ -11,48 +12,58 @@ const BACKUP_FORMAT = 'tallybag-backup';
 const BACKUP_VERSION = 1;
 const BYTE_ORDER_MARK_PATTERN = /^\uFEFF/;
 
-function hasUniqueIds(records) {
-  return new Set(records.map(({ id }) => id)).size === records.length;
-}
+const COLLECTION_TYPES = {
+  lists: 'list',
+  items: 'item',
+  purchases: 'purchase',
+  categories: 'category',
+};
 
-function hasListOfEveryItem({ lists, items }) {
-  const listIds = new Set(lists.map(({ id }) => id));
-  return items.every(({ listId }) => listIds.has(listId));
-}
+const EXTRA_SHAPES = { list: { isJoined: z.boolean() }, item: { listId: recordIdSchema } };
 
-function createRecordsSchema(type, extraShape = {}) {
-  const timestampsShape = Object.fromEntries(
-    FIELD_GROUPS[type].flat().map((field) => [field, timestampSchema.default(0)]),
-  );
-  const recordSchema = RECORD_VALUE_SCHEMAS[type].extend({
+const headerSchema = z.object({
+  exportedAt: timestampSchema,
+  // Record ids belong to the account that synchronized them, or to a joined list's owner.
+  accountId: storableTextSchema.min(1).nullable(),
+});
+
+/** In the file, `timestamps` has only the fields whose timestamp differs from `updatedAt`. */
+function createRecordSchema(type) {
+  return RECORD_VALUE_SCHEMAS[type].extend({
     id: recordIdSchema,
-    timestamps: z.object(timestampsShape),
-    ...extraShape,
+    updatedAt: timestampSchema,
+    timestamps: z.record(z.string(), timestampSchema),
+    ...EXTRA_SHAPES[type],
   });
-  return z.array(recordSchema).refine(hasUniqueIds, { message: `${type} ids must be unique` });
 }
 
-function createContentSchema() {
-  return z
-    .object({
-      exportedAt: timestampSchema,
-      // Record ids belong to the account that synchronized them, or to a joined list's owner.
-      accountId: storableTextSchema.min(1).nullable(),
-      lists: createRecordsSchema('list', { isJoined: z.boolean() }),
-      items: createRecordsSchema('item', { listId: recordIdSchema }),
-      purchases: createRecordsSchema('purchase'),
-      categories: createRecordsSchema('category'),
-    })
-    .refine(hasListOfEveryItem, { message: 'the listId of every item must be in lists' });
+function compactTimestamps(fields, record) {
+  const entries = fields
+    .map((field) => [field, record.timestamps[field] ?? 0])
+    .filter(([, timestamp]) => timestamp !== record.updatedAt);
+  return { ...record, timestamps: Object.fromEntries(entries) };
+}
+
+function expandTimestamps(fields, record) {
+  const entries = fields.map((field) => [field, record.timestamps[field] ?? record.updatedAt]);
+  return { ...record, timestamps: Object.fromEntries(entries) };
 }
 
 /** Returns the text of a backup file. Properties that the format does not define are left out. */
-export function serializeBackup(content) {
-  return JSON.stringify({
+export async function serializeBackup(content) {
+  const document = {
     format: BACKUP_FORMAT,
     version: BACKUP_VERSION,
-    ...createContentSchema().parse(content),
-  });
+    ...headerSchema.parse(content),
+  };
+  for (const [collection, type] of Object.entries(COLLECTION_TYPES)) {
+    const recordSchema = createRecordSchema(type);
+    const fields = FIELD_GROUPS[type].flat();
+    document[collection] = await flatMapBatches(content[collection], (records) =>
+      records.map((record) => recordSchema.parse(compactTimestamps(fields, record))),
+    );
+  }
+  return JSON.stringify(document);
 }
 
 function parseJson(text) {
@@ -64,8 +75,8 @@ function parseJson(text) {
   }
 }
 
-/** Returns the validated content of a backup file, or throws a `BackupError` with the cause. */
-export function parseBackup(text) {
+/** Returns the JSON document of a backup whose format and version this app reads. */
+function parseDocument(text) {
   if (text.length > MAX_BACKUP_BYTES) {
     throw new BackupError(
       'backup_too_large',
@@ -85,10 +96,44 @@ export function parseBackup(text) {
       `backup version must be at most ${BACKUP_VERSION}, received ${document.version}`,
     );
   }
-  const result = createContentSchema().safeParse(document);
+  return document;
+}
+
+function parseValue(schema, value, label) {
+  const result = schema.safeParse(value);
   if (!result.success) {
     const [{ path, message }] = result.error.issues;
-    throw new BackupError('damaged_backup', `backup is invalid at ${path.join('.')}: ${message}`);
+    const location = [label, ...path].join('.');
+    throw new BackupError('damaged_backup', `backup is invalid at ${location}: ${message}`);
   }
   return result.data;
+}
+
+async function parseRecords(type, values) {
+  if (!Array.isArray(values)) {
+    throw new BackupError('damaged_backup', `${type} records must be an array`);
+  }
+  const recordSchema = createRecordSchema(type);
+  const fields = FIELD_GROUPS[type].flat();
+  const records = await flatMapBatches(values, (batch) =>
+    batch.map((value) => expandTimestamps(fields, parseValue(recordSchema, value, type))),
+  );
+  if (new Set(records.map(({ id }) => id)).size < records.length) {
+    throw new BackupError('damaged_backup', `${type} ids must be unique`);
+  }
+  return records;
+}
+
+/** Returns the validated content of a backup file, or rejects with a `BackupError`. */
+export async function parseBackup(text) {
+  const document = parseDocument(text);
+  const content = parseValue(headerSchema, document, 'header');
+  for (const [collection, type] of Object.entries(COLLECTION_TYPES)) {
+    content[collection] = await parseRecords(type, document[collection]);
+  }
+  const listIds = new Set(content.lists.map(({ id }) => id));
+  if (content.items.some(({ listId }) => !listIds.has(listId))) {
+    throw new BackupError('damaged_backup', 'the listId of every item must be in lists');
+  }
+  return content;
 }

@@ -14,6 +14,7 @@ const LIST = {
   categoryOrder: null,
   createdAt: 1000,
   isJoined: false,
+  updatedAt: 1000,
   timestamps: { name: 1000 },
 };
 
@@ -34,6 +35,7 @@ const ITEM = {
   checkedAt: null,
   source: 'manual',
   createdAt: 1000,
+  updatedAt: 1000,
   timestamps: { name: 1000 },
 };
 
@@ -46,15 +48,15 @@ const CONTENT = {
   categories: [],
 };
 
-const TEXT = serializeBackup(CONTENT);
+const TEXT = await serializeBackup(CONTENT);
 
 function replaceProperties(properties) {
   return JSON.stringify({ ...JSON.parse(TEXT), ...properties });
 }
 
-function getOutcome(text) {
+async function getOutcome(text) {
   try {
-    parseBackup(text);
+    await parseBackup(text);
     return 'accepted';
   } catch (error) {
     if (error instanceof BackupError) {
@@ -68,8 +70,17 @@ test.each([
   ['as exported', TEXT],
   ['with a byte order mark', `\uFEFF${TEXT}`],
   ['reformatted with CRLF', JSON.stringify(JSON.parse(TEXT), null, 2).replaceAll('\n', '\r\n')],
-])('a backup %s is read', (_, text) => {
-  expect(parseBackup(text)).toMatchObject(CONTENT);
+])('a backup %s is read', async (_, text) => {
+  expect(await parseBackup(text)).toMatchObject(CONTENT);
+});
+
+test('the file omits the timestamps that equal updatedAt', async () => {
+  const timestamps = { label: 2000, icon: 1000, createdAt: 2000 };
+  const category = { id: LIST.id, label: 'Gifts', icon: '🎁', createdAt: 1000, updatedAt: 2000 };
+
+  const text = await serializeBackup({ ...CONTENT, categories: [{ ...category, timestamps }] });
+
+  expect(JSON.parse(text).categories[0].timestamps).toEqual({ icon: 1000 });
 });
 
 test.each([
@@ -88,38 +99,38 @@ test.each([
   ['a repeated id', replaceProperties({ items: [ITEM, ITEM] }), 'damaged_backup'],
   ['an item without its list', replaceProperties({ lists: [] }), 'damaged_backup'],
   ['a file over 200 MB', ' '.repeat(200 * 1024 * 1024 + 1), 'backup_too_large'],
-])('%s is refused with its cause', (_, text, code) => {
-  expect(getOutcome(text)).toBe(code);
+])('%s is refused with its cause', async (_, text, code) => {
+  expect(await getOutcome(text)).toBe(code);
 });
 
 describe('the parser throws nothing but BackupError', () => {
   const OUTCOMES = ['accepted', 'damaged_backup', 'foreign_backup', 'newer_backup'];
 
   function assertKnownOutcome(textArbitrary) {
-    const property = fc.property(textArbitrary, (text) => {
-      expect(OUTCOMES).toContain(getOutcome(text));
+    const property = fc.asyncProperty(textArbitrary, async (text) => {
+      expect(OUTCOMES).toContain(await getOutcome(text));
     });
-    fc.assert(property, { seed: 7, numRuns: 300 });
+    return fc.assert(property, { seed: 7, numRuns: 300 });
   }
 
-  test('for a backup with overwritten characters', () => {
+  test('for a backup with overwritten characters', async () => {
     const edit = fc.tuple(fc.nat(TEXT.length), fc.nat(8), fc.string({ unit: 'binary' }));
 
-    assertKnownOutcome(
+    await assertKnownOutcome(
       edit.map(([index, length, text]) => TEXT.slice(0, index) + text + TEXT.slice(index + length)),
     );
   });
 
-  test('for any value of a top-level property', () => {
+  test('for any value of a top-level property', async () => {
     const edit = fc.tuple(fc.constantFrom(...Object.keys(JSON.parse(TEXT))), fc.jsonValue());
 
-    assertKnownOutcome(edit.map(([key, value]) => replaceProperties({ [key]: value })));
+    await assertKnownOutcome(edit.map(([key, value]) => replaceProperties({ [key]: value })));
   });
 
-  test('for any value of an item field', () => {
+  test('for any value of an item field', async () => {
     const edit = fc.tuple(fc.constantFrom(...Object.keys(ITEM)), fc.jsonValue());
 
-    assertKnownOutcome(
+    await assertKnownOutcome(
       edit.map(([key, value]) => replaceProperties({ items: [{ ...ITEM, [key]: value }] })),
     );
   });

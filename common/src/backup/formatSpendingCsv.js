@@ -5,9 +5,11 @@ import { formatMoneyInput } from '../money/formatMoney.js';
 import { getDecimalSeparator } from '../money/numberFormats.js';
 import { formatQuantity } from '../money/quantities.js';
 import { calculateLineTotal } from '../money/totals.js';
+import { flatMapBatches } from './batches.js';
 
 // Excel reads a CSV file as UTF-8 only if it starts with this mark.
 const BYTE_ORDER_MARK = '\uFEFF';
+const LINE_BREAK = '\r\n';
 
 const COLUMNS = [
   'date',
@@ -20,6 +22,10 @@ const COLUMNS = [
   'total',
   'currency',
 ];
+
+// Always quoted: a spreadsheet that also splits at the other delimiter would read the end of the
+// name `a;=1+1` as a formula.
+const TEXT_COLUMNS = ['list', 'item', 'category', 'unit'];
 
 function formatRow(purchase, locale) {
   const { currency } = purchase;
@@ -43,11 +49,17 @@ function formatRow(purchase, locale) {
  * Returns CSV text for `purchases`, which also have `listName` and `categoryLabel`. `headers` has
  * the title of each column. Spreadsheets expect semicolons where the decimal mark is a comma.
  */
-export function formatSpendingCsv(purchases, { headers, locale }) {
-  const rows = [
-    COLUMNS.map((column) => headers[column]),
-    ...purchases.map((purchase) => formatRow(purchase, locale)),
-  ];
-  const delimiter = getDecimalSeparator(locale) === ',' ? ';' : ',';
-  return BYTE_ORDER_MARK + Papa.unparse(rows, { delimiter, escapeFormulae: true });
+export async function formatSpendingCsv(purchases, { headers, locale }) {
+  const options = {
+    delimiter: getDecimalSeparator(locale) === ',' ? ';' : ',',
+    newline: LINE_BREAK,
+    quotes: COLUMNS.map((column) => TEXT_COLUMNS.includes(column)),
+    escapeFormulae: true,
+  };
+  const headerLine = Papa.unparse([COLUMNS.map((column) => headers[column])], options);
+  const lineBatches = await flatMapBatches(purchases, (batch) => {
+    const rows = batch.map((purchase) => formatRow(purchase, locale));
+    return [Papa.unparse(rows, options)];
+  });
+  return BYTE_ORDER_MARK + [headerLine, ...lineBatches].join(LINE_BREAK);
 }

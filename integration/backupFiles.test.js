@@ -1,0 +1,98 @@
+import { exportBackup, restoreBackup } from '../client/src/database/backup.js';
+import { checkItem } from '../client/src/database/checkItems.js';
+import { deleteItem, listItems, updateItem } from '../client/src/database/items.js';
+import { deleteList, listListSummaries } from '../client/src/database/lists.js';
+import { listPurchases } from '../client/src/database/purchases.js';
+import { addList, endUndoWindow, setUpSyncTests, syncInOrder } from './test/setUpSyncTests.js';
+
+const context = setUpSyncTests();
+
+/** Returns a device without an account that holds checked Milk and open Bread, and its backup. */
+async function createUnsyncedBackup() {
+  const source = await context.createDevice();
+  const { list, items } = await addList(source, 'Groceries', ['Milk', 'Bread']);
+  await checkItem(source.database, items[0].id);
+  return { source, list, items, text: await exportBackup(source.database) };
+}
+
+describe('two accounts sync one backup that was made without an account', () => {
+  async function syncBothAccounts(editBeforeSync = async () => {}) {
+    const { source, text, ...records } = await createUnsyncedBackup();
+    await source.signIn(await context.backend.signInPro());
+    const second = await context.createDevice();
+    await restoreBackup(second.database, text);
+    await editBeforeSync(second.database, records);
+    await endUndoWindow(second);
+    const account = await context.backend.signInPro();
+    await second.signIn(account);
+    await second.sync();
+    return { source, second, account, text, ...records };
+  }
+
+  test("the second account's other device receives the list, linked to its history", async () => {
+    const { account } = await syncBothAccounts();
+
+    const { database } = await context.createDevice({ account });
+
+    const [list] = await listListSummaries(database);
+    const [milk] = (await listItems(database, list.id)).filter(({ name }) => name === 'Milk');
+    expect(await listPurchases(database)).toMatchObject([{ listId: list.id, itemId: milk.id }]);
+  });
+
+  test("the second account's edits do not reach the first", async () => {
+    const { source, list } = await syncBothAccounts((database, { items }) =>
+      updateItem(database, items[1].id, { name: 'Rolls' }),
+    );
+
+    await source.sync();
+
+    expect(await source.getItemNames(list.id)).toEqual(['Bread', 'Milk']);
+  });
+
+  test.each([
+    ['an item', (database, { items }) => deleteItem(database, items[1].id)],
+    ['the list', (database, { list }) => deleteList(database, list.id)],
+  ])('no change stays unsynced after deleting %s first', async (_, runDeletion) => {
+    const { second } = await syncBothAccounts(runDeletion);
+
+    expect(second.getState()).toMatchObject({ pendingCount: 0, rejectedRecords: [] });
+  });
+
+  test('a second restore adds nothing', async () => {
+    const { second, text } = await syncBothAccounts();
+
+    const counts = await restoreBackup(second.database, text);
+
+    expect(counts).toEqual({ listCount: 0, itemCount: 0, purchaseCount: 0, categoryCount: 0 });
+  });
+});
+
+test('a backup made without an account merges with the device that made it', async () => {
+  const { source, text } = await createUnsyncedBackup();
+  const account = await context.backend.signInPro();
+  const phone = await context.createDevice({ account });
+  await restoreBackup(phone.database, text);
+
+  await source.signIn(account);
+  await phone.sync();
+
+  expect(await phone.getListNames()).toEqual(['Groceries']);
+});
+
+test("restoring a deleted list on a second device keeps the first device's edits", async () => {
+  const { account, phone, list } = await context.createSyncedDevices();
+  const text = await exportBackup(phone.database);
+  await deleteList(phone.database, list.id);
+  await restoreBackup(phone.database, text);
+  const [restoredList] = await listListSummaries(phone.database);
+  const [milk] = await listItems(phone.database, restoredList.id);
+  await updateItem(phone.database, milk.id, { name: 'Oat milk' });
+  await phone.sync();
+  const laptop = await context.createDevice();
+
+  await restoreBackup(laptop.database, text);
+  await laptop.signIn(account);
+  await syncInOrder(laptop, phone);
+
+  expect(await phone.getItemNames(restoredList.id)).toEqual(['Oat milk']);
+});
