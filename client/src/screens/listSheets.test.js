@@ -67,6 +67,31 @@ describe('item editor', () => {
     expect(await screen.findByText(/That has been deleted/)).toBeOnTheScreen();
   });
 
+  test('offers another member’s custom category that an item of the list carries', async () => {
+    const prepareDatabase = (database) =>
+      database.write((transaction) =>
+        transaction.run(
+          `UPDATE items SET categoryId = 'stall', categoryLabel = 'Farm stall', categoryIcon = '🥕'
+           WHERE name = 'Honey'`,
+        ),
+      );
+    const { database, list } = await renderList(
+      { items: [MILK, { name: 'Honey' }] },
+      { prepareDatabase },
+    );
+    await openEditor('Milk');
+    await pressControl('Category');
+    await pressControl('Farm stall', 'radio');
+
+    await pressControl('Save');
+
+    await waitFor(() =>
+      expect(screen.queryByText('Dairy & eggs', { includeHiddenElements: true })).toBeNull(),
+    );
+    const [milk] = await listItems(database, list.id);
+    expect(milk.categoryLabel).toBe('Farm stall');
+  });
+
   test('a small unit makes the price cover the whole amount', async () => {
     await renderList({ items: [{ name: 'Butter' }] });
     await openEditor('Butter');

@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { useCategories } from '../../hooks/useCategories.js';
 import { OptionRow } from '../common/OptionRow.js';
 import { RowList } from '../common/Row.js';
 import { Sheet, SheetTitle } from '../common/Sheet.js';
 
-export function CategoryPickerSheet({ isOpen, onClose, value, onChange }) {
+export function CategoryPickerSheet({ isOpen, onClose, categories, value, onChange }) {
   const { t } = useTranslation('items');
-  const { categories } = useCategories();
 
   function selectCategory(categoryId) {
     onClose();

@@ -7,7 +7,7 @@ import { IconButton } from '../common/IconButton.js';
 import { ListPickerSheet } from '../lists/ListPickerSheet.js';
 import { ItemForm } from './ItemForm.js';
 
-export function ItemEditorSheet({ list, item, isOpen, onClose, onDelete }) {
+export function ItemEditorSheet({ list, items, item, isOpen, onClose, onDelete }) {
   const { t } = useTranslation('items');
   const moveSheet = useSheet();
   const update = useUpdateItem();
@@ -61,6 +61,7 @@ export function ItemEditorSheet({ list, item, isOpen, onClose, onDelete }) {
         renderForm={({ onDirtyChange }) => (
           <ItemForm
             item={item}
+            listItems={items}
             currency={list.currency}
             onDirtyChange={onDirtyChange}
             onSave={(changes) =>

@@ -17,16 +17,22 @@ import { SegmentedControl } from '../common/SegmentedControl.js';
 import { Text } from '../common/Text.js';
 import { CategoryPickerSheet } from './CategoryPickerSheet.js';
 
-/** The fields of an item, for use inside a sheet. `onSave` receives the changed values. */
-export function ItemForm({ item, currency, onDirtyChange, onSave }) {
+/**
+ * The fields of an item, for use inside a sheet. `onSave` receives the changed values. The
+ * categories of `listItems` are offered too, since they may be another member's custom ones.
+ */
+export function ItemForm({ item, listItems = [], currency, onDirtyChange, onSave }) {
   const { t } = useTranslation('items');
   const { control, draft, isDirty, changeField, stepQuantity, selectBasisForUnit, submit } =
     useItemForm({ item, currency, onSave });
-  const { getCategory } = useCategories();
+  const { categories: ownCategories, getCategory } = useCategories();
   const { getCurrencySymbol } = useFormatters(currency);
   const priceLabels = usePriceLabels(draft);
   const categorySheet = useSheet();
-  const category = getCategory(draft);
+  const categoriesById = new Map(
+    [...ownCategories, ...[item, ...listItems].map(getCategory)].map((entry) => [entry.id, entry]),
+  );
+  const category = categoriesById.get(draft.categoryId) ?? getCategory(draft);
 
   useEffect(() => {
     onDirtyChange?.(isDirty);
@@ -105,6 +111,7 @@ export function ItemForm({ item, currency, onDirtyChange, onSave }) {
       <CategoryPickerSheet
         isOpen={categorySheet.isOpen}
         onClose={categorySheet.close}
+        categories={[...categoriesById.values()]}
         value={category.id}
         onChange={(categoryId) => changeField('categoryId', categoryId)}
       />

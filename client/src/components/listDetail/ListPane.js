@@ -121,6 +121,7 @@ function LoadedListPane({ list, items, dismissal, style }) {
       />
       <ItemEditorSheet
         list={list}
+        items={items}
         item={editorSheet.value}
         isOpen={editorSheet.isOpen}
         onClose={editorSheet.close}
