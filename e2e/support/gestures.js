@@ -1,5 +1,6 @@
 const SWIPE_DISTANCE = 170;
 const SWIPE_STEP_COUNT = 10;
+const FINGER_REST_MS = 150;
 
 // Playwright's touchscreen only taps, so longer gestures use the DevTools protocol.
 async function startTouch(locator) {
@@ -21,6 +22,8 @@ export async function swipeLeft(locator) {
   for (let step = 1; step <= SWIPE_STEP_COUNT; step += 1) {
     await touch.moveBy((-SWIPE_DISTANCE * step) / SWIPE_STEP_COUNT);
   }
+  // Lifting a moving finger starts a fling, and Chromium drops the tap that ends a fling.
+  await locator.page().waitForTimeout(FINGER_REST_MS);
   await touch.end();
 }
 
