@@ -1,10 +1,17 @@
 import { addItem } from '../client/src/database/addItems.js';
+import { exportBackup, restoreBackup } from '../client/src/database/backup.js';
 import { createCategory, listCustomCategories } from '../client/src/database/categories.js';
 import { checkItem } from '../client/src/database/checkItems.js';
 import { listItems, updateItem } from '../client/src/database/items.js';
-import { listListSummaries } from '../client/src/database/lists.js';
+import { deleteList, listListSummaries, updateList } from '../client/src/database/lists.js';
 import { listPurchases } from '../client/src/database/purchases.js';
-import { addList, holdNextResponse, setUpSyncTests, syncInOrder } from './test/setUpSyncTests.js';
+import {
+  addList,
+  endUndoWindow,
+  holdNextResponse,
+  setUpSyncTests,
+  syncInOrder,
+} from './test/setUpSyncTests.js';
 
 const context = setUpSyncTests();
 
@@ -58,6 +65,18 @@ test('an edit made during a lapse arrives after the renewal', async () => {
   await syncInOrder(phone, phone, tablet);
 
   expect(await tablet.getItemNames(list.id)).toEqual(['Eggs', 'Milk']);
+});
+
+test('a free guest who becomes Pro uploads its own lists', async () => {
+  const { guest } = await context.createSharedDevices();
+  await addList(guest, 'Camping');
+  await guest.sync();
+
+  await context.backend.grantPro(guest.account.accountId);
+  await guest.signIn(guest.account);
+
+  const laptop = await context.createDevice({ account: guest.account });
+  expect(await laptop.getListNames()).toEqual(['Camping', 'Groceries']);
 });
 
 test('sync is off for a free account without a joined list', async () => {
@@ -151,6 +170,49 @@ describe("another account's data", () => {
     expect(await listPurchases(database)).toMatchObject([
       { listId: copiedList.id, itemId: item.id },
     ]);
+  });
+
+  async function copyData(device, nextAccount) {
+    await device.signOut();
+    await device.signIn(nextAccount);
+    await device.engine.copyDataToAccount();
+    await device.sync();
+  }
+
+  test('is not duplicated by a restore of its backup after the copy', async () => {
+    const { phone, tablet, nextAccount } = await switchAccount();
+    await copyData(phone, nextAccount);
+
+    await restoreBackup(phone.database, await exportBackup(tablet.database));
+
+    expect(await listListSummaries(phone.database)).toMatchObject([{ itemCount: 1 }]);
+  });
+
+  test('merges with an edited copy when a second device copies it', async () => {
+    const { phone, tablet, nextAccount } = await switchAccount();
+    await copyData(phone, nextAccount);
+    const [copiedList] = await listListSummaries(phone.database);
+    await updateList(phone.database, copiedList.id, { name: 'Food' });
+    await phone.sync();
+
+    await copyData(tablet, nextAccount);
+
+    expect(await listListSummaries(tablet.database)).toMatchObject([
+      { name: 'Food', itemCount: 1 },
+    ]);
+  });
+
+  test('survives a second copy after the first copy was deleted', async () => {
+    const { phone, tablet, nextAccount } = await switchAccount();
+    await copyData(phone, nextAccount);
+    const [copiedList] = await listListSummaries(phone.database);
+    await deleteList(phone.database, copiedList.id);
+    await endUndoWindow(phone);
+    await phone.sync();
+
+    await copyData(tablet, nextAccount);
+
+    expect(await listListSummaries(tablet.database)).toMatchObject([{ itemCount: 1 }]);
   });
 
   test('can be removed instead', async () => {

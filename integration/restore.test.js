@@ -1,3 +1,4 @@
+import { addItem } from '../client/src/database/addItems.js';
 import { exportBackup, restoreBackup } from '../client/src/database/backup.js';
 import { deleteItem } from '../client/src/database/items.js';
 import { deleteList, listListSummaries } from '../client/src/database/lists.js';
@@ -31,6 +32,37 @@ test('a restored server learns again of a deletion that it lost', async () => {
 
   const laptop = await context.createDevice({ account });
   expect(await laptop.getItemNames(list.id)).toEqual([]);
+});
+
+describe('a server restored to a time before a shared list existed', () => {
+  async function restoreServerWithPendingGuestEdit() {
+    const devices = await context.createSharedDevices();
+    const { guest, list } = devices;
+    const { pool } = context.backend;
+    await addItem(guest.database, list.id, { name: 'Eggs' });
+    await pool.query('DELETE FROM records WHERE scope_id = $1', [list.id]);
+    await pool.query('DELETE FROM scopes WHERE id = $1', [list.id]);
+    await pool.query('UPDATE sync_epoch SET epoch = gen_random_uuid()');
+    return devices;
+  }
+
+  test('takes the list from its owner, though a Pro guest pushes first', async () => {
+    const { owner, guest, list } = await restoreServerWithPendingGuestEdit();
+    await context.backend.grantPro(guest.account.accountId);
+
+    await syncInOrder(guest, owner, owner);
+
+    const laptop = await context.createDevice({ account: owner.account });
+    expect(await laptop.getItemNames(list.id)).toEqual(['Milk']);
+  });
+
+  test('tells a free guest that its access has ended', async () => {
+    const { guest } = await restoreServerWithPendingGuestEdit();
+
+    await guest.sync();
+
+    expect(guest.getState().lostLists).toMatchObject([{ reason: 'removed', unsyncedCount: 1 }]);
+  });
 });
 
 async function backUpThenDeleteList() {

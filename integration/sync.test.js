@@ -9,6 +9,7 @@ import { undoAction } from '../client/src/database/undo.js';
 import { createNetworkError } from './test/createTestDevice.js';
 import {
   addList,
+  createNames,
   DAY_MS,
   endUndoWindow,
   holdNextResponse,
@@ -18,10 +19,6 @@ import {
 } from './test/setUpSyncTests.js';
 
 const context = setUpSyncTests();
-
-function createNames(count) {
-  return Array.from({ length: count }, (_, index) => `Item ${index}`);
-}
 
 describe('merging', () => {
   test('the first sync merges the lists of both devices', async () => {

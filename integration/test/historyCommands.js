@@ -1,7 +1,8 @@
 import { addItem } from '../../client/src/database/addItems.js';
 import { checkItem, uncheckItem } from '../../client/src/database/checkItems.js';
-import { deleteItem, listItems, updateItem } from '../../client/src/database/items.js';
+import { deleteItem, listItems, moveItem, updateItem } from '../../client/src/database/items.js';
 import { deleteList, listListSummaries, updateList } from '../../client/src/database/lists.js';
+import { reactivateItems } from '../../client/src/database/reactivateItems.js';
 import { undoAction } from '../../client/src/database/undo.js';
 import { ApiError } from '../../client/src/services/ApiError.js';
 import { addList, endUndoWindow, YEAR_MS } from './setUpSyncTests.js';
@@ -48,6 +49,13 @@ const editNote = onItem(async ({ world, device, item }) => {
   world.noteEdits.push({ itemId: item.id, device, note, replacedNote: item.note });
 });
 
+/** Completes an action that deleted `item` and added `newItem` in its stead. */
+async function completeReplacement({ world, device, item }, newItem) {
+  await endUndoWindow(device);
+  world.deletions.push({ id: item.id, device });
+  world.addedItems.push({ ...newItem, device });
+}
+
 function syncWithFault(fault) {
   return async (world, device, choice) => {
     device.faults.push({
@@ -79,6 +87,25 @@ const EDIT_COMMANDS = {
   editBudget: onList(({ device, list, choice }) =>
     updateList(device.database, list.id, { budgetMinor: choice }),
   ),
+  editCurrency: onList(({ device, list, choice }) =>
+    updateList(device.database, list.id, { currency: ['USD', 'EUR', 'GBP'][choice % 3] }),
+  ),
+  moveItem: onItem(async ({ world, device, item, choice }) => {
+    if (!item.checked) {
+      const targetList = await pickList(device, choice + 1);
+      const { item: newItem } = await moveItem(device.database, item.id, targetList.id);
+      await completeReplacement({ world, device, item }, newItem);
+    }
+  }),
+  reopenItem: onItem(async ({ world, device, item }) => {
+    await checkItem(device.database, item.id);
+    const currentItems = await listItems(device.database, item.listId);
+    // Among several items of one name, Reactivate may replace another one.
+    if (currentItems.filter(({ name }) => name === item.name).length === 1) {
+      const { items } = await reactivateItems(device.database, item.listId, [item]);
+      await completeReplacement({ world, device, item }, items[0]);
+    }
+  }),
   toggleItem: onItem(({ device, item }) =>
     (item.checked ? uncheckItem : checkItem)(device.database, item.id),
   ),
@@ -114,6 +141,11 @@ const SYNC_COMMANDS = {
     await device.sync();
   },
   restart: (world, device) => device.restart(),
+  async signOutAndIn(world, device) {
+    const { account, isPro } = device;
+    await device.signOut();
+    await device.signIn(account, { isPro });
+  },
   async crashBeforeResponse(world, device) {
     const isHeld = new Promise((resolve) => {
       const beforeResponse = () => new Promise(() => resolve());

@@ -8,6 +8,10 @@ export const DAY_MS = 24 * 60 * 60 * 1000;
 export const YEAR_MS = 365 * DAY_MS;
 export const POLL_OPTIONS = { timeout: 20_000, interval: 20 };
 
+export function createNames(count) {
+  return Array.from({ length: count }, (_, index) => `Item ${index}`);
+}
+
 /** Returns `{ list, items }`. Each entry is a name or the fields of an item. */
 export async function addList(device, name, entries = []) {
   const fields = { name, type: 'shopping', budgetMinor: null, currency: 'USD' };

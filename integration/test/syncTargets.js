@@ -3,7 +3,7 @@
 import { randomUUID } from 'node:crypto';
 import { Agent, request } from 'node:http';
 import { text } from 'node:stream/consumers';
-import { PULL_PAGE_SIZE } from '../../backend/src/services/sync/pullChanges.js';
+import { PULL_PAGE_SIZE } from '@tallybag/common';
 
 const agent = new Agent({ keepAlive: true });
 

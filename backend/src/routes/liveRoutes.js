@@ -39,32 +39,46 @@ function startHeartbeat(socket) {
 export async function liveRoutes(app, { pool, notifier }) {
   await app.register(websocket, { options: { maxPayload: MAX_MESSAGE_BYTES } });
 
-  async function subscribeSocket(socket, message) {
-    const token = parseToken(message);
-    const account = token === null ? null : await findAccountByToken(pool, token);
-    if (account === null) {
-      socket.close(UNAUTHORIZED_CLOSE_CODE, 'unauthorized');
+  /** Returns the account of `token`. Closes the socket and returns null if there is none. */
+  async function authenticateSocket(socket, token) {
+    try {
+      const account = token === null ? null : await findAccountByToken(pool, token);
+      if (account === null) {
+        socket.close(UNAUTHORIZED_CLOSE_CODE, 'unauthorized');
+      }
+      return account;
+    } catch (error) {
+      app.log.error({ err: error }, 'The WebSocket token could not be verified');
+      socket.close(TRY_AGAIN_CLOSE_CODE);
+      return null;
+    }
+  }
+
+  /** The token may have been revoked since the socket opened. */
+  async function notifySocket(socket, token) {
+    if (await authenticateSocket(socket, token)) {
+      socket.send(PULL_MESSAGE);
+    }
+  }
+
+  async function subscribeSocket(socket, token) {
+    const account = await authenticateSocket(socket, token);
+    if (account === null || socket.readyState !== socket.OPEN) {
       return;
     }
-    if (socket.readyState !== socket.OPEN) {
-      return;
-    }
-    const unsubscribe = notifier.subscribe(account.id, () => socket.send(PULL_MESSAGE));
+    const unsubscribe = notifier.subscribe(account.id, () => notifySocket(socket, token));
     socket.once('close', unsubscribe);
     startHeartbeat(socket);
     // Covers the changes between the client's last pull and this subscription.
     socket.send(PULL_MESSAGE);
   }
 
-  app.get('/sync/live', { websocket: true }, (socket, request) => {
+  app.get('/sync/live', { websocket: true }, (socket) => {
     const timeout = setTimeout(() => socket.terminate(), AUTHENTICATION_TIMEOUT_MS);
     socket.once('close', () => clearTimeout(timeout));
     socket.once('message', (message) => {
       clearTimeout(timeout);
-      subscribeSocket(socket, message).catch((error) => {
-        request.log.error({ err: error }, 'The WebSocket token could not be verified');
-        socket.close(TRY_AGAIN_CLOSE_CODE);
-      });
+      subscribeSocket(socket, parseToken(message));
     });
   });
 }

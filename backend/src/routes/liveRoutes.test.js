@@ -71,3 +71,14 @@ test('a change during a PostgreSQL outage is announced after it', async () => {
 
   expect(await message).toEqual({ type: 'pull' });
 });
+
+test('the socket of a signed-out session closes with 4401 at the next change', async () => {
+  const { caller, socket } = await subscribeAccount();
+  const otherSession = createSyncCaller(backend, await backend.signIn(caller.email));
+  await caller.sendRequest('POST', '/auth/sign-out');
+  const firstEvent = Promise.race([once(socket, 'close'), once(socket, 'message')]);
+
+  await otherSession.push(createListRecord());
+
+  expect((await firstEvent)[0]).toBe(4401);
+});

@@ -1,4 +1,4 @@
-import { LIMITS } from '@tallybag/common';
+import { LIMITS, PULL_PAGE_SIZE } from '@tallybag/common';
 import { z } from 'zod';
 import { createChangeNotifier } from '../services/sync/createChangeNotifier.js';
 import { pullChanges } from '../services/sync/pullChanges.js';
@@ -16,6 +16,7 @@ const pullSchema = z.object({
     .string()
     .regex(/^([^.]+\.\d+)?$/, 'must be empty or the cursor of an earlier pull')
     .default(''),
+  limit: z.coerce.number().int().min(1).max(PULL_PAGE_SIZE).default(PULL_PAGE_SIZE),
 });
 
 /** Records are stored as JSON text, which goes into the response without being parsed. */
@@ -44,7 +45,8 @@ export async function syncRoutes(app, { pool, config }) {
     '/sync/pull',
     { onRequest: requireAccount, schema: { querystring: pullSchema } },
     async ({ account, query }, reply) => {
-      const page = await pullChanges(pool, { accountId: account.id, cursor: query.since });
+      const { since: cursor, limit } = query;
+      const page = await pullChanges(pool, { accountId: account.id, cursor, limit });
       reply.type('application/json').header('cache-control', 'no-store');
       return reply.send(serializePage(page));
     },

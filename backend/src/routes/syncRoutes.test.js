@@ -207,6 +207,14 @@ describe('pull', () => {
     expect(getNames(await owner.pull(cursor))).toEqual(['Groceries', 'Milk']);
   });
 
+  test.each([0, 501, 'all'])('the limit %s is refused', async (limit) => {
+    const owner = await createProCaller();
+
+    const response = await owner.sendRequest('GET', `/sync/pull?limit=${limit}`);
+
+    expect(response).toMatchObject({ statusCode: 400, message: expect.stringContaining('limit') });
+  });
+
   test('a malformed cursor is refused', async () => {
     const owner = await createProCaller();
 

@@ -154,6 +154,44 @@ test.each([
   },
 );
 
+test('in the background, a failing server is not retried while no change is waiting', async () => {
+  const { engine, api } = await startEngine();
+  api.sync.pull.mockRejectedValue(createApiError(500));
+  await engine.syncNow();
+
+  engine.setForeground(false);
+  await vi.advanceTimersByTimeAsync(120_000);
+
+  expect(api.sync.pull).toHaveBeenCalledTimes(1);
+});
+
+test('in the background, a waiting change is retried until it is pushed', async () => {
+  const { engine, database, api } = await startEngine();
+  api.sync.pull.mockRejectedValueOnce(createApiError(500));
+  await engine.syncNow();
+  engine.setForeground(false);
+  api.sync.push.mockRejectedValueOnce(createApiError(500));
+
+  await addList(database);
+  await vi.advanceTimersByTimeAsync(1000);
+
+  expect(engine.getState()).toMatchObject({ status: 'idle', pendingCount: 0 });
+});
+
+test('a response that is delayed by an hour does not backdate the next edit', async () => {
+  const { engine, database, api } = await startEngine();
+  const page = await api.sync.pull();
+  api.sync.pull.mockImplementationOnce(async () => {
+    vi.setSystemTime(3_605_000);
+    return page;
+  });
+  await engine.syncNow();
+
+  const list = await addList(database);
+
+  expect(list.updatedAt).toBe(3_605_000);
+});
+
 test('nothing is sent after a 401', async () => {
   const { engine, database, api } = await startEngine();
   api.sync.pull.mockRejectedValue(createApiError(401));

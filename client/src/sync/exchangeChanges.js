@@ -1,22 +1,35 @@
+import { PULL_PAGE_SIZE } from '@tallybag/common';
+
 import { listPendingEntries } from '../database/sync/pendingRecords.js';
 import { readServerState } from '../database/sync/serverState.js';
+import { removeJoinedLists } from '../database/sync/sharedLists.js';
 import { storePullResponse } from '../database/sync/storePullResponse.js';
 import { storePushResponse } from '../database/sync/storePushResponse.js';
 
-// About 130 KB, which a weak mobile connection uploads within the request timeout.
+// About 130 KB.
 const PUSH_BATCH_SIZE = 200;
+const MIN_REQUEST_RECORD_COUNT = 10;
+const TIMEOUT_SIZE_DIVISOR = 4;
 
-async function pushChanges({ database, api }, { accountId, token, isPro, signal }) {
-  const query = { accountId, isPro, limit: PUSH_BATCH_SIZE };
+/** On a slow link a request of `fullSize` records would time out on every attempt. */
+function getRecordLimit(fullSize, timeoutCount) {
+  const reducedSize = Math.floor(fullSize / TIMEOUT_SIZE_DIVISOR ** timeoutCount);
+  return Math.max(MIN_REQUEST_RECORD_COUNT, reducedSize);
+}
+
+async function pushChanges({ database, api }, { accountId, token, isPro, timeoutCount, signal }) {
+  const limit = getRecordLimit(PUSH_BATCH_SIZE, timeoutCount);
+  const query = { accountId, isPro, limit };
   let entries = await listPendingEntries(database, query);
   while (entries.length > 0) {
     const records = entries.map(({ record }) => record);
+    const sentAt = database.getNow();
     const response = await api.sync.push(records, { signal, token });
-    await storePushResponse(database, { entries, response, signal });
+    await storePushResponse(database, { entries, response, sentAt, signal });
 
     // After a partial batch, pull first: a stream of local edits must not starve the pull.
     const hasLapsed = response.rejected.some(({ code }) => code === 'pro_required');
-    const isComplete = entries.length < PUSH_BATCH_SIZE && response.rejected.length === 0;
+    const isComplete = entries.length < limit && response.rejected.length === 0;
     if (hasLapsed || isComplete) {
       return;
     }
@@ -24,12 +37,27 @@ async function pushChanges({ database, api }, { accountId, token, isPro, signal 
   }
 }
 
-async function pullChanges({ database, api }, { token, signal }) {
+async function fetchPage({ database, api }, cursor, options) {
+  try {
+    return await api.sync.pull(cursor, options);
+  } catch (error) {
+    // The account has joined no list. A server restored to before the invitation reports no removal.
+    if (error.code === 'pro_required' && !options.signal.aborted) {
+      await removeJoinedLists(database);
+    }
+    throw error;
+  }
+}
+
+async function pullChanges(services, { token, timeoutCount, signal }) {
+  const { database } = services;
+  const limit = getRecordLimit(PULL_PAGE_SIZE, timeoutCount);
   let { cursor } = await database.read(readServerState);
   let response;
   do {
-    response = await api.sync.pull(cursor, { signal, token });
-    await storePullResponse(database, { response, signal });
+    const sentAt = database.getNow();
+    response = await fetchPage(services, cursor, { limit, signal, token });
+    await storePullResponse(database, { response, sentAt, signal });
     cursor = response.cursor;
   } while (response.hasMore);
   return { isPro: response.isPro };

@@ -34,6 +34,7 @@ export function startSyncRunner(services, { session, store, isForeground: isInit
   let isPro = session.isPro;
   let status = 'syncing';
   let failureCount = 0;
+  let timeoutCount = 0;
   let queuedRun = null;
   let cancelNextRun = null;
   let cancelLocalChange = null;
@@ -81,7 +82,8 @@ export function startSyncRunner(services, { session, store, isForeground: isInit
       return 'offline';
     }
     try {
-      const result = await exchangeChanges(services, { ...session, isPro, signal });
+      const result = await exchangeChanges(services, { ...session, isPro, timeoutCount, signal });
+      timeoutCount = 0;
       setServerEntitlement(result.isPro);
       return 'idle';
     } catch (error) {
@@ -91,6 +93,8 @@ export function startSyncRunner(services, { session, store, isForeground: isInit
       if (error.status === 403) {
         setServerEntitlement(false);
         await pauseSharedLists(database).catch(services.onError);
+      } else if (error.code === 'timeout') {
+        timeoutCount += 1;
       } else if (!(error instanceof ApiError)) {
         services.onError(error);
       }
@@ -98,9 +102,14 @@ export function startSyncRunner(services, { session, store, isForeground: isInit
     }
   }
 
+  /** In the background, only a waiting change is worth the battery. */
+  function shouldSync() {
+    return isForeground || store.getState().pendingCount > 0;
+  }
+
   /** Returns null when the next run waits for an event: foreground, reconnection or sign-in. */
   function getNextRunDelayMs() {
-    if (!isActive() || !networkStatus.isOnline() || status === 'needsSignIn') {
+    if (!isActive() || !shouldSync() || !networkStatus.isOnline() || status === 'needsSignIn') {
       return null;
     }
     if (failureCount > 0) {
@@ -111,6 +120,11 @@ export function startSyncRunner(services, { session, store, isForeground: isInit
       return LOCAL_CHANGE_DELAY_MS;
     }
     return isForeground ? POLL_INTERVAL_MS : null;
+  }
+
+  function scheduleNextRun(delayMs) {
+    cancelNextRun?.();
+    cancelNextRun = delayMs === null ? null : startTimer(requestRun, delayMs);
   }
 
   async function runSync() {
@@ -133,8 +147,7 @@ export function startSyncRunner(services, { session, store, isForeground: isInit
     await refreshState();
     updateConnection();
 
-    const delayMs = signal.aborted ? null : getNextRunDelayMs();
-    cancelNextRun = delayMs === null ? null : startTimer(requestRun, delayMs);
+    scheduleNextRun(signal.aborted ? null : getNextRunDelayMs());
   }
 
   /** Resolves when a run that starts after this call has ended. Requests share a queued run. */
@@ -147,7 +160,8 @@ export function startSyncRunner(services, { session, store, isForeground: isInit
     cancelLocalChange = null;
     await refreshState();
     // A failing server is retried on the backoff schedule, not on every edit.
-    if (store.getState().pendingCount > 0 && status !== 'error') {
+    const isRetryScheduled = status === 'error' && cancelNextRun !== null;
+    if (store.getState().pendingCount > 0 && !isRetryScheduled) {
       await requestRun();
     }
   }
@@ -157,8 +171,10 @@ export function startSyncRunner(services, { session, store, isForeground: isInit
     closeConnection?.();
     closeConnection = null;
     failureCount = 0;
-    if (isForeground || store.getState().pendingCount > 0) {
+    if (shouldSync()) {
       requestRun();
+    } else {
+      scheduleNextRun(null);
     }
   }
 

@@ -1,6 +1,9 @@
 /** The server rejects a record with a timestamp further ahead of its own clock than this. */
 export const MAX_CLOCK_AHEAD_MS = 60_000;
 
+/** The default and the greatest `limit` of a pull. */
+export const PULL_PAGE_SIZE = 500;
+
 /** The WebSocket close code for a missing, unknown or revoked token. */
 export const UNAUTHORIZED_CLOSE_CODE = 4401;
 

@@ -9,8 +9,6 @@ import { lockAccountScopes } from '../../repositories/scopeRepository.js';
 import { advanceSyncVersions, setAccountPaused } from '../../repositories/syncAccountRepository.js';
 import { assertSyncAccess, requireSyncState } from './syncAccess.js';
 
-export const PULL_PAGE_SIZE = 500;
-
 /** A cursor that this history of the database did not issue starts from the beginning. */
 function getCursorVersion(cursor, state) {
   const [epoch, versionText] = cursor.split('.');
@@ -64,7 +62,7 @@ function describeSharedLists(state) {
   ];
 }
 
-async function readPage(pool, { accountId, state, afterVersion }) {
+async function readPage(pool, { accountId, state, afterVersion, limit }) {
   if (afterVersion === state.version) {
     return [];
   }
@@ -74,12 +72,12 @@ async function readPage(pool, { accountId, state, afterVersion }) {
     afterVersion,
     lastVersion: state.version,
     // One extra row shows whether another page follows.
-    limit: PULL_PAGE_SIZE + 1,
+    limit: limit + 1,
   });
 }
 
 /** Returns the pull response, with `recordJsons`, the JSON text of each record, for `records`. */
-export async function pullChanges(pool, { accountId, cursor }) {
+export async function pullChanges(pool, { accountId, cursor, limit }) {
   let state = await requireSyncState(pool, accountId);
   const afterVersion = getCursorVersion(cursor, state);
   const getNewRemovals = () => state.removals.filter(({ version }) => version > afterVersion);
@@ -92,9 +90,9 @@ export async function pullChanges(pool, { accountId, cursor }) {
     state = await updatePauses(pool, accountId);
   }
 
-  const rows = await readPage(pool, { accountId, state, afterVersion });
-  const hasMore = rows.length > PULL_PAGE_SIZE;
-  const pageRows = rows.slice(0, PULL_PAGE_SIZE);
+  const rows = await readPage(pool, { accountId, state, afterVersion, limit });
+  const hasMore = rows.length > limit;
+  const pageRows = rows.slice(0, limit);
   const removals = getNewRemovals();
   return {
     epoch: state.epoch,

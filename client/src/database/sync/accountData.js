@@ -1,6 +1,7 @@
 import { RECORD_TYPES } from '@tallybag/common';
 
 import { RECORD_TABLES, selectRecords } from '../recordTables.js';
+import { markRestored } from '../restoredRecords.js';
 import { readSetting, writeSetting } from '../settings.js';
 import { insertCopies } from './insertCopies.js';
 import { resetServerState } from './serverState.js';
@@ -41,7 +42,7 @@ async function removeData(transaction, nextAccountId) {
   await assignData(transaction, nextAccountId);
 }
 
-async function replaceIds(transaction) {
+async function replaceIds(transaction, salt) {
   const rowsByType = {};
   for (const type of RECORD_TYPES) {
     rowsByType[type] = await selectRecords(transaction, type, 'deletedAt IS NULL');
@@ -50,7 +51,9 @@ async function replaceIds(transaction) {
   rowsByType.item = rowsByType.item.filter(({ listId }) => listIds.has(listId));
 
   await clearTables(transaction, SYNCED_TABLES);
-  const newIds = await insertCopies(transaction, rowsByType);
+  const newIds = await insertCopies(transaction, rowsByType, salt);
+  // Another device may have made the same copies, and deleted some of them since.
+  await markRestored(transaction, [...newIds.values()]);
   for (const { id } of rowsByType.category) {
     await transaction.modifyTable(
       'category_choices',
@@ -82,7 +85,7 @@ export function claimLocalData(database, accountId) {
 /** Call only after the user has agreed to copy another account's data to `accountId`. */
 export function copyLocalData(database, accountId) {
   return database.write(async (transaction) => {
-    await replaceIds(transaction);
+    await replaceIds(transaction, accountId);
     await assignData(transaction, accountId);
   });
 }
@@ -97,7 +100,7 @@ export function keepLocalData(database, { isAccountDeleted = false } = {}) {
   return database.write(async (transaction) => {
     // A deleted account has no stored records and no memberships, so its lists become local ones.
     if (isAccountDeleted) {
-      await replaceIds(transaction);
+      await replaceIds(transaction, transaction.createId());
     }
     await resetServerState(transaction, { shouldForgetEpoch: isAccountDeleted });
   });

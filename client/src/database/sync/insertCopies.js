@@ -1,45 +1,40 @@
-import { RECORD_TYPES } from '@tallybag/common';
+import { deriveRecordId, RECORD_TYPES } from '@tallybag/common';
 
-import { insertRecords } from '../records.js';
-import { pickSyncedFields } from './syncRecords.js';
+import { saveRecords } from '../recordTables.js';
+import { mapReferences } from '../restoredIds.js';
 
-/** Returns the fields of `row` that refer to other records, or that a copy stores differently. */
-function mapReferences(type, row, mapId) {
-  switch (type) {
-    case 'list':
-      return {
-        sortOrder: row.homePosition ?? row.sortOrder,
-        categoryOrder: row.categoryOrder?.map(mapId) ?? null,
-      };
-    case 'item':
-      return { listId: mapId(row.listId), categoryId: mapId(row.categoryId) };
-    case 'purchase':
-      return {
-        listId: mapId(row.listId),
-        itemId: mapId(row.itemId),
-        categoryId: mapId(row.categoryId),
-      };
-    default:
-      return {};
+/** Derives the ids as the restore of a backup does, so that a restore finds the copies. */
+function deriveIds({ list: lists, item: items, purchase = [], category = [] }, salt) {
+  const newIds = new Map();
+  for (const { id } of [...lists, ...purchase, ...category]) {
+    newIds.set(id, deriveRecordId(id, salt));
   }
+  for (const { id, listId } of items) {
+    newIds.set(id, deriveRecordId(id, newIds.get(listId)));
+  }
+  return newIds;
+}
+
+function convertToOwnList(list) {
+  const sortOrder = list.homePosition ?? list.sortOrder;
+  return { ...list, sortOrder, role: 'owner', homePosition: null };
 }
 
 /**
- * Inserts `rowsByType` as own, unsynced records under new ids, keeping the references between
- * them. Returns the map from each old id to its new one.
+ * Inserts `rowsByType` as own, unsynced records under ids derived with `salt`, keeping the
+ * references between them. A copy keeps its timestamps, so that it loses to the edits of the same
+ * copy on another device. Returns the map from each old id to its new one.
  */
-export async function insertCopies(transaction, rowsByType) {
-  const allRows = Object.values(rowsByType).flat();
-  const newIds = new Map(allRows.map(({ id }) => [id, transaction.createId()]));
-  const mapId = (id) => newIds.get(id) ?? id;
-
+export async function insertCopies(transaction, rowsByType, salt) {
+  const newIds = deriveIds(rowsByType, salt);
   for (const type of RECORD_TYPES) {
     const copies = (rowsByType[type] ?? []).map((row) => ({
-      ...pickSyncedFields(type, row),
-      ...mapReferences(type, row, mapId),
-      id: mapId(row.id),
+      ...(type === 'list' ? convertToOwnList(row) : row),
+      ...mapReferences(type, row, newIds),
+      id: newIds.get(row.id),
+      pendingVersion: 1,
     }));
-    await insertRecords(transaction, type, copies);
+    await saveRecords(transaction, type, copies);
   }
   return newIds;
 }

@@ -1,9 +1,6 @@
 import { RECORD_TABLES } from '../recordTables.js';
 import { readSetting, writeSetting } from '../settings.js';
 
-// Network latency moves the measured offset on every response. Such a change is not worth a write.
-const OFFSET_TOLERANCE_MS = 1000;
-
 /** Returns `{ epoch, cursor, lastSyncAt }`. */
 export function readServerState(reader) {
   return reader.getFirst('SELECT epoch, cursor, lastSyncAt FROM sync_state');
@@ -35,10 +32,24 @@ async function markEverythingPending(transaction) {
 }
 
 /**
- * Runs `callback(transaction)` after storing what every `response` carries. Throws instead if
- * `signal` was aborted while the write waited for its turn, as it is at sign-out.
+ * The server read `serverTime` between `sentAt` and now, which bounds the offset. The stored offset
+ * moves only as far as those bounds require, so a slow response or a suspended app does not shift it.
  */
-export function writeResponse(database, { response, signal }, callback) {
+async function updateServerOffset(transaction, { serverTime, sentAt }) {
+  const storedOffset = (await readSetting(transaction, 'serverOffset')) ?? 0;
+  const minOffset = serverTime - transaction.now;
+  const maxOffset = serverTime - sentAt;
+  const serverOffset = Math.max(minOffset, Math.min(maxOffset, storedOffset));
+  if (serverOffset !== storedOffset) {
+    await writeSetting(transaction, 'serverOffset', serverOffset);
+  }
+}
+
+/**
+ * Runs `callback(transaction)` after storing what every `response` carries. `sentAt` is the device's
+ * time of the request. Throws instead if `signal` was aborted, as it is at sign-out.
+ */
+export function writeResponse(database, { response, sentAt, signal }, callback) {
   async function storeResponse(transaction) {
     if (signal.aborted) {
       throw new Error('The response belongs to a sync session that has ended');
@@ -51,11 +62,7 @@ export function writeResponse(database, { response, signal }, callback) {
       await transaction.run('UPDATE sync_state SET epoch = ?', [response.epoch]);
     }
 
-    const serverOffset = response.serverTime - transaction.now;
-    const storedOffset = (await readSetting(transaction, 'serverOffset')) ?? 0;
-    if (Math.abs(serverOffset - storedOffset) > OFFSET_TOLERANCE_MS) {
-      await writeSetting(transaction, 'serverOffset', serverOffset);
-    }
+    await updateServerOffset(transaction, { serverTime: response.serverTime, sentAt });
     return callback(transaction);
   }
 

@@ -57,6 +57,16 @@ export function addJoinedList(database, listId) {
   );
 }
 
+/** Moves every joined list to `lost_lists`. */
+export function removeJoinedLists(database) {
+  async function removeLists(transaction) {
+    for (const { listId } of await transaction.getAll(GUEST_LISTS_SQL)) {
+      await removeJoinedList(transaction, { listId, reason: 'removed' });
+    }
+  }
+  return database.write(removeLists, { isRemote: true });
+}
+
 /** A 403 means that none of the account's shared lists has a Pro owner. */
 export function pauseSharedLists(database) {
   return database.write((transaction) => transaction.run('UPDATE shared_lists SET isPaused = 1'));

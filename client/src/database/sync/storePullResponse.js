@@ -91,8 +91,8 @@ async function completePrices(transaction, records) {
 }
 
 /** Merges one page of a pull and stores its cursor, in one transaction. */
-export function storePullResponse(database, { response, signal }) {
-  return writeResponse(database, { response, signal }, async (transaction) => {
+export function storePullResponse(database, { response, sentAt, signal }) {
+  return writeResponse(database, { response, sentAt, signal }, async (transaction) => {
     const deletions = response.records.filter(({ deletedAt }) => deletedAt !== null);
     await preserveRestoredRecords(transaction, deletions, { isLastPage: !response.hasMore });
     for (const type of RECORD_TYPES) {

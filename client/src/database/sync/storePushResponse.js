@@ -76,7 +76,7 @@ async function storeRejections(transaction, entries) {
 }
 
 /** Applies the server's `response` to the push of `entries`, a result of `listPendingEntries`. */
-export function storePushResponse(database, { entries, response, signal }) {
+export function storePushResponse(database, { entries, response, sentAt, signal }) {
   const codesByIndex = new Map(response.rejected.map(({ index, code }) => [index, code]));
   const results = entries.map((entry, index) => ({ ...entry, code: codesByIndex.get(index) }));
   const acknowledged = results.filter(({ code }) => code === undefined);
@@ -86,7 +86,7 @@ export function storePushResponse(database, { entries, response, signal }) {
     ({ code }) => ![undefined, 'clock_ahead', ...PAUSE_CODES].includes(code),
   );
 
-  return writeResponse(database, { response, signal }, async (transaction) => {
+  return writeResponse(database, { response, sentAt, signal }, async (transaction) => {
     const { serverTime } = response;
     for (const type of RECORD_TYPES) {
       const hasType = ({ record }) => record.type === type;

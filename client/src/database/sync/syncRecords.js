@@ -5,10 +5,6 @@ import { pickFields } from '../records.js';
 /** The column that holds the scope id of each type that belongs to a list. */
 export const SCOPE_COLUMNS = { list: 'id', item: 'listId' };
 
-export function pickSyncedFields(type, row) {
-  return pickFields(row, FIELD_GROUPS[type].flat());
-}
-
 /** Converts a row to the protocol's shape. A deletion that can still be undone counts as live. */
 export function convertToSyncRecord(type, row, accountId) {
   const scopeColumn = SCOPE_COLUMNS[type];
@@ -17,7 +13,7 @@ export function convertToSyncRecord(type, row, accountId) {
     id: row.id,
     scopeId: scopeColumn ? row[scopeColumn] : accountId,
     deletedAt: null,
-    values: pickSyncedFields(type, row),
+    values: pickFields(row, FIELD_GROUPS[type].flat()),
     timestamps: row.timestamps,
   };
 }

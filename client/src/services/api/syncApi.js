@@ -17,7 +17,7 @@ export function createSyncApi(sendRequest) {
       sendRequest({
         method: 'GET',
         url: '/sync/pull',
-        params: { since },
+        params: { since, limit: options?.limit },
         ...createRequestOptions(options),
       }),
   };
