@@ -1,4 +1,4 @@
-import { createEmail, stubResponse } from '../support/accountSteps.js';
+import { createEmail, openTab, stubResponse } from '../support/accountSteps.js';
 import { createInvitation, joinAsGuest, openShareSheet } from '../journeys/sharingSteps.js';
 import { captureState } from '../support/captureState.js';
 import { runDevAction, tapControl, test } from '../support/fixtures.js';
@@ -60,6 +60,45 @@ test('members', async ({ page: ownerPage, openDevice }) => {
   await captureState(guestPage, 'share-leave');
   await tapControl(guestPage, 'Leave list');
   await guestPage.getByText('No lists yet').waitFor();
+});
+
+test('a full list and a failed member request', async ({ page: ownerPage, openDevice }) => {
+  const code = await createInvitation(ownerPage, GROCERIES);
+  await stubResponse(ownerPage, '**/members', 500, {});
+  await joinAsGuest(openDevice, code);
+  await ownerPage.getByText('Couldn’t load who’s on this list').waitFor();
+  await captureState(ownerPage, 'share-members-failed');
+  const members = ['sam', 'ana', 'ben', 'chloe', 'dev', 'eli'].map((name, index) => ({
+    accountId: name,
+    email: `${name}@example.com`,
+    role: index === 0 ? 'owner' : 'guest',
+  }));
+  await stubResponse(ownerPage, '**/members', 200, { members, invitationCount: 1 });
+  await tapControl(ownerPage, 'Try again');
+  await ownerPage.getByText('This list is full').waitFor();
+  await captureState(ownerPage, 'share-full');
+});
+
+test('a guest whose device does not sync', async ({ page: ownerPage, openDevice }) => {
+  const guestPage = await joinAsGuest(openDevice, await createInvitation(ownerPage, GROCERIES));
+  await tapControl(guestPage, 'Back');
+  await openTab(guestPage, 'Settings');
+  await tapControl(guestPage, 'Sync', 'switch');
+  await openTab(guestPage, 'Lists');
+  await tapControl(guestPage, GROCERIES.name);
+  await guestPage.getByText('Sync is off').waitFor();
+  await captureState(guestPage, 'share-sync-off');
+  await tapControl(guestPage, 'Back');
+  await openTab(guestPage, 'Settings');
+  await tapControl(guestPage, 'Account');
+  await tapControl(guestPage, 'Sign out');
+  await tapControl(guestPage, 'Keep lists and sign out');
+  await openTab(guestPage, 'Lists');
+  await tapControl(guestPage, GROCERIES.name);
+  await guestPage.getByText('You’re signed out').waitFor();
+  await captureState(guestPage, 'share-signed-out');
+  await openShareSheet(guestPage);
+  await captureState(guestPage, 'share-members-signed-out');
 });
 
 test('paused sharing', async ({ page: ownerPage, openDevice }) => {

@@ -12,6 +12,15 @@ export function MemberList({ list, sharing, onRemove }) {
   const { t } = useTranslation('sharing');
   const { account } = useAccount();
 
+  if (!account) {
+    return (
+      <Notice
+        icon="people"
+        title={t('members.signedOut')}
+        action={{ label: t('access.signedOut.action'), onPress: sharing.retryMembers }}
+      />
+    );
+  }
   if (sharing.isLoadingMembers) {
     return <LoadingState />;
   }

@@ -84,7 +84,8 @@ export function useListSharing(list, { isOpen, onClose }) {
     isSheetOpen,
     closeSheet,
     members: membersQuery.data?.members ?? [],
-    invitationCount: membersQuery.data?.invitationCount ?? 0,
+    // A new invitation can be revoked even if the request for the members has failed.
+    invitationCount: membersQuery.data?.invitationCount ?? (invitation.data ? 1 : 0),
     isLoadingMembers: membersQuery.isLoading,
     hasMembersError: membersQuery.isError,
     retryMembers: () =>
