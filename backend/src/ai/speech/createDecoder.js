@@ -30,6 +30,8 @@ const SEARCH_CONFIG = {
   loglevel: 'FATAL',
 };
 
+let modulePromise;
+
 // SoundSwallower 0.6.3 writes one byte past the buffer that it allocates for a file. With an aligned
 // length that byte lands in the allocator's padding; with some others it corrupts the heap.
 function writeAlignedFile(path, text) {
@@ -44,9 +46,9 @@ async function readDictionary() {
 
 /** Returns an initialized SoundSwallower decoder with the list grammar. */
 export async function createDecoder({ isTaskList }) {
-  const soundSwallower = await createSoundSwallower({
-    modelBase: MODEL_DIRECTORY,
-  });
+  // A thread's decoders share one WebAssembly heap, so the second reuses what the first one freed.
+  modulePromise ??= createSoundSwallower({ modelBase: MODEL_DIRECTORY });
+  const soundSwallower = await modulePromise;
   const dictionary = await readDictionary();
   const grammar = createGrammar(dictionary, { isTaskList });
   const { grammarText, dictionaryText } = compileGrammar(grammar, dictionary);

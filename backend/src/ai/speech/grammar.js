@@ -19,6 +19,9 @@ export const FINAL_STATE = 'final';
 const TASK_LIST_TASK_SHARE = 0.85;
 const ITEM_LIST_TASK_SHARE = 0.02;
 
+/** A decoder's memory grows with its item names, and each thread holds one for tasks lists too. */
+const TASK_LIST_ITEM_COUNT = 1000;
+
 const NOISE_PROBABILITY = 1e-4;
 const UNKNOWN_SPEECH_PROBABILITY = 1e-8;
 
@@ -56,14 +59,19 @@ function createUnitArcs(probability) {
   ];
 }
 
-function createVocabularies(dictionary) {
+function selectLikeliestPhrases(vocabulary, count) {
+  return new Map([...vocabulary].sort(([, first], [, second]) => second - first).slice(0, count));
+}
+
+function createVocabularies(dictionary, { isTaskList }) {
   const { names, nameWords, tasks } = createCatalogVocabularies(dictionary);
   const otherItems = createNounVocabulary(OTHER_ITEMS, dictionary);
-  const items = mixVocabularies([
+  const allItems = mixVocabularies([
     [names, 0.93],
     [nameWords, 0.04],
     [otherItems, 0.03],
   ]);
+  const items = isTaskList ? selectLikeliestPhrases(allItems, TASK_LIST_ITEM_COUNT) : allItems;
   const taskNouns = mixVocabularies([
     [createRankedVocabulary(taskPhrases.FREQUENT_NOUNS), 0.55],
     [createNounVocabulary(taskPhrases.OTHER_NOUNS, dictionary), 0.35],
@@ -178,7 +186,7 @@ function createTaskStates({ tasks, taskNouns }) {
  * context per state, so a state that only silence enters fits words spoken after a pause better.
  */
 export function createGrammar(dictionary, { isTaskList }) {
-  const vocabularies = createVocabularies(dictionary);
+  const vocabularies = createVocabularies(dictionary, { isTaskList });
   const taskShare = isTaskList ? TASK_LIST_TASK_SHARE : ITEM_LIST_TASK_SHARE;
   const states = {
     ...createItemStates(vocabularies, taskShare),
