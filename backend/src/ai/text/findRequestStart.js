@@ -15,7 +15,8 @@ const MAX_PREAMBLE_WORD_COUNT = 12;
 
 /** Returns whether the words up to `index` can hold an item, and so must not be skipped. */
 function canEndItem({ words, keys }, index) {
-  const entry = ADDRESS_WORDS.has(keys[index]) ? null : findCatalogEntry(keys[index]);
+  const isOtherWord = ADDRESS_WORDS.has(keys[index]) || SENTENCE_WORDS.has(keys[index]);
+  const entry = isOtherWord ? null : findCatalogEntry(keys[index]);
   const isCatalogName = entry !== null && entry.categoryId !== 'tasks';
   const isClockTime = keys[index - 1] === 'at' || keys[index - 1] === 'by';
   const isAmount = /^\p{N}/u.test(keys[index]) && !isClockTime;
@@ -23,7 +24,7 @@ function canEndItem({ words, keys }, index) {
 }
 
 function isSpokenWord(key, index, keys) {
-  return SENTENCE_WORDS.has(key) || matchPhrase(keys, OPENING_FILLERS, index) > 0;
+  return key === 'to' || SENTENCE_WORDS.has(key) || matchPhrase(keys, OPENING_FILLERS, index) > 0;
 }
 
 /** In the dictation "kabanos we need milk", the first word can be an unknown item. */

@@ -190,5 +190,8 @@ export function readMeasure(text, options) {
   if (!measure || !hasName(measure.rest)) {
     return null;
   }
-  return { ...measure, rest: measure.rest.replace(/^[ ,:–-]*(?:of |de |di )?(?:an? |the )?/i, '') };
+  return {
+    ...measure,
+    rest: measure.rest.replace(/^[ ,:–-]*(?:more )?(?:of |de |di )?(?:an? |the )?/i, ''),
+  };
 }

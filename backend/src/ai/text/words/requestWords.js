@@ -29,7 +29,7 @@ export const REQUEST_OPENERS = createPhraseSet(`
   add, adding, put, put down, include, insert, append, write down, note down, jot down, buy, buy me,
   buy us, buying, get, get me, get us, getting, grab, grab me, grab us, grabbing, pick up,
   pick me up, picking up, fetch, order, reorder, purchase, bring, bring me, bring home, pack,
-  restock, stock up on, need, i need, we need, ill need, well need, youll need, you need,
+  restock, restock on, stock up on, need, i need, we need, ill need, well need, youll need, you need,
   you will need, we will need, i will need, we also need, i also need, we still need, i still need,
   i want, we want, id like, i would like, we could use, dont forget, do not forget, remember,
   out of, were out of, we are out of, im out of, i am out of, were almost out of,
@@ -39,6 +39,7 @@ export const REQUEST_OPENERS = createPhraseSet(`
   theres no, there is no, no more, going to need, were going to need, we are going to need,
   im going to need, gonna need, were gonna need, im gonna need, dont let me forget, remind me about,
   be needing, ill be needing, well be needing, set a reminder to, set a reminder for,
+  add a reminder to, add a reminder for,
   we dont have any, i dont have any, we havent got any, there arent any, there isnt any,
   we finished, i finished, we used up, i used up, used the last of, the last of
 `);
@@ -47,13 +48,14 @@ export const REQUEST_OPENERS = createPhraseSet(`
 export const LIST_REQUEST_OPENERS = createPhraseSet(`
   an item called, an item named, a new item called, the item, an entry for, a new entry for, enter,
   throw in, stick in, write, note, make a note, make a note of, make a note to, set a reminder,
-  add a note, add a reminder, to get, to buy, to add, save, new item, a new item
+  add a note, add a reminder, to get, to buy, to add, save, new item, a new item, go to, go into,
+  go back to
 `);
 
 /** Verbs that start a request after words that no list holds: "Robin, if you go out, get milk". */
 export const EMBEDDED_OPENERS = createPhraseSet(`
   add, adding, put, putting, include, buy, get, grab, pick up, need, needs, want, wants, out of,
-  low on, forget, the last of
+  low on, forget, the last of, store for, shop for, shops for, supermarket for
 `);
 
 /** After a name alone, only these verbs make a request: "Best Buy voucher" is an item. */
@@ -85,7 +87,9 @@ export const CLOSING_FILLERS = createPhraseSet(`
   on your way back, on the way back, from the store, from the shop, from the supermarket,
   at the store, at the shop, while youre there, while youre out, thats it, thats all, and, etc,
   on that, to that, on there, in there, is gone, is finished, has run out, would be great,
-  would be nice, now, right now, thanks x, thanks xx, is running low, are running low, is low
+  would be nice, now, right now, thanks x, thanks xx, is running low, are running low, is low,
+  will you, would you, soon, for next time, after work, after school, can you add it,
+  can you add them, can you get some
 `);
 
 /** What can stand between the items and the name of a list: "milk [should go] on my list". */
@@ -93,7 +97,8 @@ export const LIST_CLOSING_FILLERS = createPhraseSet(`
   is, are, added, is added, gets added, be added, to be added, needs to be added, need to be added,
   should be added, should go, should be, needs to go, included, put, written, down, at the top,
   at the bottom, at the end, to the top, to the bottom, to the end, as an item, as a new item,
-  add it, add them, add that, put it, put them, put that, on it, to it, so, can you, could you
+  add it, add them, add that, put it, put them, put that, on it, to it, so, can you, could you,
+  gets, goes, gets put
 `);
 
 /** Names of products that start like a request. */
@@ -132,7 +137,8 @@ export const DETERMINERS = createWordSet(`my the our a an this that your`);
 /** In "update my list with milk", these phrases lead from the list to its items. */
 export const LIST_CONTENT_OPENERS = createPhraseSet(`
   with, including, containing, to include, by adding, and add, add, and put, put, that has, needs,
-  should have, should include, should also have, also needs, to have, to add, plus, have, include
+  should have, should include, should also have, also needs, to have, to add, plus, have, include,
+  needs to include, needs to have
 `);
 
 /** Requests about a list that add nothing to it. */

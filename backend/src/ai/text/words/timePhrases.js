@@ -4,6 +4,7 @@ import { CARDINAL_VALUES } from './numberWords.js';
 const HOURS_ON_CLOCK = 12;
 const DAYS = createWordSet(`monday tuesday wednesday thursday friday saturday sunday tomorrow`);
 const PERIODS = createWordSet(`morning afternoon evening night week weekend month`);
+const DURATION_UNITS = createWordSet(`minutes hour hours day days week weeks`);
 const SHOPPING_TRIPS = ['shop', 'trip', 'run', 'shopping trip', 'grocery run', 'grocery trip'];
 
 /** Returns every phrase that has one element of each list, in order. */
@@ -33,5 +34,6 @@ export const TIME_PHRASES = new Set([
   ...combineWords(['on', 'by', 'for', 'before'], [...DAYS, ...dates]),
   ...combineWords(['in the', 'for the', 'by the', 'at the', 'before the'], PERIODS),
   ...combineWords(['on the next', 'on my next', 'on your next'], SHOPPING_TRIPS),
+  ...combineWords(['in'], combineWords(['a', 'an', ...hours], DURATION_UNITS)),
   ...combineWords(['at', 'by', 'before'], clockTimes),
 ]);
