@@ -30,14 +30,16 @@ function createFakePermission({ status = 'granted', requestedStatus = status }) 
 /** A microphone that a test drives with `emitBuffers` and `interrupt`. */
 export function createFakeMicrophone(permission = {}) {
   let listeners = null;
+  async function startCapture(captureListeners) {
+    listeners = captureListeners;
+    return () => {
+      listeners = null;
+    };
+  }
   return {
     ...createFakePermission(permission),
-    async startCapture(captureListeners) {
-      listeners = captureListeners;
-      return () => {
-        listeners = null;
-      };
-    },
+    startCapture,
+    useCapture: () => startCapture,
     isCapturing: () => listeners !== null,
     emitBuffers: (buffers) => buffers.forEach((buffer) => listeners?.onBuffer(buffer)),
     interrupt: () => listeners.onInterruption(),
@@ -49,6 +51,7 @@ export function createFakeCamera(permission = {}) {
     ...createFakePermission(permission),
     takePhoto: async () => 'file:///camera.jpg',
     pickPhoto: async () => 'file:///library.jpg',
+    getPendingPhoto: async () => null,
     encodePhoto: async () => Uint8Array.of(0xff, 0xd8, 0xff, 0xd9).buffer,
   };
 }

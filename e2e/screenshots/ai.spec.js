@@ -88,6 +88,35 @@ test('scan photo', async ({ page }) => {
   await captureOnText(page, 'Camera access is off', 'scan-denied');
 });
 
+test('camera permission hint', async ({ page }) => {
+  await signInToNewProAccount(page);
+  await runDevAction(page, 'setCameraPermission', { status: 'undetermined' });
+  await openAiEntry(page, 'Scan photo');
+  await captureOnText(page, 'You’ll be asked to allow the camera', 'scan-permission');
+});
+
+test('refused sign-in', async ({ page }) => {
+  await signInToNewProAccount(page);
+  await stubRoute(page, 'parse-text', { code: 'unauthorized' }, 401);
+  await openAiEntry(page, 'Import text');
+  await page.getByLabel('Text to import').fill(RECIPE);
+  await tapControl(page, 'Build list');
+  await page.getByRole('textbox', { name: 'Email' }).waitFor();
+  await tapControl(page, 'Back');
+  await captureOnText(page, 'Sign in again to continue', 'import-signed-out');
+});
+
+test('microphone unavailable', async ({ openDevice }) => {
+  const page = await openDevice({ permissions: ['microphone'] });
+  await signInToNewProAccount(page);
+  await page.evaluate(() => {
+    navigator.mediaDevices.getUserMedia = () =>
+      Promise.reject(new DOMException('The device is in use', 'NotReadableError'));
+  });
+  await openAiEntry(page, 'Voice add');
+  await captureOnText(page, 'The microphone couldn’t start', 'voice-unavailable');
+});
+
 test('voice permission', async ({ page }) => {
   await signInToNewProAccount(page);
   await openAiEntry(page, 'Voice add');

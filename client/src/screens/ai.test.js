@@ -143,6 +143,18 @@ test('Scan photo reads a library photo while the camera is denied', async () => 
   expect(await screen.findByText('Found 2 items')).toBeOnTheScreen();
 });
 
+test('Scan photo offers the photo that was taken while the app was ended', async () => {
+  const camera = { ...createFakeCamera(), getPendingPhoto: async () => 'file:///pending.jpg' };
+  await openEntry('Scan photo', {
+    routes: { 'POST /ai/parse-photo': respondWithEntries },
+    services: { camera },
+  });
+
+  await pressControl('Build list');
+
+  expect(await screen.findByText('Found 2 items')).toBeOnTheScreen();
+});
+
 describe('Review', () => {
   test('marks duplicates of open items and uncertain rows', async () => {
     await importText(respondWithEntries, { list: { items: [{ name: 'Egg' }] } });
@@ -157,6 +169,8 @@ describe('Review', () => {
     await pressControl('Edit Eggs');
     await typeText('Quantity', '6');
     await pressControl('Save');
+    // Validation is asynchronous, and the open sheet covers the button until it ends.
+    await findControl('Eggs, 6', 'checkbox');
 
     await pressControl('Add selected');
 

@@ -11,6 +11,12 @@ function getPhotoUri({ canceled, assets }) {
   return canceled ? null : assets[0].uri;
 }
 
+/** Android can end the app while the camera is open. Resolves to the URI of that photo, or null. */
+async function getPendingPhoto() {
+  const result = await ImagePicker.getPendingResultAsync();
+  return result?.assets?.[0].uri ?? null;
+}
+
 /** Returns the photo at `uri` as an ArrayBuffer of JPEG, at most 1600 px on its long edge. */
 async function encodePhoto(uri) {
   const context = ImageManipulator.manipulate(uri);
@@ -41,6 +47,7 @@ export function createCamera() {
     takePhoto: async () => getPhotoUri(await ImagePicker.launchCameraAsync(PICKER_OPTIONS)),
     // The system's photo picker needs no permission.
     pickPhoto: async () => getPhotoUri(await ImagePicker.launchImageLibraryAsync(PICKER_OPTIONS)),
+    getPendingPhoto,
     encodePhoto,
   };
 }

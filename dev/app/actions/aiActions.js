@@ -11,12 +11,12 @@ function createModeAction(label, mode) {
   return { label, run: (app) => setAiMode(app, { mode }) };
 }
 
-/** A browser never asks for the camera, so this is the only way to see a denial there. */
-function denyCamera({ services }) {
-  const getDeniedPermission = async () => ({ status: 'denied', canAskAgain: false });
+/** A browser never asks for the camera, so this is the only way to see its permission states. */
+function setCameraPermission({ services }, { status }) {
+  const getPermission = async () => ({ status, canAskAgain: status !== 'denied' });
   Object.assign(services.camera, {
-    getPermission: getDeniedPermission,
-    requestPermission: getDeniedPermission,
+    getPermission,
+    requestPermission: getPermission,
     openSettings: () => {},
   });
 }
@@ -28,5 +28,9 @@ export const AI_ACTIONS = {
   makeAiSlow: createModeAction('AI times out', 'delay'),
   makeAiFail: createModeAction('AI fails', 'fail'),
   makeAiEmpty: createModeAction('AI recognises nothing', 'empty'),
-  denyCamera: { label: 'Deny the camera until reload', run: denyCamera },
+  setCameraPermission: { run: setCameraPermission },
+  denyCamera: {
+    label: 'Deny the camera until reload',
+    run: (app) => setCameraPermission(app, { status: 'denied' }),
+  },
 };

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showErrorToast } from '../../store/useToastStore.js';
 import { useServices } from '../useServices.js';
@@ -17,6 +17,14 @@ export function usePhotoScan(listId) {
   const request = useAiRequest({ kind: 'scan', listId });
   const permission = usePermission(camera);
   const [photoUri, setPhotoUri] = useState(null);
+
+  useEffect(() => {
+    // Without a pending photo the screen is as usable as before, so a failure needs no message.
+    camera.getPendingPhoto().then(
+      (uri) => setPhotoUri((currentUri) => currentUri ?? uri),
+      () => {},
+    );
+  }, [camera]);
 
   function submitPhoto(uri) {
     request.submit({

@@ -11,6 +11,8 @@ import { usePermission } from './usePermission.js';
 
 function useVoiceRecorder(listId) {
   const { apiClient, microphone } = useServices();
+  const { useCapture } = microphone;
+  const startCapture = useCapture();
   const readAiOptions = useAiOptions(listId);
 
   async function transcribePhrase(wavBuffer, signal) {
@@ -19,7 +21,7 @@ function useVoiceRecorder(listId) {
     return transcript;
   }
 
-  const [recorder] = useState(() => createVoiceRecorder({ microphone, transcribePhrase }));
+  const [recorder] = useState(() => createVoiceRecorder({ startCapture, transcribePhrase }));
   useEffect(() => recorder.clear, [recorder]);
   useFocusEffect(useCallback(() => () => recorder.stop('interrupted'), [recorder]));
   return recorder;

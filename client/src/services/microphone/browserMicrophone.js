@@ -80,5 +80,5 @@ async function startCapture({ onBuffer, onInterruption }) {
 
 /** The microphone on a computer. A page cannot open the browser's settings. */
 export function createBrowserMicrophone() {
-  return { getPermission, requestPermission, openSettings: null, startCapture };
+  return { getPermission, requestPermission, openSettings: null, useCapture: () => startCapture };
 }

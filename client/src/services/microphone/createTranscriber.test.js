@@ -14,6 +14,8 @@ test.each([
   [['milk', 'eggs'], 'milk, eggs'],
   [['milk', '', 'eggs'], 'milk, eggs'],
   [['a bag of', 'rice'], 'a bag of rice'],
+  [['milk', 'two', 'bananas'], 'milk, two bananas'],
+  [['call ana at two', 'pay rent'], 'call ana at two, pay rent'],
 ])('the phrases %j join as "%s"', async (phrases, expected) => {
   const { transcriber } = startTranscriber(phrases);
 

@@ -29,7 +29,7 @@ function getMeterLevel(samples) {
 }
 
 /** One dictation, which can be stopped and continued until it reaches `LIMITS.audioSeconds`. */
-export function createVoiceRecorder({ microphone, transcribePhrase }) {
+export function createVoiceRecorder({ startCapture, transcribePhrase }) {
   const store = createStore(() => INITIAL_STATE);
   const transcriber = createTranscriber({ transcribePhrase, onChange: store.setState });
   const cutter = createPhraseCutter((phrase) => transcriber.addPhrase(encodeWav(phrase)));
@@ -69,7 +69,7 @@ export function createVoiceRecorder({ microphone, transcribePhrase }) {
     activeCapture = capture;
     store.setState({ status: 'starting', stopReason: null });
     try {
-      capture.stop = await microphone.startCapture({
+      capture.stop = await startCapture({
         onBuffer: (buffer) => isActive() && appendBuffer(buffer, onLimit),
         onInterruption: () => isActive() && stop('interrupted'),
       });

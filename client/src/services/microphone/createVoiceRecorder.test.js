@@ -4,7 +4,10 @@ import { createVoiceRecorder } from './createVoiceRecorder.js';
 const SPEECH_BUFFERS = createAudioBuffers([[1, 0.3]]);
 
 function createRecorder(microphone = createFakeMicrophone()) {
-  const recorder = createVoiceRecorder({ microphone, transcribePhrase: async () => 'milk' });
+  const recorder = createVoiceRecorder({
+    startCapture: microphone.startCapture,
+    transcribePhrase: async () => 'milk',
+  });
   return { recorder, microphone };
 }
 

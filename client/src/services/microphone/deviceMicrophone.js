@@ -1,9 +1,10 @@
 import {
-  AudioModule,
   getRecordingPermissionsAsync,
   requestRecordingPermissionsAsync,
+  useAudioStream,
 } from 'expo-audio';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { useLayoutEffect, useRef } from 'react';
 import { AppState, Linking } from 'react-native';
 
 // Float samples, because iOS delivers them whatever was requested when it cannot convert.
@@ -16,44 +17,71 @@ function readFirstChannel({ data, channels }) {
   return channels === 1 ? samples : samples.filter((_, index) => index % channels === 0);
 }
 
-/**
- * Streams `{ samples, sampleRate }` to `onBuffer`, and resolves to the function that stops it.
- * The stream activates and deactivates the iOS recording session itself, so no audio mode is set.
- */
-async function startCapture({ onBuffer, onInterruption }) {
-  // The object behind `useAudioStream`, which a service cannot call because it is a hook.
-  const stream = new AudioModule.AudioStream(STREAM_OPTIONS);
-  try {
-    await stream.start();
-  } catch (error) {
-    stream.release();
-    throw error;
-  }
-
+/** Keeps the screen on, and calls `onInterruption` when the app or the audio input is suspended. */
+function startWatchdog(onInterruption) {
   // A phone call or a route change stops the buffers without any event.
   let bufferTimer = setTimeout(onInterruption, BUFFER_TIMEOUT_MS);
-  const subscriptions = [
-    stream.addListener('audioStreamBuffer', (buffer) => {
-      clearTimeout(bufferTimer);
-      bufferTimer = setTimeout(onInterruption, BUFFER_TIMEOUT_MS);
-      onBuffer({ samples: readFirstChannel(buffer), sampleRate: buffer.sampleRate });
-    }),
-    AppState.addEventListener('change', (appState) => {
-      if (appState === 'background') {
-        onInterruption();
-      }
-    }),
-  ];
+  const subscription = AppState.addEventListener('change', (appState) => {
+    if (appState === 'background') {
+      onInterruption();
+    }
+  });
   // Auto-lock would end a long dictation. If the wake lock is refused, recording still works.
   const ignoreRefusal = () => {};
   const activation = activateKeepAwakeAsync(KEEP_AWAKE_TAG).catch(ignoreRefusal);
 
-  return function stopCapture() {
-    clearTimeout(bufferTimer);
-    subscriptions.forEach((subscription) => subscription.remove());
-    stream.stop();
-    stream.release();
-    activation.then(() => deactivateKeepAwake(KEEP_AWAKE_TAG)).catch(ignoreRefusal);
+  return {
+    resetTimeout() {
+      clearTimeout(bufferTimer);
+      bufferTimer = setTimeout(onInterruption, BUFFER_TIMEOUT_MS);
+    },
+    stop() {
+      clearTimeout(bufferTimer);
+      subscription.remove();
+      activation.then(() => deactivateKeepAwake(KEEP_AWAKE_TAG)).catch(ignoreRefusal);
+    },
+  };
+}
+
+/**
+ * Returns `startCapture`, which streams `{ samples, sampleRate }` to `onBuffer` and resolves to the
+ * function that stops it. The stream activates and deactivates the iOS recording session itself,
+ * so no audio mode is set.
+ */
+function useCapture() {
+  const activeCapture = useRef(null);
+  const { stream } = useAudioStream({
+    ...STREAM_OPTIONS,
+    onBuffer(buffer) {
+      const capture = activeCapture.current;
+      capture?.watchdog?.resetTimeout();
+      capture?.onBuffer({ samples: readFirstChannel(buffer), sampleRate: buffer.sampleRate });
+    },
+  });
+
+  // A layout effect is cleaned up before `useAudioStream` releases the stream, which then throws.
+  useLayoutEffect(
+    () => () => {
+      activeCapture.current = null;
+      stream.stop();
+    },
+    [stream],
+  );
+
+  return async function startCapture({ onBuffer, onInterruption }) {
+    const capture = { onBuffer, watchdog: null };
+    activeCapture.current = capture;
+    await stream.start();
+    capture.watchdog = startWatchdog(onInterruption);
+
+    return function stopCapture() {
+      capture.watchdog.stop();
+      // A later capture may already be using the same stream.
+      if (activeCapture.current === capture) {
+        activeCapture.current = null;
+        stream.stop();
+      }
+    };
   };
 }
 
@@ -62,6 +90,6 @@ export function createDeviceMicrophone() {
     getPermission: getRecordingPermissionsAsync,
     requestPermission: requestRecordingPermissionsAsync,
     openSettings: () => Linking.openSettings(),
-    startCapture,
+    useCapture,
   };
 }
