@@ -249,6 +249,19 @@ describe('wrong clocks', () => {
     expect(await phone.getItemNames(list.id)).toEqual(['Soy milk']);
   });
 
+  test('an edit from a clock a year ahead loses to a later edit made without seeing it', async () => {
+    const { phone, tablet, list, item } = await context.createSyncedDevices();
+    phone.clockErrorMs = YEAR_MS;
+    await updateItem(phone.database, item.id, { name: 'Oat milk' });
+    await phone.sync();
+    tablet.clockErrorMs = 1000;
+
+    await updateItem(tablet.database, item.id, { name: 'Soy milk' });
+    await syncInOrder(tablet, phone);
+
+    expect(await phone.getItemNames(list.id)).toEqual(['Soy milk']);
+  });
+
   test('an edit from a clock a year behind replaces the value that it saw', async () => {
     const { phone, tablet, list, item } = await context.createSyncedDevices();
     tablet.clockErrorMs = -YEAR_MS;

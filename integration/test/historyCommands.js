@@ -58,10 +58,7 @@ async function completeReplacement({ world, device, item }, newItem) {
 
 function syncWithFault(fault) {
   return async (world, device, choice) => {
-    device.faults.push({
-      requestName: choice % 3 === 0 ? 'pull' : 'push',
-      ...fault(world, device),
-    });
+    device.faults.push({ requestName: choice % 3 === 0 ? 'pull' : 'push', ...fault });
     await device.sync();
     device.faults.length = 0;
   };
@@ -131,11 +128,14 @@ const EDIT_COMMANDS = {
 const SYNC_COMMANDS = {
   sync: (world, device) => device.sync(),
   syncAllAtOnce: (world) => Promise.all(world.devices.map((device) => device.sync())),
-  syncLosingRequest: syncWithFault(() => ({ isRequestLost: true })),
-  syncLosingResponse: syncWithFault(() => ({ isResponseLost: true })),
-  syncDuringEdit: syncWithFault((world, device) => ({
-    beforeResponse: () => editNote(world, device, 0),
-  })),
+  syncLosingRequest: syncWithFault({ isRequestLost: true }),
+  syncLosingResponse: syncWithFault({ isResponseLost: true }),
+  async syncDuringEdit(world, device, choice) {
+    // The first edit puts the item in the request, and the second changes it before the response.
+    await editNote(world, device, choice);
+    const fault = { beforeResponse: () => editNote(world, device, choice) };
+    await syncWithFault(fault)(world, device, choice);
+  },
   async toggleNetwork(world, device) {
     device.setOnline(!device.isOnline);
     await device.sync();
@@ -196,8 +196,10 @@ export const COMMANDS = { ...EDIT_COMMANDS, ...SYNC_COMMANDS, ...SHARING_COMMAND
 export const COMMAND_WEIGHTS = {
   addItem: 4,
   editNote: 6,
+  editPrice: 2,
   toggleItem: 2,
   sync: 6,
+  syncDuringEdit: 2,
   setClock: 2,
   join: 2,
   renewOwner: 3,
