@@ -1,5 +1,6 @@
 import { MAX_BACKUP_BYTES } from '@tallybag/common';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import {
   findControl,
   pressControl,
@@ -11,6 +12,12 @@ import { addItem } from '../database/addItems.js';
 import { createCategory, listCustomCategories } from '../database/categories.js';
 import { listItems } from '../database/items.js';
 import { createList, getList, listListSummaries, updateList } from '../database/lists.js';
+import { setSetting } from '../database/settings.js';
+
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(async () => {}),
+}));
 
 const GROCERIES = { items: [{ name: 'Apples' }, { name: 'Bread' }] };
 
@@ -152,6 +159,36 @@ describe('categories', () => {
 
     await findControl('Gifts');
     expect(await listItems(database, list.id)).toMatchObject([{ categoryLabel: 'Gifts' }]);
+  });
+});
+
+describe('keeping the screen on', () => {
+  const prepareDatabase = (database) => setSetting(database, 'isKeepAwakeEnabled', true);
+
+  beforeEach(() => {
+    activateKeepAwakeAsync.mockClear();
+    deactivateKeepAwake.mockClear();
+  });
+
+  test('is off by default', async () => {
+    await renderList(GROCERIES);
+
+    expect(activateKeepAwakeAsync).not.toHaveBeenCalled();
+  });
+
+  test('starts when a list opens', async () => {
+    await renderList(GROCERIES, { prepareDatabase });
+
+    await waitFor(() => expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1));
+  });
+
+  test('ends when the list closes', async () => {
+    await renderList(GROCERIES, { prepareDatabase });
+    deactivateKeepAwake.mockClear();
+
+    await pressControl('Back');
+
+    await waitFor(() => expect(deactivateKeepAwake).toHaveBeenCalledTimes(1));
   });
 });
 
