@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const TRANSFORMED_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
@@ -35,6 +37,7 @@ function createProject(platform, testMatch) {
 }
 
 module.exports = {
+  maxWorkers: Math.min(4, availableParallelism()),
   testTimeout: 120_000,
   projects: [
     createProject('ios', ['<rootDir>/src/**/*.test.js']),

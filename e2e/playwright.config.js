@@ -6,6 +6,7 @@ export default defineConfig({
   outputDir: `../test-results/${process.env.E2E_OUTPUT_NAME ?? 'e2e'}`,
   reporter: 'list',
   fullyParallel: true,
+  workers: 2,
   timeout: 180_000,
   expect: { timeout: 20_000 },
   use: {

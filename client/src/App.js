@@ -5,10 +5,11 @@ import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { SessionProvider } from './components/account/SessionProvider.js';
 import { AppThemeProvider } from './components/launch/AppThemeProvider.js';
+import { DeletionCompletion } from './components/launch/DeletionCompletion.js';
 import { ErrorBoundary } from './components/launch/ErrorBoundary.js';
 import { DatabaseErrorView } from './components/launch/LaunchErrorViews.js';
-import { SessionProvider } from './components/account/SessionProvider.js';
 import { useLaunch } from './hooks/useLaunch.js';
 import { ServicesContext } from './hooks/useServices.js';
 import { useSetting } from './hooks/useSetting.js';
@@ -53,6 +54,7 @@ function LaunchGate({ services }) {
   }
   return (
     <ServicesContext value={openedServices}>
+      <DeletionCompletion />
       <ErrorBoundary>
         <ThemedApp />
       </ErrorBoundary>

@@ -1,37 +1,40 @@
 import { DarkTheme, DefaultTheme } from '@react-navigation/native';
-import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
 import { COLORS, TYPOGRAPHY } from './theme.js';
 
-function createThemes(colors, paperBase, navigationBase) {
+// Paper's own themes are not extended: importing them bundles all of Paper and its icon font.
+function createPaperTheme(colors, isDark) {
   return {
-    paper: {
-      ...paperBase,
-      fonts: { ...paperBase.fonts, ...TYPOGRAPHY },
-      colors: {
-        ...paperBase.colors,
-        ...colors,
-        onBackground: colors.text,
-        onSurface: colors.text,
-        onSurfaceVariant: colors.textSecondary,
-        outlineVariant: colors.divider,
-      },
-    },
-    navigation: {
-      ...navigationBase,
-      colors: {
-        primary: colors.primary,
-        background: colors.background,
-        card: colors.surface,
-        text: colors.text,
-        border: colors.divider,
-        notification: colors.error,
-      },
+    dark: isDark,
+    version: 3,
+    isV3: true,
+    animation: { scale: 1 },
+    fonts: { ...TYPOGRAPHY, default: TYPOGRAPHY.body },
+    colors: { ...colors, onSurface: colors.text, outlineVariant: colors.divider },
+  };
+}
+
+function createNavigationTheme(colors, baseTheme) {
+  return {
+    ...baseTheme,
+    colors: {
+      primary: colors.primary,
+      background: colors.background,
+      card: colors.surface,
+      text: colors.text,
+      border: colors.divider,
+      notification: colors.error,
     },
   };
 }
 
 /** The colour and type tokens in the shapes that Paper and React Navigation take. */
 export const LIBRARY_THEMES = {
-  light: createThemes(COLORS.light, MD3LightTheme, DefaultTheme),
-  dark: createThemes(COLORS.dark, MD3DarkTheme, DarkTheme),
+  light: {
+    paper: createPaperTheme(COLORS.light, false),
+    navigation: createNavigationTheme(COLORS.light, DefaultTheme),
+  },
+  dark: {
+    paper: createPaperTheme(COLORS.dark, true),
+    navigation: createNavigationTheme(COLORS.dark, DarkTheme),
+  },
 };

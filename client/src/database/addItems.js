@@ -50,7 +50,7 @@ async function choosePrice(transaction, list, entry, replacedItem) {
 }
 
 /** Returns the category group for a new item, by the order of precedence. */
-export async function chooseEntryCategory(transaction, list, entry, replacedItem) {
+async function chooseEntryCategory(transaction, list, entry, replacedItem) {
   if (entry.isCategoryChosen && entry.categoryId !== null) {
     await saveCategoryChoice(transaction, entry.normalizedName, entry.categoryId);
   }

@@ -1,10 +1,11 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { completeDeletions, UNDO_WINDOW_MS, undoAction } from '../database/undo.js';
+import { undoAction } from '../database/undo.js';
 import { showErrorToast, showToast } from '../store/useToastStore.js';
+import { useUndoStore } from '../store/useUndoStore.js';
 import { useDatabaseMutation } from './useDatabaseMutation.js';
 
-/** Returns `showUndoToast(message, undoToken)`. Deletions complete when the toast expires. */
+/** Returns `showUndoToast(message, undoToken)`. */
 export function useUndoToast() {
   const { t } = useTranslation();
   const { mutate: undo } = useDatabaseMutation(undoAction, {
@@ -14,15 +15,12 @@ export function useUndoToast() {
       }
     },
   });
-  const { mutate: completeExpiredDeletions } = useDatabaseMutation((database) =>
-    completeDeletions(database),
-  );
 
   return useCallback(
     (message, undoToken) => {
       showToast({ message, action: { label: t('undo'), onPress: () => undo(undoToken) } });
-      setTimeout(completeExpiredDeletions, UNDO_WINDOW_MS);
+      useUndoStore.setState({ undoToken });
     },
-    [completeExpiredDeletions, t, undo],
+    [t, undo],
   );
 }

@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { createTestDatabase } from '../../test/createTestDatabase.js';
 import { createTestServices } from '../../test/createTestServices.js';
 import {
@@ -47,6 +47,16 @@ test('a card offers deletion as an accessibility action', async () => {
   });
 
   expect(await screen.findByText('Its 2 items will be deleted too.')).toBeOnTheScreen();
+});
+
+test('a deleted list is removed from the database when its Undo expires', async () => {
+  const { database } = await renderApp({ lists: [{ name: 'Party' }] });
+  fireEvent(await findControl('Party'), 'longPress');
+
+  await pressControl('Delete list');
+
+  const readRows = () => database.read((reader) => reader.getAll('SELECT id FROM lists'));
+  await waitFor(async () => expect(await readRows()).toEqual([]), { interval: 250 });
 });
 
 test('a wide window shows the selected list beside the cards', async () => {

@@ -1,0 +1,7 @@
+import { useDeletionCompletion } from '../../hooks/useDeletionCompletion.js';
+
+/** A leaf component, so that the mutation's state changes render nothing else. */
+export function DeletionCompletion() {
+  useDeletionCompletion();
+  return null;
+}
