@@ -1,7 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 
-export const FIXED_TRANSCRIPT = 'two eggs five hundred grams of flour and milk';
-export const FIXED_ENTRIES = [
+const FIXED_TRANSCRIPT = 'two eggs five hundred grams of flour and milk';
+const FIXED_ENTRIES = [
   { name: 'eggs', quantity: 2, unit: null, categoryId: 'dairy' },
   { name: 'flour', quantity: 500, unit: 'g', categoryId: 'pantry' },
   { name: 'milk', quantity: 1, unit: null, categoryId: 'dairy' },

@@ -60,7 +60,7 @@ async function applyVariant(page, { viewport, colorScheme, textScale }) {
   );
 }
 
-export async function findSeriousViolations(page) {
+async function findSeriousViolations(page) {
   await page.evaluate(await readFile(AXE_PATH, 'utf8'));
   const { violations } = await page.evaluate(() =>
     globalThis.axe.run({ resultTypes: ['violations'] }),
