@@ -133,6 +133,33 @@ test('signing out during a pull shows the next account nothing of the first', as
   expect(await tablet.getListNames()).toEqual([]);
 });
 
+describe('data kept after the deletion of its account', () => {
+  async function deleteGuestAccount() {
+    const { guest, item } = await context.createSharedDevices();
+    await addList(guest, 'Camping', ['Tent']);
+    await checkItem(guest.database, item.id);
+    const backupText = await exportBackup(guest.database);
+    await guest.signOut({ isAccountDeleted: true });
+    return { database: guest.database, backupText };
+  }
+
+  test('has own lists only', async () => {
+    const { database } = await deleteGuestAccount();
+
+    const ownList = { role: 'owner', itemCount: 1 };
+    expect(await listListSummaries(database)).toMatchObject([ownList, ownList]);
+  });
+
+  test("is not duplicated by a restore of the account's backup", async () => {
+    const { database, backupText } = await deleteGuestAccount();
+
+    await restoreBackup(database, backupText);
+
+    expect(await listListSummaries(database)).toMatchObject([{ itemCount: 1 }, { itemCount: 1 }]);
+    expect(await listPurchases(database)).toHaveLength(1);
+  });
+});
+
 describe("another account's data", () => {
   async function switchAccount() {
     const devices = await context.createSyncedDevices();

@@ -1,19 +1,19 @@
-import { RECORD_TYPES } from '@tallybag/common';
+import { deriveRecordId, RECORD_TYPES } from '@tallybag/common';
 
 import { RECORD_TABLES, selectRecords } from '../recordTables.js';
+import { findUndeletedId, selectTombstoneIds, updateReferences } from '../restoredIds.js';
 import { markRestored } from '../restoredRecords.js';
 import { readSetting, writeSetting } from '../settings.js';
 import { insertCopies } from './insertCopies.js';
 import { resetServerState } from './serverState.js';
 
+const SERVER_STATE_TABLES = ['uploaded_lists', 'rejected_records', 'shared_lists'];
 // The tables whose rows have the ids under which one account knows its records.
 const SYNCED_TABLES = [
   ...Object.values(RECORD_TABLES),
   'tombstones',
   'restored_records',
-  'uploaded_lists',
-  'rejected_records',
-  'shared_lists',
+  ...SERVER_STATE_TABLES,
 ];
 const DEVICE_TABLES = ['category_choices', 'restock_dismissals', 'ai_jobs', 'lost_lists'];
 
@@ -42,7 +42,7 @@ async function removeData(transaction, nextAccountId) {
   await assignData(transaction, nextAccountId);
 }
 
-async function replaceIds(transaction, salt) {
+async function replaceIds(transaction, accountId) {
   const rowsByType = {};
   for (const type of RECORD_TYPES) {
     rowsByType[type] = await selectRecords(transaction, type, 'deletedAt IS NULL');
@@ -51,7 +51,7 @@ async function replaceIds(transaction, salt) {
   rowsByType.item = rowsByType.item.filter(({ listId }) => listIds.has(listId));
 
   await clearTables(transaction, SYNCED_TABLES);
-  const newIds = await insertCopies(transaction, rowsByType, salt);
+  const newIds = await insertCopies(transaction, rowsByType, (id) => deriveRecordId(id, accountId));
   // Another device may have made the same copies, and deleted some of them since.
   await markRestored(transaction, [...newIds.values()]);
   for (const { id } of rowsByType.category) {
@@ -61,6 +61,25 @@ async function replaceIds(transaction, salt) {
       [newIds.get(id), id],
     );
   }
+}
+
+/** Replaces each joined list with an own one, under the id that restoring a backup would give it. */
+async function convertJoinedLists(transaction) {
+  const itemCondition = `listId IN (SELECT id FROM lists WHERE role = 'guest')`;
+  const rowsByType = {
+    list: await selectRecords(transaction, 'list', `role = 'guest'`),
+    item: await selectRecords(transaction, 'item', `${itemCondition} AND deletedAt IS NULL`),
+  };
+  await transaction.modifyTable('items', `DELETE FROM items WHERE ${itemCondition}`);
+  await transaction.modifyTable('lists', `DELETE FROM lists WHERE role = 'guest'`);
+
+  const accountId = await readSetting(transaction, 'dataAccountId');
+  const ownLists = await transaction.getAll('SELECT id FROM lists');
+  const usedIds = await selectTombstoneIds(transaction);
+  ownLists.forEach(({ id }) => usedIds.add(id));
+  const getCopyId = (id) => findUndeletedId(deriveRecordId(id, accountId), usedIds);
+  const newIds = await insertCopies(transaction, rowsByType, getCopyId);
+  await updateReferences(transaction, 'purchase', newIds);
 }
 
 /** Returns false, and changes nothing, if the device holds the data of another account. */
@@ -100,7 +119,8 @@ export function keepLocalData(database, { isAccountDeleted = false } = {}) {
   return database.write(async (transaction) => {
     // A deleted account has no stored records and no memberships, so its lists become local ones.
     if (isAccountDeleted) {
-      await replaceIds(transaction, transaction.createId());
+      await convertJoinedLists(transaction);
+      await clearTables(transaction, SERVER_STATE_TABLES);
     }
     await resetServerState(transaction, { shouldForgetEpoch: isAccountDeleted });
   });

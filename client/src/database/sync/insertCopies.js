@@ -3,11 +3,11 @@ import { deriveRecordId, RECORD_TYPES } from '@tallybag/common';
 import { saveRecords } from '../recordTables.js';
 import { mapReferences } from '../restoredIds.js';
 
-/** Derives the ids as the restore of a backup does, so that a restore finds the copies. */
-function deriveIds({ list: lists, item: items, purchase = [], category = [] }, salt) {
+/** Derives an item's id as the restore of a backup does, so that a restore finds the copy. */
+function createIdMap({ list: lists, item: items, purchase = [], category = [] }, getCopyId) {
   const newIds = new Map();
   for (const { id } of [...lists, ...purchase, ...category]) {
-    newIds.set(id, deriveRecordId(id, salt));
+    newIds.set(id, getCopyId(id));
   }
   for (const { id, listId } of items) {
     newIds.set(id, deriveRecordId(id, newIds.get(listId)));
@@ -21,12 +21,12 @@ function convertToOwnList(list) {
 }
 
 /**
- * Inserts `rowsByType` as own, unsynced records under ids derived with `salt`, keeping the
+ * Inserts `rowsByType` as own, unsynced records under the ids `getCopyId(id)`, keeping the
  * references between them. A copy keeps its timestamps, so that it loses to the edits of the same
  * copy on another device. Returns the map from each old id to its new one.
  */
-export async function insertCopies(transaction, rowsByType, salt) {
-  const newIds = deriveIds(rowsByType, salt);
+export async function insertCopies(transaction, rowsByType, getCopyId) {
+  const newIds = createIdMap(rowsByType, getCopyId);
   for (const type of RECORD_TYPES) {
     const copies = (rowsByType[type] ?? []).map((row) => ({
       ...(type === 'list' ? convertToOwnList(row) : row),

@@ -59,7 +59,9 @@ export function copyLostList(database, lostListId) {
     if (!row) {
       throw new RepositoryError('not_found', `no lost list has id ${lostListId}`);
     }
-    const newIds = await insertCopies(transaction, JSON.parse(row.snapshot), lostListId);
+    const newIds = await insertCopies(transaction, JSON.parse(row.snapshot), () =>
+      transaction.createId(),
+    );
     await transaction.run('DELETE FROM lost_lists WHERE id = ?', [lostListId]);
     return { listId: newIds.get(row.listId) };
   });
