@@ -56,12 +56,12 @@ test('a removed guest is told why and keeps a private copy', async ({
   const email = createEmail();
   const code = await createInvitation(ownerPage, GROCERIES);
   const guestPage = await joinAsGuest(openDevice, code, email);
-  await tapControl(guestPage, 'Back');
 
   await tapControl(ownerPage, `Remove ${email}`);
   await tapControl(ownerPage, 'Remove');
 
-  await expect(guestPage.getByText('The owner removed you from it.')).toBeVisible();
+  await expect(guestPage.getByText('The owner removed you from it.').last()).toBeVisible();
+  await tapControl(guestPage, 'Back to your lists');
   await tapControl(guestPage, 'Keep a private copy');
   await expect.poll(() => readItemNames(guestPage)).toEqual(['Apples', 'Bread', 'Milk']);
 });

@@ -10,7 +10,7 @@ export function AisleOrderScreen({ route }) {
 
   if (!list || !items) {
     const isMissing = !listId || list === null;
-    return <Background>{isMissing && <MissingListPane />}</Background>;
+    return <Background>{isMissing && <MissingListPane listId={listId} />}</Background>;
   }
   return <AisleOrderEditor list={list} items={items} />;
 }

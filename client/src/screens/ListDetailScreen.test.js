@@ -17,6 +17,11 @@ async function performAction(itemName, actionName) {
   });
 }
 
+function failInserts(database, table) {
+  const sql = `CREATE TRIGGER fail BEFORE INSERT ON ${table} BEGIN SELECT RAISE(ABORT, 'disk full'); END`;
+  return database.write((transaction) => transaction.run(sql));
+}
+
 describe('quick add', () => {
   test('reads the amount and price from the text', async () => {
     await renderList({});
@@ -108,11 +113,7 @@ describe('quick add', () => {
 
   test('a failed write returns the text to the field', async () => {
     const { database } = await renderList({});
-    await database.write((transaction) =>
-      transaction.run(
-        "CREATE TRIGGER fail BEFORE INSERT ON items BEGIN SELECT RAISE(ABORT, 'disk full'); END",
-      ),
-    );
+    await failInserts(database, 'items');
 
     await submitQuickAdd('milk');
 
@@ -131,6 +132,34 @@ describe('checking', () => {
 
     await waitFor(() => expect(row).toBeChecked());
     await expect(screen.findByText('Done · 1', {}, { timeout: 1500 })).rejects.toThrow();
+  });
+
+  test('a check that cannot be saved returns to unchecked', async () => {
+    const { database } = await renderList({ items: [MILK] });
+    await failInserts(database, 'purchases');
+
+    await pressControl('Milk', 'checkbox');
+
+    await screen.findByText(/couldn’t be saved/);
+    expect(await screen.findByRole('checkbox', { checked: false })).toBeOnTheScreen();
+  });
+
+  test('a check is shown before its write finishes', async () => {
+    const { database } = await renderList({ items: [MILK] });
+    jest.spyOn(database, 'write').mockReturnValueOnce(new Promise(() => {}));
+
+    await pressControl('Milk', 'checkbox');
+
+    expect(await screen.findByRole('checkbox', { checked: true })).toBeOnTheScreen();
+  });
+
+  test('Undo on the over-budget toast unchecks the item', async () => {
+    await renderList({ budgetMinor: 100, items: [MILK] });
+    await pressControl('Milk', 'checkbox');
+
+    await pressControl('Undo');
+
+    expect(await screen.findByText('$1.00 left')).toBeOnTheScreen();
   });
 
   test('checking an item renders no other row', async () => {

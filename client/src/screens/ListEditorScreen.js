@@ -8,7 +8,7 @@ export function ListEditorScreen({ route }) {
   const list = useList(listId);
 
   if (listId && !list) {
-    return <Background>{list === null && <MissingListPane />}</Background>;
+    return <Background>{list === null && <MissingListPane listId={listId} />}</Background>;
   }
   return <ListForm list={list} />;
 }

@@ -50,5 +50,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: SPACING.md,
   },
-  text: { flexGrow: 1, flexBasis: 150 },
+  // An action that needs more than the rest of the line wraps below the text.
+  text: { flexGrow: 1, flexBasis: '68%' },
 });

@@ -2,10 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useKeepScreenOn } from '../../hooks/useKeepScreenOn.js';
 import { useItems, useList } from '../../hooks/useLists.js';
-import { useItemActions } from '../../hooks/useItemActions.js';
+import { useDeleteItem } from '../../hooks/useItemActions.js';
 import { useProAccess } from '../../hooks/useProAccess.js';
 import { useQuickAdd } from '../../hooks/useQuickAdd.js';
 import { useSheet } from '../../hooks/useSheet.js';
+import { useToggleItem } from '../../hooks/useToggleItem.js';
 import { CalculatorSheet } from '../calculator/CalculatorSheet.js';
 import { IconButton } from '../common/IconButton.js';
 import { Pane } from '../common/Screen.js';
@@ -27,7 +28,7 @@ export function ListPane({ listId, dismissal, style }) {
   const items = useItems(listId);
 
   if (list === null) {
-    return <MissingListPane style={style} />;
+    return <MissingListPane listId={listId} style={style} />;
   }
   if (!list || !items) {
     return <Pane style={style} />;
@@ -39,7 +40,8 @@ function LoadedListPane({ list, items, dismissal, style }) {
   const { t } = useTranslation('lists');
   const { requirePro } = useProAccess();
   const quickAdd = useQuickAdd(list);
-  const { toggleItem, deleteItem } = useItemActions(list);
+  const toggleItem = useToggleItem(list);
+  const deleteItem = useDeleteItem();
   const actionsSheet = useSheet();
   const calculatorSheet = useSheet();
   const editorSheet = useSheet();

@@ -1,18 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useSyncState } from '../../hooks/useSync.js';
 import { Button } from '../common/Button.js';
 import { EmptyState } from '../common/EmptyState.js';
 import { Pane } from '../common/Screen.js';
 
-export function MissingListPane({ style }) {
+/** Stands in for a list that no longer exists, and says why if access to it was lost. */
+export function MissingListPane({ listId, style }) {
   const { t } = useTranslation('lists');
   const navigation = useNavigation();
+  const lostList = useSyncState(({ lostLists }) => lostLists.find(({ id }) => id === listId));
   return (
     <Pane style={style}>
       <EmptyState
         emojis={['🔍']}
         title={t('detail.missingTitle')}
-        message={t('detail.missingMessage')}
+        message={t(lostList ? `sharing:lost.reasons.${lostList.reason}` : 'detail.missingMessage')}
       >
         <Button
           label={t('detail.backToLists')}
