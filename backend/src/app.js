@@ -1,8 +1,8 @@
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import Fastify from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import { createLoggerOptions } from './logging.js';
 import { accountRoutes } from './routes/accountRoutes.js';
 import { aiRoutes } from './routes/aiRoutes.js';
@@ -35,6 +35,14 @@ const CORS_OPTIONS = {
   maxAge: 7200,
 };
 
+/** Builds Helmet's middleware once. @fastify/helmet would build it again for each request. */
+function addSecurityHeaders(app) {
+  const setHeaders = helmet({
+    contentSecurityPolicy: { directives: CONTENT_SECURITY_POLICY_DIRECTIVES },
+  });
+  app.addHook('onRequest', (request, reply, done) => setHeaders(request.raw, reply.raw, done));
+}
+
 /** Without this, the keep-alive connection of a request in flight would hold up `app.close()`. */
 function closeConnectionsOnShutdown(app) {
   let isClosing = false;
@@ -63,9 +71,7 @@ export function createApp({ pool, mailer, aiEngine, config, logStream }) {
   app.setErrorHandler(handleError);
   closeConnectionsOnShutdown(app);
 
-  app.register(helmet, {
-    contentSecurityPolicy: { directives: CONTENT_SECURITY_POLICY_DIRECTIVES },
-  });
+  addSecurityHeaders(app);
   app.register(cors, CORS_OPTIONS);
   app.register(compress, { globalDecompression: false });
 

@@ -1,27 +1,3 @@
-// In the named statements, array and limit parameters are written as subqueries. This hides their
-// values from the planner, which then reuses one plan instead of planning each call.
-
-/** Returns the stored version of each of `records` that has one. */
-export async function findStoredRecords(client, records) {
-  const { rows } = await client.query({
-    // Unnamed, because a plan cached while the table was small would scan it once for each key.
-    // LIMIT keeps the planner from joining against the whole table instead.
-    text: `SELECT record_json
-           FROM unnest($1::uuid[], $2::text[], $3::text[]) AS keys (scope_id, type, id),
-             LATERAL (
-               SELECT record_json FROM records
-               WHERE scope_id = keys.scope_id AND type = keys.type AND id = keys.id
-               LIMIT 1
-             ) AS stored`,
-    values: [
-      records.map(({ scopeId }) => scopeId),
-      records.map(({ type }) => type),
-      records.map(({ id }) => id),
-    ],
-  });
-  return rows.map((row) => JSON.parse(row.record_json));
-}
-
 /**
  * Stores each of `writes`, `{ record, ownerId }`, under a new version, and makes those versions
  * visible to `memberIds`. `addedRecordCounts` maps an account id to its number of new records.
@@ -30,6 +6,7 @@ export async function upsertRecords(client, { writes, memberIds, addedRecordCoun
   await client.query({
     name: 'upsert-records',
     // JSON.stringify emits no line feed, and splitting on one is faster than escaping an array.
+    // The subquery around $6 hides its value from the planner, which then reuses one plan.
     text: `WITH written AS (
              INSERT INTO records (scope_id, type, id, owner_id, record_json)
              SELECT * FROM unnest(
@@ -53,33 +30,6 @@ export async function upsertRecords(client, { writes, memberIds, addedRecordCoun
       memberIds.map((id) => addedRecordCounts.get(id) ?? 0),
     ],
   });
-}
-
-/**
- * Returns the first `limit` rows of `{ version, recordJson }` in (`afterVersion`, `lastVersion`].
- * Each source is `{ ownerId, scopeId }`, where a null `scopeId` selects all of the owner's records.
- */
-export async function listChangedRecords(client, { sources, afterVersion, lastVersion, limit }) {
-  const { rows } = await client.query({
-    name: 'list-changed-records',
-    text: `SELECT version, record_json AS "recordJson"
-           FROM unnest((SELECT $1::uuid[]), (SELECT $2::uuid[])) AS sources (owner_id, scope_id),
-             LATERAL (
-               SELECT version, record_json FROM records
-               WHERE owner_id = sources.owner_id AND version > $3 AND version <= $4
-                 AND (sources.scope_id IS NULL OR scope_id = sources.scope_id)
-               ORDER BY version LIMIT (SELECT $5::integer)
-             ) AS changes
-           ORDER BY version LIMIT (SELECT $5::integer)`,
-    values: [
-      sources.map(({ ownerId }) => ownerId),
-      sources.map(({ scopeId }) => scopeId),
-      afterVersion,
-      lastVersion,
-      limit,
-    ],
-  });
-  return rows;
 }
 
 /** Gives new versions to the records of one list, so that every cursor precedes them. */

@@ -1,3 +1,12 @@
+function parseLockedScopes(locked) {
+  const scopes = new Map(locked.scopes.map((scope) => [scope.id, { ...scope, guestIds: [] }]));
+  for (const account of locked.accounts) {
+    account.guestScopeIds.forEach((scopeId) => scopes.get(scopeId)?.guestIds.push(account.id));
+  }
+  const accounts = new Map(locked.accounts.map((account) => [account.id, account]));
+  return { scopes, accounts, epoch: locked.epoch };
+}
+
 /**
  * Locks the scopes, then `accountId` and the scopes' members. A transaction calls this before it
  * takes a version, so the versions that one account sees are in commit order. Those of
@@ -10,20 +19,31 @@ export async function lockScopes(client, { accountId, scopeIds, ownScopeIds = []
     text: 'SELECT lock_scopes($1, $2, $3) AS locked',
     values: [accountId, scopeIds, ownScopeIds],
   });
-  const { locked } = rows[0];
-
-  const scopes = new Map(locked.scopes.map((scope) => [scope.id, { ...scope, guestIds: [] }]));
-  for (const account of locked.accounts) {
-    account.guestScopeIds.forEach((scopeId) => scopes.get(scopeId)?.guestIds.push(account.id));
-  }
-  const accounts = new Map(locked.accounts.map((account) => [account.id, account]));
-  return { scopes, accounts, epoch: locked.epoch };
+  return parseLockedScopes(rows[0].locked);
 }
 
-/** Does what `lockScopes` does for every live scope that `accountId` owns or has joined. */
+/** Does what `lockScopes` does, and adds `storedRecords`, the stored versions of `records`. */
+export async function lockRecords(client, { accountId, scopeIds, ownScopeIds, records }) {
+  const { rows } = await client.query({
+    name: 'lock-records',
+    text: 'SELECT locked, stored_records FROM lock_records($1, $2, $3, $4, $5, $6)',
+    values: [
+      accountId,
+      scopeIds,
+      ownScopeIds,
+      records.map(({ scopeId }) => scopeId),
+      records.map(({ type }) => type),
+      records.map(({ id }) => id),
+    ],
+  });
+  const [row] = rows;
+  return { ...parseLockedScopes(row.locked), storedRecords: JSON.parse(row.stored_records) };
+}
+
+/** Does what `lockScopes` does for every scope that `accountId` owns or has joined. */
 export async function lockAccountScopes(client, accountId) {
   const { rows } = await client.query(
-    `SELECT id FROM scopes WHERE owner_id = $1 AND NOT is_deleted
+    `SELECT id FROM scopes WHERE owner_id = $1
      UNION ALL SELECT scope_id FROM memberships WHERE account_id = $1`,
     [accountId],
   );

@@ -1,35 +1,100 @@
 export const CHANGE_CHANNEL = 'account_changes';
 
-/** Reads, in one snapshot, everything that decides what a pull returns. Null for no account. */
+// Everything that decides what a pull returns, as columns of a query on accounts.
+const SYNC_STATE_COLUMNS = `
+  accounts.id AS "accountId",
+  (SELECT epoch FROM sync_epoch),
+  sync_version AS version,
+  is_sync_paused AS "isPaused",
+  EXISTS (
+    SELECT FROM entitlements WHERE account_id = accounts.id AND expires_at > now()
+  ) AS "isPro",
+  ARRAY (
+    SELECT json_build_object(
+      'scopeId', scope_id,
+      'isPaused', is_paused,
+      'isOwnerPro', coalesce(
+        (SELECT expires_at > now() FROM entitlements WHERE account_id = own.owner_id), false
+      ),
+      'guestCount', (SELECT count(*) FROM memberships WHERE scope_id = own.scope_id)
+    )
+    FROM memberships AS own WHERE account_id = accounts.id
+  ) AS "joinedScopes",
+  ARRAY (
+    SELECT json_build_object('scopeId', scope_id, 'guestCount', count(*))
+    FROM memberships WHERE owner_id = accounts.id GROUP BY scope_id
+  ) AS "sharedScopes",
+  ARRAY (
+    SELECT json_build_object('scopeId', scope_id, 'reason', reason, 'version', version)
+    FROM scope_removals WHERE account_id = accounts.id
+  ) AS removals`;
+
+const FIND_SYNC_STATE_SQL = `
+  SELECT to_json(state) AS state
+  FROM (SELECT ${SYNC_STATE_COLUMNS} FROM accounts WHERE id = $1) AS state`;
+
+// One row beyond the limit shows whether another page follows. The subqueries around $4 hide its
+// value from the planner, which then reuses one plan instead of planning each call.
+const FIND_SYNC_PAGE_SQL = `
+  WITH account AS MATERIALIZED (
+    SELECT ${SYNC_STATE_COLUMNS},
+      CASE WHEN $2 = (SELECT epoch::text FROM sync_epoch) AND $3 <= sync_version
+        THEN $3 ELSE 0
+      END AS "afterVersion"
+    FROM accounts WHERE id = (SELECT account_id FROM sessions WHERE token_hash = $1)
+  )
+  SELECT to_json(account) AS state, page.versions, page.record_lines
+  FROM account, LATERAL (
+    SELECT json_agg(version) AS versions, string_agg(record_json, E'\\n') AS record_lines
+    FROM (
+      SELECT changes.*
+      FROM (
+        SELECT "accountId", NULL::uuid WHERE NOT "isPaused"
+        UNION ALL
+        SELECT owner_id, scope_id FROM memberships WHERE account_id = "accountId" AND NOT is_paused
+      ) AS sources (owner_id, scope_id), LATERAL (
+        SELECT version, record_json FROM records
+        WHERE owner_id = sources.owner_id
+          AND version > "afterVersion" AND version <= account.version
+          AND (sources.scope_id IS NULL OR scope_id = sources.scope_id)
+        ORDER BY version LIMIT (SELECT $4::integer + 1)
+      ) AS changes
+      ORDER BY version LIMIT (SELECT $4::integer + 1)
+    ) AS page_rows
+  ) AS page`;
+
+/** Reads the sync state in one snapshot. Returns null when no account has `accountId`. */
 export async function findSyncState(client, accountId) {
   const { rows } = await client.query({
     name: 'find-sync-state',
-    text: `SELECT (SELECT epoch FROM sync_epoch),
-             sync_version AS version,
-             is_sync_paused AS "isPaused",
-             EXISTS (
-               SELECT FROM entitlements WHERE account_id = $1 AND expires_at > now()
-             ) AS "isPro",
-             (SELECT coalesce(json_agg(joined), '[]') FROM (
-               SELECT scope_id AS "scopeId", owner_id AS "ownerId", is_paused AS "isPaused",
-                 EXISTS (
-                   SELECT FROM entitlements WHERE account_id = own.owner_id AND expires_at > now()
-                 ) AS "isOwnerPro",
-                 (SELECT count(*) FROM memberships WHERE scope_id = own.scope_id) AS "guestCount"
-               FROM memberships AS own WHERE account_id = $1
-             ) AS joined) AS "joinedScopes",
-             (SELECT coalesce(json_agg(shared), '[]') FROM (
-               SELECT scope_id AS "scopeId", count(*) AS "guestCount"
-               FROM memberships WHERE owner_id = $1 GROUP BY scope_id
-             ) AS shared) AS "sharedScopes",
-             (SELECT coalesce(json_agg(removal), '[]') FROM (
-               SELECT scope_id AS "scopeId", reason, version
-               FROM scope_removals WHERE account_id = $1
-             ) AS removal) AS removals
-           FROM accounts WHERE id = $1`,
+    text: FIND_SYNC_STATE_SQL,
     values: [accountId],
   });
-  return rows.length === 0 ? null : { ...rows[0], version: Number(rows[0].version) };
+  return rows[0]?.state ?? null;
+}
+
+/**
+ * Reads, in one snapshot, the sync state of the session's account and its first `limit` records
+ * after `cursor`, `{ epoch, version }`. `state.afterVersion` is the cursor's version, or 0 if this
+ * history of the database did not issue it. Returns null when no session has `tokenHash`.
+ */
+export async function findSyncPage(client, { tokenHash, cursor, limit }) {
+  const { rows } = await client.query({
+    name: 'find-sync-page',
+    text: FIND_SYNC_PAGE_SQL,
+    values: [tokenHash, cursor.epoch, cursor.version, limit],
+  });
+  if (rows.length === 0) {
+    return null;
+  }
+  const { state, versions, record_lines: recordLines } = rows[0];
+  const hasMore = versions !== null && versions.length > limit;
+  return {
+    state,
+    recordJsons: recordLines?.split('\n', limit) ?? [],
+    lastVersion: hasMore ? versions[limit - 1] : state.version,
+    hasMore,
+  };
 }
 
 /** Makes the versions that this transaction has taken visible to the pulls of `accountIds`. */

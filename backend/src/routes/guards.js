@@ -1,5 +1,5 @@
 import { ApiError } from '../ApiError.js';
-import { findAccountByToken } from '../services/sessionService.js';
+import { createUnauthorizedError, findAccountByToken } from '../services/sessionService.js';
 
 // Guards are onRequest hooks, so that a refused request's body is never read.
 
@@ -7,12 +7,19 @@ export function getBearerToken(request) {
   return request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1] ?? null;
 }
 
+/** Answers 401 without a bearer token. The route's handler must verify the token itself. */
+export async function requireBearerToken(request) {
+  if (getBearerToken(request) === null) {
+    throw createUnauthorizedError();
+  }
+}
+
 /** Sets `request.account` to `{ id, email, isPro }`, or answers 401. */
 export async function requireAccount(request) {
   const token = getBearerToken(request);
   request.account = token === null ? null : await findAccountByToken(request.server.pool, token);
   if (request.account === null) {
-    throw new ApiError(401, 'unauthorized', 'The bearer token is missing, unknown or revoked');
+    throw createUnauthorizedError();
   }
 }
 

@@ -4,7 +4,7 @@ import { createChangeNotifier } from '../services/sync/createChangeNotifier.js';
 import { pullChanges } from '../services/sync/pullChanges.js';
 import { pushRecords } from '../services/sync/pushRecords.js';
 import { requirePushAccess } from '../services/sync/syncAccess.js';
-import { requireAccount } from './guards.js';
+import { getBearerToken, requireAccount, requireBearerToken } from './guards.js';
 import { liveRoutes } from './liveRoutes.js';
 
 const PUSH_BODY_LIMIT_BYTES = 8 * 1024 * 1024;
@@ -43,10 +43,10 @@ export async function syncRoutes(app, { pool, config }) {
 
   app.get(
     '/sync/pull',
-    { onRequest: requireAccount, schema: { querystring: pullSchema } },
-    async ({ account, query }, reply) => {
-      const { since: cursor, limit } = query;
-      const page = await pullChanges(pool, { accountId: account.id, cursor, limit });
+    { onRequest: requireBearerToken, schema: { querystring: pullSchema } },
+    async (request, reply) => {
+      const { since, limit } = request.query;
+      const page = await pullChanges(pool, { token: getBearerToken(request), since, limit });
       reply.type('application/json').header('cache-control', 'no-store');
       return reply.send(serializePage(page));
     },

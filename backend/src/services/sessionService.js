@@ -1,4 +1,5 @@
 import { createHash, randomBytes } from 'node:crypto';
+import { ApiError } from '../ApiError.js';
 import { upsertAccount } from '../repositories/accountRepository.js';
 import {
   deleteSession,
@@ -8,7 +9,11 @@ import {
 
 const TOKEN_BYTES = 32;
 
-function hashToken(token) {
+export function createUnauthorizedError() {
+  return new ApiError(401, 'unauthorized', 'The bearer token is missing, unknown or revoked');
+}
+
+export function hashToken(token) {
   return createHash('sha256').update(token).digest('hex');
 }
 

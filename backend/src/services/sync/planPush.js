@@ -38,7 +38,7 @@ function omitSortOrder(record) {
 
 /**
  * Decides what a push of `entries`, each `{ index, record }`, writes and rejects. `scopes` and
- * `accounts` are the result of `lockScopes`.
+ * `accounts` are the result of `lockRecords`.
  */
 export function planPush({ accountId, entries, storedRecords, scopes, accounts }) {
   const privateScope = { id: accountId, ownerId: accountId, guestIds: [], isDeleted: false };

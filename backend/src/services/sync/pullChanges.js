@@ -1,19 +1,21 @@
 import { withTransaction } from '../../database/pool.js';
 import { setMembershipPaused } from '../../repositories/membershipRepository.js';
-import {
-  listChangedRecords,
-  renewListVersions,
-  renewOwnerVersions,
-} from '../../repositories/recordRepository.js';
+import { renewListVersions, renewOwnerVersions } from '../../repositories/recordRepository.js';
 import { lockAccountScopes } from '../../repositories/scopeRepository.js';
-import { advanceSyncVersions, setAccountPaused } from '../../repositories/syncAccountRepository.js';
+import {
+  advanceSyncVersions,
+  findSyncPage,
+  setAccountPaused,
+} from '../../repositories/syncAccountRepository.js';
+import { createUnauthorizedError, hashToken } from '../sessionService.js';
 import { assertSyncAccess, requireSyncState } from './syncAccess.js';
 
-/** A cursor that this history of the database did not issue starts from the beginning. */
-function getCursorVersion(cursor, state) {
-  const [epoch, versionText] = cursor.split('.');
-  const version = Number(versionText);
-  return epoch === state.epoch && version <= state.version ? version : 0;
+const CURSOR_PATTERN = /^([0-9a-f-]{36})\.(\d{1,15})$/;
+
+/** Text that is not a cursor starts from the beginning. */
+function parseCursor(text) {
+  const match = text.match(CURSOR_PATTERN);
+  return match ? { epoch: match[1], version: Number(match[2]) } : { epoch: null, version: 0 };
 }
 
 function findOutdatedScopes(state) {
@@ -45,7 +47,6 @@ function updatePauses(pool, accountId) {
       }
     }
     await advanceSyncVersions(client, [...accounts.keys()]);
-    return requireSyncState(client, accountId);
   });
 }
 
@@ -62,47 +63,45 @@ function describeSharedLists(state) {
   ];
 }
 
-async function readPage(pool, { accountId, state, afterVersion, limit }) {
-  if (afterVersion === state.version) {
-    return [];
-  }
-  const ownSources = state.isPaused ? [] : [{ ownerId: accountId, scopeId: null }];
-  return listChangedRecords(pool, {
-    sources: [...ownSources, ...state.joinedScopes.filter(({ isPaused }) => !isPaused)],
-    afterVersion,
-    lastVersion: state.version,
-    // One extra row shows whether another page follows.
-    limit: limit + 1,
-  });
+function getNewRemovals({ removals, afterVersion }) {
+  return removals.filter(({ version }) => version > afterVersion);
 }
 
-/** Returns the pull response, with `recordJsons`, the JSON text of each record, for `records`. */
-export async function pullChanges(pool, { accountId, cursor, limit }) {
-  let state = await requireSyncState(pool, accountId);
-  const afterVersion = getCursorVersion(cursor, state);
-  const getNewRemovals = () => state.removals.filter(({ version }) => version > afterVersion);
-
+async function requireSyncPage(pool, { token, cursor, limit }) {
+  const page = await findSyncPage(pool, { tokenHash: hashToken(token), cursor, limit });
+  if (page === null) {
+    throw createUnauthorizedError();
+  }
   // A free account that has lost its last list may still learn why.
-  if (getNewRemovals().length === 0) {
-    assertSyncAccess(state);
+  if (getNewRemovals(page.state).length === 0) {
+    assertSyncAccess(page.state);
   }
-  if (isAccountPauseOutdated(state) || findOutdatedScopes(state).length > 0) {
-    state = await updatePauses(pool, accountId);
+  return page;
+}
+
+/**
+ * Returns the pull response, with `recordJsons`, the JSON text of each record, for `records`.
+ * The statement that reads the page also verifies `token`.
+ */
+export async function pullChanges(pool, { token, since, limit }) {
+  let page = await requireSyncPage(pool, { token, cursor: parseCursor(since), limit });
+  if (isAccountPauseOutdated(page.state) || findOutdatedScopes(page.state).length > 0) {
+    const { accountId, epoch, afterVersion } = page.state;
+    await updatePauses(pool, accountId);
+    page = await requireSyncPage(pool, { token, cursor: { epoch, version: afterVersion }, limit });
   }
 
-  const rows = await readPage(pool, { accountId, state, afterVersion, limit });
-  const hasMore = rows.length > limit;
-  const pageRows = rows.slice(0, limit);
-  const removals = getNewRemovals();
+  const { state, recordJsons, lastVersion, hasMore } = page;
+  const removals = getNewRemovals(state);
   return {
     epoch: state.epoch,
     serverTime: Date.now(),
-    recordJsons: pageRows.map(({ recordJson }) => recordJson),
+    recordJsons,
     removedScopeIds: removals.map(({ scopeId }) => scopeId),
     removalReasons: Object.fromEntries(removals.map(({ scopeId, reason }) => [scopeId, reason])),
     sharedLists: describeSharedLists(state),
     isPro: !state.isPaused,
-    cursor: `${state.epoch}.${hasMore ? pageRows.at(-1).version : state.version}`,
+    cursor: `${state.epoch}.${lastVersion}`,
     hasMore,
   };
 }

@@ -7,12 +7,8 @@ import {
 import { withTransaction } from '../../database/pool.js';
 import { deleteInvitations } from '../../repositories/invitationRepository.js';
 import { removeMemberships } from '../../repositories/membershipRepository.js';
-import {
-  deleteScopeItems,
-  findStoredRecords,
-  upsertRecords,
-} from '../../repositories/recordRepository.js';
-import { lockScopes, markScopesDeleted } from '../../repositories/scopeRepository.js';
+import { deleteScopeItems, upsertRecords } from '../../repositories/recordRepository.js';
+import { lockRecords, markScopesDeleted } from '../../repositories/scopeRepository.js';
 import { advanceSyncVersions } from '../../repositories/syncAccountRepository.js';
 import { planPush } from './planPush.js';
 import { createDeletedAccountError } from './syncAccess.js';
@@ -54,11 +50,12 @@ async function storeEntries(client, { account, entries }) {
     : [];
   const records = entries.map(({ record }) => record);
 
-  // The connection is pipelined: these statements run in order, in one round trip.
-  const [{ scopes, accounts, epoch }, storedRecords] = await Promise.all([
-    lockScopes(client, { accountId, scopeIds: getListScopeIds(entries), ownScopeIds }),
-    findStoredRecords(client, records),
-  ]);
+  const { scopes, accounts, epoch, storedRecords } = await lockRecords(client, {
+    accountId,
+    scopeIds: getListScopeIds(entries),
+    ownScopeIds,
+    records,
+  });
   if (!accounts.has(accountId)) {
     throw createDeletedAccountError();
   }
