@@ -1,7 +1,7 @@
-import { addQuantities, LIMITS, matchCategory } from '@tallybag/common';
+import { addQuantities, LIMITS } from '@tallybag/common';
 import { isSameDay } from 'date-fns/isSameDay';
 
-import { findCategoryChoice, resolveCategoryFields, saveCategoryChoice } from './itemCategories.js';
+import { findCategoryChoice, resolveEntryCategory, saveCategoryChoice } from './itemCategories.js';
 import { hasTotalPrice, isPriceReusable } from './itemPrices.js';
 import { convertToItem, editItem, insertItems } from './items.js';
 import { parseEntry } from './itemSchemas.js';
@@ -49,17 +49,13 @@ async function choosePrice(transaction, list, entry, replacedItem) {
   return replacedItem && isPriceReusable(replacedItem, entry) ? replacedItem : entry;
 }
 
-/** Returns the category group for a new item, by the order of precedence. */
+/** Remembers the entry's category if the user chose it, and returns the item's category group. */
 async function chooseEntryCategory(transaction, list, entry, replacedItem) {
   if (entry.isCategoryChosen && entry.categoryId !== null) {
     await saveCategoryChoice(transaction, entry.normalizedName, entry.categoryId);
   }
-  return resolveCategoryFields(transaction, list.id, [
-    await findCategoryChoice(transaction, entry.normalizedName),
-    entry.categoryId,
-    replacedItem?.categoryId,
-    matchCategory(entry.name),
-  ]);
+  const chosenCategoryId = await findCategoryChoice(transaction, entry.normalizedName);
+  return resolveEntryCategory(transaction, list.id, { entry, chosenCategoryId, replacedItem });
 }
 
 async function addEntry(transaction, list, entry) {

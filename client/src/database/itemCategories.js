@@ -1,4 +1,4 @@
-import { CATEGORY_IDS } from '@tallybag/common';
+import { CATEGORY_IDS, matchCategory } from '@tallybag/common';
 
 export function createBuiltInCategoryFields(categoryId) {
   return { categoryId, categoryLabel: null, categoryIcon: null };
@@ -35,6 +35,16 @@ export async function resolveCategoryFields(reader, listId, candidateIds) {
     }
   }
   return null;
+}
+
+/** Returns the category group for a new item. `chosenCategoryId` is the user's remembered choice. */
+export function resolveEntryCategory(reader, listId, { entry, chosenCategoryId, replacedItem }) {
+  return resolveCategoryFields(reader, listId, [
+    chosenCategoryId,
+    entry.categoryId,
+    replacedItem?.categoryId,
+    matchCategory(entry.name),
+  ]);
 }
 
 export async function findCategoryChoice(reader, normalizedName) {

@@ -1,12 +1,11 @@
 import {
   calculateSpentReduction,
   indexReplaceableItems,
-  matchCategory,
   normalizeName,
   restrictPriceToCurrency,
 } from '@tallybag/common';
 
-import { resolveCategoryFields } from './itemCategories.js';
+import { resolveEntryCategory } from './itemCategories.js';
 import { isPriceReusable } from './itemPrices.js';
 import { insertItems, selectItems } from './items.js';
 import { parseEntry } from './itemSchemas.js';
@@ -65,12 +64,11 @@ export function reactivateItems(database, listId, entries) {
       const replacedItem = replaceableItems.get(normalizedName);
       const resolvedInput = resolveReactivation(input, replacedItem, list.currency);
       const entry = parseEntry({ ...resolvedInput, source: 'reactivation' });
-      const category = await resolveCategoryFields(transaction, list.id, [
-        categoryChoices.get(normalizedName),
-        entry.categoryId,
-        replacedItem?.categoryId,
-        matchCategory(entry.name),
-      ]);
+      const category = await resolveEntryCategory(transaction, list.id, {
+        entry,
+        chosenCategoryId: categoryChoices.get(normalizedName),
+        replacedItem,
+      });
       drafts.push({ ...entry, ...category, note: replacedItem?.note ?? null });
       if (replacedItem) {
         replacedIds.push(replacedItem.id);
