@@ -52,3 +52,8 @@ export function markAsJoined(database, listId) {
     transaction.run(`UPDATE lists SET role = 'guest' WHERE id = ?`, [listId]),
   );
 }
+
+/** Returns the AI jobs, newest first. */
+export function listAiJobs(database) {
+  return database.read((reader) => reader.getAll('SELECT * FROM ai_jobs ORDER BY rowid DESC'));
+}

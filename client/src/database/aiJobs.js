@@ -50,8 +50,3 @@ export async function failPendingAiJobs(database) {
     ),
   );
 }
-
-/** Returns the jobs, newest first. */
-export function listAiJobs(database) {
-  return database.read((reader) => reader.getAll('SELECT * FROM ai_jobs ORDER BY rowid DESC'));
-}

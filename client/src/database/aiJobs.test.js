@@ -1,6 +1,6 @@
 import { createTestDatabase } from '../../test/createTestDatabase.js';
-import { createDatabaseWithClock } from '../../test/databaseFixtures.js';
-import { createAiJob, finishAiJob, listAiJobs } from './aiJobs.js';
+import { createDatabaseWithClock, listAiJobs } from '../../test/databaseFixtures.js';
+import { createAiJob, finishAiJob } from './aiJobs.js';
 
 test.each([
   [undefined, { status: 'done', error: null }],

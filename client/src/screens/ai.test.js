@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { listAiJobs } from '../../test/databaseFixtures.js';
 import { createFakeCamera, createFakeMicrophone, PHRASE_BUFFERS } from '../../test/fakeMedia.js';
 import { findControl, pressControl, renderList, typeText } from '../../test/renderApp.js';
-import { listAiJobs } from '../database/aiJobs.js';
 import { listItems } from '../database/items.js';
 import { listListSummaries } from '../database/lists.js';
 
