@@ -106,12 +106,21 @@ test('returning to the foreground pulls', async () => {
   expect(api.sync.pull).toHaveBeenCalledTimes(1);
 });
 
-test('a change made offline is counted, then pushed on reconnection', async () => {
+test('a change made offline is counted as pending', async () => {
+  const { engine, database, network } = await startEngine();
+  network.isOnline = false;
+
+  await addList(database);
+  await vi.advanceTimersByTimeAsync(100);
+
+  expect(engine.getState()).toMatchObject({ status: 'offline', pendingCount: 1 });
+});
+
+test('a change made offline is pushed on reconnection', async () => {
   const { engine, database, network } = await startEngine();
   network.isOnline = false;
   await addList(database);
   await vi.advanceTimersByTimeAsync(100);
-  expect(engine.getState()).toMatchObject({ status: 'offline', pendingCount: 1 });
 
   network.isOnline = true;
   network.notify();

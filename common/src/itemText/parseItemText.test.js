@@ -131,7 +131,7 @@ test('any text gives a name, and a quantity and price within the limits', () => 
   );
 
   fc.assert(
-    fc.property(fc.string({ unit }), (text) => {
+    fc.property(fc.string({ unit, maxLength: 40, size: 'max' }), (text) => {
       const { name, quantity, unitPriceMinor } = parseItemText(text, OPTIONS);
       expect(name === '').toBe(text.trim() === '');
       expect(quantity >= LIMITS.minQuantity && quantity <= LIMITS.maxQuantity).toBe(true);

@@ -30,14 +30,19 @@ test('spent counts only checked items', () => {
   expect(calculateTotals(items)).toEqual({ spentMinor: 700, totalMinor: 5200, unpricedCount: 0 });
 });
 
-test('open and checked items with no price are unpriced, and a price of 0 is a price', () => {
+test('open and checked items with no price are unpriced', () => {
   const items = [
     { quantity: 1, unitPriceMinor: null, checked: true },
     { quantity: 1, unitPriceMinor: null, checked: false },
-    { quantity: 1, unitPriceMinor: 0, checked: false },
   ];
 
   expect(calculateTotals(items).unpricedCount).toBe(2);
+});
+
+test('an item with a price of 0 is priced', () => {
+  const items = [{ quantity: 1, unitPriceMinor: 0, checked: false }];
+
+  expect(calculateTotals(items).unpricedCount).toBe(0);
 });
 
 test('the total equals the decimal sum for any quantities and prices within the limits', () => {

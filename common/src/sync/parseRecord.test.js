@@ -29,12 +29,24 @@ test('a tombstone needs no values', () => {
   expect(parseItem({ deletedAt: 9 })).toMatchObject({ deletedAt: 9, values: {}, timestamps: {} });
 });
 
-test('a purchase takes its name from normalizedName, and the private scope', () => {
-  const values = { normalizedName: 'milk', listId: LIST_ID, quantity: 2, completedAt: 5 };
+describe('a purchase with only the required fields', () => {
+  const purchase = {
+    type: 'purchase',
+    values: { normalizedName: 'milk', listId: LIST_ID, quantity: 2, completedAt: 5 },
+    timestamps: { normalizedName: 5 },
+  };
 
-  const record = parseItem({ type: 'purchase', values, timestamps: { normalizedName: 5 } });
+  test('takes its name from normalizedName', () => {
+    expect(parseItem(purchase).values.name).toBe('milk');
+  });
 
-  expect(record).toMatchObject({ scopeId: 'account', values: { name: 'milk', itemId: ID } });
+  test('uses its own id as itemId', () => {
+    expect(parseItem(purchase).values.itemId).toBe(ID);
+  });
+
+  test('belongs to the private scope', () => {
+    expect(parseItem(purchase).scopeId).toBe('account');
+  });
 });
 
 test.each([

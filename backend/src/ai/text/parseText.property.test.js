@@ -27,12 +27,18 @@ function parseFolded(text) {
 test.each([
   ['CRLF line ends', (text) => `${text.replaceAll('\n', '\r\n')}\r\n`],
   ['CR line ends', (text) => text.replaceAll('\n', '\r')],
+  ['Unicode line separators', (text) => text.replaceAll('\n', '\u2028')],
+  ['Unicode paragraph separators', (text) => text.replaceAll('\n', '\u2029')],
   ['empty lines', (text) => text.replaceAll('\n', '\n\n')],
   ['a byte order mark', (text) => `\ufeff${text}`],
   ['no-break spaces', (text) => text.replaceAll(' ', '\u00a0')],
+  ['narrow no-break spaces', (text) => text.replaceAll(' ', '\u202f')],
+  ['ideographic spaces', (text) => text.replaceAll(' ', '\u3000')],
+  ['trailing spaces', (text) => text.replace(/$/gm, '  ')],
   ['doubled and zero-width spaces', (text) => text.replaceAll(' ', ' \u200b ')],
   ['indentation', (text) => text.replace(/^/gm, '  ')],
   ['upper case', (text) => text.toUpperCase()],
+  ['title case', (text) => text.replace(/\b[a-z]/g, (letter) => letter.toUpperCase())],
   ['a title line', (text) => `Shopping list\n${text}`],
   ['a title with a date', (text) => `Groceries for Saturday 16 January\n\n${text}`],
   ['an unknown title', (text) => `Lake cabin with Bo\n\n${text}`],
@@ -67,7 +73,7 @@ test('any text gives entries within the limits', () => {
 });
 
 test('a shared list reads back as the same items', () => {
-  const awkwardTexts = fc.constantFrom(
+  const ambiguousTexts = fc.constantFrom(
     ...[
       '2% milk',
       'salt and pepper',
@@ -89,7 +95,7 @@ test('a shared list reads back as the same items', () => {
     ],
   );
   const textArbitrary = fc
-    .oneof(awkwardTexts, fc.string({ maxLength: 30 }))
+    .oneof(ambiguousTexts, fc.string({ maxLength: 30 }))
     .map(normalizeWhitespace)
     .filter((text) => text !== '');
   const priceArbitrary = fc.record({
