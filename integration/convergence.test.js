@@ -46,11 +46,11 @@ function interceptRequests(device, acknowledgedRecords) {
 }
 
 /** Two devices of a Pro owner and one of a free guest, who all hold one list with two items. */
-async function createWorld(devices) {
+async function createSimulation(devices) {
   const { backend } = context;
   const [phone, tablet, guest] = devices;
   let nameCount = 0;
-  const world = {
+  const simulation = {
     backend,
     devices,
     phone,
@@ -62,18 +62,18 @@ async function createWorld(devices) {
     deletions: [],
     leftListIds: new Set(),
   };
-  devices.forEach((device) => interceptRequests(device, world.acknowledgedRecords));
+  devices.forEach((device) => interceptRequests(device, simulation.acknowledgedRecords));
 
   const ownerAccount = await backend.signInPro();
   await addList(phone, 'Groceries', ['Milk', 'Eggs']);
   await phone.signIn(ownerAccount);
   await tablet.signIn(ownerAccount);
   await guest.signIn(await backend.signIn(), { isPro: false });
-  await COMMANDS.join(world, phone, 0);
-  return world;
+  await COMMANDS.join(simulation, phone, 0);
+  return simulation;
 }
 
-async function settleWorld({ backend, devices, phone }) {
+async function syncAllDevices({ backend, devices, phone }) {
   await backend.grantPro(phone.account.accountId);
   devices.forEach((device) => device.setOnline(true));
   // One round resumes paused lists, the next pushes their changes, and the last delivers them.
@@ -133,24 +133,25 @@ function expectAcknowledgedRecordsKept({ acknowledgedRecords }, finalRecords) {
 }
 
 /** Checks the result against what the users did, without reference to timestamps. */
-function expectUserActionsKept(world, finalRecords) {
+function expectUserActionsKept(simulation, finalRecords) {
   // The unsynced changes of a guest who lost access are in the private copy, not on the server.
-  const mustArrive = (device, listId) => device !== world.guest || !world.leftListIds.has(listId);
-  const deletedIds = new Set(world.deletions.map(({ id }) => id));
+  const isDeliveryExpected = (device, listId) =>
+    device !== simulation.guest || !simulation.leftListIds.has(listId);
+  const deletedIds = new Set(simulation.deletions.map(({ id }) => id));
 
-  for (const { id, listId, device } of world.addedItems) {
-    if (mustArrive(device, listId) && !deletedIds.has(id) && !deletedIds.has(listId)) {
+  for (const { id, listId, device } of simulation.addedItems) {
+    if (isDeliveryExpected(device, listId) && !deletedIds.has(id) && !deletedIds.has(listId)) {
       expect(finalRecords[id]).toBeDefined();
     }
   }
-  for (const { id, device } of world.deletions) {
+  for (const { id, device } of simulation.deletions) {
     if (finalRecords[id]) {
-      expect(mustArrive(device, finalRecords[id].scopeId)).toBe(false);
+      expect(isDeliveryExpected(device, finalRecords[id].scopeId)).toBe(false);
     }
   }
-  for (const { itemId, device, replacedNote } of world.noteEdits) {
+  for (const { itemId, device, replacedNote } of simulation.noteEdits) {
     const item = finalRecords[itemId];
-    if (item && mustArrive(device, item.scopeId)) {
+    if (item && isDeliveryExpected(device, item.scopeId)) {
       expect(item.values.note).not.toBe(replacedNote);
     }
   }
@@ -161,18 +162,18 @@ async function checkHistory(history) {
     [0, 1, 2].map(() => createTestDevice({ baseUrl: context.baseUrl })),
   );
   try {
-    const world = await createWorld(devices);
+    const simulation = await createSimulation(devices);
     for (const [name, deviceIndex, choice] of history) {
-      await COMMANDS[name](world, devices[deviceIndex], choice);
+      await COMMANDS[name](simulation, devices[deviceIndex], choice);
     }
-    await settleWorld(world);
+    await syncAllDevices(simulation);
 
     for (const device of devices) {
       await expectConvergence(device);
     }
-    const finalRecords = await readDeviceRecords(world.phone);
-    expectAcknowledgedRecordsKept(world, finalRecords);
-    expectUserActionsKept(world, finalRecords);
+    const finalRecords = await readDeviceRecords(simulation.phone);
+    expectAcknowledgedRecordsKept(simulation, finalRecords);
+    expectUserActionsKept(simulation, finalRecords);
   } finally {
     await Promise.all(devices.map((device) => device.close()));
   }

@@ -13,7 +13,7 @@ afterAll(async () => {
   await database.drop();
 });
 
-async function request(path, { body, account, origin = server.url } = {}) {
+async function sendRequest(path, { body, account, origin = server.url } = {}) {
   const response = await fetch(origin + path, {
     method: body ? 'POST' : 'GET',
     headers: { 'content-type': 'application/json', authorization: `Bearer ${account?.token}` },
@@ -23,18 +23,18 @@ async function request(path, { body, account, origin = server.url } = {}) {
 }
 
 function logIn({ isPro }) {
-  return request('/dev/login', { body: { email: createEmail(), isPro } });
+  return sendRequest('/dev/login', { body: { email: createEmail(), isPro } });
 }
 
 function parseText(account) {
-  return request('/ai/parse-text', { account, body: { text: '3 lemons' } });
+  return sendRequest('/ai/parse-text', { account, body: { text: '3 lemons' } });
 }
 
 test('the code that arrived over SMTP signs in', async () => {
-  await request('/auth/code', { body: { email: 'ada@example.com' } });
-  const { code } = await request('/dev/codes?email=ada@example.com');
+  await sendRequest('/auth/code', { body: { email: 'ada@example.com' } });
+  const { code } = await sendRequest('/dev/codes?email=ada@example.com');
 
-  const session = await request('/auth/verify', { body: { email: 'ada@example.com', code } });
+  const session = await sendRequest('/auth/verify', { body: { email: 'ada@example.com', code } });
 
   expect(session).toHaveProperty('token');
 });
@@ -44,7 +44,10 @@ test('a Pro login holds on a second instance of the same database', async () => 
   onTestFinished(secondServer.close);
   const account = await logIn({ isPro: true });
 
-  const entitlement = await request('/billing/entitlement', { account, origin: secondServer.url });
+  const entitlement = await sendRequest('/billing/entitlement', {
+    account,
+    origin: secondServer.url,
+  });
 
   expect(entitlement.isPro).toBe(true);
 });
@@ -56,21 +59,21 @@ test.each([
 ])('the billing action %s changes the entitlement', async (action, expected) => {
   const account = await logIn({ isPro: true });
 
-  await request('/dev/billing', { body: { accountId: account.accountId, action } });
+  await sendRequest('/dev/billing', { body: { accountId: account.accountId, action } });
 
-  expect(await request('/billing/entitlement', { account })).toMatchObject(expected);
+  expect(await sendRequest('/billing/entitlement', { account })).toMatchObject(expected);
 });
 
 test('submitting the checkout form grants the selected plan', async () => {
   const account = await logIn({ isPro: false });
-  const { checkoutUrl } = await request('/billing/plans');
+  const { checkoutUrl } = await sendRequest('/billing/plans');
 
   await fetch(`${checkoutUrl}?accountId=${account.accountId}&productId=pro_monthly`, {
     method: 'POST',
     body: new URLSearchParams(),
   });
 
-  const entitlement = await request('/billing/entitlement', { account });
+  const entitlement = await sendRequest('/billing/entitlement', { account });
   expect(entitlement).toMatchObject({ isPro: true, productId: 'pro_monthly' });
 });
 
@@ -82,13 +85,13 @@ test.each([
 ])('the AI setting %j selects the stand-in', async (body, expected) => {
   const account = await logIn({ isPro: true });
 
-  await request('/dev/ai', { account, body });
+  await sendRequest('/dev/ai', { account, body });
 
   expect(await parseText(account)).toMatchObject(expected);
 });
 
 test("one account's AI mode leaves another account on the real engine", async () => {
-  await request('/dev/ai', { account: await logIn({ isPro: true }), body: { mode: 'fail' } });
+  await sendRequest('/dev/ai', { account: await logIn({ isPro: true }), body: { mode: 'fail' } });
 
   const entries = await parseText(await logIn({ isPro: true }));
 

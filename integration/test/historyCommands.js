@@ -7,7 +7,7 @@ import { undoAction } from '../../client/src/database/undo.js';
 import { ApiError } from '../../client/src/services/ApiError.js';
 import { addList, endUndoWindow, YEAR_MS } from './setUpSyncTests.js';
 
-// A command receives the history's `world`, one of its devices, and a number to choose with.
+// A command receives the history's `simulation`, one of its devices, and a number to choose with.
 
 function pickElement(elements, choice) {
   const sorted = [...elements].sort((first, second) => first.name.localeCompare(second.name));
@@ -19,19 +19,19 @@ async function pickList(device, choice) {
 }
 
 function onList(callback) {
-  return async (world, device, choice) => {
+  return async (simulation, device, choice) => {
     const list = await pickList(device, choice);
     if (list) {
-      await callback({ world, device, list, choice });
+      await callback({ simulation, device, list, choice });
     }
   };
 }
 
 function onItem(callback) {
-  return onList(async ({ world, device, list, choice }) => {
+  return onList(async ({ simulation, device, list, choice }) => {
     const item = pickElement(await listItems(device.database, list.id), Math.floor(choice / 7));
     if (item) {
-      await callback({ world, device, item, choice });
+      await callback({ simulation, device, item, choice });
     }
   });
 }
@@ -43,21 +43,21 @@ function ignoreRefusal(error) {
   }
 }
 
-const editNote = onItem(async ({ world, device, item }) => {
-  const note = world.createName();
+const editNote = onItem(async ({ simulation, device, item }) => {
+  const note = simulation.createName();
   await updateItem(device.database, item.id, { note });
-  world.noteEdits.push({ itemId: item.id, device, note, replacedNote: item.note });
+  simulation.noteEdits.push({ itemId: item.id, device, note, replacedNote: item.note });
 });
 
 /** Completes an action that deleted `item` and added `newItem` in its stead. */
-async function completeReplacement({ world, device, item }, newItem) {
+async function completeReplacement({ simulation, device, item }, newItem) {
   await endUndoWindow(device);
-  world.deletions.push({ id: item.id, device });
-  world.addedItems.push({ ...newItem, device });
+  simulation.deletions.push({ id: item.id, device });
+  simulation.addedItems.push({ ...newItem, device });
 }
 
 function syncWithFault(fault) {
-  return async (world, device, choice) => {
+  return async (simulation, device, choice) => {
     device.faults.push({ requestName: choice % 3 === 0 ? 'pull' : 'push', ...fault });
     await device.sync();
     device.faults.length = 0;
@@ -65,14 +65,14 @@ function syncWithFault(fault) {
 }
 
 const EDIT_COMMANDS = {
-  async createList(world, device) {
-    if (device !== world.guest) {
-      await addList(device, world.createName());
+  async createList(simulation, device) {
+    if (device !== simulation.guest) {
+      await addList(device, simulation.createName());
     }
   },
-  addItem: onList(async ({ world, device, list }) => {
-    const { item } = await addItem(device.database, list.id, { name: world.createName() });
-    world.addedItems.push({ ...item, device });
+  addItem: onList(async ({ simulation, device, list }) => {
+    const { item } = await addItem(device.database, list.id, { name: simulation.createName() });
+    simulation.addedItems.push({ ...item, device });
   }),
   editNote,
   editPrice: onItem(({ device, item, choice }) =>
@@ -87,66 +87,66 @@ const EDIT_COMMANDS = {
   editCurrency: onList(({ device, list, choice }) =>
     updateList(device.database, list.id, { currency: ['USD', 'EUR', 'GBP'][choice % 3] }),
   ),
-  moveItem: onItem(async ({ world, device, item, choice }) => {
+  moveItem: onItem(async ({ simulation, device, item, choice }) => {
     if (!item.checked) {
       const targetList = await pickList(device, choice + 1);
       const { item: newItem } = await moveItem(device.database, item.id, targetList.id);
-      await completeReplacement({ world, device, item }, newItem);
+      await completeReplacement({ simulation, device, item }, newItem);
     }
   }),
-  reopenItem: onItem(async ({ world, device, item }) => {
+  reopenItem: onItem(async ({ simulation, device, item }) => {
     await checkItem(device.database, item.id);
     const currentItems = await listItems(device.database, item.listId);
     // Among several items of one name, Reactivate may replace another one.
     if (currentItems.filter(({ name }) => name === item.name).length === 1) {
       const { items } = await reactivateItems(device.database, item.listId, [item]);
-      await completeReplacement({ world, device, item }, items[0]);
+      await completeReplacement({ simulation, device, item }, items[0]);
     }
   }),
   toggleItem: onItem(({ device, item }) =>
     (item.checked ? uncheckItem : checkItem)(device.database, item.id),
   ),
-  deleteItem: onItem(async ({ world, device, item }) => {
+  deleteItem: onItem(async ({ simulation, device, item }) => {
     await deleteItem(device.database, item.id);
     await endUndoWindow(device);
-    world.deletions.push({ id: item.id, device });
+    simulation.deletions.push({ id: item.id, device });
   }),
   deleteItemAndUndo: onItem(async ({ device, item }) => {
     const { undoToken } = await deleteItem(device.database, item.id);
     await device.sync();
     await undoAction(device.database, undoToken);
   }),
-  deleteList: onList(async ({ world, device, list }) => {
+  deleteList: onList(async ({ simulation, device, list }) => {
     if (list.role === 'owner') {
       await deleteList(device.database, list.id);
       await endUndoWindow(device);
-      world.deletions.push({ id: list.id, device });
+      simulation.deletions.push({ id: list.id, device });
     }
   }),
 };
 
 const SYNC_COMMANDS = {
-  sync: (world, device) => device.sync(),
-  syncAllAtOnce: (world) => Promise.all(world.devices.map((device) => device.sync())),
+  sync: (simulation, device) => device.sync(),
+  syncAllAtOnce: (simulation) => Promise.all(simulation.devices.map((device) => device.sync())),
   syncLosingRequest: syncWithFault({ isRequestLost: true }),
   syncLosingResponse: syncWithFault({ isResponseLost: true }),
-  async syncDuringEdit(world, device, choice) {
+  async syncDuringEdit(simulation, device, choice) {
     // The first edit puts the item in the request, and the second changes it before the response.
-    await editNote(world, device, choice);
-    const fault = { beforeResponse: () => editNote(world, device, choice) };
-    await syncWithFault(fault)(world, device, choice);
+    await editNote(simulation, device, choice);
+    const fault = { beforeResponse: () => editNote(simulation, device, choice) };
+    await syncWithFault(fault)(simulation, device, choice);
   },
-  async toggleNetwork(world, device) {
+  async toggleNetwork(simulation, device) {
     device.setOnline(!device.isOnline);
     await device.sync();
   },
-  restart: (world, device) => device.restart(),
-  async signOutAndIn(world, device) {
+  restart: (simulation, device) => device.restart(),
+  async signOutAndIn(simulation, device) {
     const { account, isPro } = device;
     await device.signOut();
     await device.signIn(account, { isPro });
   },
-  async crashBeforeResponse(world, device) {
+  async crashBeforeResponse(simulation, device) {
     const isHeld = new Promise((resolve) => {
       const beforeResponse = () => new Promise(() => resolve());
       device.faults.push({ requestName: 'push', beforeResponse });
@@ -155,7 +155,7 @@ const SYNC_COMMANDS = {
     device.faults.length = 0;
     await device.restart();
   },
-  setClock(world, device, choice) {
+  setClock(simulation, device, choice) {
     device.clockErrorMs = [YEAR_MS, -YEAR_MS, 0][choice % 3];
   },
   rotateEpoch: ({ backend }) =>

@@ -33,7 +33,7 @@ beforeEach(async () => {
 });
 afterAll(() => backend.close());
 
-function post(path, overrides) {
+function postAiRequest(path, overrides) {
   const [route] = path.split('?');
   return backend.request('POST', path, { account, ...VALID_REQUESTS[route], ...overrides });
 }
@@ -44,15 +44,15 @@ function getFailure(response) {
 
 describe.each(Object.keys(VALID_REQUESTS))('%s', (path) => {
   test('answers a Pro account', async () => {
-    expect((await post(path)).statusCode).toBe(200);
+    expect((await postAiRequest(path)).statusCode).toBe(200);
   });
 
   test('answers 401 without a token', async () => {
-    expect(getFailure(await post(path, { account: null }))).toEqual([401, 'unauthorized']);
+    expect(getFailure(await postAiRequest(path, { account: null }))).toEqual([401, 'unauthorized']);
   });
 
   test('answers 403 to a free account', async () => {
-    const response = await post(path, { account: await backend.signIn() });
+    const response = await postAiRequest(path, { account: await backend.signIn() });
 
     expect(getFailure(response)).toEqual([403, 'pro_required']);
   });
@@ -61,30 +61,30 @@ describe.each(Object.keys(VALID_REQUESTS))('%s', (path) => {
 test('a lapse takes effect on the next request', async () => {
   await backend.lapsePro(account.accountId);
 
-  expect((await post('/ai/parse-text')).statusCode).toBe(403);
+  expect((await postAiRequest('/ai/parse-text')).statusCode).toBe(403);
 });
 
 test('the query parameters reach the engine', async () => {
-  await post('/ai/parse-text?listType=travel&locale=de-DE&currency=EUR');
+  await postAiRequest('/ai/parse-text?listType=travel&locale=de-DE&currency=EUR');
 
   const [, options] = aiEngine.parseText.mock.lastCall;
   expect(options).toEqual({ listType: 'travel', locale: 'de-DE', currency: 'EUR' });
 });
 
 test('the rate limit counts all AI routes together, per account', async () => {
-  await post('/ai/parse-text');
-  await post('/ai/categorize');
+  await postAiRequest('/ai/parse-text');
+  await postAiRequest('/ai/categorize');
 
   const responses = [
-    await post('/ai/parse-photo'),
-    await post('/ai/parse-photo', { account: await backend.signInPro() }),
+    await postAiRequest('/ai/parse-photo'),
+    await postAiRequest('/ai/parse-photo', { account: await backend.signInPro() }),
   ];
 
   expect(responses.map((response) => response.statusCode)).toEqual([429, 200]);
 });
 
 test('8,000 characters of multi-byte text are accepted', async () => {
-  const response = await post('/ai/parse-text', { body: { text: '米'.repeat(8000) } });
+  const response = await postAiRequest('/ai/parse-text', { body: { text: '米'.repeat(8000) } });
 
   expect(response.statusCode).toBe(200);
 });
@@ -97,7 +97,7 @@ test.each([
   ['querystring.locale', '/ai/parse-text?locale=not_a_tag', {}],
   ['querystring.currency', '/ai/parse-text?currency=dollars', {}],
 ])('an invalid %s gets 400 naming it', async (field, path, overrides) => {
-  const response = await post(path, overrides);
+  const response = await postAiRequest(path, overrides);
 
   expect([response.statusCode, response.json().message.split(':')[0]]).toEqual([400, field]);
 });
@@ -106,13 +106,13 @@ test.each([
   ['/ai/parse-photo', 5],
   ['/ai/parse-voice', 12],
 ])('%s refuses more than %i MB', async (path, limitMebibytes) => {
-  const response = await post(path, { body: Buffer.alloc(limitMebibytes * MEBIBYTE + 1) });
+  const response = await postAiRequest(path, { body: Buffer.alloc(limitMebibytes * MEBIBYTE + 1) });
 
   expect(getFailure(response)).toEqual([413, 'media_too_large']);
 });
 
 test('audio sent to the photo route gets 415', async () => {
-  const response = await post('/ai/parse-photo', { headers: WAV_HEADERS });
+  const response = await postAiRequest('/ai/parse-photo', { headers: WAV_HEADERS });
 
   expect(getFailure(response)).toEqual([415, 'unsupported_media_type']);
 });
@@ -124,13 +124,13 @@ test.each([
 ])('the MediaError %s is answered with %i', async (code, expectedStatus) => {
   aiEngine.parseVoice.mockRejectedValueOnce(new MediaError(code, 'The cause'));
 
-  expect(getFailure(await post('/ai/parse-voice'))).toEqual([expectedStatus, code]);
+  expect(getFailure(await postAiRequest('/ai/parse-voice'))).toEqual([expectedStatus, code]);
 });
 
 test('an engine failure is answered without its details', async () => {
   aiEngine.parseText.mockRejectedValueOnce(new Error('Internal detail'));
 
-  expect((await post('/ai/parse-text')).json()).toEqual({
+  expect((await postAiRequest('/ai/parse-text')).json()).toEqual({
     code: 'internal_error',
     message: 'Unexpected server error',
   });

@@ -169,9 +169,9 @@ describe('members', () => {
     ['DELETE', 'invitations'],
   ])('%s %s answers 404 to a non-member', async (method, resource) => {
     const { list } = await createSharedList();
-    const stranger = await createCaller({ isPro: true });
+    const nonMember = await createCaller({ isPro: true });
 
-    const response = await stranger.sendRequest(method, `/lists/${list.id}/${resource}`);
+    const response = await nonMember.sendRequest(method, `/lists/${list.id}/${resource}`);
 
     expect(response).toMatchObject({ statusCode: 404, code: 'list_not_found' });
   });

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { createPurchase, createPurchases, listNames, NOW } from '../../test/purchaseFixtures.js';
 import { suggestReactivations } from './suggestReactivations.js';
 
-function suggest(purchases, options) {
+function getSuggestions(purchases, options) {
   return suggestReactivations({ purchases, openItems: [], now: NOW, ...options });
 }
 
@@ -34,7 +34,7 @@ test('milk checked on any three days of the past month returns with its last amo
         createPurchase({ completedAt: last, quantity: 2, unitPriceMinor: 120 }),
       ];
 
-      expect(suggest(purchases, { now })).toMatchObject([
+      expect(getSuggestions(purchases, { now })).toMatchObject([
         { normalizedName: 'milk', quantity: 2, unitPriceMinor: 120, purchaseCount: 3 },
       ]);
     }),
@@ -51,7 +51,7 @@ test.each([
   ['three purchases in the month that score 0.95', [29, 22, 15]],
   ['three purchases on day 31', [31, 31, 31]],
 ])('%s is suggested', (_, ages) => {
-  expect(listNames(suggest(createPurchases('milk', ages)))).toEqual(['milk']);
+  expect(listNames(getSuggestions(createPurchases('milk', ages)))).toEqual(['milk']);
 });
 
 test.each([
@@ -62,11 +62,11 @@ test.each([
   ['two purchases on the same day, 15 days ago', [15, 15]],
   ['three purchases of which one is 32 days old', [32, 25, 20]],
 ])('%s is not suggested', (_, ages) => {
-  expect(suggest(createPurchases('milk', ages))).toEqual([]);
+  expect(getSuggestions(createPurchases('milk', ages))).toEqual([]);
 });
 
 test('purchases on the same day each count', () => {
-  expect(suggest(createPurchases('milk', [3, 3]))).toMatchObject([
+  expect(getSuggestions(createPurchases('milk', [3, 3]))).toMatchObject([
     { purchaseCount: 2, daysSinceLast: 3 },
   ]);
 });
@@ -74,19 +74,19 @@ test('purchases on the same day each count', () => {
 test('an open item is skipped', () => {
   const openItems = [{ normalizedName: 'milk' }];
 
-  expect(suggest(createPurchases('milk', [2, 9]), { openItems })).toEqual([]);
+  expect(getSuggestions(createPurchases('milk', [2, 9]), { openItems })).toEqual([]);
 });
 
 test('the latest purchase gives the amount, in any input order', () => {
   const purchases = [createPurchase({ ageDays: 1, quantity: 4 }), createPurchase({ ageDays: 8 })];
 
-  expect(suggest(purchases)).toMatchObject([{ quantity: 4 }]);
+  expect(getSuggestions(purchases)).toMatchObject([{ quantity: 4 }]);
 });
 
 test('a frequent item ranks above a rare one', () => {
   const purchases = [...createPurchases('bread', [3]), ...createPurchases('milk', [21, 14, 7])];
 
-  expect(listNames(suggest(purchases))).toEqual(['milk', 'bread']);
+  expect(listNames(getSuggestions(purchases))).toEqual(['milk', 'bread']);
 });
 
 test('an item that is due ranks above an equally frequent one that was just bought', () => {
@@ -95,7 +95,7 @@ test('an item that is due ranks above an equally frequent one that was just boug
     ...createPurchases('milk', [21, 14, 7]),
   ];
 
-  expect(listNames(suggest(purchases))).toEqual(['milk', 'bread']);
+  expect(listNames(getSuggestions(purchases))).toEqual(['milk', 'bread']);
 });
 
 test('a row with only the basic history fields is enough', () => {
@@ -109,13 +109,13 @@ test('a row with only the basic history fields is enough', () => {
     completedAt: NOW,
   };
 
-  expect(suggest([purchase])).toMatchObject([
+  expect(getSuggestions([purchase])).toMatchObject([
     { name: 'milk', quantity: 2, unit: null, unitPriceMinor: 120, priceBasis: 'unit' },
   ]);
 });
 
 test('a purchase from a device whose clock is ahead counts as today', () => {
-  expect(suggest(createPurchases('milk', [-2]))).toMatchObject([{ daysSinceLast: 0 }]);
+  expect(getSuggestions(createPurchases('milk', [-2]))).toMatchObject([{ daysSinceLast: 0 }]);
 });
 
 test.each([
@@ -127,5 +127,7 @@ test.each([
   vi.stubEnv('TZ', 'America/New_York');
   const purchases = [createPurchase({ completedAt: Date.parse(completedTime) })];
 
-  expect(suggest(purchases, { now: Date.parse(currentTime) })).toMatchObject([{ daysSinceLast }]);
+  expect(getSuggestions(purchases, { now: Date.parse(currentTime) })).toMatchObject([
+    { daysSinceLast },
+  ]);
 });

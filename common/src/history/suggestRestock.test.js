@@ -3,18 +3,18 @@ import { suggestRestock } from './suggestRestock.js';
 
 const NOTHING_DUE = { dueNow: [], dueThisWeek: [] };
 
-function suggest(purchases, options) {
+function getSuggestions(purchases, options) {
   return suggestRestock({ purchases, now: NOW, ...options });
 }
 
 test('an item is due now once its usual interval has passed', () => {
-  expect(suggest(createPurchases('milk', [21, 14, 7])).dueNow).toMatchObject([
+  expect(getSuggestions(createPurchases('milk', [21, 14, 7])).dueNow).toMatchObject([
     { intervalDays: 7, daysSinceLast: 7 },
   ]);
 });
 
 test('an item due in six days is due this week', () => {
-  expect(suggest(createPurchases('milk', [8, 1]))).toMatchObject({
+  expect(getSuggestions(createPurchases('milk', [8, 1]))).toMatchObject({
     dueNow: [],
     dueThisWeek: [{ daysUntilDue: 6 }],
   });
@@ -26,11 +26,11 @@ test.each([
   ['bought twice on one day', [30, 30]],
   ['bought once in the last 120 days', [121, 70]],
 ])('an item %s is not listed', (_, ages) => {
-  expect(suggest(createPurchases('milk', ages))).toEqual(NOTHING_DUE);
+  expect(getSuggestions(createPurchases('milk', ages))).toEqual(NOTHING_DUE);
 });
 
 test('purchases on the same day do not shorten the interval', () => {
-  expect(suggest(createPurchases('milk', [20, 20, 10, 10])).dueNow).toMatchObject([
+  expect(getSuggestions(createPurchases('milk', [20, 20, 10, 10])).dueNow).toMatchObject([
     { intervalDays: 10 },
   ]);
 });
@@ -38,24 +38,24 @@ test('purchases on the same day do not shorten the interval', () => {
 test('a reversed purchase does not postpone the item', () => {
   const purchases = [...createPurchases('milk', [14, 7]), createPurchase({ isReversed: true })];
 
-  expect(listNames(suggest(purchases).dueNow)).toEqual(['milk']);
+  expect(listNames(getSuggestions(purchases).dueNow)).toEqual(['milk']);
 });
 
 test('the items of this week are ordered by due date', () => {
   const purchases = [...createPurchases('milk', [15, 8, 1]), ...createPurchases('tea', [12, 5])];
 
-  expect(listNames(suggest(purchases).dueThisWeek)).toEqual(['tea', 'milk']);
+  expect(listNames(getSuggestions(purchases).dueThisWeek)).toEqual(['tea', 'milk']);
 });
 
 test('a dismissed item is hidden', () => {
   const dismissals = [{ normalizedName: 'milk', dismissedAt: NOW }];
 
-  expect(suggest(createPurchases('milk', [14, 7]), { dismissals })).toEqual(NOTHING_DUE);
+  expect(getSuggestions(createPurchases('milk', [14, 7]), { dismissals })).toEqual(NOTHING_DUE);
 });
 
 test('a dismissal ends with the next purchase', () => {
   const purchases = createPurchases('milk', [14, 7]);
   const dismissals = [{ normalizedName: 'milk', dismissedAt: purchases[1].completedAt - 1 }];
 
-  expect(listNames(suggest(purchases, { dismissals }).dueNow)).toEqual(['milk']);
+  expect(listNames(getSuggestions(purchases, { dismissals }).dueNow)).toEqual(['milk']);
 });

@@ -4,16 +4,16 @@ import { summarizeMonth, summarizeSpending } from './summarizeSpending.js';
 const MAY_INDEX = 4;
 const JUNE_INDEX = 5;
 
-function summarize(purchaseFields) {
+function summarizePurchases(purchaseFields) {
   return summarizeSpending({ purchases: purchaseFields.map(createPurchase), now: NOW });
 }
 
 function listMonthTotals(purchaseFields) {
-  return summarize(purchaseFields)[0].months.map((month) => month.totalMinor);
+  return summarizePurchases(purchaseFields)[0].months.map((month) => month.totalMinor);
 }
 
 function getMonthSummary(purchaseFields, monthIndex = JUNE_INDEX) {
-  const [{ purchases, months }] = summarize(purchaseFields);
+  const [{ purchases, months }] = summarizePurchases(purchaseFields);
   return summarizeMonth({ purchases, month: months[monthIndex], now: NOW });
 }
 
@@ -32,7 +32,7 @@ describe('monthly totals', () => {
   });
 
   test('currencies are kept apart, the most used first', () => {
-    const currencies = summarize([{ currency: 'JPY', unitPriceMinor: 5000 }, {}, {}]);
+    const currencies = summarizePurchases([{ currency: 'JPY', unitPriceMinor: 5000 }, {}, {}]);
 
     expect(
       currencies.map(({ currency, months }) => [currency, months[JUNE_INDEX].totalMinor]),
@@ -72,11 +72,13 @@ describe('monthly totals', () => {
   });
 
   test('unpriced groceries are counted as unpriced', () => {
-    expect(summarize([{ unitPriceMinor: null }])[0].months[JUNE_INDEX].unpricedCount).toBe(1);
+    expect(summarizePurchases([{ unitPriceMinor: null }])[0].months[JUNE_INDEX].unpricedCount).toBe(
+      1,
+    );
   });
 
   test.each(['travel', 'tasks'])('an unpriced check on a %s list is not spending', (listType) => {
-    expect(summarize([{ listType, unitPriceMinor: null }])).toEqual([]);
+    expect(summarizePurchases([{ listType, unitPriceMinor: null }])).toEqual([]);
   });
 });
 

@@ -20,7 +20,7 @@ export function sortCategories(categories, categoryOrder) {
 
 /**
  * Splits `items` into `sections` of open items by category and `doneItems`, newest first.
- * `pinnedCheckedAt` maps an item id to the `checkedAt` by which it is positioned for now.
+ * `pinnedCheckedAt` maps an item id to the `checkedAt` by which it is temporarily positioned.
  */
 export function groupItems(items, { getCategory, categoryOrder, pinnedCheckedAt = new Map() }) {
   const getCheckedAt = (item) =>

@@ -47,13 +47,13 @@ export function mergeRecords(first, second) {
   const { type, id, scopeId } = first;
   const merged = { type, id, scopeId, deletedAt: null, values: {}, timestamps: {} };
   for (const group of FIELD_GROUPS[type]) {
-    const winner = compareGroups(first, second, group) >= 0 ? first : second;
-    const timestamp = getGroupTimestamp(winner.timestamps, group);
+    const newerRecord = compareGroups(first, second, group) >= 0 ? first : second;
+    const timestamp = getGroupTimestamp(newerRecord.timestamps, group);
     if (timestamp === ABSENT_GROUP_TIMESTAMP) {
       continue;
     }
     for (const field of group) {
-      merged.values[field] = winner.values[field];
+      merged.values[field] = newerRecord.values[field];
       merged.timestamps[field] = timestamp;
     }
   }

@@ -7,7 +7,7 @@ const MIN_GRADIENT = 0.005;
 /** Multiples of this, modulo 1, are evenly spread, so sorting by them interleaves the labels. */
 const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
 
-function interleave(examples) {
+function interleaveExamples(examples) {
   return examples
     .map((example, index) => ({ example, position: (index * GOLDEN_RATIO) % 1 }))
     .sort((first, second) => first.position - second.position)
@@ -77,7 +77,7 @@ export function trainClassifier(examples, labels) {
     weights: new Float32Array(featureIndexes.size * labels.length),
     labelCount: labels.length,
   };
-  const orderedExamples = interleave(encodedExamples);
+  const orderedExamples = interleaveExamples(encodedExamples);
   for (let epoch = 1; epoch <= EPOCH_COUNT; epoch += 1) {
     for (const example of orderedExamples) {
       updateWeights(model, example, INITIAL_LEARNING_RATE / Math.sqrt(epoch));

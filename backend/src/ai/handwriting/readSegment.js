@@ -43,7 +43,7 @@ function isSufficient({ candidate, legibility }) {
   return legibility >= (isKnown ? SUFFICIENT_CATALOG_LEGIBILITY : SUFFICIENT_LEGIBILITY);
 }
 
-function isDoubtful({ candidate, legibility }) {
+function hasLowConfidence({ candidate, legibility }) {
   const { name } = findName(candidate.text);
   const isEnglish = findWords(name).every(isKnownWord);
   return legibility < (isEnglish ? CLEAR_WORD_LEGIBILITY : CLEAR_UNKNOWN_WORD_LEGIBILITY);
@@ -79,7 +79,7 @@ export async function readSegment(image, segment, { languageModel, maxViewCount,
       break;
     }
   }
-  if (isDoubtful(reading)) {
+  if (hasLowConfidence(reading)) {
     const candidates = addCatalogCandidates(candidatesByText.values(), { reading, languageModel });
     reading = selectReading(candidates, framesByView);
   }

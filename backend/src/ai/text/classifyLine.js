@@ -197,7 +197,10 @@ export function isTitle([line, ...otherLines]) {
   const hasAmount = /\p{N}/u.test(text) && !keys.some((key) => TITLE_WORDS.has(key));
   // When every line follows an empty one, the first is not set apart from the others.
   const isDoubleSpaced = otherLines.length > 1 && otherLines.every((other) => other.startsBlock);
-  const isSetApart = otherLines[0].startsBlock && !isDoubleSpaced && hasSeveralItems(otherLines);
+  const isSeparateBlock =
+    otherLines[0].startsBlock && !isDoubleSpaced && hasSeveralItems(otherLines);
   const isRecipe = otherLines.filter(hasCookingMeasure).length >= MIN_COOKING_MEASURE_COUNT;
-  return !hasAmount && ((isSetApart && !findCatalogEntry(text)) || (isRecipe && !isProduct(text)));
+  return (
+    !hasAmount && ((isSeparateBlock && !findCatalogEntry(text)) || (isRecipe && !isProduct(text)))
+  );
 }

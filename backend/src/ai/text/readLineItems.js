@@ -11,7 +11,7 @@ import { splitIntroduction } from './splitIntroduction.js';
 import { trimPunctuation } from './splitName.js';
 import { splitPhrases } from './splitPhrases.js';
 import {
-  CHATTER_PHRASES,
+  CONVERSATIONAL_PHRASES,
   DETERMINERS,
   HESITATION_WORDS,
   PLACEHOLDER_PHRASES,
@@ -47,7 +47,7 @@ function splitSentences(text) {
 
 function readItemText(text, { line, isRequest }, options) {
   const phrase = splitKeys(text).join(' ');
-  if (CHATTER_PHRASES.has(phrase) || HESITATION_WORDS.has(phrase)) {
+  if (CONVERSATIONAL_PHRASES.has(phrase) || HESITATION_WORDS.has(phrase)) {
     return [];
   }
   const canBeSentence = !line.marker && isSentence(text);

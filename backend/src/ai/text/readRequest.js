@@ -9,6 +9,7 @@ import {
   ADDITION_OPENERS,
   CLOSING_FILLERS,
   CONNECTOR_PHRASES,
+  INSERTION_VERBS,
   ITEM_OPENINGS,
   LIST_CLOSING_FILLERS,
   LIST_CONTENT_OPENERS,
@@ -17,7 +18,6 @@ import {
   NON_ADDING_VERBS,
   OPENING_FILLERS,
   PLACEHOLDER_PHRASES,
-  PLACING_VERBS,
   REMINDER_OPENERS,
   REMOVING_VERBS,
   REQUEST_OPENERS,
@@ -67,7 +67,7 @@ function skipOpening(sentence, reference) {
     return opening;
   }
   const isBeforeList = index + 1 < reference?.prepositionIndex;
-  if (isBeforeList && PLACING_VERBS.has(keys[index]) && keys[index + 1] !== 'and') {
+  if (isBeforeList && INSERTION_VERBS.has(keys[index]) && keys[index + 1] !== 'and') {
     return { index: index + 1, isRequest: true };
   }
   const verb = findRequestStart(sentence, {

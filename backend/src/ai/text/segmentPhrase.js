@@ -71,9 +71,9 @@ function isDictation(tokens) {
   );
   // A typed amount starts one ingredient, whose name can be long: "2 cups brown rice cereal".
   if (/^\p{N}/u.test(tokens[0]?.text)) {
-    const hasEnoughNames =
+    const hasMinimumNameCount =
       countTokens(tokens, 'unit') === 0 || nameCount >= MIN_DICTATED_NAME_COUNT;
-    return hasSeparateNames && hasEnoughNames && unknownCount + linkCount === 0;
+    return hasSeparateNames && hasMinimumNameCount && unknownCount + linkCount === 0;
   }
   if (nameCount - countTokens(tokens, 'connector') >= MIN_DICTATED_NAME_COUNT) {
     return unknownCount < nameCount && linkCount < nameCount / 2;

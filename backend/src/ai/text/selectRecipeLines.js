@@ -80,8 +80,8 @@ function findMethodIndex(lines) {
 
 function hasRecipeTitle(lines) {
   const [firstLine, secondLine] = lines;
-  const isSetApart = secondLine.startsBlock || isMetadata(secondLine) || isProse(secondLine);
-  return isTitle(lines) || (!firstLine.marker && !startsWithNumber(firstLine) && isSetApart);
+  const isSeparateBlock = secondLine.startsBlock || isMetadata(secondLine) || isProse(secondLine);
+  return isTitle(lines) || (!firstLine.marker && !startsWithNumber(firstLine) && isSeparateBlock);
 }
 
 /** Returns the ingredient lines of a recipe that has a method and no ingredient heading. */

@@ -26,8 +26,9 @@ const PARTICIPLE_OR_ADVERB = /^\p{L}{3,}(?:[^e]ed|ly|ways|wise)$/u;
 function replaceInlineMarkers(text) {
   const [firstPart, ...otherParts] = text.split(INLINE_MARKER);
   const knownCount = otherParts.filter((part) => findCatalogEntry(part) !== null).length;
-  const hasEnoughNames = knownCount >= MIN_INLINE_NAME_COUNT && knownCount > otherParts.length / 2;
-  return hasEnoughNames ? [firstPart, ...otherParts].join(', ') : text;
+  const hasMinimumNameCount =
+    knownCount >= MIN_INLINE_NAME_COUNT && knownCount > otherParts.length / 2;
+  return hasMinimumNameCount ? [firstPart, ...otherParts].join(', ') : text;
 }
 
 /** Splits `text` at the separators that are not in brackets. */

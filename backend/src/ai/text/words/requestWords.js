@@ -65,7 +65,7 @@ export const ADDRESSED_OPENERS = createWordSet(`add need needs want wants`);
 export const ADDRESS_WORDS = createWordSet(`computer honey phone baby`);
 
 /** Verbs that are also items, and so count only as the first verb: "[pop] milk on the list". */
-export const PLACING_VERBS = createWordSet(`stick pop chuck throw toss place list slap jot`);
+export const INSERTION_VERBS = createWordSet(`stick pop chuck throw toss place list slap jot`);
 
 export const NEGATIONS = createWordSet(`dont doesnt didnt wont not no never`);
 
@@ -174,7 +174,7 @@ export const GRAMMAR_WORDS = createWordSet(
 );
 
 /** Whole messages that name no item. */
-export const CHATTER_PHRASES = createPhraseSet(`
+export const CONVERSATIONAL_PHRASES = createPhraseSet(`
   thanks, thank you, thanks a lot, thanks so much, many thanks, thx, ty, cheers, sure, sure thing,
   no, nope, yep, no problem, np, great, cool, perfect, sounds good, got it, done, lol, haha, bye,
   good morning, good night, morning, sorry, x, xx, xxx, xoxo, enjoy, anything else, media omitted,
