@@ -3,7 +3,7 @@ import cors from '@fastify/cors';
 import Fastify from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import helmet from 'helmet';
-import { createLoggerOptions } from './logging.js';
+import { createLoggerOptions, RequestLogController } from './logging.js';
 import { accountRoutes } from './routes/accountRoutes.js';
 import { aiRoutes } from './routes/aiRoutes.js';
 import { billingRoutes } from './routes/billingRoutes.js';
@@ -60,6 +60,7 @@ function closeConnectionsOnShutdown(app) {
 export function createApp({ pool, mailer, aiEngine, config, logStream }) {
   const app = Fastify({
     logger: createLoggerOptions({ level: config.logLevel, stream: logStream }),
+    logController: new RequestLogController(),
     trustProxy: config.trustProxy,
     bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,

@@ -1,3 +1,4 @@
+import { LogController } from 'fastify';
 import pg from 'pg';
 
 // Logs hold no sign-in code, token, address or list content. Each serializer therefore selects
@@ -25,4 +26,20 @@ function serializeError(error) {
 
 export function createLoggerOptions({ level, stream }) {
   return { level, stream, serializers: { req: serializeRequest, err: serializeError } };
+}
+
+/** Logs one line for each request, where Fastify's default logs two. */
+export class RequestLogController extends LogController {
+  incomingRequest(request) {
+    request.log.debug({ req: request }, 'incoming request');
+  }
+
+  requestCompleted(error, request, reply) {
+    const fields = { req: request, res: reply, responseTime: reply.elapsedTime };
+    if (error) {
+      reply.log.error({ ...fields, err: error }, 'request errored');
+    } else {
+      reply.log.info(fields, 'request completed');
+    }
+  }
 }

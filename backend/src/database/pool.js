@@ -39,15 +39,12 @@ export function createPool(databaseUrl) {
   return pool;
 }
 
-/** Runs `callback(client)` in a transaction and returns its result. A throw rolls back. */
-export async function withTransaction(pool, callback) {
+/** Runs `callback(client)`, which begins and commits a transaction. A throw rolls back. */
+async function withRollback(pool, callback) {
   const client = await pool.connect();
   let rollbackError;
   try {
-    await client.query('BEGIN');
-    const result = await callback(client);
-    await client.query('COMMIT');
-    return result;
+    return await callback(client);
   } catch (error) {
     await client.query('ROLLBACK').catch((cause) => {
       rollbackError = cause;
@@ -57,6 +54,29 @@ export async function withTransaction(pool, callback) {
     // Given an error, release() closes the connection instead of returning it to the pool.
     client.release(rollbackError);
   }
+}
+
+/** Runs `callback(client)` in a transaction and returns its result. A throw rolls back. */
+export function withTransaction(pool, callback) {
+  return withRollback(pool, async (client) => {
+    await client.query('BEGIN');
+    const result = await callback(client);
+    await client.query('COMMIT');
+    return result;
+  });
+}
+
+/**
+ * Does what `withTransaction` does in two round trips fewer: BEGIN is sent with the first statement
+ * of `callback`, and COMMIT with `lastQuery`. `callback` returns `{ result, lastQuery }`, where
+ * `lastQuery` is optional. If that query fails, PostgreSQL turns the COMMIT into a rollback.
+ */
+export function withPipelinedTransaction(pool, callback) {
+  return withRollback(pool, async (client) => {
+    const [, { result, lastQuery }] = await Promise.all([client.query('BEGIN'), callback(client)]);
+    await Promise.all([lastQuery && client.query(lastQuery), client.query('COMMIT')]);
+    return result;
+  });
 }
 
 /** Distinguishes an unreachable PostgreSQL server from a failed statement. */

@@ -1,9 +1,10 @@
 /**
- * Stores each of `writes`, `{ record, ownerId }`, under a new version, and makes those versions
- * visible to `memberIds`. `addedRecordCounts` maps an account id to its number of new records.
+ * Returns the query that stores each of `writes`, `{ record, ownerId }`, under a new version, and
+ * makes those versions visible to `memberIds`. `addedRecordCounts` maps an account id to its number
+ * of new records.
  */
-export async function upsertRecords(client, { writes, memberIds, addedRecordCounts }) {
-  await client.query({
+export function createUpsertQuery({ writes, memberIds, addedRecordCounts }) {
+  return {
     name: 'upsert-records',
     // JSON.stringify emits no line feed, and splitting on one is faster than escaping an array.
     // The subquery around $6 hides its value from the planner, which then reuses one plan.
@@ -29,7 +30,7 @@ export async function upsertRecords(client, { writes, memberIds, addedRecordCoun
       memberIds,
       memberIds.map((id) => addedRecordCounts.get(id) ?? 0),
     ],
-  });
+  };
 }
 
 /** Gives new versions to the records of one list, so that every cursor precedes them. */

@@ -4,10 +4,10 @@ import {
   MAX_CLOCK_AHEAD_MS,
   parseRecord,
 } from '@tallybag/common';
-import { withTransaction } from '../../database/pool.js';
+import { withPipelinedTransaction } from '../../database/pool.js';
 import { deleteInvitations } from '../../repositories/invitationRepository.js';
 import { removeMemberships } from '../../repositories/membershipRepository.js';
-import { deleteScopeItems, upsertRecords } from '../../repositories/recordRepository.js';
+import { createUpsertQuery, deleteScopeItems } from '../../repositories/recordRepository.js';
 import { lockRecords, markScopesDeleted } from '../../repositories/scopeRepository.js';
 import { advanceSyncVersions } from '../../repositories/syncAccountRepository.js';
 import { planPush } from './planPush.js';
@@ -62,20 +62,23 @@ async function storeEntries(client, { account, entries }) {
 
   const plan = planPush({ accountId, entries, storedRecords, scopes, accounts });
   const { rejected, memberIds, deletedScopeIds } = plan;
-  if (plan.writes.length > 0) {
-    await upsertRecords(client, plan);
+  const result = { epoch, rejected, memberIds };
+  if (plan.writes.length === 0) {
+    return { result };
   }
-  if (deletedScopeIds.length > 0) {
-    await deleteLists(client, { ownerId: accountId, scopeIds: deletedScopeIds, memberIds });
+  if (deletedScopeIds.length === 0) {
+    return { result, lastQuery: createUpsertQuery(plan) };
   }
-  return { epoch, rejected, memberIds };
+  await client.query(createUpsertQuery(plan));
+  await deleteLists(client, { ownerId: accountId, scopeIds: deletedScopeIds, memberIds });
+  return { result };
 }
 
 /** Merges `records` into the stored ones in one transaction. Returns the push response. */
 export async function pushRecords({ pool, notifier }, { account, records }) {
   const serverTime = Date.now();
   const validation = validateRecords(records, { accountId: account.id, serverTime });
-  const { epoch, rejected, memberIds } = await withTransaction(pool, (client) =>
+  const { epoch, rejected, memberIds } = await withPipelinedTransaction(pool, (client) =>
     storeEntries(client, { account, entries: validation.entries }),
   );
   notifier.publish(memberIds);
