@@ -62,12 +62,12 @@ test('a sheet stays at the bottom when the browser scrolls it to a focused contr
   await tapControl(page, 'Start a list');
   const heading = page.getByRole('heading', { name: 'Start a list' });
   await heading.tap({ trial: true });
-  const restingBox = await heading.boundingBox();
+  const initialBox = await heading.boundingBox();
 
   await heading.evaluate((element) => element.scrollIntoView());
 
   await heading.tap({ trial: true });
-  expect(await heading.boundingBox()).toEqual(restingBox);
+  expect(await heading.boundingBox()).toEqual(initialBox);
 });
 
 test('a long press deletes a list, and the deletion survives a reload', async ({ page }) => {

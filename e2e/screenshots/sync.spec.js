@@ -17,7 +17,7 @@ test('sync in settings', async ({ page }) => {
 
   await stubResponse(page, '**/sync/pull*', 500, { code: 'internal_error' });
   await tapControl(page, 'Sync now');
-  await captureWithText(page, 'Server trouble', 'settings-sync-error');
+  await captureWithText(page, 'Couldn’t sync', 'settings-sync-error');
 
   await tapControl(page, 'Sync', 'switch');
   await captureWithText(page, 'Changes stay on this device', 'settings-sync-off');

@@ -13,7 +13,6 @@ import { Touchable } from '../common/Touchable.js';
 const ROW_HEIGHT = 44;
 // The title, totals, display, keypad and button, with room for the safe areas.
 const OTHER_CONTENT_HEIGHT = 660;
-const MIN_VISIBLE_ROW_COUNT = 2;
 
 export function CalculatorItems({ items, currency, selectedItemId, onSelect }) {
   const { t } = useTranslation('calculator');
@@ -22,15 +21,17 @@ export function CalculatorItems({ items, currency, selectedItemId, onSelect }) {
   const { height: windowHeight, fontScale } = useWindowDimensions();
   const rowHeight = ROW_HEIGHT * fontScale;
   const fittingRowCount = Math.floor((windowHeight - OTHER_CONTENT_HEIGHT) / rowHeight);
-  const visibleRowCount = Math.max(MIN_VISIBLE_ROW_COUNT, Math.min(items.length, fittingRowCount));
+  // On the shortest phones a second row would push Apply off the screen.
+  const minRowCount = windowHeight < OTHER_CONTENT_HEIGHT ? 1 : 2;
+  const visibleRowCount = Math.max(minRowCount, Math.min(items.length, fittingRowCount));
+  const precedingRowCount = minRowCount - 1;
   const selectedIndex = items.findIndex((item) => item.id === selectedItemId);
 
   useEffect(() => {
     if (isLoaded && selectedIndex >= 0) {
-      // The row before the selected one stays visible.
-      listRef.current.scrollToIndex({ index: Math.max(0, selectedIndex - 1) });
+      listRef.current.scrollToIndex({ index: Math.max(0, selectedIndex - precedingRowCount) });
     }
-  }, [isLoaded, selectedIndex]);
+  }, [isLoaded, precedingRowCount, selectedIndex]);
 
   return (
     <View

@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.xl,
   },
   footer: {
-    gap: SPACING.xs,
+    gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.xs,
     paddingBottom: SPACING.md,

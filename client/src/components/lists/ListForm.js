@@ -49,7 +49,14 @@ export function ListForm({ list }) {
       header={
         <ScreenHeader title={t(list ? 'editor.editTitle' : 'editor.newTitle')} dismissal="close" />
       }
-      footer={<Button label={t('common:save')} isLoading={form.isSaving} onPress={form.submit} />}
+      footer={
+        <>
+          {list && currency !== list.currency && (
+            <CurrencyChangeNotice fromCurrency={list.currency} toCurrency={currency} />
+          )}
+          <Button label={t('common:save')} isLoading={form.isSaving} onPress={form.submit} />
+        </>
+      }
     >
       <Card>
         <FormField
@@ -87,9 +94,7 @@ export function ListForm({ list }) {
           onPress={() => currencySheet.open()}
         />
       </Card>
-      {list && currency !== list.currency && (
-        <CurrencyChangeNotice fromCurrency={list.currency} toCurrency={currency} />
-      )}
+
       <CurrencyPickerSheet
         isOpen={currencySheet.isOpen}
         onClose={currencySheet.close}
