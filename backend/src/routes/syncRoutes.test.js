@@ -48,9 +48,12 @@ describe('access', () => {
 
   test("an account cannot overwrite another's records by reusing their ids", async () => {
     const { owner, list, item } = await createOwnerWithItem();
-    const stranger = await createProCaller();
+    const otherAccount = await createProCaller();
 
-    const { rejected } = await stranger.push(editRecord(item, { name: 'Tea' }), deleteRecord(list));
+    const { rejected } = await otherAccount.push(
+      editRecord(item, { name: 'Tea' }),
+      deleteRecord(list),
+    );
 
     expect(rejected).toEqual([
       { index: 0, code: 'forbidden' },
@@ -61,20 +64,23 @@ describe('access', () => {
 
   test("an account cannot read another's item by reusing its id in an own list", async () => {
     const { item } = await createOwnerWithItem();
-    const stranger = await createProCaller();
+    const otherAccount = await createProCaller();
     const ownList = createListRecord({ name: 'Own' });
 
-    await stranger.push(ownList, editRecord({ ...item, scopeId: ownList.id }, { name: 'Tea' }, 1));
+    await otherAccount.push(
+      ownList,
+      editRecord({ ...item, scopeId: ownList.id }, { name: 'Tea' }, 1),
+    );
 
-    expect(getNames(await stranger.pull())).toEqual(['Own', 'Tea']);
+    expect(getNames(await otherAccount.pull())).toEqual(['Own', 'Tea']);
   });
 
   test('a private record stays with its sender, whichever scope it names', async () => {
     const { owner, cursor } = await createOwnerWithItem();
-    const stranger = await createProCaller();
+    const otherAccount = await createProCaller();
     const values = { label: 'Wine', icon: '🍷' };
 
-    await stranger.push(createRecord({ type: 'category', scopeId: owner.accountId, values }));
+    await otherAccount.push(createRecord({ type: 'category', scopeId: owner.accountId, values }));
 
     expect((await owner.pull(cursor)).records).toEqual([]);
   });
