@@ -9,7 +9,9 @@ import { Pane } from '../common/Screen.js';
 export function MissingListPane({ listId, style }) {
   const { t } = useTranslation('lists');
   const navigation = useNavigation();
-  const lostList = useSyncState(({ lostLists }) => lostLists.find(({ id }) => id === listId));
+  const lostList = useSyncState(({ lostLists }) =>
+    lostLists.findLast((entry) => entry.listId === listId),
+  );
   return (
     <Pane style={style}>
       <EmptyState

@@ -47,7 +47,9 @@ export function removeLeftList(database, listId) {
 }
 
 export function selectLostLists(reader) {
-  return reader.getAll('SELECT id, name, reason, unsyncedCount FROM lost_lists ORDER BY rowid');
+  return reader.getAll(
+    'SELECT id, listId, name, reason, unsyncedCount FROM lost_lists ORDER BY rowid',
+  );
 }
 
 /** Turns a lost list into an own list under new ids. The free limit does not apply. */
