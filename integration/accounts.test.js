@@ -1,10 +1,13 @@
-import { addItem } from '../client/src/database/addItems.js';
-import { exportBackup, restoreBackup } from '../client/src/database/backup.js';
-import { createCategory, listCustomCategories } from '../client/src/database/categories.js';
-import { checkItem } from '../client/src/database/checkItems.js';
-import { listItems, updateItem } from '../client/src/database/items.js';
-import { deleteList, listListSummaries, updateList } from '../client/src/database/lists.js';
-import { listPurchases } from '../client/src/database/purchases.js';
+import { addItem } from '../client/src/database/items/addItems.js';
+import { exportBackup, restoreBackup } from '../client/src/database/backup/backup.js';
+import {
+  createCategory,
+  listCustomCategories,
+} from '../client/src/database/categories/categories.js';
+import { checkItem } from '../client/src/database/items/checkItems.js';
+import { listItems, updateItem } from '../client/src/database/items/items.js';
+import { deleteList, listListSummaries, updateList } from '../client/src/database/lists/lists.js';
+import { listPurchases } from '../client/src/database/spending/purchases.js';
 import {
   addList,
   endUndoWindow,

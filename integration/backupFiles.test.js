@@ -1,8 +1,8 @@
-import { exportBackup, restoreBackup } from '../client/src/database/backup.js';
-import { checkItem } from '../client/src/database/checkItems.js';
-import { deleteItem, listItems, updateItem } from '../client/src/database/items.js';
-import { deleteList, listListSummaries } from '../client/src/database/lists.js';
-import { listPurchases } from '../client/src/database/purchases.js';
+import { exportBackup, restoreBackup } from '../client/src/database/backup/backup.js';
+import { checkItem } from '../client/src/database/items/checkItems.js';
+import { deleteItem, listItems, updateItem } from '../client/src/database/items/items.js';
+import { deleteList, listListSummaries } from '../client/src/database/lists/lists.js';
+import { listPurchases } from '../client/src/database/spending/purchases.js';
 import { addList, endUndoWindow, setUpSyncTests, syncInOrder } from './test/setUpSyncTests.js';
 
 const context = setUpSyncTests();

@@ -1,7 +1,7 @@
 import { RECORD_TYPES } from '@tallybag/common';
 import fc from 'fast-check';
 import { createSyncCaller } from '../backend/test/syncFixtures.js';
-import { selectRecords } from '../client/src/database/recordTables.js';
+import { selectRecords } from '../client/src/database/core/recordTables.js';
 import { convertToSyncRecord } from '../client/src/database/sync/syncRecords.js';
 import { createNetworkError, createTestDevice } from './test/createTestDevice.js';
 import { COMMAND_WEIGHTS, COMMANDS } from './test/historyCommands.js';

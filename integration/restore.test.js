@@ -1,7 +1,7 @@
-import { addItem } from '../client/src/database/addItems.js';
-import { exportBackup, restoreBackup } from '../client/src/database/backup.js';
-import { deleteItem } from '../client/src/database/items.js';
-import { deleteList, listListSummaries } from '../client/src/database/lists.js';
+import { addItem } from '../client/src/database/items/addItems.js';
+import { exportBackup, restoreBackup } from '../client/src/database/backup/backup.js';
+import { deleteItem } from '../client/src/database/items/items.js';
+import { deleteList, listListSummaries } from '../client/src/database/lists/lists.js';
 import { endUndoWindow, setUpSyncTests, syncInOrder } from './test/setUpSyncTests.js';
 
 const context = setUpSyncTests();

@@ -1,9 +1,9 @@
-import { addItem } from '../client/src/database/addItems.js';
-import { createCategory } from '../client/src/database/categories.js';
-import { checkItem } from '../client/src/database/checkItems.js';
-import { deleteItem, getItem, updateItem } from '../client/src/database/items.js';
-import { getList, listListSummaries, updateList } from '../client/src/database/lists.js';
-import { listPurchases } from '../client/src/database/purchases.js';
+import { addItem } from '../client/src/database/items/addItems.js';
+import { createCategory } from '../client/src/database/categories/categories.js';
+import { checkItem } from '../client/src/database/items/checkItems.js';
+import { deleteItem, getItem, updateItem } from '../client/src/database/items/items.js';
+import { getList, listListSummaries, updateList } from '../client/src/database/lists/lists.js';
+import { listPurchases } from '../client/src/database/spending/purchases.js';
 import { createSyncCaller, deleteRecord } from '../backend/test/syncFixtures.js';
 import {
   addList,

@@ -1,4 +1,4 @@
-import { ApiError } from '../client/src/services/ApiError.js';
+import { ApiError } from '../client/src/services/api/ApiError.js';
 import { addList, createNames, setUpSyncTests, syncInOrder } from './test/setUpSyncTests.js';
 
 const context = setUpSyncTests();

@@ -1,11 +1,14 @@
 import { createItemRecord, createSyncCaller } from '../backend/test/syncFixtures.js';
-import { addItem } from '../client/src/database/addItems.js';
-import { createCategory, listCustomCategories } from '../client/src/database/categories.js';
-import { checkItem } from '../client/src/database/checkItems.js';
-import { deleteItem, getItem, listItems, updateItem } from '../client/src/database/items.js';
-import { deleteList, listListSummaries, updateList } from '../client/src/database/lists.js';
-import { listPurchases } from '../client/src/database/purchases.js';
-import { undoAction } from '../client/src/database/undo.js';
+import { addItem } from '../client/src/database/items/addItems.js';
+import {
+  createCategory,
+  listCustomCategories,
+} from '../client/src/database/categories/categories.js';
+import { checkItem } from '../client/src/database/items/checkItems.js';
+import { deleteItem, getItem, listItems, updateItem } from '../client/src/database/items/items.js';
+import { deleteList, listListSummaries, updateList } from '../client/src/database/lists/lists.js';
+import { listPurchases } from '../client/src/database/spending/purchases.js';
+import { undoAction } from '../client/src/database/core/undo.js';
 import { createNetworkError } from './test/createTestDevice.js';
 import {
   addList,

@@ -10,9 +10,9 @@ import { AppThemeProvider } from './components/launch/AppThemeProvider.js';
 import { DeletionCompletion } from './components/launch/DeletionCompletion.js';
 import { ErrorBoundary } from './components/launch/ErrorBoundary.js';
 import { DatabaseErrorView } from './components/launch/LaunchErrorViews.js';
-import { useLaunch } from './hooks/useLaunch.js';
-import { ServicesContext } from './hooks/useServices.js';
-import { useSetting } from './hooks/useSetting.js';
+import { useLaunch } from './hooks/launch/useLaunch.js';
+import { ServicesContext } from './hooks/common/useServices.js';
+import { useSetting } from './hooks/common/useSetting.js';
 import { i18n } from './locales/i18n.js';
 import { RootNavigator } from './navigation/RootNavigator.js';
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { openDatabase } from '../src/database/openDatabase.js';
+import { openDatabase } from '../src/database/core/openDatabase.js';
 import { createSqliteConnection } from './createSqliteConnection.js';
 
 /** Opens a migrated in-memory database. Passing a used `connection` simulates a restart. */

@@ -1,5 +1,5 @@
 import { createFakeBilling } from '../../dev/app/createFakeBilling.js';
-import { createApiClient } from '../src/services/createApiClient.js';
+import { createApiClient } from '../src/services/api/createApiClient.js';
 
 /** Network status that a test switches with `setIsOnline`. */
 function createFakeNetworkStatus(initialIsOnline) {

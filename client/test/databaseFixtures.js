@@ -1,6 +1,6 @@
-import { addItem } from '../src/database/addItems.js';
-import { createList } from '../src/database/lists.js';
-import { selectRecordsByIds } from '../src/database/recordTables.js';
+import { addItem } from '../src/database/items/addItems.js';
+import { createList } from '../src/database/lists/lists.js';
+import { selectRecordsByIds } from '../src/database/core/recordTables.js';
 import { createSqliteConnection } from './createSqliteConnection.js';
 import { createTestDatabase } from './createTestDatabase.js';
 

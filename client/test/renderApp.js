@@ -2,7 +2,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { seedLists } from '../../dev/app/seedLists.js';
 import { App } from '../src/App.js';
-import { setSetting } from '../src/database/settings.js';
+import { setSetting } from '../src/database/core/settings.js';
 import { hideToast } from '../src/store/useToastStore.js';
 import { createTestDatabase } from './createTestDatabase.js';
 import { createTestServices } from './createTestServices.js';

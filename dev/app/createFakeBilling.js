@@ -1,6 +1,6 @@
-import { ApiError } from '@tallybag/client/src/services/ApiError.js';
-import { createBilling } from '@tallybag/client/src/services/billing.js';
-import { readStoredSession } from '@tallybag/client/src/services/session/storedSession.js';
+import { ApiError } from '@tallybag/client/src/services/api/ApiError.js';
+import { createBilling } from '@tallybag/client/src/services/billing/billing.js';
+import { readStoredSession } from '@tallybag/client/src/session/storedSession.js';
 
 /**
  * A `Billing` with no checkout. A purchase makes the dev server send the signed billing event, so

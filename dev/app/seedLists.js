@@ -1,6 +1,6 @@
-import { addItems } from '@tallybag/client/src/database/addItems.js';
-import { checkItem } from '@tallybag/client/src/database/checkItems.js';
-import { createList } from '@tallybag/client/src/database/lists.js';
+import { addItems } from '@tallybag/client/src/database/items/addItems.js';
+import { checkItem } from '@tallybag/client/src/database/items/checkItems.js';
+import { createList } from '@tallybag/client/src/database/lists/lists.js';
 
 /**
  * Creates `lists`, each `{ name, type?, budgetMinor?, currency?, items? }`, regardless of the free

@@ -1,6 +1,6 @@
-import { parseEntry } from '@tallybag/client/src/database/itemSchemas.js';
-import { getPurchaseDetails } from '@tallybag/client/src/database/purchases.js';
-import { insertRecords } from '@tallybag/client/src/database/records.js';
+import { parseEntry } from '@tallybag/client/src/database/items/itemSchemas.js';
+import { getPurchaseDetails } from '@tallybag/client/src/database/spending/purchases.js';
+import { insertRecords } from '@tallybag/client/src/database/core/records.js';
 import { matchCategory } from '@tallybag/common';
 
 function subtractDays(time, dayCount) {

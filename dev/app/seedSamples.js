@@ -1,5 +1,5 @@
-import { listListSummaries } from '@tallybag/client/src/database/lists.js';
-import { listPurchases } from '@tallybag/client/src/database/purchases.js';
+import { listListSummaries } from '@tallybag/client/src/database/lists/lists.js';
+import { listPurchases } from '@tallybag/client/src/database/spending/purchases.js';
 import { getDayRange } from '@tallybag/common';
 import { SAMPLE_PURCHASES } from './sampleHistory.js';
 import { SAMPLE_LISTS } from './sampleLists.js';

@@ -1,5 +1,5 @@
-import { deleteList, listListSummaries } from '@tallybag/client/src/database/lists.js';
-import { listPurchases } from '@tallybag/client/src/database/purchases.js';
+import { deleteList, listListSummaries } from '@tallybag/client/src/database/lists/lists.js';
+import { listPurchases } from '@tallybag/client/src/database/spending/purchases.js';
 import { createDatabaseWithClock } from '../../client/test/databaseFixtures.js';
 import { seedSampleHistory, seedSampleLists } from './seedSamples.js';
 

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { WebSocket } from 'ws';
-import { listItems } from '../../client/src/database/items.js';
-import { listListSummaries } from '../../client/src/database/lists.js';
-import { ApiError } from '../../client/src/services/ApiError.js';
-import { createApiClient } from '../../client/src/services/createApiClient.js';
+import { listItems } from '../../client/src/database/items/items.js';
+import { listListSummaries } from '../../client/src/database/lists/lists.js';
+import { ApiError } from '../../client/src/services/api/ApiError.js';
+import { createApiClient } from '../../client/src/services/api/createApiClient.js';
 import { createSyncEngine } from '../../client/src/sync/createSyncEngine.js';
 import { createSqliteConnection } from '../../client/test/createSqliteConnection.js';
 import { createTestDatabase } from '../../client/test/createTestDatabase.js';

@@ -1,10 +1,19 @@
-import { addItem } from '../../client/src/database/addItems.js';
-import { checkItem, uncheckItem } from '../../client/src/database/checkItems.js';
-import { deleteItem, listItems, moveItem, updateItem } from '../../client/src/database/items.js';
-import { deleteList, listListSummaries, updateList } from '../../client/src/database/lists.js';
-import { reactivateItems } from '../../client/src/database/reactivateItems.js';
-import { undoAction } from '../../client/src/database/undo.js';
-import { ApiError } from '../../client/src/services/ApiError.js';
+import { addItem } from '../../client/src/database/items/addItems.js';
+import { checkItem, uncheckItem } from '../../client/src/database/items/checkItems.js';
+import {
+  deleteItem,
+  listItems,
+  moveItem,
+  updateItem,
+} from '../../client/src/database/items/items.js';
+import {
+  deleteList,
+  listListSummaries,
+  updateList,
+} from '../../client/src/database/lists/lists.js';
+import { reactivateItems } from '../../client/src/database/restock/reactivateItems.js';
+import { undoAction } from '../../client/src/database/core/undo.js';
+import { ApiError } from '../../client/src/services/api/ApiError.js';
 import { addList, endUndoWindow, YEAR_MS } from './setUpSyncTests.js';
 
 // A command receives the history's `simulation`, one of its devices, and a number to choose with.

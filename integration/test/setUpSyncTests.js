@@ -1,7 +1,7 @@
 import { createTestBackend } from '../../backend/test/createTestBackend.js';
-import { addItems } from '../../client/src/database/addItems.js';
-import { createList } from '../../client/src/database/lists.js';
-import { purgeDeletedRecords } from '../../client/src/database/undo.js';
+import { addItems } from '../../client/src/database/items/addItems.js';
+import { createList } from '../../client/src/database/lists/lists.js';
+import { purgeDeletedRecords } from '../../client/src/database/core/undo.js';
 import { createTestDevice } from './createTestDevice.js';
 
 export const DAY_MS = 24 * 60 * 60 * 1000;

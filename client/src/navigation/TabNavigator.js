@@ -1,9 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { TabBar } from '../components/navigation/TabBar.js';
-import { HomeScreen } from '../screens/HomeScreen.js';
-import { RestockScreen } from '../screens/RestockScreen.js';
-import { SettingsScreen } from '../screens/SettingsScreen.js';
-import { SpendingScreen } from '../screens/SpendingScreen.js';
+import { TabBar } from './TabBar.js';
+import { HomeScreen } from '../screens/lists/HomeScreen.js';
+import { RestockScreen } from '../screens/restock/RestockScreen.js';
+import { SettingsScreen } from '../screens/settings/SettingsScreen.js';
+import { SpendingScreen } from '../screens/spending/SpendingScreen.js';
 
 const Tab = createBottomTabNavigator();
 

@@ -2,15 +2,15 @@ import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { Platform } from 'react-native';
-import { openDatabase } from '../database/openDatabase.js';
-import { createBilling } from './billing.js';
-import { createCamera } from './camera.js';
-import { createApiClient } from './createApiClient.js';
-import { createBrowserFiles, createDeviceFiles } from './files.js';
-import { createBrowserMicrophone } from './microphone/browserMicrophone.js';
-import { createDeviceMicrophone } from './microphone/deviceMicrophone.js';
-import { createBrowserNetworkStatus, createDeviceNetworkStatus } from './networkStatus.js';
-import { createBrowserTokenStore, createSecureTokenStore } from './tokenStores.js';
+import { openDatabase } from '../database/core/openDatabase.js';
+import { createBilling } from './billing/billing.js';
+import { createCamera } from './device/camera.js';
+import { createApiClient } from './api/createApiClient.js';
+import { createBrowserFiles, createDeviceFiles } from './device/files.js';
+import { createBrowserMicrophone } from './device/microphone/browserMicrophone.js';
+import { createDeviceMicrophone } from './device/microphone/deviceMicrophone.js';
+import { createBrowserNetworkStatus, createDeviceNetworkStatus } from './device/networkStatus.js';
+import { createBrowserTokenStore, createSecureTokenStore } from './device/tokenStores.js';
 
 const DATABASE_NAME = 'tallybag.db';
 

@@ -1,19 +1,19 @@
 import { parseInvitationCode } from '@tallybag/common';
 import { Mutex } from 'async-mutex';
 
-import { setSetting } from '../database/settings.js';
+import { setSetting } from '../database/core/settings.js';
 import {
   claimLocalData,
   copyLocalData,
   keepLocalData,
   removeLocalData,
   summarizeLocalOnlyData,
-} from '../database/sync/accountData.js';
-import { copyLostList, deleteLostList, removeLeftList } from '../database/sync/lostLists.js';
+} from '../database/account/accountData.js';
+import { copyLostList, deleteLostList, removeLeftList } from '../database/sharing/lostLists.js';
 import { clearRejections } from '../database/sync/pendingRecords.js';
 import { readSyncSummary } from '../database/sync/readSyncSummary.js';
-import { addJoinedList } from '../database/sync/sharedLists.js';
-import { ApiError } from '../services/ApiError.js';
+import { addJoinedList } from '../database/sharing/sharedLists.js';
+import { ApiError } from '../services/api/ApiError.js';
 import { startSyncRunner } from './startSyncRunner.js';
 import { createSyncStore } from './syncState.js';
 import { startSystemTimer } from './timers.js';

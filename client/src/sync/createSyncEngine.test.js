@@ -1,6 +1,6 @@
 import { createTestDatabase } from '../../test/createTestDatabase.js';
-import { createList } from '../database/lists.js';
-import { ApiError } from '../services/ApiError.js';
+import { createList } from '../database/lists/lists.js';
+import { ApiError } from '../services/api/ApiError.js';
 import { createSyncEngine } from './createSyncEngine.js';
 
 const SESSION = { accountId: 'account', token: 'secret', isPro: true };

@@ -2,7 +2,7 @@ import { PULL_PAGE_SIZE } from '@tallybag/common';
 
 import { listPendingEntries } from '../database/sync/pendingRecords.js';
 import { readServerState } from '../database/sync/serverState.js';
-import { removeJoinedLists } from '../database/sync/sharedLists.js';
+import { removeJoinedLists } from '../database/sharing/sharedLists.js';
 import { storePullResponse } from '../database/sync/storePullResponse.js';
 import { storePushResponse } from '../database/sync/storePushResponse.js';
 

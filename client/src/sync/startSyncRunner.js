@@ -1,9 +1,9 @@
 import { Mutex } from 'async-mutex';
 
-import { RECORD_TABLES } from '../database/recordTables.js';
+import { RECORD_TABLES } from '../database/core/recordTables.js';
 import { readSyncSummary } from '../database/sync/readSyncSummary.js';
-import { pauseSharedLists } from '../database/sync/sharedLists.js';
-import { ApiError } from '../services/ApiError.js';
+import { pauseSharedLists } from '../database/sharing/sharedLists.js';
+import { ApiError } from '../services/api/ApiError.js';
 import { exchangeChanges } from './exchangeChanges.js';
 import { openLiveConnection } from './openLiveConnection.js';
 import { getRetryDelayMs } from './timers.js';

@@ -1,7 +1,7 @@
 import {
   readStoredSession,
   writeStoredSession,
-} from '@tallybag/client/src/services/session/storedSession.js';
+} from '@tallybag/client/src/session/storedSession.js';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 

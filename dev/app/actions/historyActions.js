@@ -1,4 +1,4 @@
-import { listListSummaries } from '@tallybag/client/src/database/lists.js';
+import { listListSummaries } from '@tallybag/client/src/database/lists/lists.js';
 import { seedPurchases } from '../seedPurchases.js';
 import { seedSampleHistory } from '../seedSamples.js';
 

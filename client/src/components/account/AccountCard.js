@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/theme.js';
-import { useColors } from '../../hooks/useColors.js';
-import { useSessionState } from '../../hooks/useSession.js';
+import { useColors } from '../../hooks/common/useColors.js';
+import { useSessionState } from '../../hooks/account/useSession.js';
 import { Badge } from '../common/Badge.js';
-import { HeroCard } from '../common/Card.js';
+import { HeroCard } from '../common/layout/Card.js';
 import { Text } from '../common/Text.js';
 
 export function AccountCard({ email }) {

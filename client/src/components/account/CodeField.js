@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { RADIUS, SHADOWS, SIZES, SPACING } from '../../constants/theme.js';
-import { useColors } from '../../hooks/useColors.js';
-import { Input } from '../common/Input.js';
+import { useColors } from '../../hooks/common/useColors.js';
+import { Input } from '../common/forms/Input.js';
 import { Text } from '../common/Text.js';
 
 const DIGIT_INDEXES = Array.from({ length: SIGN_IN_CODE_LENGTH }, (_, index) => index);

@@ -2,13 +2,13 @@ import { SIGN_IN_CODE_LENGTH } from '@tallybag/common';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useCodeForm } from '../../hooks/account/useCodeForm.js';
-import { useDismissal } from '../../hooks/useDismissal.js';
-import { Button } from '../common/Button.js';
-import { FieldError } from '../common/FieldError.js';
-import { Screen } from '../common/Screen.js';
-import { ScreenHeader } from '../common/ScreenHeader.js';
+import { useDismissal } from '../../hooks/common/useDismissal.js';
+import { Button } from '../common/controls/Button.js';
+import { FieldError } from '../common/forms/FieldError.js';
+import { Screen } from '../common/layout/Screen.js';
+import { ScreenHeader } from '../common/layout/ScreenHeader.js';
 import { CodeField } from './CodeField.js';
-import { StepHeading } from '../common/StepHeading.js';
+import { StepHeading } from '../common/layout/StepHeading.js';
 
 function CodeAction({ form }) {
   const { t } = useTranslation('account');

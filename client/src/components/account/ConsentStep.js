@@ -6,12 +6,12 @@ import {
   useLocalOnlySummary,
   useSignOut,
 } from '../../hooks/account/useAccountActions.js';
-import { Button } from '../common/Button.js';
-import { RowGroup } from '../common/Row.js';
-import { Screen } from '../common/Screen.js';
-import { ScreenHeader } from '../common/ScreenHeader.js';
+import { Button } from '../common/controls/Button.js';
+import { RowGroup } from '../common/controls/Row.js';
+import { Screen } from '../common/layout/Screen.js';
+import { ScreenHeader } from '../common/layout/ScreenHeader.js';
 import { DataOption, LocalOnlyNotice } from './DataChoice.js';
-import { StepHeading } from '../common/StepHeading.js';
+import { StepHeading } from '../common/layout/StepHeading.js';
 
 /** Asks what to do with the data that another account left on this device. */
 export function ConsentStep({ email, onResolved }) {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Icon } from '../common/Icon.js';
 import { Notice } from '../common/Notice.js';
-import { OptionRow } from '../common/OptionRow.js';
+import { OptionRow } from '../common/controls/OptionRow.js';
 
 /** An option for the data on this device. Both options show a radio mark, as neither is a link. */
 export function DataOption({ isSelected, ...props }) {

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { useAccountDeletion } from '../../hooks/account/useAccountActions.js';
 import { useErrorMessage } from '../../hooks/account/useErrorMessage.js';
 import { useBillingPortal } from '../../hooks/account/usePlans.js';
-import { useSessionState } from '../../hooks/useSession.js';
-import { Button } from '../common/Button.js';
+import { useSessionState } from '../../hooks/account/useSession.js';
+import { Button } from '../common/controls/Button.js';
 import { EmojiTile } from '../common/Emoji.js';
-import { FieldError } from '../common/FieldError.js';
+import { FieldError } from '../common/forms/FieldError.js';
 import { Notice } from '../common/Notice.js';
-import { Sheet, SheetTitle } from '../common/Sheet.js';
-import { SwitchRow } from '../common/SwitchRow.js';
+import { Sheet, SheetTitle } from '../common/layout/Sheet.js';
+import { SwitchRow } from '../common/controls/SwitchRow.js';
 import { Text } from '../common/Text.js';
 
 function DeletionForm({ onClose, onDeleted, onUnauthorized }) {

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { useEmailForm } from '../../hooks/account/useEmailForm.js';
-import { Button } from '../common/Button.js';
-import { Card } from '../common/Card.js';
-import { FieldError } from '../common/FieldError.js';
-import { FormField } from '../common/FormField.js';
-import { Screen } from '../common/Screen.js';
-import { ScreenHeader } from '../common/ScreenHeader.js';
-import { StepHeading } from '../common/StepHeading.js';
+import { Button } from '../common/controls/Button.js';
+import { Card } from '../common/layout/Card.js';
+import { FieldError } from '../common/forms/FieldError.js';
+import { FormField } from '../common/forms/FormField.js';
+import { Screen } from '../common/layout/Screen.js';
+import { ScreenHeader } from '../common/layout/ScreenHeader.js';
+import { StepHeading } from '../common/layout/StepHeading.js';
 
 /** `isRenewal` is true when the backend has refused the token of a signed-in user. */
 export function EmailStep({ initialEmail, isRenewal, onSent }) {

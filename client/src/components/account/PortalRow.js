@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Icon } from '../common/Icon.js';
-import { Row } from '../common/Row.js';
+import { Row } from '../common/controls/Row.js';
 
 /** The link to the operator's billing portal, where a subscription is changed or cancelled. */
 export function PortalRow({ onPress }) {

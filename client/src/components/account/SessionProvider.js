@@ -1,4 +1,4 @@
-import { SessionContext, useSessionLifecycle } from '../../hooks/useSession.js';
+import { SessionContext, useSessionLifecycle } from '../../hooks/account/useSession.js';
 
 export function SessionProvider({ children }) {
   const session = useSessionLifecycle();

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocalOnlySummary, useSignOut } from '../../hooks/account/useAccountActions.js';
-import { Button } from '../common/Button.js';
-import { RowList } from '../common/Row.js';
-import { Sheet, SheetTitle } from '../common/Sheet.js';
+import { Button } from '../common/controls/Button.js';
+import { RowList } from '../common/controls/Row.js';
+import { Sheet, SheetTitle } from '../common/layout/Sheet.js';
 import { DataOption, LocalOnlyNotice } from './DataChoice.js';
 
 function SignOutForm({ onClose, onSignedOut }) {

@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
-import { DiscardSheet } from '../common/ConfirmSheet.js';
-import { Screen } from '../common/Screen.js';
-import { ScreenHeader } from '../common/ScreenHeader.js';
+import { useDiscardGuard } from '../../hooks/common/useDiscardGuard.js';
+import { DiscardSheet } from '../common/layout/ConfirmSheet.js';
+import { Screen } from '../common/layout/Screen.js';
+import { ScreenHeader } from '../common/layout/ScreenHeader.js';
 
 /** The frame of an AI entry screen. It asks before closing while `hasInput`. */
 export function AiEntryLayout({ title, hasInput = false, footer, children }) {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useAnnouncement } from '../../hooks/useAnnouncement.js';
-import { Button } from '../common/Button.js';
+import { useAnnouncement } from '../../hooks/common/useAnnouncement.js';
+import { Button } from '../common/controls/Button.js';
 
 const BUILD_ACTION = { labelKey: 'buildList', icon: 'sparkles' };
 const RETRY_ACTION = { labelKey: 'common:retry', icon: 'refresh' };

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useAnnouncement } from '../../hooks/useAnnouncement.js';
+import { useAnnouncement } from '../../hooks/common/useAnnouncement.js';
 import { Notice } from '../common/Notice.js';
 
 const FAILURE_TITLE_KEYS = {

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { RADIUS } from '../../constants/theme.js';
-import { useColors } from '../../hooks/useColors.js';
+import { useColors } from '../../hooks/common/useColors.js';
 
 const METER_HEIGHT = 72;
 const BAR_WIDTH = 5;

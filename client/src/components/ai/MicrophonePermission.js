@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../common/Button.js';
+import { Button } from '../common/controls/Button.js';
 import { EmptyState } from '../common/EmptyState.js';
 import { AiEntryLayout } from './AiEntryLayout.js';
 import { AiRequestNotice } from './AiRequestNotice.js';

@@ -3,12 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FONTS, SPACING } from '../../constants/theme.js';
-import { useColors } from '../../hooks/useColors.js';
-import { useLocale } from '../../hooks/useLocale.js';
-import { Card } from '../common/Card.js';
-import { Chip } from '../common/Chip.js';
-import { FieldError } from '../common/FieldError.js';
-import { Input } from '../common/Input.js';
+import { useColors } from '../../hooks/common/useColors.js';
+import { useLocale } from '../../hooks/common/useLocale.js';
+import { Card } from '../common/layout/Card.js';
+import { Chip } from '../common/controls/Chip.js';
+import { FieldError } from '../common/forms/FieldError.js';
+import { Input } from '../common/forms/Input.js';
 import { Text } from '../common/Text.js';
 
 /** The input has no `maxLength`, which would cut a long paste short without telling. */

@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/theme.js';
-import { Card } from '../common/Card.js';
+import { Card } from '../common/layout/Card.js';
 import { Emoji } from '../common/Emoji.js';
 
 export function PhotoPreview({ uri, isReadable }) {

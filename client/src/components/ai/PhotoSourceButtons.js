@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../common/Button.js';
+import { Button } from '../common/controls/Button.js';
 
 /** Camera first, or the library first when the camera is denied. */
 export function PhotoSourceButtons({ permission, isDisabled, onTakePhoto, onPickPhoto }) {

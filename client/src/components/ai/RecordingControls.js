@@ -2,8 +2,8 @@ import { LIMITS } from '@tallybag/common';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/theme.js';
-import { useColors } from '../../hooks/useColors.js';
-import { IconButton } from '../common/IconButton.js';
+import { useColors } from '../../hooks/common/useColors.js';
+import { IconButton } from '../common/controls/IconButton.js';
 import { Text } from '../common/Text.js';
 import { LevelMeter } from './LevelMeter.js';
 

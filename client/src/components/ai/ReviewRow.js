@@ -3,14 +3,14 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SIZES, SPACING } from '../../constants/theme.js';
-import { useColors } from '../../hooks/useColors.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
+import { useColors } from '../../hooks/common/useColors.js';
+import { useFormatters } from '../../hooks/common/useFormatters.js';
 import { Badge } from '../common/Badge.js';
-import { CheckMark } from '../common/CheckMark.js';
+import { CheckMark } from '../common/controls/CheckMark.js';
 import { Emoji } from '../common/Emoji.js';
 import { Icon } from '../common/Icon.js';
 import { Text } from '../common/Text.js';
-import { Touchable } from '../common/Touchable.js';
+import { Touchable } from '../common/controls/Touchable.js';
 
 /** A checkbox beside a button that edits the row. Consecutive rows form one card. */
 export const ReviewRow = memo(function ReviewRow({

@@ -3,16 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
 import { useNewListForm } from '../../hooks/ai/useNewListForm.js';
-import { useSheet } from '../../hooks/useSheet.js';
-import { Button } from '../common/Button.js';
+import { useSheet } from '../../hooks/common/useSheet.js';
+import { Button } from '../common/controls/Button.js';
 import { EmojiTile } from '../common/Emoji.js';
-import { FormField } from '../common/FormField.js';
-import { PickerField } from '../common/PickerField.js';
-import { RowGroup } from '../common/Row.js';
+import { FormField } from '../common/forms/FormField.js';
+import { PickerField } from '../common/forms/PickerField.js';
+import { RowGroup } from '../common/controls/Row.js';
 import { ListPickerSheet } from '../lists/ListPickerSheet.js';
 import { ListTypePicker } from '../lists/ListTypePicker.js';
 import { ListTypeTile } from '../lists/ListTypeTile.js';
-import { FormSheet } from '../common/FormSheet.js';
+import { FormSheet } from '../common/forms/FormSheet.js';
 
 const TILE_SIZE = 40;
 

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { FONTS, SPACING } from '../../constants/theme.js';
 import { Badge } from '../common/Badge.js';
-import { Card } from '../common/Card.js';
-import { Chip } from '../common/Chip.js';
+import { Card } from '../common/layout/Card.js';
+import { Chip } from '../common/controls/Chip.js';
 import { Text } from '../common/Text.js';
 
 const ACTIVE_BADGE = { icon: 'mic', color: 'ai', background: 'aiContainer' };

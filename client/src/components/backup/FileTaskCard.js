@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
-import { Button } from '../common/Button.js';
-import { Card } from '../common/Card.js';
+import { Button } from '../common/controls/Button.js';
+import { Card } from '../common/layout/Card.js';
 import { EmojiTile } from '../common/Emoji.js';
 import { Text } from '../common/Text.js';
 import { ResultNotice } from './ResultNotice.js';

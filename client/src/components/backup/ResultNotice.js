@@ -1,5 +1,5 @@
-import { useAnnouncement } from '../../hooks/useAnnouncement.js';
-import { useColors } from '../../hooks/useColors.js';
+import { useAnnouncement } from '../../hooks/common/useAnnouncement.js';
+import { useColors } from '../../hooks/common/useColors.js';
 import { Notice } from '../common/Notice.js';
 
 /** Shows and announces `result`, `{ title, message, isError? }`; renders nothing without one. */

@@ -2,13 +2,13 @@ import { calculateLineTotal, getDecimalSeparator } from '@tallybag/common';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
-import { useLocale } from '../../hooks/useLocale.js';
-import { usePriceLabels } from '../../hooks/usePriceLabels.js';
-import { FieldError } from '../common/FieldError.js';
+import { useFormatters } from '../../hooks/common/useFormatters.js';
+import { useLocale } from '../../hooks/common/useLocale.js';
+import { usePriceLabels } from '../../hooks/items/usePriceLabels.js';
+import { FieldError } from '../common/forms/FieldError.js';
 import { Icon } from '../common/Icon.js';
 import { Text } from '../common/Text.js';
-import { Touchable } from '../common/Touchable.js';
+import { Touchable } from '../common/controls/Touchable.js';
 
 const LONG_EXPRESSION_LENGTH = 9;
 

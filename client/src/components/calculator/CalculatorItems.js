@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { SPACING } from '../../constants/theme.js';
-import { useColors } from '../../hooks/useColors.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
+import { useColors } from '../../hooks/common/useColors.js';
+import { useFormatters } from '../../hooks/common/useFormatters.js';
 import { Text } from '../common/Text.js';
-import { Touchable } from '../common/Touchable.js';
+import { Touchable } from '../common/controls/Touchable.js';
 
 const ROW_HEIGHT = 44;
 // The title, totals, display, keypad and button, with room for the safe areas.

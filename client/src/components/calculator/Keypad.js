@@ -2,12 +2,12 @@ import { getDecimalSeparator } from '@tallybag/common';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SIZES, SPACING } from '../../constants/theme.js';
-import { useBrowserKeys } from '../../hooks/useBrowserKeys.js';
-import { useColors } from '../../hooks/useColors.js';
-import { useLocale } from '../../hooks/useLocale.js';
+import { useBrowserKeys } from '../../hooks/common/useBrowserKeys.js';
+import { useColors } from '../../hooks/common/useColors.js';
+import { useLocale } from '../../hooks/common/useLocale.js';
 import { Icon } from '../common/Icon.js';
 import { Text } from '../common/Text.js';
-import { Touchable } from '../common/Touchable.js';
+import { Touchable } from '../common/controls/Touchable.js';
 
 const KEY_ROWS = [
   ['clear', '%', 'backspace', '÷'],

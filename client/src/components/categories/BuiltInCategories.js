@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/theme.js';
-import { useColors } from '../../hooks/useColors.js';
-import { Card } from '../common/Card.js';
+import { useColors } from '../../hooks/common/useColors.js';
+import { Card } from '../common/layout/Card.js';
 import { Emoji } from '../common/Emoji.js';
 import { Text } from '../common/Text.js';
 

@@ -2,10 +2,10 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
-import { useCategoryForm } from '../../hooks/forms/useCategoryForm.js';
-import { Button } from '../common/Button.js';
+import { useCategoryForm } from '../../hooks/categories/useCategoryForm.js';
+import { Button } from '../common/controls/Button.js';
 import { Emoji } from '../common/Emoji.js';
-import { FormField } from '../common/FormField.js';
+import { FormField } from '../common/forms/FormField.js';
 import { IconPicker } from './IconPicker.js';
 
 /** Edits `category`, or creates a category without one. */

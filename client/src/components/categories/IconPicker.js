@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CUSTOM_CATEGORY_ICONS } from '../../constants/customCategoryIcons.js';
 import { RADIUS, SIZES } from '../../constants/theme.js';
-import { useColors } from '../../hooks/useColors.js';
+import { useColors } from '../../hooks/common/useColors.js';
 import { Emoji } from '../common/Emoji.js';
-import { Touchable } from '../common/Touchable.js';
+import { Touchable } from '../common/controls/Touchable.js';
 
 export function IconPicker({ value, onChange }) {
   const { t } = useTranslation('categories');

@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import { CATEGORY_ICONS } from '../../constants/categoryIcons.js';
 import { EMOJI_IMAGES } from '../../constants/emojiImages.js';
-import { useColors } from '../../hooks/useColors.js';
+import { useColors } from '../../hooks/common/useColors.js';
 
 /** A decorative illustration. `emoji` is a key of `EMOJI_IMAGES`. */
 export function Emoji({ emoji, size = 28, style }) {

@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { useColors } from '../../hooks/useColors.js';
+import { useColors } from '../../hooks/common/useColors.js';
 
 /** A decorative Ionicon. `color` is a colour token. */
 export function Icon({ name, size = 22, color = 'textSecondary' }) {

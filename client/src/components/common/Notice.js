@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/theme.js';
-import { useColors } from '../../hooks/useColors.js';
-import { Chip } from './Chip.js';
+import { useColors } from '../../hooks/common/useColors.js';
+import { Chip } from './controls/Chip.js';
 import { Emoji } from './Emoji.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';

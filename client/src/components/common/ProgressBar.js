@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { RADIUS } from '../../constants/theme.js';
-import { useColors } from '../../hooks/useColors.js';
+import { useColors } from '../../hooks/common/useColors.js';
 
 /** A decorative bar: the text beside it carries the meaning. The colours are tokens. */
 export function ProgressBar({ fraction, color = 'primaryFill', trackColor = 'divider', testID }) {

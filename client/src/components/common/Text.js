@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Text as PaperText } from 'react-native-paper';
 import { MAX_FONT_SCALES } from '../../constants/theme.js';
-import { useColors } from '../../hooks/useColors.js';
+import { useColors } from '../../hooks/common/useColors.js';
 
 /** `variant` is a key of `TYPOGRAPHY` and `color` a colour token. `isNumeric` aligns digits. */
 export function Text({

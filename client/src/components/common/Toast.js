@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SHADOWS, SIZES, SPACING } from '../../constants/theme.js';
-import { useAnnouncement } from '../../hooks/useAnnouncement.js';
-import { useColors } from '../../hooks/useColors.js';
+import { useAnnouncement } from '../../hooks/common/useAnnouncement.js';
+import { useColors } from '../../hooks/common/useColors.js';
 import { hideToast, TOAST_DURATION_MS, useToastStore } from '../../store/useToastStore.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
-import { Touchable } from './Touchable.js';
+import { Touchable } from './controls/Touchable.js';
 
 /** Shows the current toast. Only the focused screen or the top sheet renders one. */
 export function Toast({ style }) {

@@ -1,4 +1,4 @@
-import { useDeletionCompletion } from '../../hooks/useDeletionCompletion.js';
+import { useDeletionCompletion } from '../../hooks/launch/useDeletionCompletion.js';
 
 /** A leaf component, so that the mutation's state changes render nothing else. */
 export function DeletionCompletion() {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
-import { Background } from '../common/Background.js';
-import { Button } from '../common/Button.js';
+import { Background } from '../common/layout/Background.js';
+import { Button } from '../common/controls/Button.js';
 import { EmptyState } from '../common/EmptyState.js';
 import { AppThemeProvider } from './AppThemeProvider.js';
 

@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SIZES } from '../../constants/theme.js';
-import { OptionRow } from '../common/OptionRow.js';
-import { RowList } from '../common/Row.js';
-import { Sheet, SheetTitle } from '../common/Sheet.js';
+import { OptionRow } from '../common/controls/OptionRow.js';
+import { RowList } from '../common/controls/Row.js';
+import { Sheet, SheetTitle } from '../common/layout/Sheet.js';
 import { Text } from '../common/Text.js';
-import { TextField } from '../common/TextField.js';
+import { TextField } from '../common/forms/TextField.js';
 
 const COMMON_CURRENCIES = ['USD', 'EUR', 'GBP', 'CAD', 'AUD', 'INR', 'JPY', 'CHF'];
 

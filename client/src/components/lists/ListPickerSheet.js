@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { EmojiTile } from '../common/Emoji.js';
-import { OptionRow } from '../common/OptionRow.js';
-import { RowList } from '../common/Row.js';
-import { Sheet, SheetTitle } from '../common/Sheet.js';
+import { OptionRow } from '../common/controls/OptionRow.js';
+import { RowList } from '../common/controls/Row.js';
+import { Sheet, SheetTitle } from '../common/layout/Sheet.js';
 import { ListTypeTile } from './ListTypeTile.js';
 
 const TILE_SIZE = 40;

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { LIST_TYPE_ICONS } from '../../constants/listTypes.js';
 import { RADIUS, SPACING } from '../../constants/theme.js';
-import { useColors } from '../../hooks/useColors.js';
+import { useColors } from '../../hooks/common/useColors.js';
 import { Emoji } from '../common/Emoji.js';
 import { Text } from '../common/Text.js';
-import { Touchable } from '../common/Touchable.js';
+import { Touchable } from '../common/controls/Touchable.js';
 
 const FOUR_COLUMN_MIN_WIDTH = 380;
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useDeleteList } from '../../hooks/useListActions.js';
-import { ConfirmSheet } from '../common/ConfirmSheet.js';
+import { useDeleteList } from '../../hooks/lists/useListActions.js';
+import { ConfirmSheet } from '../common/layout/ConfirmSheet.js';
 import { LeaveListSheet } from '../sharing/LeaveListSheet.js';
 
 /** Confirms deleting a list, or leaving it when the user is a guest. `list` is a list summary. */

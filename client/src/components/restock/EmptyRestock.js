@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../common/Button.js';
+import { Button } from '../common/controls/Button.js';
 import { EmptyState } from '../common/EmptyState.js';
 
 export function EmptyRestock({ hasHistory }) {

@@ -2,9 +2,9 @@ import { calculateTotals, restrictPriceToCurrency } from '@tallybag/common';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
-import { Button } from '../common/Button.js';
-import { HeroCard } from '../common/Card.js';
+import { useFormatters } from '../../hooks/common/useFormatters.js';
+import { Button } from '../common/controls/Button.js';
+import { HeroCard } from '../common/layout/Card.js';
 import { Emoji } from '../common/Emoji.js';
 import { Text } from '../common/Text.js';
 

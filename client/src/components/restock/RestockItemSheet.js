@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { useFormatters } from '../../hooks/useFormatters.js';
-import { useIntervalDescription } from '../../hooks/useRestock.js';
-import { Button } from '../common/Button.js';
+import { useFormatters } from '../../hooks/common/useFormatters.js';
+import { useIntervalDescription } from '../../hooks/restock/useRestock.js';
+import { Button } from '../common/controls/Button.js';
 import { EmojiTile } from '../common/Emoji.js';
-import { Row } from '../common/Row.js';
-import { Sheet, SheetTitle } from '../common/Sheet.js';
-import { describePurchase } from '../history/describePurchase.js';
+import { Row } from '../common/controls/Row.js';
+import { Sheet, SheetTitle } from '../common/layout/Sheet.js';
+import { describePurchase } from './describePurchase.js';
 
 /** Adds or dismisses one suggestion. It closes itself first. */
 export function RestockItemSheet({

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useItemEmoji } from '../../hooks/useItemEmoji.js';
-import { useIntervalDescription } from '../../hooks/useRestock.js';
-import { Button } from '../common/Button.js';
+import { useItemEmoji } from '../../hooks/items/useItemEmoji.js';
+import { useIntervalDescription } from '../../hooks/restock/useRestock.js';
+import { Button } from '../common/controls/Button.js';
 import { EmptyState } from '../common/EmptyState.js';
 import { Icon } from '../common/Icon.js';
 import { Notice } from '../common/Notice.js';
-import { Row, RowGroup } from '../common/Row.js';
-import { SectionHeading } from '../common/SectionHeading.js';
+import { Row, RowGroup } from '../common/controls/Row.js';
+import { SectionHeading } from '../common/layout/SectionHeading.js';
 import { RestockHero } from './RestockHero.js';
 
 const PREVIEW_ITEM_COUNT = 2;

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SIZES, SPACING } from '../../constants/theme.js';
-import { useIntervalDescription } from '../../hooks/useRestock.js';
-import { IconButton } from '../common/IconButton.js';
-import { Row } from '../common/Row.js';
+import { useIntervalDescription } from '../../hooks/restock/useRestock.js';
+import { IconButton } from '../common/controls/IconButton.js';
+import { Row } from '../common/controls/Row.js';
 
 export function RestockRow({ suggestion, emoji, onOpen, onAdd }) {
   const { t } = useTranslation('history');

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { useSetting } from '../../hooks/useSetting.js';
-import { Card } from '../common/Card.js';
-import { SegmentedControl } from '../common/SegmentedControl.js';
+import { useSetting } from '../../hooks/common/useSetting.js';
+import { Card } from '../common/layout/Card.js';
+import { SegmentedControl } from '../common/controls/SegmentedControl.js';
 import { Text } from '../common/Text.js';
 
 const APPEARANCES = ['system', 'light', 'dark'];

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
 import { useInvitationText } from '../../hooks/sharing/useInvitationText.js';
 import { useTextSharing } from '../../hooks/sharing/useTextSharing.js';
-import { useAnnouncement } from '../../hooks/useAnnouncement.js';
-import { Button } from '../common/Button.js';
-import { HeroCard } from '../common/Card.js';
-import { Chip } from '../common/Chip.js';
+import { useAnnouncement } from '../../hooks/common/useAnnouncement.js';
+import { Button } from '../common/controls/Button.js';
+import { HeroCard } from '../common/layout/Card.js';
+import { Chip } from '../common/controls/Chip.js';
 import { Text } from '../common/Text.js';
 
 /** A new invitation. The backend stores only a hash, so its code cannot be shown again later. */

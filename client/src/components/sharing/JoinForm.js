@@ -4,17 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
 import { useJoinForm } from '../../hooks/sharing/useJoinForm.js';
-import { useAccount } from '../../hooks/useAccount.js';
-import { useAnnouncement } from '../../hooks/useAnnouncement.js';
-import { useIsOnline } from '../../hooks/useIsOnline.js';
-import { StepHeading } from '../common/StepHeading.js';
-import { Button } from '../common/Button.js';
-import { Card } from '../common/Card.js';
-import { FormField } from '../common/FormField.js';
-import { IconButton } from '../common/IconButton.js';
+import { useAccount } from '../../hooks/account/useAccount.js';
+import { useAnnouncement } from '../../hooks/common/useAnnouncement.js';
+import { useIsOnline } from '../../hooks/common/useIsOnline.js';
+import { StepHeading } from '../common/layout/StepHeading.js';
+import { Button } from '../common/controls/Button.js';
+import { Card } from '../common/layout/Card.js';
+import { FormField } from '../common/forms/FormField.js';
+import { IconButton } from '../common/controls/IconButton.js';
 import { Notice } from '../common/Notice.js';
-import { Screen } from '../common/Screen.js';
-import { ScreenHeader } from '../common/ScreenHeader.js';
+import { Screen } from '../common/layout/Screen.js';
+import { ScreenHeader } from '../common/layout/ScreenHeader.js';
 import { Text } from '../common/Text.js';
 
 /** A link fills in `initialCode` but does not join, because joining discloses the user's email. */

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useLeaveList } from '../../hooks/sharing/useLeaveList.js';
-import { ConfirmSheet } from '../common/ConfirmSheet.js';
+import { ConfirmSheet } from '../common/layout/ConfirmSheet.js';
 
 export function LeaveListSheet({ list, isOpen, onClose }) {
   const { t } = useTranslation('sharing');

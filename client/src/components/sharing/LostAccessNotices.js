@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
 import { useLostList } from '../../hooks/sharing/useLostList.js';
-import { useSheet } from '../../hooks/useSheet.js';
-import { useSyncState } from '../../hooks/useSync.js';
-import { Button } from '../common/Button.js';
-import { Card } from '../common/Card.js';
-import { ConfirmSheet } from '../common/ConfirmSheet.js';
+import { useSheet } from '../../hooks/common/useSheet.js';
+import { useSyncState } from '../../hooks/sync/useSync.js';
+import { Button } from '../common/controls/Button.js';
+import { Card } from '../common/layout/Card.js';
+import { ConfirmSheet } from '../common/layout/ConfirmSheet.js';
 import { EmojiTile } from '../common/Emoji.js';
 import { Text } from '../common/Text.js';
 

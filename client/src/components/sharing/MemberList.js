@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useAccount } from '../../hooks/useAccount.js';
+import { useAccount } from '../../hooks/account/useAccount.js';
 import { LoadingState } from '../common/LoadingState.js';
 import { Notice } from '../common/Notice.js';
-import { RowList } from '../common/Row.js';
-import { SectionHeading } from '../common/SectionHeading.js';
+import { RowList } from '../common/controls/Row.js';
+import { SectionHeading } from '../common/layout/SectionHeading.js';
 import { MemberRow } from './MemberRow.js';
 
 /** The people on a shared list. `sharing` is the result of `useListSharing`. */

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { RADIUS } from '../../constants/theme.js';
-import { useColors } from '../../hooks/useColors.js';
-import { IconButton } from '../common/IconButton.js';
-import { Row } from '../common/Row.js';
+import { useColors } from '../../hooks/common/useColors.js';
+import { IconButton } from '../common/controls/IconButton.js';
+import { Row } from '../common/controls/Row.js';
 import { Text } from '../common/Text.js';
 
 /** `onRemove` is given only when the user may remove this member. */

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Chip } from '../common/Chip.js';
-import { RowGroup } from '../common/Row.js';
+import { Chip } from '../common/controls/Chip.js';
+import { RowGroup } from '../common/controls/Row.js';
 
 const COLLAPSED_ROW_COUNT = 4;
 

@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LIST_TYPE_ICONS } from '../../constants/listTypes.js';
-import { useCategories } from '../../hooks/useCategories.js';
-import { SectionHeading } from '../common/SectionHeading.js';
+import { useCategories } from '../../hooks/categories/useCategories.js';
+import { SectionHeading } from '../common/layout/SectionHeading.js';
 import { ExpandableGroup } from './ExpandableGroup.js';
 import { PriceChangeRow } from './PriceChangeRow.js';
 import { TotalsCard } from './TotalsCard.js';

@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-chart-kit/v2';
 import { Rect } from 'react-native-svg';
 import { SPACING } from '../../constants/theme.js';
-import { useColors } from '../../hooks/useColors.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
-import { useSpendingDates } from '../../hooks/useSpendingDates.js';
+import { useColors } from '../../hooks/common/useColors.js';
+import { useFormatters } from '../../hooks/common/useFormatters.js';
+import { useSpendingDates } from '../../hooks/spending/useSpendingDates.js';
 import { Text } from '../common/Text.js';
-import { Touchable } from '../common/Touchable.js';
+import { Touchable } from '../common/controls/Touchable.js';
 
 const CHART_HEIGHT = 170;
 // The space that BarChart leaves around its plot. It has no property to set it.

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { useFormatters } from '../../hooks/useFormatters.js';
+import { useFormatters } from '../../hooks/common/useFormatters.js';
 import { Badge } from '../common/Badge.js';
-import { Row } from '../common/Row.js';
+import { Row } from '../common/controls/Row.js';
 
 const INCREASE_BADGE = { icon: 'arrow-up', color: 'warning', background: 'warningContainer' };
 const DECREASE_BADGE = { icon: 'arrow-down', color: 'primary', background: 'primaryContainer' };

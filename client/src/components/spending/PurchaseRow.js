@@ -2,8 +2,8 @@ import { calculateLineTotal } from '@tallybag/common';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SIZES, SPACING } from '../../constants/theme.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
-import { IconButton } from '../common/IconButton.js';
+import { useFormatters } from '../../hooks/common/useFormatters.js';
+import { IconButton } from '../common/controls/IconButton.js';
 import { Text } from '../common/Text.js';
 
 export function PurchaseRow({ purchase, listName, onDelete }) {

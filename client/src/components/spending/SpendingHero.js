@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
-import { useSpendingDates } from '../../hooks/useSpendingDates.js';
-import { HeroCard } from '../common/Card.js';
+import { useFormatters } from '../../hooks/common/useFormatters.js';
+import { useSpendingDates } from '../../hooks/spending/useSpendingDates.js';
+import { HeroCard } from '../common/layout/Card.js';
 import { Text } from '../common/Text.js';
 import { MonthChart } from './MonthChart.js';
 

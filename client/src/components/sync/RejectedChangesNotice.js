@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useSyncState } from '../../hooks/useSync.js';
+import { useSyncState } from '../../hooks/sync/useSync.js';
 import { Notice } from '../common/Notice.js';
 
 const MAX_NAME_COUNT = 5;

@@ -2,12 +2,12 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SHADOWS, SPACING } from '../../constants/theme.js';
-import { useAccount } from '../../hooks/useAccount.js';
-import { useColors } from '../../hooks/useColors.js';
-import { useSyncEngine, useSyncState } from '../../hooks/useSync.js';
+import { useAccount } from '../../hooks/account/useAccount.js';
+import { useColors } from '../../hooks/common/useColors.js';
+import { useSyncEngine, useSyncState } from '../../hooks/sync/useSync.js';
 import { Icon } from '../common/Icon.js';
 import { Text } from '../common/Text.js';
-import { Touchable } from '../common/Touchable.js';
+import { Touchable } from '../common/controls/Touchable.js';
 import { getSyncNotice } from './getSyncNotice.js';
 
 // An ordinary edit is uploaded well within this time, and so shows nothing.

@@ -1,7 +1,7 @@
 import { deriveRecordId, RECORD_TYPES } from '@tallybag/common';
 
-import { saveRecords } from '../recordTables.js';
-import { mapReferences } from '../restoredIds.js';
+import { saveRecords } from '../core/recordTables.js';
+import { mapReferences } from '../backup/restoredIds.js';
 
 /** Derives an item's id as the restore of a backup does, so that a restore finds the copy. */
 function createIdMap({ list: lists, item: items, purchase = [], category = [] }, getCopyId) {

@@ -1,6 +1,6 @@
 import { createTombstone, RECORD_TYPES } from '@tallybag/common';
 
-import { RECORD_TABLES, selectRecords } from '../recordTables.js';
+import { RECORD_TABLES, selectRecords } from '../core/recordTables.js';
 import { convertToSyncRecord, SCOPE_COLUMNS } from './syncRecords.js';
 
 /** A pending row's version is positive, so a deletion also ends the rejection of its record. */

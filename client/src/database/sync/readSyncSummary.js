@@ -1,8 +1,8 @@
-import { readSetting } from '../settings.js';
-import { selectLostLists } from './lostLists.js';
+import { readSetting } from '../core/settings.js';
+import { selectLostLists } from '../sharing/lostLists.js';
 import { countPendingRecords, selectRejectedRecords } from './pendingRecords.js';
 import { readServerState } from './serverState.js';
-import { selectSharedLists } from './sharedLists.js';
+import { selectSharedLists } from '../sharing/sharedLists.js';
 
 /** Returns the stored part of the sync state. `isPro` decides which changes count as pending. */
 export function readSyncSummary(database, { isPro }) {

@@ -1,5 +1,5 @@
-import { RECORD_TABLES } from '../recordTables.js';
-import { readSetting, writeSetting } from '../settings.js';
+import { RECORD_TABLES } from '../core/recordTables.js';
+import { readSetting, writeSetting } from '../core/settings.js';
 
 /** Returns `{ epoch, cursor, lastSyncAt }`. */
 export function readServerState(reader) {

@@ -1,9 +1,14 @@
 import { areRecordsEqual, isPrivateType, mergeRecords, RECORD_TYPES } from '@tallybag/common';
 
-import { JSON_ARRAY_SQL, RECORD_TABLES, saveRecords, selectRecordsByIds } from '../recordTables.js';
-import { preserveRestoredRecords } from '../restoredRecords.js';
+import {
+  JSON_ARRAY_SQL,
+  RECORD_TABLES,
+  saveRecords,
+  selectRecordsByIds,
+} from '../core/recordTables.js';
+import { preserveRestoredRecords } from '../backup/restoredRecords.js';
 import { markListsUploaded, writeResponse } from './serverState.js';
-import { replaceSharedLists } from './sharedLists.js';
+import { replaceSharedLists } from '../sharing/sharedLists.js';
 import { convertToRow, convertToSyncRecord } from './syncRecords.js';
 
 async function selectDeletedIds(reader, type, ids) {

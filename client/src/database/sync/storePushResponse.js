@@ -1,6 +1,11 @@
 import { MAX_CLOCK_AHEAD_MS, RECORD_TYPES } from '@tallybag/common';
 
-import { JSON_ARRAY_SQL, RECORD_TABLES, saveRecords, selectRecordsByIds } from '../recordTables.js';
+import {
+  JSON_ARRAY_SQL,
+  RECORD_TABLES,
+  saveRecords,
+  selectRecordsByIds,
+} from '../core/recordTables.js';
 import { TOMBSTONE_VERSION } from './pendingRecords.js';
 import { markListsUploaded, writeResponse } from './serverState.js';
 

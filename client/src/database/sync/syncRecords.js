@@ -1,6 +1,6 @@
 import { FIELD_GROUPS, getLatestTimestamp } from '@tallybag/common';
 
-import { pickFields } from '../records.js';
+import { pickFields } from '../core/records.js';
 
 /** The column that holds the scope id of each type that belongs to a list. */
 export const SCOPE_COLUMNS = { list: 'id', item: 'listId' };

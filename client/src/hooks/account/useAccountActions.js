@@ -1,10 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../store/useToastStore.js';
-import { useDatabaseMutation } from '../useDatabaseMutation.js';
-import { useDatabaseQuery } from '../useDatabaseQuery.js';
-import { useSession } from '../useSession.js';
-import { useSyncEngine } from '../useSync.js';
+import { useDatabaseMutation } from '../common/useDatabaseMutation.js';
+import { useDatabaseQuery } from '../common/useDatabaseQuery.js';
+import { useSession } from './useSession.js';
+import { useSyncEngine } from '../sync/useSync.js';
 
 /** Returns what exists on this device alone, `{ listNames, changeCount }`, or undefined. */
 export function useLocalOnlySummary() {

@@ -3,8 +3,8 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../store/useToastStore.js';
-import { useServices } from '../useServices.js';
-import { useSession } from '../useSession.js';
+import { useServices } from '../common/useServices.js';
+import { useSession } from './useSession.js';
 import { readCodeInput } from './readCodeInput.js';
 import { useErrorMessage } from './useErrorMessage.js';
 

@@ -3,7 +3,7 @@ import { emailSchema } from '@tallybag/common';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { useServices } from '../useServices.js';
+import { useServices } from '../common/useServices.js';
 import { useErrorMessage } from './useErrorMessage.js';
 
 const FORM_SCHEMA = z.object({ email: emailSchema });

@@ -3,9 +3,9 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../store/useToastStore.js';
-import { useAccount } from '../useAccount.js';
-import { useContinuation } from '../useContinuation.js';
-import { useSession, useSessionState } from '../useSession.js';
+import { useAccount } from './useAccount.js';
+import { useContinuation } from './useContinuation.js';
+import { useSession, useSessionState } from './useSession.js';
 import { useErrorMessage } from './useErrorMessage.js';
 import { useRestore } from './useRestore.js';
 

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { Linking } from 'react-native';
-import { useServices } from '../useServices.js';
-import { useSessionState } from '../useSession.js';
+import { useServices } from '../common/useServices.js';
+import { useSessionState } from './useSession.js';
 
 /** A query for `{ plans, checkoutUrl, portalUrl }`. */
 export function usePlans(options) {

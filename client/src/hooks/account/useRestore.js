@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { useAccount } from '../useAccount.js';
-import { useSession } from '../useSession.js';
+import { useAccount } from './useAccount.js';
+import { useSession } from './useSession.js';
 import { useErrorMessage } from './useErrorMessage.js';
 
 /**

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useContinuation } from '../useContinuation.js';
-import { useSession } from '../useSession.js';
+import { useContinuation } from './useContinuation.js';
+import { useSession } from './useSession.js';
 
 /** `step` is 'email', 'code' or, when the device holds another account's data, 'consent'. */
 export function useSignInSteps() {

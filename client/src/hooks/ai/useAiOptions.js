@@ -1,7 +1,7 @@
-import { getList } from '../../database/lists.js';
-import { useDefaultCurrency } from '../useDefaultCurrency.js';
-import { useLocale } from '../useLocale.js';
-import { useServices } from '../useServices.js';
+import { getList } from '../../database/lists/lists.js';
+import { useDefaultCurrency } from '../lists/useDefaultCurrency.js';
+import { useLocale } from '../common/useLocale.js';
+import { useServices } from '../common/useServices.js';
 
 /** Returns `readAiOptions()`, which resolves to the `{ listType, locale, currency }` of a request. */
 export function useAiOptions(listId) {

@@ -3,10 +3,10 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { getErrorCode, runAiJob } from '../../services/ai/runAiJob.js';
 import { useReviewStore } from '../../store/useReviewStore.js';
-import { useAccount } from '../useAccount.js';
-import { useIsOnline } from '../useIsOnline.js';
-import { useProAccess } from '../useProAccess.js';
-import { useServices } from '../useServices.js';
+import { useAccount } from '../account/useAccount.js';
+import { useIsOnline } from '../common/useIsOnline.js';
+import { useProAccess } from '../account/useProAccess.js';
+import { useServices } from '../common/useServices.js';
 import { useAiOptions } from './useAiOptions.js';
 
 function getFailureCode({ error, data }) {

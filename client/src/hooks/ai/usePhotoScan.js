@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showErrorToast } from '../../store/useToastStore.js';
-import { useServices } from '../useServices.js';
+import { useServices } from '../common/useServices.js';
 import { useAiRequest } from './useAiRequest.js';
 import { usePermission } from './usePermission.js';
 

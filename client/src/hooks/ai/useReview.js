@@ -1,8 +1,8 @@
 import { foldName } from '@tallybag/common';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useItems } from '../useLists.js';
-import { useLocale } from '../useLocale.js';
+import { useItems } from '../lists/useLists.js';
+import { useLocale } from '../common/useLocale.js';
 import {
   applyRowChanges,
   createReviewRows,

@@ -1,14 +1,14 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { useContext, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { addItems } from '../../database/addItems.js';
-import { createListWithItems, deleteList } from '../../database/lists.js';
+import { addItems } from '../../database/items/addItems.js';
+import { createListWithItems, deleteList } from '../../database/lists/lists.js';
 import { useReviewStore } from '../../store/useReviewStore.js';
 import { showToast } from '../../store/useToastStore.js';
-import { useDatabaseMutation } from '../useDatabaseMutation.js';
-import { useListCreation } from '../useListLimit.js';
-import { useOpenList } from '../useOpenList.js';
-import { useUndoToast } from '../useUndoToast.js';
+import { useDatabaseMutation } from '../common/useDatabaseMutation.js';
+import { useListCreation } from '../lists/useListLimit.js';
+import { useOpenList } from '../lists/useOpenList.js';
+import { useUndoToast } from '../common/useUndoToast.js';
 
 /** Returns the function that undoes the creation of a list: it deletes it and shows Home. */
 function useListCreationUndo() {

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { showErrorToast, showToast } from '../../store/useToastStore.js';
-import { useServices } from '../useServices.js';
+import { useServices } from '../common/useServices.js';
 import { useAiRequest } from './useAiRequest.js';
 
 function appendLines(text, addedText) {

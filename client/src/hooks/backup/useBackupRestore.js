@@ -1,8 +1,8 @@
 import { BackupError, MAX_BACKUP_BYTES } from '@tallybag/common';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { restoreBackup } from '../../database/backup.js';
-import { useServices } from '../useServices.js';
+import { restoreBackup } from '../../database/backup/backup.js';
+import { useServices } from '../common/useServices.js';
 import { useCountsFormatter } from './useRecordCounts.js';
 
 const BYTES_PER_MEGABYTE = 1024 * 1024;

@@ -1,10 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { lightFormat } from 'date-fns/lightFormat';
 import { useTranslation } from 'react-i18next';
-import { exportBackup } from '../../database/backup.js';
-import { exportSpendingCsv } from '../../database/exportSpendingCsv.js';
-import { useLocale } from '../useLocale.js';
-import { useServices } from '../useServices.js';
+import { exportBackup } from '../../database/backup/backup.js';
+import { exportSpendingCsv } from '../../database/spending/exportSpendingCsv.js';
+import { useLocale } from '../common/useLocale.js';
+import { useServices } from '../common/useServices.js';
 
 /** Saves the text of `createText(database)` to a dated file. `result` is null until it ends. */
 function useFileExport({ baseName, format, createText, successTitle }) {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { countRecords } from '../../database/countRecords.js';
-import { useDatabaseQuery } from '../useDatabaseQuery.js';
+import { countRecords } from '../../database/backup/countRecords.js';
+import { useDatabaseQuery } from '../common/useDatabaseQuery.js';
 
 /** Returns the number of records of each type on this device, or undefined while loading. */
 export function useRecordCounts() {

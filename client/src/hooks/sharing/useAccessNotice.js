@@ -1,6 +1,6 @@
-import { useAccount } from '../useAccount.js';
-import { useProAccess } from '../useProAccess.js';
-import { useSyncEngine, useSyncState } from '../useSync.js';
+import { useAccount } from '../account/useAccount.js';
+import { useProAccess } from '../account/useProAccess.js';
+import { useSyncEngine, useSyncState } from '../sync/useSync.js';
 import { useSharedList } from './useSharedList.js';
 
 /** Returns why a shared list does not sync as `{ kind, resolve? }`, or null when it does. */

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useLocale } from '../useLocale.js';
-import { useServices } from '../useServices.js';
+import { useLocale } from '../common/useLocale.js';
+import { useServices } from '../common/useServices.js';
 
 /** Returns an invitation's `link`, its `expiryDate` and the `message` that is sent to a guest. */
 export function useInvitationText(list, { code, expiresAt }) {

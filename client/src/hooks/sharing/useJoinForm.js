@@ -6,12 +6,12 @@ import { getStringAsync } from 'expo-clipboard';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { getList } from '../../database/lists.js';
+import { getList } from '../../database/lists/lists.js';
 import { showErrorToast, showToast } from '../../store/useToastStore.js';
-import { useAccount } from '../useAccount.js';
-import { useOpenList } from '../useOpenList.js';
-import { useServices } from '../useServices.js';
-import { useSyncEngine } from '../useSync.js';
+import { useAccount } from '../account/useAccount.js';
+import { useOpenList } from '../lists/useOpenList.js';
+import { useServices } from '../common/useServices.js';
+import { useSyncEngine } from '../sync/useSync.js';
 import { useSharingError } from './useSharingError.js';
 
 function createJoinSchema(t) {

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { showErrorToast, showToast } from '../../store/useToastStore.js';
-import { useAccount } from '../useAccount.js';
-import { useSyncEngine } from '../useSync.js';
+import { useAccount } from '../account/useAccount.js';
+import { useSyncEngine } from '../sync/useSync.js';
 import { useSharingError } from './useSharingError.js';
 
 /** Returns `leaveList(list)`, which ends on Home. */

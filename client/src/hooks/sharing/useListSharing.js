@@ -1,11 +1,11 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { showErrorToast, showToast } from '../../store/useToastStore.js';
-import { useAccount } from '../useAccount.js';
-import { useProAccess } from '../useProAccess.js';
-import { useServices } from '../useServices.js';
-import { useSheet } from '../useSheet.js';
-import { useSyncEngine } from '../useSync.js';
+import { useAccount } from '../account/useAccount.js';
+import { useProAccess } from '../account/useProAccess.js';
+import { useServices } from '../common/useServices.js';
+import { useSheet } from '../common/useSheet.js';
+import { useSyncEngine } from '../sync/useSync.js';
 import { useMembers } from './useMembers.js';
 import { useSharingError } from './useSharingError.js';
 

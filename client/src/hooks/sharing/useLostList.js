@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { showErrorToast, showToast } from '../../store/useToastStore.js';
-import { useOpenList } from '../useOpenList.js';
-import { useSyncEngine } from '../useSync.js';
+import { useOpenList } from '../lists/useOpenList.js';
+import { useSyncEngine } from '../sync/useSync.js';
 
 /** The two choices for a list that is no longer shared with this account. */
 export function useLostList(lostListId) {

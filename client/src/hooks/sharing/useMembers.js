@@ -1,7 +1,7 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useAccount } from '../useAccount.js';
-import { useIsOnline } from '../useIsOnline.js';
-import { useServices } from '../useServices.js';
+import { useAccount } from '../account/useAccount.js';
+import { useIsOnline } from '../common/useIsOnline.js';
+import { useServices } from '../common/useServices.js';
 import { useSharedList } from './useSharedList.js';
 
 const NO_MEMBERS = { members: [], invitationCount: 0 };

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useSyncState } from '../useSync.js';
+import { useSyncState } from '../sync/useSync.js';
 
 /** Returns `{ role, memberCount, isPaused }`, or undefined for a list that is not shared. */
 export function useSharedList(listId) {

@@ -3,9 +3,9 @@ import { useMutation } from '@tanstack/react-query';
 import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
 import { showErrorToast, showToast } from '../../store/useToastStore.js';
-import { useCategories } from '../useCategories.js';
-import { useLocale } from '../useLocale.js';
-import { useServices } from '../useServices.js';
+import { useCategories } from '../categories/useCategories.js';
+import { useLocale } from '../common/useLocale.js';
+import { useServices } from '../common/useServices.js';
 
 async function copyToClipboard(text) {
   if (!(await setStringAsync(text))) {

@@ -1,6 +1,6 @@
 import { normalizeName } from '@tallybag/common';
-import { createAiJob, finishAiJob } from '../../database/aiJobs.js';
-import { findCategoryChoice } from '../../database/itemCategories.js';
+import { createAiJob, finishAiJob } from '../../database/ai/aiJobs.js';
+import { findCategoryChoice } from '../../database/categories/itemCategories.js';
 import { parseAiEntries } from './parseAiEntries.js';
 
 export function getErrorCode(error) {

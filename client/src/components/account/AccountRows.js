@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native-paper';
+import { useBillingPortal } from '../../hooks/account/usePlans.js';
+import { useRestore } from '../../hooks/account/useRestore.js';
+import { useSyncSettings } from '../../hooks/sync/useSyncSettings.js';
+import { useAccount } from '../../hooks/account/useAccount.js';
+import { showErrorToast, showToast } from '../../store/useToastStore.js';
+import { PortalRow } from './PortalRow.js';
+import { Row, RowGroup } from '../common/controls/Row.js';
+import { SwitchRow } from '../common/controls/SwitchRow.js';
+
+const SYNC_ICONS = {
+  offline: 'cloud-offline-outline',
+  error: 'alert-circle-outline',
+  needsSignIn: 'pause-circle-outline',
+  needsConsent: 'pause-circle-outline',
+  paused: 'pause-circle-outline',
+};
+
+function SyncActionRow({ sync }) {
+  const { t } = useTranslation('sync');
+  const needsUser = sync.status === 'needsSignIn' || sync.status === 'needsConsent';
+  // The switch shows the last sync time when nothing is wrong.
+  const hasProblem = sync.status in SYNC_ICONS;
+  return (
+    <Row
+      icon={needsUser ? 'log-in-outline' : 'refresh-outline'}
+      color={needsUser ? 'warning' : undefined}
+      title={t(needsUser ? `actions.${sync.status}` : 'actions.syncNow')}
+      subtitle={hasProblem ? sync.lastSyncText : undefined}
+      trailing={sync.status === 'syncing' && <ActivityIndicator size={18} aria-hidden />}
+      hasChevron={needsUser}
+      onPress={sync.syncNow}
+    />
+  );
+}
+
+function RestoreRow() {
+  const { t } = useTranslation('account');
+  const { restorePurchases, isRestoring } = useRestore({
+    onRestored: () => showToast({ message: t('restore.restored') }),
+    onProblem: ({ title, message }) => showErrorToast(`${title}. ${message}`),
+  });
+  return (
+    <Row
+      icon="receipt-outline"
+      title={t('restore.action')}
+      trailing={isRestoring && <ActivityIndicator size={18} aria-hidden />}
+      aria-busy={isRestoring}
+      disabled={isRestoring}
+      onPress={restorePurchases}
+    />
+  );
+}
+
+export function AccountRows() {
+  const { t } = useTranslation('settings');
+  const navigation = useNavigation();
+  const { account, requireSignIn } = useAccount();
+  const sync = useSyncSettings();
+  const { openPortal } = useBillingPortal();
+
+  return (
+    <RowGroup>
+      <Row
+        icon="person-outline"
+        title={t(account ? 'account' : 'signIn')}
+        subtitle={account?.email ?? t('signInDetail')}
+        hasChevron
+        onPress={() => (account ? navigation.navigate('Account') : requireSignIn())}
+      />
+      <SwitchRow
+        icon={SYNC_ICONS[sync.status] ?? 'sync-outline'}
+        title={t('sync:title')}
+        subtitle={sync.statusText}
+        value={sync.isOn}
+        onValueChange={sync.setIsOn}
+      />
+      {sync.isOn && <SyncActionRow sync={sync} />}
+      <RestoreRow />
+      {openPortal && <PortalRow onPress={openPortal} />}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,53 @@
+import { LIMITS } from '@tallybag/common';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SPACING } from '../../constants/theme.js';
+import { HeroCard } from '../common/layout/Card.js';
+import { Emoji } from '../common/Emoji.js';
+import { Row, RowGroup } from '../common/controls/Row.js';
+import { Text } from '../common/Text.js';
+
+// Below this height the full-size pitch would push the plans out of view.
+const COMPACT_MAX_HEIGHT = 700;
+
+const FEATURE_EMOJIS = { lists: '📚', ai: '🎙️', restock: '💡', sync: '📱' };
+
+/** What Pro includes, led by the `reason` for which the paywall opened. */
+export function PaywallPitch({ reason }) {
+  const { t } = useTranslation('account');
+  const isCompact = useWindowDimensions().height <= COMPACT_MAX_HEIGHT;
+  return (
+    <>
+      <HeroCard style={[styles.hero, !isCompact && styles.largeHero]}>
+        <View style={styles.heroText}>
+          <Text role="heading" variant={isCompact ? 'headline' : 'display'} color="onHero">
+            {t('paywall.title')}
+          </Text>
+          <Text variant="paragraph" color="onHeroSecondary">
+            {t([`paywall.reasons.${reason}`, 'paywall.reasons.default'], {
+              limit: LIMITS.freeListCount,
+            })}
+          </Text>
+        </View>
+        <Emoji emoji="🛍️" size={isCompact ? 44 : 80} />
+      </HeroCard>
+      <RowGroup>
+        {Object.entries(FEATURE_EMOJIS).map(([feature, emoji]) => (
+          <Row
+            key={feature}
+            emoji={emoji}
+            title={t(`paywall.features.${feature}`)}
+            style={isCompact && styles.compactRow}
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { flexDirection: 'row', alignItems: 'center' },
+  largeHero: { padding: 20 },
+  compactRow: { minHeight: 40, paddingVertical: SPACING.xs },
+  heroText: { flex: 1, gap: SPACING.xs },
+});

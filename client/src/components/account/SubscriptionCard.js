@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/theme.js';
+import { useLocale } from '../../hooks/common/useLocale.js';
+import { useSessionState } from '../../hooks/account/useSession.js';
+import { Button } from '../common/controls/Button.js';
+import { HeroCard } from '../common/layout/Card.js';
+import { Emoji } from '../common/Emoji.js';
+import { Text } from '../common/Text.js';
+
+const STATUS_EMOJIS = { free: '🛍️', active: '✨', cancelled: '✨', lapsed: '⏰' };
+const DATE_FORMAT = { day: 'numeric', month: 'long', year: 'numeric' };
+
+export function SubscriptionCard() {
+  const { t } = useTranslation('settings');
+  const navigation = useNavigation();
+  const locale = useLocale();
+  const status = useSessionState((state) => state.subscriptionStatus);
+  const isPro = useSessionState((state) => state.isPro);
+  const expiresAt = useSessionState((state) => state.entitlement.expiresAt);
+  const date = expiresAt && new Date(expiresAt).toLocaleDateString(locale, DATE_FORMAT);
+
+  return (
+    <HeroCard>
+      <View style={styles.summary}>
+        <Emoji emoji={STATUS_EMOJIS[status]} size={40} />
+        <View style={styles.text}>
+          <Text variant="title" color="onHero">
+            {t(`subscription.${status}.title`)}
+          </Text>
+          <Text variant="caption" color="onHeroSecondary">
+            {t(`subscription.${status}.detail`, { date })}
+          </Text>
+        </View>
+      </View>
+      {!isPro && (
+        <Button
+          variant="hero"
+          label={t(`subscription.${status}.action`)}
+          onPress={() => navigation.navigate('Paywall')}
+        />
+      )}
+    </HeroCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  text: { flex: 1 },
+});

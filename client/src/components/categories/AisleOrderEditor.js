@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAisleOrder } from '../../hooks/categories/useAisleOrder.js';
+import { Button } from '../common/controls/Button.js';
+import { EmojiTile } from '../common/Emoji.js';
+import { Screen } from '../common/layout/Screen.js';
+import { ScreenHeader } from '../common/layout/ScreenHeader.js';
+import { SegmentedControl } from '../common/controls/SegmentedControl.js';
+import { Text } from '../common/Text.js';
+import { ReorderableRows } from '../common/controls/ReorderableRows.js';
+
+const SCOPES = ['used', 'all'];
+
+export function AisleOrderEditor({ list, items }) {
+  const { t } = useTranslation('reuse');
+  const { categories, isCustomized, reorder, resetOrder } = useAisleOrder(list, items);
+  const [scope, setScope] = useState('used');
+  const usedCategories = categories.filter(({ itemCount }) => itemCount > 0);
+  const canFilter = usedCategories.length > 1;
+  const visibleCategories = canFilter && scope === 'used' ? usedCategories : categories;
+
+  const rows = visibleCategories.map(({ id, label, icon, itemCount }) => ({
+    id,
+    leading: <EmojiTile emoji={icon} color="surfaceVariant" size={40} />,
+    title: label,
+    subtitle: itemCount > 0 ? t('aisleOrder.itemCount', { count: itemCount }) : null,
+  }));
+  const header = (
+    <>
+      <Text variant="paragraph" color="textSecondary">
+        {t('aisleOrder.hint', { name: list.name })}
+      </Text>
+      {canFilter && (
+        <SegmentedControl
+          label={t('aisleOrder.scope')}
+          options={SCOPES.map((value) => ({ value, label: t(`aisleOrder.${value}`) }))}
+          value={scope}
+          onChange={setScope}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t('aisleOrder.title')} />}
+      footer={
+        isCustomized && <Button label={t('aisleOrder.reset')} variant="text" onPress={resetOrder} />
+      }
+      isScrollable={false}
+    >
+      <ReorderableRows
+        label={t('aisleOrder.title')}
+        header={header}
+        rows={rows}
+        onReorder={reorder}
+      />
+    </Screen>
+  );
+}

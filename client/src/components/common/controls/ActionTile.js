@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { RADIUS, SPACING } from '../../../constants/theme.js';
+import { useColors } from '../../../hooks/common/useColors.js';
+import { Badge } from '../Badge.js';
+import { Emoji } from '../Emoji.js';
+import { Text } from '../Text.js';
+import { Touchable } from './Touchable.js';
+
+const CELL_PADDING = 5;
+
+/** A large tinted button in an `ActionGrid`. `tone` is primary, warning or ai. */
+export function ActionTile({ emoji, title, subtitle, tone = 'ai', isLocked = false, onPress }) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const label = [title, subtitle, isLocked && t('pro')].filter(Boolean).join(', ');
+  return (
+    <View style={styles.cell}>
+      <Touchable
+        aria-label={label}
+        onPress={onPress}
+        style={[styles.tile, { backgroundColor: colors[`${tone}Container`] }]}
+      >
+        <Emoji emoji={emoji} size={40} style={styles.emoji} />
+        <Text>{title}</Text>
+        <Text variant="caption" color="textSecondary">
+          {subtitle}
+        </Text>
+        {isLocked && (
+          <Badge label={t('pro')} color={tone} background="surface" style={styles.badge} />
+        )}
+      </Touchable>
+    </View>
+  );
+}
+
+export function ActionGrid({ children }) {
+  return <View style={styles.grid}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -CELL_PADDING },
+  // Two equal columns, or one when large text needs the width.
+  cell: { flexGrow: 1, minWidth: '50%', maxWidth: '100%', padding: CELL_PADDING },
+  tile: { flexGrow: 1, padding: 14, borderRadius: RADIUS.group },
+  emoji: { marginBottom: SPACING.sm },
+  badge: { position: 'absolute', top: SPACING.md, right: SPACING.md },
+});

@@ -1,0 +1,27 @@
+import { StyleSheet, View } from 'react-native';
+import { useColors } from '../../../hooks/common/useColors.js';
+import { Icon } from '../Icon.js';
+
+/** The box of a checkbox. The control that contains it carries the role and the state. */
+export function CheckMark({ isChecked }) {
+  const colors = useColors();
+  const colorStyle = isChecked
+    ? { backgroundColor: colors.primary, borderColor: colors.primary }
+    : { borderColor: colors.outline };
+  return (
+    <View style={[styles.box, colorStyle]}>
+      {isChecked && <Icon name="checkmark" size={18} color="onPrimary" />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    width: 26,
+    height: 26,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 2,
+    borderRadius: 9,
+  },
+});

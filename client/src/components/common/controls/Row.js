@@ -1,0 +1,94 @@
+import { Children, Fragment } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
+import { RADIUS, SIZES, SPACING } from '../../../constants/theme.js';
+import { Card } from '../layout/Card.js';
+import { Emoji } from '../Emoji.js';
+import { Icon } from '../Icon.js';
+import { Text } from '../Text.js';
+import { Touchable } from './Touchable.js';
+
+/** A title and optional subtitle between a leading and a trailing element. A button with `onPress`. */
+export function Row({
+  title,
+  subtitle,
+  icon,
+  emoji,
+  leading,
+  trailing,
+  hasChevron = false,
+  color,
+  onPress,
+  style,
+  ...props
+}) {
+  const content = (
+    <>
+      {leading}
+      {icon && <Icon name={icon} color={color} />}
+      {emoji && <Emoji emoji={emoji} />}
+      <View style={styles.text}>
+        <Text color={color}>{title}</Text>
+        {Boolean(subtitle) && (
+          <Text variant="caption" color="textSecondary">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {trailing}
+      {hasChevron && <Icon name="chevron-forward" size={18} />}
+    </>
+  );
+  if (!onPress) {
+    return (
+      <View style={[styles.row, style]} {...props}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Touchable
+      aria-label={subtitle ? `${title}, ${subtitle}` : title}
+      onPress={onPress}
+      style={[styles.row, style]}
+      {...props}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+/** Rows separated by dividers, on whatever surface contains them. */
+export function RowList({ children, ...props }) {
+  return (
+    <View {...props}>
+      {Children.toArray(children).map((child, index) => (
+        <Fragment key={child.key}>
+          {index > 0 && <Divider bold />}
+          {child}
+        </Fragment>
+      ))}
+    </View>
+  );
+}
+
+/** A `RowList` on a card. */
+export function RowGroup({ style, ...props }) {
+  return (
+    <Card style={[styles.group, style]}>
+      <RowList {...props} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: SIZES.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.sm,
+  },
+  text: { flex: 1 },
+  group: { paddingVertical: 0, borderRadius: RADIUS.group },
+});

@@ -1,0 +1,90 @@
+import { useImperativeHandle, useRef, useState } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { RADIUS, SIZES, SPACING } from '../../../constants/theme.js';
+import { useColors } from '../../../hooks/common/useColors.js';
+import { FieldError } from './FieldError.js';
+import { Input } from './Input.js';
+import { Text } from '../Text.js';
+
+/** A labelled input with its error below, and `prefix`, such as "$", before its text. Other props go to the input. */
+export function TextField({
+  ref,
+  label,
+  error,
+  prefix,
+  leading,
+  trailing,
+  isCentered = false,
+  onBlur,
+  style,
+  frameStyle,
+  ...inputProps
+}) {
+  const colors = useColors();
+  const inputRef = useRef(null);
+  const [isFocused, setIsFocused] = useState(false);
+  useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }));
+
+  const backgroundColor = isFocused ? colors.surface : colors.surfaceVariant;
+  const validBorderColor = isFocused ? colors.primary : backgroundColor;
+
+  return (
+    <View style={[styles.field, style]}>
+      <View
+        style={[
+          styles.frame,
+          { backgroundColor, borderColor: error ? colors.error : validBorderColor },
+          frameStyle,
+        ]}
+      >
+        {leading}
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={() => inputRef.current?.focus()}
+          style={styles.content}
+        >
+          <Text variant="caption" color="textSecondary" isCentered={isCentered} aria-hidden>
+            {label}
+          </Text>
+          <View style={styles.value}>
+            {prefix && (
+              <Text color="textSecondary" aria-hidden>
+                {prefix}
+              </Text>
+            )}
+            <Input
+              ref={inputRef}
+              aria-label={label}
+              onFocus={() => setIsFocused(true)}
+              onBlur={() => {
+                setIsFocused(false);
+                onBlur?.();
+              }}
+              style={[styles.input, isCentered && styles.centered]}
+              {...inputProps}
+            />
+          </View>
+        </Pressable>
+        {trailing}
+      </View>
+      <FieldError message={error} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: SPACING.xs },
+  frame: {
+    minHeight: SIZES.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: 14,
+    borderWidth: 2,
+    borderRadius: RADIUS.control,
+  },
+  content: { flex: 1, paddingVertical: 7 },
+  value: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  input: { flex: 1, minHeight: 22 },
+  centered: { textAlign: 'center' },
+});

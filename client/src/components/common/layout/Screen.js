@@ -1,0 +1,88 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import { useContext } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SIZES, SPACING } from '../../../constants/theme.js';
+import { useFocusedInputScroll } from '../../../hooks/common/useFocusedInputScroll.js';
+import { useSheetStore } from '../../../store/useSheetStore.js';
+import { Background } from './Background.js';
+import { Toast } from '../Toast.js';
+
+/** A whole screen: one `Pane` on the background. */
+export function Screen(props) {
+  return (
+    <Background>
+      <Pane {...props} />
+    </Background>
+  );
+}
+
+/**
+ * A column of a fixed `header`, a body and a fixed `footer` that stays above the keyboard, the tab
+ * bar and the home indicator. Pass `isScrollable={false}` when the body is its own list.
+ * `toastEdge` is the edge of the body, 'top' or 'bottom', at which toasts appear.
+ */
+export function Pane({
+  header,
+  footer,
+  isScrollable = true,
+  hasToast = true,
+  toastEdge = 'bottom',
+  style,
+  children,
+}) {
+  const isFocused = useIsFocused();
+  const hasOpenSheet = useSheetStore(({ sheetIds }) => sheetIds.length > 0);
+  const insets = useSafeAreaInsets();
+  const bottomInset = useContext(BottomTabBarHeightContext) ?? insets.bottom;
+  const { scrollRef, contentRef, handleLayout } = useFocusedInputScroll();
+  const { height: keyboardOffset } = useReanimatedKeyboardAnimation();
+  const bottomStyle = useAnimatedStyle(() => ({
+    height: Math.max(bottomInset, -keyboardOffset.get()),
+  }));
+
+  return (
+    <View style={[styles.pane, style]}>
+      {header}
+      <View style={styles.body}>
+        {isScrollable ? (
+          <ScrollView
+            ref={scrollRef}
+            innerViewRef={contentRef}
+            onLayout={handleLayout}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.scrollContent}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          children
+        )}
+        {hasToast && isFocused && !hasOpenSheet && <Toast style={{ [toastEdge]: SPACING.sm }} />}
+      </View>
+      {footer && <View style={styles.footer}>{footer}</View>}
+      <Animated.View style={bottomStyle} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pane: { flex: 1, maxWidth: SIZES.contentMaxWidth },
+  body: { flex: 1 },
+  scrollContent: {
+    flexGrow: 1,
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.xl,
+  },
+  footer: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.md,
+  },
+});

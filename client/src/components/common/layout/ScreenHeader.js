@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { MAX_FONT_SCALES, SPACING } from '../../../constants/theme.js';
+import { IconButton } from '../controls/IconButton.js';
+import { Text } from '../Text.js';
+
+const LONG_TITLE_LENGTH = 24;
+const DISMISS_ICONS = { back: 'chevron-back', close: 'close' };
+
+/** The header of a stack screen. `dismissal` is 'back', 'close' or null; children are actions. */
+export function ScreenHeader({ title, dismissal = 'back', onDismiss, children }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View style={styles.header}>
+      {dismissal && (
+        <IconButton
+          icon={DISMISS_ICONS[dismissal]}
+          label={t(dismissal)}
+          onPress={onDismiss ?? navigation.goBack}
+          style={styles.dismiss}
+        />
+      )}
+      <View style={styles.title}>
+        {Boolean(title) && (
+          <Text
+            role="heading"
+            variant={title.length > LONG_TITLE_LENGTH ? 'title' : 'headline'}
+            maxFontSizeMultiplier={MAX_FONT_SCALES.headline}
+            numberOfLines={3}
+          >
+            {title}
+          </Text>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+/** The large header of a tab. Children are actions. */
+export function TabHeader({ title, caption, children }) {
+  return (
+    <View style={styles.tabHeader}>
+      <View style={styles.tabTitle}>
+        {Boolean(caption) && (
+          <Text variant="paragraph" color="textSecondary">
+            {caption}
+          </Text>
+        )}
+        <Text role="heading" variant="display">
+          {title}
+        </Text>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: 60,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
+  dismiss: { marginRight: SPACING.xs },
+  title: { flex: 1 },
+  tabHeader: {
+    minHeight: 88,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    alignContent: 'flex-end',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  tabTitle: { flexGrow: 1, maxWidth: '100%', paddingLeft: SPACING.xs },
+});

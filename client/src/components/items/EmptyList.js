@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/theme.js';
+import { Chip } from '../common/controls/Chip.js';
+import { EmptyState } from '../common/EmptyState.js';
+import { BudgetHeader } from '../lists/BudgetHeader.js';
+
+const ILLUSTRATIONS = {
+  shopping: ['🛒', '🥑', '🥖'],
+  travel: ['🧳', '🕶️', '🎫'],
+  event: ['🎉', '🎈', '🎁'],
+  tasks: ['✅', '📞', '🧺'],
+};
+
+const STARTER_ITEMS = {
+  shopping: { milk: '🥛', bread: '🍞', eggs: '🥚', bananas: '🍌', coffee: '☕' },
+  travel: { passport: '🛂', phoneCharger: '🔌', toothbrush: '🪥', sunscreen: '🧴', socks: '🧦' },
+  event: { balloons: '🎈', cake: '🎂', drinks: '🥤', snacks: '🍿', ice: '🧊' },
+  tasks: { laundry: '🧺', bills: '🧾', dentist: '📞', plants: '🌱' },
+};
+
+export function EmptyList({ list, items, onAdd, onOpenCalculator }) {
+  const { t } = useTranslation('lists');
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      {list.budgetMinor !== null && (
+        <BudgetHeader list={list} items={items} onOpenCalculator={onOpenCalculator} />
+      )}
+      <EmptyState
+        emojis={ILLUSTRATIONS[list.type]}
+        title={t('detail.emptyTitle')}
+        message={t('detail.emptyMessage')}
+      >
+        <View style={styles.chips}>
+          {Object.entries(STARTER_ITEMS[list.type]).map(([key, emoji]) => {
+            const name = t(`starters.${key}`);
+            return <Chip key={key} emoji={emoji} label={name} onPress={() => onAdd({ name })} />;
+          })}
+        </View>
+      </EmptyState>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: SPACING.lg },
+  chips: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+  },
+});

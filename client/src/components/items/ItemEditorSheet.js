@@ -1,0 +1,82 @@
+import { useTranslation } from 'react-i18next';
+import { useMoveItem, useUpdateItem } from '../../hooks/items/useItemActions.js';
+import { useListSummaries } from '../../hooks/lists/useLists.js';
+import { useSheet } from '../../hooks/common/useSheet.js';
+import { FormSheet } from '../common/forms/FormSheet.js';
+import { IconButton } from '../common/controls/IconButton.js';
+import { ListPickerSheet } from '../lists/ListPickerSheet.js';
+import { ItemForm } from './ItemForm.js';
+
+export function ItemEditorSheet({ list, items, item, isOpen, onClose, onDelete }) {
+  const { t } = useTranslation('items');
+  const moveSheet = useSheet();
+  const update = useUpdateItem();
+  const moveItem = useMoveItem();
+  const otherLists = (useListSummaries() ?? []).filter(({ id }) => id !== list.id);
+
+  if (!item) {
+    return null;
+  }
+
+  function deleteItem() {
+    onClose();
+    onDelete(item);
+  }
+
+  function moveToList(targetList) {
+    onClose();
+    moveItem({ item, targetList });
+  }
+
+  const canMove = otherLists.length > 0 && !item.checked;
+  // Moving would drop unsaved edits.
+  const renderActions = ({ isDirty }) => (
+    <>
+      {canMove && !isDirty && (
+        <IconButton
+          icon="arrow-redo-outline"
+          label={t('editor.move')}
+          color="textSecondary"
+          background={null}
+          onPress={() => moveSheet.open()}
+        />
+      )}
+      <IconButton
+        icon="trash-outline"
+        label={t('editor.delete')}
+        color="error"
+        background={null}
+        onPress={deleteItem}
+      />
+    </>
+  );
+
+  return (
+    <>
+      <FormSheet
+        isOpen={isOpen}
+        onClose={onClose}
+        title={t('editor.title')}
+        renderActions={renderActions}
+        renderForm={({ onDirtyChange }) => (
+          <ItemForm
+            item={item}
+            listItems={items}
+            currency={list.currency}
+            onDirtyChange={onDirtyChange}
+            onSave={(changes) =>
+              update.mutate({ itemId: item.id, changes }, { onSuccess: onClose })
+            }
+          />
+        )}
+      />
+      <ListPickerSheet
+        isOpen={moveSheet.isOpen}
+        onClose={moveSheet.close}
+        title={t('editor.moveTitle')}
+        lists={otherLists}
+        onSelect={moveToList}
+      />
+    </>
+  );
+}

@@ -1,0 +1,137 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { LIMITS } from '@tallybag/common';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/theme.js';
+import { useListLimit } from '../../hooks/lists/useListLimit.js';
+import { useOpenList } from '../../hooks/lists/useOpenList.js';
+import { useProAccess } from '../../hooks/account/useProAccess.js';
+import { useSheet } from '../../hooks/common/useSheet.js';
+import { Button } from '../common/controls/Button.js';
+import { Chip } from '../common/controls/Chip.js';
+import { EmptyState } from '../common/EmptyState.js';
+import { Pane } from '../common/layout/Screen.js';
+import { TabHeader } from '../common/layout/ScreenHeader.js';
+import { Text } from '../common/Text.js';
+import { RemoveListSheet } from './RemoveListSheet.js';
+import { LostAccessNotices } from '../sharing/LostAccessNotices.js';
+import { SyncIndicator } from '../sync/SyncIndicator.js';
+import { FreeLimitBanner } from './FreeLimitBanner.js';
+import { ListCard } from './ListCard.js';
+
+const NOON_HOUR = 12;
+const EVENING_HOUR = 18;
+
+function getDayPeriod() {
+  const hour = new Date().getHours();
+  if (hour < NOON_HOUR) {
+    return 'morning';
+  }
+  return hour < EVENING_HOUR ? 'afternoon' : 'evening';
+}
+
+/** The lists as cards. `selectedListId` is set when that list is shown in a second pane. */
+export function HomePane({ lists, selectedListId, style }) {
+  const { t } = useTranslation('lists');
+  const navigation = useNavigation();
+  const { isPro } = useProAccess();
+  const { requireListCapacity } = useListLimit();
+  const openList = useOpenList();
+  const removeSheet = useSheet();
+  const ownedListCount = lists.filter((list) => list.role === 'owner').length;
+  const createList = () => requireListCapacity(() => navigation.navigate('ListEditor'));
+
+  const header = (
+    <>
+      <TabHeader title={t('home.title')} caption={t(`home.greeting.${getDayPeriod()}`)}>
+        <Chip icon="add" label={t('home.newList')} color="primary" onPress={createList} />
+      </TabHeader>
+      {!selectedListId && <SyncIndicator />}
+    </>
+  );
+
+  const emptyState = (
+    <>
+      <LostAccessNotices />
+      <EmptyState
+        emojis={['🛍️', '🥑', '🧳']}
+        title={t('home.emptyTitle')}
+        message={t('home.emptyMessage')}
+      >
+        <Button icon="add" label={t('home.createList')} onPress={createList} />
+        {!isPro && (
+          <Text variant="caption" color="textSecondary" isCentered>
+            {t('freeLimit.used', { listCount: 0, limit: LIMITS.freeListCount })}
+          </Text>
+        )}
+      </EmptyState>
+    </>
+  );
+
+  const cards = (
+    <FlashList
+      data={lists}
+      extraData={selectedListId}
+      keyExtractor={(list) => list.id}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.cards}
+      ListHeaderComponent={LostAccessNotices}
+      renderItem={({ item: list }) => (
+        <View style={styles.card}>
+          <ListCard
+            list={list}
+            isSelected={list.id === selectedListId}
+            onOpen={() => openList(list.id)}
+            onRemove={() => removeSheet.open(list)}
+          />
+        </View>
+      )}
+      ListFooterComponent={
+        <>
+          {!isPro && <FreeLimitBanner listCount={ownedListCount} />}
+          {lists.length > 1 && (
+            <Chip
+              icon="swap-vertical"
+              label={t('home.reorder')}
+              color="textSecondary"
+              background={null}
+              onPress={() => navigation.navigate('ReorderLists')}
+              style={styles.reorder}
+            />
+          )}
+        </>
+      }
+    />
+  );
+
+  return (
+    <>
+      <Pane
+        header={header}
+        isScrollable={lists.length === 0}
+        hasToast={!selectedListId}
+        style={style}
+      >
+        {lists.length === 0 ? emptyState : cards}
+      </Pane>
+      {removeSheet.value && (
+        <RemoveListSheet
+          list={removeSheet.value}
+          isOpen={removeSheet.isOpen}
+          onClose={removeSheet.close}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: {
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.xxxl + SPACING.xl,
+  },
+  card: { paddingBottom: SPACING.md },
+  reorder: { alignSelf: 'center', marginTop: SPACING.xs },
+});

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { useListOrder } from '../../hooks/lists/useListOrder.js';
+import { Text } from '../common/Text.js';
+import { ListTypeTile } from './ListTypeTile.js';
+import { ReorderableRows } from '../common/controls/ReorderableRows.js';
+
+/** `lists` are list summaries. */
+export function ListOrderEditor({ lists }) {
+  const { t } = useTranslation('reuse');
+  const { orderedLists, saveOrder } = useListOrder(lists);
+  const rows = orderedLists.map((list) => ({
+    id: list.id,
+    leading: <ListTypeTile type={list.type} size={40} />,
+    title: list.name,
+    subtitle: t('lists:card.counts', { count: list.itemCount, openCount: list.openCount }),
+  }));
+  const header = (
+    <Text variant="paragraph" color="textSecondary">
+      {t('listOrder.hint')}
+    </Text>
+  );
+  return (
+    <ReorderableRows
+      label={t('listOrder.title')}
+      header={header}
+      rows={rows}
+      onReorder={saveOrder}
+    />
+  );
+}

@@ -1,0 +1,145 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useKeepScreenOn } from '../../hooks/lists/useKeepScreenOn.js';
+import { useItems, useList } from '../../hooks/lists/useLists.js';
+import { useDeleteItem } from '../../hooks/items/useItemActions.js';
+import { useProAccess } from '../../hooks/account/useProAccess.js';
+import { useQuickAdd } from '../../hooks/items/useQuickAdd.js';
+import { useSheet } from '../../hooks/common/useSheet.js';
+import { useToggleItem } from '../../hooks/items/useToggleItem.js';
+import { CalculatorSheet } from '../calculator/CalculatorSheet.js';
+import { IconButton } from '../common/controls/IconButton.js';
+import { Pane } from '../common/layout/Screen.js';
+import { ScreenHeader } from '../common/layout/ScreenHeader.js';
+import { ReactivationSheet } from '../restock/ReactivationSheet.js';
+import { ItemEditorSheet } from '../items/ItemEditorSheet.js';
+import { ListAccessNotice } from '../sharing/ListAccessNotice.js';
+import { SyncIndicator } from '../sync/SyncIndicator.js';
+import { EmptyList } from '../items/EmptyList.js';
+import { ItemList } from '../items/ItemList.js';
+import { MissingListPane } from './MissingListPane.js';
+import { QuickActionsSheet } from './QuickActionsSheet.js';
+import { QuickAddField } from '../items/QuickAddField.js';
+import { SuggestionPanel } from '../items/SuggestionPanel.js';
+
+/** One list, on its own screen or beside Home. `dismissal` is as in `ScreenHeader`. */
+export function ListPane({ listId, dismissal, style }) {
+  const list = useList(listId);
+  const items = useItems(listId);
+
+  if (list === null) {
+    return <MissingListPane listId={listId} style={style} />;
+  }
+  if (!list || !items) {
+    return <Pane style={style} />;
+  }
+  return <LoadedListPane list={list} items={items} dismissal={dismissal} style={style} />;
+}
+
+function LoadedListPane({ list, items, dismissal, style }) {
+  const { t } = useTranslation('lists');
+  const { requirePro } = useProAccess();
+  const quickAdd = useQuickAdd(list);
+  const toggleItem = useToggleItem(list);
+  const deleteItem = useDeleteItem();
+  const actionsSheet = useSheet();
+  const calculatorSheet = useSheet();
+  const editorSheet = useSheet();
+  const reactivationSheet = useSheet();
+  useKeepScreenOn();
+
+  const isTyping = quickAdd.entry !== null;
+  const openReactivation = () => requirePro('restock', () => reactivationSheet.open());
+
+  const header = (
+    <>
+      <ScreenHeader title={list.name} dismissal={dismissal}>
+        <IconButton
+          icon="bulb-outline"
+          label={t('detail.reactivateLabel')}
+          onPress={openReactivation}
+        />
+        <IconButton
+          icon="ellipsis-horizontal"
+          label={t('detail.quickActions')}
+          onPress={() => actionsSheet.open()}
+        />
+      </ScreenHeader>
+      <SyncIndicator />
+      <ListAccessNotice list={list} />
+    </>
+  );
+
+  return (
+    <Pane
+      header={header}
+      footer={<QuickAddField list={list} quickAdd={quickAdd} />}
+      isScrollable={false}
+      // At the bottom, a toast's Undo would cover the add button of the last suggestion.
+      toastEdge={isTyping ? 'top' : 'bottom'}
+      style={style}
+    >
+      {/* The rows stay mounted under the suggestions, which keeps their scroll position. */}
+      <View
+        aria-hidden={isTyping}
+        inert={isTyping}
+        collapsable={false}
+        style={[styles.rows, isTyping && styles.hidden]}
+      >
+        {items.length === 0 ? (
+          <EmptyList
+            list={list}
+            items={items}
+            onAdd={quickAdd.addSuggestion}
+            onOpenCalculator={calculatorSheet.open}
+          />
+        ) : (
+          <ItemList
+            list={list}
+            items={items}
+            revealedItemId={quickAdd.addedItemId}
+            onToggle={toggleItem}
+            onEdit={editorSheet.open}
+            onDelete={deleteItem}
+            onOpenCalculator={calculatorSheet.open}
+          />
+        )}
+      </View>
+      {isTyping && <SuggestionPanel list={list} items={items} quickAdd={quickAdd} />}
+
+      <QuickActionsSheet
+        list={list}
+        items={items}
+        isOpen={actionsSheet.isOpen}
+        onClose={actionsSheet.close}
+        onReactivate={openReactivation}
+      />
+      <CalculatorSheet
+        list={list}
+        items={items}
+        initialItemId={calculatorSheet.value}
+        isOpen={calculatorSheet.isOpen}
+        onClose={calculatorSheet.close}
+      />
+      <ItemEditorSheet
+        list={list}
+        items={items}
+        item={editorSheet.value}
+        isOpen={editorSheet.isOpen}
+        onClose={editorSheet.close}
+        onDelete={deleteItem}
+      />
+      <ReactivationSheet
+        list={list}
+        items={items}
+        isOpen={reactivationSheet.isOpen}
+        onClose={reactivationSheet.close}
+      />
+    </Pane>
+  );
+}
+
+const styles = StyleSheet.create({
+  rows: { flex: 1 },
+  hidden: { opacity: 0, pointerEvents: 'none' },
+});

@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useSyncState } from '../../hooks/sync/useSync.js';
+import { Button } from '../common/controls/Button.js';
+import { EmptyState } from '../common/EmptyState.js';
+import { Pane } from '../common/layout/Screen.js';
+
+/** Stands in for a list that no longer exists, and says why if access to it was lost. */
+export function MissingListPane({ listId, style }) {
+  const { t } = useTranslation('lists');
+  const navigation = useNavigation();
+  const lostList = useSyncState(({ lostLists }) =>
+    lostLists.findLast((entry) => entry.listId === listId),
+  );
+  return (
+    <Pane style={style}>
+      <EmptyState
+        emojis={['🔍']}
+        title={t('detail.missingTitle')}
+        message={t(lostList ? `sharing:lost.reasons.${lostList.reason}` : 'detail.missingMessage')}
+      >
+        <Button
+          label={t('detail.backToLists')}
+          onPress={() => navigation.navigate('Tabs', { screen: 'Lists' }, { pop: true })}
+        />
+      </EmptyState>
+    </Pane>
+  );
+}

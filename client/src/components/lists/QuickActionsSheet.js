@@ -1,0 +1,107 @@
+import { useNavigation } from '@react-navigation/native';
+import { calculateTotals } from '@tallybag/common';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../hooks/common/useFormatters.js';
+import { useDuplicateList, useResetList } from '../../hooks/lists/useListActions.js';
+import { useProAccess } from '../../hooks/account/useProAccess.js';
+import { useSheet } from '../../hooks/common/useSheet.js';
+import { showToast } from '../../store/useToastStore.js';
+import { ActionGrid, ActionTile } from '../common/controls/ActionTile.js';
+import { ConfirmSheet } from '../common/layout/ConfirmSheet.js';
+import { Row, RowList } from '../common/controls/Row.js';
+import { Sheet, SheetTitle } from '../common/layout/Sheet.js';
+import { AiEntryTiles } from '../ai/AiEntryTiles.js';
+import { ShareSheet } from '../sharing/ShareSheet.js';
+
+export function QuickActionsSheet({ list, items, isOpen, onClose, onReactivate }) {
+  const { t } = useTranslation('lists');
+  const navigation = useNavigation();
+  const { isPro } = useProAccess();
+  const { formatMoney } = useFormatters(list.currency);
+  const resetList = useResetList(list.id);
+  const duplicateList = useDuplicateList();
+  const resetSheet = useSheet();
+  const shareSheet = useSheet();
+  const pendingReset = resetSheet.value;
+
+  function createHandler(action) {
+    return () => {
+      onClose();
+      action();
+    };
+  }
+
+  function requestReset(action) {
+    const { spentMinor } = calculateTotals(items);
+    if (!items.some((item) => item.checked)) {
+      showToast({ message: t('actions.nothingChecked'), icon: 'information-circle' });
+    } else if (spentMinor > 0) {
+      resetSheet.open({ action, spentMinor });
+    } else {
+      resetList(action);
+    }
+  }
+
+  return (
+    <>
+      <Sheet isOpen={isOpen} onClose={onClose} label={t('detail.quickActions')}>
+        <SheetTitle title={t('detail.quickActions')} />
+        <ActionGrid>
+          <AiEntryTiles listId={list.id} onSelect={onClose} />
+          <ActionTile
+            emoji="💡"
+            tone="warning"
+            title={t('detail.reactivate')}
+            subtitle={t('detail.reactivateHint')}
+            isLocked={!isPro}
+            onPress={createHandler(onReactivate)}
+          />
+        </ActionGrid>
+        <RowList>
+          <Row
+            icon="refresh-outline"
+            title={t('actions.uncheckAll.label')}
+            onPress={createHandler(() => requestReset('uncheckAll'))}
+          />
+          <Row
+            icon="checkmark-done-outline"
+            title={t('actions.clearDone.label')}
+            onPress={createHandler(() => requestReset('clearDone'))}
+          />
+          <Row
+            icon="share-outline"
+            title={t('actions.share')}
+            onPress={createHandler(shareSheet.open)}
+          />
+          <Row
+            icon="create-outline"
+            title={t('actions.edit')}
+            onPress={createHandler(() => navigation.navigate('ListEditor', { listId: list.id }))}
+          />
+          <Row
+            icon="swap-vertical-outline"
+            title={t('actions.aisleOrder')}
+            onPress={createHandler(() => navigation.navigate('AisleOrder', { listId: list.id }))}
+          />
+          <Row
+            icon="copy-outline"
+            title={t('actions.duplicate')}
+            onPress={createHandler(() => duplicateList(list))}
+          />
+        </RowList>
+      </Sheet>
+      {pendingReset && (
+        <ConfirmSheet
+          isOpen={resetSheet.isOpen}
+          onClose={resetSheet.close}
+          onConfirm={() => resetList(pendingReset.action)}
+          emoji="🧾"
+          title={t(`actions.${pendingReset.action}.title`)}
+          message={t('actions.resetMessage', { amount: formatMoney(pendingReset.spentMinor) })}
+          confirmLabel={t(`actions.${pendingReset.action}.label`)}
+        />
+      )}
+      <ShareSheet list={list} items={items} isOpen={shareSheet.isOpen} onClose={shareSheet.close} />
+    </>
+  );
+}

@@ -1,0 +1,132 @@
+import { FlashList } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
+import { Divider } from 'react-native-paper';
+import { SIZES, SPACING } from '../../constants/theme.js';
+import { useFormatters } from '../../hooks/common/useFormatters.js';
+import { useReactivation } from '../../hooks/restock/useReactivation.js';
+import { Button } from '../common/controls/Button.js';
+import { Chip } from '../common/controls/Chip.js';
+import { EmojiTile } from '../common/Emoji.js';
+import { RowList } from '../common/controls/Row.js';
+import { SheetTitle } from '../common/layout/Sheet.js';
+import { Text } from '../common/Text.js';
+import { ReactivationRow } from './ReactivationRow.js';
+
+// Longer lists scroll on their own, so that Reactivate stays in view.
+const MAX_ROWS_WINDOW_FRACTION = 0.44;
+
+export function ReactivationForm({ list, items, suggestions, title, onDone }) {
+  const { t } = useTranslation('history');
+  const { formatMoney } = useFormatters(list.currency);
+  const reactivation = useReactivation({ list, items, suggestions, onDone });
+  const { selectedCount, estimate, spentReductionMinor } = reactivation;
+
+  const renderRow = (suggestion) => (
+    <ReactivationRow
+      suggestion={suggestion}
+      list={list}
+      isSelected={reactivation.isSelected(suggestion)}
+      onToggle={() => reactivation.toggleSuggestion(suggestion)}
+    />
+  );
+
+  return (
+    <>
+      <SheetTitle
+        leading={<EmojiTile emoji="💡" color="warningContainer" />}
+        title={title}
+        subtitle={t('reactivation.subtitle')}
+      />
+      <SuggestionRows suggestions={suggestions} renderRow={renderRow} />
+      <View style={styles.summary}>
+        <View style={styles.selection}>
+          <Text variant="caption" color="textSecondary" isNumeric aria-live="polite">
+            {t('reactivation.selected', { count: selectedCount })}
+          </Text>
+          <Chip
+            label={t(reactivation.isAllSelected ? 'common:selectNone' : 'common:selectAll')}
+            color="primary"
+            background={null}
+            onPress={reactivation.toggleAll}
+          />
+        </View>
+        {estimate.totalMinor > 0 && (
+          <View style={styles.estimate}>
+            <Text variant="title" isNumeric>
+              {t('reactivation.estimate', { amount: formatMoney(estimate.totalMinor) })}
+            </Text>
+            {estimate.unpricedCount > 0 && (
+              <Text variant="caption" color="textSecondary">
+                {t('unpriced', { count: estimate.unpricedCount })}
+              </Text>
+            )}
+          </View>
+        )}
+      </View>
+      {spentReductionMinor > 0 && (
+        <Text variant="caption" color="warning">
+          {t('reactivation.spentReduction', { amount: formatMoney(spentReductionMinor) })}
+        </Text>
+      )}
+      <Button
+        label={t('reactivation.confirm')}
+        isDisabled={selectedCount === 0}
+        isLoading={reactivation.isSaving}
+        onPress={reactivation.reactivate}
+      />
+    </>
+  );
+}
+
+function SuggestionRows({ suggestions, renderRow }) {
+  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const maxHeight = windowHeight * MAX_ROWS_WINDOW_FRACTION;
+  if (suggestions.length * SIZES.row * fontScale <= maxHeight) {
+    return (
+      <RowList>
+        {suggestions.map((suggestion) => (
+          <View key={suggestion.normalizedName}>{renderRow(suggestion)}</View>
+        ))}
+      </RowList>
+    );
+  }
+  return (
+    <View style={{ height: maxHeight }}>
+      <FlashList
+        data={suggestions}
+        keyExtractor={(suggestion) => suggestion.normalizedName}
+        renderItem={({ item }) => renderRow(item)}
+        renderScrollComponent={ScrollView}
+        nestedScrollEnabled
+        ItemSeparatorComponent={RowSeparator}
+      />
+      <Divider bold />
+    </View>
+  );
+}
+
+function RowSeparator() {
+  return <Divider bold />;
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+    marginTop: -SPACING.sm,
+    marginBottom: -SPACING.xs,
+  },
+  selection: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+  },
+  estimate: { flexGrow: 1, maxWidth: '100%', alignItems: 'flex-end' },
+});

@@ -1,0 +1,89 @@
+import { useIsFocused } from '@react-navigation/native';
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/theme.js';
+import { useTemplateForm } from '../../hooks/templates/useTemplateForm.js';
+import { useDismissal } from '../../hooks/common/useDismissal.js';
+import { useFormatters } from '../../hooks/common/useFormatters.js';
+import { Badge } from '../common/Badge.js';
+import { Button } from '../common/controls/Button.js';
+import { HeroCard } from '../common/layout/Card.js';
+import { CheckMark } from '../common/controls/CheckMark.js';
+import { Chip } from '../common/controls/Chip.js';
+import { Emoji } from '../common/Emoji.js';
+import { Row, RowGroup } from '../common/controls/Row.js';
+import { Screen } from '../common/layout/Screen.js';
+import { ScreenHeader } from '../common/layout/ScreenHeader.js';
+import { SectionHeading } from '../common/layout/SectionHeading.js';
+import { Text } from '../common/Text.js';
+
+/** A template's items, all selected at first, and the button that creates the list. */
+export function TemplatePreview({ template, onBack }) {
+  const { t } = useTranslation('reuse');
+  const form = useTemplateForm(template);
+  const { formatAmount } = useFormatters();
+  const selectedCount = form.selectedItems.length;
+  useDismissal(useIsFocused(), onBack);
+
+  function renderItem(item) {
+    const isSelected = form.selectedItems.includes(item);
+    const amount = item.quantity !== 1 || item.unit !== null ? formatAmount(item) : null;
+    return (
+      <Row
+        key={item.name}
+        role="checkbox"
+        aria-label={amount ? `${item.name}, ${amount}` : item.name}
+        aria-checked={isSelected}
+        leading={<CheckMark isChecked={isSelected} />}
+        title={item.name}
+        trailing={amount && <Badge label={amount} />}
+        onPress={() => form.toggleItem(item)}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      header={<ScreenHeader title={template.name} onDismiss={onBack} />}
+      footer={
+        <Button
+          label={t('templates.create', { count: selectedCount })}
+          isLoading={form.isSaving}
+          onPress={form.submit}
+        />
+      }
+    >
+      <HeroCard style={styles.hero}>
+        <View style={styles.summary}>
+          <Text variant="title" color="onHero">
+            {t(`templates.descriptions.${template.id}`)}
+          </Text>
+          <Text variant="caption" color="onHeroSecondary" isNumeric>
+            {t('templates.selectedCount', { selectedCount, count: template.items.length })}
+          </Text>
+          <Chip
+            label={t(form.isAllSelected ? 'common:selectNone' : 'common:selectAll')}
+            color="onHero"
+            background="heroControl"
+            onPress={form.toggleAll}
+            style={styles.toggleAll}
+          />
+        </View>
+        <Emoji emoji={template.emoji} size={80} />
+      </HeroCard>
+      {form.sections.map((section) => (
+        <Fragment key={section.id}>
+          <SectionHeading emoji={section.icon} title={section.label} />
+          <RowGroup>{section.items.map(renderItem)}</RowGroup>
+        </Fragment>
+      ))}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { flexDirection: 'row', alignItems: 'center' },
+  summary: { flex: 1, gap: 2 },
+  toggleAll: { alignSelf: 'flex-start', marginTop: SPACING.sm },
+});

@@ -1,0 +1,148 @@
+import { deriveRecordId, RECORD_TYPES } from '@tallybag/common';
+
+import { RECORD_TABLES, selectRecords } from '../core/recordTables.js';
+import { findUndeletedId, selectTombstoneIds, updateReferences } from '../backup/restoredIds.js';
+import { markRestored } from '../backup/restoredRecords.js';
+import { readSetting, writeSetting } from '../core/settings.js';
+import { insertCopies } from '../sync/insertCopies.js';
+import { resetServerState } from '../sync/serverState.js';
+
+const SERVER_STATE_TABLES = ['uploaded_lists', 'rejected_records', 'shared_lists'];
+// The tables whose rows have the ids under which one account knows its records.
+const SYNCED_TABLES = [
+  ...Object.values(RECORD_TABLES),
+  'tombstones',
+  'restored_records',
+  ...SERVER_STATE_TABLES,
+];
+const DEVICE_TABLES = ['category_choices', 'restock_dismissals', 'ai_jobs', 'lost_lists'];
+
+async function clearTables(transaction, tables) {
+  for (const table of tables) {
+    await transaction.modifyTable(table, `DELETE FROM ${table}`);
+  }
+}
+
+async function hasUserData(reader) {
+  const tables = [...Object.values(RECORD_TABLES), 'lost_lists'];
+  const conditions = tables.map((table) => `EXISTS (SELECT 1 FROM ${table})`);
+  const { hasData } = await reader.getFirst(`SELECT ${conditions.join(' OR ')} AS hasData`);
+  return hasData === 1;
+}
+
+/** Makes the data belong to `accountId`, which starts with sync on and knows none of it. */
+async function assignData(transaction, accountId) {
+  await resetServerState(transaction, { shouldForgetEpoch: true });
+  await writeSetting(transaction, 'dataAccountId', accountId);
+  await writeSetting(transaction, 'syncEnabled', true);
+}
+
+async function removeData(transaction, nextAccountId) {
+  await clearTables(transaction, [...SYNCED_TABLES, ...DEVICE_TABLES]);
+  await assignData(transaction, nextAccountId);
+}
+
+async function replaceIds(transaction, accountId) {
+  const rowsByType = {};
+  for (const type of RECORD_TYPES) {
+    rowsByType[type] = await selectRecords(transaction, type, 'deletedAt IS NULL');
+  }
+  const listIds = new Set(rowsByType.list.map(({ id }) => id));
+  rowsByType.item = rowsByType.item.filter(({ listId }) => listIds.has(listId));
+
+  await clearTables(transaction, SYNCED_TABLES);
+  const newIds = await insertCopies(transaction, rowsByType, (id) => deriveRecordId(id, accountId));
+  // Another device may have made the same copies, and deleted some of them since.
+  await markRestored(transaction, [...newIds.values()]);
+  for (const { id } of rowsByType.category) {
+    await transaction.modifyTable(
+      'category_choices',
+      'UPDATE category_choices SET categoryId = ? WHERE categoryId = ?',
+      [newIds.get(id), id],
+    );
+  }
+}
+
+/** Replaces each joined list with an own one, under the id that restoring a backup would give it. */
+async function convertJoinedLists(transaction) {
+  const itemCondition = `listId IN (SELECT id FROM lists WHERE role = 'guest')`;
+  const rowsByType = {
+    list: await selectRecords(transaction, 'list', `role = 'guest'`),
+    item: await selectRecords(transaction, 'item', `${itemCondition} AND deletedAt IS NULL`),
+  };
+  await transaction.modifyTable('items', `DELETE FROM items WHERE ${itemCondition}`);
+  await transaction.modifyTable('lists', `DELETE FROM lists WHERE role = 'guest'`);
+
+  const accountId = await readSetting(transaction, 'dataAccountId');
+  const ownLists = await transaction.getAll('SELECT id FROM lists');
+  const usedIds = await selectTombstoneIds(transaction);
+  ownLists.forEach(({ id }) => usedIds.add(id));
+  const getCopyId = (id) => findUndeletedId(deriveRecordId(id, accountId), usedIds);
+  const newIds = await insertCopies(transaction, rowsByType, getCopyId);
+  await updateReferences(transaction, 'purchase', newIds);
+}
+
+/** Returns false, and changes nothing, if the device holds the data of another account. */
+export function claimLocalData(database, accountId) {
+  return database.write(async (transaction) => {
+    const dataAccountId = await readSetting(transaction, 'dataAccountId');
+    if (dataAccountId === null) {
+      await writeSetting(transaction, 'dataAccountId', accountId);
+      return true;
+    }
+    if (dataAccountId === accountId) {
+      return true;
+    }
+    if (await hasUserData(transaction)) {
+      return false;
+    }
+    await removeData(transaction, accountId);
+    return true;
+  });
+}
+
+/** Call only after the user has agreed to copy another account's data to `accountId`. */
+export function copyLocalData(database, accountId) {
+  return database.write(async (transaction) => {
+    await replaceIds(transaction, accountId);
+    await assignData(transaction, accountId);
+  });
+}
+
+/** Clears every user table. Preferences, such as the appearance, stay. */
+export function removeLocalData(database, { nextAccountId = null } = {}) {
+  return database.write((transaction) => removeData(transaction, nextAccountId));
+}
+
+/** Signs out and keeps the data, which still belongs to its account. */
+export function keepLocalData(database, { isAccountDeleted = false } = {}) {
+  return database.write(async (transaction) => {
+    // A deleted account has no stored records and no memberships, so its lists become local ones.
+    if (isAccountDeleted) {
+      await convertJoinedLists(transaction);
+      await clearTables(transaction, SERVER_STATE_TABLES);
+    }
+    await resetServerState(transaction, { shouldForgetEpoch: isAccountDeleted });
+  });
+}
+
+/** Returns what removing the data would lose: `{ listNames, changeCount, hasData }`. */
+export function summarizeLocalOnlyData(database) {
+  return database.read(async (reader) => {
+    const lists = await reader.getAll(
+      `SELECT name FROM lists
+       WHERE deletedAt IS NULL AND id NOT IN (SELECT listId FROM uploaded_lists)
+       ORDER BY sortOrder`,
+    );
+    const counts = [
+      ...Object.values(RECORD_TABLES).map(
+        (table) => `(SELECT count(*) FROM ${table} WHERE pendingVersion > 0)`,
+      ),
+      '(SELECT count(*) FROM tombstones WHERE isPending = 1)',
+      '(SELECT coalesce(sum(unsyncedCount), 0) FROM lost_lists)',
+    ];
+    const { changeCount } = await reader.getFirst(`SELECT ${counts.join(' + ')} AS changeCount`);
+    const listNames = lists.map(({ name }) => name);
+    return { listNames, changeCount, hasData: await hasUserData(reader) };
+  });
+}

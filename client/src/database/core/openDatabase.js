@@ -1,0 +1,112 @@
+import { Mutex } from 'async-mutex';
+
+import { failPendingAiJobs } from '../ai/aiJobs.js';
+import { RepositoryError } from './errors.js';
+import { MIGRATIONS } from './migrations/index.js';
+import { purgeDeletedRecords } from './undo.js';
+
+// File access is slow in a browser, so sorts stay in memory and the page cache may reach 16 MB.
+const CONNECTION_PRAGMAS_SQL = `
+  PRAGMA journal_mode = WAL;
+  PRAGMA temp_store = MEMORY;
+  PRAGMA cache_size = -16000;`;
+
+// expo-sqlite's withTransactionAsync mixes overlapping calls and its exclusive variant throws in
+// browsers, so transactions are plain statements that the mutex serializes.
+async function runInTransaction(connection, callback) {
+  await connection.execAsync('BEGIN');
+  try {
+    const result = await callback();
+    await connection.execAsync('COMMIT');
+    return result;
+  } catch (error) {
+    // After some errors, such as a full disk, SQLite has already rolled back and ROLLBACK fails.
+    await connection.execAsync('ROLLBACK').catch(() => {});
+    throw error;
+  }
+}
+
+async function migrateSchema(connection) {
+  const { user_version: version } = await connection.getFirstAsync('PRAGMA user_version', []);
+  if (version > MIGRATIONS.length) {
+    throw new RepositoryError(
+      'newer_database',
+      `database version must be at most ${MIGRATIONS.length}, received ${version}`,
+    );
+  }
+  for (let index = version; index < MIGRATIONS.length; index += 1) {
+    await runInTransaction(connection, async () => {
+      await connection.execAsync(MIGRATIONS[index]);
+      await connection.execAsync(`PRAGMA user_version = ${index + 1}`);
+    });
+  }
+}
+
+function createDatabase(connection, { createId, getNow }) {
+  const mutex = new Mutex();
+  const listeners = new Set();
+  const reader = {
+    getAll: (sql, parameters = []) => connection.getAllAsync(sql, parameters),
+    getFirst: (sql, parameters = []) => connection.getFirstAsync(sql, parameters),
+  };
+
+  function createTransaction(now, changedTables) {
+    return {
+      ...reader,
+      now,
+      createId,
+      undoJournal: [],
+      /** Runs a statement without notifying subscribers. */
+      run: (sql, parameters = []) => connection.runAsync(sql, parameters),
+      /** Runs a statement, and reports `table` to subscribers if a row changed. */
+      async modifyTable(table, sql, parameters = []) {
+        const result = await connection.runAsync(sql, parameters);
+        if (result.changes > 0) {
+          changedTables.add(table);
+        }
+        return result;
+      },
+    };
+  }
+
+  return {
+    getNow,
+
+    /** Runs `callback(reader)` while no write is in progress. Calls must not be nested. */
+    read: (callback) => mutex.runExclusive(() => callback(reader)),
+
+    /** Runs `callback(transaction)` in one transaction. Calls must not be nested. */
+    async write(callback, { now = getNow(), isRemote = false } = {}) {
+      const changedTables = new Set();
+      const result = await mutex.runExclusive(() =>
+        runInTransaction(connection, () => callback(createTransaction(now, changedTables))),
+      );
+      if (changedTables.size > 0) {
+        listeners.forEach((listener) => listener({ tables: [...changedTables], isRemote }));
+      }
+      return result;
+    },
+
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+
+    close: () => mutex.runExclusive(() => connection.closeAsync()),
+  };
+}
+
+/**
+ * Migrates `connection`, which has expo-sqlite's async methods, and finishes the work that closing
+ * the app interrupted.
+ */
+export async function openDatabase(connection, { createId, getNow = Date.now }) {
+  await connection.execAsync(CONNECTION_PRAGMAS_SQL);
+  await migrateSchema(connection);
+  const database = createDatabase(connection, { createId, getNow });
+  await database.write((transaction) => purgeDeletedRecords(transaction));
+  await failPendingAiJobs(database);
+  return database;
+}

@@ -1,0 +1,207 @@
+import {
+  CATEGORY_IDS,
+  FALLBACK_CATEGORY_ID,
+  getDefaultPriceBasis,
+  normalizeName,
+} from '@tallybag/common';
+
+import { RepositoryError } from '../core/errors.js';
+import {
+  createBuiltInCategoryFields,
+  findCategoryChoice,
+  resolveCategoryFields,
+  saveCategoryChoice,
+} from '../categories/itemCategories.js';
+import { createPriceFields, getEffectivePrice } from './itemPrices.js';
+import { itemChangesSchema } from './itemSchemas.js';
+import { findCurrentPurchase, getPurchaseDetails } from '../spending/purchases.js';
+import { deleteRecord, insertRecords, pickFields, updateRecord } from '../core/records.js';
+import { findLiveRecord, requireLiveRecord } from '../core/recordTables.js';
+import { writeUndoable } from '../core/undo.js';
+
+const PURCHASE_EDIT_WINDOW_MS = 24 * 60 * 60 * 1000;
+
+const ITEM_COLUMNS = `id, listId, name, normalizedName, quantity, unit, unitPriceMinor, priceBasis,
+  priceUnit, priceCurrency, categoryId, categoryLabel, categoryIcon, note, checkedAt, source,
+  createdAt`;
+
+const COPIED_FIELDS = [
+  'name',
+  'quantity',
+  'unit',
+  'categoryId',
+  'categoryLabel',
+  'categoryIcon',
+  'note',
+  'source',
+];
+
+/** Converts an item record, in a list with `currency`, to the item that screens show. */
+export function convertToItem(record, currency) {
+  return {
+    id: record.id,
+    listId: record.listId,
+    name: record.name,
+    normalizedName: record.normalizedName,
+    quantity: record.quantity,
+    unit: record.unit,
+    ...getEffectivePrice(record, currency),
+    categoryId: record.categoryId,
+    categoryLabel: record.categoryLabel,
+    categoryIcon: record.categoryIcon,
+    note: record.note,
+    checked: record.checkedAt !== null,
+    checkedAt: record.checkedAt,
+    source: record.source,
+    createdAt: record.createdAt,
+  };
+}
+
+export async function selectItems(reader, list) {
+  const rows = await reader.getAll(
+    `SELECT ${ITEM_COLUMNS} FROM items
+     WHERE listId = ? AND deletedAt IS NULL ORDER BY createdAt, id`,
+    [list.id],
+  );
+  return rows.map((row) => convertToItem(row, list.currency));
+}
+
+/** Appends an open item to `list` for each draft: an object with the fields of an item. */
+export async function insertItems(transaction, list, drafts) {
+  // Items are ordered by createdAt on every device, so each one needs a later value than the last.
+  const { lastCreatedAt } = await transaction.getFirst(
+    'SELECT MAX(createdAt) AS lastCreatedAt FROM items WHERE listId = ?',
+    [list.id],
+  );
+  const firstCreatedAt = Math.max(transaction.now, (lastCreatedAt ?? -1) + 1);
+  const valuesList = drafts.map((draft, index) => ({
+    ...pickFields(draft, COPIED_FIELDS),
+    ...createPriceFields(draft, list.currency),
+    listId: list.id,
+    createdAt: firstCreatedAt + index,
+  }));
+  const records = await insertRecords(transaction, 'item', valuesList);
+  return records.map((record) => convertToItem(record, list.currency));
+}
+
+export function listItems(database, listId) {
+  return database.read(async (reader) => {
+    const list = await findLiveRecord(reader, 'list', listId);
+    return list ? selectItems(reader, list) : [];
+  });
+}
+
+export function getItem(database, itemId) {
+  return database.read(async (reader) => {
+    const record = await findLiveRecord(reader, 'item', itemId);
+    const list = record && (await findLiveRecord(reader, 'list', record.listId));
+    return list ? convertToItem(record, list.currency) : null;
+  });
+}
+
+/** Returns the price group after `changes`, or no fields if the visible price stays the same. */
+function getPriceChanges(item, changes, currency) {
+  const { unit = item.unit, unitPriceMinor = item.unitPriceMinor } = changes;
+  const isUnitChanged = unit !== item.unit;
+  const priceBasis =
+    changes.priceBasis ?? (isUnitChanged ? getDefaultPriceBasis(unit) : item.priceBasis);
+  const staysUnpriced = unitPriceMinor === null && item.unitPriceMinor === null;
+  const isSamePrice =
+    !isUnitChanged && unitPriceMinor === item.unitPriceMinor && priceBasis === item.priceBasis;
+  if (staysUnpriced || isSamePrice) {
+    return {};
+  }
+  return createPriceFields({ unitPriceMinor, priceBasis, unit }, currency);
+}
+
+async function chooseCategory(transaction, item, { name = item.name, categoryId }) {
+  if (categoryId === undefined || categoryId === item.categoryId) {
+    return {};
+  }
+  const candidateIds = [categoryId, FALLBACK_CATEGORY_ID];
+  const fields = await resolveCategoryFields(transaction, item.listId, candidateIds);
+  await saveCategoryChoice(transaction, normalizeName(name), fields.categoryId);
+  return fields;
+}
+
+/** People often type the price after the check, so a recent purchase follows its item. */
+async function updateRecentPurchase(transaction, item, currency) {
+  if (!item.checked || transaction.now - item.checkedAt > PURCHASE_EDIT_WINDOW_MS) {
+    return;
+  }
+  const purchase = await findCurrentPurchase(transaction, item);
+  if (purchase) {
+    await updateRecord(transaction, 'purchase', purchase, getPurchaseDetails(item, currency));
+  }
+}
+
+/** Applies validated `changes` to an item record of `list`, and returns the item. */
+export async function editItem(transaction, list, record, changes) {
+  const item = convertToItem(record, list.currency);
+  const changedRecord = await updateRecord(transaction, 'item', record, {
+    ...pickFields(changes, ['name', 'quantity', 'unit', 'note']),
+    ...getPriceChanges(item, changes, list.currency),
+    ...(await chooseCategory(transaction, item, changes)),
+  });
+  const changedItem = convertToItem(changedRecord, list.currency);
+  await updateRecentPurchase(transaction, changedItem, list.currency);
+  return changedItem;
+}
+
+export function updateItem(database, itemId, changes, options) {
+  return database.write(async (transaction) => {
+    const record = await requireLiveRecord(transaction, 'item', itemId);
+    const list = await requireLiveRecord(transaction, 'list', record.listId);
+    return editItem(transaction, list, record, itemChangesSchema.parse(changes));
+  }, options);
+}
+
+/** Applies the AI's category for `item`, as it was added, unless the user has decided otherwise. */
+export function applyAiCategory(database, item, categoryId) {
+  return database.write(async (transaction) => {
+    // "Other" means that the AI has no answer, which must not replace a catalog match.
+    const isAnswer = CATEGORY_IDS.includes(categoryId) && categoryId !== FALLBACK_CATEGORY_ID;
+    const record = await findLiveRecord(transaction, 'item', item.id);
+    if (!isAnswer || !record || record.source === 'suggestion') {
+      return;
+    }
+    const isEdited = record.categoryId !== item.categoryId || record.name !== item.name;
+    if (isEdited || (await findCategoryChoice(transaction, record.normalizedName))) {
+      return;
+    }
+    const list = await requireLiveRecord(transaction, 'list', record.listId);
+    const fields = createBuiltInCategoryFields(categoryId);
+    const changedRecord = await updateRecord(transaction, 'item', record, fields);
+    const changedItem = convertToItem(changedRecord, list.currency);
+    await updateRecentPurchase(transaction, changedItem, list.currency);
+  });
+}
+
+/** `isDeleted` is false if the item had been deleted already. */
+export function deleteItem(database, itemId) {
+  return writeUndoable(database, async (transaction) => {
+    const record = await findLiveRecord(transaction, 'item', itemId);
+    await deleteRecord(transaction, 'item', itemId);
+    return { isDeleted: record !== null };
+  });
+}
+
+/** Moves an open item. It gets a new id, because a record never changes its sync scope. */
+export function moveItem(database, itemId, targetListId) {
+  return writeUndoable(database, async (transaction) => {
+    const record = await requireLiveRecord(transaction, 'item', itemId);
+    if (record.checkedAt !== null) {
+      throw new RepositoryError('item_checked', `item ${itemId} is checked and cannot be moved`);
+    }
+    const sourceList = await requireLiveRecord(transaction, 'list', record.listId);
+    const targetList = await requireLiveRecord(transaction, 'list', targetListId);
+    const original = convertToItem(record, sourceList.currency);
+    const isPriceCleared =
+      original.unitPriceMinor !== null && sourceList.currency !== targetList.currency;
+    const draft = isPriceCleared ? { ...original, unitPriceMinor: null } : original;
+
+    await deleteRecord(transaction, 'item', itemId);
+    const [item] = await insertItems(transaction, targetList, [draft]);
+    return { item, isPriceCleared };
+  });
+}

@@ -1,0 +1,178 @@
+import { calculateTotals, LIMITS, RECORD_VALUE_SCHEMAS } from '@tallybag/common';
+
+import { addEntries } from '../items/addItems.js';
+import { convertAmount, convertListPrices } from './currencyChange.js';
+import { ListLimitError, RepositoryError } from '../core/errors.js';
+import { selectCheckedLines } from '../items/itemPrices.js';
+import { insertItems, selectItems } from '../items/items.js';
+import {
+  deleteRecord,
+  deleteRecords,
+  insertRecord,
+  updateRecord,
+  updateRecords,
+} from '../core/records.js';
+import {
+  findLiveRecord,
+  requireLiveRecord,
+  saveRecords,
+  selectRecords,
+} from '../core/recordTables.js';
+import { writeUndoable } from '../core/undo.js';
+
+const HOME_POSITION_SQL = 'COALESCE(homePosition, sortOrder)';
+
+const editableFieldsSchema = RECORD_VALUE_SCHEMAS.list.omit({ sortOrder: true, createdAt: true });
+const newListSchema = editableFieldsSchema.partial({ budgetMinor: true, categoryOrder: true });
+const listChangesSchema = editableFieldsSchema.partial();
+
+function convertToList(record) {
+  const { timestamps, pendingVersion, deletedAt, undoExpiresAt, homePosition, ...list } = record;
+  return list;
+}
+
+function selectHomeLists(reader) {
+  const condition = `deletedAt IS NULL ORDER BY ${HOME_POSITION_SQL}, createdAt, id`;
+  return selectRecords(reader, 'list', condition);
+}
+
+/** Returns every list in Home order with its counts and spent amount, in three queries. */
+export function listListSummaries(database) {
+  return database.read(async (reader) => {
+    const records = await selectHomeLists(reader);
+    const countRows = await reader.getAll(
+      `SELECT listId, COUNT(*) AS itemCount, COUNT(checkedAt) AS checkedCount FROM items
+       WHERE deletedAt IS NULL GROUP BY listId`,
+    );
+    const countsByListId = new Map(countRows.map((row) => [row.listId, row]));
+    const linesByListId = new Map(records.map((record) => [record.id, []]));
+    for (const line of await selectCheckedLines(reader, 'lists.deletedAt IS NULL')) {
+      linesByListId.get(line.listId).push(line);
+    }
+
+    return records.map((record) => {
+      const { itemCount = 0, checkedCount = 0 } = countsByListId.get(record.id) ?? {};
+      const { spentMinor } = calculateTotals(linesByListId.get(record.id));
+      const openCount = itemCount - checkedCount;
+      return { ...convertToList(record), openCount, itemCount, spentMinor };
+    });
+  });
+}
+
+export async function getList(database, listId) {
+  const record = await database.read((reader) => findLiveRecord(reader, 'list', listId));
+  return record && convertToList(record);
+}
+
+async function isBelowListLimit(reader, { isPro }) {
+  if (isPro) {
+    return true;
+  }
+  const { listCount } = await reader.getFirst(
+    `SELECT COUNT(*) AS listCount FROM lists WHERE role = 'owner' AND deletedAt IS NULL`,
+  );
+  return listCount < LIMITS.freeListCount;
+}
+
+export function canCreateList(database, { isPro }) {
+  return database.read((reader) => isBelowListLimit(reader, { isPro }));
+}
+
+async function insertList(transaction, fields, { isPro }) {
+  const { budgetMinor = null, categoryOrder = null, ...values } = newListSchema.parse(fields);
+  if (!(await isBelowListLimit(transaction, { isPro }))) {
+    throw new ListLimitError();
+  }
+  const { sortOrder } = await transaction.getFirst(
+    `SELECT COALESCE(MAX(${HOME_POSITION_SQL}) + 1, 0) AS sortOrder FROM lists`,
+  );
+  const record = await insertRecord(transaction, 'list', {
+    ...values,
+    budgetMinor,
+    categoryOrder,
+    sortOrder,
+    createdAt: transaction.now,
+  });
+  return convertToList(record);
+}
+
+export function createList(database, fields, { isPro }) {
+  return database.write((transaction) => insertList(transaction, fields, { isPro }));
+}
+
+export function createListWithItems(database, fields, entries, { isPro }) {
+  return database.write(async (transaction) => {
+    const list = await insertList(transaction, fields, { isPro });
+    await addEntries(transaction, list, entries);
+    return list;
+  });
+}
+
+/** Creates an owned copy of a list under `name`, with every item open. */
+export function duplicateList(database, listId, { name }, { isPro }) {
+  return database.write(async (transaction) => {
+    const original = await requireLiveRecord(transaction, 'list', listId);
+    const copy = await insertList(transaction, { ...original, name }, { isPro });
+    await insertItems(transaction, copy, await selectItems(transaction, original));
+    return copy;
+  });
+}
+
+/** A new currency keeps the face value of every price, and of the budget unless one is given. */
+export function updateList(database, listId, changes) {
+  return database.write(async (transaction) => {
+    const values = listChangesSchema.parse(changes);
+    const record = await requireLiveRecord(transaction, 'list', listId);
+    if (values.currency !== undefined && values.currency !== record.currency) {
+      const currencies = { fromCurrency: record.currency, toCurrency: values.currency };
+      await convertListPrices(transaction, listId, currencies);
+      if (values.budgetMinor === undefined) {
+        values.budgetMinor = convertAmount(record.budgetMinor, currencies);
+      }
+    }
+    return convertToList(await updateRecord(transaction, 'list', record, values));
+  });
+}
+
+export function deleteList(database, listId) {
+  return writeUndoable(database, async (transaction) => {
+    const record = await requireLiveRecord(transaction, 'list', listId);
+    if (record.role !== 'owner') {
+      throw new RepositoryError('owner_only', `list ${listId} can be deleted only by its owner`);
+    }
+    const rows = await transaction.getAll(
+      'SELECT id FROM items WHERE listId = ? AND deletedAt IS NULL',
+      [listId],
+    );
+    const itemIds = rows.map(({ id }) => id);
+    await deleteRecord(transaction, 'list', listId);
+    await deleteRecords(transaction, 'item', itemIds);
+  });
+}
+
+/**
+ * Puts the lists of `listIds` first on Home, in that order. The position of a joined list is
+ * local, because its `sortOrder` belongs to the owner.
+ */
+export function reorderLists(database, listIds) {
+  return database.write(async (transaction) => {
+    const records = await selectHomeLists(transaction);
+    const getRank = ({ id }) => (listIds.includes(id) ? listIds.indexOf(id) : listIds.length);
+    const orderedRecords = [...records].sort(
+      (first, second) =>
+        getRank(first) - getRank(second) || records.indexOf(first) - records.indexOf(second),
+    );
+
+    const ownedUpdates = [];
+    const joinedRecords = [];
+    orderedRecords.forEach((record, position) => {
+      if (record.role === 'owner') {
+        ownedUpdates.push({ record, changes: { sortOrder: position } });
+      } else {
+        joinedRecords.push({ ...record, homePosition: position });
+      }
+    });
+    await updateRecords(transaction, 'list', ownedUpdates);
+    await saveRecords(transaction, 'list', joinedRecords);
+  });
+}

@@ -1,0 +1,82 @@
+import {
+  calculateSpentReduction,
+  indexReplaceableItems,
+  normalizeName,
+  restrictPriceToCurrency,
+} from '@tallybag/common';
+
+import { resolveEntryCategory } from '../categories/itemCategories.js';
+import { isPriceReusable } from '../items/itemPrices.js';
+import { insertItems, selectItems } from '../items/items.js';
+import { parseEntry } from '../items/itemSchemas.js';
+import { deleteRecords, pickFields } from '../core/records.js';
+import { requireLiveRecord } from '../core/recordTables.js';
+import { writeUndoable } from '../core/undo.js';
+
+const PRICE_FIELDS = ['unitPriceMinor', 'priceBasis'];
+
+/**
+ * Returns `entry` with the amount and price that it reopens with, in a list with `currency`.
+ * `checkedItem` is the row that it replaces, if any. That row is more recent than the history when
+ * it was edited over 24 hours after its check, or when another member checked it.
+ */
+export function resolveReactivation(entry, checkedItem, currency) {
+  const resolvedEntry = { ...restrictPriceToCurrency(entry, currency), currency };
+  if (!checkedItem) {
+    return resolvedEntry;
+  }
+  if (checkedItem.checkedAt >= entry.completedAt) {
+    return { ...resolvedEntry, ...pickFields(checkedItem, ['quantity', 'unit', ...PRICE_FIELDS]) };
+  }
+  if (resolvedEntry.unitPriceMinor === null && isPriceReusable(checkedItem, entry)) {
+    return { ...resolvedEntry, ...pickFields(checkedItem, PRICE_FIELDS) };
+  }
+  return resolvedEntry;
+}
+
+/** Returns the user's category id by normalized name, in one query for any number of entries. */
+async function selectCategoryChoices(reader) {
+  const rows = await reader.getAll('SELECT normalizedName, categoryId FROM category_choices');
+  return new Map(rows.map(({ normalizedName, categoryId }) => [normalizedName, categoryId]));
+}
+
+/**
+ * Opens an item for each entry, which has the fields of a purchase. It replaces the most recently
+ * checked row of the same name, under a new id. A name that is already open is skipped.
+ */
+export function reactivateItems(database, listId, entries) {
+  return writeUndoable(database, async (transaction) => {
+    const list = await requireLiveRecord(transaction, 'list', listId);
+    const currentItems = await selectItems(transaction, list);
+    const replaceableItems = indexReplaceableItems(currentItems);
+    const openItems = currentItems.filter((item) => !item.checked);
+    const openNames = new Set(openItems.map((item) => item.normalizedName));
+    const categoryChoices = await selectCategoryChoices(transaction);
+
+    const drafts = [];
+    const replacedIds = [];
+    for (const input of entries) {
+      const normalizedName = normalizeName(input.name);
+      if (openNames.has(normalizedName)) {
+        continue;
+      }
+      openNames.add(normalizedName);
+      const replacedItem = replaceableItems.get(normalizedName);
+      const resolvedInput = resolveReactivation(input, replacedItem, list.currency);
+      const entry = parseEntry({ ...resolvedInput, source: 'reactivation' });
+      const category = await resolveEntryCategory(transaction, list.id, {
+        entry,
+        chosenCategoryId: categoryChoices.get(normalizedName),
+        replacedItem,
+      });
+      drafts.push({ ...entry, ...category, note: replacedItem?.note ?? null });
+      if (replacedItem) {
+        replacedIds.push(replacedItem.id);
+      }
+    }
+
+    await deleteRecords(transaction, 'item', replacedIds);
+    const items = await insertItems(transaction, list, drafts);
+    return { items, spentReductionMinor: calculateSpentReduction(currentItems, drafts) };
+  });
+}

@@ -1,0 +1,73 @@
+import { JSON_ARRAY_SQL } from '../core/recordTables.js';
+import { removeJoinedList } from './lostLists.js';
+
+const GUEST_LISTS_SQL = `SELECT listId FROM shared_lists WHERE role = 'guest'`;
+
+/** Returns `{ role, memberCount, isPaused }` by list id. */
+export async function selectSharedLists(reader) {
+  const rows = await reader.getAll('SELECT * FROM shared_lists ORDER BY listId');
+  return Object.fromEntries(
+    rows.map(({ listId, role, memberCount, isPaused }) => [
+      listId,
+      { role, memberCount, isPaused: isPaused === 1 },
+    ]),
+  );
+}
+
+/** Stores the complete set of `sharedLists` from a pull. A joined list missing from it is lost. */
+export async function replaceSharedLists(transaction, { sharedLists, removalReasons }) {
+  const listIdsJson = JSON.stringify(sharedLists.map(({ listId }) => listId));
+  const lostRows = await transaction.getAll(
+    `${GUEST_LISTS_SQL} AND listId NOT IN ${JSON_ARRAY_SQL}`,
+    [listIdsJson],
+  );
+  for (const { listId } of lostRows) {
+    // A server that was restored to a time before the invitation reports no reason.
+    await removeJoinedList(transaction, { listId, reason: removalReasons[listId] ?? 'removed' });
+  }
+
+  await transaction.run('DELETE FROM shared_lists');
+  if (sharedLists.length === 0) {
+    return;
+  }
+  await transaction.run(
+    `INSERT INTO shared_lists (listId, role, memberCount, isPaused)
+     SELECT value ->> 'listId', value ->> 'role', value ->> 'memberCount', value ->> 'isPaused'
+     FROM json_each(?)`,
+    [JSON.stringify(sharedLists)],
+  );
+  await transaction.modifyTable(
+    'lists',
+    `UPDATE lists SET role = 'guest' WHERE role <> 'guest' AND id IN (${GUEST_LISTS_SQL})`,
+  );
+  // After a rejoin, a notice is kept only for the unsynced edits that it holds.
+  await transaction.run(
+    `DELETE FROM lost_lists WHERE unsyncedCount = 0 AND listId IN (${GUEST_LISTS_SQL})`,
+  );
+}
+
+/** Records an accepted invitation, so that a free account keeps syncing until the list arrives. */
+export function addJoinedList(database, listId) {
+  return database.write((transaction) =>
+    transaction.run(
+      `INSERT OR IGNORE INTO shared_lists (listId, role, memberCount, isPaused)
+       VALUES (?, 'guest', 2, 0)`,
+      [listId],
+    ),
+  );
+}
+
+/** Moves every joined list to `lost_lists`. */
+export function removeJoinedLists(database) {
+  async function removeLists(transaction) {
+    for (const { listId } of await transaction.getAll(GUEST_LISTS_SQL)) {
+      await removeJoinedList(transaction, { listId, reason: 'removed' });
+    }
+  }
+  return database.write(removeLists, { isRemote: true });
+}
+
+/** A 403 means that none of the account's shared lists has a Pro owner. */
+export function pauseSharedLists(database) {
+  return database.write((transaction) => transaction.run('UPDATE shared_lists SET isPaused = 1'));
+}

@@ -1,0 +1,79 @@
+import { getDayRange } from '@tallybag/common';
+
+import { isPriceReusable } from '../items/itemPrices.js';
+import { deleteRecords, insertRecord, pickFields } from '../core/records.js';
+import { requireLiveRecord, selectRecords } from '../core/recordTables.js';
+import { writeUndoable } from '../core/undo.js';
+
+const COPIED_ITEM_FIELDS = [
+  'name',
+  'quantity',
+  'unit',
+  'unitPriceMinor',
+  'priceBasis',
+  'categoryId',
+];
+
+/** Returns the fields of a purchase that follow its item. */
+export function getPurchaseDetails(item, currency) {
+  return { ...pickFields(item, COPIED_ITEM_FIELDS), currency };
+}
+
+export function insertPurchase(transaction, list, item) {
+  return insertRecord(transaction, 'purchase', {
+    ...getPurchaseDetails(item, list.currency),
+    listId: list.id,
+    listType: list.type,
+    itemId: item.id,
+    completedAt: item.checkedAt,
+    isReversed: false,
+  });
+}
+
+/** Returns the purchase of an item's current check, or null if another member checked it. */
+export async function findCurrentPurchase(reader, item) {
+  const [purchase] = await selectRecords(
+    reader,
+    'purchase',
+    'itemId = ? AND completedAt = ? AND deletedAt IS NULL',
+    [item.id, item.checkedAt],
+  );
+  return purchase ?? null;
+}
+
+/** Returns the last price paid for the name and unit of `entry`, if it applies to the amount. */
+export async function findLastPrice(reader, entry, currency) {
+  const purchase = await reader.getFirst(
+    `SELECT quantity, unit, unitPriceMinor, priceBasis FROM purchases
+     WHERE normalizedName = ? AND unit IS ? AND currency = ?
+       AND unitPriceMinor IS NOT NULL AND NOT isReversed AND deletedAt IS NULL
+     ORDER BY completedAt DESC LIMIT 1`,
+    [entry.normalizedName, entry.unit, currency],
+  );
+  return purchase && isPriceReusable(purchase, entry) ? purchase : null;
+}
+
+/** Returns the whole history, oldest first. */
+export function listPurchases(database) {
+  return database.read((reader) =>
+    selectRecords(reader, 'purchase', 'deletedAt IS NULL ORDER BY completedAt, rowid'),
+  );
+}
+
+/**
+ * Deletes a purchase, and the item's other purchases of that day: Spending shows them as one, so
+ * an earlier one would otherwise replace it.
+ */
+export function deletePurchase(database, purchaseId) {
+  return writeUndoable(database, async (transaction) => {
+    const { itemId, completedAt } = await requireLiveRecord(transaction, 'purchase', purchaseId);
+    const { start, end } = getDayRange(completedAt);
+    const rows = await transaction.getAll(
+      `SELECT id FROM purchases
+       WHERE itemId = ? AND completedAt >= ? AND completedAt < ? AND deletedAt IS NULL`,
+      [itemId, start, end],
+    );
+    const ids = rows.map(({ id }) => id);
+    await deleteRecords(transaction, 'purchase', ids);
+  });
+}

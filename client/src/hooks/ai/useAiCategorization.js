@@ -1,0 +1,22 @@
+import { applyAiCategory } from '../../database/items/items.js';
+import { useDatabaseMutation } from '../common/useDatabaseMutation.js';
+import { useLocale } from '../common/useLocale.js';
+import { readIsPro } from '../account/useProAccess.js';
+import { useServices } from '../common/useServices.js';
+
+/** Returns `categorizeItem(item)`, which refines a new item's category when Pro and online. */
+export function useAiCategorization(list) {
+  const { apiClient, networkStatus } = useServices();
+  const locale = useLocale();
+
+  async function categorizeItem(database, item) {
+    if (!networkStatus.isOnline() || !(await readIsPro(database))) {
+      return;
+    }
+    const [entry] = await apiClient.ai.categorize([item.name], { listType: list.type, locale });
+    await applyAiCategory(database, item, entry.categoryId);
+  }
+
+  // A failure is silent, because the item already has its keyword category.
+  return useDatabaseMutation(categorizeItem, { onError: undefined }).mutate;
+}

@@ -1,0 +1,107 @@
+import {
+  appendCalculatorKey,
+  convertToMinorUnits,
+  evaluateExpression,
+  LIMITS,
+} from '@tallybag/common';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+import { useFormatters } from '../common/useFormatters.js';
+import { useUpdateItem } from '../items/useItemActions.js';
+
+const NUMBER_KEY_PATTERN = /^[\d.]/;
+
+const isUnpriced = (item) => item.unitPriceMinor === null;
+
+function findNextUnpricedItem(items, currentItem) {
+  const index = items.indexOf(currentItem);
+  return items.slice(index + 1).find(isUnpriced) ?? items.slice(0, index).find(isUnpriced);
+}
+
+/** Returns `{ priceMinor }`, or `{ error }` with the reason why `expression` is not a price. */
+function evaluatePrice(expression, currency) {
+  const { value, error } = evaluateExpression(expression);
+  if (error) {
+    return { error };
+  }
+  if (Number(value) < 0) {
+    return { error: 'negative' };
+  }
+  const priceMinor = convertToMinorUnits(value, currency);
+  return priceMinor > LIMITS.amountMinor ? { error: 'too_large' } : { priceMinor };
+}
+
+function shouldShowError(error, { lastKey, hasItem }) {
+  switch (error) {
+    case 'division_by_zero':
+      return true;
+    // A sum is incomplete while it is being typed.
+    case 'invalid':
+      return lastKey === '=';
+    // These results are wrong only as a price.
+    case 'negative':
+    case 'too_large':
+      return hasItem;
+    default:
+      return false;
+  }
+}
+
+/** The calculator's state. It starts on `initialItemId`, else on the first unpriced item. */
+export function useCalculator({ list, items, initialItemId }) {
+  const { t } = useTranslation('calculator');
+  const { formatMoney } = useFormatters(list.currency);
+  const [selectedItemId, setSelectedItemId] = useState(initialItemId ?? items.find(isUnpriced)?.id);
+  const [expression, setExpression] = useState('');
+  const [lastKey, setLastKey] = useState(null);
+  const [chosenBasis, setChosenBasis] = useState(null);
+  const update = useUpdateItem();
+
+  const selectedItem = items.find((item) => item.id === selectedItemId);
+  const priceBasis = chosenBasis ?? selectedItem?.priceBasis;
+  const { priceMinor = null, error } = evaluatePrice(expression, list.currency);
+  const canApply = Boolean(selectedItem) && priceMinor !== null && !update.isPending;
+  const isErrorVisible = shouldShowError(error, { lastKey, hasItem: Boolean(selectedItem) });
+
+  function selectItem(itemId) {
+    setSelectedItemId(itemId);
+    setChosenBasis(null);
+  }
+
+  function pressKey(key) {
+    // As on any calculator, a number typed after "=" replaces the result.
+    const isNewSum = lastKey === '=' && NUMBER_KEY_PATTERN.test(key);
+    setExpression((current) => appendCalculatorKey(isNewSum ? '' : current, key));
+    setLastKey(key);
+  }
+
+  function handleApplied() {
+    AccessibilityInfo.announceForAccessibility(
+      t('applied', { name: selectedItem.name, amount: formatMoney(priceMinor) }),
+    );
+    setExpression('');
+    selectItem((findNextUnpricedItem(items, selectedItem) ?? selectedItem).id);
+  }
+
+  function applyPrice() {
+    if (canApply) {
+      update.mutate(
+        { itemId: selectedItem.id, changes: { unitPriceMinor: priceMinor, priceBasis } },
+        { onSuccess: handleApplied },
+      );
+    }
+  }
+
+  return {
+    expression,
+    errorMessage: isErrorVisible ? t(`errors.${error}`) : null,
+    /** The selected item as it would be after Apply. */
+    draft: selectedItem && { ...selectedItem, priceBasis, unitPriceMinor: priceMinor },
+    canApply,
+    selectItem,
+    pressKey,
+    switchBasis: () => setChosenBasis(priceBasis === 'unit' ? 'total' : 'unit'),
+    applyPrice,
+  };
+}

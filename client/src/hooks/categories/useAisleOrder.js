@@ -1,0 +1,43 @@
+import { sortCategories } from '@tallybag/common';
+import { useTranslation } from 'react-i18next';
+import { updateList } from '../../database/lists/lists.js';
+import { showToast } from '../../store/useToastStore.js';
+import { useCategories } from './useCategories.js';
+import { reorderSubset } from '../common/reorderIds.js';
+import { useOrderMutation } from '../common/useOrderMutation.js';
+
+/** Returns the user's categories and those that `items` carry, each with its `itemCount`. */
+function countItemsByCategory(items, { categories, getCategory }) {
+  const categoriesById = new Map(
+    categories.map((category) => [category.id, { ...category, itemCount: 0 }]),
+  );
+  for (const category of items.map(getCategory)) {
+    const itemCount = (categoriesById.get(category.id)?.itemCount ?? 0) + 1;
+    categoriesById.set(category.id, { ...category, itemCount });
+  }
+  return [...categoriesById.values()];
+}
+
+/** Returns the `categories` of `list` in aisle order. `reorder` takes any subset of their ids. */
+export function useAisleOrder(list, items) {
+  const { t } = useTranslation('reuse');
+  const [order, saveOrder] = useOrderMutation({
+    storedOrder: list.categoryOrder,
+    queryKey: ['list', list.id],
+    writeOrder: (database, categoryOrder) => updateList(database, list.id, { categoryOrder }),
+  });
+  const categories = sortCategories(countItemsByCategory(items, useCategories()), order);
+
+  function reorder(categoryIds) {
+    // The stored order may name another member's categories, which must keep their indexes.
+    const allIds = new Set([...(order ?? []), ...categories.map(({ id }) => id)]);
+    saveOrder(reorderSubset([...allIds], categoryIds));
+  }
+
+  function resetOrder() {
+    const action = { label: t('common:undo'), onPress: () => saveOrder(order) };
+    saveOrder(null, { onSuccess: () => showToast({ message: t('aisleOrder.resetDone'), action }) });
+  }
+
+  return { categories, isCustomized: order !== null, reorder, resetOrder };
+}

@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { deleteItem, moveItem, updateItem } from '../../database/items/items.js';
+import { useDatabaseMutation } from '../common/useDatabaseMutation.js';
+import { useUndoToast } from '../common/useUndoToast.js';
+
+/** Returns `deleteItem(item)`, which offers Undo and keeps its identity between renders. */
+export function useDeleteItem() {
+  const { t } = useTranslation('items');
+  const showUndoToast = useUndoToast();
+  return useDatabaseMutation((database, item) => deleteItem(database, item.id), {
+    onSuccess({ isDeleted, undoToken }, { name }) {
+      // The second tap of a double tap deletes nothing, and must not replace the first one's Undo.
+      if (isDeleted) {
+        showUndoToast(t('toasts.deleted', { name }), undoToken);
+      }
+    },
+  }).mutate;
+}
+
+/** A mutation that takes `{ itemId, changes }`. */
+export function useUpdateItem() {
+  return useDatabaseMutation((database, { itemId, changes }) =>
+    updateItem(database, itemId, changes),
+  );
+}
+
+/** Returns `moveItem({ item, targetList })`, which offers Undo. */
+export function useMoveItem() {
+  const { t } = useTranslation('items');
+  const showUndoToast = useUndoToast();
+  return useDatabaseMutation(
+    (database, { item, targetList }) => moveItem(database, item.id, targetList.id),
+    {
+      onSuccess({ isPriceCleared, undoToken }, { targetList }) {
+        const messageKey = isPriceCleared ? 'toasts.movedWithoutPrice' : 'toasts.moved';
+        showUndoToast(
+          t(messageKey, { listName: targetList.name, currency: targetList.currency }),
+          undoToken,
+        );
+      },
+    },
+  ).mutate;
+}

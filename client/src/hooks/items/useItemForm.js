@@ -1,0 +1,71 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  addQuantities,
+  formatQuantity,
+  getDefaultPriceBasis,
+  normalizeUnit,
+  parseMoney,
+  parseQuantity,
+  quantitySchema,
+} from '@tallybag/common';
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useLocale } from '../common/useLocale.js';
+import { formatAmountField, pickChangedValues } from '../common/fieldSchemas.js';
+import { createItemFormSchema } from './itemSchemas.js';
+
+// A price is entered for the unit and basis on screen, so the three are saved together.
+const DEPENDENT_FIELDS = ['unit', 'unitPriceMinor', 'priceBasis'];
+
+/** The item editor's form. `onSave` receives only the values that differ from `item`. */
+export function useItemForm({ item, currency, onSave }) {
+  const { t } = useTranslation();
+  const context = { t, currency, locale: useLocale() };
+  const [originalItem] = useState(item);
+  const { control, handleSubmit, setValue, formState } = useForm({
+    resolver: zodResolver(createItemFormSchema(context)),
+    defaultValues: {
+      name: item.name,
+      quantity: formatQuantity(item.quantity, context),
+      unit: item.unit ?? '',
+      unitPriceMinor: formatAmountField(item.unitPriceMinor, context),
+      priceBasis: item.priceBasis,
+      categoryId: item.categoryId,
+      note: item.note ?? '',
+    },
+  });
+  const fields = useWatch({ control });
+  const changeField = (name, value) =>
+    setValue(name, value, { shouldDirty: true, shouldValidate: formState.isSubmitted });
+
+  // What the fields read as so far, for the labels and the line total.
+  const draft = {
+    ...originalItem,
+    quantity: parseQuantity(fields.quantity, context) ?? 1,
+    unit: normalizeUnit(fields.unit),
+    unitPriceMinor: parseMoney(fields.unitPriceMinor, context),
+    priceBasis: fields.priceBasis,
+    categoryId: fields.categoryId,
+  };
+
+  function stepQuantity(step) {
+    const quantity = addQuantities(draft.quantity, step);
+    if (quantitySchema.safeParse(quantity).success) {
+      changeField('quantity', formatQuantity(quantity, context));
+    }
+  }
+
+  return {
+    control,
+    draft,
+    isDirty: formState.isDirty,
+    changeField,
+    stepQuantity,
+    selectBasisForUnit: (unitText) =>
+      changeField('priceBasis', getDefaultPriceBasis(normalizeUnit(unitText))),
+    submit: handleSubmit((values) =>
+      onSave(pickChangedValues(values, originalItem, DEPENDENT_FIELDS)),
+    ),
+  };
+}

@@ -1,0 +1,46 @@
+import { prepareCatalogIndex } from '@tallybag/common';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { loadAsync } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect } from 'react';
+import { FONT_ASSETS } from '../../constants/fonts.js';
+import { subscribeQueriesToDatabase } from '../common/useDatabaseQuery.js';
+import { preloadSettings } from '../common/useSetting.js';
+
+const CATALOG_INDEX_DELAY_MS = 600;
+
+async function prepareDatabase(services, queryClient) {
+  const database = await services.openDatabase();
+  subscribeQueriesToDatabase(queryClient, database);
+  await preloadSettings(queryClient, database);
+  return database;
+}
+
+/** Opens the database and loads the fonts behind the splash screen. */
+export function useLaunch(services) {
+  const queryClient = useQueryClient();
+  const launchOptions = { staleTime: Infinity, gcTime: Infinity, structuralSharing: false };
+  const fontQuery = useQuery({
+    ...launchOptions,
+    queryKey: ['fonts'],
+    queryFn: () => loadAsync(FONT_ASSETS).then(() => true),
+  });
+  const databaseQuery = useQuery({
+    ...launchOptions,
+    queryKey: ['database'],
+    queryFn: () => prepareDatabase(services, queryClient),
+  });
+  // A font that fails to load falls back to the system font; it does not block the app.
+  const isSettled = fontQuery.isFetched && databaseQuery.isFetched;
+
+  useEffect(() => {
+    if (!isSettled) {
+      return undefined;
+    }
+    SplashScreen.hide();
+    const timer = setTimeout(prepareCatalogIndex, CATALOG_INDEX_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isSettled]);
+
+  return { isSettled, database: databaseQuery.data, retry: databaseQuery.refetch };
+}

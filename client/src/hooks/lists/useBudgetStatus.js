@@ -1,0 +1,26 @@
+import { getBudgetStatus } from '@tallybag/common';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../common/useFormatters.js';
+
+/** Returns the budget's `status`, the `fraction` spent and the status in words; null without one. */
+export function useBudgetStatus({ spentMinor, budgetMinor, currency }) {
+  const { t } = useTranslation('lists');
+  const { formatMoney } = useFormatters(currency);
+  if (budgetMinor === null) {
+    return null;
+  }
+
+  const status = getBudgetStatus({ spentMinor, budgetMinor });
+  const remainingMinor = budgetMinor - spentMinor;
+  const amount = formatMoney(Math.abs(remainingMinor));
+  const labels = {
+    normal: t('budget.left', { amount }),
+    warning: t(remainingMinor === 0 ? 'budget.left' : 'budget.onlyLeft', { amount }),
+    exceeded: t('budget.over', { amount }),
+  };
+  return {
+    status,
+    label: labels[status],
+    fraction: remainingMinor <= 0 ? 1 : spentMinor / budgetMinor,
+  };
+}

@@ -1,0 +1,6 @@
+import { getDefaultCurrency } from '@tallybag/common';
+import { useServices } from '../common/useServices.js';
+
+export function useDefaultCurrency() {
+  return getDefaultCurrency(useServices().deviceLocale);
+}

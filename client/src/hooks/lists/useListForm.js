@@ -1,0 +1,101 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  convertFaceValue,
+  currencySchema,
+  listNameSchema,
+  listTypeSchema,
+  parseMoney,
+} from '@tallybag/common';
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { createList, updateList } from '../../database/lists/lists.js';
+import { useDatabaseMutation } from '../common/useDatabaseMutation.js';
+import { useDefaultCurrency } from './useDefaultCurrency.js';
+import { useListCreation } from './useListLimit.js';
+import { useLocale } from '../common/useLocale.js';
+import {
+  createAmountField,
+  createTextField,
+  formatAmountField,
+  pickChangedValues,
+} from '../common/fieldSchemas.js';
+
+function createListFormSchema(context) {
+  return z.object({
+    name: createTextField(listNameSchema, context),
+    type: listTypeSchema,
+    budgetMinor: createAmountField(context),
+    currency: currencySchema,
+  });
+}
+
+/** The list editor's form: edits `list`, or creates a list without one. */
+export function useListForm({ list, onSaved }) {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const defaultCurrency = useDefaultCurrency();
+  const [original] = useState(
+    list ?? { name: '', type: 'shopping', budgetMinor: null, currency: defaultCurrency },
+  );
+  const { control, handleSubmit, setValue, formState } = useForm({
+    resolver: (values, ...rest) =>
+      zodResolver(createListFormSchema({ t, locale, currency: values.currency }))(values, ...rest),
+    defaultValues: {
+      name: original.name,
+      type: original.type,
+      budgetMinor: formatAmountField(original.budgetMinor, { locale, currency: original.currency }),
+      currency: original.currency,
+    },
+  });
+  const fields = useWatch({ control });
+  const changeField = (name, value) => setValue(name, value, { shouldDirty: true });
+
+  const creation = useListCreation(createList, { onSuccess: onSaved });
+  const update = useDatabaseMutation(
+    (database, changes) => updateList(database, list.id, changes),
+    { onSuccess: onSaved },
+  );
+
+  function changeCurrency(currency) {
+    const budgetMinor = parseMoney(fields.budgetMinor, { locale, currency: fields.currency });
+    if (budgetMinor !== null) {
+      const convertedMinor = convertFaceValue(budgetMinor, {
+        fromCurrency: fields.currency,
+        toCurrency: currency,
+      });
+      changeField('budgetMinor', formatAmountField(convertedMinor, { locale, currency }));
+    }
+    changeField('currency', currency);
+  }
+
+  function saveList(values) {
+    if (!list) {
+      creation.mutate(values);
+      return;
+    }
+    // A budget is in minor units of the currency on screen, so the two are saved together.
+    update.mutate(pickChangedValues(values, original, ['budgetMinor', 'currency']));
+  }
+
+  const isSaving =
+    formState.isSubmitting || creation.isPending || creation.isSuccess || update.isPending;
+
+  function submit() {
+    // The keyboard's return key stays enabled while the Save button is not.
+    if (!isSaving) {
+      handleSubmit(saveList)();
+    }
+  }
+
+  return {
+    control,
+    fields,
+    isDirty: formState.isDirty,
+    isSaving,
+    changeType: (type) => changeField('type', type),
+    changeCurrency,
+    submit,
+  };
+}

@@ -1,0 +1,74 @@
+import { formatMoney } from '@tallybag/common';
+import { useTranslation } from 'react-i18next';
+import { reactivateItems } from '../../database/restock/reactivateItems.js';
+import {
+  deleteRestockDismissal,
+  dismissRestockItem,
+  getRestock,
+} from '../../database/restock/restock.js';
+import { showToast } from '../../store/useToastStore.js';
+import { useDatabaseMutation } from '../common/useDatabaseMutation.js';
+import { useHistoryTabQuery } from '../spending/useHistoryTabQuery.js';
+import { useLocale } from '../common/useLocale.js';
+import { useUndoToast } from '../common/useUndoToast.js';
+
+/** Returns the result of `getRestock`, or undefined while loading. */
+export function useRestock() {
+  return useHistoryTabQuery({
+    name: 'restock',
+    tables: ['purchases', 'items', 'lists', 'restock_dismissals'],
+    read: getRestock,
+  });
+}
+
+/** Returns `addSuggestions({ list, suggestions })` and `dismissSuggestion(suggestion)`. */
+export function useRestockActions() {
+  const { t } = useTranslation('history');
+  const locale = useLocale();
+  const showUndoToast = useUndoToast();
+
+  function describeAddition({ items, spentReductionMinor }, list) {
+    const message =
+      items.length === 1
+        ? t('restock.addedItem', { name: items[0].name, listName: list.name })
+        : t('restock.addedItems', { count: items.length, listName: list.name });
+    if (spentReductionMinor === 0) {
+      return message;
+    }
+    const amount = formatMoney(spentReductionMinor, { currency: list.currency, locale });
+    return t('restock.spentReduction', { message, amount });
+  }
+
+  const { mutate: addSuggestions } = useDatabaseMutation(
+    (database, { list, suggestions }) => reactivateItems(database, list.id, suggestions),
+    {
+      onSuccess(result, { list }) {
+        // The second tap of a double tap adds nothing, and must not replace the first one's Undo.
+        if (result.items.length > 0) {
+          showUndoToast(describeAddition(result, list), result.undoToken);
+        }
+      },
+    },
+  );
+
+  const { mutate: undoDismissal } = useDatabaseMutation(deleteRestockDismissal);
+  const { mutate: dismissSuggestion } = useDatabaseMutation(
+    (database, { normalizedName }) => dismissRestockItem(database, normalizedName),
+    {
+      onSuccess: (_, { name, normalizedName }) =>
+        showToast({
+          message: t('restock.dismissed', { name }),
+          action: { label: t('common:undo'), onPress: () => undoDismissal(normalizedName) },
+        }),
+    },
+  );
+
+  return { addSuggestions, dismissSuggestion };
+}
+
+/** Returns a function that gives "Usually every 7 days, last 9 days ago" for a suggestion. */
+export function useIntervalDescription() {
+  const { t } = useTranslation('history');
+  return ({ intervalDays, daysSinceLast }) =>
+    t('restock.interval', { count: intervalDays, age: t('age', { count: daysSinceLast }) });
+}

@@ -1,0 +1,113 @@
+import { formatMoney } from '@tallybag/common';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/common/controls/Button.js';
+import { LoadingState } from '../../components/common/LoadingState.js';
+import { Notice } from '../../components/common/Notice.js';
+import { Screen } from '../../components/common/layout/Screen.js';
+import { ScreenHeader } from '../../components/common/layout/ScreenHeader.js';
+import { Text } from '../../components/common/Text.js';
+import { PaywallPitch } from '../../components/account/PaywallPitch.js';
+import { PlanPicker } from '../../components/account/PlanPicker.js';
+import { SPACING } from '../../constants/theme.js';
+import { useErrorMessage } from '../../hooks/account/useErrorMessage.js';
+import { usePaywall } from '../../hooks/account/usePaywall.js';
+import { usePlans } from '../../hooks/account/usePlans.js';
+import { useAnnouncement } from '../../hooks/common/useAnnouncement.js';
+import { useLocale } from '../../hooks/common/useLocale.js';
+
+const TONE_ICONS = { warning: 'information-circle-outline', error: 'alert-circle-outline' };
+
+function ProblemNotice({ tone, title, message }) {
+  useAnnouncement(`${title}. ${message}`);
+  return (
+    <Notice
+      role="alert"
+      tone={tone}
+      icon={TONE_ICONS[tone]}
+      title={title}
+      message={message}
+      style={styles.notice}
+    />
+  );
+}
+
+function SubscribeButton({ plan, isPurchasing, onPress }) {
+  const { t } = useTranslation('account');
+  const price = formatMoney(plan.priceMinor, { currency: plan.currency, locale: useLocale() });
+  const labelKey = isPurchasing ? 'paywall.purchasing' : `paywall.subscribeFor.${plan.interval}`;
+  return <Button label={t(labelKey, { price })} isLoading={isPurchasing} onPress={onPress} />;
+}
+
+export function PaywallScreen({ route }) {
+  const { t } = useTranslation('account');
+  const getErrorMessage = useErrorMessage();
+  const paywall = usePaywall();
+  const { data: offer, error, isLoading, refetch } = usePlans();
+  const [productId, setProductId] = useState(null);
+
+  const plans = offer?.checkoutUrl ? offer.plans : [];
+  const selectedPlan = plans.find((plan) => plan.productId === productId) ?? plans[0];
+  const hasPlansFailed = !offer && !isLoading;
+
+  function getProblem() {
+    if (paywall.problem) {
+      return paywall.problem;
+    }
+    if (hasPlansFailed) {
+      return { tone: 'error', title: t('paywall.plansFailed'), message: getErrorMessage(error) };
+    }
+    if (offer && !selectedPlan) {
+      const message = t('paywall.unavailableMessage');
+      return { tone: 'warning', title: t('paywall.unavailableTitle'), message };
+    }
+    return null;
+  }
+
+  const problem = getProblem();
+  const footer = (
+    <>
+      {problem && <ProblemNotice {...problem} />}
+      {hasPlansFailed && <Button label={t('common:retry')} onPress={() => refetch()} />}
+      {isLoading && <Button label={t('paywall.subscribe')} isDisabled />}
+      {selectedPlan && (
+        <SubscribeButton
+          plan={selectedPlan}
+          isPurchasing={paywall.isPurchasing}
+          onPress={() => paywall.purchasePlan(selectedPlan.productId)}
+        />
+      )}
+      <Button
+        label={t(paywall.isRestoring ? 'restore.restoring' : 'restore.action')}
+        variant="text"
+        isLoading={paywall.isRestoring}
+        onPress={paywall.restorePurchases}
+      />
+    </>
+  );
+
+  return (
+    <Screen header={<ScreenHeader dismissal="close" />} footer={footer}>
+      <PaywallPitch reason={route.params?.reason} />
+      {isLoading && <LoadingState />}
+      {selectedPlan && (
+        <>
+          <PlanPicker
+            plans={plans}
+            selectedPlan={selectedPlan}
+            onSelect={setProductId}
+            isDisabled={paywall.isPurchasing}
+          />
+          <Text variant="caption" color="textSecondary" isCentered>
+            {t('paywall.terms')}
+          </Text>
+        </>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { marginBottom: SPACING.xs },
+});

@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chip } from '../../components/common/controls/Chip.js';
+import { LoadingState } from '../../components/common/LoadingState.js';
+import { Screen } from '../../components/common/layout/Screen.js';
+import { TabHeader } from '../../components/common/layout/ScreenHeader.js';
+import { ListPickerSheet } from '../../components/lists/ListPickerSheet.js';
+import { EmptyRestock } from '../../components/restock/EmptyRestock.js';
+import { RestockPreview } from '../../components/restock/RestockPreview.js';
+import { createRestockSections } from '../../components/restock/restockSections.js';
+import { RestockSuggestions } from '../../components/restock/RestockSuggestions.js';
+import { useProAccess } from '../../hooks/account/useProAccess.js';
+import { useRestock } from '../../hooks/restock/useRestock.js';
+import { useSheet } from '../../hooks/common/useSheet.js';
+
+export function RestockScreen() {
+  const { t } = useTranslation('history');
+  const { isPro } = useProAccess();
+  const restock = useRestock();
+  const pickerSheet = useSheet();
+  const [selectedListId, setSelectedListId] = useState(null);
+  const plainHeader = <TabHeader title={t('restock.title')} />;
+
+  if (!restock) {
+    return (
+      <Screen header={plainHeader}>
+        <LoadingState />
+      </Screen>
+    );
+  }
+
+  const sections = createRestockSections(restock);
+  const list = restock.lists.find(({ id }) => id === selectedListId) ?? restock.lists[0];
+
+  if (!isPro) {
+    return (
+      <Screen header={plainHeader}>
+        <RestockPreview sections={sections} list={list} />
+      </Screen>
+    );
+  }
+  if (sections.length === 0) {
+    return (
+      <Screen header={plainHeader}>
+        <EmptyRestock hasHistory={restock.hasHistory} />
+      </Screen>
+    );
+  }
+
+  const header = (
+    <TabHeader title={t('restock.title')}>
+      {restock.lists.length > 1 && (
+        <Chip
+          icon="swap-horizontal"
+          label={t('restock.changeList')}
+          color="primary"
+          onPress={() => pickerSheet.open()}
+        />
+      )}
+    </TabHeader>
+  );
+
+  return (
+    <Screen header={header} isScrollable={false}>
+      <RestockSuggestions sections={sections} list={list} />
+      <ListPickerSheet
+        isOpen={pickerSheet.isOpen}
+        onClose={pickerSheet.close}
+        title={t('restock.pickerTitle')}
+        lists={restock.lists}
+        selectedListId={list?.id}
+        onSelect={({ id }) => setSelectedListId(id)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,61 @@
+import { Platform } from 'react-native';
+import { BillingError } from './BillingError.js';
+import { openBrowserCheckout, openDeviceCheckout } from './checkout.js';
+import { readStoredSession } from '../../session/storedSession.js';
+
+// The payment system's event can reach the backend a moment after the user has returned.
+const CONFIRMATION_DELAYS_MS = [1000, 1500, 2500];
+
+function waitForDelay(delayMs) {
+  return new Promise((resolve) => setTimeout(resolve, delayMs));
+}
+
+/**
+ * The production `Billing`: payment happens in the operator's checkout, and the backend's record
+ * is the only proof of it. `getPlans` resolves to `{ plans, checkoutUrl, portalUrl }` and the
+ * others to an entitlement, which is not Pro after a cancelled purchase or an empty restore.
+ */
+export function createBilling({
+  apiClient,
+  openDatabase,
+  openCheckout = Platform.OS === 'web' ? openBrowserCheckout : openDeviceCheckout,
+}) {
+  const { getEntitlement } = apiClient.billing;
+  let checkoutUrl = null;
+
+  async function getPlans() {
+    const offer = await apiClient.billing.getPlans();
+    checkoutUrl = offer.checkoutUrl;
+    return offer;
+  }
+
+  async function confirmPurchase() {
+    for (const delayMs of CONFIRMATION_DELAYS_MS) {
+      // Only the last attempt's failure is reported: the network may still be waking up.
+      const entitlement = await getEntitlement().catch(() => null);
+      if (entitlement?.isPro) {
+        return entitlement;
+      }
+      await waitForDelay(delayMs);
+    }
+    return getEntitlement();
+  }
+
+  async function purchase(productId) {
+    // A browser opens a tab only just after a click, so no request is sent if the plans are known.
+    if (checkoutUrl === null) {
+      await getPlans();
+    }
+    if (checkoutUrl === null) {
+      throw new BillingError('checkout_unavailable', 'the backend has no BILLING_CHECKOUT_URL');
+    }
+    const { account } = await readStoredSession(await openDatabase());
+    const url = new URL(checkoutUrl);
+    url.searchParams.set('accountId', account.id);
+    url.searchParams.set('productId', productId);
+    await openCheckout(url.toString());
+    return confirmPurchase();
+  }
+
+  return { getPlans, purchase, restore: getEntitlement, getEntitlement };
+}

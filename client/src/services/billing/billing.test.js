@@ -1,0 +1,131 @@
+import { FREE_ENTITLEMENT } from '@tallybag/common';
+import { openBrowserAsync } from 'expo-web-browser';
+import { AppState } from 'react-native';
+import { createProEntitlement, OFFER } from '../../../test/accountFixtures.js';
+import { createTestDatabase } from '../../../test/createTestDatabase.js';
+import { setSetting } from '../../database/core/settings.js';
+import { createBilling } from './billing.js';
+import { openBrowserCheckout } from './checkout.js';
+
+jest.mock('expo-web-browser', () => ({
+  openBrowserAsync: jest.fn(),
+  WebBrowserResultType: { OPENED: 'opened' },
+}));
+
+const PRO_ENTITLEMENT = createProEntitlement();
+
+let database;
+
+beforeAll(async () => {
+  database = await createTestDatabase();
+  await setSetting(database, 'account', { id: 'account-1', email: 'sam@example.com' });
+});
+
+function createTestBilling({ offer = OFFER, openCheckout } = {}) {
+  const getEntitlement = jest.fn().mockResolvedValue(FREE_ENTITLEMENT);
+  const getPlans = jest.fn().mockResolvedValue(offer);
+  const apiClient = { billing: { getPlans, getEntitlement } };
+  const billing = createBilling({ apiClient, openCheckout, openDatabase: async () => database });
+  return { billing, getEntitlement, getPlans };
+}
+
+async function completePurchase(billing) {
+  const [entitlement] = await Promise.all([
+    billing.purchase('pro_yearly'),
+    jest.runAllTimersAsync(),
+  ]);
+  return entitlement;
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  openBrowserAsync.mockReset().mockResolvedValue({ type: 'cancel' });
+});
+
+afterEach(() => {
+  jest.useRealTimers();
+  delete window.open;
+});
+
+test('purchase adds the account and the product to the checkout URL', async () => {
+  const offer = { ...OFFER, checkoutUrl: 'https://pay.example.com/?shop=7' };
+  const { billing } = createTestBilling({ offer });
+
+  await completePurchase(billing);
+
+  expect(openBrowserAsync).toHaveBeenCalledWith(
+    'https://pay.example.com/?shop=7&accountId=account-1&productId=pro_yearly',
+  );
+});
+
+test('purchase does not request plans that are already known', async () => {
+  const { billing, getPlans } = createTestBilling();
+  await billing.getPlans();
+
+  await completePurchase(billing);
+
+  expect(getPlans).toHaveBeenCalledTimes(1);
+});
+
+test('purchase waits for a billing event that arrives after the user returns', async () => {
+  const { billing, getEntitlement } = createTestBilling();
+  getEntitlement.mockResolvedValueOnce(FREE_ENTITLEMENT).mockResolvedValueOnce(PRO_ENTITLEMENT);
+
+  expect(await completePurchase(billing)).toEqual(PRO_ENTITLEMENT);
+});
+
+test('purchase retries a failed read of the entitlement', async () => {
+  const { billing, getEntitlement } = createTestBilling();
+  getEntitlement.mockRejectedValueOnce(new Error('offline')).mockResolvedValue(PRO_ENTITLEMENT);
+
+  expect(await completePurchase(billing)).toEqual(PRO_ENTITLEMENT);
+});
+
+test('leaving the checkout without paying resolves to the free entitlement', async () => {
+  const { billing } = createTestBilling();
+
+  expect(await completePurchase(billing)).toEqual(FREE_ENTITLEMENT);
+});
+
+test('purchase rejects when the entitlement can never be read', async () => {
+  const { billing, getEntitlement } = createTestBilling();
+  getEntitlement.mockRejectedValue(new Error('offline'));
+
+  await expect(completePurchase(billing)).rejects.toThrow('offline');
+});
+
+test('purchase rejects when the backend has no checkout URL', async () => {
+  const { billing } = createTestBilling({ offer: { ...OFFER, checkoutUrl: null } });
+
+  await expect(completePurchase(billing)).rejects.toMatchObject({ code: 'checkout_unavailable' });
+});
+
+test('on Android the entitlement is read only when the app is active again', async () => {
+  const { billing, getEntitlement } = createTestBilling();
+  getEntitlement.mockResolvedValue(PRO_ENTITLEMENT);
+  openBrowserAsync.mockResolvedValue({ type: 'opened' });
+  const purchasePromise = billing.purchase('pro_yearly');
+  await jest.runAllTimersAsync();
+  const [, handleAppState] = AppState.addEventListener.mock.lastCall;
+  handleAppState('background');
+  await jest.runAllTimersAsync();
+  expect(getEntitlement).not.toHaveBeenCalled();
+
+  handleAppState('active');
+
+  expect(await purchasePromise).toEqual(PRO_ENTITLEMENT);
+});
+
+test('purchase rejects when the browser blocks the new tab', async () => {
+  window.open = () => null;
+  const { billing } = createTestBilling({ openCheckout: openBrowserCheckout });
+
+  await expect(completePurchase(billing)).rejects.toMatchObject({ code: 'checkout_blocked' });
+});
+
+test('restore returns the backend’s entitlement', async () => {
+  const { billing, getEntitlement } = createTestBilling();
+  getEntitlement.mockResolvedValue(PRO_ENTITLEMENT);
+
+  expect(await billing.restore()).toEqual(PRO_ENTITLEMENT);
+});

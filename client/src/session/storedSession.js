@@ -1,0 +1,17 @@
+import { FREE_ENTITLEMENT } from '@tallybag/common';
+import { readSetting, writeSetting } from '../database/core/settings.js';
+
+/** The part of a session that is kept in SQLite. The token is in the token store. */
+export function readStoredSession(database) {
+  return database.read(async (reader) => ({
+    account: await readSetting(reader, 'account'),
+    entitlement: (await readSetting(reader, 'entitlement')) ?? FREE_ENTITLEMENT,
+  }));
+}
+
+export function writeStoredSession(database, { account, entitlement }) {
+  return database.write(async (transaction) => {
+    await writeSetting(transaction, 'account', account);
+    await writeSetting(transaction, 'entitlement', entitlement);
+  });
+}
