@@ -223,7 +223,7 @@ describe('requests', () => {
   test('an invalid record stays on the device while the queue moves on', async () => {
     const { phone, tablet, list, item } = await context.createSyncedDevices();
     await phone.database.write((transaction) =>
-      transaction.run('UPDATE items SET quantity = -1, pendingVersion = 1'),
+      transaction.modifyTable('items', 'UPDATE items SET quantity = -1, pendingVersion = 1'),
     );
     await addItem(phone.database, list.id, { name: 'Eggs' });
 

@@ -7,7 +7,6 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { SessionProvider } from './components/account/SessionProvider.js';
 import { AppThemeProvider } from './components/launch/AppThemeProvider.js';
-import { DeletionCompletion } from './components/launch/DeletionCompletion.js';
 import { ErrorBoundary } from './components/launch/ErrorBoundary.js';
 import { DatabaseErrorView } from './components/launch/LaunchErrorViews.js';
 import { useLaunch } from './hooks/launch/useLaunch.js';
@@ -54,7 +53,6 @@ function LaunchGate({ services }) {
   }
   return (
     <ServicesContext value={openedServices}>
-      <DeletionCompletion />
       <ErrorBoundary>
         <ThemedApp />
       </ErrorBoundary>

@@ -49,7 +49,7 @@ export function listTombstones(database) {
 /** Makes the user a guest of the list, as sync does after joining. */
 export function markAsJoined(database, listId) {
   return database.write((transaction) =>
-    transaction.run(`UPDATE lists SET role = 'guest' WHERE id = ?`, [listId]),
+    transaction.modifyTable('lists', `UPDATE lists SET role = 'guest' WHERE id = ?`, [listId]),
   );
 }
 

@@ -130,7 +130,9 @@ describe('restoring on a fresh install', () => {
     const { database } = await createDatabaseWithClock();
     await restoreBackup(database, text);
     await database.write(async (transaction) => {
-      await transaction.run('UPDATE lists SET pendingVersion = ?', [pendingVersion]);
+      await transaction.modifyTable('lists', 'UPDATE lists SET pendingVersion = ?', [
+        pendingVersion,
+      ]);
       await preserveRestoredRecords(transaction, [], { isLastPage: true });
     });
 

@@ -21,7 +21,8 @@ const PENDING_IDS_SQL = Object.values(RECORD_TABLES)
 
 /** Remembers the ids that a restore inserted, until a complete pull shows which are deleted. */
 export async function markRestored(transaction, ids) {
-  await transaction.run(
+  await transaction.modifyTable(
+    'restored_records',
     'INSERT OR IGNORE INTO restored_records (id) SELECT value FROM json_each(?)',
     [JSON.stringify(ids)],
   );
@@ -133,6 +134,9 @@ export async function preserveRestoredRecords(transaction, deletions, { isLastPa
   );
   if (isLastPage) {
     // A free guest pushes and pulls only joined lists, so its own records stay marked until Pro.
-    await transaction.run(`DELETE FROM restored_records WHERE id NOT IN (${PENDING_IDS_SQL})`);
+    await transaction.modifyTable(
+      'restored_records',
+      `DELETE FROM restored_records WHERE id NOT IN (${PENDING_IDS_SQL})`,
+    );
   }
 }

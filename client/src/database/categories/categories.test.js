@@ -78,7 +78,9 @@ test('a remembered category that was deleted is skipped', async () => {
 
 test("another member's category can be used in the list that shows it", async () => {
   const { database, list, category } = await createDatabaseWithCategory();
-  await database.write((transaction) => transaction.run('DELETE FROM categories'));
+  await database.write((transaction) =>
+    transaction.modifyTable('categories', 'DELETE FROM categories'),
+  );
 
   const { item } = await addItem(database, list.id, { name: 'Eggs', categoryId: category.id });
 

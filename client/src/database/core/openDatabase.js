@@ -1,9 +1,10 @@
 import { Mutex } from 'async-mutex';
 
 import { failPendingAiJobs } from '../ai/aiJobs.js';
+import { createPurgeScheduler } from './createPurgeScheduler.js';
 import { RepositoryError } from './errors.js';
 import { MIGRATIONS } from './migrations/index.js';
-import { purgeDeletedRecords } from './undo.js';
+import { purgeDeletedRecords, purgeExpiredDeletions, UNDO_WINDOW_MS } from './undo.js';
 
 // File access is slow in a browser, so sorts stay in memory and the page cache may reach 16 MB.
 const CONNECTION_PRAGMAS_SQL = `
@@ -42,34 +43,39 @@ async function migrateSchema(connection) {
   }
 }
 
-function createDatabase(connection, { createId, getNow }) {
-  const mutex = new Mutex();
-  const listeners = new Set();
-  const reader = {
+function createReader(connection) {
+  return {
     getAll: (sql, parameters = []) => connection.getAllAsync(sql, parameters),
     getFirst: (sql, parameters = []) => connection.getFirstAsync(sql, parameters),
   };
+}
 
-  function createTransaction(now, changedTables) {
-    return {
-      ...reader,
-      now,
-      createId,
-      undoJournal: [],
-      /** Runs a statement without notifying subscribers. */
-      run: (sql, parameters = []) => connection.runAsync(sql, parameters),
-      /** Runs a statement, and reports `table` to subscribers if a row changed. */
-      async modifyTable(table, sql, parameters = []) {
-        const result = await connection.runAsync(sql, parameters);
-        if (result.changes > 0) {
-          changedTables.add(table);
-        }
-        return result;
-      },
-    };
-  }
-
+function createTransaction(connection, { now, createId }) {
+  const changedTables = new Set();
   return {
+    ...createReader(connection),
+    now,
+    createId,
+    changedTables,
+    undoJournal: [],
+    /** The only way to write. If a row changes, subscribers receive `table` after the commit. */
+    async modifyTable(table, sql, parameters = []) {
+      const result = await connection.runAsync(sql, parameters);
+      if (result.changes > 0) {
+        changedTables.add(table);
+      }
+      return result;
+    },
+  };
+}
+
+function createDatabase(connection, { createId, getNow }) {
+  const mutex = new Mutex();
+  const listeners = new Set();
+  const reader = createReader(connection);
+  const purgeScheduler = createPurgeScheduler((now) => purgeExpiredDeletions(database, { now }));
+
+  const database = {
     getNow,
 
     /** Runs `callback(reader)` while no write is in progress. Calls must not be nested. */
@@ -77,12 +83,16 @@ function createDatabase(connection, { createId, getNow }) {
 
     /** Runs `callback(transaction)` in one transaction. Calls must not be nested. */
     async write(callback, { now = getNow(), isRemote = false } = {}) {
-      const changedTables = new Set();
+      const transaction = createTransaction(connection, { now, createId });
       const result = await mutex.runExclusive(() =>
-        runInTransaction(connection, () => callback(createTransaction(now, changedTables))),
+        runInTransaction(connection, () => callback(transaction)),
       );
-      if (changedTables.size > 0) {
-        listeners.forEach((listener) => listener({ tables: [...changedTables], isRemote }));
+      if (transaction.undoJournal.some(({ operation }) => operation === 'delete')) {
+        purgeScheduler.schedulePurge(now + UNDO_WINDOW_MS);
+      }
+      const tables = [...transaction.changedTables];
+      if (tables.length > 0) {
+        listeners.forEach((listener) => listener({ tables, isRemote }));
       }
       return result;
     },
@@ -94,8 +104,12 @@ function createDatabase(connection, { createId, getNow }) {
       };
     },
 
-    close: () => mutex.runExclusive(() => connection.closeAsync()),
+    close() {
+      purgeScheduler.stop();
+      return mutex.runExclusive(() => connection.closeAsync());
+    },
   };
+  return database;
 }
 
 /**

@@ -36,7 +36,7 @@ test('a database from a newer app version is refused', async () => {
   });
 });
 
-test('a deletion interrupted by closing the app completes at the next launch', async () => {
+test('a deletion interrupted by closing the app is purged at the next launch', async () => {
   const { database, connection, clock, item } = await createDatabaseWithItem();
   await deleteItem(database, item.id);
 

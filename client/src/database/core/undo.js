@@ -78,7 +78,7 @@ export async function purgeDeletedRecords(transaction, deadline = Number.MAX_SAF
 }
 
 /** Makes the deletions whose undo window has ended permanent. */
-export function completeDeletions(database, options) {
+export function purgeExpiredDeletions(database, options) {
   return database.write(
     (transaction) => purgeDeletedRecords(transaction, transaction.now),
     options,

@@ -12,7 +12,7 @@ import { checkItem, clearDoneItems, uncheckAllItems, uncheckItem } from './check
 import { deleteItem, listItems, updateItem } from './items.js';
 import { deleteList } from '../lists/lists.js';
 import { listPurchases } from '../spending/purchases.js';
-import { completeDeletions } from '../core/undo.js';
+import { purgeExpiredDeletions } from '../core/undo.js';
 
 async function createDatabaseWithCheckedItem(entry) {
   const context = await createDatabaseWithItem(entry);
@@ -152,7 +152,7 @@ test.each([
   const context = await createDatabaseWithCheckedItem();
 
   await runAction(context);
-  await completeDeletions(context.database, { now: START_TIME + DAY_MS });
+  await purgeExpiredDeletions(context.database, { now: START_TIME + DAY_MS });
 
   expect(await listPurchases(context.database)).toMatchObject([{ isReversed: false }]);
 });

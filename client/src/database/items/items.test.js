@@ -8,8 +8,8 @@ import { undoAction } from '../core/undo.js';
 const SALMON = { name: 'Salmon', quantity: 1, unit: 'kg', unitPriceMinor: 440 };
 
 /** Changes one column without its dependent fields, as a merge with another device can. */
-function runSql(database, sql) {
-  return database.write((transaction) => transaction.run(sql));
+function modifyItems(database, sql) {
+  return database.write((transaction) => transaction.modifyTable('items', sql));
 }
 
 describe('editing', () => {
@@ -62,14 +62,14 @@ describe('a price entered for something else', () => {
   ])('reads as no price after the %s changed', async (_, sql) => {
     const { database, list } = await createDatabaseWithItem(SALMON);
 
-    await runSql(database, sql);
+    await modifyItems(database, sql);
 
     expect(await listItems(database, list.id)).toMatchObject([{ unitPriceMinor: null }]);
   });
 
   test('is not recorded in the purchase', async () => {
     const { database, item } = await createDatabaseWithItem(SALMON);
-    await runSql(database, `UPDATE items SET quantity = 500, unit = 'g'`);
+    await modifyItems(database, `UPDATE items SET quantity = 500, unit = 'g'`);
 
     await checkItem(database, item.id);
 
@@ -78,7 +78,7 @@ describe('a price entered for something else', () => {
 
   test('can be entered again with the same value', async () => {
     const { database, item } = await createDatabaseWithItem(SALMON);
-    await runSql(database, `UPDATE items SET unit = 'lb'`);
+    await modifyItems(database, `UPDATE items SET unit = 'lb'`);
 
     await updateItem(database, item.id, { unitPriceMinor: 440 });
 

@@ -9,7 +9,7 @@ import { checkItem, clearDoneItems, uncheckAllItems } from '../items/checkItems.
 import { updateItem } from '../items/items.js';
 import { updateList } from '../lists/lists.js';
 import { getReactivations } from './reactivations.js';
-import { completeDeletions } from '../core/undo.js';
+import { purgeExpiredDeletions } from '../core/undo.js';
 
 async function createDatabaseWithPurchase(entry, listFields) {
   const context = await createDatabaseWithItem(entry, listFields);
@@ -44,7 +44,7 @@ test('an item removed by Clear done is suggested as it was bought', async () => 
   const { database, list } = await createDatabaseWithPurchase(entry);
 
   await clearDoneItems(database, list.id);
-  await completeDeletions(database, { now: START_TIME + HOUR_MS });
+  await purgeExpiredDeletions(database, { now: START_TIME + HOUR_MS });
 
   expect(await listSuggestions(database, list)).toMatchObject([entry]);
 });

@@ -21,7 +21,8 @@ export async function removeJoinedList(transaction, { listId, reason, isRequeste
   const { list, items, unsyncedCount } = await readListSnapshot(transaction, listId);
   if (list && (unsyncedCount > 0 || !isRequested)) {
     const snapshot = JSON.stringify({ list: [list], item: items });
-    await transaction.run(
+    await transaction.modifyTable(
+      'lost_lists',
       `INSERT INTO lost_lists (id, listId, name, reason, unsyncedCount, snapshot)
        VALUES (?, ?, ?, ?, ?, ?)`,
       [transaction.createId(), listId, list.name, reason, unsyncedCount, snapshot],
@@ -29,8 +30,10 @@ export async function removeJoinedList(transaction, { listId, reason, isRequeste
   }
   await transaction.modifyTable('lists', 'DELETE FROM lists WHERE id = ?', [listId]);
   await transaction.modifyTable('items', 'DELETE FROM items WHERE listId = ?', [listId]);
-  await transaction.run('DELETE FROM tombstones WHERE scopeId = ?', [listId]);
-  await transaction.run('DELETE FROM shared_lists WHERE listId = ?', [listId]);
+  await transaction.modifyTable('tombstones', 'DELETE FROM tombstones WHERE scopeId = ?', [listId]);
+  await transaction.modifyTable('shared_lists', 'DELETE FROM shared_lists WHERE listId = ?', [
+    listId,
+  ]);
 }
 
 /** Call after the server has confirmed that the account left `listId`. */
@@ -64,13 +67,15 @@ export function copyLostList(database, lostListId) {
     const newIds = await insertCopies(transaction, JSON.parse(row.snapshot), () =>
       transaction.createId(),
     );
-    await transaction.run('DELETE FROM lost_lists WHERE id = ?', [lostListId]);
+    await transaction.modifyTable('lost_lists', 'DELETE FROM lost_lists WHERE id = ?', [
+      lostListId,
+    ]);
     return { listId: newIds.get(row.listId) };
   });
 }
 
 export function deleteLostList(database, lostListId) {
   return database.write((transaction) =>
-    transaction.run('DELETE FROM lost_lists WHERE id = ?', [lostListId]),
+    transaction.modifyTable('lost_lists', 'DELETE FROM lost_lists WHERE id = ?', [lostListId]),
   );
 }

@@ -26,14 +26,20 @@ export async function replaceSharedLists(transaction, { sharedLists, removalReas
     await removeJoinedList(transaction, { listId, reason: removalReasons[listId] ?? 'removed' });
   }
 
-  await transaction.run('DELETE FROM shared_lists');
+  await transaction.modifyTable(
+    'shared_lists',
+    `DELETE FROM shared_lists WHERE listId NOT IN ${JSON_ARRAY_SQL}`,
+    [listIdsJson],
+  );
   if (sharedLists.length === 0) {
     return;
   }
-  await transaction.run(
-    `INSERT INTO shared_lists (listId, role, memberCount, isPaused)
+  await transaction.modifyTable(
+    'shared_lists',
+    `INSERT OR REPLACE INTO shared_lists (listId, role, memberCount, isPaused)
      SELECT value ->> 'listId', value ->> 'role', value ->> 'memberCount', value ->> 'isPaused'
-     FROM json_each(?)`,
+     FROM json_each(?)
+     EXCEPT SELECT listId, role, memberCount, isPaused FROM shared_lists`,
     [JSON.stringify(sharedLists)],
   );
   await transaction.modifyTable(
@@ -41,7 +47,8 @@ export async function replaceSharedLists(transaction, { sharedLists, removalReas
     `UPDATE lists SET role = 'guest' WHERE role <> 'guest' AND id IN (${GUEST_LISTS_SQL})`,
   );
   // After a rejoin, a notice is kept only for the unsynced edits that it holds.
-  await transaction.run(
+  await transaction.modifyTable(
+    'lost_lists',
     `DELETE FROM lost_lists WHERE unsyncedCount = 0 AND listId IN (${GUEST_LISTS_SQL})`,
   );
 }
@@ -49,7 +56,8 @@ export async function replaceSharedLists(transaction, { sharedLists, removalReas
 /** Records an accepted invitation, so that a free account keeps syncing until the list arrives. */
 export function addJoinedList(database, listId) {
   return database.write((transaction) =>
-    transaction.run(
+    transaction.modifyTable(
+      'shared_lists',
       `INSERT OR IGNORE INTO shared_lists (listId, role, memberCount, isPaused)
        VALUES (?, 'guest', 2, 0)`,
       [listId],
@@ -69,5 +77,10 @@ export function removeJoinedLists(database) {
 
 /** A 403 means that none of the account's shared lists has a Pro owner. */
 export function pauseSharedLists(database) {
-  return database.write((transaction) => transaction.run('UPDATE shared_lists SET isPaused = 1'));
+  return database.write((transaction) =>
+    transaction.modifyTable(
+      'shared_lists',
+      'UPDATE shared_lists SET isPaused = 1 WHERE NOT isPaused',
+    ),
+  );
 }

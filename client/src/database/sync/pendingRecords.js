@@ -100,5 +100,7 @@ export function selectRejectedRecords(reader) {
 
 /** Returns the rejected records to the queue. */
 export function clearRejections(database) {
-  return database.write((transaction) => transaction.run('DELETE FROM rejected_records'));
+  return database.write((transaction) =>
+    transaction.modifyTable('rejected_records', 'DELETE FROM rejected_records'),
+  );
 }

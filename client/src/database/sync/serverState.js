@@ -8,27 +8,38 @@ export function readServerState(reader) {
 
 /** Forgets the cursor. With `shouldForgetEpoch`, the next sync also pushes everything. */
 export async function resetServerState(transaction, { shouldForgetEpoch }) {
-  await transaction.run(`UPDATE sync_state SET cursor = '', lastSyncAt = NULL`);
+  await transaction.modifyTable(
+    'sync_state',
+    `UPDATE sync_state SET cursor = '', lastSyncAt = NULL`,
+  );
   if (shouldForgetEpoch) {
-    await transaction.run('UPDATE sync_state SET epoch = NULL');
+    await transaction.modifyTable('sync_state', 'UPDATE sync_state SET epoch = NULL');
   }
 }
 
 export async function markListsUploaded(transaction, records) {
   const listIds = records.filter(({ type }) => type === 'list').map(({ id }) => id);
   if (listIds.length > 0) {
-    await transaction.run('INSERT OR IGNORE INTO uploaded_lists SELECT value FROM json_each(?)', [
-      JSON.stringify(listIds),
-    ]);
+    await transaction.modifyTable(
+      'uploaded_lists',
+      'INSERT OR IGNORE INTO uploaded_lists SELECT value FROM json_each(?)',
+      [JSON.stringify(listIds)],
+    );
   }
 }
 
 async function markEverythingPending(transaction) {
   for (const table of Object.values(RECORD_TABLES)) {
-    await transaction.run(`UPDATE ${table} SET pendingVersion = 1 WHERE pendingVersion = 0`);
+    await transaction.modifyTable(
+      table,
+      `UPDATE ${table} SET pendingVersion = 1 WHERE pendingVersion = 0`,
+    );
   }
-  await transaction.run('UPDATE tombstones SET isPending = 1 WHERE isPending = 0');
-  await transaction.run('DELETE FROM uploaded_lists');
+  await transaction.modifyTable(
+    'tombstones',
+    'UPDATE tombstones SET isPending = 1 WHERE isPending = 0',
+  );
+  await transaction.modifyTable('uploaded_lists', 'DELETE FROM uploaded_lists');
 }
 
 /**
@@ -59,7 +70,9 @@ export function writeResponse(database, { response, sentAt, signal }, callback) 
     const { epoch } = await readServerState(transaction);
     if (response.epoch !== epoch) {
       await markEverythingPending(transaction);
-      await transaction.run('UPDATE sync_state SET epoch = ?', [response.epoch]);
+      await transaction.modifyTable('sync_state', 'UPDATE sync_state SET epoch = ?', [
+        response.epoch,
+      ]);
     }
 
     await updateServerOffset(transaction, { serverTime: response.serverTime, sentAt });

@@ -30,7 +30,8 @@ async function storeTombstones(transaction, type, tombstones) {
     isPrivateType(type) ? null : scopeId,
     deletedAt,
   ]);
-  await transaction.run(
+  await transaction.modifyTable(
+    'tombstones',
     `INSERT INTO tombstones (type, id, scopeId, deletedAt, isPending)
      SELECT ?, value ->> 0, value ->> 1, value ->> 2, 0 FROM json_each(?) WHERE true
      ON CONFLICT (type, id) DO UPDATE SET deletedAt = min(deletedAt, excluded.deletedAt)`,
@@ -109,9 +110,13 @@ export function storePullResponse(database, { response, sentAt, signal }) {
     await completePrices(transaction, response.records);
     await markListsUploaded(transaction, response.records);
     await replaceSharedLists(transaction, response);
-    await transaction.run('UPDATE sync_state SET cursor = ?', [response.cursor]);
+    await transaction.modifyTable('sync_state', 'UPDATE sync_state SET cursor = ?', [
+      response.cursor,
+    ]);
     if (!response.hasMore) {
-      await transaction.run('UPDATE sync_state SET lastSyncAt = ?', [transaction.now]);
+      await transaction.modifyTable('sync_state', 'UPDATE sync_state SET lastSyncAt = ?', [
+        transaction.now,
+      ]);
     }
   });
 }

@@ -22,21 +22,24 @@ async function markSynced(transaction, type, entries) {
   }
   // A row that was edited during the push has another version, and so stays pending.
   const versions = entries.map(({ record, pendingVersion }) => [record.id, pendingVersion]);
-  await transaction.run(
+  await transaction.modifyTable(
+    RECORD_TABLES[type],
     `UPDATE ${RECORD_TABLES[type]} SET pendingVersion = 0
      WHERE (id, pendingVersion) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))`,
     [JSON.stringify(versions)],
   );
 
   const tombstones = entries.filter(({ pendingVersion }) => pendingVersion === TOMBSTONE_VERSION);
-  await transaction.run(
+  await transaction.modifyTable(
+    'tombstones',
     `UPDATE tombstones SET isPending = 0 WHERE type = ? AND id IN ${JSON_ARRAY_SQL}`,
     [type, JSON.stringify(getIds(tombstones))],
   );
-  await transaction.run(`DELETE FROM rejected_records WHERE type = ? AND id IN ${JSON_ARRAY_SQL}`, [
-    type,
-    JSON.stringify(getIds(entries)),
-  ]);
+  await transaction.modifyTable(
+    'rejected_records',
+    `DELETE FROM rejected_records WHERE type = ? AND id IN ${JSON_ARRAY_SQL}`,
+    [type, JSON.stringify(getIds(entries))],
+  );
 }
 
 /** The server acknowledges nothing beyond its tolerance, so such a timestamp is this device's. */
@@ -55,7 +58,8 @@ async function replaceFutureTimestamps(transaction, type, { ids, serverTime }) {
     ),
   }));
   await saveRecords(transaction, type, correctedRows);
-  await transaction.run(
+  await transaction.modifyTable(
+    'tombstones',
     `UPDATE tombstones SET deletedAt = ?
      WHERE type = ? AND id IN ${JSON_ARRAY_SQL} AND deletedAt > ?`,
     [serverTime, type, JSON.stringify(ids), latestValidTime],
@@ -63,9 +67,11 @@ async function replaceFutureTimestamps(transaction, type, { ids, serverTime }) {
 }
 
 async function pauseLists(transaction, entries) {
-  await transaction.run(`UPDATE shared_lists SET isPaused = 1 WHERE listId IN ${JSON_ARRAY_SQL}`, [
-    JSON.stringify(entries.map(({ record }) => record.scopeId)),
-  ]);
+  await transaction.modifyTable(
+    'shared_lists',
+    `UPDATE shared_lists SET isPaused = 1 WHERE listId IN ${JSON_ARRAY_SQL}`,
+    [JSON.stringify(entries.map(({ record }) => record.scopeId))],
+  );
 }
 
 async function storeRejections(transaction, entries) {
@@ -73,7 +79,8 @@ async function storeRejections(transaction, entries) {
     const name = record.values.name ?? record.values.label ?? null;
     return [record.type, record.id, pendingVersion, name, code];
   });
-  await transaction.run(
+  await transaction.modifyTable(
+    'rejected_records',
     `INSERT OR REPLACE INTO rejected_records (type, id, pendingVersion, name, code)
      SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4 FROM json_each(?)`,
     [JSON.stringify(rows)],

@@ -2,7 +2,6 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { undoAction } from '../../database/core/undo.js';
 import { showErrorToast, showToast } from '../../store/useToastStore.js';
-import { useUndoStore } from '../../store/useUndoStore.js';
 import { useDatabaseMutation } from './useDatabaseMutation.js';
 
 /** Returns `showUndoToast(message, undoToken)`. */
@@ -19,7 +18,6 @@ export function useUndoToast() {
   return useCallback(
     (message, undoToken) => {
       showToast({ message, action: { label: t('undo'), onPress: () => undo(undoToken) } });
-      useUndoStore.setState({ undoToken });
     },
     [t, undo],
   );

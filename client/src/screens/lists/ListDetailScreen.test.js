@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { findControl, pressControl, renderList, typeText } from '../../../test/renderApp.js';
 import * as swipeableRowModule from '../../components/items/SwipeableRow.js';
 import { listItems } from '../../database/items/items.js';
-import { completeDeletions, UNDO_WINDOW_MS } from '../../database/core/undo.js';
+import { purgeExpiredDeletions, UNDO_WINDOW_MS } from '../../database/core/undo.js';
 
 const MILK = { name: 'Milk', quantity: 2, unitPriceMinor: 120 };
 
@@ -19,7 +19,7 @@ async function performAction(itemName, actionName) {
 
 function failInserts(database, table) {
   const sql = `CREATE TRIGGER fail BEFORE INSERT ON ${table} BEGIN SELECT RAISE(ABORT, 'disk full'); END`;
-  return database.write((transaction) => transaction.run(sql));
+  return database.write((transaction) => transaction.modifyTable(table, sql));
 }
 
 describe('quick add', () => {
@@ -232,7 +232,7 @@ describe('clearing and deleting', () => {
     const { database } = await renderList({ items: [MILK] });
     await performAction('Milk', 'delete');
     const undoButton = await findControl('Undo');
-    await completeDeletions(database, { now: database.getNow() + UNDO_WINDOW_MS });
+    await purgeExpiredDeletions(database, { now: database.getNow() + UNDO_WINDOW_MS });
 
     fireEvent.press(undoButton);
 

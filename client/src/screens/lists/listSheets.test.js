@@ -70,7 +70,8 @@ describe('item editor', () => {
   test('offers another member’s custom category that an item of the list carries', async () => {
     const prepareDatabase = (database) =>
       database.write((transaction) =>
-        transaction.run(
+        transaction.modifyTable(
+          'items',
           `UPDATE items SET categoryId = 'stall', categoryLabel = 'Farm stall', categoryIcon = '🥕'
            WHERE name = 'Honey'`,
         ),

@@ -1,4 +1,0 @@
-import { create } from 'zustand';
-
-/** The token of the latest action that offered Undo. */
-export const useUndoStore = create(() => ({ undoToken: null }));
