@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { createWorkerPool } from './createWorkerPool.js';
-import { validatePhoto } from './handwriting/validatePhoto.js';
+import { validatePhoto } from './ocr/validatePhoto.js';
 import { decodeWav } from './speech/decodeWav.js';
 import { joinTranscripts } from './speech/joinTranscripts.js';
 

@@ -3,12 +3,12 @@ import { parseText } from '../text/parseText.js';
 import { BULLET, foldLetters } from './alphabet.js';
 import { arrangeRows } from './arrangeRows.js';
 import { capitalizeText, formatItemText, formatTaskText } from './formatRowText.js';
-import { decodeImage } from './image.js';
+import { decodeImage } from '../ocr/image.js';
 import { isKnownWord } from './languageModel.js';
 import { readPage } from './readPage.js';
 import { removeHeadings } from './removeHeadings.js';
 import { removeMarkers } from './removeMarkers.js';
-import { validatePhoto } from './validatePhoto.js';
+import { validatePhoto } from '../ocr/validatePhoto.js';
 import { findWords } from './vocabulary.js';
 
 // Below this, a segment is a drawing, a crossed-out word or writing in another script.

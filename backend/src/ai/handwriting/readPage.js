@@ -1,7 +1,7 @@
-import { detectText } from './detectText.js';
-import { calculateSum } from './geometry.js';
-import { groupSegments } from './groupSegments.js';
-import { rotateImage } from './image.js';
+import { detectText } from '../ocr/detectText.js';
+import { calculateSum } from '../ocr/geometry.js';
+import { groupSegments } from '../ocr/groupSegments.js';
+import { rotateImage } from '../ocr/image.js';
 import { createLanguageModel, isKnownWord } from './languageModel.js';
 import { readSegment } from './readSegment.js';
 import { findWords } from './vocabulary.js';

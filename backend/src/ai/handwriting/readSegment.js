@@ -1,10 +1,10 @@
 import { normalizeWhitespace } from '@tallybag/common';
 import { calculateLogLikelihood } from './calculateLogLikelihood.js';
 import { createCandidate, decodeFrames } from './decodeFrames.js';
-import { calculateMean } from './geometry.js';
+import { calculateMean } from '../ocr/geometry.js';
 import { isKnownWord } from './languageModel.js';
 import { findName, isCatalogName, listCatalogCandidates } from './catalogNames.js';
-import { recognizeText } from './recognizeText.js';
+import { recognizeText } from '../ocr/recognizeText.js';
 import { findWords } from './vocabulary.js';
 
 // The recognizer makes different errors on different crops of the same handwriting.

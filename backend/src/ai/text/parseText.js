@@ -1,14 +1,14 @@
 import { createEntries } from './createEntries.js';
-import { joinAmountLines } from './joinAmountLines.js';
-import { hasName } from './matchWords.js';
-import { readChecklist } from './readChecklist.js';
-import { readIngredientItems, readLineItems } from './readLineItems.js';
-import { readLines } from './readLines.js';
-import { readTask } from './readRequest.js';
-import { readCells, readTable } from './readTable.js';
-import { selectListLines, selectTaskLines } from './selectListLines.js';
-import { selectRecipeLines } from './selectRecipeLines.js';
-import { splitTasks } from './splitTasks.js';
+import { joinAmountLines } from './lines/joinAmountLines.js';
+import { hasName } from './words/matchWords.js';
+import { readChecklist } from './formats/readChecklist.js';
+import { readIngredientItems, readLineItems } from './lines/readLineItems.js';
+import { readLines } from './lines/readLines.js';
+import { readTask } from './requests/readRequest.js';
+import { readCells, readTable } from './formats/readTable.js';
+import { selectListLines, selectTaskLines } from './formats/selectListLines.js';
+import { selectRecipeLines } from './formats/selectRecipeLines.js';
+import { splitTasks } from './requests/splitTasks.js';
 
 function readTasks(lines) {
   return selectTaskLines(lines)

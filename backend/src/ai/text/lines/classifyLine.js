@@ -1,7 +1,7 @@
 import { findCatalogEntry, readCount, readUnit } from '@tallybag/common';
 
-import { matchPhrase, splitKeys } from './matchWords.js';
-import { readRequest } from './readRequest.js';
+import { matchPhrase, splitKeys } from '../words/matchWords.js';
+import { readRequest } from '../requests/readRequest.js';
 import {
   AISLE_HEADINGS,
   COOKING_VERBS,
@@ -13,14 +13,14 @@ import {
   STEP_OPENERS,
   STEP_WORDS,
   TITLE_WORDS,
-} from './words/headingWords.js';
-import { COOKING_UNITS } from './words/ingredientWords.js';
+} from '../words/headingWords.js';
+import { COOKING_UNITS } from '../words/ingredientWords.js';
 import {
   GRAMMAR_WORDS,
   LIST_NOUNS,
   PERSONAL_PRONOUNS,
   SENTENCE_WORDS,
-} from './words/requestWords.js';
+} from '../words/requestWords.js';
 
 const MIN_SENTENCE_WORD_COUNT = 4;
 const MIN_ENGLISH_WORD_COUNT = 2;

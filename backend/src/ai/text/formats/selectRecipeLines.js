@@ -9,9 +9,9 @@ import {
   isStep,
   isTitle,
   startsWithNumber,
-} from './classifyLine.js';
-import { splitKeys } from './matchWords.js';
-import { readRequest } from './readRequest.js';
+} from '../lines/classifyLine.js';
+import { splitKeys } from '../words/matchWords.js';
+import { readRequest } from '../requests/readRequest.js';
 
 const MIN_INGREDIENT_COUNT = 2;
 const MIN_STEP_COUNT = 2;

@@ -1,5 +1,5 @@
-import { getFirstKey, matchPhrase } from './matchWords.js';
-import { CARDINAL_VALUES, PHRASE_VALUES, SCALE_VALUES } from './words/numberWords.js';
+import { getFirstKey, matchPhrase } from '../words/matchWords.js';
+import { CARDINAL_VALUES, PHRASE_VALUES, SCALE_VALUES } from '../words/numberWords.js';
 
 const MAX_DECIMAL_DIGIT_COUNT = 3;
 const MAX_SCALE_COUNT = 2;

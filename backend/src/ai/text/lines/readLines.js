@@ -1,6 +1,6 @@
 import { normalizeWhitespace, NOTE_MARKER } from '@tallybag/common';
 
-import { splitKeys } from './matchWords.js';
+import { splitKeys } from '../words/matchWords.js';
 
 const LINE_END = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 const INLINE_NUMBER_BREAK = /\s(?=\d{1,2}[.)]\s?\p{L})/u;

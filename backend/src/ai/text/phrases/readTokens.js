@@ -1,10 +1,10 @@
 import { findCatalogEntry, findUnit, readCount } from '@tallybag/common';
 
-import { foldWord, matchPhrase, splitWords } from './matchWords.js';
+import { foldWord, matchPhrase, splitWords } from '../words/matchWords.js';
 import { readSpokenFraction, readSpokenNumber } from './readSpokenNumber.js';
 import { isModifier } from './splitName.js';
-import { NOTE_OPENERS, NOTE_PREPOSITIONS, SEPARATE_ITEM_PAIRS } from './words/ingredientWords.js';
-import { CONNECTOR_PHRASES, HESITATION_WORDS } from './words/requestWords.js';
+import { NOTE_OPENERS, NOTE_PREPOSITIONS, SEPARATE_ITEM_PAIRS } from '../words/ingredientWords.js';
+import { CONNECTOR_PHRASES, HESITATION_WORDS } from '../words/requestWords.js';
 
 const MAX_NAME_WORD_COUNT = 5;
 const CONNECTOR_SYMBOLS = new Set(['&', '+', '/']);

@@ -5,9 +5,9 @@ import {
   isListed,
   isMetadata,
   isTitle,
-} from './classifyLine.js';
-import { hasName } from './matchWords.js';
-import { TITLE_WORDS } from './words/headingWords.js';
+} from '../lines/classifyLine.js';
+import { hasName } from '../words/matchWords.js';
+import { TITLE_WORDS } from '../words/headingWords.js';
 
 function removeTitle(lines) {
   return lines.length > 0 && isTitle(lines) ? lines.slice(1) : lines;

@@ -2,8 +2,8 @@ import { findCatalogEntry } from '@tallybag/common';
 
 import { findListReference } from './findListReference.js';
 import { findRequestStart } from './findRequestStart.js';
-import { foldWord, matchPhrase, matchPhraseBefore, splitWords } from './matchWords.js';
-import { readTokens } from './readTokens.js';
+import { foldWord, matchPhrase, matchPhraseBefore, splitWords } from '../words/matchWords.js';
+import { readTokens } from '../phrases/readTokens.js';
 import {
   ADDING_VERBS,
   ADDITION_OPENERS,
@@ -21,8 +21,8 @@ import {
   REMINDER_OPENERS,
   REMOVING_VERBS,
   REQUEST_OPENERS,
-} from './words/requestWords.js';
-import { TIME_PHRASES } from './words/timePhrases.js';
+} from '../words/requestWords.js';
+import { TIME_PHRASES } from '../words/timePhrases.js';
 
 /** "Robin, add milk to my list": the verb can follow a name and a comma. */
 const MAX_ADDRESS_WORD_COUNT = 2;

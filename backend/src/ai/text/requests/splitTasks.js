@@ -1,7 +1,7 @@
 import { findCatalogEntry } from '@tallybag/common';
 
-import { OPENING_PHRASES, VERBS } from '../speech/taskPhrases.js';
-import { matchPhrase, splitKeys } from './matchWords.js';
+import { OPENING_PHRASES, VERBS } from '../../speech/taskPhrases.js';
+import { matchPhrase, splitKeys } from '../words/matchWords.js';
 
 // The speech grammar starts every task with one of these, or with a task from the catalog.
 const TASK_OPENERS = new Set(

@@ -9,13 +9,13 @@ import {
   splitPrice,
 } from '@tallybag/common';
 
-import { foldWord, hasName, splitWords } from './matchWords.js';
+import { foldWord, hasName, splitWords } from '../words/matchWords.js';
 import { convertSpokenNumber, readMeasure } from './readMeasure.js';
 import { canStartSpokenNumber } from './readSpokenNumber.js';
 import { splitBrackets } from './splitBrackets.js';
-import { splitIntroduction } from './splitIntroduction.js';
+import { splitIntroduction } from './splitAmountPrefix.js';
 import { isModifier, splitName, trimPunctuation } from './splitName.js';
-import { TRAILING_UNITS } from './words/ingredientWords.js';
+import { TRAILING_UNITS } from '../words/ingredientWords.js';
 
 const ITEMS_PER_DOZEN = 12;
 const MAX_SPOKEN_AMOUNT_WORD_COUNT = 5;

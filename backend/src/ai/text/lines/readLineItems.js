@@ -1,21 +1,21 @@
 import { findCatalogEntry, findUnit, parseAmount } from '@tallybag/common';
 
 import { isGroupName, isSentence } from './classifyLine.js';
-import { hasName, splitKeys } from './matchWords.js';
-import { parsePhrase } from './parsePhrase.js';
-import { readMeasure } from './readMeasure.js';
-import { readRequest } from './readRequest.js';
-import { readSentenceItems } from './readSentenceItems.js';
-import { segmentPhrase } from './segmentPhrase.js';
-import { splitIntroduction } from './splitIntroduction.js';
-import { trimPunctuation } from './splitName.js';
-import { splitPhrases } from './splitPhrases.js';
+import { hasName, splitKeys } from '../words/matchWords.js';
+import { parsePhrase } from '../phrases/parsePhrase.js';
+import { readMeasure } from '../phrases/readMeasure.js';
+import { readRequest } from '../requests/readRequest.js';
+import { readSentenceItems } from '../requests/readSentenceItems.js';
+import { segmentPhrase } from '../phrases/segmentPhrase.js';
+import { splitIntroduction } from '../phrases/splitAmountPrefix.js';
+import { trimPunctuation } from '../phrases/splitName.js';
+import { splitPhrases } from '../phrases/splitPhrases.js';
 import {
   CONVERSATIONAL_PHRASES,
   DETERMINERS,
   HESITATION_WORDS,
   PLACEHOLDER_PHRASES,
-} from './words/requestWords.js';
+} from '../words/requestWords.js';
 
 const LABELED_TEXT = /^([^:,(\d]{1,60}): (.+)$/;
 /** The space after a sentence. A word of three letters or fewer can be an abbreviation: "St. ". */

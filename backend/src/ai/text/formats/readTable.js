@@ -9,9 +9,9 @@ import {
 } from '@tallybag/common';
 import Papa from 'papaparse';
 
-import { hasName, splitKeys } from './matchWords.js';
-import { parsePhrase } from './parsePhrase.js';
-import { AISLE_HEADINGS, COLUMN_HEADERS, GROUP_HEADINGS } from './words/headingWords.js';
+import { hasName, splitKeys } from '../words/matchWords.js';
+import { parsePhrase } from '../phrases/parsePhrase.js';
+import { AISLE_HEADINGS, COLUMN_HEADERS, GROUP_HEADINGS } from '../words/headingWords.js';
 
 const DELIMITERS = ['\t', '|', ';', ','];
 const MAX_TITLE_LINE_COUNT = 5;

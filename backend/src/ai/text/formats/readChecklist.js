@@ -1,6 +1,6 @@
 import { parseItemLine } from '@tallybag/common';
 
-import { isMethodHeading } from './classifyLine.js';
+import { isMethodHeading } from '../lines/classifyLine.js';
 
 function startsMethod(line) {
   return line.marker !== 'ballot' && line.marker !== 'note' && isMethodHeading(line);

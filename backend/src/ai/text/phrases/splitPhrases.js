@@ -1,6 +1,6 @@
 import { findCatalogEntry, findUnit, parseAmount, splitPrice } from '@tallybag/common';
 
-import { hasName, matchPhrase, splitKeys } from './matchWords.js';
+import { hasName, matchPhrase, splitKeys } from '../words/matchWords.js';
 import { convertSpokenNumber, readMeasure } from './readMeasure.js';
 import { isModifier, isModifierText } from './splitName.js';
 import {
@@ -14,7 +14,7 @@ import {
   PHRASE_LINK_WORDS,
   PREPARATION_WORDS,
   QUALIFIER_OPENERS,
-} from './words/ingredientWords.js';
+} from '../words/ingredientWords.js';
 
 /** Brackets and list separators. A comma between two digits is a decimal or grouping mark. */
 const DELIMITER = /([()[\]]|(?<!\p{Nd}),|,(?!\p{Nd})|[;，、；،•|]| · )/u;

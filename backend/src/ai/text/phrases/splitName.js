@@ -1,6 +1,6 @@
 import { findCatalogEntry, findUnit, readQuantity } from '@tallybag/common';
 
-import { foldWord, hasName, matchPhrase, splitKeys, splitWords } from './matchWords.js';
+import { foldWord, hasName, matchPhrase, splitKeys, splitWords } from '../words/matchWords.js';
 import {
   CONTAINER_UNITS,
   DESCRIPTOR_WORDS,
@@ -10,7 +10,7 @@ import {
   PREPARATION_WORDS,
   PRODUCT_STATE_WORDS,
   SIZE_WORDS,
-} from './words/ingredientWords.js';
+} from '../words/ingredientWords.js';
 
 const MAX_CATALOG_WORD_COUNT = 5;
 const CONJUNCTIONS = new Set(['and', 'or', 'to', 'then']);

@@ -1,6 +1,10 @@
-import { foldWord } from './matchWords.js';
+import { foldWord } from '../words/matchWords.js';
 import { readTokens } from './readTokens.js';
-import { CLASS_WORDS, COMPOUND_HEAD_WORDS, DEPENDENT_HEAD_WORDS } from './words/ingredientWords.js';
+import {
+  CLASS_WORDS,
+  COMPOUND_HEAD_WORDS,
+  DEPENDENT_HEAD_WORDS,
+} from '../words/ingredientWords.js';
 
 const LOOKAHEAD_TOKEN_COUNT = 5;
 const MIN_DICTATED_NAME_COUNT = 3;

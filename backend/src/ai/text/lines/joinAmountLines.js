@@ -1,6 +1,6 @@
 import { parseAmount } from '@tallybag/common';
 
-import { splitKeys } from './matchWords.js';
+import { splitKeys } from '../words/matchWords.js';
 
 function joinLines(firstLine, secondLine) {
   const text = `${firstLine.text} ${secondLine.text}`;

@@ -1,15 +1,15 @@
 import { findCatalogEntry } from '@tallybag/common';
 
-import { foldWord, matchPhrase, splitWords } from './matchWords.js';
-import { parsePhrase } from './parsePhrase.js';
-import { readTokens } from './readTokens.js';
-import { trimPunctuation } from './splitName.js';
+import { foldWord, matchPhrase, splitWords } from '../words/matchWords.js';
+import { parsePhrase } from '../phrases/parsePhrase.js';
+import { readTokens } from '../phrases/readTokens.js';
+import { trimPunctuation } from '../phrases/splitName.js';
 import {
   ADDRESS_WORDS,
   CLAUSE_OPENERS,
   DECLINING_PHRASES,
   SENTENCE_WORDS,
-} from './words/requestWords.js';
+} from '../words/requestWords.js';
 
 /** Returns the catalog names in `text`. A word such as "can" or "will" is not taken for one. */
 function findCatalogNames(text) {

@@ -1,8 +1,8 @@
 import { findCatalogEntry } from '@tallybag/common';
 
-import { foldWord, matchPhrase, splitWords } from './matchWords.js';
+import { foldWord, matchPhrase, splitWords } from '../words/matchWords.js';
 import { isModifier } from './splitName.js';
-import { APPROXIMATION_PHRASES, FRUIT_PART_WORDS } from './words/ingredientWords.js';
+import { APPROXIMATION_PHRASES, FRUIT_PART_WORDS } from '../words/ingredientWords.js';
 
 /** Returns the number of words in an opening such as "grated zest and juice of", or 0. */
 function matchFruitPart(keys) {

@@ -9,14 +9,14 @@ import {
   splitAmount,
 } from '@tallybag/common';
 
-import { foldWord, getFirstKey, hasName, splitWords } from './matchWords.js';
+import { foldWord, getFirstKey, hasName, splitWords } from '../words/matchWords.js';
 import { canStartSpokenNumber, readSpokenFraction, readSpokenNumber } from './readSpokenNumber.js';
 import {
   CONTAINER_UNITS,
   MEASURE_ADJECTIVES,
   SIZE_WORDS,
   STANDALONE_UNITS,
-} from './words/ingredientWords.js';
+} from '../words/ingredientWords.js';
 
 const MAX_QUALIFIER_COUNT = 6;
 const LENGTH_UNIT = /^[ -]?(?:inch(?:es)?|in\b\.?|cm|mm|["”])(?:[ -](?:thick|long|wide))?/i;

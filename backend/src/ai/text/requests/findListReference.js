@@ -1,4 +1,4 @@
-import { TITLE_WORDS } from './words/headingWords.js';
+import { TITLE_WORDS } from '../words/headingWords.js';
 import {
   ADDING_VERBS,
   AMBIGUOUS_LIST_NOUNS,
@@ -10,7 +10,7 @@ import {
   LIST_PREPOSITIONS,
   NON_ADDING_VERBS,
   TASK_LIST_WORDS,
-} from './words/requestWords.js';
+} from '../words/requestWords.js';
 
 const MAX_LIST_NAME_WORD_COUNT = 6;
 const MAX_ITEM_NAME_WORD_COUNT = 3;

@@ -1,6 +1,6 @@
 import { findCatalogEntry } from '@tallybag/common';
 
-import { matchPhrase } from './matchWords.js';
+import { matchPhrase } from '../words/matchWords.js';
 import {
   ADDRESS_WORDS,
   ADDRESSED_OPENERS,
@@ -9,7 +9,7 @@ import {
   OPENING_FILLERS,
   PERSONAL_PRONOUNS,
   SENTENCE_WORDS,
-} from './words/requestWords.js';
+} from '../words/requestWords.js';
 
 const MAX_PREAMBLE_WORD_COUNT = 12;
 
