@@ -1,6 +1,6 @@
 import { findCatalogEntry } from '@tallybag/common';
 import { calculateGap, isFollowingInRow } from '../ocr/extents.js';
-import { calculateMedian } from '../ocr/geometry.js';
+import { calculateMedian } from '../ocr/statistics.js';
 import { findWords, UNIT_WORDS } from './vocabulary.js';
 
 // In text heights. A smaller step between left edges is an indent.

@@ -1,18 +1,17 @@
 import { detectText } from '../ocr/detectText.js';
-import { calculateSum } from '../ocr/geometry.js';
+import { findUprightPage } from '../ocr/findUprightPage.js';
 import { groupSegments } from '../ocr/groupSegments.js';
-import { rotateImage } from '../ocr/image.js';
 import { createLanguageModel, isKnownWord } from './languageModel.js';
 import { readSegment } from './readSegment.js';
 import { findWords } from './vocabulary.js';
 
+// At a larger input size the detector splits handwritten words into fragments.
+const DETECTOR_EDGE_PIXELS = 640;
 const SAMPLE_SEGMENT_COUNT = 3;
 // Shorter words are found by chance in rotated text.
 const MIN_SAMPLE_WORD_LENGTH = 3;
 // Rotated text scores about 0.2, and upright handwriting 0.5 or more.
 const UPRIGHT_SCORE = 0.45;
-// Segments that are this much wider than high are certainly rows.
-const MIN_HORIZONTAL_ASPECT_RATIO = 2;
 // Bounds the time spent on a long list, which gets fewer views of each segment.
 const VIEW_LIMITS = [
   { maxSegmentCount: 12, maxViewCount: 3 },
@@ -21,7 +20,8 @@ const VIEW_LIMITS = [
 ];
 
 async function detectSegments(image, signal) {
-  const segments = groupSegments(await detectText(image, signal));
+  const scale = DETECTOR_EDGE_PIXELS / Math.max(image.width, image.height);
+  const segments = groupSegments(await detectText(image, { scale, signal }));
   return segments.map((segment) => ({ ...segment, framesByView: [] }));
 }
 
@@ -47,53 +47,14 @@ async function scoreOrientation({ image, segments }, { languageModel, signal }) 
   return scoreSum / Math.max(samples.length, 1);
 }
 
-function calculateAspectRatio(segments) {
-  const widthSum = calculateSum(segments.map(({ box }) => box.width));
-  return widthSum / calculateSum(segments.map(({ box }) => box.height));
-}
-
-function isSideways(segments) {
-  return calculateAspectRatio(segments) < 1;
-}
-
-/** Returns the rotations to try, in degrees and most likely first. Each costs a detection. */
-function listRotations(segments) {
-  if (isSideways(segments)) {
-    return [90, 270, 0, 180];
-  }
-  return calculateAspectRatio(segments) >= MIN_HORIZONTAL_ASPECT_RATIO
-    ? [0, 180]
-    : [0, 180, 90, 270];
-}
-
-/** Returns `{ image, segments }` for the quarter turn of `image` that reads best. */
-async function findUprightPage(image, options) {
-  const originalPage = { image, segments: await detectSegments(image, options.signal) };
-  if (originalPage.segments.length === 0) {
-    return originalPage;
-  }
-  let best = { page: originalPage, score: 0 };
-  for (const degrees of listRotations(originalPage.segments)) {
-    let page = originalPage;
-    if (degrees !== 0) {
-      const rotatedImage = await rotateImage(image, degrees);
-      page = { image: rotatedImage, segments: await detectSegments(rotatedImage, options.signal) };
-    }
-    const score = isSideways(page.segments) ? 0 : await scoreOrientation(page, options);
-    if (score > best.score) {
-      best = { page, score };
-    }
-    if (score >= UPRIGHT_SCORE) {
-      break;
-    }
-  }
-  return best.page;
-}
-
 /** Returns the text segments of `image`, in any orientation, as extents with their readings. */
 export async function readPage(image, { listType, signal }) {
   const languageModel = createLanguageModel(listType === 'tasks' ? 'task' : 'item');
-  const page = await findUprightPage(image, { languageModel, signal });
+  const page = await findUprightPage(image, {
+    detectSegments: (pageImage) => detectSegments(pageImage, signal),
+    scorePage: (candidatePage) => scoreOrientation(candidatePage, { languageModel, signal }),
+    sufficientScore: UPRIGHT_SCORE,
+  });
   const { maxViewCount } = VIEW_LIMITS.find(
     (limit) => page.segments.length <= limit.maxSegmentCount,
   );

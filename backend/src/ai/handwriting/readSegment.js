@@ -1,17 +1,18 @@
 import { normalizeWhitespace } from '@tallybag/common';
+import { recognizeText } from '../ocr/recognizeText.js';
+import { calculateMean } from '../ocr/statistics.js';
 import { calculateLogLikelihood } from './calculateLogLikelihood.js';
 import { createCandidate, decodeFrames } from './decodeFrames.js';
-import { calculateMean } from '../ocr/geometry.js';
 import { isKnownWord } from './languageModel.js';
 import { findName, isCatalogName, listCatalogCandidates } from './catalogNames.js';
-import { recognizeText } from '../ocr/recognizeText.js';
+import { projectFrame } from './projectFrame.js';
 import { findWords } from './vocabulary.js';
 
 // The recognizer makes different errors on different crops of the same handwriting.
 const VIEWS = [
-  { heightScale: 0.85, padding: 0, stretch: 1, hasFullContrast: true },
-  { heightScale: 1, padding: 0.4, stretch: 1.4, hasFullContrast: true },
-  { heightScale: 0.72, padding: 0.4, stretch: 1.15, hasFullContrast: false },
+  { heightScale: 0.85, padding: 0, widthScale: 1, shouldStretchContrast: true },
+  { heightScale: 1, padding: 0.4, widthScale: 1.4, shouldStretchContrast: true },
+  { heightScale: 0.72, padding: 0.4, widthScale: 1.15, shouldStretchContrast: false },
 ];
 const SUFFICIENT_LEGIBILITY = 0.85;
 // Further views rarely change a reading that is a catalog name.
@@ -22,6 +23,11 @@ const CATALOG_NAME_BONUS = 3.5;
 const CLEAR_WORD_LEGIBILITY = 0.6;
 // The same for a word that is in no lexicon, such as a brand.
 const CLEAR_UNKNOWN_WORD_LEGIBILITY = 0.95;
+
+async function recognizeFrames(image, box, options) {
+  const frames = await recognizeText(image, box, options);
+  return frames.map(projectFrame);
+}
 
 function selectReading(candidates, framesByView) {
   const scoredCandidates = candidates.map((candidate) => {
@@ -70,7 +76,7 @@ export async function readSegment(image, segment, { languageModel, maxViewCount,
   const candidatesByText = new Map();
   let reading;
   for (const [index, view] of VIEWS.slice(0, maxViewCount).entries()) {
-    framesByView[index] ??= await recognizeText(image, box, { view, signal });
+    framesByView[index] ??= await recognizeFrames(image, box, { ...view, signal });
     for (const candidate of decodeFrames(framesByView[index], languageModel)) {
       candidatesByText.set(candidate.text, candidate);
     }

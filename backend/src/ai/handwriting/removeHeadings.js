@@ -1,5 +1,5 @@
 import { findCatalogEntry, matchCategory } from '@tallybag/common';
-import { calculateMedian } from '../ocr/geometry.js';
+import { calculateMedian } from '../ocr/statistics.js';
 import { ERRAND_WORDS, findWords, SECTION_WORDS, TITLE_WORDS } from './vocabulary.js';
 
 const MIN_SECTION_COUNT = 2;

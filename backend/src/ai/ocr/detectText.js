@@ -1,9 +1,8 @@
-import { calculateMedian, calculatePrincipalAngle, fitBox } from './geometry.js';
+import { calculatePrincipalAngle, fitBox } from './geometry.js';
 import { createModelInput, resizeImage } from './image.js';
 import { runDetector } from './models.js';
+import { calculateMedian } from './statistics.js';
 
-// At a larger size the detector breaks handwriting into fragments.
-const INPUT_EDGE_PIXELS = 640;
 const INPUT_MULTIPLE_PIXELS = 32;
 const IMAGENET_NORMALIZATION = { means: [0.485, 0.456, 0.406], deviations: [0.229, 0.224, 0.225] };
 const PIXEL_THRESHOLD = 0.3;
@@ -70,9 +69,11 @@ function expandBox(box) {
   return { ...box, width: box.width + 2 * margin, height: box.height + 2 * margin };
 }
 
-/** Returns `boxes`, one for each word or run of words, and the median `skewAngle` of the text. */
-export async function detectText(image, signal) {
-  const scale = INPUT_EDGE_PIXELS / Math.max(image.width, image.height);
+/**
+ * Returns `boxes`, one for each word or run of words, and the median `skewAngle` of the text. The
+ * detector runs on `image` resized by `scale`, and the boxes are in the coordinates of `image`.
+ */
+export async function detectText(image, { scale, signal }) {
   const [width, height] = [image.width, image.height].map(
     (length) => Math.ceil((length * scale) / INPUT_MULTIPLE_PIXELS) * INPUT_MULTIPLE_PIXELS,
   );

@@ -1,20 +1,6 @@
+import { calculateMean, calculateSum } from './statistics.js';
+
 // A box is { centerX, centerY, width, height, angle }, in pixels and clockwise radians.
-
-export function clamp(value, min, max) {
-  return Math.min(Math.max(value, min), max);
-}
-
-export function calculateSum(values) {
-  return values.reduce((sum, value) => sum + value, 0);
-}
-
-export function calculateMean(values) {
-  return calculateSum(values) / values.length;
-}
-
-export function calculateMedian(values) {
-  return values.toSorted((first, second) => first - second)[Math.floor(values.length / 2)];
-}
 
 export function rotatePoint({ x, y }, angle) {
   const cosine = Math.cos(angle);

@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { clamp } from './geometry.js';
+import { clamp } from './statistics.js';
 
 // An image is { data, width, height }, with interleaved 8-bit RGB samples in `data`.
 const CHANNEL_COUNT = 3;

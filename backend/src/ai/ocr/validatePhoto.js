@@ -13,7 +13,7 @@ function rejectCorruptPhoto() {
 }
 
 /** Throws a MediaError unless `bytes` is a complete JPEG image within the size limits. */
-export async function validatePhoto(bytes) {
+export async function validatePhoto(bytes, { maxEdgePixels = LIMITS.photoEdgePixels } = {}) {
   if (bytes.length === 0) {
     throw new MediaError('empty_media', 'The photo is empty');
   }
@@ -29,8 +29,8 @@ export async function validatePhoto(bytes) {
 
   const header = sharp(bytes, { limitInputPixels: false });
   const { width, height } = await header.metadata().catch(rejectCorruptPhoto);
-  if (Math.max(width, height) > LIMITS.photoEdgePixels) {
-    const limit = `${LIMITS.photoEdgePixels} px`;
+  if (Math.max(width, height) > maxEdgePixels) {
+    const limit = `${maxEdgePixels} px`;
     const message = `The photo's long edge must be at most ${limit}, received ${width} × ${height}`;
     throw new MediaError('media_too_large', message);
   }

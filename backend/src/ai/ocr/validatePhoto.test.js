@@ -12,6 +12,12 @@ test('accepts a JPEG with a long edge of 1600 px, as a Uint8Array', async () => 
   await expect(validatePhoto(new Uint8Array(photo))).resolves.toBeUndefined();
 });
 
+test('accepts a long edge of maxEdgePixels', async () => {
+  const largePhoto = await sharp(photo).resize(null, 2000).toBuffer();
+
+  await expect(validatePhoto(largePhoto, { maxEdgePixels: 2000 })).resolves.toBeUndefined();
+});
+
 test.each([
   ['an empty body', () => Buffer.alloc(0), 'empty_media'],
   ['text', () => Buffer.from('milk, eggs'), 'invalid_media'],
