@@ -1,5 +1,4 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import * as SplashScreen from 'expo-splash-screen';
 import { useMemo, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -9,13 +8,12 @@ import { SessionProvider } from './components/account/SessionProvider.js';
 import { AppThemeProvider } from './components/launch/AppThemeProvider.js';
 import { ErrorBoundary } from './components/launch/ErrorBoundary.js';
 import { DatabaseErrorView } from './components/launch/LaunchErrorViews.js';
+import { SystemBackground } from './components/launch/SystemBackground.js';
 import { useLaunch } from './hooks/launch/useLaunch.js';
 import { ServicesContext } from './hooks/common/useServices.js';
 import { useSetting } from './hooks/common/useSetting.js';
 import { i18n } from './locales/i18n.js';
 import { RootNavigator } from './navigation/RootNavigator.js';
-
-SplashScreen.preventAutoHideAsync();
 
 // SQLite works offline, and screens show their own offline state, so nothing waits for a network.
 const QUERY_DEFAULTS = {
@@ -49,7 +47,11 @@ function LaunchGate({ services }) {
     return null;
   }
   if (!database) {
-    return <DatabaseErrorView onRetry={retry} />;
+    return (
+      <ServicesContext value={services}>
+        <DatabaseErrorView onRetry={retry} />
+      </ServicesContext>
+    );
   }
   return (
     <ServicesContext value={openedServices}>
@@ -64,6 +66,7 @@ function ThemedApp() {
   const [appearance] = useSetting('appearance');
   return (
     <AppThemeProvider appearance={appearance}>
+      <SystemBackground />
       <SessionProvider>
         <RootNavigator />
       </SessionProvider>

@@ -1,5 +1,21 @@
 import { createFakeBilling } from '../../dev/app/createFakeBilling.js';
 import { createApiClient } from '../src/services/api/createApiClient.js';
+import { appState } from '../src/services/device/appState.js';
+import { clipboard } from '../src/services/device/clipboard.js';
+import { haptics } from '../src/services/device/haptics.js';
+import { keepAwake } from '../src/services/device/keepAwake.js';
+import { linking } from '../src/services/device/linking.js';
+import { createSystemUi } from '../src/services/device/systemUi.js';
+
+// jest-expo mocks the native modules under these, so tests run the production services.
+const DEVICE_SERVICES = {
+  appState,
+  clipboard,
+  haptics,
+  keepAwake,
+  linking,
+  systemUi: createSystemUi(),
+};
 
 /** Network status that a test switches with `setIsOnline`. */
 function createFakeNetworkStatus(initialIsOnline) {
@@ -53,6 +69,7 @@ export function createTestServices({ database, token, isOnline, routes, override
   const apiUrl = 'http://tallybag.test';
   const tokenStore = createMemoryTokenStore(token);
   const services = {
+    ...DEVICE_SERVICES,
     apiUrl,
     apiClient: createApiClient({
       baseUrl: apiUrl,

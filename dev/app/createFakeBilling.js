@@ -1,14 +1,13 @@
 import { ApiError } from '@tallybag/client/src/services/api/ApiError.js';
 import { createBilling } from '@tallybag/client/src/services/billing/billing.js';
-import { readStoredSession } from '@tallybag/client/src/session/storedSession.js';
 
 /**
  * A `Billing` with no checkout. A purchase makes the dev server send the signed billing event, so
  * the backend's own verification runs. `setMode` takes 'succeed', 'cancel' or 'fail', or
  * 'checkout' for the production purchase through the dev server's checkout page.
  */
-export function createFakeBilling({ apiClient, openDatabase }) {
-  const productionBilling = createBilling({ apiClient, openDatabase });
+export function createFakeBilling({ apiClient, browser }) {
+  const productionBilling = createBilling({ apiClient, browser });
   const { getPlans, getEntitlement } = productionBilling;
   let mode = 'succeed';
 
@@ -23,14 +22,13 @@ export function createFakeBilling({ apiClient, openDatabase }) {
     getPlans,
     getEntitlement,
 
-    async purchase(productId) {
+    async purchase(productId, { accountId }) {
       throwInFailMode();
       if (mode === 'checkout') {
-        return productionBilling.purchase(productId);
+        return productionBilling.purchase(productId, { accountId });
       }
       if (mode === 'succeed') {
-        const { account } = await readStoredSession(await openDatabase());
-        const data = { accountId: account.id, productId, action: 'grant' };
+        const data = { accountId, productId, action: 'grant' };
         await apiClient.sendRequest({ method: 'POST', url: '/dev/billing', data });
       }
       return getEntitlement();

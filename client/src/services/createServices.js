@@ -3,13 +3,21 @@ import { getLocales } from 'expo-localization';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { Platform } from 'react-native';
 import { openDatabase } from '../database/core/openDatabase.js';
-import { createBilling } from './billing/billing.js';
-import { createCamera } from './device/camera.js';
 import { createApiClient } from './api/createApiClient.js';
+import { createBilling } from './billing/billing.js';
+import { appState } from './device/appState.js';
+import { createInAppBrowser, createTabBrowser } from './device/browser.js';
+import { createCamera } from './device/camera.js';
+import { clipboard } from './device/clipboard.js';
 import { createBrowserFiles, createDeviceFiles } from './device/files.js';
+import { haptics } from './device/haptics.js';
+import { keepAwake } from './device/keepAwake.js';
+import { linking } from './device/linking.js';
 import { createBrowserMicrophone } from './device/microphone/browserMicrophone.js';
 import { createDeviceMicrophone } from './device/microphone/deviceMicrophone.js';
 import { createBrowserNetworkStatus, createDeviceNetworkStatus } from './device/networkStatus.js';
+import { createBrowserShareSheet, createDeviceShareSheet } from './device/shareSheets.js';
+import { createSystemUi } from './device/systemUi.js';
 import { createBrowserTokenStore, createSecureTokenStore } from './device/tokenStores.js';
 
 const DATABASE_NAME = 'tallybag.db';
@@ -17,9 +25,12 @@ const DATABASE_NAME = 'tallybag.db';
 function createDeviceServices(apiUrl) {
   return {
     apiUrl,
+    browser: createInAppBrowser(),
     files: createDeviceFiles(),
     microphone: createDeviceMicrophone(),
     networkStatus: createDeviceNetworkStatus(),
+    reloadPage: null,
+    shareSheet: createDeviceShareSheet(),
     tokenStore: createSecureTokenStore(),
   };
 }
@@ -28,9 +39,12 @@ function createBrowserServices(apiUrl) {
   return {
     // By default the backend serves the web build itself.
     apiUrl: apiUrl || window.location.origin,
+    browser: createTabBrowser(),
     files: createBrowserFiles(),
     microphone: createBrowserMicrophone(),
     networkStatus: createBrowserNetworkStatus(),
+    reloadPage: () => window.location.reload(),
+    shareSheet: createBrowserShareSheet(),
     tokenStore: createBrowserTokenStore(),
   };
 }
@@ -57,14 +71,19 @@ export function createServices({ apiUrl = process.env.EXPO_PUBLIC_API_URL } = {}
     baseUrl: platformServices.apiUrl,
     getToken: platformServices.tokenStore.getToken,
   });
-  const openSharedDatabase = createDatabaseOpener();
   return {
     ...platformServices,
     apiClient,
-    billing: createBilling({ apiClient, openDatabase: openSharedDatabase }),
+    appState,
+    billing: createBilling({ apiClient, browser: platformServices.browser }),
     camera: createCamera(),
+    clipboard,
     createWebSocket: (url) => new WebSocket(url),
     deviceLocale: getLocales()[0],
-    openDatabase: openSharedDatabase,
+    haptics,
+    keepAwake,
+    linking,
+    openDatabase: createDatabaseOpener(),
+    systemUi: createSystemUi(),
   };
 }

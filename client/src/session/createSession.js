@@ -220,7 +220,10 @@ export function createSession(services, initialSession) {
     setForeground,
     isSignInRequired,
     refreshEntitlement,
-    purchasePlan: (productId) => requestEntitlement(() => billing.purchase(productId)),
+    purchasePlan: (productId) =>
+      requestEntitlement(() =>
+        billing.purchase(productId, { accountId: store.getState().account.id }),
+      ),
     restorePurchases: () => requestEntitlement(() => billing.restore()),
     signIn,
     signOut,

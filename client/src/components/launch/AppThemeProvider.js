@@ -1,6 +1,4 @@
 import { StatusBar } from 'expo-status-bar';
-import * as SystemUI from 'expo-system-ui';
-import { useEffect } from 'react';
 import { useColorScheme } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 import { LIBRARY_THEMES } from '../../constants/libraryThemes.js';
@@ -10,10 +8,6 @@ export function AppThemeProvider({ appearance = 'system', children }) {
   const systemScheme = useColorScheme();
   const isDark = (appearance === 'system' ? systemScheme : appearance) === 'dark';
   const theme = LIBRARY_THEMES[isDark ? 'dark' : 'light'].paper;
-
-  useEffect(() => {
-    SystemUI.setBackgroundColorAsync(theme.colors.background);
-  }, [theme]);
 
   return (
     <ThemeProvider theme={theme}>

@@ -1,14 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { Platform, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
+import { useServices } from '../../hooks/common/useServices.js';
 import { Background } from '../common/layout/Background.js';
 import { Button } from '../common/controls/Button.js';
 import { EmptyState } from '../common/EmptyState.js';
 import { AppThemeProvider } from './AppThemeProvider.js';
+import { SystemBackground } from './SystemBackground.js';
 
 function ErrorView({ emoji, title, message, actionLabel, onAction }) {
   return (
     <AppThemeProvider>
+      <SystemBackground />
       <Background>
         <ScrollView contentContainerStyle={styles.content}>
           <EmptyState emojis={[emoji]} title={title} message={message}>
@@ -22,15 +25,15 @@ function ErrorView({ emoji, title, message, actionLabel, onAction }) {
 
 export function DatabaseErrorView({ onRetry }) {
   const { t } = useTranslation();
+  const { reloadPage } = useServices();
   // In a browser another tab holds the file, and the SQLite worker recovers only on reload.
-  const recovery =
-    Platform.OS === 'web'
-      ? {
-          message: t('launch.browserMessage'),
-          actionLabel: t('launch.reload'),
-          onAction: () => window.location.reload(),
-        }
-      : { message: t('launch.databaseMessage'), actionLabel: t('retry'), onAction: onRetry };
+  const recovery = reloadPage
+    ? {
+        message: t('launch.browserMessage'),
+        actionLabel: t('launch.reload'),
+        onAction: reloadPage,
+      }
+    : { message: t('launch.databaseMessage'), actionLabel: t('retry'), onAction: onRetry };
   return <ErrorView emoji="💾" title={t('launch.databaseTitle')} {...recovery} />;
 }
 

@@ -1,5 +1,4 @@
 import { parseInvitationCode } from '@tallybag/common';
-import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
@@ -7,6 +6,7 @@ import { useJoinForm } from '../../hooks/sharing/useJoinForm.js';
 import { useAccount } from '../../hooks/account/useAccount.js';
 import { useAnnouncement } from '../../hooks/common/useAnnouncement.js';
 import { useIsOnline } from '../../hooks/common/useIsOnline.js';
+import { useServices } from '../../hooks/common/useServices.js';
 import { StepHeading } from '../common/layout/StepHeading.js';
 import { Button } from '../common/controls/Button.js';
 import { Card } from '../common/layout/Card.js';
@@ -20,6 +20,7 @@ import { Text } from '../common/Text.js';
 /** A link fills in `initialCode` but does not join, because joining discloses the user's email. */
 export function JoinForm({ initialCode }) {
   const { t } = useTranslation('sharing');
+  const { linking } = useServices();
   const { account } = useAccount();
   const isOnline = useIsOnline();
   const form = useJoinForm(initialCode);
@@ -38,7 +39,7 @@ export function JoinForm({ initialCode }) {
         <Button
           label={t('join.openApp')}
           variant="text"
-          onPress={() => openURL(`tallybag://join/${linkedCode}`)}
+          onPress={() => linking.openAppLink(`tallybag://join/${linkedCode}`)}
         />
       )}
     </>

@@ -1,5 +1,4 @@
 import { useQuery } from '@tanstack/react-query';
-import { Linking } from 'react-native';
 import { useServices } from '../common/useServices.js';
 import { useSessionState } from './useSession.js';
 
@@ -11,10 +10,11 @@ export function usePlans(options) {
 
 /** `openPortal` is null for a user who has never subscribed, and while no portal URL is known. */
 export function useBillingPortal() {
+  const { linking } = useServices();
   const hasSubscribed = useSessionState((state) => state.subscriptionStatus !== 'free');
   const { data, isLoading } = usePlans({ enabled: hasSubscribed });
   const portalUrl = hasSubscribed ? data?.portalUrl : null;
   // The system browser, so that coming back to the foreground re-reads the entitlement.
-  const openPortal = portalUrl ? () => Linking.openURL(portalUrl) : null;
+  const openPortal = portalUrl ? () => linking.openUrl(portalUrl) : null;
   return { isLoading, openPortal };
 }

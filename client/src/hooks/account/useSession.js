@@ -1,5 +1,4 @@
 import { createContext, useContext, useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 import { createSession } from '../../session/createSession.js';
 import { useServices } from '../common/useServices.js';
@@ -19,13 +18,10 @@ export function useSessionLifecycle() {
     return session.stop;
   }, [session]);
 
-  useEffect(() => {
-    // 'inactive' is a brief interruption on iOS, such as a permission prompt.
-    const subscription = AppState.addEventListener('change', (appState) =>
-      session.setForeground(appState !== 'background'),
-    );
-    return () => subscription.remove();
-  }, [session]);
+  useEffect(
+    () => services.appState.subscribe((state) => session.setForeground(state !== 'background')),
+    [services, session],
+  );
 
   return session;
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
-import { getErrorCode, runAiJob } from '../../services/ai/runAiJob.js';
+import { getErrorCode, runAiJob } from './runAiJob.js';
 import { useReviewStore } from '../../store/useReviewStore.js';
 import { useAccount } from '../account/useAccount.js';
 import { useIsOnline } from '../common/useIsOnline.js';

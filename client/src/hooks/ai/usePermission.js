@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { useServices } from '../common/useServices.js';
 
 const UNDETERMINED_PERMISSION = { status: 'undetermined', canAskAgain: true };
 
@@ -8,6 +8,7 @@ const UNDETERMINED_PERMISSION = { status: 'undetermined', canAskAgain: true };
  * 'granted', 'denied', 'undetermined', or null while it loads. `request` resolves to true if granted.
  */
 export function usePermission(device) {
+  const { appState } = useServices();
   const [permission, setPermission] = useState({ status: null, canAskAgain: true });
 
   useEffect(() => {
@@ -17,13 +18,12 @@ export function usePermission(device) {
     }
     refreshPermission();
     // The user may be returning from the system settings.
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') {
+    return appState.subscribe((state) => {
+      if (state === 'active') {
         refreshPermission();
       }
     });
-    return () => subscription.remove();
-  }, [device]);
+  }, [appState, device]);
 
   async function request() {
     const requestedPermission = await device.requestPermission();

@@ -1,5 +1,4 @@
 import { LIMITS } from '@tallybag/common';
-import { getStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -13,7 +12,7 @@ function appendLines(text, addedText) {
 
 export function useTextImport(listId) {
   const { t } = useTranslation('ai');
-  const { apiClient } = useServices();
+  const { apiClient, clipboard } = useServices();
   const request = useAiRequest({ kind: 'import', listId });
   const [text, setText] = useState('');
   const hasText = text.trim() !== '';
@@ -29,8 +28,7 @@ export function useTextImport(listId) {
   }
 
   async function pasteText() {
-    // iOS reports a refused paste as an empty clipboard, so both get one message.
-    const clipboardText = await getStringAsync().catch(() => '');
+    const clipboardText = await clipboard.readText();
     if (clipboardText.trim()) {
       appendText(clipboardText);
     } else {

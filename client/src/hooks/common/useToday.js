@@ -1,16 +1,16 @@
 import { startOfDay } from 'date-fns/startOfDay';
-import { useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { useCallback, useSyncExternalStore } from 'react';
+import { useServices } from './useServices.js';
 
 // One timer set for midnight would be late after the device sleeps or changes time zone.
 const POLL_INTERVAL_MS = 60_000;
 
-function subscribeToClock(listener) {
+function subscribeToClock(appState, listener) {
   const timer = setInterval(listener, POLL_INTERVAL_MS);
-  const subscription = AppState.addEventListener('change', listener);
+  const unsubscribeAppState = appState.subscribe(listener);
   return () => {
     clearInterval(timer);
-    subscription.remove();
+    unsubscribeAppState();
   };
 }
 
@@ -20,5 +20,7 @@ function getToday() {
 
 /** Returns the start of the local day, and renders again only when that changes. */
 export function useToday() {
-  return useSyncExternalStore(subscribeToClock, getToday);
+  const { appState } = useServices();
+  const subscribe = useCallback((listener) => subscribeToClock(appState, listener), [appState]);
+  return useSyncExternalStore(subscribe, getToday);
 }

@@ -1,11 +1,11 @@
 import { useQueryClient } from '@tanstack/react-query';
-import * as Haptics from 'expo-haptics';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { checkItem, uncheckItem } from '../../database/items/checkItems.js';
 import { showToast } from '../../store/useToastStore.js';
 import { useDatabaseMutation } from '../common/useDatabaseMutation.js';
 import { useFormatters } from '../common/useFormatters.js';
+import { useServices } from '../common/useServices.js';
 
 function writeToggle(database, item) {
   return item.checked ? uncheckItem(database, item.id) : checkItem(database, item.id);
@@ -18,6 +18,7 @@ function writeToggle(database, item) {
 export function useToggleItem(list) {
   const { t } = useTranslation('items');
   const { formatMoney } = useFormatters(list.currency);
+  const { haptics } = useServices();
   const queryClient = useQueryClient();
   const queryKey = ['items', list.id];
 
@@ -34,7 +35,7 @@ export function useToggleItem(list) {
 
   const mutation = useDatabaseMutation(writeToggle, {
     async onMutate({ id, checked }) {
-      Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);
+      haptics.playLightImpact();
       const changes = { checked: !checked, checkedAt: checked ? null : Date.now() };
       await queryClient.cancelQueries({ queryKey });
       queryClient.setQueryData(queryKey, (items) =>

@@ -1,7 +1,5 @@
 import { prepareCatalogIndex } from '@tallybag/common';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { loadAsync } from 'expo-font';
-import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { FONT_ASSETS } from '../../constants/fonts.js';
 import { subscribeQueriesToDatabase } from '../common/useDatabaseQuery.js';
@@ -18,12 +16,13 @@ async function prepareDatabase(services, queryClient) {
 
 /** Opens the database and loads the fonts behind the splash screen. */
 export function useLaunch(services) {
+  const { systemUi } = services;
   const queryClient = useQueryClient();
   const launchOptions = { staleTime: Infinity, gcTime: Infinity, structuralSharing: false };
   const fontQuery = useQuery({
     ...launchOptions,
     queryKey: ['fonts'],
-    queryFn: () => loadAsync(FONT_ASSETS).then(() => true),
+    queryFn: () => systemUi.loadFonts(FONT_ASSETS).then(() => true),
   });
   const databaseQuery = useQuery({
     ...launchOptions,
@@ -37,10 +36,10 @@ export function useLaunch(services) {
     if (!isSettled) {
       return undefined;
     }
-    SplashScreen.hide();
+    systemUi.hideSplashScreen();
     const timer = setTimeout(prepareCatalogIndex, CATALOG_INDEX_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [isSettled]);
+  }, [isSettled, systemUi]);
 
   return { isSettled, database: databaseQuery.data, retry: databaseQuery.refetch };
 }

@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { parseInvitationCode } from '@tallybag/common';
 import { useMutation } from '@tanstack/react-query';
-import { getStringAsync } from 'expo-clipboard';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -22,7 +21,7 @@ function createJoinSchema(t) {
 export function useJoinForm(initialCode) {
   const { t } = useTranslation('sharing');
   const navigation = useNavigation();
-  const { database } = useServices();
+  const { clipboard, database } = useServices();
   const syncEngine = useSyncEngine();
   const { requireAccount, requireSignIn, refreshEntitlement } = useAccount();
   const openList = useOpenList();
@@ -67,7 +66,7 @@ export function useJoinForm(initialCode) {
   }
 
   async function pasteCode() {
-    const text = await getStringAsync().catch(() => '');
+    const text = await clipboard.readText();
     if (!text) {
       showErrorToast(t('join.pasteFailed'));
       return;

@@ -157,7 +157,7 @@ describe('the share sheet', () => {
 
   test('a free user sends the list as text', async () => {
     const shareText = jest.fn(async () => 'shared');
-    await openShareSheet({ services: { files: { shareText } } });
+    await openShareSheet({ services: { shareSheet: { shareText } } });
 
     await pressControl('Send as text');
 

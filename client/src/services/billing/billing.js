@@ -1,7 +1,4 @@
-import { Platform } from 'react-native';
 import { BillingError } from './BillingError.js';
-import { openBrowserCheckout, openDeviceCheckout } from './checkout.js';
-import { readStoredSession } from '../../session/storedSession.js';
 
 // The payment system's event can reach the backend a moment after the user has returned.
 const CONFIRMATION_DELAYS_MS = [1000, 1500, 2500];
@@ -15,11 +12,7 @@ function waitForDelay(delayMs) {
  * is the only proof of it. `getPlans` resolves to `{ plans, checkoutUrl, portalUrl }` and the
  * others to an entitlement, which is not Pro after a cancelled purchase or an empty restore.
  */
-export function createBilling({
-  apiClient,
-  openDatabase,
-  openCheckout = Platform.OS === 'web' ? openBrowserCheckout : openDeviceCheckout,
-}) {
+export function createBilling({ apiClient, browser }) {
   const { getEntitlement } = apiClient.billing;
   let checkoutUrl = null;
 
@@ -31,7 +24,7 @@ export function createBilling({
 
   async function confirmPurchase() {
     for (const delayMs of CONFIRMATION_DELAYS_MS) {
-      // Only the last attempt's failure is reported: the network may still be waking up.
+      // Only the last attempt's failure is reported: the network may still be reconnecting.
       const entitlement = await getEntitlement().catch(() => null);
       if (entitlement?.isPro) {
         return entitlement;
@@ -41,7 +34,7 @@ export function createBilling({
     return getEntitlement();
   }
 
-  async function purchase(productId) {
+  async function purchase(productId, { accountId }) {
     // A browser opens a tab only just after a click, so no request is sent if the plans are known.
     if (checkoutUrl === null) {
       await getPlans();
@@ -49,11 +42,13 @@ export function createBilling({
     if (checkoutUrl === null) {
       throw new BillingError('checkout_unavailable', 'the backend has no BILLING_CHECKOUT_URL');
     }
-    const { account } = await readStoredSession(await openDatabase());
     const url = new URL(checkoutUrl);
-    url.searchParams.set('accountId', account.id);
+    url.searchParams.set('accountId', accountId);
     url.searchParams.set('productId', productId);
-    await openCheckout(url.toString());
+    const { isBlocked } = await browser.showPage(url.toString());
+    if (isBlocked) {
+      throw new BillingError('checkout_blocked', 'the browser blocked the tab for checkoutUrl');
+    }
     return confirmPurchase();
   }
 

@@ -2,10 +2,8 @@ import { FREE_ENTITLEMENT } from '@tallybag/common';
 import { openBrowserAsync } from 'expo-web-browser';
 import { AppState } from 'react-native';
 import { createProEntitlement, OFFER } from '../../../test/accountFixtures.js';
-import { createTestDatabase } from '../../../test/createTestDatabase.js';
-import { setSetting } from '../../database/core/settings.js';
+import { createInAppBrowser, createTabBrowser } from '../device/browser.js';
 import { createBilling } from './billing.js';
-import { openBrowserCheckout } from './checkout.js';
 
 jest.mock('expo-web-browser', () => ({
   openBrowserAsync: jest.fn(),
@@ -13,25 +11,19 @@ jest.mock('expo-web-browser', () => ({
 }));
 
 const PRO_ENTITLEMENT = createProEntitlement();
+const ACCOUNT_OPTIONS = { accountId: 'account-1' };
 
-let database;
-
-beforeAll(async () => {
-  database = await createTestDatabase();
-  await setSetting(database, 'account', { id: 'account-1', email: 'sam@example.com' });
-});
-
-function createTestBilling({ offer = OFFER, openCheckout } = {}) {
+function createTestBilling({ offer = OFFER, browser = createInAppBrowser() } = {}) {
   const getEntitlement = jest.fn().mockResolvedValue(FREE_ENTITLEMENT);
   const getPlans = jest.fn().mockResolvedValue(offer);
   const apiClient = { billing: { getPlans, getEntitlement } };
-  const billing = createBilling({ apiClient, openCheckout, openDatabase: async () => database });
+  const billing = createBilling({ apiClient, browser });
   return { billing, getEntitlement, getPlans };
 }
 
 async function completePurchase(billing) {
   const [entitlement] = await Promise.all([
-    billing.purchase('pro_yearly'),
+    billing.purchase('pro_yearly', ACCOUNT_OPTIONS),
     jest.runAllTimersAsync(),
   ]);
   return entitlement;
@@ -104,7 +96,7 @@ test('on Android the entitlement is read only when the app is active again', asy
   const { billing, getEntitlement } = createTestBilling();
   getEntitlement.mockResolvedValue(PRO_ENTITLEMENT);
   openBrowserAsync.mockResolvedValue({ type: 'opened' });
-  const purchasePromise = billing.purchase('pro_yearly');
+  const purchasePromise = billing.purchase('pro_yearly', ACCOUNT_OPTIONS);
   await jest.runAllTimersAsync();
   const [, handleAppState] = AppState.addEventListener.mock.lastCall;
   handleAppState('background');
@@ -118,7 +110,7 @@ test('on Android the entitlement is read only when the app is active again', asy
 
 test('purchase rejects when the browser blocks the new tab', async () => {
   window.open = () => null;
-  const { billing } = createTestBilling({ openCheckout: openBrowserCheckout });
+  const { billing } = createTestBilling({ browser: createTabBrowser() });
 
   await expect(completePurchase(billing)).rejects.toMatchObject({ code: 'checkout_blocked' });
 });

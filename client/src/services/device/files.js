@@ -1,8 +1,6 @@
-import { setStringAsync } from 'expo-clipboard';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { Share } from 'react-native';
 
 const FILE_FORMATS = {
   json: { mimeType: 'application/json', UTI: 'public.json' },
@@ -22,8 +20,8 @@ async function pickAsset() {
 }
 
 /**
- * `saveFile` and `shareText` resolve to how the content left the app. `pickFile` resolves to
- * `{ byteCount, readText }`, or null when cancelled.
+ * `saveFile` resolves to how the file left the app: 'shared' or 'downloaded'. `pickFile` resolves
+ * to `{ byteCount, readText }`, or null when cancelled.
  */
 export function createDeviceFiles() {
   return {
@@ -44,11 +42,6 @@ export function createDeviceFiles() {
       const file = new File(asset.uri);
       return { byteCount: file.size, readText: () => file.text() };
     },
-
-    async shareText(text) {
-      await Share.share({ message: text });
-      return 'shared';
-    },
   };
 }
 
@@ -68,22 +61,5 @@ export function createBrowserFiles() {
       const asset = await pickAsset();
       return asset && { byteCount: asset.size, readText: () => asset.file.text() };
     },
-
-    async shareText(text) {
-      if (navigator.share) {
-        await navigator.share({ text }).catch(ignoreCancellation);
-        return 'shared';
-      }
-      if (!(await setStringAsync(text))) {
-        throw new Error('the browser has no share sheet and refused the clipboard write');
-      }
-      return 'copied';
-    },
   };
-}
-
-function ignoreCancellation(error) {
-  if (error.name !== 'AbortError') {
-    throw error;
-  }
 }

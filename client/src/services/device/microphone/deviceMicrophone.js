@@ -3,14 +3,14 @@ import {
   requestRecordingPermissionsAsync,
   useAudioStream,
 } from 'expo-audio';
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useLayoutEffect, useRef } from 'react';
-import { AppState, Linking } from 'react-native';
+import { Linking } from 'react-native';
+import { appState } from '../appState.js';
+import { keepAwake } from '../keepAwake.js';
 
 // Float samples, because iOS delivers them whatever was requested when it cannot convert.
 const STREAM_OPTIONS = { sampleRate: 16_000, channels: 1, encoding: 'float32' };
 const BUFFER_TIMEOUT_MS = 3000;
-const KEEP_AWAKE_TAG = 'microphone';
 
 function readFirstChannel({ data, channels }) {
   const samples = new Float32Array(data);
@@ -21,14 +21,13 @@ function readFirstChannel({ data, channels }) {
 function startWatchdog(onInterruption) {
   // A phone call or a route change stops the buffers without any event.
   let bufferTimer = setTimeout(onInterruption, BUFFER_TIMEOUT_MS);
-  const subscription = AppState.addEventListener('change', (appState) => {
-    if (appState === 'background') {
+  const unsubscribeAppState = appState.subscribe((state) => {
+    if (state === 'background') {
       onInterruption();
     }
   });
-  // Auto-lock would end a long dictation. If the wake lock is refused, recording still works.
-  const ignoreRefusal = () => {};
-  const activation = activateKeepAwakeAsync(KEEP_AWAKE_TAG).catch(ignoreRefusal);
+  // Auto-lock would end a long dictation.
+  const releaseWakeLock = keepAwake.acquireWakeLock();
 
   return {
     resetTimeout() {
@@ -37,8 +36,8 @@ function startWatchdog(onInterruption) {
     },
     stop() {
       clearTimeout(bufferTimer);
-      subscription.remove();
-      activation.then(() => deactivateKeepAwake(KEEP_AWAKE_TAG)).catch(ignoreRefusal);
+      unsubscribeAppState();
+      releaseWakeLock();
     },
   };
 }

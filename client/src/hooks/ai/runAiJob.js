@@ -1,7 +1,7 @@
 import { normalizeName } from '@tallybag/common';
 import { createAiJob, finishAiJob } from '../../database/ai/aiJobs.js';
 import { findCategoryChoice } from '../../database/categories/itemCategories.js';
-import { parseAiEntries } from './parseAiEntries.js';
+import { parseAiEntries } from '../../services/api/parseAiEntries.js';
 
 export function getErrorCode(error) {
   return error.code ?? 'unexpected_error';

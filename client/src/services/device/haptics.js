@@ -1,0 +1,5 @@
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+
+export const haptics = {
+  playLightImpact: () => impactAsync(ImpactFeedbackStyle.Light),
+};
