@@ -7,6 +7,7 @@ export * from './itemText/index.js';
 export * from './listText/index.js';
 export * from './money/index.js';
 export * from './records/index.js';
+export * from './speech/index.js';
 export * from './sync/index.js';
 export * from './templates/index.js';
 export * from './enums.js';

@@ -1,8 +1,8 @@
+import { joinTranscripts } from '@tallybag/common';
 import sharp from 'sharp';
 import { createWorkerPool } from './createWorkerPool.js';
 import { validatePhoto } from './ocr/validatePhoto.js';
 import { decodeWav } from './speech/decodeWav.js';
-import { joinTranscripts } from './speech/joinTranscripts.js';
 
 const SPEECH_THREAD_COUNT = 2;
 

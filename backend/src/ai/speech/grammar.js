@@ -1,3 +1,4 @@
+import { SPOKEN_DETERMINERS, SPOKEN_NUMBERS, SPOKEN_REQUEST_PREFIXES } from '@tallybag/common';
 import { OTHER_ITEMS } from './otherItems.js';
 import * as phrases from './phrases.js';
 import * as taskPhrases from './taskPhrases.js';
@@ -47,7 +48,7 @@ function createPauseArcs(probability) {
 function createAmountArcs(probability) {
   const singleUnits = phrases.SINGULAR_UNITS.map((unit) => `a ${unit}`);
   return [
-    createArc('afterNumber', probability * 0.7, phrases.NUMBERS),
+    createArc('afterNumber', probability * 0.7, SPOKEN_NUMBERS),
     createArc('afterUnit', probability * 0.3, singleUnits),
   ];
 }
@@ -97,10 +98,10 @@ function createItemStates({ items, tasks }, taskShare) {
       ...createTaskArcs(taskShare, tasks),
       ...createAmountArcs(itemShare * 0.15),
       createArc('afterName', itemShare * 0.55, items),
-      createArc('beforeItem', itemShare * 0.1, phrases.OPENING_PHRASES),
+      createArc('beforeItem', itemShare * 0.1, SPOKEN_REQUEST_PREFIXES),
       createArc('beforeOpening', 0.03, phrases.INTRODUCTIONS),
       createArc('beforeItem', 0.08, ['and']),
-      createArc('beforeName', itemShare * 0.04, phrases.DETERMINERS),
+      createArc('beforeName', itemShare * 0.04, SPOKEN_DETERMINERS),
       createArc('beforeName', itemShare * 0.02, phrases.MODIFIERS),
       createArc('noise', 0.005, phrases.HESITATIONS),
       createArc('afterName', 0.01, phrases.CLOSING_PHRASES),
@@ -110,15 +111,15 @@ function createItemStates({ items, tasks }, taskShare) {
       ...createPauseArcs(0.05),
       createEmptyArc('beforeTask', taskShare),
       createArc('beforeOpening', 0.15, phrases.INTRODUCTIONS),
-      createArc('beforeItem', 0.8, phrases.OPENING_PHRASES),
+      createArc('beforeItem', 0.8, SPOKEN_REQUEST_PREFIXES),
     ],
     beforeItem: [
       ...createPauseArcs(0.1),
       ...createAmountArcs(0.25),
       createEmptyArc('beforeName', 0.45),
       createEmptyArc('beforeTask', taskShare),
-      createArc('beforeItem', 0.05, phrases.OPENING_PHRASES),
-      createArc('beforeName', 0.2, phrases.DETERMINERS),
+      createArc('beforeItem', 0.05, SPOKEN_REQUEST_PREFIXES),
+      createArc('beforeName', 0.2, SPOKEN_DETERMINERS),
     ],
     afterNumber: [
       ...createPauseArcs(0.05),
@@ -158,7 +159,7 @@ function createTaskStates({ tasks, taskNouns }) {
       createArc('taskNoun', 0.55, taskPhrases.DETERMINERS),
       createArc('afterTaskWord', 0.1, taskPhrases.PREPOSITIONS),
       createArc('afterTask', 0.05, taskPhrases.TIMES),
-      createArc('afterTask', 0.03, phrases.NUMBERS),
+      createArc('afterTask', 0.03, SPOKEN_NUMBERS),
     ],
     taskNoun: [
       createEmptyArc('beforeName', 0.2),

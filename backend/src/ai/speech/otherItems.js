@@ -1,7 +1,7 @@
-import { splitPhrases } from './phrases.js';
+import { parsePhraseList } from '@tallybag/common';
 
 /** Everyday things that are too general or too rarely bought for the catalog, but can be listed. */
-export const OTHER_ITEMS = splitPhrases(`
+export const OTHER_ITEMS = parsePhraseList(`
   armchair, badge, ball, bandage, banjo, barrel, basket, bat, bed, bell, bench, bicycle, block,
   board, boat, book, bookshelf, bottle, bouquet, bowl, box, brick, brush, cabinet, cage, card,
   cardboard, carpet, cart, cash, chain, chair, cheeseburger, chess set, clay, clock, cloth, clothes,

@@ -1,12 +1,12 @@
-import { splitPhrases } from './phrases.js';
+import { parsePhraseList } from '@tallybag/common';
 
 // The words of spoken tasks. Each list is ordered from most to least frequent unless it is sorted.
 
-export const OPENING_PHRASES = splitPhrases(`
+export const OPENING_PHRASES = parsePhraseList(`
   i need to, remind me to, don't forget to, remember to, i have to, we need to, then, also, need to
 `);
 
-export const VERBS = splitPhrases(`
+export const VERBS = parsePhraseList(`
   call, pay, clean, book, pick up, buy, email, send, make, take, check, wash, go to, do, get, fix,
   schedule, finish, order, return, take out, drop off, water, walk, feed, write, cancel, renew,
   text, change, plan, prepare, read, print, pack, charge, visit, meet, cook, mow, vacuum, empty,
@@ -20,24 +20,26 @@ export const VERBS = splitPhrases(`
   throw out, recycle, arrange, choose, compare, measure, attend, see, thank, drive, run, exercise
 `);
 
-export const DETERMINERS = splitPhrases('the, a, my, an, our, some, this, his, her, their, your');
+export const DETERMINERS = parsePhraseList(
+  'the, a, my, an, our, some, this, his, her, their, your',
+);
 
-export const PREPOSITIONS = splitPhrases(`
+export const PREPOSITIONS = parsePhraseList(`
   to, for, at, about, with, on, in, from, of, by, up, out, before, after, back, off, into
 `);
 
-export const ADJECTIVES = splitPhrases(`
+export const ADJECTIVES = parsePhraseList(`
   new, old, front, back, next, spare, annual, monthly, weekly, broken, final, first, last, overdue
 `);
 
-export const TIMES = splitPhrases(`
+export const TIMES = parsePhraseList(`
   tomorrow, today, tonight, next week, this week, this weekend, monday, friday, tuesday, wednesday,
   thursday, saturday, sunday, o'clock, morning, this afternoon, this evening, this morning,
   afternoon, evening, noon, later, next month, night, january, february, march, april, may, june,
   july, august, september, october, november, december
 `);
 
-export const FREQUENT_NOUNS = splitPhrases(`
+export const FREQUENT_NOUNS = parsePhraseList(`
   mom, dentist, doctor, car, dog, rent, bill, bills, appointment, dad, kids, laundry, dishes, trash,
   bank, plants, kitchen, bathroom, report, house, cat, lawn, garage, school, work, dinner, lunch,
   meeting, tickets, flight, hotel, insurance, taxes, package, parcel, prescription, groceries,
@@ -47,7 +49,7 @@ export const FREQUENT_NOUNS = splitPhrases(`
   living room, office, pharmacy, store, airport, party, email, me, it, them
 `);
 
-export const OTHER_NOUNS = splitPhrases(`
+export const OTHER_NOUNS = parsePhraseList(`
   account, accountant, address, agenda, agent, alarm, anniversary, apartment, application, article,
   assignment, attic, aunt, baby, babysitter, backyard, balcony, barber, basement, bed, bike, bin,
   blog, boiler, book, booking, breakfast, budget, builder, bus, business, calendar, call, camp,
@@ -72,7 +74,7 @@ export const OTHER_NOUNS = splitPhrases(`
   website, wedding, wife, window, workout, yard, yoga
 `);
 
-export const FIRST_NAMES = splitPhrases(`
+export const FIRST_NAMES = parsePhraseList(`
   adam, alex, amy, andrew, anna, ben, bob, chris, dan, daniel, david, emily, emma, george, hannah,
   jack, james, jane, jennifer, jessica, joe, john, julia, kate, kevin, laura, linda, lisa, lucy,
   maria, mark, mary, matt, michael, mike, nick, olivia, paul, peter, rachel, richard, robert, ryan,

@@ -1,7 +1,7 @@
+import { joinTranscripts } from '@tallybag/common';
 import { getTokenPhrase } from './compileGrammar.js';
 import { createDecoder } from './createDecoder.js';
 import { NOISE, SILENCE, UNKNOWN_SPEECH } from './grammar.js';
-import { joinTranscripts } from './joinTranscripts.js';
 import { HESITATIONS } from './phrases.js';
 
 const NON_WORDS = [SILENCE, NOISE, UNKNOWN_SPEECH, '(NULL)', ...HESITATIONS];

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
+import { joinTranscripts } from '@tallybag/common';
 import wavefile from 'wavefile';
 import { decodeWav } from './decodeWav.js';
-import { joinTranscripts } from './joinTranscripts.js';
 import { splitSpeech } from './splitSpeech.js';
 import { transcribeSegment } from './transcribeSegment.js';
 

@@ -1,23 +1,4 @@
-/** A pause after one of these words is a hesitation inside an item, as in "a bag of ... rice". */
-const CONTINUING_WORDS = ['a', 'an', 'and', 'for', 'of', 'some', 'the', 'to'];
-const NUMBER_WORDS = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
-const CLOCK_PREPOSITIONS = ['at', 'by', 'before', 'after'];
-
-/** "Two" continues in the next phrase, and "call Ana at two" does not. */
-function isUnfinished(text) {
-  const words = text.split(' ');
-  const isAmount =
-    NUMBER_WORDS.includes(words.at(-1)) && !CLOCK_PREPOSITIONS.includes(words.at(-2));
-  return isAmount || CONTINUING_WORDS.includes(words.at(-1));
-}
-
-function joinPhraseTexts(texts) {
-  const punctuatedTexts = texts.map((text, index) => {
-    const isLast = index === texts.length - 1;
-    return isLast || isUnfinished(text) ? text : `${text},`;
-  });
-  return punctuatedTexts.join(' ');
-}
+import { joinTranscripts } from '@tallybag/common';
 
 /**
  * Transcribes phrases as they arrive and joins their text in spoken order.
@@ -29,7 +10,7 @@ export function createTranscriber({ transcribePhrase, onChange }) {
   let controller = new AbortController();
 
   function getTranscript() {
-    return joinPhraseTexts(phrases.map(({ text }) => text).filter(Boolean));
+    return joinTranscripts(phrases.map(({ text }) => text));
   }
 
   function listPhrases(status) {

@@ -15,6 +15,7 @@ test.each([
   [['milk', '', 'eggs'], 'milk, eggs'],
   [['a bag of', 'rice'], 'a bag of rice'],
   [['milk', 'two', 'bananas'], 'milk, two bananas'],
+  [['milk', 'fifteen', 'balloons'], 'milk, fifteen balloons'],
   [['call ana at two', 'pay rent'], 'call ana at two, pay rent'],
 ])('the phrases %j join as "%s"', async (phrases, expected) => {
   const { transcriber } = startTranscriber(phrases);

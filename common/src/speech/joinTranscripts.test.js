@@ -5,6 +5,8 @@ test.each([
   [['milk', '', 'eggs', ''], 'milk, eggs'],
   [['milk and', 'eggs'], 'milk and eggs'],
   [['two', 'apples'], 'two apples'],
+  [['milk', 'fifteen', 'balloons'], 'milk, fifteen balloons'],
+  [['milk, we need', 'rice'], 'milk, we need rice'],
   [['milk and two', 'apples'], 'milk and two apples'],
   [['we need', 'a bag of', 'rice'], 'we need a bag of rice'],
   [['two bottles', 'of wine'], 'two bottles of wine'],

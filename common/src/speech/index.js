@@ -1,0 +1,2 @@
+export { joinTranscripts } from './joinTranscripts.js';
+export * from './spokenPhrases.js';
