@@ -77,6 +77,11 @@ export async function pressControl(name, role = 'button') {
   fireEvent.press(control);
 }
 
+/** Performs the accessibility action `actionName` on a control. */
+export async function performAction(name, role, actionName) {
+  fireEvent(await findControl(name, role), 'accessibilityAction', { nativeEvent: { actionName } });
+}
+
 export async function typeText(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }

@@ -1,7 +1,7 @@
 import { expect, tapControl, test } from '../support/fixtures.js';
 import { createEmail, signInByMail } from '../support/accountSteps.js';
-import { readItemNames } from './reuseSteps.js';
-import { createInvitation, joinAsGuest } from './sharingSteps.js';
+import { readItemNames } from '../support/listSteps.js';
+import { createInvitation, joinAsGuest } from '../support/sharingSteps.js';
 
 const GROCERIES = {
   name: 'Groceries',

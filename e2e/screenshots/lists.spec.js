@@ -1,8 +1,7 @@
 import { captureState } from '../support/captureState.js';
 import { runDevAction, tapControl, test } from '../support/fixtures.js';
 import { longPress } from '../support/gestures.js';
-
-const LONGEST_NAME = 'Grandma Wilhelmina’s ninetieth birthday weekend at the lake!';
+import { LONGEST_LIST_NAME } from '../support/longestNames.js';
 
 test('home', async ({ page }) => {
   await captureState(page, 'home-empty');
@@ -21,7 +20,7 @@ test('home', async ({ page }) => {
 test('home over the free limit with the longest name', async ({ page }) => {
   const items = [{ name: 'Marquee', unitPriceMinor: 999_999_999, checked: true }];
   await runDevAction(page, 'seedLists', [
-    { name: LONGEST_NAME, type: 'event', budgetMinor: 500_000_000, items },
+    { name: LONGEST_LIST_NAME, type: 'event', budgetMinor: 500_000_000, items },
     { name: 'Today', type: 'tasks' },
     { name: 'Hardware shop' },
     { name: 'Camping', type: 'travel' },
@@ -59,22 +58,9 @@ test('list editor currency', async ({ page }) => {
   await captureState(page, 'list-editor-currency-change');
 });
 
-test('unexpected error', async ({ page }) => {
-  // Home reads the hour for its greeting whenever it renders.
-  await page.evaluate(() => {
-    // eslint-disable-next-line no-extend-native -- the failure lasts only for this page
-    Date.prototype.getHours = () => {
-      throw new Error('forced rendering failure');
-    };
-  });
-  await runDevAction(page, 'seedLists', [{ name: 'Groceries' }]);
-  await page.getByRole('button', { name: 'Restart' }).waitFor();
-  await captureState(page, 'launch-unexpected-error');
-});
-
-test('database held by another tab', async ({ page }) => {
-  const secondTab = await page.context().newPage();
-  await secondTab.goto('/');
-  await secondTab.getByRole('button', { name: 'Reload' }).waitFor();
-  await captureState(secondTab, 'launch-database-error');
+test('list order', async ({ page }) => {
+  await runDevAction(page, 'loadSampleLists');
+  await runDevAction(page, 'seedLists', [{ name: LONGEST_LIST_NAME, type: 'event' }]);
+  await tapControl(page, 'Reorder lists');
+  await captureState(page, 'reorder-lists');
 });

@@ -1,5 +1,5 @@
 import { createEmail, openTab, stubResponse } from '../support/accountSteps.js';
-import { createInvitation, joinAsGuest, openShareSheet } from '../journeys/sharingSteps.js';
+import { createInvitation, joinAsGuest, openShareSheet } from '../support/sharingSteps.js';
 import { captureState } from '../support/captureState.js';
 import { runDevAction, tapControl, test } from '../support/fixtures.js';
 

@@ -7,13 +7,15 @@ import backup from './en/backup.json';
 import calculator from './en/calculator.json';
 import categories from './en/categories.json';
 import common from './en/common.json';
-import history from './en/history.json';
 import items from './en/items.json';
+import launch from './en/launch.json';
 import lists from './en/lists.json';
-import reuse from './en/reuse.json';
+import restock from './en/restock.json';
 import settings from './en/settings.json';
 import sharing from './en/sharing.json';
+import spending from './en/spending.json';
 import sync from './en/sync.json';
+import templates from './en/templates.json';
 
 export const i18n = createInstance();
 
@@ -28,13 +30,15 @@ i18n.init({
       calculator,
       categories,
       common,
-      history,
       items,
+      launch,
       lists,
-      reuse,
+      restock,
       settings,
       sharing,
+      spending,
       sync,
+      templates,
     },
   },
   // React Native renders strings as text, so HTML escaping would show entities.

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { SHADOWS, SIZES, SPACING } from '../constants/theme.js';
-import { useSheet } from '../hooks/common/useSheet.js';
+import { useSheet } from '../hooks/common/sheets/useSheet.js';
 import { Icon } from '../components/common/Icon.js';
 import { IconButton } from '../components/common/controls/IconButton.js';
 import { Text } from '../components/common/Text.js';

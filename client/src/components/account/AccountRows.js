@@ -55,7 +55,7 @@ function RestoreRow() {
 }
 
 export function AccountRows() {
-  const { t } = useTranslation('settings');
+  const { t } = useTranslation('account');
   const navigation = useNavigation();
   const { account, requireSignIn } = useAccount();
   const sync = useSyncSettings();
@@ -65,8 +65,8 @@ export function AccountRows() {
     <RowGroup>
       <Row
         icon="person-outline"
-        title={t(account ? 'account' : 'signIn')}
-        subtitle={account?.email ?? t('signInDetail')}
+        title={t(account ? 'settingsRow.account' : 'settingsRow.signIn')}
+        subtitle={account?.email ?? t('settingsRow.signInDetail')}
         hasChevron
         onPress={() => (account ? navigation.navigate('Account') : requireSignIn())}
       />

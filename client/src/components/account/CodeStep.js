@@ -2,7 +2,7 @@ import { SIGN_IN_CODE_LENGTH } from '@tallybag/common';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useCodeForm } from '../../hooks/account/useCodeForm.js';
-import { useDismissal } from '../../hooks/common/useDismissal.js';
+import { useDismissal } from '../../hooks/common/sheets/useDismissal.js';
 import { Button } from '../common/controls/Button.js';
 import { FieldError } from '../common/forms/FieldError.js';
 import { Screen } from '../common/layout/Screen.js';

@@ -13,7 +13,7 @@ const STATUS_EMOJIS = { free: '🛍️', active: '✨', cancelled: '✨', lapsed
 const DATE_FORMAT = { day: 'numeric', month: 'long', year: 'numeric' };
 
 export function SubscriptionCard() {
-  const { t } = useTranslation('settings');
+  const { t } = useTranslation('account');
   const navigation = useNavigation();
   const locale = useLocale();
   const status = useSessionState((state) => state.subscriptionStatus);

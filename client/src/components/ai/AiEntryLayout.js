@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useDiscardGuard } from '../../hooks/common/useDiscardGuard.js';
+import { useDiscardGuard } from '../../hooks/common/forms/useDiscardGuard.js';
 import { DiscardSheet } from '../common/layout/ConfirmSheet.js';
 import { Screen } from '../common/layout/Screen.js';
 import { ScreenHeader } from '../common/layout/ScreenHeader.js';

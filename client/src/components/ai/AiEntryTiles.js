@@ -7,7 +7,7 @@ const AI_ENTRY_EMOJIS = { VoiceAdd: '🎙️', ImportText: '📋', ScanPhoto: '�
 
 /** The three AI entries. Without `listId` they build a new list. */
 export function AiEntryTiles({ listId, onSelect }) {
-  const { t } = useTranslation('lists');
+  const { t } = useTranslation('ai');
   const navigation = useNavigation();
   const { isPro, requirePro } = useProAccess();
 
@@ -20,9 +20,9 @@ export function AiEntryTiles({ listId, onSelect }) {
     <ActionTile
       key={routeName}
       emoji={emoji}
-      title={t(`aiEntries.${routeName}.title`)}
-      subtitle={t(`aiEntries.${routeName}.hint`)}
-      isLocked={!isPro}
+      title={t(`entries.${routeName}.title`)}
+      subtitle={t(`entries.${routeName}.hint`)}
+      badge={isPro ? null : t('common:pro')}
       onPress={() => openEntry(routeName)}
     />
   ));

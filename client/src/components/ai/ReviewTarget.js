@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
 import { useNewListForm } from '../../hooks/ai/useNewListForm.js';
-import { useSheet } from '../../hooks/common/useSheet.js';
+import { useSheet } from '../../hooks/common/sheets/useSheet.js';
 import { Button } from '../common/controls/Button.js';
 import { EmojiTile } from '../common/Emoji.js';
 import { FormField } from '../common/forms/FormField.js';

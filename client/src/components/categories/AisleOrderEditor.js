@@ -12,7 +12,7 @@ import { ReorderableRows } from '../common/controls/ReorderableRows.js';
 const SCOPES = ['used', 'all'];
 
 export function AisleOrderEditor({ list, items }) {
-  const { t } = useTranslation('reuse');
+  const { t } = useTranslation('categories');
   const { categories, isCustomized, reorder, resetOrder } = useAisleOrder(list, items);
   const [scope, setScope] = useState('used');
   const usedCategories = categories.filter(({ itemCount }) => itemCount > 0);

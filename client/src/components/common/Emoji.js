@@ -1,12 +1,13 @@
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
-import { CATEGORY_ICONS } from '../../constants/categoryIcons.js';
 import { EMOJI_IMAGES } from '../../constants/emojiImages.js';
 import { useColors } from '../../hooks/common/useColors.js';
 
+const FALLBACK_EMOJI = '📦';
+
 /** A decorative illustration. `emoji` is a key of `EMOJI_IMAGES`. */
 export function Emoji({ emoji, size = 28, style }) {
-  const source = EMOJI_IMAGES[emoji] ?? EMOJI_IMAGES[CATEGORY_ICONS.other];
+  const source = EMOJI_IMAGES[emoji] ?? EMOJI_IMAGES[FALLBACK_EMOJI];
   return (
     <View aria-hidden style={style}>
       <Image

@@ -6,17 +6,17 @@ import { Text } from '../common/Text.js';
 import { Touchable } from '../common/controls/Touchable.js';
 
 export function DoneHeading({ doneCount, isExpanded, onPress }) {
-  const { t } = useTranslation('lists');
+  const { t } = useTranslation('items');
   return (
     <Touchable
-      aria-label={t('detail.doneLabel', { count: doneCount })}
+      aria-label={t('list.doneLabel', { count: doneCount })}
       aria-expanded={isExpanded}
       onPress={onPress}
       style={styles.heading}
     >
       <Icon name="checkmark-circle" color="primary" />
       <Text variant="label" color="textSecondary" style={styles.title}>
-        {t('detail.done', { count: doneCount })}
+        {t('list.done', { count: doneCount })}
       </Text>
       <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} />
     </Touchable>

@@ -20,7 +20,7 @@ const STARTER_ITEMS = {
 };
 
 export function EmptyList({ list, items, onAdd, onOpenCalculator }) {
-  const { t } = useTranslation('lists');
+  const { t } = useTranslation('items');
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       {list.budgetMinor !== null && (
@@ -28,8 +28,8 @@ export function EmptyList({ list, items, onAdd, onOpenCalculator }) {
       )}
       <EmptyState
         emojis={ILLUSTRATIONS[list.type]}
-        title={t('detail.emptyTitle')}
-        message={t('detail.emptyMessage')}
+        title={t('list.emptyTitle')}
+        message={t('list.emptyMessage')}
       >
         <View style={styles.chips}>
           {Object.entries(STARTER_ITEMS[list.type]).map(([key, emoji]) => {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useMoveItem, useUpdateItem } from '../../hooks/items/useItemActions.js';
 import { useListSummaries } from '../../hooks/lists/useLists.js';
-import { useSheet } from '../../hooks/common/useSheet.js';
+import { useSheet } from '../../hooks/common/sheets/useSheet.js';
 import { FormSheet } from '../common/forms/FormSheet.js';
 import { IconButton } from '../common/controls/IconButton.js';
 import { ListPickerSheet } from '../lists/ListPickerSheet.js';

@@ -7,7 +7,7 @@ import { useItemForm } from '../../hooks/items/useItemForm.js';
 import { useCategories } from '../../hooks/categories/useCategories.js';
 import { useFormatters } from '../../hooks/common/useFormatters.js';
 import { usePriceLabels } from '../../hooks/items/usePriceLabels.js';
-import { useSheet } from '../../hooks/common/useSheet.js';
+import { useSheet } from '../../hooks/common/sheets/useSheet.js';
 import { Button } from '../common/controls/Button.js';
 import { Emoji } from '../common/Emoji.js';
 import { FormField } from '../common/forms/FormField.js';

@@ -27,7 +27,7 @@ export const ItemList = memo(function ItemList({
   onDelete,
   onOpenCalculator,
 }) {
-  const { t } = useTranslation('lists');
+  const { t } = useTranslation('items');
   const listRef = useRef(null);
   const [isDoneExpanded, setIsDoneExpanded] = useState(false);
   const [isHeaderCompact, setIsHeaderCompact] = useState(false);
@@ -59,8 +59,8 @@ export const ItemList = memo(function ItemList({
         return (
           <Notice
             emoji="🎉"
-            title={t('detail.allDoneTitle')}
-            message={t('detail.allDoneMessage')}
+            title={t('list.allDoneTitle')}
+            message={t('list.allDoneMessage')}
             style={styles.allDone}
           />
         );

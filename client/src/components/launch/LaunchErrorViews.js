@@ -24,27 +24,27 @@ function ErrorView({ emoji, title, message, actionLabel, onAction }) {
 }
 
 export function DatabaseErrorView({ onRetry }) {
-  const { t } = useTranslation();
+  const { t } = useTranslation('launch');
   const { reloadPage } = useServices();
   // In a browser another tab holds the file, and the SQLite worker recovers only on reload.
   const recovery = reloadPage
     ? {
-        message: t('launch.browserMessage'),
-        actionLabel: t('launch.reload'),
+        message: t('browserMessage'),
+        actionLabel: t('reload'),
         onAction: reloadPage,
       }
-    : { message: t('launch.databaseMessage'), actionLabel: t('retry'), onAction: onRetry };
-  return <ErrorView emoji="💾" title={t('launch.databaseTitle')} {...recovery} />;
+    : { message: t('databaseMessage'), actionLabel: t('common:retry'), onAction: onRetry };
+  return <ErrorView emoji="💾" title={t('databaseTitle')} {...recovery} />;
 }
 
 export function UnexpectedErrorView({ onRestart }) {
-  const { t } = useTranslation();
+  const { t } = useTranslation('launch');
   return (
     <ErrorView
       emoji="⚠️"
-      title={t('launch.unexpectedTitle')}
-      message={t('launch.unexpectedMessage')}
-      actionLabel={t('launch.restart')}
+      title={t('unexpectedTitle')}
+      message={t('unexpectedMessage')}
+      actionLabel={t('restart')}
       onAction={onRestart}
     />
   );

@@ -7,7 +7,7 @@ import { SPACING } from '../../constants/theme.js';
 import { useListLimit } from '../../hooks/lists/useListLimit.js';
 import { useOpenList } from '../../hooks/lists/useOpenList.js';
 import { useProAccess } from '../../hooks/account/useProAccess.js';
-import { useSheet } from '../../hooks/common/useSheet.js';
+import { useSheet } from '../../hooks/common/sheets/useSheet.js';
 import { Button } from '../common/controls/Button.js';
 import { Chip } from '../common/controls/Chip.js';
 import { EmptyState } from '../common/EmptyState.js';

@@ -6,25 +6,20 @@ import { ReorderableRows } from '../common/controls/ReorderableRows.js';
 
 /** `lists` are list summaries. */
 export function ListOrderEditor({ lists }) {
-  const { t } = useTranslation('reuse');
+  const { t } = useTranslation('lists');
   const { orderedLists, saveOrder } = useListOrder(lists);
   const rows = orderedLists.map((list) => ({
     id: list.id,
     leading: <ListTypeTile type={list.type} size={40} />,
     title: list.name,
-    subtitle: t('lists:card.counts', { count: list.itemCount, openCount: list.openCount }),
+    subtitle: t('card.counts', { count: list.itemCount, openCount: list.openCount }),
   }));
   const header = (
     <Text variant="paragraph" color="textSecondary">
-      {t('listOrder.hint')}
+      {t('order.hint')}
     </Text>
   );
   return (
-    <ReorderableRows
-      label={t('listOrder.title')}
-      header={header}
-      rows={rows}
-      onReorder={saveOrder}
-    />
+    <ReorderableRows label={t('order.title')} header={header} rows={rows} onReorder={saveOrder} />
   );
 }

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useKeepScreenOn } from '../../hooks/lists/useKeepScreenOn.js';
-import { useItems, useList } from '../../hooks/lists/useLists.js';
+import { useItems } from '../../hooks/items/useItems.js';
+import { useList } from '../../hooks/lists/useLists.js';
 import { useDeleteItem } from '../../hooks/items/useItemActions.js';
 import { useProAccess } from '../../hooks/account/useProAccess.js';
 import { useQuickAdd } from '../../hooks/items/useQuickAdd.js';
-import { useSheet } from '../../hooks/common/useSheet.js';
+import { useSheet } from '../../hooks/common/sheets/useSheet.js';
 import { useToggleItem } from '../../hooks/items/useToggleItem.js';
 import { CalculatorSheet } from '../calculator/CalculatorSheet.js';
 import { IconButton } from '../common/controls/IconButton.js';

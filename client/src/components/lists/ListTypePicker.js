@@ -11,7 +11,7 @@ import { Touchable } from '../common/controls/Touchable.js';
 const FOUR_COLUMN_MIN_WIDTH = 380;
 
 export function ListTypePicker({ value, onChange }) {
-  const { t } = useTranslation();
+  const { t } = useTranslation('lists');
   const colors = useColors();
   const { width, fontScale } = useWindowDimensions();
   const minWidth = width / fontScale >= FOUR_COLUMN_MIN_WIDTH ? '25%' : '50%';
@@ -21,18 +21,18 @@ export function ListTypePicker({ value, onChange }) {
     borderColor: colors.surfaceVariant,
   };
   return (
-    <View role="radiogroup" aria-label={t('lists:editor.type')} style={styles.options}>
+    <View role="radiogroup" aria-label={t('editor.type')} style={styles.options}>
       {LIST_TYPES.map((type) => (
         <View key={type} style={[styles.cell, { minWidth }]}>
           <Touchable
             role="radio"
-            aria-label={t(`listTypes.${type}`)}
+            aria-label={t(`types.${type}`)}
             aria-checked={type === value}
             onPress={() => onChange(type)}
             style={[styles.option, type === value ? selectedStyle : unselectedStyle]}
           >
             <Emoji emoji={LIST_TYPE_ICONS[type].emoji} size={36} />
-            <Text variant="label">{t(`listTypes.${type}`)}</Text>
+            <Text variant="label">{t(`types.${type}`)}</Text>
           </Touchable>
         </View>
       ))}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/common/useFormatters.js';
 import { useDuplicateList, useResetList } from '../../hooks/lists/useListActions.js';
 import { useProAccess } from '../../hooks/account/useProAccess.js';
-import { useSheet } from '../../hooks/common/useSheet.js';
+import { useSheet } from '../../hooks/common/sheets/useSheet.js';
 import { showToast } from '../../store/useToastStore.js';
 import { ActionGrid, ActionTile } from '../common/controls/ActionTile.js';
 import { ConfirmSheet } from '../common/layout/ConfirmSheet.js';
@@ -53,7 +53,7 @@ export function QuickActionsSheet({ list, items, isOpen, onClose, onReactivate }
             tone="warning"
             title={t('detail.reactivate')}
             subtitle={t('detail.reactivateHint')}
-            isLocked={!isPro}
+            badge={isPro ? null : t('common:pro')}
             onPress={createHandler(onReactivate)}
           />
         </ActionGrid>

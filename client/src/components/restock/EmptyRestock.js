@@ -4,15 +4,19 @@ import { Button } from '../common/controls/Button.js';
 import { EmptyState } from '../common/EmptyState.js';
 
 export function EmptyRestock({ hasHistory }) {
-  const { t } = useTranslation('history');
+  const { t } = useTranslation('restock');
   const navigation = useNavigation();
   return (
     <EmptyState
       emojis={hasHistory ? ['🧺', '🥛', '✨'] : ['💡', '🥛', '🥚']}
-      title={t(hasHistory ? 'restock.nothingDueTitle' : 'restock.noHistoryTitle')}
-      message={t(hasHistory ? 'restock.nothingDueMessage' : 'restock.noHistoryMessage')}
+      title={t(hasHistory ? 'nothingDueTitle' : 'noHistoryTitle')}
+      message={t(hasHistory ? 'nothingDueMessage' : 'noHistoryMessage')}
     >
-      <Button variant="tonal" label={t('goToLists')} onPress={() => navigation.navigate('Lists')} />
+      <Button
+        variant="tonal"
+        label={t('lists:goToLists')}
+        onPress={() => navigation.navigate('Lists')}
+      />
     </EmptyState>
   );
 }

@@ -18,7 +18,7 @@ import { ReactivationRow } from './ReactivationRow.js';
 const MAX_ROWS_WINDOW_FRACTION = 0.44;
 
 export function ReactivationForm({ list, items, suggestions, title, onDone }) {
-  const { t } = useTranslation('history');
+  const { t } = useTranslation('restock');
   const { formatMoney } = useFormatters(list.currency);
   const reactivation = useReactivation({ list, items, suggestions, onDone });
   const { selectedCount, estimate, spentReductionMinor } = reactivation;
@@ -59,7 +59,7 @@ export function ReactivationForm({ list, items, suggestions, title, onDone }) {
             </Text>
             {estimate.unpricedCount > 0 && (
               <Text variant="caption" color="textSecondary">
-                {t('unpriced', { count: estimate.unpricedCount })}
+                {t('lists:budget.unpriced', { count: estimate.unpricedCount })}
               </Text>
             )}
           </View>

@@ -8,7 +8,7 @@ import { Touchable } from '../common/controls/Touchable.js';
 import { describePurchase } from './describePurchase.js';
 
 export function ReactivationRow({ suggestion, list, isSelected, onToggle }) {
-  const { t } = useTranslation('history');
+  const { t } = useTranslation('restock');
   const details = describePurchase(suggestion, useFormatters(list.currency));
   const reason = t('reactivation.reason', {
     context: list.type,

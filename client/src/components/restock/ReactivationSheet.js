@@ -11,7 +11,7 @@ import { ReactivationForm } from './ReactivationForm.js';
 
 /** The lightbulb's sheet. The caller checks Pro before it opens it. */
 export function ReactivationSheet({ list, items, isOpen, onClose }) {
-  const { t } = useTranslation('history');
+  const { t } = useTranslation('restock');
   const title = t('reactivation.title', { context: list.type });
   return (
     <Sheet isOpen={isOpen} onClose={onClose} hasNestedScroll label={title}>
@@ -40,7 +40,7 @@ function ReactivationContent({ list, items, title, onClose }) {
 }
 
 function NoSuggestions({ hasHistory, onClose }) {
-  const { t } = useTranslation('history');
+  const { t } = useTranslation('restock');
   return (
     <>
       <View style={styles.message}>

@@ -10,15 +10,15 @@ import { Text } from '../common/Text.js';
 
 /** The count of a `section` of suggestions and its cost on `list`, above the tab's main action. */
 export function RestockHero({ section, list, actionLabel, onAction }) {
-  const { t } = useTranslation('history');
+  const { t } = useTranslation('restock');
   const currency = list?.currency ?? section.values[0].currency;
   const { formatMoney } = useFormatters(currency);
   const { totalMinor, unpricedCount } = calculateTotals(
     section.values.map((suggestion) => restrictPriceToCurrency(suggestion, currency)),
   );
   const estimateParts = [
-    t('restock.estimate', { amount: formatMoney(totalMinor) }),
-    unpricedCount > 0 && t('unpriced', { count: unpricedCount }),
+    t('estimate', { amount: formatMoney(totalMinor) }),
+    unpricedCount > 0 && t('lists:budget.unpriced', { count: unpricedCount }),
   ];
 
   return (
@@ -26,10 +26,10 @@ export function RestockHero({ section, list, actionLabel, onAction }) {
       <View style={styles.summary}>
         <View style={styles.text}>
           <Text variant="title" color="onHero">
-            {t(`restock.${section.key}Count`, { count: section.values.length })}
+            {t(`${section.key}Count`, { count: section.values.length })}
           </Text>
           <Text variant="caption" color="onHeroSecondary">
-            {totalMinor > 0 ? estimateParts.filter(Boolean).join(' · ') : t('restock.noEstimate')}
+            {totalMinor > 0 ? estimateParts.filter(Boolean).join(' · ') : t('noEstimate')}
           </Text>
         </View>
         <Emoji emoji="💡" size={46} />

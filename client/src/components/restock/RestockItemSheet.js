@@ -17,7 +17,7 @@ export function RestockItemSheet({
   onAdd,
   onDismiss,
 }) {
-  const { t } = useTranslation('history');
+  const { t } = useTranslation('restock');
   const describeInterval = useIntervalDescription();
   const details = describePurchase(suggestion, useFormatters(suggestion.currency));
 
@@ -33,14 +33,12 @@ export function RestockItemSheet({
         title={suggestion.name}
         subtitle={describeInterval(suggestion)}
       />
-      {details !== null && (
-        <Row icon="receipt-outline" title={t('restock.lastPurchase', { details })} />
-      )}
+      {details !== null && <Row icon="receipt-outline" title={t('lastPurchase', { details })} />}
       <Button label={addLabel} onPress={() => selectAction(onAdd)} />
       <Button
         variant="tonal"
         icon="eye-off-outline"
-        label={t('restock.dismiss')}
+        label={t('dismiss')}
         onPress={() => selectAction(onDismiss)}
       />
     </Sheet>

@@ -14,7 +14,7 @@ const PREVIEW_ITEM_COUNT = 2;
 
 /** What a free user sees: the real count, the first suggestions and the way to Pro. */
 export function RestockPreview({ sections, list }) {
-  const { t } = useTranslation('history');
+  const { t } = useTranslation('restock');
   const navigation = useNavigation();
   const getEmoji = useItemEmoji();
   const describeInterval = useIntervalDescription();
@@ -22,12 +22,8 @@ export function RestockPreview({ sections, list }) {
 
   if (sections.length === 0) {
     return (
-      <EmptyState
-        emojis={['💡', '🥛', '🥚']}
-        title={t('restock.lockedTitle')}
-        message={t('restock.lockedMessage')}
-      >
-        <Button label={t('restock.seePro')} onPress={openPaywall} />
+      <EmptyState emojis={['💡', '🥛', '🥚']} title={t('lockedTitle')} message={t('lockedMessage')}>
+        <Button label={t('seePro')} onPress={openPaywall} />
       </EmptyState>
     );
   }
@@ -41,10 +37,10 @@ export function RestockPreview({ sections, list }) {
       <RestockHero
         section={firstSection}
         list={list}
-        actionLabel={t('restock.unlock')}
+        actionLabel={t('unlock')}
         onAction={openPaywall}
       />
-      <SectionHeading emoji={firstSection.emoji} title={t(`restock.${firstSection.key}`)} />
+      <SectionHeading emoji={firstSection.emoji} title={t(`${firstSection.key}`)} />
       <RowGroup>
         {previewSuggestions.map((suggestion) => (
           <Row
@@ -59,9 +55,9 @@ export function RestockPreview({ sections, list }) {
       {lockedCount > 0 && (
         <Notice
           emoji="✨"
-          title={t('restock.lockedCount', { count: lockedCount })}
-          message={t('restock.lockedCountMessage')}
-          action={{ label: t('restock.seePro'), onPress: openPaywall }}
+          title={t('lockedCount', { count: lockedCount })}
+          message={t('lockedCountMessage')}
+          action={{ label: t('seePro'), onPress: openPaywall }}
         />
       )}
     </>

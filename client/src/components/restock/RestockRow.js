@@ -6,7 +6,7 @@ import { IconButton } from '../common/controls/IconButton.js';
 import { Row } from '../common/controls/Row.js';
 
 export function RestockRow({ suggestion, emoji, onOpen, onAdd }) {
-  const { t } = useTranslation('history');
+  const { t } = useTranslation('restock');
   const describeInterval = useIntervalDescription();
   return (
     <View style={styles.row}>
@@ -19,7 +19,7 @@ export function RestockRow({ suggestion, emoji, onOpen, onAdd }) {
       />
       <IconButton
         icon="add-circle"
-        label={t('restock.addItem', { name: suggestion.name })}
+        label={t('addItem', { name: suggestion.name })}
         color="primary"
         background={null}
         size={SIZES.touchTarget}

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
 import { useItemEmoji } from '../../hooks/items/useItemEmoji.js';
 import { useRestockActions } from '../../hooks/restock/useRestock.js';
-import { useSheet } from '../../hooks/common/useSheet.js';
+import { useSheet } from '../../hooks/common/sheets/useSheet.js';
 import { SectionHeading } from '../common/layout/SectionHeading.js';
 import { Text } from '../common/Text.js';
 import { SectionedList } from '../common/layout/SectionedList.js';
@@ -14,7 +14,7 @@ import { RestockRow } from './RestockRow.js';
 
 /** Adds suggestions to `list`. Without a shopping list, adding opens the list editor instead. */
 export function RestockSuggestions({ sections, list }) {
-  const { t } = useTranslation('history');
+  const { t } = useTranslation('restock');
   const navigation = useNavigation();
   const { addSuggestions, dismissSuggestion } = useRestockActions();
   const getEmoji = useItemEmoji();
@@ -30,7 +30,7 @@ export function RestockSuggestions({ sections, list }) {
   }
 
   function getAddLabel(count) {
-    return list ? t('restock.addAll', { count, listName: list.name }) : t('restock.createList');
+    return list ? t('addAll', { count, listName: list.name }) : t('createList');
   }
 
   return (
@@ -46,14 +46,12 @@ export function RestockSuggestions({ sections, list }) {
         }
         footer={
           <Text variant="caption" color="textSecondary" isCentered style={styles.hint}>
-            {t('restock.hint')}
+            {t('hint')}
           </Text>
         }
         sections={sections}
         getValueKey={(suggestion) => suggestion.normalizedName}
-        renderHeading={({ key, emoji }) => (
-          <SectionHeading emoji={emoji} title={t(`restock.${key}`)} />
-        )}
+        renderHeading={({ key, emoji }) => <SectionHeading emoji={emoji} title={t(`${key}`)} />}
         renderValue={(suggestion) => (
           <RestockRow
             suggestion={suggestion}

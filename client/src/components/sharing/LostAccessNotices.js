@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
 import { useLostList } from '../../hooks/sharing/useLostList.js';
-import { useSheet } from '../../hooks/common/useSheet.js';
+import { useSheet } from '../../hooks/common/sheets/useSheet.js';
 import { useSyncState } from '../../hooks/sync/useSync.js';
 import { Button } from '../common/controls/Button.js';
 import { Card } from '../common/layout/Card.js';

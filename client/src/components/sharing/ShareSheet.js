@@ -3,7 +3,7 @@ import { useListSharing } from '../../hooks/sharing/useListSharing.js';
 import { useSharedList } from '../../hooks/sharing/useSharedList.js';
 import { useTextSharing } from '../../hooks/sharing/useTextSharing.js';
 import { useIsOnline } from '../../hooks/common/useIsOnline.js';
-import { useSheet } from '../../hooks/common/useSheet.js';
+import { useSheet } from '../../hooks/common/sheets/useSheet.js';
 import { Chip } from '../common/controls/Chip.js';
 import { ConfirmSheet } from '../common/layout/ConfirmSheet.js';
 import { Notice } from '../common/Notice.js';

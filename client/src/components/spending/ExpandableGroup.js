@@ -8,12 +8,10 @@ const COLLAPSED_ROW_COUNT = 4;
 
 /** A card with the first few of `values`, and a button for the rest. `label` names the group. */
 export function ExpandableGroup({ label, values, renderValue }) {
-  const { t } = useTranslation('history');
+  const { t } = useTranslation('spending');
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleValues = isExpanded ? values : values.slice(0, COLLAPSED_ROW_COUNT);
-  const toggleLabel = isExpanded
-    ? t('spending.showFewer')
-    : t('spending.showAll', { count: values.length });
+  const toggleLabel = isExpanded ? t('showFewer') : t('showAll', { count: values.length });
 
   return (
     <RowGroup role="group" aria-label={label}>

@@ -12,14 +12,14 @@ import { TotalsCard } from './TotalsCard.js';
  * an expanded card is not virtualized.
  */
 export const MonthBreakdown = memo(function MonthBreakdown({ summary, currency, listsById }) {
-  const { t } = useTranslation('history');
+  const { t } = useTranslation('spending');
   const { getCategory } = useCategories();
   const { categoryTotals, listTotals, priceChanges } = summary;
 
   function describeList(listId) {
     const list = listsById.get(listId);
     if (!list) {
-      return { label: t('spending.deletedLists'), icon: '📦' };
+      return { label: t('deletedLists'), icon: '📦' };
     }
     return { label: list.name, icon: LIST_TYPE_ICONS[list.type].emoji };
   }
@@ -28,7 +28,7 @@ export const MonthBreakdown = memo(function MonthBreakdown({ summary, currency, 
     <>
       {categoryTotals.length > 0 && (
         <TotalsCard
-          label={t('spending.byCategory')}
+          label={t('byCategory')}
           totals={categoryTotals}
           currency={currency}
           describeId={(categoryId) => getCategory({ categoryId })}
@@ -36,9 +36,9 @@ export const MonthBreakdown = memo(function MonthBreakdown({ summary, currency, 
       )}
       {priceChanges.length > 0 && (
         <>
-          <SectionHeading emoji="🏷️" title={t('spending.priceChanges')} />
+          <SectionHeading emoji="🏷️" title={t('priceChanges')} />
           <ExpandableGroup
-            label={t('spending.priceChanges')}
+            label={t('priceChanges')}
             values={priceChanges}
             renderValue={(change) => <PriceChangeRow key={change.purchase.id} change={change} />}
           />
@@ -46,9 +46,9 @@ export const MonthBreakdown = memo(function MonthBreakdown({ summary, currency, 
       )}
       {listTotals.length > 0 && (
         <>
-          <SectionHeading emoji="📝" title={t('spending.byList')} />
+          <SectionHeading emoji="📝" title={t('byList')} />
           <TotalsCard
-            label={t('spending.byList')}
+            label={t('byList')}
             totals={listTotals}
             currency={currency}
             describeId={describeList}

@@ -24,7 +24,7 @@ const CHART_THEME = { background: 'transparent', plotBackground: 'transparent' }
  * text size and an empty month has no bar to tap, so a radio button covers each column.
  */
 export function MonthChart({ months, selectedMonth, currency, onSelect }) {
-  const { t } = useTranslation('history');
+  const { t } = useTranslation('spending');
   const colors = useColors();
   const { formatMoney } = useFormatters(currency);
   const { formatMonth, formatShortMonth } = useSpendingDates();
@@ -68,7 +68,7 @@ export function MonthChart({ months, selectedMonth, currency, onSelect }) {
           />
         )}
       </View>
-      <View role="radiogroup" aria-label={t('spending.chartLabel')} style={styles.columns}>
+      <View role="radiogroup" aria-label={t('chartLabel')} style={styles.columns}>
         {months.map((month) => (
           <Touchable
             key={month.start}

@@ -8,13 +8,13 @@ const DECREASE_BADGE = { icon: 'arrow-down', color: 'primary', background: 'prim
 
 function getDescriptionKey({ priceBasis, unit }) {
   if (priceBasis === 'total') {
-    return 'spending.priceChangeForAmount';
+    return 'priceChangeForAmount';
   }
-  return unit ? 'spending.priceChangePerUnit' : 'spending.priceChange';
+  return unit ? 'priceChangePerUnit' : 'priceChange';
 }
 
 export function PriceChangeRow({ change: { purchase, previousPriceMinor, percent } }) {
-  const { t } = useTranslation('history');
+  const { t } = useTranslation('spending');
   const { formatAmount, formatMoney } = useFormatters(purchase.currency);
   const isIncrease = percent > 0;
   const description = t(getDescriptionKey(purchase), {
@@ -25,9 +25,9 @@ export function PriceChangeRow({ change: { purchase, previousPriceMinor, percent
   });
   const percentText =
     Math.abs(percent) < 1
-      ? t('spending.underOnePercent')
-      : t('spending.percent', { percent: Math.round(Math.abs(percent)) });
-  const direction = t(isIncrease ? 'spending.priceUp' : 'spending.priceDown', {
+      ? t('underOnePercent')
+      : t('percent', { percent: Math.round(Math.abs(percent)) });
+  const direction = t(isIncrease ? 'priceUp' : 'priceDown', {
     percent: percentText,
   });
 

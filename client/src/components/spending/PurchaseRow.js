@@ -7,7 +7,7 @@ import { IconButton } from '../common/controls/IconButton.js';
 import { Text } from '../common/Text.js';
 
 export function PurchaseRow({ purchase, listName, onDelete }) {
-  const { t } = useTranslation('history');
+  const { t } = useTranslation('spending');
   const { formatMoney, formatPricedAmount } = useFormatters(purchase.currency);
   const totalMinor = calculateLineTotal(purchase);
   const hasAmount = purchase.quantity !== 1 || purchase.unit !== null;
@@ -26,7 +26,7 @@ export function PurchaseRow({ purchase, listName, onDelete }) {
         </View>
         {totalMinor === null ? (
           <Text variant="caption" color="textSecondary">
-            {t('spending.noPrice')}
+            {t('noPrice')}
           </Text>
         ) : (
           <Text isNumeric>{formatMoney(totalMinor)}</Text>
@@ -34,7 +34,7 @@ export function PurchaseRow({ purchase, listName, onDelete }) {
       </View>
       <IconButton
         icon="trash-outline"
-        label={t('spending.deleteLabel', { name: purchase.name })}
+        label={t('deleteLabel', { name: purchase.name })}
         color="textSecondary"
         background={null}
         iconSize={18}

@@ -9,19 +9,19 @@ import { MonthChart } from './MonthChart.js';
 
 function getComparisonKey(differenceMinor) {
   if (differenceMinor === 0) {
-    return 'spending.same';
+    return 'same';
   }
-  return differenceMinor > 0 ? 'spending.more' : 'spending.less';
+  return differenceMinor > 0 ? 'more' : 'less';
 }
 
 export function SpendingHero({ months, month, currency, onSelectMonth }) {
-  const { t } = useTranslation('history');
+  const { t } = useTranslation('spending');
   const { formatMoney } = useFormatters(currency);
   const { formatMonth } = useSpendingDates();
   const previousMonth = months.find(({ end }) => end === month.start);
   const captionParts = [
     formatMonth(month.start),
-    month.unpricedCount > 0 && t('unpriced', { count: month.unpricedCount }),
+    month.unpricedCount > 0 && t('lists:budget.unpriced', { count: month.unpricedCount }),
   ];
 
   function describeDifference() {

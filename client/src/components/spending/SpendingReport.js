@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
 import { useFormatters } from '../../hooks/common/useFormatters.js';
-import { useSheet } from '../../hooks/common/useSheet.js';
+import { useSheet } from '../../hooks/common/sheets/useSheet.js';
 import { usePurchaseDeletion, useSpendingMonth } from '../../hooks/spending/useSpending.js';
 import { useSpendingDates } from '../../hooks/spending/useSpendingDates.js';
 import { ConfirmSheet } from '../common/layout/ConfirmSheet.js';
@@ -17,7 +17,7 @@ import { SpendingHero } from './SpendingHero.js';
 
 /** One month in one of `currencies`: the chart, the breakdown and the purchases by day. */
 export function SpendingReport({ currencies, listsById }) {
-  const { t } = useTranslation('history');
+  const { t } = useTranslation('spending');
   const { currency, months, month, summary, selectCurrency, selectMonth } =
     useSpendingMonth(currencies);
   const { formatMoney } = useFormatters(currency);
@@ -29,7 +29,7 @@ export function SpendingReport({ currencies, listsById }) {
     <View style={styles.header}>
       {currencies.length > 1 && (
         <SegmentedControl
-          label={t('spending.currency')}
+          label={t('currency')}
           options={currencies.map((entry) => ({ value: entry.currency, label: entry.currency }))}
           value={currency}
           onChange={selectCurrency}
@@ -39,14 +39,14 @@ export function SpendingReport({ currencies, listsById }) {
       {summary.days.length === 0 && (
         <Notice
           emoji="🧾"
-          title={t('spending.emptyMonthTitle', { month: formatMonth(month.start) })}
-          message={t('spending.emptyMonthMessage')}
+          title={t('emptyMonthTitle', { month: formatMonth(month.start) })}
+          message={t('emptyMonthMessage')}
         />
       )}
       <MonthBreakdown summary={summary} currency={currency} listsById={listsById} />
       {summary.days.length > 0 && (
         <Text role="heading" variant="title" style={styles.purchasesTitle}>
-          {t('spending.purchases')}
+          {t('purchases')}
         </Text>
       )}
     </View>
@@ -82,12 +82,12 @@ export function SpendingReport({ currencies, listsById }) {
           onClose={deleteSheet.close}
           onConfirm={() => deletePurchase(deleteSheet.value.id)}
           emoji="🧾"
-          title={t('spending.deleteTitle')}
-          message={t('spending.deleteMessage', {
+          title={t('deleteTitle')}
+          message={t('deleteMessage', {
             name: deleteSheet.value.name,
             date: formatDate(deleteSheet.value.completedAt),
           })}
-          confirmLabel={t('spending.deleteConfirm')}
+          confirmLabel={t('deleteConfirm')}
           isDestructive
         />
       )}

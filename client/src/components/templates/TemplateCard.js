@@ -9,9 +9,9 @@ import { Text } from '../common/Text.js';
 import { Touchable } from '../common/controls/Touchable.js';
 
 export function TemplateCard({ template, onPress }) {
-  const { t } = useTranslation('reuse');
-  const description = t(`templates.descriptions.${template.id}`);
-  const itemCount = t('templates.itemCount', { count: template.items.length });
+  const { t } = useTranslation('templates');
+  const description = t(`descriptions.${template.id}`);
+  const itemCount = t('itemCount', { count: template.items.length });
   return (
     <Touchable aria-label={[template.name, description, itemCount].join(', ')} onPress={onPress}>
       <Card style={styles.card}>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
 import { useTemplateForm } from '../../hooks/templates/useTemplateForm.js';
-import { useDismissal } from '../../hooks/common/useDismissal.js';
+import { useDismissal } from '../../hooks/common/sheets/useDismissal.js';
 import { useFormatters } from '../../hooks/common/useFormatters.js';
 import { Badge } from '../common/Badge.js';
 import { Button } from '../common/controls/Button.js';
@@ -20,7 +20,7 @@ import { Text } from '../common/Text.js';
 
 /** A template's items, all selected at first, and the button that creates the list. */
 export function TemplatePreview({ template, onBack }) {
-  const { t } = useTranslation('reuse');
+  const { t } = useTranslation('templates');
   const form = useTemplateForm(template);
   const { formatAmount } = useFormatters();
   const selectedCount = form.selectedItems.length;
@@ -48,7 +48,7 @@ export function TemplatePreview({ template, onBack }) {
       header={<ScreenHeader title={template.name} onDismiss={onBack} />}
       footer={
         <Button
-          label={t('templates.create', { count: selectedCount })}
+          label={t('create', { count: selectedCount })}
           isLoading={form.isSaving}
           onPress={form.submit}
         />
@@ -57,10 +57,10 @@ export function TemplatePreview({ template, onBack }) {
       <HeroCard style={styles.hero}>
         <View style={styles.summary}>
           <Text variant="title" color="onHero">
-            {t(`templates.descriptions.${template.id}`)}
+            {t(`descriptions.${template.id}`)}
           </Text>
           <Text variant="caption" color="onHeroSecondary" isNumeric>
-            {t('templates.selectedCount', { selectedCount, count: template.items.length })}
+            {t('selectedCount', { selectedCount, count: template.items.length })}
           </Text>
           <Chip
             label={t(form.isAllSelected ? 'common:selectNone' : 'common:selectAll')}

@@ -3,7 +3,7 @@ import { listNameSchema, listTypeSchema } from '@tallybag/common';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { createTextField } from '../common/fieldSchemas.js';
+import { createTextField } from '../common/forms/fieldSchemas.js';
 
 /** The name and type of the list that Review is about to create. */
 export function useNewListForm({ list, onSave }) {

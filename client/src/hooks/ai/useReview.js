@@ -1,7 +1,7 @@
 import { foldName } from '@tallybag/common';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useItems } from '../lists/useLists.js';
+import { useItems } from '../items/useItems.js';
 import { useLocale } from '../common/useLocale.js';
 import {
   applyRowChanges,

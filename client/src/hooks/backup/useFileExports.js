@@ -53,7 +53,7 @@ export function useSpendingExport() {
     createText: (database) =>
       exportSpendingCsv(database, {
         headers: t('csv.headers', { returnObjects: true }),
-        getCategoryLabel: (categoryId) => t(`common:categories.${categoryId}`),
+        getCategoryLabel: (categoryId) => t(`categories:builtIn.${categoryId}`),
         locale,
       }),
     successTitle: t('csv.done'),

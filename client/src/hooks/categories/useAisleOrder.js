@@ -5,6 +5,7 @@ import { showToast } from '../../store/useToastStore.js';
 import { useCategories } from './useCategories.js';
 import { reorderSubset } from '../common/reorderIds.js';
 import { useOrderMutation } from '../common/useOrderMutation.js';
+import { getListQueryKey } from '../lists/useLists.js';
 
 /** Returns the user's categories and those that `items` carry, each with its `itemCount`. */
 function countItemsByCategory(items, { categories, getCategory }) {
@@ -20,10 +21,10 @@ function countItemsByCategory(items, { categories, getCategory }) {
 
 /** Returns the `categories` of `list` in aisle order. `reorder` takes any subset of their ids. */
 export function useAisleOrder(list, items) {
-  const { t } = useTranslation('reuse');
+  const { t } = useTranslation('categories');
   const [order, saveOrder] = useOrderMutation({
     storedOrder: list.categoryOrder,
-    queryKey: ['list', list.id],
+    queryKey: getListQueryKey(list.id),
     writeOrder: (database, categoryOrder) => updateList(database, list.id, { categoryOrder }),
   });
   const categories = sortCategories(countItemsByCategory(items, useCategories()), order);

@@ -10,7 +10,7 @@ import { useDatabaseQuery } from '../common/useDatabaseQuery.js';
  * `getCategory(item)` for anything with a `categoryId`.
  */
 export function useCategories() {
-  const { t } = useTranslation();
+  const { t } = useTranslation('categories');
   const { data: customCategories } = useDatabaseQuery({
     queryKey: ['categories'],
     tables: ['categories'],
@@ -22,7 +22,7 @@ export function useCategories() {
       ...(customCategories ?? []).map((category) => ({ ...category, builtIn: false })),
       ...CATEGORY_IDS.map((id) => ({
         id,
-        label: t(`categories.${id}`),
+        label: t(`builtIn.${id}`),
         icon: CATEGORY_ICONS[id],
         builtIn: true,
       })),

@@ -12,7 +12,7 @@ import {
 import { useCategories } from './useCategories.js';
 import { useDatabaseMutation } from '../common/useDatabaseMutation.js';
 import { useUndoToast } from '../common/useUndoToast.js';
-import { createTextField, pickChangedValues } from '../common/fieldSchemas.js';
+import { createTextField, pickChangedValues } from '../common/forms/fieldSchemas.js';
 
 function createCategoryFormSchema({ t, otherCategories }) {
   const usedLabels = otherCategories.map(({ label }) => normalizeName(label));

@@ -12,7 +12,7 @@ import {
   createQuantityField,
   createQuantityValue,
   createTextField,
-} from '../common/fieldSchemas.js';
+} from '../common/forms/fieldSchemas.js';
 
 /** Validates an entry that has already been parsed from quick-add text. */
 export function createEntrySchema(context) {

@@ -12,7 +12,7 @@ import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useLocale } from '../common/useLocale.js';
-import { formatAmountField, pickChangedValues } from '../common/fieldSchemas.js';
+import { formatAmountField, pickChangedValues } from '../common/forms/fieldSchemas.js';
 import { createItemFormSchema } from './itemSchemas.js';
 
 // A price is entered for the unit and basis on screen, so the three are saved together.

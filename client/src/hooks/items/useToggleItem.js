@@ -6,6 +6,7 @@ import { showToast } from '../../store/useToastStore.js';
 import { useDatabaseMutation } from '../common/useDatabaseMutation.js';
 import { useFormatters } from '../common/useFormatters.js';
 import { useServices } from '../common/useServices.js';
+import { getItemsQueryKey } from './useItems.js';
 
 function writeToggle(database, item) {
   return item.checked ? uncheckItem(database, item.id) : checkItem(database, item.id);
@@ -20,7 +21,7 @@ export function useToggleItem(list) {
   const { formatMoney } = useFormatters(list.currency);
   const { haptics } = useServices();
   const queryClient = useQueryClient();
-  const queryKey = ['items', list.id];
+  const queryKey = getItemsQueryKey(list.id);
 
   function showOverBudgetToast(item, overBudgetMinor) {
     showToast({

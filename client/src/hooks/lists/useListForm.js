@@ -20,7 +20,7 @@ import {
   createTextField,
   formatAmountField,
   pickChangedValues,
-} from '../common/fieldSchemas.js';
+} from '../common/forms/fieldSchemas.js';
 
 function createListFormSchema(context) {
   return z.object({

@@ -1,11 +1,16 @@
-import { listItems } from '../../database/items/items.js';
 import { getList, listListSummaries } from '../../database/lists/lists.js';
 import { useDatabaseQuery } from '../common/useDatabaseQuery.js';
+
+export const LIST_SUMMARIES_QUERY_KEY = ['listSummaries'];
+
+export function getListQueryKey(listId) {
+  return ['list', listId];
+}
 
 /** Returns every list with its counts and spent amount, or undefined while loading. */
 export function useListSummaries() {
   return useDatabaseQuery({
-    queryKey: ['listSummaries'],
+    queryKey: LIST_SUMMARIES_QUERY_KEY,
     tables: ['lists', 'items'],
     read: listListSummaries,
   }).data;
@@ -14,19 +19,9 @@ export function useListSummaries() {
 /** Returns the list, null when it does not exist, or undefined while loading or without an id. */
 export function useList(listId) {
   return useDatabaseQuery({
-    queryKey: ['list', listId],
+    queryKey: getListQueryKey(listId),
     tables: ['lists'],
     read: (database) => getList(database, listId),
-    enabled: Boolean(listId),
-  }).data;
-}
-
-/** Returns the list's items, or undefined while loading or without an id. */
-export function useItems(listId) {
-  return useDatabaseQuery({
-    queryKey: ['items', listId],
-    tables: ['lists', 'items'],
-    read: (database) => listItems(database, listId),
     enabled: Boolean(listId),
   }).data;
 }

@@ -21,7 +21,7 @@ export function useReactivationSuggestions(list) {
 
 /** Holds the selection among `suggestions`, at first all of them, and reactivates it. */
 export function useReactivation({ list, items, suggestions, onDone }) {
-  const { t } = useTranslation('history');
+  const { t } = useTranslation('restock');
   const showUndoToast = useUndoToast();
   const allNames = suggestions.map((suggestion) => suggestion.normalizedName);
   const [selectedNames, setSelectedNames] = useState(() => new Set(allNames));

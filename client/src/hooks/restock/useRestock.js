@@ -8,13 +8,13 @@ import {
 } from '../../database/restock/restock.js';
 import { showToast } from '../../store/useToastStore.js';
 import { useDatabaseMutation } from '../common/useDatabaseMutation.js';
-import { useHistoryTabQuery } from '../spending/useHistoryTabQuery.js';
+import { useTabQuery } from '../common/useTabQuery.js';
 import { useLocale } from '../common/useLocale.js';
 import { useUndoToast } from '../common/useUndoToast.js';
 
 /** Returns the result of `getRestock`, or undefined while loading. */
 export function useRestock() {
-  return useHistoryTabQuery({
+  return useTabQuery({
     name: 'restock',
     tables: ['purchases', 'items', 'lists', 'restock_dismissals'],
     read: getRestock,
@@ -23,20 +23,20 @@ export function useRestock() {
 
 /** Returns `addSuggestions({ list, suggestions })` and `dismissSuggestion(suggestion)`. */
 export function useRestockActions() {
-  const { t } = useTranslation('history');
+  const { t } = useTranslation('restock');
   const locale = useLocale();
   const showUndoToast = useUndoToast();
 
   function describeAddition({ items, spentReductionMinor }, list) {
     const message =
       items.length === 1
-        ? t('restock.addedItem', { name: items[0].name, listName: list.name })
-        : t('restock.addedItems', { count: items.length, listName: list.name });
+        ? t('addedItem', { name: items[0].name, listName: list.name })
+        : t('addedItems', { count: items.length, listName: list.name });
     if (spentReductionMinor === 0) {
       return message;
     }
     const amount = formatMoney(spentReductionMinor, { currency: list.currency, locale });
-    return t('restock.spentReduction', { message, amount });
+    return t('spentReduction', { message, amount });
   }
 
   const { mutate: addSuggestions } = useDatabaseMutation(
@@ -57,7 +57,7 @@ export function useRestockActions() {
     {
       onSuccess: (_, { name, normalizedName }) =>
         showToast({
-          message: t('restock.dismissed', { name }),
+          message: t('dismissed', { name }),
           action: { label: t('common:undo'), onPress: () => undoDismissal(normalizedName) },
         }),
     },
@@ -68,7 +68,7 @@ export function useRestockActions() {
 
 /** Returns a function that gives "Usually every 7 days, last 9 days ago" for a suggestion. */
 export function useIntervalDescription() {
-  const { t } = useTranslation('history');
+  const { t } = useTranslation('restock');
   return ({ intervalDays, daysSinceLast }) =>
-    t('restock.interval', { count: intervalDays, age: t('age', { count: daysSinceLast }) });
+    t('interval', { count: intervalDays, age: t('age', { count: daysSinceLast }) });
 }

@@ -4,9 +4,9 @@ import { showErrorToast, showToast } from '../../store/useToastStore.js';
 import { useAccount } from '../account/useAccount.js';
 import { useProAccess } from '../account/useProAccess.js';
 import { useServices } from '../common/useServices.js';
-import { useSheet } from '../common/useSheet.js';
+import { useSheet } from '../common/sheets/useSheet.js';
 import { useSyncEngine } from '../sync/useSync.js';
-import { useMembers } from './useMembers.js';
+import { getMembersQueryKey, useMembers } from './useMembers.js';
 import { useSharingError } from './useSharingError.js';
 
 /**
@@ -39,7 +39,7 @@ export function useListSharing(list, { isOpen, onClose }) {
   }
 
   function reloadMembers() {
-    return queryClient.invalidateQueries({ queryKey: ['members', list.id] });
+    return queryClient.invalidateQueries({ queryKey: getMembersQueryKey(list.id) });
   }
 
   async function handleError(error, retry) {

@@ -6,6 +6,11 @@ import { useSharedList } from './useSharedList.js';
 
 const NO_MEMBERS = { members: [], invitationCount: 0 };
 
+/** Returns the prefix of every key under which the members of `listId` are cached. */
+export function getMembersQueryKey(listId) {
+  return ['members', listId];
+}
+
 async function fetchMembers(apiClient, listId) {
   try {
     return await apiClient.sharing.listMembers(listId);
@@ -25,7 +30,7 @@ export function useMembers(listId, { isEnabled }) {
   const isOnline = useIsOnline();
   const memberCount = useSharedList(listId)?.memberCount;
   return useQuery({
-    queryKey: ['members', listId, account?.id, memberCount],
+    queryKey: [...getMembersQueryKey(listId), account?.id, memberCount],
     queryFn: () => fetchMembers(apiClient, listId),
     enabled: isEnabled && isOnline && account !== null,
     placeholderData: account ? keepPreviousData : undefined,

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { deletePurchase } from '../../database/spending/purchases.js';
 import { getSpending } from '../../database/spending/spending.js';
 import { useDatabaseMutation } from '../common/useDatabaseMutation.js';
-import { useHistoryTabQuery } from './useHistoryTabQuery.js';
+import { useTabQuery } from '../common/useTabQuery.js';
 import { useToday } from '../common/useToday.js';
 import { useUndoToast } from '../common/useUndoToast.js';
 
 /** Returns the result of `getSpending`, or undefined while loading. */
 export function useSpending() {
-  return useHistoryTabQuery({
+  return useTabQuery({
     name: 'spending',
     tables: ['purchases', 'lists', 'categories'],
     read: getSpending,
@@ -41,9 +41,9 @@ export function useSpendingMonth(currencies) {
 
 /** Returns a function that deletes a purchase by its id and offers Undo. */
 export function usePurchaseDeletion() {
-  const { t } = useTranslation('history');
+  const { t } = useTranslation('spending');
   const showUndoToast = useUndoToast();
   return useDatabaseMutation(deletePurchase, {
-    onSuccess: ({ undoToken }) => showUndoToast(t('spending.deleted'), undoToken),
+    onSuccess: ({ undoToken }) => showUndoToast(t('deleted'), undoToken),
   }).mutate;
 }

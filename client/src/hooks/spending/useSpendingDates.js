@@ -4,9 +4,9 @@ import { useToday } from '../common/useToday.js';
 
 /** Returns the date formatters of Spending. Month and day names are in the app's language. */
 export function useSpendingDates() {
-  const { t, i18n } = useTranslation('history');
+  const { t, i18n } = useTranslation('spending');
   const today = useToday();
-  const relativeDayLabels = [t('spending.today'), t('spending.yesterday')];
+  const relativeDayLabels = [t('today'), t('yesterday')];
   const formatTime = (time, options) => new Date(time).toLocaleDateString(i18n.language, options);
   const formatDate = (time) => formatTime(time, { weekday: 'long', month: 'long', day: 'numeric' });
   return {

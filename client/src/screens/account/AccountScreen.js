@@ -12,7 +12,7 @@ import { ScreenHeader } from '../../components/common/layout/ScreenHeader.js';
 import { useBillingPortal } from '../../hooks/account/usePlans.js';
 import { useAccount } from '../../hooks/account/useAccount.js';
 import { useSessionState } from '../../hooks/account/useSession.js';
-import { useSheet } from '../../hooks/common/useSheet.js';
+import { useSheet } from '../../hooks/common/sheets/useSheet.js';
 import { useSyncState } from '../../hooks/sync/useSync.js';
 
 function SessionEndedNotice({ onSignIn }) {

@@ -1,7 +1,8 @@
 import { Background } from '../../components/common/layout/Background.js';
 import { MissingListPane } from '../../components/lists/MissingListPane.js';
 import { AisleOrderEditor } from '../../components/categories/AisleOrderEditor.js';
-import { useItems, useList } from '../../hooks/lists/useLists.js';
+import { useItems } from '../../hooks/items/useItems.js';
+import { useList } from '../../hooks/lists/useLists.js';
 
 export function AisleOrderScreen({ route }) {
   const listId = route.params?.listId;

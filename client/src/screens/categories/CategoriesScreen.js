@@ -11,7 +11,7 @@ import { SectionHeading } from '../../components/common/layout/SectionHeading.js
 import { Text } from '../../components/common/Text.js';
 import { useDeleteCategory } from '../../hooks/categories/useCategoryForm.js';
 import { useCategories } from '../../hooks/categories/useCategories.js';
-import { useSheet } from '../../hooks/common/useSheet.js';
+import { useSheet } from '../../hooks/common/sheets/useSheet.js';
 
 export function CategoriesScreen() {
   const { t } = useTranslation('categories');

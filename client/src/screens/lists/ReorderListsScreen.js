@@ -6,17 +6,17 @@ import { ListOrderEditor } from '../../components/lists/ListOrderEditor.js';
 import { useListSummaries } from '../../hooks/lists/useLists.js';
 
 export function ReorderListsScreen() {
-  const { t } = useTranslation('reuse');
+  const { t } = useTranslation('lists');
   const lists = useListSummaries();
-  const header = <ScreenHeader title={t('listOrder.title')} />;
+  const header = <ScreenHeader title={t('order.title')} />;
 
   if (lists && lists.length < 2) {
     return (
       <Screen header={header}>
         <EmptyState
           emojis={['📚']}
-          title={t('listOrder.emptyTitle')}
-          message={t('listOrder.emptyMessage')}
+          title={t('order.emptyTitle')}
+          message={t('order.emptyMessage')}
         />
       </Screen>
     );

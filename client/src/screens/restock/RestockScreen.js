@@ -11,15 +11,15 @@ import { createRestockSections } from '../../components/restock/restockSections.
 import { RestockSuggestions } from '../../components/restock/RestockSuggestions.js';
 import { useProAccess } from '../../hooks/account/useProAccess.js';
 import { useRestock } from '../../hooks/restock/useRestock.js';
-import { useSheet } from '../../hooks/common/useSheet.js';
+import { useSheet } from '../../hooks/common/sheets/useSheet.js';
 
 export function RestockScreen() {
-  const { t } = useTranslation('history');
+  const { t } = useTranslation('restock');
   const { isPro } = useProAccess();
   const restock = useRestock();
   const pickerSheet = useSheet();
   const [selectedListId, setSelectedListId] = useState(null);
-  const plainHeader = <TabHeader title={t('restock.title')} />;
+  const plainHeader = <TabHeader title={t('title')} />;
 
   if (!restock) {
     return (
@@ -48,11 +48,11 @@ export function RestockScreen() {
   }
 
   const header = (
-    <TabHeader title={t('restock.title')}>
+    <TabHeader title={t('title')}>
       {restock.lists.length > 1 && (
         <Chip
           icon="swap-horizontal"
-          label={t('restock.changeList')}
+          label={t('changeList')}
           color="primary"
           onPress={() => pickerSheet.open()}
         />
@@ -66,7 +66,7 @@ export function RestockScreen() {
       <ListPickerSheet
         isOpen={pickerSheet.isOpen}
         onClose={pickerSheet.close}
-        title={t('restock.pickerTitle')}
+        title={t('pickerTitle')}
         lists={restock.lists}
         selectedListId={list?.id}
         onSelect={({ id }) => setSelectedListId(id)}

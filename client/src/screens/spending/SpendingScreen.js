@@ -8,9 +8,9 @@ import { SpendingReport } from '../../components/spending/SpendingReport.js';
 import { useSpending } from '../../hooks/spending/useSpending.js';
 
 export function SpendingScreen({ navigation }) {
-  const { t } = useTranslation('history');
+  const { t } = useTranslation('spending');
   const spending = useSpending();
-  const header = <TabHeader title={t('spending.title')} />;
+  const header = <TabHeader title={t('title')} />;
 
   if (!spending) {
     return (
@@ -24,12 +24,12 @@ export function SpendingScreen({ navigation }) {
       <Screen header={header}>
         <EmptyState
           emojis={['📊', '🧾', '🛒']}
-          title={t('spending.noHistoryTitle')}
-          message={t('spending.noHistoryMessage')}
+          title={t('noHistoryTitle')}
+          message={t('noHistoryMessage')}
         >
           <Button
             variant="tonal"
-            label={t('goToLists')}
+            label={t('lists:goToLists')}
             onPress={() => navigation.navigate('Lists')}
           />
         </EmptyState>

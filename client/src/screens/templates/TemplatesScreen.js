@@ -8,16 +8,16 @@ import { TemplateCard } from '../../components/templates/TemplateCard.js';
 import { TemplatePreview } from '../../components/templates/TemplatePreview.js';
 
 export function TemplatesScreen() {
-  const { t } = useTranslation('reuse');
+  const { t } = useTranslation('templates');
   const [selectedTemplate, setSelectedTemplate] = useState(null);
 
   if (selectedTemplate) {
     return <TemplatePreview template={selectedTemplate} onBack={() => setSelectedTemplate(null)} />;
   }
   return (
-    <Screen header={<ScreenHeader title={t('templates.title')} dismissal="close" />}>
+    <Screen header={<ScreenHeader title={t('title')} dismissal="close" />}>
       <Text variant="paragraph" color="textSecondary">
-        {t('templates.hint')}
+        {t('hint')}
       </Text>
       {LIST_TEMPLATES.map((template) => (
         <TemplateCard

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '../../../constants/theme.js';
 import { useColors } from '../../../hooks/common/useColors.js';
@@ -9,11 +8,10 @@ import { Touchable } from './Touchable.js';
 
 const CELL_PADDING = 5;
 
-/** A large tinted button in an `ActionGrid`. `tone` is primary, warning or ai. */
-export function ActionTile({ emoji, title, subtitle, tone = 'ai', isLocked = false, onPress }) {
-  const { t } = useTranslation();
+/** A large tinted button in an `ActionGrid`. `tone` is primary, warning or ai; `badge` is a short label. */
+export function ActionTile({ emoji, title, subtitle, tone = 'ai', badge, onPress }) {
   const colors = useColors();
-  const label = [title, subtitle, isLocked && t('pro')].filter(Boolean).join(', ');
+  const label = [title, subtitle, badge].filter(Boolean).join(', ');
   return (
     <View style={styles.cell}>
       <Touchable
@@ -26,9 +24,7 @@ export function ActionTile({ emoji, title, subtitle, tone = 'ai', isLocked = fal
         <Text variant="caption" color="textSecondary">
           {subtitle}
         </Text>
-        {isLocked && (
-          <Badge label={t('pro')} color={tone} background="surface" style={styles.badge} />
-        )}
+        {badge && <Badge label={badge} color={tone} background="surface" style={styles.badge} />}
       </Touchable>
     </View>
   );

@@ -11,7 +11,7 @@ const KEY_OFFSETS = { ArrowUp: -1, ArrowDown: 1 };
 
 /** A row that moves by its handle, by accessibility actions and by the arrow keys. */
 export function ReorderableRow({ row, index, rowCount, onMove }) {
-  const { t } = useTranslation('reuse');
+  const { t } = useTranslation();
   const position = t('reorder.position', { position: index + 1, count: rowCount });
   const canMoveBy = (offset) => index + offset >= 0 && index + offset < rowCount;
   const actions = Object.keys(ACTION_OFFSETS)

@@ -13,7 +13,7 @@ import { ReorderableRow } from './ReorderableRow.js';
  * `onReorder(ids)` receives the new order after each move.
  */
 export function ReorderableRows({ label, header, rows, onReorder }) {
-  const { t } = useTranslation('reuse');
+  const { t } = useTranslation();
   const scrollRef = useAnimatedRef();
   const [listHeight, setListHeight] = useState(0);
 

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useSheet } from '../../../hooks/common/useSheet.js';
+import { useSheet } from '../../../hooks/common/sheets/useSheet.js';
 import { DiscardSheet } from '../layout/ConfirmSheet.js';
 import { Sheet, SheetTitle } from '../layout/Sheet.js';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../../constants/theme.js';
-import { useScreenReaderFocus } from '../../../hooks/common/useSheetFocus.js';
+import { useScreenReaderFocus } from '../../../hooks/common/sheets/useSheetFocus.js';
 import { Button } from '../controls/Button.js';
 import { EmojiTile } from '../Emoji.js';
 import { Sheet } from './Sheet.js';

@@ -6,7 +6,7 @@ import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZES, SPACING } from '../../../constants/theme.js';
-import { useFocusedInputScroll } from '../../../hooks/common/useFocusedInputScroll.js';
+import { useFocusedInputScroll } from '../../../hooks/common/forms/useFocusedInputScroll.js';
 import { useSheetStore } from '../../../store/useSheetStore.js';
 import { Background } from './Background.js';
 import { Toast } from '../Toast.js';

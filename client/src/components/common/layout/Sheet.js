@@ -7,12 +7,12 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SIZES, SPACING } from '../../../constants/theme.js';
 import { useColors } from '../../../hooks/common/useColors.js';
-import { useDismissal } from '../../../hooks/common/useDismissal.js';
-import { useFocusedInputScroll } from '../../../hooks/common/useFocusedInputScroll.js';
+import { useDismissal } from '../../../hooks/common/sheets/useDismissal.js';
+import { useFocusedInputScroll } from '../../../hooks/common/forms/useFocusedInputScroll.js';
 import {
   useDialogKeyboardFocus,
   useScreenReaderFocus,
-} from '../../../hooks/common/useSheetFocus.js';
+} from '../../../hooks/common/sheets/useSheetFocus.js';
 import { registerSheet, useSheetStore } from '../../../store/useSheetStore.js';
 import { Text } from '../Text.js';
 import { Toast } from '../Toast.js';

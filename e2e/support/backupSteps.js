@@ -1,5 +1,5 @@
-import { tapControl } from '../support/fixtures.js';
-import { openTab } from '../support/accountSteps.js';
+import { tapControl } from './fixtures.js';
+import { openTab } from './accountSteps.js';
 
 export async function openBackupScreen(page) {
   await openTab(page, 'Settings');
@@ -19,15 +19,4 @@ export async function restoreFile(page, file) {
     tapControl(page, 'Choose a backup file'),
   ]);
   await fileChooser.setFiles(file);
-}
-
-/** Returns the item names from top to bottom. Recycled rows are not in that order in the DOM. */
-export function readItemNames(page) {
-  return page
-    .getByRole('checkbox')
-    .evaluateAll((rows) =>
-      rows
-        .sort((first, second) => first.getBoundingClientRect().y - second.getBoundingClientRect().y)
-        .map((row) => row.ariaLabel.split(',')[0]),
-    );
 }

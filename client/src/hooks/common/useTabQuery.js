@@ -1,13 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData } from '@tanstack/react-query';
-import { useDatabaseQuery } from '../common/useDatabaseQuery.js';
-import { useToday } from '../common/useToday.js';
+import { useDatabaseQuery } from './useDatabaseQuery.js';
+import { useToday } from './useToday.js';
 
 /**
  * Returns the result of `read(database, { now })` for the current day, or undefined while loading.
  * A tab stays mounted, so while it is unfocused a commit only marks the result as stale.
  */
-export function useHistoryTabQuery({ name, tables, read }) {
+export function useTabQuery({ name, tables, read }) {
   const isFocused = useIsFocused();
   const today = useToday();
   return useDatabaseQuery({

@@ -2,7 +2,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { startOfDay } from 'date-fns/startOfDay';
 import { subDays } from 'date-fns/subDays';
 
-import { groupByDay } from './groupByDay.js';
+import { groupByDay } from '../spending/groupByDay.js';
 
 const HISTORY_WINDOW_DAYS = 120;
 const HALF_LIFE_DAYS = 90;

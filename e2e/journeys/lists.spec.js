@@ -1,7 +1,6 @@
 import { expect, runDevAction, tapControl, test } from '../support/fixtures.js';
 import { longPress, swipeLeft } from '../support/gestures.js';
-
-const getRow = (page, name) => page.getByRole('checkbox', { name });
+import { getItemRow } from '../support/listSteps.js';
 
 test('a shop made offline by touch is intact after a reload', async ({ page }) => {
   await page.context().setOffline(true);
@@ -15,14 +14,14 @@ test('a shop made offline by touch is intact after a reload', async ({ page }) =
     await page.keyboard.press('Enter');
   }
 
-  await swipeLeft(getRow(page, 'crisps'));
+  await swipeLeft(getItemRow(page, 'crisps'));
   await tapControl(page, 'Delete');
   await tapControl(page, 'Add price for bread');
   for (const key of ['3', 'Decimal point', '5', 'Apply', 'Done']) {
     await tapControl(page, key);
   }
-  await getRow(page, 'milk').tap();
-  await getRow(page, 'salmon').tap();
+  await getItemRow(page, 'milk').tap();
+  await getItemRow(page, 'salmon').tap();
   await expect(page.getByText('You’re $1.40 over budget')).toBeVisible();
   await page.context().setOffline(false);
   await page.reload();
@@ -37,9 +36,9 @@ test('swiping a row closes the row that was swiped before', async ({ page }) => 
   const items = [{ name: 'Milk' }, { name: 'Butter' }];
   await runDevAction(page, 'seedLists', [{ name: 'Groceries', items }]);
   await tapControl(page, 'Groceries');
-  await swipeLeft(getRow(page, 'Milk'));
+  await swipeLeft(getItemRow(page, 'Milk'));
 
-  await swipeLeft(getRow(page, 'Butter'));
+  await swipeLeft(getItemRow(page, 'Butter'));
 
   await tapControl(page, 'Delete');
   await expect(page.getByText('Deleted “Butter”').first()).toBeVisible();
@@ -48,12 +47,12 @@ test('swiping a row closes the row that was swiped before', async ({ page }) => 
 test('the keyboard focus enters a sheet and returns to its opener', async ({ openDevice }) => {
   const page = await openDevice({ viewport: { width: 1280, height: 800 }, hasTouch: false });
   await runDevAction(page, 'seedLists', [{ name: 'Groceries', items: [{ name: 'Milk' }] }]);
-  await getRow(page, 'Milk').press('e');
+  await getItemRow(page, 'Milk').press('e');
   await expect(page.getByRole('dialog')).toBeFocused();
 
   await page.keyboard.press('Escape');
 
-  await expect(getRow(page, 'Milk')).toBeFocused();
+  await expect(getItemRow(page, 'Milk')).toBeFocused();
 });
 
 test('a sheet stays at the bottom when the browser scrolls it to a focused control', async ({
@@ -85,11 +84,11 @@ test('a computer adds, checks and edits with the keyboard', async ({ openDevice 
   const page = await openDevice({ viewport: { width: 1280, height: 800 }, hasTouch: false });
   await runDevAction(page, 'seedLists', [{ name: 'Groceries', items: [{ name: 'Milk' }] }]);
 
-  await getRow(page, 'Milk').press('e');
+  await getItemRow(page, 'Milk').press('e');
   await page.getByLabel('Price each').fill('1.20');
   await page.keyboard.press('Enter');
   await page.getByRole('dialog').waitFor({ state: 'hidden' });
-  await getRow(page, 'Milk').press('Space');
+  await getItemRow(page, 'Milk').press('Space');
 
   await expect(page.getByRole('button', { name: /^Groceries, 0 open/ })).toBeVisible();
   await expect(page.getByText('$1.20 for all items')).toBeVisible();

@@ -1,23 +1,16 @@
-import { expect, runDevAction, tapControl, test } from '../support/fixtures.js';
-import { openTab } from '../support/accountSteps.js';
-import { downloadFile, openBackupScreen, readItemNames, restoreFile } from './reuseSteps.js';
+import { expect, tapControl, test } from '../support/fixtures.js';
+import { openSeededList, readItemNames } from '../support/listSteps.js';
 
 const HANDLE_INSET = 28;
 const DRAG_STEP_COUNT = 12;
 
 const GROCERIES = {
   name: 'Groceries',
-  budgetMinor: 5000,
-  items: [
-    { name: 'Apples' },
-    { name: 'Bread' },
-    { name: 'Milk', quantity: 2, unitPriceMinor: 120, checked: true },
-  ],
+  items: [{ name: 'Apples' }, { name: 'Bread' }, { name: 'Milk', checked: true }],
 };
 
 async function openAisleOrder(page) {
-  await runDevAction(page, 'seedLists', [GROCERIES]);
-  await tapControl(page, 'Groceries');
+  await openSeededList(page, GROCERIES);
   await tapControl(page, 'Quick actions');
   await tapControl(page, 'Aisle order');
 }
@@ -38,28 +31,6 @@ async function startDrag(row, targetY) {
   await expect.poll(async () => (await row.boundingBox()).width).toBeGreaterThan(width);
   await mouse.move(handleX, targetY, { steps: DRAG_STEP_COUNT });
 }
-
-test('a backup restores the same lists and history in a fresh profile', async ({
-  page,
-  openDevice,
-}) => {
-  await runDevAction(page, 'seedLists', [GROCERIES]);
-  await openBackupScreen(page);
-  const download = await downloadFile(page, 'Back up to a file');
-  const freshPage = await openDevice();
-  await openBackupScreen(freshPage);
-
-  await restoreFile(freshPage, await download.path());
-
-  await expect(
-    freshPage.getByText('Added or updated: 1 list · 3 items · 1 purchase'),
-  ).toBeVisible();
-  await tapControl(freshPage, 'Back');
-  await openTab(freshPage, 'Lists');
-  await expect(
-    freshPage.getByRole('button', { name: /^Groceries, 2 open · 3 items, \$2\.40 of \$50\.00/ }),
-  ).toBeVisible();
-});
 
 test('dragging a category changes the order of the list’s items', async ({ page }) => {
   await openAisleOrder(page);

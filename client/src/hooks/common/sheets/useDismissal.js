@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
-import { useBrowserKeys } from './useBrowserKeys.js';
+import { useBrowserKeys } from '../useBrowserKeys.js';
 
 /** While `isEnabled`, calls `onDismiss` for Android's back button and a computer's Escape key. */
 export function useDismissal(isEnabled, onDismiss) {

@@ -30,18 +30,18 @@ function validateWith(storageSchema, getMessage) {
 export function createTextField(storageSchema, { t }) {
   return validateWith(storageSchema, (issue, text) => {
     if (issue.code === 'too_small') {
-      return t('items:validation.nameRequired');
+      return t('common:validation.nameRequired');
     }
     if (issue.code === 'too_big') {
-      return t('items:validation.tooLong', { limit: issue.maximum, length: text.trim().length });
+      return t('common:validation.tooLong', { limit: issue.maximum, length: text.trim().length });
     }
-    return t('items:validation.unsupportedCharacter');
+    return t('common:validation.unsupportedCharacter');
   });
 }
 
 export function createQuantityValue({ t, locale }) {
   return validateWith(quantitySchema, () =>
-    t('items:validation.quantity', {
+    t('common:validation.quantity', {
       min: formatQuantity(LIMITS.minQuantity, { locale }),
       max: LIMITS.maxQuantity.toLocaleString(locale),
     }),
@@ -56,10 +56,10 @@ export function createQuantityField(context) {
 export function createAmountValue({ t, locale, currency }) {
   return validateWith(amountMinorSchema.nullable(), (issue) =>
     issue.code === 'too_big'
-      ? t('items:validation.amountTooLarge', {
+      ? t('common:validation.amountTooLarge', {
           max: formatMoney(LIMITS.amountMinor, { currency, locale }),
         })
-      : t('items:validation.amount', {
+      : t('common:validation.amount', {
           example: formatMoneyInput(EXAMPLE_AMOUNT_MINOR, { currency, locale }),
         }),
   );

@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useSheet } from './useSheet.js';
+import { useSheet } from '../sheets/useSheet.js';
 
 /**
  * Asks before leaving a screen with unsaved input. Spread `sheetProps` on a `DiscardSheet`, and

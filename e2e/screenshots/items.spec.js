@@ -1,27 +1,13 @@
 import { captureState } from '../support/captureState.js';
-import { runDevAction, tapControl, test } from '../support/fixtures.js';
+import { tapControl, test } from '../support/fixtures.js';
 import { longPress, swipeLeft } from '../support/gestures.js';
-
-const LONGEST_LIST_NAME = 'Grandma Wilhelmina’s ninetieth birthday weekend at the lake!';
-const LONGEST_ITEM_NAME =
-  'Organic cold-pressed extra virgin olive oil from the little shop by the harbour!';
-
-const getRow = (page, name) => page.getByRole('checkbox', { name });
-
-async function openSampleList(page, name = 'Weekly groceries') {
-  await runDevAction(page, 'loadSampleLists');
-  await tapControl(page, name);
-}
-
-async function openSeededList(page, list) {
-  await runDevAction(page, 'seedLists', [list]);
-  await tapControl(page, list.name);
-}
+import { getItemRow, openSampleList, openSeededList } from '../support/listSteps.js';
+import { LONGEST_ITEM_NAME, LONGEST_LIST_NAME } from '../support/longestNames.js';
 
 test('shopping list', async ({ page }) => {
   await openSampleList(page);
   await captureState(page, 'list');
-  await swipeLeft(getRow(page, 'Milk'));
+  await swipeLeft(getItemRow(page, 'Milk'));
   await captureState(page, 'list-swiped');
 });
 
@@ -55,8 +41,8 @@ test('quick actions', async ({ page }) => {
 test('amber and red budget', async ({ page }) => {
   await openSampleList(page, 'Birthday party');
   await captureState(page, 'list-amber');
-  await getRow(page, 'Balloons').tap();
-  await getRow(page, 'Birthday candles').tap();
+  await getItemRow(page, 'Balloons').tap();
+  await getItemRow(page, 'Birthday candles').tap();
   await page.getByText('You’re $0.90 over budget').first().waitFor();
   await captureState(page, 'list-red');
 });
@@ -102,7 +88,7 @@ test('longest names', async ({ page }) => {
 
 test('item editor', async ({ page }) => {
   await openSampleList(page);
-  await longPress(getRow(page, 'Tomatoes'));
+  await longPress(getItemRow(page, 'Tomatoes'));
   await captureState(page, 'item-editor');
   await tapControl(page, 'Move to another list');
   await captureState(page, 'item-editor-move');
@@ -115,14 +101,4 @@ test('item editor', async ({ page }) => {
   await captureState(page, 'item-editor-invalid');
   await tapControl(page, 'Category');
   await captureState(page, 'item-editor-category-picker');
-});
-
-test('calculator', async ({ page }) => {
-  await openSampleList(page);
-  await tapControl(page, 'Calculator');
-  await page.getByRole('dialog').waitFor();
-  await page.keyboard.type('2.99');
-  await captureState(page, 'calculator');
-  await page.keyboard.type('/0');
-  await captureState(page, 'calculator-invalid');
 });

@@ -1,42 +1,15 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { seedPurchases } from '../../../../dev/app/seedPurchases.js';
-import { findControl, pressControl, renderApp, renderList } from '../../../test/renderApp.js';
+import { createHistoryOptions, renderTab } from '../../../test/purchaseSteps.js';
+import { findControl, pressControl, renderList } from '../../../test/renderApp.js';
+import { setClock } from '../../../test/setClock.js';
 import { listItems } from '../../database/items/items.js';
 import * as restockRepository from '../../database/restock/restock.js';
-import * as spendingRepository from '../../database/spending/spending.js';
-
-const readSystemTime = Date.now;
-
-const WEEKLY_PURCHASES = [14, 7].flatMap((ageDays) => [
-  { name: 'Eggs', unitPriceMinor: 360, ageDays },
-  { name: 'Milk', quantity: 2, unitPriceMinor: 120, ageDays },
-  { name: 'Tea', unitPriceMinor: 200, ageDays },
-]);
-
-/** Makes the clock run from `time`, a local date and time. */
-function setClock(time) {
-  const offsetMs = Date.parse(time) - readSystemTime();
-  jest.spyOn(Date, 'now').mockImplementation(() => readSystemTime() + offsetMs);
-}
 
 function returnToForeground() {
   const changeCalls = AppState.addEventListener.mock.calls.filter(([type]) => type === 'change');
   act(() => changeCalls.forEach(([, listener]) => listener('active')));
-}
-
-function createHistoryOptions(purchases = WEEKLY_PURCHASES) {
-  return {
-    isPro: true,
-    prepareDatabase: (database, [list]) => seedPurchases(database, list, purchases),
-  };
-}
-
-async function renderTab(name, { purchases, ...options } = {}) {
-  const lists = [{ name: 'Groceries' }];
-  const app = await renderApp({ lists, ...createHistoryOptions(purchases), ...options });
-  await pressControl(name);
-  return app;
 }
 
 async function listItemNames(database, list) {
@@ -144,66 +117,31 @@ describe('Restock', () => {
   });
 });
 
-describe('Spending', () => {
-  const purchases = [
-    { name: 'Eggs', unitPriceMinor: 360, ageDays: 1 },
-    { name: 'Turkey', unitPriceMinor: 4200, ageDays: 30 },
-  ];
+describe('while the tab is unfocused', () => {
+  const newPurchases = [{ name: 'Eggs', unitPriceMinor: 360, ageDays: 0 }];
 
-  test('gives each month of the chart a label with its total', async () => {
-    await renderTab('Spending', { purchases, isPro: false });
-
-    expect(await findControl('June, $3.60', 'radio')).toBeChecked();
-  });
-
-  test('shows the purchases of the selected month', async () => {
-    await renderTab('Spending', { purchases });
-
-    await pressControl('May', 'radio');
-
-    expect(await findControl('Delete Turkey')).toBeOnTheScreen();
-    expect(screen.queryByText('Eggs')).toBeNull();
-  });
-
-  test('takes a deleted purchase out of the total', async () => {
-    await renderTab('Spending', { purchases });
-    await pressControl('Delete Eggs');
-
-    await pressControl('Delete purchase');
-
-    expect(await findControl('June, $0.00', 'radio')).toBeOnTheScreen();
-  });
-});
-
-describe('an unfocused tab', () => {
-  const purchases = [{ name: 'Jam', unitPriceMinor: 400, ageDays: 0 }];
-
-  async function renderVisitedTabs() {
+  async function renderVisitedTab() {
     const app = await renderTab('Restock');
     await screen.findByText('3 items may be running out');
-    await pressControl('Spending');
-    await findControl('June, $16.00', 'radio');
     await pressControl('Lists');
     return app;
   }
 
-  test('does not read its history after a purchase', async () => {
+  test('a purchase does not read the history again', async () => {
     const getRestock = jest.spyOn(restockRepository, 'getRestock');
-    const getSpending = jest.spyOn(spendingRepository, 'getSpending');
-    const { database, lists } = await renderVisitedTabs();
+    const { database, lists } = await renderVisitedTab();
 
-    await act(() => seedPurchases(database, lists[0], purchases));
+    await act(() => seedPurchases(database, lists[0], newPurchases));
 
     expect(getRestock).toHaveBeenCalledTimes(1);
-    expect(getSpending).toHaveBeenCalledTimes(1);
   });
 
-  test('is up to date when it is opened again', async () => {
-    const { database, lists } = await renderVisitedTabs();
-    await act(() => seedPurchases(database, lists[0], purchases));
+  test('a purchase is included when the tab is opened again', async () => {
+    const { database, lists } = await renderVisitedTab();
+    await act(() => seedPurchases(database, lists[0], newPurchases));
 
-    await pressControl('Spending');
+    await pressControl('Restock');
 
-    expect(await findControl('June, $20.00', 'radio')).toBeOnTheScreen();
+    expect(await screen.findByText('2 items may be running out')).toBeOnTheScreen();
   });
 });

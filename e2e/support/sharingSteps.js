@@ -1,5 +1,5 @@
-import { expect, runDevAction, tapControl } from '../support/fixtures.js';
-import { createEmail } from '../support/accountSteps.js';
+import { expect, runDevAction, tapControl } from './fixtures.js';
+import { createEmail } from './accountSteps.js';
 
 const CODE_PATTERN = /^[0-9A-Z]{4}(-[0-9A-Z]{4}){3}$/;
 

@@ -1,0 +1,58 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { findControl, pressControl, renderList } from '../../../test/renderApp.js';
+
+const MILK = { name: 'Milk', quantity: 2, unitPriceMinor: 120 };
+
+async function pressKeys(labels) {
+  for (const label of labels) {
+    fireEvent.press(await screen.findByLabelText(label));
+  }
+}
+
+test('opens from the budget of an empty list', async () => {
+  await renderList({ budgetMinor: 4000 });
+
+  await pressControl('Calculator');
+
+  expect(await screen.findByText(/This list has no items yet/)).toBeOnTheScreen();
+});
+
+test('a number typed after Equals replaces the result', async () => {
+  await renderList({ items: [{ name: 'Basil' }] });
+  await pressControl('Calculator');
+
+  await pressKeys(['2', 'Plus', '3', 'Equals', '7']);
+
+  expect(await screen.findByText('Total $7.00')).toBeOnTheScreen();
+});
+
+test('opens on the item whose price was tapped', async () => {
+  await renderList({ items: [{ name: 'Basil' }, MILK] });
+
+  await pressControl('Price of Milk');
+
+  expect(await findControl('Milk', 'radio')).toBeChecked();
+});
+
+test('Apply selects the next unpriced item', async () => {
+  await renderList({ items: [{ name: 'Basil' }, MILK, { name: 'Rice' }] });
+  await pressControl('Calculator');
+  await pressKeys(['3']);
+
+  await pressControl('Apply');
+
+  expect(await screen.findByRole('radio', { name: /^Rice/, checked: true })).toBeOnTheScreen();
+});
+
+test.each([
+  ['an empty expression', []],
+  ['a negative result', ['1', 'Minus', '2']],
+  ['division by zero', ['1', 'Divide', '0']],
+])('Apply is disabled for %s', async (_, keys) => {
+  await renderList({ items: [{ name: 'Basil' }] });
+  await pressControl('Calculator');
+
+  await pressKeys(keys);
+
+  expect(await findControl('Apply')).toBeDisabled();
+});

@@ -1,0 +1,130 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { findControl, pressControl, renderList, typeText } from '../../../test/renderApp.js';
+import { deleteItem, listItems } from '../../database/items/items.js';
+
+const MILK = { name: 'Milk', quantity: 2, unitPriceMinor: 120 };
+
+async function openEditor(itemName) {
+  fireEvent(await findControl(itemName, 'checkbox'), 'longPress');
+}
+
+test('has no string outside a Text, which a phone cannot render', async () => {
+  await renderList({ items: [MILK] });
+
+  await openEditor('Milk');
+
+  await screen.findByLabelText('Price each');
+  const hasStringChild = (node) => node.children.some((child) => typeof child === 'string');
+  expect(screen.root.findAll((node) => node.type === 'View' && hasStringChild(node))).toHaveLength(
+    0,
+  );
+});
+
+test('takes the screen reader’s focus when it opens', async () => {
+  await renderList({ items: [MILK] });
+  AccessibilityInfo.sendAccessibilityEvent.mockClear();
+
+  await openEditor('Milk');
+
+  await waitFor(() =>
+    expect(AccessibilityInfo.sendAccessibilityEvent).toHaveBeenCalledWith(
+      expect.anything(),
+      'focus',
+    ),
+  );
+});
+
+test('keeps typed text when it opens as the quick actions close', async () => {
+  await renderList({ items: [MILK] });
+  await pressControl('Quick actions');
+  await pressControl('Close');
+  await openEditor('Milk');
+
+  await typeText('Note', 'semi-skimmed');
+
+  await waitFor(() =>
+    expect(screen.queryByText('Uncheck all', { includeHiddenElements: true })).toBeNull(),
+  );
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue('semi-skimmed');
+});
+
+test('says so when the item was deleted elsewhere', async () => {
+  const { database, list } = await renderList({ items: [MILK] });
+  const [milk] = await listItems(database, list.id);
+  await openEditor('Milk');
+  await deleteItem(database, milk.id);
+
+  await pressControl('Save');
+
+  expect(await screen.findByText(/That has been deleted/)).toBeOnTheScreen();
+});
+
+test('offers another member’s custom category that an item of the list carries', async () => {
+  const prepareDatabase = (database) =>
+    database.write((transaction) =>
+      transaction.modifyTable(
+        'items',
+        `UPDATE items SET categoryId = 'stall', categoryLabel = 'Farm stall', categoryIcon = '🥕'
+         WHERE name = 'Honey'`,
+      ),
+    );
+  const { database, list } = await renderList(
+    { items: [MILK, { name: 'Honey' }] },
+    { prepareDatabase },
+  );
+  await openEditor('Milk');
+  await pressControl('Category');
+  await pressControl('Farm stall', 'radio');
+
+  await pressControl('Save');
+
+  await waitFor(() =>
+    expect(screen.queryByText('Dairy & eggs', { includeHiddenElements: true })).toBeNull(),
+  );
+  const [milk] = await listItems(database, list.id);
+  expect(milk.categoryLabel).toBe('Farm stall');
+});
+
+test('a small unit makes the price cover the whole amount', async () => {
+  await renderList({ items: [{ name: 'Butter' }] });
+  await openEditor('Butter');
+  await typeText('Quantity', '250');
+  await typeText('Unit', 'grams');
+  await typeText('Price for 250 g', '2,40');
+
+  await pressControl('Save');
+
+  expect(await findControl('Price of Butter, $2.40')).toBeOnTheScreen();
+});
+
+test('an unreadable price gets a message and stays in the field', async () => {
+  await renderList({ items: [MILK] });
+  await openEditor('Milk');
+  await typeText('Price each', '1.2.3');
+
+  await pressControl('Save');
+
+  expect(await screen.findByText('Enter an amount such as 12.50.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Price each')).toHaveDisplayValue('1.2.3');
+});
+
+test('closing with unsaved changes asks first', async () => {
+  await renderList({ items: [MILK] });
+  await openEditor('Milk');
+  await typeText('Note', 'semi-skimmed');
+
+  await pressControl('Close');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('moving to a list in another currency says that the price was cleared', async () => {
+  await renderList({ items: [MILK] }, { lists: [{ name: 'Paris', currency: 'EUR' }] });
+  await openEditor('Milk');
+  await pressControl('Move to another list');
+
+  await pressControl('Paris', 'radio');
+
+  expect(await screen.findByText(/Its price was cleared/)).toBeOnTheScreen();
+});

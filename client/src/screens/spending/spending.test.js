@@ -1,0 +1,68 @@
+import { act, screen } from '@testing-library/react-native';
+import { seedPurchases } from '../../../../dev/app/seedPurchases.js';
+import { renderTab } from '../../../test/purchaseSteps.js';
+import { findControl, pressControl } from '../../../test/renderApp.js';
+import { setClock } from '../../../test/setClock.js';
+import * as spendingRepository from '../../database/spending/spending.js';
+
+const PURCHASES = [
+  { name: 'Eggs', unitPriceMinor: 360, ageDays: 1 },
+  { name: 'Turkey', unitPriceMinor: 4200, ageDays: 30 },
+];
+
+beforeEach(() => setClock('2027-06-20T12:00'));
+
+afterEach(() => Date.now.mockRestore());
+
+test('gives each month of the chart a label with its total', async () => {
+  await renderTab('Spending', { purchases: PURCHASES, isPro: false });
+
+  expect(await findControl('June, $3.60', 'radio')).toBeChecked();
+});
+
+test('shows the purchases of the selected month', async () => {
+  await renderTab('Spending', { purchases: PURCHASES });
+
+  await pressControl('May', 'radio');
+
+  expect(await findControl('Delete Turkey')).toBeOnTheScreen();
+  expect(screen.queryByText('Eggs')).toBeNull();
+});
+
+test('takes a deleted purchase out of the total', async () => {
+  await renderTab('Spending', { purchases: PURCHASES });
+  await pressControl('Delete Eggs');
+
+  await pressControl('Delete purchase');
+
+  expect(await findControl('June, $0.00', 'radio')).toBeOnTheScreen();
+});
+
+describe('while the tab is unfocused', () => {
+  const newPurchases = [{ name: 'Jam', unitPriceMinor: 400, ageDays: 0 }];
+
+  async function renderVisitedTab() {
+    const app = await renderTab('Spending');
+    await findControl('June, $16.00', 'radio');
+    await pressControl('Lists');
+    return app;
+  }
+
+  test('a purchase does not read the history again', async () => {
+    const getSpending = jest.spyOn(spendingRepository, 'getSpending');
+    const { database, lists } = await renderVisitedTab();
+
+    await act(() => seedPurchases(database, lists[0], newPurchases));
+
+    expect(getSpending).toHaveBeenCalledTimes(1);
+  });
+
+  test('a purchase is included when the tab is opened again', async () => {
+    const { database, lists } = await renderVisitedTab();
+    await act(() => seedPurchases(database, lists[0], newPurchases));
+
+    await pressControl('Spending');
+
+    expect(await findControl('June, $20.00', 'radio')).toBeOnTheScreen();
+  });
+});

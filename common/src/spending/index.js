@@ -1,0 +1,3 @@
+export { getDayRange } from './getDayRange.js';
+export { selectSpendingPurchases } from './selectSpendingPurchases.js';
+export { listSpendingMonths, summarizeMonth, summarizeSpending } from './summarizeSpending.js';

@@ -1,0 +1,26 @@
+import { runDevAction, tapControl } from './fixtures.js';
+
+export function getItemRow(page, name) {
+  return page.getByRole('checkbox', { name });
+}
+
+export async function openSampleList(page, name = 'Weekly groceries') {
+  await runDevAction(page, 'loadSampleLists');
+  await tapControl(page, name);
+}
+
+export async function openSeededList(page, list) {
+  await runDevAction(page, 'seedLists', [list]);
+  await tapControl(page, list.name);
+}
+
+/** Returns the item names from top to bottom. Recycled rows are not in that order in the DOM. */
+export function readItemNames(page) {
+  return page
+    .getByRole('checkbox')
+    .evaluateAll((rows) =>
+      rows
+        .sort((first, second) => first.getBoundingClientRect().y - second.getBoundingClientRect().y)
+        .map((row) => row.ariaLabel.split(',')[0]),
+    );
+}
