@@ -72,6 +72,7 @@ function createProcessConnection(device, connection) {
 export async function createTestDevice({
   baseUrl,
   isLive = false,
+  connection = createSqliteConnection(),
   createId = randomUUID,
   services,
 }) {
@@ -84,7 +85,6 @@ export async function createTestDevice({
     interceptRequest: ({ send }) => send(),
     beforeStatement: () => {},
   };
-  const connection = createSqliteConnection();
   let processConnection;
   const networkStatus = createNetworkStatus(device);
   const getNow = () => Date.now() + device.clockErrorMs;
