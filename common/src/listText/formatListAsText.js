@@ -1,4 +1,4 @@
-import { CATEGORY_IDS } from '../enums.js';
+import { groupByCategory } from '../lists/groupItems.js';
 import { normalizeWhitespace } from '../normalizeName.js';
 import { formatItemLine, NOTE_MARKER } from './itemLine.js';
 
@@ -18,18 +18,16 @@ function formatItem(item, options) {
 
 /** Returns a Map from category label to items, in the list's aisle order. */
 function groupByCategoryLabel({ list, items, getCategoryLabel }) {
-  const categoryIds = new Set([
-    ...(list.categoryOrder ?? []),
-    ...CATEGORY_IDS,
-    ...items.map((item) => item.categoryId),
-  ]);
+  const sections = groupByCategory(items, {
+    getCategory: (item) => ({
+      id: item.categoryId,
+      label: getCategoryLabel(item.categoryId, item),
+    }),
+    categoryOrder: list.categoryOrder,
+  });
   const groups = new Map();
-  for (const categoryId of categoryIds) {
-    const categoryItems = items.filter((item) => item.categoryId === categoryId);
-    if (categoryItems.length > 0) {
-      const label = getCategoryLabel(categoryId, categoryItems[0]);
-      groups.set(label, [...(groups.get(label) ?? []), ...categoryItems]);
-    }
+  for (const section of sections) {
+    groups.set(section.label, [...(groups.get(section.label) ?? []), ...section.items]);
   }
   return groups;
 }

@@ -1,6 +1,6 @@
 import { formatListAsText } from './formatListAsText.js';
 
-const LABELS = { produce: 'Produce', dairy: 'Dairy', seafood: 'Seafood' };
+const LABELS = { produce: 'Produce', dairy: 'Dairy', seafood: 'Seafood', gifts: 'Gifts' };
 
 function formatItems(items, list = {}) {
   return formatListAsText({
@@ -29,13 +29,22 @@ test('follows the category order of the list', () => {
   expect(text).toBe('Weekly shop\n\nDairy\n☐ Milk\n\nProduce\n☐ Bananas');
 });
 
+test('a custom category precedes Other, as it does on screen', () => {
+  const text = formatItems([
+    { name: 'Rope', categoryId: 'other' },
+    { name: 'Scarf', categoryId: 'gifts' },
+  ]);
+
+  expect(text).toBe('Weekly shop\n\nGifts\n☐ Scarf\n\nOther\n☐ Rope');
+});
+
 test('categories with the same label share one heading', () => {
   const text = formatItems([
     { name: 'Kite', categoryId: 'deleted-category' },
     { name: 'Rope', categoryId: 'other' },
   ]);
 
-  expect(text).toBe('Weekly shop\n\nOther\n☐ Rope\n☐ Kite');
+  expect(text).toBe('Weekly shop\n\nOther\n☐ Kite\n☐ Rope');
 });
 
 test.each([

@@ -18,6 +18,19 @@ export function sortCategories(categories, categoryOrder) {
   );
 }
 
+/** Returns each `getCategory(item)` of `items` once, with its `items`, in aisle order. */
+export function groupByCategory(items, { getCategory, categoryOrder }) {
+  const sectionsById = new Map();
+  for (const item of items) {
+    const category = getCategory(item);
+    if (!sectionsById.has(category.id)) {
+      sectionsById.set(category.id, { ...category, items: [] });
+    }
+    sectionsById.get(category.id).items.push(item);
+  }
+  return sortCategories([...sectionsById.values()], categoryOrder);
+}
+
 /**
  * Splits `items` into `sections` of open items by category and `doneItems`, newest first.
  * `pinnedCheckedAt` maps an item id to the `checkedAt` by which it is temporarily positioned.
@@ -25,23 +38,10 @@ export function sortCategories(categories, categoryOrder) {
 export function groupItems(items, { getCategory, categoryOrder, pinnedCheckedAt = new Map() }) {
   const getCheckedAt = (item) =>
     pinnedCheckedAt.has(item.id) ? pinnedCheckedAt.get(item.id) : item.checkedAt;
-  const sectionsById = new Map();
-  const doneItems = [];
-
-  for (const item of items) {
-    if (getCheckedAt(item) !== null) {
-      doneItems.push(item);
-      continue;
-    }
-    const category = getCategory(item);
-    if (!sectionsById.has(category.id)) {
-      sectionsById.set(category.id, { ...category, items: [] });
-    }
-    sectionsById.get(category.id).items.push(item);
-  }
-
+  const openItems = items.filter((item) => getCheckedAt(item) === null);
+  const doneItems = items.filter((item) => getCheckedAt(item) !== null);
   return {
-    sections: sortCategories([...sectionsById.values()], categoryOrder),
+    sections: groupByCategory(openItems, { getCategory, categoryOrder }),
     doneItems: doneItems.sort((first, second) => getCheckedAt(second) - getCheckedAt(first)),
   };
 }

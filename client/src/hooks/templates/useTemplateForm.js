@@ -1,4 +1,4 @@
-import { sortCategories } from '@tallybag/common';
+import { groupByCategory } from '@tallybag/common';
 import { useState } from 'react';
 import { createListWithItems } from '../../database/lists/lists.js';
 import { useCategories } from '../categories/useCategories.js';
@@ -10,7 +10,7 @@ import { useOpenList } from '../lists/useOpenList.js';
 export function useTemplateForm(template) {
   const currency = useDefaultCurrency();
   const openList = useOpenList();
-  const { categories } = useCategories();
+  const { getCategory } = useCategories();
   const [selectedItems, setSelectedItems] = useState(template.items);
   const fields = { name: template.name, type: template.type, budgetMinor: null, currency };
   const creation = useListCreation(
@@ -19,12 +19,7 @@ export function useTemplateForm(template) {
   );
   const isAllSelected = selectedItems.length === template.items.length;
 
-  const sections = sortCategories(categories, null)
-    .map((category) => ({
-      ...category,
-      items: template.items.filter((item) => item.categoryId === category.id),
-    }))
-    .filter((section) => section.items.length > 0);
+  const sections = groupByCategory(template.items, { getCategory });
 
   function toggleItem(item) {
     setSelectedItems((items) =>
