@@ -40,7 +40,7 @@ export function RestockPreview({ sections, list }) {
         actionLabel={t('unlock')}
         onAction={openPaywall}
       />
-      <SectionHeading emoji={firstSection.emoji} title={t(`${firstSection.key}`)} />
+      <SectionHeading emoji={firstSection.emoji} title={t(firstSection.key)} />
       <RowGroup>
         {previewSuggestions.map((suggestion) => (
           <Row

@@ -51,7 +51,7 @@ export function RestockSuggestions({ sections, list }) {
         }
         sections={sections}
         getValueKey={(suggestion) => suggestion.normalizedName}
-        renderHeading={({ key, emoji }) => <SectionHeading emoji={emoji} title={t(`${key}`)} />}
+        renderHeading={({ key, emoji }) => <SectionHeading emoji={emoji} title={t(key)} />}
         renderValue={(suggestion) => (
           <RestockRow
             suggestion={suggestion}

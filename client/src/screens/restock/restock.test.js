@@ -24,6 +24,20 @@ beforeEach(() => {
 afterEach(() => Date.now.mockRestore());
 
 describe('the lightbulb', () => {
+  test.each([
+    ['the header', ['Reactivate usual items']],
+    ['Quick actions', ['Quick actions', 'Reactivate']],
+  ])('in %s opens the paywall and no suggestions for a free user', async (_, controlNames) => {
+    await renderList({}, { ...createHistoryOptions(), isPro: false });
+
+    for (const controlName of controlNames) {
+      await pressControl(controlName);
+    }
+
+    expect(await screen.findByText(/^See what’s running out/)).toBeOnTheScreen();
+    expect(screen.queryByText('Time to restock?')).toBeNull();
+  });
+
   test('adds only the selected items', async () => {
     const { database, list } = await renderList({}, createHistoryOptions());
     await pressControl('Reactivate usual items');
