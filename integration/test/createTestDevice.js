@@ -4,9 +4,9 @@ import { listItems } from '../../client/src/database/items/items.js';
 import { listListSummaries } from '../../client/src/database/lists/lists.js';
 import { ApiError } from '../../client/src/services/api/ApiError.js';
 import { createApiClient } from '../../client/src/services/api/createApiClient.js';
-import { createSyncEngine } from '../../client/src/sync/createSyncEngine.js';
 import { createSqliteConnection } from '../../client/test/createSqliteConnection.js';
 import { createTestDatabase } from '../../client/test/createTestDatabase.js';
+import { createDeviceEngine } from './createDeviceEngine.js';
 
 // Without timers and notifications, a device syncs only when a test asks it to.
 const MANUAL_SERVICES = {
@@ -57,6 +57,7 @@ function createProcessConnection(device, connection) {
   const methods = ['execAsync', 'runAsync', 'getAllAsync', 'getFirstAsync'];
   return {
     ...Object.fromEntries(methods.map((method) => [method, wrapMethod(method)])),
+    isKilled: () => isKilled,
     async kill() {
       isKilled = true;
       // ROLLBACK fails when no transaction is open.
@@ -92,14 +93,16 @@ export async function createTestDevice({
   async function launchApp() {
     processConnection = createProcessConnection(device, connection);
     device.database = await createTestDatabase({ connection: processConnection, createId, getNow });
-    device.engine = createSyncEngine({
+    const engineOptions = {
       database: device.database,
       api: createInterceptedApi(device, baseUrl),
       networkStatus,
       onError: (error) => device.errors.push(error),
       ...(isLive ? LIVE_SERVICES : MANUAL_SERVICES),
       ...services,
-    });
+    };
+    const isProcessKilled = processConnection.isKilled;
+    device.engine = await createDeviceEngine(engineOptions, { isProcessKilled });
   }
 
   device.sync = () => device.engine.syncNow();

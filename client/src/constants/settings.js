@@ -6,4 +6,5 @@ export const SETTING_DEFAULTS = {
   appearance: 'system',
   entitlement: FREE_ENTITLEMENT,
   isKeepAwakeEnabled: false,
+  syncEnabled: true,
 };

@@ -26,6 +26,7 @@ let stopSession;
 
 afterEach(() => {
   stopSession();
+  jest.useRealTimers();
   jest.restoreAllMocks();
 });
 
@@ -44,7 +45,7 @@ async function startSession({
   const session = createSession({ ...services, database }, { account, entitlement });
   stopSession = session.stop;
   await session.start();
-  return { session, database, routes, services, getState: session.store.getState };
+  return { session, database, routes, services, getState: session.getState };
 }
 
 /** Makes the next entitlement request wait. Resolves to the function that answers it. */
@@ -111,13 +112,14 @@ test('a refused token requires a sign-in until the next one', async () => {
 test('a cancelled plan lapses at expiresAt without a restart or a network', async () => {
   const entitlement = createProEntitlement({ expiresAt: Date.now() + 60_000, willRenew: false });
   jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
-  const { getState } = await startSession({ entitlement });
+  const { session, getState } = await startSession({ entitlement });
   expect(getState().subscriptionStatus).toBe('cancelled');
+  const publishedStatuses = [];
+  session.subscribe(() => publishedStatuses.push(getState().subscriptionStatus));
 
   await jest.advanceTimersByTimeAsync(60_000);
 
-  jest.useRealTimers();
-  await waitFor(() => expect(getState().subscriptionStatus).toBe('lapsed'));
+  expect(publishedStatuses).toEqual(['lapsed']);
 });
 
 test('an older refresh does not undo a purchase', async () => {

@@ -15,3 +15,17 @@ export function writeStoredSession(database, { account, entitlement }) {
     await writeSetting(transaction, 'entitlement', entitlement);
   });
 }
+
+export async function clearStoredSession({ database, tokenStore }) {
+  await writeStoredSession(database, { account: null, entitlement: FREE_ENTITLEMENT });
+  await tokenStore.clearToken();
+}
+
+/** The keychain keeps a token after a reinstall, and a restored database can lack its token. */
+export async function clearPartialSession({ database, tokenStore }) {
+  const token = await tokenStore.getToken();
+  const { account } = await readStoredSession(database);
+  if (Boolean(token) !== Boolean(account)) {
+    await clearStoredSession({ database, tokenStore });
+  }
+}

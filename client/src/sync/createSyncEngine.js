@@ -1,22 +1,12 @@
-import { parseInvitationCode } from '@tallybag/common';
 import { Mutex } from 'async-mutex';
+import { createStore } from 'zustand/vanilla';
 
-import { setSetting } from '../database/core/settings.js';
-import {
-  claimLocalData,
-  copyLocalData,
-  keepLocalData,
-  removeLocalData,
-  summarizeLocalOnlyData,
-} from '../database/account/accountData.js';
-import { copyLostList, deleteLostList, removeLeftList } from '../database/sharing/lostLists.js';
+import { claimLocalData } from '../database/account/accountData.js';
 import { clearRejections } from '../database/sync/pendingRecords.js';
-import { readSyncSummary } from '../database/sync/readSyncSummary.js';
-import { addJoinedList } from '../database/sharing/sharedLists.js';
-import { ApiError } from '../services/api/ApiError.js';
+import { createRunnerState, readStoredState } from './runnerState.js';
 import { startSyncRunner } from './startSyncRunner.js';
-import { createSyncStore } from './syncState.js';
-import { startSystemTimer } from './timers.js';
+import { getIsSyncEnabled, setIsSyncEnabled } from './syncSetting.js';
+import { createTimer, startSystemTimer } from './timers.js';
 
 const RESTART_DELAY_MS = 5000;
 
@@ -31,151 +21,93 @@ function isSameSession(first, second) {
   return ['accountId', 'token', 'isPro'].every((key) => first?.[key] === second?.[key]);
 }
 
+/** Resolves to `{ storedState }` if `session` may sync, and otherwise to `{ status }`. */
+async function prepareSync(database, session) {
+  if (session === null) {
+    return { status: 'off' };
+  }
+  if (!(await claimLocalData(database, session.accountId))) {
+    return { status: 'needsConsent' };
+  }
+  if (!(await getIsSyncEnabled(database))) {
+    return { status: 'off' };
+  }
+  await clearRejections(database);
+  return { storedState: await readStoredState(database, { canPushOwnRecords: session.isPro }) };
+}
+
 /**
- * Keeps `database` in sync with the backend for the signed-in account. Besides `database`, `api`,
- * `networkStatus` and `createWebSocket`, `options` may replace any of `DEFAULT_SERVICES`. The
- * clock is the database's. docs/sync.md describes the state and the methods.
+ * Starts and stops the runner that keeps `database` in sync for the signed-in account. Besides
+ * `database`, `api`, `networkStatus` and `createWebSocket`, `options` may replace any of
+ * `DEFAULT_SERVICES`. docs/sync.md describes the state and the methods.
  */
 export function createSyncEngine(options) {
   const services = { ...DEFAULT_SERVICES, ...options };
-  const { database, api } = services;
-  const store = createSyncStore();
+  const { database, networkStatus } = services;
+  const store = createStore(() => ({ status: 'off', canPushOwnRecords: false }));
   const restartMutex = new Mutex();
+  const restartTimer = createTimer(services.startTimer, restartRunner);
   let session = null;
   let runner = null;
-  let cancelRestart = null;
   let isForeground = true;
 
   function stopRunner() {
-    cancelRestart?.();
+    restartTimer.cancel();
     runner?.stop();
     runner = null;
   }
 
   async function startRunner() {
-    const startedSession = session;
-    const ownsData = session !== null && (await claimLocalData(database, session.accountId));
-    await clearRejections(database);
-    const summary = await readSyncSummary(database, { isPro: startedSession?.isPro ?? false });
-    // A later call has replaced the session, and restarts again.
-    if (session !== startedSession) {
+    const preparedSession = session;
+    const { status, storedState } = await prepareSync(database, session).catch((error) => {
+      services.onError(error);
+      return { status: 'error' };
+    });
+    // A later call has replaced the session.
+    if (session !== preparedSession) {
       return;
     }
-    if (ownsData && summary.isEnabled) {
-      store.updateState(summary);
-      runner = startSyncRunner(services, { session, store, isForeground });
+    if (storedState) {
+      const isOnline = networkStatus.isOnline();
+      const { isPro } = session;
+      const initialState = createRunnerState({ isPro, isForeground, isOnline, storedState });
+      runner = startSyncRunner(services, { session, initialState, onChange: store.setState });
       return;
     }
-    const status = session !== null && !ownsData ? 'needsConsent' : 'off';
-    store.updateState({ ...summary, status, pendingCount: 0 });
+    store.setState({ status, canPushOwnRecords: false });
+    if (status === 'error') {
+      restartTimer.schedule(RESTART_DELAY_MS);
+    }
   }
 
-  function handleStartFailure(error) {
-    services.onError(error);
-    store.updateState({ status: session === null ? 'off' : 'error' });
-    cancelRestart = services.startTimer(() => restartAfter(), RESTART_DELAY_MS);
-  }
-
-  /** Runs `task` while nothing syncs, then syncs the current session if it may. */
-  function restartAfter(task) {
+  /** Stops the runner, runs `task`, then starts a runner if the current session may sync. */
+  function runWhileStopped(task) {
     stopRunner();
     return restartMutex.runExclusive(async () => {
+      // The previous holder of the mutex may have started a runner.
       stopRunner();
       try {
-        await task?.();
+        await task();
       } finally {
-        await startRunner().catch(handleStartFailure);
+        await startRunner();
       }
     });
   }
 
-  async function requestRun() {
-    await restartMutex.waitForUnlock();
-    await runner?.requestRun();
-  }
-
-  function requireSession() {
-    if (session === null || store.getState().status === 'needsConsent') {
-      throw new Error("Sharing requires a session whose account owns the device's data");
-    }
-    return session;
-  }
-
-  /** Runs `task` unless the account has signed out since the request that led to it. */
-  function restartForAccount(accountId, task) {
-    return restartAfter(() => session?.accountId === accountId && task());
-  }
-
-  function resolveConsent(task) {
-    const { accountId } = session;
-    // The status check makes a second tap harmless.
-    return restartAfter(() => store.getState().status === 'needsConsent' && task(accountId));
-  }
-
-  function storeEnabled(isEnabled) {
-    return setSetting(database, 'syncEnabled', isEnabled);
-  }
-
-  async function createInvitation(listId) {
-    requireSession();
-    if (!store.getState().isEnabled) {
-      await restartAfter(() => storeEnabled(true));
-    }
-    await requestRun();
-    return api.sharing.createInvitation(listId);
-  }
-
-  async function joinList(codeText) {
-    const { accountId } = requireSession();
-    const code = parseInvitationCode(codeText);
-    if (code === null) {
-      const message = 'codeText contains no invitation code';
-      throw new ApiError({ status: 404, code: 'invitation_not_found', message });
-    }
-    const { listId, role } = await api.sharing.acceptInvitation(code);
-    await restartForAccount(accountId, async () => {
-      await storeEnabled(true);
-      if (role === 'guest') {
-        await addJoinedList(database, listId);
-      }
-    });
-    await requestRun();
-    return { listId };
-  }
-
-  async function leaveList(listId) {
-    const { accountId } = requireSession();
-    await requestRun();
-    // With sync stopped, no pull reports this removal as if another device had caused it.
-    await restartForAccount(accountId, async () => {
-      await api.sharing.removeMember(listId, accountId).catch((error) => {
-        if (error.code !== 'list_not_found') {
-          throw error;
-        }
-      });
-      await removeLeftList(database, listId);
-    });
-  }
-
-  async function removeMember(listId, accountId) {
-    requireSession();
-    await api.sharing.removeMember(listId, accountId);
-    await requestRun();
-  }
-
-  async function refreshLostLists() {
-    const { lostLists } = await readSyncSummary(database, { isPro: false });
-    store.updateState({ lostLists });
+  function restartRunner() {
+    return runWhileStopped(() => {});
   }
 
   return {
     getState: store.getState,
     subscribe: store.subscribe,
+    getAccountId: () => session?.accountId ?? null,
+    runWhileStopped,
 
     async setSession(nextSession) {
-      if (session === null || !isSameSession(session, nextSession)) {
+      if (!isSameSession(session, nextSession)) {
         session = nextSession;
-        await restartAfter();
+        await restartRunner();
       }
       await restartMutex.waitForUnlock();
     },
@@ -187,45 +119,12 @@ export function createSyncEngine(options) {
       }
     },
 
-    setEnabled: (isEnabled) => restartAfter(() => storeEnabled(isEnabled)),
+    setEnabled: (isEnabled) => runWhileStopped(() => setIsSyncEnabled(database, isEnabled)),
 
     async syncNow() {
-      if (store.getState().rejectedRecords.length > 0) {
-        await clearRejections(database).catch(services.onError);
-      }
-      await requestRun();
-    },
-
-    getLocalOnlySummary: () => summarizeLocalOnlyData(database),
-
-    signOut({ shouldRemoveData, isAccountDeleted }) {
-      session = null;
-      return restartAfter(() =>
-        shouldRemoveData
-          ? removeLocalData(database)
-          : keepLocalData(database, { isAccountDeleted }),
-      );
-    },
-
-    copyDataToAccount: () => resolveConsent((accountId) => copyLocalData(database, accountId)),
-
-    removeOtherAccountData: () =>
-      resolveConsent((nextAccountId) => removeLocalData(database, { nextAccountId })),
-
-    createInvitation,
-    joinList,
-    leaveList,
-    removeMember,
-
-    async keepPrivateCopy(lostListId) {
-      const result = await copyLostList(database, lostListId);
-      await refreshLostLists();
-      return result;
-    },
-
-    async dismissLostList(lostListId) {
-      await deleteLostList(database, lostListId);
-      await refreshLostLists();
+      await clearRejections(database).catch(services.onError);
+      await restartMutex.waitForUnlock();
+      await runner?.syncNow();
     },
 
     stop() {

@@ -1,5 +1,6 @@
 import { createTestDatabase } from '../../test/createTestDatabase.js';
 import { createList } from '../database/lists/lists.js';
+import { getLastSyncTime, getPendingCount } from '../database/sync/syncQueries.js';
 import { ApiError } from '../services/api/ApiError.js';
 import { createSyncEngine } from './createSyncEngine.js';
 
@@ -54,6 +55,11 @@ function addList(database) {
   return createList(database, fields, { isPro: true });
 }
 
+async function getStatusAndPendingCount(engine, database) {
+  const { status, canPushOwnRecords } = engine.getState();
+  return { status, pendingCount: await getPendingCount(database, { canPushOwnRecords }) };
+}
+
 beforeEach(() => {
   vi.useFakeTimers({ now: 5000 });
 });
@@ -63,9 +69,10 @@ afterEach(() => {
 });
 
 test('a completed run is idle and has its time', async () => {
-  const { engine } = await startEngine();
+  const { engine, database } = await startEngine();
 
-  expect(engine.getState()).toMatchObject({ status: 'idle', lastSyncAt: 5000 });
+  expect(engine.getState().status).toBe('idle');
+  expect(await getLastSyncTime(database)).toBe(5000);
 });
 
 test('quick local changes are pushed together', async () => {
@@ -113,7 +120,10 @@ test('a change made offline is counted as pending', async () => {
   await addList(database);
   await vi.advanceTimersByTimeAsync(100);
 
-  expect(engine.getState()).toMatchObject({ status: 'offline', pendingCount: 1 });
+  expect(await getStatusAndPendingCount(engine, database)).toEqual({
+    status: 'offline',
+    pendingCount: 1,
+  });
 });
 
 test('a change made offline is pushed on reconnection', async () => {
@@ -126,7 +136,10 @@ test('a change made offline is pushed on reconnection', async () => {
   network.notify();
   await vi.advanceTimersByTimeAsync(0);
 
-  expect(engine.getState()).toMatchObject({ status: 'idle', pendingCount: 0 });
+  expect(await getStatusAndPendingCount(engine, database)).toEqual({
+    status: 'idle',
+    pendingCount: 0,
+  });
 });
 
 test.each([
@@ -184,7 +197,10 @@ test('in the background, a waiting change is retried until it is pushed', async 
   await addList(database);
   await vi.advanceTimersByTimeAsync(1000);
 
-  expect(engine.getState()).toMatchObject({ status: 'idle', pendingCount: 0 });
+  expect(await getStatusAndPendingCount(engine, database)).toEqual({
+    status: 'idle',
+    pendingCount: 0,
+  });
 });
 
 test('a response that is delayed by an hour does not backdate the next edit', async () => {

@@ -5,6 +5,7 @@ import { readServerState } from '../database/sync/serverState.js';
 import { removeJoinedLists } from '../database/sharing/sharedLists.js';
 import { storePullResponse } from '../database/sync/storePullResponse.js';
 import { storePushResponse } from '../database/sync/storePushResponse.js';
+import { isForbiddenError } from '../services/api/ApiError.js';
 
 // About 130 KB.
 const PUSH_BATCH_SIZE = 200;
@@ -17,9 +18,10 @@ function getRecordLimit(fullSize, timeoutCount) {
   return Math.max(MIN_REQUEST_RECORD_COUNT, reducedSize);
 }
 
-async function pushChanges({ database, api }, { accountId, token, isPro, timeoutCount, signal }) {
+async function pushChanges({ database, api }, options) {
+  const { accountId, token, canPushOwnRecords, timeoutCount, signal } = options;
   const limit = getRecordLimit(PUSH_BATCH_SIZE, timeoutCount);
-  const query = { accountId, isPro, limit };
+  const query = { accountId, canPushOwnRecords, limit };
   let entries = await listPendingEntries(database, query);
   while (entries.length > 0) {
     const records = entries.map(({ record }) => record);
@@ -60,23 +62,23 @@ async function pullChanges(services, { token, timeoutCount, signal }) {
     await storePullResponse(database, { response, sentAt, signal });
     cursor = response.cursor;
   } while (response.hasMore);
-  return { isPro: response.isPro };
+  return { canPushOwnRecords: response.isPro };
 }
 
-/** Pushes, then pulls. Returns `{ isPro }` as the server sees it, or throws the first failure. */
-export async function exchangeChanges(services, session) {
+/** Pushes, then pulls. Returns the server's `{ canPushOwnRecords }`, or throws the first failure. */
+export async function exchangeChanges(services, options) {
   let forbiddenError = null;
   try {
-    await pushChanges(services, session);
+    await pushChanges(services, options);
   } catch (error) {
-    if (error.status !== 403) {
+    if (!isForbiddenError(error)) {
       throw error;
     }
     forbiddenError = error;
   }
 
-  // A guest whose push is refused learns from the pull that, and why, it lost access.
-  const result = await pullChanges(services, session);
+  // After a 403 on the push, the pull reports whether and why a guest has lost access.
+  const result = await pullChanges(services, options);
   if (forbiddenError) {
     throw forbiddenError;
   }

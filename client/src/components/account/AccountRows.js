@@ -22,13 +22,13 @@ function SyncActionRow({ sync }) {
   const { t } = useTranslation('sync');
   const needsUser = sync.status === 'needsSignIn' || sync.status === 'needsConsent';
   // The switch shows the last sync time when nothing is wrong.
-  const hasProblem = sync.status in SYNC_ICONS;
+  const hasSyncFailure = sync.status in SYNC_ICONS;
   return (
     <Row
       icon={needsUser ? 'log-in-outline' : 'refresh-outline'}
       color={needsUser ? 'warning' : undefined}
       title={t(needsUser ? `actions.${sync.status}` : 'actions.syncNow')}
-      subtitle={hasProblem ? sync.lastSyncText : undefined}
+      subtitle={hasSyncFailure ? sync.lastSyncText : undefined}
       trailing={sync.status === 'syncing' && <ActivityIndicator size={18} aria-hidden />}
       hasChevron={needsUser}
       onPress={sync.syncNow}
@@ -40,7 +40,7 @@ function RestoreRow() {
   const { t } = useTranslation('account');
   const { restorePurchases, isRestoring } = useRestore({
     onRestored: () => showToast({ message: t('restore.restored') }),
-    onProblem: ({ title, message }) => showErrorToast(`${title}. ${message}`),
+    onFailure: ({ title, message }) => showErrorToast(`${title}. ${message}`),
   });
   return (
     <Row

@@ -12,12 +12,12 @@ import { Sheet, SheetTitle } from '../common/layout/Sheet.js';
 import { SwitchRow } from '../common/controls/SwitchRow.js';
 import { Text } from '../common/Text.js';
 
-function DeletionForm({ onClose, onDeleted, onUnauthorized }) {
+function DeletionForm({ onClose, onDeleted, onError }) {
   const { t } = useTranslation('account');
   const getErrorMessage = useErrorMessage();
   const portal = useBillingPortal();
   const willRenew = useSessionState((state) => state.entitlement.willRenew);
-  const deletion = useAccountDeletion({ onSuccess: onDeleted, onUnauthorized });
+  const deletion = useAccountDeletion({ onSuccess: onDeleted, onError });
   const [shouldRemoveData, setShouldRemoveData] = useState(false);
 
   return (

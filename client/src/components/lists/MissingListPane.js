@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useSyncState } from '../../hooks/sync/useSync.js';
+import { useLostLists } from '../../hooks/sharing/useLostLists.js';
 import { Button } from '../common/controls/Button.js';
 import { EmptyState } from '../common/EmptyState.js';
 import { Pane } from '../common/layout/Screen.js';
@@ -9,9 +9,7 @@ import { Pane } from '../common/layout/Screen.js';
 export function MissingListPane({ listId, style }) {
   const { t } = useTranslation('lists');
   const navigation = useNavigation();
-  const lostList = useSyncState(({ lostLists }) =>
-    lostLists.findLast((entry) => entry.listId === listId),
-  );
+  const lostList = useLostLists().findLast((entry) => entry.listId === listId);
   return (
     <Pane style={style}>
       <EmptyState

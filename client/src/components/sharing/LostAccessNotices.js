@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
-import { useLostList } from '../../hooks/sharing/useLostList.js';
+import { useLostListActions } from '../../hooks/sharing/useLostListActions.js';
+import { useLostLists } from '../../hooks/sharing/useLostLists.js';
 import { useSheet } from '../../hooks/common/sheets/useSheet.js';
-import { useSyncState } from '../../hooks/sync/useSync.js';
 import { Button } from '../common/controls/Button.js';
 import { Card } from '../common/layout/Card.js';
 import { ConfirmSheet } from '../common/layout/ConfirmSheet.js';
@@ -12,14 +12,14 @@ import { Text } from '../common/Text.js';
 
 /** One card for each joined list that the account can no longer reach. */
 export function LostAccessNotices() {
-  const lostLists = useSyncState((state) => state.lostLists);
+  const lostLists = useLostLists();
   return lostLists.map((lostList) => <LostAccessCard key={lostList.id} lostList={lostList} />);
 }
 
 function LostAccessCard({ lostList }) {
   const { t } = useTranslation('sharing');
   const { id, name, reason, unsyncedCount } = lostList;
-  const { isCopying, keepCopy, discard } = useLostList(id);
+  const { isCopying, keepCopy, discard } = useLostListActions(id);
   const discardSheet = useSheet();
   const hasUnsyncedChanges = unsyncedCount > 0;
 

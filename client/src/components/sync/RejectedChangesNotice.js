@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useSyncState } from '../../hooks/sync/useSync.js';
+import { useRejectedRecords } from '../../hooks/sync/useSyncQueue.js';
 import { Notice } from '../common/Notice.js';
 
 const MAX_NAME_COUNT = 5;
@@ -7,7 +7,7 @@ const MAX_NAME_COUNT = 5;
 /** Names the changes that the backend refused, and why. They stay on this device. */
 export function RejectedChangesNotice() {
   const { t } = useTranslation('sync');
-  const records = useSyncState((state) => state.rejectedRecords);
+  const records = useRejectedRecords();
   if (records.length === 0) {
     return null;
   }

@@ -4,7 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS, SHADOWS, SPACING } from '../../constants/theme.js';
 import { useAccount } from '../../hooks/account/useAccount.js';
 import { useColors } from '../../hooks/common/useColors.js';
+import { useSetting } from '../../hooks/common/useSetting.js';
 import { useSyncEngine, useSyncState } from '../../hooks/sync/useSync.js';
+import { usePendingCount, useRejectedRecords } from '../../hooks/sync/useSyncQueue.js';
 import { Icon } from '../common/Icon.js';
 import { Text } from '../common/Text.js';
 import { Touchable } from '../common/controls/Touchable.js';
@@ -73,7 +75,11 @@ function SyncPill({ kind }) {
 
 /** A pill over the lower edge of a header. It takes no height, so no row ever moves for it. */
 export function SyncIndicator() {
-  const kind = useSyncState(getSyncNotice);
+  const status = useSyncState((state) => state.status);
+  const [isEnabled] = useSetting('syncEnabled');
+  const pendingCount = usePendingCount();
+  const rejectedRecords = useRejectedRecords();
+  const kind = getSyncNotice({ status, isEnabled, pendingCount, rejectedRecords });
   return (
     <View style={styles.anchor}>
       <View style={styles.overlay}>{kind && <SyncPill kind={kind} />}</View>

@@ -1,5 +1,6 @@
-import { INITIAL_SYNC_STATE } from '../../sync/syncState.js';
 import { getSyncNotice } from './getSyncNotice.js';
+
+const DEFAULT_STATE = { isEnabled: true, pendingCount: 0, rejectedRecords: [] };
 
 test.each([
   [{ status: 'idle' }, null],
@@ -14,5 +15,5 @@ test.each([
   [{ status: 'needsSignIn', pendingCount: 3 }, 'needsSignIn'],
   [{ status: 'idle', rejectedRecords: [{}] }, 'rejected'],
 ])('the notice for %j is %j', (state, expectedNotice) => {
-  expect(getSyncNotice({ ...INITIAL_SYNC_STATE, ...state })).toEqual(expectedNotice);
+  expect(getSyncNotice({ ...DEFAULT_STATE, ...state })).toEqual(expectedNotice);
 });

@@ -9,16 +9,16 @@ export const TOMBSTONE_VERSION = 0;
 const ACTIVE_GUEST_LISTS_SQL = `SELECT listId FROM shared_lists WHERE role = 'guest' AND NOT isPaused`;
 const PAUSED_GUEST_LISTS_SQL = `SELECT listId FROM shared_lists WHERE role = 'guest' AND isPaused`;
 
-/** Pro pushes all but paused lists. A free account pushes only its joined, unpaused lists. */
-function getScopeCondition(scopeSql, isPro) {
-  return isPro
+/** A joined list is pushed unless it is paused, and all else only with `canPushOwnRecords`. */
+function getScopeCondition(scopeSql, canPushOwnRecords) {
+  return canPushOwnRecords
     ? `(${scopeSql} IS NULL OR ${scopeSql} NOT IN (${PAUSED_GUEST_LISTS_SQL}))`
     : `${scopeSql} IN (${ACTIVE_GUEST_LISTS_SQL})`;
 }
 
-function getRowCondition(type, isPro) {
+function getRowCondition(type, canPushOwnRecords) {
   const table = RECORD_TABLES[type];
-  return `pendingVersion > 0 AND ${getScopeCondition(SCOPE_COLUMNS[type] ?? 'NULL', isPro)}
+  return `pendingVersion > 0 AND ${getScopeCondition(SCOPE_COLUMNS[type] ?? 'NULL', canPushOwnRecords)}
     AND NOT EXISTS (
       SELECT 1 FROM rejected_records AS rejected
       WHERE rejected.type = '${type}' AND rejected.id = ${table}.id
@@ -26,8 +26,8 @@ function getRowCondition(type, isPro) {
     )`;
 }
 
-function getTombstoneCondition(isPro) {
-  return `isPending = 1 AND ${getScopeCondition('scopeId', isPro)}
+function getTombstoneCondition(canPushOwnRecords) {
+  return `isPending = 1 AND ${getScopeCondition('scopeId', canPushOwnRecords)}
     AND NOT EXISTS (
       SELECT 1 FROM rejected_records AS rejected
       WHERE rejected.type = tombstones.type AND rejected.id = tombstones.id
@@ -35,9 +35,9 @@ function getTombstoneCondition(isPro) {
     )`;
 }
 
-async function selectPendingEntries(reader, { accountId, isPro, limit }) {
+async function selectPendingEntries(reader, { accountId, canPushOwnRecords, limit }) {
   const tombstones = await reader.getAll(
-    `SELECT * FROM tombstones WHERE ${getTombstoneCondition(isPro)} LIMIT ?`,
+    `SELECT * FROM tombstones WHERE ${getTombstoneCondition(canPushOwnRecords)} LIMIT ?`,
     [limit],
   );
   const entries = tombstones.map(({ type, id, scopeId, deletedAt }) => ({
@@ -46,7 +46,7 @@ async function selectPendingEntries(reader, { accountId, isPro, limit }) {
   }));
 
   for (const type of RECORD_TYPES) {
-    const condition = `${getRowCondition(type, isPro)} LIMIT ?`;
+    const condition = `${getRowCondition(type, canPushOwnRecords)} LIMIT ?`;
     const rows = await selectRecords(reader, type, condition, [limit - entries.length]);
     for (const row of rows) {
       const record = convertToSyncRecord(type, row, accountId);
@@ -71,13 +71,13 @@ export function listPendingEntries(database, options) {
 }
 
 /** Counts the changes that `listPendingEntries` would return without a limit. */
-export async function countPendingRecords(reader, { isPro }) {
+export async function countPendingRecords(reader, { canPushOwnRecords }) {
   const counts = [
     ...RECORD_TYPES.map(
       (type) =>
-        `(SELECT count(*) FROM ${RECORD_TABLES[type]} WHERE ${getRowCondition(type, isPro)})`,
+        `(SELECT count(*) FROM ${RECORD_TABLES[type]} WHERE ${getRowCondition(type, canPushOwnRecords)})`,
     ),
-    `(SELECT count(*) FROM tombstones WHERE ${getTombstoneCondition(isPro)})`,
+    `(SELECT count(*) FROM tombstones WHERE ${getTombstoneCondition(canPushOwnRecords)})`,
   ];
   const { pendingCount } = await reader.getFirst(`SELECT ${counts.join(' + ')} AS pendingCount`);
   return pendingCount;

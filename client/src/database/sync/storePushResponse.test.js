@@ -4,7 +4,11 @@ import { storePushResponse } from './storePushResponse.js';
 
 test('an acknowledged push notifies every table that counts unsent changes', async () => {
   const { database } = await createDatabaseWithItem();
-  const entries = await listPendingEntries(database, { accountId: 'a', isPro: true, limit: 10 });
+  const entries = await listPendingEntries(database, {
+    accountId: 'a',
+    canPushOwnRecords: true,
+    limit: 10,
+  });
   const response = { epoch: 'epoch', serverTime: START_TIME, rejected: [] };
   const { signal } = new AbortController();
   const listener = vi.fn();

@@ -4,7 +4,7 @@ import { useSession, useSessionState } from './useSession.js';
 
 /**
  * `requireAccount(action)` runs `action` now, or after a sign-in. `requireSignIn(action)` always
- * asks, as a 401 requires. Close any open sheet first, because sheets are drawn above screens.
+ * opens sign-in. Close any open sheet first, because sheets are drawn above screens.
  */
 export function useAccount() {
   const navigation = useNavigation();
@@ -18,13 +18,12 @@ export function useAccount() {
 
   function requireAccount(action) {
     // The last step of signing in asks what to do with another account's data.
-    const isConsentPending = session.syncEngine.getState().status === 'needsConsent';
-    if (session.isSignInRequired() || isConsentPending) {
+    if (session.isSignInRequired() || session.localData.isConsentPending()) {
       requireSignIn(action);
     } else {
       action();
     }
   }
 
-  return { account, requireAccount, requireSignIn, refreshEntitlement: session.refreshEntitlement };
+  return { account, requireAccount, requireSignIn };
 }

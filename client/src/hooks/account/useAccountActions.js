@@ -1,18 +1,18 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { summarizeLocalOnlyData } from '../../database/account/accountData.js';
+import { PUSHED_TABLES } from '../../database/sync/syncQueries.js';
 import { showToast } from '../../store/useToastStore.js';
 import { useDatabaseMutation } from '../common/useDatabaseMutation.js';
 import { useDatabaseQuery } from '../common/useDatabaseQuery.js';
 import { useSession } from './useSession.js';
-import { useSyncEngine } from '../sync/useSync.js';
 
 /** Returns what exists on this device alone, `{ listNames, changeCount }`, or undefined. */
 export function useLocalOnlySummary() {
-  const syncEngine = useSyncEngine();
   return useDatabaseQuery({
     queryKey: ['localOnlySummary'],
-    tables: ['lists', 'items', 'purchases', 'categories', 'tombstones', 'uploaded_lists'],
-    read: () => syncEngine.getLocalOnlySummary(),
+    tables: [...PUSHED_TABLES, 'uploaded_lists', 'lost_lists'],
+    read: summarizeLocalOnlyData,
     gcTime: 0,
   }).data;
 }
@@ -30,7 +30,7 @@ export function useSignOut({ onSuccess }) {
 }
 
 /** A mutation that takes `{ shouldRemoveData }`. */
-export function useAccountDeletion({ onSuccess, onUnauthorized }) {
+export function useAccountDeletion({ onSuccess, onError }) {
   const { t } = useTranslation('account');
   const session = useSession();
   return useMutation({
@@ -39,16 +39,16 @@ export function useAccountDeletion({ onSuccess, onUnauthorized }) {
       showToast({ message: t('deletion.done') });
       onSuccess();
     },
-    onError: (error) => error.status === 401 && onUnauthorized(),
+    onError,
   });
 }
 
 /** A mutation that copies or, with `{ shouldRemoveData: true }`, removes another account's data. */
 export function useDataConsent({ onSuccess }) {
-  const syncEngine = useSyncEngine();
+  const { localData } = useSession();
   return useDatabaseMutation(
     (database, { shouldRemoveData }) =>
-      shouldRemoveData ? syncEngine.removeOtherAccountData() : syncEngine.copyDataToAccount(),
+      shouldRemoveData ? localData.removeOtherAccountData() : localData.copyDataToAccount(),
     { onSuccess: () => onSuccess() },
   );
 }

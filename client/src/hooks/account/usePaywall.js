@@ -21,19 +21,19 @@ export function usePaywall() {
   const { requireAccount } = useAccount();
   const resumeAction = useContinuation();
   const getErrorMessage = useErrorMessage();
-  const [problem, setProblem] = useState(null);
-  const restore = useRestore({ onProblem: setProblem });
+  const [failure, setFailure] = useState(null);
+  const restore = useRestore({ onFailure: setFailure });
 
   const purchase = useMutation({
     mutationFn: (productId) => session.purchasePlan(productId),
-    onSuccess(entitlement) {
-      if (!entitlement.isPro) {
+    onSuccess({ isCancelled }) {
+      if (isCancelled) {
         const message = t('paywall.cancelledMessage');
-        setProblem({ tone: 'warning', title: t('paywall.cancelledTitle'), message });
+        setFailure({ tone: 'warning', title: t('paywall.cancelledTitle'), message });
       }
     },
     onError: (error) =>
-      setProblem({
+      setFailure({
         tone: 'error',
         title: t('paywall.failedTitle'),
         message: getErrorMessage(error),
@@ -52,22 +52,22 @@ export function usePaywall() {
   }, [isPro, isFocused]);
 
   function purchasePlan(productId) {
-    setProblem(null);
+    setFailure(null);
     requireAccount(() => {
       // The account that has just signed in may have subscribed on another device.
-      if (!session.store.getState().isPro) {
+      if (!session.getState().isPro) {
         purchase.mutate(productId);
       }
     });
   }
 
   function restorePurchases() {
-    setProblem(null);
+    setFailure(null);
     restore.restorePurchases();
   }
 
   return {
-    problem,
+    failure,
     purchasePlan,
     restorePurchases,
     isPurchasing: purchase.isPending,

@@ -1,14 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { isProAt } from '@tallybag/common';
-import { readStoredSession } from '../../session/storedSession.js';
 import { setContinuation } from '../../store/useContinuationStore.js';
 import { useSession, useSessionState } from './useSession.js';
-
-/** Reads the stored entitlement at the time of a write, where a rendered value may be stale. */
-export async function readIsPro(database) {
-  const { entitlement } = await readStoredSession(database);
-  return isProAt(entitlement, Date.now());
-}
 
 /**
  * `requirePro(reason, action)` runs `action` now, or after the paywall succeeds. Close any open
@@ -20,7 +12,7 @@ export function useProAccess() {
   const isPro = useSessionState((state) => state.isPro);
 
   function requirePro(reason, action) {
-    if (isProAt(session.store.getState().entitlement, Date.now())) {
+    if (session.getState().isPro) {
       action();
       return;
     }

@@ -6,9 +6,9 @@ import { useErrorMessage } from './useErrorMessage.js';
 
 /**
  * Restores purchases, after a sign-in if one is needed. Without a subscription to restore,
- * `onProblem` receives the `{ tone, title, message }` to show.
+ * `onFailure` receives the `{ tone, title, message }` to show.
  */
-export function useRestore({ onRestored, onProblem }) {
+export function useRestore({ onRestored, onFailure }) {
   const { t } = useTranslation('account');
   const session = useSession();
   const { requireAccount } = useAccount();
@@ -17,16 +17,16 @@ export function useRestore({ onRestored, onProblem }) {
   const { mutate, isPending } = useMutation({
     mutationFn: () => session.restorePurchases(),
     onSuccess() {
-      const { account, isPro } = session.store.getState();
+      const { account, isPro } = session.getState();
       if (isPro) {
         onRestored?.();
         return;
       }
       const message = t('restore.nothingMessage', { email: account?.email });
-      onProblem({ tone: 'warning', title: t('restore.nothingTitle'), message });
+      onFailure({ tone: 'warning', title: t('restore.nothingTitle'), message });
     },
     onError: (error) =>
-      onProblem({
+      onFailure({
         tone: 'error',
         title: t('restore.failedTitle'),
         message: getErrorMessage(error),

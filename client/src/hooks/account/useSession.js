@@ -1,5 +1,4 @@
-import { createContext, useContext, useEffect, useState } from 'react';
-import { useStore } from 'zustand';
+import { createContext, useContext, useEffect, useState, useSyncExternalStore } from 'react';
 import { createSession } from '../../session/createSession.js';
 import { useServices } from '../common/useServices.js';
 import { useSetting } from '../common/useSetting.js';
@@ -30,7 +29,8 @@ export function useSession() {
   return useContext(SessionContext);
 }
 
-/** Selects from `{ account, entitlement, isPro, subscriptionStatus, isTokenRefused }`. */
+/** Selects from `{ account, entitlement, isPro, subscriptionStatus, isTokenRejected }`. */
 export function useSessionState(selector) {
-  return useStore(useSession().store, selector);
+  const { subscribe, getState } = useSession();
+  return useSyncExternalStore(subscribe, () => selector(getState()));
 }

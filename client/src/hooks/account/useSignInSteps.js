@@ -6,8 +6,8 @@ import { useSession } from './useSession.js';
 export function useSignInSteps() {
   const session = useSession();
   const resumeAction = useContinuation();
-  const isConsentPending = () => session.syncEngine.getState().status === 'needsConsent';
-  const [previousAccount] = useState(() => session.store.getState().account);
+  const { isConsentPending } = session.localData;
+  const [previousAccount] = useState(() => session.getState().account);
   const [email, setEmail] = useState(previousAccount?.email ?? '');
   const [step, setStep] = useState(() =>
     isConsentPending() && !session.isSignInRequired() ? 'consent' : 'email',

@@ -1,16 +1,17 @@
 import { applyAiCategory } from '../../database/items/items.js';
 import { useDatabaseMutation } from '../common/useDatabaseMutation.js';
 import { useLocale } from '../common/useLocale.js';
-import { readIsPro } from '../account/useProAccess.js';
+import { useSession } from '../account/useSession.js';
 import { useServices } from '../common/useServices.js';
 
 /** Returns `categorizeItem(item)`, which refines a new item's category when Pro and online. */
 export function useAiCategorization(list) {
   const { apiClient, networkStatus } = useServices();
+  const session = useSession();
   const locale = useLocale();
 
   async function categorizeItem(database, item) {
-    if (!networkStatus.isOnline() || !(await readIsPro(database))) {
+    if (!networkStatus.isOnline() || !session.getState().isPro) {
       return;
     }
     const [entry] = await apiClient.ai.categorize([item.name], { listType: list.type, locale });

@@ -6,6 +6,7 @@ import { useReviewStore } from '../../store/useReviewStore.js';
 import { useAccount } from '../account/useAccount.js';
 import { useIsOnline } from '../common/useIsOnline.js';
 import { useProAccess } from '../account/useProAccess.js';
+import { useRequestErrorHandler } from '../account/useRequestErrorHandler.js';
 import { useServices } from '../common/useServices.js';
 import { useAiOptions } from './useAiOptions.js';
 
@@ -25,7 +26,8 @@ export function useAiRequest({ kind, listId }) {
   const navigation = useNavigation();
   const { database, networkStatus } = useServices();
   const { requirePro } = useProAccess();
-  const { requireAccount, requireSignIn, refreshEntitlement } = useAccount();
+  const { requireAccount } = useAccount();
+  const handleRequestError = useRequestErrorHandler();
   const readAiOptions = useAiOptions(listId);
   const isOnline = useIsOnline();
   const controllerRef = useRef(null);
@@ -51,21 +53,16 @@ export function useAiRequest({ kind, listId }) {
     }
   }
 
-  function handleRefusal(error, input) {
-    if (error.status === 401) {
-      requireSignIn(() => sendInput(input));
-    } else if (error.status === 403) {
-      refreshEntitlement();
-    }
-  }
-
   function sendInput(input) {
     controllerRef.current?.abort();
     controllerRef.current = new AbortController();
     // Callbacks passed here, unlike the mutation's own, do not run after a reset or an unmount.
     mutation.mutate(
       { ...input, signal: controllerRef.current.signal },
-      { onSuccess: openReview, onError: (error) => handleRefusal(error, input) },
+      {
+        onSuccess: openReview,
+        onError: (error) => handleRequestError(error, () => sendInput(input)),
+      },
     );
   }
 

@@ -3,13 +3,15 @@ import { ListLimitError } from '../../database/core/errors.js';
 import { canCreateList } from '../../database/lists/lists.js';
 import { showErrorToast } from '../../store/useToastStore.js';
 import { describeWriteError, useDatabaseMutation } from '../common/useDatabaseMutation.js';
-import { readIsPro, useProAccess } from '../account/useProAccess.js';
+import { useProAccess } from '../account/useProAccess.js';
+import { useSession } from '../account/useSession.js';
 
 /** `requireListCapacity(action)` runs `action` now, or after the paywall when at the free limit. */
 export function useListLimit() {
+  const session = useSession();
   const { requirePro } = useProAccess();
   const { mutate } = useDatabaseMutation(
-    async (database) => canCreateList(database, { isPro: await readIsPro(database) }),
+    (database) => canCreateList(database, { isPro: session.getState().isPro }),
     {
       onSuccess: (canCreate, action) => (canCreate ? action() : requirePro('lists', action)),
     },
@@ -23,10 +25,10 @@ export function useListLimit() {
  */
 export function useListCreation(createList, { onSuccess }) {
   const { t } = useTranslation();
+  const session = useSession();
   const { requirePro } = useProAccess();
   const mutation = useDatabaseMutation(
-    async (database, variables) =>
-      createList(database, variables, { isPro: await readIsPro(database) }),
+    (database, variables) => createList(database, variables, { isPro: session.getState().isPro }),
     {
       onSuccess,
       onError(error, variables) {

@@ -1,13 +1,14 @@
 import { useAccount } from '../account/useAccount.js';
 import { useProAccess } from '../account/useProAccess.js';
-import { useSyncEngine, useSyncState } from '../sync/useSync.js';
+import { useSetting } from '../common/useSetting.js';
+import { useSyncEngine } from '../sync/useSync.js';
 import { useSharedList } from './useSharedList.js';
 
 /** Returns why a shared list does not sync as `{ kind, resolve? }`, or null when it does. */
 export function useAccessNotice(list) {
   const syncEngine = useSyncEngine();
   const sharedList = useSharedList(list.id);
-  const isSyncEnabled = useSyncState((state) => state.isEnabled);
+  const [isSyncEnabled] = useSetting('syncEnabled');
   const { account, requireAccount } = useAccount();
   const { requirePro } = useProAccess();
 

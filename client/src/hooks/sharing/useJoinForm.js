@@ -8,9 +8,10 @@ import { z } from 'zod';
 import { getList } from '../../database/lists/lists.js';
 import { showErrorToast, showToast } from '../../store/useToastStore.js';
 import { useAccount } from '../account/useAccount.js';
+import { useRequestErrorHandler } from '../account/useRequestErrorHandler.js';
+import { useSession } from '../account/useSession.js';
 import { useOpenList } from '../lists/useOpenList.js';
 import { useServices } from '../common/useServices.js';
-import { useSyncEngine } from '../sync/useSync.js';
 import { useSharingError } from './useSharingError.js';
 
 function createJoinSchema(t) {
@@ -22,8 +23,9 @@ export function useJoinForm(initialCode) {
   const { t } = useTranslation('sharing');
   const navigation = useNavigation();
   const { clipboard, database } = useServices();
-  const syncEngine = useSyncEngine();
-  const { requireAccount, requireSignIn, refreshEntitlement } = useAccount();
+  const session = useSession();
+  const { requireAccount } = useAccount();
+  const handleRequestError = useRequestErrorHandler();
   const openList = useOpenList();
   const describeError = useSharingError();
   const { control, handleSubmit, setValue } = useForm({
@@ -34,8 +36,8 @@ export function useJoinForm(initialCode) {
     async mutationFn(code) {
       // A link opens this screen at launch, possibly before the sync engine has the session.
       // The refresh resolves after the session has been passed to it.
-      await refreshEntitlement();
-      const { listId } = await syncEngine.joinList(code);
+      await session.refreshEntitlement();
+      const { listId } = await session.sharing.joinList(code);
       return getList(database, listId);
     },
   });
@@ -55,7 +57,7 @@ export function useJoinForm(initialCode) {
     // Callbacks passed to `mutate` do not run once the user has closed the screen.
     join.mutate(code, {
       onSuccess: showJoinedList,
-      onError: (error) => error.status === 401 && requireSignIn(() => joinList(code)),
+      onError: (error) => handleRequestError(error, () => joinList(code)),
     });
   }
 

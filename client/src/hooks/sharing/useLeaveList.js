@@ -3,19 +3,21 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { showErrorToast, showToast } from '../../store/useToastStore.js';
 import { useAccount } from '../account/useAccount.js';
-import { useSyncEngine } from '../sync/useSync.js';
+import { useRequestErrorHandler } from '../account/useRequestErrorHandler.js';
+import { useSession } from '../account/useSession.js';
 import { useSharingError } from './useSharingError.js';
 
 /** Returns `leaveList(list)`, which ends on Home. */
 export function useLeaveList() {
   const { t } = useTranslation('sharing');
   const navigation = useNavigation();
-  const syncEngine = useSyncEngine();
-  const { requireAccount, requireSignIn } = useAccount();
+  const { sharing } = useSession();
+  const { requireAccount } = useAccount();
+  const handleRequestError = useRequestErrorHandler();
   const describeError = useSharingError();
 
   const mutation = useMutation({
-    mutationFn: (list) => syncEngine.leaveList(list.id),
+    mutationFn: (list) => sharing.leaveList(list.id),
     onMutate: ({ name }) => showToast({ message: t('leave.pending', { name }), icon: 'sync' }),
     onSuccess(result, { name }) {
       if (navigation.isFocused()) {
@@ -25,9 +27,7 @@ export function useLeaveList() {
     },
     onError(error, list) {
       showErrorToast(describeError(error).message);
-      if (error.status === 401) {
-        requireSignIn(() => mutation.mutate(list));
-      }
+      handleRequestError(error, () => mutation.mutate(list));
     },
   });
 

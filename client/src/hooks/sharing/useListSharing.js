@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { showErrorToast, showToast } from '../../store/useToastStore.js';
 import { useAccount } from '../account/useAccount.js';
 import { useProAccess } from '../account/useProAccess.js';
+import { useRequestErrorHandler } from '../account/useRequestErrorHandler.js';
+import { useSession } from '../account/useSession.js';
 import { useServices } from '../common/useServices.js';
 import { useSheet } from '../common/sheets/useSheet.js';
-import { useSyncEngine } from '../sync/useSync.js';
 import { getMembersQueryKey, useMembers } from './useMembers.js';
 import { useSharingError } from './useSharingError.js';
 
@@ -17,8 +18,8 @@ export function useListSharing(list, { isOpen, onClose }) {
   const { t } = useTranslation('sharing');
   const queryClient = useQueryClient();
   const { apiClient } = useServices();
-  const syncEngine = useSyncEngine();
-  const { requireAccount, requireSignIn, refreshEntitlement } = useAccount();
+  const { sharing } = useSession();
+  const { requireAccount } = useAccount();
   const { requirePro } = useProAccess();
   const describeError = useSharingError();
   const reopenedSheet = useSheet();
@@ -30,31 +31,31 @@ export function useListSharing(list, { isOpen, onClose }) {
     reopenedSheet.close();
   }
 
+  function resumeInSheet(action) {
+    reopenedSheet.open();
+    action();
+  }
+
   function runGuarded(guard, action) {
     closeSheet();
-    guard(() => {
-      reopenedSheet.open();
-      action();
-    });
+    guard(() => resumeInSheet(action));
   }
 
   function reloadMembers() {
     return queryClient.invalidateQueries({ queryKey: getMembersQueryKey(list.id) });
   }
 
-  async function handleError(error, retry) {
-    if (error.status === 401) {
-      runGuarded(requireSignIn, retry);
-      return;
-    }
-    showErrorToast(describeError(error).message);
-    if (error.status === 403) {
-      await refreshEntitlement();
-    }
+  const handleRequestError = useRequestErrorHandler({
+    beforeSignIn: closeSheet,
+    onError: (error) => showErrorToast(describeError(error).message),
+  });
+
+  function handleError(error, retry) {
+    return handleRequestError(error, () => resumeInSheet(retry));
   }
 
   const invitation = useMutation({
-    mutationFn: () => syncEngine.createInvitation(list.id),
+    mutationFn: () => sharing.createInvitation(list.id),
     onSuccess: reloadMembers,
     onError: (error) => handleError(error, invitation.mutate),
   });
@@ -73,7 +74,7 @@ export function useListSharing(list, { isOpen, onClose }) {
   });
 
   const removal = useMutation({
-    mutationFn: (member) => syncEngine.removeMember(list.id, member.accountId),
+    mutationFn: (member) => sharing.removeMember(list.id, member.accountId),
     onSuccess: (result, { email }) => handleRevocation(t('members.removed', { email })),
     onError: (error, member) => handleError(error, () => removal.mutate(member)),
   });
@@ -88,11 +89,7 @@ export function useListSharing(list, { isOpen, onClose }) {
     invitationCount: membersQuery.data?.invitationCount ?? (invitation.data ? 1 : 0),
     isLoadingMembers: membersQuery.isLoading,
     hasMembersError: membersQuery.isError,
-    retryMembers: () =>
-      runGuarded(
-        membersQuery.error?.status === 401 ? requireSignIn : requireAccount,
-        reloadMembers,
-      ),
+    retryMembers: () => runGuarded(requireAccount, reloadMembers),
     invitation: invitation.data ?? null,
     isInviting: invitation.isPending,
     createInvitation: () => runGuarded(requireProAccount, invitation.mutate),

@@ -1,9 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import { useSyncState } from '../sync/useSync.js';
+import { getSharedLists } from '../../database/sharing/sharingQueries.js';
+import { useDatabaseQuery } from '../common/useDatabaseQuery.js';
+
+/** Returns `select(sharedLists)` for the result of `getSharedLists`, or undefined while it loads. */
+export function useSharedLists(select) {
+  return useDatabaseQuery({
+    queryKey: ['sharedLists'],
+    tables: ['shared_lists'],
+    read: getSharedLists,
+    select,
+  }).data;
+}
 
 /** Returns `{ role, memberCount, isPaused }`, or undefined for a list that is not shared. */
 export function useSharedList(listId) {
-  return useSyncState((state) => state.sharedLists[listId]);
+  return useSharedLists((sharedLists) => sharedLists[listId]);
 }
 
 /** Returns the text of `SharedBadge`, or null for a list that is not shared. */

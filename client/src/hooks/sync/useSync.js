@@ -5,8 +5,8 @@ export function useSyncEngine() {
   return useSession().syncEngine;
 }
 
-/** Returns the sync engine's state, or the part that `selector` picks, which must be stable. */
-export function useSyncState(selector = (state) => state) {
+/** Selects from the sync engine's `{ status, canPushOwnRecords }`. */
+export function useSyncState(selector) {
   const { subscribe, getState } = useSyncEngine();
   return useSyncExternalStore(subscribe, () => selector(getState()));
 }

@@ -1,15 +1,32 @@
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { useTranslation } from 'react-i18next';
+import { includesJoinedList } from '../../database/sharing/sharingQueries.js';
+import { getLastSyncTime } from '../../database/sync/syncQueries.js';
 import { useAccount } from '../account/useAccount.js';
-import { useDatabaseMutation } from '../common/useDatabaseMutation.js';
 import { useProAccess } from '../account/useProAccess.js';
+import { useDatabaseMutation } from '../common/useDatabaseMutation.js';
+import { useDatabaseQuery } from '../common/useDatabaseQuery.js';
+import { useSetting } from '../common/useSetting.js';
+import { useSharedLists } from '../sharing/useSharedList.js';
+import { useNow } from './useNow.js';
 import { useSyncEngine, useSyncState } from './useSync.js';
-import { useNow } from '../account/useNow.js';
 
 const MINUTE_MS = 60_000;
 const CLOCK_INTERVAL_MS = 15_000;
 
+/** Returns null if the device has never synced, and undefined while the time loads. */
+function useLastSyncTime() {
+  return useDatabaseQuery({
+    queryKey: ['lastSyncTime'],
+    tables: ['sync_state'],
+    read: getLastSyncTime,
+  }).data;
+}
+
 function describeLastSync(t, { lastSyncAt, now }) {
+  if (lastSyncAt === undefined) {
+    return undefined;
+  }
   if (lastSyncAt === null) {
     return t('lastSync.never');
   }
@@ -19,11 +36,14 @@ function describeLastSync(t, { lastSyncAt, now }) {
   return t('lastSync.past', { elapsedTime: formatDistanceStrict(lastSyncAt, now) });
 }
 
-/** The Sync switch in Settings: its value, its wording and its actions. */
+/** The Sync switch in Settings: its value, its text and its actions. */
 export function useSyncSettings() {
   const { t } = useTranslation('sync');
   const syncEngine = useSyncEngine();
-  const { status, isEnabled, lastSyncAt, sharedLists } = useSyncState();
+  const status = useSyncState((state) => state.status);
+  const [isEnabled] = useSetting('syncEnabled');
+  const lastSyncAt = useLastSyncTime();
+  const hasJoinedList = useSharedLists(includesJoinedList);
   const { isPro, requirePro } = useProAccess();
   const { requireAccount } = useAccount();
   const now = useNow(CLOCK_INTERVAL_MS);
@@ -32,7 +52,6 @@ export function useSyncSettings() {
   );
 
   const isOn = isEnabled && status !== 'off';
-  const hasJoinedList = Object.values(sharedLists).some(({ role }) => role === 'guest');
   const lastSyncText = describeLastSync(t, { lastSyncAt, now });
 
   function getStatusText() {

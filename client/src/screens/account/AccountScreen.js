@@ -11,15 +11,14 @@ import { Screen } from '../../components/common/layout/Screen.js';
 import { ScreenHeader } from '../../components/common/layout/ScreenHeader.js';
 import { useBillingPortal } from '../../hooks/account/usePlans.js';
 import { useAccount } from '../../hooks/account/useAccount.js';
+import { useRequestErrorHandler } from '../../hooks/account/useRequestErrorHandler.js';
 import { useSessionState } from '../../hooks/account/useSession.js';
 import { useSheet } from '../../hooks/common/sheets/useSheet.js';
-import { useSyncState } from '../../hooks/sync/useSync.js';
 
 function SessionEndedNotice({ onSignIn }) {
   const { t } = useTranslation('account');
-  const isTokenRefused = useSessionState((state) => state.isTokenRefused);
-  const isSyncRefused = useSyncState((state) => state.status === 'needsSignIn');
-  if (!isTokenRefused && !isSyncRefused) {
+  const isTokenRejected = useSessionState((state) => state.isTokenRejected);
+  if (!isTokenRejected) {
     return null;
   }
   return (
@@ -39,6 +38,7 @@ export function AccountScreen({ navigation }) {
   const { openPortal } = useBillingPortal();
   const signOutSheet = useSheet();
   const deletionSheet = useSheet();
+  const handleRequestError = useRequestErrorHandler({ beforeSignIn: deletionSheet.close });
   const header = <ScreenHeader title={t('account.title')} />;
 
   function closeScreen() {
@@ -49,10 +49,9 @@ export function AccountScreen({ navigation }) {
     }
   }
 
-  function signInBeforeDeletion() {
-    deletionSheet.close();
-    // The user confirms again, because they may have signed in to a different account.
-    requireSignIn(() => deletionSheet.open());
+  function handleDeletionError(error) {
+    // After a sign-in the user confirms again, because it may be to a different account.
+    handleRequestError(error, () => deletionSheet.open());
   }
 
   if (!account) {
@@ -99,7 +98,7 @@ export function AccountScreen({ navigation }) {
         isOpen={deletionSheet.isOpen}
         onClose={deletionSheet.close}
         onDeleted={closeScreen}
-        onUnauthorized={signInBeforeDeletion}
+        onError={handleDeletionError}
       />
     </Screen>
   );

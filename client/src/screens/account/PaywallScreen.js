@@ -19,7 +19,7 @@ import { useLocale } from '../../hooks/common/useLocale.js';
 
 const TONE_ICONS = { warning: 'information-circle-outline', error: 'alert-circle-outline' };
 
-function ProblemNotice({ tone, title, message }) {
+function FailureNotice({ tone, title, message }) {
   useAnnouncement(`${title}. ${message}`);
   return (
     <Notice
@@ -51,9 +51,9 @@ export function PaywallScreen({ route }) {
   const selectedPlan = plans.find((plan) => plan.productId === productId) ?? plans[0];
   const hasPlansFailed = !offer && !isLoading;
 
-  function getProblem() {
-    if (paywall.problem) {
-      return paywall.problem;
+  function getFailure() {
+    if (paywall.failure) {
+      return paywall.failure;
     }
     if (hasPlansFailed) {
       return { tone: 'error', title: t('paywall.plansFailed'), message: getErrorMessage(error) };
@@ -65,10 +65,10 @@ export function PaywallScreen({ route }) {
     return null;
   }
 
-  const problem = getProblem();
+  const failure = getFailure();
   const footer = (
     <>
-      {problem && <ProblemNotice {...problem} />}
+      {failure && <FailureNotice {...failure} />}
       {hasPlansFailed && <Button label={t('common:retry')} onPress={() => refetch()} />}
       {isLoading && <Button label={t('paywall.subscribe')} isDisabled />}
       {selectedPlan && (

@@ -8,3 +8,13 @@ export class ApiError extends Error {
     this.retryAfterSeconds = retryAfterSeconds;
   }
 }
+
+/** The backend has rejected the request's token. */
+export function isUnauthorizedError(error) {
+  return error.status === 401;
+}
+
+/** The account, or the owner of the list, lacks the entitlement or the role. */
+export function isForbiddenError(error) {
+  return error.status === 403;
+}

@@ -1,16 +1,13 @@
 export function createAuthApi(sendRequest) {
+  function postAnonymously(url, data) {
+    return sendRequest({ method: 'POST', url, data, token: null });
+  }
+
   return {
-    requestCode: (email) => sendRequest({ method: 'POST', url: '/auth/code', data: { email } }),
-    verifyCode: (email, code) =>
-      sendRequest({ method: 'POST', url: '/auth/verify', data: { email, code } }),
+    requestCode: (email) => postAnonymously('/auth/code', { email }),
+    verifyCode: (email, code) => postAnonymously('/auth/verify', { email, code }),
     // Takes the token because the device has already cleared it.
-    signOut: (token) =>
-      sendRequest({
-        method: 'POST',
-        url: '/auth/sign-out',
-        data: {},
-        headers: { Authorization: `Bearer ${token}` },
-      }),
+    signOut: (token) => sendRequest({ method: 'POST', url: '/auth/sign-out', data: {}, token }),
     deleteAccount: () => sendRequest({ method: 'DELETE', url: '/account' }),
   };
 }

@@ -4,7 +4,7 @@ import { createAuthApi } from './authApi.js';
 import { createBillingApi } from './billingApi.js';
 import { createSharingApi } from './sharingApi.js';
 import { createSyncApi } from './syncApi.js';
-import { ApiError } from './ApiError.js';
+import { ApiError, isUnauthorizedError } from './ApiError.js';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 const TRANSPORT_ERROR_CODES = {
@@ -29,18 +29,36 @@ function convertToApiError({ response, code, message }) {
   });
 }
 
-/** Returns the backend's calls, grouped by area. Each resolves to the body or throws `ApiError`. */
+/**
+ * Returns the backend's calls, grouped by area. Each resolves to the body or throws `ApiError`. A
+ * request carries the token from `getToken`, unless its config has a `token`: null sends none.
+ */
 export function createApiClient({ baseUrl, getToken, adapter }) {
   const client = axios.create({ baseURL: baseUrl, timeout: REQUEST_TIMEOUT_MS, adapter });
+  const rejectedTokenListeners = new Set();
 
-  async function fetchResponse(config) {
+  async function fetchResponse({ token: explicitToken, ...config }) {
+    let token = explicitToken;
     try {
-      const token = await getToken();
+      if (token === undefined) {
+        token = await getToken();
+      }
       const authorization = token ? { Authorization: `Bearer ${token}` } : {};
       return await client.request({ ...config, headers: { ...authorization, ...config.headers } });
     } catch (error) {
-      throw convertToApiError(error);
+      const apiError = convertToApiError(error);
+      // On a request that is anonymous by design, a 401 means a wrong sign-in code.
+      if (isUnauthorizedError(apiError) && explicitToken !== null) {
+        rejectedTokenListeners.forEach((listener) => listener(token));
+      }
+      throw apiError;
     }
+  }
+
+  /** Calls `listener(token)` on each 401, before the request rejects. */
+  function subscribeToRejectedTokens(listener) {
+    rejectedTokenListeners.add(listener);
+    return () => rejectedTokenListeners.delete(listener);
   }
 
   async function sendRequest(config) {
@@ -49,7 +67,7 @@ export function createApiClient({ baseUrl, getToken, adapter }) {
       throw new ApiError({ status: null, code: 'backend_not_configured', message });
     }
     const { headers, data } = await fetchResponse(config);
-    // A captive portal or a maintenance page answers 200 in place of the backend.
+    // A captive portal or a maintenance page responds with 200 instead of the backend.
     if (headers['content-type']?.startsWith('text/html')) {
       const message = `${config.url} returned text/html, expected JSON`;
       throw new ApiError({ status: null, code: 'network_error', message });
@@ -60,6 +78,7 @@ export function createApiClient({ baseUrl, getToken, adapter }) {
   return {
     baseUrl,
     sendRequest,
+    subscribeToRejectedTokens,
     ai: createAiApi(sendRequest),
     auth: createAuthApi(sendRequest),
     billing: createBillingApi(sendRequest),

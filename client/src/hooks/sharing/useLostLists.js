@@ -1,0 +1,12 @@
+import { listLostLists } from '../../database/sharing/sharingQueries.js';
+import { useDatabaseQuery } from '../common/useDatabaseQuery.js';
+
+/** Returns `{ id, listId, name, reason, unsyncedCount }` for each list whose access was lost. */
+export function useLostLists() {
+  const query = useDatabaseQuery({
+    queryKey: ['lostLists'],
+    tables: ['lost_lists'],
+    read: listLostLists,
+  });
+  return query.data ?? [];
+}

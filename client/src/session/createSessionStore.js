@@ -1,0 +1,77 @@
+import { getSubscriptionStatus, isProAt } from '@tallybag/common';
+import { Mutex } from 'async-mutex';
+import { createStore } from 'zustand/vanilla';
+import { readStoredSession } from './storedSession.js';
+
+/**
+ * The in-memory copy of the stored session and its token. `initialSession` is the stored
+ * `{ account, entitlement }`, which the first render needs. Each reload awaits `onLoad()`.
+ */
+export function createSessionStore({ database, tokenStore }, { initialSession, onLoad }) {
+  const store = createStore(() => ({ ...initialSession, token: null, isTokenRejected: false }));
+  const mutex = new Mutex();
+
+  /** The only source of `isPro`. It is derived on each call, so a late timer cannot extend it. */
+  function getState() {
+    const { account, entitlement, isTokenRejected } = store.getState();
+    const now = Date.now();
+    return {
+      account,
+      entitlement,
+      isTokenRejected,
+      isPro: isProAt(entitlement, now),
+      subscriptionStatus: getSubscriptionStatus(entitlement, now),
+    };
+  }
+
+  function getToken() {
+    return store.getState().token;
+  }
+
+  async function loadSession() {
+    const storedSession = await readStoredSession(database);
+    // While the keychain is locked the previous token applies, until the next reload.
+    const token = await tokenStore.getToken().catch(getToken);
+    const isTokenRejected = token === getToken() && store.getState().isTokenRejected;
+    store.setState({ ...storedSession, token, isTokenRejected });
+    await onLoad();
+  }
+
+  /** Runs `task` with exclusive access to the stored session, then reloads the session. */
+  function update(task) {
+    return mutex.runExclusive(async () => {
+      try {
+        await task();
+      } finally {
+        await loadSession();
+      }
+    });
+  }
+
+  function reloadIfChanged() {
+    return mutex.runExclusive(async () => {
+      const { account, entitlement } = store.getState();
+      const storedSession = await readStoredSession(database);
+      if (JSON.stringify(storedSession) !== JSON.stringify({ account, entitlement })) {
+        await loadSession();
+      }
+    });
+  }
+
+  /** Ignores a `token` that a sign-in or a sign-out has replaced since its request. */
+  function markTokenRejected(token) {
+    if (token === getToken()) {
+      store.setState({ isTokenRejected: true });
+    }
+  }
+
+  return {
+    getState,
+    getToken,
+    subscribe: store.subscribe,
+    update,
+    reload: () => mutex.runExclusive(loadSession),
+    reloadIfChanged,
+    markTokenRejected,
+  };
+}

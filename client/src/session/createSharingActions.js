@@ -1,0 +1,76 @@
+import { parseInvitationCode } from '@tallybag/common';
+import { removeLeftList } from '../database/sharing/lostLists.js';
+import { addJoinedList } from '../database/sharing/sharedLists.js';
+import { ApiError } from '../services/api/ApiError.js';
+import { getIsSyncEnabled, setIsSyncEnabled } from '../sync/syncSetting.js';
+
+function ignoreMissingList(error) {
+  if (error.code !== 'list_not_found') {
+    throw error;
+  }
+}
+
+/** The sharing requests that need a sync before or after them. */
+export function createSharingActions({ apiClient, database, syncEngine }) {
+  function requireAccountId() {
+    const accountId = syncEngine.getAccountId();
+    if (accountId === null || syncEngine.getState().status === 'needsConsent') {
+      throw new Error("sharing requires a session whose account owns the device's data");
+    }
+    return accountId;
+  }
+
+  /** Runs `task` while sync is stopped, unless `accountId` has signed out in the meantime. */
+  function runForAccount(accountId, task) {
+    return syncEngine.runWhileStopped(async () => {
+      if (syncEngine.getAccountId() === accountId) {
+        await task();
+      }
+    });
+  }
+
+  async function createInvitation(listId) {
+    requireAccountId();
+    if (!(await getIsSyncEnabled(database))) {
+      await syncEngine.setEnabled(true);
+    }
+    await syncEngine.syncNow();
+    return apiClient.sharing.createInvitation(listId);
+  }
+
+  async function joinList(codeText) {
+    const accountId = requireAccountId();
+    const code = parseInvitationCode(codeText);
+    if (code === null) {
+      const message = 'codeText contains no invitation code';
+      throw new ApiError({ status: 404, code: 'invitation_not_found', message });
+    }
+    const { listId, role } = await apiClient.sharing.acceptInvitation(code);
+    await runForAccount(accountId, async () => {
+      await setIsSyncEnabled(database, true);
+      if (role === 'guest') {
+        await addJoinedList(database, listId);
+      }
+    });
+    await syncEngine.syncNow();
+    return { listId };
+  }
+
+  async function leaveList(listId) {
+    const accountId = requireAccountId();
+    await syncEngine.syncNow();
+    // With sync stopped, no pull reports this removal as if another device had caused it.
+    await runForAccount(accountId, async () => {
+      await apiClient.sharing.removeMember(listId, accountId).catch(ignoreMissingList);
+      await removeLeftList(database, listId);
+    });
+  }
+
+  async function removeMember(listId, memberAccountId) {
+    requireAccountId();
+    await apiClient.sharing.removeMember(listId, memberAccountId);
+    await syncEngine.syncNow();
+  }
+
+  return { createInvitation, joinList, leaveList, removeMember };
+}
