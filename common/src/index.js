@@ -15,3 +15,4 @@ export * from './templates/index.js';
 export * from './enums.js';
 export * from './limits.js';
 export * from './normalizeName.js';
+export * from './plurals.js';

@@ -1,8 +1,9 @@
 import { FALLBACK_CATEGORY_ID } from '../enums.js';
+import { stemWord } from '../plurals.js';
 import { getCategoryWords } from './categoryWords.js';
 import { findModifierCategory, FOOD_CATEGORY_IDS } from './findModifierCategory.js';
 import { findEntryByStems, findPhraseMatch } from './findPhraseMatch.js';
-import { splitWords, stemWord } from './foldName.js';
+import { splitWords } from './foldName.js';
 import { splitHeadWords } from './splitHeadWords.js';
 
 /** Words whose other grammatical number is a different product, and is the one in the catalog. */

@@ -1,5 +1,6 @@
+import { stemWord } from '../plurals.js';
 import { getCategoryWords } from './categoryWords.js';
-import { splitWords, stemWord } from './foldName.js';
+import { splitWords } from './foldName.js';
 
 const CLAUSE_SEPARATOR = /[,;(]| [-–] /;
 

@@ -1,4 +1,4 @@
-import { getCatalogEntries } from '@tallybag/common';
+import { getCatalogEntries, listInflectedForms } from '@tallybag/common';
 import { distance } from 'fastest-levenshtein';
 import { findWords } from './vocabulary.js';
 
@@ -22,9 +22,11 @@ export function findName(text) {
   return { name: match?.[0] ?? '', index: match?.index ?? 0 };
 }
 
+/** Returns whether `name` is in the catalog, in the singular or the plural. */
 export function isCatalogName(name) {
-  const names = getCatalogNames();
-  return names.has(name) || names.has(`${name}s`) || names.has(name.replace(/s$/, ''));
+  const words = name.split(' ');
+  const lastWordForms = [words.at(-1), ...listInflectedForms(words.at(-1))];
+  return lastWordForms.some((form) => getCatalogNames().has(words.with(-1, form).join(' ')));
 }
 
 /**

@@ -1,4 +1,4 @@
-import { getCatalogEntries } from '@tallybag/common';
+import { getCatalogEntries, listInflectedForms } from '@tallybag/common';
 import { loadEnglishWordWeights } from './englishWords.js';
 import { Lexicon } from './Lexicon.js';
 import { SpellingModel } from './SpellingModel.js';
@@ -23,7 +23,7 @@ const SOURCE_WEIGHTS_BY_ROW_KIND = {
 };
 // The share of the words that follow `previousWord` in a catalog name, or of units after a number.
 const SUCCESSOR_WEIGHT = 0.4;
-const OTHER_NUMBER_WEIGHT = 0.3;
+const INFLECTED_FORM_WEIGHT = 0.3;
 
 let sources;
 
@@ -38,12 +38,9 @@ function createUniformLexicon(words) {
 /** Adds `word` and, with less weight, its singular or plural where English has one. */
 function addWordForms(weightsByWord, { word, weight, englishWeights }) {
   addWeight(weightsByWord, word, weight);
-  const otherForms = word.endsWith('s')
-    ? [word.slice(0, -1), word.replace(/(?<=o|ch|sh|x|s)es$/, ''), word.replace(/ies$/, 'y')]
-    : [`${word}s`, word.replace(/(?<=o|ch|sh|x)$/, 'es'), word.replace(/y$/, 'ies')];
-  for (const form of otherForms) {
-    if (form !== word && englishWeights.has(form)) {
-      addWeight(weightsByWord, form, weight * OTHER_NUMBER_WEIGHT);
+  for (const form of listInflectedForms(word)) {
+    if (englishWeights.has(form)) {
+      addWeight(weightsByWord, form, weight * INFLECTED_FORM_WEIGHT);
     }
   }
 }

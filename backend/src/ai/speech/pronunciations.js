@@ -1,3 +1,5 @@
+import { listSingularForms } from '@tallybag/common';
+
 const DICTIONARY_LINE = /^([a-z0-9%']+)(?:\(\d+\))? (.+)$/gm;
 const MIN_COMPOUND_PART_LENGTH = 3;
 const SIBILANT_ENDING = /\b(S|Z|SH|ZH|CH|JH)$/;
@@ -25,9 +27,10 @@ function lookUpInflectedWord(word, dictionary) {
   if (dictionary.has(word)) {
     return dictionary.get(word);
   }
-  const singulars = [word.replace(/'?s$/, ''), word.replace(/es$/, ''), word.replace(/ies$/, 'y')];
-  const singular = singulars.find((candidate) => dictionary.has(candidate));
-  return singular ? dictionary.get(singular).map(appendPluralPhones) : [];
+  // A possessive is pronounced as a plural.
+  const baseForms = [word.replace(/'s$/, ''), ...listSingularForms(word)];
+  const baseForm = baseForms.find((form) => dictionary.has(form));
+  return baseForm ? dictionary.get(baseForm).map(appendPluralPhones) : [];
 }
 
 /** Reads a word that the dictionary lacks as two that it has, preferring the most even split. */

@@ -1,4 +1,4 @@
-import { foldName, getCatalogEntries } from '@tallybag/common';
+import { getCatalogEntries, listInflectedForms } from '@tallybag/common';
 
 // A vocabulary is a Map from a lower-case phrase to its relative weight.
 
@@ -24,26 +24,11 @@ function getSpokenName(name) {
     .replace(/[\s-]+/g, ' ');
 }
 
-/** Returns the plural of a singular `word` or the singular of a plural, if `dictionary` has it. */
-function findInflectedForm(word, dictionary) {
-  const candidates = [
-    word.replace(/ies$/, 'y'),
-    word.replace(/(?<=o|x|ch|sh|ss)es$/, ''),
-    word.replace(/s$/, ''),
-    word.replace(/y$/, 'ies'),
-    `${word}s`,
-    `${word}es`,
-  ];
-  return candidates.find(
-    (form) => form !== word && dictionary.has(form) && foldName(form) === foldName(word),
-  );
-}
-
 function addInflectedForms(vocabulary, dictionary) {
   const inflectedVocabulary = new Map(vocabulary);
   for (const [phrase, weight] of vocabulary) {
     const words = phrase.split(' ');
-    const inflectedForm = findInflectedForm(words.at(-1), dictionary);
+    const inflectedForm = listInflectedForms(words.at(-1)).find((form) => dictionary.has(form));
     if (inflectedForm) {
       const inflectedPhrase = words.with(-1, inflectedForm).join(' ');
       addWeight(inflectedVocabulary, inflectedPhrase, weight * INFLECTED_FORM_WEIGHT);

@@ -1,3 +1,5 @@
+import { isPlural } from '@tallybag/common';
+
 import { foldWord } from '../words/matchWords.js';
 import { readTokens } from './readTokens.js';
 import {
@@ -17,17 +19,17 @@ function isNoun(token) {
   return token?.type === 'name' || token?.type === 'unknown';
 }
 
-function isPlural(token) {
-  return /[^su]s$/i.test(token.text);
+function isPluralToken(token) {
+  return isPlural(token.text.toLowerCase().split(' ').at(-1));
 }
 
 function isFlavor(token) {
-  return FLAVOR_CATEGORY_IDS.has(token.entry?.categoryId) && !isPlural(token);
+  return FLAVOR_CATEGORY_IDS.has(token.entry?.categoryId) && !isPluralToken(token);
 }
 
 /** Returns whether two adjacent tokens are one product that the catalog does not list. */
 function isCompound(first, second) {
-  if (!second || isPlural(first)) {
+  if (!second || isPluralToken(first)) {
     return false;
   }
   const headWord = foldWord(second.text);
@@ -58,7 +60,9 @@ function startsWithAmountAndName(tokens, index) {
 /** Returns whether two adjacent names are two items. "Paper napkins" is likelier to be one. */
 function areSeparateNames(first, second) {
   const isStaple = (token) => token.entry.popularity >= MIN_STAPLE_POPULARITY;
-  return isPlural(first) || (isStaple(first) && isStaple(second) && !isCompound(first, second));
+  return (
+    isPluralToken(first) || (isStaple(first) && isStaple(second) && !isCompound(first, second))
+  );
 }
 
 /** Returns whether the tokens are several items with nothing between them. */
@@ -121,7 +125,7 @@ function startsDictatedItem(tokens, index) {
       return previous.type === 'name' && findNextNoun(tokens, index)?.type === 'name';
     default:
       // An unknown word after a singular name usually completes it, as in "basil plant".
-      return token.type === 'unknown' && previous.type === 'name' && isPlural(previous);
+      return token.type === 'unknown' && previous.type === 'name' && isPluralToken(previous);
   }
 }
 
