@@ -89,3 +89,13 @@ export const COUNT_UNITS = `
   tube, tubes
   wedge, wedges
 `;
+
+/**
+ * The units that are common on lists, in their spoken spelling and in descending order of
+ * frequency. Speech and handwriting recognition are limited to these.
+ */
+export const FREQUENT_UNIT_WORDS = `
+  bottle pound bag can pack gram box liter kilo loaf gallon jar cup bunch ounce carton packet pair
+  pint tin roll kilogram tub head bar milliliter slice tube case quart stick piece block clove
+  tablespoon teaspoon meter dozen milligram
+`;

@@ -1,6 +1,7 @@
 import { formatQuantity } from '../money/quantities.js';
 import { normalizeWhitespace } from '../normalizeName.js';
-import { COUNT_UNITS, LARGE_MEASURES, SMALL_MEASURES } from './unitData.js';
+import { listPluralForms } from '../plurals.js';
+import { COUNT_UNITS, FREQUENT_UNIT_WORDS, LARGE_MEASURES, SMALL_MEASURES } from './unitData.js';
 
 function parseUnitTable(table, { isMeasure, priceBasis }) {
   return table
@@ -8,7 +9,7 @@ function parseUnitTable(table, { isMeasure, priceBasis }) {
     .split('\n')
     .flatMap((line) => {
       const spellings = line.trim().split(', ');
-      const unit = { name: spellings[0], plural: spellings[1], isMeasure, priceBasis };
+      const unit = { name: spellings[0], plural: spellings[1], spellings, isMeasure, priceBasis };
       return spellings.map((spelling) => [spelling, unit]);
     });
 }
@@ -19,9 +20,19 @@ const UNITS_BY_SPELLING = new Map([
   ...parseUnitTable(COUNT_UNITS, { isMeasure: false, priceBasis: 'unit' }),
 ]);
 
-/** Returns `{ name, plural, isMeasure, priceBasis }` for a known spelling of a unit, or null. */
+/** Returns `{ name, plural, spellings, isMeasure, priceBasis }` for a unit's spelling, or null. */
 export function findUnit(spelling) {
   return UNITS_BY_SPELLING.get(spelling.toLowerCase().replaceAll('.', '')) ?? null;
+}
+
+/** Returns `{ spokenSingular, spokenPlural, spellings }` for each of FREQUENT_UNIT_WORDS. */
+export function listFrequentUnits() {
+  const words = FREQUENT_UNIT_WORDS.trim().split(/\s+/);
+  return words.map((spokenSingular) => {
+    const { spellings } = findUnit(spokenSingular);
+    const spokenPlural = listPluralForms(spokenSingular).find((form) => spellings.includes(form));
+    return { spokenSingular, spokenPlural, spellings };
+  });
 }
 
 /** Returns the canonical spelling of a known unit, else the trimmed text, or null when empty. */

@@ -1,4 +1,4 @@
-import { formatAmount, getDefaultPriceBasis, normalizeUnit } from './units.js';
+import { formatAmount, getDefaultPriceBasis, listFrequentUnits, normalizeUnit } from './units.js';
 
 test.each([
   ['Grams', 'g'],
@@ -31,4 +31,19 @@ test.each([
   [2, 'Bund', 'de-DE', '2 Bund'],
 ])('displays %d %s in %s as %s', (quantity, unit, locale, expected) => {
   expect(formatAmount({ quantity, unit }, { locale })).toBe(expected);
+});
+
+test.each([
+  ['pound', 'pounds'],
+  ['kilo', 'kilos'],
+  ['loaf', 'loaves'],
+  ['box', 'boxes'],
+])('the spoken plural of %s is %s', (spokenSingular, spokenPlural) => {
+  expect(listFrequentUnits()).toContainEqual(
+    expect.objectContaining({ spokenSingular, spokenPlural }),
+  );
+});
+
+test('every frequent unit has a spoken plural', () => {
+  expect(listFrequentUnits().filter(({ spokenPlural }) => !spokenPlural)).toEqual([]);
 });

@@ -1,4 +1,4 @@
-import { findCatalogEntry } from '@tallybag/common';
+import { findCatalogEntry, findUnit } from '@tallybag/common';
 import { calculateGap, isFollowingInRow } from '../ocr/extents.js';
 import { calculateMedian } from '../ocr/statistics.js';
 import { findWords, UNIT_WORDS } from './vocabulary.js';
@@ -12,6 +12,11 @@ function isAmount({ text }) {
   const words = findWords(text);
   const hasOnlyUnits = words.every((word) => UNIT_WORDS.includes(word));
   return /\d/.test(text) && hasOnlyUnits && !findCatalogEntry(words.join(' '));
+}
+
+/** Matches "2 cases", which names an item when its row has no other name. */
+function hasCountUnit({ text }) {
+  return findWords(text).some((word) => findUnit(word)?.isMeasure === false);
 }
 
 function findNearestInRow(amount, rows) {
@@ -29,10 +34,15 @@ function joinAmounts(segments) {
   );
   const partsByName = new Map(names.map((name) => [name, [name]]));
   for (const amount of segments.filter(isAmount)) {
-    partsByName.get(findNearestInRow(amount, names))?.push(amount);
+    const name = findNearestInRow(amount, names);
+    if (name) {
+      partsByName.get(name).push(amount);
+    } else if (hasCountUnit(amount)) {
+      partsByName.set(amount, [amount]);
+    }
   }
-  return names.map((name) => {
-    const parts = partsByName.get(name).sort((first, second) => first.left - second.left);
+  return [...partsByName].map(([name, parts]) => {
+    parts.sort((first, second) => first.left - second.left);
     return { ...name, left: parts[0].left, text: parts.map(({ text }) => text).join(' ') };
   });
 }

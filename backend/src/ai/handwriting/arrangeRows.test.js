@@ -24,6 +24,15 @@ test('does not take a counted item for an amount', () => {
   expect(getRowTexts(segments)).toEqual(['flour', '6 rolls']);
 });
 
+test.each([
+  ['2 cases', ['flour', '2 cases']],
+  ['500 g', ['flour']],
+])('with "%s" alone in its row, the rows are %j', (text, expectedTexts) => {
+  const segments = [createSegment('flour', 0, 0), createSegment(text, 0, 60)];
+
+  expect(getRowTexts(segments)).toEqual(expectedTexts);
+});
+
 test('keeps a centered title above the column', () => {
   const segments = [
     createSegment('milk', 0, 60),

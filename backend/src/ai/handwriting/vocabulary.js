@@ -1,3 +1,4 @@
+import { listFrequentUnits } from '@tallybag/common';
 import { foldLetters } from './alphabet.js';
 
 function splitWords(text) {
@@ -9,11 +10,12 @@ export function findWords(text) {
   return foldLetters(text).match(/[a-z]+/g) ?? [];
 }
 
-export const UNIT_WORDS = splitWords(`
-  x g gm gms gram grams kg kgs kilo kilos mg l ml litre litres liter liters oz lb lbs gal gallon
-  pint cup cups tsp tbsp pc pcs piece pieces pk pkt pack packs packet packets can cans tin tins
-  jar jars box boxes bag bags bottle bottles bunch loaf doz dozen pair pairs roll rolls each
-`);
+const SINGLE_WORD_UNIT_SPELLINGS = listFrequentUnits()
+  .flatMap(({ spellings }) => spellings)
+  .filter((spelling) => /^[a-z]+$/.test(spelling));
+
+/** The words that can follow the number of an amount. */
+export const UNIT_WORDS = [...new Set(['x', 'each', ...SINGLE_WORD_UNIT_SPELLINGS])];
 
 // WordNet has only nouns, verbs, adjectives and adverbs, and the lexicon omits its shortest ones.
 export const FUNCTION_WORDS = splitWords(`

@@ -1,4 +1,4 @@
-import { parsePhraseList } from '@tallybag/common';
+import { listFrequentUnits, parsePhraseList } from '@tallybag/common';
 
 // The other phrases that surround item names, in descending order of frequency.
 
@@ -25,18 +25,15 @@ export const NUMBER_SUFFIXES = parsePhraseList(`
   eight, nine, point, dozen, thousand
 `);
 
-export const SINGULAR_UNITS = parsePhraseList(`
-  bottle, bag, pack, box, can, pound, loaf, gallon, jar, bunch, kilo, liter, carton, packet, pair,
-  pint, tin, roll, tub, head, bar, cup, tube, case, quart, block, stick, piece, kilogram, slice,
-  six pack, tablespoon, teaspoon
-`);
+/** A quantity of 1 is rare for these units, so their singulars would cause false matches. */
+const PLURAL_ONLY_UNITS = ['gram', 'milligram', 'milliliter', 'ounce'];
+const singularUnits = listFrequentUnits()
+  .map((unit) => unit.spokenSingular)
+  .filter((word) => !PLURAL_ONLY_UNITS.includes(word));
 
-export const PLURAL_UNITS = parsePhraseList(`
-  pounds, bottles, cans, grams, bags, packs, liters, kilos, boxes, cups, ounces, jars, loaves,
-  gallons, cartons, packets, pairs, pints, tins, rolls, bunches, kilograms, milliliters, slices,
-  bars, tubs, heads, tubes, cases, quarts, sticks, pieces, cloves, tablespoons, teaspoons, meters,
-  feet
-`);
+// "Six pack" and "feet" precede a name as units do, but are not stored as units.
+export const SINGULAR_UNITS = [...singularUnits, 'six pack'];
+export const PLURAL_UNITS = [...listFrequentUnits().map((unit) => unit.spokenPlural), 'feet'];
 
 export const PURPOSE_PHRASES = parsePhraseList(`
   for dinner, for the party, for the kids, for lunch, for breakfast, for tomorrow, for the trip,
