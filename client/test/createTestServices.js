@@ -6,6 +6,7 @@ import { haptics } from '../src/services/device/haptics.js';
 import { keepAwake } from '../src/services/device/keepAwake.js';
 import { linking } from '../src/services/device/linking.js';
 import { createSystemUi } from '../src/services/device/systemUi.js';
+import { createFakeNetworkStatus } from './createFakeNetworkStatus.js';
 
 // jest-expo mocks the native modules under these, so tests run the production services.
 const DEVICE_SERVICES = {
@@ -16,23 +17,6 @@ const DEVICE_SERVICES = {
   linking,
   systemUi: createSystemUi(),
 };
-
-/** Network status that a test switches with `setIsOnline`. */
-function createFakeNetworkStatus(initialIsOnline) {
-  let isOnline = initialIsOnline;
-  const listeners = new Set();
-  return {
-    isOnline: () => isOnline,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-    setIsOnline(value) {
-      isOnline = value;
-      listeners.forEach((listener) => listener());
-    },
-  };
-}
 
 function createMemoryTokenStore(initialToken) {
   let token = initialToken;

@@ -10,7 +10,7 @@ import { findUnlabelledControls } from './findUnlabelledControls.js';
 
 const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
 
-const TEST_ACCOUNT = {
+export const TEST_ACCOUNT = {
   id: '6f1c1a52-7d0e-4c57-9a35-0c6c2f6d8a11',
   email: 'shopper@example.com',
 };
