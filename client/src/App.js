@@ -40,7 +40,7 @@ export function App({ services }) {
 }
 
 function LaunchGate({ services }) {
-  const { isSettled, database, retry } = useLaunch(services);
+  const { isSettled, database, retryLaunch } = useLaunch(services);
   const openedServices = useMemo(() => ({ ...services, database }), [services, database]);
 
   if (!isSettled) {
@@ -49,7 +49,7 @@ function LaunchGate({ services }) {
   if (!database) {
     return (
       <ServicesContext value={services}>
-        <DatabaseErrorView onRetry={retry} />
+        <DatabaseErrorView onRetry={retryLaunch} />
       </ServicesContext>
     );
   }

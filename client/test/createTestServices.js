@@ -32,7 +32,7 @@ function createMemoryTokenStore(initialToken) {
 }
 
 /**
- * An axios adapter that answers from `routes`, which maps "METHOD /path" to a handler. A handler
+ * An axios adapter that responds from `routes`, which maps "METHOD /path" to a handler. A handler
  * takes the request config and returns `{ status?, data }`. Other requests fail as unreachable.
  */
 function createRouteAdapter(routes) {

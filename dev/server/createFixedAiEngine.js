@@ -10,7 +10,7 @@ const FIXED_ENTRIES = [
 // Longer than the request timeout, so that by default a delayed request is cancelled or times out.
 const DEFAULT_DELAY_MS = 60_000;
 
-/** A stand-in for `createAiEngine`. `mode` is 'fixed', 'delay', 'fail' or 'empty'. */
+/** A fake of `createAiEngine`. `mode` is 'fixed', 'delay', 'fail' or 'empty'. */
 export function createFixedAiEngine({ mode = 'fixed', delayMs = DEFAULT_DELAY_MS } = {}) {
   async function getResult({ fixedResult, emptyResult = [], signal }) {
     if (mode === 'fail') {

@@ -1,7 +1,7 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
 import { createFixedAiEngine } from './createFixedAiEngine.js';
 
-/** Wraps `realEngine` so that each account can select a stand-in without affecting the others. */
+/** Wraps `realEngine` so that each account can select a fake engine without affecting the others. */
 export function createSwitchableAiEngine(realEngine) {
   const engineByAccountId = new Map();
   const accountIdStorage = new AsyncLocalStorage();
@@ -15,7 +15,7 @@ export function createSwitchableAiEngine(realEngine) {
     engineByAccountId.set(accountId, engine);
   }
 
-  /** A preHandler hook that makes the request's account known to the engine methods. */
+  /** A preHandler hook that passes the request's account id to the engine methods. */
   function trackAccount(request, reply, done) {
     accountIdStorage.run(request.account?.id, done);
   }

@@ -28,12 +28,12 @@ const aiModeSchema = z.object({
 export async function devRoutes(app, { pool, config, mailSink, aiEngine }) {
   /** Acts as the payment system: the entitlement changes only through the signed event. */
   async function sendBillingEvent({ accountId, action, productId }) {
-    const current = await getEntitlement(pool, accountId, Date.now());
+    const entitlement = await getEntitlement(pool, accountId, Date.now());
     const event = createBillingEvent({
       accountId,
       action,
-      productId: productId ?? current.productId,
-      currentExpiresAt: current.expiresAt,
+      productId: productId ?? entitlement.productId,
+      currentExpiresAt: entitlement.expiresAt,
     });
     const response = await app.inject(signBillingEvent(event, config.billingWebhookSecret));
     if (!response.json().isApplied) {

@@ -39,7 +39,7 @@ test('the code that arrived over SMTP signs in', async () => {
   expect(session).toHaveProperty('token');
 });
 
-test('a Pro login holds on a second instance of the same database', async () => {
+test('a Pro login is valid on a second instance of the same database', async () => {
   const secondServer = await startDevServer({ databaseUrl: database.url });
   onTestFinished(secondServer.close);
   const account = await logIn({ isPro: true });
@@ -82,7 +82,7 @@ test.each([
   [{ mode: 'delay', delayMs: 1 }, [{ name: 'eggs' }, { name: 'flour' }, { name: 'milk' }]],
   [{ mode: 'empty' }, []],
   [{ mode: 'fail' }, { code: 'internal_error' }],
-])('the AI setting %j selects the stand-in', async (body, expected) => {
+])('the AI setting %j selects the fixed engine', async (body, expected) => {
   const account = await logIn({ isPro: true });
 
   await sendRequest('/dev/ai', { account, body });
@@ -90,7 +90,7 @@ test.each([
   expect(await parseText(account)).toMatchObject(expected);
 });
 
-test("one account's AI mode leaves another account on the real engine", async () => {
+test("one account's AI mode does not affect another account", async () => {
   await sendRequest('/dev/ai', { account: await logIn({ isPro: true }), body: { mode: 'fail' } });
 
   const entries = await parseText(await logIn({ isPro: true }));

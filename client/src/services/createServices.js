@@ -49,7 +49,7 @@ function createBrowserServices(apiUrl) {
   };
 }
 
-/** Returns a function that opens the database once, and tries again after a failure. */
+/** Returns a function that opens the database once, and retries after a failure. */
 function createDatabaseOpener() {
   let databasePromise = null;
   return function openSharedDatabase() {

@@ -48,13 +48,13 @@ async function startSession({
   return { session, database, routes, services, getState: session.getState };
 }
 
-/** Makes the next entitlement request wait. Resolves to the function that answers it. */
+/** Makes the next entitlement request wait. Resolves to the function that sends its response. */
 function holdEntitlementRequest(routes) {
   const originalHandler = routes[ENTITLEMENT_ROUTE];
-  return new Promise((provideResponder) => {
+  return new Promise((resolveWithResponder) => {
     routes[ENTITLEMENT_ROUTE] = () => {
       routes[ENTITLEMENT_ROUTE] = originalHandler;
-      return new Promise(provideResponder);
+      return new Promise(resolveWithResponder);
     };
   });
 }
@@ -91,14 +91,14 @@ test.each([
   ['is unreachable', undefined],
   ['fails', () => ({ status: 503, data: { code: 'database_unavailable' } })],
   ['is replaced by a web page', () => ({ headers: { 'content-type': 'text/html' }, data: '<p>' })],
-  ['refuses the token', () => ({ status: 401, data: { code: 'unauthorized' } })],
-])('Pro holds when the backend %s', async (_, handler) => {
+  ['rejects the token', () => ({ status: 401, data: { code: 'unauthorized' } })],
+])('Pro stays active when the backend %s', async (_, handler) => {
   const { getState } = await startSession({ routes: { [ENTITLEMENT_ROUTE]: handler } });
 
   expect(getState().isPro).toBe(true);
 });
 
-test('a refused token requires a sign-in until the next one', async () => {
+test('a rejected token requires a sign-in until the next one', async () => {
   const routes = { [ENTITLEMENT_ROUTE]: () => ({ status: 401, data: { code: 'unauthorized' } }) };
   const { session } = await startSession({ routes });
   expect(session.isSignInRequired()).toBe(true);
@@ -181,7 +181,7 @@ test('another account does not inherit the stored entitlement', async () => {
   expect(getState().isPro).toBe(false);
 });
 
-test('a token that outlived a reinstall is cleared', async () => {
+test('a token that the keychain kept after a reinstall is cleared', async () => {
   const { services } = await startSession({ account: null, entitlement: FREE_ENTITLEMENT });
 
   expect(await services.tokenStore.getToken()).toBeNull();
@@ -224,7 +224,7 @@ describe('when the secure store throws at launch', () => {
   });
 });
 
-test('a sign-in that cannot be stored leaves no token beside the previous account', async () => {
+test('a sign-in that cannot be stored does not store its token with the previous account', async () => {
   const { session, database, routes, services } = await startSession();
   routes['POST /auth/verify'] = () => ({ data: { token: 'new-token', accountId: 'account-2' } });
   jest.spyOn(console, 'warn').mockImplementation(() => {});

@@ -43,7 +43,7 @@ async function fetchPage({ database, api }, cursor, options) {
   try {
     return await api.sync.pull(cursor, options);
   } catch (error) {
-    // The account has joined no list. A server restored to before the invitation reports no removal.
+    // The account has joined no list. A server restored from an older backup reports no removal.
     if (error.code === 'pro_required' && !options.signal.aborted) {
       await removeJoinedLists(database);
     }

@@ -36,7 +36,7 @@ export function createRunnerState({ isPro, isForeground, isOnline, storedState }
     // Consecutive failures set the backoff delay, and timeouts reduce the request size.
     failureCount: 0,
     timeoutCount: 0,
-    // In [0, 1). Drawn once for each run, so that the backoff delay is constant until the next.
+    // In [0, 1). Generated once for each run, so that the backoff delay is constant until the next.
     jitter: 0,
   };
 }

@@ -21,7 +21,7 @@ test('a completed run is idle and stores its time', async () => {
   expect(await getLastSyncTime(database)).toBe(5000);
 });
 
-test('quick local changes are pushed together', async () => {
+test('a burst of local changes is pushed in one request', async () => {
   const { database, api } = await startTestEngine();
 
   await addList(database);
@@ -114,7 +114,7 @@ test.each([
 test.each([
   [0, [0, 500, 1500, 3500, 7500]],
   [0.5, [0, 750, 2250, 5250]],
-])('with the jitter %d, a failing server is tried at %j ms', async (jitter, expectedTimes) => {
+])('with the jitter %d, a failing server is requested at %j ms', async (jitter, expectedTimes) => {
   const { engine, api } = await startTestEngine({ jitter });
   const attemptTimes = [];
   api.sync.pull.mockImplementation(async () => {

@@ -9,7 +9,7 @@ function postToDevServer({ apiClient }, url, data) {
   return apiClient.sendRequest({ method: 'POST', url, data });
 }
 
-/** The running app follows the stored session, so storing one signs it in. */
+/** The running app subscribes to the stored session, so storing one signs it in. */
 async function signIn({ services, database }, { email, isPro }) {
   const login = await postToDevServer(services, '/dev/login', { email, isPro });
   await services.tokenStore.setToken(login.token);

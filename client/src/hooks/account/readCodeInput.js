@@ -8,7 +8,7 @@ function getDigits(text) {
 
 /**
  * Returns the code field's value after its text changes from `previousCode` to `text`. A pasted
- * code replaces the field, even inside a sentence, and typing into a full field starts again.
+ * code replaces the field, even inside a sentence, and typing into a full field clears it first.
  */
 export function readCodeInput(previousCode, text) {
   const insertedText = text.startsWith(previousCode) ? text.slice(previousCode.length) : text;

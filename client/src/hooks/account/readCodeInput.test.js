@@ -4,11 +4,11 @@ test.each([
   ['a typed digit is appended', '04', '048', '048'],
   ['a typed letter is ignored', '04', '04a', '04'],
   ['backspace removes the last digit', '048201', '04820', '04820'],
-  ['a pasted code loses its space', '', ' 048 201\n', '048201'],
+  ['whitespace is removed from a pasted code', '', ' 048 201\n', '048201'],
   ['a code is found in a pasted sentence', '', 'Use 048201 within 10 minutes', '048201'],
   ['a pasted code replaces typed digits', '11', '11048201', '048201'],
-  ['a pasted code replaces a refused code', '111111', '111111048-201', '048201'],
-  ['typing into a full field starts again', '111111', '1111110', '0'],
+  ['a pasted code replaces a rejected code', '111111', '111111048-201', '048201'],
+  ['typing into a full field clears it first', '111111', '1111110', '0'],
 ])('%s', (_, previousCode, text, expectedCode) => {
   expect(readCodeInput(previousCode, text)).toBe(expectedCode);
 });

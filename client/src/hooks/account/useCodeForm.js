@@ -2,6 +2,7 @@ import { SIGN_IN_CODE_LENGTH } from '@tallybag/common';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isUnauthorizedError } from '../../services/api/ApiError.js';
 import { showToast } from '../../store/useToastStore.js';
 import { useServices } from '../common/useServices.js';
 import { useSession } from './useSession.js';
@@ -10,7 +11,7 @@ import { useErrorMessage } from './useErrorMessage.js';
 
 const RESEND_DELAY_SECONDS = 30;
 
-/** Counts against the clock, because timers stop while the user is in their mail app. */
+/** Derives the remaining time from the clock, because timers are suspended in the background. */
 function useResendCountdown() {
   const [startedAt, setStartedAt] = useState(Date.now);
   const [now, setNow] = useState(startedAt);
@@ -45,7 +46,7 @@ export function useCodeForm({ email, onSignedIn }) {
     onSuccess: () => onSignedIn(),
     onError: setError,
   });
-  const resend = useMutation({
+  const resendRequest = useMutation({
     mutationFn: () => apiClient.auth.requestCode(email),
     onMutate: () => setError(null),
     onSuccess() {
@@ -57,7 +58,7 @@ export function useCodeForm({ email, onSignedIn }) {
   });
 
   const isVerifying = verification.isPending || verification.isSuccess;
-  const isCodeRefused = error?.status === 401;
+  const isCodeRefused = error !== null && isUnauthorizedError(error);
 
   function changeCode(text) {
     const nextCode = readCodeInput(code, text);
@@ -77,11 +78,11 @@ export function useCodeForm({ email, onSignedIn }) {
     errorMessage: getErrorMessage(error),
     isCodeRefused,
     isVerifying,
-    // A request that failed for another reason has not judged the code, which may be right.
+    // After any other failure the code is unverified, and may be valid.
     canRetry: error !== null && error === verification.error && !isCodeRefused,
     retryCode: () => verification.mutate(code),
-    resendCode: () => resend.mutate(),
-    isResending: resend.isPending,
+    resendCode: () => resendRequest.mutate(),
+    isResending: resendRequest.isPending,
     resendDelaySeconds: isCodeRefused ? 0 : countdown.remainingSeconds,
   };
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 const DEFAULT_RETRY_SECONDS = 60;
 
-/** Returns a function that words an account or billing error for the user. Null stays null. */
+/** Returns a function that converts an account or billing error, or null, to its message. */
 export function useErrorMessage() {
   const { t } = useTranslation('account');
 

@@ -40,14 +40,14 @@ export function usePaywall() {
       }),
   });
 
-  const handleUnlock = useEffectEvent(() => {
+  const handleUpgrade = useEffectEvent(() => {
     showToast({ message: t('paywall.success'), icon: 'sparkles' });
     resumeAction();
   });
 
   useEffect(() => {
     if (isPro && isFocused) {
-      handleUnlock();
+      handleUpgrade();
     }
   }, [isPro, isFocused]);
 

@@ -14,7 +14,7 @@ export function useBillingPortal() {
   const hasSubscribed = useSessionState((state) => state.subscriptionStatus !== 'free');
   const { data, isLoading } = usePlans({ enabled: hasSubscribed });
   const portalUrl = hasSubscribed ? data?.portalUrl : null;
-  // The system browser, so that coming back to the foreground re-reads the entitlement.
+  // It opens in the system browser, so the return to the foreground refreshes the entitlement.
   const openPortal = portalUrl ? () => linking.openUrl(portalUrl) : null;
   return { isLoading, openPortal };
 }

@@ -14,7 +14,7 @@ async function prepareDatabase(services, queryClient) {
   return database;
 }
 
-/** Opens the database and loads the fonts behind the splash screen. */
+/** Opens the database and loads the fonts while the splash screen is shown. */
 export function useLaunch(services) {
   const { systemUi } = services;
   const queryClient = useQueryClient();
@@ -41,5 +41,5 @@ export function useLaunch(services) {
     return () => clearTimeout(timer);
   }, [isSettled, systemUi]);
 
-  return { isSettled, database: databaseQuery.data, retry: databaseQuery.refetch };
+  return { isSettled, database: databaseQuery.data, retryLaunch: databaseQuery.refetch };
 }

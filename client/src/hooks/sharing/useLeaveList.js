@@ -7,7 +7,7 @@ import { useRequestErrorHandler } from '../account/useRequestErrorHandler.js';
 import { useSession } from '../account/useSession.js';
 import { useSharingError } from './useSharingError.js';
 
-/** Returns `leaveList(list)`, which ends on Home. */
+/** Returns `leaveList(list)`, which navigates to Home on success. */
 export function useLeaveList() {
   const { t } = useTranslation('sharing');
   const navigation = useNavigation();

@@ -15,7 +15,7 @@ async function fetchMembers(apiClient, listId) {
   try {
     return await apiClient.sharing.listMembers(listId);
   } catch (error) {
-    // The backend does not know a list that has never been uploaded.
+    // The backend has no record of a list that has never been uploaded.
     if (error.code === 'list_not_found') {
       return NO_MEMBERS;
     }

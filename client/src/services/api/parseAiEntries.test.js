@@ -1,6 +1,6 @@
 import { parseAiEntries } from './parseAiEntries.js';
 
-test('an entry with only a name gets quantity 1 and its keyword category', () => {
+test('an entry with only a name has quantity 1 and its keyword category', () => {
   expect(parseAiEntries([{ name: 'Milk' }])).toMatchObject([
     { name: 'Milk', quantity: 1, unit: null, categoryId: 'dairy', unitPriceMinor: null },
   ]);

@@ -11,7 +11,7 @@ function getPhotoUri({ canceled, assets }) {
   return canceled ? null : assets[0].uri;
 }
 
-/** Android can end the app while the camera is open. Resolves to the URI of that photo, or null. */
+/** Android can kill the app's process while the camera is open. Resolves to the URI of that photo, or null. */
 async function getPendingPhoto() {
   const result = await ImagePicker.getPendingResultAsync();
   return result?.assets?.[0].uri ?? null;

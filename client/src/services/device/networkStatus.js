@@ -2,7 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 
 /**
  * Online means that the device has a connection. NetInfo's reachability probe is off: by default it
- * contacts a third party, and aimed at the backend it reports an outage there as "no internet".
+ * contacts a third party, and with the backend's URL it reports a backend outage as "no internet".
  */
 export function createDeviceNetworkStatus() {
   NetInfo.configure({ reachabilityShouldRun: () => false });

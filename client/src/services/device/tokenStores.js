@@ -2,7 +2,7 @@ import * as SecureStore from 'expo-secure-store';
 import { Platform } from 'react-native';
 
 const TOKEN_KEY = 'sessionToken';
-// Sync can still be running when the screen locks. A backup does not carry the token elsewhere.
+// Sync can still be running when the screen locks. The token is excluded from backups.
 const KEYCHAIN_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 /** Resolves to null when the token is absent or lost, and rejects while it is only unreadable. */

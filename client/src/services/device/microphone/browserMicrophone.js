@@ -78,7 +78,7 @@ async function startCapture({ onBuffer, onInterruption }) {
   return stopCapture;
 }
 
-/** The microphone on a computer. A page cannot open the browser's settings. */
+/** The microphone in a browser. A page cannot open the browser's settings. */
 export function createBrowserMicrophone() {
   return { getPermission, requestPermission, openSettings: null, useCapture: () => startCapture };
 }

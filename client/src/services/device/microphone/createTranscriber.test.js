@@ -2,9 +2,9 @@ import { createTranscriber } from './createTranscriber.js';
 
 const { signal } = new AbortController();
 
-/** In these tests a phrase's audio is a string, which stands for its own transcript. */
-function startTranscriber(phrases, transcribe = async (audio) => audio) {
-  const transcribePhrase = jest.fn(transcribe);
+/** In these tests a phrase's audio is a string, which is also its transcript. */
+function startTranscriber(phrases, transcribeAudio = async (audio) => audio) {
+  const transcribePhrase = jest.fn(transcribeAudio);
   const transcriber = createTranscriber({ transcribePhrase, onChange: () => {} });
   phrases.forEach(transcriber.addPhrase);
   return { transcriber, getSentAudio: () => transcribePhrase.mock.calls.map(([audio]) => audio) };
@@ -23,7 +23,7 @@ test.each([
   expect(await transcriber.completeTranscript(signal)).toBe(expected);
 });
 
-test('a late response keeps its position in the transcript', async () => {
+test('a late response keeps its index in the transcript', async () => {
   const resolvers = [];
   const { transcriber } = startTranscriber(
     ['milk', 'eggs'],

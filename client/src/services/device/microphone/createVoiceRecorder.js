@@ -1,6 +1,6 @@
 import { LIMITS } from '@tallybag/common';
 import { createStore } from 'zustand/vanilla';
-import { createPhraseCutter } from './createPhraseCutter.js';
+import { createPhraseSegmenter } from './createPhraseSegmenter.js';
 import { createTranscriber } from './createTranscriber.js';
 import { encodeWav } from './encodeWav.js';
 import { measureLevel } from './measureLevel.js';
@@ -32,7 +32,7 @@ function getMeterLevel(samples) {
 export function createVoiceRecorder({ startCapture, transcribePhrase }) {
   const store = createStore(() => INITIAL_STATE);
   const transcriber = createTranscriber({ transcribePhrase, onChange: store.setState });
-  const cutter = createPhraseCutter((phrase) => transcriber.addPhrase(encodeWav(phrase)));
+  const segmenter = createPhraseSegmenter((phrase) => transcriber.addPhrase(encodeWav(phrase)));
   let activeCapture = null;
 
   function stop(stopReason = null) {
@@ -41,14 +41,14 @@ export function createVoiceRecorder({ startCapture, transcribePhrase }) {
     }
     activeCapture.stop?.();
     activeCapture = null;
-    cutter.flush();
+    segmenter.flush();
     store.setState({ status: 'stopped', stopReason, levels: SILENT_LEVELS });
   }
 
   function appendBuffer(buffer, onLimit) {
     const state = store.getState();
     const elapsedSeconds = state.elapsedSeconds + buffer.samples.length / buffer.sampleRate;
-    cutter.appendBuffer(buffer);
+    segmenter.appendBuffer(buffer);
     store.setState({
       elapsedSeconds: Math.min(elapsedSeconds, LIMITS.audioSeconds),
       levels: [...state.levels.slice(1), getMeterLevel(buffer.samples)],

@@ -39,9 +39,9 @@ test('speech from before an interruption is kept when the recording continues', 
 test('stopping while the microphone opens releases it', async () => {
   const { recorder, microphone } = createRecorder();
 
-  const starting = recorder.start({});
+  const startPromise = recorder.start({});
   recorder.stop();
-  await starting;
+  await startPromise;
 
   expect(microphone.isCapturing()).toBe(false);
 });

@@ -46,11 +46,11 @@ function concatenateSamples(arrays) {
 }
 
 /**
- * Cuts a stream of `{ samples, sampleRate }` buffers into phrases of the same shape: at a pause,
+ * Splits a stream of `{ samples, sampleRate }` buffers into phrases of the same shape: at a pause,
  * or at the quietest gap once 6 seconds are buffered. Each sample reaches `onPhrase` once. Only
- * silent phrases are dropped, since the backend is the better judge of what is speech.
+ * silent phrases are dropped, because the backend detects speech more accurately.
  */
-export function createPhraseCutter(onPhrase) {
+export function createPhraseSegmenter(onPhrase) {
   const frames = [];
   let remainder = new Float32Array(0);
   let sampleRate = null;
@@ -67,10 +67,10 @@ export function createPhraseCutter(onPhrase) {
     frames.push({ samples, level: measureLevel(samples) });
   }
 
-  function cutPhrase() {
+  function emitEndedPhrase() {
     const levels = frames.map(({ level }) => level);
     if (frames.length >= MIN_PHRASE_FRAME_COUNT && endsWithPause(levels)) {
-      // The last frames stay, in case they hold the quiet onset of the next word.
+      // The last frames stay buffered, because they may contain the quiet onset of the next word.
       emitPhrase(frames.length - GAP_FRAME_COUNT);
     } else if (frames.length >= MAX_PHRASE_FRAME_COUNT) {
       emitPhrase(findQuietestGap(levels));
@@ -94,7 +94,7 @@ export function createPhraseCutter(onPhrase) {
       appendFrame(remainder.subarray(0, frameLength));
       remainder = remainder.subarray(frameLength);
     }
-    cutPhrase();
+    emitEndedPhrase();
   }
 
   return { appendBuffer, flush };
