@@ -19,7 +19,9 @@ test.each([
   ['a quiet microphone', 0.005, 0.0002],
   ['a noisy room', 0.3, 0.04],
 ])('a pause ends a phrase with %s', (_, speechLevel, noiseLevel) => {
-  expect(getPhraseSeconds([1, speechLevel], [0.6, noiseLevel], [1, speechLevel])).toEqual([1.4, 1.2]);
+  expect(getPhraseSeconds([1, speechLevel], [0.6, noiseLevel], [1, speechLevel])).toEqual([
+    1.4, 1.2,
+  ]);
 });
 
 test('a short gap between words does not end a phrase', () => {
