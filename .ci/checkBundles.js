@@ -1,4 +1,5 @@
-// Fails unless every platform has a production bundle that holds no development or test file.
+// Fails unless every platform has a production bundle without a development or test file, or
+// Paper's default icon font.
 import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
@@ -6,17 +7,23 @@ import { join } from 'node:path';
 const BUNDLE_DIRECTORY = join(import.meta.dirname, '../client/dist/_expo/static/js');
 const BUNDLE_EXTENSIONS = { ios: '.hbc', android: '.hbc', web: '.js' };
 const DEVELOPMENT_PATH_PATTERN = /(^|\/)(dev|test)\/|\.test\.js$/;
+const MATERIAL_ICON_FONT_PATTERN = /MaterialCommunityIcons|material-design-icons/;
 
-function listProjectSources(platform, extension) {
+function listSources(platform, extension) {
   const directory = join(BUNDLE_DIRECTORY, platform);
   return readdirSync(directory)
     .filter((name) => name.endsWith(`${extension}.map`))
-    .flatMap((name) => JSON.parse(readFileSync(join(directory, name), 'utf8')).sources)
-    .filter((path) => !path.includes('node_modules/'));
+    .flatMap((name) => JSON.parse(readFileSync(join(directory, name), 'utf8')).sources);
 }
 
 for (const [platform, extension] of Object.entries(BUNDLE_EXTENSIONS)) {
-  const sources = listProjectSources(platform, extension);
+  const allSources = listSources(platform, extension);
+  assert.deepEqual(
+    allSources.filter((path) => MATERIAL_ICON_FONT_PATTERN.test(path)),
+    [],
+    `the ${platform} bundle contains the Material icon font`,
+  );
+  const sources = allSources.filter((path) => !path.includes('node_modules/'));
   assert(
     sources.some((path) => path.endsWith('src/App.js')),
     `the ${platform} source map does not list src/App.js`,

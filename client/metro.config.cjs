@@ -5,4 +5,7 @@ const config = getDefaultConfig(__dirname);
 // expo-sqlite runs on WebAssembly in the browser.
 config.resolver.assetExts.push('wasm');
 
+// Paper requires this 1.3 MB font if it can resolve it, even when its icon setting names another.
+config.resolver.blockList = [...config.resolver.blockList, /MaterialCommunityIcons/];
+
 module.exports = config;

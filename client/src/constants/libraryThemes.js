@@ -1,15 +1,22 @@
 import { DarkTheme, DefaultTheme } from '@react-navigation/native';
 import { COLORS, TYPOGRAPHY } from './theme.js';
 
-// Paper's own themes are not extended: importing them bundles all of Paper and its icon font.
+const PAPER_ELEVATION_LEVELS = ['level0', 'level1', 'level2', 'level3', 'level4', 'level5'];
+
+// Paper's own themes are not extended: its Babel plugin cannot import them without all of Paper.
 function createPaperTheme(colors, isDark) {
   return {
     dark: isDark,
-    version: 3,
-    isV3: true,
-    animation: { scale: 1 },
-    fonts: { ...TYPOGRAPHY, default: TYPOGRAPHY.body },
-    colors: { ...colors, onSurface: colors.text, outlineVariant: colors.divider },
+    fonts: { ...TYPOGRAPHY, default: TYPOGRAPHY.body, labelLarge: TYPOGRAPHY.label },
+    colors: {
+      ...colors,
+      onSurface: colors.text,
+      onSurfaceDisabled: colors.textSecondary,
+      outlineVariant: colors.divider,
+      inversePrimary: colors.onInverseSurface,
+      // Each Paper control is given its background, so elevation adds no tint.
+      elevation: Object.fromEntries(PAPER_ELEVATION_LEVELS.map((level) => [level, 'transparent'])),
+    },
   };
 }
 

@@ -19,6 +19,7 @@ const TAB_ICONS = {
   Settings: 'settings',
 };
 
+/** Not Paper's BottomNavigation, which has no position for the centre button. */
 export function TabBar({ state, navigation, insets }) {
   const { t } = useTranslation();
   const { colors, dark } = useTheme();

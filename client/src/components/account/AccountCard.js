@@ -1,25 +1,26 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { RADIUS, SPACING } from '../../constants/theme.js';
-import { useColors } from '../../hooks/common/useColors.js';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../constants/theme.js';
 import { useSessionState } from '../../hooks/account/useSession.js';
+import { Avatar } from '../common/Avatar.js';
 import { Badge } from '../common/Badge.js';
 import { HeroCard } from '../common/layout/Card.js';
 import { Text } from '../common/Text.js';
 
 export function AccountCard({ email }) {
   const { t } = useTranslation('account');
-  const colors = useColors();
   const status = useSessionState((state) => state.subscriptionStatus);
   const isPro = useSessionState((state) => state.isPro);
 
   return (
     <HeroCard style={styles.card}>
-      <View aria-hidden style={[styles.avatar, { backgroundColor: colors.heroPrimaryFill }]}>
-        <Text variant="display" color="onHeroFill">
-          {email[0].toUpperCase()}
-        </Text>
-      </View>
+      <Avatar
+        name={email}
+        size={72}
+        variant="display"
+        color="onHeroFill"
+        background="heroPrimaryFill"
+      />
       <Text variant="title" color="onHero" isCentered style={styles.email}>
         {email}
       </Text>
@@ -35,12 +36,5 @@ export function AccountCard({ email }) {
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', paddingVertical: SPACING.xl },
-  avatar: {
-    width: 72,
-    height: 72,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.full,
-  },
   email: { alignSelf: 'stretch' },
 });

@@ -6,7 +6,7 @@ import { useColors } from '../../hooks/common/useColors.js';
 import { useLocale } from '../../hooks/common/useLocale.js';
 import { Badge } from '../common/Badge.js';
 import { Text } from '../common/Text.js';
-import { Touchable } from '../common/controls/Touchable.js';
+import { PressableSurface } from '../common/controls/PressableSurface.js';
 
 const MONTH_COUNTS = { year: 12, month: 1 };
 // Two options fit side by side at 320 dp, and stack as the system text size grows.
@@ -40,7 +40,7 @@ function PlanOption({ plan, savingPercent, isSelected, ...props }) {
   const borderColor = isSelected ? colors.primary : colors.cardBorder;
 
   return (
-    <Touchable
+    <PressableSurface
       role="radio"
       aria-checked={isSelected}
       aria-label={[title, price, billing, saving].filter(Boolean).join(', ')}
@@ -57,7 +57,7 @@ function PlanOption({ plan, savingPercent, isSelected, ...props }) {
       <Text variant="caption" color="textSecondary">
         {billing}
       </Text>
-    </Touchable>
+    </PressableSurface>
   );
 }
 

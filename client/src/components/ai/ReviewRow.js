@@ -2,6 +2,7 @@ import { calculateLineTotal } from '@tallybag/common';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
 import { RADIUS, SIZES, SPACING } from '../../constants/theme.js';
 import { useColors } from '../../hooks/common/useColors.js';
 import { useFormatters } from '../../hooks/common/useFormatters.js';
@@ -48,7 +49,7 @@ export const ReviewRow = memo(function ReviewRow({
         isLast && styles.lastRow,
       ]}
     >
-      {!isFirst && <View style={[styles.divider, { backgroundColor: colors.divider }]} />}
+      {!isFirst && <Divider bold style={styles.divider} />}
       <Touchable
         role="checkbox"
         aria-label={checkboxLabel.filter(Boolean).join(', ')}
@@ -90,7 +91,7 @@ const styles = StyleSheet.create({
   row: { minHeight: SIZES.row, flexDirection: 'row' },
   firstRow: { borderTopLeftRadius: RADIUS.group, borderTopRightRadius: RADIUS.group },
   lastRow: { borderBottomLeftRadius: RADIUS.group, borderBottomRightRadius: RADIUS.group },
-  divider: { position: 'absolute', top: 0, left: SPACING.lg, right: SPACING.lg, height: 1 },
+  divider: { position: 'absolute', top: 0, left: SPACING.lg, right: SPACING.lg },
   checkbox: { justifyContent: 'center', paddingLeft: SPACING.lg, paddingRight: SPACING.md },
   content: {
     flex: 1,

@@ -96,5 +96,9 @@ function NewListForm({ list, onSave, onDirtyChange }) {
 }
 
 const styles = StyleSheet.create({
-  field: { paddingHorizontal: 0, paddingVertical: SPACING.md },
+  field: {
+    marginHorizontal: -SPACING.sm,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.md,
+  },
 });

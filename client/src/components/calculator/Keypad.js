@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SIZES, SPACING } from '../../constants/theme.js';
 import { useBrowserKeys } from '../../hooks/common/useBrowserKeys.js';
-import { useColors } from '../../hooks/common/useColors.js';
 import { useLocale } from '../../hooks/common/useLocale.js';
 import { Icon } from '../common/Icon.js';
 import { Text } from '../common/Text.js';
-import { Touchable } from '../common/controls/Touchable.js';
+import { PressableSurface } from '../common/controls/PressableSurface.js';
 
 const KEY_ROWS = [
   ['clear', '%', 'backspace', '÷'],
@@ -67,26 +66,25 @@ export function Keypad({ onPressKey, onSubmit }) {
 
 function Key({ value, onPress }) {
   const { t } = useTranslation('calculator');
-  const colors = useColors();
   const symbols = { clear: 'C', '.': getDecimalSeparator(useLocale()) };
   const isOperator = OPERATOR_KEYS.includes(value);
+  const color = isOperator ? 'primary' : 'text';
   return (
-    <Touchable
+    <PressableSurface
       aria-label={KEY_NAMES[value] ? t(`keys.${KEY_NAMES[value]}`) : value}
       onPress={onPress}
-      style={[
-        styles.key,
-        { backgroundColor: isOperator ? colors.primaryContainer : colors.surfaceVariant },
-      ]}
+      color={color}
+      background={isOperator ? 'primaryContainer' : 'surfaceVariant'}
+      style={styles.key}
     >
       {value === 'backspace' ? (
         <Icon name="backspace-outline" size={24} color="text" />
       ) : (
-        <Text variant="headline" color={isOperator ? 'primary' : 'text'}>
+        <Text variant="headline" color={color}>
           {symbols[value] ?? value}
         </Text>
       )}
-    </Touchable>
+    </PressableSurface>
   );
 }
 

@@ -4,7 +4,7 @@ import { CUSTOM_CATEGORY_ICONS } from '../../constants/customCategoryIcons.js';
 import { RADIUS, SIZES } from '../../constants/theme.js';
 import { useColors } from '../../hooks/common/useColors.js';
 import { Emoji } from '../common/Emoji.js';
-import { Touchable } from '../common/controls/Touchable.js';
+import { PressableSurface } from '../common/controls/PressableSurface.js';
 
 export function IconPicker({ value, onChange }) {
   const { t } = useTranslation('categories');
@@ -13,7 +13,7 @@ export function IconPicker({ value, onChange }) {
   return (
     <View role="radiogroup" aria-label={t('icon')} style={styles.grid}>
       {Object.entries(CUSTOM_CATEGORY_ICONS).map(([name, emoji]) => (
-        <Touchable
+        <PressableSurface
           key={name}
           role="radio"
           aria-label={t(`icons.${name}`)}
@@ -22,7 +22,7 @@ export function IconPicker({ value, onChange }) {
           style={[styles.option, emoji === value ? selectedStyle : { borderColor: colors.surface }]}
         >
           <Emoji emoji={emoji} size={32} />
-        </Touchable>
+        </PressableSurface>
       ))}
     </View>
   );

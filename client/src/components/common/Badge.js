@@ -4,7 +4,10 @@ import { useColors } from '../../hooks/common/useColors.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 
-/** A static pill. `color` and `background` are colour tokens. */
+/**
+ * A static pill. `color` and `background` are colour tokens.
+ * Not Paper's Badge, which is one line of a fixed height, without an icon.
+ */
 export function Badge({ label, icon, color = 'text', background = 'surfaceVariant', style }) {
   const colors = useColors();
   return (

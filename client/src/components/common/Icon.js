@@ -1,8 +1,13 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useColors } from '../../hooks/common/useColors.js';
 
+/** Paper's icon setting. `color` is a colour value. */
+export function renderIonicon({ name, size, color }) {
+  return <Ionicons name={name} size={size} color={color} aria-hidden />;
+}
+
 /** A decorative Ionicon. `color` is a colour token. */
 export function Icon({ name, size = 22, color = 'textSecondary' }) {
   const colors = useColors();
-  return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
+  return renderIonicon({ name, size, color: colors[color] });
 }

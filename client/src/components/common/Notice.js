@@ -6,7 +6,10 @@ import { Emoji } from './Emoji.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 
-/** A tinted banner. `tone` is primary, warning, error or ai; `action` is `{ label, onPress }`. */
+/**
+ * A tinted banner. `tone` is primary, warning, error or ai; `action` is `{ label, onPress }`.
+ * Not Paper's Banner, which has no title and puts a one-line action on a row of its own.
+ */
 export function Notice({ tone = 'primary', icon, emoji, title, message, action, style, ...props }) {
   const colors = useColors();
   return (

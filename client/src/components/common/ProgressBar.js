@@ -3,7 +3,10 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { RADIUS } from '../../constants/theme.js';
 import { useColors } from '../../hooks/common/useColors.js';
 
-/** A decorative bar: the text beside it carries the meaning. The colours are tokens. */
+/**
+ * A decorative bar: the text beside it carries the meaning. The colours are tokens.
+ * Not Paper's ProgressBar, which shows an empty budget at every mount and then fills it.
+ */
 export function ProgressBar({ fraction, color = 'primaryFill', trackColor = 'divider', testID }) {
   const colors = useColors();
   const percent = Math.min(1, Math.max(0, fraction)) * 100;

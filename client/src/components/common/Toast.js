@@ -1,17 +1,19 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+import { useReducedMotion } from 'react-native-reanimated';
 import { RADIUS, SHADOWS, SIZES, SPACING } from '../../constants/theme.js';
 import { useAnnouncement } from '../../hooks/common/useAnnouncement.js';
-import { useColors } from '../../hooks/common/useColors.js';
 import { hideToast, TOAST_DURATION_MS, useToastStore } from '../../store/useToastStore.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
-import { Touchable } from './controls/Touchable.js';
+
+const REDUCED_MOTION_THEME = { animation: { scale: 0 } };
 
 /** Shows the current toast. Only the focused screen or the top sheet renders one. */
 export function Toast({ style }) {
-  const colors = useColors();
   const toast = useToastStore((state) => state.toast);
+  const isMotionReduced = useReducedMotion();
   useAnnouncement(toast?.message);
 
   useEffect(() => {
@@ -26,42 +28,56 @@ export function Toast({ style }) {
     return null;
   }
 
-  function handleAction() {
-    hideToast();
-    toast.action.onPress();
+  // Snackbar calls this after the action, which may already have shown another toast.
+  function handleDismiss() {
+    if (useToastStore.getState().toast === toast) {
+      hideToast();
+    }
   }
 
+  const action = toast.action && {
+    ...toast.action,
+    accessibilityLabel: toast.action.label,
+    style: styles.action,
+    contentStyle: styles.actionContent,
+    labelStyle: styles.actionLabel,
+  };
+
   return (
-    <View role="alert" style={[styles.toast, { backgroundColor: colors.inverseSurface }, style]}>
-      <Icon name={toast.icon} color="onInverseSurface" />
-      <Text variant="label" color="onInverseSurface" style={styles.message}>
-        {toast.message}
-      </Text>
-      {toast.action && (
-        <Touchable aria-label={toast.action.label} onPress={handleAction} style={styles.action}>
-          <Text variant="label" color="onInverseSurface" style={styles.actionLabel}>
-            {toast.action.label}
+    <View role="alert" style={[styles.container, style]}>
+      <Snackbar
+        visible
+        // `useAnnouncement` speaks the message on every platform.
+        accessibilityLiveRegion="none"
+        // Snackbar's own timer would start again each time the toast moves to another screen.
+        duration={Infinity}
+        action={action}
+        onDismiss={handleDismiss}
+        elevation={0}
+        theme={isMotionReduced ? REDUCED_MOTION_THEME : undefined}
+        wrapperStyle={styles.wrapper}
+        style={styles.toast}
+        contentStyle={styles.content}
+      >
+        <View style={styles.message}>
+          <Icon name={toast.icon} color="onInverseSurface" />
+          <Text variant="label" color="onInverseSurface">
+            {toast.message}
           </Text>
-        </Touchable>
-      )}
+        </View>
+      </Snackbar>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  toast: {
-    ...SHADOWS.floating,
-    position: 'absolute',
-    left: SPACING.lg,
-    right: SPACING.lg,
-    minHeight: SIZES.button,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingLeft: SPACING.lg,
-    borderRadius: RADIUS.control,
-  },
-  message: { flex: 1, paddingVertical: SPACING.sm, paddingRight: SPACING.sm },
-  action: { alignSelf: 'stretch', justifyContent: 'center', paddingHorizontal: SPACING.lg },
+  container: { position: 'absolute', left: SPACING.lg, right: SPACING.lg },
+  // The caller positions the container, already inside the safe area.
+  wrapper: { position: 'relative', paddingBottom: 0, paddingHorizontal: 0 },
+  toast: { ...SHADOWS.floating, minHeight: SIZES.button, margin: 0, borderRadius: RADIUS.control },
+  content: { justifyContent: 'center', marginVertical: SPACING.sm, marginRight: SPACING.xl },
+  message: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  action: { marginRight: SPACING.xs, borderRadius: RADIUS.control },
+  actionContent: { minHeight: SIZES.button },
   actionLabel: { textDecorationLine: 'underline' },
 });

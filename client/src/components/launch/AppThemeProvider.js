@@ -1,7 +1,10 @@
 import { StatusBar } from 'expo-status-bar';
 import { useColorScheme } from 'react-native';
-import { ThemeProvider } from 'react-native-paper';
+import { PaperProvider } from 'react-native-paper';
 import { LIBRARY_THEMES } from '../../constants/libraryThemes.js';
+import { renderIonicon } from '../common/Icon.js';
+
+const PAPER_SETTINGS = { icon: renderIonicon };
 
 /** `appearance` is 'system', 'light' or 'dark'. */
 export function AppThemeProvider({ appearance = 'system', children }) {
@@ -10,9 +13,9 @@ export function AppThemeProvider({ appearance = 'system', children }) {
   const theme = LIBRARY_THEMES[isDark ? 'dark' : 'light'].paper;
 
   return (
-    <ThemeProvider theme={theme}>
+    <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
       {children}
-    </ThemeProvider>
+    </PaperProvider>
   );
 }

@@ -6,7 +6,7 @@ import { RADIUS, SPACING } from '../../constants/theme.js';
 import { useColors } from '../../hooks/common/useColors.js';
 import { Emoji } from '../common/Emoji.js';
 import { Text } from '../common/Text.js';
-import { Touchable } from '../common/controls/Touchable.js';
+import { PressableSurface } from '../common/controls/PressableSurface.js';
 
 const FOUR_COLUMN_MIN_WIDTH = 380;
 
@@ -24,7 +24,7 @@ export function ListTypePicker({ value, onChange }) {
     <View role="radiogroup" aria-label={t('editor.type')} style={styles.options}>
       {LIST_TYPES.map((type) => (
         <View key={type} style={[styles.cell, { minWidth }]}>
-          <Touchable
+          <PressableSurface
             role="radio"
             aria-label={t(`types.${type}`)}
             aria-checked={type === value}
@@ -33,7 +33,7 @@ export function ListTypePicker({ value, onChange }) {
           >
             <Emoji emoji={LIST_TYPE_ICONS[type].emoji} size={36} />
             <Text variant="label">{t(`types.${type}`)}</Text>
-          </Touchable>
+          </PressableSurface>
         </View>
       ))}
     </View>

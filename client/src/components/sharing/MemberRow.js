@@ -1,24 +1,22 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
-import { RADIUS } from '../../constants/theme.js';
-import { useColors } from '../../hooks/common/useColors.js';
+import { Avatar } from '../common/Avatar.js';
 import { IconButton } from '../common/controls/IconButton.js';
 import { Row } from '../common/controls/Row.js';
-import { Text } from '../common/Text.js';
 
 /** `onRemove` is given only when the user may remove this member. */
 export function MemberRow({ member, isSelf, isRemoving, onRemove }) {
   const { t } = useTranslation('sharing');
-  const colors = useColors();
   const tone = member.role === 'owner' ? 'primary' : 'ai';
 
   const avatar = (
-    <View aria-hidden style={[styles.avatar, { backgroundColor: colors[`${tone}Container`] }]}>
-      <Text variant="title" color={tone} allowFontScaling={false}>
-        {member.email[0].toUpperCase()}
-      </Text>
-    </View>
+    <Avatar
+      name={member.email}
+      size={40}
+      variant="title"
+      color={tone}
+      background={`${tone}Container`}
+    />
   );
   const removeButton = onRemove && (
     <IconButton
@@ -39,13 +37,3 @@ export function MemberRow({ member, isSelf, isRemoving, onRemove }) {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  avatar: {
-    width: 40,
-    height: 40,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.full,
-  },
-});

@@ -1,23 +1,25 @@
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '../../../constants/theme.js';
-import { useColors } from '../../../hooks/common/useColors.js';
 import { Badge } from '../Badge.js';
 import { Emoji } from '../Emoji.js';
 import { Text } from '../Text.js';
-import { Touchable } from './Touchable.js';
+import { PressableSurface } from './PressableSurface.js';
 
 const CELL_PADDING = 5;
 
-/** A large tinted button in an `ActionGrid`. `tone` is primary, warning or ai; `badge` is a short label. */
+/**
+ * A large tinted button in an `ActionGrid`. `tone` is primary, warning or ai; `badge` is a label.
+ * Not Paper's Card, whose pressable view takes no role or label.
+ */
 export function ActionTile({ emoji, title, subtitle, tone = 'ai', badge, onPress }) {
-  const colors = useColors();
   const label = [title, subtitle, badge].filter(Boolean).join(', ');
   return (
     <View style={styles.cell}>
-      <Touchable
+      <PressableSurface
         aria-label={label}
         onPress={onPress}
-        style={[styles.tile, { backgroundColor: colors[`${tone}Container`] }]}
+        background={`${tone}Container`}
+        style={styles.tile}
       >
         <Emoji emoji={emoji} size={40} style={styles.emoji} />
         <Text>{title}</Text>
@@ -25,7 +27,7 @@ export function ActionTile({ emoji, title, subtitle, tone = 'ai', badge, onPress
           {subtitle}
         </Text>
         {badge && <Badge label={badge} color={tone} background="surface" style={styles.badge} />}
-      </Touchable>
+      </PressableSurface>
     </View>
   );
 }

@@ -4,7 +4,7 @@ import { RADIUS, SIZES, SPACING } from '../../../constants/theme.js';
 import { useColors } from '../../../hooks/common/useColors.js';
 import { Icon } from '../Icon.js';
 import { Text } from '../Text.js';
-import { Touchable } from './Touchable.js';
+import { PressableSurface } from './PressableSurface.js';
 
 const VARIANT_COLORS = {
   primary: { background: 'primary', content: 'onPrimary' },
@@ -24,7 +24,7 @@ function getButtonColors(variant, isDisabled) {
   return { background: variantColors.background && 'divider', content: 'textSecondary' };
 }
 
-/** Unlike Paper's button, its label wraps instead of being truncated at large text sizes. */
+/** Not Paper's Button, which truncates its label to one line at large text sizes. */
 export function Button({
   label,
   icon,
@@ -37,11 +37,13 @@ export function Button({
   const colors = useColors();
   const { background, content } = getButtonColors(variant, isDisabled);
   return (
-    <Touchable
+    <PressableSurface
       aria-label={label}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
-      style={[styles.button, { backgroundColor: colors[background] }, style]}
+      color={content}
+      background={background}
+      style={[styles.button, style]}
       {...props}
     >
       {isLoading && <ActivityIndicator size={18} color={colors[content]} aria-hidden />}
@@ -49,7 +51,7 @@ export function Button({
       <Text variant="button" color={content} isCentered>
         {label}
       </Text>
-    </Touchable>
+    </PressableSurface>
   );
 }
 

@@ -2,7 +2,10 @@ import { StyleSheet, View } from 'react-native';
 import { useColors } from '../../../hooks/common/useColors.js';
 import { Icon } from '../Icon.js';
 
-/** The box of a checkbox. The control that contains it carries the role and the state. */
+/**
+ * The box of a checkbox. The control that contains it carries the role and the state.
+ * Not Paper's Checkbox, which ignores the icon setting and needs the Material icon font.
+ */
 export function CheckMark({ isChecked }) {
   const colors = useColors();
   const colorStyle = isChecked

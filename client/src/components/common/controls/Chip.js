@@ -1,12 +1,14 @@
 import { StyleSheet } from 'react-native';
 import { RADIUS, SPACING } from '../../../constants/theme.js';
-import { useColors } from '../../../hooks/common/useColors.js';
 import { Emoji } from '../Emoji.js';
 import { Icon } from '../Icon.js';
 import { Text } from '../Text.js';
-import { Touchable } from './Touchable.js';
+import { PressableSurface } from './PressableSurface.js';
 
-/** A small pill button. `color` and `background` are colour tokens; a null `background` is none. */
+/**
+ * A small pill button. `color` and `background` are colour tokens; a null `background` is none.
+ * Not Paper's Chip, which truncates its label to one line at large text sizes.
+ */
 export function Chip({
   label,
   icon,
@@ -16,13 +18,13 @@ export function Chip({
   style,
   ...props
 }) {
-  const colors = useColors();
-  const backgroundStyle = background && [styles.filled, { backgroundColor: colors[background] }];
   return (
-    <Touchable
+    <PressableSurface
       aria-label={label}
       hitSlop={SPACING.xs}
-      style={[styles.chip, backgroundStyle, style]}
+      color={color}
+      background={background}
+      style={[styles.chip, background ? styles.filled : styles.bare, style]}
       {...props}
     >
       {icon && <Icon name={icon} size={18} color={color} />}
@@ -30,7 +32,7 @@ export function Chip({
       <Text variant="label" color={color}>
         {label}
       </Text>
-    </Touchable>
+    </PressableSurface>
   );
 }
 
@@ -45,4 +47,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.full,
   },
   filled: { paddingHorizontal: SPACING.lg },
+  // The ripple extends past the label, which stays aligned with its neighbours.
+  bare: { marginHorizontal: -SPACING.sm, paddingHorizontal: SPACING.sm },
 });

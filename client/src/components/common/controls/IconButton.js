@@ -1,12 +1,10 @@
 import { StyleSheet } from 'react-native';
+import { IconButton as PaperIconButton } from 'react-native-paper';
 import { RADIUS, SIZES } from '../../../constants/theme.js';
 import { useColors } from '../../../hooks/common/useColors.js';
-import { Icon } from '../Icon.js';
-import { Touchable } from './Touchable.js';
 
 /** A round button. `color` and `background` are colour tokens; a null `background` is none. */
 export function IconButton({
-  icon,
   label,
   color = 'text',
   background = 'surface',
@@ -17,21 +15,21 @@ export function IconButton({
 }) {
   const colors = useColors();
   return (
-    <Touchable
-      aria-label={label}
+    <PaperIconButton
+      accessibilityLabel={label}
+      iconColor={colors[color]}
+      containerColor={colors[background]}
+      size={iconSize}
       hitSlop={Math.max(0, (SIZES.touchTarget - size) / 2)}
-      style={[
-        styles.button,
-        { width: size, height: size, backgroundColor: colors[background] },
-        style,
-      ]}
+      style={[styles.container, { width: size, height: size }, style]}
+      contentStyle={styles.content}
       {...props}
-    >
-      <Icon name={icon} size={iconSize} color={color} />
-    </Touchable>
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  button: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.full },
+  // Clipping here would cut off the hit slop and the keyboard's focus ring.
+  container: { margin: 0, overflow: 'visible', borderRadius: RADIUS.full },
+  content: { borderRadius: RADIUS.full },
 });

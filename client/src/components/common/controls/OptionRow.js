@@ -1,7 +1,7 @@
 import { Icon } from '../Icon.js';
 import { Row } from './Row.js';
 
-/** One option of a picker. */
+/** One option of a picker. Not Paper's RadioButton.Item, which has no subtitle or picture. */
 export function OptionRow({ isSelected, ...props }) {
   return (
     <Row

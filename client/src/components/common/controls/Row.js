@@ -6,9 +6,12 @@ import { Card } from '../layout/Card.js';
 import { Emoji } from '../Emoji.js';
 import { Icon } from '../Icon.js';
 import { Text } from '../Text.js';
-import { Touchable } from './Touchable.js';
+import { PressableSurface } from './PressableSurface.js';
 
-/** A title and optional subtitle between a leading and a trailing element. A button with `onPress`. */
+/**
+ * A title and optional subtitle between a leading and a trailing element. A button with `onPress`.
+ * Not Paper's List.Item, which reports a row without `onPress` to screen readers as disabled.
+ */
 export function Row({
   title,
   subtitle,
@@ -47,14 +50,14 @@ export function Row({
     );
   }
   return (
-    <Touchable
+    <PressableSurface
       aria-label={subtitle ? `${title}, ${subtitle}` : title}
       onPress={onPress}
-      style={[styles.row, style]}
+      style={[styles.row, styles.pressable, style]}
       {...props}
     >
       {content}
-    </Touchable>
+    </PressableSurface>
   );
 }
 
@@ -88,6 +91,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.md,
     paddingVertical: SPACING.sm,
+  },
+  // The ripple extends past the content, which stays aligned with the dividers.
+  pressable: {
+    marginHorizontal: -SPACING.sm,
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADIUS.control,
   },
   text: { flex: 1 },
   group: { paddingVertical: 0, borderRadius: RADIUS.group },

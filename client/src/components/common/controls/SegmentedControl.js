@@ -2,9 +2,12 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '../../../constants/theme.js';
 import { useColors } from '../../../hooks/common/useColors.js';
 import { Text } from '../Text.js';
-import { Touchable } from './Touchable.js';
+import { PressableSurface } from './PressableSurface.js';
 
-/** A single choice among `options`, each `{ value, label }`. */
+/**
+ * A single choice among `options`, each `{ value, label }`.
+ * Not Paper's SegmentedButtons, which truncates its labels and has no radio role.
+ */
 export function SegmentedControl({ label, options, value, onChange }) {
   const colors = useColors();
   const minWidth = `${Math.floor(100 / options.length)}%`;
@@ -16,24 +19,23 @@ export function SegmentedControl({ label, options, value, onChange }) {
     >
       {options.map((option) => {
         const isSelected = option.value === value;
+        const color = isSelected ? 'onPrimary' : 'textSecondary';
         return (
-          <Touchable
+          <PressableSurface
             key={option.value}
             role="radio"
             aria-label={option.label}
             aria-checked={isSelected}
             hitSlop={{ top: SPACING.xs, bottom: SPACING.xs }}
             onPress={() => onChange(option.value)}
-            style={[
-              styles.segment,
-              { minWidth },
-              isSelected && { backgroundColor: colors.primary },
-            ]}
+            color={color}
+            background={isSelected ? 'primary' : null}
+            style={[styles.segment, { minWidth }]}
           >
-            <Text variant="label" color={isSelected ? 'onPrimary' : 'textSecondary'} isCentered>
+            <Text variant="label" color={color} isCentered>
               {option.label}
             </Text>
-          </Touchable>
+          </PressableSurface>
         );
       })}
     </View>

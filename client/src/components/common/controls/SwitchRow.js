@@ -1,28 +1,17 @@
 import { StyleSheet, View } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
-import { RADIUS } from '../../../constants/theme.js';
-import { useColors } from '../../../hooks/common/useColors.js';
+import { Switch } from 'react-native-paper';
 import { Row } from './Row.js';
-
-const THUMB_TRAVEL = 20;
-const THUMB_TRANSITION = { transitionProperty: 'transform', transitionDuration: 150 };
 
 /** The whole row is the switch, which gives one hand a large target. */
 export function SwitchRow({ value, onValueChange, ...props }) {
-  const colors = useColors();
-  const isMotionReduced = useReducedMotion();
-  const thumbStyle = {
-    backgroundColor: colors.surface,
-    transform: [{ translateX: value ? THUMB_TRAVEL : 0 }],
-  };
   return (
     <Row
       role="switch"
       aria-checked={value}
       onPress={() => onValueChange(!value)}
       trailing={
-        <View style={[styles.track, { backgroundColor: value ? colors.primary : colors.outline }]}>
-          <Animated.View style={[styles.thumb, !isMotionReduced && THUMB_TRANSITION, thumbStyle]} />
+        <View aria-hidden inert style={styles.indicator}>
+          <Switch value={value} />
         </View>
       }
       {...props}
@@ -31,6 +20,5 @@ export function SwitchRow({ value, onValueChange, ...props }) {
 }
 
 const styles = StyleSheet.create({
-  track: { width: 50, padding: 3, borderRadius: RADIUS.full },
-  thumb: { width: 24, height: 24, borderRadius: RADIUS.full },
+  indicator: { pointerEvents: 'none' },
 });

@@ -1,7 +1,11 @@
 import { useRef } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
+import { pressOnSpace } from './pressOnSpace.js';
 
-/** The base of every control: a button role by default, and visible press feedback. */
+/**
+ * An area that dims while pressed, for list rows, cards and bare text. Its default role is button.
+ * Not Paper's TouchableRipple, which needs a shape to fill and computes colours at every render.
+ */
 export function Touchable({ role = 'button', onKeyDown, onLongPress, style, ...props }) {
   const isLongPressed = useRef(false);
 
@@ -18,11 +22,7 @@ export function Touchable({ role = 'button', onKeyDown, onLongPress, style, ...p
   }
 
   function handleKeyDown(event) {
-    // On a computer, react-native-web presses only buttons with the space bar.
-    if (event.key === ' ' && role !== 'button') {
-      event.preventDefault();
-      props.onPress();
-    }
+    pressOnSpace(event, { role, onPress: props.onPress });
     onKeyDown?.(event);
   }
 

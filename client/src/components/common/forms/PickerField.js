@@ -1,9 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SIZES, SPACING } from '../../../constants/theme.js';
-import { useColors } from '../../../hooks/common/useColors.js';
 import { Icon } from '../Icon.js';
 import { Text } from '../Text.js';
-import { Touchable } from '../controls/Touchable.js';
+import { PressableSurface } from '../controls/PressableSurface.js';
 
 /** Looks like a `TextField` and opens a picker. `background` is a colour token. */
 export function PickerField({
@@ -14,12 +13,12 @@ export function PickerField({
   onPress,
   style,
 }) {
-  const colors = useColors();
   return (
-    <Touchable
+    <PressableSurface
       aria-label={`${label}, ${value}`}
       onPress={onPress}
-      style={[styles.field, { backgroundColor: colors[background] }, style]}
+      background={background}
+      style={[styles.field, style]}
     >
       {leading}
       <View style={styles.text}>
@@ -29,7 +28,7 @@ export function PickerField({
         <Text>{value}</Text>
       </View>
       <Icon name="chevron-forward" size={18} />
-    </Touchable>
+    </PressableSurface>
   );
 }
 

@@ -6,7 +6,10 @@ import { FieldError } from './FieldError.js';
 import { Input } from './Input.js';
 import { Text } from '../Text.js';
 
-/** A labelled input with its error below, and `prefix`, such as "$", before its text. Other props go to the input. */
+/**
+ * A labelled input with its error below, and `prefix`, such as "$", before its text. Other props go
+ * to the input. Not Paper's TextInput, whose floating label is truncated to one line.
+ */
 export function TextField({
   ref,
   label,

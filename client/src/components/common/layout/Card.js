@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS, SHADOWS, SPACING } from '../../../constants/theme.js';
 import { useColors } from '../../../hooks/common/useColors.js';
 
+/** Not Paper's Surface, which is two views on iOS, where `flexGrow` misses the inner one. */
 export function Card({ style, ...props }) {
   const colors = useColors();
   return (

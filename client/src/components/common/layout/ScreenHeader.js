@@ -8,7 +8,10 @@ import { Text } from '../Text.js';
 const LONG_TITLE_LENGTH = 24;
 const DISMISS_ICONS = { back: 'chevron-back', close: 'close' };
 
-/** The header of a stack screen. `dismissal` is 'back', 'close' or null; children are actions. */
+/**
+ * The header of a stack screen. `dismissal` is 'back', 'close' or null; children are actions.
+ * Not Paper's Appbar, which has a fixed height and truncates its title to one line.
+ */
 export function ScreenHeader({ title, dismissal = 'back', onDismiss, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
