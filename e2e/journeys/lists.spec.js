@@ -2,7 +2,9 @@ import { expect, runDevAction, tapControl, test } from '../support/fixtures.js';
 import { longPress, swipeLeft } from '../support/gestures.js';
 import { getItemRow } from '../support/listSteps.js';
 
-test('a shop made offline by touch is intact after a reload', async ({ page }) => {
+test('items added, priced and checked offline by touch persist after a reload', async ({
+  page,
+}) => {
   await page.context().setOffline(true);
   await tapControl(page, 'Create a list');
   await page.getByLabel('Name').fill('Saturday');
@@ -69,7 +71,7 @@ test('a sheet stays at the bottom when the browser scrolls it to a focused contr
   expect(await heading.boundingBox()).toEqual(initialBox);
 });
 
-test('a long press deletes a list, and the deletion survives a reload', async ({ page }) => {
+test('a long press deletes a list, and the deletion persists after a reload', async ({ page }) => {
   await runDevAction(page, 'loadSampleLists');
 
   await longPress(page.getByRole('button', { name: /^Birthday party/ }));

@@ -1,7 +1,7 @@
 import { expect, tapControl, test } from '../support/fixtures.js';
 import { createEmail, signInByMail } from '../support/accountSteps.js';
-import { readItemNames } from '../support/listSteps.js';
-import { createInvitation, joinAsGuest } from '../support/sharingSteps.js';
+import { getItemRow, readItemNames } from '../support/listSteps.js';
+import { createInvitation, joinListAsGuest } from '../support/sharingSteps.js';
 
 const GROCERIES = {
   name: 'Groceries',
@@ -12,10 +12,6 @@ const GROCERIES = {
     { name: 'Apples', unitPriceMinor: 400 },
   ],
 };
-
-function getItemRow(page, name) {
-  return page.getByRole('checkbox', { name: new RegExp(`^${name}`) });
-}
 
 async function addItem(page, name) {
   await page.getByLabel('Add an item').fill(name);
@@ -49,13 +45,13 @@ test('an owner and a guest who was offline end with the same items and total', a
   }
 });
 
-test('a removed guest is told why and keeps a private copy', async ({
+test('a removed guest is shown the reason and keeps a private copy', async ({
   page: ownerPage,
   openDevice,
 }) => {
   const email = createEmail();
   const code = await createInvitation(ownerPage, GROCERIES);
-  const guestPage = await joinAsGuest(openDevice, code, email);
+  const guestPage = await joinListAsGuest(openDevice, code, email);
 
   await tapControl(ownerPage, `Remove ${email}`);
   await tapControl(ownerPage, 'Remove');

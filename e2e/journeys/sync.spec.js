@@ -1,12 +1,9 @@
 import { expect, runDevAction, tapControl, test } from '../support/fixtures.js';
+import { getItemRow } from '../support/listSteps.js';
 import { startBackendProcess } from '../support/startBackendProcess.js';
 import { createEmail } from '../support/accountSteps.js';
 
 const GROCERIES = { name: 'Groceries', items: [{ name: 'Milk' }, { name: 'Bread' }] };
-
-function getItemRow(page, name) {
-  return page.getByRole('checkbox', { name: new RegExp(`^${name}`) });
-}
 
 test.describe('with a second backend process', () => {
   let secondBackend;
@@ -17,7 +14,7 @@ test.describe('with a second backend process', () => {
 
   test.afterAll(() => secondBackend.close());
 
-  test('two devices see each other’s changes without a reload', async ({ openDevice }) => {
+  test('two devices receive each other’s changes without a reload', async ({ openDevice }) => {
     const email = createEmail();
     const firstPage = await openDevice();
     const secondPage = await openDevice({ apiUrl: secondBackend.url });

@@ -1,6 +1,6 @@
 import {
   createEmail,
-  holdRequests,
+  deferRequests,
   openTab,
   readMailedCode,
   requestCode,
@@ -17,10 +17,10 @@ test('paywall without plans', async ({ page }) => {
   await tapControl(page, 'New list');
   await captureWithText(page, 'Couldn’t load the plans', 'paywall-plans-failed');
 
-  const releaseRequests = await holdRequests(page, '**/billing/plans');
+  const resumeRequests = await deferRequests(page, '**/billing/plans');
   await tapControl(page, 'Try again');
   await captureState(page, 'paywall-loading');
-  releaseRequests();
+  resumeRequests();
   await captureWithText(page, 'Save 44%', 'paywall');
 
   await tapControl(page, 'Close');
@@ -46,10 +46,10 @@ test('paywall purchase', async ({ page }) => {
   await captureWithText(page, 'Couldn’t confirm a purchase', 'paywall-failed');
 
   await runDevAction(page, 'makePurchasesSucceed');
-  const releaseRequests = await holdRequests(page, '**/dev/billing');
+  const resumeRequests = await deferRequests(page, '**/dev/billing');
   await tapControl(page, 'Subscribe for $19.99 a year');
   await captureState(page, 'paywall-purchasing');
-  releaseRequests();
+  resumeRequests();
   await captureWithText(page, 'You’re Pro', 'paywall-success');
 });
 
@@ -66,10 +66,10 @@ test('sign-in email', async ({ page }) => {
   await tapControl(page, 'Send code');
   await captureWithText(page, 'Can’t reach Tallybag', 'sign-in-unreachable');
 
-  const releaseRequests = await holdRequests(page, '**/auth/code');
+  const resumeRequests = await deferRequests(page, '**/auth/code');
   await tapControl(page, 'Send code');
   await captureState(page, 'sign-in-sending');
-  releaseRequests();
+  resumeRequests();
 });
 
 test('sign-in code', async ({ page }) => {

@@ -11,7 +11,7 @@ test('backup', async ({ page }) => {
     buffer: Buffer.from('Milk'),
   });
   await page.getByText('This isn’t a Tallybag backup').waitFor();
-  await captureState(page, 'backup-refused');
+  await captureState(page, 'backup-rejected');
   await runDevAction(page, 'loadSampleLists');
   await downloadFile(page, 'Export as CSV');
   const backupPath = await (await downloadFile(page, 'Back up to a file')).path();
@@ -19,10 +19,10 @@ test('backup', async ({ page }) => {
   await page.getByText('Already up to date').waitFor();
   await page.getByText('Back up everything').scrollIntoViewIfNeeded();
   await captureState(page, 'backup-done');
-  // A read that never ends holds the restore in its working state.
+  // A read that never resolves keeps the restore pending.
   await page.evaluate(() => {
     Blob.prototype.text = () => new Promise(() => {});
   });
   await restoreFile(page, backupPath);
-  await captureState(page, 'backup-working');
+  await captureState(page, 'backup-pending');
 });

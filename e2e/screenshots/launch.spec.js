@@ -14,7 +14,7 @@ test('unexpected error', async ({ page }) => {
   await captureState(page, 'launch-unexpected-error');
 });
 
-test('database held by another tab', async ({ page }) => {
+test('database locked by another tab', async ({ page }) => {
   const secondTab = await page.context().newPage();
   await secondTab.goto('/');
   await secondTab.getByRole('button', { name: 'Reload' }).waitFor();

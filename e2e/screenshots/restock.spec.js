@@ -7,7 +7,7 @@ async function openReactivation(page) {
   await page.getByRole('dialog').getByRole('heading').waitFor();
 }
 
-function repeatWeekly(entry) {
+function createWeeklyPurchases(entry) {
   return [9, 16, 23].map((ageDays) => ({ ...entry, ageDays }));
 }
 
@@ -32,7 +32,7 @@ test('reactivation with little history', async ({ page }) => {
   await tapControl(page, 'Done');
   await runDevAction(page, 'seedPurchases', {
     listName,
-    purchases: repeatWeekly({ name: 'Milk' }),
+    purchases: createWeeklyPurchases({ name: 'Milk' }),
   });
   await openReactivation(page);
   await captureState(page, 'reactivation-nothing-due');
@@ -42,7 +42,7 @@ test('reactivation with little history', async ({ page }) => {
     { name: 'Eggs', unitPriceMinor: 360 },
     { name: LONGEST_ITEM_NAME, quantity: 3000, unit: 'ml', unitPriceMinor: 4250 },
     { name: 'Basil' },
-  ].flatMap(repeatWeekly);
+  ].flatMap(createWeeklyPurchases);
   await runDevAction(page, 'seedPurchases', { listName, purchases });
   await openReactivation(page);
   await captureState(page, 'reactivation-few-items');
@@ -72,7 +72,7 @@ test('restock with little history', async ({ page }) => {
   await runDevAction(page, 'seedLists', [{ name: listName }, { name: 'Farmers’ market' }]);
   await runDevAction(page, 'seedPurchases', { listName, purchases: [{ name: 'Tea', ageDays: 1 }] });
   await captureState(page, 'restock-nothing-due');
-  const purchases = repeatWeekly({ name: LONGEST_ITEM_NAME });
+  const purchases = createWeeklyPurchases({ name: LONGEST_ITEM_NAME });
   await runDevAction(page, 'seedPurchases', { listName, purchases });
   await captureState(page, 'restock-longest-names');
   await tapControl(page, 'Change list');

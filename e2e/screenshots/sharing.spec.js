@@ -1,5 +1,5 @@
 import { createEmail, openTab, stubResponse } from '../support/accountSteps.js';
-import { createInvitation, joinAsGuest, openShareSheet } from '../support/sharingSteps.js';
+import { createInvitation, joinListAsGuest, openShareSheet } from '../support/sharingSteps.js';
 import { captureState } from '../support/captureState.js';
 import { runDevAction, tapControl, test } from '../support/fixtures.js';
 
@@ -50,7 +50,7 @@ test('members', async ({ page: ownerPage, openDevice }) => {
   const email = `alexandra.montgomery.${createEmail()}`;
   const code = await createInvitation(ownerPage, GROCERIES);
   await captureState(ownerPage, 'share-invitation');
-  const guestPage = await joinAsGuest(openDevice, code, email);
+  const guestPage = await joinListAsGuest(openDevice, code, email);
   await ownerPage.getByText(email).waitFor();
   await captureState(ownerPage, 'share-members-owner');
   await openShareSheet(guestPage);
@@ -65,7 +65,7 @@ test('members', async ({ page: ownerPage, openDevice }) => {
 test('a full list and a failed member request', async ({ page: ownerPage, openDevice }) => {
   const code = await createInvitation(ownerPage, GROCERIES);
   await stubResponse(ownerPage, '**/members', 500, {});
-  await joinAsGuest(openDevice, code);
+  await joinListAsGuest(openDevice, code);
   await ownerPage.getByText('Couldn’t load who’s on this list').waitFor();
   await captureState(ownerPage, 'share-members-failed');
   const members = ['sam', 'ana', 'ben', 'chloe', 'dev', 'eli'].map((name, index) => ({
@@ -80,7 +80,7 @@ test('a full list and a failed member request', async ({ page: ownerPage, openDe
 });
 
 test('a guest whose device does not sync', async ({ page: ownerPage, openDevice }) => {
-  const guestPage = await joinAsGuest(openDevice, await createInvitation(ownerPage, GROCERIES));
+  const guestPage = await joinListAsGuest(openDevice, await createInvitation(ownerPage, GROCERIES));
   await tapControl(guestPage, 'Back');
   await openTab(guestPage, 'Settings');
   await tapControl(guestPage, 'Sync', 'switch');
@@ -102,7 +102,7 @@ test('a guest whose device does not sync', async ({ page: ownerPage, openDevice 
 });
 
 test('paused sharing', async ({ page: ownerPage, openDevice }) => {
-  const guestPage = await joinAsGuest(openDevice, await createInvitation(ownerPage, GROCERIES));
+  const guestPage = await joinListAsGuest(openDevice, await createInvitation(ownerPage, GROCERIES));
   await ownerPage.keyboard.press('Escape');
   await runDevAction(ownerPage, 'lapsePro');
   await ownerPage.getByText('Sharing is paused').waitFor();
@@ -114,7 +114,7 @@ test('paused sharing', async ({ page: ownerPage, openDevice }) => {
 
 test('lost access', async ({ page: ownerPage, openDevice }) => {
   const email = createEmail();
-  const guestPage = await joinAsGuest(
+  const guestPage = await joinListAsGuest(
     openDevice,
     await createInvitation(ownerPage, GROCERIES),
     email,

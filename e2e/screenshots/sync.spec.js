@@ -1,4 +1,4 @@
-import { createEmail, holdRequests, openTab, stubResponse } from '../support/accountSteps.js';
+import { createEmail, deferRequests, openTab, stubResponse } from '../support/accountSteps.js';
 import { expect, runDevAction, tapControl, test } from '../support/fixtures.js';
 import { captureWithText } from '../support/captureWithText.js';
 
@@ -10,10 +10,10 @@ test.beforeEach(async ({ page }) => {
 });
 
 test('sync in settings', async ({ page }) => {
-  const releaseRequests = await holdRequests(page, '**/sync/pull*');
+  const resumeRequests = await deferRequests(page, '**/sync/pull*');
   await tapControl(page, 'Sync now');
   await captureWithText(page, 'Syncing…', 'settings-sync-syncing');
-  releaseRequests();
+  resumeRequests();
 
   await stubResponse(page, '**/sync/pull*', 500, { code: 'internal_error' });
   await tapControl(page, 'Sync now');
@@ -35,7 +35,7 @@ test('sync without a connection', async ({ page }) => {
   await captureWithText(page, /^Offline\. /, 'settings-sync-offline');
 });
 
-test('sync with a refused token', async ({ page }) => {
+test('sync with a rejected token', async ({ page }) => {
   await stubResponse(page, '**/sync/**', 401, { code: 'unauthorized' });
   await tapControl(page, 'Sync now');
   await captureWithText(page, 'Paused until you sign in', 'settings-sync-needs-sign-in');
@@ -46,7 +46,7 @@ test('sync with a refused token', async ({ page }) => {
   await captureWithText(page, 'Your session has ended', 'sign-in-again');
 });
 
-test('sync refused before the device has learned of the lapse', async ({ page }) => {
+test('sync rejected while the stored entitlement is still Pro', async ({ page }) => {
   await page.route('**/billing/entitlement', (route) => route.abort());
   await stubResponse(page, '**/sync/**', 403, { code: 'pro_required' });
   await tapControl(page, 'Sync now');

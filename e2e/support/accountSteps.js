@@ -28,21 +28,21 @@ export async function signInByMail(page, email) {
   await page.getByLabel('6-digit code').fill(await readMailedCode(email));
 }
 
-/** Answers the requests that match `pattern` in place of the backend. */
+/** Fulfils the requests that match `pattern` with `status` and `json`. */
 export function stubResponse(page, pattern, status, json) {
   const headers = { 'access-control-allow-origin': '*' };
   return page.route(pattern, (route) => route.fulfill({ status, json, headers }));
 }
 
-/** Leaves the requests that match `pattern` unanswered. Returns the function that lets them pass. */
-export async function holdRequests(page, pattern) {
-  let releaseRequests;
-  const releasePromise = new Promise((resolve) => {
-    releaseRequests = resolve;
+/** Suspends the requests that match `pattern`. Returns the function that resumes them. */
+export async function deferRequests(page, pattern) {
+  let resumeRequests;
+  const resumePromise = new Promise((resolve) => {
+    resumeRequests = resolve;
   });
   await page.route(pattern, async (route) => {
-    await releasePromise;
+    await resumePromise;
     await route.continue();
   });
-  return releaseRequests;
+  return resumeRequests;
 }

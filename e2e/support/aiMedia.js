@@ -20,7 +20,7 @@ export const FAKE_MICROPHONE_LAUNCH_OPTIONS = {
   ],
 };
 
-/** Returns a file of `lines` on paper, as a PNG that is larger than the 1600 px upload limit. */
+/** Returns an image of `lines`, as a PNG file that is larger than the 1600 px upload limit. */
 export async function createListPhoto(lines) {
   const text = {
     text: `<span foreground="#1c2c6b">${lines.join('\n')}</span>`,
@@ -29,8 +29,8 @@ export async function createListPhoto(lines) {
     spacing: 110,
     rgba: true,
   };
-  const paper = { width: 1500, height: 2000, channels: 3, background: '#f4efe2' };
-  const buffer = await sharp({ create: paper })
+  const canvas = { width: 1500, height: 2000, channels: 3, background: '#f4efe2' };
+  const buffer = await sharp({ create: canvas })
     .composite([{ input: { text }, left: 220, top: 300 }])
     .png()
     .toBuffer();

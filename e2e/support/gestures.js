@@ -1,6 +1,6 @@
 const SWIPE_DISTANCE = 170;
 const SWIPE_STEP_COUNT = 10;
-const FINGER_REST_MS = 150;
+const RELEASE_DELAY_MS = 150;
 
 // Playwright's touchscreen only taps, so longer gestures use the DevTools protocol.
 async function startTouch(locator) {
@@ -12,7 +12,7 @@ async function startTouch(locator) {
     session.send('Input.dispatchTouchEvent', { type, touchPoints });
   await dispatchTouch('touchStart', [point]);
   return {
-    moveBy: (deltaX) => dispatchTouch('touchMove', [{ ...point, x: point.x + deltaX }]),
+    moveByOffset: (deltaX) => dispatchTouch('touchMove', [{ ...point, x: point.x + deltaX }]),
     end: () => dispatchTouch('touchEnd', []),
   };
 }
@@ -20,14 +20,14 @@ async function startTouch(locator) {
 export async function swipeLeft(locator) {
   const touch = await startTouch(locator);
   for (let step = 1; step <= SWIPE_STEP_COUNT; step += 1) {
-    await touch.moveBy((-SWIPE_DISTANCE * step) / SWIPE_STEP_COUNT);
+    await touch.moveByOffset((-SWIPE_DISTANCE * step) / SWIPE_STEP_COUNT);
   }
-  // Lifting a moving finger starts a fling, and Chromium drops the tap that ends a fling.
-  await locator.page().waitForTimeout(FINGER_REST_MS);
+  // Releasing a moving touch starts a fling, and Chromium drops the tap that ends a fling.
+  await locator.page().waitForTimeout(RELEASE_DELAY_MS);
   await touch.end();
 }
 
-/** Holds a finger on `locator` until a sheet opens. */
+/** Holds a touch on `locator` until a sheet opens. */
 export async function longPress(locator) {
   const touch = await startTouch(locator);
   await locator.page().getByRole('dialog').waitFor();

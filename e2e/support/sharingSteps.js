@@ -20,7 +20,7 @@ export async function createInvitation(page, list) {
 }
 
 /** Opens the invitation's link on a new device and joins as a free user. */
-export async function joinAsGuest(openDevice, code, email = createEmail()) {
+export async function joinListAsGuest(openDevice, code, email = createEmail()) {
   const page = await openDevice({ path: `/join/${code}` });
   await runDevAction(page, 'signInFree', { email });
   await tapControl(page, 'Join list');

@@ -4,7 +4,7 @@ function createCheckedItem(normalizedName, unitPriceMinor, checkedAt = 1) {
   return { normalizedName, quantity: 1, unitPriceMinor, checked: true, checkedAt };
 }
 
-test('spent falls by the checked rows that are reactivated', () => {
+test('spent decreases by the checked rows that are reactivated', () => {
   const items = [createCheckedItem('milk', 120), createCheckedItem('eggs', 360)];
 
   expect(calculateSpentReduction(items, [{ normalizedName: 'milk' }])).toBe(120);

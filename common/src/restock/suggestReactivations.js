@@ -13,13 +13,13 @@ const FREQUENT_PURCHASE_COUNT = 3;
 function isSuggested({ purchaseAges }) {
   const score = purchaseAges.length / (1 + countElapsedIntervals(purchaseAges));
   const isRecent = purchaseAges.at(-1) <= RECENT_WINDOW_DAYS;
-  // Purchases 29, 22 and 15 days ago are a weekly habit, yet they score only 0.95.
+  // Purchases 29, 22 and 15 days ago have a weekly interval, but score only 0.95.
   const monthPurchaseCount = purchaseAges.filter((age) => age <= FREQUENT_WINDOW_DAYS).length;
   return score >= MIN_SCORE || isRecent || monthPurchaseCount >= FREQUENT_PURCHASE_COUNT;
 }
 
 /**
- * Returns the items worth putting back on a list, most likely first, each with its last amount and
+ * Returns the items to suggest for reactivation, by priority, each with its last amount and
  * price, `purchaseCount` and `daysSinceLast`. `purchases` may be in any order.
  */
 export function suggestReactivations({ purchases, openItems = [], now }) {

@@ -10,7 +10,7 @@ function getSuggestions(purchases, options) {
 
 afterEach(() => vi.unstubAllEnvs());
 
-test('milk checked on any three days of the past month returns with its last amount and price', () => {
+test('milk checked on any three days of the past month is suggested with its last amount and price', () => {
   const checkArbitrary = fc.record({
     ageDays: fc.integer({ min: 0, max: 31 }),
     hour: fc.integer({ min: 0, max: 23 }),
@@ -27,7 +27,9 @@ test('milk checked on any three days of the past month returns with its last amo
     fc.property(checksArbitrary, nowArbitrary, (checks, date) => {
       const now = date.getTime();
       const times = checks.map(({ ageDays, hour }) => subDays(now, ageDays).setHours(hour));
-      const [first, second, last] = times.map((time) => Math.min(time, now)).sort((a, b) => a - b);
+      const [first, second, last] = times
+        .map((time) => Math.min(time, now))
+        .sort((left, right) => left - right);
       const purchases = [
         createPurchase({ completedAt: first }),
         createPurchase({ completedAt: second }),
@@ -46,7 +48,7 @@ test.each([
   ['one purchase today', [0]],
   ['one purchase 14 days ago', [14]],
   ['a score of exactly 1', [40, 20]],
-  ['a score of exactly 1 with an interval that is not a whole number', [100, 90, 80, 50]],
+  ['a score of exactly 1 with an interval that is not an integer', [100, 90, 80, 50]],
   ['a score of 1 that depends on day 120', [120, 60]],
   ['three purchases in the month that score 0.95', [29, 22, 15]],
   ['three purchases on day 31', [31, 31, 31]],
@@ -98,7 +100,7 @@ test('an item that is due ranks above an equally frequent one that was just boug
   expect(listNames(getSuggestions(purchases))).toEqual(['milk', 'bread']);
 });
 
-test('a row with only the basic history fields is enough', () => {
+test('a purchase with only the required fields gets default values', () => {
   const purchase = {
     id: 'purchase',
     normalizedName: 'milk',

@@ -9,7 +9,7 @@ function getPriceKey({ normalizedName, unit, priceBasis, quantity }) {
  * `start` to before `end`, largest first. `purchases` are in one currency, oldest first.
  */
 export function findPriceChanges(purchases, { start, end }) {
-  // A free item has no price to compare with.
+  // A price of zero has no defined percentage change.
   const paidPurchases = purchases.filter(
     (purchase) => purchase.completedAt < end && purchase.unitPriceMinor > 0,
   );

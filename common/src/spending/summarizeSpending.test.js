@@ -31,7 +31,7 @@ describe('monthly totals', () => {
     expect(totals).toEqual([100, 0, 0, 0, 200, 300]);
   });
 
-  test('currencies are kept apart, the most used first', () => {
+  test('currencies are totalled separately, the most used first', () => {
     const currencies = summarizePurchases([{ currency: 'JPY', unitPriceMinor: 5000 }, {}, {}]);
 
     expect(
@@ -56,7 +56,7 @@ describe('monthly totals', () => {
       [{ quantity: 250, unitPriceMinor: 240, priceBasis: 'total' }],
       240,
     ],
-    ['a reversed purchase is left out', [{}, { isReversed: true }], 100],
+    ['a reversed purchase is excluded', [{}, { isReversed: true }], 100],
     [
       'an item counts once a day, as last bought',
       [{ itemId: 'milk', completedAt: NOW + 1, unitPriceMinor: 130 }, { itemId: 'milk' }],
@@ -96,7 +96,7 @@ describe('one month', () => {
     ]);
   });
 
-  test('list totals leave out other months', () => {
+  test('list totals exclude other months', () => {
     const { listTotals } = getMonthSummary([{}, { listId: 'party', ageDays: 20 }]);
 
     expect(listTotals).toEqual([{ id: 'groceries', totalMinor: 100 }]);

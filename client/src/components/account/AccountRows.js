@@ -20,17 +20,17 @@ const SYNC_ICONS = {
 
 function SyncActionRow({ sync }) {
   const { t } = useTranslation('sync');
-  const needsUser = sync.status === 'needsSignIn' || sync.status === 'needsConsent';
+  const requiresUserAction = sync.status === 'needsSignIn' || sync.status === 'needsConsent';
   // The switch shows the last sync time when nothing is wrong.
   const hasSyncFailure = sync.status in SYNC_ICONS;
   return (
     <Row
-      icon={needsUser ? 'log-in-outline' : 'refresh-outline'}
-      color={needsUser ? 'warning' : undefined}
-      title={t(needsUser ? `actions.${sync.status}` : 'actions.syncNow')}
+      icon={requiresUserAction ? 'log-in-outline' : 'refresh-outline'}
+      color={requiresUserAction ? 'warning' : undefined}
+      title={t(requiresUserAction ? `actions.${sync.status}` : 'actions.syncNow')}
       subtitle={hasSyncFailure ? sync.lastSyncText : undefined}
       trailing={sync.status === 'syncing' && <ActivityIndicator size={18} aria-hidden />}
-      hasChevron={needsUser}
+      hasChevron={requiresUserAction}
       onPress={sync.syncNow}
     />
   );

@@ -3,16 +3,16 @@ import { Icon } from '../common/Icon.js';
 import { Notice } from '../common/Notice.js';
 import { OptionRow } from '../common/controls/OptionRow.js';
 
-/** An option for the data on this device. Both options show a radio mark, as neither is a link. */
+/** An option for the device's data. Unlike `OptionRow`, it has an icon when unselected too. */
 export function DataOption({ isSelected, ...props }) {
-  const mark = (
+  const radioIcon = (
     <Icon
       name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
       size={24}
       color={isSelected ? 'primary' : 'outline'}
     />
   );
-  return <OptionRow isSelected={isSelected} trailing={mark} {...props} />;
+  return <OptionRow isSelected={isSelected} trailing={radioIcon} {...props} />;
 }
 
 /** Names what removing the device's data would lose; renders nothing when all of it is synced. */

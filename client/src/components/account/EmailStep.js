@@ -8,7 +8,7 @@ import { Screen } from '../common/layout/Screen.js';
 import { ScreenHeader } from '../common/layout/ScreenHeader.js';
 import { StepHeading } from '../common/layout/StepHeading.js';
 
-/** `isRenewal` is true when the backend has refused the token of a signed-in user. */
+/** `isRenewal` is true when the backend has rejected the token of a signed-in user. */
 export function EmailStep({ initialEmail, isRenewal, onSent }) {
   const { t } = useTranslation('account');
   const { control, requestError, isSending, submit } = useEmailForm({ initialEmail, onSent });

@@ -4,7 +4,7 @@ import { Button } from '../common/controls/Button.js';
 
 const BUILD_ACTION = { labelKey: 'buildList', icon: 'sparkles' };
 const RETRY_ACTION = { labelKey: 'common:retry', icon: 'refresh' };
-const REFUSAL_ACTIONS = {
+const ACCESS_ERROR_ACTIONS = {
   unauthorized: { labelKey: 'signIn', icon: 'log-in-outline' },
   pro_required: { labelKey: 'seePro', icon: 'sparkles' },
 };
@@ -12,20 +12,20 @@ const REFUSAL_ACTIONS = {
 /** Sends the input of `request`, or shows progress and Cancel. Children are further actions. */
 export function AiRequestButtons({ request, isDisabled = false, onSubmit, children }) {
   const { t } = useTranslation('ai');
-  const workingLabel = t(`${request.kind}.working`);
-  useAnnouncement(request.isWorking ? workingLabel : null);
+  const pendingLabel = t(`${request.kind}.pending`);
+  useAnnouncement(request.isPending ? pendingLabel : null);
 
-  if (request.isWorking) {
-    // Cancel is above, so that the second tap of a double tap does not land on it.
+  if (request.isPending) {
+    // Cancel is above, so that the second tap of a double tap does not press it.
     return (
       <>
         <Button label={t('common:cancel')} variant="text" onPress={request.reset} />
-        <Button label={workingLabel} variant="ai" isLoading />
+        <Button label={pendingLabel} variant="ai" isLoading />
       </>
     );
   }
   const { labelKey, icon } = request.failureCode
-    ? (REFUSAL_ACTIONS[request.failureCode] ?? RETRY_ACTION)
+    ? (ACCESS_ERROR_ACTIONS[request.failureCode] ?? RETRY_ACTION)
     : BUILD_ACTION;
   return (
     <>

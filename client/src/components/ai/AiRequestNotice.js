@@ -49,7 +49,7 @@ function describeRequest({ kind, isOnline, failureCode }, t) {
   }
 }
 
-/** Says why `request` cannot run or gave no items. Otherwise it shows `fallbackNotice`, if any. */
+/** Shows why `request` cannot run or returned no items. Otherwise shows `fallbackNotice`. */
 export function AiRequestNotice({ request, fallbackNotice = null }) {
   const { t } = useTranslation('ai');
   const notice = describeRequest(request, t) ?? fallbackNotice;

@@ -11,7 +11,7 @@ function getMessageKey({ status, openSettings }) {
   return openSettings ? 'voice.deniedMessage' : 'voice.browserDeniedMessage';
 }
 
-/** Explains why the microphone is needed, before the system asks and after a denial. */
+/** Explains why the microphone is needed, before the system prompt and after a denial. */
 export function MicrophonePermission({ permission, request, onAllow, onTypeInstead }) {
   const { t } = useTranslation('ai');
   const isDenied = permission.status === 'denied';

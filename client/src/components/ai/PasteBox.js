@@ -11,7 +11,7 @@ import { FieldError } from '../common/forms/FieldError.js';
 import { Input } from '../common/forms/Input.js';
 import { Text } from '../common/Text.js';
 
-/** The input has no `maxLength`, which would cut a long paste short without telling. */
+/** The input has no `maxLength`, which would silently truncate a long paste. */
 export function PasteBox({ text, excessLength, onChangeText, onPaste, onClear }) {
   const { t } = useTranslation('ai');
   const colors = useColors();
@@ -43,7 +43,7 @@ export function PasteBox({ text, excessLength, onChangeText, onPaste, onClear })
           onBlur={() => setIsFocused(false)}
           style={styles.input}
         />
-        <View style={styles.tools}>
+        <View style={styles.toolbar}>
           <Chip
             label={t('import.paste')}
             icon="clipboard-outline"
@@ -67,7 +67,7 @@ export function PasteBox({ text, excessLength, onChangeText, onPaste, onClear })
       {isTooLong ? (
         <FieldError message={t('import.tooLong', counts)} />
       ) : (
-        <View style={styles.toastClearance} />
+        <View style={styles.toastSpacer} />
       )}
     </>
   );
@@ -75,7 +75,7 @@ export function PasteBox({ text, excessLength, onChangeText, onPaste, onClear })
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
-  // A fixed basis makes long text scroll inside the input, which keeps the tools in view.
+  // A fixed basis makes long text scroll inside the input, which keeps the toolbar visible.
   input: {
     flexGrow: 1,
     height: 96,
@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
     lineHeight: 26,
     textAlignVertical: 'top',
   },
-  tools: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-  toastClearance: { flexGrow: 1, maxHeight: SPACING.lg },
+  toolbar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  toastSpacer: { flexGrow: 1, maxHeight: SPACING.lg },
   counter: { marginLeft: 'auto', paddingRight: SPACING.xs },
 });

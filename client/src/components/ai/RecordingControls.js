@@ -8,8 +8,8 @@ import { Text } from '../common/Text.js';
 import { LevelMeter } from './LevelMeter.js';
 
 const BUTTON_SIZE = 84;
-const HALO_WIDTH = 12;
-const HALO_OPACITY = 0.16;
+const RING_WIDTH = 12;
+const RING_OPACITY = 0.16;
 
 function formatDuration(seconds) {
   const wholeSeconds = Math.floor(seconds);
@@ -32,8 +32,8 @@ export function RecordingControls({ recording, canStart, onStart, onStop }) {
           limit: formatDuration(LIMITS.audioSeconds),
         })}
       </Text>
-      <View style={styles.haloFrame}>
-        {!isDisabled && <View style={[styles.halo, { backgroundColor: colors.ai }]} />}
+      <View style={styles.ringFrame}>
+        {!isDisabled && <View style={[styles.ring, { backgroundColor: colors.ai }]} />}
         <IconButton
           icon={isRecording ? 'stop' : 'mic'}
           label={t(isRecording ? 'voice.stop' : 'voice.start')}
@@ -61,6 +61,6 @@ export function RecordingControls({ recording, canStart, onStart, onStop }) {
 const styles = StyleSheet.create({
   controls: { alignItems: 'center', gap: SPACING.sm, paddingBottom: SPACING.sm },
   invisible: { opacity: 0 },
-  haloFrame: { padding: HALO_WIDTH },
-  halo: { position: 'absolute', inset: 0, opacity: HALO_OPACITY, borderRadius: RADIUS.full },
+  ringFrame: { padding: RING_WIDTH },
+  ring: { position: 'absolute', inset: 0, opacity: RING_OPACITY, borderRadius: RADIUS.full },
 });

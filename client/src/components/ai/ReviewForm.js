@@ -137,7 +137,7 @@ function ResultNotice({ rows }) {
   );
 }
 
-/** Names the target beside the button, because a long result pushes its picker out of view. */
+/** Shows the target's name beside the button, because a long result hides the target picker. */
 function SelectionSummary({ count, target }) {
   const { t } = useTranslation('ai');
   const summaryKey = target.id ? 'review.summary' : 'review.summaryNewList';

@@ -24,14 +24,14 @@ function getDisplayStatus({ status, stopReason, elapsedSeconds }) {
   return status === 'stopped' && elapsedSeconds === 0 ? 'ready' : status;
 }
 
-/** The live transcript, scrolled to its end. It is not announced: the microphone would hear it. */
+/** The live transcript, scrolled to its end. An announcement would be recorded, so it has none. */
 export function TranscriptCard({ recording, onClear }) {
   const { t } = useTranslation('ai');
   const scrollRef = useRef(null);
   const { transcript, pendingCount, failedCount } = recording;
   const status = getDisplayStatus(recording);
   const isStopped = recording.status === 'stopped';
-  const isGrowing = !isStopped || pendingCount > 0;
+  const isIncomplete = !isStopped || pendingCount > 0;
 
   return (
     <Card style={styles.card}>
@@ -51,7 +51,7 @@ export function TranscriptCard({ recording, onClear }) {
         {transcript ? (
           <Text variant="headline" style={styles.transcript}>
             {transcript[0].toUpperCase() + transcript.slice(1)}
-            {isGrowing && '…'}
+            {isIncomplete && '…'}
           </Text>
         ) : (
           <Text variant="headline" color="textSecondary" style={styles.example}>

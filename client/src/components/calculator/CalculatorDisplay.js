@@ -55,8 +55,8 @@ export function CalculatorDisplay({ calculator, currency, hasItems }) {
 function PriceTarget({ draft, onSwitchBasis }) {
   const { t } = useTranslation('calculator');
   const labels = usePriceLabels(draft);
-  const current = labels[draft.priceBasis].field;
-  const other = labels[draft.priceBasis === 'unit' ? 'total' : 'unit'].field;
+  const currentLabel = labels[draft.priceBasis].field;
+  const otherLabel = labels[draft.priceBasis === 'unit' ? 'total' : 'unit'].field;
   const name = (
     <Text variant="label" numberOfLines={1}>
       {draft.name}
@@ -68,21 +68,21 @@ function PriceTarget({ draft, onSwitchBasis }) {
       <>
         {name}
         <Text variant="caption" color="textSecondary">
-          {current}
+          {currentLabel}
         </Text>
       </>
     );
   }
   return (
     <Touchable
-      aria-label={t('switchBasis', { name: draft.name, current, other })}
+      aria-label={t('switchBasis', { name: draft.name, currentLabel, otherLabel })}
       hitSlop={SPACING.sm}
       onPress={onSwitchBasis}
     >
       {name}
       <View style={styles.basis}>
         <Text variant="label" color="primary">
-          {current}
+          {currentLabel}
         </Text>
         <Icon name="swap-horizontal" size={16} color="primary" />
       </View>

@@ -11,7 +11,7 @@ import { Text } from '../common/Text.js';
 import { Touchable } from '../common/controls/Touchable.js';
 
 const ROW_HEIGHT = 44;
-// The title, totals, display, keypad and button, with room for the safe areas.
+// The height of the title, totals, display, keypad, button and safe-area insets.
 const OTHER_CONTENT_HEIGHT = 660;
 
 export function CalculatorItems({ items, currency, selectedItemId, onSelect }) {

@@ -4,7 +4,7 @@ import { useColors } from '../../hooks/common/useColors.js';
 import { Emoji } from './Emoji.js';
 import { Text } from './Text.js';
 
-/** An illustration of one to three `emojis`, a title, a message and the next step as children. */
+/** An illustration of one to three `emojis`, a title, a message and action buttons as children. */
 export function EmptyState({ emojis, title, message, children }) {
   const colors = useColors();
   const [mainEmoji, leftEmoji, rightEmoji] = emojis;

@@ -10,7 +10,7 @@ import { ItemForm } from './ItemForm.js';
 export function ItemEditorSheet({ list, items, item, isOpen, onClose, onDelete }) {
   const { t } = useTranslation('items');
   const moveSheet = useSheet();
-  const update = useUpdateItem();
+  const updateMutation = useUpdateItem();
   const moveItem = useMoveItem();
   const otherLists = (useListSummaries() ?? []).filter(({ id }) => id !== list.id);
 
@@ -23,7 +23,7 @@ export function ItemEditorSheet({ list, items, item, isOpen, onClose, onDelete }
     onDelete(item);
   }
 
-  function moveToList(targetList) {
+  function moveItemToList(targetList) {
     onClose();
     moveItem({ item, targetList });
   }
@@ -65,7 +65,7 @@ export function ItemEditorSheet({ list, items, item, isOpen, onClose, onDelete }
             currency={list.currency}
             onDirtyChange={onDirtyChange}
             onSave={(changes) =>
-              update.mutate({ itemId: item.id, changes }, { onSuccess: onClose })
+              updateMutation.mutate({ itemId: item.id, changes }, { onSuccess: onClose })
             }
           />
         )}
@@ -75,7 +75,7 @@ export function ItemEditorSheet({ list, items, item, isOpen, onClose, onDelete }
         onClose={moveSheet.close}
         title={t('editor.moveTitle')}
         lists={otherLists}
-        onSelect={moveToList}
+        onSelect={moveItemToList}
       />
     </>
   );

@@ -49,7 +49,7 @@ test('keeps typed text when it opens as the quick actions close', async () => {
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('semi-skimmed');
 });
 
-test('says so when the item was deleted elsewhere', async () => {
+test('shows an error when the item was deleted elsewhere', async () => {
   const { database, list } = await renderList({ items: [MILK] });
   const [milk] = await listItems(database, list.id);
   await openEditor('Milk');
@@ -98,7 +98,7 @@ test('a small unit makes the price cover the whole amount', async () => {
   expect(await findControl('Price of Butter, $2.40')).toBeOnTheScreen();
 });
 
-test('an unreadable price gets a message and stays in the field', async () => {
+test('an invalid price shows an error and stays in the field', async () => {
   await renderList({ items: [MILK] });
   await openEditor('Milk');
   await typeText('Price each', '1.2.3');
@@ -109,7 +109,7 @@ test('an unreadable price gets a message and stays in the field', async () => {
   expect(screen.getByLabelText('Price each')).toHaveDisplayValue('1.2.3');
 });
 
-test('closing with unsaved changes asks first', async () => {
+test('closing with unsaved changes asks for confirmation', async () => {
   await renderList({ items: [MILK] });
   await openEditor('Milk');
   await typeText('Note', 'semi-skimmed');
@@ -119,7 +119,7 @@ test('closing with unsaved changes asks first', async () => {
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
 
-test('moving to a list in another currency says that the price was cleared', async () => {
+test('moving to a list in another currency reports that the price was cleared', async () => {
   await renderList({ items: [MILK] }, { lists: [{ name: 'Paris', currency: 'EUR' }] });
   await openEditor('Milk');
   await pressControl('Move to another list');

@@ -14,14 +14,14 @@ import { BudgetHeader, CompactBudgetHeader } from '../lists/BudgetHeader.js';
 import { DoneHeading } from './DoneHeading.js';
 import { ItemRow } from './ItemRow.js';
 
-// Past this offset the compact header covers what is left of the full one.
+// Past this scroll offset the compact header covers the visible part of the full one.
 const COMPACT_HEADER_OFFSET = 72;
 
-/** The budget header and the grouped rows. It scrolls to `revealedItemId` once that row exists. */
+/** The budget header and the grouped rows. It scrolls to `scrollTargetItemId` once it is a row. */
 export const ItemList = memo(function ItemList({
   list,
   items,
-  revealedItemId,
+  scrollTargetItemId,
   onToggle,
   onEdit,
   onDelete,
@@ -34,7 +34,7 @@ export const ItemList = memo(function ItemList({
   const { pinnedCheckedAt, pinItem, touchHandlers } = usePinnedItems();
   const rows = useListRows({ list, items, pinnedCheckedAt, isDoneExpanded });
   const hasPrices = isListPriced(list, items);
-  useScrollToRow(listRef, rows, revealedItemId);
+  useScrollToRow(listRef, rows, scrollTargetItemId);
 
   const toggleItem = useCallback(
     (item) => {

@@ -85,7 +85,7 @@ export const ItemRow = memo(function ItemRow({
               <View style={styles.text}>
                 <Text
                   color={item.checked ? 'textSecondary' : 'text'}
-                  style={item.checked && styles.struck}
+                  style={item.checked && styles.strikethrough}
                 >
                   {item.name}
                 </Text>
@@ -158,7 +158,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   text: { flex: 1 },
-  struck: { textDecorationLine: 'line-through' },
+  strikethrough: { textDecorationLine: 'line-through' },
   price: {
     maxWidth: '100%',
     minHeight: SIZES.touchTarget,

@@ -21,7 +21,7 @@ export function SuggestionPanel({ list, items, quickAdd }) {
     entry.quantity !== 1 || entry.unit !== null || calculateLineTotal(entry) !== null;
 
   function describeSuggestion({ categoryId, ownItem }) {
-    // A price paid per kg says nothing about one piece, and is not reused for it.
+    // The last price applies only to the unit that it was recorded with.
     const lastPriceMinor = ownItem?.unit === entry.unit ? ownItem.lastPriceMinor : null;
     const lastPaid =
       lastPriceMinor !== null && t('quickAdd.lastPaid', { amount: formatMoney(lastPriceMinor) });

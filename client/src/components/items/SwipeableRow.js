@@ -13,7 +13,7 @@ import { Text } from '../common/Text.js';
 import { Touchable } from '../common/controls/Touchable.js';
 
 // A closed row ignores drags to the right, which belong to the iOS back gesture.
-const UNREACHABLE_DRAG_OFFSET = 10_000;
+const DISABLED_DRAG_OFFSET = 10_000;
 
 /** Reveals Edit and Delete on a swipe to the left. `children(isSwiped)` renders the row. */
 export function SwipeableRow({ itemId, onEdit, onDelete, style, children }) {
@@ -69,7 +69,7 @@ export function SwipeableRow({ itemId, onEdit, onDelete, style, children }) {
       ref={swipeableRef}
       renderRightActions={renderActions}
       overshootRight={false}
-      dragOffsetFromLeftEdge={isSwiped ? undefined : UNREACHABLE_DRAG_OFFSET}
+      dragOffsetFromLeftEdge={isSwiped ? undefined : DISABLED_DRAG_OFFSET}
       onSwipeableOpenStartDrag={() => setSwipedItem(itemId)}
       onSwipeableClose={() => releaseSwipedItem(itemId)}
       containerStyle={style}

@@ -38,11 +38,11 @@ function CalculatorButton({ size, onPress }) {
   );
 }
 
-function Figure({ progress, variant }) {
+function ProgressValue({ progress, variant }) {
   return (
-    <View style={styles.figure}>
+    <View style={styles.value}>
       <Text variant={variant} color="onHero" isNumeric>
-        {progress.figure}
+        {progress.value}
       </Text>
       {progress.suffix && (
         <Text
@@ -68,7 +68,7 @@ export function BudgetHeader({ list, items, onOpenCalculator }) {
               {progress.caption}
             </Text>
           )}
-          <Figure progress={progress} variant="display" />
+          <ProgressValue progress={progress} variant="display" />
         </View>
         <CalculatorButton onPress={onOpenCalculator} />
       </View>
@@ -98,7 +98,7 @@ export function CompactBudgetHeader({ list, items, onOpenCalculator, style }) {
     <HeroCard style={[styles.compactCard, style]}>
       <View style={[styles.grow, styles.compactSummary]}>
         <View accessible style={styles.details}>
-          <Figure progress={progress} variant="title" />
+          <ProgressValue progress={progress} variant="title" />
           {progress.caption && (
             <Text variant="label" color="onHero" isNumeric>
               {progress.statusLabel}
@@ -116,7 +116,7 @@ const styles = StyleSheet.create({
   card: { gap: 10 },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   grow: { flex: 1 },
-  figure: {
+  value: {
     flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',

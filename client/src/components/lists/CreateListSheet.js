@@ -5,7 +5,7 @@ import { ActionGrid, ActionTile } from '../common/controls/ActionTile.js';
 import { Sheet, SheetTitle } from '../common/layout/Sheet.js';
 import { AiEntryTiles } from '../ai/AiEntryTiles.js';
 
-/** The ways to start a list, opened by the centre tab button. */
+/** The options for creating a list, opened by the centre tab button. */
 export function CreateListSheet({ isOpen, onClose }) {
   const { t } = useTranslation('lists');
   const navigation = useNavigation();

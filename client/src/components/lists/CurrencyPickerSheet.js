@@ -71,6 +71,6 @@ function CurrencySearch({ value, onSelect }) {
 }
 
 const styles = StyleSheet.create({
-  // A minimum height keeps the search field from jumping as results narrow.
+  // A minimum height keeps the search field from moving as the result count falls.
   results: { minHeight: SIZES.row * COMMON_CURRENCIES.length },
 });

@@ -28,8 +28,8 @@ export function ListCard({ list, isSelected, onOpen, onRemove }) {
   const counts = t('card.counts', { count: list.itemCount, openCount: list.openCount });
   const sharedLabel = useSharedLabel(list);
   const spent = formatMoney(list.spentMinor);
-  const ofBudget = budget && t('budget.of', { amount: formatMoney(list.budgetMinor) });
-  const budgetDetails = budget ? [`${spent} ${ofBudget}`, budget.label] : [];
+  const budgetSuffix = budget && t('budget.of', { amount: formatMoney(list.budgetMinor) });
+  const budgetDetails = budget ? [`${spent} ${budgetSuffix}`, budget.label] : [];
   const removeLabel = t(list.role === 'guest' ? 'card.leave' : 'card.delete');
 
   return (
@@ -61,7 +61,7 @@ export function ListCard({ list, isSelected, onOpen, onRemove }) {
             <ProgressBar fraction={budget.fraction} color={STATUS_COLORS[budget.status].bar} />
             <View style={styles.amounts}>
               <Text variant="caption" color="textSecondary" isNumeric>
-                <Text variant="label">{spent}</Text> {ofBudget}
+                <Text variant="label">{spent}</Text> {budgetSuffix}
               </Text>
               <Text variant="label" color={STATUS_COLORS[budget.status].text} isNumeric>
                 {budget.label}

@@ -110,18 +110,21 @@ function CurrencyChangeNotice({ fromCurrency, toCurrency }) {
   const { t } = useTranslation('lists');
   const locale = useLocale();
   const exampleMinor = convertToMinorUnits(EXAMPLE_AMOUNT, fromCurrency);
-  const before = formatMoney(exampleMinor, { currency: fromCurrency, locale });
-  const after = formatMoney(convertFaceValue(exampleMinor, { fromCurrency, toCurrency }), {
-    currency: toCurrency,
-    locale,
-  });
+  const originalAmount = formatMoney(exampleMinor, { currency: fromCurrency, locale });
+  const convertedAmount = formatMoney(
+    convertFaceValue(exampleMinor, { fromCurrency, toCurrency }),
+    {
+      currency: toCurrency,
+      locale,
+    },
+  );
   return (
     <Notice
       role="alert"
       tone="warning"
       icon="swap-horizontal"
       title={t('editor.currencyChangeTitle')}
-      message={t('editor.currencyChangeMessage', { before, after })}
+      message={t('editor.currencyChangeMessage', { originalAmount, convertedAmount })}
     />
   );
 }

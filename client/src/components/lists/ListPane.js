@@ -98,7 +98,7 @@ function LoadedListPane({ list, items, dismissal, style }) {
           <ItemList
             list={list}
             items={items}
-            revealedItemId={quickAdd.addedItemId}
+            scrollTargetItemId={quickAdd.addedItemId}
             onToggle={toggleItem}
             onEdit={editorSheet.open}
             onDelete={deleteItem}

@@ -7,7 +7,7 @@ import { ListTypeTile } from './ListTypeTile.js';
 
 const TILE_SIZE = 40;
 
-/** Picks one of `lists`. With `hasNewListOption`, `onSelect(null)` stands for a new list. */
+/** Picks one of `lists`. With `hasNewListOption`, `onSelect(null)` selects a new list. */
 export function ListPickerSheet({
   isOpen,
   onClose,

@@ -5,7 +5,7 @@ import { Button } from '../common/controls/Button.js';
 import { EmptyState } from '../common/EmptyState.js';
 import { Pane } from '../common/layout/Screen.js';
 
-/** Stands in for a list that no longer exists, and says why if access to it was lost. */
+/** Replaces a list that no longer exists, and shows the reason if access to it was lost. */
 export function MissingListPane({ listId, style }) {
   const { t } = useTranslation('lists');
   const navigation = useNavigation();

@@ -24,7 +24,7 @@ export function QuickActionsSheet({ list, items, isOpen, onClose, onReactivate }
   const shareSheet = useSheet();
   const pendingReset = resetSheet.value;
 
-  function createHandler(action) {
+  function createActionHandler(action) {
     return () => {
       onClose();
       action();
@@ -54,39 +54,43 @@ export function QuickActionsSheet({ list, items, isOpen, onClose, onReactivate }
             title={t('detail.reactivate')}
             subtitle={t('detail.reactivateHint')}
             badge={isPro ? null : t('common:pro')}
-            onPress={createHandler(onReactivate)}
+            onPress={createActionHandler(onReactivate)}
           />
         </ActionGrid>
         <RowList>
           <Row
             icon="refresh-outline"
             title={t('actions.uncheckAll.label')}
-            onPress={createHandler(() => requestReset('uncheckAll'))}
+            onPress={createActionHandler(() => requestReset('uncheckAll'))}
           />
           <Row
             icon="checkmark-done-outline"
             title={t('actions.clearDone.label')}
-            onPress={createHandler(() => requestReset('clearDone'))}
+            onPress={createActionHandler(() => requestReset('clearDone'))}
           />
           <Row
             icon="share-outline"
             title={t('actions.share')}
-            onPress={createHandler(shareSheet.open)}
+            onPress={createActionHandler(shareSheet.open)}
           />
           <Row
             icon="create-outline"
             title={t('actions.edit')}
-            onPress={createHandler(() => navigation.navigate('ListEditor', { listId: list.id }))}
+            onPress={createActionHandler(() =>
+              navigation.navigate('ListEditor', { listId: list.id }),
+            )}
           />
           <Row
             icon="swap-vertical-outline"
             title={t('actions.aisleOrder')}
-            onPress={createHandler(() => navigation.navigate('AisleOrder', { listId: list.id }))}
+            onPress={createActionHandler(() =>
+              navigation.navigate('AisleOrder', { listId: list.id }),
+            )}
           />
           <Row
             icon="copy-outline"
             title={t('actions.duplicate')}
-            onPress={createHandler(() => duplicateList(list))}
+            onPress={createActionHandler(() => duplicateList(list))}
           />
         </RowList>
       </Sheet>

@@ -74,7 +74,7 @@ export function ReactivationForm({ list, items, suggestions, title, onDone }) {
         label={t('reactivation.confirm')}
         isDisabled={selectedCount === 0}
         isLoading={reactivation.isSaving}
-        onPress={reactivation.reactivate}
+        onPress={reactivation.reactivateSelection}
       />
     </>
   );

@@ -12,7 +12,7 @@ import { RestockHero } from './RestockHero.js';
 
 const PREVIEW_ITEM_COUNT = 2;
 
-/** What a free user sees: the real count, the first suggestions and the way to Pro. */
+/** A free user's view: the suggestion count, the first suggestions and buttons to the paywall. */
 export function RestockPreview({ sections, list }) {
   const { t } = useTranslation('restock');
   const navigation = useNavigation();

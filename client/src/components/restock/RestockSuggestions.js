@@ -21,7 +21,7 @@ export function RestockSuggestions({ sections, list }) {
   const itemSheet = useSheet();
   const [firstSection] = sections;
 
-  function addToList(suggestions) {
+  function addSuggestionsToList(suggestions) {
     if (list) {
       addSuggestions({ list, suggestions });
     } else {
@@ -41,7 +41,7 @@ export function RestockSuggestions({ sections, list }) {
             section={firstSection}
             list={list}
             actionLabel={getAddLabel(firstSection.values.length)}
-            onAction={() => addToList(firstSection.values)}
+            onAction={() => addSuggestionsToList(firstSection.values)}
           />
         }
         footer={
@@ -57,7 +57,7 @@ export function RestockSuggestions({ sections, list }) {
             suggestion={suggestion}
             emoji={getEmoji(suggestion)}
             onOpen={() => itemSheet.open(suggestion)}
-            onAdd={() => addToList([suggestion])}
+            onAdd={() => addSuggestionsToList([suggestion])}
           />
         )}
       />
@@ -68,7 +68,7 @@ export function RestockSuggestions({ sections, list }) {
           addLabel={getAddLabel(1)}
           isOpen={itemSheet.isOpen}
           onClose={itemSheet.close}
-          onAdd={() => addToList([itemSheet.value])}
+          onAdd={() => addSuggestionsToList([itemSheet.value])}
           onDismiss={() => dismissSuggestion(itemSheet.value)}
         />
       )}

@@ -12,7 +12,7 @@ import { Notice } from '../common/Notice.js';
 import { Text } from '../common/Text.js';
 import { InvitationCard } from './InvitationCard.js';
 
-/** The owner's way to invite people. `sharing` is the result of `useListSharing`. */
+/** The owner's invitation controls. `sharing` is the result of `useListSharing`. */
 export function InviteSection({ list, sharing }) {
   const { t } = useTranslation('sharing');
   const colors = useColors();

@@ -4,7 +4,7 @@ import { SPACING } from '../../constants/theme.js';
 import { useAccessNotice } from '../../hooks/sharing/useAccessNotice.js';
 import { Notice } from '../common/Notice.js';
 
-/** Says why the other members of a shared list do not receive changes. */
+/** Shows why the other members of a shared list do not receive changes. */
 export function ListAccessNotice({ list }) {
   const { t } = useTranslation('sharing');
   const notice = useAccessNotice(list);

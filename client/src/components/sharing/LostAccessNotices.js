@@ -10,7 +10,7 @@ import { ConfirmSheet } from '../common/layout/ConfirmSheet.js';
 import { EmojiTile } from '../common/Emoji.js';
 import { Text } from '../common/Text.js';
 
-/** One card for each joined list that the account can no longer reach. */
+/** One card for each joined list that the account can no longer access. */
 export function LostAccessNotices() {
   const lostLists = useLostLists();
   return lostLists.map((lostList) => <LostAccessCard key={lostList.id} lostList={lostList} />);

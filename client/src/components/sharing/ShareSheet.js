@@ -24,7 +24,7 @@ export function ShareSheet({ list, items, isOpen, onClose }) {
   const leaveSheet = useSheet();
   const isOwner = list.role === 'owner';
 
-  function confirmLeaving() {
+  function openLeaveConfirmation() {
     sharing.closeSheet();
     leaveSheet.open();
   }
@@ -77,7 +77,7 @@ export function ShareSheet({ list, items, isOpen, onClose }) {
               icon="exit-outline"
               title={t('leave.confirm')}
               color="error"
-              onPress={confirmLeaving}
+              onPress={openLeaveConfirmation}
             />
           )}
         </RowList>

@@ -4,7 +4,7 @@ import { Notice } from '../common/Notice.js';
 
 const MAX_NAME_COUNT = 5;
 
-/** Names the changes that the backend refused, and why. They stay on this device. */
+/** Names the changes that the backend rejected, and why. They stay on this device. */
 export function RejectedChangesNotice() {
   const { t } = useTranslation('sync');
   const records = useRejectedRecords();

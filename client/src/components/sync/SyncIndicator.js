@@ -12,14 +12,14 @@ import { Text } from '../common/Text.js';
 import { Touchable } from '../common/controls/Touchable.js';
 import { getSyncNotice } from './getSyncNotice.js';
 
-// An ordinary edit is uploaded well within this time, and so shows nothing.
+// An ordinary edit is uploaded within this delay, so it shows no indicator.
 const APPEARANCE_DELAY_MS = 2000;
 
-const QUIET_COLORS = { color: 'textSecondary', background: 'surface' };
+const NEUTRAL_COLORS = { color: 'textSecondary', background: 'surface' };
 const WARNING_COLORS = { color: 'warning', background: 'warningContainer' };
 const NOTICE_STYLES = {
-  syncing: { ...QUIET_COLORS, icon: 'sync' },
-  offline: { ...QUIET_COLORS, icon: 'cloud-offline' },
+  syncing: { ...NEUTRAL_COLORS, icon: 'sync' },
+  offline: { ...NEUTRAL_COLORS, icon: 'cloud-offline' },
   error: { ...WARNING_COLORS, icon: 'alert-circle' },
   rejected: { ...WARNING_COLORS, icon: 'alert-circle' },
   needsSignIn: { ...WARNING_COLORS, icon: 'pause-circle', isActionable: true },
@@ -58,7 +58,7 @@ function SyncPill({ kind }) {
   );
 
   if (!isActionable) {
-    return <View style={[pillStyle, styles.passive]}>{content}</View>;
+    return <View style={[pillStyle, styles.nonInteractive]}>{content}</View>;
   }
   return (
     <Touchable
@@ -73,7 +73,7 @@ function SyncPill({ kind }) {
   );
 }
 
-/** A pill over the lower edge of a header. It takes no height, so no row ever moves for it. */
+/** A pill over the lower edge of a header. It has no layout height, so it never shifts a row. */
 export function SyncIndicator() {
   const status = useSyncState((state) => state.status);
   const [isEnabled] = useSetting('syncEnabled');
@@ -107,5 +107,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS.full,
   },
-  passive: { pointerEvents: 'none' },
+  nonInteractive: { pointerEvents: 'none' },
 });

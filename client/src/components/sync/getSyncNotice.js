@@ -1,6 +1,6 @@
 /**
- * Returns the kind of notice that the indicator shows for a sync state, or null when nothing is
- * waiting or wrong. A paused shared list has its own notice.
+ * Returns the kind of notice that the indicator shows for a sync state, or null without pending
+ * changes or errors. A paused shared list has its own notice.
  */
 export function getSyncNotice({ status, isEnabled, pendingCount, rejectedRecords }) {
   if (!isEnabled || status === 'off') {

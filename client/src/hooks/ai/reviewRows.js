@@ -1,6 +1,6 @@
 import { FALLBACK_CATEGORY_ID, matchCategory } from '@tallybag/common';
 
-const MIN_CERTAIN_CONFIDENCE = 0.6;
+const CONFIDENCE_THRESHOLD = 0.6;
 
 /** Converts AI entries, whose prices were read in `currency`, to selected rows. */
 export function createReviewRows({ entries, currency, source }) {
@@ -10,7 +10,7 @@ export function createReviewRows({ entries, currency, source }) {
     source,
     priceCurrency: currency,
     isSelected: true,
-    isUncertain: confidence < MIN_CERTAIN_CONFIDENCE,
+    isUncertain: confidence < CONFIDENCE_THRESHOLD,
     isCategoryChosen: false,
   }));
 }

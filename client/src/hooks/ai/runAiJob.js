@@ -7,7 +7,7 @@ export function getErrorCode(error) {
   return error.code ?? 'unexpected_error';
 }
 
-/** The user's earlier choice wins when an item is added, so Review must show it too. */
+/** The user's stored choice takes precedence on insertion, so Review must show it too. */
 function applyCategoryChoices(database, entries) {
   return database.read(async (reader) => {
     const categorizedEntries = [];

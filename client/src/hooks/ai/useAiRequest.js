@@ -66,13 +66,13 @@ export function useAiRequest({ kind, listId }) {
     );
   }
 
-  function submit(input) {
+  function submitRequest(input) {
     if (networkStatus.isOnline()) {
       requirePro('ai', () => requireAccount(() => sendInput(input)));
     }
   }
 
-  function reset() {
+  function resetRequest() {
     controllerRef.current?.abort();
     mutation.reset();
   }
@@ -80,9 +80,9 @@ export function useAiRequest({ kind, listId }) {
   return {
     kind,
     isOnline,
-    isWorking: mutation.isPending,
+    isPending: mutation.isPending,
     failureCode: getFailureCode(mutation),
-    submit,
-    reset,
+    submit: submitRequest,
+    reset: resetRequest,
   };
 }

@@ -3,12 +3,12 @@ import { listNameSchema, listTypeSchema } from '@tallybag/common';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { createTextField } from '../common/forms/fieldSchemas.js';
+import { createTextSchema } from '../common/forms/fieldSchemas.js';
 
 /** The name and type of the list that Review is about to create. */
 export function useNewListForm({ list, onSave }) {
   const { t } = useTranslation();
-  const schema = z.object({ name: createTextField(listNameSchema, { t }), type: listTypeSchema });
+  const schema = z.object({ name: createTextSchema(listNameSchema, { t }), type: listTypeSchema });
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(schema),
     defaultValues: { name: list.name, type: list.type },

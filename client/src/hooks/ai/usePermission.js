@@ -25,7 +25,7 @@ export function usePermission(device) {
     });
   }, [appState, device]);
 
-  async function request() {
+  async function requestPermission() {
     const requestedPermission = await device.requestPermission();
     setPermission(requestedPermission);
     return requestedPermission.status === 'granted';
@@ -34,7 +34,7 @@ export function usePermission(device) {
   return {
     status: permission.status,
     canAskAgain: permission.canAskAgain,
-    request,
+    request: requestPermission,
     openSettings: device.openSettings,
   };
 }

@@ -37,7 +37,7 @@ export function useReviewSubmission({ onSaved }) {
     openList(listId);
   }
 
-  const addition = useDatabaseMutation(
+  const addMutation = useDatabaseMutation(
     (database, { target, rows }) => addItems(database, target.id, rows),
     {
       onSuccess({ undoToken }, { target, rows }) {
@@ -47,9 +47,9 @@ export function useReviewSubmission({ onSaved }) {
     },
   );
 
-  const creation = useListCreation(
-    (database, { target: { name, type, currency }, rows }, access) =>
-      createListWithItems(database, { name, type, currency, budgetMinor: null }, rows, access),
+  const createMutation = useListCreation(
+    (database, { target: { name, type, currency }, rows }, options) =>
+      createListWithItems(database, { name, type, currency, budgetMinor: null }, rows, options),
     {
       onSuccess(list, { rows }) {
         closeReview(list.id);
@@ -66,10 +66,12 @@ export function useReviewSubmission({ onSaved }) {
       return;
     }
     isSubmitted.current = true;
-    const mutation = target.id ? addition : creation;
+    const mutation = target.id ? addMutation : createMutation;
     mutation.mutate({ target, rows }, { onError: () => (isSubmitted.current = false) });
   }
 
-  const isSaving = [addition, creation].some(({ isPending, isSuccess }) => isPending || isSuccess);
+  const isSaving = [addMutation, createMutation].some(
+    ({ isPending, isSuccess }) => isPending || isSuccess,
+  );
   return { addRows, isSaving };
 }

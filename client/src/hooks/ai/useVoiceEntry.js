@@ -63,8 +63,8 @@ export function useVoiceEntry(listId) {
     recorder.clear();
   }
 
-  // The user tapped a microphone to get here, so listening starts without a second tap.
-  const startAutomatically = useEffectEvent(() => {
+  // The user tapped a microphone to open this screen, so recording starts without a second tap.
+  const autoStartRecording = useEffectEvent(() => {
     if (permission.status === 'granted' && request.isOnline) {
       recorder.start({ onLimit: handleLimit });
     }
@@ -72,7 +72,7 @@ export function useVoiceEntry(listId) {
   useEffect(() => {
     if (permission.status !== null && !hasAutoStarted.current) {
       hasAutoStarted.current = true;
-      startAutomatically();
+      autoStartRecording();
     }
   }, [permission.status]);
 

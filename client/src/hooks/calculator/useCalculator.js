@@ -36,10 +36,10 @@ function shouldShowError(error, { lastKey, hasItem }) {
   switch (error) {
     case 'division_by_zero':
       return true;
-    // A sum is incomplete while it is being typed.
+    // An expression is incomplete while it is being typed.
     case 'invalid':
       return lastKey === '=';
-    // These results are wrong only as a price.
+    // These results are invalid only as a price.
     case 'negative':
     case 'too_large':
       return hasItem;
@@ -55,24 +55,24 @@ export function useCalculator({ list, items, initialItemId }) {
   const [selectedItemId, setSelectedItemId] = useState(initialItemId ?? items.find(isUnpriced)?.id);
   const [expression, setExpression] = useState('');
   const [lastKey, setLastKey] = useState(null);
-  const [chosenBasis, setChosenBasis] = useState(null);
-  const update = useUpdateItem();
+  const [selectedBasis, setSelectedBasis] = useState(null);
+  const updateMutation = useUpdateItem();
 
   const selectedItem = items.find((item) => item.id === selectedItemId);
-  const priceBasis = chosenBasis ?? selectedItem?.priceBasis;
+  const priceBasis = selectedBasis ?? selectedItem?.priceBasis;
   const { priceMinor = null, error } = evaluatePrice(expression, list.currency);
-  const canApply = Boolean(selectedItem) && priceMinor !== null && !update.isPending;
+  const canApply = Boolean(selectedItem) && priceMinor !== null && !updateMutation.isPending;
   const isErrorVisible = shouldShowError(error, { lastKey, hasItem: Boolean(selectedItem) });
 
   function selectItem(itemId) {
     setSelectedItemId(itemId);
-    setChosenBasis(null);
+    setSelectedBasis(null);
   }
 
   function pressKey(key) {
     // As on any calculator, a number typed after "=" replaces the result.
-    const isNewSum = lastKey === '=' && NUMBER_KEY_PATTERN.test(key);
-    setExpression((current) => appendCalculatorKey(isNewSum ? '' : current, key));
+    const isNewExpression = lastKey === '=' && NUMBER_KEY_PATTERN.test(key);
+    setExpression((current) => appendCalculatorKey(isNewExpression ? '' : current, key));
     setLastKey(key);
   }
 
@@ -86,7 +86,7 @@ export function useCalculator({ list, items, initialItemId }) {
 
   function applyPrice() {
     if (canApply) {
-      update.mutate(
+      updateMutation.mutate(
         { itemId: selectedItem.id, changes: { unitPriceMinor: priceMinor, priceBasis } },
         { onSuccess: handleApplied },
       );
@@ -101,7 +101,7 @@ export function useCalculator({ list, items, initialItemId }) {
     canApply,
     selectItem,
     pressKey,
-    switchBasis: () => setChosenBasis(priceBasis === 'unit' ? 'total' : 'unit'),
+    switchBasis: () => setSelectedBasis(priceBasis === 'unit' ? 'total' : 'unit'),
     applyPrice,
   };
 }

@@ -19,7 +19,7 @@ function countItemsByCategory(items, { categories, getCategory }) {
   return [...categoriesById.values()];
 }
 
-/** Returns the `categories` of `list` in aisle order. `reorder` takes any subset of their ids. */
+/** Returns the `categories` of `list` in aisle order. `reorderCategories` takes a subset of ids. */
 export function useAisleOrder(list, items) {
   const { t } = useTranslation('categories');
   const [order, saveOrder] = useOrderMutation({
@@ -29,7 +29,7 @@ export function useAisleOrder(list, items) {
   });
   const categories = sortCategories(countItemsByCategory(items, useCategories()), order);
 
-  function reorder(categoryIds) {
+  function reorderCategories(categoryIds) {
     // The stored order may name another member's categories, which must keep their indexes.
     const allIds = new Set([...(order ?? []), ...categories.map(({ id }) => id)]);
     saveOrder(reorderSubset([...allIds], categoryIds));
@@ -40,5 +40,5 @@ export function useAisleOrder(list, items) {
     saveOrder(null, { onSuccess: () => showToast({ message: t('aisleOrder.resetDone'), action }) });
   }
 
-  return { categories, isCustomized: order !== null, reorder, resetOrder };
+  return { categories, isCustomized: order !== null, reorderCategories, resetOrder };
 }

@@ -12,13 +12,13 @@ import {
 import { useCategories } from './useCategories.js';
 import { useDatabaseMutation } from '../common/useDatabaseMutation.js';
 import { useUndoToast } from '../common/useUndoToast.js';
-import { createTextField, pickChangedValues } from '../common/forms/fieldSchemas.js';
+import { createTextSchema, pickChangedValues } from '../common/forms/fieldSchemas.js';
 
 function createCategoryFormSchema({ t, otherCategories }) {
   const usedLabels = otherCategories.map(({ label }) => normalizeName(label));
   const isUnused = (label) => !usedLabels.includes(normalizeName(label));
   return z.object({
-    label: createTextField(categoryLabelSchema, { t }).pipe(
+    label: createTextSchema(categoryLabelSchema, { t }).pipe(
       z.string().refine(isUnused, t('categories:duplicate')),
     ),
     icon: categoryIconSchema,
@@ -37,7 +37,7 @@ export function useCategoryForm({ category, onSaved }) {
       icon: category?.icon ?? CUSTOM_CATEGORY_ICONS.tag,
     },
   });
-  const save = useDatabaseMutation(
+  const saveMutation = useDatabaseMutation(
     (database, values) =>
       category
         ? updateCategory(database, category.id, pickChangedValues(values, category))
@@ -49,9 +49,9 @@ export function useCategoryForm({ category, onSaved }) {
     control,
     icon: useWatch({ control, name: 'icon' }),
     isDirty: formState.isDirty,
-    isSaving: formState.isSubmitting || save.isPending || save.isSuccess,
+    isSaving: formState.isSubmitting || saveMutation.isPending || saveMutation.isSuccess,
     changeIcon: (icon) => setValue('icon', icon, { shouldDirty: true }),
-    submit: handleSubmit((values) => save.mutate(values)),
+    submit: handleSubmit((values) => saveMutation.mutate(values)),
   };
 }
 

@@ -7,32 +7,32 @@ import {
 } from '@tallybag/common';
 import { z } from 'zod';
 import {
-  createAmountField,
-  createAmountValue,
-  createQuantityField,
-  createQuantityValue,
-  createTextField,
+  createAmountTextSchema,
+  createAmountSchema,
+  createQuantityTextSchema,
+  createQuantitySchema,
+  createTextSchema,
 } from '../common/forms/fieldSchemas.js';
 
 /** Validates an entry that has already been parsed from quick-add text. */
 export function createEntrySchema(context) {
   return z.object({
-    name: createTextField(itemNameSchema, context),
-    quantity: createQuantityValue(context).optional(),
-    unit: createTextField(unitSchema.nullable(), context).optional(),
-    unitPriceMinor: createAmountValue(context).optional(),
+    name: createTextSchema(itemNameSchema, context),
+    quantity: createQuantitySchema(context).optional(),
+    unit: createTextSchema(unitSchema.nullable(), context).optional(),
+    unitPriceMinor: createAmountSchema(context).optional(),
   });
 }
 
 /** Converts the item editor's text fields to an item's values. */
 export function createItemFormSchema(context) {
   return z.object({
-    name: createTextField(itemNameSchema, context),
-    quantity: createQuantityField(context),
-    unit: createTextField(unitSchema, context).transform(normalizeUnit),
-    unitPriceMinor: createAmountField(context),
+    name: createTextSchema(itemNameSchema, context),
+    quantity: createQuantityTextSchema(context),
+    unit: createTextSchema(unitSchema, context).transform(normalizeUnit),
+    unitPriceMinor: createAmountTextSchema(context),
     priceBasis: priceBasisSchema,
     categoryId: z.string(),
-    note: createTextField(noteSchema, context).transform((note) => note || null),
+    note: createTextSchema(noteSchema, context).transform((note) => note || null),
   });
 }

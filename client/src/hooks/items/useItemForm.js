@@ -39,7 +39,7 @@ export function useItemForm({ item, currency, onSave }) {
   const changeField = (name, value) =>
     setValue(name, value, { shouldDirty: true, shouldValidate: formState.isSubmitted });
 
-  // What the fields read as so far, for the labels and the line total.
+  // The fields' current parsed values, for the labels and the line total.
   const draft = {
     ...originalItem,
     quantity: parseQuantity(fields.quantity, context) ?? 1,

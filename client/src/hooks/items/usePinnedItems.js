@@ -4,8 +4,8 @@ const PIN_DURATION_MS = 1000;
 const NO_PINNED_ITEMS = new Map();
 
 /**
- * Keeps toggled rows in position until a second after the last touch, so that no row slides
- * under a finger. Spread `touchHandlers` on the view that contains the rows.
+ * Keeps toggled rows in position until a second after the last touch, so that the rows do not
+ * move during a tap. Spread `touchHandlers` on the view that contains the rows.
  */
 export function usePinnedItems() {
   const [pinnedCheckedAt, setPinnedCheckedAt] = useState(NO_PINNED_ITEMS);

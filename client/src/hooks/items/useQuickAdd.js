@@ -10,7 +10,7 @@ import { useFormatters } from '../common/useFormatters.js';
 import { useLocale } from '../common/useLocale.js';
 import { useUndoToast } from '../common/useUndoToast.js';
 
-/** The state of the quick-add field. `entry` is what its text reads as, or null when it is blank. */
+/** The state of the quick-add field. `entry` is its parsed text, or null when that is blank. */
 export function useQuickAdd(list) {
   const { t } = useTranslation('items');
   const locale = useLocale();

@@ -2,7 +2,7 @@ import { getBudgetStatus } from '@tallybag/common';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../common/useFormatters.js';
 
-/** Returns the budget's `status`, the `fraction` spent and the status in words; null without one. */
+/** Returns the budget's `status`, the `fraction` spent and a status `label`, or null without one. */
 export function useBudgetStatus({ spentMinor, budgetMinor, currency }) {
   const { t } = useTranslation('lists');
   const { formatMoney } = useFormatters(currency);

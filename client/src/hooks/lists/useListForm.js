@@ -16,17 +16,17 @@ import { useDefaultCurrency } from './useDefaultCurrency.js';
 import { useListCreation } from './useListLimit.js';
 import { useLocale } from '../common/useLocale.js';
 import {
-  createAmountField,
-  createTextField,
+  createAmountTextSchema,
+  createTextSchema,
   formatAmountField,
   pickChangedValues,
 } from '../common/forms/fieldSchemas.js';
 
 function createListFormSchema(context) {
   return z.object({
-    name: createTextField(listNameSchema, context),
+    name: createTextSchema(listNameSchema, context),
     type: listTypeSchema,
-    budgetMinor: createAmountField(context),
+    budgetMinor: createAmountTextSchema(context),
     currency: currencySchema,
   });
 }
@@ -52,8 +52,8 @@ export function useListForm({ list, onSaved }) {
   const fields = useWatch({ control });
   const changeField = (name, value) => setValue(name, value, { shouldDirty: true });
 
-  const creation = useListCreation(createList, { onSuccess: onSaved });
-  const update = useDatabaseMutation(
+  const createMutation = useListCreation(createList, { onSuccess: onSaved });
+  const updateMutation = useDatabaseMutation(
     (database, changes) => updateList(database, list.id, changes),
     { onSuccess: onSaved },
   );
@@ -72,17 +72,20 @@ export function useListForm({ list, onSaved }) {
 
   function saveList(values) {
     if (!list) {
-      creation.mutate(values);
+      createMutation.mutate(values);
       return;
     }
     // A budget is in minor units of the currency on screen, so the two are saved together.
-    update.mutate(pickChangedValues(values, original, ['budgetMinor', 'currency']));
+    updateMutation.mutate(pickChangedValues(values, original, ['budgetMinor', 'currency']));
   }
 
   const isSaving =
-    formState.isSubmitting || creation.isPending || creation.isSuccess || update.isPending;
+    formState.isSubmitting ||
+    createMutation.isPending ||
+    createMutation.isSuccess ||
+    updateMutation.isPending;
 
-  function submit() {
+  function submitForm() {
     // The keyboard's return key stays enabled while the Save button is not.
     if (!isSaving) {
       handleSubmit(saveList)();
@@ -96,6 +99,6 @@ export function useListForm({ list, onSaved }) {
     isSaving,
     changeType: (type) => changeField('type', type),
     changeCurrency,
-    submit,
+    submit: submitForm,
   };
 }

@@ -14,7 +14,7 @@ export function isListPriced(list, items) {
   );
 }
 
-/** Returns the texts and the bar of a list's header: spending, or progress on an unpriced list. */
+/** Returns the values of a list's header: its spending, or its progress when it is unpriced. */
 export function useListProgress(list, items) {
   const { t } = useTranslation('lists');
   const { formatMoney } = useFormatters(list.currency);
@@ -33,12 +33,12 @@ export function useListProgress(list, items) {
     return {
       ...summary,
       caption: null,
-      figure: String(checkedCount),
+      value: String(checkedCount),
       suffix: progressSuffix,
       statusLabel: t('budget.spentAmount', { amount: formatMoney(spentMinor) }),
     };
   }
-  const spending = { ...summary, caption: t('budget.spent'), figure: formatMoney(spentMinor) };
+  const spending = { ...summary, caption: t('budget.spent'), value: formatMoney(spentMinor) };
   if (!budget) {
     return {
       ...spending,

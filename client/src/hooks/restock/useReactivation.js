@@ -61,6 +61,6 @@ export function useReactivation({ list, items, suggestions, onDone }) {
     isSaving: mutation.isPending,
     toggleSuggestion,
     toggleAll: () => setSelectedNames(new Set(isAllSelected ? [] : allNames)),
-    reactivate: () => mutation.mutate(),
+    reactivateSelection: () => mutation.mutate(),
   };
 }

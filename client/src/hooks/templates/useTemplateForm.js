@@ -13,7 +13,7 @@ export function useTemplateForm(template) {
   const { getCategory } = useCategories();
   const [selectedItems, setSelectedItems] = useState(template.items);
   const fields = { name: template.name, type: template.type, budgetMinor: null, currency };
-  const creation = useListCreation(
+  const createMutation = useListCreation(
     (database, entries, options) => createListWithItems(database, fields, entries, options),
     { onSuccess: (list) => openList(list.id) },
   );
@@ -31,9 +31,10 @@ export function useTemplateForm(template) {
     sections,
     selectedItems,
     isAllSelected,
-    isSaving: creation.isPending || creation.isSuccess,
+    isSaving: createMutation.isPending || createMutation.isSuccess,
     toggleItem,
     toggleAll: () => setSelectedItems(isAllSelected ? [] : template.items),
-    submit: () => creation.mutate(template.items.filter((item) => selectedItems.includes(item))),
+    submit: () =>
+      createMutation.mutate(template.items.filter((item) => selectedItems.includes(item))),
   };
 }

@@ -8,7 +8,7 @@ import { Notice } from '../../components/common/Notice.js';
 import { Screen } from '../../components/common/layout/Screen.js';
 import { ScreenHeader } from '../../components/common/layout/ScreenHeader.js';
 import { Text } from '../../components/common/Text.js';
-import { PaywallPitch } from '../../components/account/PaywallPitch.js';
+import { PaywallFeatures } from '../../components/account/PaywallFeatures.js';
 import { PlanPicker } from '../../components/account/PlanPicker.js';
 import { SPACING } from '../../constants/theme.js';
 import { useErrorMessage } from '../../hooks/account/useErrorMessage.js';
@@ -89,7 +89,7 @@ export function PaywallScreen({ route }) {
 
   return (
     <Screen header={<ScreenHeader dismissal="close" />} footer={footer}>
-      <PaywallPitch reason={route.params?.reason} />
+      <PaywallFeatures reason={route.params?.reason} />
       {isLoading && <LoadingState />}
       {selectedPlan && (
         <>

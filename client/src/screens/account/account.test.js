@@ -156,7 +156,7 @@ describe('sign-in', () => {
       { status: 429, headers: { 'retry-after': '700' }, data: { code: 'rate_limited' } },
       'Too many tries. You can try again in 12 minutes.',
     ],
-  ])('says what is wrong when %s', async (_, response, expectedText) => {
+  ])('shows the cause when %s', async (_, response, expectedText) => {
     await renderSignIn({ routes: response ? { 'POST /auth/code': () => response } : {} });
 
     await requestCode();
@@ -164,7 +164,7 @@ describe('sign-in', () => {
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
-  test('a build without a backend address says so', async () => {
+  test('a build without a backend address shows an error', async () => {
     await renderSignIn({ services: { apiClient: createApiClient({ baseUrl: undefined }) } });
 
     await requestCode();
@@ -172,7 +172,7 @@ describe('sign-in', () => {
     expect(await screen.findByText(/^This version of Tallybag has no server/)).toBeOnTheScreen();
   });
 
-  test('a wrong code is refused and a new one is offered', async () => {
+  test('a wrong code is rejected and a new one is offered', async () => {
     await renderSignIn();
     await requestCode();
 

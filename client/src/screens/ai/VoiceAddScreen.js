@@ -45,7 +45,7 @@ export function VoiceAddScreen({ navigation, route }) {
       hasInput={hasSpeech}
       footer={<VoiceActions {...voice} />}
     >
-      <AiRequestNotice request={request} fallbackNotice={request.isWorking ? null : stopNotice} />
+      <AiRequestNotice request={request} fallbackNotice={request.isPending ? null : stopNotice} />
       <TranscriptCard recording={recording} onClear={voice.clearRecording} />
     </AiEntryLayout>
   );
@@ -56,7 +56,7 @@ function VoiceActions({ request, recording, isRecording, hasSpeech, startRecordi
   const canStart = request.isOnline && recording.stopReason !== 'limit';
   const canSubmit = !isRecording && hasSpeech && request.failureCode !== 'nothing_recognised';
 
-  if (!canSubmit && !request.isWorking) {
+  if (!canSubmit && !request.isPending) {
     return (
       <RecordingControls
         recording={recording}

@@ -68,13 +68,13 @@ describe('a request', () => {
     expect(handleRequest.mock.lastCall[0].signal.aborted).toBe(true);
   });
 
-  test('refused with 401 asks for sign-in', async () => {
+  test('rejected with 401 asks for sign-in', async () => {
     await importText(createFailure(401, 'unauthorized'));
 
     expect(await screen.findByLabelText(/^Email/)).toBeOnTheScreen();
   });
 
-  test('refused with 403 offers Pro', async () => {
+  test('rejected with 403 offers Pro', async () => {
     await importText(createFailure(403, 'pro_required'));
 
     expect(await findControl('See Pro')).toBeEnabled();
@@ -82,7 +82,7 @@ describe('a request', () => {
 });
 
 describe('Import text', () => {
-  test('keeps text past 8,000 characters whole and refuses to send it', async () => {
+  test('keeps text over 8,000 characters untruncated and disables Build list', async () => {
     await openEntry('Import text', {});
 
     await typeText('Text to import', 'x'.repeat(8001));
@@ -143,7 +143,7 @@ test('Scan photo reads a library photo while the camera is denied', async () => 
   expect(await screen.findByText('Found 2 items')).toBeOnTheScreen();
 });
 
-test('Scan photo offers the photo that was taken while the app was ended', async () => {
+test('Scan photo offers the photo that was taken while the process was terminated', async () => {
   const camera = { ...createFakeCamera(), getPendingPhoto: async () => 'file:///pending.jpg' };
   await openEntry('Scan photo', {
     routes: { 'POST /ai/parse-photo': respondWithEntries },

@@ -14,13 +14,13 @@ test.each([
   ['This isn’t a Tallybag backup', '{"name":"notes"}'],
   ['This backup is damaged', '{"format":"tallybag-backup","vers'],
   ['This backup is from a newer Tallybag', '{"format":"tallybag-backup","version":2}'],
-])('a refused file shows "%s"', async (expectedTitle, text) => {
+])('a rejected file shows "%s"', async (expectedTitle, text) => {
   await restoreFile({ byteCount: text.length, readText: async () => text });
 
   expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
 });
 
-test('a file over the size limit is refused unread', async () => {
+test('a file over the size limit is rejected without being read', async () => {
   const readText = jest.fn();
 
   await restoreFile({ byteCount: MAX_BACKUP_BYTES + 1, readText });

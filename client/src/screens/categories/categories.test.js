@@ -48,7 +48,7 @@ describe('custom categories', () => {
     expect(await listCustomCategories(database)).toMatchObject([{ label: 'Crafts', icon: '🎨' }]);
   });
 
-  test('a built-in category’s name is refused', async () => {
+  test('a built-in category’s name is rejected', async () => {
     await renderApp();
     await openTab('Settings');
     await pressControl('Categories');

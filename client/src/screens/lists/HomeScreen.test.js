@@ -3,6 +3,7 @@ import { createTestDatabase } from '../../../test/createTestDatabase.js';
 import { createTestServices } from '../../../test/createTestServices.js';
 import {
   findControl,
+  performAction,
   pressControl,
   renderApp,
   renderList,
@@ -42,9 +43,7 @@ test('a database that fails to open can be retried', async () => {
 test('a card offers deletion as an accessibility action', async () => {
   await renderApp({ lists: [{ name: 'Party', items: [{ name: 'Cake' }, { name: 'Ice' }] }] });
 
-  fireEvent(await findControl('Party'), 'accessibilityAction', {
-    nativeEvent: { actionName: 'remove' },
-  });
+  await performAction('Party', 'button', 'remove');
 
   expect(await screen.findByText('Its 2 items will be deleted too.')).toBeOnTheScreen();
 });
@@ -130,7 +129,7 @@ describe('list editor', () => {
     expect(await screen.findByText('of $80.00')).toBeOnTheScreen();
   });
 
-  test('a blank name gets a message', async () => {
+  test('a blank name shows an error', async () => {
     await renderApp();
     await pressControl('New list');
 
@@ -139,7 +138,7 @@ describe('list editor', () => {
     expect(await screen.findByText('Enter a name.')).toBeOnTheScreen();
   });
 
-  test('a travel list hides the budget behind a button', async () => {
+  test('a travel list shows Add budget instead of the budget field', async () => {
     await renderApp();
     await pressControl('New list');
 
@@ -149,7 +148,7 @@ describe('list editor', () => {
     expect(screen.queryByLabelText('Budget (optional)')).toBeNull();
   });
 
-  test('changing the currency says that nothing is converted', async () => {
+  test('changing the currency warns that amounts are not converted', async () => {
     await renderList({});
     await openListEditor();
     await pressControl('Currency');

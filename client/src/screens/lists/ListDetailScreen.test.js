@@ -1,5 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { findControl, pressControl, renderList, typeText } from '../../../test/renderApp.js';
+import {
+  findControl,
+  performAction,
+  pressControl,
+  renderList,
+  typeText,
+} from '../../../test/renderApp.js';
 import * as swipeableRowModule from '../../components/items/SwipeableRow.js';
 import { listItems } from '../../database/items/items.js';
 import { purgeExpiredDeletions, UNDO_WINDOW_MS } from '../../database/core/undo.js';
@@ -9,12 +15,6 @@ const MILK = { name: 'Milk', quantity: 2, unitPriceMinor: 120 };
 async function submitQuickAdd(text) {
   await typeText('Add an item', text);
   await pressControl('Add item');
-}
-
-async function performAction(itemName, actionName) {
-  fireEvent(await findControl(itemName, 'checkbox'), 'accessibilityAction', {
-    nativeEvent: { actionName },
-  });
 }
 
 function failInserts(database, table) {
@@ -31,7 +31,7 @@ describe('quick add', () => {
     expect(await findControl('milk, 2 × $1.20', 'checkbox')).toBeOnTheScreen();
   });
 
-  test('keeps the text whole on a tasks list', async () => {
+  test('does not parse an amount on a tasks list', async () => {
     await renderList({ type: 'tasks' });
 
     await submitQuickAdd('2 loads of laundry');
@@ -63,7 +63,7 @@ describe('quick add', () => {
     expect(await screen.findByLabelText(label)).toBeOnTheScreen();
   });
 
-  test('clearing the text uncovers the rows', async () => {
+  test('clearing the text shows the rows again', async () => {
     await renderList({ items: [MILK] });
     await typeText('Add an item', 'dog');
 
@@ -90,7 +90,7 @@ describe('quick add', () => {
     expect(await findControl('Milk, 2 × $1.20', 'checkbox')).toBeOnTheScreen();
   });
 
-  test('a toast moves clear of the suggestions while the next item is typed', async () => {
+  test('a toast moves to the top edge while the next item is typed', async () => {
     await renderList({ items: [MILK] });
     await submitQuickAdd('milk');
     await findControl('Undo');
@@ -102,7 +102,7 @@ describe('quick add', () => {
     expect(toast).toHaveStyle({ top: 8 });
   });
 
-  test('a name past the limit is refused and stays in the field', async () => {
+  test('a name over the limit is rejected and stays in the field', async () => {
     await renderList({});
 
     await submitQuickAdd('x'.repeat(81));
@@ -123,7 +123,7 @@ describe('quick add', () => {
 });
 
 describe('checking', () => {
-  test('a checked row holds its position while a finger is on the list', async () => {
+  test('a checked row keeps its position while a touch is active', async () => {
     await renderList({ items: [MILK] });
     const row = await findControl('Milk', 'checkbox');
 
@@ -220,7 +220,10 @@ describe('clearing and deleting', () => {
 
   test('Undo still works after a double tap on Delete', async () => {
     await renderList({ items: [MILK] });
-    await Promise.all([performAction('Milk', 'delete'), performAction('Milk', 'delete')]);
+    await Promise.all([
+      performAction('Milk', 'checkbox', 'delete'),
+      performAction('Milk', 'checkbox', 'delete'),
+    ]);
     await screen.findByText('Add your first item');
 
     await pressControl('Undo');
@@ -228,9 +231,9 @@ describe('clearing and deleting', () => {
     expect(await findControl('Milk', 'checkbox')).toBeOnTheScreen();
   });
 
-  test('Undo says so when the deletion is already permanent', async () => {
+  test('Undo shows an error when the deletion is already permanent', async () => {
     const { database } = await renderList({ items: [MILK] });
-    await performAction('Milk', 'delete');
+    await performAction('Milk', 'checkbox', 'delete');
     const undoButton = await findControl('Undo');
     await purgeExpiredDeletions(database, { now: database.getNow() + UNDO_WINDOW_MS });
 
@@ -241,7 +244,7 @@ describe('clearing and deleting', () => {
 
   test('Undo restores an item deleted through its accessibility action', async () => {
     await renderList({ items: [MILK] });
-    await performAction('Milk', 'delete');
+    await performAction('Milk', 'checkbox', 'delete');
     await screen.findByText('Add your first item');
 
     await pressControl('Undo');

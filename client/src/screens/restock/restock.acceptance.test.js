@@ -4,7 +4,7 @@ import { findControl, pressControl, renderList } from '../../../test/renderApp.j
 import { checkItem, uncheckAllItems } from '../../database/items/checkItems.js';
 import { listItems, updateItem } from '../../database/items/items.js';
 
-/** These three days score under 1 and are not recent, which makes them the hardest case. */
+/** These ages score under 1 and are not recent, so only the frequency rule suggests the item. */
 async function checkMilkThreeTimes(database, [list]) {
   const [milk] = await listItems(database, list.id);
   const checkMilk = (ageDays) =>

@@ -51,7 +51,7 @@ describe('the lightbulb', () => {
     expect(await listItemNames(database, list)).toEqual(['Milk']);
   });
 
-  test('says by how much spent will fall', async () => {
+  test('shows the reduction of the spent amount', async () => {
     const items = [{ name: 'Salmon', unitPriceMinor: 1320, checked: true }];
     await renderList({ items }, { isPro: true });
 
@@ -111,7 +111,7 @@ describe('Restock', () => {
     expect(await screen.findByText('3 items may be running out')).toBeOnTheScreen();
   });
 
-  test('leads a free user from a preview to the paywall', async () => {
+  test('opens the paywall from a free user’s preview', async () => {
     await renderTab('Restock', { isPro: false });
     await screen.findByText('1 more item with Pro');
 
@@ -120,7 +120,7 @@ describe('Restock', () => {
     expect(await screen.findByText('Tallybag Pro')).toBeOnTheScreen();
   });
 
-  test('follows the date when the app returns on a later day', async () => {
+  test('updates the ages when the app returns on a later day', async () => {
     await renderTab('Restock');
     await findControl('Eggs, Usually every 7 days, last 7 days ago');
 

@@ -14,7 +14,7 @@ import { replaceSharedLists } from '../../database/sharing/sharedLists.js';
 const CODE = '7KQM-2XWD-9HTB-4RNC';
 
 /** Stores what a pull reports for a list that is shared. */
-function markAsShared(database, list, fields) {
+function markListAsShared(database, list, fields) {
   const sharedList = { listId: list.id, role: 'owner', memberCount: 2, isPaused: false, ...fields };
   return database.write((transaction) =>
     replaceSharedLists(transaction, { sharedLists: [sharedList], removalReasons: {} }),
@@ -33,24 +33,27 @@ describe('a shared list that does not sync', () => {
   test.each([
     ['owner', 'Your Pro plan has ended. Nothing is lost.'],
     ['guest', 'The owner’s Pro plan has ended. Your changes are kept.'],
-  ])('tells the %s of the owner’s lapse', async (role, expectedMessage) => {
+  ])('shows the %s that the owner’s Pro has expired', async (role, expectedMessage) => {
     const prepareDatabase = (database, [list]) =>
-      markAsShared(database, list, { role, isPaused: true });
+      markListAsShared(database, list, { role, isPaused: true });
 
     await renderList({}, { isSignedIn: true, prepareDatabase });
 
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   });
 
-  test('says that the user is signed out', async () => {
-    await renderList({}, { prepareDatabase: (database, [list]) => markAsShared(database, list) });
+  test('shows that the user is signed out', async () => {
+    await renderList(
+      {},
+      { prepareDatabase: (database, [list]) => markListAsShared(database, list) },
+    );
 
     expect(await screen.findByText('You’re signed out')).toBeOnTheScreen();
   });
 
   test('offers to turn sync on', async () => {
     async function prepareDatabase(database, [list]) {
-      await markAsShared(database, list);
+      await markListAsShared(database, list);
       await setSetting(database, 'syncEnabled', false);
     }
     await renderList({}, { isPro: true, prepareDatabase });
@@ -81,7 +84,7 @@ describe('lost access', () => {
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   });
 
-  test('discarding unsynced changes asks first', async () => {
+  test('discarding unsynced changes asks for confirmation', async () => {
     await renderLostList('removed');
 
     await pressControl('Discard');
@@ -145,7 +148,7 @@ describe('the share sheet', () => {
         routes[`${method} /lists/${list.id}/${path}`] = handler;
       }
       if (isShared) {
-        await markAsShared(database, list);
+        await markListAsShared(database, list);
       }
     }
     await renderList({ items: [{ name: 'Bread' }] }, { ...options, routes, prepareDatabase });
@@ -164,7 +167,7 @@ describe('the share sheet', () => {
     await waitFor(() => expect(shareText).toHaveBeenCalledWith('Groceries\n\nBakery\n☐ Bread'));
   });
 
-  test('a free user who invites gets the paywall', async () => {
+  test('a free user who invites is shown the paywall', async () => {
     await openShareSheet();
 
     await pressControl('Invite people');
@@ -217,7 +220,7 @@ describe('the share sheet', () => {
     expect(await screen.findByText('Sign in to see who’s on this list')).toBeOnTheScreen();
   });
 
-  test('the owner of a list with 5 guests is told that it is full', async () => {
+  test('the owner of a list with 5 guests is shown that it is full', async () => {
     const listMembers = () => ({ data: { members: createMembers(5), invitationCount: 0 } });
 
     await openShareSheet({

@@ -29,7 +29,7 @@ test('shows the purchases of the selected month', async () => {
   expect(screen.queryByText('Eggs')).toBeNull();
 });
 
-test('takes a deleted purchase out of the total', async () => {
+test('excludes a deleted purchase from the total', async () => {
   await renderTab('Spending', { purchases: PURCHASES });
   await pressControl('Delete Eggs');
 

@@ -1,6 +1,6 @@
 import { TouchableRipple } from 'react-native-paper';
 import { useColors } from '../../../hooks/common/useColors.js';
-import { pressOnSpace } from './pressOnSpace.js';
+import { handleSpaceKey } from './handleSpaceKey.js';
 
 // 12% as the alpha digits of a hex colour, the opacity of the ripple on Paper's own controls.
 const RIPPLE_ALPHA = '1F';
@@ -26,7 +26,7 @@ export function PressableSurface({
       borderless
       rippleColor={colors[color] + RIPPLE_ALPHA}
       onPress={onPress}
-      onKeyDown={(event) => pressOnSpace(event, { role, onPress })}
+      onKeyDown={(event) => handleSpaceKey(event, { role, onPress })}
       style={[background && { backgroundColor: colors[background] }, style]}
       {...props}
     >

@@ -13,13 +13,13 @@ const KEY_OFFSETS = { ArrowUp: -1, ArrowDown: 1 };
 export function ReorderableRow({ row, index, rowCount, onMove }) {
   const { t } = useTranslation();
   const position = t('reorder.position', { position: index + 1, count: rowCount });
-  const canMoveBy = (offset) => index + offset >= 0 && index + offset < rowCount;
+  const canMoveByOffset = (offset) => index + offset >= 0 && index + offset < rowCount;
   const actions = Object.keys(ACTION_OFFSETS)
-    .filter((name) => canMoveBy(ACTION_OFFSETS[name]))
+    .filter((name) => canMoveByOffset(ACTION_OFFSETS[name]))
     .map((name) => ({ name, label: t(`reorder.${name}`) }));
 
-  function moveBy(offset) {
-    if (canMoveBy(offset)) {
+  function moveByOffset(offset) {
+    if (canMoveByOffset(offset)) {
       onMove(index, index + offset);
     }
   }
@@ -27,7 +27,7 @@ export function ReorderableRow({ row, index, rowCount, onMove }) {
   function handleKeyDown(event) {
     if (event.key in KEY_OFFSETS) {
       event.preventDefault();
-      moveBy(KEY_OFFSETS[event.key]);
+      moveByOffset(KEY_OFFSETS[event.key]);
     }
   }
 
@@ -38,7 +38,9 @@ export function ReorderableRow({ row, index, rowCount, onMove }) {
       tabIndex={0}
       aria-label={[row.title, row.subtitle, position].filter(Boolean).join(', ')}
       accessibilityActions={actions}
-      onAccessibilityAction={({ nativeEvent }) => moveBy(ACTION_OFFSETS[nativeEvent.actionName])}
+      onAccessibilityAction={({ nativeEvent }) =>
+        moveByOffset(ACTION_OFFSETS[nativeEvent.actionName])
+      }
       onKeyDown={handleKeyDown}
       style={styles.card}
     >

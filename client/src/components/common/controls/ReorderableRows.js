@@ -23,7 +23,7 @@ export function ReorderableRows({ label, header, rows, onReorder }) {
     }
   }
 
-  /** Without a finger to follow, the list scrolls to keep the row in view and announces it. */
+  /** Moves a row without a drag: scrolls it into view and announces its new position. */
   function moveRow(fromIndex, toIndex) {
     const ids = rows.map(({ id }) => id);
     onReorder(moveId(ids, fromIndex, toIndex));

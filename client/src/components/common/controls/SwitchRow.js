@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 import { Row } from './Row.js';
 
-/** The whole row is the switch, which gives one hand a large target. */
+/** The whole row is the switch, which enlarges the touch target. */
 export function SwitchRow({ value, onValueChange, ...props }) {
   return (
     <Row

@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
-import { pressOnSpace } from './pressOnSpace.js';
+import { handleSpaceKey } from './handleSpaceKey.js';
 
 /**
  * An area that dims while pressed, for list rows, cards and bare text. Its default role is button.
@@ -22,7 +22,7 @@ export function Touchable({ role = 'button', onKeyDown, onLongPress, style, ...p
   }
 
   function handleKeyDown(event) {
-    pressOnSpace(event, { role, onPress: props.onPress });
+    handleSpaceKey(event, { role, onPress: props.onPress });
     onKeyDown?.(event);
   }
 

@@ -18,7 +18,7 @@ export function Card({ style, ...props }) {
   );
 }
 
-/** The emerald card for a screen's one important figure. Its text uses the `onHero` tokens. */
+/** The emerald card for a screen's primary value. Its text uses the `onHero` tokens. */
 export function HeroCard({ style, ...props }) {
   const colors = useColors();
   return (

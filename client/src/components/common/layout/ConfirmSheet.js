@@ -7,7 +7,7 @@ import { EmojiTile } from '../Emoji.js';
 import { Sheet } from './Sheet.js';
 import { Text } from '../Text.js';
 
-/** Asks one question. It closes itself, then calls `onConfirm`. Children go above the buttons. */
+/** A confirmation dialog that closes, then calls `onConfirm`. Children go above the buttons. */
 export function ConfirmSheet({
   isOpen,
   onClose,
@@ -29,7 +29,12 @@ export function ConfirmSheet({
 
   return (
     <Sheet isOpen={isOpen} onClose={onClose} label={title}>
-      <Question emoji={emoji} title={title} message={message} isDestructive={isDestructive} />
+      <ConfirmationMessage
+        emoji={emoji}
+        title={title}
+        message={message}
+        isDestructive={isDestructive}
+      />
       {children}
       <Button
         label={confirmLabel}
@@ -41,10 +46,10 @@ export function ConfirmSheet({
   );
 }
 
-function Question({ emoji, title, message, isDestructive }) {
-  const questionRef = useScreenReaderFocus();
+function ConfirmationMessage({ emoji, title, message, isDestructive }) {
+  const messageRef = useScreenReaderFocus();
   return (
-    <View ref={questionRef} accessible style={styles.question}>
+    <View ref={messageRef} accessible style={styles.message}>
       <EmojiTile
         emoji={emoji}
         color={isDestructive ? 'errorContainer' : 'primaryContainer'}
@@ -76,5 +81,5 @@ export function DiscardSheet(props) {
 }
 
 const styles = StyleSheet.create({
-  question: { alignItems: 'center', gap: SPACING.sm, paddingVertical: SPACING.sm },
+  message: { alignItems: 'center', gap: SPACING.sm, paddingVertical: SPACING.sm },
 });

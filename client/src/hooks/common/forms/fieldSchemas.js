@@ -16,7 +16,7 @@ import { z } from 'zod';
 const EXAMPLE_AMOUNT_MINOR = 1250;
 
 /** Applies `storageSchema` to the field's value and reports a failure as `getMessage(issue, value)`. */
-function validateWith(storageSchema, getMessage) {
+function createSchemaWithMessages(storageSchema, getMessage) {
   return z.unknown().transform((value, context) => {
     const result = storageSchema.safeParse(value);
     if (result.success) {
@@ -27,8 +27,8 @@ function validateWith(storageSchema, getMessage) {
   });
 }
 
-export function createTextField(storageSchema, { t }) {
-  return validateWith(storageSchema, (issue, text) => {
+export function createTextSchema(storageSchema, { t }) {
+  return createSchemaWithMessages(storageSchema, (issue, text) => {
     if (issue.code === 'too_small') {
       return t('common:validation.nameRequired');
     }
@@ -39,8 +39,8 @@ export function createTextField(storageSchema, { t }) {
   });
 }
 
-export function createQuantityValue({ t, locale }) {
-  return validateWith(quantitySchema, () =>
+export function createQuantitySchema({ t, locale }) {
+  return createSchemaWithMessages(quantitySchema, () =>
     t('common:validation.quantity', {
       min: formatQuantity(LIMITS.minQuantity, { locale }),
       max: LIMITS.maxQuantity.toLocaleString(locale),
@@ -48,13 +48,13 @@ export function createQuantityValue({ t, locale }) {
   );
 }
 
-export function createQuantityField(context) {
-  return z.preprocess((text) => parseQuantity(text, context), createQuantityValue(context));
+export function createQuantityTextSchema(context) {
+  return z.preprocess((text) => parseQuantity(text, context), createQuantitySchema(context));
 }
 
 /** Accepts minor units, or null for no amount. */
-export function createAmountValue({ t, locale, currency }) {
-  return validateWith(amountMinorSchema.nullable(), (issue) =>
+export function createAmountSchema({ t, locale, currency }) {
+  return createSchemaWithMessages(amountMinorSchema.nullable(), (issue) =>
     issue.code === 'too_big'
       ? t('common:validation.amountTooLarge', {
           max: formatMoney(LIMITS.amountMinor, { currency, locale }),
@@ -66,9 +66,9 @@ export function createAmountValue({ t, locale, currency }) {
 }
 
 /** Blank text is no amount; unreadable text is an error. */
-export function createAmountField(context) {
+export function createAmountTextSchema(context) {
   const parseAmount = (text) => (text.trim() ? (parseMoney(text, context) ?? NaN) : null);
-  return z.preprocess(parseAmount, createAmountValue(context));
+  return z.preprocess(parseAmount, createAmountSchema(context));
 }
 
 export function formatAmountField(amountMinor, context) {
@@ -77,7 +77,7 @@ export function formatAmountField(amountMinor, context) {
 
 /**
  * Returns the entries of `values` that differ from `original`, so that other devices' edits
- * survive. If one of `dependentFields` differs, all of them are returned.
+ * are preserved. If one of `dependentFields` differs, all of them are returned.
  */
 export function pickChangedValues(values, original, dependentFields = []) {
   const isChanged = (field) => values[field] !== original[field];

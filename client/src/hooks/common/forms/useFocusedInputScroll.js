@@ -2,7 +2,7 @@ import { useRef } from 'react';
 import { Platform, TextInput } from 'react-native';
 import { SPACING } from '../../../constants/theme.js';
 
-// Room for the field's frame and one line of its error.
+// The height of the field's frame and one line of its error.
 const INPUT_MARGIN = SPACING.xxl;
 
 /**

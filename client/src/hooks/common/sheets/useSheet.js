@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 
-/** Holds a sheet's open state. `value` outlives `close`, so that the sheet can animate out. */
+/** Holds a sheet's open state. `value` persists after `close`, for the closing animation. */
 export function useSheet() {
   const [state, setState] = useState({ isOpen: false, value: null });
   const open = useCallback((value = null) => setState({ isOpen: true, value }), []);

@@ -1,5 +1,5 @@
 /** Handles a key event of a control: react-native-web presses only a button with the space bar. */
-export function pressOnSpace(event, { role, onPress }) {
+export function handleSpaceKey(event, { role, onPress }) {
   if (event.key === ' ' && role !== 'button') {
     event.preventDefault();
     onPress();

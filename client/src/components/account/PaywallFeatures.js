@@ -7,13 +7,13 @@ import { Emoji } from '../common/Emoji.js';
 import { Row, RowGroup } from '../common/controls/Row.js';
 import { Text } from '../common/Text.js';
 
-// Below this height the full-size pitch would push the plans out of view.
+// Below this height the full-size layout would push the plans out of view.
 const COMPACT_MAX_HEIGHT = 700;
 
 const FEATURE_EMOJIS = { lists: '📚', ai: '🎙️', restock: '💡', sync: '📱' };
 
-/** What Pro includes, led by the `reason` for which the paywall opened. */
-export function PaywallPitch({ reason }) {
+/** The Pro features, below a heading that names the `reason` for which the paywall opened. */
+export function PaywallFeatures({ reason }) {
   const { t } = useTranslation('account');
   const isCompact = useWindowDimensions().height <= COMPACT_MAX_HEIGHT;
   return (
