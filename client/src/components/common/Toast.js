@@ -75,9 +75,9 @@ const styles = StyleSheet.create({
   // The caller positions the container, already inside the safe area.
   wrapper: { position: 'relative', paddingBottom: 0, paddingHorizontal: 0 },
   toast: { ...SHADOWS.floating, minHeight: SIZES.button, margin: 0, borderRadius: RADIUS.control },
-  content: { justifyContent: 'center', marginVertical: SPACING.sm, marginRight: SPACING.xl },
+  content: { justifyContent: 'center', marginVertical: SPACING.sm, marginRight: SPACING.sm },
   message: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  action: { marginRight: SPACING.xs, borderRadius: RADIUS.control },
+  action: { marginLeft: SPACING.md, marginRight: 0, borderRadius: RADIUS.control },
   actionContent: { minHeight: SIZES.button },
-  actionLabel: { textDecorationLine: 'underline' },
+  actionLabel: { marginHorizontal: SPACING.lg, textDecorationLine: 'underline' },
 });

@@ -39,14 +39,13 @@ export function Chip({
 const styles = StyleSheet.create({
   chip: {
     minHeight: 44,
-    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.full,
   },
-  filled: { paddingHorizontal: SPACING.lg },
+  filled: { maxWidth: '100%', paddingHorizontal: SPACING.lg },
   // The ripple extends past the label, which stays aligned with its neighbours.
-  bare: { marginHorizontal: -SPACING.sm, paddingHorizontal: SPACING.sm },
+  bare: { flexShrink: 1, marginHorizontal: -SPACING.sm, paddingHorizontal: SPACING.sm },
 });

@@ -1,17 +1,31 @@
 import { StyleSheet, View } from 'react-native';
-import { Switch } from 'react-native-paper';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { RADIUS } from '../../../constants/theme.js';
+import { useColors } from '../../../hooks/common/useColors.js';
 import { Row } from './Row.js';
 
-/** The whole row is the switch, which enlarges the touch target. */
+const THUMB_TRAVEL = 20;
+const THUMB_TRANSITION = { transitionProperty: 'transform', transitionDuration: 150 };
+
+/**
+ * The whole row is the switch, which enlarges the touch target.
+ * Not Paper's Switch, which on Android and the web is a thin track with a low-contrast thumb.
+ */
 export function SwitchRow({ value, onValueChange, ...props }) {
+  const colors = useColors();
+  const isMotionReduced = useReducedMotion();
+  const thumbStyle = {
+    backgroundColor: colors.surface,
+    transform: [{ translateX: value ? THUMB_TRAVEL : 0 }],
+  };
   return (
     <Row
       role="switch"
       aria-checked={value}
       onPress={() => onValueChange(!value)}
       trailing={
-        <View aria-hidden inert style={styles.indicator}>
-          <Switch value={value} />
+        <View style={[styles.track, { backgroundColor: value ? colors.primary : colors.outline }]}>
+          <Animated.View style={[styles.thumb, !isMotionReduced && THUMB_TRANSITION, thumbStyle]} />
         </View>
       }
       {...props}
@@ -20,5 +34,6 @@ export function SwitchRow({ value, onValueChange, ...props }) {
 }
 
 const styles = StyleSheet.create({
-  indicator: { pointerEvents: 'none' },
+  track: { width: 50, padding: 3, borderRadius: RADIUS.full },
+  thumb: { width: 24, height: 24, borderRadius: RADIUS.full },
 });
