@@ -4,14 +4,14 @@ import Fastify from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import helmet from 'helmet';
 import { createLoggerOptions, RequestLogController } from './logging.js';
-import { accountRoutes } from './routes/accountRoutes.js';
-import { aiRoutes } from './routes/aiRoutes.js';
-import { billingRoutes } from './routes/billingRoutes.js';
+import { addAccountRoutes } from './routes/accountRoutes.js';
+import { addAiRoutes } from './routes/aiRoutes.js';
+import { addBillingRoutes } from './routes/billingRoutes.js';
 import { handleError } from './routes/errorHandler.js';
-import { healthRoutes } from './routes/healthRoutes.js';
-import { sharingRoutes } from './routes/sharingRoutes.js';
-import { syncRoutes } from './routes/syncRoutes.js';
-import { webAppRoutes } from './routes/webAppRoutes.js';
+import { addHealthRoutes } from './routes/healthRoutes.js';
+import { addSharingRoutes } from './routes/sharingRoutes.js';
+import { addSyncRoutes } from './routes/syncRoutes.js';
+import { addWebAppRoutes } from './routes/webAppRoutes.js';
 
 const DEFAULT_BODY_LIMIT_BYTES = 128 * 1024;
 const REQUEST_TIMEOUT_MS = 120_000;
@@ -43,7 +43,7 @@ function addSecurityHeaders(app) {
   app.addHook('onRequest', (request, reply, done) => setHeaders(request.raw, reply.raw, done));
 }
 
-/** Without this, the keep-alive connection of a request in flight would hold up `app.close()`. */
+/** Without this, the keep-alive connection of a request in flight would delay `app.close()`. */
 function closeConnectionsOnShutdown(app) {
   let isClosing = false;
   app.addHook('preClose', async () => {
@@ -76,12 +76,12 @@ export function createApp({ pool, mailer, aiEngine, config, logStream }) {
   app.register(cors, CORS_OPTIONS);
   app.register(compress, { globalDecompression: false });
 
-  app.register(healthRoutes, { pool });
-  app.register(accountRoutes, { pool, mailer, config });
-  app.register(billingRoutes, { pool, config });
-  app.register(aiRoutes, { pool, aiEngine, config });
-  app.register(syncRoutes, { pool, config });
-  app.register(sharingRoutes, { pool, config });
-  app.register(webAppRoutes, { config });
+  app.register(addHealthRoutes, { pool });
+  app.register(addAccountRoutes, { pool, mailer, config });
+  app.register(addBillingRoutes, { pool, config });
+  app.register(addAiRoutes, { pool, aiEngine, config });
+  app.register(addSyncRoutes, { pool, config });
+  app.register(addSharingRoutes, { pool, config });
+  app.register(addWebAppRoutes, { config });
   return app;
 }

@@ -17,7 +17,7 @@ async function createSecondBackend(options) {
   return secondBackend;
 }
 
-function getFailure(response) {
+function getStatusAndCode(response) {
   return [response.statusCode, response.json().code];
 }
 
@@ -31,7 +31,7 @@ describe('malformed requests', () => {
     ['body.code', '/auth/verify', { email: 'a@example.com', code: 123456 }],
     ['body.code', '/auth/verify', { email: 'a@example.com', code: '12345' }],
     ['body', '/auth/verify', []],
-  ])('an invalid %s on %s gets 400 naming it (case %#)', async (field, path, body) => {
+  ])('an invalid %s on %s returns 400 naming it (case %#)', async (field, path, body) => {
     const response = await backend.request('POST', path, { body });
 
     expect([response.statusCode, response.json().message.split(':')[0]]).toEqual([400, field]);
@@ -42,13 +42,13 @@ describe('malformed requests', () => {
     ['an empty body', '', JSON_HEADERS, [400, 'invalid_request']],
     ['a 1 MB body', `"${'a'.repeat(1_000_000)}"`, JSON_HEADERS, [413, 'body_too_large']],
     ['XML', '<a/>', { 'content-type': 'text/xml' }, [415, 'unsupported_media_type']],
-  ])('%s gets a 4xx', async (_, body, headers, expected) => {
+  ])('%s returns a 4xx', async (_, body, headers, expected) => {
     const response = await backend.request('POST', '/auth/code', { body, headers });
 
-    expect(getFailure(response)).toEqual(expected);
+    expect(getStatusAndCode(response)).toEqual(expected);
   });
 
-  test('an oversized body is refused without closing the connection mid-upload', async () => {
+  test('an oversized body is rejected without closing the connection mid-upload', async () => {
     const response = await fetch(`${await backend.listen()}/auth/code`, {
       method: 'POST',
       headers: JSON_HEADERS,
@@ -58,8 +58,11 @@ describe('malformed requests', () => {
     expect([response.status, response.headers.get('connection')]).toEqual([413, null]);
   });
 
-  test('an undecodable path gets 400', async () => {
-    expect(getFailure(await backend.request('GET', '/%zz'))).toEqual([400, 'invalid_request']);
+  test('an undecodable path returns 400', async () => {
+    expect(getStatusAndCode(await backend.request('GET', '/%zz'))).toEqual([
+      400,
+      'invalid_request',
+    ]);
   });
 });
 
@@ -87,7 +90,7 @@ test('a browser on another origin may read Retry-After', async () => {
   expect(headers['access-control-expose-headers']).toBe('retry-after');
 });
 
-test('shutdown answers the request in flight and then closes its connection', async () => {
+test('shutdown completes the request in flight and then closes its connection', async () => {
   let closePromise;
   async function parseText() {
     closePromise = app.close();
@@ -107,7 +110,7 @@ test('shutdown answers the request in flight and then closes its connection', as
   expect([response.status, response.headers.get('connection')]).toEqual([200, 'close']);
 });
 
-describe('with PostgreSQL down', () => {
+describe('with PostgreSQL unavailable', () => {
   let proxy;
   let proxiedBackend;
   beforeEach(async () => {
@@ -116,13 +119,13 @@ describe('with PostgreSQL down', () => {
     proxiedBackend = await createSecondBackend({ databaseUrl: proxy.url });
   });
 
-  test.each(['/health', '/billing/entitlement'])('%s answers 503', async (path) => {
+  test.each(['/health', '/billing/entitlement'])('%s returns 503', async (path) => {
     const account = await proxiedBackend.signIn();
 
     await proxy.disconnect();
 
     const response = await proxiedBackend.request('GET', path, { account });
-    expect(getFailure(response)).toEqual([503, 'database_unavailable']);
+    expect(getStatusAndCode(response)).toEqual([503, 'database_unavailable']);
   });
 
   test('requests succeed again after an outage that interrupted a transaction', async () => {
@@ -135,19 +138,19 @@ describe('with PostgreSQL down', () => {
   });
 });
 
-describe('with SMTP down', () => {
+describe('with SMTP unavailable', () => {
   async function createBackendWithoutSmtp() {
     const closedSink = await startMailSink();
     await closedSink.close();
     return createSecondBackend({ config: { smtpUrl: closedSink.url } });
   }
 
-  test('a code request answers 503', async () => {
+  test('a code request returns 503', async () => {
     const { request } = await createBackendWithoutSmtp();
 
     const response = await request('POST', '/auth/code', { body: { email: createEmail() } });
 
-    expect(getFailure(response)).toEqual([503, 'mail_unavailable']);
+    expect(getStatusAndCode(response)).toEqual([503, 'mail_unavailable']);
   });
 
   test('a failed resend leaves the previous code valid', async () => {
@@ -188,9 +191,11 @@ describe('logs', () => {
   });
 
   test('a PostgreSQL error is logged by its code, without the rejected value', async () => {
-    const err = await backend.pool.query('SELECT $1::uuid', ['saffron']).catch((error) => error);
+    const queryError = await backend.pool
+      .query('SELECT $1::uuid', ['saffron'])
+      .catch((error) => error);
 
-    backend.app.log.error({ err }, 'Query failed');
+    backend.app.log.error({ err: queryError }, 'Query failed');
 
     expect(JSON.parse(backend.logLines.at(-1)).err.code).toBe('22P02');
     expect(backend.logLines.at(-1)).not.toContain('saffron');

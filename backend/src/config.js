@@ -28,7 +28,7 @@ const secretSchema = requiredSchema.min(
   `must have at least ${MIN_SECRET_LENGTH} characters`,
 );
 const httpUrlSchema = z.url({ protocol: /^https?$/, error: 'must be an http(s):// URL' });
-// "1" is refused: it usually means a hop count, and must not be read as trusting every sender.
+// "1" is rejected: it usually means a hop count, and must not be parsed as trusting every sender.
 const trustProxySchema = z.union([
   z.stringbool({ truthy: ['true'], falsy: ['false'] }),
   z.string().refine(isProxyList, 'must be true, false, or a list of IP addresses and CIDR ranges'),

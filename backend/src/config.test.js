@@ -21,7 +21,7 @@ test.each([
   ['TRUST_PROXY', '1'],
   ['TRUST_PROXY', '10.0.0.1, proxy.example.com'],
   ['AI_REQUESTS_PER_MINUTE', '0'],
-])('%s=%s is refused by name', (name, value) => {
+])('%s=%s throws an error that names the setting', (name, value) => {
   expect(() => parseConfig({ ...ENVIRONMENT, [name]: value })).toThrow(name);
 });
 

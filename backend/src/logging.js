@@ -1,7 +1,7 @@
 import { LogController } from 'fastify';
 import pg from 'pg';
 
-// Logs hold no sign-in code, token, address or list content. Each serializer therefore selects
+// Logs contain no sign-in code, token, address or list content. Each serializer therefore selects
 // its fields instead of redacting known ones.
 
 /** Logs the route pattern: the URL itself can contain an invitation code. */

@@ -4,7 +4,7 @@ import { createTemporaryDatabase } from '../test/createTemporaryDatabase.js';
 import { createEmail, TEST_ENVIRONMENT } from '../test/createTestBackend.js';
 import { SERVER_PATH, startServerProcess } from '../test/startServerProcess.js';
 
-test('the server refuses to start without a setting, and names it', () => {
+test('the server exits with status 1 and the name of a missing setting', () => {
   const { status, stderr } = spawnSync(process.execPath, [SERVER_PATH], {
     env: { ...TEST_ENVIRONMENT, AUTH_SECRET: '' },
     encoding: 'utf8',
@@ -30,7 +30,7 @@ describe('two processes started together on an empty database', () => {
     await Promise.all([mailSink.close(), database.drop()]);
   });
 
-  async function post(server, path, body) {
+  async function postJson(server, path, body) {
     const response = await fetch(server.url + path, {
       method: 'POST',
       headers: { 'content-type': 'application/json' },
@@ -40,12 +40,12 @@ describe('two processes started together on an empty database', () => {
   }
 
   async function receiveCode(email) {
-    await post(servers[0], '/auth/code', { email });
+    await postJson(servers[0], '/auth/code', { email });
     return mailSink.getLatestMail(email).code;
   }
 
-  function verifyConcurrently(requestCount, body) {
-    const sendRequest = (_, index) => post(servers[index % 2], '/auth/verify', body);
+  function verifyCodeConcurrently(requestCount, body) {
+    const sendRequest = (_, index) => postJson(servers[index % 2], '/auth/verify', body);
     return Promise.all(Array.from({ length: requestCount }, sendRequest));
   }
 
@@ -55,27 +55,27 @@ describe('two processes started together on an empty database', () => {
     expect(responses.map((response) => response.status)).toEqual([200, 200]);
   });
 
-  test('only five of 30 concurrent guesses are compared with the code', async () => {
+  test('only five of 30 concurrent attempts are compared with the code', async () => {
     const email = createEmail();
-    const wrongCode = (await receiveCode(email)) === '000000' ? '000001' : '000000';
+    const incorrectCode = (await receiveCode(email)) === '000000' ? '000001' : '000000';
 
-    const responses = await verifyConcurrently(30, { email, code: wrongCode });
+    const responses = await verifyCodeConcurrently(30, { email, code: incorrectCode });
 
     const countResponses = (code) => responses.filter((response) => response.code === code).length;
     const errorCodes = ['invalid_code', 'too_many_attempts', 'rate_limited'];
     expect(errorCodes.map(countResponses)).toEqual([5, 15, 10]);
   });
 
-  test('a code sent to both at once signs in once', async () => {
+  test('a code sent to both concurrently creates one session', async () => {
     const email = createEmail();
 
-    const responses = await verifyConcurrently(4, { email, code: await receiveCode(email) });
+    const responses = await verifyCodeConcurrently(4, { email, code: await receiveCode(email) });
 
     expect(responses.map((response) => response.status).sort()).toEqual([200, 401, 401, 401]);
   });
 
   test('neither has the development login', async () => {
-    expect((await post(servers[0], '/dev/login', { isPro: true })).status).toBe(404);
+    expect((await postJson(servers[0], '/dev/login', { isPro: true })).status).toBe(404);
   });
 
   test('SIGTERM ends a process with exit code 0', async () => {

@@ -1,6 +1,6 @@
 import wavefile from 'wavefile';
 
-/** Returns a mono 16-bit WAV that plays the recordings in `wavBuffers` in turn for `seconds`. */
+/** Returns a mono 16-bit WAV that repeats the concatenation of `wavBuffers` for `seconds`. */
 export function repeatWav(wavBuffers, seconds) {
   const recordings = wavBuffers.map((buffer) => new wavefile.WaveFile(buffer));
   const { sampleRate } = recordings[0].fmt;

@@ -18,7 +18,7 @@ export async function startTcpProxy(databaseUrl) {
     await once(server.listen(port, '127.0.0.1'), 'listening');
   }
 
-  /** Severs every connection and refuses new ones. */
+  /** Destroys every connection and stops listening. */
   async function disconnect() {
     sockets.forEach((socket) => socket.destroy());
     await new Promise((resolve) => server.close(resolve));

@@ -6,13 +6,13 @@ import { decodeWav } from './speech/decodeWav.js';
 
 const SPEECH_THREAD_COUNT = 2;
 
-// The catalog does not know this name, so it also loads the category classifier.
+// This name is not in the catalog, so parsing it also loads the category classifier.
 const WARM_UP_TEXT = '2 marimbas';
 const WARM_UP_IMAGE = { width: 64, height: 64, channels: 3, background: 'white' };
 
 /**
  * Each engine has its own threads, so that its models are loaded only there and a text request
- * never waits behind a photo or a recording. An engine loads on first use or on `warmUp()`.
+ * is never queued behind a photo or a recording. An engine loads on first use or on `warmUp()`.
  */
 export function createAiEngine() {
   const textPool = createWorkerPool({
@@ -45,13 +45,13 @@ export function createAiEngine() {
 
   function parsePhoto(bytes, options, signal) {
     return photoPool.admitRequest(async () => {
-      // Validated before it is queued, so that a refusal does not wait for other photos.
+      // Validated before it is queued, so that a rejection does not wait for other photos.
       await validatePhoto(bytes);
       return photoPool.runTask('parsePhoto', { input: bytes, options, signal });
     });
   }
 
-  /** Queues one segment per thread at a time, so that other recordings are served in between. */
+  /** Queues one segment per thread at a time, so that concurrent recordings are interleaved. */
   async function transcribeSegments(segments, options, signal) {
     const texts = [];
     const remainingSegments = segments.entries();
@@ -77,7 +77,7 @@ export function createAiEngine() {
     });
   }
 
-  /** Loads the engines one after another, the most used first. */
+  /** Loads the engines sequentially, the most frequently used first. */
   async function warmUp(signal) {
     await parseText(WARM_UP_TEXT, {}, signal);
     const loadDecoder = () => speechPool.runTask('loadDecoder', { signal });

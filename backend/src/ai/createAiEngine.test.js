@@ -62,8 +62,11 @@ test('a blank photo gives no items', async () => {
   expect(await engine.parsePhoto(await createBlankPhoto(), {})).toEqual([]);
 });
 
-test.each(['parsePhoto', 'parseVoice'])('%s refuses a mislabelled body', async (methodName) => {
-  const promise = engine[methodName](Buffer.from('This is plain text, not media.'), {});
+test.each(['parsePhoto', 'parseVoice'])(
+  '%s rejects a body of another media type',
+  async (methodName) => {
+    const promise = engine[methodName](Buffer.from('This is plain text, not media.'), {});
 
-  await expect(promise).rejects.toMatchObject({ name: 'MediaError', code: 'invalid_media' });
-});
+    await expect(promise).rejects.toMatchObject({ name: 'MediaError', code: 'invalid_media' });
+  },
+);

@@ -3,7 +3,7 @@ import { ApiError } from '../ApiError.js';
 import { MediaError } from './MediaError.js';
 
 const BUSY_RETRY_AFTER_SECONDS = 2;
-// With its default limits, V8 lets each thread hold far more garbage before it collects.
+// With its default limits, V8 lets each thread's heap grow much larger between garbage collections.
 const HEAP_LIMITS = { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 256 };
 
 /** Runs the exports of the module at `tasksUrl` in worker threads, behind a bounded queue. */
@@ -12,7 +12,7 @@ export function createWorkerPool({ tasksUrl, threadCount, maxRequestCount }) {
     filename: new URL('./worker.js', import.meta.url).href,
     name: 'handleTask',
     workerData: { tasksUrl: tasksUrl.href },
-    // A thread starts on demand and then stays, with its models loaded.
+    // A thread starts on demand and is never terminated, so its models stay loaded.
     minThreads: 0,
     maxThreads: threadCount,
     idleTimeout: Infinity,
@@ -21,7 +21,9 @@ export function createWorkerPool({ tasksUrl, threadCount, maxRequestCount }) {
   });
   let requestCount = 0;
 
-  /** Runs `callback`, which may start several tasks, or rejects at once when the queue is full. */
+  /**
+   * Runs `callback`, which may start several tasks, or rejects immediately when the queue is full.
+   */
   async function admitRequest(callback) {
     if (requestCount >= maxRequestCount) {
       throw new ApiError(503, 'ai_busy', `The queue is full at ${maxRequestCount} requests`, {
@@ -37,7 +39,7 @@ export function createWorkerPool({ tasksUrl, threadCount, maxRequestCount }) {
   }
 
   /**
-   * Rejects as soon as `signal` aborts, and tells the task through a shared flag. Piscina's own
+   * Rejects as soon as `signal` aborts, and notifies the task through a shared flag. Piscina's own
    * `signal` option terminates the thread instead, which unloads its models and, during an ONNX
    * inference, aborts the whole process.
    */

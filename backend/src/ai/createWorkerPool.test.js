@@ -9,8 +9,10 @@ function createSharedInteger() {
   return new Int32Array(new SharedArrayBuffer(4));
 }
 
-/** Occupies the only thread. Returns a function that aborts the task and waits for its rejection. */
-async function startEndlessTask() {
+/**
+ * Occupies the only thread. Returns a function that aborts the task and waits for its rejection.
+ */
+async function startBlockingTask() {
   const controller = new AbortController();
   const input = createSharedInteger();
   const task = pool.runTask('runUntilAborted', { input, signal: controller.signal });
@@ -22,14 +24,14 @@ async function startEndlessTask() {
 }
 
 test('an aborted task rejects with the reason of its signal', async () => {
-  const abortTask = await startEndlessTask();
+  const abortTask = await startBlockingTask();
 
   expect(await abortTask('timeout')).toBe('timeout');
 });
 
 test('aborting a running task frees its thread without replacing it', async () => {
   const threadId = await pool.runTask('getThreadId', {});
-  const abortTask = await startEndlessTask();
+  const abortTask = await startBlockingTask();
 
   await abortTask();
 
@@ -37,7 +39,7 @@ test('aborting a running task frees its thread without replacing it', async () =
 });
 
 test('a task aborted while queued never runs', async () => {
-  const abortRunningTask = await startEndlessTask();
+  const abortRunningTask = await startBlockingTask();
   const controller = new AbortController();
   const counter = createSharedInteger();
   const task = pool.runTask('incrementCounter', { input: counter, signal: controller.signal });
@@ -55,7 +57,7 @@ test('a MediaError keeps its class and code across threads', async () => {
   expect(error).toStrictEqual(new MediaError('invalid_media', 'body is not a JPEG'));
 });
 
-test('a request past maxRequestCount is refused with 503', async () => {
+test('a request over maxRequestCount is rejected with 503', async () => {
   const [, second] = await Promise.allSettled([
     pool.admitRequest(async () => 'first'),
     pool.admitRequest(async () => 'second'),
@@ -64,7 +66,7 @@ test('a request past maxRequestCount is refused with 503', async () => {
   expect(second.reason).toMatchObject({ statusCode: 503, code: 'ai_busy' });
 });
 
-test('a failed request leaves the queue', async () => {
+test('a failed request releases its queue slot', async () => {
   await Promise.allSettled([pool.admitRequest(() => pool.runTask('rejectMedia', {}))]);
 
   expect(await pool.admitRequest(async () => 'admitted')).toBe('admitted');
@@ -72,8 +74,12 @@ test('a failed request leaves the queue', async () => {
 
 test('a module that fails to load rejects the task', async () => {
   const missingUrl = new URL('./missing.js', import.meta.url);
-  const brokenPool = createWorkerPool({ tasksUrl: missingUrl, threadCount: 1, maxRequestCount: 1 });
-  onTestFinished(brokenPool.close);
+  const failingPool = createWorkerPool({
+    tasksUrl: missingUrl,
+    threadCount: 1,
+    maxRequestCount: 1,
+  });
+  onTestFinished(failingPool.close);
 
-  await expect(brokenPool.runTask('getThreadId', {})).rejects.toThrow('missing.js');
+  await expect(failingPool.runTask('getThreadId', {})).rejects.toThrow('missing.js');
 });

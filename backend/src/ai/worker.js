@@ -1,7 +1,7 @@
 import { workerData } from 'node:worker_threads';
 import { MediaError } from './MediaError.js';
 
-/** The thread's side of `createWorkerPool`. A task is an exported `(input, options) => result`. */
+/** The entry point of a worker thread. A task is an exported `(input, options) => result`. */
 export async function handleTask({ taskName, input, options, abortFlag }) {
   const signal = {
     throwIfAborted() {

@@ -67,9 +67,9 @@ export function withTransaction(pool, callback) {
 }
 
 /**
- * Does what `withTransaction` does in two round trips fewer: BEGIN is sent with the first statement
- * of `callback`, and COMMIT with `lastQuery`. `callback` returns `{ result, lastQuery }`, where
- * `lastQuery` is optional. If that query fails, PostgreSQL turns the COMMIT into a rollback.
+ * Equivalent to `withTransaction`, with two fewer round trips: BEGIN is sent with the first
+ * statement of `callback`, and COMMIT with `lastQuery`. `callback` returns `{ result, lastQuery }`,
+ * where `lastQuery` is optional. If that query fails, PostgreSQL turns the COMMIT into a rollback.
  */
 export function withPipelinedTransaction(pool, callback) {
   return withRollback(pool, async (client) => {

@@ -11,7 +11,7 @@ export function createMailer({ smtpUrl, mailFrom }) {
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,
   };
-  // Auto-Submitted stops vacation responders from answering, and from quoting the code.
+  // Auto-Submitted suppresses auto-replies, which could quote the code.
   const messageDefaults = { from: mailFrom, headers: { 'Auto-Submitted': 'auto-generated' } };
   return nodemailer.createTransport(transportOptions, messageDefaults);
 }

@@ -8,7 +8,7 @@ import { getBearerToken, requireAccount } from './guards.js';
 const codeRequestSchema = z.object({ email: emailSchema });
 const verifyRequestSchema = z.object({ email: emailSchema, code: signInCodeSchema });
 
-export async function accountRoutes(app, { pool, mailer, config }) {
+export async function addAccountRoutes(app, { pool, mailer, config }) {
   const signInService = createSignInService({ pool, mailer, config });
 
   app.post('/auth/code', { schema: { body: codeRequestSchema } }, (request) =>

@@ -25,7 +25,7 @@ function verifyCode(email, code) {
   return backend.request('POST', '/auth/verify', { body: { email, code } });
 }
 
-function getWrongCode(code) {
+function getIncorrectCode(code) {
   return code === '000000' ? '000001' : '000000';
 }
 
@@ -88,7 +88,7 @@ describe('sign-in', () => {
     expect((await verifyCode(email, ' 123 456\n')).statusCode).toBe(200);
   });
 
-  test('known and unknown addresses get the same answer', async () => {
+  test('known and unknown addresses get the same response', async () => {
     const { email } = await backend.signIn();
 
     const responses = [await requestCode(email), await requestCode(createEmail())];
@@ -99,7 +99,7 @@ describe('sign-in', () => {
     ]);
   });
 
-  test('the database holds neither a token nor an unverified address', async () => {
+  test('the database contains neither a token nor an unverified address', async () => {
     const { token } = await backend.signIn();
     await requestCode('unverified@example.com');
 
@@ -107,16 +107,16 @@ describe('sign-in', () => {
   });
 });
 
-describe('refused codes', () => {
-  test('a wrong code gets 401', async () => {
+describe('rejected codes', () => {
+  test('an incorrect code returns 401', async () => {
     const email = createEmail();
 
-    const response = await verifyCode(email, getWrongCode(await receiveCode(email)));
+    const response = await verifyCode(email, getIncorrectCode(await receiveCode(email)));
 
     expect([response.statusCode, response.json().code]).toEqual([401, 'invalid_code']);
   });
 
-  test("another address's code gets 401", async () => {
+  test("another address's code returns 401", async () => {
     const code = await receiveCode(createEmail());
 
     expect((await verifyCode(createEmail(), code)).statusCode).toBe(401);
@@ -125,7 +125,7 @@ describe('refused codes', () => {
   test.each([
     ['9 minutes', 200],
     ['10 minutes', 401],
-  ])('a code that is %s old gets %i', async (age, expectedStatus) => {
+  ])('a code that is %s old returns %i', async (age, expectedStatus) => {
     const email = createEmail();
     const code = await receiveCode(email);
 
@@ -136,7 +136,7 @@ describe('refused codes', () => {
     expect((await verifyCode(email, code)).statusCode).toBe(expectedStatus);
   });
 
-  test('a reused code gets 401', async () => {
+  test('a reused code returns 401', async () => {
     const email = createEmail();
     const code = await receiveCode(email);
     await verifyCode(email, code);
@@ -155,25 +155,28 @@ describe('refused codes', () => {
   test.each([
     [4, 200],
     [5, 401],
-  ])('after %i wrong attempts the right code gets %i', async (attemptCount, expectedStatus) => {
-    const email = createEmail();
-    const code = await receiveCode(email);
-    await repeatRequest(attemptCount, () => verifyCode(email, getWrongCode(code)));
+  ])(
+    'after %i failed attempts the correct code returns %i',
+    async (attemptCount, expectedStatus) => {
+      const email = createEmail();
+      const code = await receiveCode(email);
+      await repeatRequest(attemptCount, () => verifyCode(email, getIncorrectCode(code)));
 
-    expect((await verifyCode(email, code)).statusCode).toBe(expectedStatus);
-  });
+      expect((await verifyCode(email, code)).statusCode).toBe(expectedStatus);
+    },
+  );
 
   test('a new code has five new attempts', async () => {
     const email = createEmail();
     const code = await receiveCode(email);
-    await repeatRequest(6, () => verifyCode(email, getWrongCode(code)));
+    await repeatRequest(6, () => verifyCode(email, getIncorrectCode(code)));
 
     expect((await verifyCode(email, await receiveCode(email))).statusCode).toBe(200);
   });
 });
 
 describe('rate limits', () => {
-  test('a sixth code for one address gets 429 with the time to wait', async () => {
+  test('a sixth code for one address returns 429 with retryAfterSeconds', async () => {
     const email = createEmail();
     await repeatRequest(5, () => requestCode(email));
 
@@ -188,12 +191,15 @@ describe('rate limits', () => {
   test.each([
     [19, 200],
     [20, 429],
-  ])('after %i failed attempts in a day the right code gets %i', async (count, expectedStatus) => {
-    const email = createEmail();
-    await repeatRequest(count, () => verifyCode(email, '000000'));
+  ])(
+    'after %i failed attempts in a day the correct code returns %i',
+    async (count, expectedStatus) => {
+      const email = createEmail();
+      await repeatRequest(count, () => verifyCode(email, '000000'));
 
-    expect((await verifyCode(email, await receiveCode(email))).statusCode).toBe(expectedStatus);
-  });
+      expect((await verifyCode(email, await receiveCode(email))).statusCode).toBe(expectedStatus);
+    },
+  );
 
   test('a successful sign-in does not count as a failed attempt', async () => {
     const email = createEmail();
@@ -215,7 +221,7 @@ describe('the limit per IP address, behind a proxy', () => {
   });
   afterAll(() => limitedBackend.close());
 
-  function verifyFrom(remoteAddress, forwardedAddress) {
+  function verifyCodeFromAddress(remoteAddress, forwardedAddress) {
     return limitedBackend.app.inject({
       method: 'POST',
       url: '/auth/verify',
@@ -226,32 +232,32 @@ describe('the limit per IP address, behind a proxy', () => {
   }
 
   test('one client is limited across email addresses', async () => {
-    await verifyFrom(PROXY_ADDRESS, '192.0.2.1');
+    await verifyCodeFromAddress(PROXY_ADDRESS, '192.0.2.1');
 
-    expect((await verifyFrom(PROXY_ADDRESS, '192.0.2.1')).statusCode).toBe(429);
+    expect((await verifyCodeFromAddress(PROXY_ADDRESS, '192.0.2.1')).statusCode).toBe(429);
   });
 
   test('two clients have separate limits', async () => {
-    await verifyFrom(PROXY_ADDRESS, '192.0.2.2');
+    await verifyCodeFromAddress(PROXY_ADDRESS, '192.0.2.2');
 
-    expect((await verifyFrom(PROXY_ADDRESS, '192.0.2.3')).statusCode).toBe(401);
+    expect((await verifyCodeFromAddress(PROXY_ADDRESS, '192.0.2.3')).statusCode).toBe(401);
   });
 
   test('X-Forwarded-For from another sender is ignored', async () => {
-    await verifyFrom('192.0.2.4', '192.0.2.5');
+    await verifyCodeFromAddress('192.0.2.4', '192.0.2.5');
 
-    expect((await verifyFrom('192.0.2.4', '192.0.2.6')).statusCode).toBe(429);
+    expect((await verifyCodeFromAddress('192.0.2.4', '192.0.2.6')).statusCode).toBe(429);
   });
 });
 
 describe('sign-out and deletion', () => {
   test('sign-out revokes only the token that was sent', async () => {
-    const phone = await backend.signIn();
-    const tablet = await backend.signIn(phone.email);
+    const firstSession = await backend.signIn();
+    const secondSession = await backend.signIn(firstSession.email);
 
-    await backend.request('POST', '/auth/sign-out', { account: phone });
+    await backend.request('POST', '/auth/sign-out', { account: firstSession });
 
-    const responses = [await getEntitlement(phone), await getEntitlement(tablet)];
+    const responses = [await getEntitlement(firstSession), await getEntitlement(secondSession)];
     expect(responses.map((response) => response.statusCode)).toEqual([401, 200]);
   });
 
@@ -259,7 +265,7 @@ describe('sign-out and deletion', () => {
     await backend.pool.query('TRUNCATE rate_limits, sign_in_codes');
     const initialDump = await dumpDatabase();
     const account = await backend.signInPro();
-    await verifyCode(account.email, getWrongCode(await receiveCode(account.email)));
+    await verifyCode(account.email, getIncorrectCode(await receiveCode(account.email)));
     await backend.request('POST', '/ai/parse-text', { account, body: { text: 'milk' } });
 
     await backend.request('DELETE', '/account', { account });

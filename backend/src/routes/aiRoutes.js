@@ -29,12 +29,15 @@ const namesRequestSchema = z.object({
 });
 
 /** Calls `runEngine(options, signal)`, and aborts it on a disconnect or after `timeoutMs`. */
-async function runCancellable({ request, reply, timeoutMs }, runEngine) {
+async function runWithCancellation({ request, reply, timeoutMs }, runEngine) {
+  // Fastify's request.signal aborts, and its handlerTimeout is cleared, once a POST body is read.
   const controller = new AbortController();
   const abortOnDisconnect = () =>
     controller.abort(new ApiError(499, 'request_cancelled', 'The client closed the connection'));
   const abortOnTimeout = () =>
-    controller.abort(new ApiError(504, 'ai_timeout', `The engine took over ${timeoutMs} ms`));
+    controller.abort(
+      new ApiError(504, 'ai_timeout', `The engine exceeded the timeout of ${timeoutMs} ms`),
+    );
 
   const timeout = setTimeout(abortOnTimeout, timeoutMs);
   reply.raw.once('close', abortOnDisconnect);
@@ -51,8 +54,8 @@ async function runCancellable({ request, reply, timeoutMs }, runEngine) {
   }
 }
 
-export async function aiRoutes(app, { pool, aiEngine, config }) {
-  const requestLimit = createRateLimit(pool, {
+export async function addAiRoutes(app, { pool, aiEngine, config }) {
+  const rateLimit = createRateLimit(pool, {
     name: 'ai',
     description: 'AI requests per account',
     limit: config.aiRequestsPerMinute,
@@ -61,12 +64,12 @@ export async function aiRoutes(app, { pool, aiEngine, config }) {
 
   function createHandler(runEngine) {
     return (request, reply) =>
-      runCancellable({ request, reply, timeoutMs: config.aiTimeoutMs }, (options, signal) =>
+      runWithCancellation({ request, reply, timeoutMs: config.aiTimeoutMs }, (options, signal) =>
         runEngine(request.body, options, signal),
       );
   }
 
-  /** Each media route has its own scope, in which any other content type gets a 415. */
+  /** Each media route has its own scope, in which any other content type fails with 415. */
   function registerMediaRoute({ path, contentTypes, bodyLimit, runEngine }) {
     app.register(async (scope) => {
       scope.removeAllContentTypeParsers();
@@ -84,7 +87,7 @@ export async function aiRoutes(app, { pool, aiEngine, config }) {
   }
 
   app.addHook('onRequest', requirePro);
-  app.addHook('onRequest', (request) => requestLimit.consume(request.account.id));
+  app.addHook('onRequest', (request) => rateLimit.consume(request.account.id));
 
   app.post('/ai/parse-text', {
     schema: { querystring: querySchema, body: textRequestSchema },

@@ -38,23 +38,26 @@ function postAiRequest(path, overrides) {
   return backend.request('POST', path, { account, ...VALID_REQUESTS[route], ...overrides });
 }
 
-function getFailure(response) {
+function getStatusAndCode(response) {
   return [response.statusCode, response.json().code];
 }
 
 describe.each(Object.keys(VALID_REQUESTS))('%s', (path) => {
-  test('answers a Pro account', async () => {
+  test('returns 200 to a Pro account', async () => {
     expect((await postAiRequest(path)).statusCode).toBe(200);
   });
 
-  test('answers 401 without a token', async () => {
-    expect(getFailure(await postAiRequest(path, { account: null }))).toEqual([401, 'unauthorized']);
+  test('returns 401 without a token', async () => {
+    expect(getStatusAndCode(await postAiRequest(path, { account: null }))).toEqual([
+      401,
+      'unauthorized',
+    ]);
   });
 
-  test('answers 403 to a free account', async () => {
+  test('returns 403 to a free account', async () => {
     const response = await postAiRequest(path, { account: await backend.signIn() });
 
-    expect(getFailure(response)).toEqual([403, 'pro_required']);
+    expect(getStatusAndCode(response)).toEqual([403, 'pro_required']);
   });
 });
 
@@ -96,7 +99,7 @@ test.each([
   ['querystring.listType', '/ai/parse-text?listType=wishes', {}],
   ['querystring.locale', '/ai/parse-text?locale=not_a_tag', {}],
   ['querystring.currency', '/ai/parse-text?currency=dollars', {}],
-])('an invalid %s gets 400 naming it', async (field, path, overrides) => {
+])('an invalid %s returns 400 naming it', async (field, path, overrides) => {
   const response = await postAiRequest(path, overrides);
 
   expect([response.statusCode, response.json().message.split(':')[0]]).toEqual([400, field]);
@@ -105,29 +108,29 @@ test.each([
 test.each([
   ['/ai/parse-photo', 5],
   ['/ai/parse-voice', 12],
-])('%s refuses more than %i MB', async (path, limitMebibytes) => {
+])('%s rejects more than %i MB', async (path, limitMebibytes) => {
   const response = await postAiRequest(path, { body: Buffer.alloc(limitMebibytes * MEBIBYTE + 1) });
 
-  expect(getFailure(response)).toEqual([413, 'media_too_large']);
+  expect(getStatusAndCode(response)).toEqual([413, 'media_too_large']);
 });
 
-test('audio sent to the photo route gets 415', async () => {
+test('audio sent to the photo route returns 415', async () => {
   const response = await postAiRequest('/ai/parse-photo', { headers: WAV_HEADERS });
 
-  expect(getFailure(response)).toEqual([415, 'unsupported_media_type']);
+  expect(getStatusAndCode(response)).toEqual([415, 'unsupported_media_type']);
 });
 
 test.each([
   ['empty_media', 400],
   ['invalid_media', 400],
   ['audio_too_long', 413],
-])('the MediaError %s is answered with %i', async (code, expectedStatus) => {
+])('the MediaError %s returns %i', async (code, expectedStatus) => {
   aiEngine.parseVoice.mockRejectedValueOnce(new MediaError(code, 'The cause'));
 
-  expect(getFailure(await postAiRequest('/ai/parse-voice'))).toEqual([expectedStatus, code]);
+  expect(getStatusAndCode(await postAiRequest('/ai/parse-voice'))).toEqual([expectedStatus, code]);
 });
 
-test('an engine failure is answered without its details', async () => {
+test('an engine failure returns no error details', async () => {
   aiEngine.parseText.mockRejectedValueOnce(new Error('Internal detail'));
 
   expect((await postAiRequest('/ai/parse-text')).json()).toEqual({
@@ -136,7 +139,7 @@ test('an engine failure is answered without its details', async () => {
   });
 });
 
-test('an engine that passes the timeout is answered with 504', async () => {
+test('an engine that exceeds the timeout returns 504', async () => {
   const slowBackend = await createTestBackend({
     databaseUrl: backend.databaseUrl,
     aiEngine: delayedEngine,
@@ -149,7 +152,7 @@ test('an engine that passes the timeout is answered with 504', async () => {
     body: { text: 'milk' },
   });
 
-  expect(getFailure(response)).toEqual([504, 'ai_timeout']);
+  expect(getStatusAndCode(response)).toEqual([504, 'ai_timeout']);
 });
 
 test('a client disconnect aborts the engine', async () => {

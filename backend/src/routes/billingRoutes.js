@@ -16,7 +16,7 @@ const eventSchema = z.object({
   occurredAt: timestampSchema,
 });
 
-async function billingEventRoutes(app, { pool, config }) {
+async function addBillingEventRoutes(app, { pool, config }) {
   const webhook = new Webhook(config.billingWebhookSecret);
 
   /** Replaces the raw body with the event that it encodes, if the signature is valid. */
@@ -42,7 +42,7 @@ async function billingEventRoutes(app, { pool, config }) {
   );
 }
 
-export async function billingRoutes(app, { pool, config }) {
+export async function addBillingRoutes(app, { pool, config }) {
   app.get('/billing/plans', async () => ({
     plans: PLANS,
     checkoutUrl: config.billingCheckoutUrl,
@@ -53,5 +53,5 @@ export async function billingRoutes(app, { pool, config }) {
     getEntitlement(pool, request.account.id, Date.now()),
   );
 
-  app.register(billingEventRoutes, { pool, config });
+  app.register(addBillingEventRoutes, { pool, config });
 }

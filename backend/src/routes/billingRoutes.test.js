@@ -85,7 +85,7 @@ test.each([
   ['another secret', () => signBillingEvent(createEvent(), btoa('another secret'))],
   ['an altered body', () => ({ ...signEvent({ expiresAt: 1 }), payload: signEvent().payload })],
   ['an hour-old signature', () => signEvent({}, new Date(Date.now() - 3_600_000))],
-])('an event with %s gets 401 and changes nothing', async (_, createRequest) => {
+])('an event with %s returns 401 and changes nothing', async (_, createRequest) => {
   const response = await backend.app.inject(createRequest());
 
   expect([response.statusCode, (await getEntitlement()).isPro]).toEqual([401, false]);
@@ -99,7 +99,7 @@ test('a repeated event is acknowledged without effect', async () => {
   expect([response.statusCode, response.json()]).toEqual([200, { isApplied: false }]);
 });
 
-test('an older event does not undo a newer one', async () => {
+test('an older event does not overwrite a newer one', async () => {
   await sendEvent({ expiresAt: 5000, occurredAt: 3000 });
 
   await sendEvent({ occurredAt: 2000 });
@@ -107,7 +107,7 @@ test('an older event does not undo a newer one', async () => {
   expect((await getEntitlement()).isPro).toBe(false);
 });
 
-test('the latest of concurrent events wins', async () => {
+test('the latest of concurrent events is stored', async () => {
   const times = [3, 9, 1, 7, 5];
 
   await Promise.all(times.map((time) => sendEvent({ occurredAt: time, expiresAt: time })));
@@ -127,7 +127,7 @@ test.each([
   ['expiresAt', Number.MAX_SAFE_INTEGER],
   ['willRenew', 'yes'],
   ['occurredAt', undefined],
-])('a signed event with an invalid %s gets 400 naming it', async (field, value) => {
+])('a signed event with an invalid %s returns 400 naming it', async (field, value) => {
   const response = await sendEvent({ [field]: value });
 
   expect([response.statusCode, response.json().message]).toEqual([

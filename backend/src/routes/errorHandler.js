@@ -41,7 +41,7 @@ function convertToApiError(error, request) {
   return new ApiError(500, 'internal_error', 'Unexpected server error', { cause: error });
 }
 
-/** Answers every failure as `{ code, message }`. */
+/** Sends every error as `{ code, message }`. */
 export function handleError(error, request, reply) {
   const { statusCode, code, message, retryAfterSeconds, cause } = convertToApiError(error, request);
   if (cause || statusCode >= 500) {
@@ -52,7 +52,8 @@ export function handleError(error, request, reply) {
   }
   if (statusCode === 413) {
     // Fastify would close the connection, and a client that is still uploading would get a network
-    // error instead of this answer. Node discards the rest of the body, within the request timeout.
+    // error instead of this response. Node discards the rest of the body, within the request
+    // timeout.
     reply.removeHeader('connection');
   }
   return reply.code(statusCode).send({ code, message, retryAfterSeconds });

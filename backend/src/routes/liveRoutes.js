@@ -6,7 +6,7 @@ import { findAccountByToken } from '../services/sessionService.js';
 const MAX_MESSAGE_BYTES = 1024;
 const AUTHENTICATION_TIMEOUT_MS = 10_000;
 const PING_INTERVAL_MS = 30_000;
-const TRY_AGAIN_CLOSE_CODE = 1013;
+const TRY_AGAIN_LATER_CLOSE_CODE = 1013;
 const PULL_MESSAGE = JSON.stringify({ type: 'pull' });
 
 const firstMessageSchema = z.object({ token: z.string() });
@@ -19,24 +19,26 @@ function parseToken(message) {
   }
 }
 
-/** Pings keep proxies from closing an idle socket, and a missing pong reveals a lost peer. */
+/**
+ * Pings keep proxies from closing an idle socket, and a missing pong indicates a disconnected peer.
+ */
 function startHeartbeat(socket) {
-  let hasAnswered = true;
+  let hasReceivedPong = true;
   const interval = setInterval(() => {
-    if (!hasAnswered) {
+    if (!hasReceivedPong) {
       socket.terminate();
       return;
     }
-    hasAnswered = false;
+    hasReceivedPong = false;
     socket.ping();
   }, PING_INTERVAL_MS);
   socket.on('pong', () => {
-    hasAnswered = true;
+    hasReceivedPong = true;
   });
   socket.once('close', () => clearInterval(interval));
 }
 
-export async function liveRoutes(app, { pool, notifier }) {
+export async function addLiveRoutes(app, { pool, notifier }) {
   await app.register(websocket, { options: { maxPayload: MAX_MESSAGE_BYTES } });
 
   /** Returns the account of `token`. Closes the socket and returns null if there is none. */
@@ -49,7 +51,7 @@ export async function liveRoutes(app, { pool, notifier }) {
       return account;
     } catch (error) {
       app.log.error({ err: error }, 'The WebSocket token could not be verified');
-      socket.close(TRY_AGAIN_CLOSE_CODE);
+      socket.close(TRY_AGAIN_LATER_CLOSE_CODE);
       return null;
     }
   }

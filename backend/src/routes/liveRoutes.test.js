@@ -61,7 +61,7 @@ test.each(['{"token":"unknown"}', '{}', 'hello'])(
   },
 );
 
-test('a change during a PostgreSQL outage is announced after it', async () => {
+test('a change during a PostgreSQL outage is notified after the reconnection', async () => {
   const { caller, socket } = await subscribeAccount();
   await proxy.disconnect();
   await caller.push(createListRecord());

@@ -21,8 +21,8 @@ function getListAccess(request) {
   return { accountId: request.account.id, listId: request.params.listId };
 }
 
-export async function sharingRoutes(app, { pool }) {
-  const invitationLimit = createRateLimit(pool, {
+export async function addSharingRoutes(app, { pool }) {
+  const invitationRateLimit = createRateLimit(pool, {
     name: 'invitations',
     description: 'invitations per account',
     limit: INVITATIONS_PER_HOUR,
@@ -33,7 +33,7 @@ export async function sharingRoutes(app, { pool }) {
     '/lists/:listId/invitations',
     { onRequest: requirePro, schema: listSchema },
     async (request) => {
-      await invitationLimit.consume(request.account.id);
+      await invitationRateLimit.consume(request.account.id);
       return createInvitation(pool, getListAccess(request));
     },
   );

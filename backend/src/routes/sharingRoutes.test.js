@@ -20,7 +20,7 @@ async function createCaller({ isPro = false } = {}) {
   return createSyncCaller(backend, await (isPro ? backend.signInPro() : backend.signIn()));
 }
 
-async function createInvitedList(name = 'Groceries') {
+async function createListWithInvitation(name = 'Groceries') {
   const owner = await createCaller({ isPro: true });
   const list = createListRecord({ name, sortOrder: 3 });
   const item = createItemRecord(list);
@@ -30,19 +30,19 @@ async function createInvitedList(name = 'Groceries') {
 }
 
 async function createSharedList(guestOptions) {
-  const invitedList = await createInvitedList();
+  const listWithInvitation = await createListWithInvitation();
   const guest = await createCaller(guestOptions);
-  await guest.accept(invitedList.code);
+  await guest.accept(listWithInvitation.code);
   const { cursor } = await guest.pull();
-  return { ...invitedList, guest, cursor };
+  return { ...listWithInvitation, guest, cursor };
 }
 
 describe('invitations', () => {
   test.each([
     ['expired', 'invitation_expired', 'UPDATE invitations SET expires_at = now()'],
     ['unknown', 'invitation_not_found', 'DELETE FROM invitations'],
-  ])('an %s invitation gives nothing', async (_, expectedCode, sql) => {
-    const { code } = await createInvitedList();
+  ])('an %s invitation grants no access', async (_, expectedCode, sql) => {
+    const { code } = await createListWithInvitation();
     const guest = await createCaller();
     await backend.pool.query(sql);
 
@@ -50,8 +50,8 @@ describe('invitations', () => {
     expect(await guest.pull()).toMatchObject({ statusCode: 403 });
   });
 
-  test('a revoked invitation is refused', async () => {
-    const { owner, list, code } = await createInvitedList();
+  test('a revoked invitation is rejected', async () => {
+    const { owner, list, code } = await createListWithInvitation();
     const guest = await createCaller();
 
     await owner.sendRequest('DELETE', `/lists/${list.id}/invitations`);
@@ -59,8 +59,8 @@ describe('invitations', () => {
     expect(await guest.accept(code)).toMatchObject({ statusCode: 404 });
   });
 
-  test('of six people who accept at once, five join', async () => {
-    const { code } = await createInvitedList();
+  test('of six concurrent acceptances, five succeed', async () => {
+    const { code } = await createListWithInvitation();
     const guests = await Promise.all(Array.from({ length: 6 }, () => createCaller()));
 
     const responses = await Promise.all(guests.map((guest) => guest.accept(code)));
@@ -76,8 +76,8 @@ describe('invitations', () => {
     expect(await guest.accept(code)).toEqual({ statusCode: 200, listId: list.id, role: 'guest' });
   });
 
-  test('nobody joins while the owner has lapsed', async () => {
-    const { owner, code } = await createInvitedList();
+  test('an invitation is rejected while the owner is not Pro', async () => {
+    const { owner, code } = await createListWithInvitation();
     const guest = await createCaller();
     await backend.lapsePro(owner.accountId);
 
@@ -101,7 +101,7 @@ describe('a guest', () => {
   });
 
   test('receives the whole list with a cursor from before joining', async () => {
-    const { code } = await createInvitedList();
+    const { code } = await createListWithInvitation();
     const guest = await createCaller({ isPro: true });
     await guest.push(createListRecord({ name: 'Own' }));
     const { cursor } = await guest.pull();
@@ -128,7 +128,7 @@ describe('a guest', () => {
     expect(records).toMatchObject([{ values: { name: 'Market', sortOrder: 3 } }]);
   });
 
-  test('who is free cannot sync a private list', async () => {
+  test('without Pro cannot sync a private list', async () => {
     const { guest } = await createSharedList();
 
     const { rejected } = await guest.push(createListRecord());
@@ -136,7 +136,7 @@ describe('a guest', () => {
     expect(rejected).toEqual([{ index: 0, code: 'pro_required' }]);
   });
 
-  test('who is free cannot use AI', async () => {
+  test('without Pro cannot use AI', async () => {
     const { guest } = await createSharedList();
 
     const response = await guest.sendRequest('POST', '/ai/parse-text', { text: 'milk' });
@@ -152,7 +152,7 @@ describe('a guest', () => {
 });
 
 describe('members', () => {
-  test('a member sees the owner first, then the guests', async () => {
+  test('the response lists the owner first, then the guests', async () => {
     const { owner, guest, list } = await createSharedList();
 
     const { members } = await guest.sendRequest('GET', `/lists/${list.id}/members`);
@@ -167,7 +167,7 @@ describe('members', () => {
     ['GET', 'members'],
     ['POST', 'invitations'],
     ['DELETE', 'invitations'],
-  ])('%s %s answers 404 to a non-member', async (method, resource) => {
+  ])('%s %s returns 404 to a non-member', async (method, resource) => {
     const { list } = await createSharedList();
     const nonMember = await createCaller({ isPro: true });
 
@@ -183,17 +183,17 @@ describe('members', () => {
   });
 });
 
-describe('losing access', () => {
+describe('revoked access', () => {
   test.each([
     ['removed', ({ owner, guest, list }) => owner.removeMember(list, guest)],
     ['left', ({ guest, list }) => guest.removeMember(list, guest)],
     ['list_deleted', ({ owner, list }) => owner.push(deleteRecord(list))],
     ['owner_deleted', ({ owner }) => owner.sendRequest('DELETE', '/account')],
-  ])('a pull reports the reason %s', async (expectedReason, endAccess) => {
+  ])('a pull reports the reason %s', async (expectedReason, revokeAccess) => {
     const sharedList = await createSharedList();
     const { guest, list, cursor } = sharedList;
 
-    await endAccess(sharedList);
+    await revokeAccess(sharedList);
 
     expect(await guest.pull(cursor)).toMatchObject({
       records: [],
@@ -202,7 +202,7 @@ describe('losing access', () => {
     });
   });
 
-  test('a removed free guest gets 403 once it has been told', async () => {
+  test('a removed free guest returns 403 after it has pulled the removal', async () => {
     const { owner, guest, list, cursor } = await createSharedList();
     await owner.removeMember(list, guest);
 
@@ -240,7 +240,7 @@ describe('losing access', () => {
 });
 
 describe('a lapse', () => {
-  test('of the owner answers 403 to a free guest', async () => {
+  test('of the owner returns 403 to a free guest', async () => {
     const { owner, guest, cursor } = await createSharedList();
 
     await backend.lapsePro(owner.accountId);
@@ -257,7 +257,7 @@ describe('a lapse', () => {
     expect(rejected).toEqual([{ index: 0, code: 'owner_not_pro' }]);
   });
 
-  test('of the owner delays an edit until the renewal, though the cursor has moved on', async () => {
+  test('of the owner delays an edit until the renewal, although the cursor has advanced', async () => {
     const { owner, guest, item, cursor } = await createSharedList({ isPro: true });
     await owner.push(editRecord(item, { name: 'Tea' }));
     await backend.lapsePro(owner.accountId);

@@ -11,20 +11,22 @@ beforeAll(async () => {
 });
 afterAll(() => backend.close());
 
-async function countWaitingBackends() {
+async function countBlockedBackends() {
   const { rowCount } = await backend.pool.query(
     `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
   );
   return rowCount;
 }
 
-/** Returns the response to a push of `record` that waits for the locks of the account's deletion. */
+/**
+ * Returns the response to a push of `record` that waits for the locks of the account's deletion.
+ */
 async function pushDuringDeletion(owner, record) {
   let responsePromise;
   await withTransaction(backend.pool, async (client) => {
     await deleteSyncData(client, owner.accountId);
     responsePromise = owner.push(record);
-    await expect.poll(countWaitingBackends, { timeout: 20_000 }).toBe(1);
+    await expect.poll(countBlockedBackends, { timeout: 20_000 }).toBe(1);
     await deleteAccountRow(client, owner.accountId);
   });
   return responsePromise;

@@ -5,7 +5,7 @@ import { pullChanges } from '../services/sync/pullChanges.js';
 import { pushRecords } from '../services/sync/pushRecords.js';
 import { requirePushAccess } from '../services/sync/syncAccess.js';
 import { getBearerToken, requireAccount, requireBearerToken } from './guards.js';
-import { liveRoutes } from './liveRoutes.js';
+import { addLiveRoutes } from './liveRoutes.js';
 
 const PUSH_BODY_LIMIT_BYTES = 8 * 1024 * 1024;
 
@@ -25,11 +25,11 @@ function serializePage({ recordJsons, ...fields }) {
   return `{${fieldsJson},"records":[${recordJsons.join(',')}]}`;
 }
 
-export async function syncRoutes(app, { pool, config }) {
+export async function addSyncRoutes(app, { pool, config }) {
   const notifier = createChangeNotifier({ pool, databaseUrl: config.databaseUrl, logger: app.log });
   app.addHook('onListen', notifier.start);
   app.addHook('onClose', async () => notifier.stop());
-  app.register(liveRoutes, { pool, notifier });
+  app.register(addLiveRoutes, { pool, notifier });
 
   app.post(
     '/sync/push',

@@ -34,13 +34,13 @@ async function createOwnerWithItem() {
 }
 
 describe('access', () => {
-  test.each(['push', 'pull'])('%s answers 401 to an unknown token', async (method) => {
+  test.each(['push', 'pull'])('%s returns 401 to an unknown token', async (method) => {
     const caller = createSyncCaller(backend, { token: 'unknown' });
 
     expect(await caller[method]()).toMatchObject({ statusCode: 401, code: 'unauthorized' });
   });
 
-  test.each(['push', 'pull'])('%s answers 403 to a free account', async (method) => {
+  test.each(['push', 'pull'])('%s returns 403 to a free account', async (method) => {
     const caller = createSyncCaller(backend, await backend.signIn());
 
     expect(await caller[method]()).toMatchObject({ statusCode: 403, code: 'pro_required' });
@@ -75,7 +75,7 @@ describe('access', () => {
     expect(getNames(await otherAccount.pull())).toEqual(['Own', 'Tea']);
   });
 
-  test('a private record stays with its sender, whichever scope it names', async () => {
+  test('a private record is stored for its sender, regardless of its scopeId', async () => {
     const { owner, cursor } = await createOwnerWithItem();
     const otherAccount = await createProCaller();
     const values = { label: 'Wine', icon: '🍷' };
@@ -115,7 +115,7 @@ describe('push', () => {
     expect(getNames(await owner.pull(cursor))).toEqual(['Tea']);
   });
 
-  test('a repeated push gives nothing new to pull', async () => {
+  test('a repeated push creates no new version', async () => {
     const { owner, cursor } = await createOwnerWithItem();
     const { records } = await owner.pull();
 
@@ -124,7 +124,7 @@ describe('push', () => {
     expect((await owner.pull(cursor)).records).toEqual([]);
   });
 
-  test('the sender of a losing edit pulls the winner again', async () => {
+  test('the sender of a superseded edit pulls the stored version again', async () => {
     const { owner, item, cursor } = await createOwnerWithItem();
 
     await owner.push(editRecord(item, { name: 'Tea' }, 1));
@@ -171,7 +171,7 @@ describe('push', () => {
     expect((await owner.pull(cursor)).records).toMatchObject([{ values: { note } }]);
   });
 
-  test('more than 1,000 records are refused with the limit', async () => {
+  test('more than 1,000 records are rejected with the limit', async () => {
     const owner = await createProCaller();
 
     const response = await owner.push(...Array(1001).fill(null));
@@ -179,7 +179,7 @@ describe('push', () => {
     expect(response).toMatchObject({ statusCode: 400, message: expect.stringContaining('1000') });
   });
 
-  test('a full account rejects a new record and accepts an edit', async () => {
+  test('an account at its record limit rejects a new record and accepts an edit', async () => {
     const { owner, list, item } = await createOwnerWithItem();
     await backend.pool.query('UPDATE accounts SET record_count = $2 WHERE id = $1', [
       owner.accountId,
@@ -196,7 +196,7 @@ describe('push', () => {
 });
 
 describe('pull', () => {
-  test('pages follow each other until hasMore is false', async () => {
+  test('pagination continues until hasMore is false', async () => {
     const { owner, list, cursor } = await createOwnerWithItem();
     await owner.push(...Array.from({ length: 501 }, () => createItemRecord(list)));
 
@@ -214,7 +214,7 @@ describe('pull', () => {
     expect(getNames(await owner.pull(cursor))).toEqual(['Groceries', 'Milk']);
   });
 
-  test.each([0, 501, 'all'])('the limit %s is refused', async (limit) => {
+  test.each([0, 501, 'all'])('the limit %s is rejected', async (limit) => {
     const owner = await createProCaller();
 
     const response = await owner.sendRequest('GET', `/sync/pull?limit=${limit}`);
@@ -222,13 +222,13 @@ describe('pull', () => {
     expect(response).toMatchObject({ statusCode: 400, message: expect.stringContaining('limit') });
   });
 
-  test('a malformed cursor is refused', async () => {
+  test('a malformed cursor is rejected', async () => {
     const owner = await createProCaller();
 
     expect(await owner.pull('yesterday')).toMatchObject({ statusCode: 400 });
   });
 
-  async function countWaitingBackends() {
+  async function countBlockedBackends() {
     const { rowCount } = await backend.pool.query(
       `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
     );
@@ -247,8 +247,8 @@ describe('pull', () => {
     const fastPush = owner.push(createListRecord({ name: 'Fast' })).then(() => {
       isPushDone = true;
     });
-    const isPushDoneOrWaiting = async () => isPushDone || (await countWaitingBackends()) > 0;
-    await expect.poll(isPushDoneOrWaiting, { timeout: 20_000 }).toBe(true);
+    const isPushDoneOrBlocked = async () => isPushDone || (await countBlockedBackends()) > 0;
+    await expect.poll(isPushDoneOrBlocked, { timeout: 20_000 }).toBe(true);
     const pageBeforeCommit = await owner.pull(cursor);
     await advanceSyncVersions(slowClient, [accountId]);
     await slowClient.query('COMMIT');

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import fastifyStatic from '@fastify/static';
 import { ApiError } from '../ApiError.js';
 
-// The build directory also holds the phone bundles and the source maps.
+// The build directory also contains the phone bundles and the source maps.
 const PRIVATE_PATH_PATTERN = /\.(map|hbc)$|^\/metadata\.json$/;
 // Expo puts a content hash in the name of every bundle and asset.
 const HASHED_PATH_PATTERN = /[.-][0-9a-f]{32}[.@]/;
@@ -20,8 +20,8 @@ function isPageNavigation(request) {
   return request.method === 'GET' && request.headers.accept?.includes('text/html');
 }
 
-/** Serves the web build, if there is one, and answers every request that matches no route. */
-export async function webAppRoutes(app, { config }) {
+/** Serves the web build, if there is one, and handles every request that matches no route. */
+export async function addWebAppRoutes(app, { config }) {
   const hasWebBuild = existsSync(join(config.webDirectory, 'index.html'));
   if (hasWebBuild) {
     await app.register(fastifyStatic, {

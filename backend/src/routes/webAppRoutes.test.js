@@ -19,13 +19,13 @@ afterAll(async () => {
   await rm(webDirectory, { recursive: true });
 });
 
-test.each(['/', '/join/7KQM-2XWD'])('a navigation to %s gets the app', async (path) => {
+test.each(['/', '/join/7KQM-2XWD'])('a navigation to %s returns index.html', async (path) => {
   const response = await backend.request('GET', path, { headers: { accept: 'text/html' } });
 
   expect([response.statusCode, response.body]).toEqual([200, 'content of index.html']);
 });
 
-test.each(['/missing.js', `/${BUNDLE_NAME}.map`])('a request for %s gets 404', async (path) => {
+test.each(['/missing.js', `/${BUNDLE_NAME}.map`])('a request for %s returns 404', async (path) => {
   const response = await backend.request('GET', path);
 
   expect([response.statusCode, response.json().code]).toEqual([404, 'not_found']);

@@ -8,7 +8,7 @@ export async function getEntitlement(pool, accountId, now) {
 
 /**
  * A repeated or out-of-order event, or one for a deleted account, is acknowledged without effect:
- * a refusal would only make the sender retry it.
+ * an error response would only make the sender retry it.
  */
 export async function applyBillingEvent(pool, event) {
   return { isApplied: await upsertEntitlement(pool, event) };

@@ -40,9 +40,9 @@ export function createRateLimit(pool, { name, description, limit, windowSeconds 
     }
   }
 
-  async function refund(key) {
+  async function decrement(key) {
     await limiter.reward(hashKey(key));
   }
 
-  return { consume, refund };
+  return { consume, decrement };
 }

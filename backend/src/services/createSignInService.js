@@ -70,7 +70,7 @@ export function createSignInService({ pool, mailer, config }) {
       const content = renderSignInMail({ code, lifetimeMinutes: CODE_LIFETIME_SECONDS / 60 });
       await mailer.sendMail({ to: email, ...content });
     } catch (error) {
-      await codeLimit.refund(emailHash);
+      await codeLimit.decrement(emailHash);
       throw createMailError(error);
     }
     // Stored only once it is sent, so that a failed resend leaves the previous code valid.
@@ -83,16 +83,18 @@ export function createSignInService({ pool, mailer, config }) {
     return { expiresInSeconds: CODE_LIFETIME_SECONDS };
   }
 
-  /** Returns a refusal instead of throwing it, so that the attempt count is committed. */
-  async function redeemCode(client, { email, emailHash, code }) {
-    const stored = await recordSignInAttempt(client, emailHash);
-    if (stored?.attemptCount > MAX_ATTEMPTS_PER_CODE) {
+  /** Returns an error instead of throwing it, so that the attempt count is committed. */
+  async function consumeCode(client, { email, emailHash, code }) {
+    const storedCode = await recordSignInAttempt(client, emailHash);
+    if (storedCode?.attemptCount > MAX_ATTEMPTS_PER_CODE) {
       const message = `code allows ${MAX_ATTEMPTS_PER_CODE} attempts; request a new one`;
       return { error: new ApiError(401, 'too_many_attempts', message) };
     }
     const receivedHash = Buffer.from(hashCode(email, code));
-    if (!stored || !timingSafeEqual(Buffer.from(stored.codeHash), receivedHash)) {
-      return { error: new ApiError(401, 'invalid_code', 'code is wrong, expired or already used') };
+    if (!storedCode || !timingSafeEqual(Buffer.from(storedCode.codeHash), receivedHash)) {
+      return {
+        error: new ApiError(401, 'invalid_code', 'code is incorrect, expired or already used'),
+      };
     }
     await deleteSignInCode(client, emailHash);
     return { session: await createSession(client, email) };
@@ -101,16 +103,16 @@ export function createSignInService({ pool, mailer, config }) {
   async function verifyCode({ email, code, ip }) {
     const emailHash = hashValue(email);
     await ipLimit.consume(hashValue(getNetworkKey(ip)));
-    // Counted first and refunded on success, so that concurrent guesses cannot pass the limit.
+    // Incremented first and decremented on success, so concurrent attempts cannot exceed the limit.
     await failureLimit.consume(emailHash);
 
     const { session, error } = await withTransaction(pool, (client) =>
-      redeemCode(client, { email, emailHash, code }),
+      consumeCode(client, { email, emailHash, code }),
     );
     if (error) {
       throw error;
     }
-    await failureLimit.refund(emailHash);
+    await failureLimit.decrement(emailHash);
     return session;
   }
 

@@ -26,8 +26,9 @@ import { advanceSyncVersions, notifyAccounts } from '../repositories/syncAccount
 const INVITATION_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
 
 function generateCode() {
-  const pickCharacter = () => INVITATION_CODE_ALPHABET[randomInt(INVITATION_CODE_ALPHABET.length)];
-  const characters = Array.from({ length: INVITATION_CODE_LENGTH }, pickCharacter);
+  const getRandomCharacter = () =>
+    INVITATION_CODE_ALPHABET[randomInt(INVITATION_CODE_ALPHABET.length)];
+  const characters = Array.from({ length: INVITATION_CODE_LENGTH }, getRandomCharacter);
   return formatInvitationCode(characters.join(''));
 }
 
@@ -54,11 +55,15 @@ async function lockMemberScope(client, { accountId, listId }) {
 
 function assertOwner(scope, accountId) {
   if (scope.ownerId !== accountId) {
-    throw new ApiError(403, 'owner_only', `Only the owner of list ${scope.id} may do this`);
+    throw new ApiError(
+      403,
+      'owner_only',
+      `Only the owner of list ${scope.id} is authorized for this request`,
+    );
   }
 }
 
-async function announceChange(client, accountIds) {
+async function publishChange(client, accountIds) {
   await advanceSyncVersions(client, accountIds);
   await notifyAccounts(client, accountIds);
 }
@@ -113,7 +118,7 @@ export function acceptInvitation(pool, { accountId, codeText }) {
 
     await insertMembership(client, { scopeId, accountId, ownerId: scope.ownerId });
     await renewListVersions(client, scopeId);
-    await announceChange(client, [...accounts.keys()]);
+    await publishChange(client, [...accounts.keys()]);
     return { listId: scopeId, role: 'guest' };
   });
 }
@@ -146,9 +151,9 @@ export function removeMember(pool, { accountId, listId, memberId }) {
     const reason = isLeaving ? 'left' : 'removed';
     await removeMemberships(client, { scopeIds: [listId], accountId: memberId, reason });
     if (!isLeaving) {
-      // A code admits several people, so the removed guest could otherwise use it again.
+      // A code is valid for multiple accounts, so the removed guest could otherwise use it again.
       await deleteInvitations(client, [listId]);
     }
-    await announceChange(client, [scope.ownerId, ...scope.guestIds]);
+    await publishChange(client, [scope.ownerId, ...scope.guestIds]);
   });
 }

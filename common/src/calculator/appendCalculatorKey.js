@@ -24,8 +24,8 @@ function appendDecimalPoint(expression) {
 }
 
 function appendOperator(expression, operator) {
-  const leftSide = getLastOperand(expression) === '' ? expression.slice(0, -1) : expression;
-  return leftSide === '' ? expression : leftSide + operator;
+  const leftExpression = getLastOperand(expression) === '' ? expression.slice(0, -1) : expression;
+  return leftExpression === '' ? expression : leftExpression + operator;
 }
 
 function appendPercentSign(expression) {
@@ -55,7 +55,7 @@ function applyKey(expression, key) {
 
 /**
  * Returns `expression` after one key press: a digit, '00', '.', '+', '−', '×', '÷', '%', '=',
- * 'clear' or 'backspace'. A key that cannot follow, such as a second '.', changes nothing.
+ * 'clear' or 'backspace'. A key that is invalid there, such as a second '.', is ignored.
  */
 export function appendCalculatorKey(expression, key) {
   const nextExpression = applyKey(expression, key);

@@ -41,10 +41,10 @@ function multiplyFactors(factors) {
 
 function sumTerms(terms) {
   return terms.reduce((sum, { isNegative, factors }, index) => {
-    // As on a shop calculator, an added or subtracted percentage is a share of the sum so far.
-    const isShareOfSum = index > 0 && factors.length === 1 && factors[0].operand.endsWith('%');
+    // As on a desk calculator, an added or subtracted percentage is relative to the running sum.
+    const isPercentageOfSum = index > 0 && factors.length === 1 && factors[0].operand.endsWith('%');
     const product = multiplyFactors(factors);
-    const value = isShareOfSum ? sum.times(product) : product;
+    const value = isPercentageOfSum ? sum.times(product) : product;
     return isNegative ? sum.minus(value) : sum.plus(value);
   }, new Big(0));
 }
@@ -54,14 +54,14 @@ function sumTerms(terms) {
  * Returns `{ value }`, a decimal string, or `{ error: 'empty' | 'invalid' | 'division_by_zero' }`.
  */
 export function evaluateExpression(expression) {
-  const completeExpression = expression.replace(/\s/g, '').replace(TRAILING_OPERATOR, '');
-  if (completeExpression === '') {
+  const trimmedExpression = expression.replace(/\s/g, '').replace(TRAILING_OPERATOR, '');
+  if (trimmedExpression === '') {
     return { error: 'empty' };
   }
-  if (completeExpression.length > MAX_EXPRESSION_LENGTH) {
+  if (trimmedExpression.length > MAX_EXPRESSION_LENGTH) {
     return { error: 'invalid' };
   }
-  const terms = splitTerms(completeExpression);
+  const terms = splitTerms(trimmedExpression);
   const factors = terms.flatMap((term) => term.factors);
   if (!factors.every(({ operand }) => OPERAND.test(operand))) {
     return { error: 'invalid' };

@@ -32,7 +32,7 @@ test.each([
   expect(evaluateExpression(expression)).toEqual({ error });
 });
 
-test('an expression past the length limit is invalid', () => {
+test('an expression over the length limit is invalid', () => {
   expect(evaluateExpression('9×'.repeat(100_000))).toEqual({ error: 'invalid' });
 });
 

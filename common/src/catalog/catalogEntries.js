@@ -4,7 +4,7 @@ import { createLazyGetter } from './memoize.js';
 
 const TIER_POPULARITY = { staple: 1, common: 0.5, occasional: 0.2 };
 
-/** The share of a tier's popularity lost from its first name to its last. */
+/** The fraction by which popularity decreases from a tier's first name to its last. */
 const TIER_DECAY = 0.2;
 
 const LAST_LATIN_CODE_POINT = 0x024f;

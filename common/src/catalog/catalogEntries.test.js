@@ -5,7 +5,7 @@ test('the catalog has at least 4,000 entries', () => {
   expect(getCatalogEntries().length).toBeGreaterThanOrEqual(4000);
 });
 
-test('no name occurs twice, in either number', () => {
+test('no name occurs twice, in the singular or the plural', () => {
   const duplicates = getCatalogEntries().filter((entry) => findCatalogEntry(entry.name) !== entry);
 
   expect(duplicates).toEqual([]);
@@ -17,7 +17,7 @@ test('the catalog covers exactly the built-in categories', () => {
   expect([...categoryIds]).toEqual(CATEGORY_IDS);
 });
 
-test('every name is one line of single-spaced Latin words, with no emoji left in it', () => {
+test('every name is one line of single-spaced Latin words, without emoji', () => {
   const namePattern = /^[\p{Script=Latin}\d%&'-]+( [\p{Script=Latin}\d%&'-]+)*$/u;
 
   expect(getCatalogEntries().filter(({ name }) => !namePattern.test(name))).toEqual([]);
@@ -29,7 +29,7 @@ test('every popularity is in (0, 1]', () => {
   expect(getCatalogEntries().filter((entry) => !isInRange(entry))).toEqual([]);
 });
 
-test('finds an entry whatever the accents, case and number', () => {
+test('finds an entry regardless of accents, case and grammatical number', () => {
   expect(findCatalogEntry('JALAPENO')).toMatchObject({
     name: 'Jalapeños',
     categoryId: 'produce',

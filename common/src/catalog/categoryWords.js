@@ -2,14 +2,14 @@ import { splitStems } from './foldName.js';
 import { createLazyGetter } from './memoize.js';
 
 const WORD_LISTS = {
-  /** Words that start a qualifier: the head noun of "tuna in oil" stands before "in". */
+  /** Words that start a qualifier: the head noun of "tuna in oil" precedes "in". */
   prepositions: 'for with without in from at to on or',
 
   /** Words that follow a verb, and rarely the first word of a product name. */
   verbComplements: `the a an my our your his her their some all new up out off away back down over
     to for with about at`,
 
-  /** Verbs that make a task of any words after them. */
+  /** Verbs that always start a task. */
   taskVerbs: `activate add apply arrange ask assemble attend bake bathe build call cancel change
     check choose claim clean collect compare complete confirm contact create decide declutter
     decorate defrost deliver discuss do donate download edit email empty enroll find finish fix fold
@@ -25,7 +25,7 @@ const WORD_LISTS = {
     prune rake repair ring run scan scrub service set ship shop shovel sign test throw train trim
     turn vacuum walk watch water weed wipe work wrap`,
 
-  /** Head nouns that name a container, a portion or a collection, and so no category. */
+  /** Head nouns that name a container, a portion or a collection, and imply no category. */
   genericNouns: `accessories assortment bottles bunch chunks covers cubes devices equipment
     essentials extra gear halves heads holders items kits large leaves medium packets packs parts
     pieces products refills replacements sets slices small sprigs stalks stuff supplies systems

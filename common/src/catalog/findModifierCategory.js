@@ -16,7 +16,7 @@ export const FOOD_CATEGORY_IDS = [
   'alcohol',
 ];
 const PRESERVABLE_CATEGORY_IDS = ['produce', 'meat', 'seafood', 'deli'];
-const FOOD_NAMED_AFTER_PET = /(hot|corn|chili|veggy) dog|bird eye/;
+const FOOD_NAME_WITH_PET_WORD = /(hot|corn|chili|veggy) dog|bird eye/;
 
 /**
  * Returns the category that the words around the phrase `match` imply, such as frozen for "frozen
@@ -32,7 +32,7 @@ export function findModifierCategory(stems, match) {
   const isHerb = isFood && phrase.some((stem) => words.herbs.has(stem));
   const isDried = hasModifier(words.driedModifiers);
 
-  if (hasModifier(words.pets) && !FOOD_NAMED_AFTER_PET.test(stems.join(' '))) {
+  if (hasModifier(words.pets) && !FOOD_NAME_WITH_PET_WORD.test(stems.join(' '))) {
     return 'pets';
   }
   if (hasModifier(words.frozenModifiers)) {

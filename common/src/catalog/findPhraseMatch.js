@@ -5,13 +5,13 @@ import { createLazyGetter } from './memoize.js';
 const MAX_PHRASE_WORD_COUNT = 4;
 const ARTICLES_AND_SPACES = / (the |my |our )?/g;
 
-/** The share of the names ending in a noun that one category needs for the noun to imply it. */
-const MIN_HEAD_NOUN_SHARE = 0.6;
+/** A noun implies a category that has at least this fraction of the names that end in it. */
+const MIN_HEAD_NOUN_FRACTION = 0.6;
 
 function findDominantCategory(categoryIds) {
-  const countOf = (categoryId) => categoryIds.filter((id) => id === categoryId).length;
+  const countOccurrences = (categoryId) => categoryIds.filter((id) => id === categoryId).length;
   return [...new Set(categoryIds)].find(
-    (categoryId) => countOf(categoryId) >= categoryIds.length * MIN_HEAD_NOUN_SHARE,
+    (categoryId) => countOccurrences(categoryId) >= categoryIds.length * MIN_HEAD_NOUN_FRACTION,
   );
 }
 

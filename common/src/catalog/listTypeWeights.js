@@ -1,4 +1,4 @@
-/** Multipliers of catalog popularity by list type and category. `fallback` covers the others. */
+/** Multipliers of catalog popularity by list type and category. `fallback` is the default. */
 const LIST_TYPE_WEIGHTS = {
   shopping: {
     fallback: 1,

@@ -6,7 +6,7 @@ import { findEntryByStems, findPhraseMatch } from './findPhraseMatch.js';
 import { splitWords } from './foldName.js';
 import { splitHeadWords } from './splitHeadWords.js';
 
-/** Words whose other grammatical number is a different product, and is the one in the catalog. */
+/** Words whose stem matches the catalog entry of a different product: "pepper" and "Peppers". */
 const NUMBER_SENSITIVE_CATEGORIES = new Map([
   ['glass', 'hardware'],
   ['mints', 'snacks'],
@@ -21,7 +21,7 @@ function isTaskPhrase([firstWord, secondWord]) {
   );
 }
 
-function getEvidence(match, headWordCount) {
+function getMatchType(match, headWordCount) {
   if (match.end !== headWordCount) {
     return 'keyword';
   }
@@ -30,11 +30,11 @@ function getEvidence(match, headWordCount) {
 }
 
 /**
- * Returns `{ categoryId, evidence }` for `name`, or null. From the strongest, `evidence` is:
+ * Returns `{ categoryId, matchType }` for `name`, or null. From the strongest, `matchType` is:
  * - `name`: the whole name is in the catalog.
- * - `rule`: a verb or a modifier decides.
+ * - `rule`: a verb or a modifier determines the category.
  * - `specificHead`: a food, or a catalog name of several words, ends at the head noun.
- * - `generalHead`: the head noun is another word of the catalog. Many aisles have a "brush".
+ * - `generalHead`: the head noun is another word of the catalog. Many categories have a "brush".
  * - `keyword`: a catalog name occurs elsewhere.
  */
 export function findCategoryMatch(name) {
@@ -43,18 +43,18 @@ export function findCategoryMatch(name) {
   const nameCategoryId =
     NUMBER_SENSITIVE_CATEGORIES.get(words.join(' ')) ?? findEntryByStems(stems)?.categoryId;
   if (nameCategoryId) {
-    return { categoryId: nameCategoryId, evidence: 'name' };
+    return { categoryId: nameCategoryId, matchType: 'name' };
   }
   if (isTaskPhrase(words)) {
-    return { categoryId: 'tasks', evidence: 'rule' };
+    return { categoryId: 'tasks', matchType: 'rule' };
   }
   const headWordCount = splitHeadWords(name).length;
   const match = findPhraseMatch(stems.slice(0, headWordCount)) ?? findPhraseMatch(stems);
   const modifierCategoryId = findModifierCategory(stems, match);
   if (modifierCategoryId) {
-    return { categoryId: modifierCategoryId, evidence: 'rule' };
+    return { categoryId: modifierCategoryId, matchType: 'rule' };
   }
-  return match && { categoryId: match.categoryId, evidence: getEvidence(match, headWordCount) };
+  return match && { categoryId: match.categoryId, matchType: getMatchType(match, headWordCount) };
 }
 
 /** Returns the id of the built-in category for an item named `name`. */

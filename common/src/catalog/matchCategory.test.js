@@ -5,7 +5,7 @@ test.each([
   ['peanut butter', 'pantry'],
   ['passport', 'travel'],
   ['Crunchy PEANUT BUTTER', 'pantry'],
-])('the longest catalog name puts %s in %s', (name, expectedId) => {
+])('the longest catalog name assigns %s to %s', (name, expectedId) => {
   expect(matchCategory(name)).toBe(expectedId);
 });
 
@@ -17,7 +17,7 @@ test.each([
   ['salmon with lemon', 'seafood'],
   ['apples (for the pie)', 'produce'],
   ['lemon extract', 'spices'],
-])('the head noun puts %s in %s', (name, expectedId) => {
+])('the head noun assigns %s to %s', (name, expectedId) => {
   expect(matchCategory(name)).toBe(expectedId);
 });
 
@@ -52,7 +52,7 @@ test.each([
   ['paint scraper', 'hardware'],
   ['prune juice', 'beverages'],
   ['buy milk', 'dairy'],
-])('the first word of %s does not make it a task', (name, expectedId) => {
+])('the first word of %s does not classify it as a task', (name, expectedId) => {
   expect(matchCategory(name)).toBe(expectedId);
 });
 
@@ -66,7 +66,7 @@ test.each([
 test.each([
   ['pepper', 'spices'],
   ['peppers', 'produce'],
-])('the grammatical number puts %s in %s', (name, expectedId) => {
+])('the grammatical number assigns %s to %s', (name, expectedId) => {
   expect(matchCategory(name)).toBe(expectedId);
 });
 

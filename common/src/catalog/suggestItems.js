@@ -12,12 +12,12 @@ const NO_OWN_ITEMS = [];
 const MATCH_WEIGHTS = { wholeName: 1000, wholeFirstWord: 5, firstWordPrefix: 4, laterWord: 1 };
 
 const MIN_CORRECTION_LENGTH = 3;
-/** fuse.js splits a longer pattern into chunks, each of which costs a full search. */
+/** fuse.js splits a longer pattern into chunks, each of which needs a full search. */
 const MAX_CORRECTION_LENGTH = 32;
 const TRANSPOSITION_SCORE = 0.2;
-const MAX_SCORE_GAP = 0.12;
+const MAX_SCORE_DIFFERENCE = 0.12;
 const FUSE_OPTIONS = { keys: ['text'], threshold: 0.4, distance: 30, includeScore: true };
-/** How far popularity can outweigh a fuse.js score, which runs from 0 (exact) to 1. */
+/** The weight of popularity against a fuse.js score, which ranges from 0 (exact) to 1. */
 const CORRECTION_POPULARITY_WEIGHT = 0.15;
 
 /** `text` starts each word with a space, so that one `includes` call finds a word prefix. */
@@ -132,7 +132,7 @@ function findCorrections(records, text) {
     .map((record) => ({ item: record, score: TRANSPOSITION_SCORE }));
   const results = [...transposedResults, ...new Fuse(records, FUSE_OPTIONS).search(text)];
   const bestScore = results.reduce((best, { score }) => Math.min(best, score), 1);
-  return results.filter(({ score }) => score <= bestScore + MAX_SCORE_GAP);
+  return results.filter(({ score }) => score <= bestScore + MAX_SCORE_DIFFERENCE);
 }
 
 /** Returns suggestions for a misspelled `query`, as `suggestItems` does. Debounce calls to it. */

@@ -7,7 +7,7 @@ export const FREE_ENTITLEMENT = Object.freeze({
   lastVerifiedAt: null,
 });
 
-/** A stored entitlement stays valid offline until `expiresAt`, and never past it. */
+/** A stored entitlement stays valid offline until `expiresAt`, and no longer. */
 export function isProAt(entitlement, now) {
   return entitlement.isPro && now < entitlement.expiresAt;
 }

@@ -10,7 +10,7 @@ test.each([
   expect(isProAt(ACTIVE, now)).toBe(expected);
 });
 
-test('a device clock set back does not revive an entitlement that the server ended', () => {
+test('an earlier device time does not reactivate an entitlement with isPro false', () => {
   expect(isProAt({ ...ACTIVE, isPro: false }, 0)).toBe(false);
 });
 

@@ -16,7 +16,7 @@ function applyPriceInName(item, options) {
 
 /**
  * Reads an amount before or after the name, and a marked price after the name: "2 milk $1.20".
- * Whatever is not a valid amount or price stays in `name` as typed, and so does all of the text
+ * Text that is not a valid amount or price stays in `name` unchanged, as does all of the text
  * when `listType` is 'tasks'. Returns `{ name, quantity, unit, unitPriceMinor, priceBasis }`.
  */
 export function parseItemText(text, { currency, locale, listType } = {}) {

@@ -49,7 +49,7 @@ test.each([
   'milk 1.20',
   '10000 screws',
   '500 g',
-])('%j is all name', (text) => {
+])('%j is parsed as a name with no amount', (text) => {
   expect(parseItemText(text, OPTIONS)).toEqual({
     name: text,
     quantity: 1,
@@ -90,7 +90,7 @@ test('a short word before a price is not part of its currency symbol', () => {
   expect(parseItemText('green tea $2', OPTIONS).name).toBe('green tea');
 });
 
-test('a price per kg gives its unit to an item that has none', () => {
+test('a price per kg sets the unit of an item that has none', () => {
   expect(parseItemText('apples $3/kg', OPTIONS)).toMatchObject({ unit: 'kg', unitPriceMinor: 300 });
 });
 
@@ -101,7 +101,7 @@ test('a price per kg is not applied to an amount in grams', () => {
   });
 });
 
-test('the text of a task is kept whole', () => {
+test('the text of a task is not parsed for an amount or a price', () => {
   const item = parseItemText('2 letters to post $5', { ...OPTIONS, listType: 'tasks' });
 
   expect(item).toMatchObject({ name: '2 letters to post $5', quantity: 1, unitPriceMinor: null });
@@ -157,7 +157,7 @@ test('one digit before "c" is a count of cups', () => {
   expect(parseItemText('flour 2c', OPTIONS)).toMatchObject({ quantity: 2, unit: 'cup' });
 });
 
-test('reads a price that stands before the amount', () => {
+test('reads a price that precedes the amount', () => {
   expect(parseItemText('milk $1.20 x2', OPTIONS)).toMatchObject({
     name: 'milk',
     quantity: 2,

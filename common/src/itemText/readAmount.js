@@ -3,7 +3,7 @@ import { formatQuantity, parseQuantity } from '../money/quantities.js';
 import { findUnit } from './units.js';
 
 /*
- * Each reader takes single-spaced text and returns what it found at the start, with the unread text
+ * Each reader takes single-spaced text and returns its match at the start, with the unread text
  * as `rest`, or null. `rest` keeps its leading space, so that "9V" differs from "9 V".
  */
 

@@ -5,7 +5,7 @@ import { readCount, readUnit } from './readAmount.js';
 
 const MAX_AMOUNT_WORD_COUNT = 5;
 /** A larger number after a name is more often a model or a grade: "Xbox 360". */
-const MAX_BARE_TRAILING_QUANTITY = 99;
+const MAX_PLAIN_TRAILING_NUMBER = 99;
 
 /** A number before one of these words describes the product: "9 volt battery". */
 const ATTRIBUTE_WORDS = new Set(
@@ -74,7 +74,7 @@ function splitLeadingAmount(text, options) {
   return { name: trimSeparators(count.rest), quantity, unit: count.unit };
 }
 
-/** Returns `{ quantity, unit, isBare }` when all of `text` is an amount, else null. */
+/** Returns `{ quantity, unit, isPlainNumber }` when all of `text` is an amount, else null. */
 export function parseAmount(text, options) {
   const amountText = text.replace(/^\((.*)\)$/, '$1');
   const count = readCount(amountText, options);
@@ -83,7 +83,11 @@ export function parseAmount(text, options) {
   }
   const { quantity } = count;
   if (count.rest === '') {
-    return { quantity, unit: count.unit, isBare: !count.hasMultiplier && amountText === text };
+    return {
+      quantity,
+      unit: count.unit,
+      isPlainNumber: !count.hasMultiplier && amountText === text,
+    };
   }
   const unitMatch = count.unit === null ? readUnit(count.rest) : null;
   if (unitMatch?.rest !== '') {
@@ -91,17 +95,17 @@ export function parseAmount(text, options) {
   }
   // "6 pack" is one pack of six.
   const isPackSize = quantity > 1 && /^(?:pack|pk)$/i.test(unitMatch.spelling);
-  return isPackSize ? null : { quantity, unit: unitMatch.unit.name, isBare: false };
+  return isPackSize ? null : { quantity, unit: unitMatch.unit.name, isPlainNumber: false };
 }
 
-function isTrailingAmount({ quantity, isBare }, previousWord) {
+function isTrailingAmount({ quantity, isPlainNumber }, previousWord) {
   if (/^[x×]$/i.test(previousWord)) {
     return false;
   }
-  if (!isBare || /[-–—:,=]$/.test(previousWord)) {
+  if (!isPlainNumber || /[-–—:,=]$/.test(previousWord)) {
     return true;
   }
-  const isCount = Number.isInteger(quantity) && quantity <= MAX_BARE_TRAILING_QUANTITY;
+  const isCount = Number.isInteger(quantity) && quantity <= MAX_PLAIN_TRAILING_NUMBER;
   return (isCount || quantity < 1) && !LABEL_WORDS.has(previousWord.toLowerCase());
 }
 

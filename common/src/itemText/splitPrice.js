@@ -14,7 +14,7 @@ const CENTS = /^@?(?:\d\d?¢|\d\d[cp])$/;
 const PRICE_MARK = /@|[.,]\d\d | \d\d[cp]\b/;
 const CONNECTOR = /(?<=.)(?:,| at| for| [-–—=·])$/i;
 
-/** Removes a closing "each", "total" or "per kg", which names the price basis. */
+/** Removes a trailing "each", "total" or "per kg", which names the price basis. */
 function splitBasisSuffix(text) {
   if (EACH_SUFFIX.test(text)) {
     return { rest: text.replace(EACH_SUFFIX, ''), priceBasis: 'unit', priceUnit: null };
@@ -71,8 +71,8 @@ export function splitPrice(text, options) {
 }
 
 /**
- * Returns `item` with a price from `splitPrice`, or null when the price is for another unit: a price
- * per kg does not apply to an amount in grams or pieces.
+ * Returns `item` with a price from `splitPrice`, or null when the price is for another unit: a
+ * price per kg does not apply to an amount in grams or pieces.
  */
 export function applyPrice(item, { unitPriceMinor, priceBasis, priceUnit }) {
   const unit = item.unit ?? (item.quantity === 1 ? priceUnit : null);

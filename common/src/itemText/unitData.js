@@ -3,7 +3,7 @@
  * A symbol such as "kg" is its own plural.
  */
 
-/** Measures so small that a price is normally for the whole amount. */
+/** Small measures, whose default price basis is the whole amount. */
 export const SMALL_MEASURES = `
   mg, mg, milligram, milligrams
   g, g, gr, gm, gms, gram, grams, gramme, grammes, г

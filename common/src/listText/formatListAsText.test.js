@@ -59,6 +59,6 @@ test.each([
   ],
   [{ name: 'Milk', note: 'Blue cap\nNot UHT' }, '☐ Milk\n    ↳ Blue cap\n    ↳ Not UHT'],
   [{ name: '3 Musketeers' }, '☐ 3 Musketeers · 1'],
-])('writes %j', (item, expected) => {
+])('formats %j', (item, expected) => {
   expect(formatItems([item])).toBe(`Weekly shop\n\nDairy\n${expected}`);
 });

@@ -7,8 +7,9 @@ import { parseQuantity } from '../money/quantities.js';
 import { normalizeWhitespace } from '../normalizeName.js';
 
 /*
- * One item of a shared list is "name · amount · price", where the last two fields are optional:
- * "Salmon · 0.35 kg · $21.00 per kg". Fields are read from the right, so a name can hold any text.
+ * One item of an exported list is "name · amount · price", where the last two fields are optional:
+ * "Salmon · 0.35 kg · $21.00 per kg". Fields are read from the right, so a name can contain any
+ * text.
  */
 
 export const NOTE_MARKER = '↳';

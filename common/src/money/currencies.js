@@ -4,7 +4,7 @@ import isoCurrencies from 'currency-codes/data.js';
 const FALLBACK_CURRENCY = 'USD';
 const FALLBACK_DECIMALS = 2;
 
-/** ISO 4217 funds, precious metals, units of account and test codes, which no shop accepts. */
+/** ISO 4217 funds, precious metals, units of account and test codes, which are not legal tender. */
 const NON_CIRCULATING_CODES = new Set(
   `BOV CHE CHW CLF COU MXV USN UYI UYW XAG XAU XBA XBB XBC XBD XDR XPD XPT XSU XTS XUA XXX`.split(
     ' ',

@@ -15,7 +15,7 @@ test.each([
   [240_000, 'USD', 'en-US', '2400.00'],
   [379, 'EUR', 'de-DE', '3,79'],
   [1500, 'JPY', 'ja-JP', '1500'],
-])('fills a field with %d %s in %s as %s', (minor, currency, locale, expected) => {
+])('formats the input text of %d %s in %s as %s', (minor, currency, locale, expected) => {
   expect(formatMoneyInput(minor, { currency, locale })).toBe(expected);
 });
 

@@ -1,9 +1,9 @@
 import { getCurrencyDecimals } from './currencies.js';
 import { memoizeByLocale } from './memoizeByLocale.js';
 
-// Constructing an Intl.NumberFormat costs far more than formatting with one.
+// Constructing an Intl.NumberFormat is much slower than formatting with one.
 
-/** Returns the formatter for `currency`, with ISO 4217 decimals in place of CLDR's. */
+/** Returns the formatter for `currency`, with ISO 4217 decimals instead of CLDR's. */
 export const getCurrencyFormat = memoizeByLocale(({ currency, locale }) => {
   const decimals = getCurrencyDecimals(currency);
   return new Intl.NumberFormat(locale, {
@@ -16,7 +16,7 @@ export const getCurrencyFormat = memoizeByLocale(({ currency, locale }) => {
 
 const formatOneHalf = memoizeByLocale(({ locale }) => new Intl.NumberFormat(locale).format(0.5));
 
-/** Returns the decimal mark that `locale` types: "," or ".". */
+/** Returns the decimal mark of `locale`: "," or ".". */
 export function getDecimalSeparator(locale) {
   return formatOneHalf({ locale }).includes(',') ? ',' : '.';
 }

@@ -47,7 +47,7 @@ function isIntegerText(text) {
 
 /**
  * Returns the unsigned number in `text` as a decimal string such as "1500.5", or null. A comma or a
- * point is the decimal mark; `locale` decides only the ambiguous form "1,500".
+ * point is the decimal mark; `locale` resolves only the ambiguous form "1,500".
  */
 export function parseDecimal(text, { locale } = {}) {
   const numberText = normalizeNumberText(text).replace(GROUP_ONLY_MARKS, ' ');

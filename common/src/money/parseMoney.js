@@ -6,11 +6,11 @@ const MAX_MONEY_TEXT_LENGTH = 60;
 
 /** The digits with their marks. A point that ends an abbreviation ("Rs.50") is not one of them. */
 const NUMBER_SPAN = /(?:(?<![\p{L}\p{M}])[.,٫])?\d(?:.*\d)?[.,]?/u;
-/** A dash in place of zero decimals, as in "12,-" and "12.–". */
+/** A dash that replaces zero decimals, as in "12,-" and "12.–". */
 const ZERO_DECIMALS_DASH = /(\d)[.,][-–—]{1,2}(?!\d)/;
 
 /**
- * Returns the non-negative amount in `text` in minor units of `currency`, or null. Surplus decimals
+ * Returns the non-negative amount in `text` in minor units of `currency`, or null. Excess decimals
  * round half-up. The caller checks the result against LIMITS.amountMinor.
  */
 export function parseMoney(text, { currency, locale } = {}) {

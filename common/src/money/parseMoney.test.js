@@ -28,9 +28,12 @@ test.each([
   ['1.500', 'en-US', 150],
   ['1.500', 'de-DE', 150_000],
   ['0,500', 'en-US', 50],
-])('the locale decides a mark before three digits: %s in %s is %d', (text, locale, expected) => {
-  expect(parseMoney(text, { currency: 'EUR', locale })).toBe(expected);
-});
+])(
+  'the locale disambiguates a mark before three digits: %s in %s is %d',
+  (text, locale, expected) => {
+    expect(parseMoney(text, { currency: 'EUR', locale })).toBe(expected);
+  },
+);
 
 test.each([
   ['2,400.00', 'en-US', 240_000],
@@ -87,18 +90,18 @@ test.each([
   expect(parseMoney(text, { currency, locale: 'en-US' })).toBe(expected);
 });
 
-test('surplus decimals round half-up', () => {
+test('excess decimals round half-up', () => {
   expect(parseMoney('1.005', US)).toBe(101);
 });
 
-test('an amount past the limit is returned, so that the caller can name the limit', () => {
+test('an amount over the limit is returned, so that the caller can report the limit', () => {
   expect(parseMoney('10000000', US)).toBe(1_000_000_000);
 });
 
 test.each([
   ['formatMoneyInput', formatMoneyInput],
   ['formatMoney', formatMoney],
-])('reads back the output of %s in any locale and currency', (name, format) => {
+])('parses the output of %s in any locale and currency', (name, format) => {
   fc.assert(
     fc.property(minorArbitrary, optionsArbitrary, (minor, options) => {
       expect(parseMoney(format(minor, options), options)).toBe(minor);

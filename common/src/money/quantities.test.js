@@ -19,7 +19,7 @@ test.each(['', 'two', '-1', '1/0', '1.2.3', '2 kg'])('rejects the quantity %j', 
   expect(parseQuantity(text, { locale: 'en-US' })).toBeNull();
 });
 
-test('a formatted quantity reads back unchanged in any locale', () => {
+test('a formatted quantity is parsed to the same value in any locale', () => {
   const locales = fc.constantFrom('en-US', 'de-DE', 'fr-FR', 'ar-EG', 'hi-IN', 'de-CH');
 
   fc.assert(

@@ -5,7 +5,7 @@ const QUANTITY_SCALE = 10 ** LIMITS.quantityDecimals;
 
 /**
  * An exact sum of line totals, as whole minor units plus thousandths of one. Totals are recomputed
- * at every check, and integers are far faster than big.js. The two parts are separate because the
+ * at every check, and integers are much faster than big.js. The two parts are separate because the
  * largest price times the largest scaled quantity exceeds Number.MAX_SAFE_INTEGER.
  */
 function createSum() {

@@ -12,14 +12,14 @@ import { TOPIC_WORDS } from './topicWords.js';
 import { trainClassifier } from './trainClassifier.js';
 import { openWordNet } from './wordNet.js';
 
-const CONCLUSIVE_EVIDENCE = ['name', 'rule', 'specificHead'];
+const CONCLUSIVE_MATCH_TYPES = ['name', 'rule', 'specificHead'];
 
-/** What weaker evidence from the catalog adds to the classifier's probability for its category. */
+/** The score that a weaker match type adds to the classifier's probability for its category. */
 const MATCH_BONUSES = { generalHead: 0.25, keyword: 0.1 };
 
 const MIN_SCORE = 0.18;
 
-/** A name with no dictionary word is a foreign word or nonsense, and needs a higher score. */
+/** A name with no dictionary word is foreign or random text, and needs a higher score. */
 const MIN_SCORE_WITHOUT_KNOWN_WORD = 0.4;
 
 let engine = null;
@@ -60,7 +60,7 @@ function predictCategory(name, match) {
   const { wordNet, classify } = getEngine();
   const [best] = classify(extractFeatures(name, wordNet))
     .map(({ label, probability }) => {
-      const bonus = label === match?.categoryId ? MATCH_BONUSES[match.evidence] : 0;
+      const bonus = label === match?.categoryId ? MATCH_BONUSES[match.matchType] : 0;
       return { categoryId: label, score: probability + bonus };
     })
     .sort((first, second) => second.score - first.score);
@@ -71,19 +71,19 @@ function predictCategory(name, match) {
 
 /**
  * Returns the id of the built-in category for an item named `name`. The catalog and its rules
- * answer first. Other names go to a classifier, which is trained on the catalog at first use.
+ * take precedence. Other names use a classifier, which is trained on the catalog at first use.
  */
 export function categorizeName(name, { listType } = {}) {
-  const typedMatch = findCategoryMatch(name);
-  if (listType === 'tasks' && typedMatch?.evidence !== 'name') {
+  const uncorrectedMatch = findCategoryMatch(name);
+  if (listType === 'tasks' && uncorrectedMatch?.matchType !== 'name') {
     return 'tasks';
   }
-  if (CONCLUSIVE_EVIDENCE.includes(typedMatch?.evidence)) {
-    return typedMatch.categoryId;
+  if (CONCLUSIVE_MATCH_TYPES.includes(uncorrectedMatch?.matchType)) {
+    return uncorrectedMatch.categoryId;
   }
   const correctedName = correctSpelling(name);
   const match = findCategoryMatch(correctedName);
-  if (CONCLUSIVE_EVIDENCE.includes(match?.evidence)) {
+  if (CONCLUSIVE_MATCH_TYPES.includes(match?.matchType)) {
     return match.categoryId;
   }
   return predictCategory(correctedName, match);

@@ -20,7 +20,7 @@ test.each(NAMES_OUTSIDE_CATALOG)('the keyword match alone cannot categorize %s',
   expect(matchCategory(name)).toBe('other');
 });
 
-test.each(NAMES_OUTSIDE_CATALOG)('the classifier puts %s in %s', (name, expectedId) => {
+test.each(NAMES_OUTSIDE_CATALOG)('the classifier assigns %s to %s', (name, expectedId) => {
   expect(categorizeName(name)).toBe(expectedId);
 });
 
@@ -31,7 +31,7 @@ test.each([
   expect(categorizeName(name)).toBe(expectedId);
 });
 
-test('reads two words that were typed as one', () => {
+test('splits two concatenated words', () => {
   expect(categorizeName('dogtowel')).toBe('pets');
 });
 

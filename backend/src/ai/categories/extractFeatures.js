@@ -27,7 +27,7 @@ function listNgrams(word) {
   );
 }
 
-/** Prefers the senses that can be bought: "bass" is a fish before it is a vocal range. */
+/** Selects the product senses, if any: "bass" as a fish and not as a vocal range. */
 function selectSenses(senses) {
   const productSenses = senses.filter((sense) =>
     PRODUCT_LEXICOGRAPHER_FILES.has(sense.lexicographerFile),
@@ -50,7 +50,7 @@ function addFeature(features, feature, value) {
   features.set(feature, (features.get(feature) ?? 0) + value);
 }
 
-/** Adds `group` with a Euclidean norm of `weight`, so that a long group counts no more. */
+/** Adds `group` with a Euclidean norm of `weight`, independent of its length. */
 function addFeatureGroup(features, group, weight) {
   for (const feature of group) {
     addFeature(features, feature, weight / Math.sqrt(group.length));

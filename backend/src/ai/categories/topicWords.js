@@ -1,6 +1,6 @@
 /**
- * Words that are not items but point to a category when they qualify one, as "cordless" does.
- * The classifier learns from them beside the catalog.
+ * Words that are not items but indicate a category as modifiers, as "cordless" does.
+ * They are training examples in addition to the catalog.
  */
 export const TOPIC_WORDS = {
   household: `bath bedroom carpet cleaning closet cooking decor dining dish floor furniture

@@ -1,16 +1,16 @@
 const EPOCH_COUNT = 4;
 const INITIAL_LEARNING_RATE = 0.7;
 
-/** Smaller gradients are skipped, which spares most of the weight updates. */
+/** Smaller gradients are skipped, which avoids most of the weight updates. */
 const MIN_GRADIENT = 0.005;
 
-/** Multiples of this, modulo 1, are evenly spread, so sorting by them interleaves the labels. */
+/** Its multiples modulo 1 are uniformly distributed, so sorting by them interleaves the labels. */
 const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
 
 function interleaveExamples(examples) {
   return examples
-    .map((example, index) => ({ example, position: (index * GOLDEN_RATIO) % 1 }))
-    .sort((first, second) => first.position - second.position)
+    .map((example, index) => ({ example, sortKey: (index * GOLDEN_RATIO) % 1 }))
+    .sort((first, second) => first.sortKey - second.sortKey)
     .map(({ example }) => example);
 }
 
@@ -29,10 +29,10 @@ function encodeFeatures(features, featureIndexes) {
 
 function computeProbabilities({ weights, labelCount }, { indexes, values }) {
   const scores = new Float64Array(labelCount);
-  for (let position = 0; position < indexes.length; position += 1) {
-    const rowStart = indexes[position] * labelCount;
+  for (let vectorIndex = 0; vectorIndex < indexes.length; vectorIndex += 1) {
+    const rowStart = indexes[vectorIndex] * labelCount;
     for (let labelIndex = 0; labelIndex < labelCount; labelIndex += 1) {
-      scores[labelIndex] += weights[rowStart + labelIndex] * values[position];
+      scores[labelIndex] += weights[rowStart + labelIndex] * values[vectorIndex];
     }
   }
   const maxScore = Math.max(...scores);
@@ -47,9 +47,9 @@ function updateWeights(model, { vector, expectedIndex }, learningRate) {
   for (let labelIndex = 0; labelIndex < labelCount; labelIndex += 1) {
     const gradient = probabilities[labelIndex] - Number(labelIndex === expectedIndex);
     if (Math.abs(gradient) >= MIN_GRADIENT) {
-      for (let position = 0; position < vector.indexes.length; position += 1) {
-        const weightIndex = vector.indexes[position] * labelCount + labelIndex;
-        weights[weightIndex] -= learningRate * gradient * vector.values[position];
+      for (let vectorIndex = 0; vectorIndex < vector.indexes.length; vectorIndex += 1) {
+        const weightIndex = vector.indexes[vectorIndex] * labelCount + labelIndex;
+        weights[weightIndex] -= learningRate * gradient * vector.values[vectorIndex];
       }
     }
   }

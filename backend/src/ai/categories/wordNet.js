@@ -12,20 +12,21 @@ const HYPERNYM_POINTER = /@i? (\d{8}) n/g;
 /** Returns the line of the sorted `indexBuffer` that describes `lemma`, or null. */
 function findIndexLine(indexBuffer, lemma) {
   const prefix = `${lemma} `;
-  let low = 0;
-  let high = indexBuffer.length;
-  while (low < high) {
-    const middle = Math.floor((low + high) / 2);
-    const lineStart = middle === 0 ? 0 : indexBuffer.lastIndexOf(NEWLINE, middle - 1) + 1;
+  let lowOffset = 0;
+  let highOffset = indexBuffer.length;
+  while (lowOffset < highOffset) {
+    const middleOffset = Math.floor((lowOffset + highOffset) / 2);
+    const lineStart =
+      middleOffset === 0 ? 0 : indexBuffer.lastIndexOf(NEWLINE, middleOffset - 1) + 1;
     const lineEnd = indexBuffer.indexOf(NEWLINE, lineStart);
     const line = indexBuffer.toString('latin1', lineStart, lineEnd);
     if (line.startsWith(prefix)) {
       return line;
     }
     if (line < prefix) {
-      low = lineEnd + 1;
+      lowOffset = lineEnd + 1;
     } else {
-      high = lineStart;
+      highOffset = lineStart;
     }
   }
   return null;

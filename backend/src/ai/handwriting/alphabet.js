@@ -7,8 +7,8 @@ export const ALPHABET = [CTC_BLANK, ...LETTERS, ...`0123456789 .,:-/()&+=%$€£
 export const BLANK_INDEX = 0;
 export const SPACE_INDEX = ALPHABET.indexOf(' ');
 
-// The recognizer was trained mostly on Chinese, and reports some marks as similar characters.
-const SYMBOLS_BY_LOOKALIKES = {
+// The recognizer was trained mostly on Chinese, and outputs some marks as their homoglyphs.
+const SYMBOLS_BY_HOMOGLYPHS = {
   '①②③④⑤⑥⑦⑧⑨⑩口□■○●◎◆◇△▲☆★√✓·*>→': BULLET,
   '一—–−_~': '-',
   '[{【': '(',
@@ -25,8 +25,8 @@ export function foldLetters(text) {
   return text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase();
 }
 
-/** Returns the index in ALPHABET that stands for `character`, or -1. */
+/** Returns the index in ALPHABET that represents `character`, or -1. */
 export function getSymbolIndex(character) {
-  const lookalikes = Object.keys(SYMBOLS_BY_LOOKALIKES).find((key) => key.includes(character));
-  return ALPHABET.indexOf(SYMBOLS_BY_LOOKALIKES[lookalikes] ?? foldLetters(character));
+  const homoglyphs = Object.keys(SYMBOLS_BY_HOMOGLYPHS).find((key) => key.includes(character));
+  return ALPHABET.indexOf(SYMBOLS_BY_HOMOGLYPHS[homoglyphs] ?? foldLetters(character));
 }

@@ -3,9 +3,9 @@ import { calculateGap, isFollowingInRow } from '../ocr/extents.js';
 import { calculateMedian } from '../ocr/statistics.js';
 import { findWords, UNIT_WORDS } from './vocabulary.js';
 
-// In text heights. A smaller step between left edges is an indent.
-const MIN_COLUMN_STEP = 2;
-const MIN_SIDE_BY_SIDE_ROW_COUNT = 2;
+// In text heights. A smaller offset between left edges is an indent.
+const MIN_COLUMN_OFFSET = 2;
+const MIN_ADJACENT_ROW_COUNT = 2;
 
 /** Matches "2", "500 g" and "3.", but not "6 rolls". */
 function isAmount({ text }) {
@@ -19,7 +19,7 @@ function hasCountUnit({ text }) {
   return findWords(text).some((word) => findUnit(word)?.isMeasure === false);
 }
 
-function findNearestInRow(amount, rows) {
+function findNearestRowSegment(amount, rows) {
   const getDistance = (row) => Math.max(calculateGap(row, amount), calculateGap(amount, row));
   const [nearestRow] = rows
     .filter((row) => isFollowingInRow(row, amount) || isFollowingInRow(amount, row))
@@ -27,14 +27,14 @@ function findNearestInRow(amount, rows) {
   return nearestRow;
 }
 
-/** Returns the segments with names, each joined with the amounts written apart in its row. */
+/** Returns the segments with names, each joined with the separate amount segments in its row. */
 function joinAmounts(segments) {
   const names = segments.filter(
     (segment) => !isAmount(segment) && findWords(segment.text).length > 0,
   );
   const partsByName = new Map(names.map((name) => [name, [name]]));
   for (const amount of segments.filter(isAmount)) {
-    const name = findNearestInRow(amount, names);
+    const name = findNearestRowSegment(amount, names);
     if (name) {
       partsByName.get(name).push(amount);
     } else if (hasCountUnit(amount)) {
@@ -47,13 +47,13 @@ function joinAmounts(segments) {
   });
 }
 
-/** Splits `rows` wherever their left edges are far apart. */
+/** Splits `rows` where consecutive left edges differ by at least MIN_COLUMN_OFFSET. */
 function groupByLeftEdge(rows) {
-  const minStep = MIN_COLUMN_STEP * calculateMedian(rows.map(({ height }) => height));
+  const minOffset = MIN_COLUMN_OFFSET * calculateMedian(rows.map(({ height }) => height));
   const groups = [];
   for (const row of rows.toSorted((first, second) => first.left - second.left)) {
     const group = groups.at(-1);
-    if (group && row.left - group.at(-1).left < minStep) {
+    if (group && row.left - group.at(-1).left < minOffset) {
       group.push(row);
     } else {
       groups.push([row]);
@@ -62,12 +62,12 @@ function groupByLeftEdge(rows) {
   return groups;
 }
 
-/** A centered title also has a left edge of its own, but no rows beside it. */
-function isBesideColumn(group, column) {
-  const isBeside = (row, other) =>
+/** A centered title also has a distinct left edge, but no adjacent rows. */
+function isAdjacentToColumn(group, column) {
+  const isRightOf = (row, other) =>
     Math.abs(row.leftY - other.leftY) < row.height && other.right < row.left;
-  const besideRows = group.filter((row) => column.some((other) => isBeside(row, other)));
-  return besideRows.length >= MIN_SIDE_BY_SIDE_ROW_COUNT;
+  const adjacentRows = group.filter((row) => column.some((other) => isRightOf(row, other)));
+  return adjacentRows.length >= MIN_ADJACENT_ROW_COUNT;
 }
 
 /** Returns the rows of the page in reading order: column by column, from top to bottom. */
@@ -75,7 +75,7 @@ export function arrangeRows(segments) {
   const columns = [];
   for (const group of groupByLeftEdge(joinAmounts(segments))) {
     const column = columns.at(-1);
-    if (column && !isBesideColumn(group, column)) {
+    if (column && !isAdjacentToColumn(group, column)) {
       column.push(...group);
     } else {
       columns.push(group);

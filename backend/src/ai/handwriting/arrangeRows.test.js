@@ -8,7 +8,7 @@ function getRowTexts(segments) {
   return arrangeRows(segments).map(({ text }) => text);
 }
 
-test('joins an amount that is written apart to the nearest name in its row', () => {
+test('joins a separate amount segment to the nearest name in its row', () => {
   const segments = [
     createSegment('flour', 0, 0),
     createSegment('500 g', 200, 0),
@@ -18,7 +18,7 @@ test('joins an amount that is written apart to the nearest name in its row', () 
   expect(getRowTexts(segments)).toEqual(['flour 500 g', 'tea']);
 });
 
-test('does not take a counted item for an amount', () => {
+test('does not classify a counted item as an amount', () => {
   const segments = [createSegment('flour', 0, 0), createSegment('6 rolls', 400, 0)];
 
   expect(getRowTexts(segments)).toEqual(['flour', '6 rolls']);

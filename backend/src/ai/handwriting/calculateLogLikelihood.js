@@ -2,7 +2,7 @@ import { ALPHABET, BLANK_INDEX, SPACE_INDEX } from './alphabet.js';
 
 /** The recognizer often omits the space between words. */
 export const MISSING_SPACE_PROBABILITY = 0.05;
-// Keeps one view that misses a symbol from vetoing a text that the other views support.
+// Keeps the likelihood above 0 when one crop misses a symbol that the other crops contain.
 const PROBABILITY_FLOOR = 0.0001;
 
 /** Returns the probability of the alignments that can enter `states[index]` at the next frame. */

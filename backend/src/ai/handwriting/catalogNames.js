@@ -5,7 +5,7 @@ import { findWords } from './vocabulary.js';
 const MAX_CANDIDATE_COUNT = 12;
 // Relative to the length of the catalog name.
 const MAX_EDIT_DISTANCE_RATIO = 0.5;
-// The words between a row's marker or amount and its closing amount.
+// The words between a row's marker or amount and its trailing amount.
 const NAME_PATTERN = /(?<![\da-z])[a-z]{2,}(?: [a-z]{2,})*(?![a-z])/g;
 
 let catalogNames;
@@ -31,7 +31,7 @@ export function isCatalogName(name) {
 
 /**
  * Returns `text` with its name replaced by each similar catalog name. The beam search misses these
- * when it drops the right word at an unclear first letter.
+ * when it prunes the correct word at a low-probability first letter.
  */
 export function listCatalogCandidates(text) {
   const { name, index } = findName(text);

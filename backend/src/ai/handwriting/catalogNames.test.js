@@ -1,6 +1,6 @@
 import { listCatalogCandidates } from './catalogNames.js';
 
-test('a misread name has the similar catalog name among its candidates', () => {
+test('a misrecognized name has the similar catalog name among its candidates', () => {
   expect(listCatalogCandidates('stton wool')).toContain('cotton wool');
 });
 

@@ -3,18 +3,18 @@ import { MISSING_SPACE_PROBABILITY } from './calculateLogLikelihood.js';
 import { NUMBER_CONTEXT } from './languageModel.js';
 
 const BEAM_WIDTH = 24;
-// A path that scores this much less than the best one is dropped. Scores are natural logarithms.
+// A path that scores this much less than the best one is pruned. Scores are natural logarithms.
 const BEAM_MARGIN = 9;
-// A symbol below this probability is not considered, so clear writing is never overruled.
+// A symbol below this probability is skipped, so the prior cannot override a confident frame.
 const MIN_SYMBOL_PROBABILITY = 0.0003;
 const LANGUAGE_MODEL_WEIGHT = 0.55;
-// Offsets the language model's preference for fewer symbols.
+// Offsets the language model's bias toward fewer symbols.
 const SYMBOL_BONUS = 1.1;
 
 const DIGIT_PROBABILITY = 0.1;
 const PUNCTUATION_PROBABILITY = 0.03;
-// A digit that touches a word is more often a misread letter, as in "0nion" or "mi1k".
-const DIGIT_BESIDE_LETTER_PROBABILITY = 0.02;
+// A digit adjacent to a letter is more often a misrecognized letter, as in "0nion" or "mi1k".
+const DIGIT_AFTER_LETTER_PROBABILITY = 0.02;
 
 const SPACE_EMISSION = { symbolIndex: SPACE_INDEX, isUpperCase: false };
 const EMPTY_HYPOTHESIS = {
@@ -34,7 +34,7 @@ function isDigit(symbol) {
   return symbol >= '0' && symbol <= '9';
 }
 
-function completeWord(hypothesis, languageModel) {
+function finalizeWord(hypothesis, languageModel) {
   const { word, previousWord, contextPrior } = hypothesis;
   if (word === '') {
     return hypothesis;
@@ -50,28 +50,29 @@ function appendLetter(hypothesis, letter, languageModel) {
 }
 
 function appendNonLetter(hypothesis, symbol, languageModel) {
-  const completed = completeWord(hypothesis, languageModel);
+  const finalizedHypothesis = finalizeWord(hypothesis, languageModel);
   if (symbol === ' ') {
-    return { ...completed };
+    return { ...finalizedHypothesis };
   }
-  let prior = completed.prior * (isDigit(symbol) ? DIGIT_PROBABILITY : PUNCTUATION_PROBABILITY);
+  let prior =
+    finalizedHypothesis.prior * (isDigit(symbol) ? DIGIT_PROBABILITY : PUNCTUATION_PROBABILITY);
   if (isDigit(symbol) && hypothesis.word !== '') {
-    prior *= DIGIT_BESIDE_LETTER_PROBABILITY;
+    prior *= DIGIT_AFTER_LETTER_PROBABILITY;
   }
   const previousWord = isDigit(symbol) ? NUMBER_CONTEXT : '';
-  return { ...completed, previousWord, contextPrior: prior, prior };
+  return { ...finalizedHypothesis, previousWord, contextPrior: prior, prior };
 }
 
 function appendSymbol(hypothesis, { symbolIndex, isUpperCase }, languageModel) {
   const symbol = ALPHABET[symbolIndex];
-  const extended = LETTERS.includes(symbol)
+  const extendedHypothesis = LETTERS.includes(symbol)
     ? appendLetter(hypothesis, symbol, languageModel)
     : appendNonLetter(hypothesis, symbol, languageModel);
-  extended.text += symbol;
-  extended.casedText += isUpperCase ? symbol.toUpperCase() : symbol;
-  extended.symbolCount += symbol === ' ' ? 0 : 1;
-  extended.symbolIndex = symbolIndex;
-  return extended;
+  extendedHypothesis.text += symbol;
+  extendedHypothesis.casedText += isUpperCase ? symbol.toUpperCase() : symbol;
+  extendedHypothesis.symbolCount += symbol === ' ' ? 0 : 1;
+  extendedHypothesis.symbolIndex = symbolIndex;
+  return extendedHypothesis;
 }
 
 function listEmissions({ probabilities, upperCaseProbabilities }) {
@@ -107,12 +108,16 @@ function continuePath({ hypothesis, blankProbability, symbolProbability }, { pro
 /** Returns the paths that add one of `emissions` to `path` and can still reach `minScore`. */
 function extendPath(path, emissions, { languageModel, minScore }) {
   const { hypothesis, blankProbability, symbolProbability } = path;
-  // A prior never grows, so this bound saves most language model lookups.
+  // A prior never grows, so this bound avoids most language model lookups.
   const minProbability = Math.exp(minScore - calculatePriorScore(hypothesis) - SYMBOL_BONUS);
   const paths = [];
   function addPath(prefix, emission, probability) {
-    const extended = appendSymbol(prefix, emission, languageModel);
-    paths.push({ hypothesis: extended, blankProbability: 0, symbolProbability: probability });
+    const extendedHypothesis = appendSymbol(prefix, emission, languageModel);
+    paths.push({
+      hypothesis: extendedHypothesis,
+      blankProbability: 0,
+      symbolProbability: probability,
+    });
   }
 
   for (const emission of emissions) {
@@ -125,8 +130,8 @@ function extendPath(path, emissions, { languageModel, minScore }) {
     }
     const isInsideWord = hypothesis.word !== '' && LETTERS.includes(ALPHABET[emission.symbolIndex]);
     if (isInsideWord && probability * MISSING_SPACE_PROBABILITY > minProbability) {
-      const spaced = appendSymbol(hypothesis, SPACE_EMISSION, languageModel);
-      addPath(spaced, emission, probability * MISSING_SPACE_PROBABILITY);
+      const hypothesisWithSpace = appendSymbol(hypothesis, SPACE_EMISSION, languageModel);
+      addPath(hypothesisWithSpace, emission, probability * MISSING_SPACE_PROBABILITY);
     }
   }
   return paths;
@@ -162,7 +167,7 @@ function advanceBeam(beam, frame, languageModel) {
 }
 
 function convertToCandidate(hypothesis, languageModel) {
-  const priorScore = calculatePriorScore(completeWord(hypothesis, languageModel));
+  const priorScore = calculatePriorScore(finalizeWord(hypothesis, languageModel));
   return { text: hypothesis.text, casedText: hypothesis.casedText, priorScore };
 }
 

@@ -7,7 +7,7 @@ function createFrame(probabilitiesBySymbol) {
   return { probabilities, upperCaseProbabilities: ALPHABET.map(() => 0) };
 }
 
-/** Each of `symbols` is a certain symbol, or the probabilities of its alternatives. */
+/** Each of `symbols` is a symbol with probability 1, or the probabilities of its alternatives. */
 function decodeSymbols(symbols) {
   const frames = symbols.flatMap((symbol) => [
     createFrame(typeof symbol === 'string' ? { [symbol]: 1 } : symbol),
@@ -16,15 +16,15 @@ function decodeSymbols(symbols) {
   return decodeFrames(frames, createLanguageModel('item'))[0].text;
 }
 
-test('resolves an unclear letter to a catalog word', () => {
+test('resolves an ambiguous letter to a catalog word', () => {
   expect(decodeSymbols([...'ch', { c: 0.8, e: 0.2 }, ...'ese'])).toBe('cheese');
 });
 
-test('keeps a clear letter that makes an unknown word', () => {
+test('keeps a high-probability letter that forms an unknown word', () => {
   expect(decodeSymbols([...'chee', { z: 0.9999, s: 0.0001 }, 'e'])).toBe('cheeze');
 });
 
-test('resolves an unclear word by the word before it', () => {
+test('resolves an ambiguous word by the word before it', () => {
   expect(decodeSymbols([...'paper to', { n: 0.6, w: 0.4 }, 'e', { r: 0.6, l: 0.4 }])).toBe(
     'paper towel',
   );
@@ -34,7 +34,7 @@ test('reads a digit inside a word as a letter', () => {
   expect(decodeSymbols([...'mi', { 1: 0.7, l: 0.3 }, 'k'])).toBe('milk');
 });
 
-test('reads an unclear amount as a number and a unit', () => {
+test('reads an ambiguous amount as a number and a unit', () => {
   expect(decodeSymbols([{ 1: 0.5, l: 0.5 }, 'k', { 9: 0.6, g: 0.4 }, ...' rice'])).toBe('1kg rice');
 });
 

@@ -20,7 +20,7 @@ const ITEM_REWRITES = [
   [/(?<=[a-z]{2})&(?=[a-z]{2})/g, ' & '],
   // "baker s yeast"
   [/(?<=[a-z]{2}) s(?= )/g, "'s"],
-  // A closing number with two decimals is a price. After an amount, it is the price of all of it.
+  // A trailing number with two decimals is a price. After an amount, it is the total price.
   [/^(\d.*?)(?: -)? (\d+[.,]\d\d)$/, '$1 @$2 total'],
   [/(?: -)? (\d+[.,]\d\d)$/, ' @$1'],
   // Any other number after an amount and a name becomes a note.
@@ -44,7 +44,7 @@ export function formatItemText(text) {
   return normalizeWhitespace(itemText);
 }
 
-/** Keeps the initial capitals of names. Case within a handwritten word is read unreliably. */
+/** Keeps the initial capitals of names. Case within a handwritten word is recognized unreliably. */
 export function formatTaskText(text) {
   const words = trimText(text).split(' ');
   const isCapitalized = (word) => /^[A-Z](?:$|[a-z])/.test(word);

@@ -4,10 +4,10 @@ import { Lexicon } from './Lexicon.js';
 import { SpellingModel } from './SpellingModel.js';
 import {
   COMMON_TITLE_WORDS,
-  ERRAND_WORDS,
   findWords,
   FUNCTION_WORDS,
   SECTION_WORDS,
+  SHOPPING_TITLE_WORDS,
   TITLE_WORDS,
   UNIT_WORDS,
 } from './vocabulary.js';
@@ -15,13 +15,13 @@ import {
 /** The `previousWord` of a word that follows a number. */
 export const NUMBER_CONTEXT = '0';
 
-// The share of written words that each source is expected to explain.
+// The mixture weight of each source, by row kind.
 const SOURCE_WEIGHTS_BY_ROW_KIND = {
   item: { catalog: 0.6, english: 0.2, unknown: 0.1, grammar: 0.06, headings: 0.04 },
   titleOrItem: { catalog: 0.3, english: 0.1, unknown: 0.1, grammar: 0.05, titles: 0.45 },
   task: { catalog: 0.1, english: 0.5, unknown: 0.1, grammar: 0.25, headings: 0.05 },
 };
-// The share of the words that follow `previousWord` in a catalog name, or of units after a number.
+// The mixture weight of the catalog successors of `previousWord`, or of the units after a number.
 const SUCCESSOR_WEIGHT = 0.4;
 const INFLECTED_FORM_WEIGHT = 0.3;
 
@@ -72,7 +72,7 @@ function loadSources() {
   return {
     catalog: new Lexicon(wordWeights),
     grammar: createUniformLexicon([...FUNCTION_WORDS, ...UNIT_WORDS]),
-    headings: createUniformLexicon([...TITLE_WORDS, ...ERRAND_WORDS, ...SECTION_WORDS]),
+    headings: createUniformLexicon([...TITLE_WORDS, ...SHOPPING_TITLE_WORDS, ...SECTION_WORDS]),
     titles: createUniformLexicon(COMMON_TITLE_WORDS),
     english: new Lexicon(englishWeights),
     unknown: new SpellingModel([...wordWeights.keys(), ...englishWeights.keys()]),
@@ -99,7 +99,7 @@ export function isKnownWord(word) {
 
 /**
  * Returns a word bigram model for a row of `rowKind`. It is a mixture that includes a spelling
- * model, so a word outside every lexicon is improbable but never impossible.
+ * model, so a word outside every lexicon has a small but nonzero probability.
  */
 export function createLanguageModel(rowKind) {
   sources ??= loadSources();

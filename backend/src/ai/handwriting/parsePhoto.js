@@ -11,17 +11,17 @@ import { removeMarkers } from './removeMarkers.js';
 import { validatePhoto } from '../ocr/validatePhoto.js';
 import { findWords } from './vocabulary.js';
 
-// Below this, a segment is a drawing, a crossed-out word or writing in another script.
-const MIN_LEGIBILITY = 0.15;
+// Below this confidence, a segment is a drawing, a crossed-out word or writing in another script.
+const MIN_CONFIDENCE = 0.15;
 const MIN_WORD_LENGTH = 3;
-// Stray marks are often read as one or two letters, so "OJ" and "TP" must be clearly written.
+// Noise is often recognized as one or two letters, so "OJ" and "TP" need a higher confidence.
 const MIN_ABBREVIATION_LENGTH = 2;
-const MIN_ABBREVIATION_LEGIBILITY = 0.7;
+const MIN_ABBREVIATION_CONFIDENCE = 0.7;
 const UNKNOWN_WORD_CONFIDENCE_FACTOR = 0.7;
 
-function hasName({ name }, { legibility }) {
+function hasMinimumWordLength({ name }, { confidence }) {
   const minLength =
-    legibility >= MIN_ABBREVIATION_LEGIBILITY ? MIN_ABBREVIATION_LENGTH : MIN_WORD_LENGTH;
+    confidence >= MIN_ABBREVIATION_CONFIDENCE ? MIN_ABBREVIATION_LENGTH : MIN_WORD_LENGTH;
   return findWords(name).some((word) => word.length >= minLength);
 }
 
@@ -31,34 +31,34 @@ function formatName(name) {
   return foldLetters(catalogName) === name ? catalogName : capitalizeText(name);
 }
 
-function calculateConfidence({ name }, { legibility }) {
+function calculateEntryConfidence({ name }, { confidence }) {
   const factor = findWords(name).every(isKnownWord) ? 1 : UNKNOWN_WORD_CONFIDENCE_FACTOR;
-  return Math.round(legibility * factor * 100) / 100;
+  return Math.round(confidence * factor * 100) / 100;
 }
 
 function parseRow(row, options) {
   const text = options.listType === 'tasks' ? formatTaskText(row.text) : formatItemText(row.text);
-  // The bullet tells parseText that the line is neither a title nor dictation.
+  // With a bullet, parseText treats the line as neither a title nor dictation.
   return parseText(`${BULLET} ${text}`, options)
-    .filter((entry) => hasName(entry, row))
+    .filter((entry) => hasMinimumWordLength(entry, row))
     .map((entry) => ({
       ...entry,
       name: formatName(entry.name),
-      confidence: Math.min(entry.confidence ?? 1, calculateConfidence(entry, row)),
+      confidence: Math.min(entry.confidence ?? 1, calculateEntryConfidence(entry, row)),
     }));
 }
 
 /**
  * Returns the entries of the list in a JPEG photo, in reading order, each with a `confidence`.
  * `options` is as for `parseText`, plus a `signal` whose `throwIfAborted` stops the work. Do not
- * terminate the calling thread instead: that aborts the process. Bad input throws a MediaError.
+ * terminate the calling thread instead: that aborts the process. Invalid input throws a MediaError.
  */
 export async function parsePhoto(jpegBytes, { signal, ...options } = {}) {
   await validatePhoto(jpegBytes);
   const image = await decodeImage(jpegBytes);
   const segments = await readPage(image, { listType: options.listType, signal });
 
-  const markedRows = arrangeRows(segments.filter(({ legibility }) => legibility >= MIN_LEGIBILITY));
+  const markedRows = arrangeRows(segments.filter(({ confidence }) => confidence >= MIN_CONFIDENCE));
   const texts = removeMarkers(markedRows.map(({ text }) => text));
   const rows = markedRows.map((row, index) => ({ ...row, text: texts[index] }));
   return removeHeadings(rows, options.listType).flatMap((row) => parseRow(row, options));

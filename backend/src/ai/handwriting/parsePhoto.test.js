@@ -19,7 +19,7 @@ test('reads each row as an entry with its amount and category', async () => {
   ]);
 });
 
-test('gives a clear, known word a confidence that Review does not mark', async () => {
+test('gives a printed catalog word a confidence above the threshold of Review', async () => {
   const [entry] = await parsePhoto(await createListPhoto([['bananas']]));
 
   expect(entry.confidence).toBeGreaterThan(0.6);
@@ -66,13 +66,13 @@ test.each(['b-w', 'cmyk'])('reads a JPEG in the %s color space', async (colorSpa
   expect(await parseNames(photo)).toEqual(['Coffee']);
 });
 
-test('keeps clearly written unknown words that resemble catalog words', async () => {
+test('keeps high-confidence unknown words that are similar to catalog words', async () => {
   const photo = await createListPhoto([['Carrats', 'Brend', 'Zorvexa']]);
 
   expect(await parseNames(photo)).toEqual(['Carrats', 'Brend', 'Zorvexa']);
 });
 
-test('keeps the rows of a tasks list whole', async () => {
+test('does not split the rows of a tasks list', async () => {
   const photo = await createListPhoto([['To do', 'Call Anna, then pay rent', '2 letters to post']]);
 
   expect(await parsePhoto(photo, { listType: 'tasks' })).toMatchObject([

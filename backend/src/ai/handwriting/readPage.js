@@ -8,46 +8,46 @@ import { findWords } from './vocabulary.js';
 // At a larger input size the detector splits handwritten words into fragments.
 const DETECTOR_EDGE_PIXELS = 640;
 const SAMPLE_SEGMENT_COUNT = 3;
-// Shorter words are found by chance in rotated text.
+// Shorter words are frequent false positives in rotated text.
 const MIN_SAMPLE_WORD_LENGTH = 3;
 // Rotated text scores about 0.2, and upright handwriting 0.5 or more.
 const UPRIGHT_SCORE = 0.45;
-// Bounds the time spent on a long list, which gets fewer views of each segment.
-const VIEW_LIMITS = [
-  { maxSegmentCount: 12, maxViewCount: 3 },
-  { maxSegmentCount: 80, maxViewCount: 2 },
-  { maxSegmentCount: Infinity, maxViewCount: 1 },
+// Bounds the processing time: a page with more segments has fewer crops of each.
+const CROP_LIMITS = [
+  { maxSegmentCount: 12, maxCropCount: 3 },
+  { maxSegmentCount: 80, maxCropCount: 2 },
+  { maxSegmentCount: Infinity, maxCropCount: 1 },
 ];
 
 async function detectSegments(image, signal) {
   const scale = DETECTOR_EDGE_PIXELS / Math.max(image.width, image.height);
   const segments = groupSegments(await detectText(image, { scale, signal }));
-  return segments.map((segment) => ({ ...segment, framesByView: [] }));
+  return segments.map((segment) => ({ ...segment, framesByCrop: [] }));
 }
 
-/** Returns how well the widest segments read as known words, from 0 to 1. */
+/** Returns a score from 0 to 1: the confidence and known-word ratio of the widest segments. */
 async function scoreOrientation({ image, segments }, { languageModel, signal }) {
   const samples = segments
     .toSorted((first, second) => second.box.width - first.box.width)
     .slice(0, SAMPLE_SEGMENT_COUNT);
   let scoreSum = 0;
   for (const segment of samples) {
-    const { text, legibility } = await readSegment(image, segment, {
+    const { text, confidence } = await readSegment(image, segment, {
       languageModel,
-      maxViewCount: 1,
+      maxCropCount: 1,
       signal,
     });
     const words = findWords(text);
     const knownWords = words.filter(
       (word) => word.length >= MIN_SAMPLE_WORD_LENGTH && isKnownWord(word),
     );
-    const knownShare = knownWords.join('').length / Math.max(words.join('').length, 1);
-    scoreSum += (legibility * (1 + knownShare)) / 2;
+    const knownWordRatio = knownWords.join('').length / Math.max(words.join('').length, 1);
+    scoreSum += (confidence * (1 + knownWordRatio)) / 2;
   }
   return scoreSum / Math.max(samples.length, 1);
 }
 
-/** Returns the text segments of `image`, in any orientation, as extents with their readings. */
+/** Returns the text segments of `image`, in any orientation, with `text` and `confidence`. */
 export async function readPage(image, { listType, signal }) {
   const languageModel = createLanguageModel(listType === 'tasks' ? 'task' : 'item');
   const page = await findUprightPage(image, {
@@ -55,23 +55,23 @@ export async function readPage(image, { listType, signal }) {
     scorePage: (candidatePage) => scoreOrientation(candidatePage, { languageModel, signal }),
     sufficientScore: UPRIGHT_SCORE,
   });
-  const { maxViewCount } = VIEW_LIMITS.find(
+  const { maxCropCount } = CROP_LIMITS.find(
     (limit) => page.segments.length <= limit.maxSegmentCount,
   );
 
   const segments = [];
-  for (const { box, framesByView, ...extent } of page.segments) {
+  for (const { box, framesByCrop, ...extent } of page.segments) {
     const canBeTitle = segments.length === 0 && listType !== 'tasks';
-    const reading = await readSegment(
+    const result = await readSegment(
       page.image,
-      { box, framesByView },
+      { box, framesByCrop },
       {
         languageModel: canBeTitle ? createLanguageModel('titleOrItem') : languageModel,
-        maxViewCount,
+        maxCropCount,
         signal,
       },
     );
-    segments.push({ ...extent, ...reading });
+    segments.push({ ...extent, ...result });
   }
   return segments;
 }

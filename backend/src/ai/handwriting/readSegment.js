@@ -9,30 +9,30 @@ import { projectFrame } from './projectFrame.js';
 import { findWords } from './vocabulary.js';
 
 // The recognizer makes different errors on different crops of the same handwriting.
-const VIEWS = [
+const CROP_VARIANTS = [
   { heightScale: 0.85, padding: 0, widthScale: 1, shouldStretchContrast: true },
   { heightScale: 1, padding: 0.4, widthScale: 1.4, shouldStretchContrast: true },
   { heightScale: 0.72, padding: 0.4, widthScale: 1.15, shouldStretchContrast: false },
 ];
-const SUFFICIENT_LEGIBILITY = 0.85;
-// Further views rarely change a reading that is a catalog name.
-const SUFFICIENT_CATALOG_LEGIBILITY = 0.6;
-// The language model knows words and pairs, but not that a row is usually a whole catalog name.
+const SUFFICIENT_CONFIDENCE = 0.85;
+// Further crops rarely change a result that is a catalog name.
+const SUFFICIENT_CATALOG_CONFIDENCE = 0.6;
+// A row is usually one whole catalog name, which a bigram language model does not represent.
 const CATALOG_NAME_BONUS = 3.5;
-// At or above this, English words stay as read, even when a catalog name resembles them.
-const CLEAR_WORD_LEGIBILITY = 0.6;
+// At or above this confidence, English words are not replaced by a similar catalog name.
+const KNOWN_WORD_CONFIDENCE_THRESHOLD = 0.6;
 // The same for a word that is in no lexicon, such as a brand.
-const CLEAR_UNKNOWN_WORD_LEGIBILITY = 0.95;
+const UNKNOWN_WORD_CONFIDENCE_THRESHOLD = 0.95;
 
 async function recognizeFrames(image, box, options) {
   const frames = await recognizeText(image, box, options);
   return frames.map(projectFrame);
 }
 
-function selectReading(candidates, framesByView) {
+function selectBestCandidate(candidates, framesByCrop) {
   const scoredCandidates = candidates.map((candidate) => {
     const { text, priorScore } = candidate;
-    const logLikelihoods = framesByView.map((frames) => calculateLogLikelihood(text, frames));
+    const logLikelihoods = framesByCrop.map((frames) => calculateLogLikelihood(text, frames));
     const score = calculateMean(logLikelihoods) + priorScore;
     return { candidate, logLikelihoods, score };
   });
@@ -40,24 +40,28 @@ function selectReading(candidates, framesByView) {
     (first, second) => second.score - first.score,
   );
   const symbolCount = Math.max(candidate.text.length, 1);
-  const legibilities = logLikelihoods.map((value) => Math.exp(value / symbolCount));
-  return { candidate, legibility: Math.min(1, calculateMean(legibilities)) };
+  const confidences = logLikelihoods.map((value) => Math.exp(value / symbolCount));
+  return { candidate, confidence: Math.min(1, calculateMean(confidences)) };
 }
 
-function isSufficient({ candidate, legibility }) {
-  const isKnown = isCatalogName(findName(candidate.text).name);
-  return legibility >= (isKnown ? SUFFICIENT_CATALOG_LEGIBILITY : SUFFICIENT_LEGIBILITY);
+function hasSufficientConfidence({ candidate, confidence }) {
+  const isInCatalog = isCatalogName(findName(candidate.text).name);
+  return confidence >= (isInCatalog ? SUFFICIENT_CATALOG_CONFIDENCE : SUFFICIENT_CONFIDENCE);
 }
 
-function hasLowConfidence({ candidate, legibility }) {
+function hasLowConfidence({ candidate, confidence }) {
   const { name } = findName(candidate.text);
   const isEnglish = findWords(name).every(isKnownWord);
-  return legibility < (isEnglish ? CLEAR_WORD_LEGIBILITY : CLEAR_UNKNOWN_WORD_LEGIBILITY);
+  return (
+    confidence < (isEnglish ? KNOWN_WORD_CONFIDENCE_THRESHOLD : UNKNOWN_WORD_CONFIDENCE_THRESHOLD)
+  );
 }
 
-/** Returns `candidates` and the catalog names that resemble `reading`, with each name's bonus. */
-function addCatalogCandidates(candidates, { reading, languageModel }) {
-  const catalogCandidates = listCatalogCandidates(reading.candidate.text).map((text) =>
+/**
+ * Returns `candidates` and the catalog names that are similar to `result`, with each name's bonus.
+ */
+function addCatalogCandidates(candidates, { result, languageModel }) {
+  const catalogCandidates = listCatalogCandidates(result.candidate.text).map((text) =>
     createCandidate(text, languageModel),
   );
   return [...candidates, ...catalogCandidates].map((candidate) => {
@@ -67,27 +71,27 @@ function addCatalogCandidates(candidates, { reading, languageModel }) {
 }
 
 /**
- * Returns the `text` of `segment`, and its `legibility`: the recognizer's mean probability for each
- * of its symbols. Unclear text is read in up to `maxViewCount` views, and all of them score each
- * candidate. The views are kept in `segment.framesByView`, so that none is recognized twice.
+ * Returns the `text` of `segment`, and its `confidence`: the recognizer's mean probability for each
+ * of its symbols. Low-confidence text is recognized in up to `maxCropCount` crops, and all of them
+ * score each candidate. Their frames are cached in `segment.framesByCrop`.
  */
-export async function readSegment(image, segment, { languageModel, maxViewCount, signal }) {
-  const { box, framesByView } = segment;
+export async function readSegment(image, segment, { languageModel, maxCropCount, signal }) {
+  const { box, framesByCrop } = segment;
   const candidatesByText = new Map();
-  let reading;
-  for (const [index, view] of VIEWS.slice(0, maxViewCount).entries()) {
-    framesByView[index] ??= await recognizeFrames(image, box, { ...view, signal });
-    for (const candidate of decodeFrames(framesByView[index], languageModel)) {
+  let result;
+  for (const [index, cropOptions] of CROP_VARIANTS.slice(0, maxCropCount).entries()) {
+    framesByCrop[index] ??= await recognizeFrames(image, box, { ...cropOptions, signal });
+    for (const candidate of decodeFrames(framesByCrop[index], languageModel)) {
       candidatesByText.set(candidate.text, candidate);
     }
-    reading = selectReading([...candidatesByText.values()], framesByView);
-    if (isSufficient(reading)) {
+    result = selectBestCandidate([...candidatesByText.values()], framesByCrop);
+    if (hasSufficientConfidence(result)) {
       break;
     }
   }
-  if (hasLowConfidence(reading)) {
-    const candidates = addCatalogCandidates(candidatesByText.values(), { reading, languageModel });
-    reading = selectReading(candidates, framesByView);
+  if (hasLowConfidence(result)) {
+    const candidates = addCatalogCandidates(candidatesByText.values(), { result, languageModel });
+    result = selectBestCandidate(candidates, framesByCrop);
   }
-  return { text: normalizeWhitespace(reading.candidate.casedText), legibility: reading.legibility };
+  return { text: normalizeWhitespace(result.candidate.casedText), confidence: result.confidence };
 }

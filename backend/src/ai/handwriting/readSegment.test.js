@@ -7,21 +7,21 @@ function createFrame(probabilitiesBySymbol) {
   return { probabilities, upperCaseProbabilities: ALPHABET.map(() => 0) };
 }
 
-/** Reads a segment whose only view is already recognized, with each symbol at `probability`. */
+/** Reads a segment whose only crop is already recognized, with each symbol at `probability`. */
 async function readText(text, probability) {
   const frames = [...text].flatMap((symbol) => [
     createFrame({ [symbol]: probability }),
     createFrame({ [ALPHABET[0]]: 1 }),
   ]);
-  const options = { languageModel: createLanguageModel('item'), maxViewCount: 1 };
-  const reading = await readSegment(null, { framesByView: [frames] }, options);
-  return reading.text;
+  const options = { languageModel: createLanguageModel('item'), maxCropCount: 1 };
+  const result = await readSegment(null, { framesByCrop: [frames] }, options);
+  return result.text;
 }
 
-test('an unclear row becomes the catalog name that differs by one letter', async () => {
+test('a low-confidence row becomes the catalog name that differs by one letter', async () => {
   expect(await readText('cokn on the cob', 0.5)).toBe('corn on the cob');
 });
 
-test('clear English words stay, although a catalog name differs by one letter', async () => {
+test('high-confidence English words are not replaced by a similar catalog name', async () => {
   expect(await readText('paper bowels', 0.9)).toBe('paper bowels');
 });

@@ -1,6 +1,6 @@
 import { findCatalogEntry, matchCategory } from '@tallybag/common';
 import { calculateMedian } from '../ocr/statistics.js';
-import { ERRAND_WORDS, findWords, SECTION_WORDS, TITLE_WORDS } from './vocabulary.js';
+import { findWords, SECTION_WORDS, SHOPPING_TITLE_WORDS, TITLE_WORDS } from './vocabulary.js';
 
 const MIN_SECTION_COUNT = 2;
 const MIN_ROW_COUNT_BELOW_TITLE = 3;
@@ -18,11 +18,11 @@ function isTitleText(row, listType) {
     return hasOnlyWords(row, TITLE_WORDS);
   }
   const isList = findWords(row.text).at(-1) === 'list';
-  return isList || hasOnlyWords(row, TITLE_WORDS, ERRAND_WORDS);
+  return isList || hasOnlyWords(row, TITLE_WORDS, SHOPPING_TITLE_WORDS);
 }
 
-/** Returns whether the first of `rows` is no known item and stands out by its size or spacing. */
-function hasProminentTitle([firstRow, ...otherRows]) {
+/** Returns whether the first row is outside the catalog and has a title's height or spacing. */
+function hasTitleByLayout([firstRow, ...otherRows]) {
   if (otherRows.length < MIN_ROW_COUNT_BELOW_TITLE) {
     return false;
   }
@@ -62,7 +62,7 @@ export function removeHeadings(rows, listType) {
   ]);
   if (listType !== 'tasks') {
     findSectionHeadings(rows).forEach((row) => headings.add(row));
-    if (hasProminentTitle(rows)) {
+    if (hasTitleByLayout(rows)) {
       headings.add(rows[0]);
     }
   }

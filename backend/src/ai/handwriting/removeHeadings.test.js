@@ -25,13 +25,13 @@ test('keeps a section name that is an item among others', () => {
   expect(getItemTexts(createRows(['milk', 'fruit', 'soap']))).toEqual(['milk', 'fruit', 'soap']);
 });
 
-test('removes an unknown first row in larger writing', () => {
+test('removes an unknown first row with a larger text height', () => {
   const rows = createRows(['Lake cabin', 'milk', 'tea', 'jam']);
   rows[0].height = 70;
 
   expect(getItemTexts(rows)).toEqual(['milk', 'tea', 'jam']);
 });
 
-test('keeps an errand on a tasks list', () => {
+test('keeps a shopping task on a tasks list', () => {
   expect(getItemTexts(createRows(['Today', 'buy groceries']), 'tasks')).toEqual(['buy groceries']);
 });

@@ -3,26 +3,26 @@ import { BULLET } from './alphabet.js';
 const LEADING_MARKS = new RegExp(`^[${BULLET}.,:/)&+='!?#@ -]+`);
 const CHECKBOX = /^\( ?[x/]? ?\) ?/i;
 const UNCLOSED_BRACKET = /^\((?!.*\))/;
-// A checkbox or a round bullet is often read as one of these characters.
-const MARKER_LOOKALIKE = /^[o0dqv] (?=\S)/i;
+// A checkbox or a round bullet is often recognized as one of these characters.
+const MARKER_HOMOGLYPH = /^[o0dqv] (?=\S)/i;
 
 const LEADING_NUMBER = /^\(?(\d{1,2})(?!\d)([.):])? ?/;
 const PUNCTUATED_NUMBER = /^\d{1,2}[.)](?!\d)/;
 const MAX_SEQUENCE_STEP = 2;
 const MIN_PUNCTUATED_SEQUENCE_LENGTH = 3;
-const MIN_BARE_SEQUENCE_LENGTH = 4;
-const MIN_BARE_SEQUENCE_SHARE = 0.75;
+const MIN_UNPUNCTUATED_SEQUENCE_LENGTH = 4;
+const MIN_UNPUNCTUATED_SEQUENCE_RATIO = 0.75;
 
 function removeBullet(text) {
   return text
     .replace(LEADING_MARKS, '')
     .replace(CHECKBOX, '')
     .replace(UNCLOSED_BRACKET, '')
-    .replace(MARKER_LOOKALIKE, '')
+    .replace(MARKER_HOMOGLYPH, '')
     .replaceAll(BULLET, ' ');
 }
 
-/** Returns the `matches` whose numbers count up from 1, allowing for single unread numbers. */
+/** Returns the `matches` whose numbers ascend from 1 in steps of at most MAX_SEQUENCE_STEP. */
 function findSequence(matches) {
   const sequence = [];
   for (const match of matches) {
@@ -34,7 +34,7 @@ function findSequence(matches) {
   return sequence;
 }
 
-/** The period after a row's number is easily lost, so the sequence tells it from a quantity. */
+/** A row number's period is often missed, so the sequence distinguishes it from a quantity. */
 function findNumberedIndexes(texts) {
   const matches = texts.flatMap((text, index) => {
     const [, digits, punctuation] = LEADING_NUMBER.exec(text) ?? [];
@@ -45,7 +45,7 @@ function findNumberedIndexes(texts) {
     sequence.filter(({ punctuation }) => punctuation).length > sequence.length / 2;
   const minLength = isPunctuated
     ? MIN_PUNCTUATED_SEQUENCE_LENGTH
-    : Math.max(MIN_BARE_SEQUENCE_LENGTH, matches.length * MIN_BARE_SEQUENCE_SHARE);
+    : Math.max(MIN_UNPUNCTUATED_SEQUENCE_LENGTH, matches.length * MIN_UNPUNCTUATED_SEQUENCE_RATIO);
   return sequence.length >= minLength ? sequence.map(({ index }) => index) : [];
 }
 

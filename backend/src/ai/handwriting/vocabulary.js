@@ -34,7 +34,7 @@ export const TITLE_WORDS = splitWords(`
 `);
 
 /** Title words too, except on a tasks list, where "buy groceries" is a task. */
-export const ERRAND_WORDS = splitWords(`
+export const SHOPPING_TITLE_WORDS = splitWords(`
   shopping grocery groceries packing buy get pack bring need needed needs ingredients errands
   budget store market supermarket extras essentials
 `);
@@ -43,7 +43,7 @@ export const COMMON_TITLE_WORDS = splitWords(
   'shopping grocery groceries packing things to buy list',
 );
 
-/** A row that consists of these words is either a section heading or a vague item. */
+/** A row that consists of these words is either a section heading or a generic item name. */
 export const SECTION_WORDS = splitWords(`
   and produce fruit fruits vegetable vegetables veg veggies bakery deli meat meats seafood dairy
   frozen pantry canned dry goods food foods spices condiments snacks beverage beverages drinks

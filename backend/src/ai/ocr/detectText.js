@@ -8,9 +8,9 @@ const IMAGENET_NORMALIZATION = { means: [0.485, 0.456, 0.406], deviations: [0.22
 const PIXEL_THRESHOLD = 0.3;
 const REGION_THRESHOLD = 0.5;
 const MIN_REGION_PIXELS = 12;
-// The detector marks only the core of each word. This is PaddleOCR's ratio for expanding it.
+// The detector outputs a shrunken kernel of each word. This is PaddleOCR's expansion ratio.
 const UNCLIP_RATIO = 2;
-// A less elongated region has no reliable direction of its own.
+// Below this aspect ratio, the principal angle of a region is unreliable.
 const MIN_DIRECTED_ASPECT_RATIO = 4;
 const MAX_SKEW_RADIANS = Math.PI / 4;
 
@@ -81,10 +81,10 @@ export async function detectText(image, { scale, signal }) {
   const output = await runDetector(createModelInput(scaledImage, IMAGENET_NORMALIZATION), signal);
 
   const regions = findRegions({ probabilities: output.data, width, height }, image);
-  const coreBoxes = regions.map((points) => fitBox(points, calculatePrincipalAngle(points)));
+  const kernelBoxes = regions.map((points) => fitBox(points, calculatePrincipalAngle(points)));
   const skewAngle =
-    calculateMedian(coreBoxes.filter(hasTextDirection).map(({ angle }) => angle)) ?? 0;
-  const boxes = coreBoxes
+    calculateMedian(kernelBoxes.filter(hasTextDirection).map(({ angle }) => angle)) ?? 0;
+  const boxes = kernelBoxes
     .map((box, index) => (hasTextDirection(box) ? box : fitBox(regions[index], skewAngle)))
     .filter((box) => box.width > 0 && box.height > 0)
     .map(expandBox);

@@ -10,7 +10,7 @@ function isNextWord(first, second) {
   return isFollowingInRow(first, second) && calculateGap(first, second) < MAX_WORD_GAP;
 }
 
-/** A long row can end close to the next column, which shows as other rows starting there. */
+/** A long row can end near the next column, which is detected by other rows that start there. */
 function isAlignedWithColumn(word, rowStarts) {
   const tolerance = COLUMN_TOLERANCE * word.height;
   const alignedStarts = rowStarts.filter(({ left }) => Math.abs(left - word.left) < tolerance);
@@ -28,7 +28,7 @@ function findPrecedingGroup(groups, word, rowStarts) {
   return isSeparated && isAlignedWithColumn(word, rowStarts) ? undefined : group;
 }
 
-/** Returns the thinnest box around `boxes`, which are in reading order. */
+/** Returns the box of minimum height around `boxes`, which are in reading order. */
 function mergeBoxes(boxes) {
   const [firstBox, lastBox] = [boxes[0], boxes.at(-1)];
   if (firstBox === lastBox) {
@@ -39,10 +39,10 @@ function mergeBoxes(boxes) {
     lastBox.centerX - firstBox.centerX,
   );
   const corners = boxes.flatMap(getBoxCorners);
-  const [thinnestBox] = [rowAngle, ...boxes.map(({ angle }) => angle)]
+  const [minHeightBox] = [rowAngle, ...boxes.map(({ angle }) => angle)]
     .map((angle) => fitBox(corners, angle))
     .sort((first, second) => first.height - second.height);
-  return thinnestBox;
+  return minHeightBox;
 }
 
 /**

@@ -3,8 +3,8 @@ import { clamp } from './statistics.js';
 
 // An image is { data, width, height }, with interleaved 8-bit RGB samples in `data`.
 const CHANNEL_COUNT = 3;
-const INK_QUANTILE = 0.02;
-const PAPER_QUANTILE = 0.9;
+const FOREGROUND_QUANTILE = 0.02;
+const BACKGROUND_QUANTILE = 0.9;
 
 async function renderImage(pipeline) {
   const { data, info } = await pipeline.raw().toBuffer({ resolveWithObject: true });
@@ -27,21 +27,23 @@ export function resizeImage(image, { width, height }) {
   return renderImage(openImage(image).resize(width, height, { fit: 'fill' }));
 }
 
-/** Returns `image` in grayscale, with its ink mapped to black and its paper to white. */
+/**
+ * Returns `image` in grayscale, with its foreground mapped to black and its background to white.
+ */
 export function stretchContrast({ data, width, height }) {
   const grayLevels = Uint8Array.from({ length: width * height }, (_, pixel) => {
     const offset = pixel * CHANNEL_COUNT;
     return (data[offset] + data[offset + 1] + data[offset + 2]) / CHANNEL_COUNT;
   });
   const sortedLevels = grayLevels.toSorted();
-  const inkLevel = sortedLevels[Math.floor(sortedLevels.length * INK_QUANTILE)];
-  const paperLevel = sortedLevels[Math.floor(sortedLevels.length * PAPER_QUANTILE)];
-  const gain = 255 / Math.max(paperLevel - inkLevel, 1);
+  const foregroundLevel = sortedLevels[Math.floor(sortedLevels.length * FOREGROUND_QUANTILE)];
+  const backgroundLevel = sortedLevels[Math.floor(sortedLevels.length * BACKGROUND_QUANTILE)];
+  const gain = 255 / Math.max(backgroundLevel - foregroundLevel, 1);
 
   const stretchedData = new Uint8ClampedArray(data.length);
   grayLevels.forEach((level, pixel) => {
     const offset = pixel * CHANNEL_COUNT;
-    stretchedData.fill((level - inkLevel) * gain, offset, offset + CHANNEL_COUNT);
+    stretchedData.fill((level - foregroundLevel) * gain, offset, offset + CHANNEL_COUNT);
   });
   return { data: stretchedData, width, height };
 }
@@ -78,7 +80,9 @@ export function cropImage(image, box) {
   return { data, width, height };
 }
 
-/** Returns `image` as a model input: planar BGR, with each plane scaled to 0..1 and standardized. */
+/**
+ * Returns `image` as a model input: planar BGR, with each plane scaled to 0..1 and standardized.
+ */
 export function createModelInput({ data, width, height }, { means, deviations }) {
   const pixelCount = width * height;
   const planes = new Float32Array(pixelCount * CHANNEL_COUNT);

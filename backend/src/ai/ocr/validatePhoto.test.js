@@ -22,8 +22,12 @@ test.each([
   ['an empty body', () => Buffer.alloc(0), 'empty_media'],
   ['text', () => Buffer.from('milk, eggs'), 'invalid_media'],
   ['a PNG', () => sharp(photo).png().toBuffer(), 'invalid_media'],
-  ['a JPEG cut in its header', () => photo.subarray(0, 40), 'invalid_media'],
-  ['a JPEG cut in its scan data', () => photo.subarray(0, photo.length - 500), 'invalid_media'],
+  ['a JPEG truncated in its header', () => photo.subarray(0, 40), 'invalid_media'],
+  [
+    'a JPEG truncated in its scan data',
+    () => photo.subarray(0, photo.length - 500),
+    'invalid_media',
+  ],
   ['a long edge of 1601 px', () => sharp(photo).resize(null, 1601).toBuffer(), 'media_too_large'],
   ['more than 5 MB', () => Buffer.concat([photo], 5 * 1024 * 1024 + 1), 'media_too_large'],
 ])('rejects %s', async (_, createBytes, code) => {

@@ -5,14 +5,14 @@ import { getPronunciations } from './pronunciations.js';
 const BUILT_IN_TOKENS = ['', SILENCE, NOISE, UNKNOWN_SPEECH];
 const MAX_PRONUNCIATION_COUNT = 4;
 
-/** Returns the phrase that a token of the compiled grammar stands for. */
+/** Returns the phrase that a token of the compiled grammar represents. */
 export function getTokenPhrase(token) {
   return token.replace(/#\d+$/, '').replaceAll('_', ' ');
 }
 
 /**
  * Returns `{ grammarText, dictionaryText }` in the Sphinx FSG and dictionary formats. Each
- * pronunciation of a phrase is one token, and a phrase without a pronunciation is left out.
+ * pronunciation of a phrase is one token, and a phrase without a pronunciation is omitted.
  */
 export function compileGrammar(grammar, dictionary) {
   const states = Object.keys(grammar);

@@ -22,7 +22,7 @@ const SEARCH_CONFIG = {
   // than the defaults.
   pbeam: 1e-65,
   wbeam: 1e-50,
-  // The beams narrow above this many active HMMs a frame, which bounds the time that noise takes.
+  // The beams narrow above this many active HMMs per frame, which bounds the decoding time.
   maxhmmpf: 4000,
   // The grammar has its own arcs for silence, noise and alternative pronunciations.
   fsgusefiller: false,
@@ -32,8 +32,8 @@ const SEARCH_CONFIG = {
 
 let modulePromise;
 
-// SoundSwallower 0.6.3 writes one byte past the buffer that it allocates for a file. With an aligned
-// length that byte lands in the allocator's padding; with some others it corrupts the heap.
+// SoundSwallower 0.6.3 writes one byte past the buffer that it allocates for a file. With an
+// aligned length that byte is in the allocator's padding; with some others it corrupts the heap.
 function writeAlignedFile(path, text) {
   const alignedLength = Math.ceil((text.length + 1) / FILE_ALIGNMENT_BYTES) * FILE_ALIGNMENT_BYTES;
   return writeFile(path, `${text.padEnd(alignedLength - 1)}\n`, 'latin1');

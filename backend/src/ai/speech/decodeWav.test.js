@@ -69,7 +69,7 @@ test.each([
     'audio_too_long',
     '120 seconds',
   ],
-])('refuses %s', (_, createBytes, code, cause) => {
+])('rejects %s', (_, createBytes, code, cause) => {
   expect(() => decodeWav(createBytes())).toThrow(
     expect.objectContaining({ name: 'MediaError', code, message: expect.stringContaining(cause) }),
   );

@@ -5,10 +5,12 @@ const SILENCE_DB = 0;
 const MIN_SPEECH_DB = 20;
 const NOISE_PERCENTILE = 0.1;
 const PEAK_PERCENTILE = 0.98;
-/** A region must rise this far above the noise floor. It extends while it exceeds the edge margin. */
+/** A region must exceed the noise floor by the peak margin, and extends to the edge margin. */
 const PEAK_MARGIN_DB = 9;
 const EDGE_MARGIN_DB = 4;
-/** In a clean recording, breaths and echo stand above the noise floor but far below the speech. */
+/**
+ * In a clean recording, breaths and echo are above the noise floor but far below the peak level.
+ */
 const PEAK_RANGE_DB = 25;
 const EDGE_RANGE_DB = 35;
 
@@ -25,14 +27,14 @@ function measurePowers(samples, sampleRate) {
   const lowCoefficient = 1 - Math.exp((-2 * Math.PI * BAND_LOW_HZ) / sampleRate);
   const highCoefficient = 1 - Math.exp((-2 * Math.PI * BAND_HIGH_HZ) / sampleRate);
   const powers = new Float64Array(Math.floor(samples.length / frameLength));
-  let belowLow = samples[0];
-  let belowHigh = samples[0];
+  let lowCutoffOutput = samples[0];
+  let highCutoffOutput = samples[0];
   for (let frameIndex = 0; frameIndex < powers.length; frameIndex += 1) {
     let energy = 0;
     for (let index = frameIndex * frameLength; index < (frameIndex + 1) * frameLength; index += 1) {
-      belowLow += lowCoefficient * (samples[index] - belowLow);
-      belowHigh += highCoefficient * (samples[index] - belowHigh);
-      energy += (belowHigh - belowLow) ** 2;
+      lowCutoffOutput += lowCoefficient * (samples[index] - lowCutoffOutput);
+      highCutoffOutput += highCoefficient * (samples[index] - highCutoffOutput);
+      energy += (highCutoffOutput - lowCutoffOutput) ** 2;
     }
     powers[frameIndex] = energy / frameLength;
   }
@@ -58,7 +60,7 @@ function getThresholds(levels) {
   };
 }
 
-/** Returns the `{ start, end }` frame ranges between pauses that are loud enough to be speech. */
+/** Returns the `{ start, end }` frame ranges that exceed the speech threshold, split at pauses. */
 export function detectSpeech(levels) {
   const { edgeThreshold, peakThreshold } = getThresholds(levels);
   const regions = [];

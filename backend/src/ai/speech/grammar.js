@@ -17,10 +17,12 @@ export const START_STATE = 'pause';
 export const FINAL_STATE = 'final';
 
 /** The probability that an entry is a task and not an item. */
-const TASK_LIST_TASK_SHARE = 0.85;
-const ITEM_LIST_TASK_SHARE = 0.02;
+const TASK_LIST_TASK_PROBABILITY = 0.85;
+const ITEM_LIST_TASK_PROBABILITY = 0.02;
 
-/** A decoder's memory grows with its item names, and each thread holds one for tasks lists too. */
+/**
+ * A decoder's memory grows with its item names, and each thread has a second one for tasks lists.
+ */
 const TASK_LIST_ITEM_COUNT = 1000;
 
 const NOISE_PROBABILITY = 1e-4;
@@ -46,10 +48,10 @@ function createPauseArcs(probability) {
 }
 
 function createAmountArcs(probability) {
-  const singleUnits = phrases.SINGULAR_UNITS.map((unit) => `a ${unit}`);
+  const articleUnitPhrases = phrases.SINGULAR_UNITS.map((unit) => `a ${unit}`);
   return [
     createArc('afterNumber', probability * 0.7, SPOKEN_NUMBERS),
-    createArc('afterUnit', probability * 0.3, singleUnits),
+    createArc('afterUnit', probability * 0.3, articleUnitPhrases),
   ];
 }
 
@@ -60,7 +62,7 @@ function createUnitArcs(probability) {
   ];
 }
 
-function selectLikeliestPhrases(vocabulary, count) {
+function selectMostProbablePhrases(vocabulary, count) {
   return new Map([...vocabulary].sort(([, first], [, second]) => second - first).slice(0, count));
 }
 
@@ -72,7 +74,7 @@ function createVocabularies(dictionary, { isTaskList }) {
     [nameWords, 0.04],
     [otherItems, 0.03],
   ]);
-  const items = isTaskList ? selectLikeliestPhrases(allItems, TASK_LIST_ITEM_COUNT) : allItems;
+  const items = isTaskList ? selectMostProbablePhrases(allItems, TASK_LIST_ITEM_COUNT) : allItems;
   const taskNouns = mixVocabularies([
     [createRankedVocabulary(taskPhrases.FREQUENT_NOUNS), 0.55],
     [createNounVocabulary(taskPhrases.OTHER_NOUNS, dictionary), 0.35],
@@ -84,40 +86,40 @@ function createVocabularies(dictionary, { isTaskList }) {
 
 function createTaskArcs(probability, tasks) {
   return [
-    createArc('beforeTask', probability * 0.2, taskPhrases.OPENING_PHRASES),
+    createArc('beforeTask', probability * 0.2, taskPhrases.TASK_PREFIXES),
     createArc('afterTaskWord', probability * 0.65, taskPhrases.VERBS),
     createArc('afterTask', probability * 0.15, tasks),
   ];
 }
 
-function createItemStates({ items, tasks }, taskShare) {
-  const itemShare = 1 - taskShare;
+function createItemStates({ items, tasks }, taskProbability) {
+  const itemProbability = 1 - taskProbability;
   return {
     pause: [
       ...createPauseArcs(0.5),
-      ...createTaskArcs(taskShare, tasks),
-      ...createAmountArcs(itemShare * 0.15),
-      createArc('afterName', itemShare * 0.55, items),
-      createArc('beforeItem', itemShare * 0.1, SPOKEN_REQUEST_PREFIXES),
-      createArc('beforeOpening', 0.03, phrases.INTRODUCTIONS),
+      ...createTaskArcs(taskProbability, tasks),
+      ...createAmountArcs(itemProbability * 0.15),
+      createArc('afterName', itemProbability * 0.55, items),
+      createArc('beforeItem', itemProbability * 0.1, SPOKEN_REQUEST_PREFIXES),
+      createArc('beforePrefix', 0.03, phrases.FILLER_PREFIXES),
       createArc('beforeItem', 0.08, ['and']),
-      createArc('beforeName', itemShare * 0.04, SPOKEN_DETERMINERS),
-      createArc('beforeName', itemShare * 0.02, phrases.MODIFIERS),
-      createArc('noise', 0.005, phrases.HESITATIONS),
-      createArc('afterName', 0.01, phrases.CLOSING_PHRASES),
+      createArc('beforeName', itemProbability * 0.04, SPOKEN_DETERMINERS),
+      createArc('beforeName', itemProbability * 0.02, phrases.MODIFIERS),
+      createArc('noise', 0.005, phrases.HESITATION_WORDS),
+      createArc('afterName', 0.01, phrases.REQUEST_SUFFIXES),
     ],
     noise: [...createPauseArcs(0.5), createEmptyArc('beforeItem', 0.1)],
-    beforeOpening: [
+    beforePrefix: [
       ...createPauseArcs(0.05),
-      createEmptyArc('beforeTask', taskShare),
-      createArc('beforeOpening', 0.15, phrases.INTRODUCTIONS),
+      createEmptyArc('beforeTask', taskProbability),
+      createArc('beforePrefix', 0.15, phrases.FILLER_PREFIXES),
       createArc('beforeItem', 0.8, SPOKEN_REQUEST_PREFIXES),
     ],
     beforeItem: [
       ...createPauseArcs(0.1),
       ...createAmountArcs(0.25),
       createEmptyArc('beforeName', 0.45),
-      createEmptyArc('beforeTask', taskShare),
+      createEmptyArc('beforeTask', taskProbability),
       createArc('beforeItem', 0.05, SPOKEN_REQUEST_PREFIXES),
       createArc('beforeName', 0.2, SPOKEN_DETERMINERS),
     ],
@@ -143,9 +145,9 @@ function createItemStates({ items, tasks }, taskShare) {
       ...createPauseArcs(0.6),
       createEmptyArc('beforeItem', 0.15),
       createArc('beforeItem', 0.2, ['and']),
-      createArc('afterName', 0.05, phrases.CLOSING_PHRASES),
+      createArc('afterName', 0.05, phrases.REQUEST_SUFFIXES),
       createArc('afterName', 0.005, phrases.PURPOSE_PHRASES),
-      createArc('afterTaskWord', taskShare * 0.2, taskPhrases.PREPOSITIONS),
+      createArc('afterTaskWord', taskProbability * 0.2, taskPhrases.PREPOSITIONS),
     ],
   };
 }
@@ -158,7 +160,7 @@ function createTaskStates({ tasks, taskNouns }) {
       createEmptyArc('taskNoun', 0.25),
       createArc('taskNoun', 0.55, taskPhrases.DETERMINERS),
       createArc('afterTaskWord', 0.1, taskPhrases.PREPOSITIONS),
-      createArc('afterTask', 0.05, taskPhrases.TIMES),
+      createArc('afterTask', 0.05, taskPhrases.TIME_PHRASES),
       createArc('afterTask', 0.03, SPOKEN_NUMBERS),
     ],
     taskNoun: [
@@ -172,9 +174,9 @@ function createTaskStates({ tasks, taskNouns }) {
       createEmptyArc('taskNoun', 0.08),
       createEmptyArc('beforeTask', 0.03),
       createArc('afterTaskWord', 0.2, taskPhrases.PREPOSITIONS),
-      createArc('afterTask', 0.1, taskPhrases.TIMES),
+      createArc('afterTask', 0.1, taskPhrases.TIME_PHRASES),
       createArc('beforeTask', 0.1, ['and']),
-      createArc('afterTask', 0.01, phrases.CLOSING_PHRASES),
+      createArc('afterTask', 0.01, phrases.REQUEST_SUFFIXES),
     ],
   };
 }
@@ -184,16 +186,17 @@ function createTaskStates({ tasks, taskNouns }) {
  * is one phrase, so "peanut butter" is far more probable than two unrelated words.
  *
  * Names leave both `pause` and `name`. The decoder models the first phone of a word with one left
- * context per state, so a state that only silence enters fits words spoken after a pause better.
+ * context per state, so a state that only silence enters is a better model of words that follow a
+ * pause.
  */
 export function createGrammar(dictionary, { isTaskList }) {
   const vocabularies = createVocabularies(dictionary, { isTaskList });
-  const taskShare = isTaskList ? TASK_LIST_TASK_SHARE : ITEM_LIST_TASK_SHARE;
+  const taskProbability = isTaskList ? TASK_LIST_TASK_PROBABILITY : ITEM_LIST_TASK_PROBABILITY;
   const states = {
-    ...createItemStates(vocabularies, taskShare),
+    ...createItemStates(vocabularies, taskProbability),
     ...createTaskStates(vocabularies),
   };
-  // Every state can end at no cost: a search that misses the final state returns no words at all.
+  // Every state has an arc to FINAL_STATE: a search that does not reach it returns no words.
   for (const arcs of Object.values(states)) {
     arcs.push(createEmptyArc(FINAL_STATE, 1));
   }

@@ -1,5 +1,5 @@
 const ANALYSIS_RATE = 8000;
-/** Differences over this many samples at the analysis rate remove rumble and keep the vowels. */
+/** The span, in samples at ANALYSIS_RATE, of a difference filter against low-frequency noise. */
 const DIFFERENCE_SPAN = 5;
 const WINDOW_SECONDS = 0.03;
 /** The pitch periods of 400 Hz and about 70 Hz. */
@@ -7,9 +7,9 @@ const MIN_PERIOD_SECONDS = 0.0025;
 const MAX_PERIOD_SECONDS = 0.014;
 const MIN_VOICED_CORRELATION = 0.55;
 
-/** A tone repeats its waveform this much later; the pitch and formants of speech move sooner. */
-const TONE_DISTANCE_SECONDS = 0.08;
-const TONE_PROBE_COUNT = 5;
+/** A tone is still correlated at this lag. The pitch and formants of speech change within it. */
+const TONE_LAG_SECONDS = 0.08;
+const TONE_SAMPLE_COUNT = 5;
 const MIN_TONE_CORRELATION = 0.85;
 
 /** Returns the normalized correlation of the differences of two windows of `samples`. */
@@ -55,22 +55,22 @@ function hasPitch(samples, sampleRate) {
   return false;
 }
 
-function isSteadyTone(samples, sampleRate) {
-  const maxLagSeconds = TONE_DISTANCE_SECONDS + MAX_PERIOD_SECONDS;
-  const lags = { minLagSeconds: TONE_DISTANCE_SECONDS, maxLagSeconds };
+function isStationaryTone(samples, sampleRate) {
+  const maxLagSeconds = TONE_LAG_SECONDS + MAX_PERIOD_SECONDS;
+  const lags = { minLagSeconds: TONE_LAG_SECONDS, maxLagSeconds };
   const lastStart = Math.max(0, samples.length - (maxLagSeconds + WINDOW_SECONDS) * sampleRate);
-  const correlations = Array.from({ length: TONE_PROBE_COUNT }, (_, index) => {
-    const start = Math.floor((lastStart * (index + 0.5)) / TONE_PROBE_COUNT);
+  const correlations = Array.from({ length: TONE_SAMPLE_COUNT }, (_, index) => {
+    const start = Math.floor((lastStart * (index + 0.5)) / TONE_SAMPLE_COUNT);
     return getPeakCorrelation(samples, sampleRate, { start, ...lags });
   });
   const toneCount = correlations.filter((value) => value >= MIN_TONE_CORRELATION).length;
-  return toneCount > TONE_PROBE_COUNT / 2;
+  return toneCount > TONE_SAMPLE_COUNT / 2;
 }
 
 /**
- * Returns whether `samples` can be a voice. The decoder would read words into noise, which has no
- * pitch, and into a beep or a musical note, whose pitch is steady.
+ * Returns whether `samples` can be a voice. The decoder would output words for noise, which has no
+ * pitch, and for a beep or a musical note, whose pitch is constant.
  */
 export function isVoice(samples, sampleRate) {
-  return hasPitch(samples, sampleRate) && !isSteadyTone(samples, sampleRate);
+  return hasPitch(samples, sampleRate) && !isStationaryTone(samples, sampleRate);
 }

@@ -1,6 +1,6 @@
 import { parsePhraseList } from '@tallybag/common';
 
-/** Everyday things that are too general or too rarely bought for the catalog, but can be listed. */
+/** Item names that are too general or too infrequent for the catalog. */
 export const OTHER_ITEMS = parsePhraseList(`
   armchair, badge, ball, bandage, banjo, barrel, basket, bat, bed, bell, bench, bicycle, block,
   board, boat, book, bookshelf, bottle, bouquet, bowl, box, brick, brush, cabinet, cage, card,

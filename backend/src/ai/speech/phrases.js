@@ -2,13 +2,13 @@ import { listFrequentUnits, parsePhraseList } from '@tallybag/common';
 
 // The other phrases that surround item names, in descending order of frequency.
 
-/** Words that come before an opening phrase. */
-export const INTRODUCTIONS = parsePhraseList(`
+/** Phrases that precede a request prefix. */
+export const FILLER_PREFIXES = parsePhraseList(`
   please, can you, could you, okay, let's, i think, we should, oh, so, i should, i have to,
   we have to, i want to, would you, make sure to, hey
 `);
 
-export const CLOSING_PHRASES = parsePhraseList(`
+export const REQUEST_SUFFIXES = parsePhraseList(`
   to my list, to the list, please, to my shopping list, to the shopping list, to my grocery list,
   to the grocery list, on my list, on the list, on my shopping list, on the shopping list,
   to my packing list, as well, thanks, thank you, that's it, that's all
@@ -40,4 +40,4 @@ export const PURPOSE_PHRASES = parsePhraseList(`
   for tonight, for the weekend, from the store
 `);
 
-export const HESITATIONS = parsePhraseList('um, uh');
+export const HESITATION_WORDS = parsePhraseList('um, uh');

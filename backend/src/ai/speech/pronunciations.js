@@ -3,8 +3,10 @@ import { listSingularForms } from '@tallybag/common';
 const DICTIONARY_LINE = /^([a-z0-9%']+)(?:\(\d+\))? (.+)$/gm;
 const MIN_COMPOUND_PART_LENGTH = 3;
 const SIBILANT_ENDING = /\b(S|Z|SH|ZH|CH|JH)$/;
-/** Many North Americans say "caught" with the vowel of "cot". The merger does not apply before R. */
-const CAUGHT_VOWEL = /AO(?! R)/g;
+/**
+ * Many North Americans say "caught" with the vowel of "cot". The merger does not apply before R.
+ */
+const COT_CAUGHT_MERGER_VOWEL = /AO(?! R)/g;
 const VOICELESS_ENDING = /\b(P|T|K|F|TH)$/;
 
 /** Parses CMU dictionary text into a Map from each word to its ARPAbet pronunciations. */
@@ -33,7 +35,7 @@ function lookUpInflectedWord(word, dictionary) {
   return baseForm ? dictionary.get(baseForm).map(appendPluralPhones) : [];
 }
 
-/** Reads a word that the dictionary lacks as two that it has, preferring the most even split. */
+/** Splits an out-of-vocabulary `word` into the two dictionary words of most similar length. */
 function lookUpCompoundWord(word, dictionary) {
   const splits = [];
   const lastIndex = word.length - MIN_COMPOUND_PART_LENGTH;
@@ -53,7 +55,7 @@ function getWordPronunciations(word, dictionary) {
   const basePronunciations =
     pronunciations.length > 0 ? pronunciations : lookUpCompoundWord(word, dictionary);
   const mergedPronunciations = basePronunciations.map((phones) =>
-    phones.replace(CAUGHT_VOWEL, 'AA'),
+    phones.replace(COT_CAUGHT_MERGER_VOWEL, 'AA'),
   );
   return [...new Set([...basePronunciations, ...mergedPronunciations])];
 }

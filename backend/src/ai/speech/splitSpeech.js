@@ -1,7 +1,9 @@
 import { detectSpeech, FRAME_SECONDS, measureLevels } from './detectSpeech.js';
 import { isVoice } from './isVoice.js';
 
-/** Long enough for a stable cepstral mean, short enough to spread over workers and to cancel. */
+/**
+ * A longer segment has a more stable cepstral mean, but less parallelism and slower cancellation.
+ */
 const MAX_SEGMENT_FRAME_COUNT = 1000;
 const PADDING_FRAME_COUNT = 15;
 
@@ -23,7 +25,7 @@ function padRegion({ start, end }, frameCount) {
   };
 }
 
-/** Cuts a region that has no pause at its lowest level, where a word most likely ends. */
+/** Splits a region that has no pause at its lowest level, the most probable word boundary. */
 function splitLongRegion({ start, end }, levels) {
   if (end - start <= MAX_SEGMENT_FRAME_COUNT) {
     return [{ start, end }];
@@ -31,11 +33,11 @@ function splitLongRegion({ start, end }, levels) {
   const searchStart = start + MAX_SEGMENT_FRAME_COUNT / 4;
   const searchEnd = Math.min(start + MAX_SEGMENT_FRAME_COUNT, end - MAX_SEGMENT_FRAME_COUNT / 4);
   const candidateLevels = levels.subarray(searchStart, searchEnd);
-  const cutIndex = searchStart + candidateLevels.indexOf(Math.min(...candidateLevels));
-  return [{ start, end: cutIndex }, ...splitLongRegion({ start: cutIndex, end }, levels)];
+  const splitIndex = searchStart + candidateLevels.indexOf(Math.min(...candidateLevels));
+  return [{ start, end: splitIndex }, ...splitLongRegion({ start: splitIndex, end }, levels)];
 }
 
-/** Returns the run of padding length whose highest level is the lowest. */
+/** Returns the window of PADDING_FRAME_COUNT frames with the lowest maximum level. */
 function findBackgroundRegion(levels) {
   let background = { start: 0, end: 0 };
   let backgroundLevel = Infinity;
@@ -78,9 +80,9 @@ function concatenateRegions(regions, samples, frameLength) {
 }
 
 /**
- * Splits the result of decodeWav into mono `{ sampleRate, samples, pauseTimes }` segments of at most
- * 10 seconds. Long pauses are shortened, and `pauseTimes` has their offsets in seconds. Silence,
- * noise and tones give no segments.
+ * Splits the result of decodeWav into mono `{ sampleRate, samples, pauseTimes }` segments of at
+ * most 10 seconds. Long pauses are shortened, and `pauseTimes` has their offsets in seconds.
+ * Silence, noise and tones give no segments.
  */
 export function splitSpeech(audio) {
   const { sampleRate } = audio;
@@ -95,7 +97,7 @@ export function splitSpeech(audio) {
     .map((region) => padRegion(region, levels.length))
     .flatMap((region) => splitLongRegion(region, levels));
   // The decoder estimates the noise from a segment's first frames and subtracts it, which would
-  // damage a word at the very start of the clip.
+  // distort a word at the first sample of the clip.
   if (regions[0]?.start === 0) {
     regions.unshift(findBackgroundRegion(levels));
   }

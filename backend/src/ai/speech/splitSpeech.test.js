@@ -38,13 +38,13 @@ test('a long pause is shortened', () => {
   expect(getDurations(splitSpeech(audio))).toEqual([expect.closeTo(6.8, 0)]);
 });
 
-test('speech without pauses is cut into segments of at most 10 seconds', () => {
+test('speech without pauses is split into segments of at most 10 seconds', () => {
   const audio = createAudio(Array(10).fill(CONTINUOUS_SPEECH));
 
   expect(Math.max(...getDurations(splitSpeech(audio)))).toBeLessThanOrEqual(10);
 });
 
-test('cutting speech without pauses loses none of it', () => {
+test('splitting speech without pauses preserves its duration', () => {
   const audio = createAudio(Array(10).fill(CONTINUOUS_SPEECH));
 
   const durations = getDurations(splitSpeech(audio));

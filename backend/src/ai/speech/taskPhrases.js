@@ -1,8 +1,8 @@
 import { parsePhraseList } from '@tallybag/common';
 
-// The words of spoken tasks. Each list is ordered from most to least frequent unless it is sorted.
+// The words of spoken tasks. A list is in descending order of frequency, unless it is alphabetical.
 
-export const OPENING_PHRASES = parsePhraseList(`
+export const TASK_PREFIXES = parsePhraseList(`
   i need to, remind me to, don't forget to, remember to, i have to, we need to, then, also, need to
 `);
 
@@ -32,7 +32,7 @@ export const ADJECTIVES = parsePhraseList(`
   new, old, front, back, next, spare, annual, monthly, weekly, broken, final, first, last, overdue
 `);
 
-export const TIMES = parsePhraseList(`
+export const TIME_PHRASES = parsePhraseList(`
   tomorrow, today, tonight, next week, this week, this weekend, monday, friday, tuesday, wednesday,
   thursday, saturday, sunday, o'clock, morning, this afternoon, this evening, this morning,
   afternoon, evening, noon, later, next month, night, january, february, march, april, may, june,

@@ -2,9 +2,9 @@ import { joinTranscripts } from '@tallybag/common';
 import { getTokenPhrase } from './compileGrammar.js';
 import { createDecoder } from './createDecoder.js';
 import { NOISE, SILENCE, UNKNOWN_SPEECH } from './grammar.js';
-import { HESITATIONS } from './phrases.js';
+import { HESITATION_WORDS } from './phrases.js';
 
-const NON_WORDS = [SILENCE, NOISE, UNKNOWN_SPEECH, '(NULL)', ...HESITATIONS];
+const NON_WORD_TOKENS = [SILENCE, NOISE, UNKNOWN_SPEECH, '(NULL)', ...HESITATION_WORDS];
 const MIN_PAUSE_SECONDS = 0.15;
 const PEAK_AMPLITUDE = 0.5;
 const DITHER_AMPLITUDE = 0.0003;
@@ -12,11 +12,11 @@ const DITHER_AMPLITUDE = 0.0003;
 const decoderPromises = new Map();
 let previousDecoding = Promise.resolve();
 
-/** Scales `samples` to a fixed peak and adds faint noise: the model never saw digital silence. */
+/** Scales `samples` to a fixed peak and adds dither: the training data has no digital silence. */
 function normalizeSamples(samples) {
   const peak = samples.reduce((maximum, sample) => Math.max(maximum, Math.abs(sample)), 1);
   const gain = PEAK_AMPLITUDE / peak;
-  // A Lehmer generator with a fixed seed keeps the result repeatable.
+  // A Lehmer generator with a fixed seed keeps the result deterministic.
   let seed = 1;
   return new Float32Array(samples).map((sample) => {
     seed = (seed * 48271) % 0x7fffffff;
@@ -30,17 +30,17 @@ function getTimedPhrases(alignedTokens) {
     .map(({ t: token, b: start, d: duration }) => ({
       text: getTokenPhrase(token),
       start,
-      middle: start + duration / 2,
+      midpoint: start + duration / 2,
       end: start + duration,
     }))
-    .filter(({ text }) => !NON_WORDS.includes(text));
+    .filter(({ text }) => !NON_WORD_TOKENS.includes(text));
 }
 
 function hasPauseBetween(first, second, pauseTimes) {
-  // The decoder can stretch a word over a pause, so the pauses found by level count too.
+  // The decoder can align a word across a pause, so the level-based `pauseTimes` are also used.
   return (
     second.start - first.end >= MIN_PAUSE_SECONDS ||
-    pauseTimes.some((time) => time > first.middle && time < second.middle)
+    pauseTimes.some((time) => time > first.midpoint && time < second.midpoint)
   );
 }
 
@@ -83,7 +83,7 @@ export async function transcribeSegment(segment, options) {
   const decoding = previousDecoding.then(() => decodeSegment(segment, options));
   previousDecoding = Promise.allSettled([decoding]);
   const phrases = getTimedPhrases(await decoding);
-  // The decoder's usual reading of a short noise is a lone "and", which adds nothing to a pause.
+  // A short noise is usually decoded as an isolated "and", which is redundant between pauses.
   const texts = splitAtPauses(phrases, segment.pauseTimes).filter((text) => text !== 'and');
   return joinTranscripts(texts);
 }

@@ -23,7 +23,7 @@ function createAudio(seconds, getSample) {
   return { sampleRate: SAMPLE_RATE, channelCount: 1, samples };
 }
 
-/** Returns a repeatable, weakly periodic noise in (-1, 1). */
+/** Returns a deterministic, weakly periodic noise in (-1, 1). */
 function getNoise(seconds) {
   return (Math.sin(seconds * 1e6) * 1e5) % 1;
 }
@@ -74,12 +74,15 @@ test('transcribes a task for a tasks list', async () => {
 
 test.each([
   ['noise bursts', (seconds) => 8000 * getNoise(seconds)],
-  ['noise swells', (seconds) => 8000 * Math.sin(20 * seconds) * getNoise(seconds)],
+  [
+    'amplitude-modulated noise bursts',
+    (seconds) => 8000 * Math.sin(20 * seconds) * getNoise(seconds),
+  ],
   ['beeps', (seconds) => 8000 * Math.sin(2 * Math.PI * 440 * seconds)],
-])('%s in a quiet room give no words', async (_, getSound) => {
+])('%s over low background noise give no words', async (_, getSignal) => {
   const audio = createAudio(2, (seconds) => {
-    const sound = seconds % 1 > 0.6 ? getSound(seconds) : 0;
-    return sound + 40 * getNoise(seconds);
+    const signal = seconds % 1 > 0.6 ? getSignal(seconds) : 0;
+    return signal + 40 * getNoise(seconds);
   });
 
   expect(await transcribeAudio(audio)).toBe('');

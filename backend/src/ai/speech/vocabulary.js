@@ -5,7 +5,7 @@ import { getCatalogEntries, listInflectedForms } from '@tallybag/common';
 const POPULARITY_EXPONENT = 2;
 /** The weight of "banana" relative to the catalog's "bananas", or the reverse. */
 const INFLECTED_FORM_WEIGHT = 0.4;
-/** The weight of a name for each word after its first: long names are said less often. */
+/** The weight of a name for each word after its first: long names are less frequent in speech. */
 const EXTRA_WORD_WEIGHT = 0.5;
 const MIN_NAME_WORD_LENGTH = 3;
 const RANK_OFFSET = 3;
@@ -42,13 +42,13 @@ export function createRankedVocabulary(phrases) {
   return new Map(phrases.map((phrase, index) => [phrase, 1 / (index + RANK_OFFSET)]));
 }
 
-/** Merges `[vocabulary, share]` pairs, scaling each vocabulary so that it sums to its share. */
+/** Merges `[vocabulary, mixtureWeight]` pairs, scaling each to sum to its `mixtureWeight`. */
 export function mixVocabularies(parts) {
   const mixture = new Map();
-  for (const [vocabulary, share] of parts) {
+  for (const [vocabulary, mixtureWeight] of parts) {
     const totalWeight = [...vocabulary.values()].reduce((sum, weight) => sum + weight, 0);
     for (const [phrase, weight] of vocabulary) {
-      addWeight(mixture, phrase, (share * weight) / totalWeight);
+      addWeight(mixture, phrase, (mixtureWeight * weight) / totalWeight);
     }
   }
   return mixture;

@@ -3,10 +3,10 @@ import { LIMITS } from '@tallybag/common';
 import { categorizeName } from '../categories/categorizeName.js';
 
 const ELLIPSIS = '…';
-/** Low enough for Review to mark the row. */
+/** Below the threshold at which Review marks a row. */
 const UNCERTAIN_CONFIDENCE = 0.3;
 
-/** Splits `text` at a word boundary into a head of at most `maxLength` and the overflow. */
+/** Splits `text` at a word boundary into a `head` of at most `maxLength` and the `overflow`. */
 function splitAtLimit(text, maxLength) {
   if (text.length <= maxLength) {
     return { head: text, overflow: '' };

@@ -1,6 +1,6 @@
 import { createEntries } from './createEntries.js';
 import { joinAmountLines } from './lines/joinAmountLines.js';
-import { hasName } from './words/matchWords.js';
+import { containsLetterOrEmoji } from './words/matchWords.js';
 import { readChecklist } from './formats/readChecklist.js';
 import { readIngredientItems, readLineItems } from './lines/readLineItems.js';
 import { readLines } from './lines/readLines.js';
@@ -14,7 +14,7 @@ function readTasks(lines) {
   return selectTaskLines(lines)
     .flatMap((line) => (line.marker ? line.text : splitTasks(line.text).map(readTask)))
     .map((name) => ({ name }))
-    .filter(({ name }) => hasName(name));
+    .filter(({ name }) => containsLetterOrEmoji(name));
 }
 
 function readItems(separateLines, options) {

@@ -57,11 +57,11 @@ test.each([
   'half and half',
   'can opener',
   'vitamin A',
-])('%j is all name', (line) => {
+])('%j is parsed as a name with no amount', (line) => {
   expect(parseLine(line, OPTIONS)).toMatchObject({ name: line, quantity: 1, unit: null });
 });
 
-test('a can keeps the preparation in its name', () => {
+test('a canned item keeps the preparation word in its name', () => {
   expect(parseLine('2 cans sliced peaches', OPTIONS).name).toBe('sliced peaches');
 });
 
@@ -72,11 +72,11 @@ test('reads a marked price', () => {
   });
 });
 
-test('a quantity past the limit stays in the name', () => {
+test('a quantity over the limit stays in the name', () => {
   expect(parseLine('20000 g sand', OPTIONS)).toMatchObject({ name: '20000 g sand', quantity: 1 });
 });
 
-test('a task is kept whole', () => {
+test('a task is not split or parsed for an amount', () => {
   expect(parseLine('1. Pay 2 bills, then rest', { listType: 'tasks' }).name).toBe(
     'Pay 2 bills, then rest',
   );

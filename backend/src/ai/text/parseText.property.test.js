@@ -16,7 +16,7 @@ const SAMPLES = [
   'please add rice to my list',
 ];
 
-function parseFolded(text) {
+function parseLowerCaseFields(text) {
   return parseText(text, OPTIONS).map(({ name, quantity, unit }) => [
     name.toLowerCase(),
     quantity,
@@ -43,7 +43,9 @@ test.each([
   ['a title with a date', (text) => `Groceries for Saturday 16 January\n\n${text}`],
   ['an unknown title', (text) => `Lake cabin with Bo\n\n${text}`],
 ])('text with %s gives the same items', (description, transformText) => {
-  expect(SAMPLES.map(transformText).map(parseFolded)).toEqual(SAMPLES.map(parseFolded));
+  expect(SAMPLES.map(transformText).map(parseLowerCaseFields)).toEqual(
+    SAMPLES.map(parseLowerCaseFields),
+  );
 });
 
 test('any text gives entries within the limits', () => {
@@ -72,7 +74,7 @@ test('any text gives entries within the limits', () => {
   );
 });
 
-test('a shared list reads back as the same items', () => {
+test('an exported list is parsed into the same items', () => {
   const ambiguousTexts = fc.constantFrom(
     ...[
       '2% milk',

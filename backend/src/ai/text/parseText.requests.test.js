@@ -9,7 +9,7 @@ describe('messages', () => {
     expect(parseRows(text)).toEqual(['milk', '2 loaf bread']);
   });
 
-  test('a remark after an item becomes its note', () => {
+  test('a clause after an item becomes its note', () => {
     expect(parseText('could you get bread if they have it', OPTIONS)).toMatchObject([
       { name: 'bread', note: 'if they have it' },
     ]);
@@ -22,13 +22,13 @@ describe('messages', () => {
   });
 
   test.each(["we don't need eggs", 'I already have rice', 'How was work?'])(
-    '%j asks for nothing',
+    '%j gives no items',
     (text) => {
       expect(parseRows(text)).toEqual([]);
     },
   );
 
-  test('an exported chat gives only what was asked for', () => {
+  test('an exported chat gives only the requested items', () => {
     const text = [
       "[10/01/27, 14:32] Ana: we're out of coffee",
       '[10/01/27, 14:33] Bo: sure',
@@ -108,7 +108,7 @@ describe('speech', () => {
     expect(parseRows('create a list for milk and bread')).toEqual(['milk', 'bread']);
   });
 
-  test('what is added to a to-do list stays whole', () => {
+  test('text that is added to a to-do list is one entry', () => {
     expect(parseRows('add book a table to my to do list')).toEqual(['book a table']);
   });
 });

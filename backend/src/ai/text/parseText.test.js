@@ -127,7 +127,7 @@ describe('tables', () => {
     expect(entry).toMatchObject({ quantity: 1, note: 'plenty' });
   });
 
-  test('a row of names holds one item in each cell', () => {
+  test('a row of names contains one item in each cell', () => {
     expect(parseRows('milk\teggs\tbread')).toEqual(['milk', 'eggs', 'bread']);
   });
 });
@@ -183,7 +183,7 @@ describe('limits', () => {
     });
   });
 
-  test('text past the limit of a note continues in further entries', () => {
+  test('text over the limit of a note continues in further entries', () => {
     const entries = parseText('z'.repeat(2000), OPTIONS);
 
     const text = entries.map(({ name, note = '' }) => name + note).join('');

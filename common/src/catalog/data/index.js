@@ -28,7 +28,7 @@ import { TRAVEL } from './travel.js';
 /**
  * The catalog by category id. A category has three popularity tiers: `staple`, `common` and
  * `occasional`. A tier is a comma-separated string of names, the more popular first, and a name
- * may end in a space and an emoji. Strings cost nothing at import: they are parsed at first use.
+ * may end in a space and an emoji. The strings are parsed at first use, not at import.
  *
  * A name appears once in the whole catalog, in either the singular or the plural. Every emoji needs
  * an image in client/src/constants/emojiImages.js.

@@ -9,7 +9,7 @@ import {
 } from '@tallybag/common';
 import Papa from 'papaparse';
 
-import { hasName, splitKeys } from '../words/matchWords.js';
+import { containsLetterOrEmoji, splitNormalizedWords } from '../words/matchWords.js';
 import { parsePhrase } from '../phrases/parsePhrase.js';
 import { AISLE_HEADINGS, COLUMN_HEADERS, GROUP_HEADINGS } from '../words/headingWords.js';
 
@@ -24,7 +24,7 @@ function splitCells(source, delimiter) {
 }
 
 function findColumn(header) {
-  const phrase = splitKeys(header.split('(', 1)[0]).join(' ');
+  const phrase = splitNormalizedWords(header.split('(', 1)[0]).join(' ');
   return Object.keys(COLUMN_HEADERS).find((column) => COLUMN_HEADERS[column].has(phrase));
 }
 
@@ -41,11 +41,11 @@ function findHeader(lines) {
   return null;
 }
 
-/** Returns the column of each cell of a row that has no header, from what the cell holds. */
+/** Returns the column of each cell of a row that has no header, inferred from its content. */
 function inferColumns(cells, options) {
   const columns = [];
   for (const cell of cells) {
-    const phrase = splitKeys(cell).join(' ');
+    const phrase = splitNormalizedWords(cell).join(' ');
     const isGroup = AISLE_HEADINGS.has(phrase) || GROUP_HEADINGS.has(phrase);
     if (cell === '' || CHECKBOX_CELL.test(cell) || (isGroup && columns.includes('name'))) {
       columns.push('ignored');
@@ -66,11 +66,11 @@ function inferColumns(cells, options) {
 function readRow(cells, columns, options) {
   const getCell = (column) => cells[columns.indexOf(column)] ?? '';
   const name = getCell('name');
-  if (!hasName(name) || TOTAL_ROW_NAME.test(name) || findColumn(name) === 'name') {
+  if (!containsLetterOrEmoji(name) || TOTAL_ROW_NAME.test(name) || findColumn(name) === 'name') {
     return [];
   }
   const item = options.listType === 'tasks' ? { name, unit: null } : parsePhrase(name, options);
-  if (!hasName(item.name)) {
+  if (!containsLetterOrEmoji(item.name)) {
     return [];
   }
   const notes = [item.note, ...cells.filter((cell, index) => isNoteColumn(columns, index))];
@@ -118,7 +118,7 @@ export function readTable(lines, options) {
 
 /**
  * Returns the items in a line of tab-separated cells with no header, or null for any other line.
- * A row with no number holds one item in each cell.
+ * A row with no number contains one item in each cell.
  */
 export function readCells({ source, marker }, options) {
   if (marker || !source.trim().includes('\t')) {

@@ -1,12 +1,12 @@
 import {
+  hasListMarker,
   isGroupName,
   isHeading,
   isIngredientHeading,
-  isListed,
   isMetadata,
   isTitle,
 } from '../lines/classifyLine.js';
-import { hasName } from '../words/matchWords.js';
+import { containsLetterOrEmoji } from '../words/matchWords.js';
 import { TITLE_WORDS } from '../words/headingWords.js';
 
 function removeTitle(lines) {
@@ -17,7 +17,9 @@ function removeTitle(lines) {
 export function selectListLines(lines) {
   const otherLines = removeTitle(lines);
   // The first heading can follow the title directly.
-  const bodyLines = isGroupName(otherLines[0]?.keys ?? []) ? removeTitle(otherLines) : otherLines;
+  const bodyLines = isGroupName(otherLines[0]?.normalizedWords ?? [])
+    ? removeTitle(otherLines)
+    : otherLines;
   return bodyLines.filter(
     (line, index) =>
       !isHeading(line, bodyLines[index + 1]) && !isMetadata(line) && !isIngredientHeading(line),
@@ -28,14 +30,14 @@ function isTaskHeading(line, nextLine) {
   if (line.marker || !nextLine) {
     return line.marker === 'heading';
   }
-  const hasTitleWords = line.keys.every((key) => TITLE_WORDS.has(key));
-  const isListTitle = line.isFirst && (hasTitleWords || line.keys.at(-1) === 'list');
-  return isListTitle || line.text.endsWith(':') || (line.startsBlock && isListed(nextLine));
+  const hasTitleWords = line.normalizedWords.every((word) => TITLE_WORDS.has(word));
+  const isListTitle = line.isFirst && (hasTitleWords || line.normalizedWords.at(-1) === 'list');
+  return isListTitle || line.text.endsWith(':') || (line.startsBlock && hasListMarker(nextLine));
 }
 
 /** Returns the lines of a list of tasks, without its title and headings. */
 export function selectTaskLines(lines) {
   return lines.filter(
-    (line, index) => hasName(line.text) && !isTaskHeading(line, lines[index + 1]),
+    (line, index) => containsLetterOrEmoji(line.text) && !isTaskHeading(line, lines[index + 1]),
   );
 }

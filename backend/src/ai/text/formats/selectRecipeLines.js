@@ -10,7 +10,7 @@ import {
   isTitle,
   startsWithNumber,
 } from '../lines/classifyLine.js';
-import { splitKeys } from '../words/matchWords.js';
+import { splitNormalizedWords } from '../words/matchWords.js';
 import { readRequest } from '../requests/readRequest.js';
 
 const MIN_INGREDIENT_COUNT = 2;
@@ -19,14 +19,16 @@ const MIN_STEP_COUNT = 2;
 function isIngredient(line, nextLine) {
   const isSentence = line.marker !== 'bullet' && isProse(line);
   const isPartName =
-    !line.marker && isGroupName(line.keys) && nextLine && startsWithNumber(nextLine);
+    !line.marker && isGroupName(line.normalizedWords) && nextLine && startsWithNumber(nextLine);
   return !isMetadata(line) && !isHeading(line, nextLine) && !isSentence && !isPartName;
 }
 
-/** Returns the text after the colon of "Ingredients: eggs, milk" as an array of at most one line. */
+/**
+ * Returns the text after the colon of "Ingredients: eggs, milk" as an array of at most one line.
+ */
 function readInlineIngredients(heading) {
   const text = heading.text.split(/: (.*)/)[1] ?? '';
-  const line = { ...heading, text, keys: splitKeys(text), isInline: true };
+  const line = { ...heading, text, normalizedWords: splitNormalizedWords(text), isInline: true };
   return text === '' || isMetadata(line) ? [] : [line];
 }
 
@@ -85,7 +87,7 @@ function hasRecipeTitle(lines) {
 }
 
 /** Returns the ingredient lines of a recipe that has a method and no ingredient heading. */
-function selectUnheadedIngredients(lines, methodIndex) {
+function selectIngredientsBeforeMethod(lines, methodIndex) {
   const candidates = lines
     .slice(hasRecipeTitle(lines) ? 1 : 0, methodIndex)
     .filter((line, index, slice) => isIngredient(line, slice[index + 1]) && !isStep(line));
@@ -108,5 +110,5 @@ export function selectRecipeLines(lines) {
     return sectionLines;
   }
   const methodIndex = hasMethod(lines) ? findMethodIndex(lines) : -1;
-  return methodIndex < 0 ? [] : selectUnheadedIngredients(lines, methodIndex);
+  return methodIndex < 0 ? [] : selectIngredientsBeforeMethod(lines, methodIndex);
 }

@@ -1,6 +1,6 @@
 import { findCatalogEntry, readCount, readUnit } from '@tallybag/common';
 
-import { matchPhrase, splitKeys } from '../words/matchWords.js';
+import { matchPhrase, splitNormalizedWords } from '../words/matchWords.js';
 import { readRequest } from '../requests/readRequest.js';
 import {
   AISLE_HEADINGS,
@@ -9,8 +9,8 @@ import {
   INGREDIENT_HEADINGS,
   METADATA_LABELS,
   METHOD_HEADINGS,
-  PAGE_PHRASES,
-  STEP_OPENERS,
+  PAGE_CONTROL_LABELS,
+  STEP_PREFIXES,
   STEP_WORDS,
   TITLE_WORDS,
 } from '../words/headingWords.js';
@@ -31,12 +31,12 @@ const MIN_COOKING_MEASURE_COUNT = 2;
 const DISH_CATEGORY_IDS = new Set(['bakery', 'deli', 'frozen', 'snacks']);
 
 const DURATION = /^\d[\d /.-]{0,8}(?:mins?|minutes|hrs?|hours?|servings|kcal|calories)$/i;
-const WEB_ADDRESS = /^(?:https?:\/\/|www\.)\S+$/i;
+const URL_PATTERN = /^(?:https?:\/\/|www\.)\S+$/i;
 const SCALE_BUTTONS = /^(?:[\d/.½]{1,3}x ?){2,5}$/i;
 const PART_HEADING = /^(?:for .+|to (?:serve|garnish|finish|decorate))$/;
 const UNDERLINE = /^[-=_]{3,}$/;
 
-export function isListed(line) {
+export function hasListMarker(line) {
   return line.marker === 'bullet' || line.marker === 'number';
 }
 
@@ -49,60 +49,72 @@ export function hasCookingMeasure({ text }) {
   return count !== null && COOKING_UNITS.has(readUnit(count.rest)?.unit.name);
 }
 
-/** Returns whether the folded words name an aisle or a part of a recipe. */
-export function isGroupName(keys) {
-  return AISLE_HEADINGS.has(keys.join(' ')) || GROUP_HEADINGS.has(keys.join(' '));
+/** Returns whether the normalized words name an aisle or a part of a recipe. */
+export function isGroupName(normalizedWords) {
+  return (
+    AISLE_HEADINGS.has(normalizedWords.join(' ')) || GROUP_HEADINGS.has(normalizedWords.join(' '))
+  );
 }
 
-/** Returns the folded words before the first bracket or comma, where an item's name is. */
-function getHeadKeys(text) {
-  return splitKeys(text.split(/[(,;]| [-–—] /, 1)[0]);
+/** Returns the normalized words before the first bracket or comma, which contain the name. */
+function getHeadWords(text) {
+  return splitNormalizedWords(text.split(/[(,;]| [-–—] /, 1)[0]);
 }
 
-/** Returns the folded words before the first bracket or colon, as one phrase. */
+/** Returns the normalized words before the first bracket or colon, as one phrase. */
 function getLabel({ text }) {
-  return splitKeys(text.split(/[(:]/, 1)[0]).join(' ');
+  return splitNormalizedWords(text.split(/[(:]/, 1)[0]).join(' ');
 }
 
-/** Returns whether `text` is in the catalog as something other than a prepared dish. */
-function isProduct(text) {
+/** Returns whether `text` is a catalog name outside DISH_CATEGORY_IDS. */
+function isBasicProduct(text) {
   const entry = findCatalogEntry(text);
   return entry !== null && !DISH_CATEGORY_IDS.has(entry.categoryId);
 }
 
 /** Matches an instruction such as "Whisk the eggs" or "In a bowl, mix everything". */
-export function isStep({ text, keys, marker }) {
-  const hasStepWord = keys.some((key) => STEP_WORDS.has(key));
-  if (STEP_OPENERS.has(keys[0])) {
-    return hasStepWord && keys.some((key) => COOKING_VERBS.has(key));
+export function isStep({ text, normalizedWords, marker }) {
+  const hasStepWord = normalizedWords.some((word) => STEP_WORDS.has(word));
+  if (STEP_PREFIXES.has(normalizedWords[0])) {
+    return hasStepWord && normalizedWords.some((word) => COOKING_VERBS.has(word));
   }
-  if (!COOKING_VERBS.has(keys[0]) || keys[1] === 'of' || keys.some((key) => LIST_NOUNS.has(key))) {
+  if (
+    !COOKING_VERBS.has(normalizedWords[0]) ||
+    normalizedWords[1] === 'of' ||
+    normalizedWords.some((word) => LIST_NOUNS.has(word))
+  ) {
     return false;
   }
   // "Cream cheese for the party" starts with a name and not with a verb.
   const startsWithName = [1, 2, 3].some((length) => {
-    const isWholeName = length > 1 || getHeadKeys(text).length === 1;
-    return isWholeName && findCatalogEntry(keys.slice(0, length).join(' '));
+    const isWholeName = length > 1 || getHeadWords(text).length === 1;
+    return isWholeName && findCatalogEntry(normalizedWords.slice(0, length).join(' '));
   });
-  const isNumberedSentence = marker === 'number' && keys.length >= MIN_SENTENCE_WORD_COUNT;
+  const isNumberedSentence =
+    marker === 'number' && normalizedWords.length >= MIN_SENTENCE_WORD_COUNT;
   return !startsWithName && (hasStepWord || isNumberedSentence || /[.!]$/.test(text));
 }
 
 /** Matches "see you at six" and "that would be great", but not "IT supplies" or "Wii U". */
 export function isSentence(text) {
-  const keys = getHeadKeys(text);
-  const englishKeys = keys.filter((key) => SENTENCE_WORDS.has(key) || GRAMMAR_WORDS.has(key));
-  const isEnglish = new Set(englishKeys).size >= MIN_ENGLISH_WORD_COUNT;
-  const isLong = keys.length >= MIN_SENTENCE_WORD_COUNT;
-  if (text.endsWith('?') && keys.length > 1 && SENTENCE_WORDS.has(keys[0])) {
+  const normalizedWords = getHeadWords(text);
+  const englishWords = normalizedWords.filter(
+    (word) => SENTENCE_WORDS.has(word) || GRAMMAR_WORDS.has(word),
+  );
+  const isEnglish = new Set(englishWords).size >= MIN_ENGLISH_WORD_COUNT;
+  const isLong = normalizedWords.length >= MIN_SENTENCE_WORD_COUNT;
+  if (text.endsWith('?') && normalizedWords.length > 1 && SENTENCE_WORDS.has(normalizedWords[0])) {
     return true;
   }
-  return keys.some((key, index) => {
-    const isThankYou = key === 'you' && keys[index - 1] === 'thank' && index < keys.length - 1;
+  return normalizedWords.some((word, index) => {
+    const isThankYou =
+      word === 'you' &&
+      normalizedWords[index - 1] === 'thank' &&
+      index < normalizedWords.length - 1;
     // "i" means "and" in several languages.
-    const isConjunction = key === 'i' && index > 0 && !isEnglish && !text.includes(' I ');
-    const isPronoun = PERSONAL_PRONOUNS.has(key) && !isThankYou && !isConjunction;
-    return isPronoun || (isLong && isEnglish && !isThankYou && SENTENCE_WORDS.has(key));
+    const isConjunction = word === 'i' && index > 0 && !isEnglish && !text.includes(' I ');
+    const isPronoun = PERSONAL_PRONOUNS.has(word) && !isThankYou && !isConjunction;
+    return isPronoun || (isLong && isEnglish && !isThankYou && SENTENCE_WORDS.has(word));
   });
 }
 
@@ -111,16 +123,17 @@ export function isProse(line) {
   if (startsWithNumber(line)) {
     return false;
   }
-  const isLong = line.keys.length >= MIN_PROSE_WORD_COUNT && line.marker !== 'bullet';
-  const hasSentenceWord = line.keys.some((key) => SENTENCE_WORDS.has(key));
+  const isLong = line.normalizedWords.length >= MIN_PROSE_WORD_COUNT && line.marker !== 'bullet';
+  const hasSentenceWord = line.normalizedWords.some((word) => SENTENCE_WORDS.has(word));
   return isSentence(line.text) || (isLong && (hasSentenceWord || /[.!?]$/.test(line.text)));
 }
 
-/** Matches "Ingredients", "Ingredients (serves 4)", "Dry ingredients" and the like. */
+/** Matches "Ingredients", "Ingredients (serves 4)", "Dry ingredients" and similar lines. */
 export function isIngredientHeading(line) {
-  const { keys } = line;
-  const isShort = keys.length <= MAX_HEADING_WORD_COUNT && !isListed(line);
-  const hasIngredientWord = keys[0] === 'ingredients' || keys.at(-1) === 'ingredients';
+  const { normalizedWords } = line;
+  const isShort = normalizedWords.length <= MAX_HEADING_WORD_COUNT && !hasListMarker(line);
+  const hasIngredientWord =
+    normalizedWords[0] === 'ingredients' || normalizedWords.at(-1) === 'ingredients';
   return (
     INGREDIENT_HEADINGS.has(getLabel(line)) ||
     (isShort && hasIngredientWord && !isStep(line) && !readRequest(line.text).isRequest)
@@ -131,46 +144,46 @@ export function isMethodHeading(line) {
   return line.marker !== 'bullet' && METHOD_HEADINGS.has(getLabel(line));
 }
 
-/** Matches "Prep time: 10 min", "Serves 4", a web address and the buttons of a recipe page. */
+/** Matches "Prep time: 10 min", "Serves 4", a URL and the buttons of a recipe page. */
 export function isMetadata(line) {
-  const { text, keys } = line;
-  const labelLength = matchPhrase(keys, METADATA_LABELS);
+  const { text, normalizedWords } = line;
+  const labelLength = matchPhrase(normalizedWords, METADATA_LABELS);
   const isLabel = METADATA_LABELS.has(getLabel(line)) && (text.includes(':') || labelLength > 1);
-  const hasNumber = /^(?:\d|about$)/.test(keys[labelLength]) && !text.includes('%');
+  const hasNumber = /^(?:\d|about$)/.test(normalizedWords[labelLength]) && !text.includes('%');
   const hasValue = isLabel || hasNumber;
   return (
     (labelLength > 0 && hasValue) ||
-    PAGE_PHRASES.has(keys.join(' ')) ||
-    [DURATION, WEB_ADDRESS, SCALE_BUTTONS].some((pattern) => pattern.test(text))
+    PAGE_CONTROL_LABELS.has(normalizedWords.join(' ')) ||
+    [DURATION, URL_PATTERN, SCALE_BUTTONS].some((pattern) => pattern.test(text))
   );
 }
 
 /** Matches the heading of the lines below it: "Dairy", "For the sauce", "Saturday:". */
 export function isHeading(line, nextLine) {
-  const { text, keys, marker } = line;
+  const { text, normalizedWords, marker } = line;
   if (marker === 'heading' || (nextLine && text.endsWith(':'))) {
     return true;
   }
-  const isShort = keys.length <= MAX_HEADING_WORD_COUNT && !text.includes(',');
+  const isShort = normalizedWords.length <= MAX_HEADING_WORD_COUNT && !text.includes(',');
   if (marker || !nextLine || !isShort || startsWithNumber(line)) {
     return false;
   }
-  if (isListed(nextLine) && !isStep(nextLine)) {
-    return isGroupName(keys) || (!isProduct(text) && !readRequest(text).isRequest);
+  if (hasListMarker(nextLine) && !isStep(nextLine)) {
+    return isGroupName(normalizedWords) || (!isBasicProduct(text) && !readRequest(text).isRequest);
   }
   const startsGroup = line.startsBlock && !line.isFirst && !nextLine.startsBlock;
   return (
-    PART_HEADING.test(keys.join(' ')) ||
-    AISLE_HEADINGS.has(keys.join(' ')) ||
-    (isGroupName(keys) && (startsGroup || hasCookingMeasure(nextLine)))
+    PART_HEADING.test(normalizedWords.join(' ')) ||
+    AISLE_HEADINGS.has(normalizedWords.join(' ')) ||
+    (isGroupName(normalizedWords) && (startsGroup || hasCookingMeasure(nextLine)))
   );
 }
 
-function hasSeveralItems(lines) {
+function hasMultipleItems(lines) {
   return (
     lines.length > 1 ||
     lines[0].text.includes(',') ||
-    lines[0].keys.length >= MIN_SENTENCE_WORD_COUNT
+    lines[0].normalizedWords.length >= MIN_SENTENCE_WORD_COUNT
   );
 }
 
@@ -179,28 +192,32 @@ export function isTitle([line, ...otherLines]) {
   if (otherLines.length === 0 || line.marker) {
     return false;
   }
-  const { keys, text } = line;
-  const wordKeys = keys.filter((key) => !/^\d/.test(key));
-  const isListName = keys.at(-1) === 'list' && !readRequest(text).isRequest;
-  if (isListName || (wordKeys.length > 0 && wordKeys.every((key) => TITLE_WORDS.has(key)))) {
+  const { normalizedWords, text } = line;
+  const nonNumericWords = normalizedWords.filter((word) => !/^\d/.test(word));
+  const isListName = normalizedWords.at(-1) === 'list' && !readRequest(text).isRequest;
+  if (
+    isListName ||
+    (nonNumericWords.length > 0 && nonNumericWords.every((word) => TITLE_WORDS.has(word)))
+  ) {
     return true;
   }
   if (startsWithNumber(line) || /,|: \S/.test(text) || readRequest(text).isRequest) {
     return false;
   }
-  if (keys.includes('recipe') || UNDERLINE.test(otherLines[0].text)) {
+  if (normalizedWords.includes('recipe') || UNDERLINE.test(otherLines[0].text)) {
     return true;
   }
-  if (isGroupName(keys)) {
-    return otherLines.some((other) => other.startsBlock && isGroupName(other.keys));
+  if (isGroupName(normalizedWords)) {
+    return otherLines.some((other) => other.startsBlock && isGroupName(other.normalizedWords));
   }
-  const hasAmount = /\p{N}/u.test(text) && !keys.some((key) => TITLE_WORDS.has(key));
-  // When every line follows an empty one, the first is not set apart from the others.
+  const hasAmount = /\p{N}/u.test(text) && !normalizedWords.some((word) => TITLE_WORDS.has(word));
+  // When every line follows an empty one, an empty line does not mark a title.
   const isDoubleSpaced = otherLines.length > 1 && otherLines.every((other) => other.startsBlock);
   const isSeparateBlock =
-    otherLines[0].startsBlock && !isDoubleSpaced && hasSeveralItems(otherLines);
+    otherLines[0].startsBlock && !isDoubleSpaced && hasMultipleItems(otherLines);
   const isRecipe = otherLines.filter(hasCookingMeasure).length >= MIN_COOKING_MEASURE_COUNT;
   return (
-    !hasAmount && ((isSeparateBlock && !findCatalogEntry(text)) || (isRecipe && !isProduct(text)))
+    !hasAmount &&
+    ((isSeparateBlock && !findCatalogEntry(text)) || (isRecipe && !isBasicProduct(text)))
   );
 }

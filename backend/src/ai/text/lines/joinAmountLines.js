@@ -1,14 +1,14 @@
 import { parseAmount } from '@tallybag/common';
 
-import { splitKeys } from '../words/matchWords.js';
+import { splitNormalizedWords } from '../words/matchWords.js';
 
 function joinLines(firstLine, secondLine) {
   const text = `${firstLine.text} ${secondLine.text}`;
-  return { ...firstLine, source: text, text, keys: splitKeys(text) };
+  return { ...firstLine, source: text, text, normalizedWords: splitNormalizedWords(text) };
 }
 
 /**
- * Joins each line that holds only an amount with its name. Copying a web page or a table can put
+ * Joins each line that contains only an amount with its name. Copying a web page or a table can put
  * the two on separate lines. The amounts follow their names when the text ends with one.
  */
 export function joinAmountLines(lines, options) {

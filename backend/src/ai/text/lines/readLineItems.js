@@ -1,13 +1,13 @@
 import { findCatalogEntry, findUnit, parseAmount } from '@tallybag/common';
 
 import { isGroupName, isSentence } from './classifyLine.js';
-import { hasName, splitKeys } from '../words/matchWords.js';
+import { containsLetterOrEmoji, splitNormalizedWords } from '../words/matchWords.js';
 import { parsePhrase } from '../phrases/parsePhrase.js';
 import { readMeasure } from '../phrases/readMeasure.js';
 import { readRequest } from '../requests/readRequest.js';
 import { readSentenceItems } from '../requests/readSentenceItems.js';
 import { segmentPhrase } from '../phrases/segmentPhrase.js';
-import { splitIntroduction } from '../phrases/splitAmountPrefix.js';
+import { splitAmountPrefix } from '../phrases/splitAmountPrefix.js';
 import { trimPunctuation } from '../phrases/splitName.js';
 import { splitPhrases } from '../phrases/splitPhrases.js';
 import {
@@ -29,7 +29,9 @@ function removeLabel(text, options) {
   }
   const [firstContent] = content.split(', ', 1);
   const isItemWithNote =
-    findCatalogEntry(label) && !isGroupName(splitKeys(label)) && !findCatalogEntry(firstContent);
+    findCatalogEntry(label) &&
+    !isGroupName(splitNormalizedWords(label)) &&
+    !findCatalogEntry(firstContent);
   return isItemWithNote || parseAmount(firstContent, options) ? text : content;
 }
 
@@ -46,7 +48,7 @@ function splitSentences(text) {
 }
 
 function readItemText(text, { line, isRequest }, options) {
-  const phrase = splitKeys(text).join(' ');
+  const phrase = splitNormalizedWords(text).join(' ');
   if (CONVERSATIONAL_PHRASES.has(phrase) || HESITATION_WORDS.has(phrase)) {
     return [];
   }
@@ -56,15 +58,18 @@ function readItemText(text, { line, isRequest }, options) {
     : [parsePhrase(text, options)];
 }
 
-/** Each later part can have a request's wording of its own: "milk and Ana needs paper". */
-function removeLaterRequests(texts) {
+/** Each part after the first can have its own request prefix: "milk and Ana needs paper". */
+function removeRequestPrefixes(texts) {
   return texts.map((text, index) => (index === 0 ? text : readRequest(text).text));
 }
 
 function hasItemName({ name }) {
-  const keys = splitKeys(name);
-  const nounKeys = DETERMINERS.has(keys[0]) && keys.length > 1 ? keys.slice(1) : keys;
-  return hasName(name) && !PLACEHOLDER_PHRASES.has(nounKeys.join(' '));
+  const normalizedWords = splitNormalizedWords(name);
+  const nounWords =
+    DETERMINERS.has(normalizedWords[0]) && normalizedWords.length > 1
+      ? normalizedWords.slice(1)
+      : normalizedWords;
+  return containsLetterOrEmoji(name) && !PLACEHOLDER_PHRASES.has(nounWords.join(' '));
 }
 
 function readSentence(sentence, line, options) {
@@ -77,11 +82,11 @@ function readSentence(sentence, line, options) {
     canBeDictated: !line.marker,
     isEnumeration: request.isRequest || phrases.length > 1,
   };
-  return removeLaterRequests(phrases)
+  return removeRequestPrefixes(phrases)
     .flatMap((phrase) =>
-      splitIntroduction(phrase).isPart
+      splitAmountPrefix(phrase).isFruitPart
         ? phrase
-        : removeLaterRequests(segmentPhrase(phrase, context)),
+        : removeRequestPrefixes(segmentPhrase(phrase, context)),
     )
     .flatMap((text) => readItemText(text, { line, isRequest: request.isRequest }, options));
 }
@@ -108,5 +113,5 @@ export function readIngredientItems(line, options) {
 function splitSeasonings(phrase) {
   const texts = segmentPhrase(phrase, { canBeDictated: false, isEnumeration: false });
   const isPair = texts.length === 2 && findCatalogEntry(texts[0]) !== null;
-  return isPair && !splitIntroduction(phrase).isPart ? texts : [phrase];
+  return isPair && !splitAmountPrefix(phrase).isFruitPart ? texts : [phrase];
 }

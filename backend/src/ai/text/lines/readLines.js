@@ -1,10 +1,10 @@
 import { normalizeWhitespace, NOTE_MARKER } from '@tallybag/common';
 
-import { splitKeys } from '../words/matchWords.js';
+import { splitNormalizedWords } from '../words/matchWords.js';
 
 const LINE_END = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 const INLINE_NUMBER_BREAK = /\s(?=\d{1,2}[.)]\s?\p{L})/u;
-/** Control characters but the tab, and invisible characters that no script needs. */
+/** Control characters except the tab, and format characters that no writing system requires. */
 const IGNORED_CHARACTERS = /[^\P{Cc}\t]|[\u00ad\u200b\u2060\ufeff\u200e\u200f\u202a-\u202e]/gu;
 
 const CHAT_TIME = String.raw`[\d/.,\- ]{0,14}\d[:.]\d\d(?::\d\d)?(?: ?[ap]m)?[\d/., ]{0,14}`;
@@ -13,7 +13,7 @@ const CHAT_PREFIX = new RegExp(`^(?:\\[${CHAT_TIME}\\]|${CHAT_TIME} -) [^:]{1,40
 
 /** The first pattern that matches gives the line's marker. */
 const MARKER_PATTERNS = [
-  ['ballot', /^[☐☑☒]\ufe0f? ?/u],
+  ['checkbox', /^[☐☑☒]\ufe0f? ?/u],
   ['note', new RegExp(`^${NOTE_MARKER} ?`)],
   ['heading', /^#{1,6} /],
   ['bullet', /^(?:[-*+•] ?)?(?:\[[ x✓]?\]|\([ x]?\)) ?/i],
@@ -35,7 +35,7 @@ function splitMarker(text) {
 /** Removes the checkbox of "1. [ ] milk" or "- ☐ milk". */
 function splitNestedMarker(text) {
   const nested = splitMarker(text);
-  return nested.marker === 'bullet' || nested.marker === 'ballot' ? nested.text : text;
+  return nested.marker === 'bullet' || nested.marker === 'checkbox' ? nested.text : text;
 }
 
 /** Removes Markdown emphasis and link targets. */
@@ -48,15 +48,15 @@ function removeMarkup(text) {
 }
 
 /**
- * Returns `{ source, text, keys, marker }` for one line. `source` keeps its tabs, `text` is
- * single-spaced and has no marker, and `keys` are its folded words.
+ * Returns `{ source, text, normalizedWords, marker }` for one line. `source` keeps its tabs, and
+ * `text` is single-spaced and has no marker.
  */
 function readLine(rawLine) {
   const source = rawLine.toWellFormed().replace(IGNORED_CHARACTERS, '');
   const { marker, text } = splitMarker(normalizeWhitespace(source).replace(CHAT_PREFIX, ''));
-  const isVerbatim = marker === 'ballot' || marker === 'note';
+  const isVerbatim = marker === 'checkbox' || marker === 'note';
   const plainText = isVerbatim ? text : removeMarkup(marker ? splitNestedMarker(text) : text);
-  return { source, text: plainText, keys: splitKeys(plainText), marker };
+  return { source, text: plainText, normalizedWords: splitNormalizedWords(plainText), marker };
 }
 
 /** Splits "1. milk 2. eggs" into one line for each number. */

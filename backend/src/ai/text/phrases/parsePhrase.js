@@ -9,21 +9,21 @@ import {
   splitPrice,
 } from '@tallybag/common';
 
-import { foldWord, hasName, splitWords } from '../words/matchWords.js';
+import { containsLetterOrEmoji, normalizeWord, splitWords } from '../words/matchWords.js';
 import { convertSpokenNumber, readMeasure } from './readMeasure.js';
 import { canStartSpokenNumber } from './readSpokenNumber.js';
 import { splitBrackets } from './splitBrackets.js';
-import { splitIntroduction } from './splitAmountPrefix.js';
+import { splitAmountPrefix } from './splitAmountPrefix.js';
 import { isModifier, splitName, trimPunctuation } from './splitName.js';
 import { TRAILING_UNITS } from '../words/ingredientWords.js';
 
 const ITEMS_PER_DOZEN = 12;
 const MAX_SPOKEN_AMOUNT_WORD_COUNT = 5;
 const ENCLOSING_QUOTES = /^["“]([^"“”]+)["”]$/;
-/** A pasted list or receipt gives prices with two decimals and no symbol: "Milk 3.49". */
+/** A pasted list or receipt has prices with two decimals and no symbol: "Milk 3.49". */
 const UNMARKED_PRICE = /(?<=\p{L}{2}) (\d{1,4}[.,]\d\d)$/u;
 
-/** Returns `name` with a closing amount in words, as in "milk two litres", replaced by digits. */
+/** Returns `name` with a trailing amount in words, as in "milk two litres", replaced by digits. */
 function convertTrailingSpokenAmount(name, options) {
   const words = splitWords(name);
   const firstIndex = Math.max(1, words.length - MAX_SPOKEN_AMOUNT_WORD_COUNT);
@@ -42,7 +42,9 @@ function convertTrailingSpokenAmount(name, options) {
   return name;
 }
 
-/** Returns `{ name, quantity, unit }` for "flour 500 g", or null when no amount follows the name. */
+/**
+ * Returns `{ name, quantity, unit }` for "flour 500 g", or null when no amount follows the name.
+ */
 function splitTrailingAmount(text, options) {
   const itemText = convertTrailingSpokenAmount(text, options);
   const item = splitAmount(itemText, options);
@@ -50,7 +52,7 @@ function splitTrailingAmount(text, options) {
 }
 
 /** Reads the amount of an item that has none before its name: "flour 500 g", "eggs, 6, large". */
-function readLateAmount({ name, notes }, options) {
+function readAmountAfterName({ name, notes }, options) {
   const trailing = splitTrailingAmount(name, options);
   if (trailing) {
     return { ...trailing, notes };
@@ -85,7 +87,7 @@ function moveTrailingUnit(item) {
     return item;
   }
   const entry = findCatalogEntry(words.at(-2));
-  const isPlantPart = entry?.categoryId === 'produce' && !isModifier(foldWord(words.at(-2)));
+  const isPlantPart = entry?.categoryId === 'produce' && !isModifier(normalizeWord(words.at(-2)));
   const isMovable = isPlantPart || (entry !== null && !findCatalogEntry(item.name));
   return isMovable ? { ...item, name: words.slice(0, -1).join(' '), unit: unitName } : item;
 }
@@ -96,19 +98,19 @@ function isValidQuantity(quantity) {
 
 function parseUnpricedPhrase(text, options) {
   const brackets = splitBrackets(text);
-  if (!hasName(brackets.rest)) {
+  if (!containsLetterOrEmoji(brackets.rest)) {
     return { name: text, quantity: 1, unit: null, notes: [] };
   }
-  const introduction = splitIntroduction(brackets.rest);
-  const measure = readMeasure(introduction.rest, options);
+  const amountPrefix = splitAmountPrefix(brackets.rest);
+  const measure = readMeasure(amountPrefix.rest, options);
   if (!measure || !isValidQuantity(measure.quantity)) {
-    const { name, notes } = splitName(introduction.rest.replace(/^the (?=\S)/i, ''), null);
-    const allNotes = [...introduction.notes, ...notes, ...brackets.notes];
-    return readLateAmount({ name, notes: allNotes }, options);
+    const { name, notes } = splitName(amountPrefix.rest.replace(/^the (?=\S)/i, ''), null);
+    const allNotes = [...amountPrefix.notes, ...notes, ...brackets.notes];
+    return readAmountAfterName({ name, notes: allNotes }, options);
   }
   const { quantity, unit } = measure;
   const { name, notes } = splitName(measure.rest, unit);
-  const allNotes = [...introduction.notes, ...measure.notes, ...notes, ...brackets.notes];
+  const allNotes = [...amountPrefix.notes, ...measure.notes, ...notes, ...brackets.notes];
   return moveTrailingUnit(moveTrailingMeasure({ name, quantity, unit, notes: allNotes }, options));
 }
 
@@ -130,7 +132,7 @@ function splitUnmarkedPrice(phrase, options) {
 }
 
 /**
- * Reads the text of one item, as a recipe, a list or a speaker gives it. Returns `{ name, quantity,
+ * Parses the text of one item from a recipe, a list or a transcript. Returns `{ name, quantity,
  * unit, note }`, with `unitPriceMinor` and `priceBasis` when the text has a price.
  */
 export function parsePhrase(text, options) {

@@ -9,7 +9,12 @@ import {
   splitAmount,
 } from '@tallybag/common';
 
-import { foldWord, getFirstKey, hasName, splitWords } from '../words/matchWords.js';
+import {
+  containsLetterOrEmoji,
+  normalizeFirstWord,
+  normalizeWord,
+  splitWords,
+} from '../words/matchWords.js';
 import { canStartSpokenNumber, readSpokenFraction, readSpokenNumber } from './readSpokenNumber.js';
 import {
   CONTAINER_UNITS,
@@ -20,18 +25,18 @@ import {
 
 const MAX_QUALIFIER_COUNT = 6;
 const LENGTH_UNIT = /^[ -]?(?:inch(?:es)?|in\b\.?|cm|mm|["”])(?:[ -](?:thick|long|wide))?/i;
-const MEASURE_JOINER = /^ ?(?:[/|+–-]|or |plus |and ) ?/i;
-const ADDITION_JOINER = /plus|\+|and/i;
+const MEASURE_SEPARATOR = /^ ?(?:[/|+–-]|or |plus |and ) ?/i;
+const ADDITION_SEPARATOR = /plus|\+|and/i;
 
-function isAdjective(key) {
-  return SIZE_WORDS.has(key) || MEASURE_ADJECTIVES.has(key);
+function isAdjective(word) {
+  return SIZE_WORDS.has(word) || MEASURE_ADJECTIVES.has(word);
 }
 
 /* Each reader takes text and returns the unread text after its match, or null. */
 
 function skipAdjective(text) {
   const [word = ''] = text.trimStart().split(' ', 1);
-  return isAdjective(foldWord(word)) ? text.trimStart().slice(word.length) : null;
+  return isAdjective(normalizeWord(word)) ? text.trimStart().slice(word.length) : null;
 }
 
 /** Skips "2cm" or "1-inch". */
@@ -48,7 +53,7 @@ function skipWeight(text, options) {
   return unitMatch?.unit.isMeasure ? unitMatch.rest : null;
 }
 
-/** Splits off what stands between a number and its unit: "2 [large 14-ounce] cans". */
+/** Splits off the words between a number and its unit: "2 [large 14-ounce] cans". */
 function splitQualifiers(text, options) {
   let rest = text;
   for (let count = 0; count < MAX_QUALIFIER_COUNT; count += 1) {
@@ -67,13 +72,13 @@ function splitSecondMeasures(text, options) {
   let rest = text;
   let isConversion = false;
   for (let count = 0; count < MAX_QUALIFIER_COUNT; count += 1) {
-    const joiner = MEASURE_JOINER.exec(rest)?.[0] ?? '';
-    const number = readQuantity(rest.slice(joiner.length).trimStart(), options);
+    const separator = MEASURE_SEPARATOR.exec(rest)?.[0] ?? '';
+    const number = readQuantity(rest.slice(separator.length).trimStart(), options);
     const unitMatch = number && readUnit(number.rest);
     if (!unitMatch) {
       break;
     }
-    isConversion ||= joiner !== '' && !ADDITION_JOINER.test(joiner);
+    isConversion ||= separator !== '' && !ADDITION_SEPARATOR.test(separator);
     if (!isConversion) {
       notes.push(rest.slice(0, rest.length - unitMatch.rest.length).trim());
     }
@@ -85,7 +90,7 @@ function splitSecondMeasures(text, options) {
 /** Reads a unit that a name follows. In "2 can openers", the word is part of the name. */
 function readUnitBeforeName(text, quantity) {
   const unitMatch = readUnit(text.replace(/^-/, ''));
-  if (!unitMatch || !hasName(unitMatch.rest)) {
+  if (!unitMatch || !containsLetterOrEmoji(unitMatch.rest)) {
     return null;
   }
   const { unit, spelling, rest } = unitMatch;
@@ -104,7 +109,7 @@ function readUnitBeforeName(text, quantity) {
 /** Reads the "and a half" of "a kilo and a half". */
 function splitSpokenFraction(text) {
   const words = splitWords(text);
-  const fraction = /^ and /i.test(text) && readSpokenFraction(words.map(foldWord), 0);
+  const fraction = /^ and /i.test(text) && readSpokenFraction(words.map(normalizeWord), 0);
   return fraction
     ? { fraction: fraction.value, rest: ` ${words.slice(fraction.endIndex).join(' ')}` }
     : { fraction: 0, rest: text };
@@ -141,7 +146,7 @@ export function convertSpokenNumber(text, options) {
     return text;
   }
   const words = splitWords(text);
-  const number = readSpokenNumber(words.map(foldWord));
+  const number = readSpokenNumber(words.map(normalizeWord));
   if (!number || findCatalogEntry(text)) {
     return text;
   }
@@ -157,18 +162,18 @@ function readPlainCount(text, count, options) {
   if (count.unit !== null) {
     return { ...count, ...splitSecondMeasures(count.rest, options) };
   }
-  // Quick add knows which leading numbers belong to the name, as in "2% milk".
+  // splitAmount detects a leading number that belongs to the name, as in "2% milk".
   const isAmount = splitAmount(text, options)?.name.startsWith(text[0]) === false;
   return isAmount ? { ...count, notes: [] } : null;
 }
 
-/** Most text has no amount, which its first word shows at a fraction of the cost of reading it. */
+/** A fast precheck of the first word, since most text has no amount. */
 function canStartMeasure(text) {
-  const key = getFirstKey(text);
+  const word = normalizeFirstWord(text);
   return (
-    /^x?\p{N}|^x?$/u.test(key) ||
-    isAdjective(key) ||
-    findUnit(key) !== null ||
+    /^x?\p{N}|^x?$/u.test(word) ||
+    isAdjective(word) ||
+    findUnit(word) !== null ||
     canStartSpokenNumber(text)
   );
 }
@@ -187,7 +192,7 @@ export function readMeasure(text, options) {
   const measure =
     readUnitMeasure(count ?? { quantity: null, unit: null, rest: digitText }, options) ??
     (count && readPlainCount(digitText, count, options));
-  if (!measure || !hasName(measure.rest)) {
+  if (!measure || !containsLetterOrEmoji(measure.rest)) {
     return null;
   }
   return {

@@ -1,9 +1,9 @@
 import { findCatalogEntry, findUnit, readCount } from '@tallybag/common';
 
-import { foldWord, matchPhrase, splitWords } from '../words/matchWords.js';
+import { matchPhrase, normalizeWord, splitWords } from '../words/matchWords.js';
 import { readSpokenFraction, readSpokenNumber } from './readSpokenNumber.js';
 import { isModifier } from './splitName.js';
-import { NOTE_OPENERS, NOTE_PREPOSITIONS, SEPARATE_ITEM_PAIRS } from '../words/ingredientWords.js';
+import { NOTE_PREFIXES, NOTE_PREPOSITIONS, SEPARATE_ITEM_PAIRS } from '../words/ingredientWords.js';
 import { CONNECTOR_PHRASES, HESITATION_WORDS } from '../words/requestWords.js';
 
 const MAX_NAME_WORD_COUNT = 5;
@@ -11,64 +11,74 @@ const CONNECTOR_SYMBOLS = new Set(['&', '+', '/']);
 
 /* Each matcher returns `{ type, length }` for the words that start at `index`, or null. */
 
-function matchName({ keys }, index) {
-  for (let length = Math.min(MAX_NAME_WORD_COUNT, keys.length - index); length > 0; length -= 1) {
-    const nameKeys = keys.slice(index, index + length);
+function matchName({ normalizedWords }, index) {
+  for (
+    let length = Math.min(MAX_NAME_WORD_COUNT, normalizedWords.length - index);
+    length > 0;
+    length -= 1
+  ) {
+    const nameWords = normalizedWords.slice(index, index + length);
     // The catalog ignores punctuation, so "2 milk" would match "2% milk".
-    const isComparable = !/^\d+$/.test(nameKeys[0]) && !nameKeys.includes('');
-    const entry = isComparable ? findCatalogEntry(nameKeys.join(' ')) : null;
-    if (entry && !SEPARATE_ITEM_PAIRS.has(nameKeys.join(' '))) {
-      return length === 1 && isModifier(keys[index]) ? null : { type: 'name', length, entry };
+    const isComparable = !/^\d+$/.test(nameWords[0]) && !nameWords.includes('');
+    const entry = isComparable ? findCatalogEntry(nameWords.join(' ')) : null;
+    if (entry && !SEPARATE_ITEM_PAIRS.has(nameWords.join(' '))) {
+      return length === 1 && isModifier(normalizedWords[index])
+        ? null
+        : { type: 'name', length, entry };
     }
   }
   return null;
 }
 
 function matchUnit(phrase, index, previousType) {
-  const { keys } = phrase;
-  const unit = findUnit(keys[index]);
+  const { normalizedWords } = phrase;
+  const unit = findUnit(normalizedWords[index]);
   if (!unit) {
     return null;
   }
   const name = matchName(phrase, index);
   const isAfterAmount = previousType === 'amount' || previousType === 'unit';
   const isBeforeName = name?.length === 1 && (unit.isMeasure || matchName(phrase, index + 1));
-  if (keys[index + 1] !== 'of' && !(isAfterAmount && (!name || isBeforeName))) {
+  if (normalizedWords[index + 1] !== 'of' && !(isAfterAmount && (!name || isBeforeName))) {
     return null;
   }
-  const endIndex = readSpokenFraction(keys, index + 1)?.endIndex ?? index + 1;
+  const endIndex = readSpokenFraction(normalizedWords, index + 1)?.endIndex ?? index + 1;
   return { type: 'unit', length: endIndex - index };
 }
 
-function matchConnector({ words, keys }, index) {
+function matchConnector({ words, normalizedWords }, index) {
   if (CONNECTOR_SYMBOLS.has(words[index])) {
     return { type: 'symbol', length: 1 };
   }
-  const length = matchPhrase(keys, CONNECTOR_PHRASES, index);
+  const length = matchPhrase(normalizedWords, CONNECTOR_PHRASES, index);
   return length > 0 ? { type: 'connector', length } : null;
 }
 
-function matchLink({ keys }, index) {
-  if (keys[index] === 'of') {
+function matchLink({ normalizedWords }, index) {
+  if (normalizedWords[index] === 'of') {
     return { type: 'of', length: 1 };
   }
-  const isLink = NOTE_PREPOSITIONS.has(keys[index]) || matchPhrase(keys, NOTE_OPENERS, index) > 0;
+  const isLink =
+    NOTE_PREPOSITIONS.has(normalizedWords[index]) ||
+    matchPhrase(normalizedWords, NOTE_PREFIXES, index) > 0;
   return isLink ? { type: 'link', length: 1 } : null;
 }
 
-function matchAmount({ words, keys }, index) {
-  const number = readSpokenNumber(keys, index);
+function matchAmount({ words, normalizedWords }, index) {
+  const number = readSpokenNumber(normalizedWords, index);
   const length = number ? number.endIndex - index : 1;
-  if (keys[index + length] === 'percent') {
+  if (normalizedWords[index + length] === 'percent') {
     return { type: 'modifier', length: length + 1 };
   }
   const count = readCount(words[index]);
   const isDigits = count !== null && (count.rest === '' || findUnit(count.rest) !== null);
-  return number || isDigits || keys[index] === 'some' ? { type: 'amount', length } : null;
+  return number || isDigits || normalizedWords[index] === 'some'
+    ? { type: 'amount', length }
+    : null;
 }
 
-function matchOtherWord({ keys }, index) {
-  return { type: isModifier(keys[index]) ? 'modifier' : 'unknown', length: 1 };
+function matchOtherWord({ normalizedWords }, index) {
+  return { type: isModifier(normalizedWords[index]) ? 'modifier' : 'unknown', length: 1 };
 }
 
 /**
@@ -77,8 +87,8 @@ function matchOtherWord({ keys }, index) {
  * 'link' ("for", "with"), 'modifier' and 'unknown'.
  */
 export function readTokens(text) {
-  const words = splitWords(text).filter((word) => !HESITATION_WORDS.has(foldWord(word)));
-  const phrase = { words, keys: words.map(foldWord) };
+  const words = splitWords(text).filter((word) => !HESITATION_WORDS.has(normalizeWord(word)));
+  const phrase = { words, normalizedWords: words.map(normalizeWord) };
   const tokens = [];
   let index = 0;
   while (index < words.length) {

@@ -1,17 +1,17 @@
 import { isPlural } from '@tallybag/common';
 
-import { foldWord } from '../words/matchWords.js';
+import { normalizeWord } from '../words/matchWords.js';
 import { readTokens } from './readTokens.js';
 import {
-  CLASS_WORDS,
   COMPOUND_HEAD_WORDS,
   DEPENDENT_HEAD_WORDS,
+  HYPERNYM_WORDS,
 } from '../words/ingredientWords.js';
 
 const LOOKAHEAD_TOKEN_COUNT = 5;
 const MIN_DICTATED_NAME_COUNT = 3;
 const MIN_STAPLE_POPULARITY = 0.7;
-/** Categories whose names also give a flavour: "mango chutney", "lamb stew". */
+/** Categories whose names can also be a flavor modifier: "mango chutney", "lamb stew". */
 const FLAVOR_CATEGORY_IDS = new Set(['produce', 'spices', 'meat', 'seafood', 'pantry', 'snacks']);
 const NOTE_START = / ?[,(]| [-–—] /;
 
@@ -32,13 +32,13 @@ function isCompound(first, second) {
   if (!second || isPluralToken(first)) {
     return false;
   }
-  const headWord = foldWord(second.text);
-  const isVariety =
-    CLASS_WORDS.has(headWord) &&
+  const headWord = normalizeWord(second.text);
+  const isHyponym =
+    HYPERNYM_WORDS.has(headWord) &&
     first.entry?.categoryId === second.entry?.categoryId &&
     first.entry?.popularity < MIN_STAPLE_POPULARITY;
   const isFlavored = isFlavor(first) && COMPOUND_HEAD_WORDS.has(headWord);
-  return isVariety || isFlavored || DEPENDENT_HEAD_WORDS.has(headWord);
+  return isHyponym || isFlavored || DEPENDENT_HEAD_WORDS.has(headWord);
 }
 
 function countTokens(tokens, type) {
@@ -57,7 +57,7 @@ function startsWithAmountAndName(tokens, index) {
   return tokens[index].type === 'amount' && isAfterName && findNextNoun(tokens, index)?.entry;
 }
 
-/** Returns whether two adjacent names are two items. "Paper napkins" is likelier to be one. */
+/** Returns whether two adjacent names are two items. "Paper napkins" is more probably one. */
 function areSeparateNames(first, second) {
   const isStaple = (token) => token.entry.popularity >= MIN_STAPLE_POPULARITY;
   return (
@@ -65,7 +65,7 @@ function areSeparateNames(first, second) {
   );
 }
 
-/** Returns whether the tokens are several items with nothing between them. */
+/** Returns whether the tokens are multiple items without separators. */
 function isDictation(tokens) {
   const nameCount = countTokens(tokens, 'name');
   const unknownCount = countTokens(tokens, 'unknown');
@@ -95,10 +95,10 @@ function isItemSeparator(tokens, index, { isEnumeration, isInNote }) {
   if (!previous || !next) {
     return true;
   }
-  const isNextKnown = findNextNoun(tokens, index + 1)?.type === 'name';
+  const isNextInCatalog = findNextNoun(tokens, index + 1)?.type === 'name';
   // "Ben & Jerry's" is one name, and "milk & eggs" is two.
   if (connector.type === 'symbol') {
-    return previous.type === 'name' && isNextKnown && !isInNote;
+    return previous.type === 'name' && isNextInCatalog && !isInNote;
   }
   // "Sweet and sour sauce" and "salt and vinegar chips" share their last word.
   const isSharedHead = isFlavor(previous) && next.type === 'name' && isCompound(next, afterNext);
@@ -108,8 +108,8 @@ function isItemSeparator(tokens, index, { isEnumeration, isInNote }) {
   if (isEnumeration || next.type === 'amount') {
     return true;
   }
-  const isNextComplete = isNextKnown && afterNext?.type !== 'unknown';
-  return !isInNote && (isNextComplete || (previous.type === 'name' && !isNextKnown));
+  const isNextComplete = isNextInCatalog && afterNext?.type !== 'unknown';
+  return !isInNote && (isNextComplete || (previous.type === 'name' && !isNextInCatalog));
 }
 
 /** Returns whether an item of a dictated list starts at `index`, with no word before it. */
@@ -129,7 +129,7 @@ function startsDictatedItem(tokens, index) {
   }
 }
 
-/** "Two quinces three sapodillas" is dictated although the catalog knows neither name. */
+/** "Two quinces three sapodillas" is dictated although neither name is in the catalog. */
 function startsSpokenAmount(tokens, index) {
   const isSpoken = (token) => token.type === 'amount' && !/\p{N}|^an?$/iu.test(token.text);
   const isSecondAmount = tokens[0].type === 'amount' || tokens[index - 1].type === 'name';

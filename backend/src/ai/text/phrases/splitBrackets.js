@@ -3,7 +3,9 @@ import { normalizeWhitespace } from '@tallybag/common';
 /** The ending of "potato(es)". */
 const PLURAL_SUFFIX = /(?<=\p{L})\((e?s)\)/giu;
 
-/** Returns `{ rest, notes }`, with the text in brackets as notes. An unclosed bracket runs to the end. */
+/**
+ * Returns `{ rest, notes }`, with bracketed text as notes. An unclosed bracket ends with `text`.
+ */
 export function splitBrackets(text) {
   if (!/[([（]/.test(text)) {
     return { rest: text, notes: [] };
@@ -12,18 +14,18 @@ export function splitBrackets(text) {
   let rest = '';
   let depth = 0;
   for (const part of text.replace(PLURAL_SUFFIX, '$1').split(/([()[\]（）])/)) {
-    const isOpening = /^[([（]$/.test(part);
-    const isClosing = /^[)\]）]$/.test(part) && depth > 0;
-    depth -= isClosing ? 1 : 0;
+    const isOpeningBracket = /^[([（]$/.test(part);
+    const isClosingBracket = /^[)\]）]$/.test(part) && depth > 0;
+    depth -= isClosingBracket ? 1 : 0;
     if (depth > 0) {
       notes[notes.length - 1] += part;
-    } else if (isOpening) {
+    } else if (isOpeningBracket) {
       notes.push('');
       rest += ' ';
-    } else if (!isClosing) {
+    } else if (!isClosingBracket) {
       rest += part;
     }
-    depth += isOpening ? 1 : 0;
+    depth += isOpeningBracket ? 1 : 0;
   }
   return { rest: normalizeWhitespace(rest).replaceAll(' ,', ','), notes };
 }

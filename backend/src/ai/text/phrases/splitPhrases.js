@@ -1,19 +1,19 @@
 import { findCatalogEntry, findUnit, parseAmount, splitPrice } from '@tallybag/common';
 
-import { hasName, matchPhrase, splitKeys } from '../words/matchWords.js';
+import { containsLetterOrEmoji, matchPhrase, splitNormalizedWords } from '../words/matchWords.js';
 import { convertSpokenNumber, readMeasure } from './readMeasure.js';
 import { isModifier, isModifierText } from './splitName.js';
 import {
-  COMMA_NOTE_OPENERS,
+  COMMA_NOTE_PREFIXES,
   COMMA_NOTE_WORDS,
-  EXAMPLE_OPENERS,
+  EXAMPLE_PREFIXES,
   FRUIT_PART_WORDS,
   INSTRUCTION_VERBS,
-  NOTE_OPENERS,
+  NOTE_PREFIXES,
   NOTE_PREPOSITIONS,
   PHRASE_LINK_WORDS,
   PREPARATION_WORDS,
-  QUALIFIER_OPENERS,
+  QUALIFIER_PREFIXES,
 } from '../words/ingredientWords.js';
 
 /** Brackets and list separators. A comma between two digits is a decimal or grouping mark. */
@@ -22,12 +22,12 @@ const INLINE_MARKER = / (?:[-–—*]|\p{Emoji_Presentation}\ufe0f?) /u;
 const MIN_INLINE_NAME_COUNT = 2;
 const PARTICIPLE_OR_ADVERB = /^\p{L}{3,}(?:[^e]ed|ly|ways|wise)$/u;
 
-/** In "milk - eggs - jam" and "🥛 milk 🥚 eggs", marks that elsewhere start a note separate items. */
+/** In "milk - eggs - jam" and "🥛 milk 🥚 eggs", the marks separate items and do not start a note. */
 function replaceInlineMarkers(text) {
   const [firstPart, ...otherParts] = text.split(INLINE_MARKER);
-  const knownCount = otherParts.filter((part) => findCatalogEntry(part) !== null).length;
+  const catalogNameCount = otherParts.filter((part) => findCatalogEntry(part) !== null).length;
   const hasMinimumNameCount =
-    knownCount >= MIN_INLINE_NAME_COUNT && knownCount > otherParts.length / 2;
+    catalogNameCount >= MIN_INLINE_NAME_COUNT && catalogNameCount > otherParts.length / 2;
   return hasMinimumNameCount ? [firstPart, ...otherParts].join(', ') : text;
 }
 
@@ -58,67 +58,91 @@ function isAmountText(text, options) {
     const unit = findUnit(amount.unit ?? '');
     return !unit || unit.isMeasure || !findCatalogEntry(unit.plural);
   }
-  return !hasName(text) || splitPrice(`item ${text}`, options)?.rest === 'item';
+  return !containsLetterOrEmoji(text) || splitPrice(`item ${text}`, options)?.rest === 'item';
 }
 
 function readSegment(text, options) {
-  const keys = splitKeys(text.split('(', 1)[0]);
-  const isKnown = !/^\p{N}/u.test(text) && findCatalogEntry(keys.join(' ')) !== null;
-  const isAmount = !isKnown && isAmountText(text, options);
-  const measure = isKnown ? null : readMeasure(text, options);
-  const isDescription = !isKnown && isModifierText(measure?.rest ?? text);
-  return { text, keys, isKnown, isAmount, isDescription, hasMeasure: measure !== null };
+  const normalizedWords = splitNormalizedWords(text.split('(', 1)[0]);
+  const isInCatalog = !/^\p{N}/u.test(text) && findCatalogEntry(normalizedWords.join(' ')) !== null;
+  const isAmount = !isInCatalog && isAmountText(text, options);
+  const measure = isInCatalog ? null : readMeasure(text, options);
+  const isDescription = !isInCatalog && isModifierText(measure?.rest ?? text);
+  return {
+    text,
+    normalizedWords,
+    isInCatalog,
+    isAmount,
+    isDescription,
+    hasMeasure: measure !== null,
+  };
 }
 
-/** Returns whether the words tell what to do with an item, unlike the name "grated parmesan". */
-function isInstruction(keys, { followsMeasure }) {
-  const nounKeys = keys.slice(keys.findIndex((key) => !isModifier(key)));
-  if (findCatalogEntry(nounKeys.join(' '))) {
+/** Returns whether the words are a preparation instruction, unlike the name "grated parmesan". */
+function isInstruction(normalizedWords, { followsMeasure }) {
+  const nounWords = normalizedWords.slice(normalizedWords.findIndex((word) => !isModifier(word)));
+  if (findCatalogEntry(nounWords.join(' '))) {
     return false;
   }
   // Outside an ingredient line, "smoked kabanos" is an unknown product and not a preparation.
-  const endsWithNoun = !isModifier(keys.at(-1)) && !COMMA_NOTE_WORDS.has(keys.at(-1));
-  const hasLink = keys.some((key) => PHRASE_LINK_WORDS.has(key));
-  if (!followsMeasure && keys.length > 1 && endsWithNoun && !hasLink) {
+  const endsWithNoun =
+    !isModifier(normalizedWords.at(-1)) && !COMMA_NOTE_WORDS.has(normalizedWords.at(-1));
+  const hasLink = normalizedWords.some((word) => PHRASE_LINK_WORDS.has(word));
+  if (!followsMeasure && normalizedWords.length > 1 && endsWithNoun && !hasLink) {
     return false;
   }
-  const isBeforeName = !NOTE_PREPOSITIONS.has(keys[1]) && findCatalogEntry(keys.at(-1)) !== null;
+  const isBeforeName =
+    !NOTE_PREPOSITIONS.has(normalizedWords[1]) && findCatalogEntry(normalizedWords.at(-1)) !== null;
   const startsWithVerb =
-    (PARTICIPLE_OR_ADVERB.test(keys[0]) && !isBeforeName) || INSTRUCTION_VERBS.has(keys[0]);
+    (PARTICIPLE_OR_ADVERB.test(normalizedWords[0]) && !isBeforeName) ||
+    INSTRUCTION_VERBS.has(normalizedWords[0]);
   return (
-    startsWithVerb || keys.some((key) => PREPARATION_WORDS.has(key) || COMMA_NOTE_WORDS.has(key))
+    startsWithVerb ||
+    normalizedWords.some((word) => PREPARATION_WORDS.has(word) || COMMA_NOTE_WORDS.has(word))
   );
 }
 
 /** Matches "no sugar yogurt" and "roll on deodorant", but not "no sugar" or "in olive oil". */
-function isQualifiedProduct(keys) {
-  if (keys.length < 2 || isModifier(keys.at(-1)) || findCatalogEntry(keys.at(-1)) === null) {
+function isQualifiedProduct(normalizedWords) {
+  if (
+    normalizedWords.length < 2 ||
+    isModifier(normalizedWords.at(-1)) ||
+    findCatalogEntry(normalizedWords.at(-1)) === null
+  ) {
     return false;
   }
-  if (QUALIFIER_OPENERS.has(keys[0])) {
-    return !keys.includes('the') && findCatalogEntry(keys.slice(1).join(' ')) === null;
+  if (QUALIFIER_PREFIXES.has(normalizedWords[0])) {
+    return (
+      !normalizedWords.includes('the') &&
+      findCatalogEntry(normalizedWords.slice(1).join(' ')) === null
+    );
   }
   const hasNoteWord =
-    COMMA_NOTE_OPENERS.has(keys[0]) ||
-    PREPARATION_WORDS.has(keys[0]) ||
-    INSTRUCTION_VERBS.has(keys[0]);
-  const hasLink = keys.some((key) => PHRASE_LINK_WORDS.has(key));
-  return !hasNoteWord && !hasLink && matchPhrase(keys, NOTE_OPENERS) === 0;
+    COMMA_NOTE_PREFIXES.has(normalizedWords[0]) ||
+    PREPARATION_WORDS.has(normalizedWords[0]) ||
+    INSTRUCTION_VERBS.has(normalizedWords[0]);
+  const hasLink = normalizedWords.some((word) => PHRASE_LINK_WORDS.has(word));
+  return !hasNoteWord && !hasLink && matchPhrase(normalizedWords, NOTE_PREFIXES) === 0;
 }
 
 /** Returns whether a segment, after a comma, describes the item before it. */
-function isNote({ keys, isKnown, isAmount, isDescription, hasMeasure }, { followsMeasure }) {
-  if (isKnown || (!isAmount && !hasMeasure && isQualifiedProduct(keys))) {
+function isNote(
+  { normalizedWords, isInCatalog, isAmount, isDescription, hasMeasure },
+  { followsMeasure },
+) {
+  if (isInCatalog || (!isAmount && !hasMeasure && isQualifiedProduct(normalizedWords))) {
     return false;
   }
-  const isFruitPart = FRUIT_PART_WORDS.has(keys[0]) && (keys[1] === 'and' || keys.length === 1);
-  const hasNoteOpener = COMMA_NOTE_OPENERS.has(keys[0]) || matchPhrase(keys, NOTE_OPENERS) > 0;
-  if (keys.length === 0 || isAmount || isDescription || isFruitPart || hasNoteOpener) {
+  const isFruitPart =
+    FRUIT_PART_WORDS.has(normalizedWords[0]) &&
+    (normalizedWords[1] === 'and' || normalizedWords.length === 1);
+  const hasNotePrefix =
+    COMMA_NOTE_PREFIXES.has(normalizedWords[0]) || matchPhrase(normalizedWords, NOTE_PREFIXES) > 0;
+  if (normalizedWords.length === 0 || isAmount || isDescription || isFruitPart || hasNotePrefix) {
     return true;
   }
   return hasMeasure
-    ? keys.some((key) => COMMA_NOTE_WORDS.has(key))
-    : isInstruction(keys, { followsMeasure });
+    ? normalizedWords.some((word) => COMMA_NOTE_WORDS.has(word))
+    : isInstruction(normalizedWords, { followsMeasure });
 }
 
 /**
@@ -132,18 +156,18 @@ export function splitPhrases(text, { isRecipe, ...options }) {
   }
   const segments = texts.map((segmentText) => readSegment(segmentText, options));
   const phrases = [];
-  let isAwaitingName = false;
+  let isNameMissing = false;
   let isInExamples = false;
   let followsMeasure = false;
   for (const [index, segment] of segments.entries()) {
     const isAfterAmount = segments[index - 1]?.isAmount === true;
     const isUnit = isAfterAmount && findUnit(segment.text)?.isMeasure === true;
-    // In a recipe, an ingredient with an amount has its own line, and the rest of that is notes.
-    const isRecipeNote = isRecipe && (segments[0].hasMeasure || !segment.isKnown);
-    const startsExamples = matchPhrase(segment.keys, EXAMPLE_OPENERS) > 0;
+    // In a recipe, an ingredient with an amount has its own line, and the other segments are notes.
+    const isRecipeNote = isRecipe && (segments[0].hasMeasure || !segment.isInCatalog);
+    const startsExamples = matchPhrase(segment.normalizedWords, EXAMPLE_PREFIXES) > 0;
     isInExamples = startsExamples || (isInExamples && !segment.hasMeasure);
     const isContinuation =
-      isAwaitingName ||
+      isNameMissing ||
       isUnit ||
       isInExamples ||
       isRecipeNote ||
@@ -153,12 +177,12 @@ export function splitPhrases(text, { isRecipe, ...options }) {
       phrases.push(segment.text);
       followsMeasure = segment.hasMeasure;
       // "2 lb boneless" has no name until ", skinless chicken" follows.
-      isAwaitingName = segment.isDescription || segment.isAmount;
+      isNameMissing = segment.isDescription || segment.isAmount;
     } else {
       // Cells such as "flour,500,g" and "2,milk" join without their comma.
-      const separator = isUnit || (isAwaitingName && isAfterAmount) ? ' ' : ', ';
+      const separator = isUnit || (isNameMissing && isAfterAmount) ? ' ' : ', ';
       phrases[phrases.length - 1] += separator + segment.text;
-      isAwaitingName &&= isUnit || segment.isDescription;
+      isNameMissing &&= isUnit || segment.isDescription;
     }
   }
   return phrases;

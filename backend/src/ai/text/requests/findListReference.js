@@ -3,9 +3,9 @@ import {
   ADDING_VERBS,
   AMBIGUOUS_LIST_NOUNS,
   DETERMINERS,
+  LIST_EDITING_VERBS,
   LIST_MANAGEMENT_VERBS,
   LIST_NOUNS,
-  LIST_OPENING_VERBS,
   LIST_POSITION_WORDS,
   LIST_PREPOSITIONS,
   NON_ADDING_VERBS,
@@ -23,60 +23,85 @@ const REQUEST_WORD_SETS = [
 ];
 
 /** The "to" of "to do" and of "want to make" is not a preposition. */
-function isPreposition(keys, index) {
-  const nextKey = keys[index + 1];
-  const isInfinitive = keys[index] === 'to' && LIST_MANAGEMENT_VERBS.has(nextKey);
-  const isAfterPosition = keys[index] === 'of' && LIST_POSITION_WORDS.has(keys[index - 1]);
-  const isForOwner = keys[index] === 'for' && nextKey === 'my';
-  return (LIST_PREPOSITIONS.has(keys[index]) && !isInfinitive) || isAfterPosition || isForOwner;
+function isPreposition(normalizedWords, index) {
+  const nextWord = normalizedWords[index + 1];
+  const isInfinitive = normalizedWords[index] === 'to' && LIST_MANAGEMENT_VERBS.has(nextWord);
+  const isAfterPosition =
+    normalizedWords[index] === 'of' && LIST_POSITION_WORDS.has(normalizedWords[index - 1]);
+  const isForOwner = normalizedWords[index] === 'for' && nextWord === 'my';
+  return (
+    (LIST_PREPOSITIONS.has(normalizedWords[index]) && !isInfinitive) ||
+    isAfterPosition ||
+    isForOwner
+  );
 }
 
-function findPrepositionIndex(keys, nounIndex) {
+function findPrepositionIndex(normalizedWords, nounIndex) {
   const indexes = [];
   const firstIndex = Math.max(0, nounIndex - MAX_LIST_NAME_WORD_COUNT);
   for (let index = firstIndex; index < nounIndex; index += 1) {
-    if (isPreposition(keys, index)) {
+    if (isPreposition(normalizedWords, index)) {
       indexes.push(index);
     }
   }
-  return indexes.findLast((index) => DETERMINERS.has(keys[index + 1])) ?? indexes.at(-1) ?? -1;
+  return (
+    indexes.findLast((index) => DETERMINERS.has(normalizedWords[index + 1])) ?? indexes.at(-1) ?? -1
+  );
 }
 
 /** "Guest list" and "price list holder" are items: no other word in them belongs to a request. */
-function isItemName(keys, nounIndex) {
-  const isRequestWord = (key) => REQUEST_WORD_SETS.some((wordSet) => wordSet.has(key));
-  const isQualified = nounIndex > 0 && !TITLE_WORDS.has(keys[nounIndex - 1]);
-  return isQualified && keys.length <= MAX_ITEM_NAME_WORD_COUNT && !keys.some(isRequestWord);
+function isItemName(normalizedWords, nounIndex) {
+  const isRequestWord = (word) => REQUEST_WORD_SETS.some((wordSet) => wordSet.has(word));
+  const isQualified = nounIndex > 0 && !TITLE_WORDS.has(normalizedWords[nounIndex - 1]);
+  return (
+    isQualified &&
+    normalizedWords.length <= MAX_ITEM_NAME_WORD_COUNT &&
+    !normalizedWords.some(isRequestWord)
+  );
 }
 
 /** "To my basket" names a list, and "laundry basket" names an item. */
-function isListNoun(keys, index) {
-  const isVerb = index === 0 && keys.some((key, next) => key === 'on' && keys[next + 1] === 'my');
+function isListNoun(normalizedWords, index) {
+  const isVerb =
+    index === 0 &&
+    normalizedWords.some((word, next) => word === 'on' && normalizedWords[next + 1] === 'my');
   if (isVerb) {
     return false;
   }
-  if (!AMBIGUOUS_LIST_NOUNS.has(keys[index])) {
-    return LIST_NOUNS.has(keys[index]) && !isItemName(keys, index);
+  if (!AMBIGUOUS_LIST_NOUNS.has(normalizedWords[index])) {
+    return LIST_NOUNS.has(normalizedWords[index]) && !isItemName(normalizedWords, index);
   }
-  // In "when I go to the shop, get milk", the noun is a place.
-  if (keys[index] === 'shop' && keys[index - 1] === 'the') {
+  // In "when I go to the shop, get milk", the noun is a location.
+  if (normalizedWords[index] === 'shop' && normalizedWords[index - 1] === 'the') {
     return false;
   }
-  const followsPreposition = [1, 2, 3].some((offset) => isPreposition(keys, index - offset));
-  const followsVerb = [1, 2].some((offset) => LIST_OPENING_VERBS.has(keys[index - offset]));
-  return (followsPreposition || followsVerb) && !keys.slice(index + 1, index + 4).includes('list');
+  const followsPreposition = [1, 2, 3].some((offset) =>
+    isPreposition(normalizedWords, index - offset),
+  );
+  const followsVerb = [1, 2].some((offset) =>
+    LIST_EDITING_VERBS.has(normalizedWords[index - offset]),
+  );
+  return (
+    (followsPreposition || followsVerb) &&
+    !normalizedWords.slice(index + 1, index + 4).includes('list')
+  );
 }
 
 /**
- * Finds the words that name a list, such as "to my grocery list", in folded words. Returns
+ * Finds the words that name a list, such as "to my grocery list", in normalized words. Returns
  * `{ prepositionIndex, nounIndex, isTaskList }` or null. `prepositionIndex` can be -1.
  */
-export function findListReference(keys) {
-  const nounIndex = keys.findIndex((key, index) => isListNoun(keys, index));
+export function findListReference(normalizedWords) {
+  const nounIndex = normalizedWords.findIndex((word, index) => isListNoun(normalizedWords, index));
   if (nounIndex < 0) {
     return null;
   }
   const isTaskList =
-    TASK_LIST_WORDS.has(keys[nounIndex - 1]) || TASK_LIST_WORDS.has(keys[nounIndex]);
-  return { prepositionIndex: findPrepositionIndex(keys, nounIndex), nounIndex, isTaskList };
+    TASK_LIST_WORDS.has(normalizedWords[nounIndex - 1]) ||
+    TASK_LIST_WORDS.has(normalizedWords[nounIndex]);
+  return {
+    prepositionIndex: findPrepositionIndex(normalizedWords, nounIndex),
+    nounIndex,
+    isTaskList,
+  };
 }

@@ -2,72 +2,79 @@ import { findCatalogEntry } from '@tallybag/common';
 
 import { findListReference } from './findListReference.js';
 import { findRequestStart } from './findRequestStart.js';
-import { foldWord, matchPhrase, matchPhraseBefore, splitWords } from '../words/matchWords.js';
+import { matchPhrase, matchPhraseBefore, normalizeWord, splitWords } from '../words/matchWords.js';
 import { readTokens } from '../phrases/readTokens.js';
 import {
   ADDING_VERBS,
-  ADDITION_OPENERS,
-  CLOSING_FILLERS,
+  ADDITION_PREFIXES,
   CONNECTOR_PHRASES,
+  FILLER_PREFIXES,
+  FILLER_SUFFIXES,
   INSERTION_VERBS,
-  ITEM_OPENINGS,
-  LIST_CLOSING_FILLERS,
-  LIST_CONTENT_OPENERS,
-  LIST_NAME_OPENERS,
-  LIST_REQUEST_OPENERS,
+  LIST_CONTENT_PREFIXES,
+  LIST_FILLER_SUFFIXES,
+  LIST_NAME_PREFIXES,
+  LIST_REQUEST_PREFIXES,
   NON_ADDING_VERBS,
-  OPENING_FILLERS,
   PLACEHOLDER_PHRASES,
-  REMINDER_OPENERS,
+  PRODUCT_NAME_PREFIXES,
+  REMINDER_PREFIXES,
   REMOVING_VERBS,
-  REQUEST_OPENERS,
+  REQUEST_PREFIXES,
 } from '../words/requestWords.js';
 import { TIME_PHRASES } from '../words/timePhrases.js';
 
 /** "Robin, add milk to my list": the verb can follow a name and a comma. */
-const MAX_ADDRESS_WORD_COUNT = 2;
-const ITEM_OPENERS = new Set([...REMINDER_OPENERS, ...REQUEST_OPENERS]);
-const LIST_ITEM_OPENERS = new Set([...ITEM_OPENERS, ...LIST_REQUEST_OPENERS]);
-const REQUEST_CLOSERS = new Set([...CLOSING_FILLERS, ...TIME_PHRASES, 'left']);
-const TASK_CLOSERS = new Set([...CLOSING_FILLERS, ...LIST_CLOSING_FILLERS]);
-const LIST_ITEM_CLOSERS = new Set([...REQUEST_CLOSERS, ...LIST_CLOSING_FILLERS]);
+const MAX_VOCATIVE_WORD_COUNT = 2;
+const ITEM_PREFIXES = new Set([...REMINDER_PREFIXES, ...REQUEST_PREFIXES]);
+const LIST_ITEM_PREFIXES = new Set([...ITEM_PREFIXES, ...LIST_REQUEST_PREFIXES]);
+const REQUEST_SUFFIXES = new Set([...FILLER_SUFFIXES, ...TIME_PHRASES, 'left']);
+const TASK_SUFFIXES = new Set([...FILLER_SUFFIXES, ...LIST_FILLER_SUFFIXES]);
+const LIST_ITEM_SUFFIXES = new Set([...REQUEST_SUFFIXES, ...LIST_FILLER_SUFFIXES]);
 const NO_REQUEST = { text: '', isRequest: false, isTask: false };
 
 /** Returns whether a product such as "order forms" or "get well card" starts at `index`. */
-function startsProductName(keys, index) {
+function startsProductName(normalizedWords, index) {
   const isCatalogName = (length) =>
-    index + length <= keys.length && findCatalogEntry(keys.slice(index, index + length).join(' '));
-  return matchPhrase(keys, ITEM_OPENINGS, index) > 0 || [2, 3].some(isCatalogName);
+    index + length <= normalizedWords.length &&
+    findCatalogEntry(normalizedWords.slice(index, index + length).join(' '));
+  return (
+    matchPhrase(normalizedWords, PRODUCT_NAME_PREFIXES, index) > 0 || [2, 3].some(isCatalogName)
+  );
 }
 
-/** Skips "hey, can you please" and any of `openers`. Returns `{ index, isRequest }`. */
-function skipOpeners(keys, startIndex, openers) {
+/** Skips "hey, can you please" and any of `prefixes`. Returns `{ index, isRequest }`. */
+function skipPrefixes(normalizedWords, startIndex, prefixes) {
   let index = startIndex;
   let isRequest = false;
-  while (index < keys.length) {
-    const openerLength = matchPhrase(keys, openers, index);
-    const length = Math.max(openerLength, matchPhrase(keys, OPENING_FILLERS, index));
-    if (length === 0 || startsProductName(keys, index)) {
+  while (index < normalizedWords.length) {
+    const prefixLength = matchPhrase(normalizedWords, prefixes, index);
+    const length = Math.max(prefixLength, matchPhrase(normalizedWords, FILLER_PREFIXES, index));
+    if (length === 0 || startsProductName(normalizedWords, index)) {
       break;
     }
-    isRequest ||= openerLength > 0;
+    isRequest ||= prefixLength > 0;
     index += length;
   }
   return { index, isRequest };
 }
 
-/** Returns `{ index, isRequest }`, where `index` is the first word after a request's opening. */
-function skipOpening(sentence, reference) {
-  const { keys } = sentence;
-  const openers = reference ? LIST_ITEM_OPENERS : ITEM_OPENERS;
-  const opening = skipOpeners(keys, 0, openers);
-  const { index } = opening;
-  const isQuestion = reference !== null && NON_ADDING_VERBS.has(keys[index]);
-  if (opening.isRequest || isQuestion || startsProductName(keys, index)) {
-    return opening;
+/** Returns `{ index, isRequest }`, where `index` is the first word after the request prefix. */
+function skipRequestPrefix(sentence, reference) {
+  const { normalizedWords } = sentence;
+  const prefixes = reference ? LIST_ITEM_PREFIXES : ITEM_PREFIXES;
+  const prefixMatch = skipPrefixes(normalizedWords, 0, prefixes);
+  const { index } = prefixMatch;
+  const isQuestion = reference !== null && NON_ADDING_VERBS.has(normalizedWords[index]);
+  if (prefixMatch.isRequest || isQuestion || startsProductName(normalizedWords, index)) {
+    return prefixMatch;
   }
   const isBeforeList = index + 1 < reference?.prepositionIndex;
-  if (isBeforeList && INSERTION_VERBS.has(keys[index]) && keys[index + 1] !== 'and') {
+  if (
+    isBeforeList &&
+    INSERTION_VERBS.has(normalizedWords[index]) &&
+    normalizedWords[index + 1] !== 'and'
+  ) {
     return { index: index + 1, isRequest: true };
   }
   const verb = findRequestStart(sentence, {
@@ -75,38 +82,40 @@ function skipOpening(sentence, reference) {
     hasListReference: reference !== null,
   });
   if (!verb || verb.index > reference?.nounIndex) {
-    return opening;
+    return prefixMatch;
   }
   const verbEndIndex = verb.index + verb.length;
-  const nextIndex = keys[verbEndIndex] === 'to' && !reference ? verbEndIndex + 1 : verbEndIndex;
-  return { index: skipOpeners(keys, nextIndex, openers).index, isRequest: true };
+  const nextIndex =
+    normalizedWords[verbEndIndex] === 'to' && !reference ? verbEndIndex + 1 : verbEndIndex;
+  return { index: skipPrefixes(normalizedWords, nextIndex, prefixes).index, isRequest: true };
 }
 
-/** Returns the words in the range as text, without closing words such as "please". */
-function joinRange({ words, keys }, startIndex, endIndex, closers) {
-  // An emoji has an empty key, and can follow the closing words.
-  const endsWithEmoji = keys[endIndex - 1] === '';
-  const hasCloserBeforeEmoji = endsWithEmoji && matchPhraseBefore(keys, closers, endIndex - 1) > 0;
-  let index = hasCloserBeforeEmoji ? endIndex - 1 : endIndex;
-  let length = matchPhraseBefore(keys, closers, index);
+/** Returns the words in the range as text, without `suffixes` such as "please". */
+function joinRange({ words, normalizedWords }, startIndex, endIndex, suffixes) {
+  // An emoji normalizes to an empty string, and can follow the suffix.
+  const endsWithEmoji = normalizedWords[endIndex - 1] === '';
+  const hasSuffixBeforeEmoji =
+    endsWithEmoji && matchPhraseBefore(normalizedWords, suffixes, endIndex - 1) > 0;
+  let index = hasSuffixBeforeEmoji ? endIndex - 1 : endIndex;
+  let length = matchPhraseBefore(normalizedWords, suffixes, index);
   while (length > 0 && index - length >= startIndex) {
     index -= length;
-    length = matchPhraseBefore(keys, closers, index);
+    length = matchPhraseBefore(normalizedWords, suffixes, index);
   }
   return words.slice(startIndex, index).join(' ');
 }
 
-function readItemsInRange(sentence, startIndex, endIndex = sentence.keys.length) {
-  const { index } = skipOpeners(sentence.keys, startIndex, LIST_ITEM_OPENERS);
-  return joinRange(sentence, index, endIndex, LIST_ITEM_CLOSERS);
+function readItemsInRange(sentence, startIndex, endIndex = sentence.normalizedWords.length) {
+  const { index } = skipPrefixes(sentence.normalizedWords, startIndex, LIST_ITEM_PREFIXES);
+  return joinRange(sentence, index, endIndex, LIST_ITEM_SUFFIXES);
 }
 
 /** Reads "add [milk] to my list and [eggs]". */
 function readItemsBeforeList(sentence, { prepositionIndex, nounIndex }, startIndex) {
-  const { keys } = sentence;
-  const verbIndex = keys.slice(0, MAX_ADDRESS_WORD_COUNT + 1).indexOf('add');
+  const { normalizedWords } = sentence;
+  const verbIndex = normalizedWords.slice(0, MAX_VOCATIVE_WORD_COUNT + 1).indexOf('add');
   const text = readItemsInRange(sentence, Math.max(startIndex, verbIndex), prepositionIndex);
-  const isContinued = matchPhrase(keys, CONNECTOR_PHRASES, nounIndex + 1) > 0;
+  const isContinued = matchPhrase(normalizedWords, CONNECTOR_PHRASES, nounIndex + 1) > 0;
   if (isContinued) {
     return `${text}, ${readItemsInRange(sentence, nounIndex + 1)}`;
   }
@@ -117,7 +126,7 @@ function readItemsBeforeList(sentence, { prepositionIndex, nounIndex }, startInd
 }
 
 /** "A list for milk and bread" names items, and "a list for school supplies" names the list. */
-function areSeveralItems(words) {
+function isItemEnumeration(words) {
   const tokens = readTokens(words.join(' '));
   const isEnumeration = tokens.every(({ type }) => type !== 'unknown' && type !== 'link');
   const hasConnector = tokens.some(({ type }) => type === 'connector');
@@ -126,56 +135,56 @@ function areSeveralItems(words) {
 
 /** Reads "update my list with [milk]" and "add to my list [milk]". */
 function readItemsAfterList(sentence, { prepositionIndex, nounIndex }) {
-  const { words, keys } = sentence;
-  for (let index = nounIndex + 1; index < keys.length; index += 1) {
-    const openerLength = matchPhrase(keys, LIST_CONTENT_OPENERS, index);
-    if (openerLength > 0) {
-      return readItemsInRange(sentence, index + openerLength);
+  const { words, normalizedWords } = sentence;
+  for (let index = nounIndex + 1; index < normalizedWords.length; index += 1) {
+    const prefixLength = matchPhrase(normalizedWords, LIST_CONTENT_PREFIXES, index);
+    if (prefixLength > 0) {
+      return readItemsInRange(sentence, index + prefixLength);
     }
   }
-  const nextKey = keys[nounIndex + 1] ?? '';
-  if ((nextKey === 'for' || nextKey === 'of') && areSeveralItems(words.slice(nounIndex + 2))) {
+  const nextWord = normalizedWords[nounIndex + 1] ?? '';
+  if ((nextWord === 'for' || nextWord === 'of') && isItemEnumeration(words.slice(nounIndex + 2))) {
     return readItemsInRange(sentence, nounIndex + 2);
   }
   const startsItems =
     /[:,]$/.test(words[nounIndex]) ||
-    findCatalogEntry(nextKey) !== null ||
-    ((prepositionIndex >= 0 || keys[0] === 'add') && !LIST_NAME_OPENERS.has(nextKey));
-  const startIndex = nounIndex + (nextKey === 'to' ? 2 : 1);
+    findCatalogEntry(nextWord) !== null ||
+    ((prepositionIndex >= 0 || normalizedWords[0] === 'add') && !LIST_NAME_PREFIXES.has(nextWord));
+  const startIndex = nounIndex + (nextWord === 'to' ? 2 : 1);
   return startsItems ? readItemsInRange(sentence, startIndex) : '';
 }
 
 function splitSentence(text) {
   const words = splitWords(text);
-  return { words, keys: words.map(foldWord) };
+  return { words, normalizedWords: words.map(normalizeWord) };
 }
 
 /** Returns the task in "remind me to [call Ana]" or "add [call Ana] to my list", else `text`. */
 export function readTask(text) {
   const sentence = splitSentence(text);
-  const { index, isRequest } = skipOpeners(sentence.keys, 0, REMINDER_OPENERS);
-  const prepositionIndex = findListReference(sentence.keys)?.prepositionIndex ?? -1;
-  if (ADDING_VERBS.has(sentence.keys[index]) && prepositionIndex > index) {
-    return joinRange(sentence, index + 1, prepositionIndex, TASK_CLOSERS);
+  const { index, isRequest } = skipPrefixes(sentence.normalizedWords, 0, REMINDER_PREFIXES);
+  const prepositionIndex = findListReference(sentence.normalizedWords)?.prepositionIndex ?? -1;
+  if (ADDING_VERBS.has(sentence.normalizedWords[index]) && prepositionIndex > index) {
+    return joinRange(sentence, index + 1, prepositionIndex, TASK_SUFFIXES);
   }
   return isRequest ? sentence.words.slice(index).join(' ') : text;
 }
 
 /**
- * Removes the wording of a request from around its items: "please add [milk] to my list".
+ * Removes the prefix and suffix of a request from its items: "please add [milk] to my list".
  * Returns `{ text, isRequest, isTask }`, where `text` is empty when no item is named.
  */
 export function readRequest(text) {
   const sentence = splitSentence(text);
-  const { keys } = sentence;
-  const reference = findListReference(keys);
-  const { index, isRequest } = skipOpening(sentence, reference);
+  const { normalizedWords } = sentence;
+  const reference = findListReference(normalizedWords);
+  const { index, isRequest } = skipRequestPrefix(sentence, reference);
   if (index > 0 && findCatalogEntry(text)) {
     return { text, isRequest: false, isTask: false };
   }
-  if (!isRequest && (reference ? NON_ADDING_VERBS : REMOVING_VERBS).has(keys[index])) {
-    const additionIndex = keys.findIndex((key, start) =>
-      matchPhrase(keys, ADDITION_OPENERS, start),
+  if (!isRequest && (reference ? NON_ADDING_VERBS : REMOVING_VERBS).has(normalizedWords[index])) {
+    const additionIndex = normalizedWords.findIndex((word, start) =>
+      matchPhrase(normalizedWords, ADDITION_PREFIXES, start),
     );
     if (additionIndex >= 0) {
       return readRequest(sentence.words.slice(additionIndex + 1).join(' '));
@@ -185,8 +194,12 @@ export function readRequest(text) {
     }
   }
   if (!reference) {
-    const closers = isRequest ? REQUEST_CLOSERS : CLOSING_FILLERS;
-    return { text: joinRange(sentence, index, keys.length, closers), isRequest, isTask: false };
+    const suffixes = isRequest ? REQUEST_SUFFIXES : FILLER_SUFFIXES;
+    return {
+      text: joinRange(sentence, index, normalizedWords.length, suffixes),
+      isRequest,
+      isTask: false,
+    };
   }
   const task = reference.isTaskList ? readTask(text) : text;
   if (task !== text && task !== '') {

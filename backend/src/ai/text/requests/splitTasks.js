@@ -1,17 +1,17 @@
 import { findCatalogEntry } from '@tallybag/common';
 
-import { OPENING_PHRASES, VERBS } from '../../speech/taskPhrases.js';
-import { matchPhrase, splitKeys } from '../words/matchWords.js';
+import { TASK_PREFIXES, VERBS } from '../../speech/taskPhrases.js';
+import { matchPhrase, splitNormalizedWords } from '../words/matchWords.js';
 
 // The speech grammar starts every task with one of these, or with a task from the catalog.
-const TASK_OPENERS = new Set(
-  [...OPENING_PHRASES, ...VERBS].map((phrase) => splitKeys(phrase).join(' ')),
+const TASK_START_PHRASES = new Set(
+  [...TASK_PREFIXES, ...VERBS].map((phrase) => splitNormalizedWords(phrase).join(' ')),
 );
 const LEADING_CONNECTOR = /^(?:and then|and also|and|then|also) /i;
 
 function startsTask(text) {
   const isCatalogTask = findCatalogEntry(text)?.categoryId === 'tasks';
-  return isCatalogTask || matchPhrase(splitKeys(text), TASK_OPENERS) > 0;
+  return isCatalogTask || matchPhrase(splitNormalizedWords(text), TASK_START_PHRASES) > 0;
 }
 
 /**

@@ -5,7 +5,7 @@ export const INGREDIENT_HEADINGS = createPhraseSet(`
   you will need, youll need, what you will need, zutaten, ingrédients, ingredientes, ingredienti
 `);
 
-/** Headings of the recipe sections that hold no items. */
+/** Headings of the recipe sections that contain no items. */
 export const METHOD_HEADINGS = createPhraseSet(`
   directions, instructions, method, steps, preparation, procedure, process, how to make it,
   how to make, cooking instructions, notes, note, recipe notes, tips, nutrition, nutrition facts,
@@ -23,7 +23,7 @@ export const METADATA_LABELS = createPhraseSet(`
 `);
 
 /** Buttons and labels that are copied with a recipe page. */
-export const PAGE_PHRASES = createPhraseSet(`
+export const PAGE_CONTROL_LABELS = createPhraseSet(`
   jump to recipe, print, print recipe, pin recipe, save, save recipe, share, rate, advertisement,
   us customary, metric, us customary metric, cook mode, add to shopping list, scale, units, optional
 `);
@@ -36,7 +36,7 @@ export const AISLE_HEADINGS = createPhraseSet(`
   fruits and vegetables, fruit and vegetables, cleaning, baking, fridge, freezer
 `);
 
-/** Headings that people also write as items. */
+/** Headings that can also be item names. */
 export const GROUP_HEADINGS = createPhraseSet(`
   meat, meats, seafood, fish, fruit, fruits, veg, veggies, vegetables, spices, snacks, drinks,
   beverages, alcohol, toiletries, clothes, documents, condiments, party, breakfast, lunch, dinner,
@@ -69,14 +69,16 @@ export const COOKING_VERBS = createWordSet(`
   taste throw toast top toss transfer trim turn use wait warm wash whip whisk wrap
 `);
 
-/** Words that show that a cooking verb starts a sentence and not a name such as "roast beef". */
+/**
+ * Words that indicate that a cooking verb starts a sentence and not a name such as "roast beef".
+ */
 export const STEP_WORDS = createWordSet(`
   the until into together over onto well oven minutes minute min mins hours hour degrees bowl pan
   pot skillet everything all it them aside immediately thoroughly gently
 `);
 
 /** Words that start a method step before its verb: "In a large bowl, whisk". */
-export const STEP_OPENERS = createWordSet(`
+export const STEP_PREFIXES = createWordSet(`
   in meanwhile once when after while then next now finally first using if gently slowly carefully
 `);
 

@@ -1,19 +1,19 @@
 import { createPhraseSet, createWordSet } from './createWordSet.js';
 
-/** The size of an item or of a measure. These words go to the note. */
+/** The size of an item or of a measure. These words move to the note. */
 export const SIZE_WORDS = createWordSet(`
   large medium small big little jumbo huge tiny extra-large x-large xl lg med sm smallish largish
   medium-size medium-sized medium-large medium-small small-medium large-size large-sized good-size
   good-sized bite-size bite-sized thick thin thick-cut thin-cut thumb-sized thumb-size
 `);
 
-/** How full a measure is. These words occur only before a unit. */
+/** Adjectives of a measure. These words occur only before a unit. */
 export const MEASURE_ADJECTIVES = createWordSet(`
   heaping heaped level rounded scant generous good full packed loosely firmly lightly tightly very
   extra healthy hefty whole
 `);
 
-/** What the cook does to an item. These words go to the note. */
+/** Preparation participles. These words move to the note. */
 export const PREPARATION_WORDS = createWordSet(`
   beaten boned broken bruised chilled chopped cleaned cooked cooled cored cracked crumbled crushed
   cubed cut de-seeded de-veined deboned defrosted deseeded destemmed deveined diced dissolved
@@ -31,7 +31,9 @@ export const PREPARATION_ADVERBS = createWordSet(`
   tightly very well just
 `);
 
-/** After a name these are a preparation, and before it they choose the product: "pitted olives". */
+/**
+ * After a name these are a preparation, and before it they identify the product: "pitted olives".
+ */
 export const PRODUCT_STATE_WORDS = createWordSet(
   `blanched boiled boiling flaked mashed pitted split`,
 );
@@ -49,7 +51,7 @@ export const DESCRIPTOR_WORDS = createWordSet(`
 `);
 
 /** After a name, these phrases start its note: "oil for frying". */
-export const NOTE_OPENERS = createPhraseSet(`
+export const NOTE_PREFIXES = createPhraseSet(`
   for, to taste, to serve, to garnish, to decorate, to finish, to dust, to coat, to cover, to thin,
   to make, to top, to glaze, to drizzle, to sprinkle, to grease, to season, to fry, to yield,
   as needed, as required, as desired, as necessary, as a, as garnish, if, such as, like, plus,
@@ -60,7 +62,7 @@ export const NOTE_OPENERS = createPhraseSet(`
 `);
 
 /** After a comma, these words start a note and not another item: "1 lemon, juice only". */
-export const COMMA_NOTE_OPENERS = createWordSet(`
+export const COMMA_NOTE_PREFIXES = createWordSet(`
   about any approx approximately around as at available additional but depending out each either
   enough from ideally if in including into left less more no not of on only optional or over per
   plus preferably such to unless until use very when which with without
@@ -69,22 +71,22 @@ export const COMMA_NOTE_OPENERS = createWordSet(`
 export const INSTRUCTION_VERBS = createWordSet(`reserve save discard remove keep`);
 
 /** These words start a note, and also the name of a product: "no sugar yogurt". */
-export const QUALIFIER_OPENERS = createWordSet(`no on over very out less`);
+export const QUALIFIER_PREFIXES = createWordSet(`no on over very out less`);
 
 /** Words that join the parts of an instruction, and that are rare in names. */
 export const PHRASE_LINK_WORDS = createWordSet(`
   and or with without in into at from to of for the a until then if as
 `);
 
-/** A text after a comma that holds one of these words is a note: "shrimp, shells removed". */
+/** A text after a comma that contains one of these words is a note: "shrimp, shells removed". */
 export const COMMA_NOTE_WORDS = createWordSet(`
   attached discarded intact kept lengthwise crosswise on off only optional removed reserved
   separately taste temperature thick total weight part parts per each into until preferred bone
   inches heaped grade made size
 `);
 
-/** These phrases start a note that can hold a list of its own: "such as cod, hake or bass". */
-export const EXAMPLE_OPENERS = createPhraseSet(
+/** These phrases start a note that can contain its own enumeration: "such as cod, hake or bass". */
+export const EXAMPLE_PREFIXES = createPhraseSet(
   `such as, like, preferably, ideally, e.g, eg, for example, or, either`,
 );
 
@@ -94,7 +96,7 @@ export const APPROXIMATION_PHRASES = createPhraseSet(`
   like
 `);
 
-/** The words of "finely grated zest and juice of", before the fruit that is bought. */
+/** The words of "finely grated zest and juice of", which precede the fruit's name. */
 export const FRUIT_PART_WORDS = createWordSet(`juice zest rind peel seeds leaves stems`);
 
 /** Units that need neither a number nor "of": "pinch salt". */
@@ -112,7 +114,7 @@ export const TRAILING_UNITS = createWordSet(`clove sprig stalk rib slice rasher 
 
 export const NOTE_PREPOSITIONS = createWordSet(`or with without in into on at from to`);
 
-/** Pairs that a list means as two items, whether or not the catalog has them as one. */
+/** Pairs that are two items, even when the catalog has them as one name. */
 export const SEPARATE_ITEM_PAIRS = createPhraseSet(`salt and pepper, oil and vinegar`);
 
 /** Measures that only recipes use. */
@@ -127,15 +129,17 @@ export const COMPOUND_HEAD_WORDS = createWordSet(`
   steak steaks stew stock sugar syrup tart tea vinegar water wine wraps yoghurt yogurt
 `);
 
-/** Nouns that are rarely an item by themselves, and so end the name before them: "hoisin sauce". */
+/**
+ * Nouns that are rarely an item by themselves, and so complete the preceding name: "hoisin sauce".
+ */
 export const DEPENDENT_HEAD_WORDS = createWordSet(`
   sauce mix filling seasoning paste powder extract dip dressing flakes crumbs leaves seeds spread
   bag bags box boxes bottle bottles holder case cover cleaner spray brush rack set kit filter
   filters refill refills pan pot dish bowl bowls tray knife stand cable charger
 `);
 
-/** Nouns that follow the name of one of their own varieties: "pecorino cheese", "udon noodles". */
-export const CLASS_WORDS = createWordSet(`
+/** Nouns that follow one of their hyponyms: "pecorino cheese", "udon noodles". */
+export const HYPERNYM_WORDS = createWordSet(`
   apples beans beer bread cereal cheese lettuce mushroom mushrooms noodle noodles pasta pepper
   peppers potatoes rice sausage tea tomatoes vinegar wine
 `);

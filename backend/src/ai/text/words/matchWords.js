@@ -7,8 +7,10 @@ export function splitWords(text) {
   return text.split(' ').filter((word) => word !== '');
 }
 
-/** Returns `word` as the word lists spell it: lower case, no apostrophes, no outer punctuation. */
-export function foldWord(word) {
+/**
+ * Returns `word` in the form of the word lists: lower case, no apostrophes or outer punctuation.
+ */
+export function normalizeWord(word) {
   if (PLAIN_WORD.test(word)) {
     return word.toLowerCase();
   }
@@ -18,43 +20,44 @@ export function foldWord(word) {
   return word.toLowerCase().replace(/['’]/g, '').replace(EDGE_PUNCTUATION, '');
 }
 
-export function getFirstKey(text) {
+export function normalizeFirstWord(text) {
   const spaceIndex = text.indexOf(' ');
-  return foldWord(spaceIndex < 0 ? text : text.slice(0, spaceIndex));
+  return normalizeWord(spaceIndex < 0 ? text : text.slice(0, spaceIndex));
 }
 
-/** Returns the folded words of `text`, without those that are only punctuation or emoji. */
-export function splitKeys(text) {
+/** Returns the normalized words of `text`, without those that are only punctuation or emoji. */
+export function splitNormalizedWords(text) {
   return splitWords(text)
-    .map(foldWord)
-    .filter((key) => key !== '');
+    .map(normalizeWord)
+    .filter((word) => word !== '');
 }
 
-/** Returns the length of the longest of `phrases` that starts at `keys[index]`, or 0. */
-export function matchPhrase(keys, phrases, index = 0) {
+/** Returns the length of the longest of `phrases` that starts at `normalizedWords[index]`, or 0. */
+export function matchPhrase(normalizedWords, phrases, index = 0) {
   let matchLength = 0;
   let phrase = '';
-  const endIndex = Math.min(keys.length, index + MAX_PHRASE_WORD_COUNT);
-  for (let keyIndex = index; keyIndex < endIndex; keyIndex += 1) {
-    phrase = keyIndex === index ? keys[keyIndex] : `${phrase} ${keys[keyIndex]}`;
+  const endIndex = Math.min(normalizedWords.length, index + MAX_PHRASE_WORD_COUNT);
+  for (let wordIndex = index; wordIndex < endIndex; wordIndex += 1) {
+    phrase =
+      wordIndex === index ? normalizedWords[wordIndex] : `${phrase} ${normalizedWords[wordIndex]}`;
     if (phrases.has(phrase)) {
-      matchLength = keyIndex - index + 1;
+      matchLength = wordIndex - index + 1;
     }
   }
   return matchLength;
 }
 
-/** Returns the length of the longest of `phrases` that ends before `keys[endIndex]`, or 0. */
-export function matchPhraseBefore(keys, phrases, endIndex) {
+/** Returns the length of the longest of `phrases` that ends before `endIndex`, or 0. */
+export function matchPhraseBefore(normalizedWords, phrases, endIndex) {
   for (let length = Math.min(endIndex, MAX_PHRASE_WORD_COUNT); length > 0; length -= 1) {
-    if (phrases.has(keys.slice(endIndex - length, endIndex).join(' '))) {
+    if (phrases.has(normalizedWords.slice(endIndex - length, endIndex).join(' '))) {
       return length;
     }
   }
   return 0;
 }
 
-/** Returns whether `text` has a letter, in any script, or an emoji. */
-export function hasName(text) {
+/** Returns whether `text` can be a name: it has a letter, in any script, or an emoji. */
+export function containsLetterOrEmoji(text) {
   return /[\p{L}\p{Extended_Pictographic}]/u.test(text);
 }

@@ -1,13 +1,14 @@
-const SMALL_NUMBERS = `zero one two three four five six seven eight nine ten eleven twelve thirteen
+const SMALL_NUMBER_WORDS =
+  `zero one two three four five six seven eight nine ten eleven twelve thirteen
   fourteen fifteen sixteen seventeen eighteen nineteen`.split(/\s+/);
-const TENS = 'twenty thirty forty fifty sixty seventy eighty ninety'.split(' ');
+const TENS_WORDS = 'twenty thirty forty fifty sixty seventy eighty ninety'.split(' ');
 
 /** Every number below 100 that is written as one word, including "twenty-five". */
 export const CARDINAL_VALUES = new Map([
-  ...SMALL_NUMBERS.map((word, value) => [word, value]),
-  ...TENS.flatMap((tensWord, index) => {
+  ...SMALL_NUMBER_WORDS.map((word, value) => [word, value]),
+  ...TENS_WORDS.flatMap((tensWord, index) => {
     const tensValue = (index + 2) * 10;
-    const compounds = SMALL_NUMBERS.slice(1, 10).map((onesWord, onesIndex) => [
+    const compounds = SMALL_NUMBER_WORDS.slice(1, 10).map((onesWord, onesIndex) => [
       `${tensWord}-${onesWord}`,
       tensValue + onesIndex + 1,
     ]);

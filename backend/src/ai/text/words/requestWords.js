@@ -2,8 +2,8 @@ import { createPhraseSet, createWordSet } from './createWordSet.js';
 
 /* Phrases are in lower case and without apostrophes. */
 
-/** Openings that carry no item and do not by themselves make a request. */
-export const OPENING_FILLERS = createPhraseSet(`
+/** Prefixes that contain no item and do not by themselves make a request. */
+export const FILLER_PREFIXES = createPhraseSet(`
   please, pls, plz, hey, hi, hello, hey there, ok, okay, oh, um, uh, er, erm, hmm, so, and, also,
   then, yes, yeah, maybe, just, actually, alexa, siri, hey google, ok google, tallybag, hey honey,
   hi honey, babe, hun, btw, oh yeah, lets see, let me see, kindly, go ahead and, on your way home,
@@ -19,13 +19,13 @@ export const OPENING_FILLERS = createPhraseSet(`
   oh wait, omg, oops, forgot, i forgot, almost forgot, one more thing, by the way, alright, all right
 `);
 
-/** Openings after which the rest of the sentence is a task. */
-export const REMINDER_OPENERS = createPhraseSet(`
+/** Prefixes after which the rest of the sentence is a task. */
+export const REMINDER_PREFIXES = createPhraseSet(`
   remind me to, remember to, dont forget to, do not forget to, dont let me forget to
 `);
 
-/** Openings after which the rest of the sentence names items. */
-export const REQUEST_OPENERS = createPhraseSet(`
+/** Prefixes after which the rest of the sentence names items. */
+export const REQUEST_PREFIXES = createPhraseSet(`
   add, adding, put, put down, include, insert, append, write down, note down, jot down, buy, buy me,
   buy us, buying, get, get me, get us, getting, grab, grab me, grab us, grabbing, pick up,
   pick me up, picking up, fetch, order, reorder, purchase, bring, bring me, bring home, pack,
@@ -44,44 +44,44 @@ export const REQUEST_OPENERS = createPhraseSet(`
   we finished, i finished, we used up, i used up, used the last of, the last of
 `);
 
-/** Openings that also start names ("note pad"), and so count only when a list is mentioned. */
-export const LIST_REQUEST_OPENERS = createPhraseSet(`
+/** Prefixes that also start names ("note pad"), and so match only when a list is mentioned. */
+export const LIST_REQUEST_PREFIXES = createPhraseSet(`
   an item called, an item named, a new item called, the item, an entry for, a new entry for, enter,
   throw in, stick in, write, note, make a note, make a note of, make a note to, set a reminder,
   add a note, add a reminder, to get, to buy, to add, save, new item, a new item, go to, go into,
   go back to
 `);
 
-/** Verbs that start a request after words that no list holds: "Robin, if you go out, get milk". */
-export const EMBEDDED_OPENERS = createPhraseSet(`
+/** Verbs that start a request after unknown words: "Robin, if you go out, get milk". */
+export const EMBEDDED_REQUEST_VERBS = createPhraseSet(`
   add, adding, put, putting, include, buy, get, grab, pick up, need, needs, want, wants, out of,
   low on, forget, the last of, store for, shop for, shops for, supermarket for
 `);
 
 /** After a name alone, only these verbs make a request: "Best Buy voucher" is an item. */
-export const ADDRESSED_OPENERS = createWordSet(`add need needs want wants`);
+export const UNAMBIGUOUS_REQUEST_VERBS = createWordSet(`add need needs want wants`);
 
-/** Words that people call an assistant, and that the catalog also has as items. */
-export const ADDRESS_WORDS = createWordSet(`computer honey phone baby`);
+/** Words that address a listener, and that the catalog also has as items. */
+export const VOCATIVE_WORDS = createWordSet(`computer honey phone baby`);
 
-/** Verbs that are also items, and so count only as the first verb: "[pop] milk on the list". */
+/** Verbs that are also items, and so match only as the first verb: "[pop] milk on the list". */
 export const INSERTION_VERBS = createWordSet(`stick pop chuck throw toss place list slap jot`);
 
 export const NEGATIONS = createWordSet(`dont doesnt didnt wont not no never`);
 
-/** A sentence with one of these phrases names a product without asking for it. */
-export const DECLINING_PHRASES = createPhraseSet(`
+/** A sentence with one of these phrases names a product without requesting it. */
+export const NEGATING_PHRASES = createPhraseSet(`
   dont need, dont get, dont buy, dont add, dont want, do not, no need, already, we have, i have,
   weve got, ive got, i got, i bought, we bought, love you, thank you
 `);
 
-/** After a name, these words start a remark about it: "bread [if they have it]". */
-export const CLAUSE_OPENERS = createWordSet(`
+/** After a name, these words start a subordinate clause: "bread [if they have it]". */
+export const CLAUSE_PREFIXES = createWordSet(`
   i you we he she they when if because cause since so that which before after while is are was were
   has have will would should
 `);
 
-export const CLOSING_FILLERS = createPhraseSet(`
+export const FILLER_SUFFIXES = createPhraseSet(`
   please, pls, plz, thanks, thank you, thx, too, as well, also, for me, for us, ok, okay, today,
   tonight, tomorrow, later, again, i think, if you can, on your way home, on the way home,
   on your way back, on the way back, from the store, from the shop, from the supermarket,
@@ -92,8 +92,8 @@ export const CLOSING_FILLERS = createPhraseSet(`
   can you add them, can you get some
 `);
 
-/** What can stand between the items and the name of a list: "milk [should go] on my list". */
-export const LIST_CLOSING_FILLERS = createPhraseSet(`
+/** Phrases between the items and the name of a list: "milk [should go] on my list". */
+export const LIST_FILLER_SUFFIXES = createPhraseSet(`
   is, are, added, is added, gets added, be added, to be added, needs to be added, need to be added,
   should be added, should go, should be, needs to go, included, put, written, down, at the top,
   at the bottom, at the end, to the top, to the bottom, to the end, as an item, as a new item,
@@ -102,7 +102,7 @@ export const LIST_CLOSING_FILLERS = createPhraseSet(`
 `);
 
 /** Names of products that start like a request. */
-export const ITEM_OPENINGS = createPhraseSet(`
+export const PRODUCT_NAME_PREFIXES = createPhraseSet(`
   get well, pack of, order of, hi vis, just for men, special needs
 `);
 
@@ -119,38 +119,38 @@ export const TASK_LIST_WORDS = createWordSet(`
   do dos to-do to-dos todo todos task tasks chore chores errand errands reminders
 `);
 
-export const LIST_OPENING_VERBS = createWordSet(`open reopen update edit`);
+export const LIST_EDITING_VERBS = createWordSet(`open reopen update edit`);
 
 export const LIST_MANAGEMENT_VERBS = createWordSet(`
   do dos make create start open update begin set build see have edit buy get pack
 `);
 
 /** After the noun, these words continue the name of the list: "my list of gifts". */
-export const LIST_NAME_OPENERS = createWordSet(`of for called named titled in on from at that i`);
+export const LIST_NAME_PREFIXES = createWordSet(`of for called named titled in on from at that i`);
 
 export const LIST_PREPOSITIONS = createWordSet(`to on onto in into under`);
 
-/** In "at the top of my list", these words make "of" lead to the list. */
+/** In "at the top of my list", these words make "of" the preposition of the list. */
 export const LIST_POSITION_WORDS = createWordSet(`top bottom end start beginning`);
 export const DETERMINERS = createWordSet(`my the our a an this that your`);
 
-/** In "update my list with milk", these phrases lead from the list to its items. */
-export const LIST_CONTENT_OPENERS = createPhraseSet(`
+/** In "update my list with milk", these phrases separate the list from its items. */
+export const LIST_CONTENT_PREFIXES = createPhraseSet(`
   with, including, containing, to include, by adding, and add, add, and put, put, that has, needs,
   should have, should include, should also have, also needs, to have, to add, plus, have, include,
   needs to include, needs to have
 `);
 
-/** Requests about a list that add nothing to it. */
+/** Verbs of requests that add no item to a list. */
 export const NON_ADDING_VERBS = createWordSet(`
   remove delete erase clear cross cancel drop take show read tell what whats which is are do does
   did how
 `);
 
 /** After a removal, these phrases start an addition. */
-export const ADDITION_OPENERS = createPhraseSet(`and add, and put, then add, but add`);
+export const ADDITION_PREFIXES = createPhraseSet(`and add, and put, then add, but add`);
 
-/** What people say in place of an item. */
+/** Placeholders for an item name. */
 export const PLACEHOLDER_PHRASES = createPhraseSet(`
   something, anything, stuff, it, this, that, these, those, them, item, items, thing, things, entry,
   one, new item, new items, new entry, this item, that item, these items, following,
@@ -168,7 +168,7 @@ export const SENTENCE_WORDS = createWordSet(`
   how why when where who because
 `);
 
-/** With one of `SENTENCE_WORDS`, a second such word shows that the text is English. */
+/** With one of `SENTENCE_WORDS`, a second such word indicates that the text is English. */
 export const GRAMMAR_WORDS = createWordSet(
   `the a an to at my your our that so not and for of in on`,
 );
@@ -182,7 +182,7 @@ export const CONVERSATIONAL_PHRASES = createPhraseSet(`
   running late, how many, how much, which one, what kind, everyone, guys, mom, mum, dad, love, dear
 `);
 
-/** What stands between two items in speech. */
+/** Phrases that separate two spoken items. */
 export const CONNECTOR_PHRASES = createPhraseSet(`
   and, and also, and then, and maybe, oh and, also, then, as well as, along with, and get, and add,
   and buy, and i need, and we need, i need, we need, i also need, we also need, i need to get,
