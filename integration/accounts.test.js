@@ -1,5 +1,6 @@
 import { addItem } from '../client/src/database/items/addItems.js';
-import { exportBackup, restoreBackup } from '../client/src/database/backup/backup.js';
+import { exportBackup } from '../client/src/database/backup/exportBackup.js';
+import { restoreBackup } from '../client/src/database/backup/restoreBackup.js';
 import {
   createCategory,
   listCustomCategories,

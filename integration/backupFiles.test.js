@@ -1,4 +1,5 @@
-import { exportBackup, restoreBackup } from '../client/src/database/backup/backup.js';
+import { exportBackup } from '../client/src/database/backup/exportBackup.js';
+import { restoreBackup } from '../client/src/database/backup/restoreBackup.js';
 import { checkItem } from '../client/src/database/items/checkItems.js';
 import { deleteItem, listItems, updateItem } from '../client/src/database/items/items.js';
 import { deleteList, listListSummaries } from '../client/src/database/lists/lists.js';

@@ -1,5 +1,6 @@
 import { addItem } from '../client/src/database/items/addItems.js';
-import { exportBackup, restoreBackup } from '../client/src/database/backup/backup.js';
+import { exportBackup } from '../client/src/database/backup/exportBackup.js';
+import { restoreBackup } from '../client/src/database/backup/restoreBackup.js';
 import { deleteItem } from '../client/src/database/items/items.js';
 import { deleteList, listListSummaries } from '../client/src/database/lists/lists.js';
 import { endUndoWindow, setUpSyncTests, syncInOrder } from './test/setUpSyncTests.js';

@@ -1,4 +1,5 @@
-import { exportBackup, restoreBackup } from '../../client/src/database/backup/backup.js';
+import { exportBackup } from '../../client/src/database/backup/exportBackup.js';
+import { restoreBackup } from '../../client/src/database/backup/restoreBackup.js';
 import { setSetting } from '../../client/src/database/core/settings.js';
 import { createTestDatabase } from '../../client/test/createTestDatabase.js';
 import {

@@ -1,4 +1,5 @@
-import { exportBackup, restoreBackup } from '../../client/src/database/backup/backup.js';
+import { exportBackup } from '../../client/src/database/backup/exportBackup.js';
+import { restoreBackup } from '../../client/src/database/backup/restoreBackup.js';
 import { getSetting } from '../../client/src/database/core/settings.js';
 import { addItem } from '../../client/src/database/items/addItems.js';
 import { listItems } from '../../client/src/database/items/items.js';

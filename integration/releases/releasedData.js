@@ -15,6 +15,7 @@ export const ADA = {
 
 export const GROCERIES_ID = 'a0000000-0000-4000-8000-000000000001';
 export const FARM_STALL_ID = 'a0000000-0000-4000-8000-000000000002';
+export const RICE_ID = 'a0000000-0000-4000-8000-000000000050';
 export const CAMPING_ID = 'b0000000-0000-4000-8000-000000000001';
 
 /** The result of `describeLists` on Ada's phone. */

@@ -1,9 +1,5 @@
-import { createPool } from '../../backend/src/database/pool.js';
-import { createTemporaryDatabase } from '../../backend/test/createTemporaryDatabase.js';
-import { createTestBackend } from '../../backend/test/createTestBackend.js';
 import { createSyncCaller } from '../../backend/test/syncFixtures.js';
-import { exportBackup } from '../../client/src/database/backup/backup.js';
-import { createTestDevice } from '../test/createTestDevice.js';
+import { exportBackup } from '../../client/src/database/backup/exportBackup.js';
 import {
   ADA,
   CAMPING_ID,
@@ -16,6 +12,7 @@ import {
   PHONE_MONTH_TOTALS,
   readReleasedFile,
 } from './releasedData.js';
+import { setUpReleasedBackend } from './setUpReleasedBackend.js';
 
 const SERVER_GROCERIES = {
   open: ['Apples', 'Foil', 'Honey', 'Rice', 'Soap', 'Tea', 'Tofu'],
@@ -28,36 +25,10 @@ const MERGED_LISTS = {
   Groceries: { ...PHONE_LISTS.Groceries, open: ['Honey', 'Rice', 'Tea', 'Tofu'] },
 };
 
-let backend;
-let baseUrl;
+const context = setUpReleasedBackend();
 
-/** The dump clears `search_path`, so it runs on a pool of its own. */
-async function loadDump(databaseUrl) {
-  const pool = createPool(databaseUrl);
-  try {
-    await pool.query(readReleasedFile('serverDatabase.sql'));
-  } finally {
-    await pool.end();
-  }
-}
-
-beforeEach(async () => {
-  const { url, drop } = await createTemporaryDatabase();
-  await loadDump(url);
-  backend = await createTestBackend({ databaseUrl: url });
-  baseUrl = await backend.listen();
-  return async () => {
-    await backend.close();
-    await drop();
-  };
-});
-
-/** Returns the database of a device that has synced as `name`. */
-async function syncDevice(name, { isPro = true, connection } = {}) {
-  const device = await createTestDevice({ baseUrl, connection });
-  onTestFinished(() => device.close());
-  await device.signIn(await backend.signIn(`${name}@example.com`), { isPro });
-  expect(device.errors).toEqual([]);
+async function syncDevice(name, options) {
+  const device = await context.createDevice(name, options);
   return device.database;
 }
 
@@ -97,7 +68,7 @@ test('Cleo, a free guest, receives the shared list alone', async () => {
 });
 
 test('a stored session still lists the members of its shared list', async () => {
-  const caller = createSyncCaller(backend, ADA);
+  const caller = createSyncCaller(context.backend, ADA);
 
   const response = await caller.sendRequest('GET', `/lists/${GROCERIES_ID}/members`);
 

@@ -1,3 +1,5 @@
+import { LIST_CONTENT_TYPES } from '@tallybag/common';
+
 /**
  * Returns the query that stores each of `writes`, `{ record, ownerId }`, under a new version, and
  * makes those versions visible to `memberIds`. `addedRecordCounts` maps an account id to its number
@@ -36,8 +38,8 @@ export function createUpsertQuery({ writes, memberIds, addedRecordCounts }) {
 /** Gives new versions to the records of one list, so that every cursor precedes them. */
 export async function renewListVersions(client, scopeId) {
   await client.query(
-    `UPDATE records SET version = DEFAULT WHERE scope_id = $1 AND type IN ('list', 'item')`,
-    [scopeId],
+    'UPDATE records SET version = DEFAULT WHERE scope_id = $1 AND type = ANY ($2)',
+    [scopeId, ['list', ...LIST_CONTENT_TYPES]],
   );
 }
 
@@ -45,11 +47,13 @@ export async function renewOwnerVersions(client, ownerId) {
   await client.query('UPDATE records SET version = DEFAULT WHERE owner_id = $1', [ownerId]);
 }
 
-export async function deleteScopeItems(client, { ownerId, scopeIds }) {
+export async function deleteListContents(client, { ownerId, scopeIds }) {
   await client.query(
-    `WITH deleted AS (DELETE FROM records WHERE scope_id = ANY ($2) AND type = 'item' RETURNING id)
+    `WITH deleted AS (
+       DELETE FROM records WHERE scope_id = ANY ($2) AND type = ANY ($3) RETURNING id
+     )
      UPDATE accounts SET record_count = record_count - (SELECT count(*) FROM deleted) WHERE id = $1`,
-    [ownerId, scopeIds],
+    [ownerId, scopeIds, LIST_CONTENT_TYPES],
   );
 }
 

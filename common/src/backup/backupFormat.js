@@ -1,53 +1,28 @@
 import { z } from 'zod';
 
-import { FIELD_GROUPS } from '../records/fieldGroups.js';
-import { recordIdSchema, storableTextSchema, timestampSchema } from '../records/fieldSchemas.js';
-import { RECORD_VALUE_SCHEMAS } from '../records/valueSchemas.js';
+import { RECORD_DEFINITIONS } from '../records/definitions/index.js';
+import { storableTextSchema, timestampSchema } from '../records/fieldSchemas.js';
+import { LIST_CONTENT_TYPES, RECORD_TYPES } from '../records/recordTypes.js';
 import { BackupError } from './BackupError.js';
+import { createBackupRecordSchema, compactTimestamps, expandRecord } from './backupRecords.js';
 import { flatMapBatches } from './batches.js';
 
 export const MAX_BACKUP_BYTES = 200 * 1024 * 1024;
 
 const BACKUP_FORMAT = 'tallybag-backup';
-const BACKUP_VERSION = 1;
 const BYTE_ORDER_MARK_PATTERN = /^\uFEFF/;
 
-const COLLECTION_TYPES = {
-  lists: 'list',
-  items: 'item',
-  purchases: 'purchase',
-  categories: 'category',
-};
+const VERSION_1_FIELD_COUNT = 36;
+const FIELD_COUNT = RECORD_TYPES.flatMap((type) => RECORD_DEFINITIONS[type].fieldNames).length;
 
-const EXTRA_SHAPES = { list: { isJoined: z.boolean() }, item: { listId: recordIdSchema } };
+/** Rises with each new field, so that an older app refuses a backup instead of dropping that field. */
+export const BACKUP_VERSION = 1 + FIELD_COUNT - VERSION_1_FIELD_COUNT;
 
 const headerSchema = z.object({
   exportedAt: timestampSchema,
   // Record ids belong to the account that synchronized them, or to a joined list's owner.
   accountId: storableTextSchema.min(1).nullable(),
 });
-
-/** In the file, `timestamps` has only the fields whose timestamp differs from `updatedAt`. */
-function createRecordSchema(type) {
-  return RECORD_VALUE_SCHEMAS[type].extend({
-    id: recordIdSchema,
-    updatedAt: timestampSchema,
-    timestamps: z.record(z.string(), timestampSchema),
-    ...EXTRA_SHAPES[type],
-  });
-}
-
-function compactTimestamps(fields, record) {
-  const entries = fields
-    .map((field) => [field, record.timestamps[field] ?? 0])
-    .filter(([, timestamp]) => timestamp !== record.updatedAt);
-  return { ...record, timestamps: Object.fromEntries(entries) };
-}
-
-function expandTimestamps(fields, record) {
-  const entries = fields.map((field) => [field, record.timestamps[field] ?? record.updatedAt]);
-  return { ...record, timestamps: Object.fromEntries(entries) };
-}
 
 /** Returns the text of a backup file. Properties that the format does not define are left out. */
 export async function serializeBackup(content) {
@@ -56,11 +31,11 @@ export async function serializeBackup(content) {
     version: BACKUP_VERSION,
     ...headerSchema.parse(content),
   };
-  for (const [collection, type] of Object.entries(COLLECTION_TYPES)) {
-    const recordSchema = createRecordSchema(type);
-    const fields = FIELD_GROUPS[type].flat();
-    document[collection] = await flatMapBatches(content[collection], (records) =>
-      records.map((record) => recordSchema.parse(compactTimestamps(fields, record))),
+  for (const type of RECORD_TYPES) {
+    const { table } = RECORD_DEFINITIONS[type];
+    const recordSchema = createBackupRecordSchema(type);
+    document[table] = await flatMapBatches(content[table] ?? [], (records) =>
+      records.map((record) => recordSchema.parse(compactTimestamps(type, record))),
     );
   }
   return JSON.stringify(document);
@@ -113,10 +88,9 @@ async function parseRecords(type, values) {
   if (!Array.isArray(values)) {
     throw new BackupError('damaged_backup', `${type} records must be an array`);
   }
-  const recordSchema = createRecordSchema(type);
-  const fields = FIELD_GROUPS[type].flat();
+  const recordSchema = createBackupRecordSchema(type);
   const records = await flatMapBatches(values, (batch) =>
-    batch.map((value) => expandTimestamps(fields, parseValue(recordSchema, value, type))),
+    batch.map((value) => expandRecord(type, parseValue(recordSchema, value, type))),
   );
   if (new Set(records.map(({ id }) => id)).size < records.length) {
     throw new BackupError('damaged_backup', `${type} ids must be unique`);
@@ -124,16 +98,27 @@ async function parseRecords(type, values) {
   return records;
 }
 
-/** Returns the validated content of a backup file, or rejects with a `BackupError`. */
+function assertListsExist(content) {
+  const listIds = new Set(content.lists.map(({ id }) => id));
+  for (const type of LIST_CONTENT_TYPES) {
+    if (content[RECORD_DEFINITIONS[type].table].some(({ listId }) => !listIds.has(listId))) {
+      throw new BackupError('damaged_backup', `the listId of every ${type} must be in lists`);
+    }
+  }
+}
+
+/**
+ * Returns the validated content of a backup file, or rejects with a `BackupError`. Fields that are
+ * newer than the file have their defaults, and newer collections are empty.
+ */
 export async function parseBackup(text) {
   const document = parseDocument(text);
   const content = parseValue(headerSchema, document, 'header');
-  for (const [collection, type] of Object.entries(COLLECTION_TYPES)) {
-    content[collection] = await parseRecords(type, document[collection]);
+  for (const type of RECORD_TYPES) {
+    const { table } = RECORD_DEFINITIONS[type];
+    const isNewerType = document[table] === undefined && document.version < BACKUP_VERSION;
+    content[table] = isNewerType ? [] : await parseRecords(type, document[table]);
   }
-  const listIds = new Set(content.lists.map(({ id }) => id));
-  if (content.items.some(({ listId }) => !listIds.has(listId))) {
-    throw new BackupError('damaged_backup', 'the listId of every item must be in lists');
-  }
+  assertListsExist(content);
   return content;
 }

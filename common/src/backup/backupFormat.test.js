@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { BackupError } from './BackupError.js';
-import { parseBackup, serializeBackup } from './backupFormat.js';
+import { BACKUP_VERSION, parseBackup, serializeBackup } from './backupFormat.js';
 import { deriveRecordId } from './deriveRecordId.js';
 
 const LIST = {
@@ -74,6 +74,16 @@ test.each([
   expect(await parseBackup(text)).toMatchObject(CONTENT);
 });
 
+test('a field that the file lacks has its default, at a timestamp that any edit supersedes', async () => {
+  const text = replaceProperties({ items: [{ ...ITEM, source: undefined, note: undefined }] });
+
+  const { items } = await parseBackup(text);
+
+  expect(items).toMatchObject([
+    { source: 'manual', note: null, timestamps: { name: 1000, source: 0, note: 0 } },
+  ]);
+});
+
 test('the file omits the timestamps that equal updatedAt', async () => {
   const timestamps = { label: 2000, icon: 1000, createdAt: 2000 };
   const category = { id: LIST.id, label: 'Gifts', icon: '🎁', createdAt: 1000, updatedAt: 2000 };
@@ -88,7 +98,11 @@ test.each([
   ['a CSV file', 'name,quantity\nMilk,2', 'foreign_backup'],
   ["another app's JSON", '{"version":1,"lists":[]}', 'foreign_backup'],
   ['JSON null', 'null', 'foreign_backup'],
-  ['a newer version', replaceProperties({ version: 2, lists: 'changed' }), 'newer_backup'],
+  [
+    'a newer version',
+    replaceProperties({ version: BACKUP_VERSION + 1, lists: 'changed' }),
+    'newer_backup',
+  ],
   ['a truncated file', TEXT.slice(0, -20), 'damaged_backup'],
   ['a missing version', replaceProperties({ version: undefined }), 'damaged_backup'],
   [
@@ -96,6 +110,17 @@ test.each([
     replaceProperties({ items: [{ ...ITEM, quantity: 0 }] }),
     'damaged_backup',
   ],
+  [
+    'a missing name',
+    replaceProperties({ items: [{ ...ITEM, name: undefined }] }),
+    'damaged_backup',
+  ],
+  [
+    'a part of a field group',
+    replaceProperties({ items: [{ ...ITEM, unit: undefined }] }),
+    'damaged_backup',
+  ],
+  ['a missing collection', replaceProperties({ purchases: undefined }), 'damaged_backup'],
   ['a repeated id', replaceProperties({ items: [ITEM, ITEM] }), 'damaged_backup'],
   ['an item without its list', replaceProperties({ lists: [] }), 'damaged_backup'],
   ['a file over 200 MB', ' '.repeat(200 * 1024 * 1024 + 1), 'backup_too_large'],

@@ -2,6 +2,8 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { startOfDay } from 'date-fns/startOfDay';
 import { subDays } from 'date-fns/subDays';
 
+import { PURCHASE_ITEM_FIELDS } from '../records/definitions/purchaseDefinition.js';
+import { pickFields } from '../records/fieldValues.js';
 import { groupByDay } from '../spending/groupByDay.js';
 
 const HISTORY_WINDOW_DAYS = 120;
@@ -57,20 +59,20 @@ function calculatePriority(purchaseAges) {
 
 /** Returns the item as last bought. Only the fields of a minimal history row are required. */
 export function createSuggestion({ lastPurchase, purchaseAges }) {
-  return {
+  const details = pickFields(lastPurchase, PURCHASE_ITEM_FIELDS);
+  // Spreading `details` into the literal would make Restock a quarter slower.
+  return Object.assign(details, {
     normalizedName: lastPurchase.normalizedName,
     name: lastPurchase.name ?? lastPurchase.normalizedName,
-    quantity: lastPurchase.quantity,
     unit: lastPurchase.unit ?? null,
     unitPriceMinor: lastPurchase.unitPriceMinor ?? null,
     priceBasis: lastPurchase.priceBasis ?? 'unit',
     currency: lastPurchase.currency ?? null,
-    categoryId: lastPurchase.categoryId,
     completedAt: lastPurchase.completedAt,
     purchaseCount: purchaseAges.length,
     daysSinceLast: purchaseAges.at(-1),
     priority: calculatePriority(purchaseAges),
-  };
+  });
 }
 
 /** Highest priority first. The name breaks ties, so that the order of the input does not matter. */

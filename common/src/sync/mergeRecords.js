@@ -1,4 +1,4 @@
-import { FIELD_GROUPS } from '../records/fieldGroups.js';
+import { RECORD_DEFINITIONS } from '../records/definitions/index.js';
 
 const ABSENT_GROUP_TIMESTAMP = -1;
 
@@ -46,7 +46,7 @@ export function mergeRecords(first, second) {
 
   const { type, id, scopeId } = first;
   const merged = { type, id, scopeId, deletedAt: null, values: {}, timestamps: {} };
-  for (const group of FIELD_GROUPS[type]) {
+  for (const group of RECORD_DEFINITIONS[type].groups) {
     const newerRecord = compareGroups(first, second, group) >= 0 ? first : second;
     const timestamp = getGroupTimestamp(newerRecord.timestamps, group);
     if (timestamp === ABSENT_GROUP_TIMESTAMP) {
@@ -63,6 +63,8 @@ export function mergeRecords(first, second) {
 export function areRecordsEqual(first, second) {
   return (
     first.deletedAt === second.deletedAt &&
-    FIELD_GROUPS[first.type].every((group) => compareGroups(first, second, group) === 0)
+    RECORD_DEFINITIONS[first.type].groups.every(
+      (group) => compareGroups(first, second, group) === 0,
+    )
   );
 }

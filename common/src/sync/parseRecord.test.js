@@ -1,4 +1,4 @@
-import { completeNewRecord, parseRecord } from './parseRecord.js';
+import { initializeRecord, parseRecord } from './parseRecord.js';
 
 const ID = '11111111-1111-4111-8111-111111111111';
 const LIST_ID = '22222222-2222-4222-8222-222222222222';
@@ -62,9 +62,7 @@ test.each([
 });
 
 test('a new record gets initial values that any edit supersedes', () => {
-  const record = completeNewRecord(
-    parseItem({ values: { name: 'Milk' }, timestamps: { name: 5 } }),
-  );
+  const record = initializeRecord(parseItem({ values: { name: 'Milk' }, timestamps: { name: 5 } }));
 
   expect(record).toMatchObject({
     values: { name: 'Milk', quantity: 1, categoryId: 'other', checkedAt: null },
@@ -73,5 +71,5 @@ test('a new record gets initial values that any edit supersedes', () => {
 });
 
 test('a new record needs a name', () => {
-  expect(completeNewRecord(parseItem({ values: { quantity: 2 } }))).toBeNull();
+  expect(initializeRecord(parseItem({ values: { quantity: 2 } }))).toBeNull();
 });

@@ -1,3 +1,5 @@
+import { RECORD_DEFINITIONS } from '../records/definitions/index.js';
+
 /** The server rejects a record with a timestamp further ahead of its own clock than this. */
 export const MAX_CLOCK_AHEAD_MS = 60_000;
 
@@ -7,9 +9,9 @@ export const PULL_PAGE_SIZE = 500;
 /** The WebSocket close code for a missing, unknown or revoked token. */
 export const UNAUTHORIZED_CLOSE_CODE = 4401;
 
-/** Lists and items belong to a list's scope. The other types are private to one account. */
-export function isPrivateType(type) {
-  return type === 'purchase' || type === 'category';
+/** Whether a protocol record is in the private scope of an account, and not in that of a list. */
+export function isPrivateRecord({ type }) {
+  return RECORD_DEFINITIONS[type].scopeField === null;
 }
 
 /** Returns the time of the latest edit or deletion in `record`. */

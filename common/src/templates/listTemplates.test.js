@@ -1,10 +1,10 @@
 import { CATEGORY_IDS } from '../enums.js';
 import { normalizeUnit } from '../itemText/units.js';
 import { normalizeName } from '../normalizeName.js';
-import { RECORD_VALUE_SCHEMAS } from '../records/valueSchemas.js';
+import { ITEM_DEFINITION } from '../records/definitions/itemDefinition.js';
 import { LIST_TEMPLATES } from './listTemplates.js';
 
-const entrySchema = RECORD_VALUE_SCHEMAS.item.pick({ name: true, quantity: true, unit: true });
+const entrySchema = ITEM_DEFINITION.valuesSchema.pick({ name: true, quantity: true, unit: true });
 
 function isValidEntry(entry) {
   const hasCanonicalUnit = normalizeUnit(entry.unit) === entry.unit;

@@ -1,9 +1,12 @@
 import {
   areRecordsEqual,
-  completeNewRecord,
-  isPrivateType,
+  initializeRecord,
+  isPrivateRecord,
   LIMITS,
+  LIST_CONTENT_TYPES,
   mergeRecords,
+  pickFields,
+  RECORD_DEFINITIONS,
 } from '@tallybag/common';
 
 function getRecordKey({ scopeId, type, id }) {
@@ -29,11 +32,14 @@ function checkAccess(record, { accountId, scope, accounts }) {
   return isListDeletion(record) ? 'owner_only' : null;
 }
 
-/** `sortOrder` is the list's position on its owner's Home screen. */
-function omitSortOrder(record) {
-  const { sortOrder: omittedValue, ...values } = record.values;
-  const { sortOrder: omittedTimestamp, ...timestamps } = record.timestamps;
-  return { ...record, values, timestamps };
+function omitOwnerOnlyFields(record) {
+  const { ownerOnlyFields } = RECORD_DEFINITIONS[record.type];
+  const fields = Object.keys(record.values).filter((field) => !ownerOnlyFields.includes(field));
+  return {
+    ...record,
+    values: pickFields(record.values, fields),
+    timestamps: pickFields(record.timestamps, fields),
+  };
 }
 
 /**
@@ -50,24 +56,22 @@ export function planPush({ accountId, entries, storedRecords, scopes, accounts }
 
   /** Returns a rejection code, or null if the record is acknowledged. */
   function planRecord(pushedRecord) {
-    const scope = isPrivateType(pushedRecord.type)
-      ? privateScope
-      : scopes.get(pushedRecord.scopeId);
+    const scope = isPrivateRecord(pushedRecord) ? privateScope : scopes.get(pushedRecord.scopeId);
     const accessCode = checkAccess(pushedRecord, { accountId, scope, accounts });
     if (accessCode !== null) {
       return accessCode;
     }
-    if (pushedRecord.type === 'item' && scope.isDeleted) {
+    if (LIST_CONTENT_TYPES.includes(pushedRecord.type) && scope.isDeleted) {
       return null;
     }
 
     const { ownerId } = scope;
-    const record = ownerId === accountId ? pushedRecord : omitSortOrder(pushedRecord);
+    const record = ownerId === accountId ? pushedRecord : omitOwnerOnlyFields(pushedRecord);
     const key = getRecordKey(record);
     const storedRecord = recordsByKey.get(key);
     const mergedRecord = storedRecord
       ? mergeRecords(storedRecord, record)
-      : completeNewRecord(record);
+      : initializeRecord(record);
     if (mergedRecord === null) {
       return 'invalid_record';
     }

@@ -1,13 +1,13 @@
 import {
   getLatestTimestamp,
-  isPrivateType,
+  isPrivateRecord,
   MAX_CLOCK_AHEAD_MS,
   parseRecord,
 } from '@tallybag/common';
 import { withPipelinedTransaction } from '../../database/pool.js';
 import { deleteInvitations } from '../../repositories/invitationRepository.js';
 import { removeMemberships } from '../../repositories/membershipRepository.js';
-import { createUpsertQuery, deleteScopeItems } from '../../repositories/recordRepository.js';
+import { createUpsertQuery, deleteListContents } from '../../repositories/recordRepository.js';
 import { lockRecords, markScopesDeleted } from '../../repositories/scopeRepository.js';
 import { advanceSyncVersions } from '../../repositories/syncAccountRepository.js';
 import { planPush } from './planPush.js';
@@ -30,13 +30,13 @@ function validateRecords(inputs, { accountId, serverTime }) {
 }
 
 function getListScopeIds(entries) {
-  const listEntries = entries.filter(({ record }) => !isPrivateType(record.type));
+  const listEntries = entries.filter(({ record }) => !isPrivateRecord(record));
   return [...new Set(listEntries.map(({ record }) => record.scopeId))];
 }
 
 /** Leaves only the tombstone of each list, and ends its guests' access. */
 async function deleteLists(client, { ownerId, scopeIds, memberIds }) {
-  await deleteScopeItems(client, { ownerId, scopeIds });
+  await deleteListContents(client, { ownerId, scopeIds });
   await markScopesDeleted(client, scopeIds);
   await deleteInvitations(client, scopeIds);
   await removeMemberships(client, { scopeIds, reason: 'list_deleted' });

@@ -1,10 +1,11 @@
-import { deriveRecordId, RECORD_TYPES } from '@tallybag/common';
+import { deriveRecordId, INDEPENDENT_TYPES, RECORD_TYPES } from '@tallybag/common';
 
-import { RECORD_TABLES, selectRecords } from '../core/recordTables.js';
-import { findUndeletedId, selectTombstoneIds, updateReferences } from '../backup/restoredIds.js';
 import { markRestored } from '../backup/restoredRecords.js';
+import { copyRecords } from '../core/copyRecords.js';
+import { RECORD_TABLES, removeRecords, selectRecordIds } from '../core/recordTables.js';
+import { selectLiveRecords } from '../core/selectLiveRecords.js';
 import { readSetting, writeSetting } from '../core/settings.js';
-import { insertCopies } from '../sync/insertCopies.js';
+import { selectListSnapshot } from '../sharing/lostLists.js';
 import { resetServerState } from '../sync/serverState.js';
 
 const SERVER_STATE_TABLES = ['uploaded_lists', 'rejected_records', 'shared_lists'];
@@ -43,43 +44,39 @@ async function removeData(transaction, nextAccountId) {
 }
 
 async function replaceIds(transaction, accountId) {
-  const rowsByType = {};
+  const recordsByType = {};
   for (const type of RECORD_TYPES) {
-    rowsByType[type] = await selectRecords(transaction, type, 'deletedAt IS NULL');
+    recordsByType[type] = await selectLiveRecords(transaction, type);
   }
-  const listIds = new Set(rowsByType.list.map(({ id }) => id));
-  rowsByType.item = rowsByType.item.filter(({ listId }) => listIds.has(listId));
 
   await clearTables(transaction, SYNCED_TABLES);
-  const newIds = await insertCopies(transaction, rowsByType, (id) => deriveRecordId(id, accountId));
+  const { idMap, writes } = await copyRecords(transaction, recordsByType, {
+    chooseId: ({ id }) => deriveRecordId(id, accountId),
+  });
   // Another device may have made the same copies, and deleted some of them since.
-  await markRestored(transaction, [...newIds.values()]);
-  for (const { id } of rowsByType.category) {
+  await markRestored(transaction, writes);
+  for (const { id } of recordsByType.category) {
     await transaction.modifyTable(
       'category_choices',
       'UPDATE category_choices SET categoryId = ? WHERE categoryId = ?',
-      [newIds.get(id), id],
+      [idMap.get(id), id],
     );
   }
 }
 
 /** Replaces each joined list with an own one, under the id that restoring a backup would give it. */
 async function convertJoinedLists(transaction) {
-  const itemCondition = `listId IN (SELECT id FROM lists WHERE role = 'guest')`;
-  const rowsByType = {
-    list: await selectRecords(transaction, 'list', `role = 'guest'`),
-    item: await selectRecords(transaction, 'item', `${itemCondition} AND deletedAt IS NULL`),
-  };
-  await transaction.modifyTable('items', `DELETE FROM items WHERE ${itemCondition}`);
-  await transaction.modifyTable('lists', `DELETE FROM lists WHERE role = 'guest'`);
-
   const accountId = await readSetting(transaction, 'dataAccountId');
-  const ownLists = await transaction.getAll('SELECT id FROM lists');
-  const usedIds = await selectTombstoneIds(transaction);
-  ownLists.forEach(({ id }) => usedIds.add(id));
-  const getCopyId = (id) => findUndeletedId(deriveRecordId(id, accountId), usedIds);
-  const newIds = await insertCopies(transaction, rowsByType, getCopyId);
-  await updateReferences(transaction, 'purchase', newIds);
+  const ownListIds = await selectRecordIds(transaction, 'list', `role = 'owner'`);
+  for (const listId of await selectRecordIds(transaction, 'list', `role = 'guest'`)) {
+    const snapshot = await selectListSnapshot(transaction, listId);
+    await removeRecords(transaction, 'list', [listId]);
+    await copyRecords(transaction, snapshot, {
+      chooseId: ({ id }) => deriveRecordId(id, accountId),
+      reservedIds: ownListIds,
+      referringTypes: INDEPENDENT_TYPES,
+    });
+  }
 }
 
 /** Returns false, and changes nothing, if the device holds the data of another account. */
@@ -109,7 +106,7 @@ export function copyLocalData(database, accountId) {
   });
 }
 
-/** Clears every user table. Preferences, such as the appearance, stay. */
+/** Clears every user table. Settings, such as the appearance, stay. */
 export function removeLocalData(database, { nextAccountId = null } = {}) {
   return database.write((transaction) => removeData(transaction, nextAccountId));
 }

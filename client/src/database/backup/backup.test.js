@@ -8,7 +8,8 @@ import {
   createTestList,
 } from '../../../test/databaseFixtures.js';
 import { addItem, addItems } from '../items/addItems.js';
-import { exportBackup, restoreBackup } from './backup.js';
+import { exportBackup } from './exportBackup.js';
+import { restoreBackup } from './restoreBackup.js';
 import { createCategory, deleteCategory, listCustomCategories } from '../categories/categories.js';
 import { checkItem } from '../items/checkItems.js';
 import { deleteItem, getItem, listItems, updateItem } from '../items/items.js';

@@ -1,12 +1,10 @@
-/** Returns `{ listCount, itemCount, purchaseCount, categoryCount }` of the undeleted records. */
+import { RECORD_TABLES } from '../core/recordTables.js';
+
+const COUNTS_SQL = Object.entries(RECORD_TABLES)
+  .map(([type, table]) => `(SELECT count(*) FROM ${table} WHERE deletedAt IS NULL) AS ${type}Count`)
+  .join(', ');
+
+/** Returns the number of undeleted records of each type, as `{ listCount, itemCount, … }`. */
 export function countRecords(database) {
-  return database.read((reader) =>
-    reader.getFirst(
-      `SELECT
-         (SELECT count(*) FROM lists WHERE deletedAt IS NULL) AS listCount,
-         (SELECT count(*) FROM items WHERE deletedAt IS NULL) AS itemCount,
-         (SELECT count(*) FROM purchases WHERE deletedAt IS NULL) AS purchaseCount,
-         (SELECT count(*) FROM categories WHERE deletedAt IS NULL) AS categoryCount`,
-    ),
-  );
+  return database.read((reader) => reader.getFirst(`SELECT ${COUNTS_SQL}`));
 }

@@ -1,39 +1,35 @@
-import { deriveRecordId, RECORD_TYPES } from '@tallybag/common';
+import { deriveRecordId, flatMapBatches, LIST_CONTENT_TYPES, RECORD_TYPES } from '@tallybag/common';
 
+import { copyRecords } from '../core/copyRecords.js';
 import {
+  deleteRows,
   JSON_ARRAY_SQL,
   RECORD_TABLES,
-  saveRecords,
+  removeRecords,
   selectRecords,
-  selectRecordsByIds,
 } from '../core/recordTables.js';
-import {
-  findUndeletedId,
-  mapReferences,
-  selectTombstoneIds,
-  updateReferences,
-} from './restoredIds.js';
 import { readSetting } from '../core/settings.js';
 
 const PENDING_IDS_SQL = Object.values(RECORD_TABLES)
   .map((table) => `SELECT id FROM ${table} WHERE pendingVersion > 0`)
   .join(' UNION ALL ');
 
-/** Remembers the ids that a restore inserted, until a complete pull shows which are deleted. */
-export async function markRestored(transaction, ids) {
-  await transaction.modifyTable(
-    'restored_records',
-    'INSERT OR IGNORE INTO restored_records (id) SELECT value FROM json_each(?)',
-    [JSON.stringify(ids)],
-  );
+/** Remembers the records that `copyRecords` inserted, until a whole pull shows which are deleted. */
+export async function markRestored(transaction, writes) {
+  const ids = writes.filter(({ isInserted }) => isInserted).map(({ id }) => id);
+  const sql = 'INSERT OR IGNORE INTO restored_records (id) SELECT value FROM json_each(?)';
+  await flatMapBatches(ids, async (batchIds) => {
+    await transaction.modifyTable('restored_records', sql, [JSON.stringify(batchIds)]);
+    return [];
+  });
 }
 
-/** Returns the live records that `ids` name, and every item of the lists among them, by type. */
+/** Returns the live records that `ids` name, and the contents of the lists among them, by type. */
 async function selectOriginals(reader, ids) {
   const idsJson = JSON.stringify(ids);
   const originals = {};
   for (const type of RECORD_TYPES) {
-    const columns = type === 'item' ? ['id', 'listId'] : ['id'];
+    const columns = LIST_CONTENT_TYPES.includes(type) ? ['id', 'listId'] : ['id'];
     const idCondition = columns.map((column) => `${column} IN ${JSON_ARRAY_SQL}`).join(' OR ');
     originals[type] = await selectRecords(
       reader,
@@ -45,44 +41,18 @@ async function selectOriginals(reader, ids) {
   return originals;
 }
 
-/** A copy keeps its timestamps, so that it loses to edits of the same copy on another device. */
-async function saveCopies(transaction, type, originals, idMap) {
-  const copies = originals.map((record) => ({
-    ...record,
-    ...mapReferences(type, record, idMap),
-    id: idMap.get(record.id),
-    pendingVersion: 1,
-  }));
-  const ids = copies.map(({ id }) => id);
-  const existingRecords = await selectRecordsByIds(transaction, type, ids);
-  const existingIds = new Set(existingRecords.map(({ id }) => id));
-  const newCopies = copies.filter(({ id }) => !existingIds.has(id));
-  await saveRecords(transaction, type, newCopies);
-  await markRestored(
-    transaction,
-    newCopies.map(({ id }) => id),
-  );
-}
-
-/** Copies each record in `ids` to the id `getCopyId(id)`, and makes other records refer to it. */
-async function copyRecords(transaction, ids, getCopyId) {
+/** Copies the records of `ids`, with the `options` of `copyRecords`, and redirects references. */
+async function reassignIds(transaction, ids, options) {
   const originals = await selectOriginals(transaction, ids);
-  const idMap = new Map(ids.map((id) => [id, getCopyId(id)]));
-  for (const { id, listId } of originals.item) {
-    if (idMap.has(listId)) {
-      idMap.set(id, deriveRecordId(id, idMap.get(listId)));
-    }
-  }
-  for (const type of RECORD_TYPES) {
-    await saveCopies(transaction, type, originals[type], idMap);
-  }
-  for (const type of ['list', 'item', 'purchase']) {
-    await updateReferences(transaction, type, idMap);
-  }
+  const { writes } = await copyRecords(transaction, originals, {
+    ...options,
+    referringTypes: RECORD_TYPES,
+  });
+  await markRestored(transaction, writes);
 }
 
 /** A device that restores before it pulls cannot know which ids the server has tombstones for. */
-async function copyDeletedRecords(transaction, deletedIds) {
+async function reassignDeletedIds(transaction, deletedIds) {
   const restoredRows = await transaction.getAll(
     `SELECT id FROM restored_records WHERE id IN ${JSON_ARRAY_SQL}`,
     [JSON.stringify(deletedIds)],
@@ -90,16 +60,18 @@ async function copyDeletedRecords(transaction, deletedIds) {
   if (restoredRows.length === 0) {
     return;
   }
-  const tombstoneIds = new Set([...(await selectTombstoneIds(transaction)), ...deletedIds]);
   const restoredIds = restoredRows.map(({ id }) => id);
-  await copyRecords(transaction, restoredIds, (id) => findUndeletedId(id, tombstoneIds));
+  await reassignIds(transaction, restoredIds, {
+    chooseId: ({ id }) => id,
+    reservedIds: deletedIds,
+  });
 }
 
 /**
  * Two people can restore a backup that was made without an account. The first to sync owns its list
  * ids, and the server forbids them to the second, whose lists therefore move to derived ids.
  */
-async function moveForbiddenLists(transaction) {
+async function reassignForbiddenIds(transaction) {
   const rows = await transaction.getAll(
     `SELECT id FROM rejected_records
      WHERE type = 'list' AND code = 'forbidden'
@@ -110,16 +82,11 @@ async function moveForbiddenLists(transaction) {
   }
   const listIds = rows.map(({ id }) => id);
   const accountId = await readSetting(transaction, 'dataAccountId');
-  const tombstoneIds = await selectTombstoneIds(transaction);
-  await copyRecords(transaction, listIds, (id) =>
-    findUndeletedId(deriveRecordId(id, accountId), tombstoneIds),
-  );
+  await reassignIds(transaction, listIds, { chooseId: ({ id }) => deriveRecordId(id, accountId) });
 
-  const idColumns = { lists: 'id', items: 'listId', tombstones: 'scopeId', rejected_records: 'id' };
-  for (const [table, column] of Object.entries(idColumns)) {
-    const sql = `DELETE FROM ${table} WHERE ${column} IN ${JSON_ARRAY_SQL}`;
-    await transaction.modifyTable(table, sql, [JSON.stringify(listIds)]);
-  }
+  await removeRecords(transaction, 'list', listIds);
+  await deleteRows(transaction, 'tombstones', 'scopeId', listIds);
+  await deleteRows(transaction, 'rejected_records', 'id', listIds);
 }
 
 /**
@@ -127,8 +94,8 @@ async function moveForbiddenLists(transaction) {
  * it applies the `deletions` of a pull page.
  */
 export async function preserveRestoredRecords(transaction, deletions, { isLastPage }) {
-  await moveForbiddenLists(transaction);
-  await copyDeletedRecords(
+  await reassignForbiddenIds(transaction);
+  await reassignDeletedIds(
     transaction,
     deletions.map(({ id }) => id),
   );

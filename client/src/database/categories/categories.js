@@ -1,18 +1,23 @@
-import { FALLBACK_CATEGORY_ID, normalizeName, RECORD_VALUE_SCHEMAS } from '@tallybag/common';
+import { FALLBACK_CATEGORY_ID, normalizeName, RECORD_DEFINITIONS } from '@tallybag/common';
 
 import { RepositoryError } from '../core/errors.js';
 import { createBuiltInCategoryFields } from './itemCategories.js';
 import { deleteRecord, insertRecord, updateRecord, updateRecords } from '../core/records.js';
-import { requireLiveRecord, selectRecords } from '../core/recordTables.js';
+import { omitMetadata, requireLiveRecord, selectRecords } from '../core/recordTables.js';
 import { writeUndoable } from '../core/undo.js';
 
-const newCategorySchema = RECORD_VALUE_SCHEMAS.category.omit({ createdAt: true });
-const categoryChangesSchema = newCategorySchema.partial();
+const categoryChangesSchema = RECORD_DEFINITIONS.category.inputSchema.partial();
+const newCategorySchema = categoryChangesSchema.required({ label: true, icon: true });
 
-function selectCategories(reader) {
-  return reader.getAll(
-    'SELECT id, label, icon FROM categories WHERE deletedAt IS NULL ORDER BY createdAt, rowid',
-  );
+function convertToCategory(record) {
+  const { createdAt, ...category } = omitMetadata(record);
+  return category;
+}
+
+async function selectCategories(reader) {
+  const condition = 'deletedAt IS NULL ORDER BY createdAt, rowid';
+  const records = await selectRecords(reader, 'category', condition);
+  return records.map(convertToCategory);
 }
 
 async function assertLabelIsUnused(reader, label) {
@@ -35,11 +40,9 @@ export function listCustomCategories(database) {
 
 export function createCategory(database, fields) {
   return database.write(async (transaction) => {
-    const { label, icon } = newCategorySchema.parse(fields);
-    await assertLabelIsUnused(transaction, label);
-    const values = { label, icon, createdAt: transaction.now };
-    const { id } = await insertRecord(transaction, 'category', values);
-    return { id, label, icon };
+    const values = { ...newCategorySchema.parse(fields), createdAt: transaction.now };
+    await assertLabelIsUnused(transaction, values.label);
+    return convertToCategory(await insertRecord(transaction, 'category', values));
   });
 }
 
@@ -47,16 +50,17 @@ export function createCategory(database, fields) {
 export function updateCategory(database, categoryId, changes) {
   return database.write(async (transaction) => {
     const record = await requireLiveRecord(transaction, 'category', categoryId);
-    const { label = record.label, icon = record.icon } = categoryChangesSchema.parse(changes);
+    const values = categoryChangesSchema.parse(changes);
+    const { label = record.label, icon = record.icon } = values;
     if (normalizeName(label) !== normalizeName(record.label)) {
       await assertLabelIsUnused(transaction, label);
     }
-    await updateRecord(transaction, 'category', record, { label, icon });
+    const changedRecord = await updateRecord(transaction, 'category', record, values);
     await updateCategoryItems(transaction, categoryId, {
       categoryLabel: label,
       categoryIcon: icon,
     });
-    return { id: categoryId, label, icon };
+    return convertToCategory(changedRecord);
   });
 }
 

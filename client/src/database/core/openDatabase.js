@@ -35,12 +35,17 @@ async function migrateSchema(connection) {
       `database version must be at most ${MIGRATIONS.length}, received ${version}`,
     );
   }
-  for (let index = version; index < MIGRATIONS.length; index += 1) {
-    await runInTransaction(connection, async () => {
-      await connection.execAsync(MIGRATIONS[index]);
-      await connection.execAsync(`PRAGMA user_version = ${index + 1}`);
-    });
+  if (version === MIGRATIONS.length) {
+    return;
   }
+  await runInTransaction(connection, async () => {
+    for (const migrationSql of MIGRATIONS.slice(version)) {
+      await connection.execAsync(migrationSql);
+    }
+    // Earlier pulls skipped the fields and record types that had no column or table yet.
+    await connection.execAsync(`UPDATE sync_state SET cursor = ''`);
+    await connection.execAsync(`PRAGMA user_version = ${MIGRATIONS.length}`);
+  });
 }
 
 function createReader(connection) {

@@ -12,6 +12,7 @@ import {
 import { addItem } from '../items/addItems.js';
 import { deleteItem, listItems } from '../items/items.js';
 import { getList } from '../lists/lists.js';
+import { readServerState } from '../sync/serverState.js';
 import { getSetting, setSetting, writeSetting } from './settings.js';
 
 test('data in a file survives closing and reopening', async ({ onTestFinished }) => {
@@ -34,6 +35,15 @@ test('a database from a newer app version is refused', async () => {
   await expect(createTestDatabase({ connection })).rejects.toMatchObject({
     code: 'newer_database',
   });
+});
+
+test('opening without a migration keeps the pull cursor', async () => {
+  const { connection } = await createDatabaseWithItem();
+  await connection.execAsync(`UPDATE sync_state SET cursor = 'epoch.7'`);
+
+  const reopened = await createTestDatabase({ connection });
+
+  expect((await reopened.read(readServerState)).cursor).toBe('epoch.7');
 });
 
 test('a deletion interrupted by closing the app is purged at the next launch', async () => {

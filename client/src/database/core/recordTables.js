@@ -1,18 +1,16 @@
-import { FIELD_GROUPS, normalizeName } from '@tallybag/common';
+import { LIST_CONTENT_TYPES, RECORD_DEFINITIONS, RECORD_TYPES } from '@tallybag/common';
 
 import { RepositoryError } from './errors.js';
 
-export const RECORD_TABLES = {
-  list: 'lists',
-  item: 'items',
-  purchase: 'purchases',
-  category: 'categories',
-};
+export const RECORD_TABLES = Object.fromEntries(
+  RECORD_TYPES.map((type) => [type, RECORD_DEFINITIONS[type].table]),
+);
 
 /** SQL for the elements of a JSON array parameter, which has no limit on its length. */
 export const JSON_ARRAY_SQL = '(SELECT value FROM json_each(?))';
 
-const METADATA_COLUMNS = [
+/** The columns of every record table that sync and Undo maintain. */
+export const METADATA_COLUMNS = [
   'timestamps',
   'updatedAt',
   'deletedAt',
@@ -20,41 +18,84 @@ const METADATA_COLUMNS = [
   'pendingVersion',
 ];
 
-const UNSYNCHRONIZED_COLUMNS = {
-  list: ['role', 'homePosition'],
-  item: ['listId', 'normalizedName'],
-  purchase: ['normalizedName'],
-  category: [],
-};
-
-function parseRow(type, row) {
-  const record = { ...row, timestamps: JSON.parse(row.timestamps) };
-  if (type === 'list') {
-    record.categoryOrder = JSON.parse(row.categoryOrder);
-  }
-  if (type === 'purchase') {
-    record.isReversed = row.isReversed === 1;
-  }
-  return record;
+/** Returns every column of the table of `type` except the `METADATA_COLUMNS`, `id` first. */
+export function getValueColumns(type) {
+  const { scopeField, fieldNames, localDefaults, computedColumns } = RECORD_DEFINITIONS[type];
+  const columns = [
+    'id',
+    scopeField ?? 'id',
+    ...fieldNames,
+    ...Object.keys(localDefaults),
+    ...Object.keys(computedColumns),
+  ];
+  return [...new Set(columns)];
 }
 
-function completeRecord(type, record) {
-  if (type === 'item' || type === 'purchase') {
-    return { ...record, normalizedName: normalizeName(record.name) };
+export function omitMetadata(record) {
+  const { timestamps, updatedAt, deletedAt, undoExpiresAt, pendingVersion, ...values } = record;
+  return values;
+}
+
+/** Returns SQL for the id of the list in whose scope a row is. It is NULL for a private record. */
+export function getScopeSql(type) {
+  return RECORD_DEFINITIONS[type].scopeField ?? 'NULL';
+}
+
+/** Replaces, in `row`, the JSON text and the 0 or 1 that SQLite stores with the values they encode. */
+function decodeFields({ jsonFields, booleanFields }, row) {
+  for (const field of jsonFields) {
+    row[field] = JSON.parse(row[field]);
   }
-  return type === 'list' ? { role: 'owner', homePosition: null, ...record } : record;
+  for (const field of booleanFields) {
+    row[field] = row[field] === null ? null : row[field] === 1;
+  }
+  return row;
 }
 
 /** Returns the records that match `condition`: SQL that follows WHERE, with `?` parameters. */
 export async function selectRecords(reader, type, condition, parameters = []) {
-  const sql = `SELECT * FROM ${RECORD_TABLES[type]} WHERE ${condition}`;
+  const definition = RECORD_DEFINITIONS[type];
+  const sql = `SELECT * FROM ${definition.table} WHERE ${condition}`;
   const rows = await reader.getAll(sql, parameters);
-  return rows.map((row) => parseRow(type, row));
+  return rows.map((row) =>
+    decodeFields(definition, { ...row, timestamps: JSON.parse(row.timestamps) }),
+  );
+}
+
+/**
+ * Like `selectRecords`, without the `METADATA_COLUMNS`. Each column leaves SQLite as one JSON array,
+ * which for thousands of rows is much faster than value by value, or as JSON objects.
+ */
+export async function selectRecordValues(reader, type, condition, parameters = []) {
+  const definition = RECORD_DEFINITIONS[type];
+  const columns = getValueColumns(type);
+  const selections = columns.map((column) => `json_group_array(${column}) AS ${column}`);
+  const arraysByColumn = await reader.getFirst(
+    `SELECT count(*) AS rowCount, ${selections.join(', ')}
+     FROM (SELECT * FROM ${definition.table} WHERE ${condition})`,
+    parameters,
+  );
+
+  const emptyRecord = Object.fromEntries(columns.map((column) => [column, null]));
+  const records = Array.from({ length: arraysByColumn.rowCount }, () => ({ ...emptyRecord }));
+  for (const column of columns) {
+    const values = JSON.parse(arraysByColumn[column]);
+    for (let rowIndex = 0; rowIndex < values.length; rowIndex += 1) {
+      records[rowIndex][column] = values[rowIndex];
+    }
+  }
+  return records.map((record) => decodeFields(definition, record));
 }
 
 /** Includes records whose deletion can still be undone. */
 export function selectRecordsByIds(reader, type, ids) {
   return selectRecords(reader, type, `id IN ${JSON_ARRAY_SQL}`, [JSON.stringify(ids)]);
+}
+
+export async function selectRecordIds(reader, type, condition, parameters = []) {
+  const sql = `SELECT id FROM ${RECORD_TABLES[type]} WHERE ${condition}`;
+  const rows = await reader.getAll(sql, parameters);
+  return rows.map(({ id }) => id);
 }
 
 export async function findLiveRecord(reader, type, id) {
@@ -70,24 +111,30 @@ export async function requireLiveRecord(reader, type, id) {
   return record;
 }
 
+function addLocalColumns({ localDefaults, computedColumns }, record) {
+  const row = { ...localDefaults, ...record };
+  for (const [column, computeValue] of Object.entries(computedColumns)) {
+    row[column] = computeValue(record);
+  }
+  return row;
+}
+
 /**
  * Inserts or overwrites whole records in one statement, with their timestamps and pending versions
- * as given, and returns them with their derived columns. A user's edit goes through `records.js`.
+ * as given, and returns them with their local columns. A user's edit goes through `records.js`.
  */
 export async function saveRecords(transaction, type, records) {
   if (records.length === 0) {
     return [];
   }
-  const table = RECORD_TABLES[type];
-  const columns = [
-    'id',
-    ...FIELD_GROUPS[type].flat(),
-    ...UNSYNCHRONIZED_COLUMNS[type],
-    ...METADATA_COLUMNS,
-  ];
-  const completeRecords = records.map((record) => completeRecord(type, record));
-  const rows = completeRecords.map((record) => columns.map((column) => record[column]));
-  const extractions = columns.map((_, index) => `value ->> ${index}`);
+  const definition = RECORD_DEFINITIONS[type];
+  const { table, jsonFields } = definition;
+  const columns = [...getValueColumns(type), ...METADATA_COLUMNS];
+  const savedRecords = records.map((record) => addLocalColumns(definition, record));
+  const rows = savedRecords.map((record) => columns.map((column) => record[column]));
+  const extractions = columns.map((column, index) =>
+    jsonFields.includes(column) ? `nullif(value -> ${index}, 'null')` : `value ->> ${index}`,
+  );
   const assignments = columns.slice(1).map((column) => `${column} = excluded.${column}`);
 
   // SQLite needs a WHERE clause to parse ON CONFLICT after a SELECT.
@@ -98,5 +145,21 @@ export async function saveRecords(transaction, type, records) {
      ON CONFLICT (id) DO UPDATE SET ${assignments.join(', ')}`,
     [JSON.stringify(rows)],
   );
-  return completeRecords;
+  return savedRecords;
+}
+
+/** Deletes the rows of `table` whose `column` has one of `values`. */
+export function deleteRows(transaction, table, column, values) {
+  const sql = `DELETE FROM ${table} WHERE ${column} IN ${JSON_ARRAY_SQL}`;
+  return transaction.modifyTable(table, sql, [JSON.stringify(values)]);
+}
+
+/** Removes records from the device, a list with its contents, and writes no tombstone. */
+export async function removeRecords(transaction, type, ids) {
+  await deleteRows(transaction, RECORD_TABLES[type], 'id', ids);
+  if (type === 'list') {
+    for (const contentType of LIST_CONTENT_TYPES) {
+      await deleteRows(transaction, RECORD_TABLES[contentType], 'listId', ids);
+    }
+  }
 }

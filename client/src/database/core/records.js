@@ -1,14 +1,17 @@
-import { FIELD_GROUPS } from '@tallybag/common';
+import { applyFieldDefaults, pickFields, RECORD_DEFINITIONS } from '@tallybag/common';
 
-import { JSON_ARRAY_SQL, RECORD_TABLES, saveRecords } from './recordTables.js';
+import {
+  getScopeSql,
+  JSON_ARRAY_SQL,
+  RECORD_TABLES,
+  removeRecords,
+  saveRecords,
+} from './recordTables.js';
 import { readSetting } from './settings.js';
 
 export const UNDO_WINDOW_MS = 5000;
 
-// The column that names a record's sync scope. Private records have none until they are pushed.
-const SCOPE_COLUMNS = { list: 'id', item: 'listId', purchase: 'NULL', category: 'NULL' };
-
-async function estimateServerTime(transaction) {
+export async function estimateServerTime(transaction) {
   const serverOffset = await readSetting(transaction, 'serverOffset');
   return Math.round(transaction.now + (serverOffset ?? 0));
 }
@@ -17,28 +20,24 @@ function createTimestamps(fields, timestamp) {
   return Object.fromEntries(fields.map((field) => [field, timestamp]));
 }
 
-export function pickFields(record, fields) {
-  return Object.fromEntries(fields.map((field) => [field, record[field]]));
-}
-
 /** Returns the field groups in which `changes` differs from `record`. Undefined is no change. */
 export function findChangedGroups(type, record, changes) {
-  // Values are primitives or arrays of strings, so equal values have equal JSON.
+  // A schema gives an object's properties a fixed order, so equal values have equal JSON.
   const isChanged = (field) =>
     changes[field] !== undefined &&
     JSON.stringify(changes[field]) !== JSON.stringify(record[field]);
-  return FIELD_GROUPS[type].filter((group) => group.some(isChanged));
+  return RECORD_DEFINITIONS[type].groups.filter((group) => group.some(isChanged));
 }
 
-/** Inserts one record for each element of `valuesList`, under its `id` or a new one. */
+/** Inserts each of `valuesList` under its `id` or a new one. An undefined field has its default. */
 export async function insertRecords(transaction, type, valuesList) {
-  const fields = FIELD_GROUPS[type].flat();
   const timestamp = await estimateServerTime(transaction);
+  const timestamps = createTimestamps(RECORD_DEFINITIONS[type].fieldNames, timestamp);
   const newRecords = valuesList.map((values) => ({
-    ...Object.fromEntries(fields.map((field) => [field, null])),
     ...values,
+    ...applyFieldDefaults(type, { values, timestamps }).values,
     id: values.id ?? transaction.createId(),
-    timestamps: createTimestamps(fields, timestamp),
+    timestamps,
     updatedAt: timestamp,
     deletedAt: null,
     undoExpiresAt: null,
@@ -116,25 +115,17 @@ export function deleteRecord(transaction, type, id) {
   return deleteRecords(transaction, type, [id]);
 }
 
-/** Replaces records with pending tombstones. The tombstone of a list also covers its items. */
+/** Replaces records with pending tombstones. The tombstone of a list also covers its contents. */
 export async function purgeRecords(transaction, type, ids) {
   if (ids.length === 0) {
     return;
   }
   const table = RECORD_TABLES[type];
-  const idsJson = JSON.stringify(ids);
   await transaction.modifyTable(
     'tombstones',
     `INSERT OR IGNORE INTO tombstones (type, id, scopeId, deletedAt, isPending)
-     SELECT ?, id, ${SCOPE_COLUMNS[type]}, ?, 1 FROM ${table} WHERE id IN ${JSON_ARRAY_SQL}`,
-    [type, await estimateServerTime(transaction), idsJson],
+     SELECT ?, id, ${getScopeSql(type)}, ?, 1 FROM ${table} WHERE id IN ${JSON_ARRAY_SQL}`,
+    [type, await estimateServerTime(transaction), JSON.stringify(ids)],
   );
-  await transaction.modifyTable(table, `DELETE FROM ${table} WHERE id IN ${JSON_ARRAY_SQL}`, [
-    idsJson,
-  ]);
-  if (type === 'list') {
-    await transaction.modifyTable('items', `DELETE FROM items WHERE listId IN ${JSON_ARRAY_SQL}`, [
-      idsJson,
-    ]);
-  }
+  await removeRecords(transaction, type, ids);
 }

@@ -1,7 +1,12 @@
 import { RECORD_TYPES } from '@tallybag/common';
 
 import { findChangedGroups, purgeRecords, updateRecords } from './records.js';
-import { JSON_ARRAY_SQL, RECORD_TABLES, selectRecordsByIds } from './recordTables.js';
+import {
+  JSON_ARRAY_SQL,
+  RECORD_TABLES,
+  selectRecordIds,
+  selectRecordsByIds,
+} from './recordTables.js';
 
 export { UNDO_WINDOW_MS } from './records.js';
 
@@ -68,11 +73,7 @@ export function undoAction(database, undoToken) {
 export async function purgeDeletedRecords(transaction, deadline = Number.MAX_SAFE_INTEGER) {
   // Lists precede items in RECORD_TYPES, so a list's items need no tombstones of their own.
   for (const type of RECORD_TYPES) {
-    const rows = await transaction.getAll(
-      `SELECT id FROM ${RECORD_TABLES[type]} WHERE undoExpiresAt <= ?`,
-      [deadline],
-    );
-    const ids = rows.map(({ id }) => id);
+    const ids = await selectRecordIds(transaction, type, 'undoExpiresAt <= ?', [deadline]);
     await purgeRecords(transaction, type, ids);
   }
 }

@@ -30,7 +30,15 @@ function getMergeChanges(item, entry) {
   }
   const { unitPriceMinor, priceBasis } = entry.unitPriceMinor === null ? item : entry;
   const categoryId = entry.isCategoryChosen ? entry.categoryId : null;
-  return { quantity, note, unitPriceMinor, priceBasis, categoryId: categoryId ?? item.categoryId };
+  const { name, source, ...details } = entry;
+  return {
+    ...details,
+    quantity,
+    note,
+    unitPriceMinor,
+    priceBasis,
+    categoryId: categoryId ?? item.categoryId,
+  };
 }
 
 /** A row checked today is not reopened, so that today's spent amount does not fall. */
@@ -80,11 +88,11 @@ async function addEntry(transaction, list, entry) {
   const replacedItem = findReopenableItem(duplicates, entry, transaction.now);
   const { unitPriceMinor, priceBasis } = await choosePrice(transaction, list, entry, replacedItem);
   const draft = {
+    ...replacedItem,
     ...entry,
     ...(await chooseEntryCategory(transaction, list, entry, replacedItem)),
     unitPriceMinor,
     priceBasis,
-    note: entry.note ?? replacedItem?.note ?? null,
   };
   // A reopened item gets a new id. Under the old one, "Clear done" on a device that is still
   // offline would delete it later.

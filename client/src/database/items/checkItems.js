@@ -5,7 +5,12 @@ import { selectCheckedLines } from './itemPrices.js';
 import { convertToItem } from './items.js';
 import { findCurrentPurchase, insertPurchase } from '../spending/purchases.js';
 import { deleteRecords, purgeRecords, updateRecord, updateRecords } from '../core/records.js';
-import { findLiveRecord, requireLiveRecord, selectRecords } from '../core/recordTables.js';
+import {
+  findLiveRecord,
+  requireLiveRecord,
+  selectRecordIds,
+  selectRecords,
+} from '../core/recordTables.js';
 import { writeUndoable } from '../core/undo.js';
 
 const ACCIDENTAL_CHECK_WINDOW_MS = 10_000;
@@ -80,9 +85,7 @@ export function uncheckAllItems(database, listId) {
 
 export function clearDoneItems(database, listId) {
   return writeUndoable(database, async (transaction) => {
-    const sql = `SELECT id FROM items WHERE ${CHECKED_ITEMS_CONDITION}`;
-    const rows = await transaction.getAll(sql, [listId]);
-    const ids = rows.map(({ id }) => id);
+    const ids = await selectRecordIds(transaction, 'item', CHECKED_ITEMS_CONDITION, [listId]);
     await deleteRecords(transaction, 'item', ids);
     return { itemCount: ids.length };
   });

@@ -1,59 +1,51 @@
 import {
-  amountMinorSchema,
-  categoryIdSchema,
   getDefaultPriceBasis,
-  itemNameSchema,
-  itemSourceSchema,
+  itemEntrySchema,
   normalizeName,
   normalizeUnit,
   noteSchema,
-  priceBasisSchema,
-  quantitySchema,
+  RECORD_DEFINITIONS,
   unitSchema,
 } from '@tallybag/common';
 import { z } from 'zod';
 
-const storedUnitSchema = unitSchema.transform((unit) => normalizeUnit(unit));
-const storedNoteSchema = noteSchema.transform((note) => note || null);
+const NORMALIZING_SHAPE = {
+  unit: unitSchema.transform((unit) => normalizeUnit(unit)).nullish(),
+  note: noteSchema.transform((note) => note || null).nullish(),
+};
 
-export const itemChangesSchema = z.object({
-  name: itemNameSchema.optional(),
-  quantity: quantitySchema.optional(),
-  unit: storedUnitSchema.nullish(),
-  unitPriceMinor: amountMinorSchema.nullish(),
-  priceBasis: priceBasisSchema.optional(),
-  categoryId: categoryIdSchema.optional(),
-  note: storedNoteSchema.nullish(),
-});
+export const itemChangesSchema = RECORD_DEFINITIONS.item.inputSchema
+  .omit({ source: true })
+  .partial()
+  .extend(NORMALIZING_SHAPE);
 
-const entrySchema = z.object({
-  name: itemNameSchema,
-  quantity: quantitySchema.nullish(),
-  unit: storedUnitSchema.nullish(),
-  unitPriceMinor: amountMinorSchema.nullish(),
-  priceBasis: priceBasisSchema.nullish(),
-  categoryId: categoryIdSchema.nullish(),
+const entrySchema = itemEntrySchema.extend({
+  ...NORMALIZING_SHAPE,
   isCategoryChosen: z.boolean().nullish(),
-  note: storedNoteSchema.nullish(),
-  source: itemSourceSchema.nullish(),
 });
 
-/** Validates the description of an item to add, and fills in its defaults. */
+function omitNullishValues(object) {
+  const entries = Object.entries(object);
+  return Object.fromEntries(entries.filter(([, value]) => value !== null && value !== undefined));
+}
+
+/**
+ * Validates the description of an item to add. The result always has an amount, a price, a category
+ * and a source. It has another field, such as `note`, only if `input` gives it a value.
+ */
 export function parseEntry(input) {
-  const entry = entrySchema.parse(input);
-  const unit = entry.unit ?? null;
-  const unitPriceMinor = entry.unitPriceMinor ?? null;
+  const entry = omitNullishValues(entrySchema.parse(input));
+  const { unit = null, unitPriceMinor = null } = entry;
   const enteredBasis = unitPriceMinor === null ? null : entry.priceBasis;
   return {
-    name: entry.name,
+    quantity: 1,
+    categoryId: null,
+    isCategoryChosen: false,
+    source: 'manual',
+    ...entry,
     normalizedName: normalizeName(entry.name),
-    quantity: entry.quantity ?? 1,
     unit,
     unitPriceMinor,
     priceBasis: enteredBasis ?? getDefaultPriceBasis(unit),
-    categoryId: entry.categoryId ?? null,
-    isCategoryChosen: entry.isCategoryChosen ?? false,
-    note: entry.note ?? null,
-    source: entry.source ?? 'manual',
   };
 }

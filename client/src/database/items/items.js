@@ -3,6 +3,8 @@ import {
   FALLBACK_CATEGORY_ID,
   getDefaultPriceBasis,
   normalizeName,
+  pickFields,
+  RECORD_DEFINITIONS,
 } from '@tallybag/common';
 
 import { RepositoryError } from '../core/errors.js';
@@ -15,55 +17,27 @@ import {
 import { createPriceFields, getEffectivePrice } from './itemPrices.js';
 import { itemChangesSchema } from './itemSchemas.js';
 import { findCurrentPurchase, getPurchaseDetails } from '../spending/purchases.js';
-import { deleteRecord, insertRecords, pickFields, updateRecord } from '../core/records.js';
-import { findLiveRecord, requireLiveRecord } from '../core/recordTables.js';
+import { deleteRecord, insertRecords, updateRecord } from '../core/records.js';
+import {
+  findLiveRecord,
+  omitMetadata,
+  requireLiveRecord,
+  selectRecordValues,
+} from '../core/recordTables.js';
 import { writeUndoable } from '../core/undo.js';
 
 const PURCHASE_EDIT_WINDOW_MS = 24 * 60 * 60 * 1000;
 
-const ITEM_COLUMNS = `id, listId, name, normalizedName, quantity, unit, unitPriceMinor, priceBasis,
-  priceUnit, priceCurrency, categoryId, categoryLabel, categoryIcon, note, checkedAt, source,
-  createdAt`;
-
-const COPIED_FIELDS = [
-  'name',
-  'quantity',
-  'unit',
-  'categoryId',
-  'categoryLabel',
-  'categoryIcon',
-  'note',
-  'source',
-];
-
 /** Converts an item record, in a list with `currency`, to the item that screens show. */
 export function convertToItem(record, currency) {
-  return {
-    id: record.id,
-    listId: record.listId,
-    name: record.name,
-    normalizedName: record.normalizedName,
-    quantity: record.quantity,
-    unit: record.unit,
-    ...getEffectivePrice(record, currency),
-    categoryId: record.categoryId,
-    categoryLabel: record.categoryLabel,
-    categoryIcon: record.categoryIcon,
-    note: record.note,
-    checked: record.checkedAt !== null,
-    checkedAt: record.checkedAt,
-    source: record.source,
-    createdAt: record.createdAt,
-  };
+  const { priceUnit, priceCurrency, ...values } = omitMetadata(record);
+  return { ...values, ...getEffectivePrice(record, currency), checked: record.checkedAt !== null };
 }
 
 export async function selectItems(reader, list) {
-  const rows = await reader.getAll(
-    `SELECT ${ITEM_COLUMNS} FROM items
-     WHERE listId = ? AND deletedAt IS NULL ORDER BY createdAt, id`,
-    [list.id],
-  );
-  return rows.map((row) => convertToItem(row, list.currency));
+  const condition = 'listId = ? AND deletedAt IS NULL ORDER BY createdAt, id';
+  const records = await selectRecordValues(reader, 'item', condition, [list.id]);
+  return records.map((record) => convertToItem(record, list.currency));
 }
 
 /** Appends an open item to `list` for each draft: an object with the fields of an item. */
@@ -75,7 +49,7 @@ export async function insertItems(transaction, list, drafts) {
   );
   const firstCreatedAt = Math.max(transaction.now, (lastCreatedAt ?? -1) + 1);
   const valuesList = drafts.map((draft, index) => ({
-    ...pickFields(draft, COPIED_FIELDS),
+    ...pickFields(draft, RECORD_DEFINITIONS.item.copiedFields),
     ...createPriceFields(draft, list.currency),
     listId: list.id,
     createdAt: firstCreatedAt + index,
@@ -138,8 +112,9 @@ async function updateRecentPurchase(transaction, item, currency) {
 /** Applies validated `changes` to an item record of `list`, and returns the item. */
 export async function editItem(transaction, list, record, changes) {
   const item = convertToItem(record, list.currency);
+  const { unitPriceMinor, priceBasis, categoryId, ...otherChanges } = changes;
   const changedRecord = await updateRecord(transaction, 'item', record, {
-    ...pickFields(changes, ['name', 'quantity', 'unit', 'note']),
+    ...otherChanges,
     ...getPriceChanges(item, changes, list.currency),
     ...(await chooseCategory(transaction, item, changes)),
   });

@@ -1,4 +1,4 @@
-import { calculateTotals, LIMITS, RECORD_VALUE_SCHEMAS } from '@tallybag/common';
+import { calculateTotals, LIMITS, LIST_CONTENT_TYPES, RECORD_DEFINITIONS } from '@tallybag/common';
 
 import { addEntries } from '../items/addItems.js';
 import { convertAmount, convertListPrices } from './currencyChange.js';
@@ -16,15 +16,15 @@ import {
   findLiveRecord,
   requireLiveRecord,
   saveRecords,
+  selectRecordIds,
   selectRecords,
 } from '../core/recordTables.js';
 import { writeUndoable } from '../core/undo.js';
 
 const HOME_POSITION_SQL = 'COALESCE(homePosition, sortOrder)';
 
-const editableFieldsSchema = RECORD_VALUE_SCHEMAS.list.omit({ sortOrder: true, createdAt: true });
-const newListSchema = editableFieldsSchema.partial({ budgetMinor: true, categoryOrder: true });
-const listChangesSchema = editableFieldsSchema.partial();
+const listChangesSchema = RECORD_DEFINITIONS.list.inputSchema.partial();
+const newListSchema = listChangesSchema.required({ name: true, type: true, currency: true });
 
 function convertToList(record) {
   const { timestamps, pendingVersion, deletedAt, undoExpiresAt, homePosition, ...list } = record;
@@ -79,7 +79,7 @@ export function canCreateList(database, { isPro }) {
 }
 
 async function insertList(transaction, fields, { isPro }) {
-  const { budgetMinor = null, categoryOrder = null, ...values } = newListSchema.parse(fields);
+  const values = newListSchema.parse(fields);
   if (!(await isBelowListLimit(transaction, { isPro }))) {
     throw new ListLimitError();
   }
@@ -88,8 +88,6 @@ async function insertList(transaction, fields, { isPro }) {
   );
   const record = await insertRecord(transaction, 'list', {
     ...values,
-    budgetMinor,
-    categoryOrder,
     sortOrder,
     createdAt: transaction.now,
   });
@@ -140,13 +138,12 @@ export function deleteList(database, listId) {
     if (record.role !== 'owner') {
       throw new RepositoryError('owner_only', `list ${listId} can be deleted only by its owner`);
     }
-    const rows = await transaction.getAll(
-      'SELECT id FROM items WHERE listId = ? AND deletedAt IS NULL',
-      [listId],
-    );
-    const itemIds = rows.map(({ id }) => id);
     await deleteRecord(transaction, 'list', listId);
-    await deleteRecords(transaction, 'item', itemIds);
+    for (const type of LIST_CONTENT_TYPES) {
+      const condition = 'listId = ? AND deletedAt IS NULL';
+      const ids = await selectRecordIds(transaction, type, condition, [listId]);
+      await deleteRecords(transaction, type, ids);
+    }
   });
 }
 

@@ -2,6 +2,7 @@ import {
   calculateSpentReduction,
   indexReplaceableItems,
   normalizeName,
+  pickFields,
   restrictPriceToCurrency,
 } from '@tallybag/common';
 
@@ -9,7 +10,7 @@ import { resolveEntryCategory } from '../categories/itemCategories.js';
 import { isPriceReusable } from '../items/itemPrices.js';
 import { insertItems, selectItems } from '../items/items.js';
 import { parseEntry } from '../items/itemSchemas.js';
-import { deleteRecords, pickFields } from '../core/records.js';
+import { deleteRecords } from '../core/records.js';
 import { requireLiveRecord } from '../core/recordTables.js';
 import { writeUndoable } from '../core/undo.js';
 
@@ -69,7 +70,7 @@ export function reactivateItems(database, listId, entries) {
         chosenCategoryId: categoryChoices.get(normalizedName),
         replacedItem,
       });
-      drafts.push({ ...entry, ...category, note: replacedItem?.note ?? null });
+      drafts.push({ ...replacedItem, ...entry, ...category });
       if (replacedItem) {
         replacedIds.push(replacedItem.id);
       }

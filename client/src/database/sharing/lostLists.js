@@ -1,16 +1,27 @@
-import { RepositoryError } from '../core/errors.js';
-import { selectRecords } from '../core/recordTables.js';
-import { insertCopies } from '../sync/insertCopies.js';
+import { LIST_CONTENT_TYPES } from '@tallybag/common';
 
-async function readListSnapshot(reader, listId) {
-  const [list] = await selectRecords(reader, 'list', 'id = ?', [listId]);
-  const items = await selectRecords(reader, 'item', 'listId = ? AND deletedAt IS NULL', [listId]);
+import { copyRecords } from '../core/copyRecords.js';
+import { RepositoryError } from '../core/errors.js';
+import { deleteRows, removeRecords, selectRecords } from '../core/recordTables.js';
+
+/** Returns a list and its live contents, as arrays of records by type. */
+export async function selectListSnapshot(reader, listId) {
+  const snapshot = { list: await selectRecords(reader, 'list', 'id = ?', [listId]) };
+  for (const type of LIST_CONTENT_TYPES) {
+    snapshot[type] = await selectRecords(reader, type, 'listId = ? AND deletedAt IS NULL', [
+      listId,
+    ]);
+  }
+  return snapshot;
+}
+
+async function countUnsyncedChanges(reader, listId, snapshot) {
   const { deletionCount } = await reader.getFirst(
     'SELECT count(*) AS deletionCount FROM tombstones WHERE isPending = 1 AND scopeId = ?',
     [listId],
   );
-  const editCount = [list, ...items].filter((row) => row?.pendingVersion > 0).length;
-  return { list, items, unsyncedCount: editCount + deletionCount };
+  const records = Object.values(snapshot).flat();
+  return deletionCount + records.filter(({ pendingVersion }) => pendingVersion > 0).length;
 }
 
 /**
@@ -18,22 +29,20 @@ async function readListSnapshot(reader, listId) {
  * tombstone, since the list lives on for its other members and can be joined again.
  */
 export async function removeJoinedList(transaction, { listId, reason, isRequested = false }) {
-  const { list, items, unsyncedCount } = await readListSnapshot(transaction, listId);
+  const snapshot = await selectListSnapshot(transaction, listId);
+  const unsyncedCount = await countUnsyncedChanges(transaction, listId, snapshot);
+  const [list] = snapshot.list;
   if (list && (unsyncedCount > 0 || !isRequested)) {
-    const snapshot = JSON.stringify({ list: [list], item: items });
     await transaction.modifyTable(
       'lost_lists',
       `INSERT INTO lost_lists (id, listId, name, reason, unsyncedCount, snapshot)
        VALUES (?, ?, ?, ?, ?, ?)`,
-      [transaction.createId(), listId, list.name, reason, unsyncedCount, snapshot],
+      [transaction.createId(), listId, list.name, reason, unsyncedCount, JSON.stringify(snapshot)],
     );
   }
-  await transaction.modifyTable('lists', 'DELETE FROM lists WHERE id = ?', [listId]);
-  await transaction.modifyTable('items', 'DELETE FROM items WHERE listId = ?', [listId]);
-  await transaction.modifyTable('tombstones', 'DELETE FROM tombstones WHERE scopeId = ?', [listId]);
-  await transaction.modifyTable('shared_lists', 'DELETE FROM shared_lists WHERE listId = ?', [
-    listId,
-  ]);
+  await removeRecords(transaction, 'list', [listId]);
+  await deleteRows(transaction, 'tombstones', 'scopeId', [listId]);
+  await deleteRows(transaction, 'shared_lists', 'listId', [listId]);
 }
 
 /** Call after the server has confirmed that the account left `listId`. */
@@ -64,18 +73,14 @@ export function copyLostList(database, lostListId) {
     if (!row) {
       throw new RepositoryError('not_found', `no lost list has id ${lostListId}`);
     }
-    const newIds = await insertCopies(transaction, JSON.parse(row.snapshot), () =>
-      transaction.createId(),
-    );
-    await transaction.modifyTable('lost_lists', 'DELETE FROM lost_lists WHERE id = ?', [
-      lostListId,
-    ]);
-    return { listId: newIds.get(row.listId) };
+    const { idMap } = await copyRecords(transaction, JSON.parse(row.snapshot), {
+      chooseId: () => transaction.createId(),
+    });
+    await deleteRows(transaction, 'lost_lists', 'id', [lostListId]);
+    return { listId: idMap.get(row.listId) };
   });
 }
 
 export function deleteLostList(database, lostListId) {
-  return database.write((transaction) =>
-    transaction.modifyTable('lost_lists', 'DELETE FROM lost_lists WHERE id = ?', [lostListId]),
-  );
+  return database.write((transaction) => deleteRows(transaction, 'lost_lists', 'id', [lostListId]));
 }

@@ -5,24 +5,28 @@ import {
   selectSpendingPurchases,
 } from '@tallybag/common';
 
+import { selectPurchaseRows } from './selectPurchaseRows.js';
+
+async function selectLabelsById(reader, sql) {
+  const rows = await reader.getAll(sql);
+  return new Map(rows.map(({ id, label }) => [id, label]));
+}
+
 /** Returns the purchases that count as spending, oldest first, as CSV text. */
 export async function exportSpendingCsv(database, { headers, getCategoryLabel, locale }) {
-  const purchases = await database.read((reader) =>
-    reader.getAll(
-      `SELECT itemId, completedAt, purchases.name, quantity, unit, unitPriceMinor, priceBasis,
-         purchases.currency, categoryId, listType, isReversed,
-         lists.name AS listName, categories.label AS customLabel
-       FROM purchases
-         LEFT JOIN lists ON lists.id = purchases.listId
-         LEFT JOIN categories ON categories.id = purchases.categoryId
-       WHERE purchases.deletedAt IS NULL
-       ORDER BY completedAt, purchases.rowid`,
-    ),
-  );
+  const { purchases, listNames, customLabels } = await database.read(async (reader) => ({
+    purchases: await selectPurchaseRows(reader, 'true ORDER BY completedAt, rowid'),
+    listNames: await selectLabelsById(reader, 'SELECT id, name AS label FROM lists'),
+    customLabels: await selectLabelsById(reader, 'SELECT id, label FROM categories'),
+  }));
   const labelledPurchases = selectSpendingPurchases(purchases).map((purchase) => {
-    const isBuiltIn = CATEGORY_IDS.includes(purchase.categoryId);
-    const builtInId = isBuiltIn ? purchase.categoryId : FALLBACK_CATEGORY_ID;
-    return { ...purchase, categoryLabel: purchase.customLabel ?? getCategoryLabel(builtInId) };
+    const { listId, categoryId } = purchase;
+    const builtInId = CATEGORY_IDS.includes(categoryId) ? categoryId : FALLBACK_CATEGORY_ID;
+    return {
+      ...purchase,
+      listName: listNames.get(listId) ?? null,
+      categoryLabel: customLabels.get(categoryId) ?? getCategoryLabel(builtInId),
+    };
   });
   return formatSpendingCsv(labelledPurchases, { headers, locale });
 }

@@ -1,22 +1,13 @@
-import { getDayRange } from '@tallybag/common';
+import { getDayRange, pickFields, PURCHASE_ITEM_FIELDS } from '@tallybag/common';
 
 import { isPriceReusable } from '../items/itemPrices.js';
-import { deleteRecords, insertRecord, pickFields } from '../core/records.js';
-import { requireLiveRecord, selectRecords } from '../core/recordTables.js';
+import { deleteRecords, insertRecord } from '../core/records.js';
+import { requireLiveRecord, selectRecordIds, selectRecords } from '../core/recordTables.js';
 import { writeUndoable } from '../core/undo.js';
-
-const COPIED_ITEM_FIELDS = [
-  'name',
-  'quantity',
-  'unit',
-  'unitPriceMinor',
-  'priceBasis',
-  'categoryId',
-];
 
 /** Returns the fields of a purchase that follow its item. */
 export function getPurchaseDetails(item, currency) {
-  return { ...pickFields(item, COPIED_ITEM_FIELDS), currency };
+  return { ...pickFields(item, PURCHASE_ITEM_FIELDS), currency };
 }
 
 export function insertPurchase(transaction, list, item) {
@@ -68,12 +59,12 @@ export function deletePurchase(database, purchaseId) {
   return writeUndoable(database, async (transaction) => {
     const { itemId, completedAt } = await requireLiveRecord(transaction, 'purchase', purchaseId);
     const { start, end } = getDayRange(completedAt);
-    const rows = await transaction.getAll(
-      `SELECT id FROM purchases
-       WHERE itemId = ? AND completedAt >= ? AND completedAt < ? AND deletedAt IS NULL`,
+    const ids = await selectRecordIds(
+      transaction,
+      'purchase',
+      'itemId = ? AND completedAt >= ? AND completedAt < ? AND deletedAt IS NULL',
       [itemId, start, end],
     );
-    const ids = rows.map(({ id }) => id);
     await deleteRecords(transaction, 'purchase', ids);
   });
 }

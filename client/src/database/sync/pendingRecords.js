@@ -1,7 +1,7 @@
 import { createTombstone, RECORD_TYPES } from '@tallybag/common';
 
-import { RECORD_TABLES, selectRecords } from '../core/recordTables.js';
-import { convertToSyncRecord, SCOPE_COLUMNS } from './syncRecords.js';
+import { getScopeSql, RECORD_TABLES, selectRecords } from '../core/recordTables.js';
+import { convertToSyncRecord } from './syncRecords.js';
 
 /** A pending row's version is positive, so a deletion also ends the rejection of its record. */
 export const TOMBSTONE_VERSION = 0;
@@ -18,7 +18,7 @@ function getScopeCondition(scopeSql, canPushOwnRecords) {
 
 function getRowCondition(type, canPushOwnRecords) {
   const table = RECORD_TABLES[type];
-  return `pendingVersion > 0 AND ${getScopeCondition(SCOPE_COLUMNS[type] ?? 'NULL', canPushOwnRecords)}
+  return `pendingVersion > 0 AND ${getScopeCondition(getScopeSql(type), canPushOwnRecords)}
     AND NOT EXISTS (
       SELECT 1 FROM rejected_records AS rejected
       WHERE rejected.type = '${type}' AND rejected.id = ${table}.id

@@ -1,8 +1,14 @@
-import { areRecordsEqual, isPrivateType, mergeRecords, RECORD_TYPES } from '@tallybag/common';
+import {
+  areRecordsEqual,
+  isPrivateRecord,
+  LIST_CONTENT_TYPES,
+  mergeRecords,
+  RECORD_TYPES,
+} from '@tallybag/common';
 
 import {
   JSON_ARRAY_SQL,
-  RECORD_TABLES,
+  removeRecords,
   saveRecords,
   selectRecordsByIds,
 } from '../core/recordTables.js';
@@ -23,12 +29,10 @@ async function storeTombstones(transaction, type, tombstones) {
   if (tombstones.length === 0) {
     return;
   }
-  const table = RECORD_TABLES[type];
-  const idsJson = JSON.stringify(tombstones.map(({ id }) => id));
-  const rows = tombstones.map(({ id, scopeId, deletedAt }) => [
-    id,
-    isPrivateType(type) ? null : scopeId,
-    deletedAt,
+  const rows = tombstones.map((tombstone) => [
+    tombstone.id,
+    isPrivateRecord(tombstone) ? null : tombstone.scopeId,
+    tombstone.deletedAt,
   ]);
   await transaction.modifyTable(
     'tombstones',
@@ -37,14 +41,8 @@ async function storeTombstones(transaction, type, tombstones) {
      ON CONFLICT (type, id) DO UPDATE SET deletedAt = min(deletedAt, excluded.deletedAt)`,
     [type, JSON.stringify(rows)],
   );
-  await transaction.modifyTable(table, `DELETE FROM ${table} WHERE id IN ${JSON_ARRAY_SQL}`, [
-    idsJson,
-  ]);
-  if (type === 'list') {
-    await transaction.modifyTable('items', `DELETE FROM items WHERE listId IN ${JSON_ARRAY_SQL}`, [
-      idsJson,
-    ]);
-  }
+  const ids = tombstones.map(({ id }) => id);
+  await removeRecords(transaction, type, ids);
 }
 
 async function mergeRemoteRecords(transaction, type, records) {
@@ -54,13 +52,14 @@ async function mergeRemoteRecords(transaction, type, records) {
   const rowsById = new Map(localRows.map((row) => [row.id, row]));
   const deletedIds = await selectDeletedIds(transaction, type, ids);
   const deletedListIds = await selectDeletedIds(transaction, 'list', scopeIds);
+  const isListContent = LIST_CONTENT_TYPES.includes(type);
 
   const changedRows = [];
   const tombstones = [];
   for (const record of records) {
     const localRow = rowsById.get(record.id);
     // A member of one list cannot reach an item of another list by reusing its id.
-    if (type === 'item' && localRow && localRow.listId !== record.scopeId) {
+    if (isListContent && localRow && localRow.listId !== record.scopeId) {
       continue;
     }
     if (record.deletedAt !== null) {
@@ -83,7 +82,7 @@ async function mergeRemoteRecords(transaction, type, records) {
  * Another client may send a price without the unit and currency that it was entered for. Such a
  * price applies, so it takes the item's unit and its list's currency once both have arrived.
  */
-async function completePrices(transaction, records) {
+async function assignPriceCurrencies(transaction, records) {
   const idsJson = JSON.stringify(records.map(({ id }) => id));
   await transaction.modifyTable(
     'items',
@@ -107,7 +106,7 @@ export function storePullResponse(database, { response, sentAt, signal }) {
         await mergeRemoteRecords(transaction, type, records);
       }
     }
-    await completePrices(transaction, response.records);
+    await assignPriceCurrencies(transaction, response.records);
     await markListsUploaded(transaction, response.records);
     await replaceSharedLists(transaction, response);
     await transaction.modifyTable('sync_state', 'UPDATE sync_state SET cursor = ?', [

@@ -1,32 +1,31 @@
-import { FIELD_GROUPS, getLatestTimestamp } from '@tallybag/common';
-
-import { pickFields } from '../core/records.js';
-
-/** The column that holds the scope id of each type that belongs to a list. */
-export const SCOPE_COLUMNS = { list: 'id', item: 'listId' };
+import { applyFieldDefaults, getLatestTimestamp, RECORD_DEFINITIONS } from '@tallybag/common';
 
 /** Converts a row to the protocol's shape. A deletion that can still be undone counts as live. */
 export function convertToSyncRecord(type, row, accountId) {
-  const scopeColumn = SCOPE_COLUMNS[type];
+  const { scopeField } = RECORD_DEFINITIONS[type];
   return {
     type,
     id: row.id,
-    scopeId: scopeColumn ? row[scopeColumn] : accountId,
+    scopeId: scopeField === null ? accountId : row[scopeField],
     deletedAt: null,
-    values: pickFields(row, FIELD_GROUPS[type].flat()),
-    timestamps: row.timestamps,
+    ...applyFieldDefaults(type, { values: row, timestamps: row.timestamps }),
   };
 }
 
-/** Returns the row for a live `record`, with the device's own columns of `localRow` kept. */
+/**
+ * Returns the row for a live `record`, with the device's own columns of `localRow` kept. A field
+ * from a newer app is dropped with its timestamp, and a field newer than `record` has its default.
+ */
 export function convertToRow(record, localRow) {
+  const { scopeField } = RECORD_DEFINITIONS[record.type];
+  const { values, timestamps } = applyFieldDefaults(record.type, record);
   return {
     pendingVersion: 0,
     ...localRow,
-    ...record.values,
-    ...(record.type === 'item' && { listId: record.scopeId }),
+    ...values,
+    ...(scopeField !== null && { [scopeField]: record.scopeId }),
     id: record.id,
-    timestamps: record.timestamps,
+    timestamps,
     updatedAt: getLatestTimestamp(record),
   };
 }

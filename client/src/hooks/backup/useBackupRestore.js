@@ -1,7 +1,7 @@
 import { BackupError, MAX_BACKUP_BYTES } from '@tallybag/common';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { restoreBackup } from '../../database/backup/backup.js';
+import { restoreBackup } from '../../database/backup/restoreBackup.js';
 import { useServices } from '../common/useServices.js';
 import { useCountsFormatter } from './useRecordCounts.js';
 

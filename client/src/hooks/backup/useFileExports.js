@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { lightFormat } from 'date-fns/lightFormat';
 import { useTranslation } from 'react-i18next';
-import { exportBackup } from '../../database/backup/backup.js';
+import { exportBackup } from '../../database/backup/exportBackup.js';
 import { exportSpendingCsv } from '../../database/spending/exportSpendingCsv.js';
 import { useLocale } from '../common/useLocale.js';
 import { useServices } from '../common/useServices.js';

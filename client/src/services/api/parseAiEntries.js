@@ -1,27 +1,16 @@
 import {
-  amountMinorSchema,
   CATEGORY_IDS,
   FALLBACK_CATEGORY_ID,
   getDefaultPriceBasis,
-  itemNameSchema,
+  itemEntrySchema,
   matchCategory,
   normalizeUnit,
-  noteSchema,
-  priceBasisSchema,
-  quantitySchema,
-  unitSchema,
 } from '@tallybag/common';
 import { z } from 'zod';
 
-const aiEntrySchema = z.object({
-  name: itemNameSchema,
-  quantity: quantitySchema.nullish(),
-  unit: unitSchema.nullish(),
+const aiEntrySchema = itemEntrySchema.omit({ source: true }).extend({
   categoryId: z.unknown().optional(),
-  note: noteSchema.nullish(),
   confidence: z.number().min(0).max(1).nullish(),
-  unitPriceMinor: amountMinorSchema.nullish(),
-  priceBasis: priceBasisSchema.nullish(),
 });
 
 /** Recipes and transcripts are in lower case. A name with its own capitals, like "iPad", stays. */
@@ -35,6 +24,7 @@ function applyDefaults(entry) {
   const hasCategory =
     CATEGORY_IDS.includes(entry.categoryId) && entry.categoryId !== FALLBACK_CATEGORY_ID;
   return {
+    ...entry,
     name: capitalizeName(entry.name),
     quantity: entry.quantity ?? 1,
     unit,

@@ -1,14 +1,14 @@
 // `timestamps` is JSON that maps each synchronized field to the time of its last change.
 // `pendingVersion` counts the local changes that the server has not acknowledged.
 // `deletedAt` and `undoExpiresAt` are set only while a deletion can be undone.
-const RECORD_COLUMNS = `
+export const RECORD_COLUMNS = `
   timestamps TEXT NOT NULL,
   updatedAt INTEGER NOT NULL,
   deletedAt INTEGER,
   undoExpiresAt INTEGER,
   pendingVersion INTEGER NOT NULL DEFAULT 0`;
 
-function createRecordIndexes(table) {
+export function createRecordIndexes(table) {
   return `
     CREATE INDEX ${table}_pending ON ${table} (pendingVersion) WHERE pendingVersion > 0;
     CREATE INDEX ${table}_deleted ON ${table} (undoExpiresAt) WHERE undoExpiresAt IS NOT NULL;`;

@@ -1,0 +1,12 @@
+import { CATEGORY_DEFINITION } from './categoryDefinition.js';
+import { ITEM_DEFINITION } from './itemDefinition.js';
+import { LIST_DEFINITION } from './listDefinition.js';
+import { PURCHASE_DEFINITION } from './purchaseDefinition.js';
+
+/** The definition of each record type. Lists come first, so they are processed before their items. */
+export const RECORD_DEFINITIONS = {
+  list: LIST_DEFINITION,
+  item: ITEM_DEFINITION,
+  purchase: PURCHASE_DEFINITION,
+  category: CATEGORY_DEFINITION,
+};

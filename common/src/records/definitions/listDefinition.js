@@ -1,0 +1,32 @@
+import { z } from 'zod';
+
+import { defineRecord } from '../defineRecord.js';
+import {
+  amountMinorSchema,
+  categoryOrderSchema,
+  currencySchema,
+  listNameSchema,
+  listTypeSchema,
+  timestampSchema,
+} from '../fieldSchemas.js';
+
+export const LIST_DEFINITION = defineRecord({
+  table: 'lists',
+  scopeField: 'id',
+  // `sortOrder` is the position on the owner's Home, and `homePosition` the one on a guest's.
+  localDefaults: { role: 'owner', homePosition: null },
+  fields: {
+    name: { schema: listNameSchema },
+    type: { schema: listTypeSchema, defaultValue: 'shopping' },
+    budgetMinor: { schema: amountMinorSchema.nullable(), group: 'budget' },
+    currency: {
+      schema: currencySchema,
+      group: 'budget',
+      defaultValue: 'USD',
+      isRequiredInGroup: true,
+    },
+    sortOrder: { schema: z.int(), defaultValue: 0, isInternal: true, isOwnerOnly: true },
+    categoryOrder: { schema: categoryOrderSchema.nullable(), isReference: true },
+    createdAt: { schema: timestampSchema, defaultValue: 0, isInternal: true },
+  },
+});
