@@ -53,3 +53,14 @@ test("the account's own records keep their ids and every field", async () => {
   const records = indexBackupRecords(await exportBackup(database));
   expect(records).toMatchObject(indexBackupRecords(ownText));
 });
+
+test('a copy has the ids that version 1.0.0 derived, so a restore after the upgrade adds nothing', async () => {
+  const database = await restoreOnDevice('another-account');
+
+  const { items } = indexBackupRecords(await exportBackup(database));
+
+  expect(items['1439d771-8617-5113-92b8-a2753bee6e65']).toMatchObject({
+    name: 'Honey',
+    listId: '7e0de711-8060-5f36-a0f7-87fcdb0986e4',
+  });
+});
