@@ -8,7 +8,7 @@ import { createSqliteConnection } from '../../client/test/createSqliteConnection
 import { createTestDatabase } from '../../client/test/createTestDatabase.js';
 import { createDeviceEngine } from './createDeviceEngine.js';
 
-// Without timers and notifications, a device syncs only when a test asks it to.
+// Without timers and notifications, a device syncs only when a test calls `sync`.
 const MANUAL_SERVICES = {
   startTimer: () => () => {},
   createWebSocket: () => ({ close: () => {} }),
@@ -68,7 +68,7 @@ function createProcessConnection(device, connection) {
 
 /**
  * Returns the app's database and sync engine, connected to the backend at `baseUrl`. With `isLive`
- * the engine runs by itself, as in the app. `services` replaces any of the engine's options.
+ * the engine syncs automatically, as in the app. `services` replaces any of the engine's options.
  */
 export async function createTestDevice({
   baseUrl,

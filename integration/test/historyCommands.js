@@ -16,18 +16,20 @@ import { undoAction } from '../../client/src/database/core/undo.js';
 import { ApiError } from '../../client/src/services/api/ApiError.js';
 import { addList, endUndoWindow, YEAR_MS } from './setUpSyncTests.js';
 
-// A command receives the history's `simulation`, one of its devices, and a number to choose with.
+// A command receives the history's `simulation`, one of its devices, and a random `choice`.
 
 function pickElement(elements, choice) {
-  const sorted = [...elements].sort((first, second) => first.name.localeCompare(second.name));
-  return sorted[choice % sorted.length];
+  const sortedElements = [...elements].sort((first, second) =>
+    first.name.localeCompare(second.name),
+  );
+  return sortedElements[choice % sortedElements.length];
 }
 
 async function pickList(device, choice) {
   return pickElement(await listListSummaries(device.database), choice);
 }
 
-function onList(callback) {
+function createListCommand(callback) {
   return async (simulation, device, choice) => {
     const list = await pickList(device, choice);
     if (list) {
@@ -36,8 +38,8 @@ function onList(callback) {
   };
 }
 
-function onItem(callback) {
-  return onList(async ({ simulation, device, list, choice }) => {
+function createItemCommand(callback) {
+  return createListCommand(async ({ simulation, device, list, choice }) => {
     const item = pickElement(await listItems(device.database, list.id), Math.floor(choice / 7));
     if (item) {
       await callback({ simulation, device, item, choice });
@@ -45,27 +47,27 @@ function onItem(callback) {
   });
 }
 
-/** A sharing call may be refused, because of a lapse or because another device acted first. */
-function ignoreRefusal(error) {
+/** A sharing request may fail with a 4xx, after a lapse or another device's action. */
+function ignoreClientError(error) {
   if (!(error instanceof ApiError) || error.status >= 500) {
     throw error;
   }
 }
 
-const editNote = onItem(async ({ simulation, device, item }) => {
+const editNote = createItemCommand(async ({ simulation, device, item }) => {
   const note = simulation.createName();
   await updateItem(device.database, item.id, { note });
   simulation.noteEdits.push({ itemId: item.id, device, note, replacedNote: item.note });
 });
 
-/** Completes an action that deleted `item` and added `newItem` in its stead. */
-async function completeReplacement({ simulation, device, item }, newItem) {
+/** Ends the undo window of an action that replaced `item` with `newItem`, and logs both. */
+async function logReplacement({ simulation, device, item }, newItem) {
   await endUndoWindow(device);
   simulation.deletions.push({ id: item.id, device });
   simulation.addedItems.push({ ...newItem, device });
 }
 
-function syncWithFault(fault) {
+function createFaultCommand(fault) {
   return async (simulation, device, choice) => {
     device.faults.push({ requestName: choice % 3 === 0 ? 'pull' : 'push', ...fault });
     await device.sync();
@@ -79,53 +81,53 @@ const EDIT_COMMANDS = {
       await addList(device, simulation.createName());
     }
   },
-  addItem: onList(async ({ simulation, device, list }) => {
+  addItem: createListCommand(async ({ simulation, device, list }) => {
     const { item } = await addItem(device.database, list.id, { name: simulation.createName() });
     simulation.addedItems.push({ ...item, device });
   }),
   editNote,
-  editPrice: onItem(({ device, item, choice }) =>
+  editPrice: createItemCommand(({ device, item, choice }) =>
     updateItem(device.database, item.id, { unitPriceMinor: choice }),
   ),
-  editAmount: onItem(({ device, item, choice }) =>
+  editAmount: createItemCommand(({ device, item, choice }) =>
     updateItem(device.database, item.id, { quantity: choice + 1, unit: choice % 2 ? 'kg' : null }),
   ),
-  editBudget: onList(({ device, list, choice }) =>
+  editBudget: createListCommand(({ device, list, choice }) =>
     updateList(device.database, list.id, { budgetMinor: choice }),
   ),
-  editCurrency: onList(({ device, list, choice }) =>
+  editCurrency: createListCommand(({ device, list, choice }) =>
     updateList(device.database, list.id, { currency: ['USD', 'EUR', 'GBP'][choice % 3] }),
   ),
-  moveItem: onItem(async ({ simulation, device, item, choice }) => {
+  moveItem: createItemCommand(async ({ simulation, device, item, choice }) => {
     if (!item.checked) {
       const targetList = await pickList(device, choice + 1);
       const { item: newItem } = await moveItem(device.database, item.id, targetList.id);
-      await completeReplacement({ simulation, device, item }, newItem);
+      await logReplacement({ simulation, device, item }, newItem);
     }
   }),
-  reopenItem: onItem(async ({ simulation, device, item }) => {
+  reopenItem: createItemCommand(async ({ simulation, device, item }) => {
     await checkItem(device.database, item.id);
     const currentItems = await listItems(device.database, item.listId);
     // Among several items of one name, Reactivate may replace another one.
     if (currentItems.filter(({ name }) => name === item.name).length === 1) {
       const { items } = await reactivateItems(device.database, item.listId, [item]);
-      await completeReplacement({ simulation, device, item }, items[0]);
+      await logReplacement({ simulation, device, item }, items[0]);
     }
   }),
-  toggleItem: onItem(({ device, item }) =>
+  toggleItem: createItemCommand(({ device, item }) =>
     (item.checked ? uncheckItem : checkItem)(device.database, item.id),
   ),
-  deleteItem: onItem(async ({ simulation, device, item }) => {
+  deleteItem: createItemCommand(async ({ simulation, device, item }) => {
     await deleteItem(device.database, item.id);
     await endUndoWindow(device);
     simulation.deletions.push({ id: item.id, device });
   }),
-  deleteItemAndUndo: onItem(async ({ device, item }) => {
+  deleteItemAndUndo: createItemCommand(async ({ device, item }) => {
     const { undoToken } = await deleteItem(device.database, item.id);
     await device.sync();
     await undoAction(device.database, undoToken);
   }),
-  deleteList: onList(async ({ simulation, device, list }) => {
+  deleteList: createListCommand(async ({ simulation, device, list }) => {
     if (list.role === 'owner') {
       await deleteList(device.database, list.id);
       await endUndoWindow(device);
@@ -137,13 +139,13 @@ const EDIT_COMMANDS = {
 const SYNC_COMMANDS = {
   sync: (simulation, device) => device.sync(),
   syncAllAtOnce: (simulation) => Promise.all(simulation.devices.map((device) => device.sync())),
-  syncLosingRequest: syncWithFault({ isRequestLost: true }),
-  syncLosingResponse: syncWithFault({ isResponseLost: true }),
+  syncLosingRequest: createFaultCommand({ isRequestLost: true }),
+  syncLosingResponse: createFaultCommand({ isResponseLost: true }),
   async syncDuringEdit(simulation, device, choice) {
     // The first edit puts the item in the request, and the second changes it before the response.
     await editNote(simulation, device, choice);
     const fault = { beforeResponse: () => editNote(simulation, device, choice) };
-    await syncWithFault(fault)(simulation, device, choice);
+    await createFaultCommand(fault)(simulation, device, choice);
   },
   async toggleNetwork(simulation, device) {
     device.setOnline(!device.isOnline);
@@ -156,11 +158,11 @@ const SYNC_COMMANDS = {
     await device.signIn(account, { isPro });
   },
   async crashBeforeResponse(simulation, device) {
-    const isHeld = new Promise((resolve) => {
+    const responsePromise = new Promise((resolve) => {
       const beforeResponse = () => new Promise(() => resolve());
       device.faults.push({ requestName: 'push', beforeResponse });
     });
-    await Promise.race([isHeld, device.sync()]);
+    await Promise.race([responsePromise, device.sync()]);
     device.faults.length = 0;
     await device.restart();
   },
@@ -178,10 +180,10 @@ const SHARING_COMMANDS = {
       await phone.engine
         .createInvitation(list.id)
         .then(({ code }) => guest.engine.joinList(code))
-        .catch(ignoreRefusal);
+        .catch(ignoreClientError);
     }
   },
-  async leave({ guest, leftListIds }, device, choice) {
+  async leaveList({ guest, leftListIds }, device, choice) {
     const list = await pickList(guest, choice);
     if (list) {
       leftListIds.add(list.id);
@@ -192,7 +194,7 @@ const SHARING_COMMANDS = {
     const list = await pickList(guest, choice);
     if (list) {
       leftListIds.add(list.id);
-      await phone.engine.removeMember(list.id, guest.account.accountId).catch(ignoreRefusal);
+      await phone.engine.removeMember(list.id, guest.account.accountId).catch(ignoreClientError);
     }
   },
   lapseOwner: ({ backend, phone }) => backend.lapsePro(phone.account.accountId),

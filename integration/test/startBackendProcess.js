@@ -10,16 +10,16 @@ export async function startBackendProcess({ databaseUrl, smtpUrl }, port = 0) {
     env: { ...TEST_ENVIRONMENT, DATABASE_URL: databaseUrl, SMTP_URL: smtpUrl, PORT: port },
     stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
   });
-  const exited = once(child, 'exit');
-  const [url] = await Promise.race([once(child, 'message'), exited]);
+  const exitPromise = once(child, 'exit');
+  const [url] = await Promise.race([once(child, 'message'), exitPromise]);
   if (typeof url !== 'string') {
     throw new Error(`The backend process exited with status ${url} before listening`);
   }
 
-  /** Ends the process without letting it finish any request. */
+  /** Kills the process, which aborts its requests in flight. */
   async function kill() {
     child.kill('SIGKILL');
-    await exited;
+    await exitPromise;
   }
 
   return { url, port: Number(new URL(url).port), kill };

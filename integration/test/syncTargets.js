@@ -15,7 +15,7 @@ async function sendJson(method, url, { token, body } = {}) {
   });
   const responseText = await text(response);
   if (response.statusCode >= 300) {
-    throw new Error(`${method} answered ${response.statusCode}: ${responseText}`);
+    throw new Error(`${method} responded with status ${response.statusCode}: ${responseText}`);
   }
   return JSON.parse(responseText);
 }

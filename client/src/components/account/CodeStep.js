@@ -44,7 +44,7 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }) {
         message={t('signIn.codeMessage', { length: SIGN_IN_CODE_LENGTH })}
         emphasis={email}
       />
-      <CodeField value={form.code} onChangeText={form.changeCode} isInvalid={form.isCodeRefused} />
+      <CodeField value={form.code} onChangeText={form.changeCode} isInvalid={form.isCodeRejected} />
       <FieldError message={form.errorMessage} style={styles.error} />
       <CodeAction form={form} />
       <Button label={t('signIn.changeEmail')} variant="text" onPress={onChangeEmail} />

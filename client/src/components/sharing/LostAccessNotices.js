@@ -19,7 +19,7 @@ export function LostAccessNotices() {
 function LostAccessCard({ lostList }) {
   const { t } = useTranslation('sharing');
   const { id, name, reason, unsyncedCount } = lostList;
-  const { isCopying, keepCopy, discard } = useLostListActions(id);
+  const { isCopying, keepCopy, discardList } = useLostListActions(id);
   const discardSheet = useSheet();
   const hasUnsyncedChanges = unsyncedCount > 0;
 
@@ -50,14 +50,14 @@ function LostAccessCard({ lostList }) {
         <Button
           label={t('lost.dismiss')}
           variant="dangerText"
-          onPress={hasUnsyncedChanges ? () => discardSheet.open() : discard}
+          onPress={hasUnsyncedChanges ? () => discardSheet.open() : discardList}
           style={styles.button}
         />
       </View>
       <ConfirmSheet
         isOpen={discardSheet.isOpen}
         onClose={discardSheet.close}
-        onConfirm={discard}
+        onConfirm={discardList}
         emoji="🗑️"
         title={t('lost.discardTitle', { name })}
         message={t('lost.discardMessage', { count: unsyncedCount })}

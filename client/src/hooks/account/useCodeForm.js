@@ -58,7 +58,7 @@ export function useCodeForm({ email, onSignedIn }) {
   });
 
   const isVerifying = verification.isPending || verification.isSuccess;
-  const isCodeRefused = error !== null && isUnauthorizedError(error);
+  const isCodeRejected = error !== null && isUnauthorizedError(error);
 
   function changeCode(text) {
     const nextCode = readCodeInput(code, text);
@@ -76,13 +76,13 @@ export function useCodeForm({ email, onSignedIn }) {
     code,
     changeCode,
     errorMessage: getErrorMessage(error),
-    isCodeRefused,
+    isCodeRejected,
     isVerifying,
     // After any other failure the code is unverified, and may be valid.
-    canRetry: error !== null && error === verification.error && !isCodeRefused,
+    canRetry: error !== null && error === verification.error && !isCodeRejected,
     retryCode: () => verification.mutate(code),
     resendCode: () => resendRequest.mutate(),
     isResending: resendRequest.isPending,
-    resendDelaySeconds: isCodeRefused ? 0 : countdown.remainingSeconds,
+    resendDelaySeconds: isCodeRejected ? 0 : countdown.remainingSeconds,
   };
 }

@@ -18,7 +18,7 @@ export function useSignInSteps() {
     setStep('code');
   }
 
-  function completeSignIn() {
+  function continueAfterSignIn() {
     if (isConsentPending()) {
       setStep('consent');
     } else {
@@ -32,6 +32,6 @@ export function useSignInSteps() {
     isRenewal: previousAccount !== null,
     showEmailStep: () => setStep('email'),
     showCodeStep,
-    completeSignIn,
+    continueAfterSignIn,
   };
 }

@@ -40,7 +40,7 @@ export function useVoiceEntry(listId) {
     recorder.stop();
     request.submit({
       async fetchEntries(options) {
-        const transcript = await recorder.completeTranscript(options.signal);
+        const transcript = await recorder.fetchFullTranscript(options.signal);
         return transcript ? apiClient.ai.parseText(transcript, options) : [];
       },
     });

@@ -22,6 +22,6 @@ export function useLostListActions(lostListId) {
   return {
     isCopying: copy.isPending,
     keepCopy: () => copy.mutate(lostListId),
-    discard: () => dismissal.mutate(lostListId),
+    discardList: () => dismissal.mutate(lostListId),
   };
 }

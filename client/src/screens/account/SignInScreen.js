@@ -4,13 +4,16 @@ import { EmailStep } from '../../components/account/EmailStep.js';
 import { useSignInSteps } from '../../hooks/account/useSignInSteps.js';
 
 export function SignInScreen() {
-  const { step, email, isRenewal, showEmailStep, showCodeStep, completeSignIn } = useSignInSteps();
+  const { step, email, isRenewal, showEmailStep, showCodeStep, continueAfterSignIn } =
+    useSignInSteps();
 
   if (step === 'consent') {
-    return <ConsentStep email={email} onResolved={completeSignIn} />;
+    return <ConsentStep email={email} onResolved={continueAfterSignIn} />;
   }
   if (step === 'code') {
-    return <CodeStep email={email} onChangeEmail={showEmailStep} onSignedIn={completeSignIn} />;
+    return (
+      <CodeStep email={email} onChangeEmail={showEmailStep} onSignedIn={continueAfterSignIn} />
+    );
   }
   return <EmailStep initialEmail={email} isRenewal={isRenewal} onSent={showCodeStep} />;
 }

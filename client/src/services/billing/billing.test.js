@@ -21,7 +21,7 @@ function createTestBilling({ offer = OFFER, browser = createInAppBrowser() } = {
   return { billing, getEntitlement, getPlans };
 }
 
-async function completePurchase(billing) {
+async function purchaseAndRunTimers(billing) {
   const [entitlement] = await Promise.all([
     billing.purchase('pro_yearly', ACCOUNT_OPTIONS),
     jest.runAllTimersAsync(),
@@ -43,7 +43,7 @@ test('purchase adds the account and the product to the checkout URL', async () =
   const offer = { ...OFFER, checkoutUrl: 'https://pay.example.com/?shop=7' };
   const { billing } = createTestBilling({ offer });
 
-  await completePurchase(billing);
+  await purchaseAndRunTimers(billing);
 
   expect(openBrowserAsync).toHaveBeenCalledWith(
     'https://pay.example.com/?shop=7&accountId=account-1&productId=pro_yearly',
@@ -54,7 +54,7 @@ test('purchase does not request plans that are already known', async () => {
   const { billing, getPlans } = createTestBilling();
   await billing.getPlans();
 
-  await completePurchase(billing);
+  await purchaseAndRunTimers(billing);
 
   expect(getPlans).toHaveBeenCalledTimes(1);
 });
@@ -63,33 +63,35 @@ test('purchase waits for a billing event that arrives after the user returns', a
   const { billing, getEntitlement } = createTestBilling();
   getEntitlement.mockResolvedValueOnce(FREE_ENTITLEMENT).mockResolvedValueOnce(PRO_ENTITLEMENT);
 
-  expect(await completePurchase(billing)).toEqual(PRO_ENTITLEMENT);
+  expect(await purchaseAndRunTimers(billing)).toEqual(PRO_ENTITLEMENT);
 });
 
 test('purchase retries a failed read of the entitlement', async () => {
   const { billing, getEntitlement } = createTestBilling();
   getEntitlement.mockRejectedValueOnce(new Error('offline')).mockResolvedValue(PRO_ENTITLEMENT);
 
-  expect(await completePurchase(billing)).toEqual(PRO_ENTITLEMENT);
+  expect(await purchaseAndRunTimers(billing)).toEqual(PRO_ENTITLEMENT);
 });
 
 test('leaving the checkout without paying resolves to the free entitlement', async () => {
   const { billing } = createTestBilling();
 
-  expect(await completePurchase(billing)).toEqual(FREE_ENTITLEMENT);
+  expect(await purchaseAndRunTimers(billing)).toEqual(FREE_ENTITLEMENT);
 });
 
 test('purchase rejects when the entitlement can never be read', async () => {
   const { billing, getEntitlement } = createTestBilling();
   getEntitlement.mockRejectedValue(new Error('offline'));
 
-  await expect(completePurchase(billing)).rejects.toThrow('offline');
+  await expect(purchaseAndRunTimers(billing)).rejects.toThrow('offline');
 });
 
 test('purchase rejects when the backend has no checkout URL', async () => {
   const { billing } = createTestBilling({ offer: { ...OFFER, checkoutUrl: null } });
 
-  await expect(completePurchase(billing)).rejects.toMatchObject({ code: 'checkout_unavailable' });
+  await expect(purchaseAndRunTimers(billing)).rejects.toMatchObject({
+    code: 'checkout_unavailable',
+  });
 });
 
 test('on Android the entitlement is read only when the app is active again', async () => {
@@ -112,7 +114,7 @@ test('purchase rejects when the browser blocks the new tab', async () => {
   window.open = () => null;
   const { billing } = createTestBilling({ browser: createTabBrowser() });
 
-  await expect(completePurchase(billing)).rejects.toMatchObject({ code: 'checkout_blocked' });
+  await expect(purchaseAndRunTimers(billing)).rejects.toMatchObject({ code: 'checkout_blocked' });
 });
 
 test('restore returns the backend’s entitlement', async () => {

@@ -45,7 +45,7 @@ export function createTranscriber({ transcribePhrase, onChange }) {
      * Resolves to the whole transcript, after resending each phrase that had failed. Rejects with
      * the first error. `signal` stops further retries; a request in flight keeps its result.
      */
-    async completeTranscript(signal) {
+    async fetchFullTranscript(signal) {
       const failedPhrases = listPhrases('failed');
       for (const phrase of phrases) {
         // One retry at a time: a backlog sent at once would fill the backend's queue.

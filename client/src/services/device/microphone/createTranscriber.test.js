@@ -20,7 +20,7 @@ test.each([
 ])('the phrases %j join as "%s"', async (phrases, expected) => {
   const { transcriber } = startTranscriber(phrases);
 
-  expect(await transcriber.completeTranscript(signal)).toBe(expected);
+  expect(await transcriber.fetchFullTranscript(signal)).toBe(expected);
 });
 
 test('a late response keeps its index in the transcript', async () => {
@@ -32,7 +32,7 @@ test('a late response keeps its index in the transcript', async () => {
 
   resolvers.reverse().forEach((resolve) => resolve());
 
-  expect(await transcriber.completeTranscript(signal)).toBe('milk, eggs');
+  expect(await transcriber.fetchFullTranscript(signal)).toBe('milk, eggs');
 });
 
 test('only the failed phrase is sent again', async () => {
@@ -43,8 +43,8 @@ test('only the failed phrase is sent again', async () => {
     }
     return audio;
   });
-  await expect(transcriber.completeTranscript(signal)).rejects.toThrow('request failed');
+  await expect(transcriber.fetchFullTranscript(signal)).rejects.toThrow('request failed');
 
-  expect(await transcriber.completeTranscript(signal)).toBe('milk, eggs, jam');
+  expect(await transcriber.fetchFullTranscript(signal)).toBe('milk, eggs, jam');
   expect(getSentAudio()).toEqual(['milk', 'eggs', 'jam', 'eggs']);
 });

@@ -92,5 +92,5 @@ export function createVoiceRecorder({ startCapture, transcribePhrase }) {
     store.setState(INITIAL_STATE);
   }
 
-  return { store, start, stop, clear, completeTranscript: transcriber.completeTranscript };
+  return { store, start, stop, clear, fetchFullTranscript: transcriber.fetchFullTranscript };
 }

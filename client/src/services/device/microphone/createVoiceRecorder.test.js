@@ -33,7 +33,7 @@ test('speech from before an interruption is kept when the recording continues', 
   microphone.emitBuffers(SPEECH_BUFFERS);
   recorder.stop();
 
-  expect(await recorder.completeTranscript(new AbortController().signal)).toBe('milk, milk');
+  expect(await recorder.fetchFullTranscript(new AbortController().signal)).toBe('milk, milk');
 });
 
 test('stopping while the microphone opens releases it', async () => {
