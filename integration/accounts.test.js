@@ -48,7 +48,7 @@ test('six edits queued before a 401 arrive after sign-in', async () => {
   expect(await tablet.getItemNames(list.id)).toEqual(['A', 'B', 'C', 'D', 'E', 'F', 'Milk']);
 });
 
-test('a lapse pauses sync and asks once for an entitlement refresh', async () => {
+test('a lapse pauses sync and calls onForbidden once', async () => {
   const onForbidden = vi.fn();
   const { account, phone } = await context.createSyncedDevices({ services: { onForbidden } });
   await context.backend.lapsePro(account.accountId);
@@ -121,13 +121,13 @@ test('signing out with Remove leaves no user data in any table', async () => {
   expect(await listNonEmptyTables(owner)).toEqual(['settings', 'sync_state']);
 });
 
-test('signing out during a pull shows the next account nothing of the first', async () => {
+test('a pull in flight at sign-out stores nothing for the next account', async () => {
   const { phone, tablet } = await context.createSyncedDevices();
   await addList(phone, 'Gifts');
   await phone.sync();
   const response = holdNextResponse(tablet, 'pull');
   const slowSync = tablet.sync();
-  await response.isHeld;
+  await response.arrival;
 
   await tablet.signOut({ shouldRemoveData: true });
   await tablet.signIn(await context.backend.signInPro());
@@ -233,7 +233,7 @@ describe("another account's data", () => {
     ]);
   });
 
-  test('survives a second copy after the first copy was deleted', async () => {
+  test('is copied again after the first copy was deleted', async () => {
     const { phone, tablet, nextAccount } = await switchAccount();
     await copyData(phone, nextAccount);
     const [copiedList] = await listListSummaries(phone.database);

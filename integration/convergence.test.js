@@ -69,7 +69,7 @@ async function createSimulation(devices) {
   await phone.signIn(ownerAccount);
   await tablet.signIn(ownerAccount);
   await guest.signIn(await backend.signIn(), { isPro: false });
-  await COMMANDS.join(simulation, phone, 0);
+  await COMMANDS.joinList(simulation, phone, 0);
   return simulation;
 }
 
@@ -132,7 +132,7 @@ function expectAcknowledgedRecordsKept({ acknowledgedRecords }, finalRecords) {
   }
 }
 
-/** Checks the result against what the users did, without reference to timestamps. */
+/** Checks the result against the logged commands, without reference to timestamps. */
 function expectUserActionsKept(simulation, finalRecords) {
   // The unsynced changes of a guest who lost access are in the private copy, not on the server.
   const isDeliveryExpected = (device, listId) =>

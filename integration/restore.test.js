@@ -7,7 +7,7 @@ import { endUndoWindow, setUpSyncTests, syncInOrder } from './test/setUpSyncTest
 
 const context = setUpSyncTests();
 
-test('a device refills a server that was restored from a backup', async () => {
+test('a device pushes all its records again after the server is restored from a backup', async () => {
   const { account, phone, list } = await context.createSyncedDevices();
   await context.backend.pool.query(`DELETE FROM records WHERE type = 'item'`);
   await context.backend.pool.query('UPDATE sync_epoch SET epoch = gen_random_uuid()');
@@ -18,7 +18,7 @@ test('a device refills a server that was restored from a backup', async () => {
   expect(await laptop.getItemNames(list.id)).toEqual(['Milk']);
 });
 
-test('a restored server learns again of a deletion that it lost', async () => {
+test('a device pushes a tombstone again after the server is restored from a backup', async () => {
   const { account, phone, tablet, list, item } = await context.createSyncedDevices();
   const { pool } = context.backend;
   const { rows } = await pool.query('SELECT record_json FROM records WHERE id = $1', [item.id]);
@@ -47,7 +47,7 @@ describe('a server restored to a time before a shared list existed', () => {
     return devices;
   }
 
-  test('takes the list from its owner, though a Pro guest pushes first', async () => {
+  test('stores the owner's version of the list, though a Pro guest pushes first', async () => {
     const { owner, guest, list } = await restoreServerWithPendingGuestEdit();
     await context.backend.grantPro(guest.account.accountId);
 
@@ -57,7 +57,7 @@ describe('a server restored to a time before a shared list existed', () => {
     expect(await laptop.getItemNames(list.id)).toEqual(['Milk']);
   });
 
-  test('tells a free guest that its access has ended', async () => {
+  test('moves a free guest's list to its lost lists', async () => {
     const { guest } = await restoreServerWithPendingGuestEdit();
 
     await guest.sync();
@@ -75,7 +75,7 @@ async function backUpThenDeleteList() {
   return { ...devices, backupText };
 }
 
-test('a deleted list restored from a backup file survives the next sync', async () => {
+test('a deleted list restored from a backup file is kept after the next sync', async () => {
   const { phone, tablet, backupText } = await backUpThenDeleteList();
 
   await restoreBackup(phone.database, backupText);
@@ -86,7 +86,7 @@ test('a deleted list restored from a backup file survives the next sync', async 
   expect(await listListSummaries(tablet.database)).toMatchObject(expectedLists);
 });
 
-test('a deleted list restored on a fresh install survives its first sync', async () => {
+test('a deleted list restored on a fresh install is kept after its first sync', async () => {
   const { account, tablet, backupText } = await backUpThenDeleteList();
   const laptop = await context.createDevice();
 

@@ -15,7 +15,7 @@ import {
 
 const context = setUpSyncTests();
 
-test('both members know their role and the number of members', async () => {
+test('both devices store their role and the member count', async () => {
   const { owner, guest, list } = await context.createSharedDevices();
 
   const details = { memberCount: 2, isPaused: false };
@@ -42,7 +42,7 @@ test("a guest does not receive the owner's history", async () => {
   expect(await listPurchases(guest.database)).toEqual([]);
 });
 
-test("a guest sees the owner's custom category and aisle order", async () => {
+test("a guest receives the owner's custom category and aisle order", async () => {
   const { owner, guest, list, item } = await context.createSharedDevices();
   const { id: categoryId } = await createCategory(owner.database, { label: 'Wine', icon: '🍷' });
   await updateItem(owner.database, item.id, { categoryId });
@@ -96,7 +96,7 @@ test("the owner's lapse pauses the list and deletes nothing", async () => {
   expect(await guest.getItemNames(list.id)).toEqual(['Eggs', 'Milk']);
 });
 
-test("a guest's edit during the owner's lapse arrives by itself after the next pull", async () => {
+test("a guest's edit during the owner's lapse is pushed automatically after the next pull", async () => {
   const { owner, guest, list } = await context.createSharedDevices({ isLive: true });
   await context.backend.lapsePro(owner.account.accountId);
   await addItem(guest.database, list.id, { name: 'Eggs' });
@@ -141,7 +141,7 @@ test("a member cannot delete an item of the owner's private list by reusing its 
   expect(await owner.getItemNames(privateList.id)).toEqual(['Ring']);
 });
 
-test("a deletion refused after a Pro guest's removal is not left as a rejected record", async () => {
+test("a deletion rejected after a Pro guest's removal is not left as a rejected record", async () => {
   const { owner, guest, list, item } = await context.createSharedDevices();
   await context.backend.grantPro(guest.account.accountId);
   await deleteItem(guest.database, item.id);
@@ -163,7 +163,7 @@ describe('a removed guest', () => {
     return devices;
   }
 
-  test('loses the list and is told why', async () => {
+  test('has a lost list with the removal reason', async () => {
     const { guest } = await removeGuestWithUnsyncedEdit();
 
     expect(await guest.getListNames()).toEqual([]);

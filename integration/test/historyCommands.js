@@ -174,7 +174,7 @@ const SYNC_COMMANDS = {
 };
 
 const SHARING_COMMANDS = {
-  async join({ phone, guest }, device, choice) {
+  async joinList({ phone, guest }, device, choice) {
     const list = await pickList(phone, choice);
     if (list) {
       await phone.engine
@@ -212,6 +212,6 @@ export const COMMAND_WEIGHTS = {
   sync: 6,
   syncDuringEdit: 2,
   setClock: 2,
-  join: 2,
+  joinList: 2,
   renewOwner: 3,
 };

@@ -31,13 +31,16 @@ export async function syncInOrder(...devices) {
   }
 }
 
-/** Holds the response to the device's next request of `name`. Returns `{ isHeld, release }`. */
+/**
+ * Withholds the response to the device's next request of `name` until `release()`. The promise
+ * `arrival` resolves when the server has responded.
+ */
 export function holdNextResponse(device, name) {
   let release;
-  const released = new Promise((resolve) => {
+  const releasePromise = new Promise((resolve) => {
     release = resolve;
   });
-  const isHeld = new Promise((resolve) => {
+  const arrival = new Promise((resolve) => {
     const previousInterceptor = device.interceptRequest;
     device.interceptRequest = async (request) => {
       if (request.name !== name) {
@@ -46,11 +49,11 @@ export function holdNextResponse(device, name) {
       device.interceptRequest = previousInterceptor;
       const response = await request.send();
       resolve();
-      await released;
+      await releasePromise;
       return response;
     };
   });
-  return { isHeld, release };
+  return { arrival, release };
 }
 
 /** Starts one backend for the calling test file, and closes each test's devices after it. */
@@ -74,7 +77,7 @@ export function setUpSyncTests() {
     return device;
   };
 
-  /** Returns two devices of one Pro account that both hold a list with one item, Milk. */
+  /** Returns two devices of one Pro account that both store a list with one item, Milk. */
   context.createSyncedDevices = async (options) => {
     const account = await context.backend.signInPro();
     const phone = await context.createDevice({ account, ...options });
@@ -84,7 +87,7 @@ export function setUpSyncTests() {
     return { account, phone, tablet, list, item: items[0] };
   };
 
-  /** Returns a Pro owner and a free guest who both hold a list with one item, Milk. */
+  /** Returns a Pro owner and a free guest who both store a list with one item, Milk. */
   context.createSharedDevices = async (options) => {
     const owner = await context.createDevice({
       account: await context.backend.signInPro(),
