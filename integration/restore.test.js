@@ -47,7 +47,7 @@ describe('a server restored to a time before a shared list existed', () => {
     return devices;
   }
 
-  test('stores the owner's version of the list, though a Pro guest pushes first', async () => {
+  test("stores the owner's version of the list, though a Pro guest pushes first", async () => {
     const { owner, guest, list } = await restoreServerWithPendingGuestEdit();
     await context.backend.grantPro(guest.account.accountId);
 
@@ -57,7 +57,7 @@ describe('a server restored to a time before a shared list existed', () => {
     expect(await laptop.getItemNames(list.id)).toEqual(['Milk']);
   });
 
-  test('moves a free guest's list to its lost lists', async () => {
+  test("moves a free guest's list to its lost lists", async () => {
     const { guest } = await restoreServerWithPendingGuestEdit();
 
     await guest.sync();
