@@ -52,9 +52,9 @@ const CLIENT_IMPORTS = {
 
 const BACKEND_FORBIDDEN_IMPORTS = {
   routes: ['repositories'],
-  services: ['routes'],
-  ai: ['routes'],
-  repositories: ['routes', 'services'],
+  services: ['routes', 'ai'],
+  ai: ['routes', 'services', 'repositories'],
+  repositories: ['routes', 'services', 'ai'],
 };
 
 /** In each zone, the files in `target` cannot import those in `from`. */
