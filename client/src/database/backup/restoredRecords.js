@@ -14,7 +14,7 @@ const PENDING_IDS_SQL = Object.values(RECORD_TABLES)
   .map((table) => `SELECT id FROM ${table} WHERE pendingVersion > 0`)
   .join(' UNION ALL ');
 
-/** Remembers the records that `copyRecords` inserted, until a whole pull shows which are deleted. */
+/** Remembers the records that `copyRecords` inserted, until a complete pull shows which are deleted. */
 export async function markRestored(transaction, writes) {
   const ids = writes.filter(({ isInserted }) => isInserted).map(({ id }) => id);
   const sql = 'INSERT OR IGNORE INTO restored_records (id) SELECT value FROM json_each(?)';

@@ -15,7 +15,7 @@ import { getList } from '../lists/lists.js';
 import { readServerState } from '../sync/serverState.js';
 import { getSetting, setSetting, writeSetting } from './settings.js';
 
-test('data in a file survives closing and reopening', async ({ onTestFinished }) => {
+test('data in a file persists after closing and reopening', async ({ onTestFinished }) => {
   const directory = await mkdtemp(join(tmpdir(), 'tallybag-'));
   onTestFinished(() => rm(directory, { recursive: true }));
   const path = join(directory, 'tallybag.db');
@@ -55,7 +55,7 @@ test('a deletion interrupted by closing the app is purged at the next launch', a
   expect(await listTombstones(reopened)).toMatchObject([{ id: item.id }]);
 });
 
-test('a failed write is rolled back and notifies nobody', async () => {
+test('a failed write is rolled back and notifies no subscriber', async () => {
   const database = await createTestDatabase();
   const listener = vi.fn();
   database.subscribe(listener);
@@ -88,7 +88,7 @@ test('subscribers receive the changed tables and the origin of a write', async (
   expect(listener.mock.calls).toEqual([[{ tables: ['settings'], isRemote: true }]]);
 });
 
-test('a write that changes nothing notifies nobody', async () => {
+test('a write that changes nothing notifies no subscriber', async () => {
   const database = await createTestDatabase();
   await setSetting(database, 'appearance', 'dark');
   const listener = vi.fn();

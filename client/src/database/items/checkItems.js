@@ -22,7 +22,7 @@ async function calculateOverBudget(transaction, list, item) {
   if (list.budgetMinor === null || item.unitPriceMinor === null) {
     return null;
   }
-  const lines = await selectCheckedLines(transaction, 'listId = ?', [list.id]);
+  const lines = await selectCheckedLines(transaction, [list]);
   const spentAfterMinor = calculateTotals([...lines, item]).spentMinor;
   if (spentAfterMinor <= list.budgetMinor) {
     return null;

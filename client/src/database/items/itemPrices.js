@@ -1,5 +1,7 @@
 import { getDefaultPriceBasis } from '@tallybag/common';
 
+import { JSON_ARRAY_SQL, selectRecordValues } from '../core/recordTables.js';
+
 /** Returns the price group of an item record: the price and what it was entered for. */
 export function createPriceFields({ unitPriceMinor, priceBasis, unit }, currency) {
   const hasPrice = unitPriceMinor !== null;
@@ -34,19 +36,18 @@ export function hasTotalPrice({ unitPriceMinor, priceBasis }) {
   return unitPriceMinor !== null && priceBasis === 'total';
 }
 
-/** Returns `{ listId, ...line }` for each checked, priced item, as `calculateTotals` takes it. */
-export async function selectCheckedLines(reader, condition, parameters = []) {
-  const rows = await reader.getAll(
-    `SELECT listId, quantity, unit, unitPriceMinor, priceBasis, priceUnit, priceCurrency, currency
-     FROM items JOIN lists ON lists.id = items.listId
-     WHERE ${condition} AND items.deletedAt IS NULL
+/** Returns each checked, priced item of `lists`, as `calculateTotals` takes it. */
+export async function selectCheckedLines(reader, lists) {
+  const currenciesByListId = new Map(lists.map(({ id, currency }) => [id, currency]));
+  const records = await selectRecordValues(
+    reader,
+    'item',
+    `listId IN ${JSON_ARRAY_SQL} AND deletedAt IS NULL
        AND checkedAt IS NOT NULL AND unitPriceMinor IS NOT NULL`,
-    parameters,
+    [JSON.stringify([...currenciesByListId.keys()])],
   );
-  return rows.map((row) => ({
-    listId: row.listId,
-    quantity: row.quantity,
-    checked: true,
-    ...getEffectivePrice(row, row.currency),
-  }));
+  return records.map((record) => {
+    const price = getEffectivePrice(record, currenciesByListId.get(record.listId));
+    return Object.assign(record, price, { checked: true });
+  });
 }

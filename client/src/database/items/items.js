@@ -134,10 +134,11 @@ export function updateItem(database, itemId, changes, options) {
 /** Applies the AI's category for `item`, as it was added, unless the user has decided otherwise. */
 export function applyAiCategory(database, item, categoryId) {
   return database.write(async (transaction) => {
-    // "Other" means that the AI has no answer, which must not replace a catalog match.
-    const isAnswer = CATEGORY_IDS.includes(categoryId) && categoryId !== FALLBACK_CATEGORY_ID;
+    // "Other" means that the AI found no category, and must not replace a catalog match.
+    const isSpecificCategory =
+      CATEGORY_IDS.includes(categoryId) && categoryId !== FALLBACK_CATEGORY_ID;
     const record = await findLiveRecord(transaction, 'item', item.id);
-    if (!isAnswer || !record || record.source === 'suggestion') {
+    if (!isSpecificCategory || !record || record.source === 'suggestion') {
       return;
     }
     const isEdited = record.categoryId !== item.categoryId || record.name !== item.name;

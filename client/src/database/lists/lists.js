@@ -46,7 +46,7 @@ export function listListSummaries(database) {
     );
     const countsByListId = new Map(countRows.map((row) => [row.listId, row]));
     const linesByListId = new Map(records.map((record) => [record.id, []]));
-    for (const line of await selectCheckedLines(reader, 'lists.deletedAt IS NULL')) {
+    for (const line of await selectCheckedLines(reader, records)) {
       linesByListId.get(line.listId).push(line);
     }
 

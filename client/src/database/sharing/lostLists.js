@@ -26,7 +26,7 @@ async function countUnsyncedChanges(reader, listId, snapshot) {
 
 /**
  * Removes a joined list from the device and keeps its snapshot in `lost_lists`. It writes no
- * tombstone, since the list lives on for its other members and can be joined again.
+ * tombstone, since the list still exists for its other members and can be joined again.
  */
 export async function removeJoinedList(transaction, { listId, reason, isRequested = false }) {
   const snapshot = await selectListSnapshot(transaction, listId);

@@ -91,10 +91,10 @@ async function storeRejections(transaction, entries) {
 export function storePushResponse(database, { entries, response, sentAt, signal }) {
   const codesByIndex = new Map(response.rejected.map(({ index, code }) => [index, code]));
   const results = entries.map((entry, index) => ({ ...entry, code: codesByIndex.get(index) }));
-  const acknowledged = results.filter(({ code }) => code === undefined);
-  const ahead = results.filter(({ code }) => code === 'clock_ahead');
-  const paused = results.filter(({ code }) => PAUSE_CODES.includes(code));
-  const rejected = results.filter(
+  const acknowledgedEntries = results.filter(({ code }) => code === undefined);
+  const aheadEntries = results.filter(({ code }) => code === 'clock_ahead');
+  const pausedEntries = results.filter(({ code }) => PAUSE_CODES.includes(code));
+  const rejectedEntries = results.filter(
     ({ code }) => ![undefined, 'clock_ahead', ...PAUSE_CODES].includes(code),
   );
 
@@ -102,15 +102,15 @@ export function storePushResponse(database, { entries, response, sentAt, signal 
     const { serverTime } = response;
     for (const type of RECORD_TYPES) {
       const hasType = ({ record }) => record.type === type;
-      const aheadIds = getIds(ahead.filter(hasType));
-      await markSynced(transaction, type, acknowledged.filter(hasType));
+      const aheadIds = getIds(aheadEntries.filter(hasType));
+      await markSynced(transaction, type, acknowledgedEntries.filter(hasType));
       await replaceFutureTimestamps(transaction, type, { ids: aheadIds, serverTime });
     }
     await markListsUploaded(
       transaction,
-      acknowledged.map(({ record }) => record),
+      acknowledgedEntries.map(({ record }) => record),
     );
-    await pauseLists(transaction, paused);
-    await storeRejections(transaction, rejected);
+    await pauseLists(transaction, pausedEntries);
+    await storeRejections(transaction, rejectedEntries);
   });
 }

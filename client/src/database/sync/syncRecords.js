@@ -1,12 +1,18 @@
-import { applyFieldDefaults, getLatestTimestamp, RECORD_DEFINITIONS } from '@tallybag/common';
+import {
+  applyFieldDefaults,
+  getLatestTimestamp,
+  isPrivateRecord,
+  RECORD_DEFINITIONS,
+} from '@tallybag/common';
 
 /** Converts a row to the protocol's shape. A deletion that can still be undone counts as live. */
 export function convertToSyncRecord(type, row, accountId) {
   const { scopeField } = RECORD_DEFINITIONS[type];
+  const listId = scopeField === null ? null : row[scopeField];
   return {
     type,
     id: row.id,
-    scopeId: scopeField === null ? accountId : row[scopeField],
+    scopeId: listId ?? accountId,
     deletedAt: null,
     ...applyFieldDefaults(type, { values: row, timestamps: row.timestamps }),
   };
@@ -23,7 +29,7 @@ export function convertToRow(record, localRow) {
     pendingVersion: 0,
     ...localRow,
     ...values,
-    ...(scopeField !== null && { [scopeField]: record.scopeId }),
+    ...(!isPrivateRecord(record) && { [scopeField]: record.scopeId }),
     id: record.id,
     timestamps,
     updatedAt: getLatestTimestamp(record),
