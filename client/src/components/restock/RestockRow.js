@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { SIZES, SPACING } from '../../constants/theme.js';
+import { SPACING } from '../../constants/theme.js';
 import { useIntervalDescription } from '../../hooks/restock/useRestock.js';
-import { IconButton } from '../common/controls/IconButton.js';
+import { RowIconButton } from '../common/controls/RowIconButton.js';
 import { Row } from '../common/controls/Row.js';
 
 export function RestockRow({ suggestion, emoji, onOpen, onAdd }) {
@@ -17,12 +17,10 @@ export function RestockRow({ suggestion, emoji, onOpen, onAdd }) {
         onPress={onOpen}
         style={styles.details}
       />
-      <IconButton
+      <RowIconButton
         icon="add-circle"
         label={t('addItem', { name: suggestion.name })}
         color="primary"
-        background={null}
-        size={SIZES.touchTarget}
         iconSize={30}
         onPress={onAdd}
       />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SIZES, SPACING } from '../../constants/theme.js';
 import { useFormatters } from '../../hooks/common/useFormatters.js';
-import { IconButton } from '../common/controls/IconButton.js';
+import { RowIconButton } from '../common/controls/RowIconButton.js';
 import { Text } from '../common/Text.js';
 
 export function PurchaseRow({ purchase, listName, onDelete }) {
@@ -32,11 +32,10 @@ export function PurchaseRow({ purchase, listName, onDelete }) {
           <Text isNumeric>{formatMoney(totalMinor)}</Text>
         )}
       </View>
-      <IconButton
+      <RowIconButton
         icon="trash-outline"
         label={t('deleteLabel', { name: purchase.name })}
         color="textSecondary"
-        background={null}
         iconSize={18}
         onPress={onDelete}
       />

@@ -4,7 +4,7 @@ import { handleSpaceKey } from './handleSpaceKey.js';
 
 /**
  * An area that dims while pressed, for list rows, cards and bare text. Its default role is button.
- * Not Paper's TouchableRipple, which needs a shape to fill and computes colours at every render.
+ * Not Paper's TouchableRipple, whose tint would show as a square block over part of a row.
  */
 export function Touchable({ role = 'button', onKeyDown, onLongPress, style, ...props }) {
   const isLongPressed = useRef(false);
