@@ -48,7 +48,7 @@ const styles = StyleSheet.create({
     minHeight: SIZES.row,
     flexDirection: 'row',
     alignItems: 'center',
-    marginRight: -SPACING.md,
+    marginRight: -SPACING.lg,
   },
   body: {
     flex: 1,
