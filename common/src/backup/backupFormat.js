@@ -15,7 +15,7 @@ const BYTE_ORDER_MARK_PATTERN = /^\uFEFF/;
 const VERSION_1_FIELD_COUNT = 36;
 const FIELD_COUNT = RECORD_TYPES.flatMap((type) => RECORD_DEFINITIONS[type].fieldNames).length;
 
-/** Rises with each new field, so that an older app refuses a backup instead of dropping that field. */
+/** Rises with each new field, so that an older app rejects a backup instead of dropping that field. */
 export const BACKUP_VERSION = 1 + FIELD_COUNT - VERSION_1_FIELD_COUNT;
 
 const headerSchema = z.object({

@@ -124,7 +124,7 @@ test.each([
   ['a repeated id', replaceProperties({ items: [ITEM, ITEM] }), 'damaged_backup'],
   ['an item without its list', replaceProperties({ lists: [] }), 'damaged_backup'],
   ['a file over 200 MB', ' '.repeat(200 * 1024 * 1024 + 1), 'backup_too_large'],
-])('%s is refused with its cause', async (_, text, code) => {
+])('%s is rejected with its cause', async (_, text, code) => {
   expect(await getOutcome(text)).toBe(code);
 });
 

@@ -1,6 +1,10 @@
 /*
  * Each line is one unit: its canonical spelling, its plural, then its other spellings.
- * A symbol such as "kg" is its own plural.
+ * A symbol such as "kg" is its own plural. Its tags, if any, follow a "|":
+ * - cooking: only recipes use it.
+ * - container: it can follow a size, as in "400 g tin".
+ * - standalone: it needs neither a number nor "of", as in "pinch salt".
+ * - trailing: it can follow the name, as in "2 garlic cloves".
  */
 
 /** Small measures, whose default price basis is the whole amount. */
@@ -12,13 +16,13 @@ export const SMALL_MEASURES = `
   dl, dl, deciliter, deciliters, decilitre, decilitres
   oz, oz, ozs, ounce, ounces
   fl oz, fl oz, floz, fluid ounce, fluid ounces, fluid oz
-  cup, cups, c, cupful, cupfuls
-  tbsp, tbsp, tbsps, tbs, tbl, tblsp, tb, tablespoon, tablespoons, tablespoonful, table spoon
-  tsp, tsp, tsps, teaspoon, teaspoons, teaspoonful, tea spoon
-  dessertspoon, dessertspoons, dsp, dstspn
+  cup, cups, c, cupful, cupfuls | cooking
+  tbsp, tbsp, tbsps, tbs, tbl, tblsp, tb, tablespoon, tablespoons, tablespoonful, table spoon | cooking
+  tsp, tsp, tsps, teaspoon, teaspoons, teaspoonful, tea spoon | cooking
+  dessertspoon, dessertspoons, dsp, dstspn | cooking
   spoon, spoons, spoonful, spoonfuls
-  pinch, pinches
-  dash, dashes
+  pinch, pinches | cooking standalone
+  dash, dashes | cooking standalone
 `;
 
 export const LARGE_MEASURES = `
@@ -35,59 +39,59 @@ export const LARGE_MEASURES = `
 
 /** Containers and pieces. These words also occur in names: "can opener", "garlic cloves". */
 export const COUNT_UNITS = `
-  bag, bags
+  bag, bags | container
   ball, balls
-  bar, bars
-  block, blocks
-  bottle, bottles, btl
-  box, boxes
-  bulb, bulbs
-  bunch, bunches
+  bar, bars | container
+  block, blocks | container
+  bottle, bottles, btl | container
+  box, boxes | container
+  bulb, bulbs | trailing
+  bunch, bunches | standalone
   bundle, bundles
-  can, cans
-  carton, cartons
+  can, cans | container
+  carton, cartons | container
   case, cases
-  clove, cloves
-  container, containers
+  clove, cloves | trailing
+  container, containers | container
   crate, crates
   cube, cubes
-  drop, drops
+  drop, drops | standalone
   ear, ears
-  envelope, envelopes
+  envelope, envelopes | container
   glass, glasses
-  handful, handfuls
+  handful, handfuls | standalone
   head, heads
-  jar, jars
+  jar, jars | container
   jug, jugs
-  knob, knobs
-  loaf, loaves
-  pack, packs, pk, pks
-  package, packages, pkg, pkgs
-  packet, packets, pkt, pkts
+  knob, knobs | standalone
+  loaf, loaves | container
+  pack, packs, pk, pks | container
+  package, packages, pkg, pkgs | container
+  packet, packets, pkt, pkts | container
   pair, pairs
-  piece, pieces, pc, pcs
-  pot, pots
-  pouch, pouches
-  punnet, punnets
-  rasher, rashers
+  piece, pieces, pc, pcs | container
+  pot, pots | container
+  pouch, pouches | container
+  punnet, punnets | container standalone
+  rasher, rashers | trailing
   ream, reams
-  rib, ribs
+  rib, ribs | trailing
   roll, rolls
-  sachet, sachets
+  sachet, sachets | container
   scoop, scoops
   sheet, sheets
-  slice, slices
-  splash, splashes
-  sprig, sprigs
-  stalk, stalks
+  slice, slices | trailing
+  splash, splashes | standalone
+  sprig, sprigs | standalone trailing
+  stalk, stalks | trailing
   stem, stems
-  stick, sticks
+  stick, sticks | trailing
   strip, strips
-  tin, tins
+  tin, tins | container
   tray, trays
-  tub, tubs
-  tube, tubes
-  wedge, wedges
+  tub, tubs | container
+  tube, tubes | container
+  wedge, wedges | trailing
 `;
 
 /**

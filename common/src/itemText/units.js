@@ -3,14 +3,28 @@ import { normalizeWhitespace } from '../normalizeName.js';
 import { listPluralForms } from '../plurals.js';
 import { COUNT_UNITS, FREQUENT_UNIT_WORDS, LARGE_MEASURES, SMALL_MEASURES } from './unitData.js';
 
+function parseUnitLine(line) {
+  const [spellingText, tagText = ''] = line.trim().split(' | ');
+  const spellings = spellingText.split(', ');
+  const tags = tagText.split(' ');
+  return {
+    name: spellings[0],
+    plural: spellings[1],
+    spellings,
+    isCookingMeasure: tags.includes('cooking'),
+    isContainer: tags.includes('container'),
+    isStandalone: tags.includes('standalone'),
+    canFollowName: tags.includes('trailing'),
+  };
+}
+
 function parseUnitTable(table, { isMeasure, priceBasis }) {
   return table
     .trim()
     .split('\n')
     .flatMap((line) => {
-      const spellings = line.trim().split(', ');
-      const unit = { name: spellings[0], plural: spellings[1], spellings, isMeasure, priceBasis };
-      return spellings.map((spelling) => [spelling, unit]);
+      const unit = { ...parseUnitLine(line), isMeasure, priceBasis };
+      return unit.spellings.map((spelling) => [spelling, unit]);
     });
 }
 
@@ -20,7 +34,7 @@ const UNITS_BY_SPELLING = new Map([
   ...parseUnitTable(COUNT_UNITS, { isMeasure: false, priceBasis: 'unit' }),
 ]);
 
-/** Returns `{ name, plural, spellings, isMeasure, priceBasis }` for a unit's spelling, or null. */
+/** Returns the result of `parseUnitLine` with `{ isMeasure, priceBasis }` for `spelling`, or null. */
 export function findUnit(spelling) {
   return UNITS_BY_SPELLING.get(spelling.toLowerCase().replaceAll('.', '')) ?? null;
 }

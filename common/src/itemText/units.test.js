@@ -1,4 +1,10 @@
-import { formatAmount, getDefaultPriceBasis, listFrequentUnits, normalizeUnit } from './units.js';
+import {
+  findUnit,
+  formatAmount,
+  getDefaultPriceBasis,
+  listFrequentUnits,
+  normalizeUnit,
+} from './units.js';
 
 test.each([
   ['Grams', 'g'],
@@ -10,6 +16,16 @@ test.each([
   [null, null],
 ])('the unit %j is stored as %j', (text, expected) => {
   expect(normalizeUnit(text)).toBe(expected);
+});
+
+test.each([
+  ['Tablespoons', { name: 'tbsp', isCookingMeasure: true, isContainer: false }],
+  ['pinches', { name: 'pinch', isCookingMeasure: true, isStandalone: true }],
+  ['btl', { name: 'bottle', isContainer: true, canFollowName: false }],
+  ['cloves', { name: 'clove', canFollowName: true, isStandalone: false }],
+  ['kilos', { name: 'kg', isCookingMeasure: false, isContainer: false }],
+])('the spelling %s has the tags of its unit', (spelling, expected) => {
+  expect(findUnit(spelling)).toMatchObject(expected);
 });
 
 test.each(['g', 'ml', 'oz', 'cup', 'tbsp', 'Teaspoons'])('%s is priced in total', (unit) => {

@@ -36,7 +36,7 @@ test('editing a category updates its items', async () => {
   });
 });
 
-test('a label that is in use is refused', async () => {
+test('a label that is in use is rejected', async () => {
   const { database } = await createDatabaseWithCategory();
 
   const creation = createCategory(database, { label: ' market', icon: '🛒' });

@@ -1,6 +1,6 @@
 import { LIMITS } from '@tallybag/common';
 
-/** An expected refusal by a repository. The app maps `code` to its own wording. */
+/** An expected failure of a repository call. The app maps `code` to its own wording. */
 export class RepositoryError extends Error {
   constructor(code, message) {
     super(message);

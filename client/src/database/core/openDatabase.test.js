@@ -28,7 +28,7 @@ test('data in a file persists after closing and reopening', async ({ onTestFinis
   expect(await getList(reopened, list.id)).toEqual(list);
 });
 
-test('a database from a newer app version is refused', async () => {
+test('a database from a newer app version is rejected', async () => {
   const connection = createSqliteConnection();
   await connection.execAsync('PRAGMA user_version = 999');
 

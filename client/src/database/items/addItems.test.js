@@ -59,7 +59,7 @@ describe('a new item', () => {
     ]);
   });
 
-  test('is refused for an unknown list', async () => {
+  test('is rejected for an unknown list', async () => {
     const { database } = await createDatabaseWithList();
 
     await expect(addItem(database, 'unknown', { name: 'Milk' })).rejects.toMatchObject({

@@ -170,7 +170,7 @@ describe('changing the currency', () => {
     ]);
   });
 
-  test('is refused if the budget would exceed the limit', async () => {
+  test('is rejected if the budget would exceed the limit', async () => {
     const { database, list, item } = await createDatabaseWithItem(
       { unitPriceMinor: 128 },
       { currency: 'JPY', budgetMinor: 999_999_999 },

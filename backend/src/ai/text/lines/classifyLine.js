@@ -14,7 +14,6 @@ import {
   STEP_WORDS,
   TITLE_WORDS,
 } from '../words/headingWords.js';
-import { COOKING_UNITS } from '../words/ingredientWords.js';
 import {
   GRAMMAR_WORDS,
   LIST_NOUNS,
@@ -46,7 +45,8 @@ export function startsWithNumber({ text }) {
 
 export function hasCookingMeasure({ text }) {
   const count = readCount(text);
-  return count !== null && COOKING_UNITS.has(readUnit(count.rest)?.unit.name);
+  const unitMatch = count && readUnit(count.rest);
+  return unitMatch?.unit.isCookingMeasure ?? false;
 }
 
 /** Returns whether the normalized words name an aisle or a part of a recipe. */

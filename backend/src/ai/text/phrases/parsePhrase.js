@@ -15,7 +15,6 @@ import { canStartSpokenNumber } from './readSpokenNumber.js';
 import { splitBrackets } from './splitBrackets.js';
 import { splitAmountPrefix } from './splitAmountPrefix.js';
 import { isModifier, splitName, trimPunctuation } from './splitName.js';
-import { TRAILING_UNITS } from '../words/ingredientWords.js';
 
 const ITEMS_PER_DOZEN = 12;
 const MAX_SPOKEN_AMOUNT_WORD_COUNT = 5;
@@ -82,14 +81,14 @@ function moveTrailingMeasure(item, options) {
 /** Reads "2 garlic cloves" as 2 cloves of garlic. "2 fish sticks" stays one name. */
 function moveTrailingUnit(item) {
   const words = splitWords(item.name);
-  const unitName = findUnit(words.at(-1) ?? '')?.name;
-  if (item.unit !== null || !TRAILING_UNITS.has(unitName) || words.length < 2) {
+  const unit = findUnit(words.at(-1) ?? '');
+  if (item.unit !== null || !unit?.canFollowName || words.length < 2) {
     return item;
   }
   const entry = findCatalogEntry(words.at(-2));
   const isPlantPart = entry?.categoryId === 'produce' && !isModifier(normalizeWord(words.at(-2)));
   const isMovable = isPlantPart || (entry !== null && !findCatalogEntry(item.name));
-  return isMovable ? { ...item, name: words.slice(0, -1).join(' '), unit: unitName } : item;
+  return isMovable ? { ...item, name: words.slice(0, -1).join(' '), unit: unit.name } : item;
 }
 
 function isValidQuantity(quantity) {

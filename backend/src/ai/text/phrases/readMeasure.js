@@ -16,12 +16,7 @@ import {
   splitWords,
 } from '../words/matchWords.js';
 import { canStartSpokenNumber, readSpokenFraction, readSpokenNumber } from './readSpokenNumber.js';
-import {
-  CONTAINER_UNITS,
-  MEASURE_ADJECTIVES,
-  SIZE_WORDS,
-  STANDALONE_UNITS,
-} from '../words/ingredientWords.js';
+import { MEASURE_ADJECTIVES, SIZE_WORDS } from '../words/ingredientWords.js';
 
 const MAX_QUALIFIER_COUNT = 6;
 const LENGTH_UNIT = /^[ -]?(?:inch(?:es)?|in\b\.?|cm|mm|["”])(?:[ -](?:thick|long|wide))?/i;
@@ -99,7 +94,7 @@ function readUnitBeforeName(text, quantity) {
   }
   const isSingular = spelling.toLowerCase() === unit.name && unit.name !== unit.plural;
   const isPartOfName =
-    (quantity === null && !STANDALONE_UNITS.has(unit.name)) ||
+    (quantity === null && !unit.isStandalone) ||
     (isSingular && findCatalogEntry(text) !== null) ||
     (isSingular && unit.name === 'pack' && quantity > 1) ||
     (!unit.isMeasure && /^(?:,| (?:for|with|and|or|in) \D)/i.test(rest));
@@ -133,7 +128,7 @@ function readUnitMeasure(count, options) {
 
   // In "400g tin tomatoes" the weight is the size of one container.
   const container = unitMatch.unit.isMeasure ? readUnitBeforeName(rest, 1) : null;
-  if (CONTAINER_UNITS.has(container?.spelling.toLowerCase())) {
+  if (container?.unit.isContainer && container.spelling.toLowerCase() === container.unit.name) {
     const size = `${formatQuantity(quantity, options)} ${unit}`;
     return { quantity: 1, unit: container.unit.name, notes: [size], rest: container.rest };
   }

@@ -8,7 +8,6 @@ import {
   splitWords,
 } from '../words/matchWords.js';
 import {
-  CONTAINER_UNITS,
   DESCRIPTOR_WORDS,
   NOTE_PREFIXES,
   NOTE_PREPOSITIONS,
@@ -144,10 +143,11 @@ function splitLeadingNote(words, normalizedWords, packaging) {
 }
 
 function getPackaging(unitName) {
-  if (CONTAINER_UNITS.has(unitName) && unitName !== 'piece') {
+  const unit = findUnit(unitName ?? '');
+  if (unit?.isContainer && unit.name !== 'piece') {
     return 'packaged';
   }
-  return findUnit(unitName ?? '')?.isMeasure ? 'measured' : 'counted';
+  return unit?.isMeasure ? 'measured' : 'counted';
 }
 
 export function trimPunctuation(text) {

@@ -99,26 +99,10 @@ export const APPROXIMATION_PHRASES = createPhraseSet(`
 /** The words of "finely grated zest and juice of", which precede the fruit's name. */
 export const FRUIT_PART_WORDS = createWordSet(`juice zest rind peel seeds leaves stems`);
 
-/** Units that need neither a number nor "of": "pinch salt". */
-export const STANDALONE_UNITS = createWordSet(`
-  pinch dash splash handful bunch knob sprig drop punnet
-`);
-
-export const CONTAINER_UNITS = createWordSet(`
-  bag bar block bottle box can carton container envelope jar loaf pack package packet piece pot
-  pouch punnet sachet tin tub tube
-`);
-
-/** Units that recipes also write after the name: "2 garlic cloves". */
-export const TRAILING_UNITS = createWordSet(`clove sprig stalk rib slice rasher stick bulb wedge`);
-
 export const NOTE_PREPOSITIONS = createWordSet(`or with without in into on at from to`);
 
 /** Pairs that are two items, even when the catalog has them as one name. */
 export const SEPARATE_ITEM_PAIRS = createPhraseSet(`salt and pepper, oil and vinegar`);
-
-/** Measures that only recipes use. */
-export const COOKING_UNITS = createWordSet(`cup tbsp tsp dessertspoon pinch dash`);
 
 /** Nouns that name a product together with the food before them: "mango chutney". */
 export const COMPOUND_HEAD_WORDS = createWordSet(`
