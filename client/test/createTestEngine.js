@@ -1,5 +1,5 @@
 import { createList } from '../src/database/lists/lists.js';
-import { getPendingCount } from '../src/database/sync/syncQueries.js';
+import { getPendingCount } from '../src/database/sync/pendingRecords.js';
 import { ApiError } from '../src/services/api/ApiError.js';
 import { createSyncEngine } from '../src/sync/createSyncEngine.js';
 import { createFakeNetworkStatus } from './createFakeNetworkStatus.js';

@@ -4,8 +4,8 @@ import { getSetting } from '../../client/src/database/core/settings.js';
 import { addItem } from '../../client/src/database/items/addItems.js';
 import { listItems } from '../../client/src/database/items/items.js';
 import { getRestock } from '../../client/src/database/restock/restock.js';
-import { copyLostList, selectLostLists } from '../../client/src/database/sharing/lostLists.js';
-import { selectSharedLists } from '../../client/src/database/sharing/sharedLists.js';
+import { copyLostList, listLostLists } from '../../client/src/database/sharing/lostLists.js';
+import { getSharedLists } from '../../client/src/database/sharing/sharedLists.js';
 import { createTestDatabase } from '../../client/test/createTestDatabase.js';
 import { createTestList, listTombstones } from '../../client/test/databaseFixtures.js';
 import {
@@ -72,14 +72,14 @@ test('Restock suggests Milk and still hides Coffee', async () => {
 });
 
 test('the shared lists keep their roles', async () => {
-  expect(await database.read(selectSharedLists)).toMatchObject({
+  expect(await getSharedLists(database)).toMatchObject({
     [GROCERIES_ID]: { role: 'owner', memberCount: 2 },
     [CAMPING_ID]: { role: 'guest', memberCount: 2 },
   });
 });
 
 test('the lost list becomes a private copy with its unsent item', async () => {
-  const [lostList] = await database.read(selectLostLists);
+  const [lostList] = await listLostLists(database);
 
   const { listId } = await copyLostList(database, lostList.id);
 

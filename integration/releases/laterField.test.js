@@ -8,7 +8,7 @@ import { checkItem } from '../../client/src/database/items/checkItems.js';
 import { getItem, listItems, moveItem, updateItem } from '../../client/src/database/items/items.js';
 import { duplicateList } from '../../client/src/database/lists/lists.js';
 import { reactivateItems } from '../../client/src/database/restock/reactivateItems.js';
-import { copyLostList, selectLostLists } from '../../client/src/database/sharing/lostLists.js';
+import { copyLostList, listLostLists } from '../../client/src/database/sharing/lostLists.js';
 import { createTestDatabase } from '../../client/test/createTestDatabase.js';
 import {
   createDatabaseWithItem,
@@ -108,7 +108,7 @@ describe('a new item field', () => {
 
   test('has its default in a released snapshot of a lost list', async () => {
     const database = await createTestDatabase({ connection: await createReleasedConnection() });
-    const [lostList] = await database.read(selectLostLists);
+    const [lostList] = await listLostLists(database);
 
     const { listId } = await copyLostList(database, lostList.id);
 

@@ -1,12 +1,16 @@
 import { createStore } from 'zustand/vanilla';
 import { summarizeLocalOnlyData } from '../../client/src/database/account/accountData.js';
-import { copyLostList, deleteLostList } from '../../client/src/database/sharing/lostLists.js';
-import { getSharedLists, listLostLists } from '../../client/src/database/sharing/sharingQueries.js';
 import {
-  getLastSyncTime,
+  copyLostList,
+  deleteLostList,
+  listLostLists,
+} from '../../client/src/database/sharing/lostLists.js';
+import { getSharedLists } from '../../client/src/database/sharing/sharedLists.js';
+import {
   getPendingCount,
   listRejectedRecords,
-} from '../../client/src/database/sync/syncQueries.js';
+} from '../../client/src/database/sync/pendingRecords.js';
+import { getLastSyncTime } from '../../client/src/database/sync/serverState.js';
 import { createLocalDataActions } from '../../client/src/session/createLocalDataActions.js';
 import { createSharingActions } from '../../client/src/session/createSharingActions.js';
 import { createSyncEngine } from '../../client/src/sync/createSyncEngine.js';

@@ -1,5 +1,5 @@
-import { getSharedLists, includesJoinedList } from '../database/sharing/sharingQueries.js';
-import { getPendingCount } from '../database/sync/syncQueries.js';
+import { getSharedLists, includesJoinedList } from '../database/sharing/sharedLists.js';
+import { getPendingCount } from '../database/sync/pendingRecords.js';
 
 const RETRIED_STATUSES = ['offline', 'error'];
 

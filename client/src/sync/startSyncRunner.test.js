@@ -4,7 +4,7 @@ import {
   getStatusAndPendingCount,
   startTestEngine,
 } from '../../test/createTestEngine.js';
-import { getLastSyncTime } from '../database/sync/syncQueries.js';
+import { getLastSyncTime } from '../database/sync/serverState.js';
 
 beforeEach(() => {
   vi.useFakeTimers({ now: 5000 });

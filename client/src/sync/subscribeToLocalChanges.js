@@ -1,4 +1,4 @@
-import { PUSHED_TABLES } from '../database/sync/syncQueries.js';
+import { PUSHED_TABLES } from '../database/sync/pendingRecords.js';
 import { LOCAL_CHANGE_DELAY_MS } from './getNextStep.js';
 import { createTimer } from './timers.js';
 

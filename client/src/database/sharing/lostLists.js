@@ -58,9 +58,10 @@ export function removeLeftList(database, listId) {
   });
 }
 
-export function selectLostLists(reader) {
-  return reader.getAll(
-    'SELECT id, listId, name, reason, unsyncedCount FROM lost_lists ORDER BY rowid',
+/** Returns `{ id, listId, name, reason, unsyncedCount }` for each list whose access was lost. */
+export function listLostLists(database) {
+  return database.read((reader) =>
+    reader.getAll('SELECT id, listId, name, reason, unsyncedCount FROM lost_lists ORDER BY rowid'),
   );
 }
 

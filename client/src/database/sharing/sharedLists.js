@@ -4,14 +4,21 @@ import { removeJoinedList } from './lostLists.js';
 const GUEST_LISTS_SQL = `SELECT listId FROM shared_lists WHERE role = 'guest'`;
 
 /** Returns `{ role, memberCount, isPaused }` by list id. */
-export async function selectSharedLists(reader) {
-  const rows = await reader.getAll('SELECT * FROM shared_lists ORDER BY listId');
+export async function getSharedLists(database) {
+  const rows = await database.read((reader) =>
+    reader.getAll('SELECT * FROM shared_lists ORDER BY listId'),
+  );
   return Object.fromEntries(
     rows.map(({ listId, role, memberCount, isPaused }) => [
       listId,
       { role, memberCount, isPaused: isPaused === 1 },
     ]),
   );
+}
+
+/** True if `sharedLists`, a result of `getSharedLists`, has a list that another account owns. */
+export function includesJoinedList(sharedLists) {
+  return Object.values(sharedLists).some(({ role }) => role === 'guest');
 }
 
 /** Stores the complete set of `sharedLists` from a pull. A joined list missing from it is lost. */

@@ -3,6 +3,9 @@ import { createTombstone, RECORD_TYPES } from '@tallybag/common';
 import { getScopeSql, RECORD_TABLES, selectRecords } from '../core/recordTables.js';
 import { convertToSyncRecord } from './syncRecords.js';
 
+/** The tables whose rows are pushed. */
+export const PUSHED_TABLES = [...Object.values(RECORD_TABLES), 'tombstones'];
+
 /** A pending row's version is positive, so a deletion also ends the rejection of its record. */
 export const TOMBSTONE_VERSION = 0;
 
@@ -71,7 +74,7 @@ export function listPendingEntries(database, options) {
 }
 
 /** Counts the changes that `listPendingEntries` would return without a limit. */
-export async function countPendingRecords(reader, { canPushOwnRecords }) {
+export async function getPendingCount(database, { canPushOwnRecords }) {
   const counts = [
     ...RECORD_TYPES.map(
       (type) =>
@@ -79,12 +82,14 @@ export async function countPendingRecords(reader, { canPushOwnRecords }) {
     ),
     `(SELECT count(*) FROM tombstones WHERE ${getTombstoneCondition(canPushOwnRecords)})`,
   ];
-  const { pendingCount } = await reader.getFirst(`SELECT ${counts.join(' + ')} AS pendingCount`);
+  const { pendingCount } = await database.read((reader) =>
+    reader.getFirst(`SELECT ${counts.join(' + ')} AS pendingCount`),
+  );
   return pendingCount;
 }
 
 /** Returns `{ type, id, name, code }` for each rejected record that has not changed since. */
-export function selectRejectedRecords(reader) {
+export function listRejectedRecords(database) {
   const unchangedConditions = RECORD_TYPES.map(
     (type) => `(type = '${type}' AND pendingVersion = (
       SELECT pendingVersion FROM ${RECORD_TABLES[type]} WHERE id = rejected_records.id
@@ -92,10 +97,9 @@ export function selectRejectedRecords(reader) {
   );
   const tombstoneCondition = `pendingVersion = ${TOMBSTONE_VERSION}
     AND (type, id) IN (SELECT type, id FROM tombstones WHERE isPending = 1)`;
-  return reader.getAll(
-    `SELECT type, id, name, code FROM rejected_records
-     WHERE (${tombstoneCondition}) OR ${unchangedConditions.join(' OR ')}`,
-  );
+  const sql = `SELECT type, id, name, code FROM rejected_records
+    WHERE (${tombstoneCondition}) OR ${unchangedConditions.join(' OR ')}`;
+  return database.read((reader) => reader.getAll(sql));
 }
 
 /** Returns the rejected records to the queue. */

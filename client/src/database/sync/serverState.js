@@ -6,6 +6,12 @@ export function readServerState(reader) {
   return reader.getFirst('SELECT epoch, cursor, lastSyncAt FROM sync_state');
 }
 
+/** Returns the time of the last complete pull, or null. */
+export async function getLastSyncTime(database) {
+  const { lastSyncAt } = await database.read(readServerState);
+  return lastSyncAt;
+}
+
 /** Forgets the cursor. With `shouldForgetEpoch`, the next sync also pushes everything. */
 export async function resetServerState(transaction, { shouldForgetEpoch }) {
   await transaction.modifyTable(

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { summarizeLocalOnlyData } from '../../database/account/accountData.js';
-import { PUSHED_TABLES } from '../../database/sync/syncQueries.js';
+import { PUSHED_TABLES } from '../../database/sync/pendingRecords.js';
 import { showToast } from '../../store/useToastStore.js';
 import { useDatabaseMutation } from '../common/useDatabaseMutation.js';
 import { useDatabaseQuery } from '../common/useDatabaseQuery.js';

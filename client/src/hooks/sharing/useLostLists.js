@@ -1,4 +1,4 @@
-import { listLostLists } from '../../database/sharing/sharingQueries.js';
+import { listLostLists } from '../../database/sharing/lostLists.js';
 import { useDatabaseQuery } from '../common/useDatabaseQuery.js';
 
 /** Returns `{ id, listId, name, reason, unsyncedCount }` for each list whose access was lost. */

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { getSharedLists } from '../../database/sharing/sharingQueries.js';
+import { getSharedLists } from '../../database/sharing/sharedLists.js';
 import { useDatabaseQuery } from '../common/useDatabaseQuery.js';
 
 /** Returns `select(sharedLists)` for the result of `getSharedLists`, or undefined while it loads. */

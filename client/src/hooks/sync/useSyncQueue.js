@@ -2,7 +2,7 @@ import {
   getPendingCount,
   listRejectedRecords,
   PUSHED_TABLES,
-} from '../../database/sync/syncQueries.js';
+} from '../../database/sync/pendingRecords.js';
 import { useDatabaseQuery } from '../common/useDatabaseQuery.js';
 import { useSyncState } from './useSync.js';
 

@@ -1,7 +1,7 @@
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { useTranslation } from 'react-i18next';
-import { includesJoinedList } from '../../database/sharing/sharingQueries.js';
-import { getLastSyncTime } from '../../database/sync/syncQueries.js';
+import { includesJoinedList } from '../../database/sharing/sharedLists.js';
+import { getLastSyncTime } from '../../database/sync/serverState.js';
 import { useAccount } from '../account/useAccount.js';
 import { useProAccess } from '../account/useProAccess.js';
 import { useDatabaseMutation } from '../common/useDatabaseMutation.js';

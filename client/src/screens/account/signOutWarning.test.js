@@ -3,8 +3,11 @@ import { openTab } from '../../../test/accountSteps.js';
 import { pressControl, renderApp } from '../../../test/renderApp.js';
 import { createSyncRoutes } from '../../../test/syncFixtures.js';
 import { addItem } from '../../database/items/addItems.js';
-import { deleteLostList, removeJoinedList } from '../../database/sharing/lostLists.js';
-import { listLostLists } from '../../database/sharing/sharingQueries.js';
+import {
+  deleteLostList,
+  removeJoinedList,
+  listLostLists,
+} from '../../database/sharing/lostLists.js';
 
 const WARNING_TITLE = 'You’ll lose these for good';
 
