@@ -1,26 +1,16 @@
 import * as SecureStore from 'expo-secure-store';
-import { Platform } from 'react-native';
 
 const TOKEN_KEY = 'sessionToken';
-// Sync can still be running when the screen locks. The token is excluded from backups.
+// Sync can still be running when the screen locks. No backup restores a readable token.
 const KEYCHAIN_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
-/** Resolves to null when the token is absent or lost, and rejects while it is only unreadable. */
-async function getSecureToken() {
-  try {
-    return await SecureStore.getItemAsync(TOKEN_KEY);
-  } catch (error) {
-    // Android throws for a value that it can never decrypt, and iOS for a locked keychain.
-    if (Platform.OS === 'android') {
-      return null;
-    }
-    throw error;
-  }
-}
-
+/**
+ * `getToken` resolves to null when the token or its encryption key is absent. It rejects while the
+ * token is temporarily unreadable: a locked iOS keychain, or an Android Keystore error.
+ */
 export function createSecureTokenStore() {
   return {
-    getToken: getSecureToken,
+    getToken: () => SecureStore.getItemAsync(TOKEN_KEY),
     setToken: (token) => SecureStore.setItemAsync(TOKEN_KEY, token, KEYCHAIN_OPTIONS),
     clearToken: () => SecureStore.deleteItemAsync(TOKEN_KEY),
   };
