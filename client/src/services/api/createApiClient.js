@@ -2,6 +2,7 @@ import axios from 'axios';
 import { createAiApi } from './aiApi.js';
 import { createAuthApi } from './authApi.js';
 import { createBillingApi } from './billingApi.js';
+import { sendWithDeadline } from './sendWithDeadline.js';
 import { createSharingApi } from './sharingApi.js';
 import { createSyncApi } from './syncApi.js';
 import { ApiError, isUnauthorizedError } from './ApiError.js';
@@ -34,7 +35,7 @@ function convertToApiError({ response, code, message }) {
  * request carries the token from `getToken`, unless its config has a `token`: null sends none.
  */
 export function createApiClient({ baseUrl, getToken, adapter }) {
-  const client = axios.create({ baseURL: baseUrl, timeout: REQUEST_TIMEOUT_MS, adapter });
+  const client = axios.create({ baseURL: baseUrl, adapter });
   const rejectedTokenListeners = new Set();
 
   async function fetchResponse({ token: explicitToken, ...config }) {
@@ -44,7 +45,8 @@ export function createApiClient({ baseUrl, getToken, adapter }) {
         token = await getToken();
       }
       const authorization = token ? { Authorization: `Bearer ${token}` } : {};
-      return await client.request({ ...config, headers: { ...authorization, ...config.headers } });
+      const headers = { ...authorization, ...config.headers };
+      return await sendWithDeadline(client, { timeout: REQUEST_TIMEOUT_MS, ...config, headers });
     } catch (error) {
       const apiError = convertToApiError(error);
       // On a request that is anonymous by design, a 401 means a wrong sign-in code.
