@@ -47,7 +47,8 @@ function startExpo() {
   const expoCliPath = createRequire(import.meta.url).resolve('expo/bin/cli');
   return spawn(process.execPath, [expoCliPath, 'start', ...process.argv.slice(2)], {
     cwd: import.meta.dirname,
-    env: { EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1', ...process.env },
+    // Not EXPO_OFFLINE: it omits the signed-in Expo user, which Expo Go on an iPhone requires.
+    env: { EXPO_NO_TELEMETRY: '1', EXPO_NO_DEPENDENCY_VALIDATION: '1', ...process.env },
     stdio: 'inherit',
   });
 }
