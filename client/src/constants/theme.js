@@ -107,6 +107,7 @@ export const SIZES = {
   row: 56,
   contentMaxWidth: 640,
   twoPaneMinWidth: 840,
+  twoPaneMinHeight: 480,
 };
 
 export const SHADOWS = {
