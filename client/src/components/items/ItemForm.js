@@ -74,6 +74,7 @@ export function ItemForm({ item, listItems = [], currency, onDirtyChange, onSave
           name="unit"
           label={t('editor.unit')}
           autoCapitalize="none"
+          autoCorrect={false}
           onChangeText={selectBasisForUnit}
           onSubmitEditing={submit}
           style={styles.narrowField}

@@ -57,6 +57,8 @@ export function QuickAddField({ list, quickAdd }) {
           blurOnSubmit={false}
           returnKeyType="done"
           autoComplete="off"
+          // On iOS a correction can arrive after `onSubmitEditing`.
+          autoCorrect={false}
           style={styles.input}
         />
         {entry ? (
