@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 const FILE_FORMATS = {
   json: { mimeType: 'application/json', UTI: 'public.json' },
@@ -15,7 +16,9 @@ const OBJECT_URL_LIFETIME_MS = 60_000;
  * storage apps often report a JSON file as binary data.
  */
 async function pickAsset() {
-  const { assets } = await getDocumentAsync({ base64: false });
+  // Expo Go on Android cannot read the picker's cache copy, but can read the content URI.
+  const copyToCacheDirectory = Platform.OS !== 'android';
+  const { assets } = await getDocumentAsync({ base64: false, copyToCacheDirectory });
   return assets?.[0] ?? null;
 }
 
