@@ -1,5 +1,5 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -10,7 +10,7 @@ import { ErrorBoundary } from './components/launch/ErrorBoundary.js';
 import { DatabaseErrorView } from './components/launch/LaunchErrorViews.js';
 import { SystemBackground } from './components/launch/SystemBackground.js';
 import { useLaunch } from './hooks/launch/useLaunch.js';
-import { ServicesContext } from './hooks/common/useServices.js';
+import { ServicesContext, useServices } from './hooks/common/useServices.js';
 import { useSetting } from './hooks/common/useSetting.js';
 import { i18n } from './locales/i18n.js';
 import { RootNavigator } from './navigation/RootNavigator.js';
@@ -64,6 +64,11 @@ function LaunchGate({ services }) {
 
 function ThemedApp() {
   const [appearance] = useSetting('appearance');
+  const { systemUi } = useServices();
+  useEffect(() => {
+    systemUi.setAppearance(appearance);
+  }, [systemUi, appearance]);
+
   return (
     <AppThemeProvider appearance={appearance}>
       <SystemBackground />
