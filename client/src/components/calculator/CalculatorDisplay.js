@@ -1,7 +1,8 @@
 import { calculateLineTotal, getDecimalSeparator } from '@tallybag/common';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
+import { useAnnouncement } from '../../hooks/common/useAnnouncement.js';
 import { useFormatters } from '../../hooks/common/useFormatters.js';
 import { useLocale } from '../../hooks/common/useLocale.js';
 import { usePriceLabels } from '../../hooks/items/usePriceLabels.js';
@@ -18,6 +19,8 @@ export function CalculatorDisplay({ calculator, currency, hasItems }) {
   const { draft, errorMessage, switchBasis } = calculator;
   const expression = calculator.expression.replaceAll('.', getDecimalSeparator(useLocale()));
   const lineTotalMinor = draft ? calculateLineTotal(draft) : null;
+  // iOS ignores `aria-live`.
+  useAnnouncement(Platform.OS === 'ios' && calculator.isResult ? expression : null);
 
   return (
     <View>

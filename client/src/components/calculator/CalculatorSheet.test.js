@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { findControl, pressControl, renderList } from '../../../test/renderApp.js';
 
 const MILK = { name: 'Milk', quantity: 2, unitPriceMinor: 120 };
@@ -24,6 +25,16 @@ test('a number typed after Equals replaces the result', async () => {
   await pressKeys(['2', 'Plus', '3', 'Equals', '7']);
 
   expect(await screen.findByText('Total $7.00')).toBeOnTheScreen();
+});
+
+test('iOS announces the result of Equals, and not the keys before it', async () => {
+  await renderList({ items: [{ name: 'Basil' }] });
+  await pressControl('Calculator');
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+
+  await pressKeys(['2', 'Plus', '3', 'Equals']);
+
+  await waitFor(() => expect(announce.mock.calls).toEqual([['5']]));
 });
 
 test('opens on the item whose price was tapped', async () => {

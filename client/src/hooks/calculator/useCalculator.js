@@ -95,6 +95,7 @@ export function useCalculator({ list, items, initialItemId }) {
 
   return {
     expression,
+    isResult: lastKey === '=' && !isErrorVisible,
     errorMessage: isErrorVisible ? t(`errors.${error}`) : null,
     /** The selected item as it would be after Apply. */
     draft: selectedItem && { ...selectedItem, priceBasis, unitPriceMinor: priceMinor },
