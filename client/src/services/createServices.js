@@ -23,12 +23,14 @@ import { createBrowserTokenStore, createSecureTokenStore } from './device/tokenS
 const DATABASE_NAME = 'tallybag.db';
 
 function createDeviceServices(apiUrl) {
+  const { sendRequest } = createApiClient({ baseUrl: apiUrl });
+  const probeBackend = () => sendRequest({ method: 'GET', url: '/health', token: null });
   return {
     apiUrl,
     browser: createInAppBrowser(),
     files: createDeviceFiles(),
     microphone: createDeviceMicrophone(),
-    networkStatus: createDeviceNetworkStatus(),
+    networkStatus: createDeviceNetworkStatus({ appState, probeBackend }),
     reloadPage: null,
     shareSheet: createDeviceShareSheet(),
     tokenStore: createSecureTokenStore(),

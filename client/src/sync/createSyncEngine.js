@@ -122,6 +122,8 @@ export function createSyncEngine(options) {
     setEnabled: (isEnabled) => runWhileStopped(() => setIsSyncEnabled(database, isEnabled)),
 
     async syncNow() {
+      // Only a phone has `recheck`, because only its network status can be stale.
+      await networkStatus.recheck?.();
       await clearRejections(database).catch(services.onError);
       await restartMutex.waitForUnlock();
       await runner?.syncNow();

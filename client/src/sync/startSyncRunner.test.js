@@ -97,6 +97,16 @@ test('a change made offline is pushed on reconnection', async () => {
   });
 });
 
+test('a manual run rechecks a stale offline status', async () => {
+  const { engine, networkStatus } = await startTestEngine();
+  networkStatus.setIsOnline(false);
+  networkStatus.recheck = async () => networkStatus.setIsOnline(true);
+
+  await engine.syncNow();
+
+  expect(engine.getState().status).toBe('idle');
+});
+
 test.each([
   [null, 'offline'],
   [401, 'needsSignIn'],
