@@ -58,7 +58,9 @@ describe('a request', () => {
   });
 
   test('is aborted by Cancel', async () => {
-    const handleRequest = jest.fn(() => new Promise(() => {}));
+    const handleRequest = jest.fn(
+      ({ signal }) => new Promise((resolve, reject) => signal.addEventListener('abort', reject)),
+    );
     await importText(handleRequest);
     await waitFor(() => expect(handleRequest).toHaveBeenCalled());
 
