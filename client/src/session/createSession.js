@@ -4,7 +4,7 @@ import { createEntitlementActions } from './createEntitlementActions.js';
 import { createLocalDataActions } from './createLocalDataActions.js';
 import { createSessionStore } from './createSessionStore.js';
 import { createSharingActions } from './createSharingActions.js';
-import { clearPartialSession } from './storedSession.js';
+import { clearOrphanedToken } from './storedSession.js';
 import { subscribeToExpiry } from './subscribeToExpiry.js';
 
 /**
@@ -28,10 +28,11 @@ export function createSession(services, initialSession) {
   let unsubscribers = null;
 
   async function updateSyncSession() {
-    const { account, isPro } = sessionStore.getState();
+    const { account, isPro, isTokenRejected } = sessionStore.getState();
     const token = sessionStore.getToken();
     const isStarted = unsubscribers !== null;
-    const canSync = isStarted && account && token && apiClient.baseUrl;
+    // With a lost token, the first run gets a 401, and its status asks for a sign-in.
+    const canSync = isStarted && account && (token || isTokenRejected) && apiClient.baseUrl;
     await syncEngine.setSession(canSync ? { accountId: account.id, token, isPro } : null);
   }
 
@@ -54,7 +55,7 @@ export function createSession(services, initialSession) {
       }),
     ];
     // If the keychain is locked, the stored session stays and the next launch checks it.
-    await sessionStore.update(() => clearPartialSession(services).catch(() => {}));
+    await sessionStore.update(() => clearOrphanedToken(services).catch(() => {}));
     await refreshEntitlement();
   }
 

@@ -187,11 +187,21 @@ test('a token that the keychain kept after a reinstall is cleared', async () => 
   expect(await services.tokenStore.getToken()).toBeNull();
 });
 
-test('an account whose token is lost is signed out and keeps its lists', async () => {
+test('an account whose token is lost keeps its lists and Pro', async () => {
   const { database, getState } = await startSession({ token: null });
 
-  expect(getState()).toMatchObject({ account: null, isPro: false });
+  expect(getState()).toMatchObject({ account: ACCOUNT, isPro: true });
   expect(await listListSummaries(database)).toHaveLength(1);
+});
+
+test('a lost token requires a sign-in until the next one', async () => {
+  const { session, routes } = await startSession({ token: null });
+  expect(session.isSignInRequired()).toBe(true);
+  Object.assign(routes, createAccountRoutes());
+
+  await session.signIn({ email: ACCOUNT.email, code: SIGN_IN_CODE });
+
+  expect(session.isSignInRequired()).toBe(false);
 });
 
 describe('when the secure store throws at launch', () => {
@@ -205,7 +215,7 @@ describe('when the secure store throws at launch', () => {
 
     const { getState } = await startSecureSession();
 
-    expect(getState()).toMatchObject({ account: ACCOUNT, isPro: true });
+    expect(getState()).toMatchObject({ account: ACCOUNT, isPro: true, isTokenRejected: false });
   });
 
   test('sync starts on the first foreground after the keychain unlocks', async () => {

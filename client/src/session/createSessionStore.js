@@ -28,11 +28,22 @@ export function createSessionStore({ database, tokenStore }, { initialSession, o
     return store.getState().token;
   }
 
+  /** A phone restored from a backup has lost its token, which counts as a rejection. */
+  async function readToken() {
+    try {
+      const token = await tokenStore.getToken();
+      return { token, isLost: token === null };
+    } catch {
+      // While the keychain is locked the previous token applies, until the next reload.
+      return { token: getToken(), isLost: false };
+    }
+  }
+
   async function loadSession() {
     const storedSession = await readStoredSession(database);
-    // While the keychain is locked the previous token applies, until the next reload.
-    const token = await tokenStore.getToken().catch(getToken);
-    const isTokenRejected = token === getToken() && store.getState().isTokenRejected;
+    const { token, isLost } = await readToken();
+    const wasRejected = token === getToken() && store.getState().isTokenRejected;
+    const isTokenRejected = storedSession.account !== null && (isLost || wasRejected);
     store.setState({ ...storedSession, token, isTokenRejected });
     await onLoad();
   }

@@ -21,11 +21,11 @@ export async function clearStoredSession({ database, tokenStore }) {
   await tokenStore.clearToken();
 }
 
-/** The keychain keeps a token after a reinstall, and a restored database can lack its token. */
-export async function clearPartialSession({ database, tokenStore }) {
+/** The keychain keeps a token after a reinstall, when the database no longer has its account. */
+export async function clearOrphanedToken({ database, tokenStore }) {
   const token = await tokenStore.getToken();
   const { account } = await readStoredSession(database);
-  if (Boolean(token) !== Boolean(account)) {
+  if (token && !account) {
     await clearStoredSession({ database, tokenStore });
   }
 }

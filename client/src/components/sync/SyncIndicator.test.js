@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { renderList } from '../../../test/renderApp.js';
+import { pressControl, renderApp, renderList } from '../../../test/renderApp.js';
 import { createPushResponse, createSyncRoutes } from '../../../test/syncFixtures.js';
 
 const OFFLINE_TEXT = 'Offline · changes waiting';
@@ -21,4 +21,18 @@ test('a rejected record is reported', async () => {
   await renderList({}, { isPro: true, routes });
 
   expect(await screen.findByText('Some changes couldn’t sync')).toBeOnTheScreen();
+});
+
+test('a restored phone without its token asks for a sign-in', async () => {
+  const rejectRequest = () => ({ status: 401, data: { code: 'unauthorized' } });
+  await renderApp({
+    lists: [{ name: 'Groceries' }],
+    isPro: true,
+    routes: { 'POST /sync/push': rejectRequest, 'GET /sync/pull': rejectRequest },
+    services: { tokenStore: { getToken: async () => null } },
+  });
+
+  await pressControl('Sign in to sync');
+
+  expect(await screen.findByLabelText(/^Email/)).toBeOnTheScreen();
 });
