@@ -1,3 +1,5 @@
+import { PULL_PAGE_BYTES } from '@tallybag/common';
+
 export const CHANGE_CHANNEL = 'account_changes';
 
 // Everything that decides what a pull returns, as columns of a query on accounts.
@@ -33,8 +35,9 @@ const FIND_SYNC_STATE_SQL = `
   SELECT to_json(state) AS state
   FROM (SELECT ${SYNC_STATE_COLUMNS} FROM accounts WHERE id = $1) AS state`;
 
-// One row beyond the limit shows whether another page follows. The subqueries around $4 hide its
-// value from the planner, which then reuses one plan instead of planning each call.
+// A candidate that is not in the page shows that another page follows. octet_length reads only the
+// header of a large value. The subqueries around $4 hide its value from the planner, which then
+// reuses one plan instead of planning each call.
 const FIND_SYNC_PAGE_SQL = `
   WITH account AS MATERIALIZED (
     SELECT ${SYNC_STATE_COLUMNS},
@@ -43,11 +46,17 @@ const FIND_SYNC_PAGE_SQL = `
       END AS "afterVersion"
     FROM accounts WHERE id = (SELECT account_id FROM sessions WHERE token_hash = $1)
   )
-  SELECT to_json(account) AS state, page.versions, page.record_lines
+  SELECT to_json(account) AS state, page.*
   FROM account, LATERAL (
-    SELECT json_agg(version) AS versions, string_agg(record_json, E'\\n') AS record_lines
+    SELECT string_agg(record_json, E'\\n') FILTER (WHERE is_in_page) AS record_lines,
+      max(version) FILTER (WHERE is_in_page) AS last_version,
+      coalesce(bool_or(NOT is_in_page), false) AS has_more
     FROM (
-      SELECT changes.*
+      SELECT changes.*,
+        row_number() OVER running = 1 OR (
+          row_number() OVER running <= (SELECT $4::integer)
+          AND sum(octet_length(record_json)) OVER running <= ${PULL_PAGE_BYTES}
+        ) AS is_in_page
       FROM (
         SELECT "accountId", NULL::uuid WHERE NOT "isPaused"
         UNION ALL
@@ -59,8 +68,9 @@ const FIND_SYNC_PAGE_SQL = `
           AND (sources.scope_id IS NULL OR scope_id = sources.scope_id)
         ORDER BY version LIMIT (SELECT $4::integer + 1)
       ) AS changes
+      WINDOW running AS (ORDER BY version ROWS UNBOUNDED PRECEDING)
       ORDER BY version LIMIT (SELECT $4::integer + 1)
-    ) AS page_rows
+    ) AS candidates
   ) AS page`;
 
 /** Reads the sync state in one snapshot. Returns null when no account has `accountId`. */
@@ -75,8 +85,9 @@ export async function findSyncState(client, accountId) {
 
 /**
  * Reads, in one snapshot, the sync state of the session's account and its first `limit` records
- * after `cursor`, `{ epoch, version }`. `state.afterVersion` is the cursor's version, or 0 if this
- * history of the database did not issue it. Returns null when no session has `tokenHash`.
+ * after `cursor`, `{ epoch, version }`, within `PULL_PAGE_BYTES`. `state.afterVersion` is the
+ * cursor's version, or 0 if this history of the database did not issue it. Returns null when no
+ * session has `tokenHash`.
  */
 export async function findSyncPage(client, { tokenHash, cursor, limit }) {
   const { rows } = await client.query({
@@ -87,12 +98,16 @@ export async function findSyncPage(client, { tokenHash, cursor, limit }) {
   if (rows.length === 0) {
     return null;
   }
-  const { state, versions, record_lines: recordLines } = rows[0];
-  const hasMore = versions !== null && versions.length > limit;
+  const {
+    state,
+    record_lines: recordLines,
+    last_version: lastVersion,
+    has_more: hasMore,
+  } = rows[0];
   return {
     state,
-    recordJsons: recordLines?.split('\n', limit) ?? [],
-    lastVersion: hasMore ? versions[limit - 1] : state.version,
+    recordJsons: recordLines?.split('\n') ?? [],
+    lastVersion: hasMore ? Number(lastVersion) : state.version,
     hasMore,
   };
 }

@@ -6,6 +6,12 @@ export const MAX_CLOCK_AHEAD_MS = 60_000;
 /** The default and the greatest `limit` of a pull. */
 export const PULL_PAGE_SIZE = 500;
 
+/** The most bytes of records in one pull page. A page's first record is exempt. */
+export const PULL_PAGE_BYTES = 1024 * 1024;
+
+/** The most bytes of JSON in one pushed record. */
+export const MAX_RECORD_BYTES = 16 * 1024;
+
 /** The WebSocket close code for a missing, unknown or revoked token. */
 export const UNAUTHORIZED_CLOSE_CODE = 4401;
 

@@ -10,6 +10,7 @@ import { removeMemberships } from '../../repositories/membershipRepository.js';
 import { createUpsertQuery, deleteListContents } from '../../repositories/recordRepository.js';
 import { lockRecords, markScopesDeleted } from '../../repositories/scopeRepository.js';
 import { advanceSyncVersions } from '../../repositories/syncAccountRepository.js';
+import { isRecordOversized } from './isRecordOversized.js';
 import { planPush } from './planPush.js';
 import { createDeletedAccountError } from './syncAccess.js';
 
@@ -17,7 +18,9 @@ function validateRecords(inputs, { accountId, serverTime }) {
   const entries = [];
   const rejected = [];
   inputs.forEach((input, index) => {
-    const record = parseRecord(input, { privateScopeId: accountId });
+    const record = isRecordOversized(input)
+      ? null
+      : parseRecord(input, { privateScopeId: accountId });
     if (record === null) {
       rejected.push({ index, code: 'invalid_record' });
     } else if (getLatestTimestamp(record) > serverTime + MAX_CLOCK_AHEAD_MS) {
