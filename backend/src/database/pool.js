@@ -1,7 +1,10 @@
 import pg from 'pg';
+import { rotateOutdatedEpoch } from './rotateOutdatedEpoch.js';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 const QUERY_TIMEOUT_MS = 60_000;
+// A connection to a pooler or a promoted standby outlives a failover, and would skip `onConnect`.
+const CONNECTION_LIFETIME_SECONDS = 60;
 
 const NETWORK_ERROR_CODES = new Set([
   'EAI_AGAIN',
@@ -24,6 +27,7 @@ const CONNECTION_ERROR_MESSAGE_PREFIXES = [
 
 function ignoreError() {}
 
+/** Each connection checks the sync epoch before it serves a query. */
 export function createPool(databaseUrl) {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
@@ -31,6 +35,8 @@ export function createPool(databaseUrl) {
     query_timeout: QUERY_TIMEOUT_MS,
     keepAlive: true,
     pipeline: true,
+    maxLifetimeSeconds: CONNECTION_LIFETIME_SECONDS,
+    onConnect: rotateOutdatedEpoch,
   });
   // An 'error' event without a listener ends the process. A lost connection needs no handling
   // here: its queries reject, and the pool opens a new one.
