@@ -11,6 +11,8 @@ export const LIMITS = {
   amountMinor: 999_999_999,
   pushRecordCount: 1000,
   accountRecordCount: 500_000,
+  accountGuestRecordCount: 500_000,
+  listGuestRecordCount: 50_000,
   guestCount: 5,
   importTextLength: 8000,
   categorizeNameCount: 200,

@@ -2,14 +2,13 @@ import { LIST_CONTENT_TYPES } from '@tallybag/common';
 
 /**
  * Returns the query that stores each of `writes`, `{ record, ownerId }`, under a new version, and
- * makes those versions visible to `memberIds`. `addedRecordCounts` maps an account id to its number
- * of new records.
+ * makes those versions visible to `memberIds`. `addedCounts` comes from `createRecordQuota`.
  */
-export function createUpsertQuery({ writes, memberIds, addedRecordCounts }) {
+export function createUpsertQuery({ writes, memberIds, addedCounts }) {
   return {
     name: 'upsert-records',
     // JSON.stringify emits no line feed, and splitting on one is faster than escaping an array.
-    // The subquery around $6 hides its value from the planner, which then reuses one plan.
+    // The subqueries around $6 and $9 hide their values from the planner, which then reuses one plan.
     text: `WITH written AS (
              INSERT INTO records (scope_id, type, id, owner_id, record_json)
              SELECT * FROM unnest(
@@ -18,10 +17,17 @@ export function createUpsertQuery({ writes, memberIds, addedRecordCounts }) {
              ON CONFLICT (scope_id, type, id)
              DO UPDATE SET record_json = excluded.record_json, version = excluded.version
              RETURNING version
+           ), counted AS (
+             UPDATE scopes
+             SET guest_record_count =
+               guest_record_count + ($10::integer[])[array_position($9::uuid[], id)]
+             WHERE id = ANY ((SELECT $9::uuid[])::uuid[])
            )
            UPDATE accounts
            SET sync_version = (SELECT max(version) FROM written),
-             record_count = record_count + ($7::integer[])[array_position($6::uuid[], id)]
+             record_count = record_count + ($7::integer[])[array_position($6::uuid[], id)],
+             guest_record_count =
+               guest_record_count + ($8::integer[])[array_position($6::uuid[], id)]
            WHERE id = ANY ((SELECT $6::uuid[])::uuid[])`,
     values: [
       writes.map(({ record }) => record.scopeId),
@@ -30,7 +36,10 @@ export function createUpsertQuery({ writes, memberIds, addedRecordCounts }) {
       writes.map(({ ownerId }) => ownerId),
       writes.map(({ record }) => JSON.stringify(record)).join('\n'),
       memberIds,
-      memberIds.map((id) => addedRecordCounts.get(id) ?? 0),
+      memberIds.map((id) => addedCounts.own.get(id) ?? 0),
+      memberIds.map((id) => addedCounts.guestByOwnerId.get(id) ?? 0),
+      [...addedCounts.guestByScopeId.keys()],
+      [...addedCounts.guestByScopeId.values()],
     ],
   };
 }
@@ -47,12 +56,18 @@ export async function renewOwnerVersions(client, ownerId) {
   await client.query('UPDATE records SET version = DEFAULT WHERE owner_id = $1', [ownerId]);
 }
 
+/** Frees the quota of the owner and of its guests. `markScopesDeleted` must follow. */
 export async function deleteListContents(client, { ownerId, scopeIds }) {
   await client.query(
     `WITH deleted AS (
        DELETE FROM records WHERE scope_id = ANY ($2) AND type = ANY ($3) RETURNING id
+     ), guest_records AS (
+       SELECT sum(guest_record_count) AS count FROM scopes WHERE id = ANY ($2)
      )
-     UPDATE accounts SET record_count = record_count - (SELECT count(*) FROM deleted) WHERE id = $1`,
+     UPDATE accounts
+     SET record_count = record_count - ((SELECT count(*) FROM deleted) - guest_records.count),
+       guest_record_count = guest_record_count - guest_records.count
+     FROM guest_records WHERE id = $1`,
     [ownerId, scopeIds, LIST_CONTENT_TYPES],
   );
 }

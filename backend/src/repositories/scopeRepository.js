@@ -4,14 +4,14 @@ function parseLockedScopes(locked) {
     account.guestScopeIds.forEach((scopeId) => scopes.get(scopeId)?.guestIds.push(account.id));
   }
   const accounts = new Map(locked.accounts.map((account) => [account.id, account]));
-  return { scopes, accounts, epoch: locked.epoch };
+  return { scopes, accounts, newScopeIds: locked.newScopeIds, epoch: locked.epoch };
 }
 
 /**
  * Locks the scopes, then `accountId` and the scopes' members. A transaction calls this before it
  * takes a version, so the versions that one account sees are in commit order. Those of
  * `ownScopeIds` that do not exist are created for `accountId` first.
- * Returns `{ scopes, accounts }`, both maps by id, and the `epoch`.
+ * Returns `{ scopes, accounts }`, both maps by id, the `newScopeIds` and the `epoch`.
  */
 export async function lockScopes(client, { accountId, scopeIds, ownScopeIds = [] }) {
   const { rows } = await client.query({
@@ -51,5 +51,12 @@ export async function lockAccountScopes(client, accountId) {
 }
 
 export async function markScopesDeleted(client, scopeIds) {
-  await client.query('UPDATE scopes SET is_deleted = true WHERE id = ANY ($1)', [scopeIds]);
+  await client.query(
+    'UPDATE scopes SET is_deleted = true, guest_record_count = 0 WHERE id = ANY ($1)',
+    [scopeIds],
+  );
+}
+
+export async function deleteScopes(client, scopeIds) {
+  await client.query('DELETE FROM scopes WHERE id = ANY ($1)', [scopeIds]);
 }

@@ -2,12 +2,12 @@ import {
   areRecordsEqual,
   initializeRecord,
   isPrivateRecord,
-  LIMITS,
   LIST_CONTENT_TYPES,
   mergeRecords,
   pickFields,
   RECORD_DEFINITIONS,
 } from '@tallybag/common';
+import { createRecordQuota } from './createRecordQuota.js';
 
 function getRecordKey({ scopeId, type, id }) {
   return `${scopeId} ${type} ${id}`;
@@ -50,7 +50,7 @@ export function planPush({ accountId, entries, storedRecords, scopes, accounts }
   const privateScope = { id: accountId, ownerId: accountId, guestIds: [], isDeleted: false };
   const recordsByKey = new Map(storedRecords.map((record) => [getRecordKey(record), record]));
   const writesByKey = new Map();
-  const addedRecordCounts = new Map();
+  const quota = createRecordQuota({ accountId, accounts });
   const memberIds = new Set();
   const deletedScopeIds = new Set();
 
@@ -75,12 +75,9 @@ export function planPush({ accountId, entries, storedRecords, scopes, accounts }
     if (mergedRecord === null) {
       return 'invalid_record';
     }
-    if (!storedRecord) {
-      const addedCount = (addedRecordCounts.get(ownerId) ?? 0) + 1;
-      if (accounts.get(ownerId).recordCount + addedCount > LIMITS.accountRecordCount) {
-        return 'account_full';
-      }
-      addedRecordCounts.set(ownerId, addedCount);
+    const quotaCode = storedRecord ? null : quota.reserveRecord(scope);
+    if (quotaCode !== null) {
+      return quotaCode;
     }
 
     // A record that loses the merge gets a new version too: its sender may have skipped the winner
@@ -103,7 +100,7 @@ export function planPush({ accountId, entries, storedRecords, scopes, accounts }
   return {
     rejected,
     writes: [...writesByKey.values()],
-    addedRecordCounts,
+    addedCounts: quota.addedCounts,
     memberIds: [...memberIds],
     deletedScopeIds: [...deletedScopeIds],
   };

@@ -8,7 +8,11 @@ import { withPipelinedTransaction } from '../../database/pool.js';
 import { deleteInvitations } from '../../repositories/invitationRepository.js';
 import { removeMemberships } from '../../repositories/membershipRepository.js';
 import { createUpsertQuery, deleteListContents } from '../../repositories/recordRepository.js';
-import { lockRecords, markScopesDeleted } from '../../repositories/scopeRepository.js';
+import {
+  deleteScopes,
+  lockRecords,
+  markScopesDeleted,
+} from '../../repositories/scopeRepository.js';
 import { advanceSyncVersions } from '../../repositories/syncAccountRepository.js';
 import { isRecordOversized } from './isRecordOversized.js';
 import { planPush } from './planPush.js';
@@ -46,6 +50,15 @@ async function deleteLists(client, { ownerId, scopeIds, memberIds }) {
   await advanceSyncVersions(client, memberIds);
 }
 
+/** A scope is created before its records are checked, and must not outlast their rejection. */
+async function deleteUnusedScopes(client, { newScopeIds, writes }) {
+  const usedScopeIds = new Set(writes.map(({ record }) => record.scopeId));
+  const unusedScopeIds = newScopeIds.filter((id) => !usedScopeIds.has(id));
+  if (unusedScopeIds.length > 0) {
+    await deleteScopes(client, unusedScopeIds);
+  }
+}
+
 async function storeEntries(client, { account, entries }) {
   const accountId = account.id;
   const ownScopeIds = account.isPro
@@ -53,7 +66,7 @@ async function storeEntries(client, { account, entries }) {
     : [];
   const records = entries.map(({ record }) => record);
 
-  const { scopes, accounts, epoch, storedRecords } = await lockRecords(client, {
+  const { scopes, accounts, newScopeIds, epoch, storedRecords } = await lockRecords(client, {
     accountId,
     scopeIds: getListScopeIds(entries),
     ownScopeIds,
@@ -64,6 +77,7 @@ async function storeEntries(client, { account, entries }) {
   }
 
   const plan = planPush({ accountId, entries, storedRecords, scopes, accounts });
+  await deleteUnusedScopes(client, { newScopeIds, writes: plan.writes });
   const { rejected, memberIds, deletedScopeIds } = plan;
   const result = { epoch, rejected, memberIds };
   if (plan.writes.length === 0) {
