@@ -40,8 +40,12 @@ export async function lockRecords(client, { accountId, scopeIds, ownScopeIds, re
   return { ...parseLockedScopes(row.locked), storedRecords: JSON.parse(row.stored_records) };
 }
 
-/** Does what `lockScopes` does for every scope that `accountId` owns or has joined. */
+/**
+ * Does what `lockScopes` does for every scope that `accountId` owns or has joined. The advisory lock
+ * keeps the account from gaining a scope meanwhile, which would be locked out of order.
+ */
 export async function lockAccountScopes(client, accountId) {
+  await client.query('SELECT pg_advisory_xact_lock(uuid_hash_extended($1, 0))', [accountId]);
   const { rows } = await client.query(
     `SELECT id FROM scopes WHERE owner_id = $1
      UNION ALL SELECT scope_id FROM memberships WHERE account_id = $1`,

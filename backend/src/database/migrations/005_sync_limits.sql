@@ -55,6 +55,9 @@ DECLARE
   locked_scopes json;
   locked_accounts json;
 BEGIN
+  -- Only an account's own requests add to its scopes. lockAccountScopes takes this lock exclusively.
+  PERFORM pg_advisory_xact_lock_shared(uuid_hash_extended(caller_id, 0));
+
   -- A former guest does not become the owner of a list whose scope went with its owner's account.
   WITH inserted AS (
     INSERT INTO scopes (id, owner_id)
