@@ -8,9 +8,17 @@ import { createSession } from '../../backend/src/services/sessionService.js';
 import { createBillingEvent, signBillingEvent } from './billingEvents.js';
 import { renderCheckoutPage, renderPortalPage, renderReceiptPage } from './checkoutPages.js';
 
+// Anyone on the network can call these routes. RFC 2606 reserves these domains, so no person has an
+// address at one.
+const TEST_DOMAIN_PATTERN = /[@.]example\.(com|net|org)$|\.(example|test)$/;
+
+const testEmailSchema = emailSchema.refine(
+  (email) => TEST_DOMAIN_PATTERN.test(email),
+  'Expected a test address, such as one at example.com',
+);
 const productIdSchema = z.enum(PLANS.map((plan) => plan.productId));
 const loginSchema = z.object({
-  email: emailSchema.default('dev@example.com'),
+  email: testEmailSchema.default('dev@example.com'),
   isPro: z.boolean().default(false),
 });
 const billingSchema = z.object({
@@ -18,7 +26,7 @@ const billingSchema = z.object({
   action: z.enum(['grant', 'cancel', 'lapse']),
   productId: productIdSchema.nullish(),
 });
-const codeQuerySchema = z.object({ email: emailSchema });
+const codeQuerySchema = z.object({ email: testEmailSchema });
 const checkoutQuerySchema = z.object({ accountId: z.guid(), productId: productIdSchema });
 const aiModeSchema = z.object({
   mode: z.enum(['real', 'fixed', 'delay', 'fail', 'empty']),

@@ -39,6 +39,30 @@ test('the code that arrived over SMTP signs in', async () => {
   expect(session).toHaveProperty('token');
 });
 
+test.each(['ada@example.org', 'ada@mail.example.com', 'ada@tallybag.test'])(
+  'a test login as %s returns a token',
+  async (email) => {
+    expect(await sendRequest('/dev/login', { body: { email } })).toHaveProperty('token');
+  },
+);
+
+test.each(['ada@mail.invalid', 'ada@example.com.invalid', 'ada@notexample.com'])(
+  'a test login as %s is rejected',
+  async (email) => {
+    const response = await sendRequest('/dev/login', { body: { email } });
+
+    expect(response.message).toMatch('Expected a test address');
+  },
+);
+
+test('the code of an address outside the test domains is not returned', async () => {
+  await sendRequest('/auth/code', { body: { email: 'ada@mail.invalid' } });
+
+  const response = await sendRequest('/dev/codes?email=ada@mail.invalid');
+
+  expect(response.message).toMatch('Expected a test address');
+});
+
 test('a Pro login is valid on a second instance of the same database', async () => {
   const secondServer = await startDevServer({ databaseUrl: database.url });
   onTestFinished(secondServer.close);
