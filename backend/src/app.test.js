@@ -169,7 +169,9 @@ describe('with SMTP unavailable', () => {
     const body = { email: createEmail() };
     await Promise.all(Array.from({ length: 5 }, () => request('POST', '/auth/code', { body })));
 
-    expect((await backend.request('POST', '/auth/code', { body })).statusCode).toBe(200);
+    const response = await backend.request('POST', '/auth/code', { body });
+
+    expect(response.json()).toEqual({ expiresInSeconds: 600 });
   });
 });
 

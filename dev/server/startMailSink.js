@@ -9,7 +9,7 @@ export async function startMailSink({ onMail = () => {} } = {}) {
   async function storeMail(stream, session) {
     const { headers, subject, text, html } = await simpleParser(stream);
     const recipient = session.envelope.rcptTo[0].address;
-    const code = text.match(/\b\d{6}\b/)?.[0];
+    const code = text.match(/^[\d-]{6,}$/m)?.[0];
     const mail = { recipient, headers, subject, text, html, code };
     latestMailByRecipient.set(recipient, mail);
     onMail(mail);

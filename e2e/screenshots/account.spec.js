@@ -87,6 +87,11 @@ test('sign-in code', async ({ page }) => {
   await stubResponse(page, '**/auth/verify', 401, { code: 'too_many_attempts' });
   await page.getByLabel('6-digit code').fill('555123');
   await captureWithText(page, 'Too many wrong tries', 'sign-in-too-many-attempts');
+
+  await stubResponse(page, '**/auth/code', 200, { expiresInSeconds: 600, isLongCode: true });
+  await tapControl(page, 'Send a new code');
+  await page.getByLabel('20-digit code').fill('4820193755120864203');
+  await captureWithText(page, 'many tries at signing in', 'sign-in-long-code');
 });
 
 test('subscription and account', async ({ page }) => {

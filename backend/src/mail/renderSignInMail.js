@@ -1,7 +1,11 @@
+import { formatLongSignInCode, LONG_SIGN_IN_CODE_LENGTH } from '@tallybag/common';
+
 const FONT_FAMILY = "'Plus Jakarta Sans', -apple-system, 'Segoe UI', Roboto, Arial, sans-serif";
+const SHORT_CODE_STYLE = 'font-size: 34px; letter-spacing: 8px';
+const LONG_CODE_STYLE = 'font-size: 18px';
 
 // Mail clients support only table layout and inline styles reliably.
-function renderHtml({ code, instruction, expiry, disclaimer }) {
+function renderHtml({ code, codeStyle, instruction, expiry, disclaimer }) {
   return `<!doctype html>
 <html lang="en">
   <head>
@@ -22,7 +26,7 @@ function renderHtml({ code, instruction, expiry, disclaimer }) {
           <h1 style="margin: 0 0 8px; font-size: 22px; line-height: 28px">Your sign-in code</h1>
           <p style="margin: 0">${instruction}</p>
           <p style="margin: 20px 0; padding: 20px 0; background: #E1F2E1; border-radius: 16px;
-            font-size: 34px; font-weight: 800; line-height: 40px; letter-spacing: 8px;
+            ${codeStyle}; font-weight: 800; line-height: 40px;
             text-align: center; color: #1B4332">${code}</p>
           <p style="margin: 0 0 8px">${expiry}</p>
           <p style="margin: 0; color: #535F66">${disclaimer}</p>
@@ -33,13 +37,16 @@ function renderHtml({ code, instruction, expiry, disclaimer }) {
 </html>`;
 }
 
-export function renderSignInMail({ code, lifetimeMinutes }) {
+export function renderSignInMail({ code: digits, lifetimeMinutes }) {
+  const isLongCode = digits.length === LONG_SIGN_IN_CODE_LENGTH;
+  const code = isLongCode ? formatLongSignInCode(digits) : digits;
+  const codeStyle = isLongCode ? LONG_CODE_STYLE : SHORT_CODE_STYLE;
   const instruction = 'Enter this code in Tallybag to sign in.';
   const expiry = `It works once, for the next ${lifetimeMinutes} minutes. Don’t share it with anyone.`;
   const disclaimer = 'If you didn’t ask for a code, you can ignore this email.';
   return {
     subject: `${code} is your Tallybag sign-in code`,
     text: [instruction, code, expiry, disclaimer].join('\n\n'),
-    html: renderHtml({ code, instruction, expiry, disclaimer }),
+    html: renderHtml({ code, codeStyle, instruction, expiry, disclaimer }),
   };
 }

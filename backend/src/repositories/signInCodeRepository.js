@@ -1,4 +1,4 @@
-/** An address has one code at a time: a new code replaces the previous one. */
+/** A new code replaces the previous one that has the same `emailHash`. */
 export async function replaceSignInCode(client, { emailHash, codeHash, lifetimeSeconds }) {
   await client.query(
     `INSERT INTO sign_in_codes (email_hash, code_hash, expires_at)
@@ -9,22 +9,33 @@ export async function replaceSignInCode(client, { emailHash, codeHash, lifetimeS
   );
 }
 
-/**
- * Counts one attempt and returns `{ codeHash, attemptCount }`, or null without an unexpired code.
- * The row stays locked until the transaction ends, which serializes concurrent attempts.
- */
+/** Counts one attempt and returns the count so far, or null without an unexpired code. */
 export async function recordSignInAttempt(client, emailHash) {
   const { rows } = await client.query(
     `UPDATE sign_in_codes SET attempt_count = attempt_count + 1
      WHERE email_hash = $1 AND expires_at > now()
-     RETURNING code_hash AS "codeHash", attempt_count AS "attemptCount"`,
+     RETURNING attempt_count AS "attemptCount"`,
     [emailHash],
   );
-  return rows[0] ?? null;
+  return rows[0]?.attemptCount ?? null;
 }
 
-export async function deleteSignInCode(client, emailHash) {
-  await client.query('DELETE FROM sign_in_codes WHERE email_hash = $1', [emailHash]);
+/** Deletes the rows of all `emailHashes` if one has an unexpired `codeHash`. Returns whether so. */
+export async function redeemSignInCode(client, { emailHashes, codeHash }) {
+  const { rows } = await client.query(
+    `DELETE FROM sign_in_codes
+     WHERE email_hash = ANY ($1) AND EXISTS (
+       SELECT FROM sign_in_codes WHERE email_hash = ANY ($1) AND code_hash = $2 AND expires_at > now()
+     )
+     RETURNING code_hash AS "codeHash"`,
+    [emailHashes, codeHash],
+  );
+  // A concurrent request may have deleted the matching row first.
+  return rows.some((row) => row.codeHash === codeHash);
+}
+
+export async function deleteSignInCodes(client, emailHashes) {
+  await client.query('DELETE FROM sign_in_codes WHERE email_hash = ANY ($1)', [emailHashes]);
 }
 
 export async function deleteExpiredSignInCodes(client) {

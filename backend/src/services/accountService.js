@@ -1,16 +1,16 @@
 import { withTransaction } from '../database/pool.js';
 import { deleteAccountRow } from '../repositories/accountRepository.js';
-import { deleteSignInCode } from '../repositories/signInCodeRepository.js';
-import { createKeyedHash } from './createKeyedHash.js';
+import { deleteSignInCodes } from '../repositories/signInCodeRepository.js';
 import { deleteRateLimits } from './createRateLimit.js';
+import { hashAddress } from './hashAddress.js';
 import { deleteSyncData } from './sync/deleteSyncData.js';
 
 /** Deletes every row that is stored under the account's id or the hash of its address. */
 export async function deleteAccount(pool, { account, authSecret }) {
-  const emailHash = createKeyedHash(authSecret, account.email);
+  const { emailHash, longCodeEmailHash } = hashAddress(authSecret, account.email);
   await withTransaction(pool, async (client) => {
     // A sign-in locks the code before the account. The same order here avoids a deadlock.
-    await deleteSignInCode(client, emailHash);
+    await deleteSignInCodes(client, [emailHash, longCodeEmailHash]);
     await deleteSyncData(client, account.id);
     await deleteAccountRow(client, account.id);
     await deleteRateLimits(client, [account.id, emailHash]);

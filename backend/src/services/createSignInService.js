@@ -1,26 +1,33 @@
-import { randomInt, timingSafeEqual } from 'node:crypto';
-import { SIGN_IN_CODE_LENGTH } from '@tallybag/common';
+import { randomInt } from 'node:crypto';
+import { LONG_SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LENGTH } from '@tallybag/common';
 import { ApiError } from '../ApiError.js';
 import { withTransaction } from '../database/pool.js';
 import { renderSignInMail } from '../mail/renderSignInMail.js';
 import {
   deleteExpiredSignInCodes,
-  deleteSignInCode,
   recordSignInAttempt,
+  redeemSignInCode,
   replaceSignInCode,
 } from '../repositories/signInCodeRepository.js';
 import { createKeyedHash } from './createKeyedHash.js';
-import { createRateLimit } from './createRateLimit.js';
+import { createSignInLimits, OVERFLOW_WINDOW_SECONDS } from './createSignInLimits.js';
 import { getNetworkKey } from './getNetworkKey.js';
+import { hashAddress } from './hashAddress.js';
 import { createSession } from './sessionService.js';
 
 const CODE_LIFETIME_SECONDS = 10 * 60;
 const MAX_ATTEMPTS_PER_CODE = 5;
-const QUARTER_HOUR_SECONDS = 15 * 60;
-const DAY_SECONDS = 24 * 60 * 60;
 
-function generateCode() {
+function generateShortCode() {
   return String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
+}
+
+function generateLongCode() {
+  return Array.from({ length: LONG_SIGN_IN_CODE_LENGTH }, () => randomInt(10)).join('');
+}
+
+function createInvalidCodeError() {
+  return new ApiError(401, 'invalid_code', 'code is incorrect, expired or already used');
 }
 
 function createMailError(cause) {
@@ -32,87 +39,101 @@ function createMailError(cause) {
 }
 
 export function createSignInService({ pool, mailer, config }) {
-  const ipLimit = createRateLimit(pool, {
-    name: 'sign_in_ip',
-    description: 'sign-in requests per IP address',
-    limit: config.signInRequestsPerIp,
-    windowSeconds: QUARTER_HOUR_SECONDS,
-  });
-  const codeLimit = createRateLimit(pool, {
-    name: 'sign_in_code',
-    description: 'sign-in codes per email',
-    limit: 5,
-    windowSeconds: QUARTER_HOUR_SECONDS,
-  });
-  const failureLimit = createRateLimit(pool, {
-    name: 'sign_in_failure',
-    description: 'failed sign-in attempts per email',
-    limit: 20,
-    windowSeconds: DAY_SECONDS,
-  });
+  const { ipLimit, plusAddressLimit, mailboxLimit, overflowLimit, guessLimit } = createSignInLimits(
+    pool,
+    config,
+  );
 
-  function hashValue(value) {
-    return createKeyedHash(config.authSecret, value);
+  function hashNetwork(ip) {
+    return createKeyedHash(config.authSecret, getNetworkKey(ip));
   }
 
   function hashCode(email, code) {
-    return hashValue(`${email} ${code}`);
+    return createKeyedHash(config.authSecret, `${email} ${code}`);
   }
 
-  /** Does the same work whether or not `email` has an account. */
-  async function sendCode({ email, ip }) {
-    const emailHash = hashValue(email);
-    await ipLimit.consume(hashValue(getNetworkKey(ip)));
-    await codeLimit.consume(emailHash);
-
-    const code = generateCode();
+  /** Mails and stores a new code. When sending fails, calls `onMailError` before it throws. */
+  async function issueCode({ email, isLongCode, onMailError }) {
+    const { emailHash, longCodeEmailHash } = hashAddress(config.authSecret, email);
+    const code = isLongCode ? generateLongCode() : generateShortCode();
     try {
       const content = renderSignInMail({ code, lifetimeMinutes: CODE_LIFETIME_SECONDS / 60 });
       await mailer.sendMail({ to: email, ...content });
     } catch (error) {
-      await codeLimit.decrement(emailHash);
+      await onMailError();
       throw createMailError(error);
     }
     // Stored only once it is sent, so that a failed resend leaves the previous code valid.
     await deleteExpiredSignInCodes(pool);
     await replaceSignInCode(pool, {
-      emailHash,
+      emailHash: isLongCode ? longCodeEmailHash : emailHash,
       codeHash: hashCode(email, code),
       lifetimeSeconds: CODE_LIFETIME_SECONDS,
     });
-    return { expiresInSeconds: CODE_LIFETIME_SECONDS };
+    return { expiresInSeconds: CODE_LIFETIME_SECONDS, ...(isLongCode && { isLongCode }) };
   }
 
-  /** Returns an error instead of throwing it, so that the attempt count is committed. */
-  async function consumeCode(client, { email, emailHash, code }) {
-    const storedCode = await recordSignInAttempt(client, emailHash);
-    if (storedCode?.attemptCount > MAX_ATTEMPTS_PER_CODE) {
-      const message = `code allows ${MAX_ATTEMPTS_PER_CODE} attempts; request a new one`;
-      return { error: new ApiError(401, 'too_many_attempts', message) };
+  /** Does the same work whether or not `email` has an account. */
+  async function sendCode({ email, ip }) {
+    const { emailHash, mailboxHash } = hashAddress(config.authSecret, email);
+    const networkHash = hashNetwork(ip);
+    await ipLimit.consume(networkHash);
+    if (emailHash !== mailboxHash) {
+      await plusAddressLimit.consume(`${mailboxHash} ${networkHash}`);
     }
-    const receivedHash = Buffer.from(hashCode(email, code));
-    if (!storedCode || !timingSafeEqual(Buffer.from(storedCode.codeHash), receivedHash)) {
-      return {
-        error: new ApiError(401, 'invalid_code', 'code is incorrect, expired or already used'),
-      };
+
+    if (await mailboxLimit.tryConsume(mailboxHash)) {
+      const isLongCode = await guessLimit.isExhausted(mailboxHash);
+      return issueCode({
+        email,
+        isLongCode,
+        onMailError: () => mailboxLimit.decrement(mailboxHash),
+      });
     }
-    await deleteSignInCode(client, emailHash);
-    return { session: await createSession(client, email) };
+    if (await overflowLimit.tryConsume(emailHash)) {
+      return issueCode({
+        email,
+        isLongCode: true,
+        onMailError: () => overflowLimit.reset(emailHash),
+      });
+    }
+    // No mail is needed: the long code that was sent in this overflow window is still valid.
+    return { expiresInSeconds: CODE_LIFETIME_SECONDS - OVERFLOW_WINDOW_SECONDS, isLongCode: true };
+  }
+
+  /** Throws unless the address has a six-digit code, and that code may be guessed once more. */
+  async function countGuess({ emailHash, mailboxHash }) {
+    const attemptCount = await recordSignInAttempt(pool, emailHash);
+    if (attemptCount === null) {
+      throw createInvalidCodeError();
+    }
+    if (attemptCount > MAX_ATTEMPTS_PER_CODE || !(await guessLimit.tryConsume(mailboxHash))) {
+      throw new ApiError(401, 'too_many_attempts', 'code has no attempts left; request a new one');
+    }
   }
 
   async function verifyCode({ email, code, ip }) {
-    const emailHash = hashValue(email);
-    await ipLimit.consume(hashValue(getNetworkKey(ip)));
-    // Incremented first and decremented on success, so concurrent attempts cannot exceed the limit.
-    await failureLimit.consume(emailHash);
-
-    const { session, error } = await withTransaction(pool, (client) =>
-      consumeCode(client, { email, emailHash, code }),
-    );
-    if (error) {
-      throw error;
+    const { emailHash, longCodeEmailHash, mailboxHash } = hashAddress(config.authSecret, email);
+    const isShortCode = code.length === SIGN_IN_CODE_LENGTH;
+    await ipLimit.consume(hashNetwork(ip));
+    if (isShortCode) {
+      // Counted first and decremented on success, so concurrent guesses cannot exceed the limit.
+      await countGuess({ emailHash, mailboxHash });
     }
-    await failureLimit.decrement(emailHash);
+
+    const session = await withTransaction(pool, async (client) => {
+      const emailHashes = [emailHash, longCodeEmailHash];
+      if (!(await redeemSignInCode(client, { emailHashes, codeHash: hashCode(email, code) }))) {
+        throw createInvalidCodeError();
+      }
+      return createSession(client, email);
+    });
+
+    if (isShortCode) {
+      await guessLimit.decrement(mailboxHash);
+    }
+    // The long code is deleted, so the next request must send another.
+    await overflowLimit.reset(emailHash);
     return session;
   }
 

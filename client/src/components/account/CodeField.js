@@ -51,7 +51,6 @@ export function CodeField({ value, onChangeText, isInvalid }) {
         inputMode="numeric"
         autoComplete={CODE_AUTOFILL_HINT}
         autoFocus
-        caretHidden
         style={[StyleSheet.absoluteFill, styles.input]}
       />
     </View>

@@ -1,14 +1,41 @@
-import { SIGN_IN_CODE_LENGTH } from '@tallybag/common';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useCodeForm } from '../../hooks/account/useCodeForm.js';
 import { useDismissal } from '../../hooks/common/sheets/useDismissal.js';
 import { Button } from '../common/controls/Button.js';
 import { FieldError } from '../common/forms/FieldError.js';
+import { TextField } from '../common/forms/TextField.js';
 import { Screen } from '../common/layout/Screen.js';
 import { ScreenHeader } from '../common/layout/ScreenHeader.js';
 import { CodeField } from './CodeField.js';
 import { StepHeading } from '../common/layout/StepHeading.js';
+
+function CodeInput({ form }) {
+  const { t } = useTranslation('account');
+  if (form.isLongCode) {
+    return (
+      <TextField
+        label={t('signIn.codeLabel', { length: form.codeLength })}
+        value={form.codeText}
+        onChangeText={form.changeCode}
+        error={form.errorMessage}
+        inputMode="numeric"
+        autoFocus
+        isCentered
+      />
+    );
+  }
+  return (
+    <>
+      <CodeField
+        value={form.codeText}
+        onChangeText={form.changeCode}
+        isInvalid={form.isCodeRejected}
+      />
+      <FieldError message={form.errorMessage} style={styles.error} />
+    </>
+  );
+}
 
 function CodeAction({ form }) {
   const { t } = useTranslation('account');
@@ -31,9 +58,9 @@ function CodeAction({ form }) {
   );
 }
 
-export function CodeStep({ email, onChangeEmail, onSignedIn }) {
+export function CodeStep({ email, isLongCodeSent, onChangeEmail, onSignedIn }) {
   const { t } = useTranslation('account');
-  const form = useCodeForm({ email, onSignedIn });
+  const form = useCodeForm({ email, isLongCodeSent, onSignedIn });
   useDismissal(true, onChangeEmail);
 
   return (
@@ -41,11 +68,12 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }) {
       <StepHeading
         emoji="📬"
         title={t('signIn.codeTitle')}
-        message={t('signIn.codeMessage', { length: SIGN_IN_CODE_LENGTH })}
+        message={t(form.isLongCode ? 'signIn.longCodeMessage' : 'signIn.codeMessage', {
+          length: form.codeLength,
+        })}
         emphasis={email}
       />
-      <CodeField value={form.code} onChangeText={form.changeCode} isInvalid={form.isCodeRejected} />
-      <FieldError message={form.errorMessage} style={styles.error} />
+      <CodeInput form={form} />
       <CodeAction form={form} />
       <Button label={t('signIn.changeEmail')} variant="text" onPress={onChangeEmail} />
     </Screen>

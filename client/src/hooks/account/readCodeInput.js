@@ -1,22 +1,31 @@
-import { SIGN_IN_CODE_LENGTH } from '@tallybag/common';
+import { LONG_SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LENGTH } from '@tallybag/common';
 
 const WHOLE_CODE_PATTERN = /\b\d{3}[\s-]?\d{3}\b/;
+const WHOLE_LONG_CODE_PATTERN = /\b\d{4}(?:[\s-]?\d{4}){4}\b/;
 
 function getDigits(text) {
   return text.replace(/\D/g, '');
 }
 
 /**
- * Returns the code field's value after its text changes from `previousCode` to `text`. A pasted
- * code replaces the field, even inside a sentence, and typing into a full field clears it first.
+ * Returns the code field's digits after its text changes from `previousText` to `text`. A pasted
+ * code replaces the field, even inside a sentence, and a long one does so in either field. Typing
+ * into a full six-digit field clears it first.
  */
-export function readCodeInput(previousCode, text) {
-  const insertedText = text.startsWith(previousCode) ? text.slice(previousCode.length) : text;
+export function readCodeInput(previousText, text, { isLongCode = false } = {}) {
+  const insertedText = text.startsWith(previousText) ? text.slice(previousText.length) : text;
+  const wholeLongCode = insertedText.match(WHOLE_LONG_CODE_PATTERN);
+  if (wholeLongCode) {
+    return getDigits(wholeLongCode[0]);
+  }
+  const digits = getDigits(text);
+  if (isLongCode) {
+    return digits.slice(0, LONG_SIGN_IN_CODE_LENGTH);
+  }
   const wholeCode = insertedText.match(WHOLE_CODE_PATTERN);
   if (wholeCode) {
     return getDigits(wholeCode[0]);
   }
-  const digits = getDigits(text);
   if (digits.length <= SIGN_IN_CODE_LENGTH) {
     return digits;
   }

@@ -12,3 +12,16 @@ test.each([
 ])('%s', (_, previousCode, text, expectedCode) => {
   expect(readCodeInput(previousCode, text)).toBe(expectedCode);
 });
+
+test.each([false, true])('a pasted long code replaces the field (isLongCode: %s)', (isLongCode) => {
+  const text = '111234-5678-9012-3456-7890 is your Tallybag sign-in code';
+
+  expect(readCodeInput('11', text, { isLongCode })).toBe('12345678901234567890');
+});
+
+test.each([
+  ['a seventh digit is appended', '1234-56', '1234-567', '1234567'],
+  ['backspace removes a digit and its hyphen', '1234-5', '1234-', '1234'],
+])('in a long code, %s', (_, previousText, text, expectedCode) => {
+  expect(readCodeInput(previousText, text, { isLongCode: true })).toBe(expectedCode);
+});

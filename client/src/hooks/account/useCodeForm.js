@@ -1,4 +1,8 @@
-import { SIGN_IN_CODE_LENGTH } from '@tallybag/common';
+import {
+  formatLongSignInCode,
+  LONG_SIGN_IN_CODE_LENGTH,
+  SIGN_IN_CODE_LENGTH,
+} from '@tallybag/common';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -30,14 +34,19 @@ function useResendCountdown() {
   return { remainingSeconds, restart: () => setStartedAt(Date.now()) };
 }
 
+function getCodeLength(isLongCode) {
+  return isLongCode ? LONG_SIGN_IN_CODE_LENGTH : SIGN_IN_CODE_LENGTH;
+}
+
 /** The second step of signing in. The code is submitted when its last digit is entered. */
-export function useCodeForm({ email, onSignedIn }) {
+export function useCodeForm({ email, isLongCodeSent, onSignedIn }) {
   const { t } = useTranslation('account');
   const { apiClient } = useServices();
   const session = useSession();
   const getErrorMessage = useErrorMessage();
   const countdown = useResendCountdown();
   const [code, setCode] = useState('');
+  const [isLongCode, setIsLongCode] = useState(isLongCodeSent);
   const [error, setError] = useState(null);
 
   const verification = useMutation({
@@ -49,31 +58,39 @@ export function useCodeForm({ email, onSignedIn }) {
   const resendRequest = useMutation({
     mutationFn: () => apiClient.auth.requestCode(email),
     onMutate: () => setError(null),
-    onSuccess() {
+    onSuccess(response) {
       setCode('');
+      setIsLongCode(response.isLongCode === true);
       countdown.restart();
-      showToast({ message: t('signIn.resent'), icon: 'mail' });
+      // A recent long code is not mailed again.
+      const message = response.isLongCode ? t('signIn.useNewestCode') : t('signIn.resent');
+      showToast({ message, icon: 'mail' });
     },
     onError: setError,
   });
 
   const isVerifying = verification.isPending || verification.isSuccess;
   const isCodeRejected = error !== null && isUnauthorizedError(error);
+  const codeText = isLongCode ? formatLongSignInCode(code) : code;
 
   function changeCode(text) {
-    const nextCode = readCodeInput(code, text);
+    const nextCode = readCodeInput(codeText, text, { isLongCode });
     if (isVerifying || nextCode === code) {
       return;
     }
+    const isNextCodeLong = isLongCode || nextCode.length === LONG_SIGN_IN_CODE_LENGTH;
     setCode(nextCode);
+    setIsLongCode(isNextCodeLong);
     setError(null);
-    if (nextCode.length === SIGN_IN_CODE_LENGTH) {
+    if (nextCode.length === getCodeLength(isNextCodeLong)) {
       verification.mutate(nextCode);
     }
   }
 
   return {
-    code,
+    codeText,
+    codeLength: getCodeLength(isLongCode),
+    isLongCode,
     changeCode,
     errorMessage: getErrorMessage(error),
     isCodeRejected,

@@ -8,7 +8,7 @@ import { useErrorMessage } from './useErrorMessage.js';
 
 const FORM_SCHEMA = z.object({ email: emailSchema });
 
-/** The first step of signing in. `onSent` receives the normalized address. */
+/** The first step of signing in. `onSent` receives the normalized `email`, and `isLongCode`. */
 export function useEmailForm({ initialEmail, onSent }) {
   const { t } = useTranslation('account');
   const { apiClient } = useServices();
@@ -20,8 +20,8 @@ export function useEmailForm({ initialEmail, onSent }) {
 
   async function requestCode({ email }) {
     try {
-      await apiClient.auth.requestCode(email);
-      onSent(email);
+      const { isLongCode = false } = await apiClient.auth.requestCode(email);
+      onSent({ email, isLongCode });
     } catch (error) {
       const fieldName = error.code === 'email_rejected' ? 'email' : 'root.request';
       setError(fieldName, { message: getErrorMessage(error) });

@@ -9,12 +9,14 @@ export function useSignInSteps() {
   const { isConsentPending } = session.localData;
   const [previousAccount] = useState(() => session.getState().account);
   const [email, setEmail] = useState(previousAccount?.email ?? '');
+  const [isLongCodeSent, setIsLongCodeSent] = useState(false);
   const [step, setStep] = useState(() =>
     isConsentPending() && !session.isSignInRequired() ? 'consent' : 'email',
   );
 
-  function showCodeStep(recipientEmail) {
+  function showCodeStep({ email: recipientEmail, isLongCode }) {
     setEmail(recipientEmail);
+    setIsLongCodeSent(isLongCode);
     setStep('code');
   }
 
@@ -29,6 +31,7 @@ export function useSignInSteps() {
   return {
     step,
     email,
+    isLongCodeSent,
     isRenewal: previousAccount !== null,
     showEmailStep: () => setStep('email'),
     showCodeStep,

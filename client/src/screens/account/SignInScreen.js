@@ -4,15 +4,27 @@ import { EmailStep } from '../../components/account/EmailStep.js';
 import { useSignInSteps } from '../../hooks/account/useSignInSteps.js';
 
 export function SignInScreen() {
-  const { step, email, isRenewal, showEmailStep, showCodeStep, continueAfterSignIn } =
-    useSignInSteps();
+  const {
+    step,
+    email,
+    isLongCodeSent,
+    isRenewal,
+    showEmailStep,
+    showCodeStep,
+    continueAfterSignIn,
+  } = useSignInSteps();
 
   if (step === 'consent') {
     return <ConsentStep email={email} onResolved={continueAfterSignIn} />;
   }
   if (step === 'code') {
     return (
-      <CodeStep email={email} onChangeEmail={showEmailStep} onSignedIn={continueAfterSignIn} />
+      <CodeStep
+        email={email}
+        isLongCodeSent={isLongCodeSent}
+        onChangeEmail={showEmailStep}
+        onSignedIn={continueAfterSignIn}
+      />
     );
   }
   return <EmailStep initialEmail={email} isRenewal={isRenewal} onSent={showCodeStep} />;
