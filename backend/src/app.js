@@ -43,6 +43,14 @@ function addSecurityHeaders(app) {
   app.addHook('onRequest', (request, reply, done) => setHeaders(request.raw, reply.raw, done));
 }
 
+/** The web build's files replace this header with their own. */
+function disableCaching(app) {
+  app.addHook('onRequest', (request, reply, done) => {
+    reply.raw.setHeader('cache-control', 'no-store');
+    done();
+  });
+}
+
 /** Without this, the keep-alive connection of a request in flight would delay `app.close()`. */
 function closeConnectionsOnShutdown(app) {
   let isClosing = false;
@@ -73,6 +81,7 @@ export function createApp({ pool, mailer, aiEngine, config, logStream }) {
   closeConnectionsOnShutdown(app);
 
   addSecurityHeaders(app);
+  disableCaching(app);
   app.register(cors, CORS_OPTIONS);
   app.register(compress, { globalDecompression: false });
 

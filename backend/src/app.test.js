@@ -90,6 +90,24 @@ test('a browser on another origin may read Retry-After', async () => {
   expect(headers['access-control-expose-headers']).toBe('retry-after');
 });
 
+test.each(['/billing/plans', '/billing/entitlement', '/unknown'])(
+  'the response of %s may not be cached',
+  async (path) => {
+    expect((await backend.request('GET', path)).headers['cache-control']).toBe('no-store');
+  },
+);
+
+test('/health returns 503 for a read-only database', async () => {
+  const { pool, request } = await createSecondBackend();
+  const clients = await Promise.all(Array.from({ length: pool.options.max }, () => pool.connect()));
+  for (const client of clients) {
+    await client.query('SET default_transaction_read_only = on');
+    client.release();
+  }
+
+  expect(getStatusAndCode(await request('GET', '/health'))).toEqual([503, 'database_read_only']);
+});
+
 test('shutdown completes the request in flight and then closes its connection', async () => {
   let closePromise;
   async function parseText() {

@@ -4,6 +4,8 @@ import { Webhook } from 'standardwebhooks';
 import { z } from 'zod';
 
 const MIN_SECRET_LENGTH = 16;
+// Shorter than the app's request timeout, so that the app can name the cause.
+const MAIL_TIMEOUT_MS = 12_000;
 const WEB_DIRECTORY = fileURLToPath(new URL('../../client/dist', import.meta.url));
 
 export class ConfigError extends Error {}
@@ -15,6 +17,10 @@ function isWebhookSecret(secret) {
   } catch {
     return false;
   }
+}
+
+function isSmtpUrl(text) {
+  return /^smtps?:\/\//.test(text) && URL.canParse(text);
 }
 
 function isProxyList(text) {
@@ -37,7 +43,7 @@ const positiveIntegerSchema = z.coerce.number().int().positive();
 
 const environmentSchema = z.object({
   DATABASE_URL: requiredSchema.regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
-  SMTP_URL: requiredSchema.regex(/^smtps?:\/\//, 'must be an smtp:// or smtps:// URL'),
+  SMTP_URL: requiredSchema.refine(isSmtpUrl, 'must be an smtp:// or smtps:// URL'),
   MAIL_FROM: requiredSchema.includes('@', 'must contain an email address'),
   AUTH_SECRET: secretSchema,
   BILLING_WEBHOOK_SECRET: secretSchema.refine(
@@ -78,6 +84,7 @@ export function parseConfig(environment) {
     aiRequestsPerMinute: settings.AI_REQUESTS_PER_MINUTE,
     signInRequestsPerIp: settings.SIGN_IN_REQUESTS_PER_IP,
     logLevel: settings.LOG_LEVEL,
+    mailTimeoutMs: MAIL_TIMEOUT_MS,
     aiTimeoutMs: LIMITS.aiTimeoutMs,
     webDirectory: WEB_DIRECTORY,
   };

@@ -18,6 +18,7 @@ test.each([
   ['BILLING_CHECKOUT_URL', 'pay.example.com'],
   ['DATABASE_URL', 'localhost'],
   ['PORT', 'eighty'],
+  ['SMTP_URL', 'smtp://localhost:submission'],
   ['TRUST_PROXY', '1'],
   ['TRUST_PROXY', '10.0.0.1, proxy.example.com'],
   ['AI_REQUESTS_PER_MINUTE', '0'],

@@ -1,3 +1,7 @@
-export async function pingDatabase(client) {
-  await client.query('SELECT 1');
+/** True on a standby, and when `default_transaction_read_only` is set. */
+export async function isDatabaseReadOnly(client) {
+  const { rows } = await client.query(
+    `SELECT current_setting('transaction_read_only')::boolean AS "isReadOnly"`,
+  );
+  return rows[0].isReadOnly;
 }

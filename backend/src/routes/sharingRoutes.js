@@ -11,6 +11,7 @@ import {
 import { requireAccount, requirePro } from './guards.js';
 
 const INVITATIONS_PER_HOUR = 100;
+const JOIN_FAILURES_PER_QUARTER_HOUR = 20;
 
 const uuidSchema = recordIdSchema.toLowerCase();
 const listSchema = { params: z.object({ listId: uuidSchema }) };
@@ -27,6 +28,12 @@ export async function addSharingRoutes(app, { pool }) {
     description: 'invitations per account',
     limit: INVITATIONS_PER_HOUR,
     windowSeconds: 3600,
+  });
+  const joinFailureLimit = createRateLimit(pool, {
+    name: 'join_failures',
+    description: 'failed attempts to join a list per account',
+    limit: JOIN_FAILURES_PER_QUARTER_HOUR,
+    windowSeconds: 900,
   });
 
   app.post(
@@ -47,8 +54,17 @@ export async function addSharingRoutes(app, { pool }) {
     },
   );
 
-  app.post('/invitations/accept', { onRequest: requireAccount, schema: acceptSchema }, (request) =>
-    acceptInvitation(pool, { accountId: request.account.id, codeText: request.body.code }),
+  app.post(
+    '/invitations/accept',
+    { onRequest: requireAccount, schema: acceptSchema },
+    async (request) => {
+      const accountId = request.account.id;
+      // Counted first and decremented on success, so concurrent guesses cannot exceed the limit.
+      await joinFailureLimit.consume(accountId);
+      const membership = await acceptInvitation(pool, { accountId, codeText: request.body.code });
+      await joinFailureLimit.decrement(accountId);
+      return membership;
+    },
   );
 
   app.get('/lists/:listId/members', { onRequest: requireAccount, schema: listSchema }, (request) =>

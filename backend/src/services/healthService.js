@@ -1,7 +1,10 @@
-import { pingDatabase } from '../repositories/healthRepository.js';
+import { ApiError } from '../ApiError.js';
+import { isDatabaseReadOnly } from '../repositories/healthRepository.js';
 
-/** Rejects when PostgreSQL is unreachable. */
+/** Rejects when PostgreSQL is unreachable or read-only. */
 export async function checkHealth(pool) {
-  await pingDatabase(pool);
+  if (await isDatabaseReadOnly(pool)) {
+    throw new ApiError(503, 'database_read_only', 'The database is read-only');
+  }
   return { status: 'ok' };
 }
