@@ -26,3 +26,13 @@ export async function countValidInvitations(client, scopeId) {
 export async function deleteInvitations(client, scopeIds) {
   await client.query('DELETE FROM invitations WHERE scope_id = ANY ($1)', [scopeIds]);
 }
+
+/** Skips locked rows, so that it cannot deadlock with a revocation. */
+export async function deleteInvitationsExpiredBefore(client, time) {
+  await client.query(
+    `DELETE FROM invitations WHERE code_hash IN (
+       SELECT code_hash FROM invitations WHERE expires_at < $1 FOR UPDATE SKIP LOCKED
+     )`,
+    [new Date(time)],
+  );
+}

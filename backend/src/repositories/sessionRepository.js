@@ -5,16 +5,15 @@ export async function insertSession(client, { tokenHash, accountId }) {
   ]);
 }
 
-/** Returns `{ id, email, isPro }`, or null when no session has `tokenHash`. */
+/** Returns `{ id, email, isPro }`, or null when no unexpired session has `tokenHash`. */
 export async function findSessionAccount(client, tokenHash) {
   const { rows } = await client.query({
     name: 'find-session-account',
     text: `SELECT accounts.id, accounts.email,
              coalesce(entitlements.expires_at > now(), false) AS "isPro"
-           FROM sessions
-           JOIN accounts ON accounts.id = sessions.account_id
+           FROM accounts
            LEFT JOIN entitlements ON entitlements.account_id = accounts.id
-           WHERE sessions.token_hash = $1`,
+           WHERE accounts.id = (SELECT use_session($1))`,
     values: [tokenHash],
   });
   return rows[0] ?? null;
@@ -22,4 +21,20 @@ export async function findSessionAccount(client, tokenHash) {
 
 export async function deleteSession(client, tokenHash) {
   await client.query('DELETE FROM sessions WHERE token_hash = $1', [tokenHash]);
+}
+
+export async function deleteOtherSessions(client, { accountId, tokenHash }) {
+  await client.query('DELETE FROM sessions WHERE account_id = $1 AND token_hash <> $2', [
+    accountId,
+    tokenHash,
+  ]);
+}
+
+/** Skips locked rows, so that it cannot deadlock with the deletion of an account. */
+export async function deleteExpiredSessions(client) {
+  await client.query(
+    `DELETE FROM sessions WHERE token_hash IN (
+       SELECT token_hash FROM sessions WHERE expires_at <= now() FOR UPDATE SKIP LOCKED
+     )`,
+  );
 }

@@ -44,7 +44,7 @@ const FIND_SYNC_PAGE_SQL = `
       CASE WHEN $2 = (SELECT epoch::text FROM sync_epoch) AND $3 <= sync_version
         THEN $3 ELSE 0
       END AS "afterVersion"
-    FROM accounts WHERE id = (SELECT account_id FROM sessions WHERE token_hash = $1)
+    FROM accounts WHERE id = (SELECT use_session($1))
   )
   SELECT to_json(account) AS state, page.*
   FROM account, LATERAL (

@@ -2,7 +2,7 @@ import { emailSchema, signInCodeSchema } from '@tallybag/common';
 import { z } from 'zod';
 import { deleteAccount } from '../services/accountService.js';
 import { createSignInService } from '../services/createSignInService.js';
-import { revokeSession } from '../services/sessionService.js';
+import { revokeOtherSessions, revokeSession } from '../services/sessionService.js';
 import { getBearerToken, requireAccount } from './guards.js';
 
 const codeRequestSchema = z.object({ email: emailSchema });
@@ -21,6 +21,14 @@ export async function addAccountRoutes(app, { pool, mailer, config }) {
 
   app.post('/auth/sign-out', { onRequest: requireAccount }, async (request, reply) => {
     await revokeSession(pool, getBearerToken(request));
+    return reply.code(204).send();
+  });
+
+  app.post('/auth/sign-out-others', { onRequest: requireAccount }, async (request, reply) => {
+    await revokeOtherSessions(pool, {
+      accountId: request.account.id,
+      token: getBearerToken(request),
+    });
     return reply.code(204).send();
   });
 

@@ -226,6 +226,16 @@ describe('sign-out and deletion', () => {
     expect(responses.map((response) => response.statusCode)).toEqual([401, 200]);
   });
 
+  test("signing out others revokes only that account's other tokens", async () => {
+    const account = await backend.signIn();
+    const sessions = [account, await backend.signIn(account.email), await backend.signIn()];
+
+    await backend.request('POST', '/auth/sign-out-others', { account });
+
+    const responses = await Promise.all(sessions.map(getEntitlement));
+    expect(responses.map((response) => response.statusCode)).toEqual([200, 401, 200]);
+  });
+
   test('deletion leaves the database as it was before the account', async () => {
     await backend.pool.query('TRUNCATE rate_limits, sign_in_codes');
     const initialDump = await dumpDatabase();

@@ -1,4 +1,4 @@
-import { createTestBackend } from '../../test/createTestBackend.js';
+import { createEmail, createTestBackend } from '../../test/createTestBackend.js';
 import { createListRecord, createSyncCaller } from '../../test/syncFixtures.js';
 
 let backend;
@@ -40,4 +40,16 @@ test('joining a list is not counted as a guess', async () => {
   await acceptCode(account, await createInvitationCode());
 
   expect((await acceptCode(account, await createInvitationCode())).statusCode).toBe(200);
+});
+
+test.each([
+  ['29 days', 'invitation_expired'],
+  ['31 days', 'invitation_not_found'],
+])('after a purge, an invitation that expired %s ago is %s', async (age, expectedCode) => {
+  const code = await createInvitationCode();
+  await backend.pool.query('UPDATE invitations SET expires_at = now() - $1::interval', [age]);
+
+  await backend.request('POST', '/auth/code', { body: { email: createEmail() } });
+
+  expect((await acceptCode(await backend.signIn(), code)).json().code).toBe(expectedCode);
 });

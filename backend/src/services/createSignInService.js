@@ -4,7 +4,6 @@ import { ApiError } from '../ApiError.js';
 import { withTransaction } from '../database/pool.js';
 import { renderSignInMail } from '../mail/renderSignInMail.js';
 import {
-  deleteExpiredSignInCodes,
   recordSignInAttempt,
   redeemSignInCode,
   replaceSignInCode,
@@ -13,6 +12,7 @@ import { createKeyedHash } from './createKeyedHash.js';
 import { createSignInLimits, OVERFLOW_WINDOW_SECONDS } from './createSignInLimits.js';
 import { getNetworkKey } from './getNetworkKey.js';
 import { hashAddress } from './hashAddress.js';
+import { purgeExpiredRows } from './purgeExpiredRows.js';
 import { createSession } from './sessionService.js';
 
 const CODE_LIFETIME_SECONDS = 10 * 60;
@@ -63,8 +63,8 @@ export function createSignInService({ pool, mailer, config }) {
       await onMailError();
       throw createMailError(error);
     }
+    await purgeExpiredRows(pool);
     // Stored only once it is sent, so that a failed resend leaves the previous code valid.
-    await deleteExpiredSignInCodes(pool);
     await replaceSignInCode(pool, {
       emailHash: isLongCode ? longCodeEmailHash : emailHash,
       codeHash: hashCode(email, code),

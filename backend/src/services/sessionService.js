@@ -2,6 +2,7 @@ import { createHash, randomBytes } from 'node:crypto';
 import { ApiError } from '../ApiError.js';
 import { upsertAccount } from '../repositories/accountRepository.js';
 import {
+  deleteOtherSessions,
   deleteSession,
   findSessionAccount,
   insertSession,
@@ -10,7 +11,11 @@ import {
 const TOKEN_BYTES = 32;
 
 export function createUnauthorizedError() {
-  return new ApiError(401, 'unauthorized', 'The bearer token is missing, unknown or revoked');
+  return new ApiError(
+    401,
+    'unauthorized',
+    'The bearer token is missing, unknown, expired or revoked',
+  );
 }
 
 export function hashToken(token) {
@@ -25,11 +30,16 @@ export async function createSession(client, email) {
   return { token, accountId };
 }
 
-/** Returns `{ id, email, isPro }`, or null when `token` is unknown or revoked. */
+/** Returns `{ id, email, isPro }`, or null when `token` is unknown, expired or revoked. */
 export function findAccountByToken(pool, token) {
   return findSessionAccount(pool, hashToken(token));
 }
 
 export async function revokeSession(pool, token) {
   await deleteSession(pool, hashToken(token));
+}
+
+/** Revokes every session of the account except that of `token`. */
+export async function revokeOtherSessions(pool, { accountId, token }) {
+  await deleteOtherSessions(pool, { accountId, tokenHash: hashToken(token) });
 }
