@@ -15,10 +15,10 @@ test.each([
   expect(calculateLineTotal(item)).toBe(expected);
 });
 
-test('a total is rounded once, after summing', () => {
-  const item = { quantity: 0.5, unitPriceMinor: 99, checked: true };
+test('a total is the sum of its rounded lines', () => {
+  const item = { quantity: 0.5, unit: 'kg', unitPriceMinor: 299, checked: true };
 
-  expect(calculateTotals([item, item]).spentMinor).toBe(99);
+  expect(calculateTotals([item, item])).toMatchObject({ spentMinor: 300, totalMinor: 300 });
 });
 
 test('spent counts only checked items', () => {
@@ -45,7 +45,7 @@ test('an item with a price of 0 is priced', () => {
   expect(calculateTotals(items).unpricedCount).toBe(0);
 });
 
-test('the total equals the decimal sum for any quantities and prices within the limits', () => {
+test('the total equals the sum of the rounded decimal lines for any items within the limits', () => {
   const itemArbitrary = fc.record({
     quantity: fc.integer({ min: 10, max: 9_999_000 }).map((thousandths) => thousandths / 1000),
     unitPriceMinor: fc.integer({ min: 0, max: LIMITS.amountMinor }),
@@ -53,9 +53,11 @@ test('the total equals the decimal sum for any quantities and prices within the 
 
   fc.assert(
     fc.property(fc.array(itemArbitrary, { maxLength: 50 }), (items) => {
-      const lineTotals = items.map((item) => new Big(item.quantity).times(item.unitPriceMinor));
+      const lineTotals = items.map((item) =>
+        new Big(item.quantity).times(item.unitPriceMinor).round(0, Big.roundHalfUp),
+      );
       const sum = lineTotals.reduce((total, lineTotal) => total.plus(lineTotal), new Big(0));
-      expect(calculateTotals(items).totalMinor).toBe(sum.round(0, Big.roundHalfUp).toNumber());
+      expect(calculateTotals(items).totalMinor).toBe(sum.toNumber());
     }),
     { seed: 1, numRuns: 500 },
   );

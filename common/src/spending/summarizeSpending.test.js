@@ -44,12 +44,12 @@ describe('monthly totals', () => {
 
   test.each([
     [
-      'a total is rounded once',
+      'a total is the sum of its rounded lines',
       [
         { quantity: 0.5, unitPriceMinor: 99 },
         { quantity: 0.5, unitPriceMinor: 99 },
       ],
-      99,
+      100,
     ],
     [
       'a total price is not multiplied',

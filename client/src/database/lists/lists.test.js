@@ -99,7 +99,7 @@ describe('a summary', () => {
   test.each([
     [170, [{ quantity: 1.13, unitPriceMinor: 150 }]],
     [
-      99,
+      100,
       [
         { quantity: 0.5, unitPriceMinor: 99 },
         { quantity: 0.5, unitPriceMinor: 99 },
