@@ -6,7 +6,7 @@ import {
   resolveEntryCategory,
   saveCategoryChoice,
 } from '../categories/itemCategories.js';
-import { hasTotalPrice, isPriceReusable } from './itemPrices.js';
+import { canSharePrice, isPriceReusable } from './itemPrices.js';
 import { convertToItem, editItem, insertItems } from './items.js';
 import { parseEntry } from './itemSchemas.js';
 import { findLastPrice } from '../spending/purchases.js';
@@ -20,7 +20,7 @@ function joinNotes(...notes) {
 
 /** Returns the changes that merge `entry` into `item`, or null if it needs a row of its own. */
 function getMergeChanges(item, entry) {
-  if (item.checked || item.unit !== entry.unit || hasTotalPrice(item) || hasTotalPrice(entry)) {
+  if (item.checked || item.unit !== entry.unit || !canSharePrice(item, entry)) {
     return null;
   }
   const quantity = addQuantities(item.quantity, entry.quantity);

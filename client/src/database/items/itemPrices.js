@@ -32,8 +32,12 @@ export function isPriceReusable(source, amount) {
   return source.priceBasis === 'unit' || source.quantity === amount.quantity;
 }
 
-export function hasTotalPrice({ unitPriceMinor, priceBasis }) {
-  return unitPriceMinor !== null && priceBasis === 'total';
+/** Whether one price can cover the summed quantity of two lines in the same unit. */
+export function canSharePrice(firstLine, secondLine) {
+  const pricedLines = [firstLine, secondLine].filter((line) => line.unitPriceMinor !== null);
+  return pricedLines.every(
+    (line) => line.priceBasis === 'unit' && line.unitPriceMinor === pricedLines[0].unitPriceMinor,
+  );
 }
 
 /** Returns each checked, priced item of `lists`, as `calculateTotals` takes it. */
