@@ -1,3 +1,4 @@
+export { adaptPriceToUnit } from './adaptPriceToUnit.js';
 export {
   CURRENCY_CODES,
   getCurrencyDecimals,

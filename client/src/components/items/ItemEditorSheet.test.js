@@ -98,6 +98,41 @@ test('a small unit makes the price cover the whole amount', async () => {
   expect(await findControl('Price of Butter, $2.40')).toBeOnTheScreen();
 });
 
+test('a new unit keeps the line total', async () => {
+  const beer = { name: 'Beer', quantity: 6, unitPriceMinor: 900, priceBasis: 'total' };
+  await renderList({ items: [beer] });
+  await openEditor('Beer');
+  await typeText('Unit', 'cans');
+
+  await pressControl('Save');
+
+  expect(await screen.findByText('6 cans')).toBeOnTheScreen();
+  expect(await findControl('Price of Beer, $9.00')).toBeOnTheScreen();
+});
+
+test('a price per kg is converted when grams are typed before the quantity', async () => {
+  await renderList({ items: [{ name: 'Cod', quantity: 0.5, unit: 'kg', unitPriceMinor: 1200 }] });
+  await openEditor('Cod');
+  for (const unitText of ['k', '', 'g']) {
+    await typeText('Unit', unitText);
+  }
+
+  await typeText('Quantity', '500');
+
+  expect(await screen.findByLabelText('Price for 500 g')).toHaveDisplayValue('6.00');
+});
+
+test('a price typed after a new unit is not converted', async () => {
+  await renderList({ items: [{ name: 'Cod', quantity: 0.5, unit: 'kg', unitPriceMinor: 1200 }] });
+  await openEditor('Cod');
+  await typeText('Unit', 'g');
+  await typeText('Price for 0.5 g', '7');
+
+  await typeText('Quantity', '500');
+
+  expect(await screen.findByLabelText('Price for 500 g')).toHaveDisplayValue('7');
+});
+
 test('an invalid price shows an error and stays in the field', async () => {
   await renderList({ items: [MILK] });
   await openEditor('Milk');

@@ -23,8 +23,8 @@ import { CategoryPickerSheet } from '../categories/CategoryPickerSheet.js';
  */
 export function ItemForm({ item, listItems = [], currency, onDirtyChange, onSave }) {
   const { t } = useTranslation('items');
-  const { control, draft, isDirty, changeField, stepQuantity, selectBasisForUnit, submit } =
-    useItemForm({ item, currency, onSave });
+  const form = useItemForm({ item, currency, onSave });
+  const { control, draft, isDirty, changeField, stepQuantity, submit } = form;
   const { categories: ownCategories, getCategory } = useCategories();
   const { getCurrencySymbol } = useFormatters(currency);
   const priceLabels = usePriceLabels(draft);
@@ -65,6 +65,7 @@ export function ItemForm({ item, listItems = [], currency, onDirtyChange, onSave
               onPress={() => stepQuantity(1)}
             />
           }
+          onChangeText={form.handleQuantityText}
           onSubmitEditing={submit}
           style={styles.wideField}
           frameStyle={styles.stepper}
@@ -75,7 +76,7 @@ export function ItemForm({ item, listItems = [], currency, onDirtyChange, onSave
           label={t('editor.unit')}
           autoCapitalize="none"
           autoCorrect={false}
-          onChangeText={selectBasisForUnit}
+          onChangeText={form.handleUnitText}
           onSubmitEditing={submit}
           style={styles.narrowField}
         />
@@ -88,6 +89,7 @@ export function ItemForm({ item, listItems = [], currency, onDirtyChange, onSave
           prefix={getCurrencySymbol()}
           inputMode="decimal"
           selectTextOnFocus
+          onChangeText={form.handlePriceText}
           onSubmitEditing={submit}
           style={styles.priceField}
         />
@@ -98,7 +100,7 @@ export function ItemForm({ item, listItems = [], currency, onDirtyChange, onSave
           label={t('price.basis')}
           options={PRICE_BASES.map((basis) => ({ value: basis, label: priceLabels[basis].option }))}
           value={draft.priceBasis}
-          onChange={(basis) => changeField('priceBasis', basis)}
+          onChange={form.changeBasis}
         />
       )}
       <PickerField

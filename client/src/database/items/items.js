@@ -1,7 +1,8 @@
 import {
+  adaptPriceToUnit,
+  amountMinorSchema,
   CATEGORY_IDS,
   FALLBACK_CATEGORY_ID,
-  getDefaultPriceBasis,
   normalizeName,
   pickFields,
   RECORD_DEFINITIONS,
@@ -75,16 +76,17 @@ export function getItem(database, itemId) {
 
 /** Returns the price group after `changes`, or no fields if the visible price stays the same. */
 function getPriceChanges(item, changes, currency) {
-  const { unit = item.unit, unitPriceMinor = item.unitPriceMinor } = changes;
-  const isUnitChanged = unit !== item.unit;
-  const priceBasis =
-    changes.priceBasis ?? (isUnitChanged ? getDefaultPriceBasis(unit) : item.priceBasis);
+  const { quantity = item.quantity, unit = item.unit } = changes;
+  const basePrice = changes.priceBasis ? item : adaptPriceToUnit(item, { quantity, unit });
+  const { unitPriceMinor = basePrice.unitPriceMinor, priceBasis = basePrice.priceBasis } = changes;
   const staysUnpriced = unitPriceMinor === null && item.unitPriceMinor === null;
   const isSamePrice =
-    !isUnitChanged && unitPriceMinor === item.unitPriceMinor && priceBasis === item.priceBasis;
+    unit === item.unit && unitPriceMinor === item.unitPriceMinor && priceBasis === item.priceBasis;
   if (staysUnpriced || isSamePrice) {
     return {};
   }
+  // Adapting a valid price to another unit can exceed the limit.
+  amountMinorSchema.nullable().parse(unitPriceMinor);
   return createPriceFields({ unitPriceMinor, priceBasis, unit }, currency);
 }
 

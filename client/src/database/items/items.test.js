@@ -15,9 +15,9 @@ function modifyItems(database, sql) {
 describe('editing', () => {
   test.each([
     [
-      'a new unit selects its default basis',
+      'a related unit converts the price',
       { quantity: 500, unit: 'g' },
-      { unitPriceMinor: 440, priceBasis: 'total' },
+      { unitPriceMinor: 220, priceBasis: 'total' },
     ],
     [
       'a given basis overrides the default',
@@ -41,6 +41,24 @@ describe('editing', () => {
     await updateItem(database, item.id, changes);
 
     expect(await getItem(database, item.id)).toMatchObject(expected);
+  });
+
+  test('a new unit keeps a total price', async () => {
+    const price = { unitPriceMinor: 900, priceBasis: 'total' };
+    const { database, item } = await createDatabaseWithItem({ quantity: 6, ...price });
+
+    await updateItem(database, item.id, { unit: 'cans' });
+
+    expect(await getItem(database, item.id)).toMatchObject({ unit: 'can', ...price });
+  });
+
+  test('a unit that converts the price past its limit is rejected', async () => {
+    const entry = { unit: 'g', unitPriceMinor: 500_000_000, priceBasis: 'unit' };
+    const { database, item } = await createDatabaseWithItem(entry);
+
+    const update = updateItem(database, item.id, { unit: 'kg' });
+
+    await expect(update).rejects.toMatchObject({ name: 'ZodError' });
   });
 
   test.each([[{ name: ' ' }], [{ quantity: 10_000 }], [{ unitPriceMinor: -1 }]])(

@@ -1,8 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
+  adaptPriceToUnit,
   addQuantities,
   formatQuantity,
-  getDefaultPriceBasis,
   normalizeUnit,
   parseMoney,
   parseQuantity,
@@ -23,6 +23,9 @@ export function useItemForm({ item, currency, onSave }) {
   const { t } = useTranslation();
   const context = { t, currency, locale: useLocale() };
   const [originalItem] = useState(item);
+  // The line as it was when its price was last entered. Each new amount adapts this price, so the
+  // result depends neither on the order of the edits nor on partly typed units.
+  const [pricedLine, setPricedLine] = useState(item);
   const { control, handleSubmit, setValue, formState } = useForm({
     resolver: zodResolver(createItemFormSchema(context)),
     defaultValues: {
@@ -49,11 +52,25 @@ export function useItemForm({ item, currency, onSave }) {
     categoryId: fields.categoryId,
   };
 
+  function adaptPrice({ quantity = draft.quantity, unit = draft.unit }) {
+    const { unitPriceMinor, priceBasis } = adaptPriceToUnit(pricedLine, { quantity, unit });
+    if (unitPriceMinor !== draft.unitPriceMinor) {
+      changeField('unitPriceMinor', formatAmountField(unitPriceMinor, context));
+    }
+    changeField('priceBasis', priceBasis);
+  }
+
   function stepQuantity(step) {
     const quantity = addQuantities(draft.quantity, step);
     if (quantitySchema.safeParse(quantity).success) {
       changeField('quantity', formatQuantity(quantity, context));
+      adaptPrice({ quantity });
     }
+  }
+
+  function changeBasis(priceBasis) {
+    changeField('priceBasis', priceBasis);
+    setPricedLine({ ...draft, priceBasis });
   }
 
   return {
@@ -61,9 +78,12 @@ export function useItemForm({ item, currency, onSave }) {
     draft,
     isDirty: formState.isDirty,
     changeField,
+    changeBasis,
     stepQuantity,
-    selectBasisForUnit: (unitText) =>
-      changeField('priceBasis', getDefaultPriceBasis(normalizeUnit(unitText))),
+    handleQuantityText: (text) => adaptPrice({ quantity: parseQuantity(text, context) ?? 1 }),
+    handleUnitText: (text) => adaptPrice({ unit: normalizeUnit(text) }),
+    handlePriceText: (text) =>
+      setPricedLine({ ...draft, unitPriceMinor: parseMoney(text, context) }),
     submit: handleSubmit((values) =>
       onSave(pickChangedValues(values, originalItem, DEPENDENT_FIELDS)),
     ),

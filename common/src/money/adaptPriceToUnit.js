@@ -1,0 +1,51 @@
+import Big from 'big.js';
+
+import { getDefaultPriceBasis } from '../itemText/units.js';
+import { calculateLineTotal } from './totals.js';
+
+/** Each table gives the size of its units as a multiple of the smallest one. */
+const UNIT_SIZE_TABLES = [
+  { mg: 1, g: 1000, kg: 1_000_000 },
+  { ml: 1, cl: 10, dl: 100, l: 1000 },
+  { oz: 1, lb: 16 },
+].map((sizes) => new Map(Object.entries(sizes)));
+
+/** Returns the price per `unit` of a `line` that is priced per unit, as a Big, or null. */
+function convertUnitPrice(line, unit) {
+  const sizes = UNIT_SIZE_TABLES.find((table) => table.has(line.unit) && table.has(unit));
+  return sizes
+    ? new Big(line.unitPriceMinor).times(sizes.get(unit)).div(sizes.get(line.unit))
+    : null;
+}
+
+/**
+ * Returns `{ unitPriceMinor, priceBasis }` for `line` after its amount changes to `quantity` and
+ * `unit`, such that the change of unit alone does not change the cost. Units are canonical
+ * spellings. The caller checks the result against LIMITS.amountMinor.
+ */
+export function adaptPriceToUnit(line, { quantity, unit }) {
+  const { unitPriceMinor, priceBasis } = line;
+  if (unit === line.unit) {
+    return { unitPriceMinor, priceBasis };
+  }
+  if (unitPriceMinor === null) {
+    return { unitPriceMinor, priceBasis: getDefaultPriceBasis(unit) };
+  }
+  if (priceBasis === 'total') {
+    return { unitPriceMinor, priceBasis };
+  }
+
+  const convertedPrice = convertUnitPrice(line, unit);
+  if (convertedPrice === null) {
+    // Otherwise one bag at 1.20, edited to 500 g, would cost 600.00.
+    return getDefaultPriceBasis(unit) === 'total'
+      ? { unitPriceMinor: calculateLineTotal(line), priceBasis: 'total' }
+      : { unitPriceMinor, priceBasis };
+  }
+  if (convertedPrice.mod(1).eq(0)) {
+    return { unitPriceMinor: convertedPrice.toNumber(), priceBasis };
+  }
+  // 12.00 per kg is 1.2 minor units per g, which cannot be stored as a price per unit.
+  const totalMinor = convertedPrice.times(quantity).round(0, Big.roundHalfUp).toNumber();
+  return { unitPriceMinor: totalMinor, priceBasis: 'total' };
+}
