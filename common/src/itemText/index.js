@@ -6,6 +6,7 @@ export {
   findUnit,
   formatAmount,
   getDefaultPriceBasis,
+  isPortionUnit,
   listFrequentUnits,
   normalizeUnit,
 } from './units.js';

@@ -3,6 +3,7 @@
  * A symbol such as "kg" is its own plural. Its tags, if any, follow a "|":
  * - cooking: only recipes use it.
  * - container: it can follow a size, as in "400 g tin".
+ * - portion: it measures what a recipe takes from a pack, so a price is for the pack.
  * - standalone: it needs neither a number nor "of", as in "pinch salt".
  * - trailing: it can follow the name, as in "2 garlic cloves".
  */
@@ -16,13 +17,13 @@ export const SMALL_MEASURES = `
   dl, dl, deciliter, deciliters, decilitre, decilitres
   oz, oz, ozs, ounce, ounces
   fl oz, fl oz, floz, fluid ounce, fluid ounces, fluid oz
-  cup, cups, c, cupful, cupfuls | cooking
-  tbsp, tbsp, tbsps, tbs, tbl, tblsp, tb, tablespoon, tablespoons, tablespoonful, table spoon | cooking
-  tsp, tsp, tsps, teaspoon, teaspoons, teaspoonful, tea spoon | cooking
-  dessertspoon, dessertspoons, dsp, dstspn | cooking
-  spoon, spoons, spoonful, spoonfuls
-  pinch, pinches | cooking standalone
-  dash, dashes | cooking standalone
+  cup, cups, c, cupful, cupfuls | cooking portion
+  tbsp, tbsp, tbsps, tbs, tbl, tblsp, tb, tablespoon, tablespoons, tablespoonful, table spoon | cooking portion
+  tsp, tsp, tsps, teaspoon, teaspoons, teaspoonful, tea spoon | cooking portion
+  dessertspoon, dessertspoons, dsp, dstspn | cooking portion
+  spoon, spoons, spoonful, spoonfuls | portion
+  pinch, pinches | cooking standalone portion
+  dash, dashes | cooking standalone portion
 `;
 
 export const LARGE_MEASURES = `
@@ -51,19 +52,19 @@ export const COUNT_UNITS = `
   can, cans | container
   carton, cartons | container
   case, cases
-  clove, cloves | trailing
+  clove, cloves | trailing portion
   container, containers | container
   crate, crates
-  cube, cubes
-  drop, drops | standalone
+  cube, cubes | portion
+  drop, drops | standalone portion
   ear, ears
   envelope, envelopes | container
   glass, glasses
-  handful, handfuls | standalone
+  handful, handfuls | standalone portion
   head, heads
   jar, jars | container
   jug, jugs
-  knob, knobs | standalone
+  knob, knobs | standalone portion
   loaf, loaves | container
   pack, packs, pk, pks | container
   package, packages, pkg, pkgs | container
@@ -73,25 +74,25 @@ export const COUNT_UNITS = `
   pot, pots | container
   pouch, pouches | container
   punnet, punnets | container standalone
-  rasher, rashers | trailing
+  rasher, rashers | trailing portion
   ream, reams
-  rib, ribs | trailing
+  rib, ribs | trailing portion
   roll, rolls
   sachet, sachets | container
-  scoop, scoops
+  scoop, scoops | portion
   sheet, sheets
-  slice, slices | trailing
-  splash, splashes | standalone
-  sprig, sprigs | standalone trailing
-  stalk, stalks | trailing
-  stem, stems
+  slice, slices | trailing portion
+  splash, splashes | standalone portion
+  sprig, sprigs | standalone trailing portion
+  stalk, stalks | trailing portion
+  stem, stems | portion
   stick, sticks | trailing
-  strip, strips
+  strip, strips | portion
   tin, tins | container
   tray, trays
   tub, tubs | container
   tube, tubes | container
-  wedge, wedges | trailing
+  wedge, wedges | trailing portion
 `;
 
 /**

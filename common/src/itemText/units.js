@@ -13,6 +13,7 @@ function parseUnitLine(line) {
     spellings,
     isCookingMeasure: tags.includes('cooking'),
     isContainer: tags.includes('container'),
+    isPortion: tags.includes('portion'),
     isStandalone: tags.includes('standalone'),
     canFollowName: tags.includes('trailing'),
   };
@@ -55,9 +56,15 @@ export function normalizeUnit(text) {
   return findUnit(spelling)?.name ?? (spelling || null);
 }
 
-/** Returns 'total' for small measures such as g and ml, and 'unit' for any other or no unit. */
+/** Returns whether `unit`, which may be null, measures what a recipe takes from one pack. */
+export function isPortionUnit(unit) {
+  return findUnit(normalizeWhitespace(unit ?? ''))?.isPortion ?? false;
+}
+
+/** Returns 'total' for small measures such as g and for portions such as cloves, else 'unit'. */
 export function getDefaultPriceBasis(unit) {
-  return findUnit(normalizeWhitespace(unit ?? ''))?.priceBasis ?? 'unit';
+  const knownUnit = findUnit(normalizeWhitespace(unit ?? ''));
+  return knownUnit?.isPortion ? 'total' : (knownUnit?.priceBasis ?? 'unit');
 }
 
 /** Returns an amount for display: "2", "0.5 kg", "1.5 cups" or "4 × 330 ml". */

@@ -28,9 +28,12 @@ test.each([
   expect(findUnit(spelling)).toMatchObject(expected);
 });
 
-test.each(['g', 'ml', 'oz', 'cup', 'tbsp', 'Teaspoons'])('%s is priced in total', (unit) => {
-  expect(getDefaultPriceBasis(unit)).toBe('total');
-});
+test.each(['g', 'ml', 'oz', 'cup', 'tbsp', 'Teaspoons', 'cloves', 'slice', 'sprig'])(
+  '%s is priced in total',
+  (unit) => {
+    expect(getDefaultPriceBasis(unit)).toBe('total');
+  },
+);
 
 test.each(['kg', 'l', 'lb', 'can', '330 ml', 'crateful', null])('%s is priced per unit', (unit) => {
   expect(getDefaultPriceBasis(unit)).toBe('unit');

@@ -6,7 +6,7 @@ import {
   resolveEntryCategory,
   saveCategoryChoice,
 } from '../categories/itemCategories.js';
-import { canSharePrice, isPriceReusable } from './itemPrices.js';
+import { canSharePrice, findReusablePrice } from './itemPrices.js';
 import { convertToItem, editItem, insertItems } from './items.js';
 import { parseEntry } from './itemSchemas.js';
 import { findLastPrice } from '../spending/purchases.js';
@@ -58,7 +58,7 @@ async function choosePrice(transaction, list, entry, replacedItem) {
     return lastPrice;
   }
   // On a shared list, the purchase of a checked row may be in another member's history.
-  return replacedItem && isPriceReusable(replacedItem, entry) ? replacedItem : entry;
+  return (replacedItem && findReusablePrice(replacedItem, entry)) ?? entry;
 }
 
 /** Remembers the entry's category if the user chose it, and returns the item's category group. */

@@ -1,4 +1,4 @@
-import { getDefaultPriceBasis } from '@tallybag/common';
+import { getDefaultPriceBasis, isPortionUnit } from '@tallybag/common';
 
 import { JSON_ARRAY_SQL, selectRecordValues } from '../core/recordTables.js';
 
@@ -24,19 +24,42 @@ export function getEffectivePrice(record, currency) {
   return { unitPriceMinor: null, priceBasis: getDefaultPriceBasis(record.unit) };
 }
 
-/** Whether the price of `source` applies to `amount`. A total price needs the same quantity. */
-export function isPriceReusable(source, amount) {
-  if (source.unitPriceMinor === null || source.unit !== amount.unit) {
-    return false;
+/** Whether `amount` is bought as one pack: it is a portion such as 9 cloves, or a plain 1. */
+function isOnePack({ quantity, unit }) {
+  return isPortionUnit(unit) || (unit === null && quantity === 1);
+}
+
+/** Whether the price of `line` is that of one pack, and not a price per clove or per slice. */
+function hasPackPrice(line) {
+  return isOnePack(line) && (line.unit === null || line.priceBasis === 'total');
+}
+
+/** Returns the price of `source` as it applies to `amount`, or null if it does not apply. */
+export function findReusablePrice(source, amount) {
+  const { unitPriceMinor, priceBasis } = source;
+  if (unitPriceMinor === null) {
+    return null;
   }
-  return source.priceBasis === 'unit' || source.quantity === amount.quantity;
+  if (
+    source.unit === amount.unit &&
+    (priceBasis === 'unit' || source.quantity === amount.quantity)
+  ) {
+    return { unitPriceMinor, priceBasis };
+  }
+  if (hasPackPrice(source) && isOnePack(amount)) {
+    return { unitPriceMinor, priceBasis: getDefaultPriceBasis(amount.unit) };
+  }
+  return null;
 }
 
 /** Whether one price can cover the summed quantity of two lines in the same unit. */
 export function canSharePrice(firstLine, secondLine) {
   const pricedLines = [firstLine, secondLine].filter((line) => line.unitPriceMinor !== null);
   return pricedLines.every(
-    (line) => line.priceBasis === 'unit' && line.unitPriceMinor === pricedLines[0].unitPriceMinor,
+    ({ unit, unitPriceMinor, priceBasis }) =>
+      (priceBasis === 'unit' || isPortionUnit(unit)) &&
+      unitPriceMinor === pricedLines[0].unitPriceMinor &&
+      priceBasis === pricedLines[0].priceBasis,
   );
 }
 

@@ -7,14 +7,14 @@ import {
 } from '@tallybag/common';
 
 import { resolveEntryCategory } from '../categories/itemCategories.js';
-import { isPriceReusable } from '../items/itemPrices.js';
+import { findReusablePrice } from '../items/itemPrices.js';
 import { insertItems, selectItems } from '../items/items.js';
 import { parseEntry } from '../items/itemSchemas.js';
 import { deleteRecords } from '../core/records.js';
 import { requireLiveRecord } from '../core/recordTables.js';
 import { writeUndoable } from '../core/undo.js';
 
-const PRICE_FIELDS = ['unitPriceMinor', 'priceBasis'];
+const LINE_FIELDS = ['quantity', 'unit', 'unitPriceMinor', 'priceBasis'];
 
 /**
  * Returns `entry` with the amount and price that it reopens with, in a list with `currency`.
@@ -27,10 +27,10 @@ export function resolveReactivation(entry, checkedItem, currency) {
     return resolvedEntry;
   }
   if (checkedItem.checkedAt >= entry.completedAt) {
-    return { ...resolvedEntry, ...pickFields(checkedItem, ['quantity', 'unit', ...PRICE_FIELDS]) };
+    return { ...resolvedEntry, ...pickFields(checkedItem, LINE_FIELDS) };
   }
-  if (resolvedEntry.unitPriceMinor === null && isPriceReusable(checkedItem, entry)) {
-    return { ...resolvedEntry, ...pickFields(checkedItem, PRICE_FIELDS) };
+  if (resolvedEntry.unitPriceMinor === null) {
+    return { ...resolvedEntry, ...findReusablePrice(checkedItem, entry) };
   }
   return resolvedEntry;
 }

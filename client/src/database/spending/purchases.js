@@ -1,6 +1,6 @@
 import { getDayRange, pickFields, PURCHASE_ITEM_FIELDS } from '@tallybag/common';
 
-import { isPriceReusable } from '../items/itemPrices.js';
+import { findReusablePrice } from '../items/itemPrices.js';
 import { deleteRecords, insertRecord } from '../core/records.js';
 import { requireLiveRecord, selectRecordIds, selectRecords } from '../core/recordTables.js';
 import { writeUndoable } from '../core/undo.js';
@@ -32,16 +32,18 @@ export async function findCurrentPurchase(reader, item) {
   return purchase ?? null;
 }
 
-/** Returns the last price paid for the name and unit of `entry`, if it applies to the amount. */
+/** Returns the latest price that applies to `entry`, among its name's last price in each unit. */
 export async function findLastPrice(reader, entry, currency) {
-  const purchase = await reader.getFirst(
-    `SELECT quantity, unit, unitPriceMinor, priceBasis FROM purchases
-     WHERE normalizedName = ? AND unit IS ? AND currency = ?
+  // With a single MAX aggregate, SQLite takes the other columns from the row that has the maximum.
+  const purchases = await reader.getAll(
+    `SELECT quantity, unit, unitPriceMinor, priceBasis, MAX(completedAt) AS lastCompletedAt
+     FROM purchases
+     WHERE normalizedName = ? AND currency = ?
        AND unitPriceMinor IS NOT NULL AND NOT isReversed AND deletedAt IS NULL
-     ORDER BY completedAt DESC LIMIT 1`,
-    [entry.normalizedName, entry.unit, currency],
+     GROUP BY unit ORDER BY lastCompletedAt DESC`,
+    [entry.normalizedName, currency],
   );
-  return purchase && isPriceReusable(purchase, entry) ? purchase : null;
+  return purchases.map((purchase) => findReusablePrice(purchase, entry)).find(Boolean) ?? null;
 }
 
 /** Returns the whole history, oldest first. */
