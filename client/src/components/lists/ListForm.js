@@ -11,6 +11,7 @@ import { useListForm } from '../../hooks/lists/useListForm.js';
 import { useDiscardGuard } from '../../hooks/common/forms/useDiscardGuard.js';
 import { useFormatters } from '../../hooks/common/useFormatters.js';
 import { useLocale } from '../../hooks/common/useLocale.js';
+import { useOldPricedItemCount } from '../../hooks/lists/useOldPricedItemCount.js';
 import { useOpenList } from '../../hooks/lists/useOpenList.js';
 import { useSheet } from '../../hooks/common/sheets/useSheet.js';
 import { Button } from '../common/controls/Button.js';
@@ -52,7 +53,7 @@ export function ListForm({ list }) {
       footer={
         <>
           {list && currency !== list.currency && (
-            <CurrencyChangeNotice fromCurrency={list.currency} toCurrency={currency} />
+            <CurrencyChangeNotice list={list} toCurrency={currency} />
           )}
           <Button label={t('common:save')} isLoading={form.isSaving} onPress={form.submit} />
         </>
@@ -106,9 +107,11 @@ export function ListForm({ list }) {
   );
 }
 
-function CurrencyChangeNotice({ fromCurrency, toCurrency }) {
+function CurrencyChangeNotice({ list, toCurrency }) {
   const { t } = useTranslation('lists');
   const locale = useLocale();
+  const clearedCount = useOldPricedItemCount(list.id);
+  const fromCurrency = list.currency;
   const exampleMinor = convertToMinorUnits(EXAMPLE_AMOUNT, fromCurrency);
   const originalAmount = formatMoney(exampleMinor, { currency: fromCurrency, locale });
   const convertedAmount = formatMoney(
@@ -118,13 +121,17 @@ function CurrencyChangeNotice({ fromCurrency, toCurrency }) {
       locale,
     },
   );
+  const sentences = [
+    t('editor.currencyChangeMessage', { originalAmount, convertedAmount }),
+    clearedCount > 0 && t('editor.currencyChangeClears', { count: clearedCount, fromCurrency }),
+  ];
   return (
     <Notice
       role="alert"
       tone="warning"
       icon="swap-horizontal"
       title={t('editor.currencyChangeTitle')}
-      message={t('editor.currencyChangeMessage', { originalAmount, convertedAmount })}
+      message={sentences.filter(Boolean).join(' ')}
     />
   );
 }

@@ -1,8 +1,35 @@
 import { convertFaceValue, LIMITS } from '@tallybag/common';
 
 import { RepositoryError } from '../core/errors.js';
-import { updateRecords } from '../core/records.js';
-import { selectRecords } from '../core/recordTables.js';
+import { deleteRecords, updateRecords } from '../core/records.js';
+import { selectRecordIds, selectRecords } from '../core/recordTables.js';
+
+/** A change of currency corrects the purchases of this period, and leaves older ones as paid. */
+const CORRECTION_WINDOW_MS = 12 * 60 * 60 * 1000;
+
+function selectOldPricedItemIds(reader, listId, now) {
+  return selectRecordIds(
+    reader,
+    'item',
+    'listId = ? AND checkedAt < ? AND unitPriceMinor IS NOT NULL AND deletedAt IS NULL',
+    [listId, now - CORRECTION_WINDOW_MS],
+  );
+}
+
+/** Returns the number of items that a change of the list's currency at `now` would clear. */
+export async function countOldPricedItems(database, listId, { now }) {
+  const ids = await database.read((reader) => selectOldPricedItemIds(reader, listId, now));
+  return ids.length;
+}
+
+/**
+ * Clears the priced items that were checked over 12 hours ago, which would otherwise disagree with
+ * their purchases. Unpriced ones stay, so that a packing list keeps its progress.
+ */
+export async function clearOldPricedItems(transaction, listId) {
+  const ids = await selectOldPricedItemIds(transaction, listId, transaction.now);
+  await deleteRecords(transaction, 'item', ids);
+}
 
 /** Returns `amountMinor`, which may be null, with the same face value in `toCurrency`. */
 export function convertAmount(amountMinor, { fromCurrency, toCurrency }) {
@@ -19,7 +46,7 @@ export function convertAmount(amountMinor, { fromCurrency, toCurrency }) {
   return convertedMinor;
 }
 
-/** Gives a list's prices, and the purchases of its checked items, the currency `toCurrency`. */
+/** Gives a list's prices, and its checked items' recent purchases, the currency `toCurrency`. */
 export async function convertListPrices(transaction, listId, currencies) {
   const { fromCurrency, toCurrency } = currencies;
 
@@ -40,9 +67,9 @@ export async function convertListPrices(transaction, listId, currencies) {
   const purchases = await selectRecords(
     transaction,
     'purchase',
-    `currency = ? AND (itemId, completedAt) IN
+    `currency = ? AND completedAt >= ? AND (itemId, completedAt) IN
        (SELECT id, checkedAt FROM items WHERE listId = ? AND deletedAt IS NULL)`,
-    [fromCurrency, listId],
+    [fromCurrency, transaction.now - CORRECTION_WINDOW_MS, listId],
   );
   const purchaseUpdates = purchases.map((record) => ({
     record,

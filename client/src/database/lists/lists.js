@@ -1,7 +1,7 @@
 import { calculateTotals, LIMITS, LIST_CONTENT_TYPES, RECORD_DEFINITIONS } from '@tallybag/common';
 
 import { addEntries } from '../items/addItems.js';
-import { convertAmount, convertListPrices } from './currencyChange.js';
+import { clearOldPricedItems, convertAmount, convertListPrices } from './currencyChange.js';
 import { ListLimitError, RepositoryError } from '../core/errors.js';
 import { selectCheckedLines } from '../items/itemPrices.js';
 import { insertItems, selectItems } from '../items/items.js';
@@ -116,13 +116,17 @@ export function duplicateList(database, listId, { name }, { isPro }) {
   });
 }
 
-/** A new currency keeps the face value of every price, and of the budget unless one is given. */
+/**
+ * Returns the list with an `undoToken`. A new currency keeps the face value of every price, and of
+ * the budget unless one is given.
+ */
 export function updateList(database, listId, changes) {
-  return database.write(async (transaction) => {
+  return writeUndoable(database, async (transaction) => {
     const values = listChangesSchema.parse(changes);
     const record = await requireLiveRecord(transaction, 'list', listId);
     if (values.currency !== undefined && values.currency !== record.currency) {
       const currencies = { fromCurrency: record.currency, toCurrency: values.currency };
+      await clearOldPricedItems(transaction, listId);
       await convertListPrices(transaction, listId, currencies);
       if (values.budgetMinor === undefined) {
         values.budgetMinor = convertAmount(record.budgetMinor, currencies);

@@ -15,6 +15,7 @@ import { useDatabaseMutation } from '../common/useDatabaseMutation.js';
 import { useDefaultCurrency } from './useDefaultCurrency.js';
 import { useListCreation } from './useListLimit.js';
 import { useLocale } from '../common/useLocale.js';
+import { useUndoToast } from '../common/useUndoToast.js';
 import {
   createAmountTextSchema,
   createTextSchema,
@@ -36,6 +37,7 @@ export function useListForm({ list, onSaved }) {
   const { t } = useTranslation();
   const locale = useLocale();
   const defaultCurrency = useDefaultCurrency();
+  const showUndoToast = useUndoToast();
   const [original] = useState(
     list ?? { name: '', type: 'shopping', budgetMinor: null, currency: defaultCurrency },
   );
@@ -55,7 +57,14 @@ export function useListForm({ list, onSaved }) {
   const createMutation = useListCreation(createList, { onSuccess: onSaved });
   const updateMutation = useDatabaseMutation(
     (database, changes) => updateList(database, list.id, changes),
-    { onSuccess: onSaved },
+    {
+      onSuccess({ undoToken, ...savedList }, { currency = original.currency }) {
+        onSaved(savedList);
+        if (currency !== original.currency) {
+          showUndoToast(t('lists:editor.currencyChanged', { currency }), undoToken);
+        }
+      },
+    },
   );
 
   function changeCurrency(currency) {

@@ -1,4 +1,5 @@
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { subDays } from 'date-fns/subDays';
 import { createTestDatabase } from '../../../test/createTestDatabase.js';
 import { createTestServices } from '../../../test/createTestServices.js';
 import {
@@ -10,6 +11,8 @@ import {
   typeText,
 } from '../../../test/renderApp.js';
 import { App } from '../../App.js';
+import { checkItem } from '../../database/items/checkItems.js';
+import { listItems } from '../../database/items/items.js';
 import { getList, listListSummaries, updateList } from '../../database/lists/lists.js';
 
 async function openListEditor() {
@@ -156,6 +159,31 @@ describe('list editor', () => {
     fireEvent.press(await screen.findByRole('radio', { name: /^JPY/ }));
 
     expect(await screen.findByText(/\$12\.50 becomes ¥13/)).toBeOnTheScreen();
+  });
+
+  test('changing the currency warns that earlier purchases leave Done', async () => {
+    const { database, list } = await renderList({ items: [{ name: 'Tea', unitPriceMinor: 349 }] });
+    const [item] = await listItems(database, list.id);
+    await checkItem(database, item.id, { now: subDays(Date.now(), 1).getTime() });
+    await openListEditor();
+    await pressControl('Currency');
+
+    fireEvent.press(await screen.findByRole('radio', { name: /^JPY/ }));
+
+    expect(await screen.findByText(/1 item bought over 12 hours ago/)).toBeOnTheScreen();
+  });
+
+  test('a change of currency can be undone', async () => {
+    await renderList({ items: [{ name: 'Tea', unitPriceMinor: 349 }] });
+    await openListEditor();
+    await pressControl('Currency');
+    fireEvent.press(await screen.findByRole('radio', { name: /^JPY/ }));
+    await pressControl('Save');
+    await findControl('Price of Tea, ¥3');
+
+    await pressControl('Undo');
+
+    expect(await findControl('Price of Tea, $3.49')).toBeOnTheScreen();
   });
 
   test('saving keeps a field that changed elsewhere while the editor was open', async () => {
