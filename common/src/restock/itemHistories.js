@@ -16,13 +16,16 @@ export function getHistoryStart(now) {
 
 /**
  * Returns `{ lastPurchase, purchaseAges }` for each name in the history window that is not open.
- * `purchaseAges` has one age in local calendar days per purchase, oldest first.
+ * `purchaseAges` has one age in local calendar days per unreversed purchase, oldest first.
  */
 export function collectItemHistories({ purchases, openItems, now }) {
   const historyStart = getHistoryStart(now);
   const openNames = new Set(openItems.map((item) => item.normalizedName));
   const candidates = purchases.filter(
-    (purchase) => purchase.completedAt >= historyStart && !openNames.has(purchase.normalizedName),
+    (purchase) =>
+      !purchase.isReversed &&
+      purchase.completedAt >= historyStart &&
+      !openNames.has(purchase.normalizedName),
   );
 
   const historiesByName = new Map();

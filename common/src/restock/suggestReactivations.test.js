@@ -10,6 +10,10 @@ function getSuggestions(purchases, options) {
 
 afterEach(() => vi.unstubAllEnvs());
 
+test('a reversed purchase is not suggested', () => {
+  expect(getSuggestions([createPurchase({ name: 'caviar', isReversed: true })])).toEqual([]);
+});
+
 test('milk checked on any three days of the past month is suggested with its last amount and price', () => {
   const checkArbitrary = fc.record({
     ageDays: fc.integer({ min: 0, max: 31 }),

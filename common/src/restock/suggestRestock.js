@@ -24,8 +24,7 @@ export function suggestRestock({ purchases, openItems = [], dismissals = [], now
   const isDismissed = ({ lastPurchase }) =>
     lastPurchase.completedAt <= (dismissalTimes.get(lastPurchase.normalizedName) ?? -Infinity);
 
-  const unreversedPurchases = purchases.filter((purchase) => !purchase.isReversed);
-  const suggestions = collectItemHistories({ purchases: unreversedPurchases, openItems, now })
+  const suggestions = collectItemHistories({ purchases, openItems, now })
     .filter((history) => countPurchaseDays(history) >= MIN_PURCHASE_DAY_COUNT)
     .filter((history) => !isDismissed(history))
     .map(createRestockSuggestion)

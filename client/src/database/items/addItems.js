@@ -9,7 +9,7 @@ import {
 import { canSharePrice, findReusablePrice } from './itemPrices.js';
 import { convertToItem, editItem, insertItems } from './items.js';
 import { parseEntry } from './itemSchemas.js';
-import { findLastPrice } from '../spending/purchases.js';
+import { findLastPrice, selectItemIdsWithoutPurchase } from '../spending/purchases.js';
 import { deleteRecord } from '../core/records.js';
 import { requireLiveRecord, selectRecords } from '../core/recordTables.js';
 import { writeUndoable } from '../core/undo.js';
@@ -54,11 +54,14 @@ async function choosePrice(transaction, list, entry, replacedItem) {
     return entry;
   }
   const lastPrice = await findLastPrice(transaction, entry, list.currency);
-  if (lastPrice) {
-    return lastPrice;
+  if (lastPrice || !replacedItem) {
+    return lastPrice ?? entry;
   }
   // On a shared list, the purchase of a checked row may be in another member's history.
-  return (replacedItem && findReusablePrice(replacedItem, entry)) ?? entry;
+  const excludedIds = await selectItemIdsWithoutPurchase(transaction, list.id);
+  return excludedIds.has(replacedItem.id)
+    ? entry
+    : (findReusablePrice(replacedItem, entry) ?? entry);
 }
 
 /** Remembers the entry's category if the user chose it, and returns the item's category group. */

@@ -10,6 +10,7 @@ import { resolveEntryCategory } from '../categories/itemCategories.js';
 import { findReusablePrice } from '../items/itemPrices.js';
 import { insertItems, selectItems } from '../items/items.js';
 import { parseEntry } from '../items/itemSchemas.js';
+import { selectItemIdsWithoutPurchase } from '../spending/purchases.js';
 import { deleteRecords } from '../core/records.js';
 import { requireLiveRecord } from '../core/recordTables.js';
 import { writeUndoable } from '../core/undo.js';
@@ -18,15 +19,15 @@ const LINE_FIELDS = ['quantity', 'unit', 'unitPriceMinor', 'priceBasis'];
 
 /**
  * Returns `entry` with the amount and price that it reopens with, in a list with `currency`.
- * `checkedItem` is the row that it replaces, if any. That row is more recent than the history when
- * it was edited over 24 hours after its check, or when another member checked it.
+ * `checkedItem` is the row that it replaces, if any, and is ignored if it is in `excludedIds`. The
+ * row of the same check takes precedence, because a purchase follows its edits for only 24 hours.
  */
-export function resolveReactivation(entry, checkedItem, currency) {
+export function resolveReactivation(entry, checkedItem, { currency, excludedIds }) {
   const resolvedEntry = { ...restrictPriceToCurrency(entry, currency), currency };
-  if (!checkedItem) {
+  if (!checkedItem || excludedIds.has(checkedItem.id)) {
     return resolvedEntry;
   }
-  if (checkedItem.checkedAt >= entry.completedAt) {
+  if (checkedItem.checkedAt === entry.completedAt) {
     return { ...resolvedEntry, ...pickFields(checkedItem, LINE_FIELDS) };
   }
   if (resolvedEntry.unitPriceMinor === null) {
@@ -53,6 +54,7 @@ export function reactivateItems(database, listId, entries) {
     const openItems = currentItems.filter((item) => !item.checked);
     const openNames = new Set(openItems.map((item) => item.normalizedName));
     const categoryChoices = await selectCategoryChoices(transaction);
+    const excludedIds = await selectItemIdsWithoutPurchase(transaction, list.id);
 
     const drafts = [];
     const replacedIds = [];
@@ -63,7 +65,10 @@ export function reactivateItems(database, listId, entries) {
       }
       openNames.add(normalizedName);
       const replacedItem = replaceableItems.get(normalizedName);
-      const resolvedInput = resolveReactivation(input, replacedItem, list.currency);
+      const resolvedInput = resolveReactivation(input, replacedItem, {
+        currency: list.currency,
+        excludedIds,
+      });
       const entry = parseEntry({ ...resolvedInput, source: 'reactivation' });
       const category = await resolveEntryCategory(transaction, list.id, {
         entry,

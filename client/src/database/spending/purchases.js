@@ -32,6 +32,22 @@ export async function findCurrentPurchase(reader, item) {
   return purchase ?? null;
 }
 
+/**
+ * Returns the ids of the list's checked items whose purchase was deleted. The set is empty for a
+ * shared list, where a missing purchase may be in another member's history.
+ */
+export async function selectItemIdsWithoutPurchase(reader, listId) {
+  const ids = await selectRecordIds(
+    reader,
+    'item',
+    `listId = ? AND checkedAt IS NOT NULL AND listId NOT IN (SELECT listId FROM shared_lists)
+       AND NOT EXISTS (SELECT 1 FROM purchases WHERE itemId = items.id
+         AND completedAt = items.checkedAt AND purchases.deletedAt IS NULL)`,
+    [listId],
+  );
+  return new Set(ids);
+}
+
 /** Returns the latest price that applies to `entry`, among its name's last price in each unit. */
 export async function findLastPrice(reader, entry, currency) {
   // With a single MAX aggregate, SQLite takes the other columns from the row that has the maximum.
