@@ -86,6 +86,15 @@ test.each([
   expect(parseItemText(text, OPTIONS)).toMatchObject({ unitPriceMinor, priceBasis: 'total' });
 });
 
+test.each([
+  ['3 slices pizza @2.50', 'unit'],
+  ['3 slices pizza @ $2.50', 'unit'],
+  ['3 slices pizza @2.50 total', 'total'],
+  ['3 slices pizza $2.50', 'total'],
+])('the price of the portions in %j has the basis %s', (text, priceBasis) => {
+  expect(parseItemText(text, OPTIONS)).toMatchObject({ unitPriceMinor: 250, priceBasis });
+});
+
 test('a short word before a price is not part of its currency symbol', () => {
   expect(parseItemText('green tea $2', OPTIONS).name).toBe('green tea');
 });

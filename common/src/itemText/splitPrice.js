@@ -1,7 +1,7 @@
 import { LIMITS } from '../limits.js';
 import { containsOwnCurrencySymbol, isOwnCurrencySymbol } from '../money/currencySymbols.js';
 import { parseMoney } from '../money/parseMoney.js';
-import { findUnit, getDefaultPriceBasis } from './units.js';
+import { findUnit, getDefaultPriceBasis, isPortionUnit } from './units.js';
 
 const MAX_PRICE_WORD_COUNT = 4;
 
@@ -48,7 +48,7 @@ function parseMarkedPrice(text, { hasBasis, ...options }) {
 
 /**
  * Splits a marked price from the end of single-spaced `text`. Returns `{ rest, unitPriceMinor,
- * priceBasis, priceUnit }` or null. The last two fields are null unless the text names them.
+ * hasAtSign, priceBasis, priceUnit }` or null. The last two are null unless the text names them.
  */
 export function splitPrice(text, options) {
   const hasPriceMark = () => PRICE_MARK.test(text) || containsOwnCurrencySymbol(text, options);
@@ -64,7 +64,9 @@ export function splitPrice(text, options) {
     if (unitPriceMinor !== null) {
       const textBefore = words.slice(0, index).join(' ');
       const priceBasis = suffix.priceBasis ?? (/ for$/i.test(textBefore) ? 'total' : null);
-      return { ...suffix, rest: textBefore.replace(CONNECTOR, ''), unitPriceMinor, priceBasis };
+      const rest = textBefore.replace(CONNECTOR, '');
+      const hasAtSign = words[index].startsWith('@');
+      return { ...suffix, rest, unitPriceMinor, hasAtSign, priceBasis };
     }
   }
   return null;
@@ -74,10 +76,12 @@ export function splitPrice(text, options) {
  * Returns `item` with a price from `splitPrice`, or null when the price is for another unit: a
  * price per kg does not apply to an amount in grams or pieces.
  */
-export function applyPrice(item, { unitPriceMinor, priceBasis, priceUnit }) {
+export function applyPrice(item, { unitPriceMinor, hasAtSign, priceBasis, priceUnit }) {
   const unit = item.unit ?? (item.quantity === 1 ? priceUnit : null);
   if (priceUnit !== null && priceUnit !== unit) {
     return null;
   }
-  return { ...item, unit, unitPriceMinor, priceBasis: priceBasis ?? getDefaultPriceBasis(unit) };
+  // "3 slices pizza @2.50" is a price per slice, not the price of one pack.
+  const defaultBasis = hasAtSign && isPortionUnit(unit) ? 'unit' : getDefaultPriceBasis(unit);
+  return { ...item, unit, unitPriceMinor, priceBasis: priceBasis ?? defaultBasis };
 }

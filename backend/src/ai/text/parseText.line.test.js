@@ -72,6 +72,13 @@ test('reads a marked price', () => {
   });
 });
 
+test.each([
+  ['3 slices pizza @2.50', 'unit'],
+  ['3 slices pizza 2.50', 'total'],
+])('the price of the portions in %j has the basis %s', (line, priceBasis) => {
+  expect(parseLine(line, OPTIONS)).toMatchObject({ unitPriceMinor: 250, priceBasis });
+});
+
 test('a quantity over the limit stays in the name', () => {
   expect(parseLine('20000 g sand', OPTIONS)).toMatchObject({ name: '20000 g sand', quantity: 1 });
 });

@@ -125,9 +125,12 @@ function convertDozens(item) {
 }
 
 function splitUnmarkedPrice(phrase, options) {
-  return UNMARKED_PRICE.test(phrase)
-    ? splitPrice(phrase.replace(UNMARKED_PRICE, ' @$1'), options)
-    : null;
+  if (!UNMARKED_PRICE.test(phrase)) {
+    return null;
+  }
+  const price = splitPrice(phrase.replace(UNMARKED_PRICE, ' @$1'), options);
+  // The inserted "@" is not in the user's text, so it must not select the price basis.
+  return price && { ...price, hasAtSign: false };
 }
 
 /**
