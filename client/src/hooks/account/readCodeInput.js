@@ -1,9 +1,13 @@
-import { LONG_SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LENGTH } from '@tallybag/common';
+import {
+  formatLongSignInCode,
+  LONG_SIGN_IN_CODE_LENGTH,
+  SIGN_IN_CODE_LENGTH,
+} from '@tallybag/common';
 
 const WHOLE_CODE_PATTERN = /\b\d{3}[\s-]?\d{3}\b/;
 const WHOLE_LONG_CODE_PATTERN = /\b\d{4}(?:[\s-]?\d{4}){4}\b/;
 
-function getDigits(text) {
+export function getDigits(text) {
   return text.replace(/\D/g, '');
 }
 
@@ -30,4 +34,14 @@ export function readCodeInput(previousText, text, { isLongCode = false } = {}) {
     return digits;
   }
   return getDigits(insertedText).slice(0, SIGN_IN_CODE_LENGTH);
+}
+
+/**
+ * Returns the long field's text for `code`, the result of `readCodeInput`. An edit before the end of
+ * the text is not regrouped, because replacing the text moves the caret to the end.
+ */
+export function formatLongCodeInput(previousText, text, code) {
+  const isEditAtEnd = text.startsWith(previousText) || previousText.startsWith(text);
+  const hasOnlyCode = text.replace(/-/g, '') === code;
+  return hasOnlyCode && !isEditAtEnd ? text : formatLongSignInCode(code);
 }

@@ -1,8 +1,4 @@
-import {
-  formatLongSignInCode,
-  LONG_SIGN_IN_CODE_LENGTH,
-  SIGN_IN_CODE_LENGTH,
-} from '@tallybag/common';
+import { LONG_SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LENGTH } from '@tallybag/common';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +6,7 @@ import { isUnauthorizedError } from '../../services/api/ApiError.js';
 import { showToast } from '../../store/useToastStore.js';
 import { useServices } from '../common/useServices.js';
 import { useSession } from './useSession.js';
-import { readCodeInput } from './readCodeInput.js';
+import { formatLongCodeInput, getDigits, readCodeInput } from './readCodeInput.js';
 import { useErrorMessage } from './useErrorMessage.js';
 
 const RESEND_DELAY_SECONDS = 30;
@@ -45,7 +41,7 @@ export function useCodeForm({ email, isLongCodeSent, onSignedIn }) {
   const session = useSession();
   const getErrorMessage = useErrorMessage();
   const countdown = useResendCountdown();
-  const [code, setCode] = useState('');
+  const [codeText, setCodeText] = useState('');
   const [isLongCode, setIsLongCode] = useState(isLongCodeSent);
   const [error, setError] = useState(null);
 
@@ -59,7 +55,7 @@ export function useCodeForm({ email, isLongCodeSent, onSignedIn }) {
     mutationFn: () => apiClient.auth.requestCode(email),
     onMutate: () => setError(null),
     onSuccess(response) {
-      setCode('');
+      setCodeText('');
       setIsLongCode(response.isLongCode === true);
       countdown.restart();
       // A recent long code is not mailed again.
@@ -71,15 +67,18 @@ export function useCodeForm({ email, isLongCodeSent, onSignedIn }) {
 
   const isVerifying = verification.isPending || verification.isSuccess;
   const isCodeRejected = error !== null && isUnauthorizedError(error);
-  const codeText = isLongCode ? formatLongSignInCode(code) : code;
+  const code = getDigits(codeText);
 
   function changeCode(text) {
-    const nextCode = readCodeInput(codeText, text, { isLongCode });
-    if (isVerifying || nextCode === code) {
+    if (isVerifying) {
       return;
     }
+    const nextCode = readCodeInput(codeText, text, { isLongCode });
     const isNextCodeLong = isLongCode || nextCode.length === LONG_SIGN_IN_CODE_LENGTH;
-    setCode(nextCode);
+    setCodeText(isNextCodeLong ? formatLongCodeInput(codeText, text, nextCode) : nextCode);
+    if (nextCode === code) {
+      return;
+    }
     setIsLongCode(isNextCodeLong);
     setError(null);
     if (nextCode.length === getCodeLength(isNextCodeLong)) {

@@ -39,6 +39,15 @@ test('a long code is typed in groups and signs in at its last digit', async () =
   expect(await findControl('Account, sam@example.com')).toBeOnTheScreen();
 });
 
+test('a digit deleted inside a long code does not regroup the text', async () => {
+  await renderCodeStep({ 'POST /auth/code': announceLongCode });
+  await typeText('20-digit code', '123450789012');
+
+  await typeText('20-digit code', '1234-578-9012');
+
+  expect(screen.getByLabelText('20-digit code')).toHaveDisplayValue('1234-578-9012');
+});
+
 test('a long code pasted into the six-digit field signs in', async () => {
   await renderCodeStep();
 
