@@ -53,8 +53,9 @@ export function useCodeForm({ email, isLongCodeSent, onSignedIn }) {
   });
   const resendRequest = useMutation({
     mutationFn: () => apiClient.auth.requestCode(email),
-    onMutate: () => setError(null),
     onSuccess(response) {
+      // Clearing the error sooner would move the next button under the second tap of a double tap.
+      setError(null);
       setCodeText('');
       setIsLongCode(response.isLongCode === true);
       countdown.restart();

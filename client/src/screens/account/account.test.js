@@ -182,6 +182,24 @@ describe('sign-in', () => {
     expect(await findControl('Send a new code')).toBeEnabled();
   });
 
+  test('the error of a wrong code stays until the new code is sent', async () => {
+    const routes = createAccountRoutes();
+    await renderSignIn({ routes });
+    await requestCode();
+    await typeText('6-digit code', '111111');
+    const errorText = await screen.findByText('That code is wrong or has expired.');
+    let resolveResend;
+    routes['POST /auth/code'] = () => new Promise((resolve) => (resolveResend = resolve));
+
+    await pressControl('Send a new code');
+    await screen.findByRole('button', { name: 'Send a new code', busy: true });
+
+    expect(errorText).toBeOnTheScreen();
+    resolveResend({ data: { expiresInSeconds: 600 } });
+    await screen.findByText('We sent a new code.');
+    expect(errorText).not.toBeOnTheScreen();
+  });
+
   test('a code that could not be checked is retried without retyping', async () => {
     const routes = { ...createAccountRoutes(), 'POST /auth/verify': undefined };
     await renderSignIn({ routes });
