@@ -3,6 +3,8 @@ import { runDevAction, tapControl, test } from '../support/fixtures.js';
 import { longPress } from '../support/gestures.js';
 import { LONGEST_LIST_NAME } from '../support/longestNames.js';
 
+const DAY_MS = 24 * 60 * 60 * 1000;
+
 test('home', async ({ page }) => {
   await captureState(page, 'home-empty');
   await runDevAction(page, 'loadSampleLists');
@@ -63,4 +65,17 @@ test('list order', async ({ page }) => {
   await runDevAction(page, 'seedLists', [{ name: LONGEST_LIST_NAME, type: 'event' }]);
   await tapControl(page, 'Reorder lists');
   await captureState(page, 'reorder-lists');
+});
+
+test('list editor currency with an old purchase', async ({ page }) => {
+  const items = [{ name: 'Milk', unitPriceMinor: 150, checked: true }];
+  await runDevAction(page, 'seedLists', [{ name: 'Groceries', items }]);
+  await page.clock.setSystemTime(Date.now() + DAY_MS);
+  await tapControl(page, 'Groceries');
+  await tapControl(page, 'Quick actions');
+  await tapControl(page, 'Edit list');
+  await tapControl(page, 'Currency');
+  await page.getByRole('radio', { name: /^JPY/ }).tap();
+  await page.getByText(/will be cleared from Done/).waitFor();
+  await captureState(page, 'list-editor-currency-clears');
 });

@@ -6,6 +6,7 @@ import {
 } from '@tallybag/common';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { PRICED_LIST_TYPES } from '../../constants/listTypes.js';
 import { useListForm } from '../../hooks/lists/useListForm.js';
 import { useDiscardGuard } from '../../hooks/common/forms/useDiscardGuard.js';
@@ -26,6 +27,8 @@ import { CurrencyPickerSheet } from './CurrencyPickerSheet.js';
 import { ListTypePicker } from './ListTypePicker.js';
 
 const EXAMPLE_AMOUNT = '12.50';
+// The notice is pinned above Save, so at large text it scrolls instead of covering the form.
+const MAX_NOTICE_HEIGHT_RATIO = 0.3;
 
 /** Edits `list`, or creates a list without one. */
 export function ListForm({ list }) {
@@ -110,6 +113,7 @@ export function ListForm({ list }) {
 function CurrencyChangeNotice({ list, toCurrency }) {
   const { t } = useTranslation('lists');
   const locale = useLocale();
+  const { height: windowHeight } = useWindowDimensions();
   const clearedCount = useOldPricedItemCount(list.id);
   const fromCurrency = list.currency;
   const exampleMinor = convertToMinorUnits(EXAMPLE_AMOUNT, fromCurrency);
@@ -126,12 +130,14 @@ function CurrencyChangeNotice({ list, toCurrency }) {
     clearedCount > 0 && t('editor.currencyChangeClears', { count: clearedCount, fromCurrency }),
   ];
   return (
-    <Notice
-      role="alert"
-      tone="warning"
-      icon="swap-horizontal"
-      title={t('editor.currencyChangeTitle')}
-      message={sentences.filter(Boolean).join(' ')}
-    />
+    <ScrollView style={{ maxHeight: windowHeight * MAX_NOTICE_HEIGHT_RATIO }}>
+      <Notice
+        role="alert"
+        tone="warning"
+        icon="swap-horizontal"
+        title={t('editor.currencyChangeTitle')}
+        message={sentences.filter(Boolean).join('\n')}
+      />
+    </ScrollView>
   );
 }
