@@ -4,8 +4,9 @@ import { applyPrice, splitPrice } from './splitPrice.js';
 import { getDefaultPriceBasis } from './units.js';
 
 function parseUnpricedText(text, options) {
-  const amount = splitAmount(text, options) ?? { name: text, quantity: 1, unit: null };
-  return { ...amount, unitPriceMinor: null, priceBasis: getDefaultPriceBasis(amount.unit) };
+  const amount = splitAmount(text, options);
+  const item = { name: text, quantity: 1, unit: null, ...amount, hasAmount: amount !== null };
+  return { ...item, unitPriceMinor: null, priceBasis: getDefaultPriceBasis(item.unit) };
 }
 
 /** Returns `item` with the price that ends its name, as in "milk $1.20 x2", if there is one. */
@@ -17,12 +18,14 @@ function applyPriceInName(item, options) {
 /**
  * Reads an amount before or after the name, and a marked price after the name: "2 milk $1.20".
  * Text that is not a valid amount or price stays in `name` unchanged, as does all of the text
- * when `listType` is 'tasks'. Returns `{ name, quantity, unit, unitPriceMinor, priceBasis }`.
+ * when `listType` is 'tasks'. Returns `{ name, quantity, unit, hasAmount, unitPriceMinor,
+ * priceBasis }`, where `hasAmount` is false when the quantity of 1 is only the default.
  */
 export function parseItemText(text, { currency, locale, listType } = {}) {
   const itemText = normalizeWhitespace(text);
   if (listType === 'tasks') {
-    return { name: itemText, quantity: 1, unit: null, unitPriceMinor: null, priceBasis: 'unit' };
+    const amount = { quantity: 1, unit: null, hasAmount: false };
+    return { name: itemText, ...amount, unitPriceMinor: null, priceBasis: 'unit' };
   }
   const price = splitPrice(itemText, { currency, locale });
   const pricedItem = price && applyPrice(parseUnpricedText(price.rest, { locale }), price);

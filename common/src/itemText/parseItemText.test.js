@@ -54,6 +54,7 @@ test.each([
     name: text,
     quantity: 1,
     unit: null,
+    hasAmount: false,
     unitPriceMinor: null,
     priceBasis: 'unit',
   });
@@ -73,6 +74,7 @@ test.each([
     name: 'milk',
     quantity: 2,
     unit: null,
+    hasAmount: true,
     unitPriceMinor: 120,
     priceBasis: 'unit',
   });
