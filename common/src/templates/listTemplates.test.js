@@ -1,6 +1,6 @@
 import { CATEGORY_IDS } from '../enums.js';
 import { normalizeUnit } from '../itemText/units.js';
-import { normalizeName } from '../normalizeName.js';
+import { getProductKey } from '../normalizeName.js';
 import { ITEM_DEFINITION } from '../records/definitions/itemDefinition.js';
 import { LIST_TEMPLATES } from './listTemplates.js';
 
@@ -18,6 +18,6 @@ describe.each(LIST_TEMPLATES)('$id', ({ items }) => {
   });
 
   test('names each item once', () => {
-    expect(new Set(items.map(({ name }) => normalizeName(name))).size).toBe(items.length);
+    expect(new Set(items.map(({ name }) => getProductKey(name))).size).toBe(items.length);
   });
 });

@@ -39,8 +39,12 @@ async function migrateSchema(connection) {
     return;
   }
   await runInTransaction(connection, async () => {
-    for (const migrationSql of MIGRATIONS.slice(version)) {
-      await connection.execAsync(migrationSql);
+    for (const migration of MIGRATIONS.slice(version)) {
+      if (typeof migration === 'function') {
+        await migration(connection);
+      } else {
+        await connection.execAsync(migration);
+      }
     }
     // Earlier pulls skipped the fields and record types that had no column or table yet.
     await connection.execAsync(`UPDATE sync_state SET cursor = ''`);

@@ -1,7 +1,7 @@
 import {
   getDefaultPriceBasis,
   itemEntrySchema,
-  normalizeName,
+  getProductKey,
   normalizeUnit,
   noteSchema,
   RECORD_DEFINITIONS,
@@ -43,7 +43,7 @@ export function parseEntry(input) {
     isCategoryChosen: false,
     source: 'manual',
     ...entry,
-    normalizedName: normalizeName(entry.name),
+    normalizedName: getProductKey(entry.name),
     unit,
     unitPriceMinor,
     priceBasis: enteredBasis ?? getDefaultPriceBasis(unit),

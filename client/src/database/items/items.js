@@ -3,7 +3,7 @@ import {
   amountMinorSchema,
   CATEGORY_IDS,
   FALLBACK_CATEGORY_ID,
-  normalizeName,
+  getProductKey,
   pickFields,
   RECORD_DEFINITIONS,
 } from '@tallybag/common';
@@ -96,7 +96,7 @@ async function chooseCategory(transaction, item, { name = item.name, categoryId 
   }
   const candidateIds = [categoryId, FALLBACK_CATEGORY_ID];
   const fields = await resolveCategoryFields(transaction, item.listId, candidateIds);
-  await saveCategoryChoice(transaction, normalizeName(name), fields.categoryId);
+  await saveCategoryChoice(transaction, getProductKey(name), fields.categoryId);
   return fields;
 }
 

@@ -1,7 +1,7 @@
 import {
   calculateSpentReduction,
   indexReplaceableItems,
-  normalizeName,
+  getProductKey,
   pickFields,
   restrictPriceToCurrency,
 } from '@tallybag/common';
@@ -59,7 +59,7 @@ export function reactivateItems(database, listId, entries) {
     const drafts = [];
     const replacedIds = [];
     for (const input of entries) {
-      const normalizedName = normalizeName(input.name);
+      const normalizedName = getProductKey(input.name);
       if (openNames.has(normalizedName)) {
         continue;
       }

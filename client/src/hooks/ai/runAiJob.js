@@ -1,4 +1,4 @@
-import { normalizeName } from '@tallybag/common';
+import { getProductKey } from '@tallybag/common';
 import { createAiJob, finishAiJob } from '../../database/ai/aiJobs.js';
 import { findCategoryChoice } from '../../database/categories/itemCategories.js';
 import { parseAiEntries } from '../../services/api/parseAiEntries.js';
@@ -12,7 +12,7 @@ function applyCategoryChoices(database, entries) {
   return database.read(async (reader) => {
     const categorizedEntries = [];
     for (const entry of entries) {
-      const chosenId = await findCategoryChoice(reader, normalizeName(entry.name));
+      const chosenId = await findCategoryChoice(reader, getProductKey(entry.name));
       categorizedEntries.push({ ...entry, categoryId: chosenId ?? entry.categoryId });
     }
     return categorizedEntries;

@@ -1,4 +1,4 @@
-import { foldName } from '@tallybag/common';
+import { getProductKey } from '@tallybag/common';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useItems } from '../items/useItems.js';
@@ -30,8 +30,10 @@ export function useReview({ result, lists }) {
 
   const duplicateNames = useMemo(() => {
     const openItems = (targetItems ?? []).filter(({ checked }) => !checked);
-    const openNames = new Set(openItems.map(({ name }) => foldName(name)));
-    return new Set(rows.map(({ name }) => name).filter((name) => openNames.has(foldName(name))));
+    const openNames = new Set(openItems.map(({ name }) => getProductKey(name)));
+    return new Set(
+      rows.map(({ name }) => name).filter((name) => openNames.has(getProductKey(name))),
+    );
   }, [rows, targetItems]);
 
   const updateRow = useCallback((rowId, update) => {

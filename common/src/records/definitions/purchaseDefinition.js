@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { FALLBACK_CATEGORY_ID } from '../../enums.js';
-import { normalizeName } from '../../normalizeName.js';
+import { getProductKey } from '../../normalizeName.js';
 import { defineRecord } from '../defineRecord.js';
 import {
   amountMinorSchema,
@@ -19,7 +19,7 @@ import { ITEM_DEFINITION } from './itemDefinition.js';
 
 export const PURCHASE_DEFINITION = defineRecord({
   table: 'purchases',
-  computedColumns: { normalizedName: ({ name }) => normalizeName(name) },
+  computedColumns: { normalizedName: ({ name }) => getProductKey(name) },
   fields: {
     listId: { schema: recordIdSchema, group: 'check', isReference: true },
     listType: { schema: listTypeSchema, group: 'check', defaultValue: 'shopping' },

@@ -1,10 +1,15 @@
 import { CREATE_TABLES_SQL } from './001_createTables.js';
 import { CREATE_SYNC_TABLES_SQL } from './002_createSyncTables.js';
 import { REMOVE_UNKNOWN_TIMESTAMPS_SQL } from './003_removeUnknownTimestamps.js';
+import { recomputeProductKeys } from './004_recomputeProductKeys.js';
 
-/** The SQL of each migration. `PRAGMA user_version` is the number of migrations applied. */
+/**
+ * Each migration is SQL, or an async function of the connection. `PRAGMA user_version` is the number
+ * of migrations applied.
+ */
 export const MIGRATIONS = [
   CREATE_TABLES_SQL,
   CREATE_SYNC_TABLES_SQL,
   REMOVE_UNKNOWN_TIMESTAMPS_SQL,
+  recomputeProductKeys,
 ];
