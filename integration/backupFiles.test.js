@@ -97,3 +97,89 @@ test("restoring a deleted list on a second device keeps the first device's edits
 
   expect(await phone.getItemNames(restoredList.id)).toEqual(['Oat milk']);
 });
+
+describe('a backup with a joined list is restored before signing in', () => {
+  async function restoreGuestBackup() {
+    const devices = await context.createSharedDevices();
+    const text = await exportBackup(devices.guest.database);
+    const newPhone = await context.createDevice();
+    await restoreBackup(newPhone.database, text);
+    const { account } = devices.guest;
+    await context.backend.grantPro(account.accountId);
+    async function signInAndSync() {
+      await newPhone.signIn(account);
+      await syncInOrder(newPhone, devices.guest, devices.owner);
+    }
+    return { ...devices, newPhone, text, signInAndSync };
+  }
+
+  test('every device has the list once', async () => {
+    const { guest, newPhone, signInAndSync } = await restoreGuestBackup();
+
+    await signInAndSync();
+
+    const expectedLists = [{ role: 'guest', itemCount: 1 }];
+    expect(await listListSummaries(newPhone.database)).toMatchObject(expectedLists);
+    expect(await listListSummaries(guest.database)).toMatchObject(expectedLists);
+  });
+
+  test('an item that a member has deleted since does not return', async () => {
+    const { owner, list, item, signInAndSync } = await restoreGuestBackup();
+    await deleteItem(owner.database, item.id);
+    await endUndoWindow(owner);
+    await owner.sync();
+
+    await signInAndSync();
+
+    expect(await owner.getItemNames(list.id)).toEqual([]);
+  });
+
+  test('deleting the restored list first does not hide the joined one', async () => {
+    const { newPhone, list, signInAndSync } = await restoreGuestBackup();
+    await deleteList(newPhone.database, list.id);
+    await endUndoWindow(newPhone);
+
+    await signInAndSync();
+
+    expect(await newPhone.getItemNames(list.id)).toEqual(['Milk']);
+  });
+
+  test('a former member keeps one private copy, also after a second restore', async () => {
+    const { guest, newPhone, list, text, signInAndSync } = await restoreGuestBackup();
+    await guest.engine.leaveList(list.id);
+    await signInAndSync();
+
+    await restoreBackup(newPhone.database, text);
+
+    expect(await listListSummaries(newPhone.database)).toMatchObject([
+      { role: 'owner', itemCount: 1 },
+    ]);
+  });
+});
+
+test("the first sign-in after restoring a friend's backup uploads without a question", async () => {
+  const { phone: friendPhone } = await context.createSyncedDevices();
+  const phone = await context.createDevice();
+  await addList(phone, 'Camping');
+  await restoreBackup(phone.database, await exportBackup(friendPhone.database));
+  const account = await context.backend.signInPro();
+
+  await phone.signIn(account);
+  await phone.sync();
+
+  const tablet = await context.createDevice({ account });
+  expect(await tablet.getListNames()).toEqual(['Camping', 'Groceries']);
+});
+
+test("a backup includes a lost list's unsent changes", async () => {
+  const { owner, guest, list, item } = await context.createSharedDevices();
+  await updateItem(guest.database, item.id, { name: 'Oat milk' });
+  await owner.engine.removeMember(list.id, guest.account.accountId);
+  await guest.sync();
+  const newPhone = await context.createDevice();
+
+  await restoreBackup(newPhone.database, await exportBackup(guest.database));
+
+  const [copy] = await listListSummaries(newPhone.database);
+  expect(await newPhone.getItemNames(copy.id)).toEqual(['Oat milk']);
+});

@@ -42,7 +42,7 @@ function getListScopeIds(entries) {
 }
 
 /** Leaves only the tombstone of each list, and ends its guests' access. */
-async function deleteLists(client, { ownerId, scopeIds, memberIds }) {
+export async function deleteLists(client, { ownerId, scopeIds, memberIds }) {
   await deleteListContents(client, { ownerId, scopeIds });
   await markScopesDeleted(client, scopeIds);
   await deleteInvitations(client, scopeIds);

@@ -60,13 +60,13 @@ describe('restoring on a fresh install', () => {
     expect(await listItems(database, list.id)).toEqual(await listItems(original, list.id));
   });
 
-  test('records which account the data belongs to', async () => {
+  test("does not assign the device's data to the backup's account", async () => {
     const { text } = await createBackedUpDatabase();
     const { database } = await createDatabaseWithClock();
 
     await restoreBackup(database, text);
 
-    expect(await getSetting(database, 'dataAccountId')).toBe('account-a');
+    expect(await getSetting(database, 'dataAccountId')).toBeNull();
   });
 
   test('marks the records for sync', async () => {
@@ -261,10 +261,11 @@ describe("another account's backup", () => {
 });
 
 describe('a joined list', () => {
-  test('is restored as a private copy on a device that has not joined it', async () => {
+  test('is restored as a private copy for an account that is no longer a member', async () => {
     const { database: original, list } = await createBackedUpDatabase();
     await markAsJoined(original, list.id);
     const { database } = await createDatabaseWithClock();
+    await setSetting(database, 'dataAccountId', 'account-a');
 
     await restoreBackup(database, await exportBackup(original));
 

@@ -1,10 +1,14 @@
 import { RECORD_TABLES } from '../core/recordTables.js';
 
-const COUNTS_SQL = Object.entries(RECORD_TABLES)
-  .map(([type, table]) => `(SELECT count(*) FROM ${table} WHERE deletedAt IS NULL) AS ${type}Count`)
-  .join(', ');
+function getCountSql([type, table]) {
+  return `(SELECT count(*) FROM ${table} WHERE deletedAt IS NULL)
+    + (SELECT coalesce(sum(json_array_length(snapshot, '$.${type}')), 0) FROM lost_lists)
+    AS ${type}Count`;
+}
 
-/** Returns the number of undeleted records of each type, as `{ listCount, itemCount, … }`. */
+const COUNTS_SQL = Object.entries(RECORD_TABLES).map(getCountSql).join(', ');
+
+/** Returns the number of records of each type that a backup holds, as `{ listCount, itemCount, … }`. */
 export function countRecords(database) {
   return database.read((reader) => reader.getFirst(`SELECT ${COUNTS_SQL}`));
 }

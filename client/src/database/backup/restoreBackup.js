@@ -8,7 +8,7 @@ import {
 
 import { copyRecords } from '../core/copyRecords.js';
 import { RECORD_TABLES, selectRecordIds } from '../core/recordTables.js';
-import { readSetting, writeSetting } from '../core/settings.js';
+import { readSetting } from '../core/settings.js';
 import { purgeDeletedRecords } from '../core/undo.js';
 import { markRestored } from './restoredRecords.js';
 
@@ -30,29 +30,23 @@ async function selectRestorableRecords(reader, backup) {
 }
 
 /**
- * Returns the account that the data on this device belongs to. A device without one takes the
- * backup's, so that signing in to that account merges the restored records with the server's.
+ * Returns the `chooseId` of `copyRecords` for restoring `backup`. Where the device or the backup has
+ * no account, ids are kept, so that the records merge with their originals after a sign-in. Sync
+ * then moves a list whose id belongs to another account.
  */
-async function initializeDataAccountId(transaction, backup) {
-  const accountId = (await readSetting(transaction, 'dataAccountId')) ?? backup.accountId;
-  if (accountId !== null) {
-    await writeSetting(transaction, 'dataAccountId', accountId);
+async function createIdChooser(reader, backup) {
+  const accountId = await readSetting(reader, 'dataAccountId');
+  if (accountId === null) {
+    return ({ id }) => id;
   }
-  return accountId;
-}
-
-/** Returns the `chooseId` of `copyRecords` for restoring `backup` as data of `accountId`. */
-async function createIdChooser(reader, backup, accountId) {
   const knownRows = await reader.getAll(KNOWN_IDS_SQL);
   const knownIds = new Set(knownRows.map(({ id }) => id));
-  // A backup made without an account keeps its ids, so that it merges with its source device.
   const isOwnBackup = backup.accountId === null || backup.accountId === accountId;
 
   function chooseListId({ id, isJoined }) {
     const copyId = deriveRecordId(id, accountId);
-    // Sync moves a list to `copyId` when another account owns `id`.
-    const isOwnId = knownIds.has(id) || (isOwnBackup && !knownIds.has(copyId));
-    return isOwnId && !isJoined ? id : copyId;
+    const isOwnId = knownIds.has(id) || (isOwnBackup && !isJoined && !knownIds.has(copyId));
+    return isOwnId ? id : copyId;
   }
 
   function chooseIndependentId({ id }) {
@@ -77,8 +71,7 @@ export async function restoreBackup(database, text) {
   return database.write(async (transaction) => {
     await purgeDeletedRecords(transaction);
     const recordsByType = await selectRestorableRecords(transaction, backup);
-    const accountId = await initializeDataAccountId(transaction, backup);
-    const chooseId = await createIdChooser(transaction, backup, accountId);
+    const chooseId = await createIdChooser(transaction, backup);
 
     const { writes } = await copyRecords(transaction, recordsByType, {
       chooseId,

@@ -90,16 +90,42 @@ async function reassignForbiddenIds(transaction) {
 }
 
 /**
- * Gives new ids to the restored records whose ids the server cannot accept. Sync calls this before
- * it applies the `deletions` of a pull page.
+ * A list that was restored before a sign-in may prove to be a joined one. Its members' deletions
+ * then stand, and a deletion of the restored list itself, which only the owner may make, does not.
  */
-export async function preserveRestoredRecords(transaction, deletions, { isLastPage }) {
-  await reassignForbiddenIds(transaction);
-  await reassignDeletedIds(
-    transaction,
-    deletions.map(({ id }) => id),
+async function releaseJoinedLists(transaction, sharedLists) {
+  const listIds = sharedLists.filter(({ role }) => role === 'guest').map(({ listId }) => listId);
+  if (listIds.length === 0) {
+    return;
+  }
+  const idsJson = JSON.stringify(listIds);
+  await transaction.modifyTable(
+    'tombstones',
+    `DELETE FROM tombstones WHERE type = 'list' AND isPending = 1 AND id IN ${JSON_ARRAY_SQL}`,
+    [idsJson],
   );
-  if (isLastPage) {
+  for (const type of LIST_CONTENT_TYPES) {
+    await transaction.modifyTable(
+      'restored_records',
+      `DELETE FROM restored_records WHERE EXISTS (
+         SELECT 1 FROM ${RECORD_TABLES[type]}
+         WHERE id = restored_records.id AND listId IN ${JSON_ARRAY_SQL}
+       )`,
+      [idsJson],
+    );
+  }
+}
+
+/**
+ * Gives new ids to the restored records whose ids the server cannot accept. Sync calls this with a
+ * pull page before it merges the page's records.
+ */
+export async function preserveRestoredRecords(transaction, { records, sharedLists, hasMore }) {
+  const deletedIds = records.filter(({ deletedAt }) => deletedAt !== null).map(({ id }) => id);
+  await releaseJoinedLists(transaction, sharedLists);
+  await reassignForbiddenIds(transaction);
+  await reassignDeletedIds(transaction, deletedIds);
+  if (!hasMore) {
     // A free guest pushes and pulls only joined lists, so its own records stay marked until Pro.
     await transaction.modifyTable(
       'restored_records',

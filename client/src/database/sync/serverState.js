@@ -34,7 +34,7 @@ export async function markListsUploaded(transaction, records) {
   }
 }
 
-async function markEverythingPending(transaction) {
+export async function markEverythingPending(transaction) {
   for (const table of Object.values(RECORD_TABLES)) {
     await transaction.modifyTable(
       table,

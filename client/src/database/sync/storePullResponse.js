@@ -45,7 +45,7 @@ async function storeTombstones(transaction, type, tombstones) {
   await removeRecords(transaction, type, ids);
 }
 
-async function mergeRemoteRecords(transaction, type, records) {
+export async function mergeRemoteRecords(transaction, type, records) {
   const ids = records.map(({ id }) => id);
   const scopeIds = [...new Set(records.map(({ scopeId }) => scopeId))];
   const localRows = await selectRecordsByIds(transaction, type, ids);
@@ -98,8 +98,7 @@ async function assignPriceCurrencies(transaction, records) {
 /** Merges one page of a pull and stores its cursor, in one transaction. */
 export function storePullResponse(database, { response, sentAt, signal }) {
   return writeResponse(database, { response, sentAt, signal }, async (transaction) => {
-    const deletions = response.records.filter(({ deletedAt }) => deletedAt !== null);
-    await preserveRestoredRecords(transaction, deletions, { isLastPage: !response.hasMore });
+    await preserveRestoredRecords(transaction, response);
     for (const type of RECORD_TYPES) {
       const records = response.records.filter((record) => record.type === type);
       if (records.length > 0) {

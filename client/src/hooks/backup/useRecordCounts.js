@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { countRecords } from '../../database/backup/countRecords.js';
+import { RECORD_TABLES } from '../../database/core/recordTables.js';
 import { useDatabaseQuery } from '../common/useDatabaseQuery.js';
 
 /** Returns the number of records of each type on this device, or undefined while loading. */
 export function useRecordCounts() {
   return useDatabaseQuery({
     queryKey: ['recordCounts'],
-    tables: ['lists', 'items', 'purchases', 'categories'],
+    tables: [...Object.values(RECORD_TABLES), 'lost_lists'],
     read: countRecords,
   }).data;
 }
