@@ -1,4 +1,5 @@
 export { findCatalogEntry, getCatalogEntries } from './catalogEntries.js';
+export { findItemEmoji } from './findItemEmoji.js';
 export { foldName, splitWords } from './foldName.js';
 export { findCategoryMatch, matchCategory } from './matchCategory.js';
 export { prepareCatalogIndex } from './prepareCatalogIndex.js';

@@ -1,1 +1,2 @@
 export * from './groupItems.js';
+export { formatItemName, formatShortAmount } from './formatItem.js';

@@ -11,6 +11,13 @@ export function formatMoney(minor, { currency, locale }) {
   return getCurrencyFormat({ currency, locale }).format(major === 0 ? 0 : major);
 }
 
+/** As `formatMoney`, without the decimals of a whole amount: "$150", but "$150.50". */
+export function formatShortMoney(minor, { currency, locale }) {
+  const zeroDecimals = new RegExp(`[.,]0{${getCurrencyDecimals(currency)}}(?=\\D*$)`);
+  const text = formatMoney(minor, { currency, locale });
+  return getCurrencyDecimals(currency) === 0 ? text : text.replace(zeroDecimals, '');
+}
+
 /** Returns the symbol with which `locale` writes `currency`, such as "$" or "CHF". */
 export function getCurrencySymbol({ currency, locale }) {
   return formatMoney(0, { currency, locale }).replace(ZERO_AMOUNT, '').trim();

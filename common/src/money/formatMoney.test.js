@@ -1,4 +1,9 @@
-import { formatMoney, formatMoneyInput, getCurrencySymbol } from './formatMoney.js';
+import {
+  formatMoney,
+  formatMoneyInput,
+  getCurrencySymbol,
+  formatShortMoney,
+} from './formatMoney.js';
 
 test.each([
   [4620, 'USD', 'en-US', '$46.20'],
@@ -26,4 +31,12 @@ test.each([
   ['DKK', 'da-DK', 'kr.'],
 ])('the symbol of %s in %s is %s', (currency, locale, symbol) => {
   expect(getCurrencySymbol({ currency, locale })).toBe(symbol);
+});
+
+test.each([
+  [100_000, 'USD', '$1,000'],
+  [15_050, 'USD', '$150.50'],
+  [1000, 'JPY', '¥1,000'],
+])('the short form of %d in %s is %j', (minor, currency, expected) => {
+  expect(formatShortMoney(minor, { currency, locale: 'en-US' })).toBe(expected);
 });

@@ -5,7 +5,12 @@ export {
   getCurrencyName,
   getDefaultCurrency,
 } from './currencies.js';
-export { formatMoney, formatMoneyInput, getCurrencySymbol } from './formatMoney.js';
+export {
+  formatMoney,
+  formatMoneyInput,
+  formatShortMoney,
+  getCurrencySymbol,
+} from './formatMoney.js';
 export { convertFaceValue, convertToMinorUnits } from './minorUnits.js';
 export { getDecimalSeparator } from './numberFormats.js';
 export { parseMoney } from './parseMoney.js';

@@ -1,4 +1,10 @@
-import { formatAmount, formatMoney, getCurrencySymbol } from '@tallybag/common';
+import {
+  formatAmount,
+  formatMoney,
+  formatShortAmount,
+  formatShortMoney,
+  getCurrencySymbol,
+} from '@tallybag/common';
 import { useMemo } from 'react';
 import { useLocale } from './useLocale.js';
 
@@ -8,8 +14,10 @@ export function useFormatters(currency) {
   return useMemo(
     () => ({
       formatMoney: (amountMinor) => formatMoney(amountMinor, { currency, locale }),
+      formatShortMoney: (amountMinor) => formatShortMoney(amountMinor, { currency, locale }),
       getCurrencySymbol: () => getCurrencySymbol({ currency, locale }),
       formatAmount: (item) => formatAmount(item, { locale }),
+      formatShortAmount: (item) => formatShortAmount(item, { locale }),
 
       /** Returns "3 × $1.25", or only the amount when no unit price multiplies it. */
       formatPricedAmount(item) {

@@ -1,8 +1,8 @@
-import { findCatalogEntry } from '@tallybag/common';
+import { findItemEmoji } from '@tallybag/common';
 import { useCategories } from '../categories/useCategories.js';
 
 /** Returns a function that gives an item's emoji from the catalog, or else its category's. */
 export function useItemEmoji() {
   const { getCategory } = useCategories();
-  return (item) => findCatalogEntry(item.name)?.emoji ?? getCategory(item).icon;
+  return (item) => findItemEmoji(item.name) ?? getCategory(item).icon;
 }

@@ -4,7 +4,7 @@ export const ALCOHOL = {
   `,
   common: `
     Red wine 🍷, White wine 🥂, Prosecco 🍾, Champagne 🍾, Rosé 🍷, Vodka 🍸, Gin 🍸, Rum 🍹,
-    Whiskey 🥃, Whisky 🥃, Tequila, Cider 🍺, Lager 🍺, Bourbon 🥃, Hard seltzer
+    Whiskey 🥃, Whisky 🥃, Tequila 🥃, Cider 🍺, Lager 🍺, Bourbon 🥃, Hard seltzer 🍹
   `,
   occasional: `
     Ale, Pale ale, IPA, Stout, Porter, Pilsner, Guinness, Craft beer, Shandy, Keg, Mead,

@@ -3,8 +3,9 @@ export const BABY = {
     Diapers 👶, Nappies 👶, Baby wipes 👶, Formula 🍼, Baby food 🍼
   `,
   common: `
-    Wipes, Baby formula 🍼, Baby bottles 🍼, Diaper cream, Nappy cream, Pacifiers, Dummies, Bibs,
-    Baby shampoo, Baby lotion, Baby powder, Pull-ups, Sippy cups, Stroller, Car seat, Onesies
+    Wipes 🧻, Baby formula 🍼, Baby bottles 🍼, Diaper cream 🧴, Nappy cream 🧴, Pacifiers 👶,
+    Dummies 👶, Bibs 👶, Baby shampoo 🧴, Baby lotion 🧴, Baby powder, Pull-ups 👶, Sippy cups,
+    Stroller, Car seat 🚗, Onesies 👶
   `,
   occasional: `
     Diaper bag, Changing bag, Changing mat, Changing table, Diaper pail, Nappy sacks, Swim diapers,

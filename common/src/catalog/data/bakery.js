@@ -1,13 +1,13 @@
 export const BAKERY = {
   staple: `
-    Bread 🍞, Bagels 🥯, Tortillas 🫓, Rolls 🥖, Buns
+    Bread 🍞, Bagels 🥯, Tortillas 🫓, Rolls 🥖, Buns 🍞
   `,
   common: `
     White bread 🍞, Whole wheat bread 🍞, Wholemeal bread 🍞, Brown bread 🍞, Sourdough 🍞,
-    Baguette 🥖, Croissants 🥐, Muffins 🧁, English muffins, Hamburger buns 🍔, Burger buns 🍔,
+    Baguette 🥖, Croissants 🥐, Muffins 🧁, English muffins 🥯, Hamburger buns 🍔, Burger buns 🍔,
     Hot dog buns 🌭, Pita bread 🫓, Naan 🫓, Wraps 🌯, Cake 🍰, Birthday cake 🎂, Cupcakes 🧁,
-    Donuts 🍩, Doughnuts 🍩, Crumpets, Dinner rolls, Garlic bread 🥖, Pie 🥧, Brownies, Pastries 🥐,
-    Loaf 🍞, Toast 🍞, Scones
+    Donuts 🍩, Doughnuts 🍩, Crumpets 🥯, Dinner rolls 🍞, Garlic bread 🥖, Pie 🥧, Brownies 🍫,
+    Pastries 🥐, Loaf 🍞, Toast 🍞, Scones 🥮
   `,
   occasional: `
     Rye bread, Sandwich bread, Sliced bread, French bread, Multigrain bread, Granary bread,

@@ -5,9 +5,9 @@ export const BEVERAGES = {
   common: `
     Sparkling water 💧, Bottled water 💧, Apple juice 🧃, Tea bags 🍵, Green tea 🍵, Coffee beans ☕,
     Ground coffee ☕, Instant coffee ☕, Coffee pods ☕, Coke 🥤, Diet Coke 🥤, Cola 🥤, Lemonade 🍋,
-    Iced tea, Hot chocolate ☕, Energy drinks, Sports drinks, Gatorade, Ginger ale, Tonic water,
-    Seltzer, Soft drinks 🥤, Drinks 🥤, Juice boxes 🧃, Cranberry juice, Coconut water 🥥, Kombucha,
-    Smoothies, OJ
+    Iced tea 🥤, Hot chocolate ☕, Energy drinks 🥤, Sports drinks 🥤, Gatorade 🥤, Ginger ale 🥤,
+    Tonic water 🫧, Seltzer 🫧, Soft drinks 🥤, Drinks 🥤, Juice boxes 🧃, Cranberry juice 🧃,
+    Coconut water 🥥, Kombucha 🍵, Smoothies 🥤, OJ 🧃
   `,
   occasional: `
     Decaf, Espresso, Cold brew, Iced coffee, Latte, Cappuccino, K-Cups, Nespresso capsules,

@@ -4,9 +4,10 @@ export const CLOTHING = {
     Sunglasses 🕶️
   `,
   common: `
-    Shirts 👔, Pants 👖, Trousers 👖, Shorts 🩳, Dress 👗, Skirt, Sweater, Jumper, Hoodie, Coat 🧥,
-    Raincoat 🧥, Pyjamas, Bras, Leggings, Tights, Sneakers 👟, Trainers 👟, Sandals 🩴,
-    Flip-flops 🩴, Boots 🥾, Slippers, Hat 👒, Cap 🧢, Gloves 🧤, Scarf 🧣, Belt, Clothes 👕
+    Shirts 👔, Pants 👖, Trousers 👖, Shorts 🩳, Dress 👗, Skirt 👗, Sweater 🧥, Jumper 🧥,
+    Hoodie 🧥, Coat 🧥, Raincoat 🧥, Pyjamas, Bras 👙, Leggings 👖, Tights, Sneakers 👟,
+    Trainers 👟, Sandals 🩴, Flip-flops 🩴, Boots 🥾, Slippers 🥿, Hat 👒, Cap 🧢, Gloves 🧤,
+    Scarf 🧣, Belt, Clothes 👕
   `,
   occasional: `
     Tops, Tank tops, Tees, Blouse, Polo shirt, Dress shirt, Long-sleeve shirt, Sweatshirt, Cardigan,

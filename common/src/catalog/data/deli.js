@@ -1,11 +1,11 @@
 export const DELI = {
   staple: `
-    Ham 🍖, Hummus, Salami
+    Ham 🍖, Hummus 🥣, Salami 🍖
   `,
   common: `
-    Deli meat, Lunch meat, Sliced turkey, Sliced ham 🍖, Pepperoni, Prosciutto,
-    Rotisserie chicken 🍗, Roast beef, Coleslaw, Potato salad, Guacamole 🥑, Sandwiches 🥪,
-    Sushi 🍣, Dip, Quiche, Cold cuts
+    Deli meat 🍖, Lunch meat 🍖, Sliced turkey 🦃, Sliced ham 🍖, Pepperoni 🍖, Prosciutto 🥓,
+    Rotisserie chicken 🍗, Roast beef 🥩, Coleslaw 🥗, Potato salad 🥗, Guacamole 🥑, Sandwiches 🥪,
+    Sushi 🍣, Dip 🥣, Quiche 🥧, Cold cuts 🍖
   `,
   occasional: `
     Deli turkey, Smoked turkey, Honey ham, Parma ham, Serrano ham, Pastrami, Corned beef, Bologna,

@@ -3,9 +3,9 @@ export const ELECTRONICS = {
     Batteries 🔋, Phone charger 🔌, Headphones 🎧, AA batteries 🔋, Charger 🔌
   `,
   common: `
-    AAA batteries 🔋, Phone 📱, Laptop 💻, Laptop charger 🔌, Power bank 🔋, USB cable,
-    Charging cable, Earbuds 🎧, Camera 📷, Tablet, Kindle, Memory card, HDMI cable, Phone case 📱,
-    Speaker 🔊, 9V battery 🔋
+    AAA batteries 🔋, Phone 📱, Laptop 💻, Laptop charger 🔌, Power bank 🔋, USB cable 🔌,
+    Charging cable 🔌, Earbuds 🎧, Camera 📷, Tablet 📱, Kindle 📱, Memory card 💾, HDMI cable 🔌,
+    Phone case 📱, Speaker 🔊, 9V battery 🔋
   `,
   occasional: `
     Cell phone, Mobile phone, Smartphone, iPhone, iPad, AirPods, Earphones, Headset, Smartwatch,

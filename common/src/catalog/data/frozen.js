@@ -1,12 +1,12 @@
 export const FROZEN = {
   staple: `
-    Ice cream 🍨, Pizza 🍕, Peas, Frozen vegetables 🥦
+    Ice cream 🍨, Pizza 🍕, Peas 🫛, Frozen vegetables 🥦
   `,
   common: `
-    Frozen pizza 🍕, Frozen peas, Frozen berries 🫐, Frozen fruit 🍓, Ice 🧊, Fries 🍟,
-    French fries 🍟, Oven chips 🍟, Chicken nuggets, Fish fingers, Fish sticks, Waffles 🧇,
-    Popsicles, Ice lollies, Hash browns, Dumplings 🥟, Puff pastry, Veggie burgers, Frozen meals,
-    Tater tots
+    Frozen pizza 🍕, Frozen peas 🫛, Frozen berries 🫐, Frozen fruit 🍓, Ice 🧊, Fries 🍟,
+    French fries 🍟, Oven chips 🍟, Chicken nuggets 🍗, Fish fingers 🐟, Fish sticks 🐟, Waffles 🧇,
+    Popsicles 🍧, Ice lollies 🍧, Hash browns 🥔, Dumplings 🥟, Puff pastry 🥐, Veggie burgers 🍔,
+    Frozen meals 🍱, Tater tots 🥔
   `,
   occasional: `
     Ice cubes 🧊, Vanilla ice cream, Ice cream sandwiches, Ice cream bars, Ice cream cake, Ice pops,

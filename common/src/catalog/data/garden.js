@@ -1,10 +1,11 @@
 export const GARDEN = {
   staple: `
-    Potting soil 🪴, Seeds 🌱, Flowers 💐, Plants 🪴, Compost
+    Potting soil 🪴, Seeds 🌱, Flowers 💐, Plants 🪴, Compost 🌱
   `,
   common: `
-    Mulch, Fertilizer, Plant food, Plant pots 🪴, Garden hose, Gardening gloves 🧤, Weed killer,
-    Grass seed 🌱, Watering can, Soil, Charcoal, Propane, Shovel, Rake, Tulips 🌷, Sunflowers 🌻
+    Mulch 🌱, Fertilizer 🌱, Plant food 🌱, Plant pots 🪴, Garden hose 💧, Gardening gloves 🧤,
+    Weed killer, Grass seed 🌱, Watering can 💧, Soil 🌱, Charcoal 🔥, Propane 🔥, Shovel, Rake,
+    Tulips 🌷, Sunflowers 🌻
   `,
   occasional: `
     Topsoil, Potting mix, Manure, Peat moss, Perlite, Vermiculite, Bone meal, Fertiliser, Lawn feed,

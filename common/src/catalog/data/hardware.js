@@ -3,10 +3,11 @@ export const HARDWARE = {
     Light bulbs 💡, Screws 🔩, Nails, Duct tape, Paint 🎨, Hammer 🔨, Screwdriver 🪛
   `,
   common: `
-    Super glue, Sandpaper, Paint brushes 🖌️, Paint roller, Masking tape, Painter's tape,
-    Tape measure 📏, Drill, Drill bits, Pliers, Wrench 🔧, Bolts 🔩, Washers, Wall plugs, Hooks,
-    Caulk, WD-40, Zip ties, Cable ties, Extension cord 🔌, Flashlight 🔦, Torch 🔦, Ladder 🪜,
-    Saw 🪚, Padlock 🔒, Smoke detector, Air filter, Motor oil, Tools 🧰, Bulbs 💡, Wood 🪵
+    Super glue, Sandpaper, Paint brushes 🖌️, Paint roller 🖌️, Masking tape, Painter's tape,
+    Tape measure 📏, Drill 🪛, Drill bits 🪛, Pliers 🔧, Wrench 🔧, Bolts 🔩, Washers 🔩,
+    Wall plugs 🔩, Hooks 🪝, Caulk, WD-40 🛢️, Zip ties, Cable ties, Extension cord 🔌,
+    Flashlight 🔦, Torch 🔦, Ladder 🪜, Saw 🪚, Padlock 🔒, Smoke detector 🚨, Air filter,
+    Motor oil 🛢️, Tools 🧰, Bulbs 💡, Wood 🪵
   `,
   occasional: `
     Toolbox, Tool belt, Spanner, Allen keys, Hex keys, Socket set, Ratchet, Mallet, Sledgehammer,

@@ -1,15 +1,16 @@
 export const HOUSEHOLD = {
   staple: `
     Toilet paper 🧻, Paper towels 🧻, Dish soap 🧴, Laundry detergent 🧺, Trash bags 🗑️,
-    Bin bags 🗑️, Sponges 🧽, Tissues, Washing-up liquid 🧴
+    Bin bags 🗑️, Sponges 🧽, Tissues 🧻, Washing-up liquid 🧴
   `,
   common: `
-    Toilet roll 🧻, Kitchen roll 🧻, Dishwasher tablets, Dishwasher detergent, Detergent,
-    Fabric softener, Washing powder, Dryer sheets, Bleach, All-purpose cleaner, Glass cleaner,
-    Toilet cleaner, Disinfecting wipes, Stain remover, Aluminum foil, Tin foil, Foil, Plastic wrap,
-    Cling film, Parchment paper, Baking paper, Sandwich bags, Freezer bags, Ziploc bags,
-    Garbage bags 🗑️, Napkins, Air freshener, Candles 🕯️, Matches, Rubber gloves 🧤,
-    Coffee filters, Towels, Broom 🧹, Mop, Cleaning supplies 🧽, Kleenex
+    Toilet roll 🧻, Kitchen roll 🧻, Dishwasher tablets 🫧, Dishwasher detergent 🫧, Detergent 🧺,
+    Fabric softener 🧺, Washing powder 🧺, Dryer sheets 🧺, Bleach 🧴, All-purpose cleaner 🧴,
+    Glass cleaner 🧴, Toilet cleaner 🚽, Disinfecting wipes 🧻, Stain remover 🫧, Aluminum foil,
+    Tin foil, Foil, Plastic wrap, Cling film, Parchment paper, Baking paper, Sandwich bags 🥪,
+    Freezer bags, Ziploc bags, Garbage bags 🗑️, Napkins 🧻, Air freshener 🌸, Candles 🕯️,
+    Matches 🔥, Rubber gloves 🧤, Coffee filters ☕, Towels 🛁, Broom 🧹, Mop 🪣,
+    Cleaning supplies 🧽, Kleenex 🧻
   `,
   occasional: `
     Loo roll, Bin liners, Compost bags, Wax paper, Greaseproof paper, Aluminium foil, Saran wrap,

@@ -4,9 +4,9 @@ export const MEAT = {
   `,
   common: `
     Chicken thighs 🍗, Chicken wings 🍗, Whole chicken 🍗, Drumsticks 🍗, Beef 🥩, Pork 🥩,
-    Pork chops 🥩, Lamb 🍖, Turkey 🦃, Ground turkey, Ground pork, Minced beef 🥩, Burgers 🍔,
-    Hamburger 🍔, Hot dogs 🌭, Meatballs, Ribs 🍖, Meat 🥩, Chorizo, Italian sausage,
-    Pork tenderloin, Lamb chops 🍖, Roast 🍖
+    Pork chops 🥩, Lamb 🍖, Turkey 🦃, Ground turkey 🦃, Ground pork 🍖, Minced beef 🥩, Burgers 🍔,
+    Hamburger 🍔, Hot dogs 🌭, Meatballs 🧆, Ribs 🍖, Meat 🥩, Chorizo 🌭, Italian sausage 🌭,
+    Pork tenderloin 🍖, Lamb chops 🍖, Roast 🍖
   `,
   occasional: `
     Chicken legs, Chicken tenders, Chicken livers, Chicken fillets, Ground chicken, Turkey breast,

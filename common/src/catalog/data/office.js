@@ -1,11 +1,12 @@
 export const OFFICE = {
   staple: `
-    Pens 🖊️, Notebook 📓, Printer paper 📄, Stamps, Envelopes ✉️, Pencils ✏️, Tape
+    Pens 🖊️, Notebook 📓, Printer paper 📄, Stamps ✉️, Envelopes ✉️, Pencils ✏️, Tape
   `,
   common: `
-    Paper 📄, Sticky notes, Post-it notes, Scissors ✂️, Glue, Glue sticks, Markers, Highlighters,
-    Printer ink 🖨️, Folders 📁, Binders, Stapler, Staples, Paper clips 📎, Eraser, Ruler 📏,
-    Crayons 🖍️, Sellotape, Scotch tape, Packing tape, Calendar 📅, Labels 🏷️, Notepad, Sharpies
+    Paper 📄, Sticky notes 🗒️, Post-it notes 🗒️, Scissors ✂️, Glue, Glue sticks, Markers 🖍️,
+    Highlighters 🖍️, Printer ink 🖨️, Folders 📁, Binders 📁, Stapler, Staples, Paper clips 📎,
+    Eraser, Ruler 📏, Crayons 🖍️, Sellotape, Scotch tape, Packing tape, Calendar 📅, Labels 🏷️,
+    Notepad 🗒️, Sharpies 🖍️
   `,
   occasional: `
     Ballpoint pens, Gel pens, Fountain pen, Biros, Felt tips, Permanent markers, Dry erase markers,

@@ -1,6 +1,7 @@
 export const OTHER = {
   common: `
-    Books 📚, Magazine, Newspaper 📰, Toys 🧸, Board games 🎲, Playing cards 🃏, Lottery ticket
+    Books 📚, Magazine 📰, Newspaper 📰, Toys 🧸, Board games 🎲, Playing cards 🃏,
+    Lottery ticket 🎫
   `,
   occasional: `
     Novel, Comics, Cookbook, Coloring book, Puzzle 🧩, Jigsaw puzzle, Games, Lego, Doll,

@@ -1,19 +1,21 @@
 export const PANTRY = {
   staple: `
-    Rice 🍚, Pasta 🍝, Cereal 🥣, Flour, Sugar, Olive oil 🫒, Peanut butter 🥜, Oats 🥣, Ketchup,
-    Mayonnaise, Honey 🍯, Beans 🫘, Tuna 🥫, Soup 🥫, Spaghetti 🍝, Jam, Pasta sauce 🥫
+    Rice 🍚, Pasta 🍝, Cereal 🥣, Flour 🌾, Sugar, Olive oil 🫒, Peanut butter 🥜, Oats 🥣,
+    Ketchup 🍅, Mayonnaise 🫙, Honey 🍯, Beans 🫘, Tuna 🥫, Soup 🥫, Spaghetti 🍝, Jam 🍓,
+    Pasta sauce 🥫
   `,
   common: `
-    Oil, Vegetable oil, Cooking oil, Coconut oil, Vinegar, Balsamic vinegar, Soy sauce, Mustard,
-    Mayo, Hot sauce 🌶️, Barbecue sauce, BBQ sauce, Salsa, Pesto, Salad dressing, Ranch dressing,
-    Tomato sauce 🥫, Tomato paste 🥫, Canned tomatoes 🥫, Tinned tomatoes 🥫, Chopped tomatoes 🥫,
-    Diced tomatoes 🥫, Black beans 🫘, Baked beans 🥫, Kidney beans 🫘, Chickpeas, Lentils,
-    Chicken broth, Chicken stock, Stock cubes, Broth, Stock, Coconut milk 🥥, Noodles 🍜, Ramen 🍜,
-    Penne 🍝, Macaroni, Mac and cheese, Brown rice 🍚, Basmati rice 🍚, Quinoa, Couscous,
+    Oil 🌻, Vegetable oil 🌻, Cooking oil 🌻, Coconut oil 🥥, Vinegar 🍶, Balsamic vinegar 🍶,
+    Soy sauce 🍶, Mustard 🌭, Mayo 🫙, Hot sauce 🌶️, Barbecue sauce 🫙, BBQ sauce 🫙, Salsa 🍅,
+    Pesto 🌿, Salad dressing 🥗, Ranch dressing 🥗, Tomato sauce 🥫, Tomato paste 🥫,
+    Canned tomatoes 🥫, Tinned tomatoes 🥫, Chopped tomatoes 🥫, Diced tomatoes 🥫, Black beans 🫘,
+    Baked beans 🥫, Kidney beans 🫘, Chickpeas 🫘, Lentils 🫘, Chicken broth 🍲, Chicken stock 🍲,
+    Stock cubes 🍲, Broth 🍲, Stock 🍲, Coconut milk 🥥, Noodles 🍜, Ramen 🍜, Penne 🍝,
+    Macaroni 🍝, Mac and cheese 🍝, Brown rice 🍚, Basmati rice 🍚, Quinoa 🌾, Couscous 🌾,
     Oatmeal 🥣, Granola 🥣, Muesli 🥣, Porridge 🥣, Cornflakes 🥣, Brown sugar, Powdered sugar,
-    Baking powder, Baking soda, Yeast, Cornstarch, Breadcrumbs, Chocolate chips 🍫, Cocoa powder,
-    Maple syrup 🍁, Syrup, Jelly, Nutella, Pickles 🥒, Olives 🫒, Applesauce, Pancake mix 🥞,
-    Cake mix, Gravy, Cooking spray, Taco shells 🌮, Sauce
+    Baking powder 🧁, Baking soda 🧁, Yeast 🍞, Cornstarch 🌽, Breadcrumbs 🍞, Chocolate chips 🍫,
+    Cocoa powder 🍫, Maple syrup 🍁, Syrup 🍯, Jelly 🍓, Nutella 🍫, Pickles 🥒, Olives 🫒,
+    Applesauce 🍎, Pancake mix 🥞, Cake mix 🍰, Gravy 🍲, Cooking spray 🍳, Taco shells 🌮, Sauce 🫙
   `,
   occasional: `
     All-purpose flour, Plain flour, Self-raising flour, Bread flour, Whole wheat flour,

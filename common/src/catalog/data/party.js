@@ -4,9 +4,10 @@ export const PARTY = {
     Wrapping paper 🎁
   `,
   common: `
-    Paper cups, Plastic cups, Plastic cutlery, Tablecloth, Streamers 🎊, Banner, Party hats 🥳,
-    Party bags, Party favors, Invitations 💌, Confetti 🎊, Gift bags 🛍️, Present 🎁, Gift card,
-    Ribbon 🎀, Straws, Piñata 🪅, Cake topper, Thank you cards, Cards, Bunting
+    Paper cups 🥤, Plastic cups 🥤, Plastic cutlery 🍴, Tablecloth, Streamers 🎊, Banner 🎊,
+    Party hats 🥳, Party bags 🛍️, Party favors 🛍️, Invitations 💌, Confetti 🎊, Gift bags 🛍️,
+    Present 🎁, Gift card 💳, Ribbon 🎀, Straws 🥤, Piñata 🪅, Cake topper 🎂, Thank you cards 💌,
+    Cards 💌, Bunting 🎊
   `,
   occasional: `
     Party supplies, Party poppers 🎉, Party blowers, Party games, Noisemakers, Goody bags, Favours,

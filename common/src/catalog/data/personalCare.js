@@ -1,14 +1,14 @@
 export const PERSONAL_CARE = {
   staple: `
-    Toothpaste 🪥, Shampoo 🧴, Deodorant, Soap 🧼, Toothbrush 🪥, Conditioner 🧴, Sunscreen 🧴,
+    Toothpaste 🪥, Shampoo 🧴, Deodorant 🧴, Soap 🧼, Toothbrush 🪥, Conditioner 🧴, Sunscreen 🧴,
     Body wash 🧴
   `,
   common: `
-    Shower gel 🧴, Hand soap 🧼, Razors 🪒, Razor blades 🪒, Shaving cream, Floss 🦷,
-    Dental floss 🦷, Mouthwash, Lotion 🧴, Moisturizer 🧴, Moisturiser 🧴, Face wash, Lip balm,
-    Tampons, Pads, Sanitary towels, Cotton swabs, Cotton buds, Cotton pads, Hand sanitizer,
-    Hairbrush, Comb, Hair ties, Hairspray, Makeup 💄, Mascara, Perfume, Sun cream 🧴, Wet wipes,
-    Toiletries, Q-tips
+    Shower gel 🧴, Hand soap 🧼, Razors 🪒, Razor blades 🪒, Shaving cream 🪒, Floss 🦷,
+    Dental floss 🦷, Mouthwash 🦷, Lotion 🧴, Moisturizer 🧴, Moisturiser 🧴, Face wash 🧴,
+    Lip balm 💄, Tampons, Pads, Sanitary towels, Cotton swabs, Cotton buds, Cotton pads,
+    Hand sanitizer 🧴, Hairbrush 🪮, Comb 🪮, Hair ties 🎀, Hairspray 🧴, Makeup 💄, Mascara 💄,
+    Perfume 🌸, Sun cream 🧴, Wet wipes 🧻, Toiletries, Q-tips
   `,
   occasional: `
     Bar soap, Bubble bath, Bath salts, Bath bombs, Body lotion, Body butter, Body scrub, Body spray,

@@ -4,8 +4,8 @@ export const PETS = {
   `,
   common: `
     Dog shampoo 🐶, Cat treats 🐱, Poop bags 🐾, Dog toys 🎾, Pet food 🐾, Kitty litter 🐈,
-    Litter 🐈, Flea treatment, Dog biscuits 🦴, Puppy food 🐶, Kitten food 🐱, Kibble, Bird seed 🐦,
-    Fish food 🐠, Leash, Dog bed, Cat toys, Puppy pads
+    Litter 🐈, Flea treatment, Dog biscuits 🦴, Puppy food 🐶, Kitten food 🐱, Kibble 🥣,
+    Bird seed 🐦, Fish food 🐠, Leash 🐕, Dog bed 🐕, Cat toys 🧶, Puppy pads 🐕
   `,
   occasional: `
     Dog lead, Dog collar, Collar, Harness, Muzzle, Dog bowl, Dog crate, Dog coat, Dog brush,

@@ -4,10 +4,10 @@ export const PHARMACY = {
   `,
   common: `
     Painkillers 💊, Tylenol 💊, Advil 💊, Aspirin 💊, Acetaminophen 💊, Prescription 💊,
-    Medicine 💊, Allergy medicine, Antihistamines, Cough syrup, Cough drops, Cold medicine,
-    Antacids, Multivitamins 💊, Vitamin C, Vitamin D, Bandages 🩹, First aid kit 🩹,
-    Thermometer 🌡️, Eye drops, Contact lenses, Contact lens solution, Insect repellent 🦟,
-    Bug spray 🦟, Condoms, Melatonin, Protein powder
+    Medicine 💊, Allergy medicine 💊, Antihistamines 💊, Cough syrup, Cough drops 🍬,
+    Cold medicine 💊, Antacids 💊, Multivitamins 💊, Vitamin C 💊, Vitamin D 💊, Bandages 🩹,
+    First aid kit 🩹, Thermometer 🌡️, Eye drops 👁️, Contact lenses 👁️, Contact lens solution 👁️,
+    Insect repellent 🦟, Bug spray 🦟, Condoms, Melatonin 💊, Protein powder 💪
   `,
   occasional: `
     Pills, Meds, Pain reliever, Naproxen, Aleve, Motrin, Nurofen, Excedrin, Codeine, Antibiotics,

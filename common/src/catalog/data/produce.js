@@ -2,20 +2,21 @@ export const PRODUCE = {
   staple: `
     Bananas 🍌, Apples 🍎, Tomatoes 🍅, Onions 🧅, Potatoes 🥔, Carrots 🥕, Lettuce 🥬, Avocados 🥑,
     Lemons 🍋, Garlic 🧄, Cucumber 🥒, Strawberries 🍓, Oranges 🍊, Grapes 🍇, Spinach 🥬,
-    Broccoli 🥦, Mushrooms 🍄, Peppers 🫑, Blueberries 🫐, Limes, Celery, Fruit 🍎, Salad 🥗,
+    Broccoli 🥦, Mushrooms 🍄, Peppers 🫑, Blueberries 🫐, Limes 🍋, Celery 🥬, Fruit 🍎, Salad 🥗,
     Vegetables 🥦
   `,
   common: `
-    Bell peppers 🫑, Sweet potatoes 🍠, Cherry tomatoes 🍅, Red onions 🧅, Green onions,
-    Spring onions, Scallions, Zucchini 🥒, Courgettes 🥒, Cauliflower, Cabbage 🥬, Kale 🥬,
-    Green beans, Asparagus, Corn 🌽, Ginger, Cilantro 🌿, Parsley 🌿, Basil 🌿, Mint 🌿,
-    Raspberries, Blackberries, Berries 🍓, Pears 🍐, Peaches 🍑, Plums, Cherries 🍒, Pineapple 🍍,
-    Mango 🥭, Watermelon 🍉, Melon 🍈, Cantaloupe 🍈, Kiwi 🥝, Grapefruit, Clementines 🍊,
-    Mandarins 🍊, Nectarines 🍑, Eggplant 🍆, Aubergine 🍆, Leeks, Shallots, Jalapeños 🌶️,
-    Chillies 🌶️, Chilies 🌶️, Red peppers 🫑, Green peppers 🫑, Brussels sprouts, Beets, Beetroot,
-    Radishes, Squash, Butternut squash, Pumpkin 🎃, Romaine 🥬, Arugula, Rocket, Salad mix 🥗,
-    Baby spinach 🥬, Baby carrots 🥕, Parsnips, Herbs 🌿, Dill 🌿, Chives 🌿, Rosemary 🌿, Thyme 🌿,
-    Veggies 🥦, Veg 🥦, Tofu, Apricots, Corn on the cob 🌽, Greens 🥬
+    Bell peppers 🫑, Sweet potatoes 🍠, Cherry tomatoes 🍅, Red onions 🧅, Green onions 🌱,
+    Spring onions 🌱, Scallions 🌱, Zucchini 🥒, Courgettes 🥒, Cauliflower 🥦, Cabbage 🥬, Kale 🥬,
+    Green beans 🫛, Asparagus 🌱, Corn 🌽, Ginger 🫚, Cilantro 🌿, Parsley 🌿, Basil 🌿, Mint 🌿,
+    Raspberries 🍓, Blackberries 🫐, Berries 🍓, Pears 🍐, Peaches 🍑, Plums 🍑, Cherries 🍒,
+    Pineapple 🍍, Mango 🥭, Watermelon 🍉, Melon 🍈, Cantaloupe 🍈, Kiwi 🥝, Grapefruit 🍊,
+    Clementines 🍊, Mandarins 🍊, Nectarines 🍑, Eggplant 🍆, Aubergine 🍆, Leeks 🥬, Shallots 🧅,
+    Jalapeños 🌶️, Chillies 🌶️, Chilies 🌶️, Red peppers 🫑, Green peppers 🫑, Brussels sprouts 🥬,
+    Beets 🍠, Beetroot 🍠, Radishes, Squash 🎃, Butternut squash 🎃, Pumpkin 🎃, Romaine 🥬,
+    Arugula 🥬, Rocket 🥬, Salad mix 🥗, Baby spinach 🥬, Baby carrots 🥕, Parsnips 🥕, Herbs 🌿,
+    Dill 🌿, Chives 🌿, Rosemary 🌿, Thyme 🌿, Veggies 🥦, Veg 🥦, Tofu, Apricots 🍑,
+    Corn on the cob 🌽, Greens 🥬
   `,
   occasional: `
     Satsumas, Tangerines, Blood oranges, Navel oranges, Meyer lemons, Key limes, Kumquats, Pomelo,

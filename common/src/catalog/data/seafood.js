@@ -4,8 +4,8 @@ export const SEAFOOD = {
   `,
   common: `
     Prawns 🦐, Cod 🐟, Tilapia 🐟, Smoked salmon 🐟, Salmon fillets 🐟, Haddock 🐟, Tuna steaks 🐟,
-    Crab 🦀, Lobster 🦞, Scallops, Mussels, Clams, Oysters 🦪, Trout 🐟, Sea bass 🐟, Mackerel 🐟,
-    Halibut 🐟, Seafood 🦐
+    Crab 🦀, Lobster 🦞, Scallops 🦪, Mussels 🦪, Clams 🦪, Oysters 🦪, Trout 🐟, Sea bass 🐟,
+    Mackerel 🐟, Halibut 🐟, Seafood 🦐
   `,
   occasional: `
     White fish, Fish fillets, Fish cakes, Catfish, Swordfish, Monkfish, Snapper, Grouper, Mahi mahi,

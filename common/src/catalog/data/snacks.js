@@ -1,12 +1,12 @@
 export const SNACKS = {
   staple: `
-    Chips, Crisps, Chocolate 🍫, Cookies 🍪, Crackers, Biscuits 🍪, Snacks 🍿, Nuts 🥜
+    Chips 🥔, Crisps 🥔, Chocolate 🍫, Cookies 🍪, Crackers 🍘, Biscuits 🍪, Snacks 🍿, Nuts 🥜
   `,
   common: `
-    Popcorn 🍿, Pretzels 🥨, Tortilla chips, Potato chips, Granola bars, Protein bars, Cereal bars,
-    Candy 🍬, Sweets 🍬, Dark chocolate 🍫, Almonds, Peanuts 🥜, Cashews, Walnuts, Pecans,
-    Pistachios, Raisins, Trail mix, Dried fruit, Gum, Chewing gum, Rice cakes, Fruit snacks,
-    Marshmallows, Oreos 🍪, Beef jerky
+    Popcorn 🍿, Pretzels 🥨, Tortilla chips 🌽, Potato chips 🥔, Granola bars 🍫, Protein bars 🍫,
+    Cereal bars 🍫, Candy 🍬, Sweets 🍬, Dark chocolate 🍫, Almonds 🌰, Peanuts 🥜, Cashews 🥜,
+    Walnuts 🌰, Pecans 🌰, Pistachios 🥜, Raisins 🍇, Trail mix 🥜, Dried fruit 🍇, Gum 🍬,
+    Chewing gum 🍬, Rice cakes 🍘, Fruit snacks 🍬, Marshmallows 🍡, Oreos 🍪, Beef jerky 🥩
   `,
   occasional: `
     Corn chips, Pita chips, Banana chips, Nachos, Doritos, Pringles, Cheetos, Cheese puffs,

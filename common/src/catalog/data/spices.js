@@ -3,10 +3,11 @@ export const SPICES = {
     Salt 🧂, Black pepper 🧂, Cinnamon
   `,
   common: `
-    Paprika, Cumin, Oregano 🌿, Garlic powder, Onion powder, Chili powder 🌶️, Chilli powder 🌶️,
-    Curry powder, Turmeric, Nutmeg, Bay leaves 🍃, Vanilla extract, Vanilla, Sea salt 🧂,
-    Kosher salt 🧂, Cayenne pepper 🌶️, Red pepper flakes 🌶️, Chilli flakes 🌶️, Italian seasoning,
-    Taco seasoning, Smoked paprika, Mixed herbs 🌿, Spices, Seasoning, Coriander, Sesame seeds
+    Paprika 🌶️, Cumin, Oregano 🌿, Garlic powder 🧄, Onion powder 🧅, Chili powder 🌶️,
+    Chilli powder 🌶️, Curry powder 🍛, Turmeric 🫚, Nutmeg 🌰, Bay leaves 🍃, Vanilla extract 🌼,
+    Vanilla 🌼, Sea salt 🧂, Kosher salt 🧂, Cayenne pepper 🌶️, Red pepper flakes 🌶️,
+    Chilli flakes 🌶️, Italian seasoning 🌿, Taco seasoning 🌮, Smoked paprika 🌶️, Mixed herbs 🌿,
+    Spices, Seasoning, Coriander 🌿, Sesame seeds
   `,
   occasional: `
     Table salt, Garlic salt, Celery salt, Seasoned salt, Himalayan salt, Fleur de sel, Peppercorns,

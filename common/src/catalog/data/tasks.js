@@ -1,15 +1,16 @@
 export const TASKS = {
   staple: `
     Laundry 🧺, Pay bills 🧾, Call mom 📞, Grocery shopping 🛒, Clean the house 🧹,
-    Take out the trash 🗑️, Do the dishes, Walk the dog 🐕, Exercise 🏃
+    Take out the trash 🗑️, Do the dishes 🍽️, Walk the dog 🐕, Exercise 🏃
   `,
   common: `
-    Call mum 📞, Call dad 📞, Pay rent 🏠, Water the plants 🪴, Mow the lawn, Vacuum the floors,
-    Clean the bathroom, Clean the kitchen, Change the sheets, Fold laundry, Make dinner, Meal prep,
-    Go to the gym, Workout 🏃, Homework 📚, Study 📚, Check email, Dentist appointment 🦷,
-    Doctor's appointment, Haircut, Pick up prescription 💊, Pick up the kids, Post office 📬,
-    Dry cleaning, Wash the car 🚗, Oil change 🚗, Get gas ⛽, Put the bins out 🗑️, Book flights ✈️,
-    Book hotel, Pack, File taxes, Recycling ♻️
+    Call mum 📞, Call dad 📞, Pay rent 🏠, Water the plants 🪴, Mow the lawn 🌱,
+    Vacuum the floors 🧹, Clean the bathroom 🛁, Clean the kitchen 🧽, Change the sheets 🛏️,
+    Fold laundry 🧺, Make dinner 🍳, Meal prep 🍳, Go to the gym 💪, Workout 🏃, Homework 📚,
+    Study 📚, Check email 📬, Dentist appointment 🦷, Doctor's appointment 🩺, Haircut 💇,
+    Pick up prescription 💊, Pick up the kids 🧒, Post office 📬, Dry cleaning 👔, Wash the car 🚗,
+    Oil change 🚗, Get gas ⛽, Put the bins out 🗑️, Book flights ✈️, Book hotel 🏨, Pack 🧳,
+    File taxes 🧾, Recycling ♻️
   `,
   occasional: `
     Make the bed, Tidy up, Declutter, Dusting, Ironing, Hoovering, Vacuuming, Cleaning, Washing up,

@@ -1,12 +1,14 @@
 export const TRAVEL = {
   staple: `
-    Passport 🛂, Tickets 🎫, Boarding pass 🎫, Suitcase 🧳, Travel adapter 🔌, Wallet, Backpack 🎒
+    Passport 🛂, Tickets 🎫, Boarding pass 🎫, Suitcase 🧳, Travel adapter 🔌, Wallet 👛,
+    Backpack 🎒
   `,
   common: `
-    Travel insurance, Visa, ID, Driver's license, Driving licence, Cash 💵, Credit card 💳, Keys 🔑,
-    Travel pillow, Neck pillow, Eye mask, Earplugs, Water bottle, Umbrella ☂️, Beach towel 🏖️,
-    Toiletry bag, Packing cubes, Luggage 🧳, Luggage tags 🏷️, Map 🗺️, Guidebook, Itinerary,
-    Hotel reservation, Tent ⛺, Sleeping bag, Glasses 👓
+    Travel insurance 📄, Visa 🛂, ID 🪪, Driver's license 🪪, Driving licence 🪪, Cash 💵,
+    Credit card 💳, Keys 🔑, Travel pillow 😴, Neck pillow 😴, Eye mask 😴, Earplugs,
+    Water bottle 💧, Umbrella ☂️, Beach towel 🏖️, Toiletry bag 🧴, Packing cubes, Luggage 🧳,
+    Luggage tags 🏷️, Map 🗺️, Guidebook 📖, Itinerary 🗺️, Hotel reservation 🏨, Tent ⛺,
+    Sleeping bag ⛺, Glasses 👓
   `,
   occasional: `
     Plane tickets ✈️, Train tickets 🚆, Rail pass, Travel documents, Documents, ID card, Student ID,
