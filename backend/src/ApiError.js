@@ -8,3 +8,7 @@ export class ApiError extends Error {
     this.retryAfterSeconds = retryAfterSeconds;
   }
 }
+
+export function createDatabaseUnavailableError(cause) {
+  return new ApiError(503, 'database_unavailable', 'The database is unreachable', { cause });
+}

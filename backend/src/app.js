@@ -64,6 +64,17 @@ function closeConnectionsOnShutdown(app) {
   });
 }
 
+/** Closes a connection whose upload or download has stalled, but not one that awaits its handler. */
+function closeStalledTransfers(app, idleTimeoutMs) {
+  app.server.on('request', (request, response) => {
+    response.setTimeout(idleTimeoutMs, () => {
+      if (!request.complete || response.headersSent) {
+        response.destroy();
+      }
+    });
+  });
+}
+
 /** The caller owns `pool`, `mailer` and `aiEngine`, and closes them after the app. */
 export function createApp({ pool, mailer, aiEngine, config, logStream }) {
   const app = Fastify({
@@ -79,6 +90,7 @@ export function createApp({ pool, mailer, aiEngine, config, logStream }) {
   app.setValidatorCompiler(validatorCompiler);
   app.setErrorHandler(handleError);
   closeConnectionsOnShutdown(app);
+  closeStalledTransfers(app, config.transferIdleTimeoutMs);
 
   addSecurityHeaders(app);
   disableCaching(app);

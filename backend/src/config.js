@@ -6,6 +6,7 @@ import { z } from 'zod';
 const MIN_SECRET_LENGTH = 16;
 // Shorter than the app's request timeout, so that the app can name the cause.
 const MAIL_TIMEOUT_MS = 12_000;
+const TRANSFER_IDLE_TIMEOUT_MS = 20_000;
 const WEB_DIRECTORY = fileURLToPath(new URL('../../client/dist', import.meta.url));
 
 export class ConfigError extends Error {}
@@ -85,6 +86,7 @@ export function parseConfig(environment) {
     signInRequestsPerIp: settings.SIGN_IN_REQUESTS_PER_IP,
     logLevel: settings.LOG_LEVEL,
     mailTimeoutMs: MAIL_TIMEOUT_MS,
+    transferIdleTimeoutMs: TRANSFER_IDLE_TIMEOUT_MS,
     aiTimeoutMs: LIMITS.aiTimeoutMs,
     webDirectory: WEB_DIRECTORY,
   };

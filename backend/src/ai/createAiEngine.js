@@ -23,6 +23,8 @@ export function createAiEngine() {
   const photoPool = createWorkerPool({
     tasksUrl: new URL('./handwriting/parsePhoto.js', import.meta.url),
     threadCount: 1,
+    // Two photos alternate between inferences, so a dense page cannot use up another's timeout.
+    tasksPerThread: 2,
     maxRequestCount: 8,
   });
   const speechPool = createWorkerPool({

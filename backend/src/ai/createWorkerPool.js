@@ -1,13 +1,12 @@
 import { Piscina } from 'piscina';
 import { ApiError } from '../ApiError.js';
+import { WORKER_HEAP_LIMITS } from '../workerHeapLimits.js';
 import { MediaError } from './MediaError.js';
 
 const BUSY_RETRY_AFTER_SECONDS = 2;
-// With its default limits, V8 lets each thread's heap grow much larger between garbage collections.
-const HEAP_LIMITS = { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 256 };
 
 /** Runs the exports of the module at `tasksUrl` in worker threads, behind a bounded queue. */
-export function createWorkerPool({ tasksUrl, threadCount, maxRequestCount }) {
+export function createWorkerPool({ tasksUrl, threadCount, tasksPerThread = 1, maxRequestCount }) {
   const piscina = new Piscina({
     filename: new URL('./worker.js', import.meta.url).href,
     name: 'handleTask',
@@ -15,9 +14,10 @@ export function createWorkerPool({ tasksUrl, threadCount, maxRequestCount }) {
     // A thread starts on demand and is never terminated, so its models stay loaded.
     minThreads: 0,
     maxThreads: threadCount,
+    concurrentTasksPerWorker: tasksPerThread,
     idleTimeout: Infinity,
     stricterFIFO: true,
-    resourceLimits: HEAP_LIMITS,
+    resourceLimits: WORKER_HEAP_LIMITS,
   });
   let requestCount = 0;
 

@@ -2,6 +2,7 @@ import { CURRENCY_CODES, LIMITS, LIST_TYPES } from '@tallybag/common';
 import { z } from 'zod';
 import { ApiError } from '../ApiError.js';
 import { createRateLimit } from '../services/createRateLimit.js';
+import { createConcurrencyGuard } from './createConcurrencyGuard.js';
 import { requirePro } from './guards.js';
 
 const JPEG_CONTENT_TYPES = ['image/jpeg'];
@@ -88,6 +89,15 @@ export async function addAiRoutes(app, { pool, aiEngine, config }) {
 
   app.addHook('onRequest', requirePro);
   app.addHook('onRequest', (request) => rateLimit.consume(request.account.id));
+  // An engine's queue then holds one job of each account, so that accounts are served in turn.
+  app.addHook(
+    'onRequest',
+    createConcurrencyGuard({
+      description: 'Requests of one account to one AI route',
+      concurrency: 1,
+      getKey: (request) => `${request.account.id} ${request.routeOptions.url}`,
+    }),
+  );
 
   app.post('/ai/parse-text', {
     schema: { querystring: querySchema, body: textRequestSchema },

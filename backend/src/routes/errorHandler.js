@@ -1,5 +1,5 @@
 import { MediaError } from '../ai/MediaError.js';
-import { ApiError } from '../ApiError.js';
+import { ApiError, createDatabaseUnavailableError } from '../ApiError.js';
 import { isConnectionError } from '../database/pool.js';
 
 const OVERSIZED_MEDIA_CODES = ['media_too_large', 'audio_too_long'];
@@ -35,8 +35,7 @@ function convertToApiError(error, request) {
     return new ApiError(error.statusCode, 'invalid_request', error.message);
   }
   if (isConnectionError(error)) {
-    const message = 'The database is unreachable';
-    return new ApiError(503, 'database_unavailable', message, { cause: error });
+    return createDatabaseUnavailableError(error);
   }
   return new ApiError(500, 'internal_error', 'Unexpected server error', { cause: error });
 }

@@ -6,6 +6,7 @@ import { findAccountByToken } from '../services/sessionService.js';
 const MAX_MESSAGE_BYTES = 1024;
 const AUTHENTICATION_TIMEOUT_MS = 10_000;
 const PING_INTERVAL_MS = 30_000;
+const MAX_SOCKETS_PER_ACCOUNT = 20;
 const TRY_AGAIN_LATER_CLOSE_CODE = 1013;
 const PULL_MESSAGE = JSON.stringify({ type: 'pull' });
 
@@ -66,6 +67,10 @@ export async function addLiveRoutes(app, { pool, notifier }) {
   async function subscribeSocket(socket, token) {
     const account = await authenticateSocket(socket, token);
     if (account === null || socket.readyState !== socket.OPEN) {
+      return;
+    }
+    if (notifier.countSubscribers(account.id) >= MAX_SOCKETS_PER_ACCOUNT) {
+      socket.close(TRY_AGAIN_LATER_CLOSE_CODE, 'too_many_sockets');
       return;
     }
     const unsubscribe = notifier.subscribe(account.id, () => notifySocket(socket, token));

@@ -82,3 +82,19 @@ test('the socket of a signed-out session closes with 4401 at the next change', a
 
   expect((await firstEvent)[0]).toBe(4401);
 });
+
+test('the 21st socket of an account is closed with 1013', async () => {
+  const firstMessage = JSON.stringify({ token: (await backend.signInPro()).token });
+  const sockets = await Promise.all(
+    Array.from({ length: 20 }, async () => {
+      const socket = await openSocket(firstMessage);
+      await readMessage(socket);
+      return socket;
+    }),
+  );
+
+  const [closeCode] = await once(await openSocket(firstMessage), 'close');
+
+  expect(closeCode).toBe(1013);
+  sockets.forEach((socket) => socket.close());
+});

@@ -7,8 +7,12 @@ import {
   findSessionAccount,
   insertSession,
 } from '../repositories/sessionRepository.js';
+import { createKeyedSemaphore } from './createKeyedSemaphore.js';
 
 const TOKEN_BYTES = 32;
+
+// A burst of requests with one token would otherwise occupy every database connection.
+const lookupSemaphore = createKeyedSemaphore({ description: 'Token lookups', concurrency: 1 });
 
 export function createUnauthorizedError() {
   return new ApiError(
@@ -32,7 +36,7 @@ export async function createSession(client, email) {
 
 /** Returns `{ id, email, isPro }`, or null when `token` is unknown, expired or revoked. */
 export function findAccountByToken(pool, token) {
-  return findSessionAccount(pool, hashToken(token));
+  return lookupSemaphore.runExclusive(token, () => findSessionAccount(pool, hashToken(token)));
 }
 
 export async function revokeSession(pool, token) {

@@ -33,6 +33,10 @@ export function createChangeNotifier({ pool, databaseUrl, logger }) {
     };
   }
 
+  function countSubscribers(accountId) {
+    return listenersByAccountId.get(accountId)?.size ?? 0;
+  }
+
   /**
    * Call after the commit. A NOTIFY inside the transaction would hold a database-wide lock until
    * the commit is on disk. Accounts queued while one NOTIFY is in progress share the next.
@@ -53,5 +57,5 @@ export function createChangeNotifier({ pool, databaseUrl, logger }) {
     isPublishing = false;
   }
 
-  return { start, subscribe, publish, stop: () => changeListener?.stop() };
+  return { start, subscribe, countSubscribers, publish, stop: () => changeListener?.stop() };
 }

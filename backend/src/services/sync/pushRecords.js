@@ -15,6 +15,7 @@ import {
 } from '../../repositories/scopeRepository.js';
 import { advanceSyncVersions } from '../../repositories/syncAccountRepository.js';
 import { isRecordOversized } from './isRecordOversized.js';
+import { parsePushBody } from './parsePushBody.js';
 import { planPush } from './planPush.js';
 import { createDeletedAccountError } from './syncAccess.js';
 
@@ -91,16 +92,19 @@ async function storeEntries(client, { account, entries }) {
   return { result };
 }
 
-/** Merges `records` into the stored ones in one transaction. Returns the push response. */
-export async function pushRecords({ pool, notifier }, { account, records }) {
+/**
+ * Merges the records in the bytes of `body` into the stored ones, in one transaction. Returns the
+ * push `response`, and the `memberIds` of the accounts to notify.
+ */
+export async function pushRecords(pool, { account, body }) {
+  const records = parsePushBody(body);
   const serverTime = Date.now();
   const validation = validateRecords(records, { accountId: account.id, serverTime });
   const { epoch, rejected, memberIds } = await withPipelinedTransaction(pool, (client) =>
     storeEntries(client, { account, entries: validation.entries }),
   );
-  notifier.publish(memberIds);
 
   const allRejected = [...validation.rejected, ...rejected];
   allRejected.sort((first, second) => first.index - second.index);
-  return { epoch, serverTime, rejected: allRejected };
+  return { response: { epoch, serverTime, rejected: allRejected }, memberIds };
 }
