@@ -64,7 +64,13 @@ describe('two accounts sync one backup that was made without an account', () => 
 
     const counts = await restoreBackup(second.database, text);
 
-    expect(counts).toEqual({ listCount: 0, itemCount: 0, purchaseCount: 0, categoryCount: 0 });
+    expect(counts).toEqual({
+      listCount: 0,
+      itemCount: 0,
+      purchaseCount: 0,
+      categoryCount: 0,
+      preferenceCount: 0,
+    });
   });
 });
 

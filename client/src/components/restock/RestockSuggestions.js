@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
 import { useItemEmoji } from '../../hooks/items/useItemEmoji.js';
 import { useRestockActions } from '../../hooks/restock/useRestock.js';
+import { useRestockListCreation } from '../../hooks/restock/useRestockListCreation.js';
 import { useSheet } from '../../hooks/common/sheets/useSheet.js';
 import { SectionHeading } from '../common/layout/SectionHeading.js';
 import { Text } from '../common/Text.js';
@@ -12,11 +12,11 @@ import { RestockHero } from './RestockHero.js';
 import { RestockItemSheet } from './RestockItemSheet.js';
 import { RestockRow } from './RestockRow.js';
 
-/** Adds suggestions to `list`. Without a shopping list, adding opens the list editor instead. */
+/** Adds suggestions to `list`. Without one, adding creates a shopping list that holds them. */
 export function RestockSuggestions({ sections, list }) {
   const { t } = useTranslation('restock');
-  const navigation = useNavigation();
   const { addSuggestions, dismissSuggestion } = useRestockActions();
+  const addToNewList = useRestockListCreation();
   const getEmoji = useItemEmoji();
   const itemSheet = useSheet();
   const [firstSection] = sections;
@@ -25,12 +25,12 @@ export function RestockSuggestions({ sections, list }) {
     if (list) {
       addSuggestions({ list, suggestions });
     } else {
-      navigation.navigate('ListEditor');
+      addToNewList(suggestions);
     }
   }
 
   function getAddLabel(count) {
-    return list ? t('addAll', { count, listName: list.name }) : t('createList');
+    return list ? t('addAll', { count, listName: list.name }) : t('addToNewList', { count });
   }
 
   return (

@@ -16,7 +16,7 @@ const SYNCED_TABLES = [
   'restored_records',
   ...SERVER_STATE_TABLES,
 ];
-const DEVICE_TABLES = ['category_choices', 'restock_dismissals', 'ai_jobs', 'lost_lists'];
+const DEVICE_TABLES = ['ai_jobs', 'lost_lists'];
 
 async function clearTables(transaction, tables) {
   for (const table of tables) {
@@ -50,18 +50,11 @@ async function replaceIds(transaction, accountId) {
   }
 
   await clearTables(transaction, SYNCED_TABLES);
-  const { idMap, writes } = await copyRecords(transaction, recordsByType, {
+  const { writes } = await copyRecords(transaction, recordsByType, {
     chooseId: ({ id }) => deriveRecordId(id, accountId),
   });
   // Another device may have made the same copies, and deleted some of them since.
   await markRestored(transaction, writes);
-  for (const { id } of recordsByType.category) {
-    await transaction.modifyTable(
-      'category_choices',
-      'UPDATE category_choices SET categoryId = ? WHERE categoryId = ?',
-      [idMap.get(id), id],
-    );
-  }
 }
 
 /** Replaces each joined list with an own one, under the id that restoring a backup would give it. */

@@ -19,7 +19,13 @@ import { purgeRecords } from '../core/records.js';
 import { preserveRestoredRecords } from './restoredRecords.js';
 import { getSetting, setSetting } from '../core/settings.js';
 
-const NO_CHANGES = { listCount: 0, itemCount: 0, purchaseCount: 0, categoryCount: 0 };
+const NO_CHANGES = {
+  listCount: 0,
+  itemCount: 0,
+  purchaseCount: 0,
+  categoryCount: 0,
+  preferenceCount: 0,
+};
 
 /** Returns a database of account A with a list, checked Milk and open Honey, and its backup. */
 async function createBackedUpDatabase() {
@@ -55,7 +61,13 @@ describe('restoring on a fresh install', () => {
 
     const counts = await restoreBackup(database, text);
 
-    expect(counts).toEqual({ listCount: 1, itemCount: 2, purchaseCount: 1, categoryCount: 1 });
+    expect(counts).toEqual({
+      listCount: 1,
+      itemCount: 2,
+      purchaseCount: 1,
+      categoryCount: 1,
+      preferenceCount: 0,
+    });
     expect(await readContent(database)).toEqual(await readContent(original));
     expect(await listItems(database, list.id)).toEqual(await listItems(original, list.id));
   });

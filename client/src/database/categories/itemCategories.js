@@ -1,5 +1,7 @@
 import { CATEGORY_IDS, matchCategory } from '@tallybag/common';
 
+import { readPreference, writePreference } from '../core/preferences.js';
+
 export function createBuiltInCategoryFields(categoryId) {
   return { categoryId, categoryLabel: null, categoryIcon: null };
 }
@@ -47,18 +49,11 @@ export function resolveEntryCategory(reader, listId, { entry, chosenCategoryId, 
   ]);
 }
 
-export async function findCategoryChoice(reader, normalizedName) {
-  const row = await reader.getFirst(
-    'SELECT categoryId FROM category_choices WHERE normalizedName = ?',
-    [normalizedName],
-  );
-  return row?.categoryId ?? null;
+/** Returns the id of the category that the user chose for a product, or null. */
+export function findCategoryChoice(reader, normalizedName) {
+  return readPreference(reader, 'category', normalizedName);
 }
 
-export async function saveCategoryChoice(transaction, normalizedName, categoryId) {
-  await transaction.modifyTable(
-    'category_choices',
-    'INSERT OR REPLACE INTO category_choices (normalizedName, categoryId) VALUES (?, ?)',
-    [normalizedName, categoryId],
-  );
+export function saveCategoryChoice(transaction, normalizedName, categoryId) {
+  return writePreference(transaction, 'category', normalizedName, categoryId);
 }

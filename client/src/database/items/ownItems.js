@@ -27,11 +27,11 @@ const OWN_ITEMS_SQL = `
     WHERE priceMinor IS NOT NULL GROUP BY normalizedName
   )
   SELECT name, normalizedName, useCount, lastPrices.priceMinor AS lastPriceMinor,
-    COALESCE(category_choices.categoryId, lastUses.categoryId) AS categoryId,
+    COALESCE(choices.value ->> '$', lastUses.categoryId) AS categoryId,
     IIF(lastPrices.priceMinor IS NULL, lastUses.unit, lastPrices.unit) AS unit
   FROM lastUses
     LEFT JOIN lastPrices USING (normalizedName)
-    LEFT JOIN category_choices USING (normalizedName)
+    LEFT JOIN preferences AS choices ON choices.kind = 'category' AND subject = normalizedName
   ORDER BY useCount DESC, lastUses.usedAt DESC`;
 
 /**

@@ -11,6 +11,7 @@ import { findReusablePrice } from '../items/itemPrices.js';
 import { insertItems, selectItems } from '../items/items.js';
 import { parseEntry } from '../items/itemSchemas.js';
 import { selectItemIdsWithoutPurchase } from '../spending/purchases.js';
+import { readPreferences } from '../core/preferences.js';
 import { deleteRecords } from '../core/records.js';
 import { requireLiveRecord } from '../core/recordTables.js';
 import { writeUndoable } from '../core/undo.js';
@@ -36,12 +37,6 @@ export function resolveReactivation(entry, checkedItem, { currency, excludedIds 
   return resolvedEntry;
 }
 
-/** Returns the user's category id by normalized name, in one query for any number of entries. */
-async function selectCategoryChoices(reader) {
-  const rows = await reader.getAll('SELECT normalizedName, categoryId FROM category_choices');
-  return new Map(rows.map(({ normalizedName, categoryId }) => [normalizedName, categoryId]));
-}
-
 /**
  * Opens an item for each entry, which has the fields of a purchase. It replaces the most recently
  * checked row of the same name, under a new id. A name that is already open is skipped.
@@ -53,7 +48,7 @@ export function reactivateItems(database, listId, entries) {
     const replaceableItems = indexReplaceableItems(currentItems);
     const openItems = currentItems.filter((item) => !item.checked);
     const openNames = new Set(openItems.map((item) => item.normalizedName));
-    const categoryChoices = await selectCategoryChoices(transaction);
+    const categoryChoices = await readPreferences(transaction, 'category');
     const excludedIds = await selectItemIdsWithoutPurchase(transaction, list.id);
 
     const drafts = [];

@@ -1,5 +1,6 @@
 import { getHistoryStart, suggestRestock } from '@tallybag/common';
 
+import { readRestockDismissals, readRestockTargetId } from './restockPreferences.js';
 import { selectPurchaseRows, SHOPPING_PURCHASE_CONDITION } from '../spending/selectPurchaseRows.js';
 
 function sortByPurchaseCount(lists, purchases) {
@@ -13,51 +14,36 @@ function sortByPurchaseCount(lists, purchases) {
 
 /**
  * Returns `dueNow` and `dueThisWeek` from the history of shopping lists, without the items that are
- * open on one. `lists` are the shopping lists, the most used first.
+ * open on one. `lists` are the shopping lists, the most used first. `targetList` is the one that
+ * the user chose, or else the first, or null.
  */
 export async function getRestock(database, { now }) {
-  const { purchases, openItems, dismissals, lists } = await database.read(async (reader) => ({
-    purchases: await selectPurchaseRows(
-      reader,
-      `completedAt >= ? AND ${SHOPPING_PURCHASE_CONDITION}`,
-      [getHistoryStart(now)],
-    ),
-    openItems: await reader.getAll(
-      `SELECT DISTINCT normalizedName FROM items JOIN lists ON lists.id = items.listId
+  const { purchases, openItems, dismissals, targetId, lists } = await database.read(
+    async (reader) => ({
+      purchases: await selectPurchaseRows(
+        reader,
+        `completedAt >= ? AND ${SHOPPING_PURCHASE_CONDITION}`,
+        [getHistoryStart(now)],
+      ),
+      openItems: await reader.getAll(
+        `SELECT DISTINCT normalizedName FROM items JOIN lists ON lists.id = items.listId
        WHERE lists.type = 'shopping' AND checkedAt IS NULL
          AND items.deletedAt IS NULL AND lists.deletedAt IS NULL`,
-    ),
-    dismissals: await reader.getAll('SELECT normalizedName, dismissedAt FROM restock_dismissals'),
-    lists: await reader.getAll(
-      `SELECT id, name, type, currency FROM lists WHERE type = 'shopping' AND deletedAt IS NULL
+      ),
+      dismissals: await readRestockDismissals(reader),
+      targetId: await readRestockTargetId(reader),
+      lists: await reader.getAll(
+        `SELECT id, name, type, currency FROM lists WHERE type = 'shopping' AND deletedAt IS NULL
        ORDER BY COALESCE(homePosition, sortOrder)`,
-    ),
-  }));
+      ),
+    }),
+  );
 
+  const sortedLists = sortByPurchaseCount(lists, purchases);
   return {
     ...suggestRestock({ purchases, openItems, dismissals, now }),
-    lists: sortByPurchaseCount(lists, purchases),
+    lists: sortedLists,
+    targetList: sortedLists.find(({ id }) => id === targetId) ?? sortedLists[0] ?? null,
     hasHistory: purchases.length > 0,
   };
-}
-
-/** Hides an item from Restock until it is next bought. */
-export function dismissRestockItem(database, normalizedName) {
-  return database.write((transaction) =>
-    transaction.modifyTable(
-      'restock_dismissals',
-      'INSERT OR REPLACE INTO restock_dismissals (normalizedName, dismissedAt) VALUES (?, ?)',
-      [normalizedName, transaction.now],
-    ),
-  );
-}
-
-export function deleteRestockDismissal(database, normalizedName) {
-  return database.write((transaction) =>
-    transaction.modifyTable(
-      'restock_dismissals',
-      'DELETE FROM restock_dismissals WHERE normalizedName = ?',
-      [normalizedName],
-    ),
-  );
 }

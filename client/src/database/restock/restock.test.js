@@ -7,7 +7,8 @@ import {
 } from '../../../test/databaseFixtures.js';
 import { addItem } from '../items/addItems.js';
 import { deleteList, updateList } from '../lists/lists.js';
-import { dismissRestockItem, getRestock } from './restock.js';
+import { getRestock } from './restock.js';
+import { dismissRestockItem } from './restockPreferences.js';
 
 const WEEKLY_MILK = [14, 7].map((ageDays) => ({ name: 'Milk', ageDays }));
 

@@ -11,7 +11,7 @@ const NO_ITEMS = [];
 export function useSuggestions(list, query) {
   const { data: ownItems = NO_ITEMS } = useDatabaseQuery({
     queryKey: ['ownItems', list.id],
-    tables: ['lists', 'items', 'purchases', 'category_choices'],
+    tables: ['lists', 'items', 'purchases', 'preferences'],
     read: (database) => listOwnItems(database, list.id),
     structuralSharing: false,
   });

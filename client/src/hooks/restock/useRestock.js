@@ -1,12 +1,8 @@
 import { formatMoney } from '@tallybag/common';
 import { useTranslation } from 'react-i18next';
 import { reactivateItems } from '../../database/restock/reactivateItems.js';
-import {
-  deleteRestockDismissal,
-  dismissRestockItem,
-  getRestock,
-} from '../../database/restock/restock.js';
-import { showToast } from '../../store/useToastStore.js';
+import { getRestock } from '../../database/restock/restock.js';
+import { dismissRestockItem, setRestockTarget } from '../../database/restock/restockPreferences.js';
 import { useDatabaseMutation } from '../common/useDatabaseMutation.js';
 import { useTabQuery } from '../common/useTabQuery.js';
 import { useLocale } from '../common/useLocale.js';
@@ -16,9 +12,14 @@ import { useUndoToast } from '../common/useUndoToast.js';
 export function useRestock() {
   return useTabQuery({
     name: 'restock',
-    tables: ['purchases', 'items', 'lists', 'restock_dismissals'],
+    tables: ['purchases', 'items', 'lists', 'preferences'],
     read: getRestock,
   });
+}
+
+/** Returns the function that makes Restock add to the list with a given id. */
+export function useSetRestockTarget() {
+  return useDatabaseMutation(setRestockTarget).mutate;
 }
 
 /** Returns `addSuggestions({ list, suggestions })` and `dismissSuggestion(suggestion)`. */
@@ -51,15 +52,10 @@ export function useRestockActions() {
     },
   );
 
-  const { mutate: undoDismissal } = useDatabaseMutation(deleteRestockDismissal);
   const { mutate: dismissSuggestion } = useDatabaseMutation(
     (database, { normalizedName }) => dismissRestockItem(database, normalizedName),
     {
-      onSuccess: (_, { name, normalizedName }) =>
-        showToast({
-          message: t('dismissed', { name }),
-          action: { label: t('common:undo'), onPress: () => undoDismissal(normalizedName) },
-        }),
+      onSuccess: ({ undoToken }, { name }) => showUndoToast(t('dismissed', { name }), undoToken),
     },
   );
 

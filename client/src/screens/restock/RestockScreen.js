@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../components/common/controls/Chip.js';
 import { LoadingState } from '../../components/common/LoadingState.js';
@@ -10,7 +9,7 @@ import { RestockPreview } from '../../components/restock/RestockPreview.js';
 import { createRestockSections } from '../../components/restock/restockSections.js';
 import { RestockSuggestions } from '../../components/restock/RestockSuggestions.js';
 import { useProAccess } from '../../hooks/account/useProAccess.js';
-import { useRestock } from '../../hooks/restock/useRestock.js';
+import { useRestock, useSetRestockTarget } from '../../hooks/restock/useRestock.js';
 import { useSheet } from '../../hooks/common/sheets/useSheet.js';
 
 export function RestockScreen() {
@@ -18,7 +17,7 @@ export function RestockScreen() {
   const { isPro } = useProAccess();
   const restock = useRestock();
   const pickerSheet = useSheet();
-  const [selectedListId, setSelectedListId] = useState(null);
+  const setTarget = useSetRestockTarget();
   const plainHeader = <TabHeader title={t('title')} />;
 
   if (!restock) {
@@ -30,7 +29,7 @@ export function RestockScreen() {
   }
 
   const sections = createRestockSections(restock);
-  const list = restock.lists.find(({ id }) => id === selectedListId) ?? restock.lists[0];
+  const list = restock.targetList;
 
   if (!isPro) {
     return (
@@ -69,7 +68,7 @@ export function RestockScreen() {
         title={t('pickerTitle')}
         lists={restock.lists}
         selectedListId={list?.id}
-        onSelect={({ id }) => setSelectedListId(id)}
+        onSelect={({ id }) => setTarget(id)}
       />
     </Screen>
   );

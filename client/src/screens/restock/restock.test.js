@@ -5,6 +5,7 @@ import { createHistoryOptions, renderTab } from '../../../test/purchaseSteps.js'
 import { findControl, pressControl, renderList } from '../../../test/renderApp.js';
 import { setClock } from '../../../test/setClock.js';
 import { listItems } from '../../database/items/items.js';
+import { deleteList, listListSummaries } from '../../database/lists/lists.js';
 import * as restockRepository from '../../database/restock/restock.js';
 
 function returnToForeground() {
@@ -98,6 +99,17 @@ describe('Restock', () => {
 
     await screen.findByText('Nothing is running out');
     expect(await listItemNames(database, lists[1])).toEqual(['Eggs', 'Milk', 'Tea']);
+  });
+
+  test('creates a list that holds the suggestions when there is none', async () => {
+    const { database, lists } = await renderTab('Restock');
+    await act(() => deleteList(database, lists[0].id));
+
+    await pressControl('Add all to a new list');
+
+    await screen.findByText('3 items added to Shopping');
+    const [list] = await listListSummaries(database);
+    expect(await listItemNames(database, list)).toEqual(['Eggs', 'Milk', 'Tea']);
   });
 
   test('hides a dismissed item until Undo', async () => {

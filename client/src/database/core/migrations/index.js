@@ -2,6 +2,7 @@ import { CREATE_TABLES_SQL } from './001_createTables.js';
 import { CREATE_SYNC_TABLES_SQL } from './002_createSyncTables.js';
 import { REMOVE_UNKNOWN_TIMESTAMPS_SQL } from './003_removeUnknownTimestamps.js';
 import { recomputeProductKeys } from './004_recomputeProductKeys.js';
+import { createPreferences } from './005_createPreferences.js';
 
 /**
  * Each migration is SQL, or an async function of the connection. `PRAGMA user_version` is the number
@@ -12,4 +13,5 @@ export const MIGRATIONS = [
   CREATE_SYNC_TABLES_SQL,
   REMOVE_UNKNOWN_TIMESTAMPS_SQL,
   recomputeProductKeys,
+  createPreferences,
 ];

@@ -1,0 +1,77 @@
+import {
+  categoryIdSchema,
+  DEFAULT_VALUE_TIMESTAMP,
+  deriveRecordId,
+  recordIdSchema,
+  RECORD_DEFINITIONS,
+  timestampSchema,
+} from '@tallybag/common';
+
+import { updateRecord } from './records.js';
+import { findLiveRecord, saveRecords } from './recordTables.js';
+
+/** The subject of a kind that has one value for the whole account. */
+export const NO_SUBJECT = '';
+
+/** The schema of the value of each kind. A kind's name is stored, and so never changes. */
+const VALUE_SCHEMAS = {
+  // By product key: the category that the user chose.
+  category: categoryIdSchema,
+  // By product key: when the user hid it from Restock.
+  restockDismissal: timestampSchema,
+  // The list that Restock adds to.
+  restockTarget: recordIdSchema,
+};
+
+/** Every device gives a key the same id, so their values merge as one record. */
+export function derivePreferenceId(kind, subject) {
+  return deriveRecordId(subject, `preference/${kind}`);
+}
+
+/** Sync accepts any value for any kind, so one that does not fit its kind reads as unset. */
+function parseStoredValue(kind, value) {
+  return VALUE_SCHEMAS[kind].safeParse(value).data ?? null;
+}
+
+/** Returns the value for `kind` and `subject`, or null. */
+export async function readPreference(reader, kind, subject = NO_SUBJECT) {
+  const row = await reader.getFirst(
+    'SELECT value FROM preferences WHERE kind = ? AND subject = ? AND value IS NOT NULL',
+    [kind, subject],
+  );
+  return row && parseStoredValue(kind, JSON.parse(row.value));
+}
+
+/** Returns the values of `kind` that are set, in a map by subject. */
+export async function readPreferences(reader, kind) {
+  const rows = await reader.getAll(
+    'SELECT subject, value FROM preferences WHERE kind = ? AND value IS NOT NULL',
+    [kind],
+  );
+  const entries = rows.map((row) => [row.subject, parseStoredValue(kind, JSON.parse(row.value))]);
+  return new Map(entries.filter(([, value]) => value !== null));
+}
+
+/** Bypasses the undo journal: Undo of an insert writes a tombstone, which would block the key. */
+async function saveUnsetPreference(transaction, key) {
+  const { fieldNames, valuesSchema } = RECORD_DEFINITIONS.preference;
+  const [record] = await saveRecords(transaction, 'preference', [
+    {
+      ...valuesSchema.parse({ ...key, value: null }),
+      id: derivePreferenceId(key.kind, key.subject),
+      timestamps: Object.fromEntries(fieldNames.map((field) => [field, DEFAULT_VALUE_TIMESTAMP])),
+      updatedAt: DEFAULT_VALUE_TIMESTAMP,
+      pendingVersion: 0,
+    },
+  ]);
+  return record;
+}
+
+/** Stores `value` as an undoable edit. Null unsets the preference, which is never deleted. */
+export async function writePreference(transaction, kind, subject, value) {
+  const changes = { value: VALUE_SCHEMAS[kind].nullable().parse(value) };
+  const record =
+    (await findLiveRecord(transaction, 'preference', derivePreferenceId(kind, subject))) ??
+    (await saveUnsetPreference(transaction, { kind, subject }));
+  await updateRecord(transaction, 'preference', record, changes);
+}
