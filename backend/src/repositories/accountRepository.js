@@ -13,3 +13,8 @@ export async function upsertAccount(client, email) {
 export async function deleteAccountRow(client, accountId) {
   await client.query('DELETE FROM accounts WHERE id = $1', [accountId]);
 }
+
+export async function hasAccountRow(client, accountId) {
+  const { rowCount } = await client.query('SELECT FROM accounts WHERE id = $1', [accountId]);
+  return rowCount > 0;
+}

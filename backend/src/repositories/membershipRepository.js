@@ -41,3 +41,25 @@ export async function listScopeMembers(client, scopeId) {
   );
   return rows;
 }
+
+/** Returns `{ listId, emails }` for the guests who left a live scope of `ownerId` unacknowledged. */
+export async function listOwnerDepartures(client, ownerId) {
+  const { rows } = await client.query(
+    `SELECT scopes.id AS "listId", array_agg(accounts.email ORDER BY version) AS emails
+     FROM scopes
+     JOIN scope_removals ON scope_removals.scope_id = scopes.id
+     JOIN accounts ON accounts.id = scope_removals.account_id
+     WHERE owner_id = $1 AND NOT is_deleted AND reason = 'left' AND NOT is_acknowledged
+     GROUP BY scopes.id ORDER BY max(version)`,
+    [ownerId],
+  );
+  return rows;
+}
+
+export async function acknowledgeDepartures(client, scopeId) {
+  await client.query(
+    `UPDATE scope_removals SET is_acknowledged = true
+     WHERE scope_id = $1 AND reason = 'left' AND NOT is_acknowledged`,
+    [scopeId],
+  );
+}

@@ -1,15 +1,21 @@
+import { finished } from 'node:stream';
 import { emailSchema, signInCodeSchema } from '@tallybag/common';
 import { z } from 'zod';
-import { deleteAccount } from '../services/accountService.js';
+import { assertAccountExists, deleteAccount } from '../services/accountService.js';
+import { createExportService } from '../services/createExportService.js';
 import { createSignInService } from '../services/createSignInService.js';
 import { revokeOtherSessions, revokeSession } from '../services/sessionService.js';
 import { getBearerToken, requireAccount } from './guards.js';
 
 const codeRequestSchema = z.object({ email: emailSchema });
 const verifyRequestSchema = z.object({ email: emailSchema, code: signInCodeSchema });
+const accountParamsSchema = z.object({ accountId: z.guid() });
+
+const EXPORT_IDLE_TIMEOUT_MS = 60_000;
 
 export async function addAccountRoutes(app, { pool, mailer, config }) {
   const signInService = createSignInService({ pool, mailer, config });
+  const exportService = createExportService(pool);
 
   app.post('/auth/code', { schema: { body: codeRequestSchema } }, (request) =>
     signInService.sendCode({ ...request.body, ip: request.ip }),
@@ -31,6 +37,27 @@ export async function addAccountRoutes(app, { pool, mailer, config }) {
     });
     return reply.code(204).send();
   });
+
+  app.get(
+    '/accounts/:accountId',
+    { schema: { params: accountParamsSchema } },
+    async (request, reply) => {
+      await assertAccountExists(pool, request.params.accountId);
+      return reply.code(204).send();
+    },
+  );
+
+  app.get(
+    '/account/export',
+    { onRequest: requireAccount, exposeHeadRoute: false },
+    async (request, reply) => {
+      const stream = await exportService.createExportStream(request.account.id);
+      // Also for a client that has disconnected meanwhile, or that has stopped reading.
+      finished(reply.raw, () => stream.destroy());
+      reply.raw.setTimeout(EXPORT_IDLE_TIMEOUT_MS, () => reply.raw.destroy());
+      return reply.type('application/json').send(stream);
+    },
+  );
 
   app.delete('/account', { onRequest: requireAccount }, async (request, reply) => {
     await deleteAccount(pool, { account: request.account, authSecret: config.authSecret });

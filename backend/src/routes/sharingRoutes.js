@@ -4,7 +4,11 @@ import { createRateLimit } from '../services/createRateLimit.js';
 import {
   acceptInvitation,
   createInvitation,
+  deleteOwnList,
+  dismissDepartures,
+  listDepartures,
   listMembers,
+  listOwnSharedLists,
   removeMember,
   revokeInvitations,
 } from '../services/sharingService.js';
@@ -64,6 +68,32 @@ export async function addSharingRoutes(app, { pool }) {
       const membership = await acceptInvitation(pool, { accountId, codeText: request.body.code });
       await joinFailureLimit.decrement(accountId);
       return membership;
+    },
+  );
+
+  app.get('/lists/shared', { onRequest: requireAccount }, async (request) => ({
+    lists: await listOwnSharedLists(pool, request.account.id),
+  }));
+
+  app.delete(
+    '/lists/:listId',
+    { onRequest: requireAccount, schema: listSchema },
+    async (request, reply) => {
+      await deleteOwnList(pool, getListAccess(request));
+      return reply.code(204).send();
+    },
+  );
+
+  app.get('/lists/departures', { onRequest: requireAccount }, async (request) => ({
+    departures: await listDepartures(pool, request.account.id),
+  }));
+
+  app.delete(
+    '/lists/:listId/departures',
+    { onRequest: requireAccount, schema: listSchema },
+    async (request, reply) => {
+      await dismissDepartures(pool, getListAccess(request));
+      return reply.code(204).send();
     },
   );
 

@@ -1,5 +1,6 @@
 import { createHash, randomInt } from 'node:crypto';
 import {
+  createTombstone,
   formatInvitationCode,
   INVITATION_CODE_ALPHABET,
   INVITATION_CODE_LENGTH,
@@ -15,14 +16,19 @@ import {
   insertInvitation,
 } from '../repositories/invitationRepository.js';
 import {
+  acknowledgeDepartures,
   insertMembership,
+  listOwnerDepartures,
   listScopeMembers,
   removeMemberships,
 } from '../repositories/membershipRepository.js';
-import { renewListVersions } from '../repositories/recordRepository.js';
+import { createUpsertQuery, renewListVersions } from '../repositories/recordRepository.js';
 import { lockScopes } from '../repositories/scopeRepository.js';
 import { advanceSyncVersions, notifyAccounts } from '../repositories/syncAccountRepository.js';
+import { deleteLists } from './sync/pushRecords.js';
+import { requireSyncState } from './sync/syncAccess.js';
 
+const NO_ADDED_COUNTS = { own: new Map(), guestByOwnerId: new Map(), guestByScopeId: new Map() };
 const INVITATION_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
 
 function generateCode() {
@@ -155,5 +161,40 @@ export function removeMember(pool, { accountId, listId, memberId }) {
       await deleteInvitations(client, [listId]);
     }
     await publishChange(client, [scope.ownerId, ...scope.guestIds]);
+  });
+}
+
+/** Has the effect of pushing the list's tombstone, which an owner without Pro cannot do. */
+export function deleteOwnList(pool, { accountId, listId }) {
+  return withTransaction(pool, async (client) => {
+    const scope = await lockMemberScope(client, { accountId, listId });
+    assertOwner(scope, accountId);
+    const memberIds = [accountId, ...scope.guestIds];
+    const record = createTombstone({ type: 'list', id: listId, scopeId: listId }, Date.now());
+    const writes = [{ record, ownerId: accountId }];
+    await client.query(createUpsertQuery({ writes, memberIds, addedCounts: NO_ADDED_COUNTS }));
+    await deleteLists(client, { ownerId: accountId, scopeIds: [listId], memberIds });
+    await notifyAccounts(client, memberIds);
+  });
+}
+
+/** Returns `{ listId, memberCount }` for each list of `accountId` that has a guest. */
+export async function listOwnSharedLists(pool, accountId) {
+  const { sharedScopes } = await requireSyncState(pool, accountId);
+  return sharedScopes.map(({ scopeId, guestCount }) => ({
+    listId: scopeId,
+    memberCount: guestCount + 1,
+  }));
+}
+
+/** Returns `{ listId, emails }` for each list of `accountId` with undismissed departures. */
+export function listDepartures(pool, accountId) {
+  return listOwnerDepartures(pool, accountId);
+}
+
+export function dismissDepartures(pool, { accountId, listId }) {
+  return withTransaction(pool, async (client) => {
+    assertOwner(await lockMemberScope(client, { accountId, listId }), accountId);
+    await acknowledgeDepartures(client, listId);
   });
 }

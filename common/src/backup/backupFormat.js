@@ -24,18 +24,25 @@ const headerSchema = z.object({
   accountId: storableTextSchema.min(1).nullable(),
 });
 
+/** Returns the fields of a backup file that precede its collections. */
+export function createBackupHeader(content) {
+  return { format: BACKUP_FORMAT, version: BACKUP_VERSION, ...headerSchema.parse(content) };
+}
+
+/** Returns a function that converts a record of `type` to its form in a backup file. */
+export function createBackupRecordConverter(type) {
+  const recordSchema = createBackupRecordSchema(type);
+  return (record) => recordSchema.parse(compactTimestamps(type, record));
+}
+
 /** Returns the text of a backup file. Properties that the format does not define are left out. */
 export async function serializeBackup(content) {
-  const document = {
-    format: BACKUP_FORMAT,
-    version: BACKUP_VERSION,
-    ...headerSchema.parse(content),
-  };
+  const document = createBackupHeader(content);
   for (const type of RECORD_TYPES) {
     const { table } = RECORD_DEFINITIONS[type];
-    const recordSchema = createBackupRecordSchema(type);
+    const convertRecord = createBackupRecordConverter(type);
     document[table] = await flatMapBatches(content[table] ?? [], (records) =>
-      records.map((record) => recordSchema.parse(compactTimestamps(type, record))),
+      records.map(convertRecord),
     );
   }
   return JSON.stringify(document);

@@ -117,15 +117,19 @@ async function releaseJoinedLists(transaction, sharedLists) {
 }
 
 /**
- * Gives new ids to the restored records whose ids the server cannot accept. Sync calls this with a
- * pull page before it merges the page's records.
+ * Gives new ids to the restored records whose ids the server cannot accept. Sync calls this before
+ * it applies the `deletions` of a pull page, with that page's `sharedLists`.
  */
-export async function preserveRestoredRecords(transaction, { records, sharedLists, hasMore }) {
-  const deletedIds = records.filter(({ deletedAt }) => deletedAt !== null).map(({ id }) => id);
+export async function preserveRestoredRecords(
+  transaction,
+  deletions,
+  { isLastPage, sharedLists = [] },
+) {
+  const deletedIds = deletions.map(({ id }) => id);
   await releaseJoinedLists(transaction, sharedLists);
   await reassignForbiddenIds(transaction);
   await reassignDeletedIds(transaction, deletedIds);
-  if (!hasMore) {
+  if (isLastPage) {
     // A free guest pushes and pulls only joined lists, so its own records stay marked until Pro.
     await transaction.modifyTable(
       'restored_records',

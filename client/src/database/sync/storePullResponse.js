@@ -98,7 +98,11 @@ async function assignPriceCurrencies(transaction, records) {
 /** Merges one page of a pull and stores its cursor, in one transaction. */
 export function storePullResponse(database, { response, sentAt, signal }) {
   return writeResponse(database, { response, sentAt, signal }, async (transaction) => {
-    await preserveRestoredRecords(transaction, response);
+    const deletions = response.records.filter(({ deletedAt }) => deletedAt !== null);
+    await preserveRestoredRecords(transaction, deletions, {
+      isLastPage: !response.hasMore,
+      sharedLists: response.sharedLists,
+    });
     for (const type of RECORD_TYPES) {
       const records = response.records.filter((record) => record.type === type);
       if (records.length > 0) {
