@@ -1,4 +1,4 @@
-import { RECORD_TYPES } from '@tallybag/common';
+import { isPrivateRecord, mergeRecords, RECORD_TYPES } from '@tallybag/common';
 import fc from 'fast-check';
 import { createSyncCaller } from '../backend/test/syncFixtures.js';
 import { selectRecords } from '../client/src/database/core/recordTables.js';
@@ -84,19 +84,29 @@ function indexById(records) {
   return Object.fromEntries(records.map((record) => [record.id, record]));
 }
 
+/** The server can store a purchase both in a list's scope and privately, and a device only once. */
+function omitPurchaseScope(record) {
+  return record.type === 'purchase' ? { ...record, scopeId: null, isShared: undefined } : record;
+}
+
 async function readDeviceRecords({ database, account, isPro }) {
   const records = [];
-  // The history of a free account stays on its device.
-  for (const type of isPro ? RECORD_TYPES : ['list', 'item']) {
+  for (const type of RECORD_TYPES) {
     const rows = await database.read((reader) => selectRecords(reader, type, 'true'));
     records.push(...rows.map((row) => convertToSyncRecord(type, row, account.accountId)));
   }
-  return indexById(records);
+  // The private records of a free account stay on its device.
+  const syncedRecords = records.filter((record) => isPro || !isPrivateRecord(record));
+  return indexById(syncedRecords.map(omitPurchaseScope));
 }
 
 async function readServerRecords({ account }) {
   const { records = [] } = await createSyncCaller(context.backend, account).pull();
-  return indexById(records.filter(({ deletedAt }) => deletedAt === null));
+  const recordsById = new Map();
+  for (const record of records.map(omitPurchaseScope)) {
+    recordsById.set(record.id, mergeRecords(recordsById.get(record.id) ?? record, record));
+  }
+  return indexById([...recordsById.values()].filter(({ deletedAt }) => deletedAt === null));
 }
 
 async function expectConvergence(device) {
@@ -122,8 +132,8 @@ function expectAcknowledgedFieldsKept(finalRecord, versions) {
 function expectAcknowledgedRecordsKept({ acknowledgedRecords }, finalRecords) {
   const tombstones = acknowledgedRecords.filter(({ deletedAt }) => deletedAt !== null);
   const deletedIds = new Set(tombstones.map(({ id }) => id));
-  for (const { id, scopeId } of Object.values(indexById(acknowledgedRecords))) {
-    if (deletedIds.has(id) || deletedIds.has(scopeId)) {
+  for (const { id, scopeId, isShared } of Object.values(indexById(acknowledgedRecords))) {
+    if (deletedIds.has(id) || (deletedIds.has(scopeId) && !isShared)) {
       expect(finalRecords[id]).toBeUndefined();
     } else {
       const versions = acknowledgedRecords.filter((record) => record.id === id);

@@ -1,5 +1,4 @@
 import { parseEntry } from '@tallybag/client/src/database/items/itemSchemas.js';
-import { getPurchaseDetails } from '@tallybag/client/src/database/spending/purchases.js';
 import { insertRecords } from '@tallybag/client/src/database/core/records.js';
 import { matchCategory } from '@tallybag/common';
 
@@ -14,7 +13,8 @@ export function seedPurchases(database, list, purchases) {
     const records = purchases.map((purchase) => {
       const entry = parseEntry(purchase);
       return {
-        ...getPurchaseDetails(entry, list.currency),
+        ...entry,
+        currency: list.currency,
         categoryId: entry.categoryId ?? matchCategory(entry.name),
         listId: list.id,
         listType: list.type,

@@ -1,6 +1,14 @@
 import { LIST_CONTENT_TYPES } from '@tallybag/common';
 
 /**
+ * Returns the `type` column of a record. A list's id can equal an account's, so shared history has
+ * a type of its own, which keeps it from overwriting that account's private records.
+ */
+export function getStoredType({ type, isShared }) {
+  return isShared ? `shared_${type}` : type;
+}
+
+/**
  * Returns the query that stores each of `writes`, `{ record, ownerId }`, under a new version, and
  * makes those versions visible to `memberIds`. `addedCounts` comes from `createRecordQuota`.
  */
@@ -10,10 +18,11 @@ export function createUpsertQuery({ writes, memberIds, addedCounts }) {
     // JSON.stringify emits no line feed, and splitting on one is faster than escaping an array.
     // The subqueries around $6 and $9 hide their values from the planner, which then reuses one plan.
     text: `WITH written AS (
-             INSERT INTO records (scope_id, type, id, owner_id, record_json)
-             SELECT * FROM unnest(
+             INSERT INTO records (scope_id, type, id, owner_id, record_json, first_version)
+             SELECT *, CASE WHEN starts_with(type, 'shared_') THEN nextval('sync_versions') END
+             FROM unnest(
                $1::uuid[], $2::text[], $3::text[], $4::uuid[], string_to_array($5, E'\\n')
-             )
+             ) AS pushed (scope_id, type)
              ON CONFLICT (scope_id, type, id)
              DO UPDATE SET record_json = excluded.record_json, version = excluded.version
              RETURNING version
@@ -31,7 +40,7 @@ export function createUpsertQuery({ writes, memberIds, addedCounts }) {
            WHERE id = ANY ((SELECT $6::uuid[])::uuid[])`,
     values: [
       writes.map(({ record }) => record.scopeId),
-      writes.map(({ record }) => record.type),
+      writes.map(({ record }) => getStoredType(record)),
       writes.map(({ record }) => record.id),
       writes.map(({ ownerId }) => ownerId),
       writes.map(({ record }) => JSON.stringify(record)).join('\n'),
@@ -52,11 +61,21 @@ export async function renewListVersions(client, scopeId) {
   );
 }
 
+export async function renewHistoryVersions(client, scopeId) {
+  await client.query(
+    'UPDATE records SET version = DEFAULT WHERE scope_id = $1 AND first_version IS NOT NULL',
+    [scopeId],
+  );
+}
+
 export async function renewOwnerVersions(client, ownerId) {
   await client.query('UPDATE records SET version = DEFAULT WHERE owner_id = $1', [ownerId]);
 }
 
-/** Frees the quota of the owner and of its guests. `markScopesDeleted` must follow. */
+/**
+ * Frees the quota of the owner and of its guests. The shared history stays, for the owner's devices
+ * that have yet to pull it, and then counts as the owner's. `markScopesDeleted` must follow.
+ */
 export async function deleteListContents(client, { ownerId, scopeIds }) {
   await client.query(
     `WITH deleted AS (

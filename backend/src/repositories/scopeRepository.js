@@ -1,3 +1,5 @@
+import { getStoredType } from './recordRepository.js';
+
 function parseLockedScopes(locked) {
   const scopes = new Map(locked.scopes.map((scope) => [scope.id, { ...scope, guestIds: [] }]));
   for (const account of locked.accounts) {
@@ -32,7 +34,7 @@ export async function lockRecords(client, { accountId, scopeIds, ownScopeIds, re
       scopeIds,
       ownScopeIds,
       records.map(({ scopeId }) => scopeId),
-      records.map(({ type }) => type),
+      records.map(getStoredType),
       records.map(({ id }) => id),
     ],
   });

@@ -5,6 +5,7 @@ export const CHANGE_CHANNEL = 'account_changes';
 // Everything that decides what a pull returns, as columns of a query on accounts.
 const SYNC_STATE_COLUMNS = `
   accounts.id AS "accountId",
+  split_part(email, '@', 1) AS "displayName",
   (SELECT epoch FROM sync_epoch),
   sync_version AS version,
   is_sync_paused AS "isPaused",
@@ -58,14 +59,16 @@ const FIND_SYNC_PAGE_SQL = `
           AND sum(octet_length(record_json)) OVER running <= ${PULL_PAGE_BYTES}
         ) AS is_in_page
       FROM (
-        SELECT "accountId", NULL::uuid WHERE NOT "isPaused"
+        SELECT "accountId", NULL::uuid, 0 WHERE NOT "isPaused"
         UNION ALL
-        SELECT owner_id, scope_id FROM memberships WHERE account_id = "accountId" AND NOT is_paused
-      ) AS sources (owner_id, scope_id), LATERAL (
+        SELECT owner_id, scope_id, joined_version FROM memberships
+        WHERE account_id = "accountId" AND NOT is_paused
+      ) AS sources (owner_id, scope_id, joined_version), LATERAL (
         SELECT version, record_json FROM records
         WHERE owner_id = sources.owner_id
           AND version > "afterVersion" AND version <= account.version
           AND (sources.scope_id IS NULL OR scope_id = sources.scope_id)
+          AND (first_version IS NULL OR first_version > sources.joined_version)
         ORDER BY version LIMIT (SELECT $4::integer + 1)
       ) AS changes
       WINDOW running AS (ORDER BY version ROWS UNBOUNDED PRECEDING)

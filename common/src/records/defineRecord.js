@@ -38,6 +38,10 @@ function createObjectSchema(fields) {
  * A definition has:
  * - `table`: its SQLite table, and its collection in a backup.
  * - `scopeField`: the column that holds the id of its list. Without one, it is private to an account.
+ * - `isSharedHistory`: a record that is made while its list, the field `listId`, is shared is in that
+ *   list's scope, which the column `sharedListId` then holds. Any other record is private.
+ * - `undoneWith`: `{ type, field }`. Undoing the insertion of the record of `type` that `field`
+ *   refers to also deletes this one.
  * - `idSchema`: by default a UUID.
  * - `hasDerivedId`: the id follows from the record's values, so a copy keeps it.
  * - `localDefaults`: the columns that stay on the device, with their initial values.
@@ -61,7 +65,9 @@ export function defineRecord(definition) {
   const defaultedFields = fields.filter((field) => field.defaultValue !== undefined);
 
   return {
-    scopeField: null,
+    scopeField: definition.isSharedHistory ? 'sharedListId' : null,
+    isSharedHistory: false,
+    undoneWith: null,
     idSchema: recordIdSchema,
     hasDerivedId: false,
     localDefaults: {},

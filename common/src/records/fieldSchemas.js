@@ -66,3 +66,7 @@ export const recordIdSchema = z.guid();
 
 /** Epoch milliseconds within the range of `Date`. */
 export const timestampSchema = z.int().min(0).max(MAX_DATE_MS);
+
+export const checkCountSchema = z.int().nonnegative();
+/** As long as the longest email address, from which it can be derived. */
+export const displayNameSchema = z.string().min(1).max(254);

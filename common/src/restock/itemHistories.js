@@ -5,6 +5,7 @@ import { subDays } from 'date-fns/subDays';
 import { PURCHASE_ITEM_FIELDS } from '../records/definitions/purchaseDefinition.js';
 import { pickFields } from '../records/fieldValues.js';
 import { groupByDay } from '../spending/groupByDay.js';
+import { selectCountedPurchases } from '../spending/selectCountedPurchases.js';
 
 const HISTORY_WINDOW_DAYS = 120;
 const HALF_LIFE_DAYS = 90;
@@ -16,16 +17,13 @@ export function getHistoryStart(now) {
 
 /**
  * Returns `{ lastPurchase, purchaseAges }` for each name in the history window that is not open.
- * `purchaseAges` has one age in local calendar days per unreversed purchase, oldest first.
+ * `purchaseAges` has one age in local calendar days per counted purchase, oldest first.
  */
 export function collectItemHistories({ purchases, openItems, now }) {
   const historyStart = getHistoryStart(now);
   const openNames = new Set(openItems.map((item) => item.normalizedName));
-  const candidates = purchases.filter(
-    (purchase) =>
-      !purchase.isReversed &&
-      purchase.completedAt >= historyStart &&
-      !openNames.has(purchase.normalizedName),
+  const candidates = selectCountedPurchases(purchases).filter(
+    (purchase) => purchase.completedAt >= historyStart && !openNames.has(purchase.normalizedName),
   );
 
   const historiesByName = new Map();
@@ -71,6 +69,7 @@ export function createSuggestion({ lastPurchase, purchaseAges }) {
     unitPriceMinor: lastPurchase.unitPriceMinor ?? null,
     priceBasis: lastPurchase.priceBasis ?? 'unit',
     currency: lastPurchase.currency ?? null,
+    listId: lastPurchase.listId,
     completedAt: lastPurchase.completedAt,
     purchaseCount: purchaseAges.length,
     daysSinceLast: purchaseAges.at(-1),

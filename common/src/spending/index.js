@@ -1,3 +1,4 @@
 export { getDayRange } from './getDayRange.js';
+export { selectCountedPurchases } from './selectCountedPurchases.js';
 export { selectSpendingPurchases } from './selectSpendingPurchases.js';
 export { listSpendingMonths, summarizeMonth, summarizeSpending } from './summarizeSpending.js';

@@ -1,9 +1,10 @@
 import { RECORD_DEFINITIONS } from '../records/definitions/index.js';
+import { getRecordIdentity } from './protocol.js';
 
 const ABSENT_GROUP_TIMESTAMP = -1;
 
-export function createTombstone({ type, id, scopeId }, deletedAt) {
-  return { type, id, scopeId, deletedAt, values: {}, timestamps: {} };
+export function createTombstone(record, deletedAt) {
+  return { ...getRecordIdentity(record), deletedAt, values: {}, timestamps: {} };
 }
 
 /** Returns the latest timestamp among the fields of `group`, or -1 if none has one. */
@@ -44,9 +45,8 @@ export function mergeRecords(first, second) {
     return createTombstone(first, deletedAt);
   }
 
-  const { type, id, scopeId } = first;
-  const merged = { type, id, scopeId, deletedAt: null, values: {}, timestamps: {} };
-  for (const group of RECORD_DEFINITIONS[type].groups) {
+  const merged = { ...getRecordIdentity(first), deletedAt: null, values: {}, timestamps: {} };
+  for (const group of RECORD_DEFINITIONS[first.type].groups) {
     const newerRecord = compareGroups(first, second, group) >= 0 ? first : second;
     const timestamp = getGroupTimestamp(newerRecord.timestamps, group);
     if (timestamp === ABSENT_GROUP_TIMESTAMP) {

@@ -5,12 +5,13 @@ import { itemNameSchema, recordIdSchema, timestampSchema } from '../records/fiel
 import { applyFieldDefaults, DEFAULT_VALUE_TIMESTAMP } from '../records/fieldValues.js';
 import { RECORD_TYPES } from '../records/recordTypes.js';
 import { createTombstone, getGroupTimestamp } from './mergeRecords.js';
-import { isPrivateRecord } from './protocol.js';
+import { getRecordIdentity, isPrivateRecord } from './protocol.js';
+
+// PostgreSQL returns a UUID in lower case.
+const uuidSchema = recordIdSchema.toLowerCase();
 
 function createRecordSchema(type) {
   const definition = RECORD_DEFINITIONS[type];
-  // PostgreSQL returns a UUID in lower case.
-  const uuidSchema = recordIdSchema.toLowerCase();
   const extraShape = type === 'purchase' ? { normalizedName: itemNameSchema } : {};
   const valuesSchema = definition.valuesSchema.extend(extraShape).partial();
   const fields = Object.keys(valuesSchema.shape);
@@ -18,7 +19,8 @@ function createRecordSchema(type) {
   return z.object({
     type: z.literal(type),
     id: definition.idSchema === recordIdSchema ? uuidSchema : definition.idSchema,
-    scopeId: definition.scopeField === null ? z.string().nullish() : uuidSchema,
+    scopeId: z.string().nullish(),
+    isShared: z.boolean().nullish(),
     deletedAt: timestampSchema.nullish(),
     values: valuesSchema.default({}),
     timestamps: z.object(timestampShape).partial().default({}),
@@ -56,18 +58,22 @@ function getOmittedValue({ fields, defaultValues }, field) {
  */
 export function parseRecord(input, { privateScopeId }) {
   const { data } = getRecordSchema().safeParse(input);
-  if (!data || (data.type === 'list' && data.scopeId !== data.id)) {
+  if (!data) {
     return null;
   }
   const { type, id, deletedAt = null } = data;
-  const scopeId = isPrivateRecord(data) ? privateScopeId : data.scopeId;
+  const scopeId = isPrivateRecord(data) ? privateScopeId : uuidSchema.safeParse(data.scopeId).data;
+  if (scopeId === undefined || (type === 'list' && scopeId !== id)) {
+    return null;
+  }
+  const identity = getRecordIdentity({ type, id, scopeId, isShared: data.isShared });
   if (deletedAt !== null) {
-    return createTombstone({ type, id, scopeId }, deletedAt);
+    return createTombstone(identity, deletedAt);
   }
 
   const definition = RECORD_DEFINITIONS[type];
   const { values, timestamps } = type === 'purchase' ? applyPurchaseFallbacks(data) : data;
-  const record = { type, id, scopeId, deletedAt, values: {}, timestamps: {} };
+  const record = { ...identity, deletedAt, values: {}, timestamps: {} };
   for (const group of definition.groups) {
     if (group.every((field) => values[field] === undefined)) {
       continue;

@@ -16,8 +16,16 @@ export const MAX_RECORD_BYTES = 16 * 1024;
 export const UNAUTHORIZED_CLOSE_CODE = 4401;
 
 /** Whether a protocol record is in the private scope of an account, and not in that of a list. */
-export function isPrivateRecord({ type }) {
-  return RECORD_DEFINITIONS[type].scopeField === null;
+export function isPrivateRecord({ type, isShared }) {
+  const { scopeField, isSharedHistory } = RECORD_DEFINITIONS[type];
+  return isSharedHistory ? isShared !== true : scopeField === null;
+}
+
+/** Returns the properties that identify a protocol record. `isShared` is either true or absent. */
+export function getRecordIdentity({ type, id, scopeId, isShared }) {
+  return isShared && RECORD_DEFINITIONS[type].isSharedHistory
+    ? { type, id, scopeId, isShared: true }
+    : { type, id, scopeId };
 }
 
 /** Returns the time of the latest edit or deletion in `record`. */

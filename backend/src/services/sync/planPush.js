@@ -7,10 +7,11 @@ import {
   pickFields,
   RECORD_DEFINITIONS,
 } from '@tallybag/common';
+import { getStoredType } from '../../repositories/recordRepository.js';
 import { createRecordQuota } from './createRecordQuota.js';
 
-function getRecordKey({ scopeId, type, id }) {
-  return `${scopeId} ${type} ${id}`;
+function getRecordKey(record) {
+  return `${record.scopeId} ${getStoredType(record)} ${record.id}`;
 }
 
 function isListDeletion({ type, deletedAt }) {

@@ -1,6 +1,10 @@
 import { withTransaction } from '../../database/pool.js';
 import { setMembershipPaused } from '../../repositories/membershipRepository.js';
-import { renewListVersions, renewOwnerVersions } from '../../repositories/recordRepository.js';
+import {
+  renewHistoryVersions,
+  renewListVersions,
+  renewOwnerVersions,
+} from '../../repositories/recordRepository.js';
 import { lockAccountScopes } from '../../repositories/scopeRepository.js';
 import {
   advanceSyncVersions,
@@ -44,6 +48,7 @@ function updatePauses(pool, accountId) {
       await setMembershipPaused(client, { scopeId, accountId, isPaused: !isOwnerPro });
       if (isOwnerPro) {
         await renewListVersions(client, scopeId);
+        await renewHistoryVersions(client, scopeId);
       }
     }
     await advanceSyncVersions(client, [...accounts.keys()]);
@@ -101,6 +106,7 @@ export async function pullChanges(pool, { token, since, limit }) {
     removalReasons: Object.fromEntries(removals.map(({ scopeId, reason }) => [scopeId, reason])),
     sharedLists: describeSharedLists(state),
     isPro: !state.isPaused,
+    displayName: state.displayName,
     cursor: `${state.epoch}.${lastVersion}`,
     hasMore,
   };

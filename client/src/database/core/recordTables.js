@@ -1,4 +1,9 @@
-import { LIST_CONTENT_TYPES, RECORD_DEFINITIONS, RECORD_TYPES } from '@tallybag/common';
+import {
+  LIST_CONTENT_TYPES,
+  RECORD_DEFINITIONS,
+  RECORD_TYPES,
+  SHARED_HISTORY_TYPES,
+} from '@tallybag/common';
 
 import { RepositoryError } from './errors.js';
 
@@ -154,12 +159,37 @@ export function deleteRows(transaction, table, column, values) {
   return transaction.modifyTable(table, sql, [JSON.stringify(values)]);
 }
 
-/** Removes records from the device, a list with its contents, and writes no tombstone. */
+/** Queues the shared history of `listIds`, with its deletions, for the account's private scope. */
+async function makeHistoryPrivate(transaction, listIds) {
+  const listIdsJson = JSON.stringify(listIds);
+  for (const type of SHARED_HISTORY_TYPES) {
+    await transaction.modifyTable(
+      RECORD_TABLES[type],
+      `UPDATE ${RECORD_TABLES[type]} SET sharedListId = NULL, pendingVersion = pendingVersion + 1
+       WHERE sharedListId IN ${JSON_ARRAY_SQL}`,
+      [listIdsJson],
+    );
+    await transaction.modifyTable(
+      'tombstones',
+      `UPDATE tombstones SET scopeId = NULL, isPending = 1
+       WHERE type = ? AND scopeId IN ${JSON_ARRAY_SQL}`,
+      [type, listIdsJson],
+    );
+    // The list's scope may have rejected what the private one accepts.
+    await deleteRows(transaction, 'rejected_records', 'type', [type]);
+  }
+}
+
+/**
+ * Removes records from the device, and writes no tombstone. A list goes with its contents, and its
+ * history stays.
+ */
 export async function removeRecords(transaction, type, ids) {
   await deleteRows(transaction, RECORD_TABLES[type], 'id', ids);
   if (type === 'list') {
     for (const contentType of LIST_CONTENT_TYPES) {
       await deleteRows(transaction, RECORD_TABLES[contentType], 'listId', ids);
     }
+    await makeHistoryPrivate(transaction, ids);
   }
 }

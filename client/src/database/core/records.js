@@ -68,16 +68,17 @@ function applyChanges(record, fields, changes, serverTime) {
 
 /**
  * Applies `updates`, each `{ record, changes }` with a record read in this transaction. Only the
- * field groups that differ get a new timestamp. Returns the records that changed.
+ * field groups that differ get a new timestamp. An update that only repeats an earlier edit gives
+ * that edit's time as `editedAt`. Returns the records that changed.
  */
 export async function updateRecords(transaction, type, updates) {
   const serverTime = await estimateServerTime(transaction);
   const changedRecords = [];
   const edits = [];
-  for (const { record, changes } of updates) {
+  for (const { record, changes, editedAt = serverTime } of updates) {
     const fields = findChangedGroups(type, record, changes).flat();
     if (fields.length > 0) {
-      const changedRecord = applyChanges(record, fields, changes, serverTime);
+      const changedRecord = applyChanges(record, fields, changes, editedAt);
       changedRecords.push(changedRecord);
       edits.push({
         id: record.id,

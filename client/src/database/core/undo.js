@@ -1,4 +1,4 @@
-import { RECORD_TYPES } from '@tallybag/common';
+import { RECORD_DEFINITIONS, RECORD_TYPES } from '@tallybag/common';
 
 import { findChangedGroups, purgeRecords, updateRecords } from './records.js';
 import {
@@ -28,6 +28,19 @@ async function revertDeletion(transaction, { type, ids, deletedAt }) {
     [JSON.stringify(ids), deletedAt],
   );
   return changes;
+}
+
+async function revertInsertion(transaction, { type, ids }) {
+  await purgeRecords(transaction, type, ids);
+  for (const [dependentType, { undoneWith }] of Object.entries(RECORD_DEFINITIONS)) {
+    if (undoneWith?.type === type) {
+      const condition = `${undoneWith.field} IN ${JSON_ARRAY_SQL}`;
+      const dependentIds = await selectRecordIds(transaction, dependentType, condition, [
+        JSON.stringify(ids),
+      ]);
+      await purgeRecords(transaction, dependentType, dependentIds);
+    }
+  }
 }
 
 /** Restores each field group that still has the values that the action wrote. */
@@ -60,7 +73,7 @@ export function undoAction(database, undoToken) {
 
     for (const entry of [...undoToken.journal].reverse()) {
       if (entry.operation === 'insert') {
-        await purgeRecords(transaction, entry.type, entry.ids);
+        await revertInsertion(transaction, entry);
       } else if (entry.operation === 'update') {
         await revertUpdate(transaction, entry);
       }

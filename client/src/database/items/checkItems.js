@@ -1,9 +1,9 @@
 import { calculateTotals } from '@tallybag/common';
-import { isSameDay } from 'date-fns/isSameDay';
 
 import { selectCheckedLines } from './itemPrices.js';
 import { convertToItem } from './items.js';
-import { findCurrentPurchase, insertPurchase } from '../spending/purchases.js';
+import { CORRECTION_WINDOW_MS, selectCurrentPurchases } from '../spending/followItems.js';
+import { insertPurchase } from '../spending/purchases.js';
 import { deleteRecords, purgeRecords, updateRecord, updateRecords } from '../core/records.js';
 import {
   findLiveRecord,
@@ -31,46 +31,67 @@ async function calculateOverBudget(transaction, list, item) {
   return wasWithinBudget ? spentAfterMinor - list.budgetMinor : null;
 }
 
+/** A merge can leave an item with a lower count than one of its purchases. */
+async function getNextCheckCount(reader, record) {
+  const { lastCount } = await reader.getFirst(
+    'SELECT MAX(checkCount) AS lastCount FROM purchases WHERE itemId = ? AND NOT isReversed',
+    [record.id],
+  );
+  return Math.max(record.checkCount, lastCount ?? 0) + 1;
+}
+
 /** Checks an item and records its purchase. Has no effect on a checked or deleted item. */
-export function checkItem(database, itemId, options) {
-  return database.write(async (transaction) => {
-    const record = await findLiveRecord(transaction, 'item', itemId);
-    if (!record || record.checkedAt !== null) {
-      return { overBudgetMinor: null };
-    }
-    const list = await requireLiveRecord(transaction, 'list', record.listId);
-    const changes = { checkedAt: transaction.now };
-    const item = convertToItem({ ...record, ...changes }, list.currency);
-    const overBudgetMinor = await calculateOverBudget(transaction, list, item);
-
-    await updateRecord(transaction, 'item', record, changes);
-    await insertPurchase(transaction, list, item);
-    return { overBudgetMinor };
-  }, options);
-}
-
-async function retractPurchase(transaction, purchase) {
-  // The difference is negative if the check came from a device whose clock is ahead.
-  const elapsedMs = Math.abs(transaction.now - purchase.completedAt);
-  if (elapsedMs <= ACCIDENTAL_CHECK_WINDOW_MS) {
-    await purgeRecords(transaction, 'purchase', [purchase.id]);
-  } else if (isSameDay(purchase.completedAt, transaction.now)) {
-    await updateRecord(transaction, 'purchase', purchase, { isReversed: true });
+export async function recordCheck(transaction, itemId) {
+  const record = await findLiveRecord(transaction, 'item', itemId);
+  if (!record || record.checkedAt !== null) {
+    return { overBudgetMinor: null };
   }
+  const list = await requireLiveRecord(transaction, 'list', record.listId);
+  const changes = {
+    checkedAt: transaction.now,
+    checkCount: await getNextCheckCount(transaction, record),
+  };
+  const item = convertToItem({ ...record, ...changes }, list.currency);
+  const overBudgetMinor = await calculateOverBudget(transaction, list, item);
+
+  await insertPurchase(transaction, list, await updateRecord(transaction, 'item', record, changes));
+  return { overBudgetMinor };
 }
 
-/** Unchecks an item. Its purchase is deleted within 10 seconds, and reversed on the same day. */
+export function checkItem(database, itemId, options) {
+  return database.write((transaction) => recordCheck(transaction, itemId), options);
+}
+
+/** Deletes or reverses the purchase of a recent check, and returns the item's `checkCount`. */
+async function retractCheck(transaction, record) {
+  // The difference is negative if the check came from a device whose clock is ahead.
+  const elapsedMs = Math.abs(transaction.now - record.checkedAt);
+  if (elapsedMs > CORRECTION_WINDOW_MS) {
+    return record.checkCount;
+  }
+  const purchases = await selectCurrentPurchases(transaction, record.id);
+  if (elapsedMs <= ACCIDENTAL_CHECK_WINDOW_MS) {
+    const ids = purchases.map(({ id }) => id);
+    await purgeRecords(transaction, 'purchase', ids);
+  } else {
+    const changes = { isReversed: true };
+    const updates = purchases.map((purchase) => ({ record: purchase, changes }));
+    await updateRecords(transaction, 'purchase', updates);
+  }
+  // The next check takes the same count, as does that of a device that has seen neither.
+  const retractedCount = purchases[0]?.checkCount;
+  return retractedCount ? retractedCount - 1 : record.checkCount;
+}
+
+/** Unchecks an item. Its purchase is deleted within 10 seconds, and reversed within 12 hours. */
 export function uncheckItem(database, itemId, options) {
   return database.write(async (transaction) => {
     const record = await findLiveRecord(transaction, 'item', itemId);
     if (!record || record.checkedAt === null) {
       return;
     }
-    const purchase = await findCurrentPurchase(transaction, record);
-    if (purchase) {
-      await retractPurchase(transaction, purchase);
-    }
-    await updateRecord(transaction, 'item', record, { checkedAt: null });
+    const checkCount = await retractCheck(transaction, record);
+    await updateRecord(transaction, 'item', record, { checkedAt: null, checkCount });
   }, options);
 }
 

@@ -17,7 +17,7 @@ import {
 } from '../categories/itemCategories.js';
 import { createPriceFields, getEffectivePrice } from './itemPrices.js';
 import { itemChangesSchema } from './itemSchemas.js';
-import { findCurrentPurchase, getPurchaseDetails } from '../spending/purchases.js';
+import { updatePurchasesOfItems } from '../spending/followItems.js';
 import { deleteRecord, insertRecords, updateRecord } from '../core/records.js';
 import {
   findLiveRecord,
@@ -26,8 +26,6 @@ import {
   selectRecordValues,
 } from '../core/recordTables.js';
 import { writeUndoable } from '../core/undo.js';
-
-const PURCHASE_EDIT_WINDOW_MS = 24 * 60 * 60 * 1000;
 
 /** Converts an item record, in a list with `currency`, to the item that screens show. */
 export function convertToItem(record, currency) {
@@ -100,17 +98,6 @@ async function chooseCategory(transaction, item, { name = item.name, categoryId 
   return fields;
 }
 
-/** People often type the price after the check, so a recent purchase follows its item. */
-async function updateRecentPurchase(transaction, item, currency) {
-  if (!item.checked || transaction.now - item.checkedAt > PURCHASE_EDIT_WINDOW_MS) {
-    return;
-  }
-  const purchase = await findCurrentPurchase(transaction, item);
-  if (purchase) {
-    await updateRecord(transaction, 'purchase', purchase, getPurchaseDetails(item, currency));
-  }
-}
-
 /** Applies validated `changes` to an item record of `list`, and returns the item. */
 export async function editItem(transaction, list, record, changes) {
   const item = convertToItem(record, list.currency);
@@ -120,9 +107,8 @@ export async function editItem(transaction, list, record, changes) {
     ...getPriceChanges(item, changes, list.currency),
     ...(await chooseCategory(transaction, item, changes)),
   });
-  const changedItem = convertToItem(changedRecord, list.currency);
-  await updateRecentPurchase(transaction, changedItem, list.currency);
-  return changedItem;
+  await updatePurchasesOfItems(transaction, [record.id]);
+  return convertToItem(changedRecord, list.currency);
 }
 
 export function updateItem(database, itemId, changes, options) {
@@ -147,11 +133,8 @@ export function applyAiCategory(database, item, categoryId) {
     if (isEdited || (await findCategoryChoice(transaction, record.normalizedName))) {
       return;
     }
-    const list = await requireLiveRecord(transaction, 'list', record.listId);
-    const fields = createBuiltInCategoryFields(categoryId);
-    const changedRecord = await updateRecord(transaction, 'item', record, fields);
-    const changedItem = convertToItem(changedRecord, list.currency);
-    await updateRecentPurchase(transaction, changedItem, list.currency);
+    await updateRecord(transaction, 'item', record, createBuiltInCategoryFields(categoryId));
+    await updatePurchasesOfItems(transaction, [record.id]);
   });
 }
 

@@ -3,9 +3,7 @@ import { convertFaceValue, LIMITS } from '@tallybag/common';
 import { RepositoryError } from '../core/errors.js';
 import { deleteRecords, updateRecords } from '../core/records.js';
 import { selectRecordIds, selectRecords } from '../core/recordTables.js';
-
-/** A change of currency corrects the purchases of this period, and leaves older ones as paid. */
-const CORRECTION_WINDOW_MS = 12 * 60 * 60 * 1000;
+import { CORRECTION_WINDOW_MS } from '../spending/followItems.js';
 
 function selectOldPricedItemIds(reader, listId, now) {
   return selectRecordIds(

@@ -10,8 +10,8 @@ import { resolveEntryCategory } from '../categories/itemCategories.js';
 import { findReusablePrice } from '../items/itemPrices.js';
 import { insertItems, selectItems } from '../items/items.js';
 import { parseEntry } from '../items/itemSchemas.js';
-import { selectItemIdsWithoutPurchase } from '../spending/purchases.js';
 import { readPreferences } from '../core/preferences.js';
+import { createNoteFilter, selectItemIdsWithoutPurchase } from '../spending/purchases.js';
 import { deleteRecords } from '../core/records.js';
 import { requireLiveRecord } from '../core/recordTables.js';
 import { writeUndoable } from '../core/undo.js';
@@ -50,6 +50,7 @@ export function reactivateItems(database, listId, entries) {
     const openNames = new Set(openItems.map((item) => item.normalizedName));
     const categoryChoices = await readPreferences(transaction, 'category');
     const excludedIds = await selectItemIdsWithoutPurchase(transaction, list.id);
+    const getNote = await createNoteFilter(transaction, list.id);
 
     const drafts = [];
     const replacedIds = [];
@@ -64,7 +65,7 @@ export function reactivateItems(database, listId, entries) {
         currency: list.currency,
         excludedIds,
       });
-      const entry = parseEntry({ ...resolvedInput, source: 'reactivation' });
+      const entry = parseEntry({ ...resolvedInput, note: getNote(input), source: 'reactivation' });
       const category = await resolveEntryCategory(transaction, list.id, {
         entry,
         chosenCategoryId: categoryChoices.get(normalizedName),

@@ -1,8 +1,8 @@
-import { LIST_CONTENT_TYPES } from '@tallybag/common';
+import { LIST_CONTENT_TYPES, SHARED_HISTORY_TYPES } from '@tallybag/common';
 
 import { copyRecords } from '../core/copyRecords.js';
 import { RepositoryError } from '../core/errors.js';
-import { deleteRows, removeRecords, selectRecords } from '../core/recordTables.js';
+import { deleteRows, findLiveRecord, removeRecords, selectRecords } from '../core/recordTables.js';
 
 /** Returns a list and its live contents, as arrays of records by type. */
 export async function selectListSnapshot(reader, listId) {
@@ -74,8 +74,11 @@ export function copyLostList(database, lostListId) {
     if (!row) {
       throw new RepositoryError('not_found', `no lost list has id ${lostListId}`);
     }
+    // The history moves to the copy, unless the account has joined the original again.
+    const isRejoined = (await findLiveRecord(transaction, 'list', row.listId)) !== null;
     const { idMap } = await copyRecords(transaction, JSON.parse(row.snapshot), {
       chooseId: () => transaction.createId(),
+      referringTypes: isRejoined ? [] : SHARED_HISTORY_TYPES,
     });
     await deleteRows(transaction, 'lost_lists', 'id', [lostListId]);
     return { listId: idMap.get(row.listId) };

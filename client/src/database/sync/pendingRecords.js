@@ -44,7 +44,10 @@ async function selectPendingEntries(reader, { accountId, canPushOwnRecords, limi
     [limit],
   );
   const entries = tombstones.map(({ type, id, scopeId, deletedAt }) => ({
-    record: createTombstone({ type, id, scopeId: scopeId ?? accountId }, deletedAt),
+    record: createTombstone(
+      { type, id, scopeId: scopeId ?? accountId, isShared: scopeId !== null },
+      deletedAt,
+    ),
     pendingVersion: TOMBSTONE_VERSION,
   }));
 

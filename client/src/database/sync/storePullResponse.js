@@ -1,10 +1,4 @@
-import {
-  areRecordsEqual,
-  isPrivateRecord,
-  LIST_CONTENT_TYPES,
-  mergeRecords,
-  RECORD_TYPES,
-} from '@tallybag/common';
+import { areRecordsEqual, isPrivateRecord, mergeRecords, RECORD_TYPES } from '@tallybag/common';
 
 import {
   JSON_ARRAY_SQL,
@@ -15,6 +9,8 @@ import {
 import { preserveRestoredRecords } from '../backup/restoredRecords.js';
 import { markListsUploaded, writeResponse } from './serverState.js';
 import { replaceSharedLists } from '../sharing/sharedLists.js';
+import { storeDisplayName } from '../sharing/sharedHistory.js';
+import { updateOutdatedPurchases } from '../spending/followItems.js';
 import { convertToRow, convertToSyncRecord } from './syncRecords.js';
 
 async function selectDeletedIds(reader, type, ids) {
@@ -45,6 +41,23 @@ async function storeTombstones(transaction, type, tombstones) {
   await removeRecords(transaction, type, ids);
 }
 
+function isInOtherList(record, localRow) {
+  return record.type !== 'list' && !isPrivateRecord(record) && localRow.listId !== record.scopeId;
+}
+
+/** Returns the row that stores a live `record`, which is `localRow` itself if nothing changes. */
+function mergeIntoRow(record, localRow) {
+  if (!localRow) {
+    return convertToRow(record);
+  }
+  const localRecord = convertToSyncRecord(record.type, localRow, record.scopeId);
+  const mergedRecord = mergeRecords(record, localRecord);
+  // An older app stores shared history as private, and so does restoring a backup.
+  const isNewlyShared = record.isShared && !localRecord.isShared;
+  const isChanged = isNewlyShared || !areRecordsEqual(localRecord, mergedRecord);
+  return isChanged ? convertToRow(mergedRecord, localRow) : localRow;
+}
+
 export async function mergeRemoteRecords(transaction, type, records) {
   const ids = records.map(({ id }) => id);
   const scopeIds = [...new Set(records.map(({ scopeId }) => scopeId))];
@@ -52,28 +65,31 @@ export async function mergeRemoteRecords(transaction, type, records) {
   const rowsById = new Map(localRows.map((row) => [row.id, row]));
   const deletedIds = await selectDeletedIds(transaction, type, ids);
   const deletedListIds = await selectDeletedIds(transaction, 'list', scopeIds);
-  const isListContent = LIST_CONTENT_TYPES.includes(type);
 
-  const changedRows = [];
+  const changedIds = new Set();
   const tombstones = [];
-  for (const record of records) {
-    const localRow = rowsById.get(record.id);
-    // A member of one list cannot reach an item of another list by reusing its id.
-    if (isListContent && localRow && localRow.listId !== record.scopeId) {
+  for (const pulledRecord of records) {
+    const localRow = rowsById.get(pulledRecord.id);
+    // A member of one list cannot reach a record of another list by reusing its id.
+    if (localRow && isInOtherList(pulledRecord, localRow)) {
       continue;
     }
+    const isListDeleted = deletedListIds.has(pulledRecord.scopeId);
+    // The history of a deleted list stays, as private records.
+    const isKeptPrivately = isListDeleted && pulledRecord.isShared === true;
+    const record = isKeptPrivately ? { ...pulledRecord, isShared: false } : pulledRecord;
     if (record.deletedAt !== null) {
       tombstones.push(record);
-    } else if (localRow) {
-      const localRecord = convertToSyncRecord(type, localRow, record.scopeId);
-      const mergedRecord = mergeRecords(localRecord, record);
-      if (!areRecordsEqual(localRecord, mergedRecord)) {
-        changedRows.push(convertToRow(mergedRecord, localRow));
+    } else if (!deletedIds.has(record.id) && (!isListDeleted || isPrivateRecord(record))) {
+      const row = mergeIntoRow(record, localRow);
+      if (row !== localRow) {
+        // A page can hold a record of shared history twice, once from each scope.
+        rowsById.set(record.id, row);
+        changedIds.add(record.id);
       }
-    } else if (!deletedIds.has(record.id) && !deletedListIds.has(record.scopeId)) {
-      changedRows.push(convertToRow(record));
     }
   }
+  const changedRows = [...changedIds].map((id) => rowsById.get(id));
   await saveRecords(transaction, type, changedRows);
   await storeTombstones(transaction, type, tombstones);
 }
@@ -112,10 +128,12 @@ export function storePullResponse(database, { response, sentAt, signal }) {
     await assignPriceCurrencies(transaction, response.records);
     await markListsUploaded(transaction, response.records);
     await replaceSharedLists(transaction, response);
+    await storeDisplayName(transaction, response);
     await transaction.modifyTable('sync_state', 'UPDATE sync_state SET cursor = ?', [
       response.cursor,
     ]);
     if (!response.hasMore) {
+      await updateOutdatedPurchases(transaction);
       await transaction.modifyTable('sync_state', 'UPDATE sync_state SET lastSyncAt = ?', [
         transaction.now,
       ]);

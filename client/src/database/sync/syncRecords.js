@@ -1,6 +1,7 @@
 import {
   applyFieldDefaults,
   getLatestTimestamp,
+  getRecordIdentity,
   isPrivateRecord,
   RECORD_DEFINITIONS,
 } from '@tallybag/common';
@@ -10,9 +11,12 @@ export function convertToSyncRecord(type, row, accountId) {
   const { scopeField } = RECORD_DEFINITIONS[type];
   const listId = scopeField === null ? null : row[scopeField];
   return {
-    type,
-    id: row.id,
-    scopeId: listId ?? accountId,
+    ...getRecordIdentity({
+      type,
+      id: row.id,
+      scopeId: listId ?? accountId,
+      isShared: listId !== null,
+    }),
     deletedAt: null,
     ...applyFieldDefaults(type, { values: row, timestamps: row.timestamps }),
   };

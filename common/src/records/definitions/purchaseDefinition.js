@@ -5,10 +5,15 @@ import { getProductKey } from '../../normalizeName.js';
 import { defineRecord } from '../defineRecord.js';
 import {
   amountMinorSchema,
+  categoryIconSchema,
   categoryIdSchema,
+  categoryLabelSchema,
+  checkCountSchema,
   currencySchema,
+  displayNameSchema,
   itemNameSchema,
   listTypeSchema,
+  noteSchema,
   priceBasisSchema,
   quantitySchema,
   recordIdSchema,
@@ -19,6 +24,8 @@ import { ITEM_DEFINITION } from './itemDefinition.js';
 
 export const PURCHASE_DEFINITION = defineRecord({
   table: 'purchases',
+  isSharedHistory: true,
+  undoneWith: { type: 'item', field: 'itemId' },
   computedColumns: { normalizedName: ({ name }) => getProductKey(name) },
   fields: {
     listId: { schema: recordIdSchema, group: 'check', isReference: true },
@@ -33,6 +40,15 @@ export const PURCHASE_DEFINITION = defineRecord({
     currency: { schema: currencySchema, group: 'line', defaultValue: 'USD' },
     categoryId: { schema: categoryIdSchema, defaultValue: FALLBACK_CATEGORY_ID, isReference: true },
     isReversed: { schema: z.boolean(), defaultValue: false },
+    // The item's count after this check. Null if version 1.0.0 made the purchase.
+    checkCount: { schema: checkCountSchema.nullable() },
+    note: { schema: noteSchema.nullable() },
+    // Another member's custom category is known only from these.
+    categoryLabel: { schema: categoryLabelSchema.nullable(), group: 'customCategory' },
+    categoryIcon: { schema: categoryIconSchema.nullable(), group: 'customCategory' },
+    // Null unless the list was shared.
+    buyerId: { schema: recordIdSchema.nullable(), group: 'buyer' },
+    buyerName: { schema: displayNameSchema.nullable(), group: 'buyer' },
   },
 });
 

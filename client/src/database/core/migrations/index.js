@@ -3,6 +3,7 @@ import { CREATE_SYNC_TABLES_SQL } from './002_createSyncTables.js';
 import { REMOVE_UNKNOWN_TIMESTAMPS_SQL } from './003_removeUnknownTimestamps.js';
 import { recomputeProductKeys } from './004_recomputeProductKeys.js';
 import { createPreferences } from './005_createPreferences.js';
+import { ADD_SHARED_PURCHASES_SQL } from './006_addSharedPurchases.js';
 
 /**
  * Each migration is SQL, or an async function of the connection. `PRAGMA user_version` is the number
@@ -14,4 +15,5 @@ export const MIGRATIONS = [
   REMOVE_UNKNOWN_TIMESTAMPS_SQL,
   recomputeProductKeys,
   createPreferences,
+  ADD_SHARED_PURCHASES_SQL,
 ];
