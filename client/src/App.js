@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { SessionProvider } from './components/account/SessionProvider.js';
+import { DoubleTapGuard } from './components/common/controls/DoubleTapGuard.js';
 import { AppThemeProvider } from './components/launch/AppThemeProvider.js';
 import { ErrorBoundary } from './components/launch/ErrorBoundary.js';
 import { DatabaseErrorView } from './components/launch/LaunchErrorViews.js';
@@ -73,7 +74,7 @@ function ThemedApp() {
     <AppThemeProvider appearance={appearance}>
       <SystemBackground />
       <SessionProvider>
-        <RootNavigator />
+        <DoubleTapGuard><RootNavigator /></DoubleTapGuard>
       </SessionProvider>
     </AppThemeProvider>
   );

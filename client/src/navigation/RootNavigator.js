@@ -21,6 +21,7 @@ import { ScanPhotoScreen } from '../screens/ai/ScanPhotoScreen.js';
 import { SignInScreen } from '../screens/account/SignInScreen.js';
 import { TemplatesScreen } from '../screens/templates/TemplatesScreen.js';
 import { VoiceAddScreen } from '../screens/ai/VoiceAddScreen.js';
+import { absorbSecondTap } from '../store/useDoubleTapStore.js';
 import { useSheetStore } from '../store/useSheetStore.js';
 import { LINKING } from './linking.js';
 import { TabNavigator } from './TabNavigator.js';
@@ -54,6 +55,7 @@ export function RootNavigator() {
           style={styles.screens}
         >
           <Stack.Navigator
+            screenListeners={{ focus: absorbSecondTap }}
             screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
           >
             <Stack.Screen name="Tabs" component={TabNavigator} />

@@ -1,12 +1,21 @@
 import { create } from 'zustand';
+import { absorbSecondTap } from './useDoubleTapStore.js';
 
 export const TOAST_DURATION_MS = 5000;
 
 export const useToastStore = create(() => ({ toast: null }));
 
-/** Replaces the visible toast. `action` is an optional `{ label, onPress }`. */
-export function showToast({ message, icon = 'checkmark-circle', action = null }) {
-  useToastStore.setState({ toast: { message, icon, action, shownAt: Date.now() } });
+/**
+ * Replaces the visible toast, and returns the new one. `action` is an optional `{ label, onPress }`.
+ * At `expiresAt` it is hidden, or replaced by `nextToast` if that is given.
+ */
+export function showToast(options) {
+  const toast = { icon: 'checkmark-circle', expiresAt: Date.now() + TOAST_DURATION_MS, ...options };
+  if (toast.action) {
+    absorbSecondTap();
+  }
+  useToastStore.setState({ toast });
+  return toast;
 }
 
 export function showErrorToast(message) {
@@ -15,4 +24,15 @@ export function showErrorToast(message) {
 
 export function hideToast() {
   useToastStore.setState({ toast: null });
+}
+
+/** Hides `toast`, a result of `showToast`, unless another has replaced it. */
+export function dismissToast(toast) {
+  if (useToastStore.getState().toast === toast) {
+    hideToast();
+  }
+}
+
+export function expireToast({ icon, nextToast }) {
+  useToastStore.setState({ toast: nextToast ? { icon, ...nextToast } : null });
 }

@@ -4,7 +4,7 @@ import { Snackbar } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
 import { RADIUS, SHADOWS, SIZES, SPACING } from '../../constants/theme.js';
 import { useAnnouncement } from '../../hooks/common/useAnnouncement.js';
-import { hideToast, TOAST_DURATION_MS, useToastStore } from '../../store/useToastStore.js';
+import { dismissToast, expireToast, useToastStore } from '../../store/useToastStore.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 
@@ -20,19 +20,12 @@ export function Toast({ style }) {
     if (!toast) {
       return undefined;
     }
-    const timer = setTimeout(hideToast, toast.shownAt + TOAST_DURATION_MS - Date.now());
+    const timer = setTimeout(() => expireToast(toast), toast.expiresAt - Date.now());
     return () => clearTimeout(timer);
   }, [toast]);
 
   if (!toast) {
     return null;
-  }
-
-  // Snackbar calls this after the action, which may already have shown another toast.
-  function handleDismiss() {
-    if (useToastStore.getState().toast === toast) {
-      hideToast();
-    }
   }
 
   const action = toast.action && {
@@ -52,7 +45,8 @@ export function Toast({ style }) {
         // Snackbar's own timer would start again each time the toast moves to another screen.
         duration={Infinity}
         action={action}
-        onDismiss={handleDismiss}
+        // Snackbar calls this after the action, which may already have shown another toast.
+        onDismiss={() => dismissToast(toast)}
         elevation={0}
         theme={isMotionReduced ? REDUCED_MOTION_THEME : undefined}
         wrapperStyle={styles.wrapper}

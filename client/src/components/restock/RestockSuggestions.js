@@ -5,6 +5,7 @@ import { useItemEmoji } from '../../hooks/items/useItemEmoji.js';
 import { useRestockActions } from '../../hooks/restock/useRestock.js';
 import { useRestockListCreation } from '../../hooks/restock/useRestockListCreation.js';
 import { useSheet } from '../../hooks/common/sheets/useSheet.js';
+import { absorbSecondTap } from '../../store/useDoubleTapStore.js';
 import { SectionHeading } from '../common/layout/SectionHeading.js';
 import { Text } from '../common/Text.js';
 import { SectionedList } from '../common/layout/SectionedList.js';
@@ -22,6 +23,8 @@ export function RestockSuggestions({ sections, list }) {
   const [firstSection] = sections;
 
   function addSuggestionsToList(suggestions) {
+    // The next suggestion moves into the place of an added one.
+    absorbSecondTap();
     if (list) {
       addSuggestions({ list, suggestions });
     } else {

@@ -11,7 +11,7 @@ export function useDeleteItem() {
     onSuccess({ isDeleted, undoToken }, { name }) {
       // The second tap of a double tap deletes nothing, and must not replace the first one's Undo.
       if (isDeleted) {
-        showUndoToast(t('toasts.deleted', { name }), undoToken);
+        showUndoToast(t('toasts.deleted', { name }), undoToken, { isDeletion: true });
       }
     },
   }).mutate;

@@ -16,7 +16,7 @@ export function useDeleteList() {
   const showUndoToast = useUndoToast();
   return useDatabaseMutation((database, list) => deleteList(database, list.id), {
     onSuccess: ({ undoToken }, list) =>
-      showUndoToast(t('delete.done', { name: list.name }), undoToken),
+      showUndoToast(t('delete.done', { name: list.name }), undoToken, { isDeletion: true }),
   }).mutate;
 }
 

@@ -44,6 +44,6 @@ export function usePurchaseDeletion() {
   const { t } = useTranslation('spending');
   const showUndoToast = useUndoToast();
   return useDatabaseMutation(deletePurchase, {
-    onSuccess: ({ undoToken }) => showUndoToast(t('deleted'), undoToken),
+    onSuccess: ({ undoToken }) => showUndoToast(t('deleted'), undoToken, { isDeletion: true }),
   }).mutate;
 }

@@ -13,6 +13,7 @@ import {
   useDialogKeyboardFocus,
   useScreenReaderFocus,
 } from '../../../hooks/common/sheets/useSheetFocus.js';
+import { absorbSecondTap } from '../../../store/useDoubleTapStore.js';
 import { registerSheet, useSheetStore } from '../../../store/useSheetStore.js';
 import { Text } from '../Text.js';
 import { Toast } from '../Toast.js';
@@ -78,6 +79,7 @@ function SheetOverlay({
   useDismissal(isTopSheet, onClose);
 
   useEffect(() => {
+    absorbSecondTap();
     Keyboard.dismiss();
     backdropOpacity.set(withTiming(isOpen ? BACKDROP_OPACITY : 0, ANIMATION));
     if (!isOpen) {
