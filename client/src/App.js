@@ -74,7 +74,9 @@ function ThemedApp() {
     <AppThemeProvider appearance={appearance}>
       <SystemBackground />
       <SessionProvider>
-        <DoubleTapGuard><RootNavigator /></DoubleTapGuard>
+        <DoubleTapGuard>
+          <RootNavigator />
+        </DoubleTapGuard>
       </SessionProvider>
     </AppThemeProvider>
   );

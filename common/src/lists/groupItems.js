@@ -1,4 +1,5 @@
 import { CATEGORY_IDS, FALLBACK_CATEGORY_ID } from '../enums.js';
+import { getCategoryIds, getCategoryKey, groupCategories } from './groupCategories.js';
 
 /**
  * Returns `categories` in a list's aisle order. Those that `categoryOrder` omits follow in the
@@ -13,22 +14,25 @@ export function sortCategories(categories, categoryOrder) {
     ...customIds.sort(),
     FALLBACK_CATEGORY_ID,
   ];
-  return [...categories].sort(
-    (first, second) => orderedIds.indexOf(first.id) - orderedIds.indexOf(second.id),
-  );
+  function getIndex(category) {
+    const ids = getCategoryIds(category);
+    return orderedIds.findIndex((id) => ids.includes(id));
+  }
+  return [...categories].sort((first, second) => getIndex(first) - getIndex(second));
 }
 
 /** Returns each `getCategory(item)` of `items` once, with its `items`, in aisle order. */
 export function groupByCategory(items, { getCategory, categoryOrder }) {
-  const sectionsById = new Map();
+  const categoriesById = new Map(items.map((item) => [item.categoryId, getCategory(item)]));
+  const sections = groupCategories([...categoriesById.values()]).map((category) => ({
+    ...category,
+    items: [],
+  }));
+  const sectionsByKey = new Map(sections.map((section) => [getCategoryKey(section), section]));
   for (const item of items) {
-    const category = getCategory(item);
-    if (!sectionsById.has(category.id)) {
-      sectionsById.set(category.id, { ...category, items: [] });
-    }
-    sectionsById.get(category.id).items.push(item);
+    sectionsByKey.get(getCategoryKey(categoriesById.get(item.categoryId))).items.push(item);
   }
-  return sortCategories([...sectionsById.values()], categoryOrder);
+  return sortCategories(sections, categoryOrder);
 }
 
 /**

@@ -1,6 +1,6 @@
 import { groupItems, sortCategories } from './groupItems.js';
 
-const getCategory = ({ categoryId }) => ({ id: categoryId });
+const getCategory = ({ categoryId }) => ({ id: categoryId, label: categoryId });
 const getIds = (records) => records.map(({ id }) => id);
 
 function createItem(id, categoryId, checkedAt = null) {
@@ -19,6 +19,14 @@ test('categoryOrder precedes the default order', () => {
   const categories = [{ id: 'produce' }, { id: 'dairy' }, { id: 'pets' }];
 
   expect(getIds(sortCategories(categories, ['pets']))).toEqual(['pets', 'produce', 'dairy']);
+});
+
+test('two members’ categories with one label are one section, placed by either id', () => {
+  const items = [createItem('a', 'produce'), createItem('b', 'wine'), createItem('c', 'Wine')];
+
+  const { sections } = groupItems(items, { getCategory, categoryOrder: ['Wine'] });
+
+  expect(sections.map((section) => getIds(section.items))).toEqual([['b', 'c'], ['a']]);
 });
 
 test('done items are ordered newest first', () => {

@@ -1,2 +1,3 @@
+export * from './groupCategories.js';
 export * from './groupItems.js';
 export { formatItemName, formatShortAmount } from './formatItem.js';

@@ -13,7 +13,7 @@ const SCOPES = ['used', 'all'];
 
 export function AisleOrderEditor({ list, items }) {
   const { t } = useTranslation('categories');
-  const { categories, isCustomized, reorderCategories, resetOrder } = useAisleOrder(list, items);
+  const { categories, isCustomized, moveCategory, resetOrder } = useAisleOrder(list, items);
   const [scope, setScope] = useState('used');
   const usedCategories = categories.filter(({ itemCount }) => itemCount > 0);
   const canFilter = usedCategories.length > 1;
@@ -53,7 +53,7 @@ export function AisleOrderEditor({ list, items }) {
         label={t('aisleOrder.title')}
         header={header}
         rows={rows}
-        onReorder={reorderCategories}
+        onMove={(fromIndex, toIndex) => moveCategory(rows[fromIndex].id, rows[toIndex].id)}
       />
     </Screen>
   );

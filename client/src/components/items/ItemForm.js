@@ -1,4 +1,4 @@
-import { calculateLineTotal, PRICE_BASES } from '@tallybag/common';
+import { calculateLineTotal, PRICE_BASES, groupCategories } from '@tallybag/common';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -29,10 +29,9 @@ export function ItemForm({ item, listItems = [], currency, onDirtyChange, onSave
   const { getCurrencySymbol } = useFormatters(currency);
   const priceLabels = usePriceLabels(draft);
   const categorySheet = useSheet();
-  const categoriesById = new Map(
-    [...ownCategories, ...[item, ...listItems].map(getCategory)].map((entry) => [entry.id, entry]),
-  );
-  const category = categoriesById.get(draft.categoryId) ?? getCategory(draft);
+  const categories = groupCategories([...ownCategories, ...[item, ...listItems].map(getCategory)]);
+  const category =
+    categories.find(({ ids }) => ids.includes(draft.categoryId)) ?? getCategory(draft);
 
   useEffect(() => {
     onDirtyChange?.(isDirty);
@@ -114,7 +113,7 @@ export function ItemForm({ item, listItems = [], currency, onDirtyChange, onSave
       <CategoryPickerSheet
         isOpen={categorySheet.isOpen}
         onClose={categorySheet.close}
-        categories={[...categoriesById.values()]}
+        categories={categories}
         value={category.id}
         onChange={(categoryId) => changeField('categoryId', categoryId)}
       />

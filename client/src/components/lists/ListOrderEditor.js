@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { moveId } from '../../hooks/common/reorderIds.js';
 import { useListOrder } from '../../hooks/lists/useListOrder.js';
 import { Text } from '../common/Text.js';
 import { ListTypeTile } from './ListTypeTile.js';
@@ -19,7 +20,10 @@ export function ListOrderEditor({ lists }) {
       {t('order.hint')}
     </Text>
   );
-  return (
-    <ReorderableRows label={t('order.title')} header={header} rows={rows} onReorder={saveOrder} />
-  );
+  function moveList(fromIndex, toIndex) {
+    const ids = rows.map(({ id }) => id);
+    saveOrder(moveId(ids, fromIndex, toIndex));
+  }
+
+  return <ReorderableRows label={t('order.title')} header={header} rows={rows} onMove={moveList} />;
 }

@@ -1,9 +1,19 @@
-import { FALLBACK_CATEGORY_ID, normalizeName, RECORD_DEFINITIONS } from '@tallybag/common';
+import {
+  FALLBACK_CATEGORY_ID,
+  groupCategories,
+  normalizeName,
+  RECORD_DEFINITIONS,
+} from '@tallybag/common';
 
 import { RepositoryError } from '../core/errors.js';
 import { createBuiltInCategoryFields } from './itemCategories.js';
-import { deleteRecord, insertRecord, updateRecord, updateRecords } from '../core/records.js';
-import { omitMetadata, requireLiveRecord, selectRecords } from '../core/recordTables.js';
+import { deleteRecords, insertRecord, updateRecords } from '../core/records.js';
+import {
+  JSON_ARRAY_SQL,
+  omitMetadata,
+  selectRecords,
+  selectRecordsByIds,
+} from '../core/recordTables.js';
 import { writeUndoable } from '../core/undo.js';
 
 const categoryChangesSchema = RECORD_DEFINITIONS.category.inputSchema.partial();
@@ -14,10 +24,20 @@ function convertToCategory(record) {
   return category;
 }
 
-async function selectCategories(reader) {
-  const condition = 'deletedAt IS NULL ORDER BY createdAt, rowid';
+/** Returns one category for each label: the oldest, with the `ids` of all that have the label. */
+export async function selectCategories(reader) {
+  const condition = 'deletedAt IS NULL ORDER BY createdAt, id';
   const records = await selectRecords(reader, 'category', condition);
-  return records.map(convertToCategory);
+  return groupCategories(records.map(convertToCategory));
+}
+
+async function requireCategory(reader, categoryId) {
+  const categories = await selectCategories(reader);
+  const category = categories.find(({ ids }) => ids.includes(categoryId));
+  if (!category) {
+    throw new RepositoryError('not_found', `no category has id ${categoryId}`);
+  }
+  return category;
 }
 
 async function assertLabelIsUnused(reader, label) {
@@ -28,8 +48,10 @@ async function assertLabelIsUnused(reader, label) {
 }
 
 /** Soft-deleted items are included, so that Undo does not restore an outdated category. */
-async function updateCategoryItems(transaction, categoryId, changes) {
-  const records = await selectRecords(transaction, 'item', 'categoryId = ?', [categoryId]);
+async function updateCategoryItems(transaction, categoryIds, changes) {
+  const records = await selectRecords(transaction, 'item', `categoryId IN ${JSON_ARRAY_SQL}`, [
+    JSON.stringify(categoryIds),
+  ]);
   const updates = records.map((record) => ({ record, changes }));
   await updateRecords(transaction, 'item', updates);
 }
@@ -42,34 +64,36 @@ export function createCategory(database, fields) {
   return database.write(async (transaction) => {
     const values = { ...newCategorySchema.parse(fields), createdAt: transaction.now };
     await assertLabelIsUnused(transaction, values.label);
-    return convertToCategory(await insertRecord(transaction, 'category', values));
+    const { id } = await insertRecord(transaction, 'category', values);
+    return requireCategory(transaction, id);
   });
 }
 
 /** Also updates the copy of the label and icon that items carry for the members of their list. */
 export function updateCategory(database, categoryId, changes) {
   return database.write(async (transaction) => {
-    const record = await requireLiveRecord(transaction, 'category', categoryId);
-    const values = categoryChangesSchema.parse(changes);
-    const { label = record.label, icon = record.icon } = values;
-    if (normalizeName(label) !== normalizeName(record.label)) {
+    const category = await requireCategory(transaction, categoryId);
+    const { label = category.label, icon = category.icon } = categoryChangesSchema.parse(changes);
+    if (normalizeName(label) !== normalizeName(category.label)) {
       await assertLabelIsUnused(transaction, label);
     }
-    const changedRecord = await updateRecord(transaction, 'category', record, values);
-    await updateCategoryItems(transaction, categoryId, {
+    const records = await selectRecordsByIds(transaction, 'category', category.ids);
+    const updates = records.map((record) => ({ record, changes: { label, icon } }));
+    await updateRecords(transaction, 'category', updates);
+    await updateCategoryItems(transaction, category.ids, {
       categoryLabel: label,
       categoryIcon: icon,
     });
-    return convertToCategory(changedRecord);
+    return { ...category, label, icon };
   });
 }
 
 /** Deletes a custom category and moves its items to Other. */
 export function deleteCategory(database, categoryId) {
   return writeUndoable(database, async (transaction) => {
-    await requireLiveRecord(transaction, 'category', categoryId);
+    const { ids } = await requireCategory(transaction, categoryId);
     const fallbackFields = createBuiltInCategoryFields(FALLBACK_CATEGORY_ID);
-    await updateCategoryItems(transaction, categoryId, fallbackFields);
-    await deleteRecord(transaction, 'category', categoryId);
+    await updateCategoryItems(transaction, ids, fallbackFields);
+    await deleteRecords(transaction, 'category', ids);
   });
 }

@@ -6,7 +6,7 @@ import {
   listCustomCategories,
   updateCategory,
 } from './categories.js';
-import { getItem, updateItem } from '../items/items.js';
+import { applyAiCategory, getItem, updateItem } from '../items/items.js';
 import { undoAction } from '../core/undo.js';
 
 async function createDatabaseWithCategory() {
@@ -64,6 +64,17 @@ test('undoing the deletion moves the items back', async () => {
 
   expect(await listCustomCategories(database)).toEqual([category]);
   expect((await getItem(database, item.id)).categoryId).toBe(category.id);
+});
+
+test('the AI categorizes a name whose remembered category was deleted', async () => {
+  const { database, item, category } = await createDatabaseWithCategory();
+  await deleteCategory(database, category.id);
+  const list = await createTestList(database);
+  const { item: newItem } = await addItem(database, list.id, { name: item.name });
+
+  await applyAiCategory(database, newItem, 'frozen');
+
+  expect((await getItem(database, newItem.id)).categoryId).toBe('frozen');
 });
 
 test('a remembered category that was deleted is skipped', async () => {

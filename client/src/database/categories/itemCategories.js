@@ -49,9 +49,23 @@ export function resolveEntryCategory(reader, listId, { entry, chosenCategoryId, 
   ]);
 }
 
-/** Returns the id of the category that the user chose for a product, or null. */
-export function findCategoryChoice(reader, normalizedName) {
-  return readPreference(reader, 'category', normalizedName);
+/** True for a built-in category, an own one, and another member's that an item still carries. */
+async function isKnownCategory(reader, categoryId) {
+  if (CATEGORY_IDS.includes(categoryId)) {
+    return true;
+  }
+  const { isKnown } = await reader.getFirst(
+    `SELECT EXISTS (SELECT 1 FROM categories WHERE id = ?1 AND deletedAt IS NULL)
+       OR EXISTS (SELECT 1 FROM items WHERE categoryId = ?1 AND deletedAt IS NULL) AS isKnown`,
+    [categoryId],
+  );
+  return isKnown === 1;
+}
+
+/** Returns the id of the category that the user chose for a product, unless it was deleted since. */
+export async function findCategoryChoice(reader, normalizedName) {
+  const categoryId = await readPreference(reader, 'category', normalizedName);
+  return categoryId !== null && (await isKnownCategory(reader, categoryId)) ? categoryId : null;
 }
 
 export function saveCategoryChoice(transaction, normalizedName, categoryId) {

@@ -1,25 +1,22 @@
-import { sortCategories } from '@tallybag/common';
+import { groupByCategory, groupCategories, sortCategories } from '@tallybag/common';
 import { useTranslation } from 'react-i18next';
 import { updateList } from '../../database/lists/lists.js';
 import { showToast } from '../../store/useToastStore.js';
 import { useCategories } from './useCategories.js';
-import { reorderSubset } from '../common/reorderIds.js';
+import { moveAisle } from './moveAisle.js';
 import { useOrderMutation } from '../common/useOrderMutation.js';
 import { getListQueryKey } from '../lists/useLists.js';
 
 /** Returns the user's categories and those that `items` carry, each with its `itemCount`. */
 function countItemsByCategory(items, { categories, getCategory }) {
-  const categoriesById = new Map(
-    categories.map((category) => [category.id, { ...category, itemCount: 0 }]),
-  );
-  for (const category of items.map(getCategory)) {
-    const itemCount = (categoriesById.get(category.id)?.itemCount ?? 0) + 1;
-    categoriesById.set(category.id, { ...category, itemCount });
-  }
-  return [...categoriesById.values()];
+  const sections = groupByCategory(items, { getCategory, categoryOrder: null });
+  return groupCategories([
+    ...sections.map(({ items, ...category }) => ({ ...category, itemCount: items.length })),
+    ...categories.map((category) => ({ ...category, itemCount: 0 })),
+  ]);
 }
 
-/** Returns the `categories` of `list` in aisle order. `reorderCategories` takes a subset of ids. */
+/** Returns the `categories` of `list` in aisle order. `moveCategory(id, targetId)` is as `moveAisle`. */
 export function useAisleOrder(list, items) {
   const { t } = useTranslation('categories');
   const [order, saveOrder] = useOrderMutation({
@@ -29,10 +26,8 @@ export function useAisleOrder(list, items) {
   });
   const categories = sortCategories(countItemsByCategory(items, useCategories()), order);
 
-  function reorderCategories(categoryIds) {
-    // The stored order may name another member's categories, which must keep their indexes.
-    const allIds = new Set([...(order ?? []), ...categories.map(({ id }) => id)]);
-    saveOrder(reorderSubset([...allIds], categoryIds));
+  function moveCategory(id, targetId) {
+    saveOrder(moveAisle(order, categories, { id, targetId }));
   }
 
   function resetOrder() {
@@ -40,5 +35,5 @@ export function useAisleOrder(list, items) {
     saveOrder(null, { onSuccess: () => showToast({ message: t('aisleOrder.resetDone'), action }) });
   }
 
-  return { categories, isCustomized: order !== null, reorderCategories, resetOrder };
+  return { categories, isCustomized: order !== null, moveCategory, resetOrder };
 }

@@ -1,4 +1,4 @@
-import { CATEGORY_IDS, FALLBACK_CATEGORY_ID } from '@tallybag/common';
+import { CATEGORY_IDS, FALLBACK_CATEGORY_ID, getCategoryKey } from '@tallybag/common';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CATEGORY_ICONS } from '../../constants/categoryIcons.js';
@@ -6,7 +6,7 @@ import { listCustomCategories } from '../../database/categories/categories.js';
 import { useDatabaseQuery } from '../common/useDatabaseQuery.js';
 
 /**
- * Returns the custom and built-in `categories` as `{ id, label, icon, builtIn }`, and
+ * Returns the custom and built-in `categories` as `{ id, ids, label, icon, builtIn }`, and
  * `getCategory(item)` for anything with a `categoryId`.
  */
 export function useCategories() {
@@ -22,22 +22,35 @@ export function useCategories() {
       ...(customCategories ?? []).map((category) => ({ ...category, builtIn: false })),
       ...CATEGORY_IDS.map((id) => ({
         id,
+        ids: [id],
         label: t(`builtIn.${id}`),
         icon: CATEGORY_ICONS[id],
         builtIn: true,
       })),
     ];
-    const categoriesById = new Map(categories.map((category) => [category.id, category]));
+    const categoriesById = new Map(
+      categories.flatMap((category) => category.ids.map((id) => [id, category])),
+    );
+    const categoriesByKey = new Map(
+      categories.map((category) => [getCategoryKey(category), category]),
+    );
 
     function getCategory({ categoryId, categoryLabel, categoryIcon }) {
       if (categoriesById.has(categoryId)) {
         return categoriesById.get(categoryId);
       }
-      // Another member's custom category is known only from the item that carries it.
-      if (categoryLabel) {
-        return { id: categoryId, label: categoryLabel, icon: categoryIcon, builtIn: false };
+      if (!categoryLabel) {
+        return categoriesById.get(FALLBACK_CATEGORY_ID);
       }
-      return categoriesById.get(FALLBACK_CATEGORY_ID);
+      // Another member's custom category is known only from the item that carries it.
+      const memberCategory = {
+        id: categoryId,
+        label: categoryLabel,
+        icon: categoryIcon,
+        builtIn: false,
+      };
+      const ownCategory = categoriesByKey.get(getCategoryKey(memberCategory));
+      return { ...(ownCategory ?? memberCategory), ids: [...(ownCategory?.ids ?? []), categoryId] };
     }
 
     return { categories, getCategory };

@@ -60,6 +60,7 @@ export function useDeleteCategory() {
   const { t } = useTranslation('categories');
   const showUndoToast = useUndoToast();
   return useDatabaseMutation((database, category) => deleteCategory(database, category.id), {
-    onSuccess: ({ undoToken }, { label }) => showUndoToast(t('deleted', { label }), undoToken, { isDeletion: true }),
+    onSuccess: ({ undoToken }, { label }) =>
+      showUndoToast(t('deleted', { label }), undoToken, { isDeletion: true }),
   }).mutate;
 }

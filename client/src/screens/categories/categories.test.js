@@ -78,7 +78,7 @@ describe('aisle order', () => {
     return app;
   }
 
-  test('Move up keeps the index of another member’s category', async () => {
+  test('Move up moves only that aisle', async () => {
     const categoryOrder = ['produce', 'other-member-category', 'bakery'];
     const { database, list } = await openAisleOrder({
       prepareDatabase: (database, [{ id }]) => updateList(database, id, { categoryOrder }),
@@ -88,7 +88,7 @@ describe('aisle order', () => {
 
     await findControl('Bakery, 1 item, 1 of 2', 'listitem');
     const storedOrder = (await getList(database, list.id)).categoryOrder;
-    expect(storedOrder.slice(0, 3)).toEqual(['bakery', 'other-member-category', 'produce']);
+    expect(storedOrder.slice(0, 3)).toEqual(['bakery', 'produce', 'other-member-category']);
   });
 
   test('the first row offers only Move down', async () => {

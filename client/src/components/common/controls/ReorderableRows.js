@@ -4,29 +4,27 @@ import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import { SPACING } from '../../../constants/theme.js';
-import { moveId } from '../../../hooks/common/reorderIds.js';
 import { Text } from '../Text.js';
 import { ReorderableRow } from './ReorderableRow.js';
 
 /**
  * A scrolling list of `rows`, each `{ id, leading, title, subtitle? }`, below `header`.
- * `onReorder(ids)` receives the new order after each move.
+ * `onMove(fromIndex, toIndex)` is called after each move.
  */
-export function ReorderableRows({ label, header, rows, onReorder }) {
+export function ReorderableRows({ label, header, rows, onMove }) {
   const { t } = useTranslation();
   const scrollRef = useAnimatedRef();
   const [listHeight, setListHeight] = useState(0);
 
-  function handleDragEnd({ data, fromIndex, toIndex }) {
+  function handleDragEnd({ fromIndex, toIndex }) {
     if (fromIndex !== toIndex) {
-      onReorder(data.map(({ id }) => id));
+      onMove(fromIndex, toIndex);
     }
   }
 
   /** Moves a row without a drag: scrolls it into view and announces its new position. */
   function moveRow(fromIndex, toIndex) {
-    const ids = rows.map(({ id }) => id);
-    onReorder(moveId(ids, fromIndex, toIndex));
+    onMove(fromIndex, toIndex);
     const averageRowHeight = listHeight / rows.length;
     scrollRef.current?.scrollTo({ y: Math.max(0, toIndex - 1) * averageRowHeight });
     AccessibilityInfo.announceForAccessibility(
