@@ -4,11 +4,38 @@ import { longPress, swipeLeft } from '../support/gestures.js';
 import { getItemRow, openSampleList, openSeededList } from '../support/listSteps.js';
 import { LONGEST_ITEM_NAME, LONGEST_LIST_NAME } from '../support/longestNames.js';
 
+const WEEKLY_SHOP_ITEMS = [
+  { name: 'avocados', quantity: 3, unitPriceMinor: 125 },
+  { name: 'Tomatoes', quantity: 0.5, unit: 'kg', unitPriceMinor: 440 },
+  { name: 'garlic', quantity: 9, unit: 'clove', unitPriceMinor: 79, note: 'Bolognese, Fajitas' },
+  { name: 'Basil', categoryId: 'produce' },
+  { name: 'Bananas', quantity: 6, unitPriceMinor: 30 },
+  { name: 'Milk', quantity: 2, unitPriceMinor: 120 },
+  { name: 'Eggs', unitPriceMinor: 360 },
+  { name: 'Cheddar' },
+  { name: 'Butter', quantity: 250, unit: 'g', unitPriceMinor: 340 },
+  { name: 'Dog food', unitPriceMinor: 1899 },
+  { name: 'Salmon', unitPriceMinor: 2620, checked: true },
+];
+
 test('shopping list', async ({ page }) => {
   await openSampleList(page);
   await captureState(page, 'list');
   await swipeLeft(getItemRow(page, 'Milk'));
   await captureState(page, 'list-swiped');
+});
+
+test('planned over the budget', async ({ page }) => {
+  await openSeededList(page, { name: 'Weekly shop', budgetMinor: 6000, items: WEEKLY_SHOP_ITEMS });
+  await captureState(page, 'list-planned-over');
+  await tapControl(page, 'Fruit & vegetables');
+  await captureState(page, 'list-aisle-collapsed');
+});
+
+test('no prices', async ({ page }) => {
+  const items = WEEKLY_SHOP_ITEMS.map(({ name }) => ({ name }));
+  await openSeededList(page, { name: 'Weekly shop', items });
+  await captureState(page, 'list-no-prices');
 });
 
 test('Done expanded', async ({ page }) => {

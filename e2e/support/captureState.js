@@ -25,27 +25,34 @@ const MAX_SCALES_BY_FONT_SIZE = Object.fromEntries(
 
 /** Runs in the page. The browser has no system text size, so this scales text as a phone does. */
 function scaleText({ textScale, maxScales }) {
+  function scaleNewElements() {
+    const selector = ':is([dir="auto"], span, input, textarea):not([data-scaled-text])';
+    const styles = [...document.querySelectorAll(selector)].map((element) => {
+      const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
+      return {
+        element,
+        isIcon: fontFamily.includes('ionicons'),
+        size: parseFloat(fontSize),
+        height: parseFloat(lineHeight),
+      };
+    });
+    for (const { element, size, height } of styles.filter(({ isIcon }) => !isIcon)) {
+      const scale = Math.min(textScale, maxScales[size] ?? textScale);
+      element.style.setProperty('--size', `${size * scale}px`);
+      element.style.setProperty('--height', height ? `${height * scale}px` : 'normal');
+      element.setAttribute('data-scaled-text', '');
+    }
+  }
+
+  globalThis.textScaleObserver?.disconnect();
   document
     .querySelectorAll('[data-scaled-text]')
     .forEach((element) => element.removeAttribute('data-scaled-text'));
-  if (textScale === 1) {
-    return;
-  }
-  const elements = [...document.querySelectorAll('[dir="auto"], span, input, textarea')];
-  const styles = elements.map((element) => {
-    const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
-    return {
-      element,
-      isIcon: fontFamily.includes('ionicons'),
-      size: parseFloat(fontSize),
-      height: parseFloat(lineHeight),
-    };
-  });
-  for (const { element, size, height } of styles.filter(({ isIcon }) => !isIcon)) {
-    const scale = Math.min(textScale, maxScales[size] ?? textScale);
-    element.style.setProperty('--size', `${size * scale}px`);
-    element.style.setProperty('--height', height ? `${height * scale}px` : 'normal');
-    element.setAttribute('data-scaled-text', '');
+  if (textScale !== 1) {
+    scaleNewElements();
+    // Larger text can make the app mount other elements, such as a header that now scrolls.
+    globalThis.textScaleObserver = new MutationObserver(scaleNewElements);
+    globalThis.textScaleObserver.observe(document.body, { childList: true, subtree: true });
   }
 }
 

@@ -18,6 +18,7 @@ const CONTENT_BACKGROUNDS = {
   onInverseSurface: ['inverseSurface'],
   onHero: [...HERO, 'heroControl'],
   onHeroSecondary: HERO,
+  heroWarningFill: HERO,
   onHeroFill: ['heroPrimaryFill'],
 };
 
@@ -29,6 +30,8 @@ const GRAPHIC_BACKGROUNDS = {
   error: ['divider'],
   heroPrimaryFill: ['heroTrack'],
   heroWarningFill: ['heroTrack'],
+  heroPlannedFill: ['heroTrack'],
+  heroPlannedOverFill: ['heroTrack'],
   heroErrorFill: ['heroTrack'],
 };
 

@@ -4,24 +4,40 @@ import { RADIUS } from '../../constants/theme.js';
 import { useColors } from '../../hooks/common/useColors.js';
 
 /**
- * A decorative bar: the text beside it carries the meaning. The colours are tokens.
+ * A decorative bar: the text beside it carries the meaning. It is solid up to `fraction`, and
+ * `paleColor` up to the optional `paleFraction`. The colours are tokens.
  * Not Paper's ProgressBar, which shows an empty budget at every mount and then fills it.
  */
-export function ProgressBar({ fraction, color = 'primaryFill', trackColor = 'divider', testID }) {
+export function ProgressBar({
+  fraction,
+  color = 'primaryFill',
+  paleFraction = 0,
+  paleColor,
+  trackColor = 'divider',
+  testID,
+}) {
+  const colors = useColors();
+  return (
+    <View aria-hidden style={[styles.track, { backgroundColor: colors[trackColor] }]}>
+      {paleFraction > 0 && <Fill fraction={paleFraction} color={paleColor} />}
+      <Fill testID={testID} fraction={fraction} color={color} />
+    </View>
+  );
+}
+
+function Fill({ fraction, color, testID }) {
   const colors = useColors();
   const percent = Math.min(1, Math.max(0, fraction)) * 100;
   const widthStyle = useAnimatedStyle(() => ({ width: withTiming(`${percent}%`) }));
   return (
-    <View aria-hidden style={[styles.track, { backgroundColor: colors[trackColor] }]}>
-      <Animated.View
-        testID={testID}
-        style={[styles.fill, { backgroundColor: colors[color] }, widthStyle]}
-      />
-    </View>
+    <Animated.View
+      testID={testID}
+      style={[styles.fill, { backgroundColor: colors[color] }, widthStyle]}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   track: { height: 8, overflow: 'hidden', borderRadius: RADIUS.full },
-  fill: { height: '100%', borderRadius: RADIUS.full },
+  fill: { position: 'absolute', height: '100%', borderRadius: RADIUS.full },
 });

@@ -3,7 +3,6 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
 import { Chip } from '../common/controls/Chip.js';
 import { EmptyState } from '../common/EmptyState.js';
-import { BudgetHeader } from '../lists/BudgetHeader.js';
 
 const ILLUSTRATIONS = {
   shopping: ['🛒', '🥑', '🥖'],
@@ -19,13 +18,11 @@ const STARTER_ITEMS = {
   tasks: { laundry: '🧺', bills: '🧾', dentist: '📞', plants: '🌱' },
 };
 
-export function EmptyList({ list, items, onAdd, onOpenCalculator }) {
+export function EmptyList({ list, header, onAdd }) {
   const { t } = useTranslation('items');
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-      {list.budgetMinor !== null && (
-        <BudgetHeader list={list} items={items} onOpenCalculator={onOpenCalculator} />
-      )}
+      {header}
       <EmptyState
         emojis={ILLUSTRATIONS[list.type]}
         title={t('list.emptyTitle')}

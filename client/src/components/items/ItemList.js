@@ -1,39 +1,51 @@
 import { FlashList } from '@shopify/flash-list';
-import { memo, useCallback, useEffect, useRef, useState } from 'react';
+import { LinearGradient } from 'expo-linear-gradient';
+import { memo, useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
-import { SPACING } from '../../constants/theme.js';
-import { isListPriced } from '../../hooks/lists/useListProgress.js';
+import { Platform, StyleSheet, View } from 'react-native';
+import { RADIUS, SPACING } from '../../constants/theme.js';
+import { useColors } from '../../hooks/common/useColors.js';
+import { useItemEmoji } from '../../hooks/items/useItemEmoji.js';
 import { useListRows } from '../../hooks/items/useListRows.js';
 import { usePinnedItems } from '../../hooks/items/usePinnedItems.js';
+import { useScrollToRow } from '../../hooks/items/useScrollToRow.js';
+import { isListPriced } from '../../hooks/lists/useListProgress.js';
 import { setSwipedItem } from '../../store/useSwipedItemStore.js';
 import { Notice } from '../common/Notice.js';
-import { SectionHeading } from '../common/layout/SectionHeading.js';
-import { BudgetHeader, CompactBudgetHeader } from '../lists/BudgetHeader.js';
-import { DoneHeading } from './DoneHeading.js';
+import { GroupHeading } from './GroupHeading.js';
 import { ItemRow } from './ItemRow.js';
 
-// Past this scroll offset the compact header covers the visible part of the full one.
-const COMPACT_HEADER_OFFSET = 72;
+const TRANSPARENT_ALPHA = '00';
 
-/** The budget header and the grouped rows. It scrolls to `scrollTargetItemId` once it is a row. */
+/**
+ * The grouped rows, between a `header` and a `footer` element that scroll with them. It scrolls to
+ * `scrollTargetItemId` once that is a row. With `isBelowCard`, rows scroll under the card above.
+ */
 export const ItemList = memo(function ItemList({
   list,
   items,
+  header,
+  footer,
+  isBelowCard,
   scrollTargetItemId,
   onToggle,
   onEdit,
   onDelete,
-  onOpenCalculator,
+  onEditPrice,
 }) {
   const { t } = useTranslation('items');
+  const colors = useColors();
+  const getEmoji = useItemEmoji();
   const listRef = useRef(null);
-  const [isDoneExpanded, setIsDoneExpanded] = useState(false);
-  const [isHeaderCompact, setIsHeaderCompact] = useState(false);
   const { pinnedCheckedAt, pinItem, touchHandlers } = usePinnedItems();
-  const rows = useListRows({ list, items, pinnedCheckedAt, isDoneExpanded });
+  const { rows, toggleGroup } = useListRows({
+    list,
+    items,
+    pinnedCheckedAt,
+    revealedItemId: scrollTargetItemId,
+  });
   const hasPrices = isListPriced(list, items);
+  const overlap = isBelowCard ? RADIUS.group : 0;
   useScrollToRow(listRef, rows, scrollTargetItemId);
 
   const toggleItem = useCallback(
@@ -47,12 +59,23 @@ export const ItemList = memo(function ItemList({
 
   function renderRow({ item: row }) {
     switch (row.type) {
-      case 'category':
+      case 'heading':
         return (
-          <SectionHeading
-            emoji={row.section.icon}
-            title={row.section.label}
-            style={styles.heading}
+          <GroupHeading
+            title={row.title}
+            label={t('list.groupLabel', { title: row.title, count: row.itemCount })}
+            itemCount={row.itemCount}
+            isExpanded={row.isExpanded}
+            onPress={() => toggleGroup(row.key)}
+          />
+        );
+      case 'doneHeading':
+        return (
+          <GroupHeading
+            title={t('list.done', { count: row.itemCount })}
+            label={t('list.doneLabel', { count: row.itemCount })}
+            isExpanded={row.isExpanded}
+            onPress={() => toggleGroup(row.key)}
           />
         );
       case 'allDone':
@@ -64,18 +87,11 @@ export const ItemList = memo(function ItemList({
             style={styles.allDone}
           />
         );
-      case 'doneHeading':
-        return (
-          <DoneHeading
-            doneCount={row.doneCount}
-            isExpanded={isDoneExpanded}
-            onPress={() => setIsDoneExpanded(!isDoneExpanded)}
-          />
-        );
       default:
         return (
           <ItemRow
             item={row.item}
+            emoji={getEmoji(row.item)}
             isFirst={row.isFirst}
             isLast={row.isLast}
             currency={list.currency}
@@ -83,14 +99,14 @@ export const ItemList = memo(function ItemList({
             onToggle={toggleItem}
             onEdit={onEdit}
             onDelete={onDelete}
-            onOpenCalculator={onOpenCalculator}
+            onEditPrice={onEditPrice}
           />
         );
     }
   }
 
   return (
-    <View style={styles.container} {...touchHandlers}>
+    <View style={[styles.container, { marginTop: -overlap }]} {...touchHandlers}>
       <FlashList
         ref={listRef}
         data={rows}
@@ -100,48 +116,32 @@ export const ItemList = memo(function ItemList({
         // Anchoring would follow a checked row to its new position in Done.
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+        // The browser reports every scroll as a drag, also the one to an added item.
+        keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
         onScrollBeginDrag={() => setSwipedItem(null)}
-        onScroll={({ nativeEvent }) =>
-          setIsHeaderCompact(nativeEvent.contentOffset.y > COMPACT_HEADER_OFFSET)
-        }
-        contentContainerStyle={styles.content}
-        ListHeaderComponent={
-          <BudgetHeader list={list} items={items} onOpenCalculator={onOpenCalculator} />
-        }
+        contentContainerStyle={{ ...styles.content, paddingTop: overlap }}
+        ListHeaderComponent={header}
+        ListFooterComponent={footer}
       />
-      {isHeaderCompact && (
-        <CompactBudgetHeader
-          list={list}
-          items={items}
-          onOpenCalculator={onOpenCalculator}
-          style={styles.compactHeader}
-        />
-      )}
+      <LinearGradient
+        colors={[colors.background + TRANSPARENT_ALPHA, colors.background]}
+        style={styles.fade}
+      />
     </View>
   );
 });
-
-function useScrollToRow(listRef, rows, rowKey) {
-  const isMotionReduced = useReducedMotion();
-  const scrolledRowKey = useRef(null);
-  useEffect(() => {
-    if (rowKey === scrolledRowKey.current) {
-      return;
-    }
-    const index = rows.findIndex((row) => row.key === rowKey);
-    if (index >= 0) {
-      scrolledRowKey.current = rowKey;
-      listRef.current.scrollToIndex({ index, viewPosition: 0.7, animated: !isMotionReduced });
-    }
-  }, [isMotionReduced, listRef, rowKey, rows]);
-}
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
   // The bottom padding keeps the last row clear of a toast.
   content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xxxl + SPACING.xl },
-  heading: { paddingTop: SPACING.lg, paddingBottom: SPACING.sm },
   allDone: { marginTop: SPACING.md },
-  compactHeader: { position: 'absolute', top: 0, left: SPACING.lg, right: SPACING.lg },
+  fade: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    height: SPACING.lg,
+    pointerEvents: 'none',
+  },
 });

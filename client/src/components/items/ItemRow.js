@@ -2,7 +2,6 @@ import { calculateLineTotal } from '@tallybag/common';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Divider } from 'react-native-paper';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -10,13 +9,15 @@ import Animated, {
   withSpring,
   withTiming,
 } from 'react-native-reanimated';
-import { RADIUS, SIZES, SPACING } from '../../constants/theme.js';
+import { FONTS, RADIUS, SIZES, SPACING } from '../../constants/theme.js';
 import { useColors } from '../../hooks/common/useColors.js';
 import { useFormatters } from '../../hooks/common/useFormatters.js';
-import { Badge } from '../common/Badge.js';
 import { CheckMark } from '../common/controls/CheckMark.js';
-import { Text } from '../common/Text.js';
 import { Touchable } from '../common/controls/Touchable.js';
+import { Emoji } from '../common/Emoji.js';
+import { Icon } from '../common/Icon.js';
+import { Text } from '../common/Text.js';
+import { ItemName } from './ItemName.js';
 import { SwipeableRow } from './SwipeableRow.js';
 
 const KEYBOARD_ACTIONS = { e: 'edit', Delete: 'delete' };
@@ -24,6 +25,7 @@ const KEYBOARD_ACTIONS = { e: 'edit', Delete: 'delete' };
 /** Memoized, so checking one item renders no other row. Every handler must keep its identity. */
 export const ItemRow = memo(function ItemRow({
   item,
+  emoji,
   isFirst,
   isLast,
   currency,
@@ -31,16 +33,16 @@ export const ItemRow = memo(function ItemRow({
   onToggle,
   onEdit,
   onDelete,
-  onOpenCalculator,
+  onEditPrice,
 }) {
   const { t } = useTranslation('items');
   const colors = useColors();
-  const { formatPricedAmount } = useFormatters(currency);
+  const { formatPricedAmount, formatShortAmount } = useFormatters(currency);
   const checkScale = useSharedValue(1);
   const checkStyle = useAnimatedStyle(() => ({ transform: [{ scale: checkScale.get() }] }));
 
-  const hasAmount = item.quantity !== 1 || item.unit !== null;
-  const details = [hasAmount && formatPricedAmount(item), item.note].filter(Boolean).join(' · ');
+  const amount = formatShortAmount(item);
+  const details = [amount && formatPricedAmount(item), item.note].filter(Boolean).join(' · ');
   const actions = { edit: () => onEdit(item), delete: () => onDelete(item) };
 
   function toggleItem() {
@@ -58,52 +60,51 @@ export const ItemRow = memo(function ItemRow({
       itemId={item.id}
       onEdit={actions.edit}
       onDelete={actions.delete}
-      style={[isFirst && styles.first, isLast && styles.last]}
+      style={[
+        styles.frame,
+        { backgroundColor: colors.surface, borderColor: colors.cardBorder },
+        isFirst && styles.first,
+        isLast && styles.last,
+      ]}
     >
       {(isSwiped) => (
-        <View style={{ backgroundColor: colors.surface }}>
-          {!isFirst && <Divider bold style={styles.divider} />}
-          <View style={styles.row}>
-            <Touchable
-              role="checkbox"
-              aria-label={details ? `${item.name}, ${details}` : item.name}
-              aria-checked={item.checked}
-              accessibilityActions={Object.keys(actions).map((name) => ({
-                name,
-                label: t(`common:${name}`),
-              }))}
-              onAccessibilityAction={({ nativeEvent }) => actions[nativeEvent.actionName]()}
-              onKeyDown={(event) => actions[KEYBOARD_ACTIONS[event.key]]?.()}
-              // With a mouse, the end of a swipe is also a press.
-              onPress={() => !isSwiped && toggleItem()}
-              onLongPress={() => !isSwiped && actions.edit()}
-              style={styles.toggle}
-            >
-              <Animated.View style={checkStyle}>
-                <CheckMark isChecked={item.checked} />
-              </Animated.View>
-              <View style={styles.text}>
-                <Text
-                  color={item.checked ? 'textSecondary' : 'text'}
-                  style={item.checked && styles.strikethrough}
-                >
-                  {item.name}
+        <View style={[styles.row, { backgroundColor: colors.surface }]}>
+          {!isFirst && <View style={[styles.divider, { backgroundColor: colors.divider }]} />}
+          <Touchable
+            role="checkbox"
+            aria-label={details ? `${item.name}, ${details}` : item.name}
+            aria-checked={item.checked}
+            accessibilityActions={Object.keys(actions).map((name) => ({
+              name,
+              label: t(`common:${name}`),
+            }))}
+            onAccessibilityAction={({ nativeEvent }) => actions[nativeEvent.actionName]()}
+            onKeyDown={(event) => actions[KEYBOARD_ACTIONS[event.key]]?.()}
+            // With a mouse, the end of a swipe is also a press.
+            onPress={() => !isSwiped && toggleItem()}
+            onLongPress={() => !isSwiped && actions.edit()}
+            style={styles.toggle}
+          >
+            <Animated.View style={checkStyle}>
+              <CheckMark isChecked={item.checked} />
+            </Animated.View>
+            <Emoji emoji={emoji} size={26} />
+            <View style={styles.text}>
+              <ItemName name={item.name} amount={amount} isChecked={item.checked} />
+              {item.note && (
+                <Text variant="caption" color="textSecondary" numberOfLines={2}>
+                  {item.note}
                 </Text>
-                {details !== '' && (
-                  <Text variant="caption" color="textSecondary" numberOfLines={3}>
-                    {details}
-                  </Text>
-                )}
-              </View>
-            </Touchable>
-            {hasPrices && (
-              <PriceButton
-                item={item}
-                currency={currency}
-                onPress={() => !isSwiped && onOpenCalculator(item.id)}
-              />
-            )}
-          </View>
+              )}
+            </View>
+          </Touchable>
+          {hasPrices && (
+            <PriceButton
+              item={item}
+              currency={currency}
+              onPress={() => !isSwiped && onEditPrice(item.id)}
+            />
+          )}
         </View>
       )}
     </SwipeableRow>
@@ -114,56 +115,58 @@ function PriceButton({ item, currency, onPress }) {
   const { t } = useTranslation('items');
   const { formatMoney } = useFormatters(currency);
   const lineTotalMinor = calculateLineTotal(item);
-
-  if (lineTotalMinor === null) {
-    return (
-      <Touchable
-        aria-label={t('row.addPriceLabel', { name: item.name })}
-        onPress={onPress}
-        style={styles.price}
-      >
-        <Text variant="label" color="primary" isCentered>
-          {t('row.addPrice')}
-        </Text>
-      </Touchable>
-    );
-  }
-  const amount = formatMoney(lineTotalMinor);
+  const amount = lineTotalMinor === null ? null : formatMoney(lineTotalMinor);
   return (
     <Touchable
-      aria-label={t('row.priceLabel', { name: item.name, amount })}
+      aria-label={t(amount ? 'row.priceLabel' : 'row.addPriceLabel', { name: item.name, amount })}
       onPress={onPress}
       style={styles.price}
     >
-      <Badge label={amount} />
+      {amount ? (
+        <Text variant="paragraph" color="textSecondary" isNumeric style={styles.priceText}>
+          {amount}
+        </Text>
+      ) : (
+        <Icon name="pricetag-outline" size={19} />
+      )}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  first: { borderTopLeftRadius: RADIUS.group, borderTopRightRadius: RADIUS.group },
-  last: { borderBottomLeftRadius: RADIUS.group, borderBottomRightRadius: RADIUS.group },
-  divider: { marginHorizontal: SPACING.lg },
+  frame: { borderLeftWidth: 1, borderRightWidth: 1 },
+  first: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: RADIUS.group,
+    borderTopRightRadius: RADIUS.group,
+  },
+  last: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: RADIUS.group,
+    borderBottomRightRadius: RADIUS.group,
+  },
+  divider: { position: 'absolute', top: 0, left: SPACING.lg, right: SPACING.lg, height: 1 },
   // A price too wide for the row moves below the name.
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
   toggle: {
     flexGrow: 1,
-    flexBasis: '55%',
-    minHeight: SIZES.row,
+    flexBasis: '68%',
+    minHeight: SIZES.itemRow,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
+    gap: 10,
     paddingLeft: SPACING.lg,
-    paddingRight: SPACING.sm,
-    paddingVertical: SPACING.sm,
+    paddingVertical: 5,
   },
   text: { flex: 1 },
-  strikethrough: { textDecorationLine: 'line-through' },
   price: {
+    minWidth: 64,
     maxWidth: '100%',
     minHeight: SIZES.touchTarget,
+    alignItems: 'flex-end',
     justifyContent: 'center',
-    paddingLeft: SPACING.xs,
+    paddingLeft: SPACING.sm,
     paddingRight: SPACING.lg,
   },
+  priceText: { fontFamily: FONTS.semiBold },
 });

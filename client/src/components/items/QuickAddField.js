@@ -45,7 +45,7 @@ export function QuickAddField({ list, quickAdd }) {
         )}
         <Input
           ref={inputRef}
-          aria-label={t('quickAdd.placeholder')}
+          aria-label={t('quickAdd.label')}
           placeholder={t('quickAdd.placeholder')}
           value={text}
           onChangeText={changeText}

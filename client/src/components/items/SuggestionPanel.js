@@ -8,10 +8,9 @@ import { useSuggestions } from '../../hooks/items/useSuggestions.js';
 import { Icon } from '../common/Icon.js';
 import { Row, RowGroup } from '../common/controls/Row.js';
 import { Text } from '../common/Text.js';
-import { CompactBudgetHeader } from '../lists/BudgetHeader.js';
 
 /** Covers the rows while the user types: matching names, or the typed text when none match. */
-export function SuggestionPanel({ list, items, quickAdd }) {
+export function SuggestionPanel({ list, quickAdd }) {
   const { t } = useTranslation('items');
   const { getCategory } = useCategories();
   const { formatMoney, formatPricedAmount } = useFormatters(list.currency);
@@ -60,7 +59,6 @@ export function SuggestionPanel({ list, items, quickAdd }) {
 
   return (
     <View style={styles.panel}>
-      {items.length > 0 && <CompactBudgetHeader list={list} items={items} style={styles.header} />}
       <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={styles.content}>
         <RowGroup>
           {suggestions.length > 0 ? suggestions.map(renderSuggestion) : renderTypedItem()}
@@ -87,7 +85,6 @@ function HighlightedName({ name, query }) {
 
 const styles = StyleSheet.create({
   panel: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
-  header: { marginHorizontal: SPACING.lg },
   content: {
     flexGrow: 1,
     justifyContent: 'flex-end',

@@ -40,27 +40,27 @@ export function SwipeableRow({ itemId, onEdit, onDelete, style, children }) {
     action();
   }
 
-  // Screen readers use the row's accessibility actions, so closed actions are hidden from them.
+  // The empty frame gives the swipe its width, and the buttons mount only during a swipe.
   const renderActions = () => (
-    <View
-      aria-hidden={!isSwiped}
-      inert={!isSwiped}
-      style={[styles.actions, !isSwiped && styles.hidden]}
-    >
-      <SwipeAction
-        icon="create-outline"
-        label={t('edit')}
-        color="primary"
-        background="primaryContainer"
-        onPress={() => selectAction(onEdit)}
-      />
-      <SwipeAction
-        icon="trash-outline"
-        label={t('delete')}
-        color="onError"
-        background="error"
-        onPress={() => selectAction(onDelete)}
-      />
+    <View style={styles.actions}>
+      {isSwiped && (
+        <>
+          <SwipeAction
+            icon="create-outline"
+            label={t('edit')}
+            color="primary"
+            background="primaryContainer"
+            onPress={() => selectAction(onEdit)}
+          />
+          <SwipeAction
+            icon="trash-outline"
+            label={t('delete')}
+            color="onError"
+            background="error"
+            onPress={() => selectAction(onDelete)}
+          />
+        </>
+      )}
     </View>
   );
 
@@ -88,7 +88,7 @@ function SwipeAction({ icon, label, color, background, onPress }) {
       style={[styles.action, { backgroundColor: colors[background] }]}
     >
       <Icon name={icon} size={20} color={color} />
-      <Text variant="label" color={color}>
+      <Text variant="tab" color={color}>
         {label}
       </Text>
     </Touchable>
@@ -96,7 +96,6 @@ function SwipeAction({ icon, label, color, background, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row' },
-  hidden: { opacity: 0 },
-  action: { minWidth: 72, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 8 },
+  actions: { width: 152, flexDirection: 'row' },
+  action: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,5 +1,9 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/theme.js';
+import { useOverBudgetToast } from '../../hooks/items/useOverBudgetToast.js';
+import { useHeaderPinning } from '../../hooks/lists/useHeaderPinning.js';
 import { useKeepScreenOn } from '../../hooks/lists/useKeepScreenOn.js';
 import { useItems } from '../../hooks/items/useItems.js';
 import { useList } from '../../hooks/lists/useLists.js';
@@ -18,6 +22,7 @@ import { ListAccessNotice } from '../sharing/ListAccessNotice.js';
 import { SyncIndicator } from '../sync/SyncIndicator.js';
 import { EmptyList } from '../items/EmptyList.js';
 import { ItemList } from '../items/ItemList.js';
+import { BudgetHeader } from './BudgetHeader.js';
 import { MissingListPane } from './MissingListPane.js';
 import { QuickActionsSheet } from './QuickActionsSheet.js';
 import { QuickAddField } from '../items/QuickAddField.js';
@@ -41,20 +46,45 @@ function LoadedListPane({ list, items, dismissal, style }) {
   const { t } = useTranslation('lists');
   const { requirePro } = useProAccess();
   const quickAdd = useQuickAdd(list);
-  const toggleItem = useToggleItem(list);
+  const toggle = useToggleItem(list);
   const deleteItem = useDeleteItem();
   const actionsSheet = useSheet();
   const calculatorSheet = useSheet();
   const editorSheet = useSheet();
   const reactivationSheet = useSheet();
+  const { isPinned, handleLayout } = useHeaderPinning();
+  useOverBudgetToast(list, items, toggle);
   useKeepScreenOn();
 
   const isTyping = quickAdd.entry !== null;
   const openReactivation = () => requirePro('restock', () => reactivationSheet.open());
 
+  // Memoized, so that typing in quick add does not render the rows.
+  const budgetHeader = useMemo(
+    () =>
+      (items.length > 0 || list.budgetMinor !== null) && (
+        <BudgetHeader
+          list={list}
+          items={items}
+          onOpenCalculator={calculatorSheet.open}
+          onLayout={handleLayout}
+        />
+      ),
+    [calculatorSheet.open, handleLayout, items, list],
+  );
+  const listHeader = useMemo(
+    () => (
+      <>
+        {!isPinned && budgetHeader}
+        <ListAccessNotice list={list} />
+      </>
+    ),
+    [budgetHeader, isPinned, list],
+  );
+
   const header = (
     <>
-      <ScreenHeader title={list.name} dismissal={dismissal}>
+      <ScreenHeader title={list.name} subtitle={<SyncIndicator isInline />} dismissal={dismissal}>
         <IconButton
           icon="bulb-outline"
           label={t('detail.reactivateLabel')}
@@ -66,8 +96,7 @@ function LoadedListPane({ list, items, dismissal, style }) {
           onPress={() => actionsSheet.open()}
         />
       </ScreenHeader>
-      <SyncIndicator />
-      <ListAccessNotice list={list} />
+      {isPinned && <View style={styles.pinnedHeader}>{budgetHeader}</View>}
     </>
   );
 
@@ -88,25 +117,22 @@ function LoadedListPane({ list, items, dismissal, style }) {
         style={[styles.rows, isTyping && styles.hidden]}
       >
         {items.length === 0 ? (
-          <EmptyList
-            list={list}
-            items={items}
-            onAdd={quickAdd.addSuggestion}
-            onOpenCalculator={calculatorSheet.open}
-          />
+          <EmptyList list={list} header={listHeader} onAdd={quickAdd.addSuggestion} />
         ) : (
           <ItemList
             list={list}
             items={items}
+            header={listHeader}
+            isBelowCard={isPinned}
             scrollTargetItemId={quickAdd.addedItemId}
-            onToggle={toggleItem}
+            onToggle={toggle.toggleItem}
             onEdit={editorSheet.open}
             onDelete={deleteItem}
-            onOpenCalculator={calculatorSheet.open}
+            onEditPrice={calculatorSheet.open}
           />
         )}
       </View>
-      {isTyping && <SuggestionPanel list={list} items={items} quickAdd={quickAdd} />}
+      {isTyping && <SuggestionPanel list={list} quickAdd={quickAdd} />}
 
       <QuickActionsSheet
         list={list}
@@ -141,6 +167,7 @@ function LoadedListPane({ list, items, dismissal, style }) {
 }
 
 const styles = StyleSheet.create({
+  pinnedHeader: { zIndex: 1, paddingHorizontal: SPACING.lg },
   rows: { flex: 1 },
   hidden: { opacity: 0, pointerEvents: 'none' },
 });

@@ -26,5 +26,5 @@ export function ListAccessNotice({ list }) {
 }
 
 const styles = StyleSheet.create({
-  notice: { marginHorizontal: SPACING.lg, marginBottom: SPACING.sm },
+  notice: { marginTop: SPACING.sm },
 });

@@ -26,7 +26,7 @@ const NOTICE_STYLES = {
   needsConsent: { ...WARNING_COLORS, icon: 'pause-circle', isActionable: true },
 };
 
-function SyncPill({ kind }) {
+function SyncPill({ kind, isInline }) {
   const { t } = useTranslation('sync');
   const colors = useColors();
   const syncEngine = useSyncEngine();
@@ -45,8 +45,11 @@ function SyncPill({ kind }) {
 
   const label = t(`indicator.${kind}`);
   const pillStyle = [
-    styles.pill,
-    { backgroundColor: colors[background], borderColor: colors.divider },
+    styles.label,
+    !isInline && [
+      styles.pill,
+      { backgroundColor: colors[background], borderColor: colors.divider },
+    ],
   ];
   const content = (
     <>
@@ -73,13 +76,19 @@ function SyncPill({ kind }) {
   );
 }
 
-/** A pill over the lower edge of a header. It has no layout height, so it never shifts a row. */
-export function SyncIndicator() {
+/**
+ * A pill over the lower edge of a header. It has no layout height, so it never shifts a row. With
+ * `isInline` it is a plain line, for a header's subtitle.
+ */
+export function SyncIndicator({ isInline = false }) {
   const status = useSyncState((state) => state.status);
   const [isEnabled] = useSetting('syncEnabled');
   const pendingCount = usePendingCount();
   const rejectedRecords = useRejectedRecords();
   const kind = getSyncNotice({ status, isEnabled, pendingCount, rejectedRecords });
+  if (isInline) {
+    return kind && <SyncPill kind={kind} isInline />;
+  }
   return (
     <View style={styles.anchor}>
       <View style={styles.overlay}>{kind && <SyncPill kind={kind} />}</View>
@@ -97,11 +106,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  label: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   pill: {
     ...SHADOWS.card,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.xs,
     paddingHorizontal: 10,
     paddingVertical: 3,
     borderWidth: 1,

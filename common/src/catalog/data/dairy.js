@@ -1,16 +1,16 @@
 export const DAIRY = {
   staple: `
-    Milk 🥛, Eggs 🥚, Butter 🧈, Cheese 🧀, Yogurt 🥣, Greek yogurt 🥣, Cheddar 🧀, Cream 🥛,
-    Sour cream 🥣, Cream cheese 🧀
+    Milk 🥛, Eggs 🥚, Butter 🧈, Cheese 🧀, Yogurt 🥛, Greek yogurt 🥛, Cheddar 🧀, Cream 🥛,
+    Sour cream 🥛, Cream cheese 🧀
   `,
   common: `
     Whole milk 🥛, Skim milk 🥛, Semi-skimmed milk 🥛, 2% milk 🥛, Oat milk 🥛, Almond milk 🥛,
-    Soy milk 🥛, Yoghurt 🥣, Mozzarella 🧀, Parmesan 🧀, Feta 🧀, Cottage cheese 🧀,
+    Soy milk 🥛, Yoghurt 🥛, Mozzarella 🧀, Parmesan 🧀, Feta 🧀, Cottage cheese 🧀,
     Shredded cheese 🧀, Cheddar cheese 🧀, Sliced cheese 🧀, String cheese 🧀, Swiss cheese 🧀,
     Goat cheese 🧀, Ricotta 🧀, Brie 🧀, Heavy cream 🥛, Double cream 🥛, Single cream 🥛,
     Whipping cream 🥛, Whipped cream 🥛, Half and half 🥛, Coffee creamer 🥛, Creamer 🥛,
     Buttermilk 🥛, Margarine 🧈, Unsalted butter 🧈, Chocolate milk 🥛, Halloumi 🧀,
-    Crème fraîche 🥣
+    Crème fraîche 🥛
   `,
   occasional: `
     Skimmed milk, Low-fat milk, Lactose-free milk, Goat milk, Soya milk, Rice milk, Cashew milk,

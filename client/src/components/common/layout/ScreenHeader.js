@@ -9,10 +9,11 @@ const LONG_TITLE_LENGTH = 24;
 const DISMISS_ICONS = { back: 'chevron-back', close: 'close' };
 
 /**
- * The header of a stack screen. `dismissal` is 'back', 'close' or null; children are actions.
+ * The header of a stack screen. `dismissal` is 'back', 'close' or null; children are actions, and
+ * `subtitle` is an element below the title.
  * Not Paper's Appbar, which has a fixed height and truncates its title to one line.
  */
-export function ScreenHeader({ title, dismissal = 'back', onDismiss, children }) {
+export function ScreenHeader({ title, subtitle, dismissal = 'back', onDismiss, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -36,6 +37,7 @@ export function ScreenHeader({ title, dismissal = 'back', onDismiss, children })
             {title}
           </Text>
         )}
+        {subtitle}
       </View>
       {children}
     </View>

@@ -1,0 +1,49 @@
+import { calculateTotals } from '@tallybag/common';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { hideToast, showToast, useToastStore } from '../../store/useToastStore.js';
+import { useFormatters } from '../common/useFormatters.js';
+
+function findCheckedItem(items, itemId) {
+  return items.find((item) => item.id === itemId && item.checked);
+}
+
+/**
+ * Shows a toast when any change takes Spent over the budget, and hides it when Spent drops.
+ * `toggle` is the result of `useToggleItem`: a check made with it can be undone from the toast.
+ */
+export function useOverBudgetToast(list, items, { toggleItem, toggledItemId }) {
+  const { t } = useTranslation('items');
+  const { formatMoney } = useFormatters(list.currency);
+  const previousItemsRef = useRef(items);
+  const messageRef = useRef(null);
+
+  function showOverBudgetToast(excessMinor, checkedItem) {
+    messageRef.current = t('toasts.overBudget', { amount: formatMoney(excessMinor) });
+    showToast({
+      message: messageRef.current,
+      icon: 'alert-circle',
+      action: checkedItem && { label: t('common:undo'), onPress: () => toggleItem(checkedItem) },
+    });
+  }
+
+  const handleItemsChange = useEffectEvent((oldItems, newItems) => {
+    const budgetMinor = list.budgetMinor ?? Infinity;
+    const oldSpentMinor = calculateTotals(oldItems).spentMinor;
+    const newSpentMinor = calculateTotals(newItems).spentMinor;
+    const isToastVisible = useToastStore.getState().toast?.message === messageRef.current;
+
+    if (oldSpentMinor <= budgetMinor && newSpentMinor > budgetMinor) {
+      const wasChecked = findCheckedItem(oldItems, toggledItemId);
+      const checkedItem = wasChecked ? null : findCheckedItem(newItems, toggledItemId);
+      showOverBudgetToast(newSpentMinor - budgetMinor, checkedItem);
+    } else if (newSpentMinor < oldSpentMinor && isToastVisible) {
+      hideToast();
+    }
+  });
+
+  useEffect(() => {
+    handleItemsChange(previousItemsRef.current, items);
+    previousItemsRef.current = items;
+  }, [items]);
+}
