@@ -1,3 +1,4 @@
 export * from './groupCategories.js';
 export * from './groupItems.js';
 export { formatItemName, formatShortAmount } from './formatItem.js';
+export * from './itemRows.js';

@@ -1,6 +1,6 @@
 import Big from 'big.js';
 
-import { getDefaultPriceBasis } from '../itemText/units.js';
+import { getDefaultPriceBasis, isPortionUnit } from '../itemText/units.js';
 import { calculateLineTotal } from './totals.js';
 
 /** Each table gives the size of its units as a multiple of the smallest one. */
@@ -10,12 +10,22 @@ const UNIT_SIZE_TABLES = [
   { oz: 1, lb: 16 },
 ].map((sizes) => new Map(Object.entries(sizes)));
 
+/** A count above this that is then given a unit such as g was a measure all along. */
+const MAX_LIKELY_COUNT = 24;
+
 /** Returns the price per `unit` of a `line` that is priced per unit, as a Big, or null. */
 function convertUnitPrice(line, unit) {
   const sizes = UNIT_SIZE_TABLES.find((table) => table.has(line.unit) && table.has(unit));
   return sizes
     ? new Big(line.unitPriceMinor).times(sizes.get(unit)).div(sizes.get(line.unit))
     : null;
+}
+
+/** "500", then 1.20, then "g" is 1.20 for 500 g, as it is when the unit is entered first. */
+function getWholeAmountPrice(line, { quantity, unit }) {
+  const isUnitAdded = line.unit === null && quantity === line.quantity;
+  const wasMeasure = isUnitAdded && quantity > MAX_LIKELY_COUNT && !isPortionUnit(unit);
+  return wasMeasure ? line.unitPriceMinor : calculateLineTotal(line);
 }
 
 /**
@@ -39,13 +49,17 @@ export function adaptPriceToUnit(line, { quantity, unit }) {
   if (convertedPrice === null) {
     // Otherwise one bag at 1.20, edited to 500 g, would cost 600.00.
     return getDefaultPriceBasis(unit) === 'total'
-      ? { unitPriceMinor: calculateLineTotal(line), priceBasis: 'total' }
+      ? { unitPriceMinor: getWholeAmountPrice(line, { quantity, unit }), priceBasis: 'total' }
       : { unitPriceMinor, priceBasis };
   }
   if (convertedPrice.mod(1).eq(0)) {
     return { unitPriceMinor: convertedPrice.toNumber(), priceBasis };
   }
-  // 12.00 per kg is 1.2 minor units per g, which cannot be stored as a price per unit.
-  const totalMinor = convertedPrice.times(quantity).round(0, Big.roundHalfUp).toNumber();
+  // 12.00 per kg is 1.2 minor units per g, which cannot be stored as a price per unit. If only the
+  // unit changed, as in 0.5 kg to 0.5 g, the quantity is corrected next, and the cost stays.
+  const totalMinor =
+    quantity === line.quantity
+      ? calculateLineTotal(line)
+      : convertedPrice.times(quantity).round(0, Big.roundHalfUp).toNumber();
   return { unitPriceMinor: totalMinor, priceBasis: 'total' };
 }

@@ -13,6 +13,9 @@ test.each([
   ['50 g saffron $3/g', 0.05, 'kg', 300_000, 'unit'],
   ['2 flour $1.20', 1000, 'g', 240, 'total'],
   ['8 oz ham $0.25/oz', 12, 'oz', 25, 'unit'],
+  ['500 flour $1.20', 500, 'g', 120, 'total'],
+  ['6 beer $1.50', 6, 'ml', 900, 'total'],
+  ['0.5 kg salmon $12/kg', 0.5, 'g', 600, 'total'],
   ['flour', 500, 'g', null, 'total'],
   ['500 g flour', 2, 'bag', null, 'unit'],
 ])(

@@ -1,8 +1,4 @@
 export { getHistoryStart } from './itemHistories.js';
-export {
-  calculateSpentReduction,
-  indexReplaceableItems,
-  restrictPriceToCurrency,
-} from './reactivationEffects.js';
+export { calculateSpentReduction, restrictPriceToCurrency } from './reactivationEffects.js';
 export { suggestReactivations } from './suggestReactivations.js';
 export { suggestRestock } from './suggestRestock.js';

@@ -6,7 +6,7 @@ export function restrictPriceToCurrency(entry, currency) {
 }
 
 /** Returns, by normalized name, the row that reactivation replaces: the last one checked. */
-export function indexReplaceableItems(items) {
+function indexReplaceableItems(items) {
   const checkedItems = items.filter((item) => item.checked);
   checkedItems.sort((first, second) => first.checkedAt - second.checkedAt);
   return new Map(checkedItems.map((item) => [item.normalizedName, item]));

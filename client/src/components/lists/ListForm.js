@@ -12,7 +12,7 @@ import { useListForm } from '../../hooks/lists/useListForm.js';
 import { useDiscardGuard } from '../../hooks/common/forms/useDiscardGuard.js';
 import { useFormatters } from '../../hooks/common/useFormatters.js';
 import { useLocale } from '../../hooks/common/useLocale.js';
-import { useOldPricedItemCount } from '../../hooks/lists/useOldPricedItemCount.js';
+import { useOldCheckedItemCount } from '../../hooks/lists/useOldCheckedItemCount.js';
 import { useOpenList } from '../../hooks/lists/useOpenList.js';
 import { useSheet } from '../../hooks/common/sheets/useSheet.js';
 import { Button } from '../common/controls/Button.js';
@@ -114,7 +114,7 @@ function CurrencyChangeNotice({ list, toCurrency }) {
   const { t } = useTranslation('lists');
   const locale = useLocale();
   const { height: windowHeight } = useWindowDimensions();
-  const clearedCount = useOldPricedItemCount(list.id);
+  const clearedCount = useOldCheckedItemCount(list.id);
   const fromCurrency = list.currency;
   const exampleMinor = convertToMinorUnits(EXAMPLE_AMOUNT, fromCurrency);
   const originalAmount = formatMoney(exampleMinor, { currency: fromCurrency, locale });

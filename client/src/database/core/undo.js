@@ -76,6 +76,8 @@ export function undoAction(database, undoToken) {
         await revertInsertion(transaction, entry);
       } else if (entry.operation === 'update') {
         await revertUpdate(transaction, entry);
+      } else if (entry.operation === 'custom') {
+        await entry.revert(transaction);
       }
     }
     return true;

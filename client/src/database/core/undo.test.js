@@ -63,16 +63,17 @@ test('purging a list removes its items under one tombstone', async () => {
   expect(await listTombstones(database)).toMatchObject([{ type: 'list', id: list.id }]);
 });
 
-test('undoing a merge restores the quantity with a new timestamp', async () => {
-  const { database, clock, list, item } = await createDatabaseWithItem({ quantity: 2 });
-  const { undoToken } = await addItem(database, list.id, { name: 'milk', quantity: 3 });
+test('undoing an edit restores the value with a new timestamp', async () => {
+  const { database, clock, list, item } = await createDatabaseWithItem();
+  await checkItem(database, item.id);
+  const { undoToken } = await uncheckAllItems(database, list.id);
   clock.now += 2000;
 
   await undoAction(database, undoToken);
 
   expect(await getRecord(database, 'item', item.id)).toMatchObject({
-    quantity: 2,
-    timestamps: { quantity: START_TIME + 2000 },
+    checkedAt: START_TIME,
+    timestamps: { checkedAt: START_TIME + 2000 },
   });
 });
 

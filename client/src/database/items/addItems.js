@@ -1,135 +1,101 @@
-import { addQuantities, LIMITS } from '@tallybag/common';
-import { isSameDay } from 'date-fns/isSameDay';
-
-import {
-  findCategoryChoice,
-  resolveEntryCategory,
-  saveCategoryChoice,
-} from '../categories/itemCategories.js';
-import { canSharePrice, findReusablePrice } from './itemPrices.js';
-import { convertToItem, editItem, insertItems } from './items.js';
-import { parseEntry } from './itemSchemas.js';
-import { findLastPrice, selectItemIdsWithoutPurchase } from '../spending/purchases.js';
-import { deleteRecord } from '../core/records.js';
-import { requireLiveRecord, selectRecords } from '../core/recordTables.js';
+import { resolveEntryCategory, saveCategoryChoice } from '../categories/itemCategories.js';
+import { readPreferences } from '../core/preferences.js';
+import { deleteRecords } from '../core/records.js';
+import { requireLiveRecord } from '../core/recordTables.js';
 import { writeUndoable } from '../core/undo.js';
+import { insertItems } from './insertItems.js';
+import { createItemDraft } from './itemDrafts.js';
+import { selectProductRows } from './itemRows.js';
+import { parseEntry } from './itemSchemas.js';
+import { selectProductHistories } from './productHistories.js';
 
-function joinNotes(...notes) {
-  return [...new Set(notes.filter(Boolean))].join('\n') || null;
+/** Remembers the categories that the user chose for `entries`, and returns all choices by key. */
+async function updateCategoryChoices(transaction, entries) {
+  for (const { normalizedName, categoryId, isCategoryChosen } of entries) {
+    if (isCategoryChosen && categoryId !== null) {
+      await saveCategoryChoice(transaction, normalizedName, categoryId);
+    }
+  }
+  return readPreferences(transaction, 'category');
 }
 
-/** Returns the changes that merge `entry` into `item`, or null if it needs a row of its own. */
-function getMergeChanges(item, entry) {
-  if (item.checked || item.unit !== entry.unit || !canSharePrice(item, entry)) {
-    return null;
+function getOutcome(row, replacedRow) {
+  if (row.recordIds.length > 1) {
+    return 'merged';
   }
-  const quantity = addQuantities(item.quantity, entry.quantity);
-  const note = joinNotes(item.note, entry.note);
-  if (quantity > LIMITS.maxQuantity || (note ?? '').length > LIMITS.noteLength) {
-    return null;
-  }
-  const { unitPriceMinor, priceBasis } = entry.unitPriceMinor === null ? item : entry;
-  const categoryId = entry.isCategoryChosen ? entry.categoryId : null;
-  const { name, source, ...details } = entry;
-  return {
-    ...details,
-    quantity,
-    note,
-    unitPriceMinor,
-    priceBasis,
-    categoryId: categoryId ?? item.categoryId,
-  };
+  return replacedRow ? 'reopened' : 'created';
 }
 
-/** A row checked today is not reopened, so that today's spent amount does not fall. */
-function findReopenableItem(duplicates, entry, now) {
-  const candidates = duplicates.filter(
-    (item) => item.checked && item.checkedAt < now && !isSameDay(item.checkedAt, now),
-  );
-  return candidates.find((item) => item.unit === entry.unit) ?? candidates[0] ?? null;
-}
+/**
+ * Inserts a record for each of `inputs`, and returns `{ item, outcome }` for each, where `item` is
+ * the row that holds it. An add is never an edit of a quantity, which a concurrent edit would undo.
+ */
+export async function addEntries(transaction, list, inputs) {
+  const entries = inputs.map(parseEntry);
+  const earlierRows = await selectProductRows(transaction, list, entries);
+  const histories = await selectProductHistories(transaction, list, entries, earlierRows);
+  const categoryChoices = await updateCategoryChoices(transaction, entries);
 
-async function choosePrice(transaction, list, entry, replacedItem) {
-  if (entry.unitPriceMinor !== null) {
-    return entry;
-  }
-  const lastPrice = await findLastPrice(transaction, entry, list.currency);
-  if (lastPrice || !replacedItem) {
-    return lastPrice ?? entry;
-  }
-  // On a shared list, the purchase of a checked row may be in another member's history.
-  const excludedIds = await selectItemIdsWithoutPurchase(transaction, list.id);
-  return excludedIds.has(replacedItem.id)
-    ? entry
-    : (findReusablePrice(replacedItem, entry) ?? entry);
-}
-
-/** Remembers the entry's category if the user chose it, and returns the item's category group. */
-async function chooseEntryCategory(transaction, list, entry, replacedItem) {
-  if (entry.isCategoryChosen && entry.categoryId !== null) {
-    await saveCategoryChoice(transaction, entry.normalizedName, entry.categoryId);
-  }
-  const chosenCategoryId = await findCategoryChoice(transaction, entry.normalizedName);
-  return resolveEntryCategory(transaction, list.id, { entry, chosenCategoryId, replacedItem });
-}
-
-async function addEntry(transaction, list, entry) {
-  const records = await selectRecords(
-    transaction,
-    'item',
-    'listId = ? AND normalizedName = ? AND deletedAt IS NULL ORDER BY checkedAt DESC, createdAt',
-    [list.id, entry.normalizedName],
-  );
-  for (const record of records) {
-    const changes = getMergeChanges(convertToItem(record, list.currency), entry);
-    if (changes) {
-      return { item: await editItem(transaction, list, record, changes), outcome: 'merged' };
+  const drafts = [];
+  const replacedRows = [];
+  for (const entry of entries) {
+    const history = histories.get(entry.normalizedName);
+    const { draft, replacedRow, similarItem } = createItemDraft(entry, history, transaction.now);
+    const isJoining = history.openRows.length > 0 && !entry.isCategoryChosen;
+    const category = await resolveEntryCategory(transaction, list.id, {
+      entry,
+      chosenCategoryId: isJoining
+        ? similarItem.categoryId
+        : categoryChoices.get(entry.normalizedName),
+      replacedItem: similarItem,
+    });
+    drafts.push(Object.assign(draft, category));
+    replacedRows.push(replacedRow);
+    if (history.openRows.length === 0) {
+      history.openRows.push(draft);
     }
   }
 
-  const duplicates = records.map((record) => convertToItem(record, list.currency));
-  const replacedItem = findReopenableItem(duplicates, entry, transaction.now);
-  const { unitPriceMinor, priceBasis } = await choosePrice(transaction, list, entry, replacedItem);
-  const draft = {
-    ...replacedItem,
-    ...entry,
-    ...(await chooseEntryCategory(transaction, list, entry, replacedItem)),
-    unitPriceMinor,
-    priceBasis,
-  };
-  // A reopened item gets a new id. Under the old one, "Clear done" on a device that is still
-  // offline would delete it later.
-  if (replacedItem) {
-    await deleteRecord(transaction, 'item', replacedItem.id);
-  }
-  const [item] = await insertItems(transaction, list, [draft]);
-  return { item, outcome: replacedItem ? 'reopened' : 'created' };
+  // An item that is put back gets a new id. Under the old one, "Clear done" on a device that is
+  // still offline would delete it later.
+  const replacedIds = replacedRows.flatMap((row) => row?.recordIds ?? []);
+  await deleteRecords(transaction, 'item', replacedIds);
+  const rows = await insertItems(transaction, list, drafts, earlierRows);
+  return rows.map((item, index) => ({ item, outcome: getOutcome(item, replacedRows[index]) }));
 }
 
-/** Adds `entries` in order, and returns the items that were created, reopened or merged into. */
-export async function addEntries(transaction, list, entries) {
-  const itemsById = new Map();
-  for (const entry of entries.map(parseEntry)) {
-    const { item } = await addEntry(transaction, list, entry);
-    itemsById.set(item.id, item);
-  }
-  return [...itemsById.values()];
+export async function addEntry(transaction, listId, entry) {
+  const list = await requireLiveRecord(transaction, 'list', listId);
+  const [result] = await addEntries(transaction, list, [entry]);
+  return result;
 }
 
+/** Returns the row as `item`, and the `outcome`: 'created', 'merged' or 'reopened'. */
 export function addItem(database, listId, entry, options) {
-  return writeUndoable(
-    database,
-    async (transaction) => {
-      const list = await requireLiveRecord(transaction, 'list', listId);
-      return addEntry(transaction, list, parseEntry(entry));
-    },
-    options,
-  );
+  return writeUndoable(database, (transaction) => addEntry(transaction, listId, entry), options);
 }
 
+/** Adds `entries` in order, and returns as `items` the rows that hold them. */
 export function addItems(database, listId, entries) {
   return writeUndoable(database, async (transaction) => {
     const list = await requireLiveRecord(transaction, 'list', listId);
-    return { items: await addEntries(transaction, list, entries) };
+    const results = await addEntries(transaction, list, entries);
+    return { items: [...new Set(results.map(({ item }) => item))] };
+  });
+}
+
+/** Returns, for each of `inputs` on its own, the amount, price and note that adding it would add. */
+export function previewItems(database, listId, inputs) {
+  return database.read(async (reader) => {
+    const entries = inputs.map(parseEntry);
+    const list = await requireLiveRecord(reader, 'list', listId);
+    const rows = await selectProductRows(reader, list, entries);
+    const histories = await selectProductHistories(reader, list, entries, rows);
+    return entries.map((entry) => {
+      const history = histories.get(entry.normalizedName);
+      const { draft } = createItemDraft(entry, history, database.getNow());
+      const { quantity, unit, unitPriceMinor, priceBasis, isPriceRecalled, note = null } = draft;
+      return { quantity, unit, unitPriceMinor, priceBasis, isPriceRecalled, note };
+    });
   });
 }

@@ -1,16 +1,10 @@
 import { calculateTotals } from '@tallybag/common';
 
-import { selectCheckedLines } from './itemPrices.js';
-import { convertToItem } from './items.js';
+import { combineItemGroup, findItemGroup, selectItems } from './itemRows.js';
 import { CORRECTION_WINDOW_MS, selectCurrentPurchases } from '../spending/followItems.js';
 import { insertPurchase } from '../spending/purchases.js';
 import { deleteRecords, purgeRecords, updateRecord, updateRecords } from '../core/records.js';
-import {
-  findLiveRecord,
-  requireLiveRecord,
-  selectRecordIds,
-  selectRecords,
-} from '../core/recordTables.js';
+import { findLiveRecord, selectRecordIds, selectRecords } from '../core/recordTables.js';
 import { writeUndoable } from '../core/undo.js';
 
 const ACCIDENTAL_CHECK_WINDOW_MS = 10_000;
@@ -22,7 +16,7 @@ async function calculateOverBudget(transaction, list, item) {
   if (list.budgetMinor === null || item.unitPriceMinor === null) {
     return null;
   }
-  const lines = await selectCheckedLines(transaction, [list]);
+  const lines = await selectItems(transaction, list);
   const spentAfterMinor = calculateTotals([...lines, item]).spentMinor;
   if (spentAfterMinor <= list.budgetMinor) {
     return null;
@@ -40,19 +34,19 @@ async function getNextCheckCount(reader, record) {
   return Math.max(record.checkCount, lastCount ?? 0) + 1;
 }
 
-/** Checks an item and records its purchase. Has no effect on a checked or deleted item. */
+/** Checks a row and records its purchase. Has no effect on a checked or deleted row. */
 export async function recordCheck(transaction, itemId) {
-  const record = await findLiveRecord(transaction, 'item', itemId);
-  if (!record || record.checkedAt !== null) {
+  const group = await findItemGroup(transaction, itemId);
+  if (!group || group.row.checked) {
     return { overBudgetMinor: null };
   }
-  const list = await requireLiveRecord(transaction, 'list', record.listId);
+  const { list, row } = group;
+  const record = await combineItemGroup(transaction, group);
   const changes = {
     checkedAt: transaction.now,
     checkCount: await getNextCheckCount(transaction, record),
   };
-  const item = convertToItem({ ...record, ...changes }, list.currency);
-  const overBudgetMinor = await calculateOverBudget(transaction, list, item);
+  const overBudgetMinor = await calculateOverBudget(transaction, list, { ...row, checked: true });
 
   await insertPurchase(transaction, list, await updateRecord(transaction, 'item', record, changes));
   return { overBudgetMinor };

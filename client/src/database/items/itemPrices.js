@@ -1,15 +1,19 @@
 import { getDefaultPriceBasis, isPortionUnit } from '@tallybag/common';
 
-import { JSON_ARRAY_SQL, selectRecordValues } from '../core/recordTables.js';
-
-/** Returns the price group of an item record: the price and what it was entered for. */
-export function createPriceFields({ unitPriceMinor, priceBasis, unit }, currency) {
-  const hasPrice = unitPriceMinor !== null;
+/**
+ * Returns the fields that store the price of `item`, and what it was entered for. A recalled price
+ * is stored twice, so that an edit by an app that knows only the price makes it a typed one.
+ */
+export function createPriceFields(item, listCurrency) {
+  const isMismatched = item.unitPriceMinor === null && Boolean(item.mismatchedPrice);
+  const price = isMismatched ? item.mismatchedPrice : { ...item, currency: listCurrency };
+  const hasPrice = price.unitPriceMinor !== null;
   return {
-    unitPriceMinor,
-    priceBasis,
-    priceUnit: hasPrice ? unit : null,
-    priceCurrency: hasPrice ? currency : null,
+    unitPriceMinor: price.unitPriceMinor,
+    priceBasis: price.priceBasis,
+    priceUnit: hasPrice ? price.unit : null,
+    priceCurrency: hasPrice ? price.currency : null,
+    recalledPriceMinor: item.isPriceRecalled ? item.unitPriceMinor : null,
   };
 }
 
@@ -22,6 +26,23 @@ export function getEffectivePrice(record, currency) {
     return { unitPriceMinor: record.unitPriceMinor, priceBasis: record.priceBasis };
   }
   return { unitPriceMinor: null, priceBasis: getDefaultPriceBasis(record.unit) };
+}
+
+function getEnteredPrice({ unitPriceMinor, priceBasis, priceUnit, priceCurrency }) {
+  return { unitPriceMinor, priceBasis, unit: priceUnit, currency: priceCurrency };
+}
+
+/** Returns the effective price, with `mismatchedPrice`: what was entered, if it does not count. */
+export function readPrice(record, currency) {
+  const { unitPriceMinor, priceBasis } = getEffectivePrice(record, currency);
+  const isEntered = record.unitPriceMinor !== null && record.priceCurrency !== null;
+  const isMismatched = isEntered && unitPriceMinor === null;
+  return {
+    unitPriceMinor,
+    priceBasis,
+    isPriceRecalled: unitPriceMinor !== null && unitPriceMinor === record.recalledPriceMinor,
+    mismatchedPrice: isMismatched ? getEnteredPrice(record) : null,
+  };
 }
 
 /** Whether `amount` is bought as one pack: it is a portion such as 9 cloves, or a plain 1. */
@@ -50,31 +71,4 @@ export function findReusablePrice(source, amount) {
     return { unitPriceMinor, priceBasis: getDefaultPriceBasis(amount.unit) };
   }
   return null;
-}
-
-/** Whether one price can cover the summed quantity of two lines in the same unit. */
-export function canSharePrice(firstLine, secondLine) {
-  const pricedLines = [firstLine, secondLine].filter((line) => line.unitPriceMinor !== null);
-  return pricedLines.every(
-    ({ unit, unitPriceMinor, priceBasis }) =>
-      (priceBasis === 'unit' || isPortionUnit(unit)) &&
-      unitPriceMinor === pricedLines[0].unitPriceMinor &&
-      priceBasis === pricedLines[0].priceBasis,
-  );
-}
-
-/** Returns each checked, priced item of `lists`, as `calculateTotals` takes it. */
-export async function selectCheckedLines(reader, lists) {
-  const currenciesByListId = new Map(lists.map(({ id, currency }) => [id, currency]));
-  const records = await selectRecordValues(
-    reader,
-    'item',
-    `listId IN ${JSON_ARRAY_SQL} AND deletedAt IS NULL
-       AND checkedAt IS NOT NULL AND unitPriceMinor IS NOT NULL`,
-    [JSON.stringify([...currenciesByListId.keys()])],
-  );
-  return records.map((record) => {
-    const price = getEffectivePrice(record, currenciesByListId.get(record.listId));
-    return Object.assign(record, price, { checked: true });
-  });
 }

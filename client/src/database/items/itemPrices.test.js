@@ -1,23 +1,79 @@
-import { calculateLineTotal, parseItemText } from '@tallybag/common';
+import { calculateLineTotal, calculateTotals } from '@tallybag/common';
 
-import { createDatabaseWithList, DAY_MS } from '../../../test/databaseFixtures.js';
-import { addItem } from './addItems.js';
-import { checkItem, clearDoneItems } from './checkItems.js';
+import { createDatabaseWithList } from '../../../test/databaseFixtures.js';
+import { addText, recordPurchase } from '../../../test/itemSteps.js';
+import { listListSummaries } from '../lists/lists.js';
+import { checkItem } from './checkItems.js';
 import { listItems, updateItem } from './items.js';
 
-async function addText({ database, list }, text) {
-  const entry = parseItemText(text, { currency: 'USD', locale: 'en-US' });
-  const { item } = await addItem(database, list.id, entry);
-  return item;
-}
+test('two lines of 0.5 kg at 2.99 per kg spend 3.00', async () => {
+  const context = await createDatabaseWithList();
 
-/** Checks and clears an item, then advances the clock by a week. */
-async function recordPurchase(context, text) {
-  const item = await addText(context, text);
-  await checkItem(context.database, item.id);
-  await clearDoneItems(context.database, context.list.id);
-  context.clock.now += 7 * DAY_MS;
-}
+  for (const text of ['0.5 kg pears $2.99/kg', '0.5 kg plums $2.99/kg']) {
+    await checkItem(context.database, (await addText(context, text)).id);
+  }
+
+  expect(await listListSummaries(context.database)).toMatchObject([{ spentMinor: 300 }]);
+});
+
+test('two prices of one product cost 41.00 in two rows', async () => {
+  const context = await createDatabaseWithList();
+
+  await addText(context, '2 wine $8', 'wine $25');
+
+  const rows = await listItems(context.database, context.list.id);
+  expect(rows).toHaveLength(2);
+  expect(calculateTotals(rows).totalMinor).toBe(4100);
+});
+
+test.each([
+  ['6 beer for $9', [{ unit: 'cans' }], 900],
+  ['0.5 kg salmon $12/kg', [{ quantity: 500, unit: 'g' }], 600],
+  ['0.5 kg salmon $12/kg', [{ unit: 'g' }, { quantity: 500 }], 600],
+  ['flour', [{ quantity: 500 }, { unitPriceMinor: 120 }, { unit: 'g' }], 120],
+])('"%s", edited by %j, costs %d', async (text, changesList, expectedMinor) => {
+  const context = await createDatabaseWithList();
+  let item = await addText(context, text);
+
+  for (const changes of changesList) {
+    item = await updateItem(context.database, item.id, changes);
+  }
+
+  expect(calculateLineTotal(item)).toBe(expectedMinor);
+});
+
+describe('a recalled price', () => {
+  test('gives way to a typed price in one row', async () => {
+    const context = await createDatabaseWithList();
+    await recordPurchase(context, 'milk $1.20');
+
+    await addText(context, 'milk', 'milk $1.50');
+
+    expect(await listItems(context.database, context.list.id)).toMatchObject([
+      { quantity: 2, unitPriceMinor: 150 },
+    ]);
+  });
+
+  test('counts as typed once the user has confirmed it', async () => {
+    const context = await createDatabaseWithList();
+    await recordPurchase(context, 'wine $8');
+    const item = await addText(context, 'wine');
+    await updateItem(context.database, item.id, { unitPriceMinor: 800 });
+
+    await addText(context, 'wine $25');
+
+    expect(await listItems(context.database, context.list.id)).toHaveLength(2);
+  });
+
+  test('for a whole amount doubles when that amount is added twice', async () => {
+    const context = await createDatabaseWithList();
+    await recordPurchase(context, '500 g flour $1.20');
+
+    const item = await addText(context, '500 g flour', '500 g flour');
+
+    expect(item).toMatchObject({ quantity: 1000, unitPriceMinor: 240, priceBasis: 'total' });
+  });
+});
 
 describe('the price of a cooking measure', () => {
   test('is for one pack', async () => {

@@ -22,6 +22,7 @@ export const itemChangesSchema = RECORD_DEFINITIONS.item.inputSchema
 const entrySchema = itemEntrySchema.extend({
   ...NORMALIZING_SHAPE,
   isCategoryChosen: z.boolean().nullish(),
+  hasAmount: z.boolean().nullish(),
 });
 
 function omitNullishValues(object) {
@@ -32,18 +33,21 @@ function omitNullishValues(object) {
 /**
  * Validates the description of an item to add. The result always has an amount, a price, a category
  * and a source. It has another field, such as `note`, only if `input` gives it a value.
+ * `hasAmount` is false if the quantity is only the default of 1.
  */
 export function parseEntry(input) {
   const entry = omitNullishValues(entrySchema.parse(input));
-  const { unit = null, unitPriceMinor = null } = entry;
+  const { quantity = 1, unit = null, unitPriceMinor = null } = entry;
+  const isQuantityGiven = entry.hasAmount ?? entry.quantity !== undefined;
   const enteredBasis = unitPriceMinor === null ? null : entry.priceBasis;
   return {
-    quantity: 1,
     categoryId: null,
     isCategoryChosen: false,
     source: 'manual',
     ...entry,
     normalizedName: getProductKey(entry.name),
+    hasAmount: isQuantityGiven || quantity !== 1 || unit !== null,
+    quantity,
     unit,
     unitPriceMinor,
     priceBasis: enteredBasis ?? getDefaultPriceBasis(unit),

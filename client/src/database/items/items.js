@@ -1,62 +1,24 @@
-import {
-  adaptPriceToUnit,
-  amountMinorSchema,
-  CATEGORY_IDS,
-  FALLBACK_CATEGORY_ID,
-  getProductKey,
-  pickFields,
-  RECORD_DEFINITIONS,
-} from '@tallybag/common';
+import { CATEGORY_IDS, FALLBACK_CATEGORY_ID, hasWholeAmountPrice } from '@tallybag/common';
 
+import { createBuiltInCategoryFields, findCategoryChoice } from '../categories/itemCategories.js';
 import { RepositoryError } from '../core/errors.js';
-import {
-  createBuiltInCategoryFields,
-  findCategoryChoice,
-  resolveCategoryFields,
-  saveCategoryChoice,
-} from '../categories/itemCategories.js';
-import { createPriceFields, getEffectivePrice } from './itemPrices.js';
-import { itemChangesSchema } from './itemSchemas.js';
-import { updatePurchasesOfItems } from '../spending/followItems.js';
-import { deleteRecord, insertRecords, updateRecord } from '../core/records.js';
-import {
-  findLiveRecord,
-  omitMetadata,
-  requireLiveRecord,
-  selectRecordValues,
-} from '../core/recordTables.js';
+import { deleteRecords, updateRecords } from '../core/records.js';
+import { findLiveRecord, requireLiveRecord } from '../core/recordTables.js';
 import { writeUndoable } from '../core/undo.js';
+import { updatePurchasesOfItems } from '../spending/followItems.js';
+import { insertItems } from './insertItems.js';
+import { getCategoryChanges, getPriceChanges } from './itemChanges.js';
+import {
+  combineItemGroup,
+  findItemGroup,
+  getCountedItems,
+  requireItemGroup,
+  selectItems,
+  selectProductRows,
+} from './itemRows.js';
+import { itemChangesSchema } from './itemSchemas.js';
 
-/** Converts an item record, in a list with `currency`, to the item that screens show. */
-export function convertToItem(record, currency) {
-  const { priceUnit, priceCurrency, ...values } = omitMetadata(record);
-  return { ...values, ...getEffectivePrice(record, currency), checked: record.checkedAt !== null };
-}
-
-export async function selectItems(reader, list) {
-  const condition = 'listId = ? AND deletedAt IS NULL ORDER BY createdAt, id';
-  const records = await selectRecordValues(reader, 'item', condition, [list.id]);
-  return records.map((record) => convertToItem(record, list.currency));
-}
-
-/** Appends an open item to `list` for each draft: an object with the fields of an item. */
-export async function insertItems(transaction, list, drafts) {
-  // Items are ordered by createdAt on every device, so each one needs a later value than the last.
-  const { lastCreatedAt } = await transaction.getFirst(
-    'SELECT MAX(createdAt) AS lastCreatedAt FROM items WHERE listId = ?',
-    [list.id],
-  );
-  const firstCreatedAt = Math.max(transaction.now, (lastCreatedAt ?? -1) + 1);
-  const valuesList = drafts.map((draft, index) => ({
-    ...pickFields(draft, RECORD_DEFINITIONS.item.copiedFields),
-    ...createPriceFields(draft, list.currency),
-    listId: list.id,
-    createdAt: firstCreatedAt + index,
-  }));
-  const records = await insertRecords(transaction, 'item', valuesList);
-  return records.map((record) => convertToItem(record, list.currency));
-}
-
+/** Returns the rows that the user sees, as `groupItemRows` describes them. */
 export function listItems(database, listId) {
   return database.read(async (reader) => {
     const list = await findLiveRecord(reader, 'list', listId);
@@ -64,59 +26,48 @@ export function listItems(database, listId) {
   });
 }
 
-export function getItem(database, itemId) {
-  return database.read(async (reader) => {
-    const record = await findLiveRecord(reader, 'item', itemId);
-    const list = record && (await findLiveRecord(reader, 'list', record.listId));
-    return list ? convertToItem(record, list.currency) : null;
-  });
+/** Returns the row that holds the record `itemId`, or null. */
+export async function getItem(database, itemId) {
+  const group = await database.read((reader) => findItemGroup(reader, itemId));
+  return group?.row ?? null;
 }
 
-/** Returns the price group after `changes`, or no fields if the visible price stays the same. */
-function getPriceChanges(item, changes, currency) {
-  const { quantity = item.quantity, unit = item.unit } = changes;
-  const basePrice = changes.priceBasis ? item : adaptPriceToUnit(item, { quantity, unit });
-  const { unitPriceMinor = basePrice.unitPriceMinor, priceBasis = basePrice.priceBasis } = changes;
-  const staysUnpriced = unitPriceMinor === null && item.unitPriceMinor === null;
-  const isSamePrice =
-    unit === item.unit && unitPriceMinor === item.unitPriceMinor && priceBasis === item.priceBasis;
-  if (staysUnpriced || isSamePrice) {
-    return {};
+async function updateItemRecords(transaction, records, changes) {
+  const updates = records.map((record) => ({ record, changes }));
+  const changedRecords = await updateRecords(transaction, 'item', updates);
+  const changedIds = changedRecords.map(({ id }) => id);
+  await updatePurchasesOfItems(transaction, changedIds);
+}
+
+/** Applies `input` to the row that holds the record `itemId`, and returns the row. */
+export async function editItem(transaction, itemId, input) {
+  const group = await requireItemGroup(transaction, itemId);
+  const { list, row } = group;
+  const changes = itemChangesSchema.parse(input);
+  const { quantity, unit, unitPriceMinor, priceBasis, categoryId, ...details } = changes;
+  const amount = { quantity: quantity ?? row.quantity, unit: unit === undefined ? row.unit : unit };
+  const priceChanges = getPriceChanges(row, changes, list.currency);
+  const fields = {
+    ...details,
+    ...priceChanges,
+    ...(await getCategoryChanges(transaction, row, changes)),
+  };
+
+  // An amount, and a price for the whole of it, cannot be divided among several records.
+  const isAmountChanged = amount.quantity !== row.quantity || amount.unit !== row.unit;
+  const isWholeAmountPriced =
+    'priceBasis' in priceChanges && hasWholeAmountPrice({ ...amount, ...priceChanges });
+  if (isAmountChanged || isWholeAmountPriced) {
+    const record = await combineItemGroup(transaction, group);
+    await updateItemRecords(transaction, [record], { ...fields, ...amount });
+  } else {
+    await updateItemRecords(transaction, group.records, fields);
   }
-  // Adapting a valid price to another unit can exceed the limit.
-  amountMinorSchema.nullable().parse(unitPriceMinor);
-  return createPriceFields({ unitPriceMinor, priceBasis, unit }, currency);
-}
-
-async function chooseCategory(transaction, item, { name = item.name, categoryId }) {
-  if (categoryId === undefined || categoryId === item.categoryId) {
-    return {};
-  }
-  const candidateIds = [categoryId, FALLBACK_CATEGORY_ID];
-  const fields = await resolveCategoryFields(transaction, item.listId, candidateIds);
-  await saveCategoryChoice(transaction, getProductKey(name), fields.categoryId);
-  return fields;
-}
-
-/** Applies validated `changes` to an item record of `list`, and returns the item. */
-export async function editItem(transaction, list, record, changes) {
-  const item = convertToItem(record, list.currency);
-  const { unitPriceMinor, priceBasis, categoryId, ...otherChanges } = changes;
-  const changedRecord = await updateRecord(transaction, 'item', record, {
-    ...otherChanges,
-    ...getPriceChanges(item, changes, list.currency),
-    ...(await chooseCategory(transaction, item, changes)),
-  });
-  await updatePurchasesOfItems(transaction, [record.id]);
-  return convertToItem(changedRecord, list.currency);
+  return (await requireItemGroup(transaction, row.id)).row;
 }
 
 export function updateItem(database, itemId, changes, options) {
-  return database.write(async (transaction) => {
-    const record = await requireLiveRecord(transaction, 'item', itemId);
-    const list = await requireLiveRecord(transaction, 'list', record.listId);
-    return editItem(transaction, list, record, itemChangesSchema.parse(changes));
-  }, options);
+  return database.write((transaction) => editItem(transaction, itemId, changes), options);
 }
 
 /** Applies the AI's category for `item`, as it was added, unless the user has decided otherwise. */
@@ -125,44 +76,50 @@ export function applyAiCategory(database, item, categoryId) {
     // "Other" means that the AI found no category, and must not replace a catalog match.
     const isSpecificCategory =
       CATEGORY_IDS.includes(categoryId) && categoryId !== FALLBACK_CATEGORY_ID;
-    const record = await findLiveRecord(transaction, 'item', item.id);
-    if (!isSpecificCategory || !record || record.source === 'suggestion') {
+    const group = await findItemGroup(transaction, item.id);
+    if (!isSpecificCategory || !group || item.source === 'suggestion') {
       return;
     }
-    const isEdited = record.categoryId !== item.categoryId || record.name !== item.name;
-    if (isEdited || (await findCategoryChoice(transaction, record.normalizedName))) {
+    const { row, records } = group;
+    const isEdited = row.categoryId !== item.categoryId || row.name !== item.name;
+    if (isEdited || (await findCategoryChoice(transaction, row.normalizedName))) {
       return;
     }
-    await updateRecord(transaction, 'item', record, createBuiltInCategoryFields(categoryId));
-    await updatePurchasesOfItems(transaction, [record.id]);
+    await updateItemRecords(transaction, records, createBuiltInCategoryFields(categoryId));
   });
 }
 
-/** `isDeleted` is false if the item had been deleted already. */
+/** Deletes a row. `isDeleted` is false if it had been deleted already. */
 export function deleteItem(database, itemId) {
   return writeUndoable(database, async (transaction) => {
-    const record = await findLiveRecord(transaction, 'item', itemId);
-    await deleteRecord(transaction, 'item', itemId);
-    return { isDeleted: record !== null };
+    const group = await findItemGroup(transaction, itemId);
+    await deleteRecords(transaction, 'item', group?.row.recordIds ?? []);
+    return { isDeleted: group !== null };
   });
 }
 
-/** Moves an open item. It gets a new id, because a record never changes its sync scope. */
+/**
+ * Moves an open row. Each record gets a new id, because a record never changes its sync scope, and
+ * names its original, so that it counts once if another device moves it too.
+ */
 export function moveItem(database, itemId, targetListId) {
   return writeUndoable(database, async (transaction) => {
-    const record = await requireLiveRecord(transaction, 'item', itemId);
-    if (record.checkedAt !== null) {
+    const group = await requireItemGroup(transaction, itemId);
+    const { list, row } = group;
+    if (row.checked) {
       throw new RepositoryError('item_checked', `item ${itemId} is checked and cannot be moved`);
     }
-    const sourceList = await requireLiveRecord(transaction, 'list', record.listId);
     const targetList = await requireLiveRecord(transaction, 'list', targetListId);
-    const original = convertToItem(record, sourceList.currency);
-    const isPriceCleared =
-      original.unitPriceMinor !== null && sourceList.currency !== targetList.currency;
-    const draft = isPriceCleared ? { ...original, unitPriceMinor: null } : original;
+    const isSameCurrency = list.currency === targetList.currency;
+    const drafts = getCountedItems(group).map((item) => ({
+      ...item,
+      unitPriceMinor: isSameCurrency ? item.unitPriceMinor : null,
+      replacesId: item.id,
+    }));
 
-    await deleteRecord(transaction, 'item', itemId);
-    const [item] = await insertItems(transaction, targetList, [draft]);
-    return { item, isPriceCleared };
+    await deleteRecords(transaction, 'item', row.recordIds);
+    const earlierRows = await selectProductRows(transaction, targetList, [row]);
+    const [item] = await insertItems(transaction, targetList, drafts, earlierRows);
+    return { item, isPriceCleared: row.unitPriceMinor !== null && !isSameCurrency };
   });
 }

@@ -1,8 +1,9 @@
-import { createDatabaseWithItem, createTestList } from '../../../test/databaseFixtures.js';
+import { createDatabaseWithItem, createTestList, DAY_MS } from '../../../test/databaseFixtures.js';
 import { addItem } from './addItems.js';
 import { checkItem } from './checkItems.js';
 import { applyAiCategory, getItem, listItems, moveItem, updateItem } from './items.js';
 import { listPurchases } from '../spending/purchases.js';
+import { getReactivations } from '../restock/reactivations.js';
 import { undoAction } from '../core/undo.js';
 
 const SALMON = { name: 'Salmon', quantity: 1, unit: 'kg', unitPriceMinor: 440 };
@@ -85,6 +86,38 @@ describe('a price entered for something else', () => {
     expect(await listItems(database, list.id)).toMatchObject([{ unitPriceMinor: null }]);
   });
 
+  test('is given with the row as it was entered', async () => {
+    const { database, item } = await createDatabaseWithItem(SALMON);
+
+    await modifyItems(database, `UPDATE items SET quantity = 500, unit = 'g'`);
+
+    expect((await getItem(database, item.id)).mismatchedPrice).toEqual({
+      unitPriceMinor: 440,
+      priceBasis: 'unit',
+      unit: 'kg',
+      currency: 'USD',
+    });
+  });
+
+  test('can be cleared', async () => {
+    const { database, item } = await createDatabaseWithItem(SALMON);
+    await modifyItems(database, `UPDATE items SET unit = 'lb'`);
+
+    const row = await updateItem(database, item.id, { unitPriceMinor: null });
+
+    expect(row.mismatchedPrice).toBeNull();
+  });
+
+  test('is still given after an add has joined its row and the row is checked', async () => {
+    const { database, list } = await createDatabaseWithItem(SALMON);
+    await modifyItems(database, `UPDATE items SET unit = 'lb'`);
+    const { item } = await addItem(database, list.id, { name: 'Salmon', unit: 'lb' });
+
+    await checkItem(database, item.id);
+
+    expect((await getItem(database, item.id)).mismatchedPrice).toMatchObject({ unit: 'kg' });
+  });
+
   test('is not recorded in the purchase', async () => {
     const { database, item } = await createDatabaseWithItem(SALMON);
     await modifyItems(database, `UPDATE items SET quantity = 500, unit = 'g'`);
@@ -101,6 +134,50 @@ describe('a price entered for something else', () => {
     await updateItem(database, item.id, { unitPriceMinor: 440 });
 
     expect(await getItem(database, item.id)).toMatchObject({ unitPriceMinor: 440 });
+  });
+});
+
+describe('renaming', () => {
+  test.each([
+    [
+      'picks the category of the new name',
+      { name: 'chiken', categoryId: 'other' },
+      'chicken',
+      'meat',
+    ],
+    ['to an unknown name drops the catalog match', { name: 'Milk' }, 'Zxqvw', 'other'],
+    [
+      'to an unknown name keeps an AI category',
+      { name: 'Zxq', categoryId: 'deli' },
+      'Zxqvw',
+      'deli',
+    ],
+    ['keeps a chosen category', { categoryId: 'baby', isCategoryChosen: true }, 'chicken', 'baby'],
+  ])('%s', async (_, entry, name, categoryId) => {
+    const { database, item } = await createDatabaseWithItem(entry);
+
+    expect(await updateItem(database, item.id, { name })).toMatchObject({ categoryId });
+  });
+
+  test('twice keeps a chosen category', async () => {
+    const entry = { name: 'chikn', categoryId: 'pets', isCategoryChosen: true };
+    const { database, item } = await createDatabaseWithItem(entry);
+    await updateItem(database, item.id, { name: 'chiken' });
+
+    const row = await updateItem(database, item.id, { name: 'chicken' });
+
+    expect(row.categoryId).toBe('pets');
+  });
+
+  test('a checked row corrects what the lightbulb suggests', async () => {
+    const { database, clock, list, item } = await createDatabaseWithItem({ name: 'chiken' });
+    await checkItem(database, item.id);
+    clock.now += 3 * DAY_MS;
+
+    await updateItem(database, item.id, { name: 'chicken' });
+
+    const { suggestions } = await getReactivations(database, list, clock);
+    expect(suggestions).toMatchObject([{ name: 'chicken', categoryId: 'meat' }]);
   });
 });
 

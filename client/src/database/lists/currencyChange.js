@@ -5,27 +5,22 @@ import { deleteRecords, updateRecords } from '../core/records.js';
 import { selectRecordIds, selectRecords } from '../core/recordTables.js';
 import { CORRECTION_WINDOW_MS } from '../spending/followItems.js';
 
-function selectOldPricedItemIds(reader, listId, now) {
-  return selectRecordIds(
-    reader,
-    'item',
-    'listId = ? AND checkedAt < ? AND unitPriceMinor IS NOT NULL AND deletedAt IS NULL',
-    [listId, now - CORRECTION_WINDOW_MS],
-  );
+function selectOldCheckedItemIds(reader, listId, now) {
+  return selectRecordIds(reader, 'item', 'listId = ? AND checkedAt < ? AND deletedAt IS NULL', [
+    listId,
+    now - CORRECTION_WINDOW_MS,
+  ]);
 }
 
 /** Returns the number of items that a change of the list's currency at `now` would clear. */
-export async function countOldPricedItems(database, listId, { now }) {
-  const ids = await database.read((reader) => selectOldPricedItemIds(reader, listId, now));
+export async function countOldCheckedItems(database, listId, { now }) {
+  const ids = await database.read((reader) => selectOldCheckedItemIds(reader, listId, now));
   return ids.length;
 }
 
-/**
- * Clears the priced items that were checked over 12 hours ago, which would otherwise disagree with
- * their purchases. Unpriced ones stay, so that a packing list keeps its progress.
- */
-export async function clearOldPricedItems(transaction, listId) {
-  const ids = await selectOldPricedItemIds(transaction, listId, transaction.now);
+/** Clears the items checked over 12 hours ago, which would otherwise disagree with their purchases. */
+export async function clearOldCheckedItems(transaction, listId) {
+  const ids = await selectOldCheckedItemIds(transaction, listId, transaction.now);
   await deleteRecords(transaction, 'item', ids);
 }
 
@@ -57,6 +52,7 @@ export async function convertListPrices(transaction, listId, currencies) {
     record,
     changes: {
       unitPriceMinor: convertAmount(record.unitPriceMinor, currencies),
+      recalledPriceMinor: convertAmount(record.recalledPriceMinor, currencies),
       priceCurrency: toCurrency,
     },
   }));

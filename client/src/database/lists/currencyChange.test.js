@@ -32,7 +32,7 @@ test('an older purchase is unchanged, and its row is cleared', async () => {
   expect(await listItems(database, list.id)).toEqual([]);
 });
 
-test('an older purchase with no price is unchanged, and its row stays', async () => {
+test('an older purchase with no price is unchanged, and its row is cleared', async () => {
   const { database, list } = await createDatabaseWithPurchase({
     ageMs: DAY_MS,
     unitPriceMinor: null,
@@ -41,7 +41,7 @@ test('an older purchase with no price is unchanged, and its row stays', async ()
   await updateList(database, list.id, { currency: 'JPY' });
 
   expect(await listPurchases(database)).toMatchObject([{ currency: 'USD' }]);
-  expect(await listItems(database, list.id)).toMatchObject([{ checked: true }]);
+  expect(await listItems(database, list.id)).toEqual([]);
 });
 
 test('undo restores the cleared rows and the decimals that were rounded off', async () => {

@@ -1,10 +1,11 @@
-import { calculateTotals, LIMITS, LIST_CONTENT_TYPES, RECORD_DEFINITIONS } from '@tallybag/common';
+import { LIMITS, LIST_CONTENT_TYPES, RECORD_DEFINITIONS } from '@tallybag/common';
 
 import { addEntries } from '../items/addItems.js';
-import { clearOldPricedItems, convertAmount, convertListPrices } from './currencyChange.js';
+import { clearOldCheckedItems, convertAmount, convertListPrices } from './currencyChange.js';
 import { ListLimitError, RepositoryError } from '../core/errors.js';
-import { selectCheckedLines } from '../items/itemPrices.js';
-import { insertItems, selectItems } from '../items/items.js';
+import { insertItemRecords } from '../items/insertItems.js';
+import { selectItems } from '../items/itemRows.js';
+import { selectItemSummaries } from './itemSummaries.js';
 import {
   deleteRecord,
   deleteRecords,
@@ -36,26 +37,12 @@ function selectHomeLists(reader) {
   return selectRecords(reader, 'list', condition);
 }
 
-/** Returns every list in Home order with its counts and spent amount, in three queries. */
+/** Returns every list in Home order, with the counts and totals of its rows. */
 export function listListSummaries(database) {
   return database.read(async (reader) => {
     const records = await selectHomeLists(reader);
-    const countRows = await reader.getAll(
-      `SELECT listId, COUNT(*) AS itemCount, COUNT(checkedAt) AS checkedCount FROM items
-       WHERE deletedAt IS NULL GROUP BY listId`,
-    );
-    const countsByListId = new Map(countRows.map((row) => [row.listId, row]));
-    const linesByListId = new Map(records.map((record) => [record.id, []]));
-    for (const line of await selectCheckedLines(reader, records)) {
-      linesByListId.get(line.listId).push(line);
-    }
-
-    return records.map((record) => {
-      const { itemCount = 0, checkedCount = 0 } = countsByListId.get(record.id) ?? {};
-      const { spentMinor } = calculateTotals(linesByListId.get(record.id));
-      const openCount = itemCount - checkedCount;
-      return { ...convertToList(record), openCount, itemCount, spentMinor };
-    });
+    const summaries = await selectItemSummaries(reader, records);
+    return records.map((record, index) => ({ ...convertToList(record), ...summaries[index] }));
   });
 }
 
@@ -111,7 +98,9 @@ export function duplicateList(database, listId, { name }, { isPro }) {
   return database.write(async (transaction) => {
     const original = await requireLiveRecord(transaction, 'list', listId);
     const copy = await insertList(transaction, { ...original, name }, { isPro });
-    await insertItems(transaction, copy, await selectItems(transaction, original));
+    const rows = await selectItems(transaction, original);
+    const drafts = rows.map((row) => ({ ...row, replacesId: null }));
+    await insertItemRecords(transaction, copy, drafts);
     return copy;
   });
 }
@@ -126,7 +115,7 @@ export function updateList(database, listId, changes) {
     const record = await requireLiveRecord(transaction, 'list', listId);
     if (values.currency !== undefined && values.currency !== record.currency) {
       const currencies = { fromCurrency: record.currency, toCurrency: values.currency };
-      await clearOldPricedItems(transaction, listId);
+      await clearOldCheckedItems(transaction, listId);
       await convertListPrices(transaction, listId, currencies);
       if (values.budgetMinor === undefined) {
         values.budgetMinor = convertAmount(record.budgetMinor, currencies);

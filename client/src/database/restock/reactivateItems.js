@@ -1,84 +1,68 @@
-import {
-  calculateSpentReduction,
-  indexReplaceableItems,
-  getProductKey,
-  pickFields,
-  restrictPriceToCurrency,
-} from '@tallybag/common';
+import { calculateTotals, restrictPriceToCurrency } from '@tallybag/common';
 
 import { resolveEntryCategory } from '../categories/itemCategories.js';
-import { findReusablePrice } from '../items/itemPrices.js';
-import { insertItems, selectItems } from '../items/items.js';
-import { parseEntry } from '../items/itemSchemas.js';
 import { readPreferences } from '../core/preferences.js';
-import { createNoteFilter, selectItemIdsWithoutPurchase } from '../spending/purchases.js';
 import { deleteRecords } from '../core/records.js';
 import { requireLiveRecord } from '../core/recordTables.js';
 import { writeUndoable } from '../core/undo.js';
-
-const LINE_FIELDS = ['quantity', 'unit', 'unitPriceMinor', 'priceBasis'];
-
-/**
- * Returns `entry` with the amount and price that it reopens with, in a list with `currency`.
- * `checkedItem` is the row that it replaces, if any, and is ignored if it is in `excludedIds`. The
- * row of the same check takes precedence, because a purchase follows its edits for only 24 hours.
- */
-export function resolveReactivation(entry, checkedItem, { currency, excludedIds }) {
-  const resolvedEntry = { ...restrictPriceToCurrency(entry, currency), currency };
-  if (!checkedItem || excludedIds.has(checkedItem.id)) {
-    return resolvedEntry;
-  }
-  if (checkedItem.checkedAt === entry.completedAt) {
-    return { ...resolvedEntry, ...pickFields(checkedItem, LINE_FIELDS) };
-  }
-  if (resolvedEntry.unitPriceMinor === null) {
-    return { ...resolvedEntry, ...findReusablePrice(checkedItem, entry) };
-  }
-  return resolvedEntry;
-}
+import { insertItems } from '../items/insertItems.js';
+import { choosePrice } from '../items/itemDrafts.js';
+import { selectProductRows } from '../items/itemRows.js';
+import { parseEntry } from '../items/itemSchemas.js';
+import { getReplacedId, selectProductHistories } from '../items/productHistories.js';
+import { createNoteFilter } from '../spending/purchases.js';
 
 /**
- * Opens an item for each entry, which has the fields of a purchase. It replaces the most recently
- * checked row of the same name, under a new id. A name that is already open is skipped.
+ * Opens an item for each of `suggestions`, which have the fields of a purchase. It replaces the
+ * product's most recently checked row, under a new id. A product that is already open is skipped.
  */
-export function reactivateItems(database, listId, entries) {
+export function reactivateItems(database, listId, suggestions) {
   return writeUndoable(database, async (transaction) => {
     const list = await requireLiveRecord(transaction, 'list', listId);
-    const currentItems = await selectItems(transaction, list);
-    const replaceableItems = indexReplaceableItems(currentItems);
-    const openItems = currentItems.filter((item) => !item.checked);
-    const openNames = new Set(openItems.map((item) => item.normalizedName));
-    const categoryChoices = await readPreferences(transaction, 'category');
-    const excludedIds = await selectItemIdsWithoutPurchase(transaction, list.id);
     const getNote = await createNoteFilter(transaction, list.id);
+    const entries = suggestions.map((suggestion) =>
+      parseEntry({
+        ...restrictPriceToCurrency(suggestion, list.currency),
+        note: getNote(suggestion),
+        source: 'reactivation',
+      }),
+    );
+    const rows = await selectProductRows(transaction, list, entries);
+    const histories = await selectProductHistories(transaction, list, entries, rows);
+    const categoryChoices = await readPreferences(transaction, 'category');
 
     const drafts = [];
-    const replacedIds = [];
-    for (const input of entries) {
-      const normalizedName = getProductKey(input.name);
-      if (openNames.has(normalizedName)) {
+    const replacedRows = [];
+    for (const entry of entries) {
+      const history = histories.get(entry.normalizedName);
+      const { openRows, checkedRow, lastPrices } = history;
+      if (openRows.length > 0) {
         continue;
       }
-      openNames.add(normalizedName);
-      const replacedItem = replaceableItems.get(normalizedName);
-      const resolvedInput = resolveReactivation(input, replacedItem, {
-        currency: list.currency,
-        excludedIds,
-      });
-      const entry = parseEntry({ ...resolvedInput, note: getNote(input), source: 'reactivation' });
       const category = await resolveEntryCategory(transaction, list.id, {
         entry,
-        chosenCategoryId: categoryChoices.get(normalizedName),
-        replacedItem,
+        chosenCategoryId: categoryChoices.get(entry.normalizedName),
+        replacedItem: checkedRow,
       });
-      drafts.push({ ...replacedItem, ...entry, ...category });
-      if (replacedItem) {
-        replacedIds.push(replacedItem.id);
+      const draft = {
+        ...checkedRow,
+        ...entry,
+        ...choosePrice(entry, lastPrices),
+        ...category,
+        isPriceRecalled: true,
+        mismatchedPrice: null,
+        replacesId: getReplacedId(history),
+      };
+      drafts.push(draft);
+      openRows.push(draft);
+      if (checkedRow) {
+        replacedRows.push(checkedRow);
       }
     }
 
+    const replacedIds = replacedRows.map(({ id }) => id);
     await deleteRecords(transaction, 'item', replacedIds);
-    const items = await insertItems(transaction, list, drafts);
-    return { items, spentReductionMinor: calculateSpentReduction(currentItems, drafts) };
+    const items = await insertItems(transaction, list, drafts, []);
+    return { items, spentReductionMinor: calculateTotals(replacedRows).spentMinor };
   });
 }

@@ -1,8 +1,6 @@
-import { getHistoryStart, indexReplaceableItems, suggestReactivations } from '@tallybag/common';
+import { getHistoryStart, restrictPriceToCurrency, suggestReactivations } from '@tallybag/common';
 
-import { selectItems } from '../items/items.js';
-import { resolveReactivation } from './reactivateItems.js';
-import { selectItemIdsWithoutPurchase } from '../spending/purchases.js';
+import { selectItems } from '../items/itemRows.js';
 import { selectPurchaseRows, SHOPPING_PURCHASE_CONDITION } from '../spending/selectPurchaseRows.js';
 
 /**
@@ -12,24 +10,20 @@ import { selectPurchaseRows, SHOPPING_PURCHASE_CONDITION } from '../spending/sel
 export async function getReactivations(database, list, { now }) {
   const scopeCondition =
     list.type === 'shopping' ? `(listId = ? OR ${SHOPPING_PURCHASE_CONDITION})` : 'listId = ?';
-  const { purchases, items, excludedIds } = await database.read(async (reader) => ({
+  const { purchases, items } = await database.read(async (reader) => ({
     purchases: await selectPurchaseRows(reader, `completedAt >= ? AND ${scopeCondition}`, [
       getHistoryStart(now),
       list.id,
     ]),
     items: await selectItems(reader, list),
-    excludedIds: await selectItemIdsWithoutPurchase(reader, list.id),
   }));
 
   const openItems = items.filter((item) => !item.checked);
-  const replaceableItems = indexReplaceableItems(items);
   return {
-    suggestions: suggestReactivations({ purchases, openItems, now }).map((entry) =>
-      resolveReactivation(entry, replaceableItems.get(entry.normalizedName), {
-        currency: list.currency,
-        excludedIds,
-      }),
-    ),
+    suggestions: suggestReactivations({ purchases, openItems, now }).map((entry) => ({
+      ...restrictPriceToCurrency(entry, list.currency),
+      currency: list.currency,
+    })),
     hasHistory: purchases.length > 0,
   };
 }

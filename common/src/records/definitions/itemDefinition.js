@@ -13,6 +13,7 @@ import {
   noteSchema,
   priceBasisSchema,
   quantitySchema,
+  recordIdSchema,
   timestampSchema,
   unitSchema,
 } from '../fieldSchemas.js';
@@ -30,6 +31,8 @@ export const ITEM_DEFINITION = defineRecord({
     // The unit and currency that the price was entered for.
     priceUnit: { schema: unitSchema.nullable(), group: 'price', isInternal: true },
     priceCurrency: { schema: currencySchema.nullable(), group: 'price', isInternal: true },
+    // The price is a recalled one, and not typed, while `unitPriceMinor` equals this.
+    recalledPriceMinor: { schema: amountMinorSchema.nullable(), isInternal: true },
     categoryId: {
       schema: categoryIdSchema,
       group: 'category',
@@ -43,6 +46,8 @@ export const ITEM_DEFINITION = defineRecord({
     note: { schema: noteSchema.nullable() },
     checkedAt: { schema: timestampSchema.nullable(), isInternal: true },
     checkCount: { schema: checkCountSchema, defaultValue: 0, isInternal: true },
+    // The item that this one puts back or was moved from.
+    replacesId: { schema: recordIdSchema.nullable(), isInternal: true, isReference: true },
     source: { schema: itemSourceSchema, defaultValue: 'manual' },
     createdAt: { schema: timestampSchema, defaultValue: 0, isInternal: true },
   },

@@ -4,6 +4,7 @@ import { REMOVE_UNKNOWN_TIMESTAMPS_SQL } from './003_removeUnknownTimestamps.js'
 import { recomputeProductKeys } from './004_recomputeProductKeys.js';
 import { createPreferences } from './005_createPreferences.js';
 import { ADD_SHARED_PURCHASES_SQL } from './006_addSharedPurchases.js';
+import { ADD_ITEM_ORIGINS_SQL } from './007_addItemOrigins.js';
 
 /**
  * Each migration is SQL, or an async function of the connection. `PRAGMA user_version` is the number
@@ -16,4 +17,5 @@ export const MIGRATIONS = [
   recomputeProductKeys,
   createPreferences,
   ADD_SHARED_PURCHASES_SQL,
+  ADD_ITEM_ORIGINS_SQL,
 ];

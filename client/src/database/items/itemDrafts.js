@@ -1,0 +1,59 @@
+import { getDefaultPriceBasis, isPortionUnit } from '@tallybag/common';
+import { isSameDay } from 'date-fns/isSameDay';
+
+import { findReusablePrice } from './itemPrices.js';
+import { getReplacedId } from './productHistories.js';
+
+/** Returns the amount and note with which a bought item returns, where `entry` has none. */
+function getRestoredFields(entry, boughtItem) {
+  const note = entry.note ?? boughtItem.note;
+  // A cooking measure was the need of one recipe, and not the amount bought.
+  if (entry.hasAmount || isPortionUnit(boughtItem.unit)) {
+    return { note };
+  }
+  // "rolls $3", after 7 rolls for $2, is the new price of all 7.
+  const isWholeAmount = entry.priceBasis === 'total' || boughtItem.priceBasis === 'total';
+  const { quantity, unit } = boughtItem;
+  return { note, quantity, unit, priceBasis: isWholeAmount ? 'total' : 'unit' };
+}
+
+/** Returns the typed price of `draft`, else the first of `pricedLines` that applies to it. */
+export function choosePrice(draft, pricedLines) {
+  if (draft.unitPriceMinor !== null) {
+    return { isPriceRecalled: false };
+  }
+  const price = pricedLines.map((line) => findReusablePrice(line, draft)).find(Boolean);
+  return price
+    ? { ...price, isPriceRecalled: true }
+    : { priceBasis: getDefaultPriceBasis(draft.unit), isPriceRecalled: false };
+}
+
+/** A row checked today stays in Done, so that today's spent amount does not fall. */
+function isReplaceable(checkedRow, now) {
+  return checkedRow !== null && checkedRow.checkedAt < now && !isSameDay(checkedRow.checkedAt, now);
+}
+
+/**
+ * Returns the `draft` that `entry` adds, given its product's `history`, and the `replacedRow` that
+ * leaves Done for it, or null. `similarItem` is the row whose category the draft should keep.
+ */
+export function createItemDraft(entry, history, now) {
+  const { openRows, checkedRow, lastPurchase, lastPrices } = history;
+  if (openRows.length > 0) {
+    const draft = { ...entry, ...choosePrice(entry, [...openRows, ...lastPrices]) };
+    return { draft, replacedRow: null, similarItem: openRows[0] };
+  }
+
+  const boughtItem = checkedRow ?? lastPurchase;
+  const restoredEntry = { ...entry, ...(boughtItem && getRestoredFields(entry, boughtItem)) };
+  const draft = {
+    ...checkedRow,
+    ...restoredEntry,
+    ...choosePrice(restoredEntry, lastPrices),
+    mismatchedPrice: null,
+    // An add with its own amount counts in full, whatever another device puts back.
+    replacesId: entry.hasAmount ? null : getReplacedId(history),
+  };
+  const replacedRow = isReplaceable(checkedRow, now) ? checkedRow : null;
+  return { draft, replacedRow, similarItem: checkedRow };
+}

@@ -1,0 +1,56 @@
+import { JSON_ARRAY_SQL } from '../core/recordTables.js';
+import { createNoteFilter } from '../spending/purchases.js';
+
+const PURCHASE_CONDITION = `normalizedName IN ${JSON_ARRAY_SQL} AND NOT isReversed AND deletedAt IS NULL`;
+
+// With a single MAX aggregate, SQLite takes the other columns from the row that has the maximum.
+const LAST_PRICES_SQL = `
+  SELECT normalizedName, quantity, unit, unitPriceMinor, priceBasis, MAX(completedAt) AS completedAt
+  FROM purchases WHERE ${PURCHASE_CONDITION} AND currency = ? AND unitPriceMinor IS NOT NULL
+  GROUP BY normalizedName, unit, IIF(priceBasis = 'total', quantity, NULL)
+  ORDER BY completedAt DESC`;
+
+// As for the lightbulb, a shopping list draws on all shopping lists, and any other on itself.
+const LAST_PURCHASES_SQL = `
+  SELECT normalizedName, listId, itemId, quantity, unit, priceBasis, note, MAX(completedAt)
+  FROM purchases
+  WHERE ${PURCHASE_CONDITION} AND (listId = ? OR listType = 'shopping' AND listType = ?)
+  GROUP BY normalizedName`;
+
+/**
+ * Returns, by the `normalizedName` of each of `entries`, what `list` knows of that product:
+ * - `openRows`, and `checkedRow`, the one checked last or null, both taken from `rows`.
+ * - `lastPurchase`, or null. Its note is one that the list may recall.
+ * - `lastPrices` in the list's currency, newest first: one for each unit and each whole amount.
+ */
+export async function selectProductHistories(reader, list, entries, rows) {
+  const histories = new Map(
+    entries.map(({ normalizedName }) => [
+      normalizedName,
+      { openRows: [], checkedRow: null, lastPurchase: null, lastPrices: [] },
+    ]),
+  );
+  for (const row of rows.filter(({ normalizedName }) => histories.has(normalizedName))) {
+    const history = histories.get(row.normalizedName);
+    if (!row.checked) {
+      history.openRows.push(row);
+    } else if (row.checkedAt >= (history.checkedRow?.checkedAt ?? -Infinity)) {
+      history.checkedRow = row;
+    }
+  }
+
+  const namesJson = JSON.stringify([...histories.keys()]);
+  const getNote = await createNoteFilter(reader, list.id);
+  for (const purchase of await reader.getAll(LAST_PURCHASES_SQL, [namesJson, list.id, list.type])) {
+    histories.get(purchase.normalizedName).lastPurchase = { ...purchase, note: getNote(purchase) };
+  }
+  for (const price of await reader.getAll(LAST_PRICES_SQL, [namesJson, list.currency])) {
+    histories.get(price.normalizedName).lastPrices.push(price);
+  }
+  return histories;
+}
+
+/** Returns the id that every device gives as `replacesId` when it puts this product back. */
+export function getReplacedId({ checkedRow, lastPurchase }) {
+  return checkedRow?.id ?? lastPurchase?.itemId ?? null;
+}

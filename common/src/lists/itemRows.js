@@ -1,0 +1,170 @@
+import { isPortionUnit } from '../itemText/units.js';
+import { LIMITS } from '../limits.js';
+import { addQuantities } from '../money/quantities.js';
+
+/** Open items share a row only if these fields are equal. */
+const ROW_FIELDS = ['normalizedName', 'unit', 'section'];
+
+/** Whether the price of `item` covers exactly its quantity. A pack price covers any portion. */
+export function hasWholeAmountPrice({ unit, unitPriceMinor, priceBasis }) {
+  return unitPriceMinor !== null && priceBasis === 'total' && !isPortionUnit(unit);
+}
+
+function hasTypedPrice(item) {
+  return item.unitPriceMinor !== null && !item.isPriceRecalled;
+}
+
+function canShareRow(items) {
+  const [firstPriced, ...otherPriced] = items.filter(hasTypedPrice);
+  const hasOnePrice = otherPriced.every(
+    ({ unitPriceMinor, priceBasis }) =>
+      unitPriceMinor === firstPriced.unitPriceMinor && priceBasis === firstPriced.priceBasis,
+  );
+  return hasOnePrice && !(firstPriced && hasWholeAmountPrice(firstPriced));
+}
+
+function joinNotes(notes) {
+  return [...notes].filter(Boolean).join('\n') || null;
+}
+
+function createGroup(item) {
+  return {
+    items: [item],
+    repeatedItems: [],
+    quantity: item.quantity,
+    notes: new Set([item.note]),
+    pricedItem: item,
+  };
+}
+
+function canJoinGroup(group, item) {
+  return (
+    !item.checked &&
+    !group.items[0].checked &&
+    ROW_FIELDS.every((field) => item[field] === group.items[0][field]) &&
+    canShareRow([group.pricedItem, item]) &&
+    addQuantities(group.quantity, item.quantity) <= LIMITS.maxQuantity &&
+    (joinNotes(new Set([...group.notes, item.note])) ?? '').length <= LIMITS.noteLength
+  );
+}
+
+function joinGroup(group, item) {
+  group.items.push(item);
+  group.quantity = addQuantities(group.quantity, item.quantity);
+  group.notes.add(item.note);
+  if (hasTypedPrice(item)) {
+    group.pricedItem = item;
+  }
+}
+
+/** A typed price wins. Recalled whole-amount prices count only if they cover every item. */
+function getGroupPrice({ items, pricedItem }) {
+  const source = hasTypedPrice(pricedItem)
+    ? pricedItem
+    : items.find((item) => item.unitPriceMinor !== null && !hasWholeAmountPrice(item));
+  if (source) {
+    const { unitPriceMinor, priceBasis, isPriceRecalled } = source;
+    return { unitPriceMinor, priceBasis, isPriceRecalled, mismatchedPrice: null };
+  }
+  const sumMinor = items.reduce((sum, item) => sum + item.unitPriceMinor, 0);
+  if (items.every(hasWholeAmountPrice) && sumMinor <= LIMITS.amountMinor) {
+    return { unitPriceMinor: sumMinor, isPriceRecalled: true };
+  }
+  const { priceBasis } = items.find((item) => item.unitPriceMinor === null) ?? items[0];
+  return { unitPriceMinor: null, priceBasis, isPriceRecalled: false };
+}
+
+/** The first item names the row. Each other detail is that of the newest item that has it. */
+function mergeGroupValues(group) {
+  const { name, createdAt } = group.items[0];
+  const { categoryLabel, categoryIcon } = group.items[group.items.length - 1];
+  const details = {};
+  for (const item of group.items) {
+    for (const field of Object.keys(item)) {
+      details[field] = item[field] ?? details[field] ?? null;
+    }
+  }
+  return {
+    ...details,
+    ...getGroupPrice(group),
+    name,
+    createdAt,
+    categoryLabel,
+    categoryIcon,
+    quantity: group.quantity,
+    note: joinNotes(group.notes),
+  };
+}
+
+function compareByCreation(first, second) {
+  return first.createdAt - second.createdAt || (first.id < second.id ? -1 : 1);
+}
+
+function createRow(group, rowKey) {
+  const values = group.items.length === 1 ? group.items[0] : mergeGroupValues(group);
+  const allItems = [...group.items, ...group.repeatedItems].sort(compareByCreation);
+  const recordIds = allItems.map(({ id }) => id);
+  return { ...values, id: recordIds[recordIds.length - 1], recordIds, rowKey };
+}
+
+/**
+ * Two devices that put back or move one item each insert an open record with its `replacesId`.
+ * Returns a map from each such record that does not count to the one that does: the one with the
+ * largest quantity, then the lowest id.
+ */
+export function findRepeatedItems(items) {
+  const getKey = (item) => `${item.replacesId} ${item.normalizedName}`;
+  const replacements = items.filter((item) => item.replacesId && !item.checked);
+  replacements.sort(
+    (first, second) => second.quantity - first.quantity || (first.id < second.id ? -1 : 1),
+  );
+  const countedItemsByKey = new Map();
+  const countedItemsByItem = new Map();
+  for (const item of replacements) {
+    const countedItem = countedItemsByKey.get(getKey(item));
+    if (countedItem) {
+      countedItemsByItem.set(item, countedItem);
+    } else {
+      countedItemsByKey.set(getKey(item), item);
+    }
+  }
+  return countedItemsByItem;
+}
+
+/**
+ * Returns the rows that the user sees for `items`, the records of one list in creation order. Open
+ * items of one product, unit and section are one row, unless their typed prices differ or the sum
+ * passes a limit. Tasks never merge. A row has the fields of an item, and:
+ * - `recordIds`: the ids of its records, oldest first. Any of them names the row.
+ * - `id`: the newest of them, which remains when the records are combined.
+ * - `rowKey`: unique in the list, and unchanged when an add joins the row or the row is checked.
+ */
+export function groupItemRows(items, { listType }) {
+  const countedItemsByItem = findRepeatedItems(items);
+  const groupsByName = new Map();
+  const groupsByItem = new Map();
+  const rowKeysByGroup = new Map();
+
+  for (const item of items.filter((candidate) => !countedItemsByItem.has(candidate))) {
+    const groups = groupsByName.get(item.normalizedName) ?? [];
+    let group = listType === 'tasks' ? null : groups.find((other) => canJoinGroup(other, item));
+    if (group) {
+      joinGroup(group, item);
+    } else {
+      group = createGroup(item);
+      rowKeysByGroup.set(group, `${groups.length} ${item.normalizedName}`);
+      groups.push(group);
+      groupsByName.set(item.normalizedName, groups);
+    }
+    groupsByItem.set(item, group);
+  }
+  for (const [item, countedItem] of countedItemsByItem) {
+    groupsByItem.get(countedItem).repeatedItems.push(item);
+  }
+  return [...rowKeysByGroup].map(([group, rowKey]) => createRow(group, rowKey));
+}
+
+/** Returns the row among `rows` that holds the record `itemId`, or null. */
+export function findItemRow(rows, itemId) {
+  return rows.find(({ recordIds }) => recordIds.includes(itemId)) ?? null;
+}
