@@ -1,5 +1,5 @@
 import { openTab } from '../support/accountSteps.js';
-import { expect, runDevAction, tapControl, test } from '../support/fixtures.js';
+import { expect, runDevAction, test } from '../support/fixtures.js';
 import { getItemRow, openSeededList } from '../support/listSteps.js';
 
 const TAP_INTERVAL_MS = 250;
@@ -60,7 +60,7 @@ test('fast taps on neighbouring rows check both', async ({ page }) => {
 
 test('a double tap on a sheet’s Save does not reach the screen beneath', async ({ page }) => {
   await openSeededList(page, GROCERIES);
-  await tapControl(page, 'Edit Apples');
+  await getItemRow(page, 'Apples').press('e');
 
   await tapInSuccession(page.getByRole('button', { name: 'Save', exact: true }));
 

@@ -19,6 +19,7 @@ import { ScreenHeader } from '../common/layout/ScreenHeader.js';
 import { ReactivationSheet } from '../restock/ReactivationSheet.js';
 import { ItemEditorSheet } from '../items/ItemEditorSheet.js';
 import { ListAccessNotice } from '../sharing/ListAccessNotice.js';
+import { RemovedItemsNotice } from '../sync/RemovedItemsNotice.js';
 import { SyncIndicator } from '../sync/SyncIndicator.js';
 import { EmptyList } from '../items/EmptyList.js';
 import { ItemList } from '../items/ItemList.js';
@@ -77,6 +78,7 @@ function LoadedListPane({ list, items, dismissal, style }) {
       <>
         {!isPinned && budgetHeader}
         <ListAccessNotice list={list} />
+        <RemovedItemsNotice list={list} />
       </>
     ),
     [budgetHeader, isPinned, list],

@@ -10,7 +10,7 @@ import { ConfirmSheet } from '../common/layout/ConfirmSheet.js';
 import { EmojiTile } from '../common/Emoji.js';
 import { Text } from '../common/Text.js';
 
-/** One card for each joined list that the account can no longer access. */
+/** One card for each joined list that was lost, and each own one deleted with unsent changes. */
 export function LostAccessNotices() {
   const lostLists = useLostLists();
   return lostLists.map((lostList) => <LostAccessCard key={lostList.id} lostList={lostList} />);
@@ -26,9 +26,9 @@ function LostAccessCard({ lostList }) {
   return (
     <Card style={styles.card}>
       <View style={styles.heading}>
-        <EmojiTile emoji="🔒" color="warningContainer" />
+        <EmojiTile emoji={reason === 'deleted_elsewhere' ? '🗑️' : '🔒'} color="warningContainer" />
         <View role="status" style={styles.text}>
-          <Text variant="title">{t('lost.title', { name })}</Text>
+          <Text variant="title">{t('lost.title', { name, context: reason })}</Text>
           <Text variant="caption" color="textSecondary">
             {t(`lost.reasons.${reason}`)}
           </Text>

@@ -14,6 +14,8 @@ const SYNCED_TABLES = [
   ...Object.values(RECORD_TABLES),
   'tombstones',
   'restored_records',
+  'unsent_changes',
+  'removed_items',
   ...SERVER_STATE_TABLES,
 ];
 const DEVICE_TABLES = ['ai_jobs', 'lost_lists'];
@@ -129,6 +131,7 @@ export function summarizeLocalOnlyData(database) {
         (table) => `(SELECT count(*) FROM ${table} WHERE pendingVersion > 0)`,
       ),
       '(SELECT count(*) FROM tombstones WHERE isPending = 1)',
+      '(SELECT count(*) FROM removed_items)',
       '(SELECT coalesce(sum(unsyncedCount), 0) FROM lost_lists)',
     ];
     const { changeCount } = await reader.getFirst(`SELECT ${counts.join(' + ')} AS changeCount`);

@@ -3,6 +3,7 @@ import { calculateTotals } from '@tallybag/common';
 import { combineItemGroup, findItemGroup, selectItems } from './itemRows.js';
 import { CORRECTION_WINDOW_MS, selectCurrentPurchases } from '../spending/followItems.js';
 import { insertPurchase } from '../spending/purchases.js';
+import { markUnsentEdits } from '../sync/unsentChanges.js';
 import { deleteRecords, purgeRecords, updateRecord, updateRecords } from '../core/records.js';
 import { findLiveRecord, selectRecordIds, selectRecords } from '../core/recordTables.js';
 import { writeUndoable } from '../core/undo.js';
@@ -77,6 +78,12 @@ async function retractCheck(transaction, record) {
   return retractedCount ? retractedCount - 1 : record.checkCount;
 }
 
+/** Unchecking asks for an item again, unless it only takes back a check that is still pending. */
+function markUnchecks(transaction, records) {
+  const syncedRecords = records.filter(({ pendingVersion }) => pendingVersion === 0);
+  return markUnsentEdits(transaction, syncedRecords);
+}
+
 /** Unchecks an item. Its purchase is deleted within 10 seconds, and reversed within 12 hours. */
 export function uncheckItem(database, itemId, options) {
   return database.write(async (transaction) => {
@@ -86,6 +93,7 @@ export function uncheckItem(database, itemId, options) {
     }
     const checkCount = await retractCheck(transaction, record);
     await updateRecord(transaction, 'item', record, { checkedAt: null, checkCount });
+    await markUnchecks(transaction, [record]);
   }, options);
 }
 
@@ -94,6 +102,7 @@ export function uncheckAllItems(database, listId) {
     const records = await selectRecords(transaction, 'item', CHECKED_ITEMS_CONDITION, [listId]);
     const updates = records.map((record) => ({ record, changes: { checkedAt: null } }));
     await updateRecords(transaction, 'item', updates);
+    await markUnchecks(transaction, records);
     return { itemCount: records.length };
   });
 }

@@ -6,6 +6,7 @@ import { deleteRecords, updateRecords } from '../core/records.js';
 import { findLiveRecord, requireLiveRecord } from '../core/recordTables.js';
 import { writeUndoable } from '../core/undo.js';
 import { updatePurchasesOfItems } from '../spending/followItems.js';
+import { markUnsentEdits } from '../sync/unsentChanges.js';
 import { insertItems } from './insertItems.js';
 import { getCategoryChanges, getPriceChanges } from './itemChanges.js';
 import {
@@ -37,6 +38,7 @@ async function updateItemRecords(transaction, records, changes) {
   const changedRecords = await updateRecords(transaction, 'item', updates);
   const changedIds = changedRecords.map(({ id }) => id);
   await updatePurchasesOfItems(transaction, changedIds);
+  return changedRecords;
 }
 
 /** Applies `input` to the row that holds the record `itemId`, and returns the row. */
@@ -57,12 +59,10 @@ export async function editItem(transaction, itemId, input) {
   const isAmountChanged = amount.quantity !== row.quantity || amount.unit !== row.unit;
   const isWholeAmountPriced =
     'priceBasis' in priceChanges && hasWholeAmountPrice({ ...amount, ...priceChanges });
-  if (isAmountChanged || isWholeAmountPriced) {
-    const record = await combineItemGroup(transaction, group);
-    await updateItemRecords(transaction, [record], { ...fields, ...amount });
-  } else {
-    await updateItemRecords(transaction, group.records, fields);
-  }
+  const isCombined = isAmountChanged || isWholeAmountPriced;
+  const records = isCombined ? [await combineItemGroup(transaction, group)] : group.records;
+  const values = isCombined ? { ...fields, ...amount } : fields;
+  await markUnsentEdits(transaction, await updateItemRecords(transaction, records, values));
   return (await requireItemGroup(transaction, row.id)).row;
 }
 

@@ -3,6 +3,7 @@ import { LIST_CONTENT_TYPES, SHARED_HISTORY_TYPES } from '@tallybag/common';
 import { copyRecords } from '../core/copyRecords.js';
 import { RepositoryError } from '../core/errors.js';
 import { deleteRows, findLiveRecord, removeRecords, selectRecords } from '../core/recordTables.js';
+import { countUnsentRecords } from '../sync/unsentChanges.js';
 
 /** Returns a list and its live contents, as arrays of records by type. */
 export async function selectListSnapshot(reader, listId) {
@@ -20,8 +21,35 @@ async function countUnsyncedChanges(reader, listId, snapshot) {
     'SELECT count(*) AS deletionCount FROM tombstones WHERE isPending = 1 AND scopeId = ?',
     [listId],
   );
-  const records = Object.values(snapshot).flat();
-  return deletionCount + records.filter(({ pendingVersion }) => pendingVersion > 0).length;
+  return deletionCount + (await countUnsentRecords(reader, Object.values(snapshot).flat()));
+}
+
+async function insertLostList(transaction, snapshot, { reason, unsyncedCount }) {
+  const [{ id, name }] = snapshot.list;
+  await transaction.modifyTable(
+    'lost_lists',
+    `INSERT INTO lost_lists (id, listId, name, reason, unsyncedCount, snapshot)
+     VALUES (?, ?, ?, ?, ?, ?)`,
+    [transaction.createId(), id, name, reason, unsyncedCount, JSON.stringify(snapshot)],
+  );
+}
+
+/** Keeps an own list with unsent changes in `lost_lists`. Call before its tombstone is applied. */
+export async function keepDeletedOwnList(transaction, listId) {
+  // A restored list returns under a new id by itself.
+  const ownList = await transaction.getFirst(
+    `SELECT 1 FROM lists WHERE id = ? AND role = 'owner' AND deletedAt IS NULL
+       AND id NOT IN (SELECT id FROM restored_records)`,
+    [listId],
+  );
+  if (!ownList) {
+    return;
+  }
+  const snapshot = await selectListSnapshot(transaction, listId);
+  const unsyncedCount = await countUnsentRecords(transaction, Object.values(snapshot).flat());
+  if (unsyncedCount > 0) {
+    await insertLostList(transaction, snapshot, { reason: 'deleted_elsewhere', unsyncedCount });
+  }
 }
 
 /**
@@ -33,12 +61,7 @@ export async function removeJoinedList(transaction, { listId, reason, isRequeste
   const unsyncedCount = await countUnsyncedChanges(transaction, listId, snapshot);
   const [list] = snapshot.list;
   if (list && (unsyncedCount > 0 || !isRequested)) {
-    await transaction.modifyTable(
-      'lost_lists',
-      `INSERT INTO lost_lists (id, listId, name, reason, unsyncedCount, snapshot)
-       VALUES (?, ?, ?, ?, ?, ?)`,
-      [transaction.createId(), listId, list.name, reason, unsyncedCount, JSON.stringify(snapshot)],
-    );
+    await insertLostList(transaction, snapshot, { reason, unsyncedCount });
   }
   await removeRecords(transaction, 'list', [listId]);
   await deleteRows(transaction, 'tombstones', 'scopeId', [listId]);

@@ -7,6 +7,7 @@ import {
   selectRecordsByIds,
 } from '../core/recordTables.js';
 import { preserveRestoredRecords } from '../backup/restoredRecords.js';
+import { keepUnsentChanges, settleUnsentChanges } from './offerBack.js';
 import { markListsUploaded, writeResponse } from './serverState.js';
 import { replaceSharedLists } from '../sharing/sharedLists.js';
 import { storeDisplayName } from '../sharing/sharedHistory.js';
@@ -115,6 +116,7 @@ async function assignPriceCurrencies(transaction, records) {
 export function storePullResponse(database, { response, sentAt, signal }) {
   return writeResponse(database, { response, sentAt, signal }, async (transaction) => {
     const deletions = response.records.filter(({ deletedAt }) => deletedAt !== null);
+    await keepUnsentChanges(transaction, deletions);
     await preserveRestoredRecords(transaction, deletions, {
       isLastPage: !response.hasMore,
       sharedLists: response.sharedLists,
@@ -133,6 +135,7 @@ export function storePullResponse(database, { response, sentAt, signal }) {
       response.cursor,
     ]);
     if (!response.hasMore) {
+      await settleUnsentChanges(transaction);
       await updateOutdatedPurchases(transaction);
       await transaction.modifyTable('sync_state', 'UPDATE sync_state SET lastSyncAt = ?', [
         transaction.now,

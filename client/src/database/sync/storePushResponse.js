@@ -8,6 +8,7 @@ import {
 } from '../core/recordTables.js';
 import { TOMBSTONE_VERSION } from './pendingRecords.js';
 import { markListsUploaded, writeResponse } from './serverState.js';
+import { markUnconfirmed } from './unsentChanges.js';
 
 // These describe the account or the list, not the record, which stays in the queue.
 const PAUSE_CODES = ['pro_required', 'owner_not_pro'];
@@ -106,10 +107,9 @@ export function storePushResponse(database, { entries, response, sentAt, signal 
       await markSynced(transaction, type, acknowledgedEntries.filter(hasType));
       await replaceFutureTimestamps(transaction, type, { ids: aheadIds, serverTime });
     }
-    await markListsUploaded(
-      transaction,
-      acknowledgedEntries.map(({ record }) => record),
-    );
+    const acknowledgedRecords = acknowledgedEntries.map(({ record }) => record);
+    await markListsUploaded(transaction, acknowledgedRecords);
+    await markUnconfirmed(transaction, acknowledgedRecords);
     await pauseLists(transaction, pausedEntries);
     await storeRejections(transaction, rejectedEntries);
   });

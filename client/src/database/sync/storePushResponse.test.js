@@ -17,6 +17,11 @@ test('an acknowledged push notifies every table that counts unsent changes', asy
   await storePushResponse(database, { entries, response, sentAt: START_TIME, signal });
 
   expect(listener.mock.calls).toEqual([
-    [{ tables: ['sync_state', 'lists', 'items', 'uploaded_lists'], isRemote: true }],
+    [
+      {
+        tables: ['sync_state', 'lists', 'items', 'uploaded_lists', 'unsent_changes'],
+        isRemote: true,
+      },
+    ],
   ]);
 });

@@ -3,6 +3,7 @@ import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { addItem } from '../../database/items/addItems.js';
+import { absorbSecondTap } from '../../store/useDoubleTapStore.js';
 import { createEntrySchema } from './itemSchemas.js';
 import { useAiCategorization } from '../ai/useAiCategorization.js';
 import { describeWriteError, useDatabaseMutation } from '../common/useDatabaseMutation.js';
@@ -59,6 +60,7 @@ export function useQuickAdd(list) {
       setError(result.error.issues[0].message);
       return;
     }
+    absorbSecondTap();
     // The field clears before the write finishes, so that the next item can be typed at once.
     changeText('');
     if (text) {

@@ -5,6 +5,7 @@ import { recomputeProductKeys } from './004_recomputeProductKeys.js';
 import { createPreferences } from './005_createPreferences.js';
 import { ADD_SHARED_PURCHASES_SQL } from './006_addSharedPurchases.js';
 import { ADD_ITEM_ORIGINS_SQL } from './007_addItemOrigins.js';
+import { CREATE_UNSENT_CHANGES_SQL } from './008_createUnsentChanges.js';
 
 /**
  * Each migration is SQL, or an async function of the connection. `PRAGMA user_version` is the number
@@ -18,4 +19,5 @@ export const MIGRATIONS = [
   createPreferences,
   ADD_SHARED_PURCHASES_SQL,
   ADD_ITEM_ORIGINS_SQL,
+  CREATE_UNSENT_CHANGES_SQL,
 ];
