@@ -57,6 +57,7 @@ const environmentSchema = z.object({
   BILLING_CHECKOUT_URL: httpUrlSchema.nullable().default(null),
   BILLING_PORTAL_URL: httpUrlSchema.nullable().default(null),
   AI_REQUESTS_PER_MINUTE: positiveIntegerSchema.default(120),
+  SPEECH_MODEL_DIRECTORY: z.string().nullable().default(null),
   SIGN_IN_REQUESTS_PER_IP: positiveIntegerSchema.default(300),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
@@ -83,6 +84,7 @@ export function parseConfig(environment) {
     billingCheckoutUrl: settings.BILLING_CHECKOUT_URL,
     billingPortalUrl: settings.BILLING_PORTAL_URL,
     aiRequestsPerMinute: settings.AI_REQUESTS_PER_MINUTE,
+    speechModelDirectory: settings.SPEECH_MODEL_DIRECTORY,
     signInRequestsPerIp: settings.SIGN_IN_REQUESTS_PER_IP,
     logLevel: settings.LOG_LEVEL,
     mailTimeoutMs: MAIL_TIMEOUT_MS,

@@ -24,15 +24,27 @@ async function warmUpAiEngine(aiEngine, { log, signal }) {
   }
 }
 
+/** A failure stops the start: the operator chose this model, and voice entry would fail without it. */
+async function loadSpeechModel(aiEngine) {
+  try {
+    await aiEngine.loadSpeechEngine();
+  } catch (error) {
+    throw new ConfigError(`SPEECH_MODEL_DIRECTORY cannot be used: ${error.message}`);
+  }
+}
+
 async function startServer() {
   if (existsSync(ENV_FILE_PATH)) {
     process.loadEnvFile(ENV_FILE_PATH);
   }
   const config = parseConfig(process.env);
+  const aiEngine = createAiEngine(config);
+  if (config.speechModelDirectory) {
+    await loadSpeechModel(aiEngine);
+  }
   const pool = createPool(config.databaseUrl);
   await migrateDatabase(pool);
 
-  const aiEngine = createAiEngine();
   const app = createApp({ pool, mailer: createMailer(config), aiEngine, config });
   const warmUpController = new AbortController();
 
@@ -48,6 +60,7 @@ async function startServer() {
   });
 
   await app.listen({ host: config.host, port: config.port });
+  app.log.info(`The speech engine is ${aiEngine.speechEngineName}`);
   await warmUpAiEngine(aiEngine, { log: app.log, signal: warmUpController.signal });
 }
 

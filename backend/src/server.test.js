@@ -13,6 +13,23 @@ test('the server exits with status 1 and the name of a missing setting', () => {
   expect([status, stderr]).toEqual([1, expect.stringContaining('AUTH_SECRET: is required')]);
 });
 
+test('the server exits with status 1 when SPEECH_MODEL_DIRECTORY holds no model', () => {
+  const { status, stderr } = spawnSync(process.execPath, [SERVER_PATH], {
+    env: {
+      ...TEST_ENVIRONMENT,
+      DATABASE_URL: 'postgres://localhost/unused',
+      SMTP_URL: 'smtp://localhost:2525',
+      SPEECH_MODEL_DIRECTORY: import.meta.dirname,
+    },
+    encoding: 'utf8',
+  });
+
+  expect([status, stderr]).toEqual([
+    1,
+    expect.stringMatching(/^SPEECH_MODEL_DIRECTORY cannot be used: .* no am\/final.mdl/),
+  ]);
+});
+
 describe('two processes started together on an empty database', () => {
   let database;
   let mailSink;

@@ -48,7 +48,7 @@ export async function startDevServer({
   });
   config.webDirectory = webDirectory ?? config.webDirectory;
   const pool = createPool(databaseUrl);
-  const realAiEngine = createAiEngine();
+  const realAiEngine = createAiEngine({ speechModelDirectory: process.env.SPEECH_MODEL_DIRECTORY });
   const aiEngine = createSwitchableAiEngine(realAiEngine);
 
   const app = createApp({ pool, mailer: createMailer(config), aiEngine, config });

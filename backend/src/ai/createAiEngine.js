@@ -1,10 +1,12 @@
-import { joinTranscripts } from '@tallybag/common';
+import { applyWordConfidences, joinTranscripts } from '@tallybag/common';
 import sharp from 'sharp';
 import { createWorkerPool } from './createWorkerPool.js';
 import { validatePhoto } from './ocr/validatePhoto.js';
 import { decodeWav } from './speech/decodeWav.js';
 
-const SPEECH_THREAD_COUNT = 2;
+// One Vosk thread is as fast as both of SoundSwallower's, and needs as much memory.
+const SOUNDSWALLOWER = { name: 'SoundSwallower', threadCount: 2 };
+const VOSK = { name: 'Vosk', threadCount: 1 };
 
 // This name is not in the catalog, so parsing it also loads the category classifier.
 const WARM_UP_TEXT = '2 marimbas';
@@ -13,8 +15,10 @@ const WARM_UP_IMAGE = { width: 64, height: 64, channels: 3, background: 'white' 
 /**
  * Each engine has its own threads, so that its models are loaded only there and a text request
  * is never queued behind a photo or a recording. An engine loads on first use or on `warmUp()`.
+ * With `speechModelDirectory`, speech uses the Vosk model there.
  */
-export function createAiEngine() {
+export function createAiEngine({ speechModelDirectory: modelDirectory } = {}) {
+  const speechEngine = modelDirectory ? VOSK : SOUNDSWALLOWER;
   const textPool = createWorkerPool({
     tasksUrl: new URL('./tasks/textTasks.js', import.meta.url),
     threadCount: 1,
@@ -29,7 +33,7 @@ export function createAiEngine() {
   });
   const speechPool = createWorkerPool({
     tasksUrl: new URL('./tasks/speechTasks.js', import.meta.url),
-    threadCount: SPEECH_THREAD_COUNT,
+    threadCount: speechEngine.threadCount,
     maxRequestCount: 12,
   });
 
@@ -55,35 +59,46 @@ export function createAiEngine() {
 
   /** Queues one segment per thread at a time, so that concurrent recordings are interleaved. */
   async function transcribeSegments(segments, options, signal) {
-    const texts = [];
+    const results = [];
     const remainingSegments = segments.entries();
     async function transcribeRemainingSegments() {
       for (const [index, segment] of remainingSegments) {
-        texts[index] = await speechPool.runTask('transcribeSegment', {
+        results[index] = await speechPool.runTask('transcribeSegment', {
           input: segment,
-          options,
+          options: { ...options, modelDirectory },
           signal,
         });
       }
     }
-    await Promise.all(Array.from({ length: SPEECH_THREAD_COUNT }, transcribeRemainingSegments));
-    return joinTranscripts(texts);
+    await Promise.all(
+      Array.from({ length: speechEngine.threadCount }, transcribeRemainingSegments),
+    );
+    return {
+      transcript: joinTranscripts(results.map(({ transcript }) => transcript)),
+      words: results.flatMap(({ words }) => words),
+    };
   }
 
   function parseVoice(bytes, options, signal) {
     return speechPool.admitRequest(async () => {
       const segments = await speechPool.runTask('splitSpeech', { input: decodeWav(bytes), signal });
-      const transcript = await transcribeSegments(segments, options, signal);
+      const { transcript, words } = await transcribeSegments(segments, options, signal);
       const items = await textPool.runTask('parseText', { input: transcript, options, signal });
-      return { transcript, items };
+      return { transcript, words, items: applyWordConfidences(items, words) };
     });
+  }
+
+  /** Rejects with the cause if the speech engine cannot load. */
+  async function loadSpeechEngine(signal) {
+    const loadRecognizer = () =>
+      speechPool.runTask('loadRecognizer', { options: { modelDirectory }, signal });
+    await Promise.all(Array.from({ length: speechEngine.threadCount }, loadRecognizer));
   }
 
   /** Loads the engines sequentially, the most frequently used first. */
   async function warmUp(signal) {
     await parseText(WARM_UP_TEXT, {}, signal);
-    const loadDecoder = () => speechPool.runTask('loadDecoder', { signal });
-    await Promise.all(Array.from({ length: SPEECH_THREAD_COUNT }, loadDecoder));
+    await loadSpeechEngine(signal);
     await parsePhoto(await sharp({ create: WARM_UP_IMAGE }).jpeg().toBuffer(), {}, signal);
   }
 
@@ -91,5 +106,14 @@ export function createAiEngine() {
     await Promise.all([textPool.close(), photoPool.close(), speechPool.close()]);
   }
 
-  return { parseText, categorizeNames, parsePhoto, parseVoice, warmUp, close };
+  return {
+    speechEngineName: speechEngine.name,
+    parseText,
+    categorizeNames,
+    parsePhoto,
+    parseVoice,
+    loadSpeechEngine,
+    warmUp,
+    close,
+  };
 }

@@ -36,7 +36,7 @@ test('a recording gives its transcript and its items', async () => {
 
   expect([transcript, items[0]]).toMatchObject([
     expect.stringContaining('two bananas'),
-    { quantity: 2, categoryId: 'produce' },
+    { quantity: 2, categoryId: 'produce', confidence: expect.any(Number) },
   ]);
 });
 

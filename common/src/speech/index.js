@@ -1,2 +1,3 @@
+export { applyWordConfidences } from './applyWordConfidences.js';
 export { joinTranscripts } from './joinTranscripts.js';
 export * from './spokenPhrases.js';

@@ -12,6 +12,11 @@ test.each([
   [['two bottles', 'of wine'], 'two bottles of wine'],
   [['milk', 'to my list'], 'milk to my list'],
   [['call mom at three', 'pay rent'], 'call mom at three, pay rent'],
+  [['salmon for eight dollars fifty', 'bread'], 'salmon for eight dollars fifty, bread'],
+  [['milk for two ninety nine', 'bread'], 'milk for two ninety nine, bread'],
+  [['milk for two', 'dollars', 'bread'], 'milk for two dollars, bread'],
+  [['cheese', 'five dollars'], 'cheese five dollars'],
+  [['cheese', 'two pounds of beef'], 'cheese, two pounds of beef'],
   [['remind me to', 'call mom'], 'remind me to call mom'],
 ])('%j joins to %j', (texts, expectedTranscript) => {
   expect(joinTranscripts(texts)).toBe(expectedTranscript);

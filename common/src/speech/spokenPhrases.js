@@ -25,3 +25,7 @@ export const SPOKEN_NUMBERS = parsePhraseList(`
   four hundred, twenty four, thirty, fifty, eighteen, sixteen, eleven, fourteen, thirteen, forty,
   seventeen, nineteen, sixty, seventy, eighty, ninety, a quarter, seven hundred and fifty
 `);
+
+export const SPOKEN_CURRENCIES = parsePhraseList(
+  'dollars, dollar, bucks, euros, pounds, euro, pound',
+);

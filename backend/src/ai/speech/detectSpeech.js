@@ -50,10 +50,22 @@ export function measureLevels(samples, sampleRate) {
   });
 }
 
+function getLevelRange(levels) {
+  const sortedLevels = levels.toSorted();
+  return {
+    noiseLevel: sortedLevels[Math.floor(sortedLevels.length * NOISE_PERCENTILE)] ?? SILENCE_DB,
+    peakLevel: sortedLevels[Math.floor(sortedLevels.length * PEAK_PERCENTILE)] ?? SILENCE_DB,
+  };
+}
+
+/** Returns the difference in dB between the loudest and the quietest parts of a segment. */
+export function measureSignalToNoise({ samples, sampleRate }) {
+  const { noiseLevel, peakLevel } = getLevelRange(measureLevels(samples, sampleRate));
+  return peakLevel - noiseLevel;
+}
+
 function getThresholds(levels) {
-  const sortedLevels = levels.filter((level) => level > SILENCE_DB).sort();
-  const noiseLevel = sortedLevels[Math.floor(sortedLevels.length * NOISE_PERCENTILE)] ?? SILENCE_DB;
-  const peakLevel = sortedLevels[Math.floor(sortedLevels.length * PEAK_PERCENTILE)] ?? SILENCE_DB;
+  const { noiseLevel, peakLevel } = getLevelRange(levels.filter((level) => level > SILENCE_DB));
   return {
     edgeThreshold: Math.max(noiseLevel + EDGE_MARGIN_DB, peakLevel - EDGE_RANGE_DB),
     peakThreshold: Math.max(noiseLevel + PEAK_MARGIN_DB, peakLevel - PEAK_RANGE_DB, MIN_SPEECH_DB),

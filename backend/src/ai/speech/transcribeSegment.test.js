@@ -28,10 +28,15 @@ function getNoise(seconds) {
   return (Math.sin(seconds * 1e6) * 1e5) % 1;
 }
 
+/** These tests run on Vosk when SPEECH_MODEL_DIRECTORY is set. */
+function transcribeSegments(audio, { listType } = {}) {
+  const options = { listType, modelDirectory: process.env.SPEECH_MODEL_DIRECTORY };
+  return Promise.all(splitSpeech(audio).map((segment) => transcribeSegment(segment, options)));
+}
+
 async function transcribeAudio(audio, options) {
-  const segments = splitSpeech(audio);
-  const texts = await Promise.all(segments.map((segment) => transcribeSegment(segment, options)));
-  return joinTranscripts(texts);
+  const results = await transcribeSegments(audio, options);
+  return joinTranscripts(results.map(({ transcript }) => transcript));
 }
 
 test.each([8000, 16_000, 44_100])('transcribes a request at %i Hz', async (sampleRate) => {
@@ -43,6 +48,21 @@ test('transcribes speech that is 30 dB quieter', async () => {
   const samples = audio.samples.map((sample) => sample / 32);
 
   expect(await transcribeAudio({ ...audio, samples })).toBe(REQUEST_TEXT);
+});
+
+test('transcribes a price', async () => {
+  const transcript = await transcribeAudio(readFixture('spokenPrice.wav'));
+
+  expect(transcript).toMatch(/^salmon for eight dollars fifty,? and bread$/);
+});
+
+test('reversed speech gives words with a low confidence', async () => {
+  const audio = readFixture('spokenRequest.wav');
+
+  const [{ words }] = await transcribeSegments({ ...audio, samples: audio.samples.toReversed() });
+
+  const unsureWords = words.filter(({ confidence }) => confidence < 0.6);
+  expect(unsureWords.length).toBeGreaterThan(words.length / 2);
 });
 
 test('transcribes one word that starts at the first sample', async () => {

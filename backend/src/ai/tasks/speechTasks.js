@@ -1,9 +1,9 @@
-import { prepareSpeechDecoder } from '../speech/transcribeSegment.js';
+import { prepareRecognizer } from '../speech/transcribeSegment.js';
 
 export { splitSpeech } from '../speech/splitSpeech.js';
 export { transcribeSegment } from '../speech/transcribeSegment.js';
 
-/** Returns nothing: the decoder cannot cross threads. */
-export async function loadDecoder() {
-  await prepareSpeechDecoder();
+/** Returns nothing: a recognizer cannot cross threads. */
+export async function loadRecognizer(_, options) {
+  await prepareRecognizer(options);
 }

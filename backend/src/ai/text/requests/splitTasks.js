@@ -1,6 +1,6 @@
 import { findCatalogEntry } from '@tallybag/common';
 
-import { TASK_PREFIXES, VERBS } from '../../speech/taskPhrases.js';
+import { TASK_PREFIXES, VERBS } from '../../speech/grammar/taskPhrases.js';
 import { matchPhrase, splitNormalizedWords } from '../words/matchWords.js';
 
 // The speech grammar starts every task with one of these, or with a task from the catalog.

@@ -1,4 +1,9 @@
-import { SPOKEN_DETERMINERS, SPOKEN_NUMBERS, SPOKEN_REQUEST_PREFIXES } from '@tallybag/common';
+import {
+  SPOKEN_CURRENCIES,
+  SPOKEN_DETERMINERS,
+  SPOKEN_NUMBERS,
+  SPOKEN_REQUEST_PREFIXES,
+} from '@tallybag/common';
 import { OTHER_ITEMS } from './otherItems.js';
 import * as phrases from './phrases.js';
 import * as taskPhrases from './taskPhrases.js';
@@ -9,9 +14,10 @@ import {
   mixVocabularies,
 } from './vocabulary.js';
 
-export const SILENCE = '<sil>';
-export const NOISE = '[NOISE]';
-export const UNKNOWN_SPEECH = '[SPEECH]';
+const SILENCE = '<sil>';
+const NOISE = '[NOISE]';
+const UNKNOWN_SPEECH = '[SPEECH]';
+export const NON_SPEECH_TOKENS = [SILENCE, NOISE, UNKNOWN_SPEECH];
 
 export const START_STATE = 'pause';
 export const FINAL_STATE = 'final';
@@ -25,6 +31,7 @@ const ITEM_LIST_TASK_PROBABILITY = 0.02;
  */
 const TASK_LIST_ITEM_COUNT = 1000;
 
+const CONVERSATION_PROBABILITY = 0.05;
 const NOISE_PROBABILITY = 1e-4;
 const UNKNOWN_SPEECH_PROBABILITY = 1e-8;
 
@@ -42,6 +49,7 @@ function createEmptyArc(to, probability) {
 function createPauseArcs(probability) {
   return [
     createArc('pause', probability, [SILENCE]),
+    createArc('conversation', CONVERSATION_PROBABILITY, phrases.FUNCTION_WORDS),
     createArc('noise', NOISE_PROBABILITY, [NOISE]),
     createArc('noise', UNKNOWN_SPEECH_PROBABILITY, [UNKNOWN_SPEECH]),
   ];
@@ -107,8 +115,14 @@ function createItemStates({ items, tasks }, taskProbability) {
       createArc('beforeName', itemProbability * 0.02, phrases.MODIFIERS),
       createArc('noise', 0.005, phrases.HESITATION_WORDS),
       createArc('afterName', 0.01, phrases.REQUEST_SUFFIXES),
+      createArc('beforePrice', 0.005, phrases.PRICE_PREFIXES),
     ],
     noise: [...createPauseArcs(0.5), createEmptyArc('beforeItem', 0.1)],
+    conversation: [
+      createArc('pause', 0.05, [SILENCE]),
+      createArc('conversation', 0.5, phrases.FUNCTION_WORDS),
+      createEmptyArc('beforeItem', 0.45),
+    ],
     beforePrefix: [
       ...createPauseArcs(0.05),
       createEmptyArc('beforeTask', taskProbability),
@@ -147,7 +161,38 @@ function createItemStates({ items, tasks }, taskProbability) {
       createArc('beforeItem', 0.2, ['and']),
       createArc('afterName', 0.05, phrases.REQUEST_SUFFIXES),
       createArc('afterName', 0.005, phrases.PURPOSE_PHRASES),
+      createArc('beforePrice', 0.03, phrases.PRICE_PREFIXES),
+      createEmptyArc('beforePrice', 0.015),
       createArc('afterTaskWord', taskProbability * 0.2, taskPhrases.PREPOSITIONS),
+    ],
+  };
+}
+
+/** Accepts "eight dollars fifty", "two ninety nine each" and "eighty cents a pound". */
+function createPriceStates() {
+  const createEndArcs = (probability) => [
+    createArc('pause', probability * 0.7, [SILENCE]),
+    createArc('beforeItem', probability * 0.15, ['and']),
+    createArc('afterName', probability * 0.15, phrases.PRICE_SUFFIXES),
+  ];
+  return {
+    beforePrice: [
+      createArc('beforePrice', 0.03, [SILENCE]),
+      createArc('afterMajorAmount', 0.85, phrases.MAJOR_AMOUNTS),
+      createArc('afterMinorAmount', 0.12, phrases.MINOR_AMOUNTS),
+    ],
+    afterMajorAmount: [
+      createArc('afterCurrency', 0.7, SPOKEN_CURRENCIES),
+      createArc('afterMinorAmount', 0.3, phrases.MINOR_AMOUNTS),
+    ],
+    afterCurrency: [
+      ...createEndArcs(0.55),
+      createArc('afterMinorAmount', 0.4, phrases.MINOR_AMOUNTS),
+      createArc('afterCurrency', 0.05, ['and']),
+    ],
+    afterMinorAmount: [
+      ...createEndArcs(0.7),
+      createArc('afterMinorAmount', 0.3, phrases.MINOR_CURRENCIES),
     ],
   };
 }
@@ -194,6 +239,7 @@ export function createGrammar(dictionary, { isTaskList }) {
   const taskProbability = isTaskList ? TASK_LIST_TASK_PROBABILITY : ITEM_LIST_TASK_PROBABILITY;
   const states = {
     ...createItemStates(vocabularies, taskProbability),
+    ...createPriceStates(),
     ...createTaskStates(vocabularies),
   };
   // Every state has an arc to FINAL_STATE: a search that does not reach it returns no words.

@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import createSoundSwallower from 'soundswallower';
 import { compileGrammar } from './compileGrammar.js';
-import { createGrammar } from './grammar.js';
+import { createGrammar } from '../grammar/createGrammar.js';
 import { parseDictionary } from './pronunciations.js';
 
 const PACKAGE_DIRECTORY = dirname(createRequire(import.meta.url).resolve('soundswallower'));

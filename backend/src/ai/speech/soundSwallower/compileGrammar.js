@@ -1,8 +1,8 @@
-import { FINAL_STATE, NOISE, SILENCE, START_STATE, UNKNOWN_SPEECH } from './grammar.js';
+import { FINAL_STATE, NON_SPEECH_TOKENS, START_STATE } from '../grammar/createGrammar.js';
 import { getPronunciations } from './pronunciations.js';
 
 /** The empty phrase, and the tokens that the acoustic model's noise dictionary defines. */
-const BUILT_IN_TOKENS = ['', SILENCE, NOISE, UNKNOWN_SPEECH];
+const BUILT_IN_TOKENS = ['', ...NON_SPEECH_TOKENS];
 const MAX_PRONUNCIATION_COUNT = 4;
 
 /** Returns the phrase that a token of the compiled grammar represents. */

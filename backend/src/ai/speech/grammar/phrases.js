@@ -40,4 +40,33 @@ export const PURPOSE_PHRASES = parsePhraseList(`
   for tonight, for the weekend, from the store
 `);
 
+export const PRICE_PREFIXES = parsePhraseList('for, at');
+export const PRICE_SUFFIXES = parsePhraseList('each, a pound, per pound, a kilo, per kilo');
+export const MINOR_CURRENCIES = parsePhraseList('cents, pence');
+
+const DIGITS = parsePhraseList('five, nine, two, one, three, four, six, eight, seven');
+const TEENS = parsePhraseList(`
+  ten, twelve, fifteen, eleven, fourteen, thirteen, sixteen, eighteen, nineteen, seventeen
+`);
+const TENS = parsePhraseList('twenty, fifty, thirty, forty, ninety, sixty, seventy, eighty');
+const COMPOUND_NUMBERS = DIGITS.flatMap((digit) => TENS.map((tens) => `${tens} ${digit}`));
+
+export const MAJOR_AMOUNTS = [...DIGITS, ...TEENS, ...TENS, 'a', 'a hundred', ...COMPOUND_NUMBERS];
+export const MINOR_AMOUNTS = [
+  ...new Set(['fifty', 'ninety nine', ...TENS, ...COMPOUND_NUMBERS, ...TEENS]),
+];
+
+/**
+ * Frequent words of spoken English. Without them, wording that the grammar lacks is decoded as item
+ * names, which also take sounds from the real names beside them. Negations are left out:
+ * one that is misheard would decline an item.
+ */
+export const FUNCTION_WORDS = parsePhraseList(`
+  i, you, the, to, a, it, that, of, we, in, is, have, me, with, for, this, do, can, like, just, so,
+  but, on, was, get, there, what, they, be, know, think, if, my, all, are, one, some, or, got,
+  about, would, want, go, out, up, yes, make, at, from, little, could, give, take, let, us, too,
+  any, will, should, really, lot, bit, kind, them, those, these, good, need, much, many, few, other,
+  maybe, actually, only
+`);
+
 export const HESITATION_WORDS = parsePhraseList('um, uh');

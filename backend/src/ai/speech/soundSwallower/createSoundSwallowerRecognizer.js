@@ -1,0 +1,68 @@
+import { clamp } from '../../ocr/statistics.js';
+import { createRandom } from '../createRandom.js';
+import { measureSignalToNoise } from '../detectSpeech.js';
+import { NON_SPEECH_TOKENS } from '../grammar/createGrammar.js';
+import { getTokenPhrase } from './compileGrammar.js';
+import { createDecoder } from './createDecoder.js';
+import { createDenoiser } from './createDenoiser.js';
+
+const NON_WORD_TOKENS = [...NON_SPEECH_TOKENS, '(NULL)'];
+const PEAK_AMPLITUDE = 0.5;
+const DITHER_AMPLITUDE = 0.0003;
+/** A cleaner segment is not denoised, which would only distort it. */
+const MAX_NOISY_SEGMENT_DB = 40;
+/** The costs per second at which a phrase has the confidences 1 and 0. */
+const MIN_COST = 0.37;
+const MAX_COST = 0.87;
+
+/** Scales `samples` to a fixed peak and adds dither: the training data has no digital silence. */
+function normalizeSamples(samples) {
+  const peak = samples.reduce((maximum, sample) => Math.max(maximum, Math.abs(sample)), 1);
+  const gain = PEAK_AMPLITUDE / peak;
+  const getRandom = createRandom();
+  return new Float32Array(samples).map(
+    (sample) => sample * gain + DITHER_AMPLITUDE * (2 * getRandom() - 1),
+  );
+}
+
+/**
+ * SoundSwallower gives no posterior. Its `probability` compares the phrase with the best-matching
+ * sounds in each frame, so the cost per second is high for a phrase that was forced onto other words.
+ */
+function calculateConfidence(probability, seconds) {
+  const cost = -Math.log(probability) / seconds;
+  return clamp((MAX_COST - cost) / (MAX_COST - MIN_COST), 0, 1);
+}
+
+async function decodeAudio(decoder, { samples, sampleRate }) {
+  decoder.set_config('samprate', sampleRate);
+  await decoder.reinitialize_audio();
+
+  decoder.start();
+  // As a whole utterance, the segment is normalized by its own cepstral mean and no earlier one.
+  decoder.process_audio(normalizeSamples(samples), false, true);
+  decoder.stop();
+  const tokens = decoder.get_alignment().w.filter(({ t }) => !NON_WORD_TOKENS.includes(t));
+  return tokens.map(({ t: token, b: start, d: seconds, p: probability }) => ({
+    text: getTokenPhrase(token),
+    start,
+    end: start + seconds,
+    confidence: calculateConfidence(probability, seconds),
+  }));
+}
+
+/** Returns `recognizeSegment` for the built-in engine. Calls to it must not overlap. */
+export async function createSoundSwallowerRecognizer() {
+  const denoiseAudio = await createDenoiser();
+  const itemDecoder = await createDecoder({ isTaskList: false });
+  let taskDecoder;
+
+  return async function recognizeSegment(segment, { isTaskList }) {
+    if (isTaskList) {
+      taskDecoder ??= await createDecoder({ isTaskList });
+    }
+    const isNoisy = measureSignalToNoise(segment) < MAX_NOISY_SEGMENT_DB;
+    const audio = isNoisy ? await denoiseAudio(segment) : segment;
+    return decodeAudio(isTaskList ? taskDecoder : itemDecoder, audio);
+  };
+}
