@@ -7,7 +7,7 @@ function subtractDays(time, dayCount) {
   return date.setDate(date.getDate() - dayCount);
 }
 
-/** Records past purchases on `list`. Each is an entry for `addItem` with `ageDays`. */
+/** Records past purchases on `list`: entries for `addItem` with `ageDays`, and maybe a buyer. */
 export function seedPurchases(database, list, purchases) {
   return database.write((transaction) => {
     const records = purchases.map((purchase) => {
@@ -20,6 +20,8 @@ export function seedPurchases(database, list, purchases) {
         listType: list.type,
         itemId: transaction.createId(),
         completedAt: subtractDays(transaction.now, purchase.ageDays),
+        buyerId: purchase.buyerId,
+        buyerName: purchase.buyerName,
         isReversed: false,
       };
     });

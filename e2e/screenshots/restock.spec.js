@@ -21,6 +21,22 @@ test('reactivation', async ({ page }) => {
   await captureState(page, 'reactivation-none-selected');
 });
 
+test('reactivation with things bought once', async ({ page }) => {
+  const listName = 'Groceries';
+  const purchases = [
+    ...createWeeklyPurchases({ name: 'Milk', unitPriceMinor: 120 }),
+    { name: 'Birthday candles', unitPriceMinor: 250, ageDays: 3 },
+    { name: 'Capers', unitPriceMinor: 199, ageDays: 5 },
+  ];
+  await runDevAction(page, 'grantDevicePro');
+  await runDevAction(page, 'seedLists', [{ name: listName }]);
+  await runDevAction(page, 'seedPurchases', { listName, purchases });
+  await tapControl(page, listName);
+  await openReactivation(page);
+  await tapControl(page, 'Deselect these');
+  await captureState(page, 'reactivation-bought-once');
+});
+
 test('reactivation with little history', async ({ page }) => {
   const listName = 'Groceries';
   await runDevAction(page, 'grantDevicePro');

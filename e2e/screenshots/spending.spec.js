@@ -15,6 +15,9 @@ test('spending', async ({ page }) => {
     .getByRole('heading', { name: 'By list' })
     .evaluate((heading) => heading.scrollIntoView());
   await captureState(page, 'spending-purchases');
+  await tapControl(page, 'Edit Pizza');
+  await captureState(page, 'spending-edit');
+  await tapControl(page, 'Save');
   await tapControl(page, 'Delete Pizza');
   await captureState(page, 'spending-delete');
 });

@@ -1,4 +1,4 @@
 export { getHistoryStart } from './itemHistories.js';
 export { calculateSpentReduction, restrictPriceToCurrency } from './reactivationEffects.js';
-export { suggestReactivations } from './suggestReactivations.js';
+export { isBoughtOnce, suggestReactivations } from './suggestReactivations.js';
 export { suggestRestock } from './suggestRestock.js';

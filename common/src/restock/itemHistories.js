@@ -9,6 +9,7 @@ import { selectCountedPurchases } from '../spending/selectCountedPurchases.js';
 
 const HISTORY_WINDOW_DAYS = 120;
 const HALF_LIFE_DAYS = 90;
+const LINE_FIELDS = ['quantity', 'unit', 'unitPriceMinor', 'priceBasis'];
 
 /** Returns the earliest `completedAt` that suggestions take into account. */
 export function getHistoryStart(now) {
@@ -16,8 +17,9 @@ export function getHistoryStart(now) {
 }
 
 /**
- * Returns `{ lastPurchase, purchaseAges }` for each name in the history window that is not open.
- * `purchaseAges` has one age in local calendar days per counted purchase, oldest first.
+ * Returns `{ lastPurchase, purchaseAges, linesByCurrency }` for each name in the history window that
+ * is not open. `purchaseAges` has one age in local calendar days per counted purchase, oldest first.
+ * `linesByCurrency` has the last amount and price before each change of currency.
  */
 export function collectItemHistories({ purchases, openItems, now }) {
   const historyStart = getHistoryStart(now);
@@ -31,7 +33,14 @@ export function collectItemHistories({ purchases, openItems, now }) {
     // A purchase from a device whose clock is ahead counts as today's.
     const ageDays = Math.max(0, differenceInCalendarDays(now, day.dayStart));
     for (const purchase of day.purchases) {
-      const history = historiesByName.get(purchase.normalizedName) ?? { purchaseAges: [] };
+      const history = historiesByName.get(purchase.normalizedName) ?? {
+        purchaseAges: [],
+        linesByCurrency: {},
+      };
+      const { lastPurchase } = history;
+      if (lastPurchase && lastPurchase.currency !== purchase.currency) {
+        history.linesByCurrency[lastPurchase.currency] = pickFields(lastPurchase, LINE_FIELDS);
+      }
       history.purchaseAges.push(ageDays);
       history.lastPurchase = purchase;
       historiesByName.set(purchase.normalizedName, history);
@@ -59,7 +68,7 @@ function calculatePriority(purchaseAges) {
 }
 
 /** Returns the item as last bought. Only the fields of a minimal history row are required. */
-export function createSuggestion({ lastPurchase, purchaseAges }) {
+export function createSuggestion({ lastPurchase, purchaseAges, linesByCurrency }) {
   const details = pickFields(lastPurchase, PURCHASE_ITEM_FIELDS);
   // Spreading `details` into the literal would make Restock a quarter slower.
   return Object.assign(details, {
@@ -69,6 +78,7 @@ export function createSuggestion({ lastPurchase, purchaseAges }) {
     unitPriceMinor: lastPurchase.unitPriceMinor ?? null,
     priceBasis: lastPurchase.priceBasis ?? 'unit',
     currency: lastPurchase.currency ?? null,
+    linesByCurrency,
     listId: lastPurchase.listId,
     completedAt: lastPurchase.completedAt,
     purchaseCount: purchaseAges.length,

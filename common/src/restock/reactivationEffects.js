@@ -1,8 +1,12 @@
 import { calculateTotals } from '../money/index.js';
 
-/** Returns `entry`, without its price unless that was paid in `currency`. */
+/** Returns a suggestion as last bought in `currency`, or without a price if it never was. */
 export function restrictPriceToCurrency(entry, currency) {
-  return entry.currency === currency ? entry : { ...entry, unitPriceMinor: null };
+  if (entry.currency === currency) {
+    return entry;
+  }
+  const line = entry.linesByCurrency?.[currency];
+  return line ? { ...entry, ...line, currency } : { ...entry, unitPriceMinor: null };
 }
 
 /** Returns, by normalized name, the row that reactivation replaces: the last one checked. */

@@ -18,13 +18,23 @@ function isSuggested({ purchaseAges }) {
   return score >= MIN_SCORE || isRecent || monthPurchaseCount >= FREQUENT_PURCHASE_COUNT;
 }
 
+export function isBoughtOnce({ purchaseCount }) {
+  return purchaseCount === 1;
+}
+
+function compareSuggestions(first, second) {
+  const groupDifference = Number(isBoughtOnce(first)) - Number(isBoughtOnce(second));
+  return groupDifference || compareByPriority(first, second);
+}
+
 /**
- * Returns the items to suggest for reactivation, by priority, each with its last amount and
- * price, `purchaseCount` and `daysSinceLast`. `purchases` may be in any order.
+ * Returns the items to suggest for reactivation, each with its last amount and price,
+ * `purchaseCount` and `daysSinceLast`. The regular ones come first, then those bought once, both by
+ * priority. `purchases` may be in any order.
  */
 export function suggestReactivations({ purchases, openItems = [], now }) {
   return collectItemHistories({ purchases, openItems, now })
     .filter(isSuggested)
     .map(createSuggestion)
-    .sort(compareByPriority);
+    .sort(compareSuggestions);
 }

@@ -137,3 +137,9 @@ test.each([
     { daysSinceLast },
   ]);
 });
+
+test('a regular item that was just bought ranks before an item bought once', () => {
+  const purchases = [...createPurchases('capers', [2]), ...createPurchases('milk', [110, 0])];
+
+  expect(listNames(suggestReactivations({ purchases, now: NOW }))).toEqual(['milk', 'capers']);
+});

@@ -7,6 +7,10 @@ function countPurchaseDays({ purchaseAges }) {
   return new Set(purchaseAges).size;
 }
 
+function isBoughtToday({ purchaseAges }) {
+  return purchaseAges.at(-1) === 0;
+}
+
 function createRestockSuggestion(history) {
   const suggestion = createSuggestion(history);
   const spanDays = history.purchaseAges[0] - suggestion.daysSinceLast;
@@ -16,8 +20,8 @@ function createRestockSuggestion(history) {
 
 /**
  * Returns the items bought on two or more days whose usual `intervalDays` has passed (`dueNow`) or
- * passes in under a week (`dueThisWeek`). Each of `dismissals`, `{ normalizedName, dismissedAt }`,
- * hides an item until it is bought again.
+ * passes in under a week (`dueThisWeek`), except those bought today. Each of `dismissals`,
+ * `{ normalizedName, dismissedAt }`, hides an item until it is bought again.
  */
 export function suggestRestock({ purchases, openItems = [], dismissals = [], now }) {
   const dismissalTimes = new Map(dismissals.map((row) => [row.normalizedName, row.dismissedAt]));
@@ -26,7 +30,7 @@ export function suggestRestock({ purchases, openItems = [], dismissals = [], now
 
   const suggestions = collectItemHistories({ purchases, openItems, now })
     .filter((history) => countPurchaseDays(history) >= MIN_PURCHASE_DAY_COUNT)
-    .filter((history) => !isDismissed(history))
+    .filter((history) => !isBoughtToday(history) && !isDismissed(history))
     .map(createRestockSuggestion)
     .sort(compareByPriority);
 

@@ -22,6 +22,7 @@ test('an item due in six days is due this week', () => {
 
 test.each([
   ['due in seven days', [7, 0]],
+  ['bought daily, and today', [2, 1, 0]],
   ['bought once', [30]],
   ['bought twice on one day', [30, 30]],
   ['bought once in the last 120 days', [121, 70]],

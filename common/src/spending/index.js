@@ -1,4 +1,9 @@
 export { getDayRange } from './getDayRange.js';
 export { selectCountedPurchases } from './selectCountedPurchases.js';
 export { selectSpendingPurchases } from './selectSpendingPurchases.js';
-export { listSpendingMonths, summarizeMonth, summarizeSpending } from './summarizeSpending.js';
+export {
+  getSpendingStart,
+  listSpendingMonths,
+  summarizeMonth,
+  summarizeSpending,
+} from './summarizeSpending.js';

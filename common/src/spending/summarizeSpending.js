@@ -8,6 +8,7 @@ import { groupByKey } from './groupByKey.js';
 import { selectSpendingPurchases } from './selectSpendingPurchases.js';
 
 const MONTH_COUNT = 6;
+const EARLIER_PRICE_WINDOW_DAYS = 120;
 const RECENT_PRICE_WINDOW_DAYS = 30;
 
 /** Returns `{ start, end }` of the six local months up to `now`, oldest first. `end` is exclusive. */
@@ -20,23 +21,33 @@ export function listSpendingMonths(now) {
   });
 }
 
+/** Returns the earliest `completedAt` with which the prices of the oldest month are compared. */
+export function getSpendingStart(now) {
+  const [firstMonth] = listSpendingMonths(now);
+  return subDays(firstMonth.start, EARLIER_PRICE_WINDOW_DAYS).getTime();
+}
+
 function selectMonthPurchases(purchases, { start, end }) {
   return purchases.filter(({ completedAt }) => completedAt >= start && completedAt < end);
 }
 
 /**
- * Returns `{ currency, purchases, months }` for each currency, the most used first. `months` are
- * those of `listSpendingMonths`, each with its `totalMinor` and `unpricedCount`.
+ * Returns `{ currency, purchases, earlierPurchases, months }` for each currency, the most used first.
+ * `months` are those of `listSpendingMonths`, each with its `totalMinor` and `unpricedCount`.
+ * `earlierPurchases` precede them, and only supply previous prices.
  */
 export function summarizeSpending({ purchases, now }) {
   const months = listSpendingMonths(now);
   const period = { start: months[0].start, end: months.at(-1).end };
-  const countedPurchases = selectSpendingPurchases(selectMonthPurchases(purchases, period));
+  const countedPurchases = selectSpendingPurchases(purchases);
+  const periodPurchases = selectMonthPurchases(countedPurchases, period);
+  const earlierPurchases = countedPurchases.filter(({ completedAt }) => completedAt < period.start);
 
-  return [...groupByKey(countedPurchases, (purchase) => purchase.currency)]
+  return [...groupByKey(periodPurchases, (purchase) => purchase.currency)]
     .map(([currency, currencyPurchases]) => ({
       currency,
       purchases: currencyPurchases,
+      earlierPurchases: earlierPurchases.filter((purchase) => purchase.currency === currency),
       months: months.map((month) => {
         const totals = calculateTotals(selectMonthPurchases(currencyPurchases, month));
         return { ...month, totalMinor: totals.totalMinor, unpricedCount: totals.unpricedCount };
@@ -55,9 +66,9 @@ function calculateTotalsById(purchases, getId) {
 
 /**
  * Returns one month by category, by list and by day (newest first), and its price changes.
- * `purchases` and `month` come from one currency of `summarizeSpending`.
+ * All but `now` come from one currency of `summarizeSpending`.
  */
-export function summarizeMonth({ purchases, month, now }) {
+export function summarizeMonth({ purchases, earlierPurchases = [], month, now }) {
   const monthPurchases = selectMonthPurchases(purchases, month);
   // Early in the current month, the changes of the previous weeks are still recent.
   const recentStart = startOfDay(subDays(now, RECENT_PRICE_WINDOW_DAYS)).getTime();
@@ -66,7 +77,10 @@ export function summarizeMonth({ purchases, month, now }) {
   return {
     categoryTotals: calculateTotalsById(monthPurchases, (purchase) => purchase.categoryId),
     listTotals: calculateTotalsById(monthPurchases, (purchase) => purchase.listId),
-    priceChanges: findPriceChanges(purchases, { start: priceChangeStart, end: month.end }),
+    priceChanges: findPriceChanges([...earlierPurchases, ...purchases], {
+      start: priceChangeStart,
+      end: month.end,
+    }),
     days: groupByDay(monthPurchases)
       .reverse()
       .map((day) => ({

@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { isBoughtOnce } from '@tallybag/common';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
@@ -23,13 +24,36 @@ export function ReactivationForm({ list, items, suggestions, title, onDone }) {
   const reactivation = useReactivation({ list, items, suggestions, onDone });
   const { selectedCount, estimate, spentReductionMinor } = reactivation;
 
+  // Without regular items the group would be the whole list, which Select none already covers.
+  const firstOnceIndex = suggestions.findIndex(isBoughtOnce);
+  const firstOnceSuggestion = firstOnceIndex > 0 ? suggestions[firstOnceIndex] : null;
+
   const renderRow = (suggestion) => (
-    <ReactivationRow
-      suggestion={suggestion}
-      list={list}
-      isSelected={reactivation.isSelected(suggestion)}
-      onToggle={() => reactivation.toggleSuggestion(suggestion)}
-    />
+    <>
+      {suggestion === firstOnceSuggestion && (
+        <View style={styles.groupHeading}>
+          <Text role="heading" variant="label" color="textSecondary">
+            {t('reactivation.onceTitle', { context: list.type })}
+          </Text>
+          <Chip
+            label={t(
+              reactivation.hasOnceSelection
+                ? 'reactivation.deselectOnce'
+                : 'reactivation.selectOnce',
+            )}
+            color="primary"
+            background={null}
+            onPress={reactivation.toggleOnceGroup}
+          />
+        </View>
+      )}
+      <ReactivationRow
+        suggestion={suggestion}
+        list={list}
+        isSelected={reactivation.isSelected(suggestion)}
+        onToggle={() => reactivation.toggleSuggestion(suggestion)}
+      />
+    </>
   );
 
   return (
@@ -112,6 +136,15 @@ function RowSeparator() {
 }
 
 const styles = StyleSheet.create({
+  groupHeading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+    paddingTop: SPACING.sm,
+    paddingRight: SPACING.sm,
+  },
   summary: {
     flexDirection: 'row',
     flexWrap: 'wrap',

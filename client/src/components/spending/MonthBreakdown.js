@@ -14,7 +14,14 @@ import { TotalsCard } from './TotalsCard.js';
 export const MonthBreakdown = memo(function MonthBreakdown({ summary, currency, listsById }) {
   const { t } = useTranslation('spending');
   const { getCategory } = useCategories();
-  const { categoryTotals, listTotals, priceChanges } = summary;
+  const { categoryTotals, listTotals, priceChanges, days } = summary;
+
+  /** Another member's custom category is known only from its purchases. */
+  function describeCategory(categoryId) {
+    const isInCategory = (purchase) => purchase.categoryId === categoryId;
+    const day = days.find(({ purchases }) => purchases.some(isInCategory));
+    return getCategory(day.purchases.find(isInCategory));
+  }
 
   function describeList(listId) {
     const list = listsById.get(listId);
@@ -31,7 +38,7 @@ export const MonthBreakdown = memo(function MonthBreakdown({ summary, currency, 
           label={t('byCategory')}
           totals={categoryTotals}
           currency={currency}
-          describeId={(categoryId) => getCategory({ categoryId })}
+          describeId={describeCategory}
         />
       )}
       {priceChanges.length > 0 && (

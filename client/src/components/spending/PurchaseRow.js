@@ -4,18 +4,24 @@ import { StyleSheet, View } from 'react-native';
 import { SIZES, SPACING } from '../../constants/theme.js';
 import { useFormatters } from '../../hooks/common/useFormatters.js';
 import { RowIconButton } from '../common/controls/RowIconButton.js';
+import { Touchable } from '../common/controls/Touchable.js';
 import { Text } from '../common/Text.js';
 
-export function PurchaseRow({ purchase, listName, onDelete }) {
+/** `origin` names the purchase's list and buyer, and may be empty. */
+export function PurchaseRow({ purchase, origin, onEdit, onDelete }) {
   const { t } = useTranslation('spending');
   const { formatMoney, formatPricedAmount } = useFormatters(purchase.currency);
   const totalMinor = calculateLineTotal(purchase);
   const hasAmount = purchase.quantity !== 1 || purchase.unit !== null;
-  const details = [hasAmount && formatPricedAmount(purchase), listName].filter(Boolean).join(' · ');
+  const details = [hasAmount && formatPricedAmount(purchase), origin].filter(Boolean).join(' · ');
+  const total = totalMinor === null ? t('noPrice') : formatMoney(totalMinor);
+  const label = [t('editLabel', { name: purchase.name }), details, total]
+    .filter(Boolean)
+    .join(', ');
 
   return (
     <View style={styles.row}>
-      <View accessible style={styles.body}>
+      <Touchable aria-label={label} onPress={onEdit} style={styles.body}>
         <View style={styles.text}>
           <Text>{purchase.name}</Text>
           {details !== '' && (
@@ -26,12 +32,12 @@ export function PurchaseRow({ purchase, listName, onDelete }) {
         </View>
         {totalMinor === null ? (
           <Text variant="caption" color="textSecondary">
-            {t('noPrice')}
+            {total}
           </Text>
         ) : (
-          <Text isNumeric>{formatMoney(totalMinor)}</Text>
+          <Text isNumeric>{total}</Text>
         )}
-      </View>
+      </Touchable>
       <RowIconButton
         icon="trash-outline"
         label={t('deleteLabel', { name: purchase.name })}
@@ -52,6 +58,8 @@ const styles = StyleSheet.create({
   },
   body: {
     flex: 1,
+    minHeight: SIZES.row,
+    alignContent: 'center',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

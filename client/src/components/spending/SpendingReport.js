@@ -12,11 +12,12 @@ import { SegmentedControl } from '../common/controls/SegmentedControl.js';
 import { Text } from '../common/Text.js';
 import { SectionedList } from '../common/layout/SectionedList.js';
 import { MonthBreakdown } from './MonthBreakdown.js';
+import { PurchaseEditorSheet } from './PurchaseEditorSheet.js';
 import { PurchaseRow } from './PurchaseRow.js';
 import { SpendingHero } from './SpendingHero.js';
 
 /** One month in one of `currencies`: the chart, the breakdown and the purchases by day. */
-export function SpendingReport({ currencies, listsById }) {
+export function SpendingReport({ currencies, listsById, accountId }) {
   const { t } = useTranslation('spending');
   const { currency, months, month, summary, selectCurrency, selectMonth } =
     useSpendingMonth(currencies);
@@ -24,6 +25,13 @@ export function SpendingReport({ currencies, listsById }) {
   const { formatDate, formatDay, formatMonth } = useSpendingDates();
   const deletePurchase = usePurchaseDeletion();
   const deleteSheet = useSheet();
+  const editorSheet = useSheet();
+
+  function describeOrigin({ listId, buyerId, buyerName }) {
+    const hasOtherBuyer = buyerName !== null && buyerId !== accountId;
+    const buyer = hasOtherBuyer && t('boughtBy', { name: buyerName });
+    return [listsById.get(listId)?.name, buyer].filter(Boolean).join(' · ');
+  }
 
   const header = (
     <View style={styles.header}>
@@ -71,11 +79,20 @@ export function SpendingReport({ currencies, listsById }) {
         renderValue={(purchase) => (
           <PurchaseRow
             purchase={purchase}
-            listName={listsById.get(purchase.listId)?.name}
+            origin={describeOrigin(purchase)}
+            onEdit={() => editorSheet.open(purchase)}
             onDelete={() => deleteSheet.open(purchase)}
           />
         )}
       />
+      {editorSheet.value && (
+        <PurchaseEditorSheet
+          purchase={editorSheet.value}
+          origin={describeOrigin(editorSheet.value)}
+          isOpen={editorSheet.isOpen}
+          onClose={editorSheet.close}
+        />
+      )}
       {deleteSheet.value && (
         <ConfirmSheet
           isOpen={deleteSheet.isOpen}
@@ -84,6 +101,7 @@ export function SpendingReport({ currencies, listsById }) {
           emoji="🧾"
           title={t('deleteTitle')}
           message={t('deleteMessage', {
+            context: deleteSheet.value.sharedListId === null ? undefined : 'shared',
             name: deleteSheet.value.name,
             date: formatDate(deleteSheet.value.completedAt),
           })}

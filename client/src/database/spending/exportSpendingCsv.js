@@ -1,32 +1,22 @@
-import {
-  CATEGORY_IDS,
-  FALLBACK_CATEGORY_ID,
-  formatSpendingCsv,
-  selectSpendingPurchases,
-} from '@tallybag/common';
+import { formatSpendingCsv, selectSpendingPurchases } from '@tallybag/common';
 
+import { createCategoryResolver } from './purchaseCategories.js';
 import { selectPurchaseRows } from './selectPurchaseRows.js';
-
-async function selectLabelsById(reader, sql) {
-  const rows = await reader.getAll(sql);
-  return new Map(rows.map(({ id, label }) => [id, label]));
-}
 
 /** Returns the purchases that count as spending, oldest first, as CSV text. */
 export async function exportSpendingCsv(database, { headers, getCategoryLabel, locale }) {
-  const { purchases, listNames, customLabels } = await database.read(async (reader) => ({
+  const { purchases, lists, resolveCategory } = await database.read(async (reader) => ({
     purchases: await selectPurchaseRows(reader, 'true ORDER BY completedAt, rowid'),
-    listNames: await selectLabelsById(reader, 'SELECT id, name AS label FROM lists'),
-    customLabels: await selectLabelsById(reader, 'SELECT id, label FROM categories'),
+    lists: await reader.getAll('SELECT id, name FROM lists'),
+    resolveCategory: await createCategoryResolver(reader),
   }));
+  const listNames = new Map(lists.map(({ id, name }) => [id, name]));
   const labelledPurchases = selectSpendingPurchases(purchases).map((purchase) => {
-    const { listId, categoryId } = purchase;
-    const builtInId = CATEGORY_IDS.includes(categoryId) ? categoryId : FALLBACK_CATEGORY_ID;
-    return {
-      ...purchase,
-      listName: listNames.get(listId) ?? null,
-      categoryLabel: customLabels.get(categoryId) ?? getCategoryLabel(builtInId),
-    };
+    const { categoryId, categoryLabel } = resolveCategory(purchase);
+    return Object.assign(purchase, {
+      listName: listNames.get(purchase.listId) ?? null,
+      categoryLabel: categoryLabel ?? getCategoryLabel(categoryId),
+    });
   });
   return formatSpendingCsv(labelledPurchases, { headers, locale });
 }

@@ -39,13 +39,13 @@ export async function listPurchases(database) {
 
 /** Returns the records that Spending shows as `purchase`: any other would replace it otherwise. */
 export function selectPurchaseGroup(reader, { itemId, checkCount, completedAt }) {
-  const { start, end } = getDayRange(completedAt);
+  const { start } = getDayRange(completedAt);
   return selectRecords(
     reader,
     'purchase',
     `itemId = ? AND deletedAt IS NULL
-       AND (checkCount = ? OR checkCount IS NULL AND completedAt >= ? AND completedAt < ?)`,
-    [itemId, checkCount, start, end],
+       AND (checkCount = ? OR checkCount IS NULL AND completedAt BETWEEN ? AND ?)`,
+    [itemId, checkCount, start, completedAt],
   );
 }
 

@@ -1,33 +1,27 @@
-import {
-  CATEGORY_IDS,
-  FALLBACK_CATEGORY_ID,
-  listSpendingMonths,
-  summarizeSpending,
-} from '@tallybag/common';
+import { getSpendingStart, summarizeSpending } from '@tallybag/common';
 
+import { readSetting } from '../core/settings.js';
+import { createCategoryResolver } from './purchaseCategories.js';
 import { selectPurchaseRows } from './selectPurchaseRows.js';
 
 /**
- * Returns `currencies`, as from `summarizeSpending`, and `listsById`. History outlives lists and
- * categories: a purchase of a deleted list has a null `listId`, and an unknown category is Other.
+ * Returns `currencies`, as from `summarizeSpending`, `listsById`, and the `accountId` that is the
+ * `buyerId` of the user's own purchases. A purchase of a deleted list has a null `listId`.
  */
 export async function getSpending(database, { now }) {
-  const [firstMonth] = listSpendingMonths(now);
-  const { purchases, lists, categories } = await database.read(async (reader) => ({
-    purchases: await selectPurchaseRows(reader, 'completedAt >= ?', [firstMonth.start]),
+  const { purchases, lists, resolveCategory, accountId } = await database.read(async (reader) => ({
+    purchases: await selectPurchaseRows(reader, 'completedAt >= ?', [getSpendingStart(now)]),
     lists: await reader.getAll('SELECT id, name, type FROM lists WHERE deletedAt IS NULL'),
-    categories: await reader.getAll('SELECT id FROM categories WHERE deletedAt IS NULL'),
+    resolveCategory: await createCategoryResolver(reader),
+    accountId: await readSetting(reader, 'dataAccountId'),
   }));
 
   const listsById = new Map(lists.map((list) => [list.id, list]));
-  const categoryIds = new Set([...CATEGORY_IDS, ...categories.map(({ id }) => id)]);
   for (const purchase of purchases) {
+    Object.assign(purchase, resolveCategory(purchase));
     if (!listsById.has(purchase.listId)) {
       purchase.listId = null;
     }
-    if (!categoryIds.has(purchase.categoryId)) {
-      purchase.categoryId = FALLBACK_CATEGORY_ID;
-    }
   }
-  return { currencies: summarizeSpending({ purchases, now }), listsById };
+  return { currencies: summarizeSpending({ purchases, now }), listsById, accountId };
 }

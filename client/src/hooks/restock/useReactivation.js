@@ -1,4 +1,4 @@
-import { calculateSpentReduction, calculateTotals } from '@tallybag/common';
+import { calculateSpentReduction, calculateTotals, isBoughtOnce } from '@tallybag/common';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { reactivateItems } from '../../database/restock/reactivateItems.js';
@@ -28,6 +28,7 @@ export function useReactivation({ list, items, suggestions, onDone }) {
   const isSelected = (suggestion) => selectedNames.has(suggestion.normalizedName);
   const selection = suggestions.filter(isSelected);
   const isAllSelected = selection.length === suggestions.length;
+  const hasOnceSelection = selection.some(isBoughtOnce);
 
   const mutation = useDatabaseMutation(
     (database) => reactivateItems(database, list.id, selection),
@@ -52,13 +53,23 @@ export function useReactivation({ list, items, suggestions, onDone }) {
     setSelectedNames(names);
   }
 
+  /** Deselects the things bought only once, or selects them all if none is selected. */
+  function toggleOnceGroup() {
+    const nextSelection = suggestions.filter((suggestion) =>
+      isBoughtOnce(suggestion) ? !hasOnceSelection : isSelected(suggestion),
+    );
+    setSelectedNames(new Set(nextSelection.map((suggestion) => suggestion.normalizedName)));
+  }
+
   return {
     selectedCount: selection.length,
     estimate: calculateTotals(selection),
     spentReductionMinor: calculateSpentReduction(items, selection),
+    hasOnceSelection,
     isAllSelected,
     isSelected,
     isSaving: mutation.isPending,
+    toggleOnceGroup,
     toggleSuggestion,
     toggleAll: () => setSelectedNames(new Set(isAllSelected ? [] : allNames)),
     reactivateSelection: () => mutation.mutate(),

@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { deletePurchase } from '../../database/spending/purchases.js';
 import { getSpending } from '../../database/spending/spending.js';
+import { updatePurchase } from '../../database/spending/updatePurchase.js';
 import { useDatabaseMutation } from '../common/useDatabaseMutation.js';
 import { useTabQuery } from '../common/useTabQuery.js';
 import { useToday } from '../common/useToday.js';
@@ -23,13 +24,13 @@ export function useSpendingMonth(currencies) {
   const [selectedCurrency, selectCurrency] = useState(null);
   // Null follows the current month when the date changes.
   const [selectedMonthStart, setSelectedMonthStart] = useState(null);
-  const { currency, months, purchases } =
+  const { currency, months, purchases, earlierPurchases } =
     currencies.find((entry) => entry.currency === selectedCurrency) ?? currencies[0];
   const currentMonth = months.at(-1);
   const month = months.find(({ start }) => start === selectedMonthStart) ?? currentMonth;
   const summary = useMemo(
-    () => summarizeMonth({ purchases, month, now: today }),
-    [month, purchases, today],
+    () => summarizeMonth({ purchases, earlierPurchases, month, now: today }),
+    [earlierPurchases, month, purchases, today],
   );
 
   function selectMonth({ start }) {
@@ -37,6 +38,12 @@ export function useSpendingMonth(currencies) {
   }
 
   return { currency, months, month, summary, selectCurrency, selectMonth };
+}
+
+export function useUpdatePurchase() {
+  return useDatabaseMutation((database, { purchaseId, changes }) =>
+    updatePurchase(database, purchaseId, changes),
+  );
 }
 
 /** Returns a function that deletes a purchase by its id and offers Undo. */

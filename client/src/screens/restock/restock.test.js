@@ -39,6 +39,23 @@ describe('the lightbulb', () => {
     expect(screen.queryByText('Time to restock?')).toBeNull();
   });
 
+  test('deselects the things bought only once with one control', async () => {
+    const purchases = [
+      { name: 'Eggs', ageDays: 14 },
+      { name: 'Eggs', ageDays: 7 },
+      { name: 'Capers', ageDays: 3 },
+      { name: 'Candles', ageDays: 3 },
+    ];
+    const { database, list } = await renderList({}, createHistoryOptions(purchases));
+    await pressControl('Reactivate usual items');
+
+    await pressControl('Deselect these');
+    await pressControl('Reactivate');
+
+    await screen.findByText('1 item is back on the list');
+    expect(await listItemNames(database, list)).toEqual(['Eggs']);
+  });
+
   test('adds only the selected items', async () => {
     const { database, list } = await renderList({}, createHistoryOptions());
     await pressControl('Reactivate usual items');

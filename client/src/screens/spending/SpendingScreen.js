@@ -38,7 +38,7 @@ export function SpendingScreen({ navigation }) {
   }
   return (
     <Screen header={header} isScrollable={false}>
-      <SpendingReport currencies={spending.currencies} listsById={spending.listsById} />
+      <SpendingReport {...spending} />
     </Screen>
   );
 }

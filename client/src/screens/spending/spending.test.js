@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { seedPurchases } from '../../../../dev/app/seedPurchases.js';
 import { renderTab } from '../../../test/purchaseSteps.js';
 import { findControl, pressControl } from '../../../test/renderApp.js';
@@ -36,6 +36,24 @@ test('excludes a deleted purchase from the total', async () => {
   await pressControl('Delete purchase');
 
   expect(await findControl('June, $0.00', 'radio')).toBeOnTheScreen();
+});
+
+test('counts an edited purchase with its new price', async () => {
+  await renderTab('Spending', { purchases: PURCHASES });
+  await pressControl('Edit Eggs');
+
+  await fireEvent.changeText(await screen.findByDisplayValue('3.60'), '4.10');
+  await pressControl('Save');
+
+  expect(await findControl('June, $4.10', 'radio')).toBeOnTheScreen();
+});
+
+test('names the member who bought a purchase', async () => {
+  const buyer = { buyerId: '5e37b418-4dbc-4c7a-a46d-4ebb42612476', buyerName: 'sam' };
+
+  await renderTab('Spending', { purchases: [{ ...PURCHASES[0], ...buyer }] });
+
+  expect(await screen.findByText('Groceries · Bought by sam')).toBeOnTheScreen();
 });
 
 describe('while the tab is unfocused', () => {
