@@ -4,7 +4,7 @@ import { LONGEST_ITEM_NAME, LONGEST_LIST_NAME } from '../support/longestNames.js
 
 async function openReactivation(page) {
   await tapControl(page, 'Reactivate usual items');
-  await page.getByRole('dialog').getByRole('heading').waitFor();
+  await page.getByRole('dialog').getByRole('heading').first().waitFor();
 }
 
 function createWeeklyPurchases(entry) {

@@ -11,15 +11,16 @@ const LINE_FIELDS = ['quantity', 'unit', 'unitPriceMinor', 'priceBasis', 'curren
 
 // `checkedAt` finds the record of the check that the row shows, and that record's `checkCount` the
 // records of other devices. The row's own count is outdated after a check by version 1.0.0.
+// CROSS JOIN makes SQLite start from the checked rows, and not from the whole history.
 const CHECKED_PURCHASES_SQL = `
   SELECT DISTINCT purchases.id, purchases.itemId, items.listId FROM items
     JOIN lists ON lists.id = items.listId
     CROSS JOIN purchases AS shown INDEXED BY purchases_by_item
-    CROSS JOIN purchases INDEXED BY purchases_by_item
+    CROSS JOIN purchases INDEXED BY purchases_by_check
   WHERE items.checkedAt IS NOT NULL
     AND shown.itemId = items.id AND shown.completedAt = items.checkedAt AND NOT shown.isReversed
-    AND purchases.itemId = items.id AND NOT purchases.isReversed
-    AND (purchases.id = shown.id OR purchases.checkCount = shown.checkCount)`;
+    AND purchases.itemId = items.id AND purchases.checkCount IS shown.checkCount
+    AND (shown.checkCount IS NOT NULL OR purchases.id = shown.id) AND NOT purchases.isReversed`;
 
 // Spares each pull from reading the rows that agree with their purchases.
 const MAY_DIFFER_CONDITION = [

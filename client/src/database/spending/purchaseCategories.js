@@ -1,5 +1,6 @@
-import { CATEGORY_IDS, FALLBACK_CATEGORY_ID, normalizeName } from '@tallybag/common';
+import { CATEGORY_IDS, FALLBACK_CATEGORY_ID, getCategoryKey } from '@tallybag/common';
 
+import { selectCategories } from '../categories/categories.js';
 import { createBuiltInCategoryFields } from '../categories/itemCategories.js';
 
 /**
@@ -8,10 +9,6 @@ import { createBuiltInCategoryFields } from '../categories/itemCategories.js';
  * with the same label are one category, and a deleted or unknown one is Other.
  */
 export async function createCategoryResolver(reader) {
-  const ownCategories = await reader.getAll(
-    `SELECT id AS categoryId, label AS categoryLabel, icon AS categoryIcon FROM categories
-     WHERE deletedAt IS NULL ORDER BY id`,
-  );
   const deletedRows = await reader.getAll(
     `SELECT id FROM categories WHERE deletedAt IS NOT NULL
      UNION SELECT id FROM tombstones WHERE type = 'category'`,
@@ -21,21 +18,21 @@ export async function createCategoryResolver(reader) {
     ...CATEGORY_IDS.map((id) => [id, createBuiltInCategoryFields(id)]),
     ...deletedRows.map(({ id }) => [id, fallbackFields]),
   ]);
-  const fieldsByLabel = new Map();
+  const fieldsByKey = new Map();
 
-  function addCustomCategory({ categoryId, categoryLabel, categoryIcon }) {
-    const label = normalizeName(categoryLabel);
-    if (!fieldsByLabel.has(label)) {
-      fieldsByLabel.set(label, { categoryId, categoryLabel, categoryIcon });
+  function addCustomCategory({ id, ids = [id], label, icon }) {
+    const key = getCategoryKey({ id, label });
+    if (!fieldsByKey.has(key)) {
+      fieldsByKey.set(key, { categoryId: id, categoryLabel: label, categoryIcon: icon });
     }
-    fieldsById.set(categoryId, fieldsByLabel.get(label));
+    ids.forEach((categoryId) => fieldsById.set(categoryId, fieldsByKey.get(key)));
   }
 
-  ownCategories.forEach(addCustomCategory);
-  return (purchase) => {
-    if (!fieldsById.has(purchase.categoryId) && purchase.categoryLabel !== null) {
-      addCustomCategory(purchase);
+  (await selectCategories(reader)).forEach(addCustomCategory);
+  return ({ categoryId, categoryLabel, categoryIcon }) => {
+    if (!fieldsById.has(categoryId) && categoryLabel !== null) {
+      addCustomCategory({ id: categoryId, label: categoryLabel, icon: categoryIcon });
     }
-    return fieldsById.get(purchase.categoryId) ?? fallbackFields;
+    return fieldsById.get(categoryId) ?? fallbackFields;
   };
 }
