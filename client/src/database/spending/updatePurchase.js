@@ -47,13 +47,7 @@ export function updatePurchase(database, purchaseId, changes, options) {
     const parsedChanges = itemChangesSchema.parse(changes);
     const values = { ...parsedChanges, ...getChangedLine(purchase, parsedChanges) };
     if (await isFollowingItem(transaction, purchase)) {
-      const item = await requireLiveRecord(transaction, 'item', purchase.itemId);
-      await editItem(
-        transaction,
-        await requireLiveRecord(transaction, 'list', item.listId),
-        item,
-        values,
-      );
+      await editItem(transaction, purchase.itemId, values);
     } else {
       await editPurchaseGroup(transaction, purchase, values);
     }
