@@ -108,7 +108,12 @@ test('the summary names the lists and counts the changes stored only on the devi
 
   const summary = await phone.engine.getLocalOnlySummary();
 
-  expect(summary).toEqual({ listNames: ['Camping'], changeCount: 3, hasData: true });
+  expect(summary).toEqual({
+    listNames: ['Camping'],
+    changeCount: 3,
+    purchaseCount: 0,
+    hasData: true,
+  });
 });
 
 test('signing out with Remove leaves no user data in any table', async () => {

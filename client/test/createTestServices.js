@@ -7,6 +7,7 @@ import { keepAwake } from '../src/services/device/keepAwake.js';
 import { linking } from '../src/services/device/linking.js';
 import { createSystemUi } from '../src/services/device/systemUi.js';
 import { createFakeNetworkStatus } from './createFakeNetworkStatus.js';
+import { createMemoryTokenStore } from './createMemoryTokenStore.js';
 
 // jest-expo mocks the native modules under these, so tests run the production services.
 const DEVICE_SERVICES = {
@@ -17,19 +18,6 @@ const DEVICE_SERVICES = {
   linking,
   systemUi: createSystemUi(),
 };
-
-function createMemoryTokenStore(initialToken) {
-  let token = initialToken;
-  return {
-    getToken: async () => token,
-    setToken: async (value) => {
-      token = value;
-    },
-    clearToken: async () => {
-      token = null;
-    },
-  };
-}
 
 /**
  * An axios adapter that responds from `routes`, which maps "METHOD /path" to a handler. A handler

@@ -31,7 +31,7 @@ export function createFakeBilling({ apiClient, browser }) {
         const data = { accountId, productId, action: 'grant' };
         await apiClient.sendRequest({ method: 'POST', url: '/dev/billing', data });
       }
-      return getEntitlement();
+      return { ...(await getEntitlement()), isCancelled: mode === 'cancel' };
     },
 
     async restore() {

@@ -57,12 +57,12 @@ export function holdNextResponse(device, name) {
 }
 
 /** Starts one backend for the calling test file, and closes each test's devices after it. */
-export function setUpSyncTests() {
+export function setUpSyncTests(backendOptions) {
   const context = {};
   const devices = [];
 
   beforeAll(async () => {
-    context.backend = await createTestBackend();
+    context.backend = await createTestBackend(backendOptions);
     context.baseUrl = await context.backend.listen();
   });
   afterEach(() => Promise.all(devices.splice(0).map((device) => device.close())));

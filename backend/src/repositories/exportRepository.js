@@ -1,3 +1,5 @@
+import { getStoredType } from './recordRepository.js';
+
 // With records of at most 16 KB, a batch is at most a few megabytes.
 const BATCH_SIZE = 250;
 
@@ -7,31 +9,36 @@ export async function startSnapshot(client) {
 }
 
 /**
- * Yields the records of `type` in the scopes of `ownerId`, oldest version first, in batches. Each
- * element of a batch is an array of the records that share an id, which differ in their scope.
- * `client` must be in a transaction.
+ * Yields the records of `type` in the scopes of `accountId`, and in the shared history that it can
+ * see, in batches. Each element of a batch is an array of the records that share an id, oldest
+ * version first. `client` must be in a transaction.
  */
-export async function* readOwnerRecords(client, { ownerId, type }) {
+export async function* readAccountRecords(client, { accountId, type }) {
   await client.query(
-    `DECLARE owner_records NO SCROLL CURSOR FOR
-     SELECT json_agg(record_json::json ORDER BY version) AS records FROM records AS record
-     WHERE owner_id = $1 AND type IN ($2, 'shared_' || $2) AND (
-       scope_id = owner_id
-       -- An item can be stored before its list.
-       OR EXISTS (
-         SELECT FROM records
-         WHERE scope_id = record.scope_id AND type = 'list' AND id = record.scope_id::text
+    `DECLARE exported_records NO SCROLL CURSOR FOR
+     SELECT json_agg(record_json::json ORDER BY version) AS records FROM (
+       SELECT id, version, record_json FROM records AS record
+       WHERE owner_id = $1 AND type IN ($2, $3) AND (
+         scope_id = owner_id
+         -- An item can be stored before its list.
+         OR EXISTS (
+           SELECT FROM records
+           WHERE scope_id = record.scope_id AND type = 'list' AND id = record.scope_id::text
+         )
        )
-     )
+       UNION ALL
+       SELECT id, version, record_json FROM memberships JOIN records USING (scope_id)
+       WHERE account_id = $1 AND type = $3 AND first_version > joined_version
+     ) AS account_records
      GROUP BY id ORDER BY min(version)`,
-    [ownerId, type],
+    [accountId, type, getStoredType({ type, isShared: true })],
   );
   for (;;) {
-    const { rows } = await client.query(`FETCH ${BATCH_SIZE} FROM owner_records`);
+    const { rows } = await client.query(`FETCH ${BATCH_SIZE} FROM exported_records`);
     if (rows.length === 0) {
       break;
     }
     yield rows.map(({ records }) => records);
   }
-  await client.query('CLOSE owner_records');
+  await client.query('CLOSE exported_records');
 }

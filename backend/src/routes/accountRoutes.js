@@ -5,6 +5,7 @@ import { assertAccountExists, deleteAccount } from '../services/accountService.j
 import { createExportService } from '../services/createExportService.js';
 import { createSignInService } from '../services/createSignInService.js';
 import { revokeOtherSessions, revokeSession } from '../services/sessionService.js';
+import { createConcurrencyGuard } from './createConcurrencyGuard.js';
 import { getBearerToken, requireAccount } from './guards.js';
 
 const codeRequestSchema = z.object({ email: emailSchema });
@@ -16,6 +17,7 @@ const EXPORT_IDLE_TIMEOUT_MS = 60_000;
 export async function addAccountRoutes(app, { pool, mailer, config }) {
   const signInService = createSignInService({ pool, mailer, config });
   const exportService = createExportService(pool);
+  const limitExports = createConcurrencyGuard({ description: 'exports per account', concurrency: 1, getKey: (request) => request.account.id });
 
   app.post('/auth/code', { schema: { body: codeRequestSchema } }, (request) =>
     signInService.sendCode({ ...request.body, ip: request.ip }),
@@ -47,17 +49,13 @@ export async function addAccountRoutes(app, { pool, mailer, config }) {
     },
   );
 
-  app.get(
-    '/account/export',
-    { onRequest: requireAccount, exposeHeadRoute: false },
-    async (request, reply) => {
-      const stream = await exportService.createExportStream(request.account.id);
-      // Also for a client that has disconnected meanwhile, or that has stopped reading.
-      finished(reply.raw, () => stream.destroy());
-      reply.raw.setTimeout(EXPORT_IDLE_TIMEOUT_MS, () => reply.raw.destroy());
-      return reply.type('application/json').send(stream);
-    },
-  );
+  app.get('/account/export', { onRequest: [requireAccount, limitExports] }, async (request, reply) => {
+    const abortController = new AbortController();
+    finished(reply.raw, () => abortController.abort());
+    const stream = await exportService.createExportStream(request.account.id, abortController.signal);
+    reply.raw.setTimeout(EXPORT_IDLE_TIMEOUT_MS, () => reply.raw.destroy());
+    return reply.type('application/json').send(stream);
+  });
 
   app.delete('/account', { onRequest: requireAccount }, async (request, reply) => {
     await deleteAccount(pool, { account: request.account, authSecret: config.authSecret });

@@ -10,7 +10,6 @@ import { createRateLimit } from './createRateLimit.js';
 import { generateAccountBackup } from './generateAccountBackup.js';
 
 const EXPORTS_PER_HOUR = 30;
-const BUSY_RETRY_SECONDS = 10;
 
 /** The file has no name once it is open, so it ends with its handle, even after a crash. */
 async function openTemporaryFile() {
@@ -20,10 +19,17 @@ async function openTemporaryFile() {
   return file;
 }
 
-async function writeBackup(client, { accountId, file }) {
+function assertConnected(signal) {
+  if (signal.aborted) {
+    throw new ApiError(400, 'invalid_request', 'The connection closed during the export');
+  }
+}
+
+async function writeBackup(client, { accountId, file, signal }) {
   await startSnapshot(client);
   let byteCount = 0;
   for await (const text of generateAccountBackup(client, accountId)) {
+    assertConnected(signal);
     byteCount += Buffer.byteLength(text);
     if (byteCount > MAX_BACKUP_BYTES) {
       throw new ApiError(413, 'export_too_large', `The export exceeds ${MAX_BACKUP_BYTES} bytes`);
@@ -33,11 +39,14 @@ async function writeBackup(client, { accountId, file }) {
 }
 
 /** An export goes through a file, so that a slow reader holds neither memory nor a connection. */
-async function createBackupStream(pool, accountId) {
+async function createBackupStream(pool, { accountId, signal }) {
   const file = await openTemporaryFile();
   try {
-    await withTransaction(pool, (client) => writeBackup(client, { accountId, file }));
-    return file.createReadStream({ start: 0 });
+    await withTransaction(pool, (client) => writeBackup(client, { accountId, file, signal }));
+    assertConnected(signal);
+    const stream = file.createReadStream({ start: 0 });
+    signal.addEventListener('abort', () => stream.destroy());
+    return stream;
   } catch (error) {
     await file.close();
     throw error;
@@ -51,25 +60,11 @@ export function createExportService(pool) {
     limit: EXPORTS_PER_HOUR,
     windowSeconds: 3600,
   });
-  const exportingAccountIds = new Set();
 
-  /** Returns a stream of the account's backup. Its next export can start once that has closed. */
-  async function createExportStream(accountId) {
-    if (exportingAccountIds.has(accountId)) {
-      throw new ApiError(429, 'rate_limited', 'Another export of the account is in progress', {
-        retryAfterSeconds: BUSY_RETRY_SECONDS,
-      });
-    }
-    exportingAccountIds.add(accountId);
-    const endExport = () => exportingAccountIds.delete(accountId);
-    try {
-      await rateLimit.consume(accountId);
-      const stream = await createBackupStream(pool, accountId);
-      return stream.once('close', endExport);
-    } catch (error) {
-      endExport();
-      throw error;
-    }
+  /** Returns a stream of the account's backup. Aborting `signal` ends the work and the stream. */
+  async function createExportStream(accountId, signal) {
+    await rateLimit.consume(accountId);
+    return createBackupStream(pool, { accountId, signal });
   }
 
   return { createExportStream };

@@ -8,7 +8,7 @@ import {
   RECORD_DEFINITIONS,
   RECORD_TYPES,
 } from '@tallybag/common';
-import { readOwnerRecords } from '../repositories/exportRepository.js';
+import { readAccountRecords } from '../repositories/exportRepository.js';
 
 /**
  * Returns the one record that a backup holds for `records`, which share an id. As on a device, a
@@ -33,7 +33,7 @@ function flattenRecord(record) {
 async function* generateCollection(client, { accountId, type }) {
   const convertRecord = createBackupRecordConverter(type);
   let separator = '';
-  for await (const batch of readOwnerRecords(client, { ownerId: accountId, type })) {
+  for await (const batch of readAccountRecords(client, { accountId, type })) {
     const recordJsons = batch
       .map((records) => combineRecords(type, records))
       .filter(({ deletedAt }) => deletedAt === null)
@@ -45,7 +45,7 @@ async function* generateCollection(client, { accountId, type }) {
   }
 }
 
-/** Yields, in parts, the text of a backup of the account's own records, without joined lists. */
+/** Yields, in parts, the text of a backup of the account's lists and history. It omits joined lists. */
 export async function* generateAccountBackup(client, accountId) {
   const header = createBackupHeader({ exportedAt: Date.now(), accountId });
   yield JSON.stringify(header).slice(0, -1);

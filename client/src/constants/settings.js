@@ -4,7 +4,11 @@ import { FREE_ENTITLEMENT } from '@tallybag/common';
 export const SETTING_DEFAULTS = {
   account: null,
   appearance: 'system',
+  deletedAccountEmail: null,
+  dismissedLapseTime: null,
+  downloadedListCount: null,
   entitlement: FREE_ENTITLEMENT,
+  invitations: {},
   isKeepAwakeEnabled: false,
   syncEnabled: true,
 };

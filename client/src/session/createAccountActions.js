@@ -1,24 +1,12 @@
-import { FREE_ENTITLEMENT } from '@tallybag/common';
-import { clearStoredSession, writeStoredSession } from './storedSession.js';
+import { Mutex } from 'async-mutex';
+import { setSetting } from '../database/core/settings.js';
+import { clearStoredSession } from './storedSession.js';
 
-/** Signing in, signing out and deleting the account. */
-export function createAccountActions(services, { sessionStore, localData, refreshEntitlement }) {
-  const { apiClient, database, tokenStore } = services;
-
-  async function signIn({ email, code }) {
-    const { token, accountId } = await apiClient.auth.verifyCode(email, code);
-    await sessionStore.update(async () => {
-      const { account, entitlement } = sessionStore.getState();
-      // In this order, an interruption cannot pair one account's data with another's token.
-      await tokenStore.clearToken();
-      await writeStoredSession(database, {
-        account: { id: accountId, email },
-        entitlement: account?.id === accountId ? entitlement : FREE_ENTITLEMENT,
-      });
-      await tokenStore.setToken(token);
-    });
-    await refreshEntitlement();
-  }
+/** The ways in which a session ends: signing out, and the deletion of its account anywhere. */
+export function createAccountActions(services, { sessionStore, localData, revokeToken }) {
+  const { apiClient, database, networkStatus } = services;
+  // A deletion on this device also rejects the token, and must not be taken for another device's.
+  const mutex = new Mutex();
 
   function endSession(options) {
     return sessionStore.update(async () => {
@@ -27,17 +15,53 @@ export function createAccountActions(services, { sessionStore, localData, refres
     });
   }
 
+  /** False also when the backend cannot be asked. */
+  async function isAccountDeleted(account) {
+    if (account === null || !networkStatus.isOnline()) {
+      return false;
+    }
+    return apiClient.auth.isAccountDeleted(account.id).catch(() => false);
+  }
+
+  /** Returns whether the account was deleted, in which case the data is kept and the user told. */
+  async function endSessionIfDeleted() {
+    const { account } = sessionStore.getState();
+    // Another account may sign in during the request.
+    if (!(await isAccountDeleted(account)) || sessionStore.getState().account?.id !== account.id) {
+      return false;
+    }
+    await setSetting(database, 'deletedAccountEmail', account.email);
+    await endSession({ shouldRemoveData: false, isAccountDeleted: true });
+    return true;
+  }
+
+  /** Removes nothing if the account proves to be deleted: the user was told of other copies. */
   async function signOut({ shouldRemoveData }) {
+    const isSignedOut = sessionStore.getState().account === null;
+    if (isSignedOut || (shouldRemoveData && (await endSessionIfDeleted()))) {
+      return { isDataRemoved: false };
+    }
     const token = sessionStore.getToken();
     await endSession({ shouldRemoveData });
-    // Signing out works offline: the device clears the token even if it is not revoked.
-    apiClient.auth.signOut(token).catch(() => {});
+    revokeToken(token);
+    return { isDataRemoved: shouldRemoveData };
   }
 
   async function deleteAccount({ shouldRemoveData }) {
-    await apiClient.auth.deleteAccount();
+    try {
+      await apiClient.auth.deleteAccount();
+    } catch (error) {
+      // The response may have been lost, or another device may have been first.
+      if (!(await isAccountDeleted(sessionStore.getState().account))) {
+        throw error;
+      }
+    }
     await endSession({ shouldRemoveData, isAccountDeleted: true });
   }
 
-  return { signIn, signOut, deleteAccount };
+  return {
+    signOut: (options) => mutex.runExclusive(() => signOut(options)),
+    deleteAccount: (options) => mutex.runExclusive(() => deleteAccount(options)),
+    detectAccountDeletion: () => mutex.runExclusive(endSessionIfDeleted),
+  };
 }

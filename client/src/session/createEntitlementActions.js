@@ -16,36 +16,33 @@ export function createEntitlementActions({ billing, database, networkStatus }, s
     await writeStoredSession(database, { account, entitlement });
   }
 
-  /** Returns the entitlement from `sendRequest()`, and stores it unless the token has changed. */
+  /** Returns the result of `sendRequest()`, and stores its entitlement unless the token has changed. */
   async function requestEntitlement(sendRequest) {
     const tokenAtRequest = sessionStore.getToken();
     const proResponseCountAtRequest = proResponseCount;
-    const entitlement = await sendRequest();
+    const response = await sendRequest();
+    const { isCancelled, ...entitlement } = response;
     await sessionStore.update(async () => {
       if (sessionStore.getToken() === tokenAtRequest) {
         await storeEntitlement(entitlement, proResponseCountAtRequest);
       }
     });
-    return entitlement;
+    return response;
   }
 
-  /** Never rejects: without a response from the backend, the stored entitlement stays valid. */
+  /**
+   * Resolves to whether the backend has responded, and never rejects: without a response, the stored
+   * entitlement stays valid.
+   */
   async function refreshEntitlement() {
-    if (sessionStore.getState().account !== null && networkStatus.isOnline()) {
-      await requestEntitlement(() => billing.getEntitlement()).catch(() => {});
+    if (sessionStore.getState().account === null || !networkStatus.isOnline()) {
+      return false;
     }
+    return requestEntitlement(() => billing.getEntitlement()).then(
+      () => true,
+      () => false,
+    );
   }
 
-  /** Resolves to `{ isCancelled }`, which is true if the backend has recorded no payment. */
-  async function purchasePlan(productId) {
-    const accountId = sessionStore.getState().account.id;
-    const entitlement = await requestEntitlement(() => billing.purchase(productId, { accountId }));
-    return { isCancelled: !entitlement.isPro };
-  }
-
-  async function restorePurchases() {
-    await requestEntitlement(() => billing.restore());
-  }
-
-  return { refreshEntitlement, purchasePlan, restorePurchases };
+  return { requestEntitlement, refreshEntitlement };
 }

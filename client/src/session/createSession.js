@@ -1,9 +1,14 @@
 import { createSyncEngine } from '../sync/createSyncEngine.js';
 import { createAccountActions } from './createAccountActions.js';
+import { createAccountDownloader } from './createAccountDownloader.js';
 import { createEntitlementActions } from './createEntitlementActions.js';
 import { createLocalDataActions } from './createLocalDataActions.js';
+import { createPurchaseActions } from './createPurchaseActions.js';
+import { createRefreshSchedule } from './createRefreshSchedule.js';
 import { createSessionStore } from './createSessionStore.js';
 import { createSharingActions } from './createSharingActions.js';
+import { createSignInActions } from './createSignInActions.js';
+import { createTokenRevoker } from './createTokenRevoker.js';
 import { clearOrphanedToken } from './storedSession.js';
 import { subscribeToExpiry } from './subscribeToExpiry.js';
 
@@ -14,16 +19,31 @@ import { subscribeToExpiry } from './subscribeToExpiry.js';
 export function createSession(services, initialSession) {
   const { apiClient, createWebSocket, database, networkStatus } = services;
   const sessionStore = createSessionStore(services, { initialSession, onLoad: updateSyncSession });
-  const entitlementActions = createEntitlementActions(services, sessionStore);
-  const { refreshEntitlement } = entitlementActions;
+  const { requestEntitlement, refreshEntitlement } = createEntitlementActions(
+    services,
+    sessionStore,
+  );
   const syncEngine = createSyncEngine({
     api: apiClient,
     createWebSocket,
     database,
     networkStatus,
-    onForbidden: refreshEntitlement,
+    onForbidden: refreshAccount,
   });
   const localData = createLocalDataActions({ database, syncEngine });
+  const { revokeToken, retryRevocations } = createTokenRevoker(services);
+  const accountActions = createAccountActions(services, { sessionStore, localData, revokeToken });
+  const purchaseActions = createPurchaseActions(services, { sessionStore, requestEntitlement });
+  const signInActions = createSignInActions(services, {
+    sessionStore,
+    syncEngine,
+    localData,
+    revokeToken,
+    refreshAccount,
+    signOut: accountActions.signOut,
+  });
+  const downloadIfNeeded = createAccountDownloader(services, { sessionStore, syncEngine });
+  const refreshSchedule = createRefreshSchedule(sessionStore, refreshAccount);
   // Null while the session is stopped.
   let unsubscribers = null;
 
@@ -36,17 +56,33 @@ export function createSession(services, initialSession) {
     await syncEngine.setSession(canSync ? { accountId: account.id, token, isPro } : null);
   }
 
+  /** Resolves when the entitlement is refreshed. The next call repeats whatever has failed. */
+  async function refreshAccount() {
+    retryRevocations();
+    if (await refreshEntitlement()) {
+      downloadIfNeeded().catch(() => {});
+    }
+  }
+
+  function handleRejectedToken(token) {
+    sessionStore.markTokenRejected(token);
+    if (sessionStore.getState().isTokenRejected) {
+      // Each refresh is rejected too, and so repeats a failed check.
+      accountActions.detectAccountDeletion().catch(() => {});
+    }
+  }
+
   /** Applies an expiry that has passed, then requests the entitlement, which may be renewed. */
   async function revalidateSession() {
     await sessionStore.reload();
-    await refreshEntitlement();
+    await refreshAccount();
   }
 
   /** Loads the stored session, follows it until `stop`, and refreshes its entitlement. */
   async function start() {
     unsubscribers = [
-      apiClient.subscribeToRejectedTokens(sessionStore.markTokenRejected),
-      networkStatus.subscribe(refreshEntitlement),
+      apiClient.subscribeToRejectedTokens(handleRejectedToken),
+      networkStatus.subscribe(refreshAccount),
       subscribeToExpiry(sessionStore, revalidateSession),
       database.subscribe(({ tables }) => {
         if (tables.includes('settings')) {
@@ -54,21 +90,27 @@ export function createSession(services, initialSession) {
         }
       }),
     ];
+    refreshSchedule.start();
     // If the keychain is locked, the stored session stays and the next launch checks it.
     await sessionStore.update(() => clearOrphanedToken(services).catch(() => {}));
-    await refreshEntitlement();
+    await refreshAccount();
   }
 
   function stop() {
     unsubscribers?.forEach((unsubscribe) => unsubscribe());
     unsubscribers = null;
+    refreshSchedule.stop();
+    purchaseActions.endPaymentWait();
     syncEngine.stop();
   }
 
   function setForeground(isForeground) {
     syncEngine.setForeground(isForeground);
     if (isForeground) {
+      refreshSchedule.start();
       revalidateSession();
+    } else {
+      refreshSchedule.stop();
     }
   }
 
@@ -84,9 +126,11 @@ export function createSession(services, initialSession) {
     start,
     stop,
     setForeground,
-    ...createAccountActions(services, { sessionStore, localData, refreshEntitlement }),
-    ...entitlementActions,
-    localData,
+    refreshAccount,
+    refreshEntitlement,
+    ...signInActions,
+    ...accountActions,
+    ...purchaseActions,
     sharing: createSharingActions({ apiClient, database, syncEngine }),
     syncEngine,
   };

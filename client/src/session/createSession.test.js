@@ -11,6 +11,7 @@ import {
 } from '../../test/accountFixtures.js';
 import { createTestDatabase } from '../../test/createTestDatabase.js';
 import { createTestServices } from '../../test/createTestServices.js';
+import { removeLocalData } from '../database/account/accountData.js';
 import { listListSummaries } from '../database/lists/lists.js';
 import { createApiClient } from '../services/api/createApiClient.js';
 import { createSecureTokenStore } from '../services/device/tokenStores.js';
@@ -177,6 +178,7 @@ test('another account does not inherit the stored entitlement', async () => {
   routes['POST /auth/verify'] = () => ({ data: { token: 'new-token', accountId: 'account-2' } });
 
   await session.signIn({ email: 'kim@example.com', code: SIGN_IN_CODE });
+  await session.resolveConsent({ shouldRemoveData: false });
 
   expect(getState().isPro).toBe(false);
 });
@@ -230,6 +232,7 @@ describe('when the secure store throws at launch', () => {
 
 test('a sign-in that cannot be stored does not store its token with the previous account', async () => {
   const { session, database, routes, services } = await startSession();
+  await removeLocalData(database);
   routes['POST /auth/verify'] = () => ({ data: { token: 'new-token', accountId: 'account-2' } });
   jest.spyOn(console, 'warn').mockImplementation(() => {});
   jest.spyOn(database, 'write').mockRejectedValue(new Error('the disk is full'));

@@ -8,18 +8,28 @@ import { readStoredSession } from './storedSession.js';
  * `{ account, entitlement }`, which the first render needs. Each reload awaits `onLoad()`.
  */
 export function createSessionStore({ database, tokenStore }, { initialSession, onLoad }) {
-  const store = createStore(() => ({ ...initialSession, token: null, isTokenRejected: false }));
+  const store = createStore(() => ({
+    ...initialSession,
+    token: null,
+    isTokenRejected: false,
+    isDownloading: false,
+    payingAccountId: null,
+  }));
   const mutex = new Mutex();
 
   /** The only source of `isPro`. It is derived on each call, so a late timer cannot extend it. */
   function getState() {
-    const { account, entitlement, isTokenRejected } = store.getState();
+    const { account, entitlement, isTokenRejected, isDownloading, payingAccountId } =
+      store.getState();
     const now = Date.now();
+    const isPro = isProAt(entitlement, now);
     return {
       account,
       entitlement,
       isTokenRejected,
-      isPro: isProAt(entitlement, now),
+      isDownloading,
+      isPaymentPending: !isPro && account !== null && account.id === payingAccountId,
+      isPro,
       subscriptionStatus: getSubscriptionStatus(entitlement, now),
     };
   }
@@ -84,5 +94,7 @@ export function createSessionStore({ database, tokenStore }, { initialSession, o
     reload: () => mutex.runExclusive(loadSession),
     reloadIfChanged,
     markTokenRejected,
+    // Takes `isDownloading` or `payingAccountId`, which are not stored.
+    setActivity: store.setState,
   };
 }

@@ -1,16 +1,13 @@
 import { parseInvitationCode } from '@tallybag/common';
 import { removeLeftList } from '../database/sharing/lostLists.js';
+import { saveInvitation } from '../database/sharing/savedInvitations.js';
 import { addJoinedList } from '../database/sharing/sharedLists.js';
-import { ApiError } from '../services/api/ApiError.js';
+import { ApiError, ignoreMissingList } from '../services/api/ApiError.js';
 import { getIsSyncEnabled, setIsSyncEnabled } from '../sync/syncSetting.js';
 
-function ignoreMissingList(error) {
-  if (error.code !== 'list_not_found') {
-    throw error;
-  }
-}
+const ENDED_INVITATION_CODES = ['invitation_not_found', 'invitation_expired'];
 
-/** The sharing requests that need a sync before or after them. */
+/** The sharing requests that also change what the device stores. */
 export function createSharingActions({ apiClient, database, syncEngine }) {
   function requireAccountId() {
     const accountId = syncEngine.getAccountId();
@@ -35,7 +32,28 @@ export function createSharingActions({ apiClient, database, syncEngine }) {
       await syncEngine.setEnabled(true);
     }
     await syncEngine.syncNow();
-    return apiClient.sharing.createInvitation(listId);
+    const invitation = await apiClient.sharing.createInvitation(listId);
+    await saveInvitation(database, listId, invitation);
+    return invitation;
+  }
+
+  /** Resolves to a saved `invitation`, or to null if the backend answers that it has ended. */
+  async function verifyInvitation(listId, invitation) {
+    try {
+      // For the list's owner, accepting changes nothing.
+      await apiClient.sharing.acceptInvitation(invitation.code);
+    } catch (error) {
+      if (ENDED_INVITATION_CODES.includes(error.code)) {
+        await saveInvitation(database, listId, null);
+        return null;
+      }
+    }
+    return invitation;
+  }
+
+  async function revokeInvitations(listId) {
+    await apiClient.sharing.revokeInvitations(listId);
+    await saveInvitation(database, listId, null);
   }
 
   async function joinList(codeText) {
@@ -69,8 +87,17 @@ export function createSharingActions({ apiClient, database, syncEngine }) {
   async function removeMember(listId, memberAccountId) {
     requireAccountId();
     await apiClient.sharing.removeMember(listId, memberAccountId);
+    // The backend revokes the list's invitations with a removal.
+    await saveInvitation(database, listId, null);
     await syncEngine.syncNow();
   }
 
-  return { createInvitation, joinList, leaveList, removeMember };
+  return {
+    createInvitation,
+    verifyInvitation,
+    revokeInvitations,
+    joinList,
+    leaveList,
+    removeMember,
+  };
 }

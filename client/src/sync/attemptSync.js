@@ -1,18 +1,32 @@
 import { pauseSharedLists } from '../database/sharing/sharedLists.js';
 import { ApiError, isForbiddenError, isUnauthorizedError } from '../services/api/ApiError.js';
 import { exchangeChanges } from './exchangeChanges.js';
+import { refreshOwnSharedLists, sendListDeletions } from './lapsedOwnerRequests.js';
 
-async function handleFailure({ database, onError }, error) {
+async function pauseSync(services, options) {
+  try {
+    await pauseSharedLists(services.database);
+    await refreshOwnSharedLists(services, options);
+    await sendListDeletions(services, options);
+  } catch (error) {
+    // The next run repeats a failed request.
+    if (!(error instanceof ApiError)) {
+      services.onError(error);
+    }
+  }
+  return { status: 'paused', canPushOwnRecords: false };
+}
+
+async function handleFailure(services, options, error) {
   if (!(error instanceof ApiError)) {
-    onError(error);
+    services.onError(error);
     return { status: 'error' };
   }
   if (isUnauthorizedError(error)) {
     return { status: 'needsSignIn' };
   }
   if (isForbiddenError(error)) {
-    await pauseSharedLists(database).catch(onError);
-    return { status: 'paused', canPushOwnRecords: false };
+    return pauseSync(services, options);
   }
   if (error.status === null) {
     return { status: 'offline', isTimeout: error.code === 'timeout' };
@@ -29,8 +43,12 @@ export async function attemptSync(services, options) {
     return { status: 'offline' };
   }
   try {
-    return { status: 'idle', ...(await exchangeChanges(services, options)) };
+    const { canPushOwnRecords } = await exchangeChanges(services, options);
+    if (!canPushOwnRecords) {
+      await sendListDeletions(services, options);
+    }
+    return { status: 'idle', canPushOwnRecords };
   } catch (error) {
-    return options.signal.aborted ? { status: 'off' } : handleFailure(services, error);
+    return options.signal.aborted ? { status: 'off' } : handleFailure(services, options, error);
   }
 }

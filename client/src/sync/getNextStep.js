@@ -13,9 +13,9 @@ function scheduleRun(delayMs) {
   return { action: 'schedule', delayMs };
 }
 
-/** False for a free account without a joined list, which has nothing that the server would sync. */
-export function isSyncAvailable({ isPro, canPushOwnRecords, hasJoinedList }) {
-  return isPro || canPushOwnRecords || hasJoinedList;
+/** False for a free account without a shared list, which has nothing that the server would sync. */
+export function isSyncAvailable({ isPro, canPushOwnRecords, hasJoinedList, ownsSharedList }) {
+  return isPro || canPushOwnRecords || hasJoinedList || ownsSharedList;
 }
 
 /** True while the WebSocket should be open. */

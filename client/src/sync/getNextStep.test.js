@@ -8,6 +8,7 @@ const IDLE = {
   isOnline: true,
   pendingCount: 0,
   hasJoinedList: false,
+  ownsSharedList: false,
   isPro: true,
   canPushOwnRecords: true,
   isRunRequested: false,
@@ -41,6 +42,10 @@ describe('getNextStep', () => {
     ['after an edit', EDIT],
     ['after an edit in the background', { ...BACKGROUND, ...EDIT }],
     ['after an edit of a free guest', { ...FREE, hasJoinedList: true, ...EDIT }],
+    [
+      'after a lapsed owner deletes a shared list',
+      { ...FREE, ...PAUSED, ownsSharedList: true, ...EDIT },
+    ],
     ['after an edit that follows a request without a response', { ...NO_RESPONSE, ...EDIT }],
     ['after an edit once the backoff is reset', { status: 'error', failureCount: 0, ...EDIT }],
   ])('runs %s', (_, changes) => {

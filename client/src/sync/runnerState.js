@@ -1,3 +1,4 @@
+import { listUnsentListDeletions } from '../database/sharing/ownSharedLists.js';
 import { getSharedLists, includesJoinedList } from '../database/sharing/sharedLists.js';
 import { getPendingCount } from '../database/sync/pendingRecords.js';
 
@@ -5,11 +6,16 @@ const RETRIED_STATUSES = ['offline', 'error'];
 
 /** Returns the fields of the runner's state that are stored in `database`. */
 export async function readStoredState(database, { canPushOwnRecords }) {
-  const [pendingCount, sharedLists] = await Promise.all([
+  const [pushableCount, unpushableDeletions, sharedLists] = await Promise.all([
     getPendingCount(database, { canPushOwnRecords }),
+    canPushOwnRecords ? [] : listUnsentListDeletions(database),
     getSharedLists(database),
   ]);
-  return { pendingCount, hasJoinedList: includesJoinedList(sharedLists) };
+  return {
+    pendingCount: pushableCount + unpushableDeletions.length,
+    hasJoinedList: includesJoinedList(sharedLists),
+    ownsSharedList: Object.values(sharedLists).some(({ role }) => role === 'owner'),
+  };
 }
 
 /** The state before the first run. `storedState` is a result of `readStoredState`. */

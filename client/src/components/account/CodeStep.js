@@ -43,7 +43,10 @@ function CodeAction({ form }) {
     return <Button label={t('signIn.verifying')} isLoading />;
   }
   if (form.canRetry) {
-    return <Button label={t('common:retry')} onPress={form.retryCode} />;
+    return <Button label={t('common:retry')} onPress={form.submitCode} />;
+  }
+  if (form.canSubmitShortCode) {
+    return <Button label={t('signIn.useShortCode')} onPress={form.submitCode} />;
   }
   if (form.resendDelaySeconds > 0) {
     return <Button label={t('signIn.resendIn', { seconds: form.resendDelaySeconds })} isDisabled />;

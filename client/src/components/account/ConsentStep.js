@@ -1,11 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  useDataConsent,
-  useLocalOnlySummary,
-  useSignOut,
-} from '../../hooks/account/useAccountActions.js';
+import { useDataConsent, useLocalOnlySummary } from '../../hooks/account/useAccountActions.js';
+import { useCountsFormatter, useRecordCounts } from '../../hooks/backup/useRecordCounts.js';
 import { Button } from '../common/controls/Button.js';
 import { RowGroup } from '../common/controls/Row.js';
 import { Screen } from '../common/layout/Screen.js';
@@ -13,13 +10,14 @@ import { ScreenHeader } from '../common/layout/ScreenHeader.js';
 import { DataOption, LocalOnlyNotice } from './DataChoice.js';
 import { StepHeading } from '../common/layout/StepHeading.js';
 
-/** Asks what to do with the data that another account left on this device. */
+/** Asks what to do with the data that another account left on this device. Leaving cancels the sign-in. */
 export function ConsentStep({ email, onResolved }) {
   const { t } = useTranslation('account');
   const navigation = useNavigation();
   const summary = useLocalOnlySummary();
   const consent = useDataConsent({ onSuccess: onResolved });
-  const signOut = useSignOut({ onSuccess: () => navigation.goBack() });
+  const counts = useRecordCounts();
+  const formatCounts = useCountsFormatter();
   // Neither option is preselected: one uploads someone's lists and the other deletes them.
   const [choice, setChoice] = useState(null);
   const shouldRemoveData = choice === 'remove';
@@ -35,7 +33,7 @@ export function ConsentStep({ email, onResolved }) {
         <DataOption
           icon="copy-outline"
           title={t('otherAccount.copy')}
-          subtitle={t('otherAccount.copyDetail')}
+          subtitle={counts && formatCounts(counts)}
           isSelected={choice === 'copy'}
           onPress={() => setChoice('copy')}
         />
@@ -51,16 +49,15 @@ export function ConsentStep({ email, onResolved }) {
       <Button
         label={t(shouldRemoveData ? 'otherAccount.removeAndContinue' : 'otherAccount.continue')}
         variant={shouldRemoveData ? 'danger' : 'primary'}
-        isDisabled={choice === null || !summary || signOut.isPending}
+        isDisabled={choice === null || !summary || !counts}
         isLoading={consent.isPending}
         onPress={() => consent.mutate({ shouldRemoveData })}
       />
       <Button
-        label={t('otherAccount.signOut')}
+        label={t('otherAccount.cancel')}
         variant="text"
         isDisabled={consent.isPending}
-        isLoading={signOut.isPending}
-        onPress={() => signOut.mutate({ shouldRemoveData: false })}
+        onPress={() => navigation.goBack()}
       />
     </Screen>
   );

@@ -26,6 +26,9 @@ export function LocalOnlyNotice({ summary }) {
   if (summary.changeCount > 0) {
     sentences.push(t('localOnly.changes', { count: summary.changeCount }));
   }
+  if (summary.purchaseCount > 0) {
+    sentences.push(t('localOnly.purchases', { count: summary.purchaseCount }));
+  }
   if (sentences.length === 0) {
     return null;
   }

@@ -4,6 +4,7 @@ import { useAccountDeletion } from '../../hooks/account/useAccountActions.js';
 import { useErrorMessage } from '../../hooks/account/useErrorMessage.js';
 import { useBillingPortal } from '../../hooks/account/usePlans.js';
 import { useSessionState } from '../../hooks/account/useSession.js';
+import { useCountsFormatter, useRecordCounts } from '../../hooks/backup/useRecordCounts.js';
 import { Button } from '../common/controls/Button.js';
 import { EmojiTile } from '../common/Emoji.js';
 import { FieldError } from '../common/forms/FieldError.js';
@@ -11,6 +12,26 @@ import { Notice } from '../common/Notice.js';
 import { Sheet, SheetTitle } from '../common/layout/Sheet.js';
 import { SwitchRow } from '../common/controls/SwitchRow.js';
 import { Text } from '../common/Text.js';
+
+/** Once the account is deleted, nothing on the device is stored anywhere else. */
+function RemovalNotice() {
+  const { t } = useTranslation('account');
+  const counts = useRecordCounts();
+  const formatCounts = useCountsFormatter();
+  const contents = counts && formatCounts(counts);
+  if (!contents) {
+    return null;
+  }
+  return (
+    <Notice
+      role="alert"
+      tone="error"
+      icon="warning-outline"
+      title={t('localOnly.title')}
+      message={contents}
+    />
+  );
+}
 
 function DeletionForm({ onClose, onDeleted, onError }) {
   const { t } = useTranslation('account');
@@ -52,6 +73,7 @@ function DeletionForm({ onClose, onDeleted, onError }) {
         value={shouldRemoveData}
         onValueChange={setShouldRemoveData}
       />
+      {shouldRemoveData && <RemovalNotice />}
       <FieldError message={getErrorMessage(deletion.error)} />
       <Button
         label={t('deletion.confirm')}

@@ -9,14 +9,16 @@ import { HeroCard } from '../common/layout/Card.js';
 import { Emoji } from '../common/Emoji.js';
 import { Text } from '../common/Text.js';
 
-const STATUS_EMOJIS = { free: '🛍️', active: '✨', cancelled: '✨', lapsed: '⏰' };
+const STATUS_EMOJIS = { free: '🛍️', active: '✨', cancelled: '✨', lapsed: '⏰', pending: '⏳' };
 const DATE_FORMAT = { day: 'numeric', month: 'long', year: 'numeric' };
 
 export function SubscriptionCard() {
   const { t } = useTranslation('account');
   const navigation = useNavigation();
   const locale = useLocale();
-  const status = useSessionState((state) => state.subscriptionStatus);
+  const status = useSessionState((state) =>
+    state.isPaymentPending ? 'pending' : state.subscriptionStatus,
+  );
   const isPro = useSessionState((state) => state.isPro);
   const expiresAt = useSessionState((state) => state.entitlement.expiresAt);
   const date = expiresAt && new Date(expiresAt).toLocaleDateString(locale, DATE_FORMAT);
@@ -34,7 +36,7 @@ export function SubscriptionCard() {
           </Text>
         </View>
       </View>
-      {!isPro && (
+      {!isPro && status !== 'pending' && (
         <Button
           variant="hero"
           label={t(`subscription.${status}.action`)}

@@ -15,9 +15,9 @@ import { Pane } from '../common/layout/Screen.js';
 import { TabHeader } from '../common/layout/ScreenHeader.js';
 import { Text } from '../common/Text.js';
 import { RemoveListSheet } from './RemoveListSheet.js';
-import { LostAccessNotices } from '../sharing/LostAccessNotices.js';
 import { SyncIndicator } from '../sync/SyncIndicator.js';
 import { FreeLimitBanner } from './FreeLimitBanner.js';
+import { HomeNotices } from './HomeNotices.js';
 import { ListCard } from './ListCard.js';
 
 const NOON_HOUR = 12;
@@ -53,7 +53,7 @@ export function HomePane({ lists, selectedListId, style }) {
 
   const emptyState = (
     <>
-      <LostAccessNotices />
+      <HomeNotices />
       <EmptyState
         emojis={['🛍️', '🥑', '🧳']}
         title={t('home.emptyTitle')}
@@ -76,7 +76,7 @@ export function HomePane({ lists, selectedListId, style }) {
       keyExtractor={(list) => list.id}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.cards}
-      ListHeaderComponent={LostAccessNotices}
+      ListHeaderComponent={HomeNotices}
       renderItem={({ item: list }) => (
         <View style={styles.card}>
           <ListCard

@@ -9,7 +9,6 @@ import { HeroCard } from '../common/layout/Card.js';
 import { Chip } from '../common/controls/Chip.js';
 import { Text } from '../common/Text.js';
 
-/** A new invitation. The backend stores only a hash, so its code cannot be shown again later. */
 export function InvitationCard({ list, invitation }) {
   const { t } = useTranslation('sharing');
   const { link, expiryDate, message } = useInvitationText(list, invitation);

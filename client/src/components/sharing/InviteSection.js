@@ -49,6 +49,14 @@ export function InviteSection({ list, sharing }) {
         onPress={sharing.createInvitation}
         style={styles.button}
       />
+      {isPro && sharing.canRecallInvitation && (
+        <Button
+          label={t('invite.showAgain')}
+          variant="text"
+          isLoading={sharing.isRecalling}
+          onPress={sharing.recallInvitation}
+        />
+      )}
     </View>
   );
 }

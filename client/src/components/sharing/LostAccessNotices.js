@@ -1,59 +1,45 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../constants/theme.js';
 import { useLostListActions } from '../../hooks/sharing/useLostListActions.js';
 import { useLostLists } from '../../hooks/sharing/useLostLists.js';
+import { useSharedList } from '../../hooks/sharing/useSharedList.js';
 import { useSheet } from '../../hooks/common/sheets/useSheet.js';
-import { Button } from '../common/controls/Button.js';
-import { Card } from '../common/layout/Card.js';
 import { ConfirmSheet } from '../common/layout/ConfirmSheet.js';
-import { EmojiTile } from '../common/Emoji.js';
-import { Text } from '../common/Text.js';
+import { NoticeCard } from '../common/layout/NoticeCard.js';
 
 /** One card for each joined list that was lost, and each own one deleted with unsent changes. */
-export function LostAccessNotices() {
+export function LostAccessNotices({ style }) {
   const lostLists = useLostLists();
-  return lostLists.map((lostList) => <LostAccessCard key={lostList.id} lostList={lostList} />);
+  return lostLists.map((lostList) => (
+    <LostAccessCard key={lostList.id} lostList={lostList} style={style} />
+  ));
 }
 
-function LostAccessCard({ lostList }) {
+function LostAccessCard({ lostList, style }) {
   const { t } = useTranslation('sharing');
-  const { id, name, reason, unsyncedCount } = lostList;
+  const { id, listId, name, reason, unsyncedCount } = lostList;
   const { isCopying, keepCopy, discardList } = useLostListActions(id);
   const discardSheet = useSheet();
+  // After joining again, the card remains only for the changes that it holds.
+  const hasRejoined = useSharedList(listId)?.role === 'guest';
   const hasUnsyncedChanges = unsyncedCount > 0;
 
   return (
-    <Card style={styles.card}>
-      <View style={styles.heading}>
-        <EmojiTile emoji={reason === 'deleted_elsewhere' ? '🗑️' : '🔒'} color="warningContainer" />
-        <View role="status" style={styles.text}>
-          <Text variant="title">{t('lost.title', { name, context: reason })}</Text>
-          <Text variant="caption" color="textSecondary">
-            {t(`lost.reasons.${reason}`)}
-          </Text>
-          {hasUnsyncedChanges && (
-            <Text variant="label" color="warning">
-              {t('lost.unsynced', { count: unsyncedCount })}
-            </Text>
-          )}
-        </View>
-      </View>
-      <View style={styles.actions}>
-        <Button
-          label={t('lost.keep')}
-          variant="tonal"
-          isLoading={isCopying}
-          onPress={keepCopy}
-          style={styles.button}
-        />
-        <Button
-          label={t('lost.dismiss')}
-          variant="dangerText"
-          onPress={hasUnsyncedChanges ? () => discardSheet.open() : discardList}
-          style={styles.button}
-        />
-      </View>
+    <>
+      <NoticeCard
+        emoji={reason === 'deleted_elsewhere' ? '🗑️' : '🔒'}
+        title={t(hasRejoined ? 'lost.rejoinedTitle' : 'lost.title', { name, context: reason })}
+        message={t(hasRejoined ? 'lost.rejoinedMessage' : `lost.reasons.${reason}`)}
+        warning={hasUnsyncedChanges && t('lost.unsynced', { count: unsyncedCount })}
+        actions={[
+          { label: t('lost.keep'), isLoading: isCopying, onPress: keepCopy },
+          {
+            label: t('lost.dismiss'),
+            variant: 'dangerText',
+            onPress: hasUnsyncedChanges ? () => discardSheet.open() : discardList,
+          },
+        ]}
+        style={style}
+      />
       <ConfirmSheet
         isOpen={discardSheet.isOpen}
         onClose={discardSheet.close}
@@ -64,14 +50,6 @@ function LostAccessCard({ lostList }) {
         confirmLabel={t('lost.dismiss')}
         isDestructive
       />
-    </Card>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { marginBottom: SPACING.md },
-  heading: { flexDirection: 'row', gap: SPACING.md },
-  text: { flex: 1, gap: 2 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
-  button: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: SPACING.lg },
-});

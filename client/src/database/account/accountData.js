@@ -2,11 +2,11 @@ import { deriveRecordId, INDEPENDENT_TYPES, RECORD_TYPES } from '@tallybag/commo
 
 import { markRestored } from '../backup/restoredRecords.js';
 import { copyRecords } from '../core/copyRecords.js';
-import { RECORD_TABLES, removeRecords, selectRecordIds } from '../core/recordTables.js';
+import { deleteRows, RECORD_TABLES, removeRecords, selectRecordIds } from '../core/recordTables.js';
 import { selectLiveRecords } from '../core/selectLiveRecords.js';
 import { readSetting, writeSetting } from '../core/settings.js';
 import { selectListSnapshot } from '../sharing/lostLists.js';
-import { resetServerState } from '../sync/serverState.js';
+import { markEverythingPending, resetServerState } from '../sync/serverState.js';
 
 const SERVER_STATE_TABLES = ['uploaded_lists', 'rejected_records', 'shared_lists'];
 // The tables whose rows have the ids under which one account knows its records.
@@ -19,6 +19,12 @@ const SYNCED_TABLES = [
   ...SERVER_STATE_TABLES,
 ];
 const DEVICE_TABLES = ['ai_jobs', 'lost_lists'];
+// The settings that last from one sign-in to its sign-out.
+const SESSION_SETTINGS = ['dismissedLapseTime', 'downloadedListCount', 'invitations'];
+
+async function clearSessionSettings(transaction) {
+  await deleteRows(transaction, 'settings', 'key', SESSION_SETTINGS);
+}
 
 async function clearTables(transaction, tables) {
   for (const table of tables) {
@@ -38,6 +44,8 @@ async function assignData(transaction, accountId) {
   await resetServerState(transaction, { shouldForgetEpoch: true });
   await writeSetting(transaction, 'dataAccountId', accountId);
   await writeSetting(transaction, 'syncEnabled', true);
+  await writeSetting(transaction, 'deletedAccountEmail', null);
+  await clearSessionSettings(transaction);
 }
 
 async function removeData(transaction, nextAccountId) {
@@ -72,6 +80,14 @@ async function convertJoinedLists(transaction) {
       referringTypes: INDEPENDENT_TYPES,
     });
   }
+}
+
+/** Returns the id of an account other than `accountId` whose data the device holds, or null. */
+export function findOtherDataAccountId(database, accountId) {
+  return database.read(async (reader) => {
+    const dataAccountId = await readSetting(reader, 'dataAccountId');
+    return dataAccountId !== accountId && (await hasUserData(reader)) ? dataAccountId : null;
+  });
 }
 
 /** Returns false, and changes nothing, if the device holds the data of another account. */
@@ -113,12 +129,17 @@ export function keepLocalData(database, { isAccountDeleted = false } = {}) {
     if (isAccountDeleted) {
       await convertJoinedLists(transaction);
       await clearTables(transaction, SERVER_STATE_TABLES);
+      await markEverythingPending(transaction);
     }
+    await clearSessionSettings(transaction);
     await resetServerState(transaction, { shouldForgetEpoch: isAccountDeleted });
   });
 }
 
-/** Returns what removing the data would lose: `{ listNames, changeCount, hasData }`. */
+/**
+ * Returns what removing the data would lose: `{ listNames, changeCount, purchaseCount, hasData }`.
+ * `changeCount` includes the purchases.
+ */
 export function summarizeLocalOnlyData(database) {
   return database.read(async (reader) => {
     const lists = await reader.getAll(
@@ -134,8 +155,12 @@ export function summarizeLocalOnlyData(database) {
       '(SELECT count(*) FROM removed_items)',
       '(SELECT coalesce(sum(unsyncedCount), 0) FROM lost_lists)',
     ];
-    const { changeCount } = await reader.getFirst(`SELECT ${counts.join(' + ')} AS changeCount`);
-    const listNames = lists.map(({ name }) => name);
-    return { listNames, changeCount, hasData: await hasUserData(reader) };
+    const { changeCount, purchaseCount } = await reader.getFirst(
+      `SELECT ${counts.join(' + ')} AS changeCount, count(*) AS purchaseCount
+       FROM purchases WHERE pendingVersion > 0 AND deletedAt IS NULL`,
+    );
+    const lostLists = await reader.getAll('SELECT name FROM lost_lists ORDER BY rowid');
+    const listNames = [...lists, ...lostLists].map(({ name }) => name);
+    return { listNames, changeCount, purchaseCount, hasData: await hasUserData(reader) };
   });
 }

@@ -23,12 +23,13 @@ export function readCodeInput(previousText, text, { isLongCode = false } = {}) {
     return getDigits(wholeLongCode[0]);
   }
   const digits = getDigits(text);
+  const wholeCode = insertedText.match(WHOLE_CODE_PATTERN);
+  // In the long field, six digits inside earlier text are part of a long code.
+  if (wholeCode && (!isLongCode || previousText === '')) {
+    return getDigits(wholeCode[0]);
+  }
   if (isLongCode) {
     return digits.slice(0, LONG_SIGN_IN_CODE_LENGTH);
-  }
-  const wholeCode = insertedText.match(WHOLE_CODE_PATTERN);
-  if (wholeCode) {
-    return getDigits(wholeCode[0]);
   }
   if (digits.length <= SIGN_IN_CODE_LENGTH) {
     return digits;

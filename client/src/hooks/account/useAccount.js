@@ -18,7 +18,7 @@ export function useAccount() {
 
   function requireAccount(action) {
     // The last step of signing in asks what to do with another account's data.
-    if (session.isSignInRequired() || session.localData.isConsentPending()) {
+    if (session.isSignInRequired() || session.isConsentPending()) {
       requireSignIn(action);
     } else {
       action();

@@ -97,7 +97,9 @@ export function useCodeForm({ email, isLongCodeSent, onSignedIn }) {
     isVerifying,
     // After any other failure the code is unverified, and may be valid.
     canRetry: error !== null && error === verification.error && !isCodeRejected,
-    retryCode: () => verification.mutate(code),
+    // These digits may also begin a long code, so they are not submitted by themselves.
+    canSubmitShortCode: isLongCode && code.length === SIGN_IN_CODE_LENGTH && error === null,
+    submitCode: () => verification.mutate(code),
     resendCode: () => resendRequest.mutate(),
     isResending: resendRequest.isPending,
     resendDelaySeconds: isCodeRejected ? 0 : countdown.remainingSeconds,

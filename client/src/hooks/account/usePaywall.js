@@ -17,6 +17,7 @@ export function usePaywall() {
   const { t } = useTranslation('account');
   const session = useSession();
   const isPro = useSessionState((state) => state.isPro);
+  const isPaymentPending = useSessionState((state) => state.isPaymentPending);
   const isFocused = useIsFocused();
   const { requireAccount } = useAccount();
   const resumeAction = useContinuation();
@@ -26,8 +27,9 @@ export function usePaywall() {
 
   const purchase = useMutation({
     mutationFn: (productId) => session.purchasePlan(productId),
-    onSuccess({ isCancelled }) {
-      if (isCancelled) {
+    onSuccess() {
+      // While a payment is pending, the screen shows that instead.
+      if (!session.getState().isPro) {
         const message = t('paywall.cancelledMessage');
         setFailure({ tone: 'warning', title: t('paywall.cancelledTitle'), message });
       }
@@ -70,6 +72,8 @@ export function usePaywall() {
     failure,
     purchasePlan,
     restorePurchases,
+    isPaymentPending,
+    endPaymentWait: session.endPaymentWait,
     isPurchasing: purchase.isPending,
     isRestoring: restore.isRestoring,
   };

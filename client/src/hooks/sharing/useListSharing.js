@@ -5,7 +5,7 @@ import { useAccount } from '../account/useAccount.js';
 import { useProAccess } from '../account/useProAccess.js';
 import { useRequestErrorHandler } from '../account/useRequestErrorHandler.js';
 import { useSession } from '../account/useSession.js';
-import { useServices } from '../common/useServices.js';
+import { useSetting } from '../common/useSetting.js';
 import { useSheet } from '../common/sheets/useSheet.js';
 import { getMembersQueryKey, useMembers } from './useMembers.js';
 import { useSharingError } from './useSharingError.js';
@@ -17,7 +17,7 @@ import { useSharingError } from './useSharingError.js';
 export function useListSharing(list, { isOpen, onClose }) {
   const { t } = useTranslation('sharing');
   const queryClient = useQueryClient();
-  const { apiClient } = useServices();
+  const [savedInvitations] = useSetting('invitations');
   const { sharing } = useSession();
   const { requireAccount } = useAccount();
   const { requirePro } = useProAccess();
@@ -60,15 +60,26 @@ export function useListSharing(list, { isOpen, onClose }) {
     onError: (error) => handleError(error, invitation.mutate),
   });
 
+  const savedInvitation = savedInvitations[list.id];
+  const recall = useMutation({
+    mutationFn: () => sharing.verifyInvitation(list.id, savedInvitation),
+    onSuccess(validInvitation) {
+      if (validInvitation === null) {
+        showErrorToast(t('invite.ended'));
+      }
+    },
+  });
+
   /** Revoking and removing a member both invalidate every invitation to the list. */
   function handleRevocation(message) {
     invitation.reset();
+    recall.reset();
     showToast({ message });
     return reloadMembers();
   }
 
   const revocation = useMutation({
-    mutationFn: () => apiClient.sharing.revokeInvitations(list.id),
+    mutationFn: () => sharing.revokeInvitations(list.id),
     onSuccess: () => handleRevocation(t('invite.revoked')),
     onError: (error) => handleError(error, revocation.mutate),
   });
@@ -90,7 +101,10 @@ export function useListSharing(list, { isOpen, onClose }) {
     isLoadingMembers: membersQuery.isLoading,
     hasMembersError: membersQuery.isError,
     retryMembers: () => runGuarded(requireAccount, reloadMembers),
-    invitation: invitation.data ?? null,
+    invitation: invitation.data ?? recall.data ?? null,
+    canRecallInvitation: Boolean(savedInvitation) && membersQuery.data?.invitationCount !== 0,
+    isRecalling: recall.isPending,
+    recallInvitation: () => recall.mutate(),
     isInviting: invitation.isPending,
     createInvitation: () => runGuarded(requireProAccount, invitation.mutate),
     isRevoking: revocation.isPending,

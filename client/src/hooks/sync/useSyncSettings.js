@@ -4,6 +4,7 @@ import { includesJoinedList } from '../../database/sharing/sharedLists.js';
 import { getLastSyncTime } from '../../database/sync/serverState.js';
 import { useAccount } from '../account/useAccount.js';
 import { useProAccess } from '../account/useProAccess.js';
+import { useSessionState } from '../account/useSession.js';
 import { useDatabaseMutation } from '../common/useDatabaseMutation.js';
 import { useDatabaseQuery } from '../common/useDatabaseQuery.js';
 import { useSetting } from '../common/useSetting.js';
@@ -15,7 +16,7 @@ const MINUTE_MS = 60_000;
 const CLOCK_INTERVAL_MS = 15_000;
 
 /** Returns null if the device has never synced, and undefined while the time loads. */
-function useLastSyncTime() {
+export function useLastSyncTime() {
   return useDatabaseQuery({
     queryKey: ['lastSyncTime'],
     tables: ['sync_state'],
@@ -45,6 +46,7 @@ export function useSyncSettings() {
   const lastSyncAt = useLastSyncTime();
   const hasJoinedList = useSharedLists(includesJoinedList);
   const { isPro, requirePro } = useProAccess();
+  const hasLapsed = useSessionState((state) => state.subscriptionStatus === 'lapsed');
   const { requireAccount } = useAccount();
   const now = useNow(CLOCK_INTERVAL_MS);
   const { mutate: setEnabled } = useDatabaseMutation((database, value) =>
@@ -55,6 +57,9 @@ export function useSyncSettings() {
   const lastSyncText = describeLastSync(t, { lastSyncAt, now });
 
   function getStatusText() {
+    if (!isOn && isEnabled && hasLapsed) {
+      return t('status.paused');
+    }
     if (!isOn) {
       return t(isPro || hasJoinedList ? 'status.off' : 'status.locked');
     }

@@ -1,18 +1,23 @@
 import { useTranslation } from 'react-i18next';
 import { AccountCard } from '../../components/account/AccountCard.js';
 import { DeleteAccountSheet } from '../../components/account/DeleteAccountSheet.js';
+import { DeletedAccountNotice } from '../../components/account/DeletedAccountNotice.js';
+import { OtherDevicesRow } from '../../components/account/OtherDevicesRow.js';
 import { PortalRow } from '../../components/account/PortalRow.js';
 import { SignOutSheet } from '../../components/account/SignOutSheet.js';
 import { Button } from '../../components/common/controls/Button.js';
 import { EmptyState } from '../../components/common/EmptyState.js';
 import { Notice } from '../../components/common/Notice.js';
 import { Row, RowGroup } from '../../components/common/controls/Row.js';
+import { ConfirmSheet } from '../../components/common/layout/ConfirmSheet.js';
 import { Screen } from '../../components/common/layout/Screen.js';
 import { ScreenHeader } from '../../components/common/layout/ScreenHeader.js';
 import { useBillingPortal } from '../../hooks/account/usePlans.js';
 import { useAccount } from '../../hooks/account/useAccount.js';
+import { useOtherDevicesSignOut } from '../../hooks/account/useAccountActions.js';
 import { useRequestErrorHandler } from '../../hooks/account/useRequestErrorHandler.js';
 import { useSessionState } from '../../hooks/account/useSession.js';
+import { useAnnouncement } from '../../hooks/common/useAnnouncement.js';
 import { useSheet } from '../../hooks/common/sheets/useSheet.js';
 
 function SessionEndedNotice({ onSignIn }) {
@@ -32,12 +37,27 @@ function SessionEndedNotice({ onSignIn }) {
   );
 }
 
+function OtherDevicesNotice() {
+  const { t } = useTranslation('account');
+  useAnnouncement(t('otherDevices.doneTitle'));
+  return (
+    <Notice
+      role="status"
+      icon="checkmark-circle"
+      title={t('otherDevices.doneTitle')}
+      message={t('otherDevices.doneMessage')}
+    />
+  );
+}
+
 export function AccountScreen({ navigation }) {
   const { t } = useTranslation('account');
   const { account, requireSignIn } = useAccount();
   const { openPortal } = useBillingPortal();
   const signOutSheet = useSheet();
   const deletionSheet = useSheet();
+  const otherDevicesSheet = useSheet();
+  const otherDevicesSignOut = useOtherDevicesSignOut();
   const handleRequestError = useRequestErrorHandler({ beforeSignIn: deletionSheet.close });
   const header = <ScreenHeader title={t('account.title')} />;
 
@@ -57,6 +77,7 @@ export function AccountScreen({ navigation }) {
   if (!account) {
     return (
       <Screen header={header}>
+        <DeletedAccountNotice />
         <EmptyState
           emojis={['🔑']}
           title={t('account.signedOutTitle')}
@@ -72,8 +93,10 @@ export function AccountScreen({ navigation }) {
     <Screen header={header}>
       <AccountCard email={account.email} />
       <SessionEndedNotice onSignIn={() => requireSignIn()} />
+      {otherDevicesSignOut.isSuccess && <OtherDevicesNotice />}
       <RowGroup>
         {openPortal && <PortalRow onPress={openPortal} />}
+        <OtherDevicesRow signOut={otherDevicesSignOut} onPress={() => otherDevicesSheet.open()} />
         <Row
           icon="log-out-outline"
           title={t('signOut.action')}
@@ -93,6 +116,15 @@ export function AccountScreen({ navigation }) {
         isOpen={signOutSheet.isOpen}
         onClose={signOutSheet.close}
         onSignedOut={closeScreen}
+      />
+      <ConfirmSheet
+        isOpen={otherDevicesSheet.isOpen}
+        onClose={otherDevicesSheet.close}
+        onConfirm={() => otherDevicesSignOut.mutate()}
+        emoji="📱"
+        title={t('otherDevices.title')}
+        message={t('otherDevices.message')}
+        confirmLabel={t('otherDevices.confirm')}
       />
       <DeleteAccountSheet
         isOpen={deletionSheet.isOpen}

@@ -17,9 +17,13 @@ import { usePlans } from '../../hooks/account/usePlans.js';
 import { useAnnouncement } from '../../hooks/common/useAnnouncement.js';
 import { useLocale } from '../../hooks/common/useLocale.js';
 
-const TONE_ICONS = { warning: 'information-circle-outline', error: 'alert-circle-outline' };
+const TONE_ICONS = {
+  primary: 'hourglass-outline',
+  warning: 'information-circle-outline',
+  error: 'alert-circle-outline',
+};
 
-function FailureNotice({ tone, title, message }) {
+function StatusNotice({ tone, title, message }) {
   useAnnouncement(`${title}. ${message}`);
   return (
     <Notice
@@ -51,7 +55,14 @@ export function PaywallScreen({ route }) {
   const selectedPlan = plans.find((plan) => plan.productId === productId) ?? plans[0];
   const hasPlansFailed = !offer && !isLoading;
 
-  function getFailure() {
+  function getNotice() {
+    if (paywall.isPaymentPending) {
+      return {
+        tone: 'primary',
+        title: t('paywall.pendingTitle'),
+        message: t('paywall.pendingMessage'),
+      };
+    }
     if (paywall.failure) {
       return paywall.failure;
     }
@@ -65,13 +76,16 @@ export function PaywallScreen({ route }) {
     return null;
   }
 
-  const failure = getFailure();
+  const notice = getNotice();
   const footer = (
     <>
-      {failure && <FailureNotice {...failure} />}
+      {notice && <StatusNotice {...notice} />}
       {hasPlansFailed && <Button label={t('common:retry')} onPress={() => refetch()} />}
       {isLoading && <Button label={t('paywall.subscribe')} isDisabled />}
-      {selectedPlan && (
+      {paywall.isPaymentPending && (
+        <Button label={t('paywall.notPaid')} variant="tonal" onPress={paywall.endPaymentWait} />
+      )}
+      {selectedPlan && !paywall.isPaymentPending && (
         <SubscribeButton
           plan={selectedPlan}
           isPurchasing={paywall.isPurchasing}
@@ -97,7 +111,7 @@ export function PaywallScreen({ route }) {
             plans={plans}
             selectedPlan={selectedPlan}
             onSelect={setProductId}
-            isDisabled={paywall.isPurchasing}
+            isDisabled={paywall.isPurchasing || paywall.isPaymentPending}
           />
           <Text variant="caption" color="textSecondary" isCentered>
             {t('paywall.terms')}

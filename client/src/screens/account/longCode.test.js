@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { createAccountRoutes } from '../../../test/accountFixtures.js';
+import { createAccountRoutes, SIGN_IN_CODE } from '../../../test/accountFixtures.js';
 import { openTab, requestCode } from '../../../test/accountSteps.js';
 import { findControl, pressControl, renderApp, typeText } from '../../../test/renderApp.js';
 
@@ -64,4 +64,17 @@ test('a resend that announces a long code shows the long field', async () => {
   await pressControl('Send a new code');
 
   expect(await screen.findByLabelText('20-digit code')).toHaveDisplayValue('');
+});
+
+test('the long field also takes a pending six-digit code', async () => {
+  const { 'POST /auth/verify': verifyShortCode } = createAccountRoutes();
+  await renderCodeStep({
+    'POST /auth/code': announceLongCode,
+    'POST /auth/verify': verifyShortCode,
+  });
+  await typeText('20-digit code', `Your code is ${SIGN_IN_CODE}. It works for 10 minutes.`);
+
+  await pressControl('Use this as my 6-digit code');
+
+  expect(await findControl('Account, sam@example.com')).toBeOnTheScreen();
 });

@@ -4,6 +4,7 @@ import { Screen } from '../../components/common/layout/Screen.js';
 import { TabHeader } from '../../components/common/layout/ScreenHeader.js';
 import { SwitchRow } from '../../components/common/controls/SwitchRow.js';
 import { AccountRows } from '../../components/account/AccountRows.js';
+import { DeletedAccountNotice } from '../../components/account/DeletedAccountNotice.js';
 import { AppearanceCard } from '../../components/settings/AppearanceCard.js';
 import { SubscriptionCard } from '../../components/account/SubscriptionCard.js';
 import { RejectedChangesNotice } from '../../components/sync/RejectedChangesNotice.js';
@@ -15,6 +16,7 @@ export function SettingsScreen({ navigation }) {
 
   return (
     <Screen header={<TabHeader title={t('title')} />}>
+      <DeletedAccountNotice />
       <SubscriptionCard />
       <AccountRows />
       <RejectedChangesNotice />

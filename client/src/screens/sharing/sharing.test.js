@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createAccountRoutes } from '../../../test/accountFixtures.js';
 import {
   findControl,
@@ -82,6 +82,15 @@ describe('lost access', () => {
     await renderLostList(reason);
 
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  test('after joining again, Home offers the unsent changes without the lost notice', async () => {
+    const { database, lists } = await renderLostList('removed');
+
+    await act(() => markListAsShared(database, lists[0], { role: 'guest' }));
+
+    await screen.findByText('Your earlier changes to “Groceries”');
+    expect(screen.queryByText(/no longer shared/)).toBeNull();
   });
 
   test('discarding unsynced changes asks for confirmation', async () => {

@@ -18,3 +18,10 @@ export function isUnauthorizedError(error) {
 export function isForbiddenError(error) {
   return error.status === 403;
 }
+
+/** A rejection handler for a request that is complete if its list is gone. */
+export function ignoreMissingList(error) {
+  if (error.code !== 'list_not_found') {
+    throw error;
+  }
+}

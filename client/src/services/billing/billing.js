@@ -10,7 +10,8 @@ function waitForDelay(delayMs) {
 /**
  * The production `Billing`: payment happens in the operator's checkout, and the backend's record
  * is the only proof of it. `getPlans` resolves to `{ plans, checkoutUrl, portalUrl }` and the
- * others to an entitlement, which is not Pro after a cancelled purchase or an empty restore.
+ * others to an entitlement, which is not Pro after an unpaid purchase or an empty restore. A
+ * `Billing` that knows a purchase to be cancelled adds `isCancelled: true`. This one cannot know.
  */
 export function createBilling({ apiClient, browser }) {
   const { getEntitlement } = apiClient.billing;
@@ -31,7 +32,9 @@ export function createBilling({ apiClient, browser }) {
       }
       await waitForDelay(delayMs);
     }
-    return getEntitlement();
+    return getEntitlement().catch((error) => {
+      throw new BillingError('payment_unconfirmed', error.message);
+    });
   }
 
   async function purchase(productId, { accountId }) {

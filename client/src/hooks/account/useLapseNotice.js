@@ -1,0 +1,39 @@
+import { useSetting } from '../common/useSetting.js';
+import { useLastSyncTime } from '../sync/useSyncSettings.js';
+import { useSession, useSessionState } from './useSession.js';
+
+/** `kind` is 'downloading', 'notDownloaded', 'downloaded', 'paused', or null for no notice. */
+export function useLapseNotice() {
+  const { refreshAccount } = useSession();
+  const hasLapsed = useSessionState(
+    ({ account, subscriptionStatus, isPaymentPending }) =>
+      account !== null && subscriptionStatus === 'lapsed' && !isPaymentPending,
+  );
+  const expiresAt = useSessionState((state) => state.entitlement.expiresAt);
+  const isDownloading = useSessionState((state) => state.isDownloading);
+  const [isSyncEnabled] = useSetting('syncEnabled');
+  const [listCount] = useSetting('downloadedListCount');
+  const [dismissedLapseTime, setDismissedLapseTime] = useSetting('dismissedLapseTime');
+  const lastSyncAt = useLastSyncTime();
+
+  function getKind() {
+    if (!hasLapsed || !isSyncEnabled || lastSyncAt === undefined) {
+      return null;
+    }
+    // A device that has synced since its sign-in has the lists already.
+    if (listCount === null && lastSyncAt === null) {
+      return isDownloading ? 'downloading' : 'notDownloaded';
+    }
+    if (dismissedLapseTime === expiresAt) {
+      return null;
+    }
+    return listCount > 0 ? 'downloaded' : 'paused';
+  }
+
+  return {
+    kind: getKind(),
+    listCount,
+    retry: () => refreshAccount(),
+    dismiss: () => setDismissedLapseTime(expiresAt),
+  };
+}
