@@ -17,7 +17,11 @@ const EXPORT_IDLE_TIMEOUT_MS = 60_000;
 export async function addAccountRoutes(app, { pool, mailer, config }) {
   const signInService = createSignInService({ pool, mailer, config });
   const exportService = createExportService(pool);
-  const limitExports = createConcurrencyGuard({ description: 'exports per account', concurrency: 1, getKey: (request) => request.account.id });
+  const limitExports = createConcurrencyGuard({
+    description: 'exports per account',
+    concurrency: 1,
+    getKey: (request) => request.account.id,
+  });
 
   app.post('/auth/code', { schema: { body: codeRequestSchema } }, (request) =>
     signInService.sendCode({ ...request.body, ip: request.ip }),
@@ -49,13 +53,20 @@ export async function addAccountRoutes(app, { pool, mailer, config }) {
     },
   );
 
-  app.get('/account/export', { onRequest: [requireAccount, limitExports] }, async (request, reply) => {
-    const abortController = new AbortController();
-    finished(reply.raw, () => abortController.abort());
-    const stream = await exportService.createExportStream(request.account.id, abortController.signal);
-    reply.raw.setTimeout(EXPORT_IDLE_TIMEOUT_MS, () => reply.raw.destroy());
-    return reply.type('application/json').send(stream);
-  });
+  app.get(
+    '/account/export',
+    { onRequest: [requireAccount, limitExports] },
+    async (request, reply) => {
+      const abortController = new AbortController();
+      finished(reply.raw, () => abortController.abort());
+      const stream = await exportService.createExportStream(
+        request.account.id,
+        abortController.signal,
+      );
+      reply.raw.setTimeout(EXPORT_IDLE_TIMEOUT_MS, () => reply.raw.destroy());
+      return reply.type('application/json').send(stream);
+    },
+  );
 
   app.delete('/account', { onRequest: requireAccount }, async (request, reply) => {
     await deleteAccount(pool, { account: request.account, authSecret: config.authSecret });
