@@ -1,6 +1,6 @@
 import { expect, runDevAction, tapControl, test } from '../support/fixtures.js';
 import { longPress, swipeLeft } from '../support/gestures.js';
-import { getItemRow } from '../support/listSteps.js';
+import { getItemRow, openSeededList } from '../support/listSteps.js';
 
 test('items added, priced and checked offline by touch persist after a reload', async ({
   page,
@@ -19,7 +19,7 @@ test('items added, priced and checked offline by touch persist after a reload', 
   await swipeLeft(getItemRow(page, 'crisps'));
   await tapControl(page, 'Delete');
   await tapControl(page, 'Add price for bread');
-  for (const key of ['3', 'Decimal point', '5', 'Apply', 'Done']) {
+  for (const key of ['3', 'Decimal point', '5', 'Apply']) {
     await tapControl(page, key);
   }
   await getItemRow(page, 'milk').tap();
@@ -32,6 +32,24 @@ test('items added, priced and checked offline by touch persist after a reload', 
   await expect(page.getByRole('button', { name: 'Price of bread, $3.50' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Done, 2 items' })).toBeVisible();
   await expect(page.getByText('$1.40 over budget').last()).toBeVisible();
+});
+
+test('pricing an item at 2.99 and checking it takes six taps', async ({ page }) => {
+  await openSeededList(page, { name: 'Groceries', budgetMinor: 1000, items: [{ name: 'Basil' }] });
+  await page.getByText('$10.00 left').last().waitFor();
+  await page.evaluate(() => {
+    globalThis.tapCount = 0;
+    document.addEventListener('pointerdown', () => (globalThis.tapCount += 1), { capture: true });
+  });
+
+  for (const name of ['Add price for Basil', '2', 'Decimal point', '9', '9', 'In the cart']) {
+    await tapControl(page, name);
+  }
+
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(page.getByRole('button', { name: 'Done, 1 item' })).toBeVisible();
+  await expect(page.getByText('$7.01 left').last()).toBeVisible();
+  expect(await page.evaluate(() => globalThis.tapCount)).toBe(6);
 });
 
 test('swiping a row closes the row that was swiped before', async ({ page }) => {

@@ -11,3 +11,24 @@ test('calculator', async ({ page }) => {
   await page.keyboard.type('/0');
   await captureState(page, 'calculator-invalid');
 });
+
+test('price pad', async ({ page }) => {
+  await openSampleList(page);
+  await tapControl(page, 'Add price for Basil');
+  await page.getByRole('dialog').waitFor();
+  await page.keyboard.type('2.99');
+  await captureState(page, 'price-pad');
+  await tapControl(page, 'By weight', 'switch');
+  await page.keyboard.type('2.6');
+  await tapControl(page, 'Price per', 'radio');
+  await page.keyboard.type('19');
+  await captureState(page, 'price-pad-weight-over-budget');
+  await tapControl(page, 'Deal', 'switch');
+  await page.keyboard.type('5');
+  await captureState(page, 'price-pad-deal');
+  await tapControl(page, 'Like 2 for 1', 'radio');
+  await page.keyboard.type('2.5');
+  await tapControl(page, 'Pay for', 'radio');
+  await page.keyboard.type('3');
+  await captureState(page, 'price-pad-invalid');
+});

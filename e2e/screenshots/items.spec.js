@@ -110,7 +110,7 @@ test('longest names', async ({ page }) => {
   await openSeededList(page, { name: LONGEST_LIST_NAME, budgetMinor: 999_999_999, items: [item] });
   await captureState(page, 'list-longest-names');
   await tapControl(page, `Price of ${LONGEST_ITEM_NAME}`);
-  await captureState(page, 'calculator-longest-names');
+  await captureState(page, 'price-pad-longest-names');
 });
 
 test('item editor', async ({ page }) => {

@@ -1,15 +1,13 @@
-import { calculateLineTotal, getDecimalSeparator } from '@tallybag/common';
+import { calculateLineTotal, formatItemName, getDecimalSeparator } from '@tallybag/common';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
 import { useAnnouncement } from '../../hooks/common/useAnnouncement.js';
 import { useFormatters } from '../../hooks/common/useFormatters.js';
 import { useLocale } from '../../hooks/common/useLocale.js';
-import { usePriceLabels } from '../../hooks/items/usePriceLabels.js';
 import { FieldError } from '../common/forms/FieldError.js';
-import { Icon } from '../common/Icon.js';
 import { Text } from '../common/Text.js';
-import { Touchable } from '../common/controls/Touchable.js';
+import { PriceBasis } from './PriceBasis.js';
 
 const LONG_EXPRESSION_LENGTH = 9;
 
@@ -26,7 +24,14 @@ export function CalculatorDisplay({ calculator, currency, hasItems }) {
     <View>
       <View style={styles.display}>
         <View style={styles.target}>
-          {draft && <PriceTarget draft={draft} onSwitchBasis={switchBasis} />}
+          {draft && (
+            <>
+              <Text variant="label" numberOfLines={1}>
+                {formatItemName(draft.name)}
+              </Text>
+              <PriceBasis line={draft} onSwitch={switchBasis} />
+            </>
+          )}
           {!draft && hasItems && (
             <Text variant="label" color="textSecondary">
               {t('selectItem')}
@@ -55,44 +60,6 @@ export function CalculatorDisplay({ calculator, currency, hasItems }) {
   );
 }
 
-function PriceTarget({ draft, onSwitchBasis }) {
-  const { t } = useTranslation('calculator');
-  const labels = usePriceLabels(draft);
-  const currentLabel = labels[draft.priceBasis].field;
-  const otherLabel = labels[draft.priceBasis === 'unit' ? 'total' : 'unit'].field;
-  const name = (
-    <Text variant="label" numberOfLines={1}>
-      {draft.name}
-    </Text>
-  );
-
-  if (draft.quantity === 1) {
-    return (
-      <>
-        {name}
-        <Text variant="caption" color="textSecondary">
-          {currentLabel}
-        </Text>
-      </>
-    );
-  }
-  return (
-    <Touchable
-      aria-label={t('switchBasis', { name: draft.name, currentLabel, otherLabel })}
-      hitSlop={SPACING.sm}
-      onPress={onSwitchBasis}
-    >
-      {name}
-      <View style={styles.basis}>
-        <Text variant="label" color="primary">
-          {currentLabel}
-        </Text>
-        <Icon name="swap-horizontal" size={16} color="primary" />
-      </View>
-    </Touchable>
-  );
-}
-
 const styles = StyleSheet.create({
   display: {
     minHeight: 58,
@@ -104,5 +71,4 @@ const styles = StyleSheet.create({
   target: { flex: 1 },
   result: { maxWidth: '60%', alignItems: 'flex-end' },
   expression: { maxWidth: '100%', textAlign: 'right' },
-  basis: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });

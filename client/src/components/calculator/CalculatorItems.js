@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { calculateLineTotal } from '@tallybag/common';
+import { calculateLineTotal, formatItemName } from '@tallybag/common';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -7,6 +7,7 @@ import { ScrollView } from 'react-native-gesture-handler';
 import { SPACING } from '../../constants/theme.js';
 import { useColors } from '../../hooks/common/useColors.js';
 import { useFormatters } from '../../hooks/common/useFormatters.js';
+import { Icon } from '../common/Icon.js';
 import { Text } from '../common/Text.js';
 import { Touchable } from '../common/controls/Touchable.js';
 
@@ -71,13 +72,20 @@ function CalculatorRow({ item, currency, isSelected, onPress }) {
   return (
     <Touchable
       role="radio"
-      aria-label={[item.name, amount, total].filter(Boolean).join(', ')}
+      aria-label={[item.name, amount, total, item.checked && t('checked')]
+        .filter(Boolean)
+        .join(', ')}
       aria-checked={isSelected}
       onPress={onPress}
       style={[styles.row, isSelected && { backgroundColor: colors.primaryContainer }]}
     >
+      <Icon
+        name={item.checked ? 'checkmark-circle' : 'ellipse-outline'}
+        size={20}
+        color={item.checked ? 'primary' : 'textSecondary'}
+      />
       <Text numberOfLines={1} style={styles.name}>
-        {item.name}
+        {formatItemName(item.name)}
       </Text>
       <Text variant="caption" color="textSecondary" isNumeric>
         {amount}
@@ -101,6 +109,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 10,
     borderRadius: 14,
   },
-  name: { flexGrow: 1, flexBasis: 80 },
+  name: { flexGrow: 1, flexBasis: 60 },
   total: { minWidth: 60, textAlign: 'right' },
 });

@@ -2,6 +2,7 @@ import { calculateTotals } from '@tallybag/common';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/theme.js';
+import { useAisleOrder } from '../../hooks/calculator/useAisleOrder.js';
 import { useCalculator } from '../../hooks/calculator/useCalculator.js';
 import { useColors } from '../../hooks/common/useColors.js';
 import { useFormatters } from '../../hooks/common/useFormatters.js';
@@ -11,7 +12,7 @@ import { Sheet, SheetTitle } from '../common/layout/Sheet.js';
 import { Text } from '../common/Text.js';
 import { CalculatorDisplay } from './CalculatorDisplay.js';
 import { CalculatorItems } from './CalculatorItems.js';
-import { Keypad } from './Keypad.js';
+import { CALCULATOR_KEY_ROWS, Keypad } from './Keypad.js';
 
 export function CalculatorSheet({ isOpen, onClose, ...props }) {
   const { t } = useTranslation('calculator');
@@ -34,10 +35,11 @@ export function CalculatorSheet({ isOpen, onClose, ...props }) {
   );
 }
 
-function Calculator({ list, items, initialItemId }) {
+function Calculator({ list, items }) {
   const { t } = useTranslation('calculator');
   const { formatMoney } = useFormatters(list.currency);
-  const calculator = useCalculator({ list, items, initialItemId });
+  const orderedItems = useAisleOrder(list, items);
+  const calculator = useCalculator({ list, items: orderedItems });
   const { spentMinor, totalMinor } = calculateTotals(items);
 
   return (
@@ -49,7 +51,7 @@ function Calculator({ list, items, initialItemId }) {
       ) : (
         <>
           <CalculatorItems
-            items={items}
+            items={orderedItems}
             currency={list.currency}
             selectedItemId={calculator.draft?.id}
             onSelect={calculator.selectItem}
@@ -57,6 +59,13 @@ function Calculator({ list, items, initialItemId }) {
           <View style={styles.totals}>
             <Total label={t('checked')} amount={formatMoney(spentMinor)} />
             <Total label={t('allItems')} amount={formatMoney(totalMinor)} />
+            {list.budgetMinor !== null && (
+              <Total
+                label={t(spentMinor > list.budgetMinor ? 'overBudget' : 'budgetLeft')}
+                amount={formatMoney(Math.abs(list.budgetMinor - spentMinor))}
+                color={spentMinor > list.budgetMinor ? 'error' : 'text'}
+              />
+            )}
           </View>
         </>
       )}
@@ -65,7 +74,11 @@ function Calculator({ list, items, initialItemId }) {
         currency={list.currency}
         hasItems={items.length > 0}
       />
-      <Keypad onPressKey={calculator.pressKey} onSubmit={calculator.applyPrice} />
+      <Keypad
+        keyRows={CALCULATOR_KEY_ROWS}
+        onPressKey={calculator.pressKey}
+        onSubmit={calculator.applyPrice}
+      />
       {items.length > 0 && (
         <Button
           label={t('apply')}
@@ -77,7 +90,7 @@ function Calculator({ list, items, initialItemId }) {
   );
 }
 
-function Total({ label, amount }) {
+function Total({ label, amount, color }) {
   const colors = useColors();
   return (
     <View
@@ -89,7 +102,9 @@ function Total({ label, amount }) {
       <Text variant="caption" color="textSecondary">
         {label}
       </Text>
-      <Text isNumeric>{amount}</Text>
+      <Text color={color} isNumeric>
+        {amount}
+      </Text>
     </View>
   );
 }
@@ -99,8 +114,8 @@ const styles = StyleSheet.create({
   totals: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   total: {
     flexGrow: 1,
-    minWidth: '45%',
-    paddingHorizontal: SPACING.lg,
+    minWidth: '28%',
+    paddingHorizontal: 10,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.control,
   },

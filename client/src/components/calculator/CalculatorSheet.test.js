@@ -37,16 +37,28 @@ test('iOS announces the result of Equals, and not the keys before it', async () 
   await waitFor(() => expect(announce.mock.calls).toEqual([['5']]));
 });
 
-test('opens on the item whose price was tapped', async () => {
-  await renderList({ items: [{ name: 'Basil' }, MILK] });
+test('lists the items in aisle order, with their checks', async () => {
+  await renderList({ items: [{ ...MILK, checked: true }, { name: 'Apples' }] });
 
-  await pressControl('Price of Milk');
+  await pressControl('Calculator');
 
-  expect(await findControl('Milk', 'radio')).toBeChecked();
+  const rows = await screen.findAllByRole('radio');
+  expect(rows.map((row) => row.props.accessibilityLabel)).toEqual([
+    'Apples, 1 × no price',
+    'Milk, 2 × $1.20, $2.40, Checked',
+  ]);
+});
+
+test('shows what is left of the budget', async () => {
+  await renderList({ budgetMinor: 1000, items: [{ ...MILK, checked: true }] });
+
+  await pressControl('Calculator');
+
+  expect(await screen.findByLabelText('Budget left, $7.60')).toBeOnTheScreen();
 });
 
 test('Apply selects the next unpriced item', async () => {
-  await renderList({ items: [{ name: 'Basil' }, MILK, { name: 'Rice' }] });
+  await renderList({ items: [{ name: 'Apples' }, MILK, { name: 'Rice' }] });
   await pressControl('Calculator');
   await pressKeys(['3']);
 

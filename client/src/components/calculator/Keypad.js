@@ -8,14 +8,21 @@ import { Icon } from '../common/Icon.js';
 import { Text } from '../common/Text.js';
 import { PressableSurface } from '../common/controls/PressableSurface.js';
 
-const KEY_ROWS = [
+export const DIGIT_KEY_ROWS = [
+  ['1', '2', '3'],
+  ['4', '5', '6'],
+  ['7', '8', '9'],
+  ['.', '0', 'backspace'],
+];
+
+export const CALCULATOR_KEY_ROWS = [
   ['clear', '%', 'backspace', '÷'],
   ['7', '8', '9', '×'],
   ['4', '5', '6', '−'],
   ['1', '2', '3', '+'],
   ['00', '0', '.', '='],
 ];
-const OPERATOR_KEYS = KEY_ROWS.map((keys) => keys.at(-1));
+const OPERATOR_KEYS = CALCULATOR_KEY_ROWS.map((keys) => keys.at(-1));
 
 const KEY_NAMES = {
   clear: 'clear',
@@ -38,10 +45,10 @@ const KEYBOARD_ALIASES = {
   ',': '.',
 };
 
-export function Keypad({ onPressKey, onSubmit }) {
+export function Keypad({ keyRows, onPressKey, onSubmit }) {
   useBrowserKeys((event) => {
     const key = KEYBOARD_ALIASES[event.key] ?? event.key;
-    if (KEY_ROWS.flat().includes(key) && !event.ctrlKey && !event.metaKey) {
+    if (keyRows.flat().includes(key) && !event.ctrlKey && !event.metaKey) {
       event.preventDefault();
       // Moving focus off the last clicked control lets Enter apply instead of pressing it again.
       document.activeElement.blur();
@@ -53,7 +60,7 @@ export function Keypad({ onPressKey, onSubmit }) {
 
   return (
     <View style={styles.keypad}>
-      {KEY_ROWS.map((keys) => (
+      {keyRows.map((keys) => (
         <View key={keys[0]} style={styles.row}>
           {keys.map((key) => (
             <Key key={key} value={key} onPress={() => onPressKey(key)} />

@@ -12,6 +12,7 @@ import Animated, {
 import { FONTS, RADIUS, SIZES, SPACING } from '../../constants/theme.js';
 import { useColors } from '../../hooks/common/useColors.js';
 import { useFormatters } from '../../hooks/common/useFormatters.js';
+import { usePriceDescription } from '../../hooks/items/usePriceDescription.js';
 import { CheckMark } from '../common/controls/CheckMark.js';
 import { Touchable } from '../common/controls/Touchable.js';
 import { Emoji } from '../common/Emoji.js';
@@ -96,6 +97,7 @@ export const ItemRow = memo(function ItemRow({
                   {item.note}
                 </Text>
               )}
+              {item.mismatchedPrice && <PriceWarning price={item.mismatchedPrice} />}
             </View>
           </Touchable>
           {hasPrices && (
@@ -111,14 +113,25 @@ export const ItemRow = memo(function ItemRow({
   );
 });
 
+function PriceWarning({ price }) {
+  const { t } = useTranslation('items');
+  const describePrice = usePriceDescription(price.currency);
+  return (
+    <Text variant="caption" color="warning">
+      {t('row.checkPrice', { price: describePrice(price) })}
+    </Text>
+  );
+}
+
 function PriceButton({ item, currency, onPress }) {
   const { t } = useTranslation('items');
   const { formatMoney } = useFormatters(currency);
   const lineTotalMinor = calculateLineTotal(item);
   const amount = lineTotalMinor === null ? null : formatMoney(lineTotalMinor);
+  const unpricedLabelKey = item.mismatchedPrice ? 'row.checkPriceLabel' : 'row.addPriceLabel';
   return (
     <Touchable
-      aria-label={t(amount ? 'row.priceLabel' : 'row.addPriceLabel', { name: item.name, amount })}
+      aria-label={t(amount ? 'row.priceLabel' : unpricedLabelKey, { name: item.name, amount })}
       onPress={onPress}
       style={styles.price}
     >
@@ -127,7 +140,11 @@ function PriceButton({ item, currency, onPress }) {
           {amount}
         </Text>
       ) : (
-        <Icon name="pricetag-outline" size={19} />
+        <Icon
+          name={item.mismatchedPrice ? 'alert-circle' : 'pricetag-outline'}
+          size={19}
+          color={item.mismatchedPrice ? 'warning' : 'textSecondary'}
+        />
       )}
     </Touchable>
   );

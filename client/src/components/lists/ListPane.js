@@ -13,6 +13,7 @@ import { useQuickAdd } from '../../hooks/items/useQuickAdd.js';
 import { useSheet } from '../../hooks/common/sheets/useSheet.js';
 import { useToggleItem } from '../../hooks/items/useToggleItem.js';
 import { CalculatorSheet } from '../calculator/CalculatorSheet.js';
+import { PricePadSheet } from '../calculator/PricePadSheet.js';
 import { IconButton } from '../common/controls/IconButton.js';
 import { Pane } from '../common/layout/Screen.js';
 import { ScreenHeader } from '../common/layout/ScreenHeader.js';
@@ -51,6 +52,7 @@ function LoadedListPane({ list, items, dismissal, style }) {
   const deleteItem = useDeleteItem();
   const actionsSheet = useSheet();
   const calculatorSheet = useSheet();
+  const priceSheet = useSheet();
   const editorSheet = useSheet();
   const reactivationSheet = useSheet();
   const { isPinned, handleLayout } = useHeaderPinning();
@@ -130,7 +132,7 @@ function LoadedListPane({ list, items, dismissal, style }) {
             onToggle={toggle.toggleItem}
             onEdit={editorSheet.open}
             onDelete={deleteItem}
-            onEditPrice={calculatorSheet.open}
+            onEditPrice={priceSheet.open}
           />
         )}
       </View>
@@ -146,9 +148,16 @@ function LoadedListPane({ list, items, dismissal, style }) {
       <CalculatorSheet
         list={list}
         items={items}
-        initialItemId={calculatorSheet.value}
         isOpen={calculatorSheet.isOpen}
         onClose={calculatorSheet.close}
+      />
+      <PricePadSheet
+        list={list}
+        items={items}
+        itemId={priceSheet.value}
+        isOpen={priceSheet.isOpen}
+        onSelectItem={priceSheet.open}
+        onClose={priceSheet.close}
       />
       <ItemEditorSheet
         list={list}

@@ -1,36 +1,12 @@
-import {
-  appendCalculatorKey,
-  convertToMinorUnits,
-  evaluateExpression,
-  LIMITS,
-} from '@tallybag/common';
+import { appendCalculatorKey, evaluatePrice, findItemRow } from '@tallybag/common';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { useFormatters } from '../common/useFormatters.js';
 import { useUpdateItem } from '../items/useItemActions.js';
+import { findNextUnpricedItem, isUnpriced } from './useAisleOrder.js';
 
 const NUMBER_KEY_PATTERN = /^[\d.]/;
-
-const isUnpriced = (item) => item.unitPriceMinor === null;
-
-function findNextUnpricedItem(items, currentItem) {
-  const index = items.indexOf(currentItem);
-  return items.slice(index + 1).find(isUnpriced) ?? items.slice(0, index).find(isUnpriced);
-}
-
-/** Returns `{ priceMinor }`, or `{ error }` with the reason why `expression` is not a price. */
-function evaluatePrice(expression, currency) {
-  const { value, error } = evaluateExpression(expression);
-  if (error) {
-    return { error };
-  }
-  if (Number(value) < 0) {
-    return { error: 'negative' };
-  }
-  const priceMinor = convertToMinorUnits(value, currency);
-  return priceMinor > LIMITS.amountMinor ? { error: 'too_large' } : { priceMinor };
-}
 
 function shouldShowError(error, { lastKey, hasItem }) {
   switch (error) {
@@ -48,17 +24,17 @@ function shouldShowError(error, { lastKey, hasItem }) {
   }
 }
 
-/** The calculator's state. It starts on `initialItemId`, else on the first unpriced item. */
-export function useCalculator({ list, items, initialItemId }) {
+/** The calculator's state. It starts on the first unpriced item of `items`. */
+export function useCalculator({ list, items }) {
   const { t } = useTranslation('calculator');
   const { formatMoney } = useFormatters(list.currency);
-  const [selectedItemId, setSelectedItemId] = useState(initialItemId ?? items.find(isUnpriced)?.id);
+  const [selectedItemId, setSelectedItemId] = useState(items.find(isUnpriced)?.id);
   const [expression, setExpression] = useState('');
   const [lastKey, setLastKey] = useState(null);
   const [selectedBasis, setSelectedBasis] = useState(null);
   const updateMutation = useUpdateItem();
 
-  const selectedItem = items.find((item) => item.id === selectedItemId);
+  const selectedItem = findItemRow(items, selectedItemId);
   const priceBasis = selectedBasis ?? selectedItem?.priceBasis;
   const { priceMinor = null, error } = evaluatePrice(expression, list.currency);
   const canApply = Boolean(selectedItem) && priceMinor !== null && !updateMutation.isPending;

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { putItemInCart } from '../../database/items/cartItems.js';
 import { deleteItem, moveItem, updateItem } from '../../database/items/items.js';
 import { useDatabaseMutation } from '../common/useDatabaseMutation.js';
 import { useUndoToast } from '../common/useUndoToast.js';
@@ -21,6 +22,13 @@ export function useDeleteItem() {
 export function useUpdateItem() {
   return useDatabaseMutation((database, { itemId, changes }) =>
     updateItem(database, itemId, changes),
+  );
+}
+
+/** As `useUpdateItem`, and checks the item too. */
+export function usePutItemInCart() {
+  return useDatabaseMutation((database, { itemId, changes }) =>
+    putItemInCart(database, itemId, changes),
   );
 }
 

@@ -1,4 +1,4 @@
-import { groupItems } from '@tallybag/common';
+import { findItemRow, groupItems } from '@tallybag/common';
 import { useMemo, useState } from 'react';
 import { useCategories } from '../categories/useCategories.js';
 
@@ -12,7 +12,7 @@ function createGroupRows({ items, ...heading }, collapsedKeys) {
   const isExpanded = !collapsedKeys.includes(heading.key);
   const itemRows = (isExpanded ? items : []).map((item, index) => ({
     type: 'item',
-    key: item.id,
+    key: item.rowKey,
     item,
     isFirst: index === 0,
     isLast: index === items.length - 1,
@@ -29,8 +29,7 @@ export function useListRows({ list, items, pinnedCheckedAt, revealedItemId }) {
   const [collapsedKeys, setCollapsedKeys] = useState([DONE_KEY]);
   const [lastRevealedItemId, setLastRevealedItemId] = useState(null);
 
-  const revealedItem =
-    revealedItemId !== lastRevealedItemId && items.find((item) => item.id === revealedItemId);
+  const revealedItem = revealedItemId !== lastRevealedItemId && findItemRow(items, revealedItemId);
   if (revealedItem) {
     const revealedKey = getCategoryKey(getCategory(revealedItem));
     setLastRevealedItemId(revealedItemId);

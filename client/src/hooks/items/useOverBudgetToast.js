@@ -1,7 +1,7 @@
 import { calculateTotals } from '@tallybag/common';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { hideToast, showToast, useToastStore } from '../../store/useToastStore.js';
+import { dismissToast, showToast } from '../../store/useToastStore.js';
 import { useFormatters } from '../common/useFormatters.js';
 
 function findCheckedItem(items, itemId) {
@@ -16,12 +16,11 @@ export function useOverBudgetToast(list, items, { toggleItem, toggledItemId }) {
   const { t } = useTranslation('items');
   const { formatMoney } = useFormatters(list.currency);
   const previousItemsRef = useRef(items);
-  const messageRef = useRef(null);
+  const toastRef = useRef(null);
 
   function showOverBudgetToast(excessMinor, checkedItem) {
-    messageRef.current = t('toasts.overBudget', { amount: formatMoney(excessMinor) });
-    showToast({
-      message: messageRef.current,
+    toastRef.current = showToast({
+      message: t('toasts.overBudget', { amount: formatMoney(excessMinor) }),
       icon: 'alert-circle',
       action: checkedItem && { label: t('common:undo'), onPress: () => toggleItem(checkedItem) },
     });
@@ -31,14 +30,13 @@ export function useOverBudgetToast(list, items, { toggleItem, toggledItemId }) {
     const budgetMinor = list.budgetMinor ?? Infinity;
     const oldSpentMinor = calculateTotals(oldItems).spentMinor;
     const newSpentMinor = calculateTotals(newItems).spentMinor;
-    const isToastVisible = useToastStore.getState().toast?.message === messageRef.current;
 
     if (oldSpentMinor <= budgetMinor && newSpentMinor > budgetMinor) {
       const wasChecked = findCheckedItem(oldItems, toggledItemId);
       const checkedItem = wasChecked ? null : findCheckedItem(newItems, toggledItemId);
       showOverBudgetToast(newSpentMinor - budgetMinor, checkedItem);
-    } else if (newSpentMinor < oldSpentMinor && isToastVisible) {
-      hideToast();
+    } else if (newSpentMinor < oldSpentMinor) {
+      dismissToast(toastRef.current);
     }
   });
 

@@ -3,22 +3,22 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 const VIEW_POSITION = 0.7;
 
-/** Scrolls a FlashList once to the row with `rowKey`, unless that row is already in view. */
-export function useScrollToRow(listRef, rows, rowKey) {
+/** Scrolls a FlashList once to the row of `itemId`, unless that row is already in view. */
+export function useScrollToRow(listRef, rows, itemId) {
   const isMotionReduced = useReducedMotion();
-  const scrolledRowKey = useRef(null);
+  const scrolledItemId = useRef(null);
 
   useEffect(() => {
-    if (rowKey === scrolledRowKey.current) {
+    if (itemId === scrolledItemId.current) {
       return;
     }
     const flashList = listRef.current;
-    const index = rows.findIndex((row) => row.key === rowKey);
+    const index = rows.findIndex((row) => row.item?.id === itemId);
     const layout = index >= 0 && flashList.getLayout(index);
     if (!layout) {
       return;
     }
-    scrolledRowKey.current = rowKey;
+    scrolledItemId.current = itemId;
     const { height } = flashList.getWindowSize();
     const rowOffset = flashList.getFirstItemOffset() + layout.y;
     const visibleOffset = rowOffset - flashList.getAbsoluteLastScrollOffset();
@@ -29,5 +29,5 @@ export function useScrollToRow(listRef, rows, rowKey) {
         animated: !isMotionReduced && Math.abs(visibleOffset) < 2 * height,
       });
     }
-  }, [isMotionReduced, listRef, rowKey, rows]);
+  }, [isMotionReduced, listRef, itemId, rows]);
 }

@@ -1,0 +1,137 @@
+import { calculateLineTotal, calculateTotals, findItemRow } from '@tallybag/common';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/theme.js';
+import { findNextUnpricedItem, useAisleOrder } from '../../hooks/calculator/useAisleOrder.js';
+import { usePricePad } from '../../hooks/calculator/usePricePad.js';
+import { useFormatters } from '../../hooks/common/useFormatters.js';
+import { useServices } from '../../hooks/common/useServices.js';
+import { usePutItemInCart, useUpdateItem } from '../../hooks/items/useItemActions.js';
+import { useBudgetStatus } from '../../hooks/lists/useBudgetStatus.js';
+import { Button } from '../common/controls/Button.js';
+import { FieldError } from '../common/forms/FieldError.js';
+import { Sheet } from '../common/layout/Sheet.js';
+import { Text } from '../common/Text.js';
+import { DIGIT_KEY_ROWS, Keypad } from './Keypad.js';
+import { PricePadFields } from './PricePadFields.js';
+import { PricePadHeader } from './PricePadHeader.js';
+import { PricePadModes } from './PricePadModes.js';
+
+const STATUS_COLORS = { normal: 'textSecondary', warning: 'warning', exceeded: 'error' };
+
+/** Prices the row that holds `itemId`. Apply moves on with `onSelectItem(nextItemId)`. */
+export function PricePadSheet({ list, items, itemId, isOpen, onSelectItem, onClose }) {
+  const { t } = useTranslation('calculator');
+  const item = itemId && findItemRow(items, itemId);
+  return (
+    <Sheet isOpen={isOpen && Boolean(item)} onClose={onClose} label={t('pad.title')}>
+      {item && (
+        <PricePad
+          key={itemId}
+          list={list}
+          items={items}
+          item={item}
+          onSelectItem={onSelectItem}
+          onClose={onClose}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+function PricePad({ list, items, item, onSelectItem, onClose }) {
+  const { t } = useTranslation('calculator');
+  const { haptics } = useServices();
+  const { formatMoney } = useFormatters(list.currency);
+  const orderedItems = useAisleOrder(list, items);
+  const pad = usePricePad(item, list.currency);
+  const applyMutation = useUpdateItem();
+  const cartMutation = usePutItemInCart();
+  const isSaving = applyMutation.isPending || cartMutation.isPending;
+
+  const draft = { ...item, ...pad.cartChanges, checked: true };
+  const lineTotalMinor = pad.changes ? calculateLineTotal(draft) : null;
+  const { spentMinor } = calculateTotals(items.map((row) => (row === item ? draft : row)));
+  const budget = useBudgetStatus({ ...list, spentMinor });
+
+  function handleApplied() {
+    AccessibilityInfo.announceForAccessibility(
+      t('applied', { name: item.name, amount: formatMoney(lineTotalMinor) }),
+    );
+    const nextItem = findNextUnpricedItem(orderedItems, item);
+    if (nextItem) {
+      onSelectItem(nextItem.id);
+    } else {
+      onClose();
+    }
+  }
+
+  function handleChecked() {
+    haptics.playLightImpact();
+    AccessibilityInfo.announceForAccessibility(t('items:row.checked', { name: item.name }));
+    onClose();
+  }
+
+  function applyPrice() {
+    if (pad.changes && !isSaving) {
+      applyMutation.mutate({ itemId: item.id, changes: pad.changes }, { onSuccess: handleApplied });
+    }
+  }
+
+  function putInCart() {
+    if (!isSaving) {
+      cartMutation.mutate(
+        { itemId: item.id, changes: pad.cartChanges },
+        { onSuccess: handleChecked },
+      );
+    }
+  }
+
+  return (
+    <View style={styles.pad}>
+      <PricePadHeader list={list} item={item} pad={pad} lineTotalMinor={lineTotalMinor} />
+      <PricePadModes item={item} pad={pad} />
+      {pad.mode !== 'price' && <PricePadFields pad={pad} />}
+      <FieldError message={pad.error && t(`errors.${pad.error}`)} />
+      <View accessible style={styles.totals}>
+        <Text variant="label" isNumeric>
+          {t('lineTotal', { amount: lineTotalMinor === null ? '–' : formatMoney(lineTotalMinor) })}
+        </Text>
+        <Text variant="label" color={STATUS_COLORS[budget?.status ?? 'normal']} isNumeric>
+          {budget?.label ?? t('lists:budget.spentAmount', { amount: formatMoney(spentMinor) })}
+        </Text>
+      </View>
+      <Keypad keyRows={DIGIT_KEY_ROWS} onPressKey={pad.pressKey} onSubmit={applyPrice} />
+      <View style={styles.buttons}>
+        <Button
+          variant="tonal"
+          label={t('apply')}
+          isDisabled={!pad.changes}
+          onPress={applyPrice}
+          style={styles.apply}
+        />
+        <Button
+          icon="checkmark"
+          label={t('pad.inCart')}
+          isDisabled={!pad.cartChanges}
+          onPress={putInCart}
+          style={styles.cart}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pad: { gap: SPACING.sm },
+  totals: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+    paddingHorizontal: SPACING.xs,
+  },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginTop: SPACING.xs },
+  apply: { flexGrow: 1 },
+  cart: { flexGrow: 12, maxWidth: '100%' },
+});

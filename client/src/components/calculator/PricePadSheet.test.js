@@ -1,0 +1,89 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { findControl, pressControl, renderList } from '../../../test/renderApp.js';
+import { listItems } from '../../database/items/items.js';
+
+const BASIL = { name: 'Basil', categoryId: 'produce' };
+
+async function openPad(list) {
+  const app = await renderList(list);
+  await pressControl(`Add price for ${list.items[0].name}`);
+  return app;
+}
+
+async function typeNumber(text) {
+  for (const key of text) {
+    fireEvent.press(await screen.findByLabelText(key === '.' ? 'Decimal point' : key));
+  }
+}
+
+function waitForFirstItem({ database, list }, expected) {
+  return waitFor(async () =>
+    expect((await listItems(database, list.id))[0]).toMatchObject(expected),
+  );
+}
+
+test('"In the cart" saves the price and checks the row', async () => {
+  const app = await openPad({ items: [BASIL] });
+  await typeNumber('2.99');
+
+  await pressControl('In the cart');
+
+  await waitForFirstItem(app, { unitPriceMinor: 299, checked: true });
+});
+
+test('"In the cart" checks a row without a price', async () => {
+  const app = await openPad({ items: [BASIL] });
+
+  await pressControl('In the cart');
+
+  await waitForFirstItem(app, { unitPriceMinor: null, checked: true });
+});
+
+test('Apply moves to the next unpriced row in aisle order', async () => {
+  await openPad({ items: [BASIL, { name: 'Rice' }, { name: 'Milk' }] });
+  await typeNumber('3');
+
+  await pressControl('Apply');
+
+  expect(await screen.findByRole('heading', { name: 'Milk' })).toBeOnTheScreen();
+});
+
+test('a weight and its price replace the count', async () => {
+  const app = await openPad({ items: [{ name: 'Bananas', quantity: 6 }] });
+  await pressControl('By weight', 'switch');
+  await typeNumber('2.6');
+  await pressControl('Price per lb', 'radio');
+  await typeNumber('.59');
+
+  await pressControl('Apply');
+
+  await waitForFirstItem(app, { quantity: 2.6, unit: 'lb', unitPriceMinor: 59 });
+});
+
+test('a deal raises the quantity to its count', async () => {
+  const app = await openPad({ items: [BASIL] });
+  await pressControl('Deal', 'switch');
+  await typeNumber('5');
+  await pressControl('Buy', 'radio');
+  await typeNumber('3');
+
+  await pressControl('Apply');
+
+  await waitForFirstItem(app, { quantity: 3, unitPriceMinor: 500, priceBasis: 'total' });
+});
+
+test('says before the check that the price would exceed the budget', async () => {
+  await openPad({ budgetMinor: 500, items: [BASIL] });
+
+  await typeNumber('7');
+
+  expect(await screen.findByText('$2.00 over budget')).toBeOnTheScreen();
+});
+
+test('a price over the limit cannot go in the cart', async () => {
+  await openPad({ items: [BASIL] });
+
+  await typeNumber('99999999');
+
+  expect(await findControl('In the cart')).toBeDisabled();
+});
