@@ -20,7 +20,7 @@ test('price pad', async ({ page }) => {
   await captureState(page, 'price-pad');
   await tapControl(page, 'By weight', 'switch');
   await page.keyboard.type('2.6');
-  await tapControl(page, 'Price per', 'radio');
+  await tapControl(page, 'Price per lb', 'radio');
   await page.keyboard.type('19');
   await captureState(page, 'price-pad-weight-over-budget');
   await tapControl(page, 'Deal', 'switch');

@@ -109,6 +109,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 10,
     borderRadius: 14,
   },
-  name: { flexGrow: 1, flexBasis: 60 },
+  name: { flexGrow: 1, maxWidth: '88%' },
   total: { minWidth: 60, textAlign: 'right' },
 });

@@ -12,7 +12,7 @@ function findCheckedItem(items, itemId) {
  * Shows a toast when any change takes Spent over the budget, and hides it when Spent drops.
  * `toggle` is the result of `useToggleItem`: a check made with it can be undone from the toast.
  */
-export function useOverBudgetToast(list, items, { toggleItem, toggledItemId }) {
+export function useOverBudgetToast(list, items, { toggleItem, toggledItemId, isSaving }) {
   const { t } = useTranslation('items');
   const { formatMoney } = useFormatters(list.currency);
   const previousItemsRef = useRef(items);
@@ -41,7 +41,10 @@ export function useOverBudgetToast(list, items, { toggleItem, toggledItemId }) {
   });
 
   useEffect(() => {
-    handleItemsChange(previousItemsRef.current, items);
-    previousItemsRef.current = items;
-  }, [items]);
+    // A check is shown before it is stored, and may still fail.
+    if (!isSaving) {
+      handleItemsChange(previousItemsRef.current, items);
+      previousItemsRef.current = items;
+    }
+  }, [isSaving, items]);
 }

@@ -11,8 +11,8 @@ function writeToggle(database, item) {
 }
 
 /**
- * Returns `toggleItem(item)`, which keeps its identity between renders, and the last
- * `toggledItemId`. The row and the total change before the write finishes, and return to the stored
+ * Returns `toggleItem(item)`, which keeps its identity between renders, the last `toggledItemId`
+ * and `isSaving`. The row and the total change before the write finishes, and return to the stored
  * state if it fails.
  */
 export function useToggleItem(list) {
@@ -36,9 +36,13 @@ export function useToggleItem(list) {
     },
     onSettled() {
       // A write that failed or changed nothing notifies no subscriber, so nothing else refetches.
-      queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
+      return queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
     },
   });
 
-  return { toggleItem: mutation.mutate, toggledItemId: mutation.variables?.id };
+  return {
+    toggleItem: mutation.mutate,
+    toggledItemId: mutation.variables?.id,
+    isSaving: mutation.isPending,
+  };
 }
