@@ -40,11 +40,16 @@ export function createPushService({ pool, notifier, databaseUrl }) {
     return result;
   }
 
-  /** `request` is `{ account, body }`, with the body's bytes. Returns the push response. */
-  async function push(request) {
-    const isLarge = request.body.length > MAX_MAIN_THREAD_BODY_BYTES;
-    const { response, memberIds } = await semaphore.runExclusive(request.account.id, () =>
-      isLarge ? pushInWorker(request) : pushRecords(pool, request),
+  function storePush({ account, body }) {
+    const request = { account, body, serverTime: Date.now() };
+    const isLarge = body.length > MAX_MAIN_THREAD_BODY_BYTES;
+    return isLarge ? pushInWorker(request) : pushRecords(pool, request);
+  }
+
+  /** `body` holds the request's bytes. Returns the push response. */
+  async function push({ account, body }) {
+    const { response, memberIds } = await semaphore.runExclusive(account.id, () =>
+      storePush({ account, body }),
     );
     notifier.publish(memberIds);
     return response;

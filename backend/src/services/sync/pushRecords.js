@@ -96,9 +96,8 @@ async function storeEntries(client, { account, entries }) {
  * Merges the records in the bytes of `body` into the stored ones, in one transaction. Returns the
  * push `response`, and the `memberIds` of the accounts to notify.
  */
-export async function pushRecords(pool, { account, body }) {
+export async function pushRecords(pool, { account, body, serverTime }) {
   const records = parsePushBody(body);
-  const serverTime = Date.now();
   const validation = validateRecords(records, { accountId: account.id, serverTime });
   const { epoch, rejected, memberIds } = await withPipelinedTransaction(pool, (client) =>
     storeEntries(client, { account, entries: validation.entries }),
