@@ -9,6 +9,7 @@ const TRANSFORMED_PACKAGES = [
   '@gorhom',
   '@shopify',
   'uuid',
+  'marked',
   'country-to-currency',
   'react-error-boundary',
   '@lobehub',

@@ -5,6 +5,7 @@ export const LIMITS = {
   unitLength: 20,
   noteLength: 500,
   categoryLabelLength: 30,
+  sectionLength: 30,
   minQuantity: 0.01,
   maxQuantity: 9999,
   quantityDecimals: 3,

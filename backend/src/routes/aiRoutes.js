@@ -21,6 +21,7 @@ const querySchema = z.object({
   listType: z.enum(LIST_TYPES).optional(),
   locale: z.string().refine(isLocale, 'Expected a BCP 47 language tag').optional(),
   currency: z.enum(CURRENCY_CODES, 'Expected an ISO 4217 currency code').optional(),
+  includeSkipped: z.stringbool().optional(),
 });
 const textRequestSchema = z.object({ text: z.string().max(LIMITS.importTextLength) });
 const namesRequestSchema = z.object({

@@ -1,7 +1,7 @@
 export { findCatalogEntry, getCatalogEntries } from './catalogEntries.js';
 export { findItemEmoji } from './findItemEmoji.js';
 export { foldName, splitWords } from './foldName.js';
-export { findCategoryMatch, matchCategory } from './matchCategory.js';
+export { findCategoryMatch, isFood, matchCategory } from './matchCategory.js';
 export { prepareCatalogIndex } from './prepareCatalogIndex.js';
 export { suggestCorrections, suggestItems } from './suggestItems.js';
 export { splitHeadWords } from './splitHeadWords.js';

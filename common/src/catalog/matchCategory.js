@@ -61,3 +61,8 @@ export function findCategoryMatch(name) {
 export function matchCategory(name) {
   return findCategoryMatch(name)?.categoryId ?? FALLBACK_CATEGORY_ID;
 }
+
+/** Returns whether `name` is in one of the food and drink categories. */
+export function isFood(name) {
+  return FOOD_CATEGORY_IDS.includes(matchCategory(name));
+}

@@ -1,7 +1,14 @@
+export { convertSpokenPrices } from './convertSpokenPrices.js';
+export * from './descriptionWords.js';
+export * from './matchWords.js';
 export { parseItemText } from './parseItemText.js';
-export { readCount, readQuantity, readUnit } from './readAmount.js';
-export { parseAmount, splitAmount } from './splitAmount.js';
-export { applyPrice, splitPrice } from './splitPrice.js';
+export { parseQuickAdd } from './parseQuickAdd.js';
+export { readCount, readUnit } from './readAmount.js';
+export { readSpokenFraction, readSpokenNumber } from './readSpokenNumber.js';
+export { parseAmount } from './splitAmount.js';
+export { getSection, splitLabel, splitLines, splitMarker } from './splitLines.js';
+export { splitPhrases } from './splitPhrases.js';
+export { splitPrice } from './splitPrice.js';
 export {
   findUnit,
   formatAmount,

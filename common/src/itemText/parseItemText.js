@@ -1,35 +1,96 @@
+import { isSpaceGrouped } from '../money/numberFormats.js';
 import { normalizeWhitespace } from '../normalizeName.js';
+import { convertSpokenPrices } from './convertSpokenPrices.js';
+import { containsLetterOrEmoji, joinNotes } from './matchWords.js';
+import { isValidQuantity } from './readAmount.js';
 import { splitAmount } from './splitAmount.js';
-import { applyPrice, splitPrice } from './splitPrice.js';
-import { getDefaultPriceBasis } from './units.js';
+import { splitPrice } from './splitPrice.js';
+import { findUnit, getDefaultPriceBasis, getUnitRatio } from './units.js';
 
-function parseUnpricedText(text, options) {
-  const amount = splitAmount(text, options);
-  const item = { name: text, quantity: 1, unit: null, ...amount, hasAmount: amount !== null };
-  return { ...item, unitPriceMinor: null, priceBasis: getDefaultPriceBasis(item.unit) };
+const ITEMS_PER_DOZEN = 12;
+const RAISED_FRACTION = / ?([⁰¹²³⁴-⁹]{1,2})[/⁄]([₀-₉]{1,2})/g;
+/** "1€20" is how French writes 1,20 €. */
+const INNER_EURO_SIGN = /(\d)€(\d\d)\b/g;
+const SPACED_THOUSANDS = /(?<![\d.,/])([1-9]\d{0,2}) (\d{3})(?!\d)/g;
+/** Nobody prices goods by the gram, so "500 g flour @1.20" is the price of the 500 g. */
+const SMALLEST_UNITS = ['mg', 'g', 'ml'];
+
+function normalizeNumbers(text, options) {
+  const plainText = text
+    .replace(RAISED_FRACTION, (match, top, bottom) => ` ${top}/${bottom}`.normalize('NFKC'))
+    .replace(INNER_EURO_SIGN, '$1,$2€')
+    .trim();
+  const isGrouped = /\d \d/.test(text) && isSpaceGrouped(options.locale);
+  return convertSpokenPrices(
+    isGrouped ? plainText.replace(SPACED_THOUSANDS, '$1$2') : plainText,
+    options,
+  );
 }
 
-/** Returns `item` with the price that ends its name, as in "milk $1.20 x2", if there is one. */
-function applyPriceInName(item, options) {
-  const price = splitPrice(item.name, options);
-  return (price && applyPrice({ ...item, name: price.rest }, price)) ?? item;
+function createEntry(name, amount) {
+  const { quantity = 1, unit = null, notes = [] } = amount ?? {};
+  const note = joinNotes(notes);
+  const price = { unitPriceMinor: null, priceBasis: getDefaultPriceBasis(unit) };
+  return { name, quantity, unit, hasAmount: amount !== null, ...price, ...(note && { note }) };
+}
+
+function readUnpricedText(text, options) {
+  const amount = splitAmount(text, options);
+  return createEntry(amount?.name ?? text, amount);
+}
+
+function getImpliedBasis({ unit }, { hasAtSign }) {
+  if (hasAtSign && !SMALLEST_UNITS.includes(unit)) {
+    return 'unit';
+  }
+  return findUnit(unit ?? '')?.isMeasure ? 'total' : getDefaultPriceBasis(unit);
+}
+
+/** Returns `entry` with `price`, or null when the price is per a unit that the amount is not in. */
+function applyPrice(entry, price) {
+  const { foreignPrice, unitPriceMinor, priceUnit } = price;
+  if (foreignPrice) {
+    return { ...entry, foreignPrice };
+  }
+  const priceBasis = price.priceBasis ?? getImpliedBasis(entry, price);
+  if (priceUnit === null || priceUnit === entry.unit) {
+    return { ...entry, unitPriceMinor, priceBasis };
+  }
+  // "350 g salmon $20/kg" is 0.35 kg, and "apples $3/kg" is 1 kg.
+  const isOneUnit = entry.unit === null && (entry.quantity === 1 || !findUnit(priceUnit).isMeasure);
+  const ratio = isOneUnit ? 1 : getUnitRatio(entry.unit, priceUnit);
+  const quantity = Number((entry.quantity * ratio).toFixed(3));
+  return isValidQuantity(quantity)
+    ? { ...entry, quantity, unit: priceUnit, unitPriceMinor, priceBasis }
+    : null;
+}
+
+function convertDozens(entry) {
+  const quantity = Math.round(entry.quantity * ITEMS_PER_DOZEN);
+  const isPricedPerDozen = entry.unitPriceMinor !== null && entry.priceBasis === 'unit';
+  const isConvertible = entry.unit === 'dozen' && !isPricedPerDozen && isValidQuantity(quantity);
+  return isConvertible ? { ...entry, quantity, unit: null } : entry;
 }
 
 /**
- * Reads an amount before or after the name, and a marked price after the name: "2 milk $1.20".
- * Text that is not a valid amount or price stays in `name` unchanged, as does all of the text
- * when `listType` is 'tasks'. Returns `{ name, quantity, unit, hasAmount, unitPriceMinor,
- * priceBasis }`, where `hasAmount` is false when the quantity of 1 is only the default.
+ * Reads the amount and the price in the text of one item: "2 milk $1.20", "half a pound of ham".
+ * Other text stays in `name` as written, as does all of the text when `listType` is 'tasks'.
+ * Returns `{ name, quantity, unit, hasAmount, unitPriceMinor, priceBasis, note?, foreignPrice? }`.
+ * `hasAmount` is false when the quantity of 1 is only the default, `note` is a pack size, and
+ * `foreignPrice` is the text of a price in another currency, which is not applied.
  */
 export function parseItemText(text, { currency, locale, listType } = {}) {
+  const options = { currency, locale };
   const itemText = normalizeWhitespace(text);
   if (listType === 'tasks') {
-    const amount = { quantity: 1, unit: null, hasAmount: false };
-    return { name: itemText, ...amount, unitPriceMinor: null, priceBasis: 'unit' };
+    return createEntry(itemText, null);
   }
-  const price = splitPrice(itemText, { currency, locale });
-  const pricedItem = price && applyPrice(parseUnpricedText(price.rest, { locale }), price);
-  return (
-    pricedItem ?? applyPriceInName(parseUnpricedText(itemText, { locale }), { currency, locale })
-  );
+  const phrase = normalizeNumbers(itemText, options);
+  const price = splitPrice(phrase, options);
+  const pricedEntry =
+    price &&
+    containsLetterOrEmoji(price.rest) &&
+    applyPrice(readUnpricedText(price.rest, options), price);
+  const entry = pricedEntry || readUnpricedText(phrase, options);
+  return convertDozens(pricedEntry || entry.hasAmount ? entry : createEntry(itemText, null));
 }

@@ -21,6 +21,17 @@ test.each([
   ['4 x 330 ml lemonade', 'lemonade', 4, '330 ml'],
   ['lemonade 4x330ml', 'lemonade', 4, '330 ml'],
   ['2 cans tuna', 'tuna', 2, 'can'],
+  ['half a pound of ham', 'ham', 0.5, 'lb'],
+  ['two or three lemons', 'lemons', 3, null],
+  ['a dozen eggs', 'eggs', 12, null],
+  ['1 ¹/₂ cups oats', 'oats', 1.5, 'cup'],
+  ['2 T tahini', 'tahini', 2, 'tbsp'],
+  ['2 t shirts', 't shirts', 2, null],
+  ['1 lb 4 oz lamb', 'lamb', 1.25, 'lb'],
+  ['3 (14 oz) cans chickpeas', 'chickpeas', 3, 'can'],
+  ['180g/6oz polenta', 'polenta', 180, 'g'],
+  ['milk 2 l (blue cap)', 'milk (blue cap)', 2, 'l'],
+  ['4 glass jars', 'glass jars', 4, null],
   ['2 can openers', 'can openers', 2, null],
   ['7 rolls', 'rolls', 7, null],
   ['2 9V batteries', '9V batteries', 2, null],
@@ -46,7 +57,11 @@ test.each([
   'beer 6 pack',
   '2027 calendar',
   '$20 gift card',
-  'milk 1.20',
+  'WD 40',
+  'dash cam',
+  'Large eggs (free range)',
+  'half and half',
+  'shoes size 10.50',
   '10000 screws',
   '500 g',
 ])('%j is parsed as a name with no amount', (text) => {
@@ -66,7 +81,11 @@ test.each([
   '2 milk @ 1,20',
   '2 milk@1.20',
   'milk 2 $1.20',
-  'milk x2 1,20 €',
+  'milk x2 1,20 $',
+  '2 milk 1.20',
+  '$1.20 2 milk',
+  '2 milk ($1.20)',
+  'two milk at a dollar twenty each',
   '2 milk USD 1.20',
   '2 milk at $1.20 each',
 ])('reads the marked price in %j', (text) => {
@@ -84,6 +103,11 @@ test.each([
   ['Butter, 250 g $2.40', 240],
   ['7 rolls, 2.00 for all', 200],
   ['3 limes for $1', 100],
+  ['tuna: 3 cans = $4.50', 450],
+  ['rice 5 lb $6', 600],
+  ['500 g flour @1.20', 120],
+  ['two pizzas for eight dollars fifty', 850],
+  ['two pizzas for eight dollars and five cents', 805],
 ])('the price in %j is for the whole amount', (text, unitPriceMinor) => {
   expect(parseItemText(text, OPTIONS)).toMatchObject({ unitPriceMinor, priceBasis: 'total' });
 });
@@ -105,11 +129,53 @@ test('a price per kg sets the unit of an item that has none', () => {
   expect(parseItemText('apples $3/kg', OPTIONS)).toMatchObject({ unit: 'kg', unitPriceMinor: 300 });
 });
 
-test('a price per kg is not applied to an amount in grams', () => {
-  expect(parseItemText('350 g salmon $20/kg', OPTIONS)).toMatchObject({
-    name: 'salmon $20/kg',
+test.each(['0.5 kg pears $2.99/kg', '0.5 kg pears @2.99', '500 g pears 2.99 per kg'])(
+  'the price in %j is for one kg',
+  (text) => {
+    expect(parseItemText(text, OPTIONS)).toMatchObject({
+      name: 'pears',
+      quantity: 0.5,
+      unit: 'kg',
+      unitPriceMinor: 299,
+      priceBasis: 'unit',
+    });
+  },
+);
+
+test('a price per kg is not applied to a count', () => {
+  expect(parseItemText('3 apples $2/kg', OPTIONS)).toMatchObject({
+    name: 'apples $2/kg',
     unitPriceMinor: null,
   });
+});
+
+test.each(['¥1,200', '2,40 €', 'CA$5', '12 CHF'])(
+  'the foreign price %j is left out and flagged',
+  (foreignPrice) => {
+    expect(parseItemText(`sake ${foreignPrice}`, OPTIONS)).toMatchObject({
+      name: 'sake',
+      unitPriceMinor: null,
+      foreignPrice,
+    });
+  },
+);
+
+test.each([
+  ['tea 158円', 'JPY', 'ja-JP', 158],
+  ['tea 158', 'JPY', 'ja-JP', 158],
+  ['tea 1 200 €', 'EUR', 'fr-FR', 120_000],
+  ['tea 1€20', 'EUR', 'fr-FR', 120],
+  ['tea 3,49 zł', 'PLN', 'en-GB', 349],
+  ['tea Rs.50', 'INR', 'en-IN', 5000],
+  ['tea $2', 'CAD', 'en-US', 200],
+  ['tea for two pounds', 'GBP', 'en-GB', 200],
+])('reads %j as a price in %s', (text, currency, locale, unitPriceMinor) => {
+  expect(parseItemText(text, { currency, locale })).toMatchObject({ name: 'tea', unitPriceMinor });
+});
+
+test('a space groups digits only in a locale that writes them so', () => {
+  expect(parseItemText('1 500 g rice', { locale: 'fr-FR' })).toMatchObject({ quantity: 1500 });
+  expect(parseItemText('1 500 g rice', OPTIONS)).toMatchObject({ quantity: 1, note: '500 g' });
 });
 
 test('the text of a task is not parsed for an amount or a price', () => {

@@ -10,10 +10,12 @@ import { findUnit } from './units.js';
 const NUMBER_START = /^[.,]?\p{N}/u;
 const MIXED_NUMBER = /^(\p{Nd}{1,3})(?: and | & |[ -])(\p{Nd}{1,2}[/⁄]\p{Nd}{1,2}|[¼-¾⅐-⅞])/u;
 const FRACTION = /^(?:\p{Nd}{1,2}[/⁄]\p{Nd}{1,2}|\p{Nd}{0,3}[¼-¾⅐-⅞])/u;
-const DECIMAL = /^[.,]?\p{Nd}+(?:[.,٫．]\p{Nd}+)*/u;
+const DECIMAL = /^[.,]?\p{Nd}+(?:[.,'’٫．]\p{Nd}+)*/u;
 const RANGE_SEPARATOR = /^(?: ?[-–—~] ?|-? (?:to|or) )/i;
 const MULTIPLIER = /^ ?(?:[×*]|x(?![\p{L}-])) ?/iu;
 const UNIT_WORDS = /^ ?(\p{L}+\.?)( ?\p{L}+\.?)?/u;
+/** Recipes abbreviate the spoons by case alone. "2 T shirts" has no unit. */
+const SPOON_LETTER = /^ ?(t)\.?(?= (?!shirt|bone))/i;
 const UNIT_END = /^(?:$|[ ,;:()/+])/;
 
 function readNumber(text, options) {
@@ -33,6 +35,10 @@ function readNumber(text, options) {
   return quantity === null || isRatio ? null : { quantity, rest: text.slice(match[0].length) };
 }
 
+export function isValidQuantity(quantity) {
+  return quantity >= LIMITS.minQuantity && quantity <= LIMITS.maxQuantity;
+}
+
 /** Reads a number, or the upper bound of a range such as "4-6". */
 export function readQuantity(text, options) {
   const lowerBound = readNumber(text, options);
@@ -43,6 +49,11 @@ export function readQuantity(text, options) {
 
 /** Reads a unit of one or two words. Returns `{ unit, spelling, rest }`; see `findUnit`. */
 export function readUnit(text) {
+  const [spoonText, letter] = SPOON_LETTER.exec(text) ?? [];
+  if (letter) {
+    const unit = findUnit(letter === 'T' ? 'tbsp' : 'tsp');
+    return { unit, spelling: letter, rest: text.slice(spoonText.length) };
+  }
   const match = UNIT_WORDS.exec(text);
   if (!match) {
     return null;

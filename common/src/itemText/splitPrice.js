@@ -1,87 +1,110 @@
+import { findCatalogEntry } from '../catalog/catalogEntries.js';
 import { LIMITS } from '../limits.js';
-import { containsOwnCurrencySymbol, isOwnCurrencySymbol } from '../money/currencySymbols.js';
+import { getCurrencyDecimals } from '../money/currencies.js';
+import { isCurrencySymbol, isOwnCurrencySymbol } from '../money/currencySymbols.js';
 import { parseMoney } from '../money/parseMoney.js';
-import { findUnit, getDefaultPriceBasis, isPortionUnit } from './units.js';
+import { LABEL_WORDS } from './splitAmount.js';
+import { findUnit } from './units.js';
 
-const MAX_PRICE_WORD_COUNT = 4;
+const MAX_PRICE_TEXT_LENGTH = 400;
+/** In a currency without decimals, a smaller number with no symbol is a count. */
+const MIN_UNMARKED_INTEGER_PRICE = 100;
 
-const EACH_SUFFIX = /(?: |\/)(?:each|ea\.?|apiece)$/i;
-const TOTAL_SUFFIX = / (?:in total|total|for all)$/i;
-const PER_UNIT_SUFFIX = /(?: per | ?\/ ?)(\p{L}{1,12})$/iu;
-const NUMBER_CHARACTERS = /[\p{Nd}.,'’٫٬]/gu;
+const NUMBER = /(?:^\.|(?<=[ @\p{Sc}])\.)?\p{Nd}+(?:[.,'’٫٬]\p{Nd}+)*(?:[.,][-–](?!\d))?/gu;
+const SYMBOL_BEFORE = /(?:(?:\b[A-Z]{1,3})?\p{Sc}|(?<![\p{L}'’])\p{L}{1,3}\.?) ?$/u;
+const SYMBOL_AFTER = /^ ?(?:\p{Sc}[A-Z]{0,2}|\p{L}{1,7}\.?)(?![\p{L}\p{Nd}])/u;
 /** "99¢", "99p" and "99c". One digit before "c" is a count of cups. */
-const CENTS = /^@?(?:\d\d?¢|\d\d[cp])$/;
-const PRICE_MARK = /@|[.,]\d\d | \d\d[cp]\b/;
-const CONNECTOR = /(?<=.)(?:,| at| for| [-–—=·])$/i;
+const CENTS = /^(?:\d\d?¢|\d\d[cp](?!\p{L}))/u;
+const CONNECTOR = /(?:(?:^| |(?<=\())(?:at|for|about|around|costs?|[-–—~·])|[,:=]| ?@)(?: ?@)? ?$/i;
+const BASIS_SUFFIX =
+  /^(?:[ /](each|ea\.?|apiece|a piece)| (in total|total|for all|for both)|(?: per | an? | ?\/ ?)(\p{L}+))(?!\p{L})/iu;
+/** What can follow a price that has no sign: the end of the text, or a remark. */
+const PRICE_END = /^(?:$|\.$|\)|[,;] | \(| [-–—] | [x×] ?\d)/;
+/** The amount in "$20 gift card" is a face value. */
+const FACE_VALUE_NOUN = /^ (?:\S+ )?(?:gift|voucher|bill|note|coin|credit|top)/i;
 
-/** Removes a trailing "each", "total" or "per kg", which names the price basis. */
-function splitBasisSuffix(text) {
-  if (EACH_SUFFIX.test(text)) {
-    return { rest: text.replace(EACH_SUFFIX, ''), priceBasis: 'unit', priceUnit: null };
+/** Reads "each", "total" or "per kg". Returns `{ length, priceBasis, priceUnit }` or null. */
+function readBasis(text) {
+  const [match, , total, unitText] = BASIS_SUFFIX.exec(text) ?? [];
+  const priceUnit = findUnit(unitText ?? '')?.name ?? null;
+  if (!match || (unitText && !priceUnit)) {
+    return null;
   }
-  if (TOTAL_SUFFIX.test(text)) {
-    return { rest: text.replace(TOTAL_SUFFIX, ''), priceBasis: 'total', priceUnit: null };
-  }
-  const unit = findUnit(PER_UNIT_SUFFIX.exec(text)?.[1] ?? '');
-  if (unit) {
-    return { rest: text.replace(PER_UNIT_SUFFIX, ''), priceBasis: 'unit', priceUnit: unit.name };
-  }
-  return { rest: text, priceBasis: null, priceUnit: null };
+  return { length: match.length, priceBasis: total ? 'total' : 'unit', priceUnit };
 }
 
-/** Returns the price in `text` when an "@", a currency or a basis marks it as one, else null. */
-function parseMarkedPrice(text, { hasBasis, ...options }) {
-  if (CENTS.test(text)) {
-    return parseMoney(`0.${text.replace(/\D/g, '').padStart(2, '0')}`, options);
+function isSymbol(text, options) {
+  const isWord = /^[a-z]{3}$/i.test(text.trim()) && findCatalogEntry(text) !== null;
+  return isCurrencySymbol(text, options) && !findUnit(text.trim()) && !isWord;
+}
+
+/** Returns `{ start, end, symbol, unitPriceMinor }` for the number at `index` with its symbol. */
+function readMoney(text, { 0: number, index }, options) {
+  const cents = CENTS.exec(text.slice(index))?.[0];
+  if (cents) {
+    const unitPriceMinor = parseMoney(`0.${number.padStart(2, '0')}`, options);
+    return { start: index, end: index + cents.length, symbol: '¢', unitPriceMinor };
   }
-  const symbol = text.replace(NUMBER_CHARACTERS, '').trim();
-  // In "2 $1.20", the digits before the symbol are a quantity.
-  const isSymbolInside = /^\p{Nd}.*\p{Nd}$/u.test(text) && symbol !== '';
-  const isDecimalWithBasis = hasBasis && /^\d+[.,]\d\d$/.test(text);
-  const isMarked =
-    text.startsWith('@') ||
-    isDecimalWithBasis ||
-    (symbol !== '' && !isSymbolInside && !findUnit(symbol) && isOwnCurrencySymbol(symbol, options));
-  const priceMinor = isMarked ? parseMoney(text.replace(/^@/, ''), options) : null;
-  return priceMinor !== null && priceMinor <= LIMITS.amountMinor ? priceMinor : null;
+  const end = index + number.length;
+  const [before, after] = [
+    SYMBOL_BEFORE.exec(text.slice(0, index)),
+    SYMBOL_AFTER.exec(text.slice(end)),
+  ].map((match) => (match && isSymbol(match[0], options) ? match[0] : ''));
+  const unitPriceMinor = parseMoney(number, options);
+  return before
+    ? { start: index - before.length, end, symbol: before, unitPriceMinor }
+    : { start: index, end: end + after.length, symbol: after, unitPriceMinor };
+}
+
+/** A number with no symbol is a price when it has exactly the decimals of the currency. */
+function isUnmarkedPrice(number, textBefore, { currency = 'USD' }) {
+  const decimals = getCurrencyDecimals(currency);
+  const isMoneyFormat =
+    decimals === 0
+      ? Number(number) >= MIN_UNMARKED_INTEGER_PRICE
+      : /[.,](\d+)$/.exec(number)?.[1].length === decimals;
+  const previousWord = /(\S+) $/.exec(textBefore)?.[1].toLowerCase();
+  return isMoneyFormat && previousWord !== undefined && !LABEL_WORDS.has(previousWord);
+}
+
+function readPrice(text, numberMatch, options) {
+  const { start, end, symbol, unitPriceMinor } = readMoney(text, numberMatch, options);
+  const basis = readBasis(text.slice(end));
+  const [before, after] = [text.slice(0, start), text.slice(end + (basis?.length ?? 0))];
+  const connector = CONNECTOR.exec(before)?.[0] ?? '';
+  const hasAtSign = connector.includes('@');
+  const hasSign = /\p{Sc}/u.test(symbol) && !FACE_VALUE_NOUN.test(after);
+  const isAtEnd =
+    PRICE_END.test(after) &&
+    (symbol !== '' ||
+      hasAtSign ||
+      basis?.priceBasis === 'total' ||
+      isUnmarkedPrice(numberMatch[0], before, options));
+  if (!(hasSign || isAtEnd) || unitPriceMinor === null || unitPriceMinor > LIMITS.amountMinor) {
+    return null;
+  }
+  const rest = (before.slice(0, before.length - connector.length).trim() + after)
+    .replace(/ ?\(\)|(?<=\()[,;]? /, '')
+    .trim();
+  if (symbol !== '' && symbol !== '¢' && !isOwnCurrencySymbol(symbol, options)) {
+    return { rest, foreignPrice: text.slice(start, end) };
+  }
+  const priceBasis = basis?.priceBasis ?? (/for|=/i.test(connector) ? 'total' : null);
+  return { rest, unitPriceMinor, hasAtSign, priceBasis, priceUnit: basis?.priceUnit ?? null };
 }
 
 /**
- * Splits a marked price from the end of single-spaced `text`. Returns `{ rest, unitPriceMinor,
- * hasAtSign, priceBasis, priceUnit }` or null. The last two are null unless the text names them.
+ * Removes the last price from single-spaced `text`. Returns null, `{ rest, foreignPrice }` for a
+ * price in another currency, or `{ rest, unitPriceMinor, hasAtSign, priceBasis, priceUnit }`. The
+ * last two are null unless the text names them.
  */
 export function splitPrice(text, options) {
-  const hasPriceMark = () => PRICE_MARK.test(text) || containsOwnCurrencySymbol(text, options);
-  if (!/\p{Nd}/u.test(text) || !hasPriceMark()) {
-    return null;
-  }
-  const suffix = splitBasisSuffix(text.replace(/ \(([^()]{1,40})\)$/, ' $1'));
-  const priceOptions = { ...options, hasBasis: suffix.priceBasis !== null };
-  const words = suffix.rest.replace(/(\S)@(?=\d)/, '$1 @').split(' ');
-  const firstIndex = Math.max(1, words.length - MAX_PRICE_WORD_COUNT);
-  for (let index = firstIndex; index < words.length; index += 1) {
-    const unitPriceMinor = parseMarkedPrice(words.slice(index).join(' '), priceOptions);
-    if (unitPriceMinor !== null) {
-      const textBefore = words.slice(0, index).join(' ');
-      const priceBasis = suffix.priceBasis ?? (/ for$/i.test(textBefore) ? 'total' : null);
-      const rest = textBefore.replace(CONNECTOR, '');
-      const hasAtSign = words[index].startsWith('@');
-      return { ...suffix, rest, unitPriceMinor, hasAtSign, priceBasis };
+  const numberMatches = text.length > MAX_PRICE_TEXT_LENGTH ? [] : [...text.matchAll(NUMBER)];
+  for (const numberMatch of numberMatches.reverse()) {
+    const price = readPrice(text, numberMatch, options);
+    if (price) {
+      return price;
     }
   }
   return null;
-}
-
-/**
- * Returns `item` with a price from `splitPrice`, or null when the price is for another unit: a
- * price per kg does not apply to an amount in grams or pieces.
- */
-export function applyPrice(item, { unitPriceMinor, hasAtSign, priceBasis, priceUnit }) {
-  const unit = item.unit ?? (item.quantity === 1 ? priceUnit : null);
-  if (priceUnit !== null && priceUnit !== unit) {
-    return null;
-  }
-  // "3 slices pizza @2.50" is a price per slice, not the price of one pack.
-  const defaultBasis = hasAtSign && isPortionUnit(unit) ? 'unit' : getDefaultPriceBasis(unit);
-  return { ...item, unit, unitPriceMinor, priceBasis: priceBasis ?? defaultBasis };
 }

@@ -35,6 +35,19 @@ const UNITS_BY_SPELLING = new Map([
   ...parseUnitTable(COUNT_UNITS, { isMeasure: false, priceBasis: 'unit' }),
 ]);
 
+/** Each table gives the size of its units as a multiple of the smallest one. */
+const UNIT_SIZE_TABLES = [
+  { mg: 1, g: 1000, kg: 1_000_000 },
+  { ml: 1, cl: 10, dl: 100, l: 1000 },
+  { oz: 1, lb: 16 },
+].map((sizes) => new Map(Object.entries(sizes)));
+
+/** Returns the size of one `unit` in `otherUnit`, or null when they are not convertible. */
+export function getUnitRatio(unit, otherUnit) {
+  const sizes = UNIT_SIZE_TABLES.find((table) => table.has(unit) && table.has(otherUnit));
+  return sizes ? sizes.get(unit) / sizes.get(otherUnit) : null;
+}
+
 /** Returns the result of `parseUnitLine` with `{ isMeasure, priceBasis }` for `spelling`, or null. */
 export function findUnit(spelling) {
   return UNITS_BY_SPELLING.get(spelling.toLowerCase().replaceAll('.', '')) ?? null;

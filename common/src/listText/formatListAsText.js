@@ -32,19 +32,30 @@ function groupByCategoryLabel({ list, items, getCategoryLabel }) {
   return groups;
 }
 
+function formatBlock(heading, items, options) {
+  const openItems = items.filter((item) => !item.checked);
+  const checkedItems = items.filter((item) => item.checked);
+  const itemTexts = [...openItems, ...checkedItems].map((item) => formatItem(item, options));
+  return [heading, ...itemTexts].join('\n');
+}
+
 /**
- * Returns `list` as plain text for the share sheet: its name, then one block for each category,
- * with open items first. Import text reads the same items back.
+ * Returns `list` as plain text for the share sheet: its name, one block for each category of the
+ * items without a section, then one for each section, whose heading ends with a colon. Open items
+ * come first. Import text reads the same items back.
  * `getCategoryLabel(categoryId, item)` returns a heading; `item` is one item of that category.
  */
 export function formatListAsText({ list, items, getCategoryLabel, locale }) {
   const options = { currency: list.currency, locale };
-  const groups = groupByCategoryLabel({ list, items, getCategoryLabel });
-  const blocks = [...groups].map(([label, groupItems]) => {
-    const openItems = groupItems.filter((item) => !item.checked);
-    const checkedItems = groupItems.filter((item) => item.checked);
-    const itemTexts = [...openItems, ...checkedItems].map((item) => formatItem(item, options));
-    return [label, ...itemTexts].join('\n');
-  });
+  const sections = [...new Set(items.map((item) => item.section).filter(Boolean))];
+  const groups = [
+    ...groupByCategoryLabel({
+      list,
+      items: items.filter((item) => !item.section),
+      getCategoryLabel,
+    }),
+    ...sections.map((section) => [`${section}:`, items.filter((item) => item.section === section)]),
+  ];
+  const blocks = groups.map(([heading, groupItems]) => formatBlock(heading, groupItems, options));
   return [list.name, ...blocks].join('\n\n');
 }

@@ -1,8 +1,11 @@
 import { parseItemText } from '../itemText/parseItemText.js';
 import { formatAmount, getDefaultPriceBasis, normalizeUnit } from '../itemText/units.js';
 import { LIMITS } from '../limits.js';
+import { getCurrencyDecimals } from '../money/currencies.js';
+import { isOwnCurrencySymbol } from '../money/currencySymbols.js';
 import { formatMoney } from '../money/formatMoney.js';
 import { parseMoney } from '../money/parseMoney.js';
+import { normalizeNumberText } from '../money/parseDecimal.js';
 import { parseQuantity } from '../money/quantities.js';
 import { normalizeWhitespace } from '../normalizeName.js';
 
@@ -30,7 +33,8 @@ function formatPrice({ unit, unitPriceMinor, priceBasis }, options) {
 export function formatItemLine(item, options) {
   const name = normalizeWhitespace(item.name);
   // An explicit "1" marks the end of a name that would otherwise be read as having an amount.
-  const isAmbiguous = name.includes('·') || parseItemText(name, options).name !== name;
+  // A reader in another locale or currency can take any digits for an amount or a price.
+  const isAmbiguous = /[·\p{N}]/u.test(name) || parseItemText(name, options).name !== name;
   const fields = [name];
   if (item.quantity !== 1 || item.unit || isAmbiguous) {
     fields.push(formatAmount(item, options));
@@ -41,18 +45,33 @@ export function formatItemLine(item, options) {
   return fields.join(FIELD_SEPARATOR);
 }
 
-function parsePriceField(field, options) {
-  const match = PRICE_FIELD.exec(field);
-  const unitPriceMinor = match && parseMoney(match[1], options);
-  if (unitPriceMinor === null || unitPriceMinor > LIMITS.amountMinor) {
-    return null;
-  }
-  return { unitPriceMinor, priceBasis: match[2].toLowerCase() === 'total' ? 'total' : 'unit' };
+/** The sender's locale is not known, but `formatMoney` writes all the decimals of the currency. */
+function parseFormattedNumber(text, options) {
+  const decimals = getCurrencyDecimals(options.currency ?? 'USD');
+  const hasAllDecimals = decimals === 0 || /[.,٫](\d+)$/.exec(text)?.[1].length === decimals;
+  return hasAllDecimals ? Number(text.replace(/\D/g, '')) : parseMoney(text, options);
 }
 
-function parseAmountField(field, options) {
+function parsePriceField(field, options) {
+  const [, money = '', basis] = PRICE_FIELD.exec(normalizeNumberText(field)) ?? [];
+  const number = /\d(?:[\d\s.,'’٫٬]*\d)?/.exec(money)?.[0];
+  if (!number) {
+    return null;
+  }
+  if (number !== money && !isOwnCurrencySymbol(money, options)) {
+    return { foreignPrice: money };
+  }
+  const unitPriceMinor = parseFormattedNumber(number, options);
+  const priceBasis = basis.toLowerCase() === 'total' ? 'total' : 'unit';
+  return unitPriceMinor === null || unitPriceMinor > LIMITS.amountMinor
+    ? null
+    : { unitPriceMinor, priceBasis };
+}
+
+function parseAmountField(field) {
   const match = AMOUNT_FIELD.exec(field);
-  const quantity = match && parseQuantity(match[1], options);
+  // `formatAmount` groups no digits, so a comma is the decimal mark of the sender's locale.
+  const quantity = match && parseQuantity(match[1].replace(',', '.'), { locale: 'en' });
   if (quantity === null || quantity < LIMITS.minQuantity || quantity > LIMITS.maxQuantity) {
     return null;
   }
@@ -70,11 +89,11 @@ export function parseItemLine(line, options) {
   if (price) {
     fields.pop();
   }
-  const amount = fields.length > 1 ? parseAmountField(fields[fields.length - 1], options) : null;
+  const amount = fields.length > 1 ? parseAmountField(fields[fields.length - 1]) : null;
   if (!amount) {
     return { ...parseItemText(fields.join(FIELD_SEPARATOR), options), ...price };
   }
   const name = fields.slice(0, -1).join(FIELD_SEPARATOR);
   const priceBasis = getDefaultPriceBasis(amount.unit);
-  return { name, ...amount, unitPriceMinor: null, priceBasis, ...price };
+  return { name, ...amount, hasAmount: true, unitPriceMinor: null, priceBasis, ...price };
 }

@@ -1,24 +1,15 @@
 import Big from 'big.js';
 
-import { getDefaultPriceBasis, isPortionUnit } from '../itemText/units.js';
+import { getDefaultPriceBasis, getUnitRatio, isPortionUnit } from '../itemText/units.js';
 import { calculateLineTotal } from './totals.js';
-
-/** Each table gives the size of its units as a multiple of the smallest one. */
-const UNIT_SIZE_TABLES = [
-  { mg: 1, g: 1000, kg: 1_000_000 },
-  { ml: 1, cl: 10, dl: 100, l: 1000 },
-  { oz: 1, lb: 16 },
-].map((sizes) => new Map(Object.entries(sizes)));
 
 /** A count above this that is then given a unit such as g was a measure all along. */
 const MAX_LIKELY_COUNT = 24;
 
 /** Returns the price per `unit` of a `line` that is priced per unit, as a Big, or null. */
 function convertUnitPrice(line, unit) {
-  const sizes = UNIT_SIZE_TABLES.find((table) => table.has(line.unit) && table.has(unit));
-  return sizes
-    ? new Big(line.unitPriceMinor).times(sizes.get(unit)).div(sizes.get(line.unit))
-    : null;
+  const ratio = getUnitRatio(unit, line.unit);
+  return ratio === null ? null : new Big(line.unitPriceMinor).times(ratio);
 }
 
 /** "500", then 1.20, then "g" is 1.20 for 500 g, as it is when the unit is entered first. */

@@ -4,11 +4,45 @@ import { getCurrencyFormat } from './numberFormats.js';
 
 /** A currency sign with an optional country prefix or suffix: "$", "R$", "US$", "$US". */
 const CURRENCY_SIGN = /^[A-Z]{0,3}\p{Sc}[A-Z]{0,2}$/u;
-const IGNORED_CHARACTERS = /[\s.,٫\p{Nd}\p{Cf}]/gu;
+const IGNORED_CHARACTERS = /[\s.,'’٫٬\p{Nd}\p{Cf}]/gu;
 
-const CURRENCY_WORDS = new Set(
-  `dollar dollars euro euros rupee rupees peso pesos yen kr kč zł fr lei rs rp rm tl
-  руб грн лв 円 元 원`.split(/\s+/),
+/** Each line is the symbols that people write for a currency, then the currencies that share them. */
+const SYMBOL_TABLE = `
+  $ dollar dollars bucks: USD CAD AUD NZD SGD HKD TWD BRL MXN ARS CLP COP UYU DOP JMD TTD BBD BSD BZD XCD FJD NAD
+  peso pesos: MXN ARS CLP COP UYU DOP PHP
+  r$: BRL
+  uk£: GBP
+  € euro euros: EUR
+  £ quid: GBP EGP
+  ¥ ￥: JPY CNY
+  円 yen: JPY
+  元: CNY TWD
+  ₩ 원: KRW
+  ₹ rs rupee rupees: INR PKR LKR NPR MUR
+  kr: SEK NOK DKK ISK
+  fr: CHF
+  zł: PLN
+  kč: CZK
+  lei: RON
+  лв: BGN
+  ₽ руб: RUB
+  ₴ грн: UAH
+  ₺ tl: TRY
+  rp: IDR
+  rm: MYR
+  ₪: ILS
+  ₦: NGN
+  ₱: PHP
+  ₫: VND
+  ฿: THB
+`;
+const CURRENCIES_BY_SYMBOL = new Map(
+  SYMBOL_TABLE.trim()
+    .split('\n')
+    .flatMap((line) => {
+      const [symbols, currencies] = line.split(':').map((text) => text.trim().split(' '));
+      return symbols.map((symbol) => [symbol, currencies]);
+    }),
 );
 
 function foldSymbol(text) {
@@ -20,16 +54,16 @@ const getOwnSymbols = memoizeByLocale(({ currency, locale }) =>
   currency ? [currency, getCurrencyFormat({ currency, locale }).format(0)].map(foldSymbol) : [],
 );
 
-/** Returns whether `text` is a currency sign, or the code or localized symbol of `currency`. */
+/** Returns whether `text` can stand for `options.currency`. Any symbol can when that is not set. */
 export function isOwnCurrencySymbol(text, options) {
-  return CURRENCY_SIGN.test(text.trim()) || getOwnSymbols(options).includes(foldSymbol(text));
-}
-
-/** Returns whether a symbol that `isOwnCurrencySymbol` accepts can occur anywhere in `text`. */
-export function containsOwnCurrencySymbol(text, options) {
-  const foldedText = foldSymbol(text);
+  const symbol = foldSymbol(text);
   return (
-    /\p{Sc}/u.test(text) || getOwnSymbols(options).some((symbol) => foldedText.includes(symbol))
+    !options.currency ||
+    getOwnSymbols(options).includes(symbol) ||
+    CURRENCIES_BY_SYMBOL.get(symbol)?.includes(options.currency) === true ||
+    // A sign with the start of the code: "US$", "$US", "JP¥", "C$".
+    (/^\p{Sc}[a-z]+$|^[a-z]+\p{Sc}$/u.test(symbol) &&
+      options.currency.toLowerCase().startsWith(symbol.replace(/\p{Sc}/u, '')))
   );
 }
 
@@ -38,7 +72,8 @@ export function isCurrencySymbol(text, options) {
   // Another currency's code must be in upper case, because "cup" and "pen" are also words.
   return (
     isCurrencyCode(text.trim()) ||
-    CURRENCY_WORDS.has(foldSymbol(text)) ||
-    isOwnCurrencySymbol(text, options)
+    CURRENCY_SIGN.test(text.trim()) ||
+    CURRENCIES_BY_SYMBOL.has(foldSymbol(text)) ||
+    getOwnSymbols(options).includes(foldSymbol(text))
   );
 }

@@ -20,3 +20,10 @@ const formatOneHalf = memoizeByLocale(({ locale }) => new Intl.NumberFormat(loca
 export function getDecimalSeparator(locale) {
   return formatOneHalf({ locale }).includes(',') ? ',' : '.';
 }
+
+const formatMillion = memoizeByLocale(({ locale }) => new Intl.NumberFormat(locale).format(1e6));
+
+/** Returns whether `locale` separates groups of digits with a space. */
+export function isSpaceGrouped(locale) {
+  return /\s/.test(formatMillion({ locale }));
+}

@@ -2,6 +2,7 @@ import { LIMITS } from '@tallybag/common';
 
 import { categorizeName } from '../categories/categorizeName.js';
 
+const OPTIONAL_FIELDS = ['section', 'recipeTitle', 'foreignPrice', 'skipReason'];
 const ELLIPSIS = '…';
 /** Below the threshold at which Review marks a row. */
 const UNCERTAIN_CONFIDENCE = 0.3;
@@ -20,7 +21,7 @@ function splitAtLimit(text, maxLength) {
 
 /**
  * Returns the entries for one parsed item: normally one. No text is dropped at a limit. The end of
- * a long name moves to the note, and the end of a long note continues in further entries.
+ * a long name moves to the note, and the end of a long note continues in skipped entries.
  */
 export function createEntries(item, options) {
   const { quantity = 1, unit = null, unitPriceMinor = null, priceBasis } = item;
@@ -35,12 +36,17 @@ export function createEntries(item, options) {
   if (unitPriceMinor !== null) {
     Object.assign(entry, { unitPriceMinor, priceBasis });
   }
-  if (item.isUncertain || name.overflow || note.overflow) {
+  for (const field of OPTIONAL_FIELDS.filter((candidate) => item[candidate])) {
+    entry[field] = item[field];
+  }
+  if (item.skipReason) {
+    entry.isSkipped = true;
+  } else if (name.overflow || note.overflow) {
     entry.confidence = UNCERTAIN_CONFIDENCE;
   }
   if (!note.overflow) {
     return [entry];
   }
-  const continuations = createEntries({ name: note.overflow }, options);
-  return [entry, ...continuations.map((next) => ({ ...next, confidence: UNCERTAIN_CONFIDENCE }))];
+  const skipReason = item.skipReason ?? 'other';
+  return [entry, ...createEntries({ name: note.overflow, skipReason }, options)];
 }

@@ -15,9 +15,9 @@ describe('messages', () => {
     ]);
   });
 
-  test('a product in any other sentence gives a marked row', () => {
-    expect(parseText('I dropped the eggs', OPTIONS)).toMatchObject([
-      { name: 'eggs', note: 'I dropped the eggs', confidence: 0.3 },
+  test('a product in any other sentence is skipped, with the sentence as its note', () => {
+    expect(parseText('I dropped the eggs', { ...OPTIONS, includeSkipped: true })).toMatchObject([
+      { name: 'eggs', note: 'I dropped the eggs', isSkipped: true },
     ]);
   });
 

@@ -1,80 +1,133 @@
-import { normalizeWhitespace, NOTE_MARKER } from '@tallybag/common';
+import {
+  containsLetterOrEmoji,
+  normalizeWhitespace,
+  NOTE_MARKER,
+  parseAmount,
+  splitLines,
+  splitMarker,
+  splitNormalizedWords,
+} from '@tallybag/common';
 
-import { splitNormalizedWords } from '../words/matchWords.js';
+import { removeMarkup, separateHiddenText } from '../formats/removeMarkup.js';
 
-const LINE_END = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 const INLINE_NUMBER_BREAK = /\s(?=\d{1,2}[.)]\s?\p{L})/u;
-/** Control characters except the tab, and format characters that no writing system requires. */
-const IGNORED_CHARACTERS = /[^\P{Cc}\t]|[\u00ad\u200b\u2060\ufeff\u200e\u200f\u202a-\u202e]/gu;
+const CHAT_TIME = String.raw`[\d/.,\- ]{0,14}\d[:.]\d\d(?::\d\d)?(?: ?[ap]\.?m\.?)?[\d/., ]{0,14}`;
+/** "[10/01/27, 14:32] Ana: " and "10/01/27, 14:32 - Ana: ". A system line has no sender. */
+const CHAT_PREFIX = new RegExp(
+  `^(?:\\[${CHAT_TIME}\\]|(?=\\S+[/.-]\\d+[/.-])${CHAT_TIME} -) ([^:]{1,40}: )?`,
+  'i',
+);
+const CHAT_NOTICE =
+  /^<?(?:\w+ omitted|attached: .*|(?:this message was|you) deleted.*|null|missed \w+ call.*|messages and calls are .*)>?$/i;
+const CHAT_EDIT_MARK = / ?<this message was edited>$/i;
+/** The line above a message in other chat apps: "Ana — Today at 5:02 PM". */
+const CHAT_HEADER =
+  /^(?:[\p{L} ]{0,30}[—,] |[\p{L} ]{1,30} )?\[?(?:(?:today|yesterday)(?: at)? |[\d/.-]{6,10},? )\d\d?:\d\d(?: ?[ap]m)?\]?$|^on .{6,80} wrote:$/iu;
+const HEADING_MARKS = /^#{1,6} (.+?)(?: #+)?$|^={2,6} ?(.+?) ?={2,6}$/;
+/** Word processors and plain notes use a letter as a bullet or a tick. */
+const LETTER_MARKER = /^([oxv])\s+(?=\S)/i;
+const UNDERLINE = /^[-=]{3,}$/;
 
-const CHAT_TIME = String.raw`[\d/.,\- ]{0,14}\d[:.]\d\d(?::\d\d)?(?: ?[ap]m)?[\d/., ]{0,14}`;
-/** "[10/01/27, 14:32] Ana: " and "10/01/27, 14:32 - Ana: ", as messengers export them. */
-const CHAT_PREFIX = new RegExp(`^(?:\\[${CHAT_TIME}\\]|${CHAT_TIME} -) [^:]{1,40}: `, 'i');
+function createLine(text, fields) {
+  return { kind: null, ...fields, text, words: splitNormalizedWords(text) };
+}
 
-/** The first pattern that matches gives the line's marker. */
-const MARKER_PATTERNS = [
-  ['checkbox', /^[☐☑☒]\ufe0f? ?/u],
-  ['note', new RegExp(`^${NOTE_MARKER} ?`)],
-  ['heading', /^#{1,6} /],
-  ['bullet', /^(?:[-*+•] ?)?(?:\[[ x✓]?\]|\([ x]?\)) ?/i],
-  ['bullet', /^(?:[-–—+>]{1,3} |[*] |[-–*](?=[\p{L}\p{N}])(?!.*\*$))/u],
-  ['bullet', /^[•◦‣⁃∙·●○■□▪▫▢◻◽⬜►▶➤→✓✔✅❌🔲🔹🔸・\uf0b7\uf0a7]\ufe0f? ?/u],
-  ['number', /^(?:\(?\d{1,3}\) ?|\d{1,3}[.、](?: |(?=\p{L}))|[a-z]\) |\d\ufe0f?\u20e3 ?)/iu],
-];
-
-function splitMarker(text) {
-  for (const [marker, pattern] of MARKER_PATTERNS) {
-    const match = pattern.exec(text);
-    if (match) {
-      return { marker, text: text.slice(match[0].length) };
-    }
+function readMarkedText(fullText, hasLetterMarkers) {
+  const heading = HEADING_MARKS.exec(fullText);
+  const letter = hasLetterMarkers && LETTER_MARKER.exec(fullText);
+  if (heading) {
+    return { marker: 'heading', text: heading[1] ?? heading[2] };
   }
-  return { marker: null, text };
+  if (letter) {
+    return {
+      marker: /o/i.test(letter[1]) ? 'bullet' : 'checked',
+      text: fullText.slice(letter[0].length),
+    };
+  }
+  return splitMarker(fullText);
 }
 
-/** Removes the checkbox of "1. [ ] milk" or "- ☐ milk". */
-function splitNestedMarker(text) {
-  const nested = splitMarker(text);
-  return nested.marker === 'bullet' || nested.marker === 'checkbox' ? nested.text : text;
-}
-
-/** Removes Markdown emphasis and link targets. */
-function removeMarkup(text) {
-  return text
-    .replace(/\*\*|__|~~/g, '')
-    .replace(/^[*_](.+)[*_]$/, '$1')
-    .replace(/\[([^[\]]{1,100})\]\([^()\s]{1,300}\)/g, '$1')
-    .trim();
-}
-
-/**
- * Returns `{ source, text, normalizedWords, marker }` for one line. `source` keeps its tabs, and
- * `text` is single-spaced and has no marker.
- */
-function readLine(rawLine) {
-  const source = rawLine.toWellFormed().replace(IGNORED_CHARACTERS, '');
-  const { marker, text } = splitMarker(normalizeWhitespace(source).replace(CHAT_PREFIX, ''));
-  const isVerbatim = marker === 'checkbox' || marker === 'note';
-  const plainText = isVerbatim ? text : removeMarkup(marker ? splitNestedMarker(text) : text);
-  return { source, text: plainText, normalizedWords: splitNormalizedWords(plainText), marker };
+function readLine(source, hasLetterMarkers) {
+  const spacedText = normalizeWhitespace(source);
+  const [chatPrefix = '', sender] = CHAT_PREFIX.exec(spacedText) ?? [];
+  const fullText = spacedText.slice(chatPrefix.length).replace(CHAT_EDIT_MARK, '');
+  const fields = { source, indent: source.search(/\S/), isChat: chatPrefix !== '' };
+  if ((chatPrefix && !sender) || CHAT_NOTICE.test(fullText) || CHAT_HEADER.test(fullText)) {
+    return createLine(fullText, { ...fields, kind: 'other' });
+  }
+  // Tallybag exports these three markers, and the text after them is exact.
+  if (fullText.startsWith(NOTE_MARKER)) {
+    return createLine(fullText.slice(1).trim(), { ...fields, marker: 'note' });
+  }
+  if (/^[☐☑]/.test(fullText)) {
+    const text = fullText.replace(/^.\ufe0f? ?/, '');
+    return createLine(text, { ...fields, marker: 'checkbox', isChecked: fullText[0] === '☑' });
+  }
+  const { marker, text } = readMarkedText(fullText, hasLetterMarkers);
+  const isChecked = marker === 'checked' || /^~.+~$|^<(?:s|del)>/.test(text);
+  const isBold = !marker && /^(\*\*?|__)[^*_]+\1:?$/.test(text);
+  const lineMarker = marker === 'checked' ? 'bullet' : marker;
+  return createLine(removeMarkup(text), { ...fields, marker: lineMarker, isChecked, isBold });
 }
 
 /** Splits "1. milk 2. eggs" into one line for each number. */
-function splitInlineNumbers(rawLine) {
-  const parts = rawLine.split(INLINE_NUMBER_BREAK);
+function splitInlineNumbers(source) {
+  const parts = source.split(INLINE_NUMBER_BREAK);
   const isSequence = parts.every((part, index) => Number.parseInt(part, 10) === index + 1);
-  return isSequence ? parts : [rawLine];
+  return isSequence ? parts : [source];
 }
 
-/** Returns the non-empty lines of `text`, with `isFirst`, and `startsBlock` after an empty line. */
-export function readLines(text) {
+/**
+ * Joins each line that contains only an amount with its name. Copying a web page or a table can put
+ * the two on separate lines. The amounts follow their names when the text ends with one.
+ */
+function joinAmountLines(lines, options) {
+  const isAmount = (line) => /^\p{N}/u.test(line?.text) && parseAmount(line.text, options) !== null;
+  const isNameFirst = isAmount(lines.at(-1));
+  const joinedLines = [];
+  for (const line of lines) {
+    const previous = joinedLines.at(-1);
+    const [amountLine, nameLine] = isNameFirst ? [line, previous] : [previous, line];
+    const isPair =
+      nameLine && !line.marker && isAmount(amountLine) && !/\p{N}/u.test(nameLine.text);
+    joinedLines.push(
+      isPair ? createLine(`${previous.text} ${line.text}`, joinedLines.pop()) : line,
+    );
+  }
+  return joinedLines;
+}
+
+/**
+ * Returns the non-empty lines of `text` as `{ kind, source, text, words, marker, indent,
+ * startsBlock, isChecked, isBold, isChat }`. `text` is single-spaced and has no marker or markup,
+ * `startsBlock` is true after an empty line, and `kind` is null until the line is classified.
+ */
+export function readLines(text, options) {
+  const { visibleText, hiddenTexts } = separateHiddenText(splitLines(text).join('\n'));
+  const sources = visibleText.split('\n').flatMap(splitInlineNumbers);
+  const hasLetterMarkers = sources.filter((source) => /^\s*[ox]\s+\S/i.test(source)).length > 1;
   const lines = [];
   let startsBlock = true;
-  for (const line of text.split(LINE_END).flatMap(splitInlineNumbers).map(readLine)) {
-    if (line.text !== '') {
-      lines.push({ ...line, startsBlock, isFirst: lines.length === 0 });
+  let isAfterBullet = false;
+  for (const line of sources.map((source) => readLine(source, hasLetterMarkers))) {
+    if (UNDERLINE.test(line.source.trim()) && !startsBlock && lines.at(-1)?.startsBlock) {
+      lines.at(-1).isBold = true;
     }
-    startsBlock = line.text === '';
+    const isEmpty =
+      !/[\p{L}\p{N}\p{So}]/u.test(line.text) && !['checkbox', 'note'].includes(line.marker);
+    if (!isEmpty && line.text !== '') {
+      lines.push({
+        ...line,
+        startsBlock,
+        marker: line.marker ?? (isAfterBullet ? 'bullet' : null),
+      });
+    }
+    // A page can put a bullet on its own line, above its text.
+    isAfterBullet = line.text === '' && Boolean(line.marker);
+    startsBlock = (isEmpty || line.text === '') && !isAfterBullet && !line.source.includes('|');
   }
-  return lines;
+  const hiddenLines = hiddenTexts
+    .filter(containsLetterOrEmoji)
+    .map((hiddenText) => createLine(hiddenText, { kind: 'other', source: '' }));
+  return [...joinAmountLines(lines, options), ...hiddenLines];
 }

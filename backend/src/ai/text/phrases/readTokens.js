@@ -1,13 +1,23 @@
-import { findCatalogEntry, findUnit, readCount } from '@tallybag/common';
+import {
+  findCatalogEntry,
+  findUnit,
+  isModifier,
+  matchPhrase,
+  normalizeWord,
+  NOTE_PREFIXES,
+  NOTE_PREPOSITIONS,
+  readCount,
+  readSpokenFraction,
+  readSpokenNumber,
+} from '@tallybag/common';
 
-import { matchPhrase, normalizeWord, splitWords } from '../words/matchWords.js';
-import { readSpokenFraction, readSpokenNumber } from './readSpokenNumber.js';
-import { isModifier } from './splitName.js';
-import { NOTE_PREFIXES, NOTE_PREPOSITIONS, SEPARATE_ITEM_PAIRS } from '../words/ingredientWords.js';
 import { CONNECTOR_PHRASES, HESITATION_WORDS } from '../words/requestWords.js';
 
 const MAX_NAME_WORD_COUNT = 5;
 const CONNECTOR_SYMBOLS = new Set(['&', '+', '/']);
+/** Pairs that are two items, even when the catalog has them as one name. */
+const SEPARATE_ITEM_PAIRS = new Set(['salt and pepper', 'oil and vinegar']);
+const PRICE = /^(?:[$€£]\d|\d+(?:¢|\.\d\d$))/;
 
 /* Each matcher returns `{ type, length }` for the words that start at `index`, or null. */
 
@@ -54,6 +64,21 @@ function matchConnector({ words, normalizedWords }, index) {
   return length > 0 ? { type: 'connector', length } : null;
 }
 
+/** Matches "for $8.50" and "$2 a kilo". */
+function matchPrice({ words, normalizedWords }, index) {
+  const priceIndex = /^(?:for|at)$/.test(normalizedWords[index]) ? index + 1 : index;
+  const [nextWord, unitWord = ''] = normalizedWords.slice(priceIndex + 1, priceIndex + 3);
+  if (!PRICE.test(words[priceIndex] ?? '') || findUnit(nextWord ?? '')) {
+    return null;
+  }
+  const hasUnit =
+    /^(?:an?|per)$/.test(nextWord) &&
+    findUnit(unitWord) &&
+    normalizedWords[priceIndex + 3] !== 'of';
+  const basisLength = hasUnit ? 2 : Number(nextWord === 'each');
+  return { type: 'price', length: priceIndex + 1 + basisLength - index };
+}
+
 function matchLink({ normalizedWords }, index) {
   if (normalizedWords[index] === 'of') {
     return { type: 'of', length: 1 };
@@ -84,10 +109,10 @@ function matchOtherWord({ normalizedWords }, index) {
 /**
  * Returns the tokens `{ type, text, entry? }` of a phrase, without "um" and "uh". The types are
  * 'name' (with its catalog entry), 'amount', 'unit', 'of', 'connector' ("and"), 'symbol' ("&"),
- * 'link' ("for", "with"), 'modifier' and 'unknown'.
+ * 'link' ("for", "with"), 'price', 'modifier' and 'unknown'.
  */
 export function readTokens(text) {
-  const words = splitWords(text).filter((word) => !HESITATION_WORDS.has(normalizeWord(word)));
+  const words = text.split(' ').filter((word) => !HESITATION_WORDS.has(normalizeWord(word)));
   const phrase = { words, normalizedWords: words.map(normalizeWord) };
   const tokens = [];
   let index = 0;
@@ -96,6 +121,7 @@ export function readTokens(text) {
       matchUnit(phrase, index, tokens.at(-1)?.type) ??
       matchName(phrase, index) ??
       matchConnector(phrase, index) ??
+      matchPrice(phrase, index) ??
       matchLink(phrase, index) ??
       matchAmount(phrase, index) ??
       matchOtherWord(phrase, index);

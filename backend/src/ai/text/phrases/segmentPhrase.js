@@ -1,12 +1,11 @@
-import { isPlural } from '@tallybag/common';
+import { isPlural, normalizeWord } from '@tallybag/common';
 
-import { normalizeWord } from '../words/matchWords.js';
 import { readTokens } from './readTokens.js';
 import {
   COMPOUND_HEAD_WORDS,
   DEPENDENT_HEAD_WORDS,
   HYPERNYM_WORDS,
-} from '../words/ingredientWords.js';
+} from '../words/compoundWords.js';
 
 const LOOKAHEAD_TOKEN_COUNT = 5;
 const MIN_DICTATED_NAME_COUNT = 3;
@@ -57,16 +56,17 @@ function startsWithAmountAndName(tokens, index) {
   return tokens[index].type === 'amount' && isAfterName && findNextNoun(tokens, index)?.entry;
 }
 
-/** Returns whether two adjacent names are two items. "Paper napkins" is more probably one. */
-function areSeparateNames(first, second) {
+/** Returns whether two adjacent names are two items. A typed "Drinks cooler" is probably one. */
+function areSeparateNames(first, second, isTranscript) {
   const isStaple = (token) => token.entry.popularity >= MIN_STAPLE_POPULARITY;
   return (
-    isPluralToken(first) || (isStaple(first) && isStaple(second) && !isCompound(first, second))
+    (isTranscript && isPluralToken(first)) ||
+    (isStaple(first) && isStaple(second) && !isCompound(first, second))
   );
 }
 
 /** Returns whether the tokens are multiple items without separators. */
-function isDictation(tokens) {
+function isDictation(tokens, isTranscript) {
   const nameCount = countTokens(tokens, 'name');
   const unknownCount = countTokens(tokens, 'unknown');
   const linkCount = countTokens(tokens, 'link');
@@ -75,7 +75,9 @@ function isDictation(tokens) {
   }
   const hasSeparateNames = tokens.some(
     (token, index) =>
-      token.entry && tokens[index + 1]?.entry && areSeparateNames(token, tokens[index + 1]),
+      token.entry &&
+      tokens[index + 1]?.entry &&
+      areSeparateNames(token, tokens[index + 1], isTranscript),
   );
   // A typed amount starts one ingredient, whose name can be long: "2 cups brown rice cereal".
   if (/^\p{N}/u.test(tokens[0]?.text)) {
@@ -105,7 +107,7 @@ function isItemSeparator(tokens, index, { isEnumeration, isInNote }) {
   if (previous.type === 'modifier' || isSharedHead) {
     return false;
   }
-  if (isEnumeration || next.type === 'amount') {
+  if (isEnumeration || next.type === 'amount' || previous.type === 'price') {
     return true;
   }
   const isNextComplete = isNextInCatalog && afterNext?.type !== 'unknown';
@@ -141,8 +143,13 @@ function startsSpokenAmount(tokens, index) {
   );
 }
 
-function splitTokens(tokens, { canBeDictated, isEnumeration }) {
-  const isDictated = canBeDictated && isDictation(tokens);
+function followsPrice(tokens, index) {
+  const isAfterItem = tokens[index - 1].type === 'price' && isNoun(tokens[index - 2]);
+  return isAfterItem && findNextNoun(tokens, index)?.type === 'name';
+}
+
+function splitTokens(tokens, { canBeDictated, isTranscript, isEnumeration }) {
+  const isDictated = canBeDictated && isDictation(tokens, isTranscript);
   const groups = [[]];
   let isInNote = false;
   for (const [index, token] of tokens.entries()) {
@@ -151,7 +158,7 @@ function splitTokens(tokens, { canBeDictated, isEnumeration }) {
     const startsItem =
       index > 0 &&
       ((isDictated && startsDictatedItem(tokens, index)) ||
-        (canBeDictated && startsSpokenAmount(tokens, index)));
+        (canBeDictated && (startsSpokenAmount(tokens, index) || followsPrice(tokens, index))));
     if (isSeparator || startsItem) {
       groups.push([]);
       isInNote = false;
@@ -165,20 +172,20 @@ function splitTokens(tokens, { canBeDictated, isEnumeration }) {
 }
 
 /**
- * Splits a phrase into the texts of its items: at "and", and with `canBeDictated` also at amounts
+ * Splits a phrase into the texts of its items: at "and", and with `context.canBeDictated` also at amounts
  * and between catalog names. With `isEnumeration`, "and" separates unknown names too. A note after
  * a comma or in brackets stays with the last item.
  */
-export function segmentPhrase(text, { canBeDictated, isEnumeration }) {
+export function segmentPhrase(text, context) {
   if (!text.includes(' ')) {
     return [text];
   }
   const noteIndex = text.search(NOTE_START);
   if (noteIndex < 0) {
-    return splitTokens(readTokens(text), { canBeDictated, isEnumeration });
+    return splitTokens(readTokens(text), context);
   }
   const tokens = readTokens(text.slice(0, noteIndex));
-  const texts = splitTokens(tokens, { canBeDictated: false, isEnumeration });
+  const texts = splitTokens(tokens, { ...context, canBeDictated: false });
   const lastText = `${texts.pop() ?? ''}${text.slice(noteIndex)}`;
   return [...texts, lastText.trim()];
 }

@@ -1,213 +1,199 @@
-import { findCatalogEntry } from '@tallybag/common';
-
-import { findListReference } from './findListReference.js';
-import { findRequestStart } from './findRequestStart.js';
-import { matchPhrase, matchPhraseBefore, normalizeWord, splitWords } from '../words/matchWords.js';
-import { readTokens } from '../phrases/readTokens.js';
 import {
-  ADDING_VERBS,
-  ADDITION_PREFIXES,
-  CONNECTOR_PHRASES,
+  findCatalogEntry,
+  matchPhrase,
+  normalizeWord,
+  splitNormalizedWords,
+} from '@tallybag/common';
+
+import { containsProduct, isTask } from '../lines/lineTraits.js';
+import {
+  DECLINING_PREFIXES,
+  DECLINING_SUFFIX,
   FILLER_PREFIXES,
   FILLER_SUFFIXES,
-  INSERTION_VERBS,
-  LIST_CONTENT_PREFIXES,
   LIST_FILLER_SUFFIXES,
-  LIST_NAME_PREFIXES,
   LIST_REQUEST_PREFIXES,
   NON_ADDING_VERBS,
-  PLACEHOLDER_PHRASES,
+  PERSONAL_PRONOUNS,
+  PLACEHOLDER,
   PRODUCT_NAME_PREFIXES,
   REMINDER_PREFIXES,
-  REMOVING_VERBS,
   REQUEST_PREFIXES,
+  REQUEST_SUFFIXES,
+  REQUEST_VERBS,
+  SENTENCE_WORDS,
 } from '../words/requestWords.js';
-import { TIME_PHRASES } from '../words/timePhrases.js';
+import { splitListReference } from './splitListReference.js';
 
-/** "Robin, add milk to my list": the verb can follow a name and a comma. */
-const MAX_VOCATIVE_WORD_COUNT = 2;
-const ITEM_PREFIXES = new Set([...REMINDER_PREFIXES, ...REQUEST_PREFIXES]);
+const MAX_PREAMBLE_WORD_COUNT = 12;
+const MAX_SUFFIX_WORD_COUNT = 5;
+const ITEM_PREFIXES = new Set([...REQUEST_VERBS, ...REQUEST_PREFIXES, ...REMINDER_PREFIXES]);
 const LIST_ITEM_PREFIXES = new Set([...ITEM_PREFIXES, ...LIST_REQUEST_PREFIXES]);
-const REQUEST_SUFFIXES = new Set([...FILLER_SUFFIXES, ...TIME_PHRASES, 'left']);
-const TASK_SUFFIXES = new Set([...FILLER_SUFFIXES, ...LIST_FILLER_SUFFIXES]);
-const LIST_ITEM_SUFFIXES = new Set([...REQUEST_SUFFIXES, ...LIST_FILLER_SUFFIXES]);
-const NO_REQUEST = { text: '', isRequest: false, isTask: false };
+const SUFFIXES = new Set([...REQUEST_SUFFIXES, ...FILLER_SUFFIXES]);
+const LIST_SUFFIXES = new Set([...SUFFIXES, ...LIST_FILLER_SUFFIXES]);
+const NEGATION = /^(?:dont|doesnt|didnt|wont|not|no|never)$/;
+/** Words that address a listener, and that the catalog also has as items. */
+const VOCATIVE = /^(?:computer|honey|phone|baby)$/;
+const DAY = String.raw`(?:(?:mon|tues|wednes|thurs|fri|satur|sun|to)day|tomorrow|tonight)`;
+const PERIOD = '(?:morning|afternoon|evening|night|week|weekend|month|time|trip|shop)';
+/** The time that ends a request: "on friday", "tomorrow morning", "at 6 pm", "in two hours". */
+const TIME_SUFFIX = new RegExp(
+  String.raw` (?:(?:(?:on|by|for|before|in) )?(?:(?:this |next )?${DAY}(?: ${PERIOD})?|(?:this|the|(?:the |my |your )?next) ${PERIOD})|in \w+ (?:minute|hour|day|week)s?|(?:at|by|before) (?:\d\d?|noon|\w+(?= ?[ap]\.?m| o))(?: ?[ap]\.?m| o.?clock)?)[.!?]*$`,
+  'i',
+);
 
 /** Returns whether a product such as "order forms" or "get well card" starts at `index`. */
-function startsProductName(normalizedWords, index) {
-  const isCatalogName = (length) =>
-    index + length <= normalizedWords.length &&
-    findCatalogEntry(normalizedWords.slice(index, index + length).join(' '));
-  return (
-    matchPhrase(normalizedWords, PRODUCT_NAME_PREFIXES, index) > 0 || [2, 3].some(isCatalogName)
-  );
+function startsProductName(words, index) {
+  const isCatalogName = (length) => {
+    const entry =
+      index + length <= words.length &&
+      findCatalogEntry(words.slice(index, index + length).join(' '));
+    return entry && entry.categoryId !== 'tasks';
+  };
+  return matchPhrase(words, PRODUCT_NAME_PREFIXES, index) > 0 || [2, 3].some(isCatalogName);
 }
 
-/** Skips "hey, can you please" and any of `prefixes`. Returns `{ index, isRequest }`. */
-function skipPrefixes(normalizedWords, startIndex, prefixes) {
-  let index = startIndex;
-  let isRequest = false;
-  while (index < normalizedWords.length) {
-    const prefixLength = matchPhrase(normalizedWords, prefixes, index);
-    const length = Math.max(prefixLength, matchPhrase(normalizedWords, FILLER_PREFIXES, index));
-    if (length === 0 || startsProductName(normalizedWords, index)) {
+/** Returns `{ intent, length }` for the longest prefix at `index`. A filler has no intent. */
+function matchPrefix(words, index, requestPrefixes) {
+  const matches = [
+    { intent: null, length: matchPhrase(words, FILLER_PREFIXES, index) },
+    { intent: 'request', length: matchPhrase(words, requestPrefixes, index) },
+    { intent: 'decline', length: matchPhrase(words, DECLINING_PREFIXES, index) },
+  ];
+  const match = matches.reduce((longest, next) => (next.length > longest.length ? next : longest));
+  return match.length > 0 && !startsProductName(words, index) ? match : null;
+}
+
+/** Returns the index of the verb in "if you go out [get] milk", or -1. No item may precede it. */
+function findVerbIndex(words, startIndex, hasList) {
+  const endIndex = Math.min(words.length - 1, startIndex + MAX_PREAMBLE_WORD_COUNT);
+  for (let index = startIndex; index < endIndex && !startsProductName(words, index); index += 1) {
+    const preamble = words.slice(0, index);
+    const isClause = preamble.some(
+      (word) => SENTENCE_WORDS.has(word) || PERSONAL_PRONOUNS.has(word) || word === 'to',
+    );
+    // In the dictation "kabanos we need milk", the first word is an unknown item.
+    const followsName =
+      index === 2 && words[1] === 'we' && startIndex === 0 && !SENTENCE_WORDS.has(words[0]);
+    const isUnambiguous = hasList || /^(?:add|needs?|wants?|out|low)$/.test(words[index]);
+    const isRequest = (isClause || isUnambiguous) && matchPhrase(words, REQUEST_VERBS, index) > 0;
+    if (
+      index > startIndex &&
+      (isRequest || (isClause && matchPhrase(words, DECLINING_PREFIXES, index)))
+    ) {
+      return followsName && !hasList ? -1 : index;
+    }
+    const isItem = containsProduct(words[index]) && !VOCATIVE.test(words[index]);
+    if (
+      isItem ||
+      words[index] === 'and' ||
+      (/^\d/.test(words[index]) && words[index - 1] !== 'at')
+    ) {
       break;
     }
-    isRequest ||= prefixLength > 0;
-    index += length;
   }
-  return { index, isRequest };
+  return -1;
 }
 
-/** Returns `{ index, isRequest }`, where `index` is the first word after the request prefix. */
-function skipRequestPrefix(sentence, reference) {
-  const { normalizedWords } = sentence;
-  const prefixes = reference ? LIST_ITEM_PREFIXES : ITEM_PREFIXES;
-  const prefixMatch = skipPrefixes(normalizedWords, 0, prefixes);
-  const { index } = prefixMatch;
-  const isQuestion = reference !== null && NON_ADDING_VERBS.has(normalizedWords[index]);
-  if (prefixMatch.isRequest || isQuestion || startsProductName(normalizedWords, index)) {
-    return prefixMatch;
-  }
-  const isBeforeList = index + 1 < reference?.prepositionIndex;
-  if (
-    isBeforeList &&
-    INSERTION_VERBS.has(normalizedWords[index]) &&
-    normalizedWords[index + 1] !== 'and'
-  ) {
-    return { index: index + 1, isRequest: true };
-  }
-  const verb = findRequestStart(sentence, {
-    startIndex: index,
-    hasListReference: reference !== null,
-  });
-  if (!verb || verb.index > reference?.nounIndex) {
-    return prefixMatch;
-  }
-  const verbEndIndex = verb.index + verb.length;
-  const nextIndex =
-    normalizedWords[verbEndIndex] === 'to' && !reference ? verbEndIndex + 1 : verbEndIndex;
-  return { index: skipPrefixes(normalizedWords, nextIndex, prefixes).index, isRequest: true };
-}
-
-/** Returns the words in the range as text, without `suffixes` such as "please". */
-function joinRange({ words, normalizedWords }, startIndex, endIndex, suffixes) {
-  // An emoji normalizes to an empty string, and can follow the suffix.
-  const endsWithEmoji = normalizedWords[endIndex - 1] === '';
-  const hasSuffixBeforeEmoji =
-    endsWithEmoji && matchPhraseBefore(normalizedWords, suffixes, endIndex - 1) > 0;
-  let index = hasSuffixBeforeEmoji ? endIndex - 1 : endIndex;
-  let length = matchPhraseBefore(normalizedWords, suffixes, index);
-  while (length > 0 && index - length >= startIndex) {
-    index -= length;
-    length = matchPhraseBefore(normalizedWords, suffixes, index);
-  }
-  return words.slice(startIndex, index).join(' ');
-}
-
-function readItemsInRange(sentence, startIndex, endIndex = sentence.normalizedWords.length) {
-  const { index } = skipPrefixes(sentence.normalizedWords, startIndex, LIST_ITEM_PREFIXES);
-  return joinRange(sentence, index, endIndex, LIST_ITEM_SUFFIXES);
-}
-
-/** Reads "add [milk] to my list and [eggs]". */
-function readItemsBeforeList(sentence, { prepositionIndex, nounIndex }, startIndex) {
-  const { normalizedWords } = sentence;
-  const verbIndex = normalizedWords.slice(0, MAX_VOCATIVE_WORD_COUNT + 1).indexOf('add');
-  const text = readItemsInRange(sentence, Math.max(startIndex, verbIndex), prepositionIndex);
-  const isContinued = matchPhrase(normalizedWords, CONNECTOR_PHRASES, nounIndex + 1) > 0;
-  if (isContinued) {
-    return `${text}, ${readItemsInRange(sentence, nounIndex + 1)}`;
-  }
-  // "Add an item to my list: [cheese]".
-  const isPlaceholder =
-    text === '' || PLACEHOLDER_PHRASES.has(text.toLowerCase().replace(/^an? /, ''));
-  return isPlaceholder ? readItemsAfterList(sentence, { prepositionIndex, nounIndex }) : text;
-}
-
-/** "A list for milk and bread" names items, and "a list for school supplies" names the list. */
-function isItemEnumeration(words) {
-  const tokens = readTokens(words.join(' '));
-  const isEnumeration = tokens.every(({ type }) => type !== 'unknown' && type !== 'link');
-  const hasConnector = tokens.some(({ type }) => type === 'connector');
-  return isEnumeration && hasConnector && tokens.filter(({ entry }) => entry).length > 1;
-}
-
-/** Reads "update my list with [milk]" and "add to my list [milk]". */
-function readItemsAfterList(sentence, { prepositionIndex, nounIndex }) {
-  const { words, normalizedWords } = sentence;
-  for (let index = nounIndex + 1; index < normalizedWords.length; index += 1) {
-    const prefixLength = matchPhrase(normalizedWords, LIST_CONTENT_PREFIXES, index);
-    if (prefixLength > 0) {
-      return readItemsInRange(sentence, index + prefixLength);
+/** Returns `{ index, intent }`, where `index` is the first word after the wording of a request. */
+function skipPrefixes(words, hasList) {
+  let index = 0;
+  let intent = null;
+  while (index < words.length) {
+    const prefix = matchPrefix(words, index, hasList ? LIST_ITEM_PREFIXES : ITEM_PREFIXES);
+    const verbIndex = prefix || intent ? -1 : findVerbIndex(words, index, hasList);
+    if (prefix) {
+      intent = intent === 'decline' ? intent : (prefix.intent ?? intent);
+      index += prefix.length;
+      index += intent && words[index] === 'to' ? 1 : 0;
+    } else if (verbIndex > index && matchPrefix(words, verbIndex, ITEM_PREFIXES)) {
+      intent = words.slice(index, verbIndex).some((word) => NEGATION.test(word)) ? 'decline' : null;
+      index = verbIndex;
+    } else {
+      break;
     }
   }
-  const nextWord = normalizedWords[nounIndex + 1] ?? '';
-  if ((nextWord === 'for' || nextWord === 'of') && isItemEnumeration(words.slice(nounIndex + 2))) {
-    return readItemsInRange(sentence, nounIndex + 2);
-  }
-  const startsItems =
-    /[:,]$/.test(words[nounIndex]) ||
-    findCatalogEntry(nextWord) !== null ||
-    ((prepositionIndex >= 0 || normalizedWords[0] === 'add') && !LIST_NAME_PREFIXES.has(nextWord));
-  const startIndex = nounIndex + (nextWord === 'to' ? 2 : 1);
-  return startsItems ? readItemsInRange(sentence, startIndex) : '';
+  return { index, intent };
 }
 
-function splitSentence(text) {
-  const words = splitWords(text);
-  return { words, normalizedWords: words.map(normalizeWord) };
+/** Returns `{ text, isRequest }` for `text` without "please", "too" and the like at its end. */
+function removeSuffixes(text, suffixes) {
+  const words = text.split(' ');
+  // An emoji normalizes to an empty string, and can follow the suffix.
+  const normalizedWords = words.map(normalizeWord);
+  const lastIndex = normalizedWords.findLastIndex(Boolean);
+  for (
+    let index = Math.max(0, lastIndex + 1 - MAX_SUFFIX_WORD_COUNT);
+    index <= lastIndex;
+    index += 1
+  ) {
+    const suffix = normalizedWords.slice(index, lastIndex + 1).join(' ');
+    if (suffixes.has(suffix) && (index === 0 || !findCatalogEntry(text))) {
+      const rest = removeSuffixes(words.slice(0, index).join(' '), suffixes);
+      return { text: rest.text, isRequest: rest.isRequest || REQUEST_SUFFIXES.has(suffix) };
+    }
+  }
+  return { text, isRequest: false };
 }
 
-/** Returns the task in "remind me to [call Ana]" or "add [call Ana] to my list", else `text`. */
-export function readTask(text) {
-  const sentence = splitSentence(text);
-  const { index, isRequest } = skipPrefixes(sentence.normalizedWords, 0, REMINDER_PREFIXES);
-  const prepositionIndex = findListReference(sentence.normalizedWords)?.prepositionIndex ?? -1;
-  if (ADDING_VERBS.has(sentence.normalizedWords[index]) && prepositionIndex > index) {
-    return joinRange(sentence, index + 1, prepositionIndex, TASK_SUFFIXES);
+function readClause(clause, hasList) {
+  const words = clause.split(' ');
+  const normalizedWords = words.map(normalizeWord);
+  const { index, intent } = skipPrefixes(normalizedWords, hasList);
+  const suffixes = hasList ? LIST_SUFFIXES : SUFFIXES;
+  const rest = removeSuffixes(words.slice(index).join(' '), suffixes);
+  const hasIntent = intent !== null || hasList;
+  const text = hasIntent
+    ? removeSuffixes(rest.text.replace(TIME_SUFFIX, ''), suffixes).text
+    : rest.text;
+  const isListCommand =
+    hasList &&
+    !intent &&
+    NON_ADDING_VERBS.has(normalizedWords[index]) &&
+    !(text.includes(' ') && isTask(text));
+  // "Put the bins out" and "get the car washed" are tasks, whose verb is part of the name.
+  const isVerbInName =
+    !hasList && /^(?:put|cancel|remove)$/.test(normalizedWords[0]) && !containsProduct(text);
+  if (isVerbInName) {
+    return { text: clause, intent: null };
   }
-  return isRequest ? sentence.words.slice(index).join(' ') : text;
+  return {
+    text: isListCommand || PLACEHOLDER.test(splitNormalizedWords(text).join(' ')) ? '' : text,
+    intent: intent ?? (hasList || rest.isRequest ? 'request' : null),
+  };
 }
 
 /**
- * Removes the prefix and suffix of a request from its items: "please add [milk] to my list".
- * Returns `{ text, isRequest, isTask }`, where `text` is empty when no item is named.
+ * Removes the wording of a request from one clause: "please add [milk] to my list". Returns
+ * `{ text, intent, isTask }`. `intent` is 'request', 'decline' ("we still have eggs") or null, and
+ * `text` is empty when the clause names no item.
  */
-export function readRequest(text) {
-  const sentence = splitSentence(text);
-  const { normalizedWords } = sentence;
-  const reference = findListReference(normalizedWords);
-  const { index, isRequest } = skipRequestPrefix(sentence, reference);
-  if (index > 0 && findCatalogEntry(text)) {
-    return { text, isRequest: false, isTask: false };
+export function readRequest(clause) {
+  const entry = findCatalogEntry(clause);
+  if (entry && entry.categoryId !== 'tasks') {
+    return { text: clause, intent: null };
   }
-  if (!isRequest && (reference ? NON_ADDING_VERBS : REMOVING_VERBS).has(normalizedWords[index])) {
-    const additionIndex = normalizedWords.findIndex((word, start) =>
-      matchPhrase(normalizedWords, ADDITION_PREFIXES, start),
-    );
-    if (additionIndex >= 0) {
-      return readRequest(sentence.words.slice(additionIndex + 1).join(' '));
-    }
-    if (reference) {
-      return NO_REQUEST;
-    }
-  }
+  const reference = splitListReference(clause);
   if (!reference) {
-    const suffixes = isRequest ? REQUEST_SUFFIXES : FILLER_SUFFIXES;
-    return {
-      text: joinRange(sentence, index, normalizedWords.length, suffixes),
-      isRequest,
-      isTask: false,
-    };
+    const negatedName = /^(?:(?:actually|oh|but|and) )*(?:no|not) (?:the )?(.+)$/i.exec(
+      clause,
+    )?.[1];
+    const name =
+      negatedName && findCatalogEntry(negatedName)
+        ? negatedName
+        : clause.replace(DECLINING_SUFFIX, '');
+    return name === clause
+      ? readClause(clause.replace(/^no (.+) left\b/i, 'need $1'), false)
+      : { text: name, intent: 'decline' };
   }
-  const task = reference.isTaskList ? readTask(text) : text;
-  if (task !== text && task !== '') {
-    return { text: task, isRequest: true, isTask: true };
+  const task = /^(?:.* )??(?:add|put|include|write) (.+)$/i.exec(reference.before)?.[1];
+  if (reference.isTaskList && task && readClause(task, true).text !== '') {
+    return { text: task, intent: 'request', isTask: true };
   }
-  const itemText =
-    reference.prepositionIndex > index
-      ? readItemsBeforeList(sentence, reference, index)
-      : readItemsAfterList(sentence, reference);
-  return { text: itemText, isRequest: isRequest || itemText !== '', isTask: false };
+  const [before, after] = [reference.before, reference.after].map((text) => readClause(text, true));
+  if (reference.isRemoval) {
+    return after.text ? after : { text: before.text.replace(/^take /i, ''), intent: 'decline' };
+  }
+  const texts = [reference.hasPreposition ? before.text : '', after.text].filter(Boolean);
+  return { text: texts.join(' and '), intent: before.intent };
 }

@@ -1,31 +1,38 @@
-import { createPhraseSet, createWordSet } from './createWordSet.js';
+import { createPhraseSet, createWordSet } from '@tallybag/common';
 
 export const INGREDIENT_HEADINGS = createPhraseSet(`
-  ingredients, ingredient list, ingredients list, the ingredients, what you need, what youll need,
-  you will need, youll need, what you will need, zutaten, ingrédients, ingredientes, ingredienti
+  ingredients, ingredient list, the ingredients, what you need, what youll need, you will need,
+  youll need, zutaten, ingrédients, ingredientes, ingredienti
 `);
 
-/** Headings of the recipe sections that contain no items. */
 export const METHOD_HEADINGS = createPhraseSet(`
   directions, instructions, method, steps, preparation, procedure, process, how to make it,
-  how to make, cooking instructions, notes, note, recipe notes, tips, nutrition, nutrition facts,
-  equipment, special equipment, variations, storage, comments, reviews, contribution, contributors,
-  zubereitung, préparation, preparación, preparazione
+  how to make, cooking instructions, zubereitung, préparation, preparación, preparazione
+`);
+
+/** Headings of the other parts of a recipe, whose lines can look like items. */
+export const APPENDIX_HEADINGS = createPhraseSet(`
+  notes, note, recipe notes, tips, nutrition, nutrition facts, nutrition per serving, equipment,
+  special equipment, variations, storage, comments, reviews, contribution, contributors, related recipes
 `);
 
 /** A line that starts with one of these, followed by a colon or a number, is not an item. */
 export const METADATA_LABELS = createPhraseSet(`
-  prep, prep time, preparation time, cook, cook time, cooking time, bake time, baking time,
-  total time, active time, additional time, rest time, resting time, chill time, wait time, time,
-  ready in, serves, servings, serving size, portions, yield, yields, makes, calories, difficulty,
-  course, cuisine, author, source, rating, tags, step, total, subtotal, budget, date, subject, from,
-  to, sent, updated, published
+  prep, prep time, preparation time, cook, cook time, cooking time, bake time, total time, active time,
+  additional time, rest time, chill time, ready in, serves, servings, serving size, portions, yield,
+  yields, makes, calories, difficulty, course, cuisine, author, source, rating, tags, step, total,
+  subtotal, grand total, budget, date, subject, from, to, cc, sent, updated, published, created
 `);
 
-/** Buttons and labels that are copied with a recipe page. */
-export const PAGE_CONTROL_LABELS = createPhraseSet(`
-  jump to recipe, print, print recipe, pin recipe, save, save recipe, share, rate, advertisement,
-  us customary, metric, us customary metric, cook mode, add to shopping list, scale, units, optional
+/** Menus and buttons that are copied with a web page. */
+export const PAGE_LABELS = createPhraseSet(`
+  jump to, skip to, print, print recipe, pin recipe, pin it, save, save recipe, share, share this, rate,
+  rate this, advertisement, ad, us customary, metric, cook mode, prevent your screen, keep screen,
+  keep the screen, add to shopping list, add all ingredients, add ingredients to, get ingredients,
+  shop ingredients, original recipe, scale, units, optional, home, menu, search, recipes, about, about us,
+  contact, contact us, log in, login, sign in, sign up, subscribe, newsletter, my account,
+  privacy policy, terms of, cookie policy, cookie settings, accept cookies, accept all, careers,
+  follow us, read more, leave a comment, leave a reply, you may also, you might also, back to top
 `);
 
 /** Headings that cannot be items. */
@@ -33,16 +40,19 @@ export const AISLE_HEADINGS = createPhraseSet(`
   produce, bakery, deli, dairy, frozen, pantry, household, personal care, pharmacy, baby, pets,
   hardware, garden, office, electronics, clothing, travel, other, misc, miscellaneous, dry goods,
   canned goods, frozen foods, dairy and eggs, meat and seafood, meat and fish, fruit and veg,
-  fruits and vegetables, fruit and vegetables, cleaning, baking, fridge, freezer
+  fruits and vegetables, fruit and vegetables, fish and seafood, herbs and spices, snacks and sweets,
+  beer wine and spirits, office and school, cleaning, baking, fridge, freezer, tasks
 `);
 
-/** Headings that can also be item names. */
-export const GROUP_HEADINGS = createPhraseSet(`
-  meat, meats, seafood, fish, fruit, fruits, veg, veggies, vegetables, spices, snacks, drinks,
-  beverages, alcohol, toiletries, clothes, documents, condiments, party, breakfast, lunch, dinner,
-  dessert, sauce, dough, filling, topping, toppings, marinade, dressing, garnish, crust, frosting,
-  icing, glaze, batter, base
-`);
+/** With AISLE_HEADINGS, these include every built-in category's label. They can be items too. */
+export const GROUP_HEADINGS = new Set([
+  ...AISLE_HEADINGS,
+  ...createWordSet(`
+    meat meats seafood fish fruit fruits veg veggies vegetables spices snacks drinks beverages alcohol
+    toiletries clothes documents tech food decorations condiments party breakfast lunch dinner dessert
+    sauce dough filling topping toppings marinade dressing garnish crust frosting icing glaze batter base
+  `),
+]);
 
 /** A first line made only of these words is a title. */
 export const TITLE_WORDS = createWordSet(`
@@ -76,23 +86,3 @@ export const STEP_WORDS = createWordSet(`
   the until into together over onto well oven minutes minute min mins hours hour degrees bowl pan
   pot skillet everything all it them aside immediately thoroughly gently
 `);
-
-/** Words that start a method step before its verb: "In a large bowl, whisk". */
-export const STEP_PREFIXES = createWordSet(`
-  in meanwhile once when after while then next now finally first using if gently slowly carefully
-`);
-
-export const COLUMN_HEADERS = {
-  name: createPhraseSet(`
-  item, items, item name, name, product, product name, ingredient, ingredients, description,
-  article, food, task, what
-`),
-  quantity: createPhraseSet(`quantity, qty, amount, count, how many, number`),
-  unit: createPhraseSet(`unit, units, measure, uom`),
-  price: createPhraseSet(`price, unit price, price each, price per unit, cost, unit cost`),
-  totalPrice: createPhraseSet(`total, total price, total cost, line total, subtotal`),
-  note: createPhraseSet(`note, notes, comment, comments, details, brand, size`),
-  ignored: createPhraseSet(
-    `category, aisle, section, store, done, bought, checked, status, id, no`,
-  ),
-};

@@ -1,4 +1,4 @@
-import { createPhraseSet, createWordSet } from './createWordSet.js';
+import { createPhraseSet, createWordSet, splitNormalizedWords } from './matchWords.js';
 
 /** The size of an item or of a measure. These words move to the note. */
 export const SIZE_WORDS = createWordSet(`
@@ -61,69 +61,24 @@ export const NOTE_PREFIXES = createPhraseSet(`
   weighing
 `);
 
-/** After a comma, these words start a note and not another item: "1 lemon, juice only". */
-export const COMMA_NOTE_PREFIXES = createWordSet(`
-  about any approx approximately around as at available additional but depending out each either
-  enough from ideally if in including into left less more no not of on only optional or over per
-  plus preferably such to unless until use very when which with without
-`);
-
-export const INSTRUCTION_VERBS = createWordSet(`reserve save discard remove keep`);
-
-/** These words start a note, and also the name of a product: "no sugar yogurt". */
-export const QUALIFIER_PREFIXES = createWordSet(`no on over very out less`);
-
-/** Words that join the parts of an instruction, and that are rare in names. */
-export const PHRASE_LINK_WORDS = createWordSet(`
-  and or with without in into at from to of for the a until then if as
-`);
-
-/** A text after a comma that contains one of these words is a note: "shrimp, shells removed". */
-export const COMMA_NOTE_WORDS = createWordSet(`
-  attached discarded intact kept lengthwise crosswise on off only optional removed reserved
-  separately taste temperature thick total weight part parts per each into until preferred bone
-  inches heaped grade made size
-`);
-
-/** These phrases start a note that can contain its own enumeration: "such as cod, hake or bass". */
-export const EXAMPLE_PREFIXES = createPhraseSet(
-  `such as, like, preferably, ideally, e.g, eg, for example, or, either`,
-);
-
-export const APPROXIMATION_PHRASES = createPhraseSet(`
-  about, approximately, approx, around, roughly, at least, up to, optional, a few, few, several,
-  some, some more, more, a little, a bit of, a lot of, lots of, plenty of, another, a good,
-  like
-`);
-
-/** The words of "finely grated zest and juice of", which precede the fruit's name. */
-export const FRUIT_PART_WORDS = createWordSet(`juice zest rind peel seeds leaves stems`);
-
 export const NOTE_PREPOSITIONS = createWordSet(`or with without in into on at from to`);
+export const CONJUNCTIONS = createWordSet(`and or to then`);
 
-/** Pairs that are two items, even when the catalog has them as one name. */
-export const SEPARATE_ITEM_PAIRS = createPhraseSet(`salt and pepper, oil and vinegar`);
+export function isPreparation(word) {
+  return PREPARATION_WORDS.has(word) || PREPARATION_ADVERBS.has(word);
+}
 
-/** Nouns that name a product together with the food before them: "mango chutney". */
-export const COMPOUND_HEAD_WORDS = createWordSet(`
-  bar bars bread broth burgers butter cake cakes candy chips chutney cookies crackers cream crisps
-  crumbs curry dip dough dressing extract fillet fillets filling flakes flour gravy jam jelly juice
-  leaves liqueur marmalade mix muffins noodles oil paste pesto pie pizza powder pudding puree relish
-  rolls salad salsa salt sandwich sauce sausage sausages seasoning seeds smoothie soda soup spread
-  steak steaks stew stock sugar syrup tart tea vinegar water wine wraps yoghurt yogurt
-`);
+export function isModifier(word) {
+  return (
+    isPreparation(word) ||
+    [SIZE_WORDS, DESCRIPTOR_WORDS, PRODUCT_STATE_WORDS].some((words) => words.has(word))
+  );
+}
 
-/**
- * Nouns that are rarely an item by themselves, and so complete the preceding name: "hoisin sauce".
- */
-export const DEPENDENT_HEAD_WORDS = createWordSet(`
-  sauce mix filling seasoning paste powder extract dip dressing flakes crumbs leaves seeds spread
-  bag bags box boxes bottle bottles holder case cover cleaner spray brush rack set kit filter
-  filters refill refills pan pot dish bowl bowls tray knife stand cable charger
-`);
-
-/** Nouns that follow one of their hyponyms: "pecorino cheese", "udon noodles". */
-export const HYPERNYM_WORDS = createWordSet(`
-  apples beans beer bread cereal cheese lettuce mushroom mushrooms noodle noodles pasta pepper
-  peppers potatoes rice sausage tea tomatoes vinegar wine
-`);
+/** Returns whether `text` only describes a product: "boneless", "peeled and diced". */
+export function isModifierText(text) {
+  const words = splitNormalizedWords(text);
+  return (
+    words.some(isModifier) && words.every((word) => isModifier(word) || CONJUNCTIONS.has(word))
+  );
+}

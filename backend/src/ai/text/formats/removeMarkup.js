@@ -1,0 +1,50 @@
+import { normalizeWhitespace } from '@tallybag/common';
+import { decodeHTMLStrict } from 'entities';
+import { Lexer } from 'marked';
+
+/** The inline lexer takes quadratic time on some input, and a longer line is running text. */
+const MAX_MARKUP_LENGTH = 1000;
+const MARKUP_CHARACTER = /[*_`~<[\\&]|''/;
+/** YAML front matter, HTML comments and Obsidian comments, which no viewer displays. */
+const HIDDEN_TEXT = /^\s*---\n([\w-]+:[^]*?)\n---(?=\n|$)|<!--([^]*?)-->|%%([^%]+)%%/g;
+const LINE_BREAK_TAG = /<(?:br|\/p|\/div|\/h\d|\/li)\s*\/?>(?!.*\|)\n?/gi;
+const WIKI_LINK = /\[\[(?:[^[\]|]*\|)?([^[\]|]*)\]\]/g;
+/** In "milk <the blue one>", the angle brackets are not a tag. */
+const BRACKETED_WORDS = /^<[^=/]+ [^=/]+>$/;
+
+/** Returns `{ visibleText, hiddenTexts }`, with a line break for each tag that ends a line. */
+export function separateHiddenText(text) {
+  const hiddenTexts = [];
+  const visibleText = text
+    .replace(HIDDEN_TEXT, (match, ...groups) => {
+      hiddenTexts.push(normalizeWhitespace(groups.slice(0, 3).join('')));
+      return '';
+    })
+    .replace(LINE_BREAK_TAG, '\n')
+    .replace(/<li\b[^<>]*>/gi, '- ');
+  return { visibleText, hiddenTexts };
+}
+
+function getTokenText(token) {
+  if (token.type === 'html') {
+    // The space keeps "2<sup>1</sup>⁄<sub>4</sub>" from becoming 21⁄4.
+    return BRACKETED_WORDS.test(token.raw)
+      ? token.raw
+      : token.raw.replace(/^<(sup|br)?.*/is, (tag, name) => (name ? ' ' : ''));
+  }
+  if (token.type === 'image') {
+    return '';
+  }
+  return token.tokens?.map(getTokenText).join('') ?? token.text ?? '';
+}
+
+/** Returns one line as a viewer displays it: without Markdown, HTML, entities or wiki links. */
+export function removeMarkup(text) {
+  if (!MARKUP_CHARACTER.test(text) || text.length > MAX_MARKUP_LENGTH) {
+    return text;
+  }
+  const markdown = text.replace(WIKI_LINK, '$1').replace(/'{2,3}/g, '');
+  return normalizeWhitespace(
+    decodeHTMLStrict(Lexer.lexInline(markdown).map(getTokenText).join('')),
+  );
+}

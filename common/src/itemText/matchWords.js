@@ -1,0 +1,55 @@
+const MAX_PHRASE_WORD_COUNT = 6;
+const EDGE_PUNCTUATION = /^[^\p{L}\p{N}]{1,8}|[^\p{L}\p{N}\p{M}]{1,8}$/gu;
+const PLAIN_WORD = /^[a-z\d]*$/i;
+
+/** Returns the set of the whitespace-separated words in `text`. */
+export function createWordSet(text) {
+  return new Set(text.trim().split(/\s+/));
+}
+
+/** Returns the set of the comma-separated phrases in `text`. */
+export function createPhraseSet(text) {
+  return new Set(text.trim().split(/,\s+/));
+}
+
+/** Returns `word` as the word sets spell it: lower case, no apostrophes or outer punctuation. */
+export function normalizeWord(word) {
+  if (PLAIN_WORD.test(word)) {
+    return word.toLowerCase();
+  }
+  return word === '&'
+    ? 'and'
+    : word.toLowerCase().replace(/['’]/g, '').replace(EDGE_PUNCTUATION, '');
+}
+
+/** Returns the normalized words of single-spaced `text`, without punctuation and emoji. */
+export function splitNormalizedWords(text) {
+  return text.split(' ').map(normalizeWord).filter(Boolean);
+}
+
+/** Returns the length of the longest of `phrases` that starts at `normalizedWords[index]`, or 0. */
+export function matchPhrase(normalizedWords, phrases, index = 0) {
+  let matchLength = 0;
+  let phrase = '';
+  for (const [offset, word] of normalizedWords
+    .slice(index, index + MAX_PHRASE_WORD_COUNT)
+    .entries()) {
+    phrase = offset === 0 ? word : `${phrase} ${word}`;
+    matchLength = phrases.has(phrase) ? offset + 1 : matchLength;
+  }
+  return matchLength;
+}
+
+/** Returns whether `text` can be a name: it has a letter, in any script, or an emoji. */
+export function containsLetterOrEmoji(text) {
+  return /[\p{L}\p{So}]/u.test(text);
+}
+
+export function trimPunctuation(text) {
+  return text.replace(/^[ ,;:*=–—-]{1,8}|[ ,;:.!?。*=–—-]{1,8}$/g, '');
+}
+
+/** Returns the non-empty `notes` as one note. */
+export function joinNotes(notes) {
+  return notes.filter(Boolean).map(trimPunctuation).filter(Boolean).join(', ');
+}

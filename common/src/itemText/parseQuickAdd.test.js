@@ -1,0 +1,65 @@
+import { parseQuickAdd } from './parseQuickAdd.js';
+
+const OPTIONS = { listType: 'shopping', currency: 'USD', locale: 'en-US' };
+
+function parseNames(text, options) {
+  return parseQuickAdd(text, { ...OPTIONS, ...options }).map(({ name }) => name);
+}
+
+test.each([
+  'eggs, bread, butter',
+  'eggs,bread;butter,',
+  'eggs\r\nbread\n\nbutter\n',
+  '- eggs\n- [ ] bread\n3. butter',
+])('splits %j into three items', (text) => {
+  expect(parseNames(text)).toEqual(['eggs', 'bread', 'butter']);
+});
+
+test('each item has its own amount and price', () => {
+  expect(parseQuickAdd('2 milk $1.20, rice 5 lb', OPTIONS)).toMatchObject([
+    { name: 'milk', quantity: 2, unitPriceMinor: 120 },
+    { name: 'rice', quantity: 5, unit: 'lb', unitPriceMinor: null },
+  ]);
+});
+
+test.each([
+  '2,5 kg potatoes',
+  'flour, 500 g',
+  '7 rolls, 2.00 for all',
+  '2 onions, finely diced',
+  'yogurt (plain, no sugar)',
+])('the comma in %j does not separate items', (text) => {
+  expect(parseNames(text)).toHaveLength(1);
+});
+
+test('a tasks list splits lines only', () => {
+  expect(parseNames('Pay 2 bills, then rest\nCall Ana', { listType: 'tasks' })).toEqual([
+    'Pay 2 bills, then rest',
+    'Call Ana',
+  ]);
+});
+
+test.each(['Mia: 2 swimsuits, hat', 'Mia:\n2 swimsuits\nhat'])(
+  '%j gives a section on a travel list',
+  (text) => {
+    expect(parseQuickAdd(text, { ...OPTIONS, listType: 'travel' })).toMatchObject([
+      { name: 'swimsuits', quantity: 2, section: 'Mia' },
+      { name: 'hat', section: 'Mia' },
+    ]);
+  },
+);
+
+test('a name before an amount is not a section', () => {
+  const [entry] = parseQuickAdd('Socks: 7', { ...OPTIONS, listType: 'travel' });
+
+  expect(entry).toMatchObject({ name: 'Socks', quantity: 7 });
+  expect(entry).not.toHaveProperty('section');
+});
+
+test('a label stays in the name on a shopping list', () => {
+  expect(parseNames('Mia: toothbrush')).toEqual(['Mia: toothbrush']);
+});
+
+test.each(['', ' \n', ', ,'])('%j has no entries', (text) => {
+  expect(parseNames(text)).toEqual([]);
+});

@@ -1,0 +1,169 @@
+import { findCatalogEntry } from '../catalog/catalogEntries.js';
+import { isFood } from '../catalog/matchCategory.js';
+import { addQuantities, formatQuantity } from '../money/quantities.js';
+import { MEASURE_ADJECTIVES, SIZE_WORDS } from './descriptionWords.js';
+import { containsLetterOrEmoji, createWordSet, normalizeWord } from './matchWords.js';
+import { isValidQuantity, readCount, readQuantity, readUnit } from './readAmount.js';
+import { convertSpokenNumber, readSpokenFraction } from './readSpokenNumber.js';
+import { getUnitRatio } from './units.js';
+
+const MAX_QUALIFIER_COUNT = 6;
+const BRACKETS = /^ ?[([](?:[^()[\]]|\([^()]*\)){0,80}[)\]]/;
+const LENGTH_UNIT = /^[ -]?(?:inch(?:es)?|in\b\.?|cm|mm|["”])(?:[ -](?:thick|long|wide))?/i;
+const MEASURE_SEPARATOR = /^ ?(?:[/|+–-]|or |plus |and ) ?/i;
+const NAME_PREFIX = /^[ ,:–—-]*(?:more )?(?:of |de |di )?(?:an? |the )?/i;
+const YEAR = /^(?:19[5-9]\d|20[1-9]\d) /;
+
+/** A number before one of these words describes the product: "9 volt battery". */
+const ATTRIBUTE_WORDS = createWordSet(`
+  % percent v volt w watt amp mah gb tb mm cm in inch ft foot ply pack pk count ct grain spice seed
+  cheese bean berry way day hour minute year person man tier speed gauge grit island piece
+`);
+const NUMBERED_BRAND = /^(?:7 up|3 musketeers|9 lives|5 gum|5 guys|4 loko)\b/i;
+
+/* Each of these takes text and returns the unread text after its match, or null. */
+
+function skipAdjective(text) {
+  const [word] = text.trimStart().split(' ', 1);
+  const isAdjective = [SIZE_WORDS, MEASURE_ADJECTIVES].some((set) => set.has(normalizeWord(word)));
+  return isAdjective ? text.trimStart().slice(word.length) : null;
+}
+
+function skipBrackets(text) {
+  return BRACKETS.test(text) ? text.replace(BRACKETS, '') : null;
+}
+
+/** Skips "2cm", "1-inch", "400g", "14-ounce" or "/7oz". */
+function skipSize(text, options) {
+  const number = readQuantity(text.replace(/^ ?(?:\/|x |by )? ?/, ''), options);
+  if (number && LENGTH_UNIT.test(number.rest)) {
+    return number.rest.replace(LENGTH_UNIT, '');
+  }
+  const unitMatch = number && readUnit(number.rest.replace(/^-/, ''));
+  return unitMatch?.unit.isMeasure ? unitMatch.rest : null;
+}
+
+/** Splits off the words between a number and its unit: "2 [large (14 oz)] cans". */
+function splitQualifiers(text, options, skipWord = skipAdjective) {
+  let rest = text;
+  for (let count = 0; count < MAX_QUALIFIER_COUNT; count += 1) {
+    rest = skipBrackets(rest) ?? skipWord(rest) ?? skipSize(rest, options) ?? rest;
+  }
+  return { note: text.slice(0, text.length - rest.length).replace(/[()[\]]/g, ''), rest };
+}
+
+/**
+ * Reads what follows a unit. The ounces of "2 lb 8 oz" are added to the quantity, a conversion
+ * ("/7oz") is dropped, and an addition ("plus 2 tbsp") or a bracket becomes a note.
+ */
+function readSecondMeasures(amount, options) {
+  let { quantity, rest } = amount;
+  const notes = [...amount.notes];
+  let isConversion = false;
+  for (let count = 0; count < MAX_QUALIFIER_COUNT; count += 1) {
+    const separator = MEASURE_SEPARATOR.exec(rest)?.[0] ?? '';
+    const number = readQuantity(rest.slice(separator.length).trimStart(), options);
+    const unitMatch = number && readUnit(number.rest);
+    const nextRest = unitMatch?.rest ?? skipBrackets(rest);
+    if (nextRest === null || !containsLetterOrEmoji(nextRest)) {
+      break;
+    }
+    isConversion ||= separator !== '' && !/plus|\+|and/i.test(separator);
+    const part = number?.quantity * getUnitRatio(unitMatch?.unit.name, amount.unit);
+    if (!isConversion && part > 0 && part < 1 && Number.isInteger(quantity)) {
+      quantity = addQuantities(quantity, Number(part.toFixed(3)));
+    } else if (!isConversion) {
+      notes.push(rest.slice(0, rest.length - nextRest.length).replace(/[()[\]]/g, ''));
+    }
+    rest = nextRest;
+  }
+  return { ...amount, quantity, notes, rest };
+}
+
+/** Reads a unit that a name follows. In "2 can openers" and "dash cam", it is part of the name. */
+function readUnitBeforeName(text, quantity) {
+  const unitMatch = readUnit(text.replace(/^-/, ''));
+  if (!unitMatch || !containsLetterOrEmoji(unitMatch.rest)) {
+    return null;
+  }
+  const { unit, spelling, rest } = unitMatch;
+  const isSingular = spelling.toLowerCase() === unit.name && unit.name !== unit.plural;
+  const isPartOfName =
+    (quantity === null && !(unit.isStandalone && isFood(rest))) ||
+    (isSingular && findCatalogEntry(text) !== null) ||
+    (isSingular && quantity > 1 && !unit.isMeasure && (unit.name === 'pack' || !isFood(rest))) ||
+    (!unit.isMeasure && /^(?:,| (?:for|with|and|or|in) \D)/i.test(rest));
+  return isPartOfName && !/^ of /i.test(rest) ? null : unitMatch;
+}
+
+function readUnitAmount(count, options) {
+  const { note, rest: unitText } = splitQualifiers(count.rest, options);
+  const unitMatch = readUnitBeforeName(unitText, count.quantity ?? (note ? 1 : null));
+  if (!unitMatch) {
+    return null;
+  }
+  // "A kilo and a half".
+  const words = unitMatch.rest.trimStart().split(' ');
+  const fraction = readSpokenFraction(words.map(normalizeWord), 0);
+  const amount = readSecondMeasures(
+    {
+      quantity: addQuantities(count.quantity ?? 1, fraction?.value ?? 0),
+      unit: unitMatch.unit.name,
+      notes: [note, count.unit],
+      rest: fraction ? ` ${words.slice(fraction.endIndex).join(' ')}` : unitMatch.rest,
+    },
+    options,
+  );
+  // "6 pack of beer" is one pack of six.
+  if (unitMatch.spelling.toLowerCase() === 'pack' && amount.quantity > 1) {
+    return { ...amount, quantity: 1, notes: [`${amount.quantity} pack`] };
+  }
+  // In "400g tin tomatoes" the weight is the size of one container.
+  const container = unitMatch.unit.isMeasure ? readUnitBeforeName(amount.rest, 1) : null;
+  if (container?.unit.isContainer && container.spelling.toLowerCase() === container.unit.name) {
+    const size = `${formatQuantity(amount.quantity, options)} ${amount.unit}`;
+    return { quantity: 1, unit: container.unit.name, notes: [size], rest: container.rest };
+  }
+  return amount;
+}
+
+function isAttributeNumber(text, count) {
+  const [firstWord, nextWord] = count.rest.trim().toLowerCase().split(' ', 2);
+  const isAttribute =
+    ATTRIBUTE_WORDS.has(firstWord) &&
+    nextWord !== undefined &&
+    (firstWord === '%' || !findCatalogEntry(count.rest));
+  return isAttribute || YEAR.test(text) || NUMBERED_BRAND.test(text);
+}
+
+function readPlainCount(text, count, options) {
+  if (!/^[ (]/.test(count.rest) || (!count.hasMultiplier && isAttributeNumber(text, count))) {
+    return null;
+  }
+  const { note, rest } = splitQualifiers(count.rest, options, () => null);
+  return { quantity: count.quantity, unit: count.unit, notes: [note], rest };
+}
+
+/**
+ * Reads the amount at the start of single-spaced `text`: "2 (14 oz) cans of", "half a dozen".
+ * Returns `{ name, quantity, unit, notes }`, or null when `text` does not start with an amount.
+ */
+export function splitLeadingAmount(text, options) {
+  const digitText = convertSpokenNumber(text, options);
+  const count = readCount(digitText, options);
+  const isLength = count !== null && LENGTH_UNIT.test(count.rest);
+  const amount =
+    count && !isLength
+      ? (readUnitAmount(count, options) ?? readPlainCount(digitText, count, options))
+      : readUnitAmount({ quantity: null, unit: null, rest: digitText }, options);
+  // "500 g" has no name, and "7 rolls" has no unit.
+  const nameUnit = amount && readUnit(amount.rest);
+  const isOnlyMeasure =
+    nameUnit?.rest === '' && nameUnit.unit.isMeasure && !nameUnit.unit.isPortion;
+  if (!amount || isOnlyMeasure || !isValidQuantity(amount.quantity)) {
+    return null;
+  }
+  const { rest, ...fields } = amount;
+  const name = rest.replace(NAME_PREFIX, '');
+  return containsLetterOrEmoji(name) ? { name, ...fields } : null;
+}

@@ -1,0 +1,68 @@
+import { findCatalogEntry } from '../catalog/catalogEntries.js';
+import { LIMITS } from '../limits.js';
+import { NOTE_PREFIXES, isModifierText } from './descriptionWords.js';
+import { containsLetterOrEmoji, matchPhrase, splitNormalizedWords } from './matchWords.js';
+import { parseAmount } from './splitAmount.js';
+import { splitPrice } from './splitPrice.js';
+
+const LINE_END = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
+/** Control characters except the tab, and format characters that no writing system requires. */
+const IGNORED_CHARACTERS = /(?!\t)[\p{Cc}\u00ad\u200b\u2060\ufeff\u200e\u200f\u202a-\u202e]/gu;
+const LABELED_TEXT = /^(?!\p{N})([^:,(]{1,60}):(?: (.+))?$/u;
+
+/** The first pattern that matches gives the marker of a line. */
+const MARKER_PATTERNS = [
+  ['checked', /^(?:[☑☒✓✔✅]\ufe0f?|\[[x✓✔]\]|\(x\)) ?/i],
+  ['bullet', /^(?:☐\ufe0f?|\[ ?\]|\( ?\)|[•◦‣⁃∙·●○◯■□▪▫▢◻◽⬜►▶➤→🔲🔹🔸・\uf0b7\uf0a7]\ufe0f?) ?/u],
+  ['bullet', /^(?:[-–—+*>]{1,2} |[-–*](?=[\p{L}\p{N}[])(?!.*\*$))/u],
+  ['number', /^(?:\(?\d{1,3}\) ?|\d{1,3}[.、](?: |(?=\p{L}))|[a-z]\) |\d\ufe0f?\u20e3 ?)/iu],
+];
+
+/** Returns every line of `text`, without control characters. */
+export function splitLines(text) {
+  return text.split(LINE_END).map((line) => line.replace(IGNORED_CHARACTERS, ''));
+}
+
+/** Returns `{ marker, text }` for a single-spaced line: 'checked', 'bullet', 'number' or null. */
+export function splitMarker(line) {
+  const [marker = null, pattern = ''] = MARKER_PATTERNS.find((row) => row[1].test(line)) ?? [];
+  const text = line.replace(pattern, '');
+  // A checkbox can follow a bullet or a number: "- [x] milk".
+  const [innerMarker, innerPattern] =
+    MARKER_PATTERNS.slice(0, 2).find((row) => row[1].test(text)) ?? [];
+  return marker && innerMarker
+    ? { marker: innerMarker, text: text.replace(innerPattern, '') }
+    : { marker, text };
+}
+
+/** Returns whether the text after a colon describes the item before it: "Milk: 2", "Hat: for sun". */
+function isRemark(label, content, options) {
+  const [firstPart] = (splitPrice(`- ${content}`, options)?.rest ?? content)
+    .replace(/^- /, '')
+    .split(/, | \(/, 1);
+  const words = splitNormalizedWords(firstPart);
+  const isProduct = findCatalogEntry(firstPart) || findCatalogEntry(words.at(-1) ?? '');
+  return (
+    !containsLetterOrEmoji(firstPart) ||
+    parseAmount(firstPart, options) !== null ||
+    isModifierText(firstPart) ||
+    matchPhrase(words, NOTE_PREFIXES) > 0 ||
+    (findCatalogEntry(label) !== null && !/^\d|,/.test(content) && !isProduct)
+  );
+}
+
+/** Splits the person, bag or aisle from "Mia: 2 swimsuits". Returns `{ label, text }`. */
+export function splitLabel(line, options) {
+  const [, label, content = ''] = LABELED_TEXT.exec(line) ?? [];
+  const isLabel =
+    label !== undefined &&
+    containsLetterOrEmoji(label) &&
+    (content === '' || !isRemark(label, content, options));
+  return isLabel ? { label, text: content } : { label: null, text: line };
+}
+
+/** Returns `label` as the section of an item, or null when the list type has no sections. */
+export function getSection(label, { listType }) {
+  const hasSections = listType === 'travel' || listType === 'event';
+  return hasSections && label && label.length <= LIMITS.sectionLength ? label : null;
+}

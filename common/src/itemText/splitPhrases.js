@@ -1,0 +1,151 @@
+import { findCatalogEntry } from '../catalog/catalogEntries.js';
+import {
+  isModifier,
+  isModifierText,
+  NOTE_PREFIXES,
+  NOTE_PREPOSITIONS,
+  PREPARATION_WORDS,
+} from './descriptionWords.js';
+import {
+  containsLetterOrEmoji,
+  createPhraseSet,
+  createWordSet,
+  matchPhrase,
+  splitNormalizedWords,
+} from './matchWords.js';
+import { parseAmount } from './splitAmount.js';
+import { splitLeadingAmount } from './splitLeadingAmount.js';
+import { splitPrice } from './splitPrice.js';
+import { findUnit } from './units.js';
+
+/** Brackets and list separators. A comma between two digits is a decimal or grouping mark. */
+const DELIMITER = /([()[\]]|(?<!\p{Nd}),|,(?![\p{Nd}-])|[;，、；،•|]| · )/u;
+const PARTICIPLE_OR_ADVERB = /^\p{L}{3,}(?:[^e]ed|ly|ways|wise)$/u;
+
+/** After a comma, these words start a note and not another item: "tuna, not in oil". */
+const NOTE_STARTS = createWordSet(`
+  any as additional depending each either enough including left less more no not of only over out per
+  unless until use very when which reserve save discard remove keep whatever whichever just
+`);
+/** These also start the name of a product: "no sugar yogurt". */
+const QUALIFIER_STARTS = createWordSet('no on over very out less');
+/** A part that contains one of these words is a note: "shrimp, shells removed". */
+const NOTE_WORDS = createWordSet(`
+  attached discarded intact kept lengthwise crosswise on off only optional removed reserved taste
+  temperature thick total weight parts per each into until preferred inches size zest one ones kind
+`);
+/** These start a note that can contain its own enumeration: "such as cod, hake or bass". */
+const EXAMPLE_PREFIXES = createPhraseSet(
+  'such as, like, preferably, ideally, e.g, for example, either',
+);
+
+/** Splits `text` at the separators that are not in brackets. */
+function splitAtSeparators(text) {
+  const parts = [''];
+  let depth = 0;
+  for (const [index, piece] of text.split(DELIMITER).entries()) {
+    const isBracket = /^[()[\]]$/.test(piece);
+    depth = isBracket ? Math.max(0, depth + ('(['.includes(piece) ? 1 : -1)) : depth;
+    if (index % 2 === 1 && !isBracket && depth === 0) {
+      parts.push('');
+    } else {
+      parts[parts.length - 1] += piece;
+    }
+  }
+  return parts.map((part) => part.trim()).filter(Boolean);
+}
+
+/** Returns whether `text` is only an amount or a price. "7 rolls" is an item. */
+function isAmountText(text, options) {
+  const rest = (splitPrice(`- ${text}`, options)?.rest ?? text).replace(/^- | \([^()]*\)$/g, '');
+  const amount = parseAmount(rest, options);
+  const unit = findUnit(amount?.unit ?? '');
+  return amount
+    ? !unit || unit.isMeasure || !findCatalogEntry(unit.plural)
+    : !containsLetterOrEmoji(rest);
+}
+
+function readPart(text, options) {
+  const words = splitNormalizedWords(text.split('(', 1)[0]);
+  if (!/^\p{N}/u.test(text) && findCatalogEntry(words.join(' '))) {
+    return { text, words, isInCatalog: true };
+  }
+  const amount = splitLeadingAmount(text, options);
+  const isDescription = isModifierText(amount?.name ?? text);
+  return {
+    text,
+    words,
+    isAmount: isAmountText(text, options),
+    isDescription,
+    hasAmount: amount !== null,
+  };
+}
+
+/** Returns whether a part after a comma describes the item before it. */
+function isNote({ words, isInCatalog, isAmount, isDescription, hasAmount }, followsAmount) {
+  if (isInCatalog || isAmount || isDescription || words.length === 0) {
+    return !isInCatalog;
+  }
+  const endsWithProduct = !isModifier(words.at(-1)) && findCatalogEntry(words.at(-1)) !== null;
+  if (QUALIFIER_STARTS.has(words[0]) && endsWithProduct && !words.includes('the')) {
+    return findCatalogEntry(words.slice(1).join(' ')) !== null;
+  }
+  if (
+    NOTE_STARTS.has(words[0]) ||
+    NOTE_PREPOSITIONS.has(words[0]) ||
+    matchPhrase(words, NOTE_PREFIXES)
+  ) {
+    return true;
+  }
+  const hasLink = words.some((word) => word === 'and' || word === 'into');
+  if (hasAmount || (endsWithProduct && !hasLink)) {
+    return hasAmount && words.includes('each');
+  }
+  // After "milk", "sliced kabanos" is an unknown product. After "2 leeks" it would be a preparation.
+  const startsWithPreparation =
+    PREPARATION_WORDS.has(words[0]) || PARTICIPLE_OR_ADVERB.test(words[0]);
+  return (
+    (startsWithPreparation && (followsAmount || hasLink || words.length === 1)) ||
+    words.slice(1).some((word) => NOTE_WORDS.has(word) || (PREPARATION_WORDS.has(word) && !hasLink))
+  );
+}
+
+/**
+ * Splits single-spaced `text` at its commas and semicolons into the texts of its items. A note or
+ * an amount after a comma stays with its item. With `isIngredient`, so does any part that is not
+ * a catalog name.
+ */
+export function splitPhrases(text, { isIngredient, ...options }) {
+  const texts = splitAtSeparators(text);
+  const phrases = [];
+  for (const part of texts.length > 1 ? texts.map((partText) => readPart(partText, options)) : []) {
+    const phrase = phrases.at(-1);
+    const isUnit = phrase?.endsWithAmount && findUnit(part.text)?.isMeasure;
+    const hasExamples =
+      matchPhrase(part.words, EXAMPLE_PREFIXES) > 0 || (phrase?.hasExamples && !part.hasAmount);
+    const isContinuation =
+      phrase &&
+      (phrase.isNameMissing ||
+        isUnit ||
+        hasExamples ||
+        (isIngredient && !part.isInCatalog) ||
+        isNote(part, phrase.hasAmount));
+    if (isContinuation) {
+      // Cells such as "flour,500,g" and "2,milk" join without their comma.
+      const separator = isUnit || (phrase.isNameMissing && phrase.endsWithAmount) ? ' ' : ', ';
+      phrase.text += separator + part.text;
+      phrase.isNameMissing &&= isUnit || part.isDescription;
+      Object.assign(phrase, { hasExamples, endsWithAmount: part.isAmount });
+    } else {
+      // "2 lb boneless" has no name until ", skinless chicken" follows.
+      const isNameMissing = part.isDescription || part.isAmount;
+      phrases.push({
+        text: part.text,
+        hasAmount: part.hasAmount,
+        isNameMissing,
+        endsWithAmount: part.isAmount,
+      });
+    }
+  }
+  return texts.length > 1 ? phrases.map((phrase) => phrase.text) : texts;
+}
