@@ -1,11 +1,16 @@
 import { calculateTotals } from '@tallybag/common';
 
-import { combineItemGroup, findItemGroup, selectItems } from './itemRows.js';
+import { combineItemGroup, convertToItem, findItemGroup } from './itemRows.js';
 import { CORRECTION_WINDOW_MS, selectCurrentPurchases } from '../spending/followItems.js';
 import { insertPurchase } from '../spending/purchases.js';
 import { markUnsentEdits } from '../sync/unsentChanges.js';
 import { deleteRecords, purgeRecords, updateRecord, updateRecords } from '../core/records.js';
-import { findLiveRecord, selectRecordIds, selectRecords } from '../core/recordTables.js';
+import {
+  findLiveRecord,
+  selectRecordIds,
+  selectRecords,
+  selectRecordValues,
+} from '../core/recordTables.js';
 import { writeUndoable } from '../core/undo.js';
 
 const ACCIDENTAL_CHECK_WINDOW_MS = 10_000;
@@ -17,7 +22,9 @@ async function calculateOverBudget(transaction, list, item) {
   if (list.budgetMinor === null || item.unitPriceMinor === null) {
     return null;
   }
-  const lines = await selectItems(transaction, list);
+  const condition = `${CHECKED_ITEMS_CONDITION} AND unitPriceMinor IS NOT NULL`;
+  const records = await selectRecordValues(transaction, 'item', condition, [list.id]);
+  const lines = records.map((record) => convertToItem(record, list.currency));
   const spentAfterMinor = calculateTotals([...lines, item]).spentMinor;
   if (spentAfterMinor <= list.budgetMinor) {
     return null;
