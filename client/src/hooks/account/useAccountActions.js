@@ -14,7 +14,7 @@ import { useSession } from './useSession.js';
 export function useLocalOnlySummary() {
   return useDatabaseQuery({
     queryKey: ['localOnlySummary'],
-    tables: [...PUSHED_TABLES, 'uploaded_lists', 'lost_lists'],
+    tables: [...PUSHED_TABLES, 'uploaded_lists', 'lost_lists', 'removed_items'],
     read: summarizeLocalOnlyData,
     gcTime: 0,
   }).data;
