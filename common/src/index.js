@@ -6,6 +6,7 @@ export * from './itemText/index.js';
 export * from './lists/index.js';
 export * from './listText/index.js';
 export * from './money/index.js';
+export * from './receipts/index.js';
 export * from './records/index.js';
 export * from './restock/index.js';
 export * from './speech/index.js';

@@ -1,0 +1,11 @@
+/**
+ * Returns a string that is equal for two scans of one receipt. Names are left out, because they
+ * read differently from photo to photo. The lines' amounts stand in for a missing date or total.
+ */
+export function getReceiptFingerprint({ date, totalMinor, lines }) {
+  if (date !== null && totalMinor !== null) {
+    return `${date}:${totalMinor}`;
+  }
+  const amounts = lines.map(({ amountMinor }) => amountMinor).sort((a, b) => a - b);
+  return `${date ?? ''}:${totalMinor ?? ''}:${amounts.join(',')}`;
+}

@@ -1,0 +1,86 @@
+import { distance } from 'fastest-levenshtein';
+
+const VOWELS = /[aeiouy]/g;
+const MIN_ABBREVIATION_LENGTH = 3;
+const LETTERS_PER_MISREADING = 5;
+const MIN_COMPOUND_PART_LENGTH = 4;
+const MIN_CONSONANT_RATIO = 0.6;
+
+/** Returns the first letter of `word` and its consonants, with doubled ones once. */
+function getConsonants(word) {
+  const letters = word.replace(/(.)\1/g, '$1').replaceAll('ck', 'k');
+  return letters[0] + letters.slice(1).replace(VOWELS, '');
+}
+
+function isSubsequence(letters, word) {
+  let end = 0;
+  for (const letter of letters) {
+    end = word.indexOf(letter, end) + 1;
+    if (end === 0) {
+      return false;
+    }
+  }
+  return true;
+}
+
+/** "MOZZ" is a truncation, and "CHKN" omits letters, mostly vowels. */
+function scoreAbbreviation(printed, expected) {
+  if (printed.word[0] !== expected.word[0]) {
+    return 0;
+  }
+  // Two letters are too few for a match of their own, but they support that of another word.
+  if (printed.word.length < MIN_ABBREVIATION_LENGTH) {
+    return printed.word === getConsonants(expected.word) ? 0.5 : 0;
+  }
+  if (expected.letters.startsWith(printed.letters)) {
+    return Math.min(0.55 + printed.word.length * 0.05, 0.9);
+  }
+  const expectedConsonants = getConsonants(expected.stem);
+  if (!isSubsequence(printed.word, `${expected.word}s`)) {
+    const isMisreadAbbreviation =
+      printed.word.length > LETTERS_PER_MISREADING &&
+      distance(printed.word, expectedConsonants) <= 1;
+    return isMisreadAbbreviation ? 0.7 : 0;
+  }
+  const consonantRatio = getConsonants(printed.word).length / expectedConsonants.length;
+  return consonantRatio < MIN_CONSONANT_RATIO ? 0 : 0.45 + 0.45 * Math.min(consonantRatio, 1);
+}
+
+function scoreMisreading({ stemLetters: printed }, { stemLetters: expected }) {
+  const maxEditCount = Math.floor(
+    Math.max(printed.length, expected.length) / LETTERS_PER_MISREADING,
+  );
+  if (Math.abs(printed.length - expected.length) > maxEditCount) {
+    return 0;
+  }
+  const editCount = distance(printed, expected);
+  return editCount <= maxEditCount ? 0.95 - 0.1 * editCount : 0;
+}
+
+/** A compound, or two words without their space, ends in the word that names the product. */
+function scoreCompound(printed, expected) {
+  const isLong = expected.word.length >= MIN_COMPOUND_PART_LENGTH;
+  const prefixLength = printed.word.length - expected.word.length;
+  if (prefixLength >= 3 && printed.stemLetters.endsWith(expected.stemLetters)) {
+    return isLong ? 0.85 : 0.65;
+  }
+  return isLong && printed.letters.includes(expected.letters) ? 0.6 : 0;
+}
+
+/**
+ * Returns from 0 to 1 how surely the `printed` word stands for the `expected` one. A printed word
+ * that `isKnown` to the catalog stands only for itself: "ham" is not short for "hamburger".
+ */
+export function scoreWord(printed, expected) {
+  if (printed.stem === expected.stem) {
+    return 1;
+  }
+  if (printed.isKnown) {
+    return 0;
+  }
+  return Math.max(
+    scoreAbbreviation(printed, expected),
+    scoreMisreading(printed, expected),
+    scoreCompound(printed, expected),
+  );
+}

@@ -1,0 +1,51 @@
+import { getCatalogEntries } from '../catalog/catalogEntries.js';
+import { createLazyGetter } from '../catalog/memoize.js';
+import { stemWord } from '../plurals.js';
+import { CHARGE_WORDS, DESCRIPTIVE_WORDS, FLAVOR_WORDS, PRODUCT_KINDS } from './productWords.js';
+import { describeWord, splitReceiptWords } from './receiptWords.js';
+
+// Rare names are left out, because they are also the abbreviations of frequent ones.
+const MIN_KNOWN_POPULARITY = 0.3;
+
+const splitStems = (text) => splitReceiptWords(text).map(stemWord);
+
+function parseKind(line) {
+  const [names, varieties] = line.split(':').map((text) =>
+    text
+      .split(',')
+      .map((term) => splitReceiptWords(term).map(describeWord))
+      .filter((words) => words.length > 0),
+  );
+  return { names, varieties };
+}
+
+function countStems(entries) {
+  const counts = new Map();
+  for (const stem of entries.flatMap(({ id }) => id.split(' '))) {
+    counts.set(stem, (counts.get(stem) ?? 0) + 1);
+  }
+  return counts;
+}
+
+/** Returns the word lists, which are built at the first match. */
+export const getVocabulary = createLazyGetter(() => {
+  const entries = getCatalogEntries().filter(({ categoryId }) => categoryId !== 'tasks');
+  const frequentEntries = entries.filter(({ popularity }) => popularity >= MIN_KNOWN_POPULARITY);
+  const descriptiveStems = new Set(splitStems(DESCRIPTIVE_WORDS));
+  const descriptiveWords = splitReceiptWords(DESCRIPTIVE_WORDS).map(describeWord);
+  const products = frequentEntries
+    .filter(({ id }) => !id.includes(' ') && !descriptiveStems.has(id))
+    .flatMap(({ name, categoryId }) =>
+      splitReceiptWords(name).map((word) => ({ ...describeWord(word), categoryId })),
+    );
+  return {
+    descriptiveStems,
+    descriptiveWords,
+    chargeStems: new Set(splitStems(CHARGE_WORDS)),
+    flavorWords: new Set(splitReceiptWords(FLAVOR_WORDS)),
+    kinds: PRODUCT_KINDS.trim().split('\n').map(parseKind),
+    products,
+    frequentStems: new Set(frequentEntries.flatMap(({ id }) => id.split(' '))),
+    entryCountsByStem: countStems(entries),
+  };
+});
