@@ -19,6 +19,7 @@ export const LIMITS = {
   categorizeNameCount: 200,
   photoBytes: 5 * 1024 * 1024,
   photoEdgePixels: 1600,
+  receiptEdgePixels: 4096,
   audioBytes: 12 * 1024 * 1024,
   audioSeconds: 120,
   aiTimeoutMs: 30_000,

@@ -24,6 +24,7 @@ export function createSwitchableAiEngine(realEngine) {
     parseText: (...parameters) => getEngine().parseText(...parameters),
     categorizeNames: (...parameters) => getEngine().categorizeNames(...parameters),
     parsePhoto: (...parameters) => getEngine().parsePhoto(...parameters),
+    parseReceipt: (...parameters) => getEngine().parseReceipt(...parameters),
     parseVoice: (...parameters) => getEngine().parseVoice(...parameters),
     setMode,
     trackAccount,

@@ -1,4 +1,4 @@
-import { applyWordConfidences, joinTranscripts } from '@tallybag/common';
+import { applyWordConfidences, joinTranscripts, LIMITS } from '@tallybag/common';
 import sharp from 'sharp';
 import { createWorkerPool } from './createWorkerPool.js';
 import { validatePhoto } from './ocr/validatePhoto.js';
@@ -25,7 +25,7 @@ export function createAiEngine({ speechModelDirectory: modelDirectory } = {}) {
     maxRequestCount: 256,
   });
   const photoPool = createWorkerPool({
-    tasksUrl: new URL('./handwriting/parsePhoto.js', import.meta.url),
+    tasksUrl: new URL('./tasks/photoTasks.js', import.meta.url),
     threadCount: 1,
     // Two photos alternate between inferences, so a dense page cannot use up another's timeout.
     tasksPerThread: 2,
@@ -54,6 +54,13 @@ export function createAiEngine({ speechModelDirectory: modelDirectory } = {}) {
       // Validated before it is queued, so that a rejection does not wait for other photos.
       await validatePhoto(bytes);
       return photoPool.runTask('parsePhoto', { input: bytes, options, signal });
+    });
+  }
+
+  function parseReceipt(bytes, options, signal) {
+    return photoPool.admitRequest(async () => {
+      await validatePhoto(bytes, { maxEdgePixels: LIMITS.receiptEdgePixels });
+      return photoPool.runTask('parseReceipt', { input: bytes, options, signal });
     });
   }
 
@@ -111,6 +118,7 @@ export function createAiEngine({ speechModelDirectory: modelDirectory } = {}) {
     parseText,
     categorizeNames,
     parsePhoto,
+    parseReceipt,
     parseVoice,
     loadSpeechEngine,
     warmUp,

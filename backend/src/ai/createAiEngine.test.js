@@ -10,8 +10,8 @@ const SPOKEN_LIST_SECONDS = 4.65;
 const engine = createAiEngine();
 afterAll(() => engine.close());
 
-function createBlankPhoto() {
-  const create = { width: 320, height: 240, channels: 3, background: 'white' };
+function createBlankPhoto({ height = 240 } = {}) {
+  const create = { width: 320, height, channels: 3, background: 'white' };
   return sharp({ create }).jpeg().toBuffer();
 }
 
@@ -62,7 +62,22 @@ test('a blank photo gives no items', async () => {
   expect(await engine.parsePhoto(await createBlankPhoto(), {})).toEqual([]);
 });
 
-test.each(['parsePhoto', 'parseVoice'])(
+test('a receipt can be 4,096 px long', async () => {
+  const receipt = await engine.parseReceipt(await createBlankPhoto({ height: 4096 }), {});
+
+  expect(receipt.problem).toBe('no_receipt');
+});
+
+test.each([
+  ['parsePhoto', 1601],
+  ['parseReceipt', 4097],
+])('%s rejects a photo that is %i px long', async (methodName, height) => {
+  const promise = engine[methodName](await createBlankPhoto({ height }), {});
+
+  await expect(promise).rejects.toMatchObject({ code: 'media_too_large' });
+});
+
+test.each(['parsePhoto', 'parseReceipt', 'parseVoice'])(
   '%s rejects a body of another media type',
   async (methodName) => {
     const promise = engine[methodName](Buffer.from('This is plain text, not media.'), {});

@@ -122,6 +122,13 @@ export async function addAiRoutes(app, { pool, aiEngine, config }) {
   });
 
   registerMediaRoute({
+    path: '/ai/parse-receipt',
+    contentTypes: JPEG_CONTENT_TYPES,
+    bodyLimit: LIMITS.photoBytes,
+    runEngine: aiEngine.parseReceipt,
+  });
+
+  registerMediaRoute({
     path: '/ai/parse-voice',
     contentTypes: WAV_CONTENT_TYPES,
     bodyLimit: LIMITS.audioBytes,

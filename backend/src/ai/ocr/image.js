@@ -6,12 +6,12 @@ const CHANNEL_COUNT = 3;
 const FOREGROUND_QUANTILE = 0.02;
 const BACKGROUND_QUANTILE = 0.9;
 
-async function renderImage(pipeline) {
+export async function renderImage(pipeline) {
   const { data, info } = await pipeline.raw().toBuffer({ resolveWithObject: true });
   return { data, width: info.width, height: info.height };
 }
 
-function openImage({ data, width, height }) {
+export function openImage({ data, width, height }) {
   return sharp(data, { raw: { width, height, channels: CHANNEL_COUNT } });
 }
 

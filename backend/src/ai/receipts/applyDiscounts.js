@@ -1,0 +1,74 @@
+import { splitWords } from '@tallybag/common';
+import { calculateSum } from '../ocr/statistics.js';
+
+const ORDER_WORDS = /\b(order|basket|total|transaction|entire|einkauf|gesamt|bon)\b/i;
+const PRODUCT_CODE = /^\d{4,}$/;
+
+function isOrderPercentage({ label }, discountMinor, lines) {
+  const percent = Number(/(\d+) ?%/.exec(label)?.[1]);
+  const sumMinor = calculateSum(lines.map(({ amountMinor }) => amountMinor));
+  return lines.length > 1 && Math.abs((sumMinor * percent) / 100 - discountMinor) <= 1;
+}
+
+function isNamedIn(line, discount) {
+  const discountWords = splitWords(discount.label);
+  const words = splitWords(line.label);
+  const sharedWords = words.filter((word) => discountWords.includes(word));
+  return (
+    sharedWords.length > words.length / 2 || sharedWords.some((word) => PRODUCT_CODE.test(word))
+  );
+}
+
+/** Returns the line whose code or name `discount` repeats, else the one above it, if any. */
+function findDiscountedLine(discount, lines) {
+  const discountMinor = Math.abs(discount.amountMinor);
+  const isForOrder =
+    discount.kind === 'depositReturn' ||
+    ORDER_WORDS.test(discount.label) ||
+    isOrderPercentage(discount, discountMinor, lines);
+  if (isForOrder) {
+    return undefined;
+  }
+  const canBeDiscounted = (line) => line?.amountMinor >= discountMinor;
+  const namedLine = lines.findLast((line) => canBeDiscounted(line) && isNamedIn(line, discount));
+  return namedLine ?? [lines.at(-1)].find(canBeDiscounted);
+}
+
+/** Returns how a discount is printed, or null if `entry` is not one. */
+export function getDiscountStyle({ kind, amountMinor }) {
+  if (amountMinor < 0) {
+    return kind === 'saving' ? 'negativeSaving' : 'negative';
+  }
+  return ['saving', 'discount', 'depositReturn'].includes(kind) ? kind : null;
+}
+
+/**
+ * Returns the `lines` of `entries` after their discounts, and the `orderDiscountMinor` that belongs
+ * to no line, of which `leadingDiscountMinor` is above the first line.
+ * A discount whose style is not in `appliedStyles` only informs.
+ */
+export function applyDiscounts(entries, appliedStyles) {
+  const lines = [];
+  let orderDiscountMinor = 0;
+  let leadingDiscountMinor = 0;
+  for (const entry of entries) {
+    const style = getDiscountStyle(entry);
+    if (!style) {
+      lines.push({ ...entry });
+    } else if (appliedStyles.includes(style)) {
+      const line = findDiscountedLine(entry, lines);
+      if (line) {
+        line.amountMinor -= Math.abs(entry.amountMinor);
+        line.isVoided = line.amountMinor === 0 && !entry.kind;
+      } else {
+        orderDiscountMinor += Math.abs(entry.amountMinor);
+        leadingDiscountMinor += lines.length === 0 ? Math.abs(entry.amountMinor) : 0;
+      }
+    }
+  }
+  return {
+    lines: lines.filter(({ isVoided }) => !isVoided),
+    orderDiscountMinor,
+    leadingDiscountMinor,
+  };
+}

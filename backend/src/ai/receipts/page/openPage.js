@@ -1,0 +1,51 @@
+import { recognizeText } from '../../ocr/recognizeText.js';
+import { decodeText } from './decodeText.js';
+import { findPage } from './findPage.js';
+
+// Below this confidence a word is a stain, a pen mark or a piece of a logo.
+const MIN_WORD_CONFIDENCE = 0.5;
+// These crops tend to fail on other words than the default crop does.
+const ALTERNATIVE_CROPS = [
+  { heightScale: 0.8, padding: 0.6, widthScale: 1.2, shouldStretchContrast: true },
+  { heightScale: 1.15, padding: 1, widthScale: 1.5 },
+];
+// A name is not read again: it takes longest, and the sum does not depend on it.
+const MAX_PRICE_ASPECT_RATIO = 6;
+
+const isLegible = ({ confidence }) => confidence >= MIN_WORD_CONFIDENCE;
+
+/**
+ * Returns the page that `readReceipt` takes, for the JPEG in `bytes`. Rows are recognized on
+ * demand. A word is `{ text, confidence, digitConfidence, box }`.
+ */
+export async function openPage(bytes, { signal }) {
+  const { image, rows } = await findPage(bytes, { signal });
+  const wordsByBox = new Map();
+
+  async function readWord(box, crop) {
+    return { ...decodeText(await recognizeText(image, box, { ...crop, signal })), box };
+  }
+
+  async function readRow(index) {
+    for (const box of rows[index]) {
+      wordsByBox.set(box, await readWord(box));
+    }
+    return rows[index].map((box) => wordsByBox.get(box)).filter(isLegible);
+  }
+
+  async function rereadRow(index) {
+    const readings = [];
+    for (const crop of ALTERNATIVE_CROPS) {
+      const words = [];
+      for (const box of rows[index]) {
+        const canHavePrice =
+          box === rows[index].at(-1) || box.width <= box.height * MAX_PRICE_ASPECT_RATIO;
+        words.push(canHavePrice ? await readWord(box, crop) : wordsByBox.get(box));
+      }
+      readings.push(words.filter(isLegible));
+    }
+    return readings;
+  }
+
+  return { rowCount: rows.length, readRow, rereadRow };
+}

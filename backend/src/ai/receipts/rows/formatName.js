@@ -1,0 +1,30 @@
+import { LIMITS } from '@tallybag/common';
+
+// Product codes, and with them card and loyalty numbers, whole, grouped or masked.
+const MASKED_NUMBER = /(?:[*#xX]{3,}[ -]?)+\d*/g;
+const LONG_NUMBER = /\d{4,}(?:[ -]\d{2,})*(?!\d| ?(?:ml|g)\b)|\d{2,}(?:[ -]\d{2,}){2,}|\d{6,}/gi;
+const LEADING_CODE = /^\d{3} (?!ml\b|g\b)/;
+const MARK_BEFORE_CODE = /^[A-Z] (?=\d{3})/;
+// The price before a discount, in a column of its own.
+const TRAILING_PRICE = / \$?\d+[.,]\d\d$/;
+// A tax code, or the recognizer's reading of a currency sign.
+const TRAILING_MARK = /(?<!\d) [A-Za-z]$/;
+
+/** Returns the printed `label` of a line without codes, and with digits inside words corrected. */
+export function formatName(label) {
+  return label
+    .replace(MASKED_NUMBER, ' ')
+    .replace(MARK_BEFORE_CODE, '')
+    .replace(LONG_NUMBER, ' ')
+    .replace(LEADING_CODE, '')
+    .replace(/(?<=\p{L})0{1,2}(?=\p{Lu}{2})|(?<=\p{Lu}{2})0(?=\p{Lu})/gu, (zeros) =>
+      'O'.repeat(zeros.length),
+    )
+    .replace(/(?<=\p{Ll})1(?=\p{Ll})/gu, 'l')
+    .replace(/(?<=\d)0Z\b/g, 'OZ')
+    .replace(/[\s_]+/g, ' ')
+    .replace(/^[^\p{L}\d]+|[^\p{L}\d%)]+$/gu, '')
+    .replace(TRAILING_PRICE, '')
+    .replace(TRAILING_MARK, '')
+    .slice(0, LIMITS.itemNameLength);
+}

@@ -1,0 +1,2 @@
+export { parsePhoto } from '../handwriting/parsePhoto.js';
+export { parseReceipt } from '../receipts/parseReceipt.js';
