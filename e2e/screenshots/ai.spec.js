@@ -115,8 +115,8 @@ test('microphone unavailable', async ({ openDevice }) => {
 test('voice permission', async ({ page }) => {
   await signInToNewProAccount(page);
   await openAiEntry(page, 'Voice add');
-  await captureWithText(page, 'Allow microphone', 'voice-permission');
-  await tapControl(page, 'Allow microphone');
+  await captureWithText(page, 'Say it, and it’s on the list', 'voice-permission');
+  await tapControl(page, 'Continue');
   await captureWithText(page, 'Microphone access is off', 'voice-denied');
 });
 
@@ -131,6 +131,7 @@ test('voice add', async ({ openDevice }) => {
   await tapControl(page, 'Stop recording');
   await captureState(page, 'voice-pending');
   await tapControl(page, 'Cancel');
+  await captureWithText(page, 'Keep talking', 'voice-cancelled');
   await stubRoute(page, 'parse-voice', { code: 'ai_busy' }, 503);
   await tapControl(page, 'Keep talking');
   await page.getByText('isn’t written out yet').waitFor();

@@ -28,7 +28,6 @@ export function MicrophonePermission({ permission, request, onAllow, onTypeInste
       ) : (
         <Button
           label={t(permission.canAskAgain ? 'voice.allow' : 'common:retry')}
-          icon="mic-outline"
           isDisabled={!request.isOnline}
           onPress={onAllow}
         />

@@ -32,6 +32,13 @@ export function TranscriptCard({ recording, onClear }) {
   const status = getDisplayStatus(recording);
   const isStopped = recording.status === 'stopped';
   const isIncomplete = !isStopped || pendingCount > 0;
+  const placeholderKey = pendingCount > 0 ? 'voice.transcribing' : 'voice.example';
+
+  function scrollToEnd() {
+    if (transcript) {
+      scrollRef.current?.scrollToEnd();
+    }
+  }
 
   return (
     <Card style={styles.card}>
@@ -45,7 +52,8 @@ export function TranscriptCard({ recording, onClear }) {
         ref={scrollRef}
         nestedScrollEnabled
         tabIndex={0}
-        onContentSizeChange={() => transcript && scrollRef.current.scrollToEnd()}
+        onContentSizeChange={scrollToEnd}
+        onLayout={scrollToEnd}
         style={styles.scroll}
       >
         {transcript ? (
@@ -55,7 +63,7 @@ export function TranscriptCard({ recording, onClear }) {
           </Text>
         ) : (
           <Text variant="headline" color="textSecondary" style={styles.example}>
-            {t('voice.example')}
+            {t(placeholderKey)}
           </Text>
         )}
       </ScrollView>

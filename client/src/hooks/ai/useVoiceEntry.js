@@ -1,4 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
+import { applyWordConfidences } from '@tallybag/common';
 import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -17,8 +18,7 @@ function useVoiceRecorder(listId) {
 
   async function transcribePhrase(wavBuffer, signal) {
     const options = await readAiOptions();
-    const { transcript } = await apiClient.ai.parseVoice(wavBuffer, { ...options, signal });
-    return transcript;
+    return apiClient.ai.parseVoice(wavBuffer, { ...options, signal });
   }
 
   const [recorder] = useState(() => createVoiceRecorder({ startCapture, transcribePhrase }));
@@ -40,8 +40,9 @@ export function useVoiceEntry(listId) {
     recorder.stop();
     request.submit({
       async fetchEntries(options) {
-        const transcript = await recorder.fetchFullTranscript(options.signal);
-        return transcript ? apiClient.ai.parseText(transcript, options) : [];
+        const { transcript, words } = await recorder.fetchFullTranscript(options.signal);
+        const entries = transcript ? await apiClient.ai.parseText(transcript, options) : [];
+        return applyWordConfidences(entries, words);
       },
     });
   }

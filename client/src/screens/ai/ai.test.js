@@ -123,10 +123,42 @@ describe('Voice add', () => {
     expect(parseText.mock.lastCall[0].data).toBe('{"text":"two eggs, flour"}');
   });
 
+  async function dictatePhrase(routes) {
+    const microphone = createFakeMicrophone();
+    await openEntry('Voice add', { routes, services: { microphone } });
+    await screen.findByText('Listening');
+    act(() => microphone.emitBuffers(PHRASE_BUFFERS));
+    await pressControl('Stop recording');
+  }
+
+  test('marks the row of an unsure word in Review', async () => {
+    const words = [{ text: 'eggs', confidence: 0.3 }];
+
+    await dictatePhrase({
+      'POST /ai/parse-voice': () => ({ data: { transcript: 'eggs', words } }),
+      'POST /ai/parse-text': () => ({ data: [ENTRIES[0]] }),
+    });
+
+    expect(await screen.findByText(/May be mis/)).toBeOnTheScreen();
+  });
+
+  test('keeps the transcript after Cancel', async () => {
+    await dictatePhrase({
+      'POST /ai/parse-voice': () => ({ data: { transcript: 'two eggs' } }),
+      'POST /ai/parse-text': ({ signal }) =>
+        new Promise((resolve, reject) => signal.addEventListener('abort', reject)),
+    });
+
+    await pressControl('Cancel');
+
+    await findControl('Build list');
+    expect(screen.getByText('Two eggs')).toBeOnTheScreen();
+  });
+
   test('links to the system settings after a denial', async () => {
     const microphone = createFakeMicrophone({ status: 'undetermined', requestedStatus: 'denied' });
     await openEntry('Voice add', { services: { microphone } });
-    await pressControl('Allow microphone');
+    await pressControl('Continue');
 
     await pressControl('Open settings');
 

@@ -2,15 +2,14 @@ import { joinTranscripts } from '@tallybag/common';
 
 /**
  * Transcribes phrases as they arrive and joins their text in spoken order.
- * `transcribePhrase(wavBuffer, signal)` resolves to a phrase's text. `onChange` receives
- * `{ transcript, pendingCount, failedCount }`.
+ * `transcribePhrase(wavBuffer, signal)` resolves to a phrase's `{ transcript, words }`. `onChange`
+ * receives `{ transcript, pendingCount, failedCount }`.
  */
 export function createTranscriber({ transcribePhrase, onChange }) {
   let phrases = [];
-  let controller = new AbortController();
 
   function getTranscript() {
-    return joinTranscripts(phrases.map(({ text }) => text));
+    return joinTranscripts(phrases.map(({ transcript }) => transcript));
   }
 
   function listPhrases(status) {
@@ -25,31 +24,48 @@ export function createTranscriber({ transcribePhrase, onChange }) {
     });
   }
 
+  /** Replaces the phrase's earlier request, if it has one. */
   function sendPhrase(phrase) {
-    phrase.status = 'pending';
-    phrase.request = transcribePhrase(phrase.wavBuffer, controller.signal)
-      .then((text) => Object.assign(phrase, { status: 'done', text, wavBuffer: null }))
-      .catch((error) => Object.assign(phrase, { status: 'failed', error }))
-      .then(reportChange);
+    phrase.controller?.abort();
+    const controller = new AbortController();
+    Object.assign(phrase, { status: 'pending', controller });
+
+    function storeResult(result) {
+      if (!controller.signal.aborted) {
+        Object.assign(phrase, result);
+        reportChange();
+      }
+    }
+    phrase.request = transcribePhrase(phrase.wavBuffer, controller.signal).then(
+      ({ transcript, words = [] }) =>
+        storeResult({ status: 'done', transcript, words, wavBuffer: null }),
+      (error) => storeResult({ status: 'failed', error }),
+    );
     reportChange();
   }
 
   return {
     addPhrase(wavBuffer) {
-      const phrase = { wavBuffer, text: '' };
+      const phrase = { wavBuffer, transcript: '', words: [], wasAwaited: false };
       phrases.push(phrase);
       sendPhrase(phrase);
     },
 
     /**
-     * Resolves to the whole transcript, after resending each phrase that had failed. Rejects with
-     * the first error. `signal` stops further retries; a request in flight keeps its result.
+     * Resolves to the whole `{ transcript, words }`, or rejects with the first error. It resends each
+     * phrase that has failed, or that an earlier call left pending, since that request may have
+     * stalled. `signal` stops further retries; a request in flight keeps its result.
      */
     async fetchFullTranscript(signal) {
-      const failedPhrases = listPhrases('failed');
+      const retryPhrases = phrases.filter(
+        ({ status, wasAwaited }) => status === 'failed' || wasAwaited,
+      );
+      for (const phrase of phrases) {
+        phrase.wasAwaited = true;
+      }
       for (const phrase of phrases) {
         // One retry at a time: a backlog sent at once would fill the backend's queue.
-        if (failedPhrases.includes(phrase) && phrase.status === 'failed' && !signal.aborted) {
+        if (retryPhrases.includes(phrase) && phrase.status !== 'done' && !signal.aborted) {
           sendPhrase(phrase);
         }
         await phrase.request;
@@ -57,12 +73,11 @@ export function createTranscriber({ transcribePhrase, onChange }) {
           throw phrase.error;
         }
       }
-      return getTranscript();
+      return { transcript: getTranscript(), words: phrases.flatMap(({ words }) => words) };
     },
 
     clear() {
-      controller.abort();
-      controller = new AbortController();
+      phrases.forEach(({ controller }) => controller.abort());
       phrases = [];
       reportChange();
     },

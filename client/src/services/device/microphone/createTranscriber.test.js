@@ -4,7 +4,10 @@ const { signal } = new AbortController();
 
 /** In these tests a phrase's audio is a string, which is also its transcript. */
 function startTranscriber(phrases, transcribeAudio = async (audio) => audio) {
-  const transcribePhrase = jest.fn(transcribeAudio);
+  const transcribePhrase = jest.fn(async (audio) => ({
+    transcript: await transcribeAudio(audio),
+    words: [{ text: audio, confidence: 0.5 }],
+  }));
   const transcriber = createTranscriber({ transcribePhrase, onChange: () => {} });
   phrases.forEach(transcriber.addPhrase);
   return { transcriber, getSentAudio: () => transcribePhrase.mock.calls.map(([audio]) => audio) };
@@ -20,7 +23,7 @@ test.each([
 ])('the phrases %j join as "%s"', async (phrases, expected) => {
   const { transcriber } = startTranscriber(phrases);
 
-  expect(await transcriber.fetchFullTranscript(signal)).toBe(expected);
+  expect(await transcriber.fetchFullTranscript(signal)).toMatchObject({ transcript: expected });
 });
 
 test('a late response keeps its index in the transcript', async () => {
@@ -32,7 +35,7 @@ test('a late response keeps its index in the transcript', async () => {
 
   resolvers.reverse().forEach((resolve) => resolve());
 
-  expect(await transcriber.fetchFullTranscript(signal)).toBe('milk, eggs');
+  expect(await transcriber.fetchFullTranscript(signal)).toMatchObject({ transcript: 'milk, eggs' });
 });
 
 test('only the failed phrase is sent again', async () => {
@@ -45,6 +48,30 @@ test('only the failed phrase is sent again', async () => {
   });
   await expect(transcriber.fetchFullTranscript(signal)).rejects.toThrow('request failed');
 
-  expect(await transcriber.fetchFullTranscript(signal)).toBe('milk, eggs, jam');
+  expect(await transcriber.fetchFullTranscript(signal)).toMatchObject({
+    transcript: 'milk, eggs, jam',
+  });
   expect(getSentAudio()).toEqual(['milk', 'eggs', 'jam', 'eggs']);
+});
+
+test('a phrase that is still pending at the second attempt is sent again', async () => {
+  const stalledAudio = new Set(['eggs']);
+  const { transcriber, getSentAudio } = startTranscriber(['milk', 'eggs'], async (audio) =>
+    stalledAudio.delete(audio) ? new Promise(() => {}) : audio,
+  );
+  const controller = new AbortController();
+  transcriber.fetchFullTranscript(controller.signal);
+  controller.abort();
+  await new Promise(setImmediate);
+
+  expect(await transcriber.fetchFullTranscript(signal)).toMatchObject({ transcript: 'milk, eggs' });
+  expect(getSentAudio()).toEqual(['milk', 'eggs', 'eggs']);
+});
+
+test('the words of all phrases are returned in order', async () => {
+  const { transcriber } = startTranscriber(['milk', 'eggs']);
+
+  const { words } = await transcriber.fetchFullTranscript(signal);
+
+  expect(words.map(({ text }) => text)).toEqual(['milk', 'eggs']);
 });

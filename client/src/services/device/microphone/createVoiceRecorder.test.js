@@ -6,7 +6,7 @@ const SPEECH_BUFFERS = createAudioBuffers([[1, 0.3]]);
 function createRecorder(microphone = createFakeMicrophone()) {
   const recorder = createVoiceRecorder({
     startCapture: microphone.startCapture,
-    transcribePhrase: async () => 'milk',
+    transcribePhrase: async () => ({ transcript: 'milk' }),
   });
   return { recorder, microphone };
 }
@@ -33,7 +33,9 @@ test('speech from before an interruption is kept when the recording continues', 
   microphone.emitBuffers(SPEECH_BUFFERS);
   recorder.stop();
 
-  expect(await recorder.fetchFullTranscript(new AbortController().signal)).toBe('milk, milk');
+  expect(await recorder.fetchFullTranscript(new AbortController().signal)).toMatchObject({
+    transcript: 'milk, milk',
+  });
 });
 
 test('stopping while the microphone opens releases it', async () => {
