@@ -18,8 +18,11 @@ function renderText(text, fontSize) {
     .toBuffer();
 }
 
-/** Returns a JPEG of a page with `columns` of text rows, rotated clockwise by `degrees`. */
-export async function createListPhoto(columns, { degrees = 0 } = {}) {
+/**
+ * Returns a JPEG of a page with `columns` of text rows, rotated clockwise by `degrees`.
+ * `penPath` is SVG path data that is drawn over the text.
+ */
+export async function createListPhoto(columns, { degrees = 0, penPath } = {}) {
   const rowCount = Math.max(0, ...columns.map((rows) => rows.length));
   const rowPixels = Math.min(MAX_ROW_PIXELS, (PAGE.height - 2 * MARGIN_PIXELS) / rowCount);
   const columnPixels = (PAGE.width - MARGIN_PIXELS) / columns.length;
@@ -32,6 +35,11 @@ export async function createListPhoto(columns, { degrees = 0 } = {}) {
         top: Math.round(MARGIN_PIXELS + rowIndex * rowPixels),
       });
     }
+  }
+  if (penPath) {
+    const path = `<path d="${penPath}" fill="none" stroke="#23306b" stroke-width="4"/>`;
+    const svg = `<svg width="${PAGE.width}" height="${PAGE.height}">${path}</svg>`;
+    layers.push({ input: Buffer.from(svg) });
   }
   const page = await sharp({ create: PAGE }).composite(layers).jpeg().toBuffer();
   return sharp(page)

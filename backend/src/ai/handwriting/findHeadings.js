@@ -54,17 +54,26 @@ function findSectionHeadings(rows) {
   return headings.length >= MIN_SECTION_COUNT ? headings : [];
 }
 
-/** Returns `rows`, which are in reading order, without titles, section headings and totals. */
-export function removeHeadings(rows, listType) {
+/** An underlined product is an item that matters. */
+function isUnderlinedHeading({ text, isUnderlined }) {
+  return isUnderlined && !/\d/.test(text) && !findCatalogEntry(text);
+}
+
+/** Returns the Set of titles, section headings and totals in `rows`, which are in reading order. */
+export function findHeadings(rows, listType) {
   const headings = new Set([
     ...rows.filter((row) => isTitleText(row, listType)),
     ...rows.slice(0, -1).filter(({ text }) => /: ?-?$/.test(text)),
   ]);
   if (listType !== 'tasks') {
+    rows
+      .slice(0, -1)
+      .filter(isUnderlinedHeading)
+      .forEach((row) => headings.add(row));
     findSectionHeadings(rows).forEach((row) => headings.add(row));
     if (hasTitleByLayout(rows)) {
       headings.add(rows[0]);
     }
   }
-  return rows.filter((row) => !headings.has(row));
+  return headings;
 }

@@ -1,21 +1,22 @@
-import { removeHeadings } from './removeHeadings.js';
+import { findHeadings } from './findHeadings.js';
 
 function createRows(texts) {
   return texts.map((text, index) => ({ text, height: 40, leftY: index * 50 }));
 }
 
 function getItemTexts(rows, listType) {
-  return removeHeadings(rows, listType).map(({ text }) => text);
+  const headings = findHeadings(rows, listType);
+  return rows.filter((row) => !headings.has(row)).map(({ text }) => text);
 }
 
 test.each(['Groceries', 'Camping list', 'Monday 3 May', 'For Sam:', 'Total 12.50'])(
-  'removes "%s"',
+  '"%s" is a heading',
   (heading) => {
     expect(getItemTexts(createRows([heading, 'milk']))).toEqual(['milk']);
   },
 );
 
-test('removes section headings', () => {
+test('finds section headings', () => {
   const rows = createRows(['Fruit', 'apples', 'Dairy', 'milk']);
 
   expect(getItemTexts(rows)).toEqual(['apples', 'milk']);
@@ -25,11 +26,19 @@ test('keeps a section name that is an item among others', () => {
   expect(getItemTexts(createRows(['milk', 'fruit', 'soap']))).toEqual(['milk', 'fruit', 'soap']);
 });
 
-test('removes an unknown first row with a larger text height', () => {
+test('an unknown first row with a larger text height is a heading', () => {
   const rows = createRows(['Lake cabin', 'milk', 'tea', 'jam']);
   rows[0].height = 70;
 
   expect(getItemTexts(rows)).toEqual(['milk', 'tea', 'jam']);
+});
+
+test('an underlined row is a heading unless it is a product', () => {
+  const rows = createRows(['tea', 'Lake cabin', 'milk', 'jam']);
+  rows[1].isUnderlined = true;
+  rows[2].isUnderlined = true;
+
+  expect(getItemTexts(rows)).toEqual(['tea', 'milk', 'jam']);
 });
 
 test('keeps a shopping task on a tasks list', () => {

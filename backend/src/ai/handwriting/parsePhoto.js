@@ -2,11 +2,11 @@ import { findCatalogEntry } from '@tallybag/common';
 import { parseText } from '../text/parseText.js';
 import { BULLET, foldLetters } from './alphabet.js';
 import { arrangeRows } from './arrangeRows.js';
+import { findHeadings } from './findHeadings.js';
 import { capitalizeText, formatItemText, formatTaskText } from './formatRowText.js';
 import { decodeImage } from '../ocr/image.js';
 import { isKnownWord } from './languageModel.js';
 import { readPage } from './readPage.js';
-import { removeHeadings } from './removeHeadings.js';
 import { removeMarkers } from './removeMarkers.js';
 import { validatePhoto } from '../ocr/validatePhoto.js';
 import { findWords } from './vocabulary.js';
@@ -48,6 +48,19 @@ function parseRow(row, options) {
     }));
 }
 
+/** Returns the `skipReason` of each row, or null for an item. */
+function listSkipReasons(rows, listType) {
+  const headings = findHeadings(rows, listType);
+  // Ticks on every row are bullets, or the list is photographed to be used again.
+  const areTicksBullets = rows.every((row) => row.isTicked || headings.has(row));
+  return rows.map((row) => {
+    if (headings.has(row)) {
+      return 'heading';
+    }
+    return row.isCrossedOut || (row.isTicked && !areTicksBullets) ? 'checked' : null;
+  });
+}
+
 /**
  * Returns the entries of the list in a JPEG photo, in reading order, each with a `confidence`.
  * `options` is as for `parseText`, plus a `signal` whose `throwIfAborted` stops the work. Do not
@@ -61,5 +74,11 @@ export async function parsePhoto(jpegBytes, { signal, ...options } = {}) {
   const markedRows = arrangeRows(segments.filter(({ confidence }) => confidence >= MIN_CONFIDENCE));
   const texts = removeMarkers(markedRows.map(({ text }) => text));
   const rows = markedRows.map((row, index) => ({ ...row, text: texts[index] }));
-  return removeHeadings(rows, options.listType).flatMap((row) => parseRow(row, options));
+  const skipReasons = listSkipReasons(rows, options.listType);
+  const entries = rows.flatMap((row, index) => {
+    const skipReason = skipReasons[index];
+    const skipFields = skipReason && { isSkipped: true, skipReason };
+    return parseRow(row, options).map((entry) => ({ ...entry, ...skipFields }));
+  });
+  return entries.filter(({ isSkipped }) => options.includeSkipped || !isSkipped);
 }

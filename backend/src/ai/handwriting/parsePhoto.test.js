@@ -37,6 +37,41 @@ test('omits the title and the row numbers', async () => {
   ]);
 });
 
+test('returns the title as skipped text with includeSkipped', async () => {
+  const photo = await createListPhoto([['Shopping list', 'Bananas']]);
+
+  expect(await parsePhoto(photo, { includeSkipped: true })).toMatchObject([
+    { name: 'Shopping list', isSkipped: true, skipReason: 'heading' },
+    expect.not.objectContaining({ isSkipped: true }),
+  ]);
+});
+
+// These paths mark "Olive oil", the second of NAMES.
+test.each([
+  ['a wavy line through it', 'M92 238 Q200 226 320 234'],
+  ['a tick before it', 'M40 235 l12 16 l26 -40'],
+  ['a tick after it', 'M335 235 l12 16 l26 -40'],
+  ['a crossed box', 'M45 214 h38 v38 h-38 z l38 38 m0 -38 l-38 38'],
+])('a row with %s is skipped', async (_, penPath) => {
+  const photo = await createListPhoto([NAMES], { penPath });
+
+  const entries = await parsePhoto(photo, { includeSkipped: true });
+
+  expect(entries.map(({ skipReason }) => skipReason)).toEqual([undefined, 'checked', undefined]);
+});
+
+test.each([
+  ['an underline', 'M95 262 h220'],
+  ['a ruled line through it', 'M0 236 h1200'],
+  ['an empty box', 'M45 214 h38 v38 h-38 z'],
+  [
+    'the tick that every row has',
+    'M40 125 l12 16 l26 -40 M40 235 l12 16 l26 -40 M40 345 l12 16 l26 -40',
+  ],
+])('a row with %s is an item', async (_, penPath) => {
+  expect(await parseNames(await createListPhoto([NAMES], { penPath }))).toHaveLength(3);
+});
+
 test('reads two columns one after the other', async () => {
   const photo = await createListPhoto([
     ['Rice', 'Butter'],

@@ -2,6 +2,7 @@ import { detectText } from '../ocr/detectText.js';
 import { findUprightPage } from '../ocr/findUprightPage.js';
 import { groupSegments } from '../ocr/groupSegments.js';
 import { createLanguageModel, isKnownWord } from './languageModel.js';
+import { readMarks } from './marks/readMarks.js';
 import { readSegment } from './readSegment.js';
 import { findWords } from './vocabulary.js';
 
@@ -47,7 +48,7 @@ async function scoreOrientation({ image, segments }, { languageModel, signal }) 
   return scoreSum / Math.max(samples.length, 1);
 }
 
-/** Returns the text segments of `image`, in any orientation, with `text` and `confidence`. */
+/** Returns the text segments of `image`, in any orientation, with `text`, `confidence` and marks. */
 export async function readPage(image, { listType, signal }) {
   const languageModel = createLanguageModel(listType === 'tasks' ? 'task' : 'item');
   const page = await findUprightPage(image, {
@@ -71,7 +72,7 @@ export async function readPage(image, { listType, signal }) {
         signal,
       },
     );
-    segments.push({ ...extent, ...result });
+    segments.push({ ...extent, ...result, ...(await readMarks(page.image, box)) });
   }
   return segments;
 }

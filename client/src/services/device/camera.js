@@ -6,6 +6,7 @@ import { Linking } from 'react-native';
 
 const PICKER_OPTIONS = { mediaTypes: ['images'] };
 const JPEG_QUALITY = 0.85;
+const PAPER_COLOR = 'white';
 
 function getPhotoUri({ canceled, assets }) {
   return canceled ? null : assets[0].uri;
@@ -27,6 +28,12 @@ async function encodePhoto(uri) {
     image.release();
     const longEdge = width >= height ? 'width' : 'height';
     image = await context.resize({ [longEdge]: LIMITS.photoEdgePixels }).renderAsync();
+  }
+  // JPEG has no transparency, and a browser would turn it black. Only the web module has `extent`.
+  if (context.extent) {
+    const extent = { width: image.width, height: image.height, backgroundColor: PAPER_COLOR };
+    image.release();
+    image = await context.extent(extent).renderAsync();
   }
   const { base64 } = await image.saveAsync({
     format: SaveFormat.JPEG,
