@@ -1,6 +1,6 @@
 import { expect, runDevAction, tapControl, test } from '../support/fixtures.js';
 import { longPress, swipeLeft } from '../support/gestures.js';
-import { getItemRow, openSeededList } from '../support/listSteps.js';
+import { getItemRow, openSeededList, readItemNames } from '../support/listSteps.js';
 
 test('items added, priced and checked offline by touch persist after a reload', async ({
   page,
@@ -50,6 +50,29 @@ test('pricing an item at 2.99 and checking it takes six taps', async ({ page }) 
   await expect(page.getByRole('button', { name: 'Done, 1 item' })).toBeVisible();
   await expect(page.getByText('$7.01 left').last()).toBeVisible();
   expect(await page.evaluate(() => globalThis.tapCount)).toBe(6);
+});
+
+test('pasted lines become separate items', async ({ page }) => {
+  await openSeededList(page, { name: 'Groceries' });
+  await page.getByLabel('Add an item').tap();
+
+  await page.keyboard.insertText('apples\n2 milk');
+  await page.keyboard.press('Enter');
+
+  await expect.poll(() => readItemNames(page)).toEqual(['apples', 'milk']);
+});
+
+test('a tap on a usual item adds it and keeps the field focused', async ({ page }) => {
+  await runDevAction(page, 'seedLists', [
+    { name: 'Old', items: [{ name: 'Tahini', checked: true }] },
+  ]);
+  await openSeededList(page, { name: 'Groceries' });
+  await page.getByLabel('Add an item').tap();
+
+  await tapControl(page, 'Add Tahini');
+
+  await expect(getItemRow(page, 'Tahini')).toBeVisible();
+  await expect(page.getByLabel('Add an item')).toBeFocused();
 });
 
 test('swiping a row closes the row that was swiped before', async ({ page }) => {

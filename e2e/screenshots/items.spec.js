@@ -1,5 +1,5 @@
 import { captureState } from '../support/captureState.js';
-import { tapControl, test } from '../support/fixtures.js';
+import { runDevAction, tapControl, test } from '../support/fixtures.js';
 import { longPress, swipeLeft } from '../support/gestures.js';
 import { getItemRow, openSampleList, openSeededList } from '../support/listSteps.js';
 import { LONGEST_ITEM_NAME, LONGEST_LIST_NAME } from '../support/longestNames.js';
@@ -48,13 +48,24 @@ test('Done expanded', async ({ page }) => {
 
 test('quick add', async ({ page }) => {
   await openSampleList(page);
-  await page.getByLabel('Add an item').fill('dog');
+  await page.getByLabel('Add an item').fill('to');
   await captureState(page, 'list-suggestions');
+  await page.getByLabel('Add an item').fill('2 cheese $3.20');
+  await captureState(page, 'list-quick-add-preview');
+  await page.getByLabel('Add an item').fill('6 eggs @0.30, brie €4.50\nbread');
+  await captureState(page, 'list-quick-add-several');
   await page.getByLabel('Add an item').fill('2 zqxwv @1.20');
   await captureState(page, 'list-no-match');
   await page.getByLabel('Add an item').fill(`${LONGEST_ITEM_NAME} please`);
   await tapControl(page, 'Add item');
   await captureState(page, 'list-quick-add-invalid');
+});
+
+test('usual items', async ({ page }) => {
+  await runDevAction(page, 'loadSampleHistory');
+  await openSeededList(page, { name: 'Corner shop', items: WEEKLY_SHOP_ITEMS.slice(0, 3) });
+  await page.getByLabel('Add an item').tap();
+  await captureState(page, 'list-usual-items');
 });
 
 test('quick actions', async ({ page }) => {

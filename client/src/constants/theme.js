@@ -117,5 +117,6 @@ export const SIZES = {
 
 export const SHADOWS = {
   card: { boxShadow: '0px 4px 16px rgba(16, 48, 31, 0.06)' },
+  overlay: { boxShadow: '0px 0px 28px rgba(16, 48, 31, 0.24)' },
   floating: { boxShadow: '0px 8px 24px rgba(16, 48, 31, 0.16)' },
 };

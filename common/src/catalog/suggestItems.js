@@ -91,6 +91,14 @@ function createSuggestions(ownRecords, catalogRecords, limit) {
   return [...suggestionsById.values()];
 }
 
+/** Returns those of `items` in whose `name` each word of `query` starts a word, the same name first. */
+export function findItemsByName(items, query) {
+  const words = splitWords(query);
+  const records =
+    words.length > 0 ? findMatches(getOwnRecords(items), { id: foldName(query), words }) : [];
+  return [...new Set(records)].map((record) => record.item);
+}
+
 /**
  * Returns `[{ name, categoryId, emoji, ownItem }]` for names in which each word of `query` starts
  * a word: `ownItems` by use count, then the catalog by popularity for `listType`.

@@ -5,13 +5,32 @@ import { Text } from '../common/Text.js';
 
 const NO_BREAK_SPACE = '\u00A0';
 
-/** An item's name with its `amount`, if any, in bold beside it. */
-export function ItemName({ name, amount, isChecked = false }) {
+function highlightQuery(text, query, color) {
+  const startIndex = text.toLowerCase().indexOf(query.toLowerCase());
+  if (startIndex < 0) {
+    return text;
+  }
+  const endIndex = startIndex + query.length;
   return (
-    <Text color={isChecked ? 'textSecondary' : 'text'} style={isChecked && styles.checked}>
-      {formatItemName(name)}
+    <>
+      {text.slice(0, startIndex)}
+      <Text color={color} style={styles.match}>
+        {text.slice(startIndex, endIndex)}
+      </Text>
+      {text.slice(endIndex)}
+    </>
+  );
+}
+
+/** An item's name with its `amount`, if any, in bold beside it. A searched `query` is bold too. */
+export function ItemName({ name, amount, query, isChecked = false }) {
+  const color = isChecked ? 'textSecondary' : 'text';
+  const text = formatItemName(name);
+  return (
+    <Text color={color} style={isChecked && styles.checked}>
+      {query ? highlightQuery(text, query, color) : text}
       {amount && (
-        <Text color={isChecked ? 'textSecondary' : 'primary'} style={styles.amount}>
+        <Text color={isChecked ? color : 'primary'} style={styles.amount}>
           {`  ${amount.replace(' ', NO_BREAK_SPACE)}`}
         </Text>
       )}
@@ -21,5 +40,6 @@ export function ItemName({ name, amount, isChecked = false }) {
 
 const styles = StyleSheet.create({
   checked: { textDecorationLine: 'line-through' },
+  match: { fontFamily: FONTS.extraBold },
   amount: { fontFamily: FONTS.extraBold, fontSize: 14 },
 });

@@ -9,7 +9,7 @@ import { useItems } from '../../hooks/items/useItems.js';
 import { useList } from '../../hooks/lists/useLists.js';
 import { useDeleteItem } from '../../hooks/items/useItemActions.js';
 import { useProAccess } from '../../hooks/account/useProAccess.js';
-import { useQuickAdd } from '../../hooks/items/useQuickAdd.js';
+import { useQuickAdd } from '../../hooks/quickAdd/useQuickAdd.js';
 import { useSheet } from '../../hooks/common/sheets/useSheet.js';
 import { useToggleItem } from '../../hooks/items/useToggleItem.js';
 import { CalculatorSheet } from '../calculator/CalculatorSheet.js';
@@ -27,8 +27,8 @@ import { ItemList } from '../items/ItemList.js';
 import { BudgetHeader } from './BudgetHeader.js';
 import { MissingListPane } from './MissingListPane.js';
 import { QuickActionsSheet } from './QuickActionsSheet.js';
-import { QuickAddField } from '../items/QuickAddField.js';
-import { SuggestionPanel } from '../items/SuggestionPanel.js';
+import { QuickAddField } from '../quickAdd/QuickAddField.js';
+import { SuggestionPanel } from '../quickAdd/SuggestionPanel.js';
 
 /** One list, on its own screen or beside Home. `dismissal` is as in `ScreenHeader`. */
 export function ListPane({ listId, dismissal, style }) {
@@ -47,7 +47,6 @@ export function ListPane({ listId, dismissal, style }) {
 function LoadedListPane({ list, items, dismissal, style }) {
   const { t } = useTranslation('lists');
   const { requirePro } = useProAccess();
-  const quickAdd = useQuickAdd(list);
   const toggle = useToggleItem(list);
   const deleteItem = useDeleteItem();
   const actionsSheet = useSheet();
@@ -55,11 +54,12 @@ function LoadedListPane({ list, items, dismissal, style }) {
   const priceSheet = useSheet();
   const editorSheet = useSheet();
   const reactivationSheet = useSheet();
+  const quickAdd = useQuickAdd(list, { onPriceNeeded: priceSheet.open });
   const { isPinned, handleLayout } = useHeaderPinning();
   useOverBudgetToast(list, items, toggle);
   useKeepScreenOn();
 
-  const isTyping = quickAdd.entry !== null;
+  const isTyping = quickAdd.entries.length > 0;
   const openReactivation = () => requirePro('restock', () => reactivationSheet.open());
 
   // Memoized, so that typing in quick add does not render the rows.
@@ -107,36 +107,39 @@ function LoadedListPane({ list, items, dismissal, style }) {
   return (
     <Pane
       header={header}
-      footer={<QuickAddField list={list} quickAdd={quickAdd} />}
+      footer={<QuickAddField list={list} items={items} quickAdd={quickAdd} />}
       isScrollable={false}
       // At the bottom, a toast's Undo would cover the add button of the last suggestion.
       toastEdge={isTyping ? 'top' : 'bottom'}
       style={style}
     >
-      {/* The rows stay mounted under the suggestions, which keeps their scroll position. */}
-      <View
-        aria-hidden={isTyping}
-        inert={isTyping}
-        collapsable={false}
-        style={[styles.rows, isTyping && styles.hidden]}
-      >
-        {items.length === 0 ? (
-          <EmptyList list={list} header={listHeader} onAdd={quickAdd.addSuggestion} />
-        ) : (
-          <ItemList
-            list={list}
-            items={items}
-            header={listHeader}
-            isBelowCard={isPinned}
-            scrollTargetItemId={quickAdd.addedItemId}
-            onToggle={toggle.toggleItem}
-            onEdit={editorSheet.open}
-            onDelete={deleteItem}
-            onEditPrice={priceSheet.open}
-          />
-        )}
-      </View>
-      {isTyping && <SuggestionPanel list={list} quickAdd={quickAdd} />}
+      {items.length === 0 ? (
+        <EmptyList
+          list={list}
+          header={listHeader}
+          onAdd={({ name }) => quickAdd.submitEntries([{ name, source: 'suggestion' }])}
+        />
+      ) : (
+        <ItemList
+          list={list}
+          items={items}
+          header={listHeader}
+          isBelowCard={isPinned}
+          scrollTargetItemId={quickAdd.addedItemId}
+          onToggle={toggle.toggleItem}
+          onEdit={editorSheet.open}
+          onDelete={deleteItem}
+          onEditPrice={priceSheet.open}
+        />
+      )}
+      {isTyping && (
+        <SuggestionPanel
+          list={list}
+          items={items}
+          quickAdd={quickAdd}
+          onToggle={toggle.toggleItem}
+        />
+      )}
 
       <QuickActionsSheet
         list={list}
@@ -179,6 +182,4 @@ function LoadedListPane({ list, items, dismissal, style }) {
 
 const styles = StyleSheet.create({
   pinnedHeader: { zIndex: 1, paddingHorizontal: SPACING.lg },
-  rows: { flex: 1 },
-  hidden: { opacity: 0, pointerEvents: 'none' },
 });

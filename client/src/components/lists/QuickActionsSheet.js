@@ -46,17 +46,6 @@ export function QuickActionsSheet({ list, items, isOpen, onClose, onReactivate }
     <>
       <Sheet isOpen={isOpen} onClose={onClose} label={t('detail.quickActions')}>
         <SheetTitle title={t('detail.quickActions')} />
-        <ActionGrid>
-          <AiEntryTiles listId={list.id} onSelect={onClose} />
-          <ActionTile
-            emoji="💡"
-            tone="warning"
-            title={t('detail.reactivate')}
-            subtitle={t('detail.reactivateHint')}
-            badge={isPro ? null : t('common:pro')}
-            onPress={createActionHandler(onReactivate)}
-          />
-        </ActionGrid>
         <RowList>
           <Row
             icon="refresh-outline"
@@ -73,6 +62,19 @@ export function QuickActionsSheet({ list, items, isOpen, onClose, onReactivate }
             title={t('actions.share')}
             onPress={createActionHandler(shareSheet.open)}
           />
+        </RowList>
+        <ActionGrid>
+          <AiEntryTiles listId={list.id} onSelect={onClose} />
+          <ActionTile
+            emoji="💡"
+            tone="warning"
+            title={t('detail.reactivate')}
+            subtitle={t('detail.reactivateHint')}
+            badge={isPro ? null : t('common:pro')}
+            onPress={createActionHandler(onReactivate)}
+          />
+        </ActionGrid>
+        <RowList>
           <Row
             icon="create-outline"
             title={t('actions.edit')}

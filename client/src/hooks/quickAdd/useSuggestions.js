@@ -1,20 +1,14 @@
 import { suggestCorrections, suggestItems } from '@tallybag/common';
 import { useEffect, useMemo, useState } from 'react';
-import { listOwnItems } from '../../database/items/ownItems.js';
-import { useDatabaseQuery } from '../common/useDatabaseQuery.js';
+import { useOwnItems } from './useOwnItems.js';
 
-const SUGGESTION_LIMIT = 4;
+const SUGGESTION_LIMIT = 6;
 const CORRECTION_DELAY_MS = 250;
 const NO_ITEMS = [];
 
 /** Returns prefix matches for `query` at once, and typo corrections after a pause in typing. */
 export function useSuggestions(list, query) {
-  const { data: ownItems = NO_ITEMS } = useDatabaseQuery({
-    queryKey: ['ownItems', list.id],
-    tables: ['lists', 'items', 'purchases', 'preferences'],
-    read: (database) => listOwnItems(database, list.id),
-    structuralSharing: false,
-  });
+  const ownItems = useOwnItems(list);
   const options = useMemo(
     () => ({ listType: list.type, ownItems, limit: SUGGESTION_LIMIT }),
     [list.type, ownItems],

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { RADIUS, SHADOWS, SIZES, SPACING } from '../../constants/theme.js';
 import { useColors } from '../../hooks/common/useColors.js';
 import { useProAccess } from '../../hooks/account/useProAccess.js';
@@ -9,9 +9,12 @@ import { FieldError } from '../common/forms/FieldError.js';
 import { Icon } from '../common/Icon.js';
 import { IconButton } from '../common/controls/IconButton.js';
 import { Input } from '../common/forms/Input.js';
+import { UsualItems } from './UsualItems.js';
 
-export function QuickAddField({ list, quickAdd }) {
-  const { inputRef, text, entry, error, changeText, addTypedItem } = quickAdd;
+const MAX_VISIBLE_LINE_COUNT = 3;
+
+export function QuickAddField({ list, items, quickAdd }) {
+  const { inputRef, text, entries, error, changeText, submitEntries } = quickAdd;
   const { t } = useTranslation('items');
   const colors = useColors();
   const navigation = useNavigation();
@@ -21,8 +24,21 @@ export function QuickAddField({ list, quickAdd }) {
   const openVoiceAdd = () =>
     requirePro('ai', () => navigation.navigate('VoiceAdd', { listId: list.id }));
 
+  const addTypedItems = () => submitEntries(entries);
+
+  // In the browser, a multiline field that keeps its focus does not submit on Enter.
+  function handleBrowserKey(event) {
+    if (event.key === 'Enter' && !event.shiftKey && !event.nativeEvent.isComposing) {
+      event.preventDefault();
+      addTypedItems();
+    }
+  }
+
   return (
     <>
+      {isFocused && text === '' && (
+        <UsualItems list={list} items={items} onAdd={(entry) => submitEntries([entry])} />
+      )}
       <FieldError message={error} />
       <View
         style={[
@@ -49,25 +65,28 @@ export function QuickAddField({ list, quickAdd }) {
           placeholder={t('quickAdd.placeholder')}
           value={text}
           onChangeText={changeText}
-          onSubmitEditing={addTypedItem}
+          onSubmitEditing={addTypedItems}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          // The keyboard stays open for the next item; the browser reads only `blurOnSubmit`.
+          onKeyPress={Platform.OS === 'web' ? handleBrowserKey : undefined}
+          // A single-line field would join pasted lines.
+          multiline
+          rows={Math.min(text.split('\n').length, MAX_VISIBLE_LINE_COUNT)}
+          // The keyboard stays open for the next item.
           submitBehavior="submit"
-          blurOnSubmit={false}
           returnKeyType="done"
           autoComplete="off"
           // On iOS a correction can arrive after `onSubmitEditing`.
           autoCorrect={false}
           style={styles.input}
         />
-        {entry ? (
+        {entries.length > 0 ? (
           <IconButton
             icon="arrow-up"
             label={t('quickAdd.submit')}
             color="onPrimary"
             background="primary"
-            onPress={addTypedItem}
+            onPress={addTypedItems}
           />
         ) : (
           <IconButton
@@ -92,9 +111,9 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
     paddingHorizontal: SPACING.xs,
     borderWidth: 2,
-    borderRadius: RADIUS.full,
+    borderRadius: RADIUS.sheet,
   },
   // As wide as the clear button that replaces it, so that the text does not shift.
   icon: { width: 44, alignItems: 'center' },
-  input: { flex: 1, alignSelf: 'stretch' },
+  input: { flex: 1, paddingTop: 14, paddingBottom: 14, textAlignVertical: 'center' },
 });

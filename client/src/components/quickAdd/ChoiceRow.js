@@ -1,0 +1,58 @@
+import { StyleSheet, View } from 'react-native';
+import { SIZES, SPACING } from '../../constants/theme.js';
+import { useColors } from '../../hooks/common/useColors.js';
+import { Touchable } from '../common/controls/Touchable.js';
+import { Emoji } from '../common/Emoji.js';
+import { Text } from '../common/Text.js';
+
+/**
+ * A row of the suggestion panel. `marker` and `title` are elements, children are its further
+ * buttons, and the other props go to the row's own control.
+ */
+export function ChoiceRow({ marker, emoji, title, detail, warning, children, ...props }) {
+  const colors = useColors();
+  return (
+    <View style={styles.row}>
+      <View style={[styles.divider, { backgroundColor: colors.divider }]} />
+      <Touchable style={styles.main} {...props}>
+        {marker}
+        <Emoji emoji={emoji} size={26} />
+        <View style={styles.text}>
+          {title}
+          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+            {detail}
+          </Text>
+          {warning && (
+            <Text variant="caption" color="warning">
+              {warning}
+            </Text>
+          )}
+        </View>
+      </Touchable>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingRight: SPACING.sm,
+  },
+  // The panel clips the first row's divider.
+  divider: { position: 'absolute', top: -1, left: SPACING.lg, right: SPACING.lg, height: 1 },
+  main: {
+    flexGrow: 1,
+    flexBasis: '55%',
+    minHeight: SIZES.itemRow,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingLeft: SPACING.lg,
+    paddingVertical: 6,
+  },
+  text: { flex: 1 },
+});

@@ -1,0 +1,54 @@
+import { isCountable } from '@tallybag/common';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../hooks/common/useFormatters.js';
+import { useItemEmoji } from '../../hooks/items/useItemEmoji.js';
+import { CheckMark } from '../common/controls/CheckMark.js';
+import { Chip } from '../common/controls/Chip.js';
+import { ItemName } from '../items/ItemName.js';
+import { ChoiceRow } from './ChoiceRow.js';
+
+/** Returns the amount that "more" adds to `item`: the typed one, else one, else the same again. */
+function getExtraAmount(item, typedEntry) {
+  const { quantity, unit } = typedEntry.hasAmount ? typedEntry : item;
+  return { quantity: !typedEntry.hasAmount && isCountable(item) ? 1 : quantity, unit };
+}
+
+/** An item of the list that matches the typed text. It can be checked, or be given more. */
+export function MatchRow({ list, item, typedEntry, onToggle, onAdd }) {
+  const { t } = useTranslation('items');
+  const { formatAmount, formatShortAmount } = useFormatters(list.currency);
+  const getEmoji = useItemEmoji();
+  const detail = t(item.checked ? 'quickAdd.matchDone' : 'quickAdd.matchOpen');
+  const extraAmount = getExtraAmount(item, typedEntry);
+  const amount = formatAmount(extraAmount);
+  const { name, section } = item;
+
+  return (
+    <ChoiceRow
+      role="checkbox"
+      aria-label={`${name}, ${detail}`}
+      aria-checked={item.checked}
+      marker={<CheckMark isChecked={item.checked} />}
+      emoji={getEmoji(item)}
+      title={
+        <ItemName
+          name={name}
+          amount={formatShortAmount(item)}
+          query={typedEntry.name}
+          isChecked={item.checked}
+        />
+      }
+      detail={detail}
+      onPress={onToggle}
+    >
+      {!item.checked && list.type !== 'tasks' && (
+        <Chip
+          label={`+${amount}`}
+          aria-label={t('quickAdd.addMore', { name, amount })}
+          background="surfaceVariant"
+          onPress={() => onAdd({ section, ...typedEntry, ...extraAmount, name, hasAmount: true })}
+        />
+      )}
+    </ChoiceRow>
+  );
+}

@@ -1,0 +1,70 @@
+import { formatItemName } from '@tallybag/common';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+import { addItem, addItems } from '../../database/items/addItems.js';
+import { addItemToCart } from '../../database/items/cartItems.js';
+import { useAiCategorization } from '../ai/useAiCategorization.js';
+import { useDatabaseMutation } from '../common/useDatabaseMutation.js';
+import { useFormatters } from '../common/useFormatters.js';
+import { useUndoToast } from '../common/useUndoToast.js';
+
+async function writeEntries(database, listId, { entries, isInCart }) {
+  if (entries.length > 1) {
+    return { ...(await addItems(database, listId, entries)), outcome: 'addedSeveral' };
+  }
+  const writeEntry = isInCart ? addItemToCart : addItem;
+  const { item, outcome, undoToken } = await writeEntry(database, listId, entries[0]);
+  return { items: [item], outcome: isInCart ? 'inCart' : outcome, undoToken };
+}
+
+/**
+ * Returns `addEntries({ entries, isInCart })`, which reports its outcome, and the `addedItemId`.
+ * `onPriceNeeded(itemId)` is called for an item that went in the cart without a typed price.
+ */
+export function useAddEntries(list, { onPriceNeeded, onError }) {
+  const { t } = useTranslation('items');
+  const { formatAmount } = useFormatters(list.currency);
+  const showUndoToast = useUndoToast();
+  const categorizeItem = useAiCategorization(list);
+  const [addedItemId, setAddedItemId] = useState(null);
+
+  function reportOutcome({ items, outcome, undoToken }, entries) {
+    const message = t(`quickAdd.${outcome}`, {
+      name: formatItemName(items[0].name),
+      amount: formatAmount(items[0]),
+      count: entries.length,
+    });
+    const price = entries.find((entry) => entry.foreignPrice)?.foreignPrice;
+    if (price) {
+      showUndoToast(
+        `${message}. ${t('quickAdd.foreignPrice', { price, currency: list.currency })}`,
+        undoToken,
+      );
+    } else if (outcome === 'created') {
+      AccessibilityInfo.announceForAccessibility(message);
+    } else {
+      showUndoToast(message, undoToken);
+    }
+  }
+
+  const { mutate } = useDatabaseMutation(
+    (database, variables) => writeEntries(database, list.id, variables),
+    {
+      onSuccess(result, { entries, isInCart }) {
+        const [item] = result.items;
+        setAddedItemId(item.id);
+        reportOutcome(result, entries);
+        if (isInCart && (item.unitPriceMinor === null || item.isPriceRecalled)) {
+          onPriceNeeded(item.id);
+        }
+        if (result.outcome === 'created' && item.source === 'manual') {
+          categorizeItem(item);
+        }
+      },
+      onError,
+    },
+  );
+
+  return { addEntries: mutate, addedItemId };
+}

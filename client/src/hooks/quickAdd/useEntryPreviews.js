@@ -1,0 +1,23 @@
+import { keepPreviousData } from '@tanstack/react-query';
+import { previewItems } from '../../database/items/addItems.js';
+import { useDatabaseQuery } from '../common/useDatabaseQuery.js';
+
+/**
+ * Returns each of `entries` with the amount, price and note that adding it would give it. Until
+ * those are read, and for an invalid entry, it is returned as it is.
+ */
+export function useEntryPreviews(list, entries) {
+  const { data: previewsByEntry } = useDatabaseQuery({
+    queryKey: ['entryPreviews', list.id, entries],
+    tables: ['lists', 'items', 'purchases'],
+    async read(database) {
+      const previews = await previewItems(database, list.id, entries);
+      return new Map(entries.map((entry, index) => [JSON.stringify(entry), previews[index]]));
+    },
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+    // Submitting an invalid entry shows its error.
+    throwOnError: false,
+  });
+  return entries.map((entry) => ({ ...entry, ...previewsByEntry?.get(JSON.stringify(entry)) }));
+}

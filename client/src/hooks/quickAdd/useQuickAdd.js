@@ -1,0 +1,93 @@
+import { LIMITS, parseQuickAdd } from '@tallybag/common';
+import { useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { absorbSecondTap } from '../../store/useDoubleTapStore.js';
+import { describeWriteError } from '../common/useDatabaseMutation.js';
+import { useLocale } from '../common/useLocale.js';
+import { createEntrySchema } from '../items/itemSchemas.js';
+import { useAddEntries } from './useAddEntries.js';
+
+const OTHER_BASIS = { unit: 'total', total: 'unit' };
+
+/**
+ * The state of the quick-add field. `entries` are the items that its text describes.
+ * `onPriceNeeded` is as in `useAddEntries`.
+ */
+export function useQuickAdd(list, { onPriceNeeded }) {
+  const { t } = useTranslation('items');
+  const locale = useLocale();
+  const inputRef = useRef(null);
+  const [text, setText] = useState('');
+  const [error, setError] = useState(null);
+  const [basisByIndex, setBasisByIndex] = useState({});
+  const isTooLong = text.length > LIMITS.importTextLength;
+
+  const entries = useMemo(() => {
+    const options = { currency: list.currency, locale, listType: list.type };
+    return parseQuickAdd(isTooLong ? '' : text, options).map((entry, index) => ({
+      ...entry,
+      priceBasis: basisByIndex[index] ?? entry.priceBasis,
+      source: 'manual',
+    }));
+  }, [basisByIndex, isTooLong, list.currency, list.type, locale, text]);
+
+  const { addEntries, addedItemId } = useAddEntries(list, {
+    onPriceNeeded,
+    onError(writeError, { typedText }) {
+      setText((currentText) => currentText || typedText);
+      setError(describeWriteError(writeError, t));
+    },
+  });
+
+  function findError(newEntries) {
+    const schema = createEntrySchema({ t, locale, currency: list.currency });
+    for (const [index, entry] of newEntries.entries()) {
+      const message = schema.safeParse(entry).error?.issues[0].message;
+      if (message) {
+        return newEntries.length > 1
+          ? t('quickAdd.entryError', { number: index + 1, message })
+          : message;
+      }
+    }
+    return null;
+  }
+
+  function changeText(newText) {
+    setText(newText);
+    setError(null);
+    setBasisByIndex({});
+  }
+
+  /** Clears the field after a choice, and keeps the keyboard open for the next item. */
+  function finishTyping() {
+    absorbSecondTap();
+    changeText('');
+    if (text) {
+      inputRef.current.focus();
+    }
+  }
+
+  function submitEntries(newEntries, { isInCart = false } = {}) {
+    const message = findError(newEntries);
+    if (message) {
+      setError(message);
+    } else if (newEntries.length > 0) {
+      // The field clears before the write finishes, so that the next item can be typed at once.
+      finishTyping();
+      addEntries({ entries: newEntries, isInCart, typedText: text });
+    }
+  }
+
+  return {
+    inputRef,
+    text,
+    entries,
+    error: isTooLong ? t('quickAdd.tooLong', { limit: LIMITS.importTextLength }) : error,
+    addedItemId,
+    changeText,
+    finishTyping,
+    submitEntries,
+    switchBasis: (index) =>
+      setBasisByIndex({ ...basisByIndex, [index]: OTHER_BASIS[entries[index].priceBasis] }),
+  };
+}
