@@ -1,6 +1,4 @@
-import { calculateTotals } from '@tallybag/common';
-
-import { combineItemGroup, convertToItem, findItemGroup } from './itemRows.js';
+import { combineItemGroup, findItemGroup } from './itemRows.js';
 import { CORRECTION_WINDOW_MS, selectCurrentPurchases } from '../spending/followItems.js';
 import { insertPurchase } from '../spending/purchases.js';
 import { markUnsentEdits } from '../sync/unsentChanges.js';
@@ -17,22 +15,6 @@ const ACCIDENTAL_CHECK_WINDOW_MS = 10_000;
 
 const CHECKED_ITEMS_CONDITION = 'listId = ? AND checkedAt IS NOT NULL AND deletedAt IS NULL';
 
-/** Returns by how much checking `item` exceeds the budget, or null if it does not cross it. */
-async function calculateOverBudget(transaction, list, item) {
-  if (list.budgetMinor === null || item.unitPriceMinor === null) {
-    return null;
-  }
-  const condition = `${CHECKED_ITEMS_CONDITION} AND unitPriceMinor IS NOT NULL`;
-  const records = await selectRecordValues(transaction, 'item', condition, [list.id]);
-  const lines = records.map((record) => convertToItem(record, list.currency));
-  const spentAfterMinor = calculateTotals([...lines, item]).spentMinor;
-  if (spentAfterMinor <= list.budgetMinor) {
-    return null;
-  }
-  const wasWithinBudget = calculateTotals(lines).spentMinor <= list.budgetMinor;
-  return wasWithinBudget ? spentAfterMinor - list.budgetMinor : null;
-}
-
 /** A merge can leave an item with a lower count than one of its purchases. */
 async function getNextCheckCount(reader, record) {
   const { lastCount } = await reader.getFirst(
@@ -46,18 +28,15 @@ async function getNextCheckCount(reader, record) {
 export async function recordCheck(transaction, itemId) {
   const group = await findItemGroup(transaction, itemId);
   if (!group || group.row.checked) {
-    return { overBudgetMinor: null };
+    return;
   }
-  const { list, row } = group;
+  const { list } = group;
   const record = await combineItemGroup(transaction, group);
   const changes = {
     checkedAt: transaction.now,
     checkCount: await getNextCheckCount(transaction, record),
   };
-  const overBudgetMinor = await calculateOverBudget(transaction, list, { ...row, checked: true });
-
   await insertPurchase(transaction, list, await updateRecord(transaction, 'item', record, changes));
-  return { overBudgetMinor };
 }
 
 export function checkItem(database, itemId, options) {
