@@ -26,7 +26,7 @@ test('price pad', async ({ page }) => {
   await tapControl(page, 'Deal', 'switch');
   await page.keyboard.type('5');
   await captureState(page, 'price-pad-deal');
-  await tapControl(page, 'Like 2 for 1', 'radio');
+  await tapControl(page, 'Some for free', 'radio');
   await page.keyboard.type('2.5');
   await tapControl(page, 'Pay for', 'radio');
   await page.keyboard.type('3');

@@ -24,7 +24,7 @@ export function PricePadFields({ pad }) {
         aria-label={`${label}, ${value}`}
         aria-checked={isSelected}
         onPress={() => pad.selectField(field)}
-        style={[styles.field, { borderColor: isSelected ? colors.primary : colors.divider }]}
+        style={[styles.field, { borderColor: isSelected ? colors.primary : colors.outline }]}
       >
         <Text variant="caption" color={isSelected ? 'primary' : 'textSecondary'}>
           {label}
@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
-    borderWidth: 2,
+    borderWidth: 1.5,
     borderRadius: RADIUS.control,
   },
 });

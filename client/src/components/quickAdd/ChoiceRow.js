@@ -29,7 +29,7 @@ export function ChoiceRow({ marker, emoji, title, detail, warning, children, ...
           )}
         </View>
       </Touchable>
-      {children}
+      <View style={styles.buttons}>{children}</View>
     </View>
   );
 }
@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
   divider: { position: 'absolute', top: -1, left: SPACING.lg, right: SPACING.lg, height: 1 },
   main: {
     flexGrow: 1,
-    flexBasis: '55%',
+    flexBasis: 180,
     minHeight: SIZES.itemRow,
     flexDirection: 'row',
     alignItems: 'center',
@@ -54,5 +54,6 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.lg,
     paddingVertical: 6,
   },
+  buttons: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center' },
   text: { flex: 1 },
 });

@@ -15,7 +15,7 @@ import { ChoiceRow } from './ChoiceRow.js';
 
 /**
  * What adding a suggestion or the typed text would add. `preview` is from `useEntryPreviews`.
- * `onAddToCart` and `onSwitchBasis` are optional.
+ * `onAddToCart` is optional. The typed text has `onSwitchBasis`, and shows its line total.
  */
 export function EntryRow({ list, preview, query, onAdd, onAddToCart, onSwitchBasis }) {
   const { t } = useTranslation('items');
@@ -28,14 +28,14 @@ export function EntryRow({ list, preview, query, onAdd, onAddToCart, onSwitchBas
   const item = { ...preview, categoryId: preview.categoryId ?? matchCategory(name) };
   const amount = formatShortAmount(item);
   const totalMinor = calculateLineTotal(item);
-  const hasTypedPrice = totalMinor !== null && !item.isPriceRecalled;
+  const isTotalShown = onSwitchBasis && totalMinor !== null && !item.isPriceRecalled;
   const lastPaid = item.isPriceRecalled && t('quickAdd.lastPaid', { amount: describePrice(item) });
   const detail =
     [item.section, lastPaid, item.note].filter(Boolean).join(' · ') || getCategory(item).label;
   const warning =
     foreignPrice && t('quickAdd.foreignPrice', { price: foreignPrice, currency: list.currency });
-  const total = hasTypedPrice && formatMoney(totalMinor);
-  const canSwitchBasis = total && onSwitchBasis && item.quantity !== 1;
+  const total = isTotalShown && formatMoney(totalMinor);
+  const canSwitchBasis = total && item.quantity !== 1;
 
   return (
     <ChoiceRow
@@ -94,6 +94,11 @@ function BasisSwitch({ total, basis, onPress }) {
 
 const styles = StyleSheet.create({
   total: { paddingHorizontal: SPACING.xs },
-  basisSwitch: { minHeight: SIZES.touchTarget, alignItems: 'flex-end', justifyContent: 'center' },
+  basisSwitch: {
+    flexShrink: 1,
+    minHeight: SIZES.touchTarget,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
   basis: { flexDirection: 'row', alignItems: 'center', gap: 2 },
 });

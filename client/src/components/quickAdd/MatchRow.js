@@ -1,5 +1,7 @@
 import { isCountable } from '@tallybag/common';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../constants/theme.js';
 import { useFormatters } from '../../hooks/common/useFormatters.js';
 import { useItemEmoji } from '../../hooks/items/useItemEmoji.js';
 import { CheckMark } from '../common/controls/CheckMark.js';
@@ -43,7 +45,9 @@ export function MatchRow({ list, item, typedEntry, onToggle, onAdd }) {
     >
       {!item.checked && list.type !== 'tasks' && (
         <Chip
-          label={`+${amount}`}
+          label={`+${extraAmount.unit ? formatShortAmount(extraAmount) : amount}`}
+          hitSlop={SPACING.sm}
+          style={styles.more}
           aria-label={t('quickAdd.addMore', { name, amount })}
           background="surfaceVariant"
           onPress={() => onAdd({ section, ...typedEntry, ...extraAmount, name, hasAmount: true })}
@@ -52,3 +56,7 @@ export function MatchRow({ list, item, typedEntry, onToggle, onAdd }) {
     </ChoiceRow>
   );
 }
+
+const styles = StyleSheet.create({
+  more: { minHeight: 34, marginRight: SPACING.xs },
+});

@@ -3,12 +3,7 @@ import { CORRECTION_WINDOW_MS, selectCurrentPurchases } from '../spending/follow
 import { insertPurchase } from '../spending/purchases.js';
 import { markUnsentEdits } from '../sync/unsentChanges.js';
 import { deleteRecords, purgeRecords, updateRecord, updateRecords } from '../core/records.js';
-import {
-  findLiveRecord,
-  selectRecordIds,
-  selectRecords,
-  selectRecordValues,
-} from '../core/recordTables.js';
+import { findLiveRecord, selectRecordIds, selectRecords } from '../core/recordTables.js';
 import { writeUndoable } from '../core/undo.js';
 
 const ACCIDENTAL_CHECK_WINDOW_MS = 10_000;

@@ -27,7 +27,7 @@ export function useQuickAddChoices(list, items, entries) {
   ];
   const suggestedEntries = suggestions
     .filter(({ name }) => !offeredKeys.includes(getProductKey(name)))
-    .slice(0, MAX_CHOICE_COUNT - matches.length)
+    .slice(0, MAX_CHOICE_COUNT - matches.length - (isPreviewed ? 1 : 0))
     .map(({ name, categoryId }) => ({ ...entry, name, categoryId, source: 'suggestion' }));
   return { matches, suggestedEntries, typedEntries: isPreviewed ? entries : [] };
 }
