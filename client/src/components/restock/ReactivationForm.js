@@ -143,7 +143,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.md,
     paddingTop: SPACING.sm,
-    paddingRight: SPACING.sm,
   },
   summary: {
     flexDirection: 'row',
