@@ -38,11 +38,20 @@ function createListCommand(callback) {
   };
 }
 
+/** An action on a row of several records may combine or delete its older ones. */
+async function logRemovedRecords({ simulation, device, item }) {
+  const rows = await listItems(device.database, item.listId);
+  const remainingIds = rows.flatMap(({ recordIds }) => recordIds);
+  const removedIds = item.recordIds.filter((id) => id !== item.id && !remainingIds.includes(id));
+  simulation.deletions.push(...removedIds.map((id) => ({ id, device })));
+}
+
 function createItemCommand(callback) {
   return createListCommand(async ({ simulation, device, list, choice }) => {
     const item = pickElement(await listItems(device.database, list.id), Math.floor(choice / 7));
     if (item) {
       await callback({ simulation, device, item, choice });
+      await logRemovedRecords({ simulation, device, item });
     }
   });
 }
