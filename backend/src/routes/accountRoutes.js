@@ -12,7 +12,6 @@ const codeRequestSchema = z.object({ email: emailSchema });
 const verifyRequestSchema = z.object({ email: emailSchema, code: signInCodeSchema });
 const accountParamsSchema = z.object({ accountId: z.guid() });
 
-const EXPORT_IDLE_TIMEOUT_MS = 60_000;
 
 export async function addAccountRoutes(app, { pool, mailer, config }) {
   const signInService = createSignInService({ pool, mailer, config });
@@ -63,7 +62,6 @@ export async function addAccountRoutes(app, { pool, mailer, config }) {
         request.account.id,
         abortController.signal,
       );
-      reply.raw.setTimeout(EXPORT_IDLE_TIMEOUT_MS, () => reply.raw.destroy());
       return reply.type('application/json').send(stream);
     },
   );
