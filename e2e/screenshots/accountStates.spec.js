@@ -82,7 +82,10 @@ test('account state: a member leaves', async ({ page, openDevice }) => {
 
   await openShareSheet(guestPage);
   await tapControl(guestPage, 'Leave list');
-  await guestPage.getByRole('dialog', { name: /^Leave/ }).getByText('Leave list').tap();
+  await guestPage
+    .getByRole('dialog', { name: /^Leave/ })
+    .getByText('Leave list')
+    .tap();
 
   await captureWithText(page, 'no longer sees this list', 'share-member-left');
 });

@@ -12,7 +12,6 @@ const codeRequestSchema = z.object({ email: emailSchema });
 const verifyRequestSchema = z.object({ email: emailSchema, code: signInCodeSchema });
 const accountParamsSchema = z.object({ accountId: z.guid() });
 
-
 export async function addAccountRoutes(app, { pool, mailer, config }) {
   const signInService = createSignInService({ pool, mailer, config });
   const exportService = createExportService(pool);

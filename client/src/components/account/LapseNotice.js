@@ -4,9 +4,9 @@ import { useLapseNotice } from '../../hooks/account/useLapseNotice.js';
 import { NoticeCard } from '../common/layout/NoticeCard.js';
 
 const APPEARANCES = {
-  downloading: { emoji: '📥', tone: 'primary' },
-  notDownloaded: { emoji: '📡', tone: 'warning' },
-  downloaded: { emoji: '📥', tone: 'primary' },
+  downloading: { emoji: '📚', tone: 'primary' },
+  notDownloaded: { emoji: '⚠️', tone: 'warning' },
+  downloaded: { emoji: '📚', tone: 'primary' },
   paused: { emoji: '⏰', tone: 'warning' },
 };
 

@@ -9,7 +9,7 @@ import { HeroCard } from '../common/layout/Card.js';
 import { Emoji } from '../common/Emoji.js';
 import { Text } from '../common/Text.js';
 
-const STATUS_EMOJIS = { free: '🛍️', active: '✨', cancelled: '✨', lapsed: '⏰', pending: '⏳' };
+const STATUS_EMOJIS = { free: '🛍️', active: '✨', cancelled: '✨', lapsed: '⏰', pending: '💳' };
 const DATE_FORMAT = { day: 'numeric', month: 'long', year: 'numeric' };
 
 export function SubscriptionCard() {

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { LIMITS } from '@tallybag/common';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
@@ -8,15 +7,13 @@ import { useListLimit } from '../../hooks/lists/useListLimit.js';
 import { useOpenList } from '../../hooks/lists/useOpenList.js';
 import { useProAccess } from '../../hooks/account/useProAccess.js';
 import { useSheet } from '../../hooks/common/sheets/useSheet.js';
-import { Button } from '../common/controls/Button.js';
 import { Chip } from '../common/controls/Chip.js';
-import { EmptyState } from '../common/EmptyState.js';
 import { Pane } from '../common/layout/Screen.js';
 import { TabHeader } from '../common/layout/ScreenHeader.js';
-import { Text } from '../common/Text.js';
 import { RemoveListSheet } from './RemoveListSheet.js';
 import { SyncIndicator } from '../sync/SyncIndicator.js';
 import { FreeLimitBanner } from './FreeLimitBanner.js';
+import { HomeEmptyState } from './HomeEmptyState.js';
 import { HomeNotices } from './HomeNotices.js';
 import { ListCard } from './ListCard.js';
 
@@ -54,18 +51,7 @@ export function HomePane({ lists, selectedListId, style }) {
   const emptyState = (
     <>
       <HomeNotices />
-      <EmptyState
-        emojis={['🛍️', '🥑', '🧳']}
-        title={t('home.emptyTitle')}
-        message={t('home.emptyMessage')}
-      >
-        <Button icon="add" label={t('home.createList')} onPress={createList} />
-        {!isPro && (
-          <Text variant="caption" color="textSecondary" isCentered>
-            {t('freeLimit.used', { listCount: 0, limit: LIMITS.freeListCount })}
-          </Text>
-        )}
-      </EmptyState>
+      <HomeEmptyState onCreateList={createList} />
     </>
   );
 

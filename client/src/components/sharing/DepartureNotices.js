@@ -12,7 +12,7 @@ function DepartureCard({ departure: { listId, emails }, style }) {
   }
   return (
     <NoticeCard
-      emoji="👋"
+      emoji="🏃"
       tone="primary"
       title={t('departure.title', { count: emails.length, name: list.name })}
       message={t('departure.message', { count: emails.length, emails: emails.join(', ') })}

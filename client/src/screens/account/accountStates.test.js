@@ -67,6 +67,7 @@ describe('a lapsed account', () => {
     await renderLapsedApp(() => ({ status: 503 }));
 
     expect(await screen.findByText('Your lists haven’t arrived yet')).toBeOnTheScreen();
+    expect(screen.queryByText('No lists yet')).toBeNull();
   });
 
   test('is told that sync is paused until it dismisses the notice', async () => {
