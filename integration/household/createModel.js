@@ -1,3 +1,4 @@
+import { expect } from 'vitest';
 import { getProductId, sumLineTotals, sumValues } from './products.js';
 import { describeLine } from './readView.js';
 

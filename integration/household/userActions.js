@@ -1,3 +1,4 @@
+import { expect } from 'vitest';
 import { undoAction } from '../../client/src/database/core/undo.js';
 import { addItem } from '../../client/src/database/items/addItems.js';
 import {
