@@ -129,7 +129,7 @@ describe('list editor', () => {
 
     await pressControl('Save');
 
-    expect(await screen.findByText('of $80.00')).toBeOnTheScreen();
+    expect(await screen.findByText('$80.00 left')).toBeOnTheScreen();
   });
 
   test('a blank name shows an error', async () => {
