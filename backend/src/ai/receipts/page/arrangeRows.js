@@ -1,37 +1,38 @@
 import { calculateMedian, calculateSum } from '../../ocr/statistics.js';
 
 // Distances are in text heights.
-const MAX_ROW_OFFSET = 0.5;
+const MAX_ROW_OFFSET = 0.6;
 const MAX_WORD_OVERLAP = 1.5;
 const SLOPE_RADIUS = 3;
+// Boxes that are closer together than this say little about the curvature of their rows.
+const CURVATURE_DAMPING = 2;
 // Only a box this much wider than high has an angle of its own.
-const MIN_SLOPED_ASPECT_RATIO = 4;
-const SLOPE_SAMPLE_COUNT = 6;
+const MIN_SLOPED_ASPECT_RATIO = 2;
 
 const getLeft = ({ centerX, width }) => centerX - width / 2;
 const getRight = ({ centerX, width }) => centerX + width / 2;
 
-/** Returns `getSlope(x, y)`. Perspective and curled paper make the slope of rows vary. */
-function createSlopeField(boxes, textHeight) {
-  const slopedBoxes = boxes.filter(({ width, height }) => width > height * MIN_SLOPED_ASPECT_RATIO);
-  return (x, y) => {
-    const weights = slopedBoxes.map((box) => {
-      const distance = Math.hypot((box.centerX - x) / 2, box.centerY - y);
-      return box.width ** 2 / (1 + (distance / (textHeight * SLOPE_RADIUS)) ** 4);
-    });
-    const slopes = slopedBoxes.map(({ angle }, index) => Math.tan(angle) * weights[index]);
-    return calculateSum(slopes) / (calculateSum(weights) || 1);
-  };
-}
+/**
+ * Returns the y at which the row through `box` reaches `targetX`. Perspective and curled paper make
+ * the slope of a row vary along it, so a line is fitted to the slopes of the boxes around that row.
+ */
+function traceRow(box, targetX, { slopedBoxes, textHeight }) {
+  const samples = slopedBoxes.map(({ centerX, centerY, width, angle }) => ({
+    x: centerX,
+    slope: Math.tan(angle),
+    weight: width / (1 + ((centerY - box.centerY) / (textHeight * SLOPE_RADIUS)) ** 4),
+  }));
+  const weightSum = calculateSum(samples.map(({ weight }) => weight)) || 1;
+  const calculateMean = (getValue) =>
+    calculateSum(samples.map((sample) => getValue(sample) * sample.weight)) / weightSum;
+  const meanX = calculateMean(({ x }) => x);
+  const meanSlope = calculateMean(({ slope }) => slope);
+  const covariance = calculateMean(({ x, slope }) => (x - meanX) * (slope - meanSlope));
+  const variance = calculateMean(({ x }) => (x - meanX) ** 2);
+  const curvature = covariance / (variance + (textHeight * CURVATURE_DAMPING) ** 2);
 
-/** Returns the y at which the row through the center of `box` reaches `targetX`. */
-function traceRow(box, targetX, getSlope) {
-  const stepX = (targetX - box.centerX) / SLOPE_SAMPLE_COUNT;
-  let y = box.centerY;
-  for (let step = 0; step < SLOPE_SAMPLE_COUNT; step += 1) {
-    y += stepX * getSlope(box.centerX + stepX * (step + 0.5), y);
-  }
-  return y;
+  const slope = meanSlope + curvature * ((box.centerX + targetX) / 2 - meanX);
+  return box.centerY + slope * (targetX - box.centerX);
 }
 
 function isOverlapping(first, second) {
@@ -57,9 +58,10 @@ const getRowY = (row) => calculateMedian(row.map(({ y }) => y));
 
 /** Groups word `boxes` into rows. Returns the rows from the top, each as its boxes from the left. */
 export function arrangeRows(boxes) {
-  const getSlope = createSlopeField(boxes, calculateMedian(boxes.map(({ height }) => height)));
+  const textHeight = calculateMedian(boxes.map(({ height }) => height));
+  const slopedBoxes = boxes.filter(({ width, height }) => width > height * MIN_SLOPED_ASPECT_RATIO);
   const middleX = calculateMedian(boxes.map(({ centerX }) => centerX));
-  const words = boxes.map((box) => ({ box, y: traceRow(box, middleX, getSlope) }));
+  const words = boxes.map((box) => ({ box, y: traceRow(box, middleX, { slopedBoxes, textHeight }) }));
 
   // The best aligned words are joined first, and two words above each other never share a row.
   const rowsByWord = new Map(words.map((word) => [word, [word]]));

@@ -6,14 +6,18 @@ import { calculateSum, clamp } from '../../ocr/statistics.js';
 
 // Enough to locate the text, not to separate its rows.
 const PREVIEW_PIXEL_COUNT = 300_000;
+const MAX_ZOOMED_AREA_RATIO = 0.7;
 // The detector misses short words in the preview, such as a column of prices.
 const MARGIN_RATIO = 0.15;
 // The recognizer gains nothing from more, and every later step is slower.
-const MAX_WIDTH_PIXELS = 1200;
+const MAX_SHORT_EDGE_PIXELS = 1200;
 
-// The photo is decoded once for the preview and once for the crop, and never held in full.
-function openPhoto(bytes) {
-  return sharp(bytes).autoOrient().toColourspace('srgb');
+const getArea = ({ width, height }) => width * height;
+
+/** The photo is decoded again for each region, so that it is never held in full. */
+function renderRegion(bytes, region, scale) {
+  const photo = sharp(bytes).autoOrient().toColourspace('srgb');
+  return renderImage(photo.extract(region).resize(Math.ceil(region.width * scale)));
 }
 
 function isSideways({ boxes }) {
@@ -25,18 +29,17 @@ function fitText({ boxes, skewAngle }) {
   return boxes.length > 0 ? fitBox(boxes.flatMap(getBoxCorners), skewAngle) : null;
 }
 
-/** Returns the box around the text in `preview`, at the angle of its rows, or null. */
-async function findTextBox(preview, signal) {
-  const detection = await detectText(preview, { scale: 1, signal });
+/** Returns the box around the text of a preview, at the angle of its rows, or null. */
+async function findTextBox({ image, detection }, signal) {
   if (!isSideways(detection)) {
     return fitText(detection);
   }
-  const box = fitText(await detectText(await rotateImage(preview, 90), { scale: 1, signal }));
+  const box = fitText(await detectText(await rotateImage(image, 90), { scale: 1, signal }));
   return (
     box && {
       ...box,
       centerX: box.centerY,
-      centerY: preview.height - box.centerX,
+      centerY: image.height - box.centerX,
       angle: box.angle - Math.PI / 2,
     }
   );
@@ -53,12 +56,8 @@ function getRegion(box, size) {
 
 async function extractBox(bytes, size, box) {
   const region = getRegion(box, size);
-  const scale = Math.min(MAX_WIDTH_PIXELS / box.width, 1);
-  const regionImage = await renderImage(
-    openPhoto(bytes)
-      .extract(region)
-      .resize(Math.ceil(region.width * scale)),
-  );
+  const scale = Math.min(MAX_SHORT_EDGE_PIXELS / Math.min(box.width, box.height), 1);
+  const regionImage = await renderRegion(bytes, region, scale);
   const image = await renderImage(
     openImage(regionImage).rotate((-box.angle * 180) / Math.PI, { background: 'white' }),
   );
@@ -78,24 +77,40 @@ async function extractBox(bytes, size, box) {
   return renderImage(openImage(image).extract(getRegion(uprightBox, image)));
 }
 
+/** Returns `box`, which is in a preview of `region` at `scale`, in the photo and with a margin. */
+function convertToPhotoBox(box, { region, scale }) {
+  const margin = Math.min(box.width, box.height) * MARGIN_RATIO;
+  return {
+    centerX: region.left + box.centerX / scale,
+    centerY: region.top + box.centerY / scale,
+    width: (box.width + 2 * margin) / scale,
+    height: (box.height + 4 * margin) / scale,
+    angle: box.angle,
+  };
+}
+
+async function detectInPreview(bytes, region, signal) {
+  const scale = Math.min(Math.sqrt(PREVIEW_PIXEL_COUNT / getArea(region)), 1);
+  const image = await renderRegion(bytes, region, scale);
+  return { region, scale, image, detection: await detectText(image, { scale: 1, signal }) };
+}
+
 /**
  * Returns the part of the JPEG `bytes` that has text, as an image with horizontal rows that may be
  * upside down, or null if it has no text.
  */
 export async function cropToText(bytes, { signal }) {
   const { autoOrient: size } = await sharp(bytes).metadata();
-  const scale = Math.min(Math.sqrt(PREVIEW_PIXEL_COUNT / (size.width * size.height)), 1);
-  const preview = await renderImage(openPhoto(bytes).resize(Math.ceil(size.width * scale)));
-  const box = await findTextBox(preview, signal);
-  if (!box) {
+  let preview = await detectInPreview(bytes, { left: 0, top: 0, ...size }, signal);
+  const roughBox = fitText({ ...preview.detection, skewAngle: 0 });
+  if (!roughBox) {
     return null;
   }
-  const margin = box.width * MARGIN_RATIO;
-  return extractBox(bytes, size, {
-    centerX: box.centerX / scale,
-    centerY: box.centerY / scale,
-    width: (box.width + 2 * margin) / scale,
-    height: (box.height + 4 * margin) / scale,
-    angle: box.angle,
-  });
+  // The rows of a distant receipt merge into blots that have no direction.
+  const textRegion = getRegion(convertToPhotoBox(roughBox, preview), size);
+  if (getArea(textRegion) < getArea(size) * MAX_ZOOMED_AREA_RATIO) {
+    preview = await detectInPreview(bytes, textRegion, signal);
+  }
+  const box = await findTextBox(preview, signal);
+  return box && extractBox(bytes, size, convertToPhotoBox(box, preview));
 }

@@ -1,7 +1,7 @@
 import { splitWords } from '@tallybag/common';
 import { distance } from 'fastest-levenshtein';
 
-const CHARACTERS_PER_MISREADING = 5;
+const CHARACTERS_PER_MISREADING = 3.5;
 const SPACED_LETTERS = /\b[a-z](?: [a-z]\b){2,}/gi;
 
 /** Returns `text` as its letters alone, with those that the recognizer confuses made equal. */
@@ -55,7 +55,7 @@ const WORD_PATTERNS = Object.entries({
   change: 'change, ruckgeld, ruckg, zuruck, wechselgeld, rendu, cambio, resto, wisselgeld',
   depositReturn: `
     leergut\\w*, pfandruck\\w*, pfandbon, (bottle|deposit|bag) (return|refund|credit), emballage`,
-  saving: 'save[do]?, sav[il1]ngs?, gespart, sparen, ersparnis, economies?',
+  saving: 'save[do]?, sav[il1](n|ri)gs?, gespart, sparen, ersparnis, economies?',
   discount: `
     discounts?, disc, coupons?, cpn, promo(tion)?s?, voucher, markdown, multi ?buy, price cut,
     \\d ?% off, \\w*rabatt, \\w*nachlass, preisvorteil, remise, rabais, reduction, descuento,
@@ -76,7 +76,7 @@ function findPhraseKind(label) {
   const [match] = FOLDED_PHRASES.map(({ kind, phrase }) => ({
     kind,
     editCount: distance(foldedLabel, phrase),
-    maxEditCount: Math.floor(phrase.length / CHARACTERS_PER_MISREADING),
+    maxEditCount: Math.floor((phrase.length - 1) / CHARACTERS_PER_MISREADING),
   }))
     .filter(({ editCount, maxEditCount }) => editCount <= maxEditCount)
     .sort((first, second) => first.editCount - second.editCount);
