@@ -3,6 +3,7 @@ import sharp from 'sharp';
 
 const DEFAULT_FONT = {
   family: 'Plus Jakarta Sans Medium',
+  space: '\u2002',
   path: createRequire(import.meta.url).resolve(
     '@expo-google-fonts/plus-jakarta-sans/500Medium/PlusJakartaSans_500Medium.ttf',
   ),
@@ -14,8 +15,10 @@ const FONT_SIZE = 30;
 
 async function renderText(text, font) {
   const escapedText = text.replaceAll('&', '&amp;').replaceAll('<', '&lt;');
+  // A till prints a space as wide as a letter.
+  const spacedText = escapedText.replaceAll(' ', font.space ?? ' ');
   // The transparent bar gives every text the same height and baseline.
-  const markup = `<span foreground="#26262b">${escapedText}</span><span alpha="1%">|</span>`;
+  const markup = `<span foreground="#26262b">${spacedText}</span><span alpha="1%">|</span>`;
   const { data, info } = await sharp({
     text: { text: markup, font: `${font.family} ${FONT_SIZE}`, fontfile: font.path, rgba: true },
   })

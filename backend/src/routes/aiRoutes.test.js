@@ -11,6 +11,7 @@ const VALID_REQUESTS = {
   '/ai/parse-text': { body: { text: 'milk' } },
   '/ai/categorize': { body: { names: ['milk'] } },
   '/ai/parse-photo': { body: Buffer.from('photo'), headers: JPEG_HEADERS },
+  '/ai/parse-receipt': { body: Buffer.from('photo'), headers: JPEG_HEADERS },
   '/ai/parse-voice': { body: Buffer.from('audio'), headers: WAV_HEADERS },
 };
 
@@ -107,6 +108,7 @@ test.each([
 
 test.each([
   ['/ai/parse-photo', 5],
+  ['/ai/parse-receipt', 5],
   ['/ai/parse-voice', 12],
 ])('%s rejects more than %i MB', async (path, limitMebibytes) => {
   const response = await postAiRequest(path, { body: Buffer.alloc(limitMebibytes * MEBIBYTE + 1) });

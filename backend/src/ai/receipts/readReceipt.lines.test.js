@@ -55,6 +55,7 @@ describe('a line of several rows', () => {
     ],
     ['unit price each', ['SOUP              3.98', '2 @           1.99 each'], 'SOUP | 398 | 2'],
     ['price with the quantity', ['SOUP', '  2 @ 1.99        3.98'], 'SOUP | 398 | 2'],
+    ['misread currency sign', ['SOUP', '2 @ f1.99        f3.98'], 'SOUP | 398 | 2'],
     ['price for several', ['SOUP', '4 @ 2/$3.00       6.00'], 'SOUP | 600 | 4'],
     ['price of the offer', ['SOUP', '2 @ 2 FOR $3.00   3.00'], 'SOUP | 300 | 2'],
     ['price with the code', ['SOUP', '04100012345       3.98'], 'SOUP | 398'],
@@ -176,6 +177,7 @@ describe('a discount', () => {
 test.each([
   'MEMBER 6011000990139424        1.00',
   'MEMBER 6011 0009 9013 9424     1.00',
+  'MEMBER 6011 O0O9 9O13 9424     1.00',
   'MEMBER 601-100-099-013         1.00',
   'MEMBER ************9424        1.00',
   'MEMBER XXXX XXXX 9424          1.00',

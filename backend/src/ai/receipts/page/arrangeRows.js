@@ -61,7 +61,10 @@ export function arrangeRows(boxes) {
   const textHeight = calculateMedian(boxes.map(({ height }) => height));
   const slopedBoxes = boxes.filter(({ width, height }) => width > height * MIN_SLOPED_ASPECT_RATIO);
   const middleX = calculateMedian(boxes.map(({ centerX }) => centerX));
-  const words = boxes.map((box) => ({ box, y: traceRow(box, middleX, { slopedBoxes, textHeight }) }));
+  const words = boxes.map((box) => ({
+    box,
+    y: traceRow(box, middleX, { slopedBoxes, textHeight }),
+  }));
 
   // The best aligned words are joined first, and two words above each other never share a row.
   const rowsByWord = new Map(words.map((word) => [word, [word]]));

@@ -5,11 +5,14 @@ const PRINTED_CHARACTER = /^[ -~À-ÿ¥]$/;
 // The recognizer omits some spaces and invents others beside narrow letters. A real one also
 // lengthens the step between two characters, here as a multiple of the median step.
 const SPACE_RULES = [
-  { minStepRatio: 1.75, minProbability: 0 },
+  { minStepRatio: 2.1, minProbability: 0 },
+  { minStepRatio: 1.75, minProbability: 0.003 },
   { minStepRatio: 1.4, minProbability: 0.1 },
   { minStepRatio: 1.15, minProbability: 0.6 },
   { minStepRatio: 0, minProbability: 0.95 },
 ];
+const NARROW_CHARACTER = /[fijlrtI1T.,:]/;
+const MIN_WIDE_LETTER_SPACE_PROBABILITY = 0.6;
 
 const CLASS_CHARACTERS = loadClassCharacters().map((character) => character.normalize('NFKC'));
 const SPACE_CLASS_INDEX = CLASS_CHARACTERS.length - 1;
@@ -67,6 +70,10 @@ export function decodeText(frames) {
   function hasSpaceBefore(index) {
     const gapFrames = frames.slice(characters[index - 1].lastFrame, characters[index].firstFrame);
     const probability = Math.max(...gapFrames.map((frame) => frame[SPACE_CLASS_INDEX]));
+    const pair = characters[index - 1].character + characters[index].character;
+    if (probability >= MIN_WIDE_LETTER_SPACE_PROBABILITY && !NARROW_CHARACTER.test(pair)) {
+      return true;
+    }
     return SPACE_RULES.some(
       ({ minStepRatio, minProbability }) =>
         steps[index - 1] > medianStep * minStepRatio && probability >= minProbability,

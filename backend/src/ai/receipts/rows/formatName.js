@@ -1,6 +1,7 @@
 import { LIMITS } from '@tallybag/common';
 
 // Product codes, and with them card and loyalty numbers, whole, grouped or masked.
+const MISREAD_NUMBER = /\b(?=(?:[OoIl]*\d){2})[\dOoIl]{3,}[\dOo]\b/g;
 const MASKED_NUMBER = /(?:[*#xX]{3,}[ -]?)+\d*/g;
 const LONG_NUMBER = /\d{4,}(?:[ -]\d{2,})*(?!\d| ?(?:ml|g)\b)|\d{2,}(?:[ -]\d{2,}){2,}|\d{6,}/gi;
 const LEADING_CODE = /^\d{3} (?!ml\b|g\b)/;
@@ -13,6 +14,7 @@ const TRAILING_MARK = /(?<!\d) [A-Za-z]$/;
 /** Returns the printed `label` of a line without codes, and with digits inside words corrected. */
 export function formatName(label) {
   return label
+    .replace(MISREAD_NUMBER, (number) => number.replace(/\D/g, '0'))
     .replace(MASKED_NUMBER, ' ')
     .replace(MARK_BEFORE_CODE, '')
     .replace(LONG_NUMBER, ' ')

@@ -1,6 +1,7 @@
 import { LIMITS } from '@tallybag/common';
 
-const NUMBER = /(?<![\d.,]|[A-WYZa-wyz])(?:\d+(?:[.,] ?\d+)?|[.,]\d\d)/g;
+// Digits in a word are no number, but a single letter before them is a misread currency sign.
+const NUMBER = /(?<![\d.,]|[a-z][a-wyz])(?:\d+(?:[.,] ?\d+)?|[.,]\d\d)/gi;
 const WEIGHT = /(\d*[.,] ?\d{1,3}) ?(kg|lb)/i;
 // "2 @", "3 Stk x" and "2 @ 1/", before a unit price.
 const UNIT_PRICE_LABEL = /^\W?\d+([.,]\d+)? ?([a-z]{0,6}\.? ?[@x*à×]|at)? ?(\d+ ?(\/|for))?$/i;
