@@ -8,3 +8,16 @@ export function parseRows(text, options = OPTIONS) {
     [quantity === 1 && !unit ? null : quantity, unit, name].filter(Boolean).join(' '),
   );
 }
+
+/** Returns one line for each entry of `text`, but none for skipped text that is no item. */
+export function describeEntries(text, listType) {
+  return parseText(text, { ...OPTIONS, listType, includeSkipped: true })
+    .filter(({ skipReason }) => !['heading', 'step', 'other'].includes(skipReason))
+    .map(({ name, quantity, categoryId, isSkipped, ...fields }) => {
+      const details = Object.entries(fields)
+        .filter(([, value]) => value !== null)
+        .map(([field, value]) => ` | ${field}: ${value}`);
+      return `${quantity} ${name}${details.join('')}\n`;
+    })
+    .join('');
+}

@@ -54,7 +54,7 @@ export const DESCRIPTOR_WORDS = createWordSet(`
 export const NOTE_PREFIXES = createPhraseSet(`
   for, to taste, to serve, to garnish, to decorate, to finish, to dust, to coat, to cover, to thin,
   to make, to top, to glaze, to drizzle, to sprinkle, to grease, to season, to fry, to yield,
-  as needed, as required, as desired, as necessary, as a, as garnish, if, such as, like, plus,
+  as needed, as much, which, as required, as desired, as necessary, as a, as garnish, if, such as, like, plus,
   preferably, ideally, optional, about, approximately, approx, at room temperature,
   room temperature, or to, or more, or as, or less, or other, or another, or any, or similar, e.g,
   eg, i.e, see, mixed with, stirred together, combined with, of your choice, of choice, but,

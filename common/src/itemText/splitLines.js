@@ -12,10 +12,13 @@ const LABELED_TEXT = /^(?!\p{N})([^:,(]{1,60}):(?: (.+))?$/u;
 
 /** The first pattern that matches gives the marker of a line. */
 const MARKER_PATTERNS = [
-  ['checked', /^(?:[☑☒✓✔✅]\ufe0f?|\[[x✓✔]\]|\(x\)) ?/i],
-  ['bullet', /^(?:☐\ufe0f?|\[ ?\]|\( ?\)|[•◦‣⁃∙·●○◯■□▪▫▢◻◽⬜►▶➤→🔲🔹🔸・\uf0b7\uf0a7]\ufe0f?) ?/u],
+  ['checked', /^(?:[☑☒✓✔✅❌]\ufe0f?|\[[x✓✔]\]|\(x\)) ?/i],
+  [
+    'bullet',
+    /^(?:☐\ufe0f?|\[ ?\]|\( ?\)|[•◦‣⁃∙·●○◯■□▪▫▢◻◽⬜►▶➤→🔲🔹🔸・§Ø❖\uf0b7\uf0a7]\ufe0f?) ?/u,
+  ],
   ['bullet', /^(?:[-–—+*>]{1,2} |[-–*](?=[\p{L}\p{N}[])(?!.*\*$))/u],
-  ['number', /^(?:\(?\d{1,3}\) ?|\d{1,3}[.、](?: |(?=\p{L}))|[a-z]\) |\d\ufe0f?\u20e3 ?)/iu],
+  ['number', /^(?:\(?\d{1,3}\) ?|\d{1,3}[.、](?: |(?=\p{L}))|[a-z][.)] |\d\ufe0f?\u20e3 ?)/iu],
 ];
 
 /** Returns every line of `text`, without control characters. */
@@ -47,7 +50,7 @@ function isRemark(label, content, options) {
     parseAmount(firstPart, options) !== null ||
     isModifierText(firstPart) ||
     matchPhrase(words, NOTE_PREFIXES) > 0 ||
-    (findCatalogEntry(label) !== null && !/^\d|,/.test(content) && !isProduct)
+    (findCatalogEntry(label) !== null && !/^\d/.test(content) && !isProduct)
   );
 }
 

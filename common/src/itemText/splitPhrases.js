@@ -31,7 +31,7 @@ const NOTE_STARTS = createWordSet(`
 const QUALIFIER_STARTS = createWordSet('no on over very out less');
 /** A part that contains one of these words is a note: "shrimp, shells removed". */
 const NOTE_WORDS = createWordSet(`
-  attached discarded intact kept lengthwise crosswise on off only optional removed reserved taste
+  attached discarded intact kept lengthwise crosswise only optional removed reserved taste
   temperature thick total weight parts per each into until preferred inches size zest one ones kind
 `);
 /** These start a note that can contain its own enumeration: "such as cod, hake or bass". */
@@ -106,6 +106,7 @@ function isNote({ words, isInCatalog, isAmount, isDescription, hasAmount }, foll
     PREPARATION_WORDS.has(words[0]) || PARTICIPLE_OR_ADVERB.test(words[0]);
   return (
     (startsWithPreparation && (followsAmount || hasLink || words.length === 1)) ||
+    /^(?:on|off)$/.test(words.at(-1)) ||
     words.slice(1).some((word) => NOTE_WORDS.has(word) || (PREPARATION_WORDS.has(word) && !hasLink))
   );
 }

@@ -1,4 +1,4 @@
-import { LIMITS } from '@tallybag/common';
+import { LIMITS, trimPunctuation } from '@tallybag/common';
 
 import { categorizeName } from '../categories/categorizeName.js';
 
@@ -17,6 +17,10 @@ function splitAtLimit(text, maxLength) {
   const characterIndex = text.slice(0, lastIndex).isWellFormed() ? lastIndex : lastIndex - 1;
   const index = spaceIndex > lastIndex / 2 ? spaceIndex : characterIndex;
   return { head: text.slice(0, index) + ELLIPSIS, overflow: text.slice(index).trim() };
+}
+
+export function createSkippedItem(text, skipReason = 'other') {
+  return { name: trimPunctuation(text), skipReason };
 }
 
 /**

@@ -1,37 +1,26 @@
 import { containsLetterOrEmoji, getProductKey, getSection, parseItemLine } from '@tallybag/common';
 
-import { createEntries } from './createEntries.js';
+import { createEntries, createSkippedItem } from './createEntries.js';
 import { readExportedList } from './formats/readExportedList.js';
 import { readRow } from './formats/tables.js';
 import { classifyLines } from './lines/classifyLines.js';
-import { isSentence, isSmallTalk } from './lines/lineTraits.js';
-import { readIngredientItems, readLineItems, readLineTasks } from './lines/readLineItems.js';
+import {
+  DECLINING_LABEL,
+  readIngredientItems,
+  readLineItems,
+  readLineTasks,
+} from './lines/readLineItems.js';
 import { readLines } from './lines/readLines.js';
 import { readRequest } from './requests/readRequest.js';
 
-/** The items under one of these headings are not to be bought. */
-const DECLINING_HEADING =
-  /^(?:(?:we |i )?(?:already|still|have|got|don['’]?t (?:need|get|buy))\b.*|done|completed.*|(?:checked|crossed.off) items|bought|packed|not needed|\d+ (?:checked|completed) items?)$/i;
-
-function isConversation(line) {
-  return (
-    !line.marker &&
-    (isSentence(line.text) || isSmallTalk(line.text) || readRequest(line.text).intent !== null)
-  );
-}
-
-/** Returns whether the line at `index` is in a chat, or among sentences that introduce no list. */
+/** Returns whether the line at `index` is in a chat, follows small talk or is among sentences. */
 function isInMessage(lines, index) {
-  const [previous, next] = [lines[index - 1], lines[index + 1]];
-  const neighbors = [previous, next].filter(Boolean);
-  const isIntroduced =
-    previous !== undefined &&
-    readRequest(previous.text).intent === 'request' &&
-    readRequest(previous.text).text === '';
-  return (
-    lines[index].isChat ||
-    (neighbors.length > 0 && !isIntroduced && neighbors.every(isConversation))
-  );
+  const isTalk = (line) =>
+    !line || line.kind === 'other' || ['prose', 'request'].includes(line.role);
+  const previous = lines[index - 1];
+  const request = previous?.role === 'request' && readRequest(previous.text);
+  const isAmongTalk = lines.length > 1 && isTalk(previous) && isTalk(lines[index + 1]);
+  return lines[index].isChat || (isAmongTalk && request?.text !== '');
 }
 
 function readLine(lines, index, options) {
@@ -43,12 +32,7 @@ function readLine(lines, index, options) {
     return readIngredientItems(line, options);
   }
   if (line.kind !== 'item') {
-    return [
-      {
-        name: line.text.replace(line.kind === 'heading' ? /:$/ : '', ''),
-        skipReason: line.kind === 'note' ? 'other' : line.kind,
-      },
-    ];
+    return [createSkippedItem(line.text, line.kind === 'note' ? 'other' : line.kind)];
   }
   if (line.marker === 'checkbox') {
     return [parseItemLine(line.text, options)];
@@ -57,11 +41,21 @@ function readLine(lines, index, options) {
     return readLineTasks(line);
   }
   const isTranscript = lines.length === 1 && /^\p{Ll}/u.test(line.text);
-  return readLineItems(
-    line,
-    { isTranscript, isInMessage: !line.marker && isInMessage(lines, index) },
-    options,
-  );
+  return readLineItems(line, { isTranscript, isInMessage: isInMessage(lines, index) }, options);
+}
+
+/** Returns the `{ label, isDeclining, indent }` of the heading that `line` is under, or null. */
+function getHeading(line, heading, previousLine) {
+  if (line.kind === 'heading' && !line.isInRecipe) {
+    const text = line.text.replace(/:$/, '');
+    const isDeclining = DECLINING_LABEL.test(text);
+    const label = isDeclining || readRequest(text.replace(/^to /i, '')).intent ? null : text;
+    return { label, isDeclining, indent: line.marker === 'bullet' ? line.indent : -1 };
+  }
+  const startsOtherBlock = line.startsBlock && previousLine?.kind !== 'heading';
+  return line.indent <= heading?.indent || (heading?.isDeclining && startsOtherBlock)
+    ? null
+    : heading;
 }
 
 /** Returns the items of all lines, each with the section and state that its position gives it. */
@@ -74,43 +68,25 @@ function readItems(lines, options) {
       lastItem.note = lastItem.note ? `${lastItem.note}\n${line.text}` : line.text;
       continue;
     }
-    if (line.kind === 'heading' && !line.isInRecipe) {
-      const text = line.text.replace(/:$/, '');
-      const isDeclining = DECLINING_HEADING.test(text);
-      const isSection = !isDeclining && !/^(?:to |also|need|we |and |please)/i.test(text);
-      heading = {
-        label: isSection ? text : null,
-        isDeclining,
-        indent: line.marker === 'bullet' ? line.indent : -1,
-      };
-    } else if (
-      line.indent <= heading?.indent ||
-      (heading?.isDeclining && line.startsBlock && lines[index - 1].kind !== 'heading')
-    ) {
-      heading = null;
-    }
+    heading = getHeading(line, heading, lines[index - 1]);
     for (const item of readLine(lines, index, options)) {
       const lineReason = line.isChecked ? 'checked' : heading?.isDeclining && 'declined';
       const section = getSection(item.label || heading?.label, options);
-      const isItem = !['title', 'heading', 'step', 'other'].includes(item.skipReason);
-      items.push({
-        ...item,
-        skipReason: item.skipReason || lineReason,
-        ...(isItem && { section, recipeTitle: line.recipeTitle }),
-      });
+      const skipReason = item.skipReason || lineReason;
+      items.push({ ...item, skipReason, section, recipeTitle: line.recipeTitle });
     }
   }
   return items.filter((item) => containsLetterOrEmoji(item.name));
 }
 
-/** "Actually forget the eggs" also declines the eggs that the text asked for before. */
+/** "Forget the eggs" and "make that 12 eggs" decline the eggs that the text asked for before. */
 function applyCorrections(items) {
   const declinedKeys = new Set();
   for (const item of items.toReversed()) {
-    if (item.skipReason === 'declined') {
-      declinedKeys.add(getProductKey(item.name));
-    } else if (declinedKeys.size > 0 && declinedKeys.has(getProductKey(item.name))) {
-      item.skipReason ||= 'declined';
+    const key = getProductKey(item.name);
+    item.skipReason ||= declinedKeys.has(key) && 'declined';
+    if (item.skipReason === 'declined' || item.isCorrection) {
+      declinedKeys.add(key);
     }
   }
   return items;

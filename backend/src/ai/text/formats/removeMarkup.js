@@ -4,11 +4,13 @@ import { Lexer } from 'marked';
 
 /** The inline lexer takes quadratic time on some input, and a longer line is running text. */
 const MAX_MARKUP_LENGTH = 1000;
-const MARKUP_CHARACTER = /[*_`~<[\\&]|''/;
-/** YAML front matter, HTML comments and Obsidian comments, which no viewer displays. */
-const HIDDEN_TEXT = /^\s*---\n([\w-]+:[^]*?)\n---(?=\n|$)|<!--([^]*?)-->|%%([^%]+)%%/g;
-const LINE_BREAK_TAG = /<(?:br|\/p|\/div|\/h\d|\/li)\s*\/?>(?!.*\|)\n?/gi;
+const MARKUP_CHARACTER = /[*_`~<[{\\&]|''/;
+/** Front matter and the comments of Markdown, HTML and Obsidian, which no viewer displays. */
+const HIDDEN_TEXT =
+  /^\s*(?:---|\+{3})\n([\w-]+ ?[:=][^]*?)\n(?:---|\+{3})|\[(?:\/\/|comment)\]: (.*)|<!--([^]*?)-->|%%([^%]+)%%/g;
+const LINE_BREAK_TAG = /<(?:br|[ou]l|\/p|\/div|\/h\d|\/li)\s*\/?>(?!.*\|)\n?/gi;
 const WIKI_LINK = /\[\[(?:[^[\]|]*\|)?([^[\]|]*)\]\]/g;
+const WIKI_MEASURE = /\{\{convert\|([^|]+)\|([^|}]+)[^}]*\}\}/g;
 /** In "milk <the blue one>", the angle brackets are not a tag. */
 const BRACKETED_WORDS = /^<[^=/]+ [^=/]+>$/;
 
@@ -17,7 +19,7 @@ export function separateHiddenText(text) {
   const hiddenTexts = [];
   const visibleText = text
     .replace(HIDDEN_TEXT, (match, ...groups) => {
-      hiddenTexts.push(normalizeWhitespace(groups.slice(0, 3).join('')));
+      hiddenTexts.push(normalizeWhitespace(groups.slice(0, 4).join('')));
       return '';
     })
     .replace(LINE_BREAK_TAG, '\n')
@@ -43,7 +45,10 @@ export function removeMarkup(text) {
   if (!MARKUP_CHARACTER.test(text) || text.length > MAX_MARKUP_LENGTH) {
     return text;
   }
-  const markdown = text.replace(WIKI_LINK, '$1').replace(/'{2,3}/g, '');
+  const markdown = text
+    .replace(WIKI_LINK, '$1')
+    .replace(WIKI_MEASURE, '$1 $2')
+    .replace(/'{2,3}/g, '');
   return normalizeWhitespace(
     decodeHTMLStrict(Lexer.lexInline(markdown).map(getTokenText).join('')),
   );

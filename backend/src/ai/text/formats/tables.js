@@ -8,7 +8,6 @@ import {
   normalizeWhitespace,
   parseAmount,
   parseItemText,
-  parseMoney,
 } from '@tallybag/common';
 import Papa from 'papaparse';
 
@@ -18,7 +17,6 @@ import { removeMarkup } from './removeMarkup.js';
 
 const DELIMITERS = ['\t', '|', ';', ','];
 const CHECKED_CELL = /^(?:true|yes|y|x|1|done|completed|\[x\]|[☑✓✔✅]\ufe0f?)$/i;
-const CHECKBOX_CELL = /^(?:true|false|x|[☐☑✓✔])$/i;
 const TOTAL_ROW_NAME = /^(?:sub|grand )?total:?$/i;
 const COLUMN_HEADERS = Object.entries({
   name: `item, items, item name, name, product, product name, ingredient, ingredients, description,
@@ -40,14 +38,18 @@ function splitCells(source, delimiter) {
 }
 
 /** Returns `{ delimiter, columns }` for a row such as "Item, Qty, Price", or null. */
-function readHeader({ source }) {
+function readHeader({ source, isBold }) {
   for (const delimiter of DELIMITERS.filter((candidate) => source.includes(candidate))) {
     const labels = splitCells(source, delimiter).map(getLabel);
     const columns = labels.map(
       (label) => COLUMN_HEADERS.find(({ headers }) => headers.has(label))?.column,
     );
-    const minKnownCount = /^\s*\|/.test(source) ? 1 : 2;
-    if (columns.includes('name') && new Set(columns.filter(Boolean)).size >= minKnownCount) {
+    // The header of a Markdown table is underlined, and can have any labels.
+    const isMarkdown = isBold && delimiter === '|';
+    if (isMarkdown && !columns.includes('name')) {
+      columns[labels.findIndex((label, index) => label && !columns[index])] = 'name';
+    }
+    if (isMarkdown || (columns.includes('name') && new Set(columns.filter(Boolean)).size > 1)) {
       const nameIndex = columns.indexOf('name');
       return {
         delimiter,
@@ -60,29 +62,6 @@ function readHeader({ source }) {
   return null;
 }
 
-/** Returns the column of each cell of a row that has no header, inferred from its content. */
-function inferColumns(cells, options) {
-  const columns = [];
-  for (const cell of cells) {
-    if (
-      cell === '' ||
-      CHECKBOX_CELL.test(cell) ||
-      (isGroupName(cell) && columns.includes('name'))
-    ) {
-      columns.push(CHECKBOX_CELL.test(cell) ? 'checked' : 'ignored');
-    } else if (!columns.includes('quantity') && parseAmount(cell, options)) {
-      columns.push('quantity');
-    } else if (columns.includes('name') && parseMoney(cell, options) !== null) {
-      columns.push('price');
-    } else if (columns.at(-1) === 'quantity' && findUnit(cell) && cells.length > 2) {
-      columns.push('unit');
-    } else {
-      columns.push(columns.includes('name') ? 'note' : 'name');
-    }
-  }
-  return columns;
-}
-
 function hasOpenQuote(source, delimiter) {
   return Papa.parse(source, { delimiter, newline: '\r' }).errors.some(
     ({ code }) => code === 'MissingQuotes',
@@ -90,10 +69,10 @@ function hasOpenQuote(source, delimiter) {
 }
 
 /** Gives the kind 'row', with `cells` and `columns`, to each line of a table. */
-export function classifyTables(lines, options) {
+export function classifyTables(lines) {
   let table = null;
   for (const [index, line] of lines.entries()) {
-    if (line.kind || ['checkbox', 'note'].includes(line.marker)) {
+    if (line.kind || line.marker === 'checkbox') {
       continue;
     }
     const header = readHeader(line);
@@ -117,13 +96,15 @@ export function classifyTables(lines, options) {
         Object.assign(line, { kind: 'row', cells, columns: table.columns });
       }
     } else if (!line.marker && line.source.trim().includes('\t')) {
-      const cells = splitCells(line.source, '\t');
-      const columns = inferColumns(cells, options);
-      const isRow = ['quantity', 'price', 'checked'].some((column) => columns.includes(column));
-      Object.assign(
-        line,
-        isRow ? { kind: 'row', cells, columns } : { text: cells.filter(Boolean).join(', ') },
-      );
+      // Without a header, the cells are read as the comma parts of a line.
+      const cells = splitCells(line.source, '\t').filter(Boolean);
+      line.isChecked = cells.some((cell) => /^true$/i.test(cell));
+      line.text = cells
+        .filter(
+          (cell, cellIndex) =>
+            !/^(?:true|false)$/i.test(cell) && !(cellIndex > 0 && isGroupName(cell)),
+        )
+        .join(', ');
     }
   }
 }

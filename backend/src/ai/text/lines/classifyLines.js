@@ -4,171 +4,124 @@ import { classifyRecipes } from '../formats/classifyRecipes.js';
 import { classifyTables } from '../formats/tables.js';
 import { readRequest } from '../requests/readRequest.js';
 import { startsTask } from '../requests/splitTasks.js';
-import { AISLE_HEADINGS, INGREDIENT_HEADINGS, TITLE_WORDS } from '../words/headingWords.js';
-import {
-  containsProduct,
-  getAmountTraits,
-  getLabel,
-  isGroupName,
-  isMetadata,
-  isPageControl,
-  isSentence,
-  isSmallTalk,
-} from './lineTraits.js';
+import { AISLE_HEADINGS, TITLE_WORDS } from '../words/headingWords.js';
+import { getLineRole } from './getLineRole.js';
+import { getAmountTraits, getLabel, isGroupName, isSentence, isSmallTalk } from './lineTraits.js';
 
 const MAX_HEADING_WORD_COUNT = 8;
-const MIN_ENUMERATION_WORD_COUNT = 4;
+const LIST_NAME = /^(?!add|put)[^,]*\b(?:check)?list\W*$/i;
+const CONTAINER_NAME = /\b(?:bag|box|kit|case|backpack|suitcase)$/i;
 
-function hasListMarker(line) {
-  return ['bullet', 'number', 'checkbox'].includes(line?.marker);
+function hasListMarker({ marker }) {
+  return marker === 'bullet' || marker === 'number' || marker === 'checkbox';
 }
 
 /** Returns whether `line` is short, and no enumeration, amount, request or greeting. */
-function canBeHeading({ text, words }) {
-  const isShort = words.length <= MAX_HEADING_WORD_COUNT && !/,|: \S/.test(text);
-  return (
-    isShort &&
-    !/^\p{N}/u.test(text) &&
-    !isSentence(text) &&
-    !isSmallTalk(text) &&
-    !readRequest(text).intent
-  );
+function canBeHeading({ text, words, marker }) {
+  const isShort = words.length <= MAX_HEADING_WORD_COUNT && !/^\p{N}|,|: \S|\?$/u.test(text);
+  return !marker && isShort && !isSmallTalk(text) && !readRequest(text).intent;
 }
 
 /** Returns whether the first of `lines` is the title of the others. */
 function isTitle([line, ...otherLines], { listType }) {
-  const [nextLine] = otherLines;
-  if (!nextLine || hasListMarker(line)) {
-    return false;
-  }
-  const titleWords = line.words.filter((word) => !/^\d/.test(word));
-  const isListName =
-    /^(?:check)?list$/.test(line.words.at(-1)) &&
-    !/^(?:add|put)/.test(line.words[0]) &&
-    !line.text.includes(',');
-  const hasTitleWords = titleWords.length > 0 && titleWords.every((word) => TITLE_WORDS.has(word));
-  const isAboveHeading =
-    nextLine.marker === 'heading' || nextLine.isBold || nextLine.text.endsWith(':');
-  if (line.marker === 'heading' || line.isBold || line.text.endsWith(':')) {
+  const { text, words, role } = line;
+  const hasTitleWords =
+    /^\p{L}/u.test(text) && words.every((word) => TITLE_WORDS.has(word) || /^\d/.test(word));
+  const isListName = !hasListMarker(line) && (LIST_NAME.test(text) || hasTitleWords);
+  if (role === 'heading' || text.endsWith(':')) {
     const hasPeer = otherLines.some(
-      (other) =>
-        other.marker === line.marker &&
-        other.isBold === line.isBold &&
-        other.text.endsWith(':') === line.text.endsWith(':'),
+      (other) => other.role === 'heading' || other.text.endsWith(':'),
     );
-    return (
-      isAboveHeading ||
-      (!hasPeer &&
-        !isGroupName(line.text) &&
-        (line.marker === 'heading' || isListName || hasTitleWords))
-    );
+    const isAlone = !hasPeer && !isGroupName(text) && (line.marker === 'heading' || isListName);
+    return isAlone || otherLines[0].role === 'heading';
   }
   // When every line follows an empty one, an empty line does not mark a title.
-  const isDoubleSpaced = otherLines.length > 1 && otherLines.every((other) => other.startsBlock);
-  const hasMultipleItems =
-    otherLines.length > 1 ||
-    nextLine.text.includes(',') ||
-    nextLine.words.length >= MIN_ENUMERATION_WORD_COUNT;
-  const isSeparateBlock = nextLine.startsBlock && !isDoubleSpaced && hasMultipleItems;
+  const hasList = otherLines.some((other) => !other.startsBlock || /,|( \S+){3}/.test(other.text));
   const isItem =
-    findCatalogEntry(line.text) !== null ||
-    getAmountTraits(line.text).isMeasured ||
-    (listType === 'tasks' && startsTask(line.text));
-  return isListName || hasTitleWords || (isSeparateBlock && !isItem && canBeHeading(line));
+    findCatalogEntry(text) ||
+    getAmountTraits(text).isMeasured ||
+    (listType === 'tasks' && startsTask(text));
+  return (
+    isListName ||
+    (otherLines[0].startsBlock && hasList && !isItem && role !== 'prose' && canBeHeading(line))
+  );
 }
 
 /** Matches the heading of the lines below it: "Dairy", "Mia:", "## Kitchen". */
-function isHeading(line, nextLine, { listType }) {
+function isHeading(line, nextLine, { listType, canBeGroup }) {
+  const { text, startsBlock } = line;
   if (
     line.marker === 'heading' ||
-    (nextLine && line.text.endsWith(':') && !isSentence(line.text))
+    (text.endsWith(':') && !isSentence(text) && line.marker !== 'checkbox')
   ) {
-    return line.marker !== 'checkbox';
+    return true;
   }
-  if (line.marker || !nextLine || !canBeHeading(line)) {
+  if (!canBeHeading(line)) {
     return false;
   }
-  const startsGroup = line.startsBlock && !nextLine.startsBlock;
-  if (line.isBold || hasListMarker(nextLine)) {
-    const isItem =
-      listType === 'tasks'
-        ? !line.startsBlock
-        : findCatalogEntry(line.text) !== null && listType !== 'travel';
-    return isGroupName(line.text) || !isItem || (line.isBold && !nextLine.isBold);
+  const isProduct = findCatalogEntry(text) !== null && !isGroupName(text);
+  if (hasListMarker(nextLine) || (line.isBold && !nextLine.isBold)) {
+    return listType === 'shopping' ? !isProduct || line.isBold : startsBlock;
   }
-  const isCapitalized =
-    /^[^\p{Ll}]{4,}$/u.test(line.text) &&
-    /\p{Lu}/u.test(line.text) &&
-    /\p{Ll}/u.test(nextLine.text);
-  const label = getLabel(line.text);
-  return (
-    AISLE_HEADINGS.has(label) ||
-    /^for /.test(label) ||
-    (startsGroup && isCapitalized && !findCatalogEntry(label)) ||
-    (startsGroup && isGroupName(label) && line.hasPeerGroup)
-  );
+  const isCapitalized = /^\P{Ll}*\p{Lu}{3}\P{Ll}*$/u.test(text) && /\p{Ll}/u.test(nextLine.text);
+  const startsGroup =
+    startsBlock &&
+    !nextLine.startsBlock &&
+    (isCapitalized || (canBeGroup && (isGroupName(text) || / (?:stuff|things)$/i.test(text))));
+  return AISLE_HEADINGS.has(getLabel(text)) || /^for /i.test(text) || (startsGroup && !isProduct);
 }
 
 /** Classifies a line that is indented under `parent` as its note, or makes `parent` a heading. */
 function classifyChild(line, parent, { listType }) {
   const isRemark =
-    matchPhrase(line.words, NOTE_PREFIXES) > 0 || isSentence(line.text) || isMetadata(line);
-  const isParentProduct =
-    containsProduct(parent.text) &&
-    !isGroupName(parent.text) &&
-    !/\b(?:bag|box|kit|case|backpack|suitcase)$/i.test(parent.text);
-  const isProduct =
-    findCatalogEntry(line.words.at(-1) ?? '') !== null ||
-    findCatalogEntry(line.text) !== null ||
-    /^\p{N}/u.test(line.text);
+    matchPhrase(line.words, NOTE_PREFIXES) > 0 || ['prose', 'metadata'].includes(line.role);
+  const isGroup = isGroupName(parent.text) || CONTAINER_NAME.test(parent.text);
+  const isParentItem = startsTask(parent.text) || (parent.role === 'product' && !isGroup);
+  const isProduct = line.role === 'product' && !startsTask(line.text);
   if (
     parent.kind === 'item' &&
-    (isRemark || (listType !== 'tasks' && isParentProduct && !isProduct))
+    (isRemark || (listType !== 'tasks' && isParentItem && !isProduct))
   ) {
     line.kind = 'note';
-  } else if (!isParentProduct && (listType !== 'tasks' || !startsTask(parent.text))) {
+  } else if (!isParentItem) {
     parent.kind = 'heading';
   }
 }
 
 /**
- * Sets the `kind` of every line: 'item', 'ingredient', 'row' (of a table), 'note' (of the item
- * above), 'title', 'heading', 'step' or 'other'. No line is removed.
+ * Sets the `role` of every line, and then from its context its `kind`: 'item', 'ingredient', 'row'
+ * (of a table), 'note' (of the item above), 'title', 'heading', 'step' or 'other'.
  */
 export function classifyLines(lines, options) {
-  classifyTables(lines, options);
-  if (!['tasks', 'travel'].includes(options.listType)) {
+  const { listType = 'shopping' } = options;
+  classifyTables(lines);
+  for (const line of lines) {
+    line.role = line.kind ? 'text' : getLineRole(line);
+  }
+  if (listType === 'shopping' || listType === 'event') {
     classifyRecipes(lines);
   }
-  if (lines[0]?.kind === null && isTitle(lines, options)) {
+  if (lines.length > 1 && lines[0].kind === null && isTitle(lines, options)) {
     lines[0].kind = 'title';
   }
   const hasGroups = lines.filter((line) => line.startsBlock && isGroupName(line.text)).length > 1;
-  const isPage = lines.filter(isPageControl).length > 1;
-  const parents = [];
-  for (const [index, line] of lines.entries()) {
-    if (line.kind) {
-      continue;
-    }
-    while (parents.at(-1)?.indent >= line.indent) {
-      parents.pop();
-    }
-    if (line.marker === 'note') {
-      line.kind = 'note';
-    } else if (isHeading({ ...line, hasPeerGroup: hasGroups }, lines[index + 1], options)) {
+  const isPage = lines.filter(({ role }) => role === 'control').length > 1;
+  let parents = [];
+  for (const [index, line] of [...lines.entries()].filter(([, { kind }]) => kind === null)) {
+    const isPageText =
+      line.role === 'metadata' || (isPage && /control|ingredientHeading/.test(line.role));
+    const isTask = listType === 'tasks' && startsTask(line.text);
+    line.kind = isPageText && !isTask && line.marker !== 'checkbox' ? 'other' : 'item';
+    parents = parents.filter(({ indent }) => indent < line.indent);
+    if (
+      lines[index + 1] &&
+      isHeading(line, lines[index + 1], { listType, canBeGroup: hasGroups || index > 0 })
+    ) {
       line.kind = 'heading';
-    } else {
-      const isFurniture =
-        isMetadata(line) ||
-        (isPage && isPageControl(line)) ||
-        INGREDIENT_HEADINGS.has(line.words.join(' '));
-      const isTask = options.listType === 'tasks' && startsTask(line.text);
-      line.kind = isFurniture && line.marker !== 'checkbox' && !isTask ? 'other' : 'item';
-      if (parents.length > 0) {
-        classifyChild(line, parents.at(-1), options);
-      }
-      parents.push(...(hasListMarker(line) && line.kind === 'item' ? [line] : []));
+    } else if (parents.length > 0) {
+      classifyChild(line, parents.at(-1), options);
     }
+    parents.push(...(hasListMarker(line) && line.kind === 'item' ? [line] : []));
   }
   return lines;
 }

@@ -5,16 +5,11 @@ import {
   matchPhrase,
   parseItemText,
   splitNormalizedWords,
+  trimPunctuation,
 } from '@tallybag/common';
 
 import { readTokens } from '../phrases/readTokens.js';
-import {
-  COOKING_VERBS,
-  GROUP_HEADINGS,
-  METADATA_LABELS,
-  PAGE_LABELS,
-  STEP_WORDS,
-} from '../words/headingWords.js';
+import { COOKING_VERBS, GROUP_HEADINGS, STEP_WORDS } from '../words/headingWords.js';
 import {
   GRAMMAR_WORDS,
   PERSONAL_PRONOUNS,
@@ -23,13 +18,11 @@ import {
 } from '../words/requestWords.js';
 
 const MIN_SENTENCE_WORD_COUNT = 4;
-const MIN_PROSE_WORD_COUNT = 7;
-const MAX_LABEL_WORD_COUNT = 6;
+/** A subject with its verb: "dinner was late", "the kids ate all the cereal". */
+const CLAUSE_PATTERN =
+  / (?:is|was|are|were) |^(?:the|my|our) \S+ (?!for|from|with|in|on|of)\S+ (?:all|the|up) /;
 const STEP_PREFIX =
   /^(?:in|meanwhile|once|when|after|while|then|next|now|finally|first|using|gently)$/;
-/** A duration, a nutrient or rating, an address, or the scaling buttons of a recipe. */
-const METADATA_PATTERN =
-  /^(?:\d[\d /.,-]{0,8}(?:mins?|minutes|hrs?|hours?|servings|kcal|calories|ratings|reviews|comments|votes|stars)\b[\w ]{0,12}|(?:https?:\/\/|www\.)\S+|(?:[\d/.½]{1,3}x ?){2,5}|[★☆⭐ ]+.*|(?:#\w+ ?)+)$/i;
 
 /** Returns the normalized words before the first bracket, comma or dash, which contain the name. */
 function getHeadWords(text) {
@@ -45,12 +38,15 @@ export function getLabel(text) {
 export function findProductNames(text) {
   return readTokens(text)
     .filter((token) => token.type === 'name' && token.entry.categoryId !== 'tasks')
-    .map((token) => token.text)
+    .map((token) => trimPunctuation(token.text))
     .filter((name) => !SENTENCE_WORDS.has(name.toLowerCase()));
 }
 
-export function containsProduct(text) {
-  return findProductNames(text).length > 0;
+/** Returns whether `text` starts with an amount or contains a catalog name. */
+export function namesProduct(text) {
+  return (
+    (/^\p{N}/u.test(text) && getAmountTraits(text).hasAmount) || findProductNames(text).length > 0
+  );
 }
 
 export function isTask(text) {
@@ -102,19 +98,13 @@ export function isSentence(text) {
     PERSONAL_PRONOUNS.has(word) &&
     (word !== 'i' || index === 0 || isEnglish || text.includes(' I '));
   const hasSentenceWord = words.some((word) => SENTENCE_WORDS.has(word));
-  const hasVerb = words.slice(1, -1).some((word) => /^(?:is|was|are|were)$/.test(word));
+  const hasVerb = CLAUSE_PATTERN.test(words.join(' '));
   const isLong = words.length >= MIN_SENTENCE_WORD_COUNT && isEnglish;
   return (
     words.some(isPronoun) ||
     hasVerb ||
     (hasSentenceWord && (isLong || (words.length > 1 && text.endsWith('?'))))
   );
-}
-
-/** Matches running text, such as the introduction of a recipe. */
-export function isProse({ text, words }) {
-  const isLong = words.length >= MIN_PROSE_WORD_COUNT && /[.!?]$/.test(text);
-  return !/^\p{N}/u.test(text) && (isSentence(text) || isLong);
 }
 
 /** Matches a greeting, a sign-off or a short reply: "Hi Tom", "Thx love u". */
@@ -125,26 +115,6 @@ export function isSmallTalk(text) {
   const isShort = words.length <= length + 3 && !/\d/.test(rest);
   return (
     words.join('') === 'x' ||
-    (length > 0 &&
-      isShort &&
-      !findCatalogEntry(text) &&
-      (rest === 'honey' || !containsProduct(rest)))
+    (length > 0 && isShort && !findCatalogEntry(text) && (rest === 'honey' || !namesProduct(rest)))
   );
-}
-
-/** Matches the menus, buttons and legal lines of a web page. */
-export function isPageControl({ text, words, marker }) {
-  const length = matchPhrase(words, PAGE_LABELS);
-  const isLabel =
-    length === words.length || (length > 1 && words.length <= MAX_LABEL_WORD_COUNT + length);
-  return marker !== 'checkbox' && ((length > 0 && isLabel) || /©|all rights reserved/i.test(text));
-}
-
-/** Matches "Prep time: 10 min", "Serves 4", "Subject: Saturday" and an address. */
-export function isMetadata({ text, words }) {
-  const length = matchPhrase(words, METADATA_LABELS);
-  const isLabel =
-    METADATA_LABELS.has(getLabel(text)) && (text.includes(':') || length > 1 || words.length === 1);
-  const hasNumber = /^(?:\d|about$)/.test(words[length]) && !text.includes('%');
-  return (length > 0 && (isLabel || hasNumber)) || METADATA_PATTERN.test(text);
 }

@@ -26,7 +26,8 @@ const CHAT_HEADER =
 const HEADING_MARKS = /^#{1,6} (.+?)(?: #+)?$|^={2,6} ?(.+?) ?={2,6}$/;
 /** Word processors and plain notes use a letter as a bullet or a tick. */
 const LETTER_MARKER = /^([oxv])\s+(?=\S)/i;
-const UNDERLINE = /^[-=]{3,}$/;
+/** The line below a heading, or below the header of a Markdown table. */
+const UNDERLINE = /^[-=|: ]*[-=]{2}[-=|: ]*$/;
 
 function createLine(text, fields) {
   return { kind: null, ...fields, text, words: splitNormalizedWords(text) };
@@ -40,7 +41,7 @@ function readMarkedText(fullText, hasLetterMarkers) {
   }
   if (letter) {
     return {
-      marker: /o/i.test(letter[1]) ? 'bullet' : 'checked',
+      marker: /x/i.test(letter[1]) ? 'checked' : 'bullet',
       text: fullText.slice(letter[0].length),
     };
   }
@@ -57,14 +58,14 @@ function readLine(source, hasLetterMarkers) {
   }
   // Tallybag exports these three markers, and the text after them is exact.
   if (fullText.startsWith(NOTE_MARKER)) {
-    return createLine(fullText.slice(1).trim(), { ...fields, marker: 'note' });
+    return createLine(fullText.slice(1).trim(), { ...fields, kind: 'note' });
   }
   if (/^[☐☑]/.test(fullText)) {
     const text = fullText.replace(/^.\ufe0f? ?/, '');
     return createLine(text, { ...fields, marker: 'checkbox', isChecked: fullText[0] === '☑' });
   }
   const { marker, text } = readMarkedText(fullText, hasLetterMarkers);
-  const isChecked = marker === 'checked' || /^~.+~$|^<(?:s|del)>/.test(text);
+  const isChecked = marker === 'checked' || /^~.+~$|^<(?:s|del)>|[✓✔✅]\ufe0f?$/u.test(text);
   const isBold = !marker && /^(\*\*?|__)[^*_]+\1:?$/.test(text);
   const lineMarker = marker === 'checked' ? 'bullet' : marker;
   return createLine(removeMarkup(text), { ...fields, marker: lineMarker, isChecked, isBold });
@@ -105,16 +106,19 @@ function joinAmountLines(lines, options) {
 export function readLines(text, options) {
   const { visibleText, hiddenTexts } = separateHiddenText(splitLines(text).join('\n'));
   const sources = visibleText.split('\n').flatMap(splitInlineNumbers);
-  const hasLetterMarkers = sources.filter((source) => /^\s*[ox]\s+\S/i.test(source)).length > 1;
+  const hasLetterMarkers = sources.filter((source) => LETTER_MARKER.test(source.trim())).length > 1;
   const lines = [];
   let startsBlock = true;
   let isAfterBullet = false;
   for (const line of sources.map((source) => readLine(source, hasLetterMarkers))) {
-    if (UNDERLINE.test(line.source.trim()) && !startsBlock && lines.at(-1)?.startsBlock) {
+    if (
+      UNDERLINE.test(line.source.slice(0, 200)) &&
+      !startsBlock &&
+      (lines.at(-1)?.startsBlock || line.source.includes('|'))
+    ) {
       lines.at(-1).isBold = true;
     }
-    const isEmpty =
-      !/[\p{L}\p{N}\p{So}]/u.test(line.text) && !['checkbox', 'note'].includes(line.marker);
+    const isEmpty = !/[\p{L}\p{N}\p{So}]/u.test(line.text) && line.marker !== 'checkbox';
     if (!isEmpty && line.text !== '') {
       lines.push({
         ...line,

@@ -23,7 +23,7 @@ const FRUIT_PART =
 const APPROXIMATION_PHRASES = createPhraseSet(`
   about, approximately, approx, around, roughly, at least, up to, optional, a few, few, several,
   some, some more, more, a little, a bit of, a lot of, lots of, loads of, plenty of, another, a good,
-  like, the, any
+  like, the, any, enough, some of that, some of those, some of the
 `);
 
 /** Returns the words that name the part of a fruit at the start of `text`, or null. */

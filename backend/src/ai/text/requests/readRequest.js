@@ -5,7 +5,7 @@ import {
   splitNormalizedWords,
 } from '@tallybag/common';
 
-import { containsProduct, isTask } from '../lines/lineTraits.js';
+import { findProductNames, isTask, namesProduct } from '../lines/lineTraits.js';
 import {
   DECLINING_PREFIXES,
   DECLINING_SUFFIX,
@@ -31,6 +31,9 @@ const ITEM_PREFIXES = new Set([...REQUEST_VERBS, ...REQUEST_PREFIXES, ...REMINDE
 const LIST_ITEM_PREFIXES = new Set([...ITEM_PREFIXES, ...LIST_REQUEST_PREFIXES]);
 const SUFFIXES = new Set([...REQUEST_SUFFIXES, ...FILLER_SUFFIXES]);
 const LIST_SUFFIXES = new Set([...SUFFIXES, ...LIST_FILLER_SUFFIXES]);
+const QUESTION = /^(?:do|did|does|should|shall) (?:we|i|they|you(?! mind| think))\b/i;
+/** "No eggs" declines a product, and "no sugar yogurt" is one. */
+const NEGATED_NAME = /^(?:(?:actually|oh|but|and) )*(?:no|(not)) (?:the )?(.+)$/i;
 const NEGATION = /^(?:dont|doesnt|didnt|wont|not|no|never)$/;
 /** Words that address a listener, and that the catalog also has as items. */
 const VOCATIVE = /^(?:computer|honey|phone|baby)$/;
@@ -42,14 +45,15 @@ const TIME_SUFFIX = new RegExp(
   'i',
 );
 
+function isCatalogProduct(text) {
+  return (findCatalogEntry(text)?.categoryId ?? 'tasks') !== 'tasks';
+}
+
 /** Returns whether a product such as "order forms" or "get well card" starts at `index`. */
 function startsProductName(words, index) {
-  const isCatalogName = (length) => {
-    const entry =
-      index + length <= words.length &&
-      findCatalogEntry(words.slice(index, index + length).join(' '));
-    return entry && entry.categoryId !== 'tasks';
-  };
+  const isCatalogName = (length) =>
+    index + length <= words.length &&
+    isCatalogProduct(words.slice(index, index + length).join(' '));
   return matchPhrase(words, PRODUCT_NAME_PREFIXES, index) > 0 || [2, 3].some(isCatalogName);
 }
 
@@ -83,7 +87,7 @@ function findVerbIndex(words, startIndex, hasList) {
     ) {
       return followsName && !hasList ? -1 : index;
     }
-    const isItem = containsProduct(words[index]) && !VOCATIVE.test(words[index]);
+    const isItem = findProductNames(words[index]).length > 0 && !VOCATIVE.test(words[index]);
     if (
       isItem ||
       words[index] === 'and' ||
@@ -136,7 +140,7 @@ function removeSuffixes(text, suffixes) {
   return { text, isRequest: false };
 }
 
-function readClause(clause, hasList) {
+function removeWording(clause, hasList) {
   const words = clause.split(' ');
   const normalizedWords = words.map(normalizeWord);
   const { index, intent } = skipPrefixes(normalizedWords, hasList);
@@ -151,9 +155,9 @@ function readClause(clause, hasList) {
     !intent &&
     NON_ADDING_VERBS.has(normalizedWords[index]) &&
     !(text.includes(' ') && isTask(text));
-  // "Put the bins out" and "get the car washed" are tasks, whose verb is part of the name.
+  // "Put the kettle on" and "cancel the gym" are tasks, whose verb is part of the name.
   const isVerbInName =
-    !hasList && /^(?:put|cancel|remove)$/.test(normalizedWords[0]) && !containsProduct(text);
+    !hasList && /^(?:put|cancel|remove)$/.test(normalizedWords[0]) && !namesProduct(text);
   if (isVerbInName) {
     return { text: clause, intent: null };
   }
@@ -169,28 +173,25 @@ function readClause(clause, hasList) {
  * `text` is empty when the clause names no item.
  */
 export function readRequest(clause) {
-  const entry = findCatalogEntry(clause);
-  if (entry && entry.categoryId !== 'tasks') {
+  if (isCatalogProduct(clause) || QUESTION.test(clause)) {
     return { text: clause, intent: null };
   }
   const reference = splitListReference(clause);
   if (!reference) {
-    const negatedName = /^(?:(?:actually|oh|but|and) )*(?:no|not) (?:the )?(.+)$/i.exec(
-      clause,
-    )?.[1];
+    const [, not, negatedName = ''] = NEGATED_NAME.exec(clause) ?? [];
     const name =
-      negatedName && findCatalogEntry(negatedName)
-        ? negatedName
-        : clause.replace(DECLINING_SUFFIX, '');
+      not || findCatalogEntry(negatedName) ? negatedName : clause.replace(DECLINING_SUFFIX, '');
     return name === clause
-      ? readClause(clause.replace(/^no (.+) left\b/i, 'need $1'), false)
+      ? removeWording(clause.replace(/^no (.+) left\b/i, 'need $1'), false)
       : { text: name, intent: 'decline' };
   }
   const task = /^(?:.* )??(?:add|put|include|write) (.+)$/i.exec(reference.before)?.[1];
-  if (reference.isTaskList && task && readClause(task, true).text !== '') {
+  if (reference.isTaskList && task && removeWording(task, true).text !== '') {
     return { text: task, intent: 'request', isTask: true };
   }
-  const [before, after] = [reference.before, reference.after].map((text) => readClause(text, true));
+  const [before, after] = [reference.before, reference.after].map((text) =>
+    removeWording(text, true),
+  );
   if (reference.isRemoval) {
     return after.text ? after : { text: before.text.replace(/^take /i, ''), intent: 'decline' };
   }

@@ -21,7 +21,8 @@ export const METADATA_LABELS = createPhraseSet(`
   prep, prep time, preparation time, cook, cook time, cooking time, bake time, total time, active time,
   additional time, rest time, chill time, ready in, serves, servings, serving size, portions, yield,
   yields, makes, calories, difficulty, course, cuisine, author, source, rating, tags, step, total,
-  subtotal, grand total, budget, date, subject, from, to, cc, sent, updated, published, created
+  subtotal, grand total, budget, date, subject, from, to, cc, sent, updated, published, created,
+  title, category, categories, keywords, description, nutritional info
 `);
 
 /** Menus and buttons that are copied with a web page. */
@@ -29,7 +30,7 @@ export const PAGE_LABELS = createPhraseSet(`
   jump to, skip to, print, print recipe, pin recipe, pin it, save, save recipe, share, share this, rate,
   rate this, advertisement, ad, us customary, metric, cook mode, prevent your screen, keep screen,
   keep the screen, add to shopping list, add all ingredients, add ingredients to, get ingredients,
-  shop ingredients, original recipe, scale, units, optional, home, menu, search, recipes, about, about us,
+  shop ingredients, select all, deselect all, original recipe, scale, units, optional, home, menu, search, recipes, about, about us,
   contact, contact us, log in, login, sign in, sign up, subscribe, newsletter, my account,
   privacy policy, terms of, cookie policy, cookie settings, accept cookies, accept all, careers,
   follow us, read more, leave a comment, leave a reply, you may also, you might also, back to top

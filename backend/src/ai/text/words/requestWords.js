@@ -11,7 +11,8 @@ export const FILLER_PREFIXES = createPhraseSet(`
   would you mind, do you mind, lets, i think, i guess, i have to, we have to, i should, we should,
   i must, i want you to, i need you to, id like you to, i would like you to, i need to, we need to,
   need to, i want to, i would like to, id like to, id like to have, make sure to, make sure you,
-  make sure, be sure to, help me, wait, wait no, oops, i forgot, almost forgot, one more thing, only
+  make sure, be sure to, help me, wait, wait no, oops, i forgot, almost forgot, one more thing, only,
+  got to, ive got to, weve got to
 `);
 
 /** Prefixes after which the rest of the sentence is a task. */
@@ -33,7 +34,7 @@ export const REQUEST_PREFIXES = createPhraseSet(`
   id like, i would like, we could use, we could do with, can i have, could i have, ill have,
   do not forget, remember, we have no, theres no, there is no, no more, remind me about,
   we dont have any, we dont have, i dont have any, we havent got any, there arent any, there isnt any,
-  we finished, i finished, we used up, i used up, make that, make it
+  we finished, i finished, we used up, i used up, make that, make it, give me, may i have, ill take
 `);
 
 /** Verbs that also start names ("note pad"), and so request items only when a list is named. */
@@ -51,12 +52,13 @@ export const DECLINING_PREFIXES = createPhraseSet(`
   cancel, remove, delete, erase, cross off, take off, leave out, hold off on, we have, i have,
   weve got, ive got, we got, i got, i bought, we bought, i picked up, already have, already got,
   already bought, already packed, still have, still got, have enough, have plenty of, got enough,
-  theres still, there is still, theres plenty of, were good on, were fine for, were ok for, i found
+  theres still, there is still, theres plenty of, were good on, were fine for, were ok for, i found, got,
+  bought, found
 `);
 
 /** Phrases after a name that decline it: "eggs - already have". */
 export const DECLINING_SUFFIX = new RegExp(
-  String.raw`(?:[ (,:–—-]+(?:(?:we |i )?already (?:have|got|bought|packed)(?: \w+)?|(?:we|i) (?:have|got) (?:some|it|them|enough|plenty)|(?:is |are )?(?:not|no longer) needed|[✓✔✅]\ufe0f?)\)?| (?:is|are) (?:fine|ok|sorted)| [(–—-] ?(?:done|bought|packed|(?:got|have)(?: it| some| them)?)\)?)[.!]*$`,
+  String.raw`(?:[ (,:–—-]+(?:(?:we |i )?already (?:have|got|bought|packed)(?: \w+)?|(?:we|i) (?:have|got) (?:some|it|them|enough|plenty)|(?:is |are )?(?:not|no longer) needed)\)?| (?:is|are) (?:fine|ok|sorted)| [(–—-] ?(?:done|bought|packed|(?:got|have)(?: it| some| them)?)\)?)[.!]*$`,
   'i',
 );
 
@@ -70,7 +72,7 @@ export const FILLER_SUFFIXES = createPhraseSet(`
   thanks, thank you, thx, too, as well, also, for me, for us, ok, okay, later, again, i think,
   if you can, on your way home, on the way home, on your way back, on the way back, from the store,
   from the shop, from the supermarket, at the store, at the shop, while youre there, while youre out,
-  thats it, thats all, and, etc, on there, on that, to that, now, right now, x, xx, will you, soon, instead, though,
+  thats it, thats all, and, etc, on there, on that, to that, on it, to it, now, right now, x, xx, will you, soon, instead, though,
   then, after all, after work, left, anymore
 `);
 
@@ -78,7 +80,7 @@ export const FILLER_SUFFIXES = createPhraseSet(`
 export const LIST_FILLER_SUFFIXES = createPhraseSet(`
   is, are, added, gets added, to be, needs to be, need to be, should be, should go, needs to go,
   included, put, written, down, as an item, as a new item, add it, add them, add that, put it, put them,
-  put that, on it, to it, so, can you, could you, gets, goes
+  put that, so, can you, could you, gets, goes
 `);
 
 /** Names of products that start like a request. */
@@ -118,13 +120,13 @@ export const SMALL_TALK_PREFIXES = createPhraseSet(`
   thx, ty, ta, cheers, sure, no problem, no worries, nope, yep, yes, yeah, ok, okay, np, great, cool,
   perfect, sounds good, got it, lol, haha, bye, sorry, xx, xxx, xoxo, enjoy, anything else, will do,
   on my way, see you, see ya, love, luv, lots of love, best wishes, regards, kind regards, drive safe,
-  take care, talk soon, running late, sent from, please, um, uh, oh, actually, found some
+  take care, talk soon, running late, k, omw, please, um, uh, oh, actually
 `);
 
 /** Phrases that separate two spoken items. */
 export const CONNECTOR_PHRASES = createPhraseSet(`
   and, and also, and then, and maybe, oh and, also, then, as well as, along with, i need, we need,
-  i also need, we also need, and i need, and we need, comma
+  i also need, we also need, and i need, and we need, comma, with some, with a bit of, with a little
 `);
 
 export const HESITATION_WORDS = createWordSet(`um umm uh uhm er erm hmm`);

@@ -1,0 +1,74 @@
+import { matchPhrase } from '@tallybag/common';
+
+import { readRequest } from '../requests/readRequest.js';
+import * as headingWords from '../words/headingWords.js';
+import { getLabel, isSentence, isSmallTalk, isStep, namesProduct } from './lineTraits.js';
+
+const MAX_LABEL_WORD_COUNT = 8;
+const MIN_PROSE_WORD_COUNT = 7;
+/** "Ingredients for lasagne" and "Lasagne ingredients" also give the title of the recipe. */
+export const TITLED_HEADING =
+  /^ingredients(?: for (?:the |my )?(\D+?)| .*)?:?$|^(?:dry|wet|main|other|(.+?)) ingredients:?$/i;
+/** A duration, a rating, an address, the scaling buttons of a recipe, tags or a mail signature. */
+const METADATA =
+  /^(?:\d[\d /.,-]{0,8}(?:mins?|minutes|hrs?|hours?|servings|kcal|calories|ratings|reviews|comments)\b[\w ]{0,12}|(?:https?:\/\/|www\.)\S+|(?:[\d/.½]{1,3}x ?){2,5}|[★☆ ]{2}.*|(?:#\w+ ?)+|sent from my .*)$/i;
+const SHOPPING_VERB = /\b(?:get|buy|grab|pick up|need|out of|low on|forget|have)\b/i;
+const COOKING_TALK = /^you|\b(?:until|into|minutes|bowl|pan|pot|oven|recipe)\b/i;
+
+function hasLabel({ text, marker }, headings) {
+  return marker !== 'bullet' && marker !== 'checkbox' && headings.has(getLabel(text));
+}
+
+function isIngredientHeading(line) {
+  const isShort = line.words.length <= MAX_LABEL_WORD_COUNT && !isSentence(line.text);
+  const isTitled =
+    isShort && (line.marker ?? 'heading') === 'heading' && TITLED_HEADING.test(line.text);
+  return hasLabel(line, headingWords.INGREDIENT_HEADINGS) || (isTitled && !isStep(line));
+}
+
+function isPageControl({ text, words }) {
+  const length = matchPhrase(words, headingWords.PAGE_LABELS);
+  const isLabel = length > 1 ? words.length <= MAX_LABEL_WORD_COUNT : length === words.length;
+  return (length > 0 && isLabel) || /©|all rights reserved/i.test(text);
+}
+
+function isMetadata({ text, words }) {
+  const length = matchPhrase(words, headingWords.METADATA_LABELS);
+  const isLabel =
+    length > (text.includes(':') ? 0 : 1) && getLabel(text).split(' ').length === length;
+  const hasNumber = length > 0 && /^(?:\d|about$)/.test(words[length]) && !text.includes('%');
+  return isLabel || hasNumber || METADATA.test(text);
+}
+
+/** Matches "Can you also get bread?", but not the step "Get a large bowl". */
+function isShoppingRequest({ text, marker }) {
+  const [sentence] = text.split(/[.!?] /, 1);
+  const isAboutItems = ({ intent, text: itemText }) =>
+    intent && (!itemText || namesProduct(itemText));
+  const canBeRequest = !marker && SHOPPING_VERB.test(sentence) && !COOKING_TALK.test(sentence);
+  return canBeRequest && sentence.split(', ').map(readRequest).some(isAboutItems);
+}
+
+function isProse({ text, words }) {
+  const isLong = words.length >= MIN_PROSE_WORD_COUNT && /[.!?]$/.test(text);
+  return !/^\p{N}/u.test(text) && (isLong || isSentence(text) || isSmallTalk(text));
+}
+
+/** The first test that a line passes gives its role. */
+const ROLE_TESTS = Object.entries({
+  ingredientHeading: isIngredientHeading,
+  methodHeading: (line) => hasLabel(line, headingWords.METHOD_HEADINGS),
+  appendixHeading: (line) => hasLabel(line, headingWords.APPENDIX_HEADINGS),
+  control: isPageControl,
+  metadata: isMetadata,
+  step: isStep,
+  request: isShoppingRequest,
+  prose: isProse,
+  heading: ({ text, marker, isBold }) => marker === 'heading' || isBold || /:$|^for /i.test(text),
+  product: ({ text }) => namesProduct(text),
+});
+
+/** Returns what `line` looks like by itself: a key of ROLE_TESTS, or 'text'. */
+export function getLineRole(line) {
+  return ROLE_TESTS.find(([, hasRole]) => hasRole(line))?.[0] ?? 'text';
+}

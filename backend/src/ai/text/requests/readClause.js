@@ -1,0 +1,100 @@
+import { containsLetterOrEmoji, findCatalogEntry, joinNotes, splitPhrases } from '@tallybag/common';
+
+import { createSkippedItem } from '../createEntries.js';
+import { findProductNames, isSentence, isSmallTalk, namesProduct } from '../lines/lineTraits.js';
+import { matchFruitPart, parsePhrase } from '../phrases/parsePhrase.js';
+import { segmentPhrase } from '../phrases/segmentPhrase.js';
+import { readRequest } from './readRequest.js';
+
+/** In a list, everything after "Lip balm:" or "Hat, in case" is a remark, with any commas. */
+const REMARK = /^[^,]+(?:: [^:]+$|(?:,| [-–—]) (?:for|to|in case|because|so|if|just in case)\b)/i;
+/** "Bread [if they have it]". */
+const SUBORDINATE_CLAUSE =
+  /^(?:that )?(.+?) ((?:i|you|we|he|she|they|when|if|because|cause|since|so|that|which|before|after|while)\b.*)$/i;
+/** The request that joins two dictated items, unlike the question "do we need rice". */
+const INNER_REQUEST = /(?<!\b(?:do|did|if)) (?:i|we) (?:also )?need\b/gi;
+
+/** The products of any other sentence are offered by name, and selected only if it is a request. */
+function readSentence(text, intent, options) {
+  const [, head, clause] = SUBORDINATE_CLAUSE.exec(text) ?? [];
+  const item = head && !isSentence(head) && parsePhrase(head, options);
+  if (item && (intent || findCatalogEntry(item.name))) {
+    return [{ ...item, note: joinNotes([item.note, clause]) }];
+  }
+  const skipReason = intent === 'request' ? null : 'other';
+  const items = findProductNames(text).map((name, index) => ({
+    name,
+    note: index === 0 ? text : '',
+    skipReason,
+  }));
+  return items.length > 0 ? items : [createSkippedItem(text)];
+}
+
+function readItemText(text, { marker, intent, isInMessage }, options) {
+  const item = parsePhrase(text, options);
+  if (marker || findCatalogEntry(text) || /^\p{N}/u.test(text)) {
+    return [item];
+  }
+  if (isSentence(text)) {
+    return readSentence(text, intent, options);
+  }
+  const isKnown = item.hasAmount || [item.name, item.name.split(' ').at(-1)].some(findCatalogEntry);
+  return isSmallTalk(text) || (isInMessage && !intent && !isKnown)
+    ? [createSkippedItem(text)]
+    : [item];
+}
+
+/** Splits the text of one request at "and" and between dictated items, and reads each part. */
+function readRequestText(requestText, context, options) {
+  const isOneSentence = !context.marker && isSentence(requestText.replace(INNER_REQUEST, ''));
+  const isWhole = matchFruitPart(requestText) || (isOneSentence && !context.intent);
+  const canBeDictated = !context.marker && !isOneSentence;
+  const texts = isWhole ? [requestText] : segmentPhrase(requestText, { ...context, canBeDictated });
+  return texts.flatMap((part) => {
+    const request = texts.length === 1 ? { text: part } : readRequest(part);
+    const intent = request.intent ?? context.intent;
+    const partContext = {
+      ...context,
+      intent,
+      isInMessage: context.isInMessage && texts.length === 1,
+    };
+    const items = request.text
+      ? readItemText(request.text, partContext, options)
+      : [createSkippedItem(part)];
+    return items.map((item) => (intent === 'decline' ? { skipReason: 'declined', ...item } : item));
+  });
+}
+
+/**
+ * Returns the items in the comma parts of one clause. A part without its own intent has that of the
+ * part before. `context` is `{ marker, intent, isInMessage, isTranscript }`.
+ */
+export function readClause(clause, context, options) {
+  const phrases = context.marker && REMARK.test(clause) ? [clause] : splitPhrases(clause, options);
+  const requests = phrases.map(readRequest);
+  const hasProducts = phrases.length > 1 && phrases.filter(namesProduct).length > 1;
+  let { intent } = context;
+  return requests.flatMap((request, index) => {
+    // The name of a person, as in "Robin, add milk" and "Thanks, Robin".
+    const canBePerson =
+      index === 0 ? requests[1]?.intent : isSmallTalk(phrases[index - 1]) && !hasProducts;
+    const isPerson = canBePerson && !request.intent && !namesProduct(request.text);
+    intent = request.intent ?? (/^not /i.test(phrases[index - 1]) ? null : intent);
+    if (isPerson || !containsLetterOrEmoji(request.text) || isSmallTalk(phrases[index])) {
+      return [createSkippedItem(phrases[index])];
+    }
+    const isEnumeration = Boolean(intent) || phrases.length > 1;
+    const partContext = {
+      ...context,
+      intent,
+      isEnumeration,
+      isInMessage: context.isInMessage && !hasProducts,
+    };
+    const items = request.isTask
+      ? [{ name: request.text }]
+      : readRequestText(request.text, partContext, options);
+    return /\bmake (?:that|it) /i.test(phrases[index])
+      ? items.map((item) => ({ ...item, isCorrection: true }))
+      : items;
+  });
+}
