@@ -1,10 +1,21 @@
 import { addItems } from '@tallybag/client/src/database/items/addItems.js';
 import { checkItem } from '@tallybag/client/src/database/items/checkItems.js';
+import { updateRecord } from '@tallybag/client/src/database/core/records.js';
+import { requireLiveRecord } from '@tallybag/client/src/database/core/recordTables.js';
 import { createList } from '@tallybag/client/src/database/lists/lists.js';
+
+/** Gives an item's price another currency than its list's, as a merge of two devices can. */
+function setPriceCurrency(database, itemId, priceCurrency) {
+  return database.write(async (transaction) => {
+    const record = await requireLiveRecord(transaction, 'item', itemId);
+    await updateRecord(transaction, 'item', record, { priceCurrency });
+  });
+}
 
 /**
  * Creates `lists`, each `{ name, type?, budgetMinor?, currency?, items? }`, regardless of the free
- * limit. An item is an entry for `addItems` with an optional `checked`. Returns the lists.
+ * limit. An item is an entry for `addItems` with an optional `checked` and `priceCurrency`.
+ * Returns the lists.
  */
 export async function seedLists(database, lists) {
   const createdLists = [];
@@ -15,8 +26,14 @@ export async function seedLists(database, lists) {
       { isPro: true },
     );
     const { items } = await addItems(database, list.id, entries);
-    for (const item of items.filter((_, index) => entries[index].checked)) {
-      await checkItem(database, item.id);
+    for (const [index, item] of items.entries()) {
+      const { checked, priceCurrency } = entries[index];
+      if (priceCurrency) {
+        await setPriceCurrency(database, item.id, priceCurrency);
+      }
+      if (checked) {
+        await checkItem(database, item.id);
+      }
     }
     createdLists.push(list);
   }

@@ -1,3 +1,4 @@
+import { applyVariant, LARGEST_TEXT_VARIANT } from '../support/captureState.js';
 import { expect, runDevAction, tapControl, test } from '../support/fixtures.js';
 import { longPress, swipeLeft } from '../support/gestures.js';
 import { getItemRow, openSeededList, readItemNames } from '../support/listSteps.js';
@@ -50,6 +51,16 @@ test('pricing an item at 2.99 and checking it takes six taps', async ({ page }) 
   await expect(page.getByRole('button', { name: 'Done, 1 item' })).toBeVisible();
   await expect(page.getByText('$7.01 left').last()).toBeVisible();
   expect(await page.evaluate(() => globalThis.tapCount)).toBe(6);
+});
+
+test('at the largest text on a small phone, a row can be reached and checked', async ({ page }) => {
+  await openSeededList(page, { name: 'Groceries', budgetMinor: 1000, items: [{ name: 'Milk' }] });
+  await getItemRow(page, 'Milk').waitFor();
+  await applyVariant(page, LARGEST_TEXT_VARIANT);
+
+  await getItemRow(page, 'Milk').tap();
+
+  await expect(page.getByRole('button', { name: 'Done, 1 item' })).toBeAttached();
 });
 
 test('pasted lines become separate items', async ({ page }) => {

@@ -1,4 +1,4 @@
-import { captureState } from '../support/captureState.js';
+import { captureState, LARGEST_TEXT_VARIANT } from '../support/captureState.js';
 import { runDevAction, tapControl, test } from '../support/fixtures.js';
 import { longPress, swipeLeft } from '../support/gestures.js';
 import { getItemRow, openSampleList, openSeededList } from '../support/listSteps.js';
@@ -27,7 +27,7 @@ test('shopping list', async ({ page }) => {
 
 test('planned over the budget', async ({ page }) => {
   await openSeededList(page, { name: 'Weekly shop', budgetMinor: 6000, items: WEEKLY_SHOP_ITEMS });
-  await captureState(page, 'list-planned-over');
+  await captureState(page, 'list-planned-over', [LARGEST_TEXT_VARIANT]);
   await tapControl(page, 'Fruit & vegetables');
   await captureState(page, 'list-aisle-collapsed');
 });
@@ -36,6 +36,20 @@ test('no prices', async ({ page }) => {
   const items = WEEKLY_SHOP_ITEMS.map(({ name }) => ({ name }));
   await openSeededList(page, { name: 'Weekly shop', items });
   await captureState(page, 'list-no-prices');
+});
+
+test('a price to check', async ({ page }) => {
+  const salmon = {
+    name: 'Salmon',
+    quantity: 0.5,
+    unit: 'kg',
+    unitPriceMinor: 1800,
+    priceCurrency: 'EUR',
+  };
+  await openSeededList(page, { name: 'Weekly shop', items: [salmon, { name: 'Milk' }] });
+  await captureState(page, 'list-price-to-check');
+  await tapControl(page, 'Check the price of Salmon');
+  await captureState(page, 'price-pad-price-to-check', [LARGEST_TEXT_VARIANT]);
 });
 
 test('Done expanded', async ({ page }) => {

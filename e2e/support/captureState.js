@@ -19,6 +19,14 @@ const VARIANTS = [
   { name: 'tablet', viewport: { width: 900, height: 844 }, colorScheme: 'light', textScale: 1 },
 ];
 
+/** The largest text that iOS offers, on the smallest phone. */
+export const LARGEST_TEXT_VARIANT = {
+  name: 'largest-text',
+  viewport: { width: 320, height: 640 },
+  colorScheme: 'light',
+  textScale: 3.57,
+};
+
 const MAX_SCALES_BY_FONT_SIZE = Object.fromEntries(
   Object.entries(MAX_FONT_SCALES).map(([variant, scale]) => [TYPOGRAPHY[variant].fontSize, scale]),
 );
@@ -56,7 +64,11 @@ function scaleText({ textScale, maxScales }) {
   }
 }
 
-async function applyVariant(page, { viewport, colorScheme, textScale }) {
+export async function applyVariant(page, { viewport, colorScheme, textScale }) {
+  await page.addStyleTag({
+    content:
+      '[data-scaled-text] { font-size: var(--size) !important; line-height: var(--height) !important }',
+  });
   await page.setViewportSize(viewport);
   await page.emulateMedia({ colorScheme });
   if (textScale !== 1) {
@@ -97,14 +109,10 @@ async function writeOverview(path, images) {
  * Saves the page's current state in every variant as screenshots/`name`/VARIANT.png, and side by
  * side as screenshots/`name`.png. Fails the test on a serious accessibility violation.
  */
-export async function captureState(page, name) {
+export async function captureState(page, name, extraVariants = []) {
   await mkdir(join(OUTPUT_DIRECTORY, name), { recursive: true });
-  await page.addStyleTag({
-    content:
-      '[data-scaled-text] { font-size: var(--size) !important; line-height: var(--height) !important }',
-  });
   const images = [];
-  for (const variant of VARIANTS) {
+  for (const variant of [...VARIANTS, ...extraVariants]) {
     await applyVariant(page, variant);
     const input = await page.screenshot({ scale: 'css' });
     await writeFile(join(OUTPUT_DIRECTORY, name, `${variant.name}.png`), input);

@@ -24,3 +24,9 @@ test('adding an item expands its aisle', async () => {
 
   expect(await findControl('Butter', 'checkbox')).toBeOnTheScreen();
 });
+
+test('a row whose price no longer fits shows what was entered', async () => {
+  await renderList({ items: [{ name: 'Brie', unitPriceMinor: 450, priceCurrency: 'EUR' }] });
+
+  expect(await screen.findByText('Check the price. It was entered as €4.50.')).toBeOnTheScreen();
+});
