@@ -1,3 +1,4 @@
+import sharp from 'sharp';
 import {
   createListPhoto,
   FAKE_MICROPHONE_LAUNCH_OPTIONS,
@@ -50,6 +51,20 @@ test('a photo builds a new list with the given name', async ({ page }) => {
 
   await expect(page.getByRole('heading', { name: 'Saturday market' })).toBeVisible();
   await expect(page.getByRole('checkbox')).toHaveCount(3);
+});
+
+test('black text on a transparent image is read', async ({ page }) => {
+  const { buffer } = await createListPhoto(['butter']);
+  const opacity = await sharp(buffer).threshold().negate().toColourspace('b-w').png().toBuffer();
+  const { width, height } = await sharp(buffer).metadata();
+  const create = { width, height, channels: 3, background: 'black' };
+  const png = await sharp({ create }).joinChannel(opacity).png().toBuffer();
+  await signInToNewProAccount(page);
+  await openAiEntry(page, 'Scan photo');
+
+  await pickFile(page, { name: 'list.png', mimeType: 'image/png', buffer: png });
+
+  await expect.poll(() => getRowLabels(page)).toEqual(['Butter, 1, Dairy & eggs']);
 });
 
 test('speech is transcribed while recording and reviewed on stop', async ({ openDevice }) => {
