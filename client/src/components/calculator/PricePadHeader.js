@@ -42,7 +42,7 @@ export function PricePadHeader({ list, item, pad, lineTotalMinor }) {
         )}
         {item.mismatchedPrice && (
           <Text variant="label" color="warning">
-            {t('row.checkPrice', { price: describePrice(item.mismatchedPrice) })}
+            {t('row.checkPrice', { price: describePrice({ ...item, ...item.mismatchedPrice }) })}
           </Text>
         )}
         {lastPrice && (

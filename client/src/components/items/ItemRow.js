@@ -97,7 +97,9 @@ export const ItemRow = memo(function ItemRow({
                   {item.note}
                 </Text>
               )}
-              {item.mismatchedPrice && <PriceWarning price={item.mismatchedPrice} />}
+              {item.mismatchedPrice && (
+                <PriceWarning price={{ ...item, ...item.mismatchedPrice }} />
+              )}
             </View>
           </Touchable>
           {hasPrices && (
