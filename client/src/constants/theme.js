@@ -109,7 +109,7 @@ export const SIZES = {
   touchTarget: 48,
   button: 52,
   row: 56,
-  itemRow: 50,
+  itemRow: 48,
   contentMaxWidth: 640,
   twoPaneMinWidth: 840,
   twoPaneMinHeight: 480,

@@ -23,6 +23,7 @@ export function PricePadFields({ pad }) {
         role="radio"
         aria-label={`${label}, ${value}`}
         aria-checked={isSelected}
+        background={isSelected ? 'primaryContainer' : null}
         onPress={() => pad.selectField(field)}
         style={[styles.field, { borderColor: isSelected ? colors.primary : colors.outline }]}
       >

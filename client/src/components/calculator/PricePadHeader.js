@@ -40,11 +40,6 @@ export function PricePadHeader({ list, item, pad, lineTotalMinor }) {
             onSwitch={pad.switchBasis}
           />
         )}
-        {item.mismatchedPrice && (
-          <Text variant="label" color="warning">
-            {t('row.checkPrice', { price: describePrice({ ...item, ...item.mismatchedPrice }) })}
-          </Text>
-        )}
         {lastPrice && (
           <Text variant="caption" color="textSecondary">
             {t('calculator:pad.lastPaid', { price: describePrice(lastPrice) })}
@@ -60,12 +55,18 @@ export function PricePadHeader({ list, item, pad, lineTotalMinor }) {
       >
         {figure}
       </Text>
+      {item.mismatchedPrice && (
+        <Text variant="label" color="warning" style={styles.warning}>
+          {t('row.checkPrice', { price: describePrice({ ...item, ...item.mismatchedPrice }) })}
+        </Text>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md },
-  details: { flexGrow: 1, flexBasis: 100, alignItems: 'flex-start' },
+  details: { flexGrow: 1, flexBasis: 100 },
+  warning: { width: '100%', marginTop: SPACING.sm },
   figure: { marginLeft: 'auto' },
 });
