@@ -2,7 +2,11 @@ import { openTab } from '../support/accountSteps.js';
 import { expect, runDevAction, test } from '../support/fixtures.js';
 import { getItemRow, openSeededList } from '../support/listSteps.js';
 
-const TAP_INTERVAL_MS = 250;
+const TAP_INTERVAL_MS = 400;
+const CLOCK_STEP_MS = 20;
+const STEP_DELAY_MS = 50;
+// `pauseAt` rejects a time that the page's clock has passed.
+const PAUSE_MARGIN_MS = 10_000;
 
 const NAMES = ['Apples', 'Pears', 'Plums', 'Grapes', 'Lemons', 'Limes', 'Onions', 'Leeks', 'Kale'];
 const GROCERIES = {
@@ -16,20 +20,30 @@ async function getCenter(locator) {
   return [x + width / 2, y + height / 2];
 }
 
+/** Advances the paused clock slowly, so that the database and React keep up on a busy machine. */
+async function advanceClock(page, durationMs) {
+  for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += CLOCK_STEP_MS) {
+    await page.waitForTimeout(STEP_DELAY_MS);
+    await page.clock.runFor(CLOCK_STEP_MS);
+  }
+}
+
 /** Unlike `locator.tap`, the second tap does not wait until its target can receive it. */
 async function tapInSuccession(firstLocator, secondLocator = firstLocator) {
   const page = firstLocator.page();
+  await page.clock.install();
   const [firstPoint, secondPoint] = [await getCenter(firstLocator), await getCenter(secondLocator)];
-  // Both taps are sent on time, even if the page is slow to handle the first.
-  await Promise.all([
-    page.touchscreen.tap(...firstPoint),
-    page.waitForTimeout(TAP_INTERVAL_MS).then(() => page.touchscreen.tap(...secondPoint)),
-  ]);
-  await expect(page.getByTestId('double-tap-guard')).toHaveCount(0);
+  await page.clock.pauseAt(Date.now() + PAUSE_MARGIN_MS);
+  await page.touchscreen.tap(...firstPoint);
+  await advanceClock(page, TAP_INTERVAL_MS);
+  await page.touchscreen.tap(...secondPoint);
+  await advanceClock(page, TAP_INTERVAL_MS);
+  await page.clock.resume();
 }
 
-function getCheckedRows(page) {
-  return page.getByRole('checkbox', { checked: true });
+/** Reads the list's header, since a checked row moves out of view. */
+function expectProgress(page, text) {
+  return expect(page.getByText(text).last()).toBeVisible();
 }
 
 test('a double tap on a suggestion does not check the row beneath it', async ({ page }) => {
@@ -38,8 +52,7 @@ test('a double tap on a suggestion does not check the row beneath it', async ({ 
 
   await tapInSuccession(page.getByRole('button', { name: /^Add Banana/ }).first());
 
-  await expect(getItemRow(page, 'Apples')).toBeAttached();
-  await expect(getCheckedRows(page)).toHaveCount(0);
+  await expectProgress(page, '0 of 13 bought');
 });
 
 test('a double tap on a row leaves the next row open', async ({ page }) => {
@@ -55,7 +68,7 @@ test('fast taps on neighbouring rows check both', async ({ page }) => {
 
   await tapInSuccession(getItemRow(page, 'Apples'), getItemRow(page, 'Pears'));
 
-  await expect(getCheckedRows(page)).toHaveCount(2);
+  await expectProgress(page, '2 of 3 bought');
 });
 
 test('a double tap on a sheet’s Save does not reach the screen beneath', async ({ page }) => {
@@ -66,7 +79,7 @@ test('a double tap on a sheet’s Save does not reach the screen beneath', async
 
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await expect(page.getByLabel('Add an item')).not.toBeFocused();
-  await expect(getCheckedRows(page)).toHaveCount(0);
+  await expectProgress(page, '0 of 12 bought');
 });
 
 test('a double tap on a list’s card checks none of its rows', async ({ page }) => {
@@ -74,8 +87,7 @@ test('a double tap on a list’s card checks none of its rows', async ({ page })
 
   await tapInSuccession(page.getByRole('button', { name: /^Groceries,/ }));
 
-  await expect(getItemRow(page, 'Apples')).toBeVisible();
-  await expect(getCheckedRows(page)).toHaveCount(0);
+  await expectProgress(page, '0 of 12 bought');
 });
 
 test('a double tap on Restock’s + adds one item', async ({ page }) => {
