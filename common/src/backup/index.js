@@ -1,6 +1,7 @@
 export { BackupError } from './BackupError.js';
 export { flatMapBatches } from './batches.js';
 export {
+  BACKUP_VERSION,
   createBackupHeader,
   createBackupRecordConverter,
   MAX_BACKUP_BYTES,

@@ -1,4 +1,4 @@
-import { MAX_BACKUP_BYTES } from '@tallybag/common';
+import { BACKUP_VERSION, MAX_BACKUP_BYTES } from '@tallybag/common';
 import { screen } from '@testing-library/react-native';
 import { openTab } from '../../../test/accountSteps.js';
 import { pressControl, renderApp } from '../../../test/renderApp.js';
@@ -13,7 +13,10 @@ async function restoreFile(file) {
 test.each([
   ['This isn’t a Tallybag backup', '{"name":"notes"}'],
   ['This backup is damaged', '{"format":"tallybag-backup","vers'],
-  ['This backup is from a newer Tallybag', '{"format":"tallybag-backup","version":2}'],
+  [
+    'This backup is from a newer Tallybag',
+    `{"format":"tallybag-backup","version":${BACKUP_VERSION + 1}}`,
+  ],
 ])('a rejected file shows "%s"', async (expectedTitle, text) => {
   await restoreFile({ byteCount: text.length, readText: async () => text });
 
