@@ -69,10 +69,17 @@ test('a lapse takes effect on the next request', async () => {
 });
 
 test('the query parameters reach the engine', async () => {
-  await postAiRequest('/ai/parse-text?listType=travel&locale=de-DE&currency=EUR');
+  await postAiRequest(
+    '/ai/parse-text?listType=travel&locale=de-DE&currency=EUR&includeSkipped=true',
+  );
 
   const [, options] = aiEngine.parseText.mock.lastCall;
-  expect(options).toEqual({ listType: 'travel', locale: 'de-DE', currency: 'EUR' });
+  expect(options).toEqual({
+    listType: 'travel',
+    locale: 'de-DE',
+    currency: 'EUR',
+    includeSkipped: true,
+  });
 });
 
 test('the rate limit counts all AI routes together, per account', async () => {

@@ -31,13 +31,6 @@ export const PREPARATION_ADVERBS = createWordSet(`
   tightly very well just
 `);
 
-/**
- * After a name these are a preparation, and before it they identify the product: "pitted olives".
- */
-export const PRODUCT_STATE_WORDS = createWordSet(
-  `blanched boiled boiling flaked mashed pitted split`,
-);
-
 /** Words that describe a product and are not one: "boneless, skinless chicken", "eggs, brown". */
 export const DESCRIPTOR_WORDS = createWordSet(`
   baby black blue bone-in boneless brown canned cheap clean coarse cold creamy crisp crunchy crusty
@@ -47,7 +40,7 @@ export const DESCRIPTOR_WORDS = createWordSet(`
   plain plump pure purple raw red regular ripe roasted salted seedless semi-skimmed sharp short
   skimmed skin-on skinless smoked smooth soft sour spicy stale strong sugar-free sweet sweetened
   tart tender tinned unbleached uncooked unpeeled unsalted unsweetened unwaxed vegan warm white
-  whole wild yellow young
+  whole wild yellow young blanched boiled boiling flaked mashed pitted split
 `);
 
 /** After a name, these phrases start its note: "oil for frying". */
@@ -69,10 +62,7 @@ export function isPreparation(word) {
 }
 
 export function isModifier(word) {
-  return (
-    isPreparation(word) ||
-    [SIZE_WORDS, DESCRIPTOR_WORDS, PRODUCT_STATE_WORDS].some((words) => words.has(word))
-  );
+  return isPreparation(word) || SIZE_WORDS.has(word) || DESCRIPTOR_WORDS.has(word);
 }
 
 /** Returns whether `text` only describes a product: "boneless", "peeled and diced". */

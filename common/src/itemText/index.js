@@ -9,11 +9,4 @@ export { parseAmount } from './splitAmount.js';
 export { getSection, splitLabel, splitLines, splitMarker } from './splitLines.js';
 export { splitPhrases } from './splitPhrases.js';
 export { splitPrice } from './splitPrice.js';
-export {
-  findUnit,
-  formatAmount,
-  getDefaultPriceBasis,
-  isPortionUnit,
-  listFrequentUnits,
-  normalizeUnit,
-} from './units.js';
+export * from './units.js';

@@ -8,7 +8,6 @@ import {
 } from './descriptionWords.js';
 import {
   containsLetterOrEmoji,
-  createPhraseSet,
   createWordSet,
   matchPhrase,
   splitNormalizedWords,
@@ -35,9 +34,7 @@ const NOTE_WORDS = createWordSet(`
   temperature thick total weight parts per each into until preferred inches size zest one ones kind
 `);
 /** These start a note that can contain its own enumeration: "such as cod, hake or bass". */
-const EXAMPLE_PREFIXES = createPhraseSet(
-  'such as, like, preferably, ideally, e.g, for example, either',
-);
+const EXAMPLE_START = /^(?:such as|like|preferably|ideally|e\.g|for example|either)\b/i;
 
 /** Splits `text` at the separators that are not in brackets. */
 function splitAtSeparators(text) {
@@ -118,35 +115,26 @@ function isNote({ words, isInCatalog, isAmount, isDescription, hasAmount }, foll
  */
 export function splitPhrases(text, { isIngredient, ...options }) {
   const texts = splitAtSeparators(text);
+  if (texts.length <= 1) {
+    return texts;
+  }
   const phrases = [];
-  for (const part of texts.length > 1 ? texts.map((partText) => readPart(partText, options)) : []) {
+  const parts = texts.map((partText) => readPart(partText, options));
+  for (const [index, part] of parts.entries()) {
     const phrase = phrases.at(-1);
-    const isUnit = phrase?.endsWithAmount && findUnit(part.text)?.isMeasure;
-    const hasExamples =
-      matchPhrase(part.words, EXAMPLE_PREFIXES) > 0 || (phrase?.hasExamples && !part.hasAmount);
-    const isContinuation =
-      phrase &&
-      (phrase.isNameMissing ||
-        isUnit ||
-        hasExamples ||
-        (isIngredient && !part.isInCatalog) ||
-        isNote(part, phrase.hasAmount));
-    if (isContinuation) {
+    const followsAmount = parts[index - 1]?.isAmount;
+    const isUnit = followsAmount && findUnit(part.text)?.isMeasure;
+    const isExample = phrase?.hasExamples && !part.hasAmount;
+    const isRemark = isUnit || isExample || (isIngredient && !part.isInCatalog);
+    if (phrase && (phrase.isNameMissing || isRemark || isNote(part, phrase.hasAmount))) {
       // Cells such as "flour,500,g" and "2,milk" join without their comma.
-      const separator = isUnit || (phrase.isNameMissing && phrase.endsWithAmount) ? ' ' : ', ';
-      phrase.text += separator + part.text;
+      phrase.text += (isUnit || (phrase.isNameMissing && followsAmount) ? ' ' : ', ') + part.text;
       phrase.isNameMissing &&= isUnit || part.isDescription;
-      Object.assign(phrase, { hasExamples, endsWithAmount: part.isAmount });
+      phrase.hasExamples = isExample || EXAMPLE_START.test(part.text);
     } else {
       // "2 lb boneless" has no name until ", skinless chicken" follows.
-      const isNameMissing = part.isDescription || part.isAmount;
-      phrases.push({
-        text: part.text,
-        hasAmount: part.hasAmount,
-        isNameMissing,
-        endsWithAmount: part.isAmount,
-      });
+      phrases.push({ ...part, isNameMissing: part.isDescription || part.isAmount });
     }
   }
-  return texts.length > 1 ? phrases.map((phrase) => phrase.text) : texts;
+  return phrases.map((phrase) => phrase.text);
 }

@@ -1,4 +1,5 @@
 import { parseItemText } from '../itemText/parseItemText.js';
+import { isValidQuantity } from '../itemText/readAmount.js';
 import { formatAmount, getDefaultPriceBasis, normalizeUnit } from '../itemText/units.js';
 import { LIMITS } from '../limits.js';
 import { getCurrencyDecimals } from '../money/currencies.js';
@@ -72,7 +73,7 @@ function parseAmountField(field) {
   const match = AMOUNT_FIELD.exec(field);
   // `formatAmount` groups no digits, so a comma is the decimal mark of the sender's locale.
   const quantity = match && parseQuantity(match[1].replace(',', '.'), { locale: 'en' });
-  if (quantity === null || quantity < LIMITS.minQuantity || quantity > LIMITS.maxQuantity) {
+  if (!isValidQuantity(quantity)) {
     return null;
   }
   const unit = normalizeUnit(match[2]);
@@ -85,11 +86,11 @@ function parseAmountField(field) {
  */
 export function parseItemLine(line, options) {
   const fields = normalizeWhitespace(line).split(FIELD_SEPARATOR);
-  const price = fields.length > 1 ? parsePriceField(fields[fields.length - 1], options) : null;
+  const price = fields.length > 1 ? parsePriceField(fields.at(-1), options) : null;
   if (price) {
     fields.pop();
   }
-  const amount = fields.length > 1 ? parseAmountField(fields[fields.length - 1]) : null;
+  const amount = fields.length > 1 ? parseAmountField(fields.at(-1)) : null;
   if (!amount) {
     return { ...parseItemText(fields.join(FIELD_SEPARATOR), options), ...price };
   }

@@ -1,13 +1,17 @@
-import { findCatalogEntry, isFood, LIMITS } from '@tallybag/common';
+import { findCatalogEntry, isFood, LIMITS, readCount, readUnit } from '@tallybag/common';
 
 import { TITLED_HEADING } from '../lines/getLineRole.js';
-import { getAmountTraits, isGroupName, namesProduct } from '../lines/lineTraits.js';
+import { isGroupName, namesProduct } from '../lines/lineTraits.js';
 import { COOKING_VERBS } from '../words/headingWords.js';
 
 const MAX_ITEM_WORD_COUNT = 8;
 const MIN_STAPLE_POPULARITY = 0.7;
 const METHOD_ROLES = ['methodHeading', 'appendixHeading', 'step'];
 const INLINE_INGREDIENTS = /^[^:]*: (.+,.+)$/;
+
+function hasCookingMeasure({ text }) {
+  return readUnit(readCount(text)?.rest ?? '')?.unit.isCookingMeasure;
+}
 
 function endsIngredients({ kind, role, marker }) {
   const isMethod = METHOD_ROLES.includes(role) && marker !== 'bullet';
@@ -24,7 +28,7 @@ function sliceIngredients(lines, startIndex) {
   }
   const lastIndex = Math.max(
     run.findIndex(({ role }) => role === 'product'),
-    run.findLastIndex(({ text }) => getAmountTraits(text).hasCookingMeasure),
+    run.findLastIndex(hasCookingMeasure),
   );
   const startsOtherBlock = (line, index) =>
     index > lastIndex && line.startsBlock && !/^for /i.test(line.text);
@@ -43,16 +47,11 @@ function isRecipe(ingredients, { hasHeading, nextRole }) {
       nextRole === 'methodHeading' || products.some(({ text }) => !isMenu || /\p{N}/u.test(text))
     );
   }
-  const foods = products
-    .filter(({ text }) => isFood(text))
-    .map(({ text }) => getAmountTraits(text));
-  const measureCount = foods.filter((food) => food.hasCookingMeasure).length;
-  const hasAmounts = measureCount > 0 || foods.filter((food) => food.hasAmount).length > 1;
-  return (
-    measureCount > 1 ||
-    (nextRole === 'methodHeading' && foods.length > 0) ||
-    (nextRole === 'step' && hasAmounts)
-  );
+  const foods = products.filter(({ text }) => isFood(text));
+  const measureCount = foods.filter(hasCookingMeasure).length;
+  const hasAmounts = measureCount > 0 || foods.filter(({ text }) => /\p{N}/u.test(text)).length > 1;
+  const hasMethod = nextRole === 'step' ? hasAmounts : nextRole === 'methodHeading';
+  return measureCount > 1 || (hasMethod && foods.length > 0);
 }
 
 function canBeTitle({ text, role, marker }) {

@@ -50,22 +50,23 @@ function readHeader({ source, isBold }) {
       columns[labels.findIndex((label, index) => label && !columns[index])] = 'name';
     }
     if (isMarkdown || (columns.includes('name') && new Set(columns.filter(Boolean)).size > 1)) {
-      const nameIndex = columns.indexOf('name');
-      return {
-        delimiter,
-        columns: columns.map((column, index) =>
-          column === 'name' && index > nameIndex ? 'note' : column,
-        ),
-      };
+      return { delimiter, columns };
     }
   }
   return null;
 }
 
-function hasOpenQuote(source, delimiter) {
-  return Papa.parse(source, { delimiter, newline: '\r' }).errors.some(
-    ({ code }) => code === 'MissingQuotes',
-  );
+/** Removes and returns the lines after `index` that continue a quoted cell with line breaks. */
+function spliceQuotedLines(lines, index) {
+  const hasOpenQuote = ({ source = '' }) => source.split('"').length % 2 === 0;
+  const isOpen = hasOpenQuote(lines[index]) && /(?:^|[,;\t])"/.test(lines[index].source);
+  return lines.splice(index + 1, isOpen ? lines.slice(index + 1).findIndex(hasOpenQuote) + 1 : 0);
+}
+
+/** Without a header, the cells are read as the comma parts of a line, less a checkbox or aisle. */
+function joinCells(cells) {
+  const isText = (cell, index) => !/^(?:|true|false)$/i.test(cell) && !(index && isGroupName(cell));
+  return { text: cells.filter(isText).join(', '), isChecked: cells.includes('TRUE') };
 }
 
 /** Gives the kind 'row', with `cells` and `columns`, to each line of a table. */
@@ -80,31 +81,13 @@ export function classifyTables(lines) {
       table = header;
       line.kind = 'other';
     } else if (table && line.source.includes(table.delimiter)) {
-      // A quoted cell can contain line breaks.
-      const endIndex = hasOpenQuote(line.source, table.delimiter)
-        ? lines.findIndex((next, nextIndex) => nextIndex > index && next.source.includes('"'))
-        : -1;
-      const continuations = lines.splice(index + 1, Math.max(0, endIndex - index));
-      const cells = splitCells(
-        [line, ...continuations].map(({ source }) => source).join('\n'),
-        table.delimiter,
-      );
-      if (
-        cells.length === table.columns.length ||
-        (!line.startsBlock && cells.length < table.columns.length)
-      ) {
-        Object.assign(line, { kind: 'row', cells, columns: table.columns });
-      }
+      const sources = [line, ...spliceQuotedLines(lines, index)].map(({ source }) => source);
+      const cells = splitCells(sources.join('\n'), table.delimiter);
+      const missingCount = table.columns.length - cells.length;
+      const isRow = missingCount === 0 || (missingCount > 0 && !line.startsBlock);
+      Object.assign(line, isRow ? { kind: 'row', cells, ...table } : { text: cells.join(', ') });
     } else if (!line.marker && line.source.trim().includes('\t')) {
-      // Without a header, the cells are read as the comma parts of a line.
-      const cells = splitCells(line.source, '\t').filter(Boolean);
-      line.isChecked = cells.some((cell) => /^true$/i.test(cell));
-      line.text = cells
-        .filter(
-          (cell, cellIndex) =>
-            !/^(?:true|false)$/i.test(cell) && !(cellIndex > 0 && isGroupName(cell)),
-        )
-        .join(', ');
+      Object.assign(line, joinCells(splitCells(line.source, '\t')));
     }
   }
 }
@@ -114,12 +97,9 @@ export function readRow({ text, cells, columns }, options) {
   const getCell = (column) => cells[columns.indexOf(column)] ?? '';
   const name = getCell('name');
   // Todoist exports its sections and comments as rows.
-  if (
-    !containsLetterOrEmoji(name) ||
-    TOTAL_ROW_NAME.test(name) ||
-    /^(?:section|note|meta)$/i.test(getCell('rowType'))
-  ) {
-    return { name: containsLetterOrEmoji(name) ? name : text, skipReason: 'other' };
+  const isOther = TOTAL_ROW_NAME.test(name) || /^(?:section|note|meta)$/i.test(getCell('rowType'));
+  if (isOther || !containsLetterOrEmoji(name)) {
+    return { name: isOther ? name : text, skipReason: 'other' };
   }
   const item = options.listType === 'tasks' ? { name } : parsePhrase(name, options);
   const amount = parseAmount(getCell('quantity'), options);
@@ -135,17 +115,11 @@ export function readRow({ text, cells, columns }, options) {
   }
   const note = joinNotes([
     item.note,
-    ...cells.filter((cell, index) => columns[index] === 'note'),
+    ...cells.filter((cell, index) => /note|name/.test(columns[index]) && cell !== name),
     amount ? '' : getCell('quantity'),
     unit ? '' : getCell('unit'),
     unitPriceMinor === null && !foreignPrice ? priceCell : '',
   ]);
   const skipReason = CHECKED_CELL.test(getCell('checked')) ? 'checked' : null;
-  return {
-    ...item,
-    note,
-    foreignPrice: foreignPrice ?? item.foreignPrice,
-    skipReason,
-    label: getCell('section'),
-  };
+  return { foreignPrice, ...item, note, skipReason, label: getCell('section') };
 }

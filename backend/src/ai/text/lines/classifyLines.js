@@ -6,7 +6,7 @@ import { readRequest } from '../requests/readRequest.js';
 import { startsTask } from '../requests/splitTasks.js';
 import { AISLE_HEADINGS, TITLE_WORDS } from '../words/headingWords.js';
 import { getLineRole } from './getLineRole.js';
-import { getAmountTraits, getLabel, isGroupName, isSentence, isSmallTalk } from './lineTraits.js';
+import { getLabel, isGroupName, isSentence, isSmallTalk } from './lineTraits.js';
 
 const MAX_HEADING_WORD_COUNT = 8;
 const LIST_NAME = /^(?!add|put)[^,]*\b(?:check)?list\W*$/i;
@@ -39,7 +39,7 @@ function isTitle([line, ...otherLines], { listType }) {
   const hasList = otherLines.some((other) => !other.startsBlock || /,|( \S+){3}/.test(other.text));
   const isItem =
     findCatalogEntry(text) ||
-    getAmountTraits(text).isMeasured ||
+    /\d ?(?:k?g|m?l|lbs?|oz)\b/i.test(text) ||
     (listType === 'tasks' && startsTask(text));
   return (
     isListName ||

@@ -1,9 +1,8 @@
 import {
   findCatalogEntry,
   findCategoryMatch,
-  findUnit,
   matchPhrase,
-  parseItemText,
+  readCount,
   splitNormalizedWords,
   trimPunctuation,
 } from '@tallybag/common';
@@ -36,33 +35,18 @@ export function getLabel(text) {
 
 /** Returns the catalog names in `text`, as written. A word such as "can" or "will" is excluded. */
 export function findProductNames(text) {
-  return readTokens(text)
-    .filter((token) => token.type === 'name' && token.entry.categoryId !== 'tasks')
-    .map((token) => trimPunctuation(token.text))
-    .filter((name) => !SENTENCE_WORDS.has(name.toLowerCase()));
+  const tokens = readTokens(text).filter(({ entry }) => entry && entry.categoryId !== 'tasks');
+  const names = tokens.map((token) => trimPunctuation(token.text));
+  return names.filter((name) => !SENTENCE_WORDS.has(name.toLowerCase()));
 }
 
 /** Returns whether `text` starts with an amount or contains a catalog name. */
 export function namesProduct(text) {
-  return (
-    (/^\p{N}/u.test(text) && getAmountTraits(text).hasAmount) || findProductNames(text).length > 0
-  );
+  return readCount(text) !== null || findProductNames(text).length > 0;
 }
 
 export function isTask(text) {
   return findCategoryMatch(text)?.categoryId === 'tasks';
-}
-
-/** Returns `{ hasAmount, isMeasured, hasCookingMeasure }` for the amount in `text`. */
-export function getAmountTraits(text) {
-  const item = parseItemText(text);
-  const unit = findUnit(item.unit ?? '');
-  const hasAmount = item.hasAmount && (unit !== null || !/^an? /i.test(text));
-  return {
-    hasAmount,
-    isMeasured: unit?.isMeasure === true,
-    hasCookingMeasure: unit?.isCookingMeasure === true,
-  };
 }
 
 /** Returns whether `text` names an aisle, a meal or a part of a recipe. */
@@ -98,23 +82,20 @@ export function isSentence(text) {
     PERSONAL_PRONOUNS.has(word) &&
     (word !== 'i' || index === 0 || isEnglish || text.includes(' I '));
   const hasSentenceWord = words.some((word) => SENTENCE_WORDS.has(word));
-  const hasVerb = CLAUSE_PATTERN.test(words.join(' '));
   const isLong = words.length >= MIN_SENTENCE_WORD_COUNT && isEnglish;
-  return (
-    words.some(isPronoun) ||
-    hasVerb ||
-    (hasSentenceWord && (isLong || (words.length > 1 && text.endsWith('?'))))
-  );
+  const isClause = hasSentenceWord && (isLong || (words.length > 1 && text.endsWith('?')));
+  return isClause || words.some(isPronoun) || CLAUSE_PATTERN.test(words.join(' '));
 }
 
 /** Matches a greeting, a sign-off or a short reply: "Hi Tom", "Thx love u". */
 export function isSmallTalk(text) {
   const words = splitNormalizedWords(text);
   const length = matchPhrase(words, SMALL_TALK_PREFIXES);
+  if (length === 0) {
+    return words.join('') === 'x';
+  }
   const rest = words.slice(length).join(' ');
   const isShort = words.length <= length + 3 && !/\d/.test(rest);
-  return (
-    words.join('') === 'x' ||
-    (length > 0 && isShort && !findCatalogEntry(text) && (rest === 'honey' || !namesProduct(rest)))
-  );
+  const hasProduct = findCatalogEntry(text) || (rest !== 'honey' && namesProduct(rest));
+  return isShort && !hasProduct;
 }

@@ -1,5 +1,4 @@
 import {
-  containsLetterOrEmoji,
   normalizeWhitespace,
   NOTE_MARKER,
   parseAmount,
@@ -23,32 +22,19 @@ const CHAT_EDIT_MARK = / ?<this message was edited>$/i;
 /** The line above a message in other chat apps: "Ana — Today at 5:02 PM". */
 const CHAT_HEADER =
   /^(?:[\p{L} ]{0,30}[—,] |[\p{L} ]{1,30} )?\[?(?:(?:today|yesterday)(?: at)? |[\d/.-]{6,10},? )\d\d?:\d\d(?: ?[ap]m)?\]?$|^on .{6,80} wrote:$/iu;
-const HEADING_MARKS = /^#{1,6} (.+?)(?: #+)?$|^={2,6} ?(.+?) ?={2,6}$/;
+const HEADING_MARKS = /^#{1,6} | #+$|^={2,6} ?| ?={2,6}$/g;
 /** Word processors and plain notes use a letter as a bullet or a tick. */
-const LETTER_MARKER = /^([oxv])\s+(?=\S)/i;
+const LETTER_MARKER = /^([ \t]*)([oxv])[ \t]+(?=\S)/gim;
+/** A page can put a bullet on its own line, above its text. */
+const LONE_BULLET = /^([▢•]) *\n+/gm;
 /** The line below a heading, or below the header of a Markdown table. */
-const UNDERLINE = /^[-=|: ]*[-=]{2}[-=|: ]*$/;
+const UNDERLINE = /^(?=.*[-=]{2})[-=|: ]+$/;
 
 function createLine(text, fields) {
   return { kind: null, ...fields, text, words: splitNormalizedWords(text) };
 }
 
-function readMarkedText(fullText, hasLetterMarkers) {
-  const heading = HEADING_MARKS.exec(fullText);
-  const letter = hasLetterMarkers && LETTER_MARKER.exec(fullText);
-  if (heading) {
-    return { marker: 'heading', text: heading[1] ?? heading[2] };
-  }
-  if (letter) {
-    return {
-      marker: /x/i.test(letter[1]) ? 'checked' : 'bullet',
-      text: fullText.slice(letter[0].length),
-    };
-  }
-  return splitMarker(fullText);
-}
-
-function readLine(source, hasLetterMarkers) {
+function readLine(source) {
   const spacedText = normalizeWhitespace(source);
   const [chatPrefix = '', sender] = CHAT_PREFIX.exec(spacedText) ?? [];
   const fullText = spacedText.slice(chatPrefix.length).replace(CHAT_EDIT_MARK, '');
@@ -64,7 +50,8 @@ function readLine(source, hasLetterMarkers) {
     const text = fullText.replace(/^.\ufe0f? ?/, '');
     return createLine(text, { ...fields, marker: 'checkbox', isChecked: fullText[0] === '☑' });
   }
-  const { marker, text } = readMarkedText(fullText, hasLetterMarkers);
+  const heading = { marker: 'heading', text: fullText.replace(HEADING_MARKS, '') };
+  const { marker, text } = /^(?:#+ |==)/.test(fullText) ? heading : splitMarker(fullText);
   const isChecked = marker === 'checked' || /^~.+~$|^<(?:s|del)>|[✓✔✅]\ufe0f?$/u.test(text);
   const isBold = !marker && /^(\*\*?|__)[^*_]+\1:?$/.test(text);
   const lineMarker = marker === 'checked' ? 'bullet' : marker;
@@ -91,11 +78,19 @@ function joinAmountLines(lines, options) {
     const [amountLine, nameLine] = isNameFirst ? [line, previous] : [previous, line];
     const isPair =
       nameLine && !line.marker && isAmount(amountLine) && !/\p{N}/u.test(nameLine.text);
-    joinedLines.push(
-      isPair ? createLine(`${previous.text} ${line.text}`, joinedLines.pop()) : line,
-    );
+    const joinedLine = isPair && createLine(`${previous.text} ${line.text}`, joinedLines.pop());
+    joinedLines.push(joinedLine || line);
   }
   return joinedLines;
+}
+
+function normalizeMarkers(text) {
+  const convertLetter = (match, indent, letter) => indent + (/x/i.test(letter) ? '✓ ' : '• ');
+  const hasLetters = text.match(LETTER_MARKER)?.length > 1;
+  return (hasLetters ? text.replace(LETTER_MARKER, convertLetter) : text).replace(
+    LONE_BULLET,
+    '$1 ',
+  );
 }
 
 /**
@@ -105,33 +100,23 @@ function joinAmountLines(lines, options) {
  */
 export function readLines(text, options) {
   const { visibleText, hiddenTexts } = separateHiddenText(splitLines(text).join('\n'));
-  const sources = visibleText.split('\n').flatMap(splitInlineNumbers);
-  const hasLetterMarkers = sources.filter((source) => LETTER_MARKER.test(source.trim())).length > 1;
   const lines = [];
   let startsBlock = true;
-  let isAfterBullet = false;
-  for (const line of sources.map((source) => readLine(source, hasLetterMarkers))) {
-    if (
-      UNDERLINE.test(line.source.slice(0, 200)) &&
+  for (const source of normalizeMarkers(visibleText).split('\n').flatMap(splitInlineNumbers)) {
+    const line = readLine(source);
+    const isTableLine = source.includes('|');
+    const hasContent = /[\p{L}\p{N}\p{So}]/u.test(line.text);
+    if (hasContent) {
+      lines.push({ ...line, startsBlock });
+    } else if (
       !startsBlock &&
-      (lines.at(-1)?.startsBlock || line.source.includes('|'))
+      UNDERLINE.test(source) &&
+      (lines.at(-1)?.startsBlock || isTableLine)
     ) {
       lines.at(-1).isBold = true;
     }
-    const isEmpty = !/[\p{L}\p{N}\p{So}]/u.test(line.text) && line.marker !== 'checkbox';
-    if (!isEmpty && line.text !== '') {
-      lines.push({
-        ...line,
-        startsBlock,
-        marker: line.marker ?? (isAfterBullet ? 'bullet' : null),
-      });
-    }
-    // A page can put a bullet on its own line, above its text.
-    isAfterBullet = line.text === '' && Boolean(line.marker);
-    startsBlock = (isEmpty || line.text === '') && !isAfterBullet && !line.source.includes('|');
+    startsBlock = !hasContent && (startsBlock || !isTableLine);
   }
-  const hiddenLines = hiddenTexts
-    .filter(containsLetterOrEmoji)
-    .map((hiddenText) => createLine(hiddenText, { kind: 'other', source: '' }));
+  const hiddenLines = hiddenTexts.map((hidden) => createLine(hidden, { kind: 'other' }));
   return [...joinAmountLines(lines, options), ...hiddenLines];
 }

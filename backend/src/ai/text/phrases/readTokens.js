@@ -15,26 +15,24 @@ import { CONNECTOR_PHRASES, HESITATION_WORDS } from '../words/requestWords.js';
 
 const MAX_NAME_WORD_COUNT = 5;
 const CONNECTOR_SYMBOLS = new Set(['&', '+', '/']);
+const WORD_TYPES = new Map(Object.entries({ of: 'of', some: 'amount' }));
 /** Pairs that are two items, even when the catalog has them as one name. */
 const SEPARATE_ITEM_PAIRS = new Set(['salt and pepper', 'oil and vinegar']);
-const PRICE = /^(?:[$€£]\d|\d+(?:¢|\.\d\d$))/;
+/** "For $8.50", "$2 a kilo" or "80¢ each". */
+const PRICE =
+  /^(?:(?:for|at) )?(?:[$€£][\d.]+|\d+¢|\d+\.\d\d(?= [^a-z]|$)|(?<=for )\d+\.\d\d)(?: each| per \w+| a (?:kilo|pound)(?! of))?(?![^ ])/i;
 
 /* Each matcher returns `{ type, length }` for the words that start at `index`, or null. */
 
 function matchName({ normalizedWords }, index) {
-  for (
-    let length = Math.min(MAX_NAME_WORD_COUNT, normalizedWords.length - index);
-    length > 0;
-    length -= 1
-  ) {
-    const nameWords = normalizedWords.slice(index, index + length);
+  const nameWords = normalizedWords.slice(index, index + MAX_NAME_WORD_COUNT);
+  for (; nameWords.length > 0; nameWords.pop()) {
+    const name = nameWords.join(' ');
     // The catalog ignores punctuation, so "2 milk" would match "2% milk".
     const isComparable = !/^\d+$/.test(nameWords[0]) && !nameWords.includes('');
-    const entry = isComparable ? findCatalogEntry(nameWords.join(' ')) : null;
-    if (entry && !SEPARATE_ITEM_PAIRS.has(nameWords.join(' '))) {
-      return length === 1 && isModifier(normalizedWords[index])
-        ? null
-        : { type: 'name', length, entry };
+    const entry = isComparable && !SEPARATE_ITEM_PAIRS.has(name) && findCatalogEntry(name);
+    if (entry) {
+      return isModifier(name) ? null : { type: 'name', length: nameWords.length, entry };
     }
   }
   return null;
@@ -64,29 +62,9 @@ function matchConnector({ words, normalizedWords }, index) {
   return length > 0 ? { type: 'connector', length } : null;
 }
 
-/** Matches "for $8.50" and "$2 a kilo". */
-function matchPrice({ words, normalizedWords }, index) {
-  const priceIndex = /^(?:for|at)$/.test(normalizedWords[index]) ? index + 1 : index;
-  const [nextWord, unitWord = ''] = normalizedWords.slice(priceIndex + 1, priceIndex + 3);
-  if (!PRICE.test(words[priceIndex] ?? '') || findUnit(nextWord ?? '')) {
-    return null;
-  }
-  const hasUnit =
-    /^(?:an?|per)$/.test(nextWord) &&
-    findUnit(unitWord) &&
-    normalizedWords[priceIndex + 3] !== 'of';
-  const basisLength = hasUnit ? 2 : Number(nextWord === 'each');
-  return { type: 'price', length: priceIndex + 1 + basisLength - index };
-}
-
-function matchLink({ normalizedWords }, index) {
-  if (normalizedWords[index] === 'of') {
-    return { type: 'of', length: 1 };
-  }
-  const isLink =
-    NOTE_PREPOSITIONS.has(normalizedWords[index]) ||
-    matchPhrase(normalizedWords, NOTE_PREFIXES, index) > 0;
-  return isLink ? { type: 'link', length: 1 } : null;
+function matchPrice({ words }, index) {
+  const price = PRICE.exec(words.slice(index, index + MAX_NAME_WORD_COUNT).join(' '))?.[0];
+  return price ? { type: 'price', length: price.split(' ').length } : null;
 }
 
 function matchAmount({ words, normalizedWords }, index) {
@@ -97,13 +75,15 @@ function matchAmount({ words, normalizedWords }, index) {
   }
   const count = readCount(words[index]);
   const isDigits = count !== null && (count.rest === '' || findUnit(count.rest) !== null);
-  return number || isDigits || normalizedWords[index] === 'some'
-    ? { type: 'amount', length }
-    : null;
+  return number || isDigits ? { type: 'amount', length } : null;
 }
 
-function matchOtherWord({ normalizedWords }, index) {
-  return { type: isModifier(normalizedWords[index]) ? 'modifier' : 'unknown', length: 1 };
+function getWordType({ normalizedWords }, index) {
+  const word = normalizedWords[index];
+  if (NOTE_PREPOSITIONS.has(word) || matchPhrase(normalizedWords, NOTE_PREFIXES, index) > 0) {
+    return 'link';
+  }
+  return WORD_TYPES.get(word) ?? (isModifier(word) ? 'modifier' : 'unknown');
 }
 
 /**
@@ -117,14 +97,11 @@ export function readTokens(text) {
   const tokens = [];
   let index = 0;
   while (index < words.length) {
-    const { length, ...token } =
-      matchUnit(phrase, index, tokens.at(-1)?.type) ??
+    const { length, ...token } = matchUnit(phrase, index, tokens.at(-1)?.type) ??
       matchName(phrase, index) ??
       matchConnector(phrase, index) ??
       matchPrice(phrase, index) ??
-      matchLink(phrase, index) ??
-      matchAmount(phrase, index) ??
-      matchOtherWord(phrase, index);
+      matchAmount(phrase, index) ?? { type: getWordType(phrase, index), length: 1 };
     tokens.push({ ...token, text: words.slice(index, index + length).join(' ') });
     index += length;
   }

@@ -1,11 +1,7 @@
 import { isPlural, normalizeWord } from '@tallybag/common';
 
+import * as compoundWords from '../words/compoundWords.js';
 import { readTokens } from './readTokens.js';
-import {
-  COMPOUND_HEAD_WORDS,
-  DEPENDENT_HEAD_WORDS,
-  HYPERNYM_WORDS,
-} from '../words/compoundWords.js';
 
 const LOOKAHEAD_TOKEN_COUNT = 5;
 const MIN_DICTATED_NAME_COUNT = 3;
@@ -26,22 +22,19 @@ function isFlavor(token) {
   return FLAVOR_CATEGORY_IDS.has(token.entry?.categoryId) && !isPluralToken(token);
 }
 
-/** Returns whether two adjacent tokens are one product that the catalog does not list. */
-function isCompound(first, second) {
-  if (!second || isPluralToken(first)) {
-    return false;
-  }
-  const headWord = normalizeWord(second.text);
-  const isHyponym =
-    HYPERNYM_WORDS.has(headWord) &&
-    first.entry?.categoryId === second.entry?.categoryId &&
-    first.entry?.popularity < MIN_STAPLE_POPULARITY;
-  const isFlavored = isFlavor(first) && COMPOUND_HEAD_WORDS.has(headWord);
-  return isHyponym || isFlavored || DEPENDENT_HEAD_WORDS.has(headWord);
+function isStaple(token) {
+  return token.entry?.popularity >= MIN_STAPLE_POPULARITY;
 }
 
-function countTokens(tokens, type) {
-  return tokens.filter((token) => token.type === type).length;
+/** Returns whether two adjacent tokens are one product that the catalog does not list. */
+function isCompound(first, second) {
+  const head = isPluralToken(first) ? '' : normalizeWord(second?.text ?? '');
+  const isSameKind = first.entry?.categoryId === second?.entry?.categoryId && !isStaple(first);
+  return (
+    compoundWords.DEPENDENT_HEAD_WORDS.has(head) ||
+    (isSameKind && compoundWords.HYPERNYM_WORDS.has(head)) ||
+    (isFlavor(first) && compoundWords.COMPOUND_HEAD_WORDS.has(head))
+  );
 }
 
 /** Returns the first token from `index` on that is not an amount, a unit or a modifier. */
@@ -51,44 +44,33 @@ function findNextNoun(tokens, index) {
   return lookahead.find(({ type }) => !skippedTypes.includes(type));
 }
 
-function startsWithAmountAndName(tokens, index) {
-  const isAfterName = tokens[index - 1]?.type === 'name';
-  return tokens[index].type === 'amount' && isAfterName && findNextNoun(tokens, index)?.entry;
-}
-
 /** Returns whether two adjacent names are two items. A typed "Drinks cooler" is probably one. */
 function areSeparateNames(first, second, isTranscript) {
-  const isStaple = (token) => token.entry.popularity >= MIN_STAPLE_POPULARITY;
-  return (
-    (isTranscript && isPluralToken(first)) ||
-    (isStaple(first) && isStaple(second) && !isCompound(first, second))
-  );
+  const areStaples = isStaple(first) && isStaple(second) && !isCompound(first, second);
+  return areStaples || (isTranscript && isPluralToken(first));
 }
 
 /** Returns whether the tokens are multiple items without separators. */
 function isDictation(tokens, isTranscript) {
-  const nameCount = countTokens(tokens, 'name');
-  const unknownCount = countTokens(tokens, 'unknown');
-  const linkCount = countTokens(tokens, 'link');
-  if (tokens.some((token, index) => startsWithAmountAndName(tokens, index))) {
-    return unknownCount <= nameCount && linkCount < nameCount / 2;
-  }
-  const hasSeparateNames = tokens.some(
-    (token, index) =>
-      token.entry &&
-      tokens[index + 1]?.entry &&
-      areSeparateNames(token, tokens[index + 1], isTranscript),
+  const countTokens = (type) => tokens.filter((token) => token.type === type).length;
+  const [nameCount, unknownCount, linkCount] = ['name', 'unknown', 'link'].map(countTokens);
+  const followsName = (test) =>
+    tokens.some((token, index) => tokens[index - 1]?.entry && test(token, index));
+  const hasLaterAmount = followsName(
+    ({ type }, index) => type === 'amount' && findNextNoun(tokens, index)?.entry,
   );
   // A typed amount starts one ingredient, whose name can be long: "2 cups brown rice cereal".
-  if (/^\p{N}/u.test(tokens[0]?.text)) {
-    const hasMinimumNameCount =
-      countTokens(tokens, 'unit') === 0 || nameCount >= MIN_DICTATED_NAME_COUNT;
-    return hasSeparateNames && hasMinimumNameCount && unknownCount + linkCount === 0;
+  const isIngredient = /^\p{N}/u.test(tokens[0]?.text);
+  if (
+    hasLaterAmount ||
+    (!isIngredient && nameCount - countTokens('connector') >= MIN_DICTATED_NAME_COUNT)
+  ) {
+    return unknownCount <= nameCount && linkCount < nameCount / 2;
   }
-  if (nameCount - countTokens(tokens, 'connector') >= MIN_DICTATED_NAME_COUNT) {
-    return unknownCount < nameCount && linkCount < nameCount / 2;
-  }
-  return hasSeparateNames && unknownCount === 0;
+  const isMeasured = isIngredient && countTokens('unit') > 0 && nameCount < MIN_DICTATED_NAME_COUNT;
+  const isSeparate = (token, index) =>
+    token.entry && areSeparateNames(tokens[index - 1], token, isTranscript);
+  return unknownCount + linkCount === 0 && !isMeasured && followsName(isSeparate);
 }
 
 /** Returns whether the "and" or "&" at `index` separates two items. */
@@ -131,21 +113,16 @@ function startsDictatedItem(tokens, index) {
   }
 }
 
-/** "Two quinces three sapodillas" is dictated although neither name is in the catalog. */
-function startsSpokenAmount(tokens, index) {
-  const isSpoken = (token) => token.type === 'amount' && !/\p{N}|^an?$/iu.test(token.text);
-  const isSecondAmount = tokens[0].type === 'amount' || tokens[index - 1].type === 'name';
-  return (
-    isSpoken(tokens[index]) &&
-    isSecondAmount &&
-    isNoun(tokens[index - 1]) &&
-    isNoun(findNextNoun(tokens, index))
-  );
-}
-
-function followsPrice(tokens, index) {
-  const isAfterItem = tokens[index - 1].type === 'price' && isNoun(tokens[index - 2]);
-  return isAfterItem && findNextNoun(tokens, index)?.type === 'name';
+/** An amount in words starts an item even among unknown names, as does a name after a price. */
+function startsSpokenItem(tokens, index) {
+  const [previous, token, noun] = [tokens[index - 1], tokens[index], findNextNoun(tokens, index)];
+  if (previous.type === 'price') {
+    return isNoun(tokens[index - 2]) && noun?.type === 'name';
+  }
+  const isSpokenAmount = token.type === 'amount' && !/\p{N}|^an?$/iu.test(token.text);
+  const isSecondAmount =
+    previous.type === 'name' || (tokens[0].type === 'amount' && isNoun(previous));
+  return isSpokenAmount && isSecondAmount && isNoun(noun);
 }
 
 function splitTokens(tokens, { canBeDictated, isTranscript, isEnumeration }) {
@@ -155,10 +132,8 @@ function splitTokens(tokens, { canBeDictated, isTranscript, isEnumeration }) {
   for (const [index, token] of tokens.entries()) {
     const isConnector = token.type === 'connector' || token.type === 'symbol';
     const isSeparator = isConnector && isItemSeparator(tokens, index, { isEnumeration, isInNote });
-    const startsItem =
-      index > 0 &&
-      ((isDictated && startsDictatedItem(tokens, index)) ||
-        (canBeDictated && (startsSpokenAmount(tokens, index) || followsPrice(tokens, index))));
+    const isSpoken = canBeDictated && index > 0 && startsSpokenItem(tokens, index);
+    const startsItem = isSpoken || (isDictated && index > 0 && startsDictatedItem(tokens, index));
     if (isSeparator || startsItem) {
       groups.push([]);
       isInNote = false;
@@ -172,20 +147,16 @@ function splitTokens(tokens, { canBeDictated, isTranscript, isEnumeration }) {
 }
 
 /**
- * Splits a phrase into the texts of its items: at "and", and with `context.canBeDictated` also at amounts
- * and between catalog names. With `isEnumeration`, "and" separates unknown names too. A note after
- * a comma or in brackets stays with the last item.
+ * Splits a phrase into the texts of its items: at "and", and with `context.canBeDictated` also at
+ * amounts and between catalog names. With `context.isEnumeration`, "and" separates unknown names
+ * too. A note after a comma or in brackets stays with the last item.
  */
 export function segmentPhrase(text, context) {
-  if (!text.includes(' ')) {
-    return [text];
-  }
-  const noteIndex = text.search(NOTE_START);
-  if (noteIndex < 0) {
-    return splitTokens(readTokens(text), context);
-  }
-  const tokens = readTokens(text.slice(0, noteIndex));
-  const texts = splitTokens(tokens, { ...context, canBeDictated: false });
-  const lastText = `${texts.pop() ?? ''}${text.slice(noteIndex)}`;
+  const [head] = text.split(NOTE_START, 1);
+  const canBeDictated = context.canBeDictated && head === text;
+  const texts = head.includes(' ')
+    ? splitTokens(readTokens(head), { ...context, canBeDictated })
+    : [head];
+  const lastText = (texts.pop() ?? '') + text.slice(head.length);
   return [...texts, lastText.trim()];
 }

@@ -11,7 +11,6 @@ import {
   NOTE_PREPOSITIONS,
   PREPARATION_ADVERBS,
   PREPARATION_WORDS,
-  PRODUCT_STATE_WORDS,
   SIZE_WORDS,
   trimPunctuation,
 } from '@tallybag/common';
@@ -42,7 +41,8 @@ function startsPreparation(normalizedWords, index) {
 }
 
 /** Returns the index of the first word of the note after the name, or `words.length`. */
-function findNoteIndex(words, normalizedWords) {
+function findNoteIndex(words) {
+  const normalizedWords = words.map(normalizeWord);
   const nounIndex = normalizedWords.findIndex(isNoun);
   const startsNote = (word, index) =>
     index > nounIndex &&
@@ -54,15 +54,11 @@ function findNoteIndex(words, normalizedWords) {
   return noteIndex < 0 ? words.length : noteIndex;
 }
 
-/** Returns whether `word`, before the noun, is a size or a preparation. */
-function isLeadingNoteWord(previousWord, word, nextWord) {
+/** Returns whether the word at `index`, before the noun, is a size or a preparation. */
+function isLeadingNoteWord(words, index) {
+  const [previousWord, word, nextWord] = [words[index - 1], words[index], words[index + 1]];
   if (CONJUNCTIONS.has(word)) {
-    return [previousWord, nextWord].every(
-      (other) => isNoteWord(other) || PRODUCT_STATE_WORDS.has(other),
-    );
-  }
-  if (PRODUCT_STATE_WORDS.has(word)) {
-    return CONJUNCTIONS.has(previousWord) || CONJUNCTIONS.has(nextWord);
+    return isNoteWord(previousWord) || isNoteWord(nextWord);
   }
   if (word === 'ground') {
     return PREPARATION_ADVERBS.has(previousWord);
@@ -88,23 +84,14 @@ function startsProductName(normalizedWords, index, { unit: unitName, hasAmount }
   );
 }
 
-function splitLeadingNote(words, normalizedWords, amount) {
-  const [noteWords, nameWords] = [[], []];
-  let index = 0;
-  while (
-    index < words.length - 1 &&
-    !isNoun(normalizedWords[index]) &&
-    !startsProductName(normalizedWords, index, amount)
-  ) {
-    const isNote = isLeadingNoteWord(
-      normalizedWords[index - 1],
-      normalizedWords[index],
-      normalizedWords[index + 1],
-    );
-    (isNote ? noteWords : nameWords).push(words[index]);
-    index += 1;
-  }
-  return { name: [...nameWords, ...words.slice(index)].join(' '), note: noteWords.join(' ') };
+function splitLeadingNote(words, amount) {
+  const normalizedWords = words.map(normalizeWord);
+  const startsName = (word, index) =>
+    index === words.length - 1 || isNoun(word) || startsProductName(normalizedWords, index, amount);
+  const nameIndex = normalizedWords.findIndex(startsName);
+  const isNote = (word, index) => index < nameIndex && isLeadingNoteWord(normalizedWords, index);
+  const name = words.filter((word, index) => !isNote(word, index)).join(' ');
+  return { name, note: words.filter(isNote).join(' ') };
 }
 
 /** Removes punctuation and leading or trailing emoji, unless the name consists only of emoji. */
@@ -120,17 +107,9 @@ function trimName(text) {
  */
 export function splitName(text, amount) {
   const words = text.split(' ');
-  if (words.length === 1) {
-    return { name: trimName(text), notes: [] };
-  }
-  const normalizedWords = words.map(normalizeWord);
   const isWholeProduct = !/[,:]| - /.test(text) && findCatalogEntry(text) !== null;
-  const noteIndex = isWholeProduct ? words.length : findNoteIndex(words, normalizedWords);
-  const { name, note } = splitLeadingNote(
-    words.slice(0, noteIndex),
-    normalizedWords.slice(0, noteIndex),
-    amount,
-  );
+  const noteIndex = isWholeProduct ? words.length : findNoteIndex(words);
+  const { name, note } = splitLeadingNote(words.slice(0, noteIndex), amount);
   return containsLetterOrEmoji(name)
     ? { name: trimName(name), notes: [note, words.slice(noteIndex).join(' ')] }
     : { name: trimPunctuation(text), notes: [] };

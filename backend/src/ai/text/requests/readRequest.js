@@ -5,7 +5,7 @@ import {
   splitNormalizedWords,
 } from '@tallybag/common';
 
-import { findProductNames, isTask, namesProduct } from '../lines/lineTraits.js';
+import { isTask, namesProduct } from '../lines/lineTraits.js';
 import {
   DECLINING_PREFIXES,
   DECLINING_SUFFIX,
@@ -34,6 +34,8 @@ const LIST_SUFFIXES = new Set([...SUFFIXES, ...LIST_FILLER_SUFFIXES]);
 const QUESTION = /^(?:do|did|does|should|shall) (?:we|i|they|you(?! mind| think))\b/i;
 /** "No eggs" declines a product, and "no sugar yogurt" is one. */
 const NEGATED_NAME = /^(?:(?:actually|oh|but|and) )*(?:no|(not)) (?:the )?(.+)$/i;
+/** After a name alone, only these verbs make a request: "Best Buy voucher" is an item. */
+const UNAMBIGUOUS_VERB = /^(?:add|needs?|wants?|out|low)$/;
 const NEGATION = /^(?:dont|doesnt|didnt|wont|not|no|never)$/;
 /** Words that address a listener, and that the catalog also has as items. */
 const VOCATIVE = /^(?:computer|honey|phone|baby)$/;
@@ -70,31 +72,24 @@ function matchPrefix(words, index, requestPrefixes) {
 
 /** Returns the index of the verb in "if you go out [get] milk", or -1. No item may precede it. */
 function findVerbIndex(words, startIndex, hasList) {
-  const endIndex = Math.min(words.length - 1, startIndex + MAX_PREAMBLE_WORD_COUNT);
+  // In the dictation "kabanos we need milk", the first word is an unknown item.
+  const startsWithName = startIndex === 0 && words[1] === 'we' && !SENTENCE_WORDS.has(words[0]);
+  const endIndex = startsWithName ? 0 : Math.min(words.length - 1, MAX_PREAMBLE_WORD_COUNT);
+  let isClause = startIndex > 0;
   for (let index = startIndex; index < endIndex && !startsProductName(words, index); index += 1) {
-    const preamble = words.slice(0, index);
-    const isClause = preamble.some(
-      (word) => SENTENCE_WORDS.has(word) || PERSONAL_PRONOUNS.has(word) || word === 'to',
-    );
-    // In the dictation "kabanos we need milk", the first word is an unknown item.
-    const followsName =
-      index === 2 && words[1] === 'we' && startIndex === 0 && !SENTENCE_WORDS.has(words[0]);
-    const isUnambiguous = hasList || /^(?:add|needs?|wants?|out|low)$/.test(words[index]);
-    const isRequest = (isClause || isUnambiguous) && matchPhrase(words, REQUEST_VERBS, index) > 0;
-    if (
-      index > startIndex &&
-      (isRequest || (isClause && matchPhrase(words, DECLINING_PREFIXES, index)))
-    ) {
-      return followsName && !hasList ? -1 : index;
+    const word = words[index];
+    const canBeVerb = isClause || hasList || UNAMBIGUOUS_VERB.test(word);
+    const isRequest = canBeVerb && matchPhrase(words, REQUEST_VERBS, index) > 0;
+    if (isRequest || (isClause && matchPhrase(words, DECLINING_PREFIXES, index) > 0)) {
+      return index;
     }
-    const isItem = findProductNames(words[index]).length > 0 && !VOCATIVE.test(words[index]);
     if (
-      isItem ||
-      words[index] === 'and' ||
-      (/^\d/.test(words[index]) && words[index - 1] !== 'at')
+      word === 'and' ||
+      (namesProduct(word) && !VOCATIVE.test(word) && words[index - 1] !== 'at')
     ) {
       break;
     }
+    isClause ||= SENTENCE_WORDS.has(word) || PERSONAL_PRONOUNS.has(word) || word === 'to';
   }
   return -1;
 }
@@ -122,22 +117,16 @@ function skipPrefixes(words, hasList) {
 
 /** Returns `{ text, isRequest }` for `text` without "please", "too" and the like at its end. */
 function removeSuffixes(text, suffixes) {
-  const words = text.split(' ');
-  // An emoji normalizes to an empty string, and can follow the suffix.
-  const normalizedWords = words.map(normalizeWord);
-  const lastIndex = normalizedWords.findLastIndex(Boolean);
-  for (
-    let index = Math.max(0, lastIndex + 1 - MAX_SUFFIX_WORD_COUNT);
-    index <= lastIndex;
-    index += 1
-  ) {
-    const suffix = normalizedWords.slice(index, lastIndex + 1).join(' ');
-    if (suffixes.has(suffix) && (index === 0 || !findCatalogEntry(text))) {
-      const rest = removeSuffixes(words.slice(0, index).join(' '), suffixes);
-      return { text: rest.text, isRequest: rest.isRequest || REQUEST_SUFFIXES.has(suffix) };
-    }
+  // An emoji can follow the suffix.
+  const words = text.replace(/ [^\p{L}\p{N}]{1,20}$/u, '').split(' ');
+  const lastWords = words.slice(-MAX_SUFFIX_WORD_COUNT).map(normalizeWord);
+  const endings = lastWords.map((word, index) => lastWords.slice(index).join(' '));
+  const suffix = endings.find((ending) => suffixes.has(ending));
+  if (!suffix || isCatalogProduct(text)) {
+    return { text, isRequest: false };
   }
-  return { text, isRequest: false };
+  const rest = removeSuffixes(words.slice(0, -suffix.split(' ').length).join(' '), suffixes);
+  return { text: rest.text, isRequest: rest.isRequest || REQUEST_SUFFIXES.has(suffix) };
 }
 
 function removeWording(clause, hasList) {
