@@ -22,7 +22,7 @@ export function MatchRow({ list, item, typedEntry, onToggle, onAdd }) {
   const getEmoji = useItemEmoji();
   const detail = t(item.checked ? 'quickAdd.matchDone' : 'quickAdd.matchOpen');
   const extraAmount = getExtraAmount(item, typedEntry);
-  const amount = formatAmount(extraAmount);
+  const amount = extraAmount.unit ? formatShortAmount(extraAmount) : formatAmount(extraAmount);
   const { name, section } = item;
 
   return (
@@ -45,7 +45,7 @@ export function MatchRow({ list, item, typedEntry, onToggle, onAdd }) {
     >
       {!item.checked && list.type !== 'tasks' && (
         <Chip
-          label={`+${extraAmount.unit ? formatShortAmount(extraAmount) : amount}`}
+          label={`+${amount}`}
           hitSlop={SPACING.sm}
           style={styles.more}
           aria-label={t('quickAdd.addMore', { name, amount })}
