@@ -1,6 +1,9 @@
-import { combineItemGroup, findItemGroup } from './itemRows.js';
+import { calculateTotals } from '@tallybag/common';
+
+import { combineItemGroup, findItemGroup, selectCheckedRows } from './itemRows.js';
 import { CORRECTION_WINDOW_MS, selectCurrentPurchases } from '../spending/followItems.js';
 import { insertPurchase } from '../spending/purchases.js';
+import { shareReversal } from '../spending/sharedReversals.js';
 import { markUnsentEdits } from '../sync/unsentChanges.js';
 import { deleteRecords, purgeRecords, updateRecord, updateRecords } from '../core/records.js';
 import { findLiveRecord, selectRecordIds, selectRecords } from '../core/recordTables.js';
@@ -34,8 +37,24 @@ export async function recordCheck(transaction, itemId) {
   await insertPurchase(transaction, list, await updateRecord(transaction, 'item', record, changes));
 }
 
+/** Returns by how much checking the row of `group` exceeds the budget, if that check crosses it. */
+async function calculateOverBudget(reader, { list, row }) {
+  if (row.checked || row.unitPriceMinor === null || list.budgetMinor === null) {
+    return null;
+  }
+  const { spentMinor } = calculateTotals(await selectCheckedRows(reader, list));
+  const excessMinor = spentMinor + calculateTotals([row]).totalMinor - list.budgetMinor;
+  return spentMinor <= list.budgetMinor && excessMinor > 0 ? excessMinor : null;
+}
+
+/** Returns `{ overBudgetMinor }`, which is null unless this check takes Spent over the budget. */
 export function checkItem(database, itemId, options) {
-  return database.write((transaction) => recordCheck(transaction, itemId), options);
+  return database.write(async (transaction) => {
+    const group = await findItemGroup(transaction, itemId);
+    const overBudgetMinor = group && (await calculateOverBudget(transaction, group));
+    await recordCheck(transaction, itemId);
+    return { overBudgetMinor };
+  }, options);
 }
 
 /** Deletes or reverses the purchase of a recent check, and returns the item's `checkCount`. */
@@ -46,7 +65,9 @@ async function retractCheck(transaction, record) {
     return record.checkCount;
   }
   const purchases = await selectCurrentPurchases(transaction, record.id);
-  if (elapsedMs <= ACCIDENTAL_CHECK_WINDOW_MS) {
+  if (purchases.length === 0) {
+    await shareReversal(transaction, record);
+  } else if (elapsedMs <= ACCIDENTAL_CHECK_WINDOW_MS) {
     const ids = purchases.map(({ id }) => id);
     await purgeRecords(transaction, 'purchase', ids);
   } else {
@@ -60,9 +81,9 @@ async function retractCheck(transaction, record) {
 }
 
 /** Unchecking asks for an item again, unless it only takes back a check that is still pending. */
-function markUnchecks(transaction, records) {
-  const syncedRecords = records.filter(({ pendingVersion }) => pendingVersion === 0);
-  return markUnsentEdits(transaction, syncedRecords);
+function markUnchecks(transaction, uncheckedRecords) {
+  const isOnlyPendingChange = ({ pendingVersion }) => pendingVersion === 1;
+  return markUnsentEdits(transaction, uncheckedRecords.filter(isOnlyPendingChange));
 }
 
 /** Unchecks an item. Its purchase is deleted within 10 seconds, and reversed within 12 hours. */
@@ -73,8 +94,8 @@ export function uncheckItem(database, itemId, options) {
       return;
     }
     const checkCount = await retractCheck(transaction, record);
-    await updateRecord(transaction, 'item', record, { checkedAt: null, checkCount });
-    await markUnchecks(transaction, [record]);
+    const changes = { checkedAt: null, checkCount };
+    await markUnchecks(transaction, [await updateRecord(transaction, 'item', record, changes)]);
   }, options);
 }
 
@@ -82,8 +103,7 @@ export function uncheckAllItems(database, listId) {
   return writeUndoable(database, async (transaction) => {
     const records = await selectRecords(transaction, 'item', CHECKED_ITEMS_CONDITION, [listId]);
     const updates = records.map((record) => ({ record, changes: { checkedAt: null } }));
-    await updateRecords(transaction, 'item', updates);
-    await markUnchecks(transaction, records);
+    await markUnchecks(transaction, await updateRecords(transaction, 'item', updates));
     return { itemCount: records.length };
   });
 }

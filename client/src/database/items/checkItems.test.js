@@ -1,12 +1,13 @@
 import { createTestDatabase } from '../../../test/createTestDatabase.js';
 import {
   createDatabaseWithItem,
+  createDatabaseWithList,
   DAY_MS,
   HOUR_MS,
   listTombstones,
   START_TIME,
 } from '../../../test/databaseFixtures.js';
-import { addItem } from './addItems.js';
+import { addItem, addItems } from './addItems.js';
 import { checkItem, clearDoneItems, uncheckAllItems, uncheckItem } from './checkItems.js';
 import { deleteItem, listItems } from './items.js';
 import { deleteList } from '../lists/lists.js';
@@ -51,6 +52,24 @@ test('checking a checked item records no second purchase', async () => {
   await checkItem(database, item.id, { now: START_TIME + 100 });
 
   expect(await listPurchases(database)).toHaveLength(1);
+});
+
+test.each([
+  ['the check that crosses the budget', 5000, [700, 4500, 100], [null, 200, null]],
+  ['no check that only reaches the budget', 1800, [1800, null], [null, null]],
+  ['the first priced check on a budget of 0', 0, [0, 1], [null, 1]],
+  ['no check without a budget', null, [700], [null]],
+])('the excess is reported for %s', async (_, budgetMinor, prices, expected) => {
+  const { database, list } = await createDatabaseWithList({ budgetMinor });
+  const entries = prices.map((unitPriceMinor, index) => ({
+    name: `Item ${index}`,
+    unitPriceMinor,
+  }));
+  const { items } = await addItems(database, list.id, entries);
+
+  const results = await Promise.all(items.map(({ id }) => checkItem(database, id)));
+
+  expect(results.map(({ overBudgetMinor }) => overBudgetMinor)).toEqual(expected);
 });
 
 describe('unchecking', () => {

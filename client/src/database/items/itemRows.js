@@ -43,6 +43,12 @@ export async function selectItems(reader, list) {
   return convertToRows(await selectRecordValues(reader, 'item', condition, [list.id]), list);
 }
 
+export async function selectCheckedRows(reader, list) {
+  const condition = 'listId = ? AND checkedAt IS NOT NULL AND deletedAt IS NULL';
+  const records = await selectRecordValues(reader, 'item', condition, [list.id]);
+  return records.map((record) => convertToItem(record, list.currency));
+}
+
 /** Returns the rows of `list` for the products of `namedItems`, objects with a `normalizedName`. */
 export async function selectProductRows(reader, list, namedItems) {
   // Without the plus sign, SQLite would scan the whole list in the order of its creation index.

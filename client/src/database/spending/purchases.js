@@ -7,7 +7,7 @@ import { getSharingFields, isListShared } from '../sharing/sharedHistory.js';
 import { getPurchaseDetails } from './followItems.js';
 
 /** Records the check of `item`, a record of `list`. */
-export async function insertPurchase(transaction, list, item) {
+export async function insertPurchase(transaction, list, item, { isReversed = false } = {}) {
   return insertRecord(transaction, 'purchase', {
     ...getPurchaseDetails(item, list),
     ...(await getSharingFields(transaction, list.id)),
@@ -16,6 +16,7 @@ export async function insertPurchase(transaction, list, item) {
     itemId: item.id,
     completedAt: item.checkedAt,
     checkCount: item.checkCount,
+    isReversed,
   });
 }
 

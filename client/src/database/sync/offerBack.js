@@ -1,4 +1,5 @@
 import { keepDeletedOwnList } from '../sharing/lostLists.js';
+import { moveEditsToCombinedItems } from './combinedItems.js';
 import { keepEditedItems, pruneRemovedItems } from './removedItems.js';
 import { confirmPushedChanges } from './unsentChanges.js';
 
@@ -16,5 +17,6 @@ export async function keepUnsentChanges(transaction, deletions) {
 /** Call after the last page of a pull. */
 export async function settleUnsentChanges(transaction) {
   await pruneRemovedItems(transaction);
+  await moveEditsToCombinedItems(transaction);
   await confirmPushedChanges(transaction);
 }

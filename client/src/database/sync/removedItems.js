@@ -17,31 +17,26 @@ export async function keepEditedItems(transaction, tombstones) {
     'item',
     `(id, listId) IN (SELECT value ->> 'id', value ->> 'scopeId' FROM json_each(?))
        AND deletedAt IS NULL
-       AND id IN (SELECT id FROM unsent_changes WHERE isEdit)
+       AND id IN (SELECT id FROM unsent_changes WHERE editedAt IS NOT NULL)
        AND id NOT IN (SELECT id FROM restored_records)`,
     [JSON.stringify(tombstones)],
   );
   await transaction.modifyTable(
     'removed_items',
-    `INSERT OR REPLACE INTO removed_items (id, listId, snapshot)
-     SELECT value ->> 'id', value ->> 'listId', value FROM json_each(?)`,
+    `INSERT OR REPLACE INTO removed_items (id, listId, snapshot, editedAt)
+     SELECT changes.id, value ->> 'listId', value, editedAt
+     FROM json_each(?) JOIN unsent_changes AS changes ON changes.id = value ->> 'id'`,
     [JSON.stringify(records)],
   );
 }
 
-/** Forgets the removed items whose list is gone, and those that are on it as another record. */
+/** Forgets the removed items whose list is gone, and those that were put back. */
 export async function pruneRemovedItems(transaction) {
-  // Combining a row adds the quantities of its records to the newest, and deletes the others.
-  const isCombinedSql = `normalizedName = snapshot ->> 'normalizedName'
-    AND createdAt > snapshot ->> 'createdAt'
-    AND timestamps ->> 'quantity' > timestamps ->> 'createdAt'`;
   await transaction.modifyTable(
     'removed_items',
     `DELETE FROM removed_items AS removed
-     WHERE listId NOT IN (SELECT id FROM lists) OR EXISTS (
-       SELECT 1 FROM items
-       WHERE items.listId = removed.listId AND (replacesId = removed.id OR (${isCombinedSql}))
-     )`,
+     WHERE listId NOT IN (SELECT id FROM lists)
+       OR EXISTS (SELECT 1 FROM items WHERE listId = removed.listId AND replacesId = removed.id)`,
   );
 }
 

@@ -12,6 +12,7 @@ import { markListsUploaded, writeResponse } from './serverState.js';
 import { replaceSharedLists } from '../sharing/sharedLists.js';
 import { storeDisplayName } from '../sharing/sharedHistory.js';
 import { updateOutdatedPurchases } from '../spending/followItems.js';
+import { applySharedReversals } from '../spending/sharedReversals.js';
 import { convertToRow, convertToSyncRecord } from './syncRecords.js';
 
 async function selectDeletedIds(reader, type, ids) {
@@ -128,6 +129,7 @@ export function storePullResponse(database, { response, sentAt, signal }) {
       }
     }
     await assignPriceCurrencies(transaction, response.records);
+    await applySharedReversals(transaction, response.records);
     await markListsUploaded(transaction, response.records);
     await replaceSharedLists(transaction, response);
     await storeDisplayName(transaction, response);

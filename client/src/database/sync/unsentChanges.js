@@ -10,12 +10,14 @@ const PENDING_IDS_SQL = TRACKED_TYPES.map(
   (type) => `SELECT id FROM ${RECORD_TABLES[type]} WHERE pendingVersion > 0`,
 ).join(' UNION ALL ');
 
-/** Call for the item `records` that the user edited, to offer them back after a deletion. */
+/** Call with the item `records` as an edit by the user left them, so that a deletion cannot lose it. */
 export async function markUnsentEdits(transaction, records) {
   await transaction.modifyTable(
     'unsent_changes',
-    'INSERT OR REPLACE INTO unsent_changes (id, isEdit) SELECT value, 1 FROM json_each(?)',
-    [JSON.stringify(records.map(({ id }) => id))],
+    `INSERT INTO unsent_changes (id, editedAt)
+     SELECT value ->> 0, value ->> 1 FROM json_each(?) WHERE true
+     ON CONFLICT (id) DO UPDATE SET editedAt = coalesce(editedAt, excluded.editedAt)`,
+    [JSON.stringify(records.map(({ id, updatedAt }) => [id, updatedAt]))],
   );
 }
 
@@ -24,7 +26,7 @@ export async function markUnconfirmed(transaction, records) {
   const ids = records.filter(({ type }) => TRACKED_TYPES.includes(type)).map(({ id }) => id);
   await transaction.modifyTable(
     'unsent_changes',
-    'INSERT OR IGNORE INTO unsent_changes (id, isEdit) SELECT value, 0 FROM json_each(?)',
+    'INSERT OR IGNORE INTO unsent_changes (id) SELECT value FROM json_each(?)',
     [JSON.stringify(ids)],
   );
 }
