@@ -130,3 +130,19 @@ test('a change of currency leaves an old purchase on the other device as paid', 
 
   expect(await getTotals(phone, tablet)).toEqual([800, 800]);
 });
+
+test.each([
+  ['a minute ago takes the new currency with its row', 60_000, { USD: 0, EUR: 800 }],
+  ['two days ago stays as paid', 2 * DAY_MS, { USD: 800, EUR: 0 }],
+])('after a change of currency, an offline check of %s', async (_, ageMs, expected) => {
+  const { phone, tablet, list, item } = await createPricedDevices();
+  await checkItem(tablet.database, item.id, { now: Date.now() - ageMs });
+
+  await updateList(phone.database, list.id, { currency: 'EUR' });
+  await syncInOrder(phone, tablet, tablet, phone);
+
+  expect({
+    USD: await getSpendingTotal(phone.database, 'USD'),
+    EUR: await getSpendingTotal(phone.database, 'EUR'),
+  }).toEqual(expected);
+});
