@@ -27,6 +27,29 @@ async function syncDevice(device) {
   await device.sync();
 }
 
+/** A pull can correct a purchase, which takes one more round to reach the other devices. */
+async function convergeDevices(devices) {
+  devices.forEach((device) => device.setOnline(true));
+  await ENVIRONMENT_STEPS.syncAll({ devices });
+  await syncInOrder(...devices);
+}
+
+/** The owner's two devices put back or move the same item, which counts once. */
+async function actOnTwoDevices({ model, devices, pick, choice }) {
+  const [phone, tablet] = devices;
+  const performAction = pick([USER_ACTIONS.putBack, USER_ACTIONS.move]);
+  await convergeDevices(devices);
+  for (const device of [phone, tablet]) {
+    const view = await readView(device);
+    await performAction({ model, device, view, pick: createPicker(choice) });
+  }
+  const expected = describeView(await readView(phone));
+
+  await ENVIRONMENT_STEPS.syncAll({ devices: [phone, tablet] });
+
+  expect(describeView(await readView(phone))).toEqual(expected);
+}
+
 const ENVIRONMENT_STEPS = {
   sync: ({ device }) => syncDevice(device),
   async syncAll({ devices }) {
@@ -42,7 +65,7 @@ const ENVIRONMENT_STEPS = {
     vi.setSystemTime(Date.now() + pick([60_000, 6 * HOUR_MS, DAY_MS, 2 * DAY_MS]));
   },
 };
-const STEPS = { ...USER_ACTIONS, ...ENVIRONMENT_STEPS };
+const STEPS = { ...USER_ACTIONS, ...ENVIRONMENT_STEPS, actOnTwoDevices };
 const STEP_WEIGHTS = {
   add: 4,
   check: 5,
@@ -108,7 +131,7 @@ async function playHistory(history, devices) {
     vi.setSystemTime(Date.now() + STEP_DURATION_MS);
     const view = await readView(device);
     expectConsistentView(view);
-    await STEPS[name]({ model, devices, device, view, pick: createPicker(choice) });
+    await STEPS[name]({ model, devices, device, view, choice, pick: createPicker(choice) });
   }
   return model;
 }
@@ -120,9 +143,7 @@ async function checkHistory(history) {
   try {
     await setUpHousehold(devices);
     const model = await playHistory(history, devices);
-    devices.forEach((device) => device.setOnline(true));
-    await ENVIRONMENT_STEPS.syncAll({ devices });
-    await syncInOrder(...devices);
+    await convergeDevices(devices);
 
     const views = await Promise.all(devices.map(readView));
     for (const view of views) {
