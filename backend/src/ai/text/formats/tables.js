@@ -80,7 +80,7 @@ export function classifyTables(lines) {
     if (header) {
       table = header;
       line.kind = 'other';
-    } else if (table && line.source.includes(table.delimiter)) {
+    } else if (table && (line.source.includes(table.delimiter) || line.source.startsWith('"'))) {
       const sources = [line, ...spliceQuotedLines(lines, index)].map(({ source }) => source);
       const cells = splitCells(sources.join('\n'), table.delimiter);
       const missingCount = table.columns.length - cells.length;

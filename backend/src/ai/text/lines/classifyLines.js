@@ -28,6 +28,9 @@ function isTitle([line, ...otherLines], { listType }) {
   const hasTitleWords =
     /^\p{L}/u.test(text) && words.every((word) => TITLE_WORDS.has(word) || /^\d/.test(word));
   const isListName = !hasListMarker(line) && (LIST_NAME.test(text) || hasTitleWords);
+  if (role === 'text' && otherLines[0].kind === 'other' && otherLines.at(-1).kind === 'row') {
+    return true;
+  }
   if (role === 'heading' || text.endsWith(':')) {
     const hasPeer = otherLines.some(
       (other) => other.role === 'heading' || other.text.endsWith(':'),

@@ -32,7 +32,8 @@ export const REQUEST_PREFIXES = createPhraseSet(`
   put down, insert, append, write down, note down, jot down, buy me, get me, get us, grab me, grab us,
   pick me up, fetch, order, reorder, purchase, bring, bring me, bring home, pack, restock, stock up on,
   id like, i would like, we could use, we could do with, can i have, could i have, ill have,
-  do not forget, remember, we have no, theres no, there is no, no more, remind me about,
+  do not forget, dont let me forget,
+  remember, we have no, theres no, there is no, no more, remind me about,
   we dont have any, we dont have, i dont have any, we havent got any, there arent any, there isnt any,
   we finished, i finished, we used up, i used up, make that, make it, give me, may i have, ill take
 `);
@@ -78,7 +79,7 @@ export const FILLER_SUFFIXES = createPhraseSet(`
 
 /** Phrases between the items and the name of a list: "milk [should go] on my list". */
 export const LIST_FILLER_SUFFIXES = createPhraseSet(`
-  is, are, added, gets added, to be, needs to be, need to be, should be, should go, needs to go,
+  is, are, added, be added, gets added, to be, needs to be, need to be, should be, should go, needs to go,
   included, put, written, down, as an item, as a new item, add it, add them, add that, put it, put them,
   put that, so, can you, could you, gets, goes
 `);
