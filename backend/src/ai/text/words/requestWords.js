@@ -79,7 +79,7 @@ export const FILLER_SUFFIXES = createPhraseSet(`
 
 /** Phrases between the items and the name of a list: "milk [should go] on my list". */
 export const LIST_FILLER_SUFFIXES = createPhraseSet(`
-  is, are, added, be added, gets added, to be, needs to be, need to be, should be, should go, needs to go,
+  is, are, added, be, gets added, to be, needs to be, need to be, should be, should go, needs to go,
   included, put, written, down, as an item, as a new item, add it, add them, add that, put it, put them,
   put that, so, can you, could you, gets, goes
 `);
