@@ -15,5 +15,6 @@ export * from './sync/index.js';
 export * from './templates/index.js';
 export * from './enums.js';
 export * from './limits.js';
+export * from './listTraits.js';
 export * from './normalizeName.js';
 export * from './plurals.js';

@@ -5,6 +5,3 @@ export const LIST_TYPE_ICONS = {
   event: { emoji: '🎉', color: 'warningContainer' },
   tasks: { emoji: '✅', color: 'primaryContainer' },
 };
-
-/** The list types that show a budget field and prices by default. */
-export const PRICED_LIST_TYPES = ['shopping', 'event'];

@@ -9,7 +9,7 @@ const CONTENT_BACKGROUNDS = {
   text: [...SURFACES, ...CONTAINERS],
   textSecondary: [...SURFACES, ...CONTAINERS, 'divider'],
   primary: [...SURFACES, 'primaryContainer'],
-  warning: [...SURFACES, 'warningContainer'],
+  warning: [...SURFACES, 'warningContainer', 'aiContainer'],
   error: [...SURFACES, 'errorContainer'],
   ai: [...SURFACES, 'aiContainer'],
   onPrimary: ['primary'],

@@ -1,8 +1,8 @@
 import Fuse from 'fuse.js';
 
+import { getListTraits } from '../listTraits.js';
 import { findCatalogEntry, getCatalogEntries } from './catalogEntries.js';
 import { foldName, splitWords } from './foldName.js';
-import { getCategoryWeight } from './listTypeWeights.js';
 import { createLazyGetter, memoizeByIdentity } from './memoize.js';
 
 const DEFAULT_LIMIT = 5;
@@ -69,7 +69,12 @@ function sortByScore(values, getScore) {
 }
 
 function getCatalogScore({ item }, listType) {
-  return item.popularity * getCategoryWeight(listType, item.categoryId);
+  const { categoryWeights } = getListTraits(listType);
+  return item.popularity * (categoryWeights[item.categoryId] ?? categoryWeights.fallback);
+}
+
+function filterByListType(catalogRecords, listType) {
+  return catalogRecords.filter((record) => getCatalogScore(record, listType) > 0);
 }
 
 /** Returns the first `limit` distinct names, own items before catalog entries. */
@@ -118,7 +123,7 @@ export function suggestItems(
     (record) => getMatchWeight(record, parsedQuery) * (record.item.useCount + 1),
   );
   const catalogMatches = sortByScore(
-    findMatches(getCatalogRecords(), parsedQuery),
+    filterByListType(findMatches(getCatalogRecords(), parsedQuery), listType),
     (record) => getMatchWeight(record, parsedQuery) * getCatalogScore(record, listType),
   );
   return createSuggestions(ownMatches, catalogMatches, limit);
@@ -159,7 +164,10 @@ export function suggestCorrections(
   );
   return createSuggestions(
     ownResults.map(({ item }) => item),
-    catalogResults.map(({ item }) => item),
+    filterByListType(
+      catalogResults.map(({ item }) => item),
+      listType,
+    ),
     limit,
   );
 }

@@ -1,3 +1,4 @@
+import { getListTraits } from '../listTraits.js';
 import { isSpaceGrouped } from '../money/numberFormats.js';
 import { normalizeWhitespace } from '../normalizeName.js';
 import { convertSpokenPrices } from './convertSpokenPrices.js';
@@ -82,7 +83,7 @@ function convertDozens(entry) {
 export function parseItemText(text, { currency, locale, listType } = {}) {
   const options = { currency, locale };
   const itemText = normalizeWhitespace(text);
-  if (listType === 'tasks') {
+  if (!getListTraits(listType).hasAmounts) {
     return createEntry(itemText, null);
   }
   const phrase = normalizeNumbers(itemText, options);

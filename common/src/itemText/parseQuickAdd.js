@@ -1,3 +1,4 @@
+import { getListTraits } from '../listTraits.js';
 import { normalizeWhitespace } from '../normalizeName.js';
 import { parseItemText } from './parseItemText.js';
 import { getSection, splitLabel, splitLines, splitMarker } from './splitLines.js';
@@ -12,7 +13,7 @@ export function parseQuickAdd(text, options = {}) {
   const lines = splitLines(text)
     .map((line) => splitMarker(normalizeWhitespace(line)).text)
     .filter(Boolean);
-  if (options.listType === 'tasks') {
+  if (!getListTraits(options.listType).hasAmounts) {
     return lines.map((line) => parseItemText(line, options));
   }
   let heading = null;

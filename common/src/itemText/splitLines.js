@@ -1,5 +1,6 @@
 import { findCatalogEntry } from '../catalog/catalogEntries.js';
 import { LIMITS } from '../limits.js';
+import { getListTraits } from '../listTraits.js';
 import { NOTE_PREFIXES, isModifierText } from './descriptionWords.js';
 import { containsLetterOrEmoji, matchPhrase, splitNormalizedWords } from './matchWords.js';
 import { parseAmount } from './splitAmount.js';
@@ -66,6 +67,6 @@ export function splitLabel(line, options) {
 
 /** Returns `label` as the section of an item, or null when the list type has no sections. */
 export function getSection(label, { listType }) {
-  const hasSections = listType === 'travel' || listType === 'event';
+  const { hasSections } = getListTraits(listType);
   return hasSections && label && label.length <= LIMITS.sectionLength ? label : null;
 }

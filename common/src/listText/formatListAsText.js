@@ -1,4 +1,5 @@
 import { groupByCategory } from '../lists/groupItems.js';
+import { getListTraits } from '../listTraits.js';
 import { normalizeWhitespace } from '../normalizeName.js';
 import { formatItemLine, NOTE_MARKER } from './itemLine.js';
 
@@ -16,8 +17,11 @@ function formatItem(item, options) {
   return [`${marker} ${formatItemLine(item, options)}`, ...noteLines].join('\n');
 }
 
-/** Returns a Map from category label to items, in the list's aisle order. */
+/** Returns a Map from category label to items, in aisle order. Without aisles the label is null. */
 function groupByCategoryLabel({ list, items, getCategoryLabel }) {
+  if (!getListTraits(list.type).hasAisles) {
+    return new Map(items.length > 0 ? [[null, items]] : []);
+  }
   const sections = groupByCategory(items, {
     getCategory: (item) => ({
       id: item.categoryId,
@@ -36,7 +40,7 @@ function formatBlock(heading, items, options) {
   const openItems = items.filter((item) => !item.checked);
   const checkedItems = items.filter((item) => item.checked);
   const itemTexts = [...openItems, ...checkedItems].map((item) => formatItem(item, options));
-  return [heading, ...itemTexts].join('\n');
+  return [heading, ...itemTexts].filter(Boolean).join('\n');
 }
 
 /**

@@ -62,3 +62,9 @@ test.each([
 ])('formats %j', (item, expected) => {
   expect(formatItems([item])).toBe(`Weekly shop\n\nDairy\n${expected}`);
 });
+
+test('a tasks list has no aisle headings', () => {
+  const text = formatItems([{ name: 'Buy milk' }], { name: 'Jobs', type: 'tasks' });
+
+  expect(text).toBe('Jobs\n\n☐ Buy milk');
+});

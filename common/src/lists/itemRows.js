@@ -1,5 +1,6 @@
 import { isPortionUnit } from '../itemText/units.js';
 import { LIMITS } from '../limits.js';
+import { getListTraits } from '../listTraits.js';
 import { addQuantities } from '../money/quantities.js';
 
 /** Open items share a row only if these fields are equal. */
@@ -140,6 +141,7 @@ export function findRepeatedItems(items) {
  * - `rowKey`: unique in the list, and unchanged when an add joins the row or the row is checked.
  */
 export function groupItemRows(items, { listType }) {
+  const { mergesItems } = getListTraits(listType);
   const countedItemsByItem = findRepeatedItems(items);
   const groupsByName = new Map();
   const groupsByItem = new Map();
@@ -147,7 +149,7 @@ export function groupItemRows(items, { listType }) {
 
   for (const item of items.filter((candidate) => !countedItemsByItem.has(candidate))) {
     const groups = groupsByName.get(item.normalizedName) ?? [];
-    let group = listType === 'tasks' ? null : groups.find((other) => canJoinGroup(other, item));
+    let group = mergesItems ? groups.find((other) => canJoinGroup(other, item)) : null;
     if (group) {
       joinGroup(group, item);
     } else {

@@ -1,8 +1,6 @@
+import { getListTraits } from '../listTraits.js';
 import { groupByDay } from './groupByDay.js';
 import { selectCountedPurchases } from './selectCountedPurchases.js';
-
-// On the other list types, a check without a price is a packed item or a finished task.
-const PURCHASE_LIST_TYPES = ['shopping', 'event'];
 
 /** Version 1.0.0 stored no `checkCount`, and counted an item once a day, as last checked. */
 function omitRepeatedChecks(dayPurchases) {
@@ -13,12 +11,12 @@ function omitRepeatedChecks(dayPurchases) {
   );
 }
 
-/** Returns the purchases that count as spending, oldest first. */
+/** Returns the purchases that count as spending, oldest first: no unpriced packed item or task. */
 export function selectSpendingPurchases(purchases) {
   return groupByDay(selectCountedPurchases(purchases))
     .flatMap((day) => omitRepeatedChecks(day.purchases))
     .filter(
       ({ unitPriceMinor, listType }) =>
-        unitPriceMinor !== null || PURCHASE_LIST_TYPES.includes(listType),
+        unitPriceMinor !== null || getListTraits(listType).tracksSpending,
     );
 }

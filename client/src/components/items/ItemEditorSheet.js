@@ -1,3 +1,4 @@
+import { showsMoney } from '@tallybag/common';
 import { useTranslation } from 'react-i18next';
 import { useMoveItem, useUpdateItem } from '../../hooks/items/useItemActions.js';
 import { useListSummaries } from '../../hooks/lists/useLists.js';
@@ -43,7 +44,7 @@ export function ItemEditorSheet({ list, items, item, isOpen, onClose, onDelete }
       )}
       <IconButton
         icon="trash-outline"
-        label={t('editor.delete')}
+        label={t('editor.delete', { context: list.type })}
         color="error"
         background={null}
         onPress={deleteItem}
@@ -56,12 +57,14 @@ export function ItemEditorSheet({ list, items, item, isOpen, onClose, onDelete }
       <FormSheet
         isOpen={isOpen}
         onClose={onClose}
-        title={t('editor.title')}
+        title={t('editor.title', { context: list.type })}
         renderActions={renderActions}
         renderForm={({ onDirtyChange }) => (
           <ItemForm
             item={item}
+            listType={list.type}
             listItems={items}
+            hasPrices={showsMoney(list, items)}
             currency={list.currency}
             onDirtyChange={onDirtyChange}
             onSave={(changes) =>

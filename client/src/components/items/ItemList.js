@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { showsMoney } from '@tallybag/common';
 import { LinearGradient } from 'expo-linear-gradient';
 import { memo, useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +10,6 @@ import { useItemEmoji } from '../../hooks/items/useItemEmoji.js';
 import { useListRows } from '../../hooks/items/useListRows.js';
 import { usePinnedItems } from '../../hooks/items/usePinnedItems.js';
 import { useScrollToRow } from '../../hooks/items/useScrollToRow.js';
-import { isListPriced } from '../../hooks/lists/useListProgress.js';
 import { setSwipedItem } from '../../store/useSwipedItemStore.js';
 import { Notice } from '../common/Notice.js';
 import { GroupHeading } from './GroupHeading.js';
@@ -35,7 +35,7 @@ export const ItemList = memo(function ItemList({
 }) {
   const { t } = useTranslation('items');
   const colors = useColors();
-  const getEmoji = useItemEmoji();
+  const getEmoji = useItemEmoji(list.type);
   const listRef = useRef(null);
   const { pinnedCheckedAt, pinItem, touchHandlers } = usePinnedItems();
   const { rows, toggleGroup } = useListRows({
@@ -44,7 +44,7 @@ export const ItemList = memo(function ItemList({
     pinnedCheckedAt,
     revealedItemId: scrollTargetItemId,
   });
-  const hasPrices = isListPriced(list, items);
+  const hasPrices = showsMoney(list, items);
   const overlap = isBelowCard ? RADIUS.group : 0;
   useScrollToRow(listRef, rows, scrollTargetItemId);
 
@@ -82,8 +82,8 @@ export const ItemList = memo(function ItemList({
         return (
           <Notice
             emoji="🎉"
-            title={t('list.allDoneTitle')}
-            message={t('list.allDoneMessage')}
+            title={t('list.allDoneTitle', { context: list.type })}
+            message={t('list.allDoneMessage', { context: list.type })}
             style={styles.allDone}
           />
         );

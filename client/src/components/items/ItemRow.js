@@ -89,7 +89,7 @@ export const ItemRow = memo(function ItemRow({
             <Animated.View style={checkStyle}>
               <CheckMark isChecked={item.checked} />
             </Animated.View>
-            <Emoji emoji={emoji} size={26} />
+            {emoji && <Emoji emoji={emoji} size={26} />}
             <View style={styles.text}>
               <ItemName name={item.name} amount={amount} isChecked={item.checked} />
               {item.note && (

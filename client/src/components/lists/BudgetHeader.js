@@ -1,36 +1,56 @@
+import { getListTraits } from '@tallybag/common';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SHADOWS, SPACING } from '../../constants/theme.js';
+import { useColors } from '../../hooks/common/useColors.js';
 import { useListProgress } from '../../hooks/lists/useListProgress.js';
 import { IconButton } from '../common/controls/IconButton.js';
-import { HeroCard } from '../common/layout/Card.js';
+import { Card, HeroCard } from '../common/layout/Card.js';
 import { ProgressBar } from '../common/ProgressBar.js';
 import { Text } from '../common/Text.js';
 
-const BAR_COLORS = {
-  normal: 'heroPrimaryFill',
-  warning: 'heroWarningFill',
-  exceeded: 'heroErrorFill',
+const SPENDING_PALETTE = {
+  text: 'onHero',
+  secondaryText: 'onHeroSecondary',
+  warningText: 'heroWarningFill',
+  bar: { normal: 'heroPrimaryFill', warning: 'heroWarningFill', exceeded: 'heroErrorFill' },
+  track: 'heroTrack',
+  control: 'heroControl',
+};
+
+const PROGRESS_PALETTE = {
+  text: 'text',
+  secondaryText: 'textSecondary',
+  warningText: 'warning',
+  bar: { normal: 'ai', warning: 'warningFill', exceeded: 'error' },
+  track: 'surface',
+  control: 'surface',
 };
 
 // With the bar beside a button, larger text would break a figure across lines.
 const MAX_FONT_SCALE = 2;
 
+/** The main figure of a list: Spent on an emerald card, or its progress on a blue one. */
 export function BudgetHeader({ list, items, onOpenCalculator, onLayout }) {
   const { t } = useTranslation('lists');
   const progress = useListProgress(list, items);
   const { plan } = progress;
+  const { tracksSpending } = getListTraits(list.type);
+  const Container = tracksSpending ? HeroCard : ProgressCard;
+  const palette = tracksSpending ? SPENDING_PALETTE : PROGRESS_PALETTE;
   return (
-    <HeroCard onLayout={onLayout} style={styles.card}>
+    <Container onLayout={onLayout} style={[styles.card, !plan && styles.cardWithoutMoney]}>
       <View style={styles.main}>
         <View accessible style={styles.summary}>
           <View style={styles.line}>
-            <Text variant="headline" color="onHero" isNumeric>
+            <Text variant="headline" color={palette.text} isNumeric>
               {progress.value}
             </Text>
-            <Caption style={styles.suffix}>{progress.suffix}</Caption>
+            <Caption color={palette.secondaryText} style={styles.suffix}>
+              {progress.suffix}
+            </Caption>
             {progress.statusLabel && (
-              <Caption variant="label" color="onHero">
+              <Caption variant="label" color={palette.text}>
                 {progress.statusLabel}
               </Caption>
             )}
@@ -38,49 +58,49 @@ export function BudgetHeader({ list, items, onOpenCalculator, onLayout }) {
           <ProgressBar
             testID="budget-bar"
             fraction={progress.fraction}
-            color={BAR_COLORS[progress.status]}
+            color={palette.bar[progress.status]}
             paleFraction={progress.plannedFraction}
             paleColor={plan?.isOver ? 'heroPlannedOverFill' : 'heroPlannedFill'}
-            trackColor="heroTrack"
+            trackColor={palette.track}
           />
         </View>
-        <IconButton
-          icon="calculator-outline"
-          label={t('detail.calculator')}
-          color="onHero"
-          background="heroControl"
-          onPress={() => onOpenCalculator()}
-        />
+        {plan && (
+          <IconButton
+            icon="calculator-outline"
+            label={t('detail.calculator')}
+            color={palette.text}
+            background={palette.control}
+            onPress={() => onOpenCalculator()}
+          />
+        )}
       </View>
-      {plan && <PlanLine plan={plan} />}
-    </HeroCard>
+      {plan && <PlanLine plan={plan} palette={palette} />}
+    </Container>
   );
 }
 
-function PlanLine({ plan }) {
+function ProgressCard({ style, ...props }) {
+  const { aiContainer } = useColors();
+  return <Card style={[style, { backgroundColor: aiContainer, borderWidth: 0 }]} {...props} />;
+}
+
+function PlanLine({ plan, palette }) {
   return (
     <View accessible style={styles.line}>
-      {plan.isOver ? (
-        <Caption variant="label" color="heroWarningFill" style={styles.suffix}>
-          {plan.label}
-        </Caption>
-      ) : (
-        <Caption style={styles.suffix}>{plan.label}</Caption>
-      )}
-      {plan.unpricedLabel && <Caption>{plan.unpricedLabel}</Caption>}
+      <Caption
+        variant={plan.isOver ? 'label' : 'caption'}
+        color={plan.isOver ? palette.warningText : palette.secondaryText}
+        style={styles.suffix}
+      >
+        {plan.label}
+      </Caption>
+      {plan.unpricedLabel && <Caption color={palette.secondaryText}>{plan.unpricedLabel}</Caption>}
     </View>
   );
 }
 
 function Caption(props) {
-  return (
-    <Text
-      variant="caption"
-      color="onHeroSecondary"
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
-      {...props}
-    />
-  );
+  return <Text variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE} {...props} />;
 }
 
 const styles = StyleSheet.create({
@@ -92,6 +112,7 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.md,
     borderRadius: RADIUS.group,
   },
+  cardWithoutMoney: { paddingRight: SPACING.lg, paddingBottom: SPACING.lg },
   main: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   summary: { flex: 1, gap: SPACING.xs },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },

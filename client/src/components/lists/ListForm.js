@@ -3,11 +3,11 @@ import {
   convertToMinorUnits,
   formatMoney,
   getCurrencyName,
+  getListTraits,
 } from '@tallybag/common';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions } from 'react-native';
-import { PRICED_LIST_TYPES } from '../../constants/listTypes.js';
 import { useListForm } from '../../hooks/lists/useListForm.js';
 import { useDiscardGuard } from '../../hooks/common/forms/useDiscardGuard.js';
 import { useFormatters } from '../../hooks/common/useFormatters.js';
@@ -41,7 +41,7 @@ export function ListForm({ list }) {
   const { type, currency, budgetMinor: budgetText } = form.fields;
   const { getCurrencySymbol } = useFormatters(currency);
   const isBudgetVisible =
-    isBudgetRequested || budgetText !== '' || PRICED_LIST_TYPES.includes(type);
+    isBudgetRequested || budgetText !== '' || getListTraits(type).tracksSpending;
 
   function handleSaved(savedList) {
     discardGuard.allowRemoval();

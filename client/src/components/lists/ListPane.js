@@ -1,3 +1,4 @@
+import { getListTraits } from '@tallybag/common';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -89,11 +90,13 @@ function LoadedListPane({ list, items, dismissal, style }) {
   const header = (
     <>
       <ScreenHeader title={list.name} subtitle={<SyncIndicator isInline />} dismissal={dismissal}>
-        <IconButton
-          icon="bulb-outline"
-          label={t('detail.reactivateLabel')}
-          onPress={openReactivation}
-        />
+        {getListTraits(list.type).sharesHistory && (
+          <IconButton
+            icon="bulb-outline"
+            label={t('detail.reactivateLabel')}
+            onPress={openReactivation}
+          />
+        )}
         <IconButton
           icon="ellipsis-horizontal"
           label={t('detail.quickActions')}

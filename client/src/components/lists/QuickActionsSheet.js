@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { calculateTotals } from '@tallybag/common';
+import { calculateTotals, getListTraits } from '@tallybag/common';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/common/useFormatters.js';
 import { useDuplicateList, useResetList } from '../../hooks/lists/useListActions.js';
@@ -23,6 +23,7 @@ export function QuickActionsSheet({ list, items, isOpen, onClose, onReactivate }
   const resetSheet = useSheet();
   const shareSheet = useSheet();
   const pendingReset = resetSheet.value;
+  const { hasAisles } = getListTraits(list.type);
 
   function createActionHandler(action) {
     return () => {
@@ -69,7 +70,7 @@ export function QuickActionsSheet({ list, items, isOpen, onClose, onReactivate }
             emoji="💡"
             tone="warning"
             title={t('detail.reactivate')}
-            subtitle={t('detail.reactivateHint')}
+            subtitle={t('detail.reactivateHint', { context: list.type })}
             badge={isPro ? null : t('common:pro')}
             onPress={createActionHandler(onReactivate)}
           />
@@ -82,13 +83,15 @@ export function QuickActionsSheet({ list, items, isOpen, onClose, onReactivate }
               navigation.navigate('ListEditor', { listId: list.id }),
             )}
           />
-          <Row
-            icon="swap-vertical-outline"
-            title={t('actions.aisleOrder')}
-            onPress={createActionHandler(() =>
-              navigation.navigate('AisleOrder', { listId: list.id }),
-            )}
-          />
+          {hasAisles && (
+            <Row
+              icon="swap-vertical-outline"
+              title={t('actions.aisleOrder', { context: list.type })}
+              onPress={createActionHandler(() =>
+                navigation.navigate('AisleOrder', { listId: list.id }),
+              )}
+            />
+          )}
           <Row
             icon="copy-outline"
             title={t('actions.duplicate')}

@@ -16,12 +16,14 @@ export function ChoiceRow({ marker, emoji, title, detail, warning, children, ...
       <View style={[styles.divider, { backgroundColor: colors.divider }]} />
       <Touchable style={styles.main} {...props}>
         {marker}
-        <Emoji emoji={emoji} size={26} />
+        {emoji && <Emoji emoji={emoji} size={26} />}
         <View style={styles.text}>
           {title}
-          <Text variant="caption" color="textSecondary" numberOfLines={2}>
-            {detail}
-          </Text>
+          {detail && (
+            <Text variant="caption" color="textSecondary" numberOfLines={2}>
+              {detail}
+            </Text>
+          )}
           {warning && (
             <Text variant="caption" color="warning">
               {warning}

@@ -1,4 +1,4 @@
-import { calculateLineTotal, matchCategory } from '@tallybag/common';
+import { calculateLineTotal, getListTraits, matchCategory } from '@tallybag/common';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SIZES, SPACING } from '../../constants/theme.js';
@@ -22,7 +22,7 @@ export function EntryRow({ list, preview, query, onAdd, onAddToCart, onSwitchBas
   const { getCategory } = useCategories();
   const { formatMoney, formatShortAmount } = useFormatters(list.currency);
   const describePrice = usePriceDescription(list.currency);
-  const getEmoji = useItemEmoji();
+  const getEmoji = useItemEmoji(list.type);
 
   const { name, foreignPrice } = preview;
   const item = { ...preview, categoryId: preview.categoryId ?? matchCategory(name) };
@@ -30,8 +30,8 @@ export function EntryRow({ list, preview, query, onAdd, onAddToCart, onSwitchBas
   const totalMinor = calculateLineTotal(item);
   const isTotalShown = onSwitchBasis && totalMinor !== null && !item.isPriceRecalled;
   const lastPaid = item.isPriceRecalled && t('quickAdd.lastPaid', { amount: describePrice(item) });
-  const detail =
-    [item.section, lastPaid, item.note].filter(Boolean).join(' · ') || getCategory(item).label;
+  const aisle = getListTraits(list.type).hasAisles ? getCategory(item).label : null;
+  const detail = [item.section, lastPaid, item.note].filter(Boolean).join(' · ') || aisle;
   const warning =
     foreignPrice && t('quickAdd.foreignPrice', { price: foreignPrice, currency: list.currency });
   const total = isTotalShown && formatMoney(totalMinor);
@@ -40,8 +40,7 @@ export function EntryRow({ list, preview, query, onAdd, onAddToCart, onSwitchBas
   return (
     <ChoiceRow
       aria-label={t('quickAdd.suggestion', {
-        name,
-        detail: [amount, detail, total, warning].filter(Boolean).join(', '),
+        label: [name, amount, detail, total, warning].filter(Boolean).join(', '),
       })}
       marker={<Icon name="add-circle" size={26} color="primary" />}
       emoji={getEmoji(item)}

@@ -1,4 +1,4 @@
-import { isCountable } from '@tallybag/common';
+import { getListTraits, isCountable } from '@tallybag/common';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
@@ -19,7 +19,7 @@ function getExtraAmount(item, typedEntry) {
 export function MatchRow({ list, item, typedEntry, onToggle, onAdd }) {
   const { t } = useTranslation('items');
   const { formatAmount, formatShortAmount } = useFormatters(list.currency);
-  const getEmoji = useItemEmoji();
+  const getEmoji = useItemEmoji(list.type);
   const detail = t(item.checked ? 'quickAdd.matchDone' : 'quickAdd.matchOpen');
   const extraAmount = getExtraAmount(item, typedEntry);
   const amount = extraAmount.unit ? formatShortAmount(extraAmount) : formatAmount(extraAmount);
@@ -43,7 +43,7 @@ export function MatchRow({ list, item, typedEntry, onToggle, onAdd }) {
       detail={detail}
       onPress={onToggle}
     >
-      {!item.checked && list.type !== 'tasks' && (
+      {!item.checked && getListTraits(list.type).mergesItems && (
         <Chip
           label={`+${amount}`}
           hitSlop={SPACING.sm}

@@ -1,7 +1,6 @@
-import { getProductKey } from '@tallybag/common';
+import { getListTraits, getProductKey } from '@tallybag/common';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { PRICED_LIST_TYPES } from '../../constants/listTypes.js';
 import { RADIUS, SHADOWS, SPACING } from '../../constants/theme.js';
 import { useColors } from '../../hooks/common/useColors.js';
 import { useEntryPreviews } from '../../hooks/quickAdd/useEntryPreviews.js';
@@ -24,7 +23,7 @@ export function SuggestionPanel({ list, items, quickAdd, onToggle }) {
   function getCartHandler(entry) {
     const productKey = getProductKey(entry.name);
     const isOpen = matches.some((item) => !item.checked && item.normalizedName === productKey);
-    const hasCart = isSingleEntry && PRICED_LIST_TYPES.includes(list.type) && !isOpen;
+    const hasCart = isSingleEntry && getListTraits(list.type).tracksSpending && !isOpen;
     return hasCart ? () => submitEntries([entry], { isInCart: true }) : undefined;
   }
 

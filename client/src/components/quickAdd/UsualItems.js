@@ -25,7 +25,7 @@ function selectUsualEntries(ownItems, items) {
 export function UsualItems({ list, items, onAdd }) {
   const { t } = useTranslation('items');
   const { formatShortAmount } = useFormatters(list.currency);
-  const getEmoji = useItemEmoji();
+  const getEmoji = useItemEmoji(list.type);
   const ownItems = useOwnItems(list);
   const entries = useMemo(() => selectUsualEntries(ownItems, items), [items, ownItems]);
   const previews = useEntryPreviews(list, entries);

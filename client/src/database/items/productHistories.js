@@ -1,3 +1,5 @@
+import { getListTraits } from '@tallybag/common';
+
 import { JSON_ARRAY_SQL } from '../core/recordTables.js';
 import { createNoteFilter } from '../spending/purchases.js';
 
@@ -44,7 +46,11 @@ export async function selectProductHistories(reader, list, entries, rows) {
   for (const purchase of await reader.getAll(LAST_PURCHASES_SQL, [namesJson, list.id, list.type])) {
     histories.get(purchase.normalizedName).lastPurchase = { ...purchase, note: getNote(purchase) };
   }
-  for (const price of await reader.getAll(LAST_PRICES_SQL, [namesJson, list.currency])) {
+  // A packed item or a task with a price recalled from a shop would count as spending again.
+  const prices = getListTraits(list.type).tracksSpending
+    ? await reader.getAll(LAST_PRICES_SQL, [namesJson, list.currency])
+    : [];
+  for (const price of prices) {
     histories.get(price.normalizedName).lastPrices.push(price);
   }
   return histories;

@@ -1,4 +1,9 @@
-import { getHistoryStart, restrictPriceToCurrency, suggestReactivations } from '@tallybag/common';
+import {
+  getHistoryStart,
+  getListTraits,
+  restrictPriceToCurrency,
+  suggestReactivations,
+} from '@tallybag/common';
 
 import { selectItems } from '../items/itemRows.js';
 import { selectPurchaseRows, SHOPPING_PURCHASE_CONDITION } from '../spending/selectPurchaseRows.js';
@@ -8,8 +13,9 @@ import { selectPurchaseRows, SHOPPING_PURCHASE_CONDITION } from '../spending/sel
  * A shopping list draws on the history of all shopping lists, and any other list on its own.
  */
 export async function getReactivations(database, list, { now }) {
-  const scopeCondition =
-    list.type === 'shopping' ? `(listId = ? OR ${SHOPPING_PURCHASE_CONDITION})` : 'listId = ?';
+  const scopeCondition = getListTraits(list.type).sharesHistory
+    ? `(listId = ? OR ${SHOPPING_PURCHASE_CONDITION})`
+    : 'listId = ?';
   const { purchases, items } = await database.read(async (reader) => ({
     purchases: await selectPurchaseRows(reader, `completedAt >= ? AND ${scopeCondition}`, [
       getHistoryStart(now),

@@ -1,3 +1,4 @@
+import { getListTraits } from '@tallybag/common';
 import { applyAiCategory } from '../../database/items/items.js';
 import { useDatabaseMutation } from '../common/useDatabaseMutation.js';
 import { useLocale } from '../common/useLocale.js';
@@ -11,7 +12,8 @@ export function useAiCategorization(list) {
   const locale = useLocale();
 
   async function categorizeItem(database, item) {
-    if (!networkStatus.isOnline() || !session.getState().isPro) {
+    const { hasAisles } = getListTraits(list.type);
+    if (!hasAisles || !networkStatus.isOnline() || !session.getState().isPro) {
       return;
     }
     const [entry] = await apiClient.ai.categorize([item.name], { listType: list.type, locale });

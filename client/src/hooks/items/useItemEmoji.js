@@ -1,8 +1,12 @@
-import { findItemEmoji } from '@tallybag/common';
+import { findItemEmoji, getListTraits } from '@tallybag/common';
 import { useCategories } from '../categories/useCategories.js';
 
-/** Returns a function that gives an item's emoji from the catalog, or else its category's. */
-export function useItemEmoji() {
+/**
+ * Returns a function that gives an item's emoji from the catalog, or else its category's. It gives
+ * null on a `listType` without aisles, whose items are not products.
+ */
+export function useItemEmoji(listType) {
   const { getCategory } = useCategories();
-  return (item) => findItemEmoji(item.name) ?? getCategory(item).icon;
+  const { hasAisles } = getListTraits(listType);
+  return (item) => (hasAisles ? (findItemEmoji(item.name) ?? getCategory(item).icon) : null);
 }

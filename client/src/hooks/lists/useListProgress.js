@@ -1,18 +1,8 @@
-import { calculateTotals } from '@tallybag/common';
+import { calculateTotals, getListTraits, showsMoney } from '@tallybag/common';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PRICED_LIST_TYPES } from '../../constants/listTypes.js';
 import { useFormatters } from '../common/useFormatters.js';
 import { useBudgetStatus } from './useBudgetStatus.js';
-
-/** A travel or tasks list shows money only once it has a budget or a price. */
-export function isListPriced(list, items) {
-  return (
-    PRICED_LIST_TYPES.includes(list.type) ||
-    list.budgetMinor !== null ||
-    items.some((item) => item.unitPriceMinor !== null)
-  );
-}
 
 function getFraction(part, whole) {
   return whole === 0 ? Math.sign(part) : part / whole;
@@ -42,8 +32,8 @@ export function useListProgress(list, items) {
     unpricedLabel: unpricedCount > 0 ? t('budget.unpriced', { count: unpricedCount }) : null,
   };
 
-  if (!PRICED_LIST_TYPES.includes(list.type)) {
-    const isPriced = isListPriced(list, items);
+  if (!getListTraits(list.type).tracksSpending) {
+    const isPriced = showsMoney(list, items);
     const spentLabel = t('budget.spentAmount', { amount: formatMoney(spentMinor) });
     return {
       value: String(checkedCount),
@@ -52,7 +42,8 @@ export function useListProgress(list, items) {
       status,
       fraction: getFraction(checkedCount, items.length),
       plannedFraction: 0,
-      plan: isPriced ? plan : null,
+      // Most of what is packed or done is not bought, so a missing price is no omission.
+      plan: isPriced ? { ...plan, unpricedLabel: null } : null,
     };
   }
   // A warning's label is longer, and a shorter suffix keeps both on one line.

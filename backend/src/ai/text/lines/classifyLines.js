@@ -1,4 +1,4 @@
-import { findCatalogEntry, matchPhrase, NOTE_PREFIXES } from '@tallybag/common';
+import { findCatalogEntry, getListTraits, matchPhrase, NOTE_PREFIXES } from '@tallybag/common';
 
 import { classifyRecipes } from '../formats/classifyRecipes.js';
 import { classifyTables } from '../formats/tables.js';
@@ -101,7 +101,7 @@ export function classifyLines(lines, options) {
   for (const line of lines) {
     line.role = line.kind ? 'text' : getLineRole(line);
   }
-  if (listType === 'shopping' || listType === 'event') {
+  if (getListTraits(listType).hasRecipes) {
     classifyRecipes(lines);
   }
   if (lines.length > 1 && lines[0].kind === null && isTitle(lines, options)) {
