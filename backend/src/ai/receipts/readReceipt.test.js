@@ -109,6 +109,12 @@ test('a part without a total gives its lines', async () => {
   ]);
 });
 
+test('a product that is named like a payment does not end a part', async () => {
+  const receipt = await readText(PURCHASES + formatRows(['CARD BIRTHDAY 2.00', 'TEA 3.00']));
+
+  expect(listAmounts(receipt)).toEqual([400, 600, 200, 300]);
+});
+
 test('a discount above the first line is reported as leading', async () => {
   const receipt = await readText(formatRows(['COUPON -0.50']) + PURCHASES);
 

@@ -1,8 +1,10 @@
 import { calculateMedian, calculateSum } from '../ocr/statistics.js';
 
-// How far left of the price column a priced row can end, as a fraction of the column's distance from
-// the left margin.
+// How far left of the price column a priced row can end, as a fraction of the column's distance
+// from the left margin.
 const COLUMN_TOLERANCE = 0.2;
+// The amounts above a payment can include a misread subtotal and total.
+const MIN_PAID_RATIO = 0.3;
 const TOTAL_KINDS = ['subtotal', 'total'];
 const PAYMENT_KINDS = ['payment', 'cash', 'change'];
 
@@ -60,9 +62,16 @@ function markUnnamedTotal(rows) {
   return rows.map((row) => (row === totalRow ? { ...row, kind: 'total' } : row));
 }
 
+/** Tells a payment from a product such as "CARD BIRTHDAY", which is cheap beside the rows above. */
+function coversPurchases(paymentRow, rows) {
+  const rowsAbove = rows.slice(0, rows.indexOf(paymentRow));
+  const amounts = rowsAbove.filter(({ amount }) => amount).map(({ amount }) => amount.minor);
+  return amounts.length > 0 && Math.abs(paymentRow.amount.minor) >= calculateSum(amounts) * MIN_PAID_RATIO;
+}
+
 function findSummaryIndex(rows) {
   const totalIndex = findIndexOrEnd(rows, isTotal);
-  const paymentIndex = findIndexOrEnd(rows, isPayment);
+  const paymentIndex = findIndexOrEnd(rows, (row) => isPayment(row) && coversPurchases(row, rows));
   // A product can be named like a payment, but the tax table after the payment has a total too.
   const hasChangeBefore = rows.slice(0, totalIndex).some(({ kind }) => kind === 'change');
   const hasTotal = totalIndex < rows.length && !hasChangeBefore;

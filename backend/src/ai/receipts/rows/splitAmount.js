@@ -1,3 +1,5 @@
+import { LIMITS } from '@tallybag/common';
+
 const CURRENCY_MARK = String.raw`[$¥]|(?<![A-Za-z])[A-Z]{3}(?=[$\d])\$?`;
 // What follows a price: tax codes, which can fuse with it as a digit, and marks such as "SALE".
 const SUFFIX = /^\d?(?:[^\w%/]*(?:[A-Za-z\d]{1,2}|[A-Z][A-Za-z]\w|SALE)(?![\w%])){0,3}[^\w%/]*$/;
@@ -56,7 +58,9 @@ export function splitAmount(rowText, decimals) {
         currencyMark: groups.currency ?? null,
         endIndex: text.length - groups.suffix.length,
       };
-      return { label: text.slice(0, index).trim(), amount };
+      return minor > LIMITS.amountMinor
+        ? { label: text, amount: null }
+        : { label: text.slice(0, index).trim(), amount };
     }
   }
   return { label: text, amount: null };
