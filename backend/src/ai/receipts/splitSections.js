@@ -66,7 +66,10 @@ function markUnnamedTotal(rows) {
 function coversPurchases(paymentRow, rows) {
   const rowsAbove = rows.slice(0, rows.indexOf(paymentRow));
   const amounts = rowsAbove.filter(({ amount }) => amount).map(({ amount }) => amount.minor);
-  return amounts.length > 0 && Math.abs(paymentRow.amount.minor) >= calculateSum(amounts) * MIN_PAID_RATIO;
+  return (
+    amounts.length > 0 &&
+    Math.abs(paymentRow.amount.minor) >= calculateSum(amounts) * MIN_PAID_RATIO
+  );
 }
 
 function findSummaryIndex(rows) {
