@@ -55,11 +55,12 @@ test('a double tap on a suggestion does not check the row beneath it', async ({ 
   await expectProgress(page, '0 of 13 bought');
 });
 
-test('a double tap on a row leaves the next row open', async ({ page }) => {
+test('a double tap on a row checks that row alone', async ({ page }) => {
   await openSeededList(page, GROCERIES);
 
   await tapInSuccession(getItemRow(page, 'Apples'));
 
+  await expect(page.getByText('1 of 12 bought')).toBeVisible();
   await expect(getItemRow(page, 'Pears')).not.toBeChecked();
 });
 

@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { checkItem, uncheckItem } from '../../database/items/checkItems.js';
+import { absorbSecondTap } from '../../store/useDoubleTapStore.js';
 import { useDatabaseMutation } from '../common/useDatabaseMutation.js';
 import { useServices } from '../common/useServices.js';
 import { getItemsQueryKey } from './useItems.js';
@@ -13,7 +14,7 @@ function writeToggle(database, item) {
 /**
  * Returns `toggleItem(item)`, which keeps its identity between renders, the last `toggledItemId`
  * and `isSaving`. The row and the total change before the write finishes, and return to the stored
- * state if it fails.
+ * state if it fails. A double tap toggles once.
  */
 export function useToggleItem(list) {
   const { t } = useTranslation('items');
@@ -23,6 +24,7 @@ export function useToggleItem(list) {
 
   const mutation = useDatabaseMutation(writeToggle, {
     async onMutate({ id, checked }) {
+      absorbSecondTap();
       haptics.playLightImpact();
       const changes = { checked: !checked, checkedAt: checked ? null : Date.now() };
       await queryClient.cancelQueries({ queryKey });
