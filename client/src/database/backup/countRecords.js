@@ -1,7 +1,9 @@
 import { RECORD_TABLES } from '../core/recordTables.js';
 
 function getCountSql([type, table]) {
-  return `(SELECT count(*) FROM ${table} WHERE deletedAt IS NULL)
+  // A preference is never deleted: its value becomes null.
+  const condition = type === 'preference' ? `value ->> '$' IS NOT NULL` : 'deletedAt IS NULL';
+  return `(SELECT count(*) FROM ${table} WHERE ${condition})
     + (SELECT coalesce(sum(json_array_length(snapshot, '$.${type}')), 0) FROM lost_lists)
     AS ${type}Count`;
 }

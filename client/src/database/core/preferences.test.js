@@ -1,5 +1,6 @@
 import { createTestDatabase } from '../../../test/createTestDatabase.js';
 import { listTombstones } from '../../../test/databaseFixtures.js';
+import { countRecords } from '../backup/countRecords.js';
 import { exportBackup } from '../backup/exportBackup.js';
 import { restoreBackup } from '../backup/restoreBackup.js';
 import { readPreference, readPreferences, writePreference } from './preferences.js';
@@ -63,4 +64,11 @@ test('a backup holds preferences', async () => {
   await restoreBackup(otherDatabase, await exportBackup(database));
 
   expect(await getCategory('tofu', otherDatabase)).toBe('deli');
+});
+
+test('an unset preference is not counted', async () => {
+  await chooseCategory('tofu', 'deli');
+  await chooseCategory('miso', null);
+
+  expect(await countRecords(database)).toMatchObject({ preferenceCount: 1 });
 });
