@@ -11,6 +11,7 @@ import items from './en/items.json';
 import launch from './en/launch.json';
 import lists from './en/lists.json';
 import restock from './en/restock.json';
+import sections from './en/sections.json';
 import settings from './en/settings.json';
 import sharing from './en/sharing.json';
 import spending from './en/spending.json';
@@ -34,6 +35,7 @@ i18n.init({
       launch,
       lists,
       restock,
+      sections,
       settings,
       sharing,
       spending,

@@ -19,6 +19,7 @@ import { ReorderListsScreen } from '../screens/lists/ReorderListsScreen.js';
 import { ReviewScreen } from '../screens/ai/ReviewScreen.js';
 import { ScanPhotoScreen } from '../screens/ai/ScanPhotoScreen.js';
 import { SignInScreen } from '../screens/account/SignInScreen.js';
+import { SectionsScreen } from '../screens/sections/SectionsScreen.js';
 import { TemplatesScreen } from '../screens/templates/TemplatesScreen.js';
 import { VoiceAddScreen } from '../screens/ai/VoiceAddScreen.js';
 import { absorbSecondTap } from '../store/useDoubleTapStore.js';
@@ -65,6 +66,7 @@ export function RootNavigator() {
             <Stack.Screen name="Backup" component={BackupScreen} />
             <Stack.Screen name="Categories" component={CategoriesScreen} />
             <Stack.Screen name="ReorderLists" component={ReorderListsScreen} />
+            <Stack.Screen name="Sections" component={SectionsScreen} />
             <Stack.Screen name="Review" component={ReviewScreen} />
             <Stack.Screen name="SignIn" component={SignInScreen} />
             <Stack.Group screenOptions={modalOptions}>

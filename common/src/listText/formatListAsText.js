@@ -1,4 +1,5 @@
 import { groupByCategory } from '../lists/groupItems.js';
+import { groupBySection } from '../lists/sections.js';
 import { getListTraits } from '../listTraits.js';
 import { normalizeWhitespace } from '../normalizeName.js';
 import { formatItemLine, NOTE_MARKER } from './itemLine.js';
@@ -51,14 +52,16 @@ function formatBlock(heading, items, options) {
  */
 export function formatListAsText({ list, items, getCategoryLabel, locale }) {
   const options = { currency: list.currency, locale };
-  const sections = [...new Set(items.map((item) => item.section).filter(Boolean))];
+  const sections = groupBySection(items, list.sectionOrder);
   const groups = [
     ...groupByCategoryLabel({
       list,
-      items: items.filter((item) => !item.section),
+      items: sections.find(({ name }) => name === null)?.items ?? [],
       getCategoryLabel,
     }),
-    ...sections.map((section) => [`${section}:`, items.filter((item) => item.section === section)]),
+    ...sections
+      .filter((section) => section.name !== null && section.items.length > 0)
+      .map((section) => [`${section.name}:`, section.items]),
   ];
   const blocks = groups.map(([heading, groupItems]) => formatBlock(heading, groupItems, options));
   return [list.name, ...blocks].join('\n\n');

@@ -68,3 +68,14 @@ test('a tasks list has no aisle headings', () => {
 
   expect(text).toBe('Jobs\n\n☐ Buy milk');
 });
+
+test('sections follow the order of the list, and empty ones are left out', () => {
+  const items = [
+    { name: 'Hat', section: 'Mia' },
+    { name: 'Book', section: 'Sam' },
+  ];
+
+  const text = formatItems(items, { name: 'Trip', sectionOrder: ['Car', 'Sam', 'Mia'] });
+
+  expect(text).toBe('Trip\n\nSam:\n☐ Book\n\nMia:\n☐ Hat');
+});

@@ -2,3 +2,4 @@ export * from './groupCategories.js';
 export * from './groupItems.js';
 export { formatItemName, formatShortAmount } from './formatItem.js';
 export * from './itemRows.js';
+export * from './sections.js';

@@ -2,9 +2,7 @@ import { isPortionUnit } from '../itemText/units.js';
 import { LIMITS } from '../limits.js';
 import { getListTraits } from '../listTraits.js';
 import { addQuantities } from '../money/quantities.js';
-
-/** Open items share a row only if these fields are equal. */
-const ROW_FIELDS = ['normalizedName', 'unit', 'section'];
+import { isSameSection } from './sections.js';
 
 /** Whether the price of `item` covers exactly its quantity. A pack price covers any portion. */
 export function hasWholeAmountPrice({ unit, unitPriceMinor, priceBasis }) {
@@ -42,7 +40,8 @@ function canJoinGroup(group, item) {
   return (
     !item.checked &&
     !group.items[0].checked &&
-    ROW_FIELDS.every((field) => item[field] === group.items[0][field]) &&
+    item.unit === group.items[0].unit &&
+    isSameSection(item.section, group.items[0].section) &&
     canShareRow([group.pricedItem, item]) &&
     addQuantities(group.quantity, item.quantity) <= LIMITS.maxQuantity &&
     (joinNotes(new Set([...group.notes, item.note])) ?? '').length <= LIMITS.noteLength

@@ -56,6 +56,12 @@ export const categoryIconSchema = storableTextSchema.trim().min(1).max(MAX_CATEG
 
 export const categoryOrderSchema = z.array(categoryIdSchema).max(MAX_CATEGORY_ORDER_LENGTH);
 
+export const sectionSchema = singleLineSchema.min(1).max(LIMITS.sectionLength);
+
+export const sectionOrderSchema = z.array(sectionSchema).max(LIMITS.sectionCount);
+
+export const nightCountSchema = z.int().min(1).max(LIMITS.nightCount);
+
 export const listTypeSchema = z.enum(LIST_TYPES);
 
 export const itemSourceSchema = z.enum(ITEM_SOURCES);

@@ -7,7 +7,7 @@ import { insertItems } from './insertItems.js';
 import { createItemDraft } from './itemDrafts.js';
 import { selectProductRows } from './itemRows.js';
 import { parseEntry } from './itemSchemas.js';
-import { selectProductHistories } from './productHistories.js';
+import { getEntryHistory, selectProductHistories } from './productHistories.js';
 
 /** Remembers the categories that the user chose for `entries`, and returns all choices by key. */
 async function updateCategoryChoices(transaction, entries) {
@@ -39,7 +39,7 @@ export async function addEntries(transaction, list, inputs) {
   const drafts = [];
   const replacedRows = [];
   for (const entry of entries) {
-    const history = histories.get(entry.normalizedName);
+    const history = getEntryHistory(histories, entry);
     const { draft, replacedRow, similarItem } = createItemDraft(entry, history, transaction.now);
     const isJoining = history.openRows.length > 0 && !entry.isCategoryChosen;
     const category = await resolveEntryCategory(transaction, list.id, {
@@ -52,7 +52,7 @@ export async function addEntries(transaction, list, inputs) {
     drafts.push(Object.assign(draft, category));
     replacedRows.push(replacedRow);
     if (history.openRows.length === 0) {
-      history.openRows.push(draft);
+      histories.get(entry.normalizedName).openRows.push(draft);
     }
   }
 
@@ -92,7 +92,7 @@ export function previewItems(database, listId, inputs) {
     const rows = await selectProductRows(reader, list, entries);
     const histories = await selectProductHistories(reader, list, entries, rows);
     return entries.map((entry) => {
-      const history = histories.get(entry.normalizedName);
+      const history = getEntryHistory(histories, entry);
       const { draft } = createItemDraft(entry, history, database.getNow());
       const { quantity, unit, unitPriceMinor, priceBasis, isPriceRecalled, note = null } = draft;
       return { quantity, unit, unitPriceMinor, priceBasis, isPriceRecalled, note };

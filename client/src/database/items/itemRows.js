@@ -1,12 +1,6 @@
 // A row is what the user sees: one item record, or several open ones that `groupItemRows` joins.
 
-import {
-  findItemRow,
-  findRepeatedItems,
-  groupItemRows,
-  pickFields,
-  RECORD_DEFINITIONS,
-} from '@tallybag/common';
+import { findItemRow, findRepeatedItems, getListTraits, groupItemRows, pickFields, RECORD_DEFINITIONS } from '@tallybag/common';
 
 import { RepositoryError } from '../core/errors.js';
 import { purgeRecords, updateRecord } from '../core/records.js';
@@ -34,7 +28,9 @@ export function convertToFields(item, currency) {
 
 /** Returns the rows for `records`, item values of `list` in creation order. */
 export function convertToRows(records, list) {
-  const items = records.map((record) => convertToItem(record, list.currency));
+  // A moved item, or one whose list changed its type, may store a section that the list lacks.
+  const ignoredFields = getListTraits(list.type).hasSections ? {} : { section: null };
+  const items = records.map((record) => Object.assign(convertToItem(record, list.currency), ignoredFields));
   return groupItemRows(items, { listType: list.type });
 }
 

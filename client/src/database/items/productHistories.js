@@ -1,4 +1,4 @@
-import { getListTraits } from '@tallybag/common';
+import { getListTraits, isSameSection } from '@tallybag/common';
 
 import { JSON_ARRAY_SQL } from '../core/recordTables.js';
 import { createNoteFilter } from '../spending/purchases.js';
@@ -21,7 +21,7 @@ const LAST_PURCHASES_SQL = `
 
 /**
  * Returns, by the `normalizedName` of each of `entries`, what `list` knows of that product:
- * - `openRows`, and `checkedRow`, the one checked last or null, both taken from `rows`.
+ * - `openRows` and `checkedRows`, both taken from `rows`.
  * - `lastPurchase`, or null. Its note is one that the list may recall.
  * - `lastPrices` in the list's currency, newest first: one for each unit and each whole amount.
  */
@@ -29,16 +29,12 @@ export async function selectProductHistories(reader, list, entries, rows) {
   const histories = new Map(
     entries.map(({ normalizedName }) => [
       normalizedName,
-      { openRows: [], checkedRow: null, lastPurchase: null, lastPrices: [] },
+      { openRows: [], checkedRows: [], lastPurchase: null, lastPrices: [] },
     ]),
   );
   for (const row of rows.filter(({ normalizedName }) => histories.has(normalizedName))) {
     const history = histories.get(row.normalizedName);
-    if (!row.checked) {
-      history.openRows.push(row);
-    } else if (row.checkedAt >= (history.checkedRow?.checkedAt ?? -Infinity)) {
-      history.checkedRow = row;
-    }
+    (row.checked ? history.checkedRows : history.openRows).push(row);
   }
 
   const namesJson = JSON.stringify([...histories.keys()]);
@@ -54,6 +50,22 @@ export async function selectProductHistories(reader, list, entries, rows) {
     histories.get(price.normalizedName).lastPrices.push(price);
   }
   return histories;
+}
+
+/**
+ * Returns the part of `histories` that applies to `entry`, with `checkedRow`: the one checked last,
+ * or null. An entry with a section is put back only from that section, which no purchase records.
+ */
+export function getEntryHistory(histories, { normalizedName, section }) {
+  const history = histories.get(normalizedName);
+  const isInSection = (row) => !section || isSameSection(row.section, section);
+  const checkedRows = history.checkedRows.filter(isInSection);
+  return {
+    ...history,
+    openRows: history.openRows.filter(isInSection),
+    checkedRow: checkedRows.sort((first, second) => first.checkedAt - second.checkedAt).pop() ?? null,
+    lastPurchase: section ? null : history.lastPurchase,
+  };
 }
 
 /** Returns the id that every device gives as `replacesId` when it puts this product back. */

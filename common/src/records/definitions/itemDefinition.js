@@ -14,6 +14,7 @@ import {
   priceBasisSchema,
   quantitySchema,
   recordIdSchema,
+  sectionSchema,
   timestampSchema,
   unitSchema,
 } from '../fieldSchemas.js';
@@ -44,6 +45,7 @@ export const ITEM_DEFINITION = defineRecord({
     categoryLabel: { schema: categoryLabelSchema.nullable(), group: 'category', isInternal: true },
     categoryIcon: { schema: categoryIconSchema.nullable(), group: 'category', isInternal: true },
     note: { schema: noteSchema.nullable() },
+    section: { schema: sectionSchema.nullable() },
     checkedAt: { schema: timestampSchema.nullable(), isInternal: true },
     checkCount: { schema: checkCountSchema, defaultValue: 0, isInternal: true },
     // The item that this one puts back or was moved from.

@@ -7,6 +7,8 @@ import {
   currencySchema,
   listNameSchema,
   listTypeSchema,
+  nightCountSchema,
+  sectionOrderSchema,
   timestampSchema,
 } from '../fieldSchemas.js';
 
@@ -27,6 +29,10 @@ export const LIST_DEFINITION = defineRecord({
     },
     sortOrder: { schema: z.int(), defaultValue: 0, isInternal: true, isOwnerOnly: true },
     categoryOrder: { schema: categoryOrderSchema.nullable(), isReference: true },
+    // Names the sections that have a position, which includes those without items.
+    sectionOrder: { schema: sectionOrderSchema.nullable() },
+    // The length of the trip that a travel list's quantities are for.
+    nightCount: { schema: nightCountSchema.nullable() },
     createdAt: { schema: timestampSchema, defaultValue: 0, isInternal: true },
   },
 });

@@ -5,6 +5,7 @@ import { RADIUS, SIZES, SPACING } from '../../../constants/theme.js';
 import { Card } from '../layout/Card.js';
 import { Icon } from '../Icon.js';
 import { Row } from './Row.js';
+import { RowIconButton } from './RowIconButton.js';
 
 const ACTION_OFFSETS = { moveUp: -1, moveDown: 1 };
 const KEY_OFFSETS = { ArrowUp: -1, ArrowDown: 1 };
@@ -17,6 +18,7 @@ export function ReorderableRow({ row, index, rowCount, onMove }) {
   const actions = Object.keys(ACTION_OFFSETS)
     .filter((name) => canMoveByOffset(ACTION_OFFSETS[name]))
     .map((name) => ({ name, label: t(`reorder.${name}`) }));
+  const editActions = row.onEdit ? [{ name: 'edit', label: t('edit') }] : [];
 
   function moveByOffset(offset) {
     if (canMoveByOffset(offset)) {
@@ -37,14 +39,15 @@ export function ReorderableRow({ row, index, rowCount, onMove }) {
       role="listitem"
       tabIndex={0}
       aria-label={[row.title, row.subtitle, position].filter(Boolean).join(', ')}
-      accessibilityActions={actions}
+      accessibilityActions={[...actions, ...editActions]}
       onAccessibilityAction={({ nativeEvent }) =>
-        moveByOffset(ACTION_OFFSETS[nativeEvent.actionName])
+        nativeEvent.actionName === 'edit' ? row.onEdit() : moveByOffset(ACTION_OFFSETS[nativeEvent.actionName])
       }
       onKeyDown={handleKeyDown}
       style={styles.card}
     >
       <Row leading={row.leading} title={row.title} subtitle={row.subtitle} style={styles.row} />
+      {row.onEdit && (<RowIconButton icon="pencil-outline" label={`${t('edit')} ${row.title}`} onPress={row.onEdit} />)}
       <Sortable.Handle>
         <View style={styles.handle}>
           <Icon name="reorder-three" size={26} />

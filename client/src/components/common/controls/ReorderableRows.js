@@ -8,7 +8,7 @@ import { Text } from '../Text.js';
 import { ReorderableRow } from './ReorderableRow.js';
 
 /**
- * A scrolling list of `rows`, each `{ id, leading, title, subtitle? }`, below `header`.
+ * A scrolling list of `rows`, each `{ id, title, leading?, subtitle?, onEdit? }`, below `header`.
  * `onMove(fromIndex, toIndex)` is called after each move.
  */
 export function ReorderableRows({ label, header, rows, onMove }) {

@@ -7,6 +7,7 @@ import { ADD_SHARED_PURCHASES_SQL } from './006_addSharedPurchases.js';
 import { ADD_ITEM_ORIGINS_SQL } from './007_addItemOrigins.js';
 import { CREATE_UNSENT_CHANGES_SQL } from './008_createUnsentChanges.js';
 import { ADD_EDIT_TIMES_SQL } from './009_addEditTimes.js';
+import { ADD_SECTIONS_SQL } from './010_addSections.js';
 
 /**
  * Each migration is SQL, or an async function of the connection. `PRAGMA user_version` is the number
@@ -22,4 +23,5 @@ export const MIGRATIONS = [
   ADD_ITEM_ORIGINS_SQL,
   CREATE_UNSENT_CHANGES_SQL,
   ADD_EDIT_TIMES_SQL,
+  ADD_SECTIONS_SQL,
 ];
