@@ -64,6 +64,7 @@ export function ItemEditorSheet({ list, items, item, isOpen, onClose, onDelete }
             item={item}
             listType={list.type}
             listItems={items}
+            sectionOrder={list.sectionOrder}
             hasPrices={showsMoney(list, items)}
             currency={list.currency}
             onDirtyChange={onDirtyChange}

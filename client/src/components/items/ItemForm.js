@@ -1,4 +1,4 @@
-import { getListTraits } from '@tallybag/common';
+import { getListTraits, listSectionNames } from '@tallybag/common';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -6,6 +6,7 @@ import { useItemForm } from '../../hooks/items/useItemForm.js';
 import { Button } from '../common/controls/Button.js';
 import { Chip } from '../common/controls/Chip.js';
 import { FormField } from '../common/forms/FormField.js';
+import { SectionField } from '../sections/SectionField.js';
 import { AmountFields } from './editor/AmountFields.js';
 import { CategoryField } from './editor/CategoryField.js';
 import { PriceFields } from './editor/PriceFields.js';
@@ -18,6 +19,7 @@ export function ItemForm({
   item,
   listType,
   listItems = [],
+  sectionOrder,
   hasPrices = false,
   currency,
   onDirtyChange,
@@ -42,6 +44,9 @@ export function ItemForm({
       <FormField control={control} name="name" label={t('editor.name')} onSubmitEditing={submit} />
       {hasAmount && <AmountFields form={form} />}
       {hasPrice && <PriceFields form={form} currency={currency} autoFocus={isPriceRequested} />}
+      {traits.hasSections && (
+        <SectionField form={form} names={listSectionNames(listItems, sectionOrder)} />
+      )}
       {traits.hasAisles && <CategoryField form={form} items={[item, ...listItems]} />}
       <FormField control={control} name="note" label={t('editor.note')} multiline />
       {!hasPrice && (

@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list';
-import { showsMoney } from '@tallybag/common';
 import { LinearGradient } from 'expo-linear-gradient';
 import { memo, useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,9 +23,11 @@ const TRANSPARENT_ALPHA = '00';
 export const ItemList = memo(function ItemList({
   list,
   items,
+  hasPrices,
   header,
   footer,
   isBelowCard,
+  selectedSection,
   scrollTargetItemId,
   onToggle,
   onEdit,
@@ -44,7 +45,6 @@ export const ItemList = memo(function ItemList({
     pinnedCheckedAt,
     revealedItemId: scrollTargetItemId,
   });
-  const hasPrices = showsMoney(list, items);
   const overlap = isBelowCard ? RADIUS.group : 0;
   useScrollToRow(listRef, rows, scrollTargetItemId);
 
@@ -83,7 +83,7 @@ export const ItemList = memo(function ItemList({
           <Notice
             emoji="🎉"
             title={t('list.allDoneTitle', { context: list.type })}
-            message={t('list.allDoneMessage', { context: list.type })}
+            message={t('list.allDoneMessage', { context: selectedSection ? 'section' : list.type })}
             style={styles.allDone}
           />
         );
@@ -94,6 +94,7 @@ export const ItemList = memo(function ItemList({
             emoji={getEmoji(row.item)}
             isFirst={row.isFirst}
             isLast={row.isLast}
+            isInDone={row.isInDone}
             currency={list.currency}
             hasPrices={hasPrices}
             onToggle={toggleItem}

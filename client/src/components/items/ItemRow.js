@@ -29,6 +29,7 @@ export const ItemRow = memo(function ItemRow({
   emoji,
   isFirst,
   isLast,
+  isInDone,
   currency,
   hasPrices,
   onToggle,
@@ -43,7 +44,11 @@ export const ItemRow = memo(function ItemRow({
   const checkStyle = useAnimatedStyle(() => ({ transform: [{ scale: checkScale.get() }] }));
 
   const amount = formatShortAmount(item);
-  const details = [amount && formatPricedAmount(item), item.note].filter(Boolean).join(' · ');
+  const details = [amount && formatPricedAmount(item), item.section, item.note]
+    .filter(Boolean)
+    .join(' · ');
+  // Done has the rows of all sections.
+  const caption = [isInDone && item.section, item.note].filter(Boolean).join(' · ') || null;
   const actions = { edit: () => onEdit(item), delete: () => onDelete(item) };
 
   function toggleItem() {
@@ -92,9 +97,9 @@ export const ItemRow = memo(function ItemRow({
             {emoji && <Emoji emoji={emoji} size={26} />}
             <View style={styles.text}>
               <ItemName name={item.name} amount={amount} isChecked={item.checked} />
-              {item.note && (
+              {caption && (
                 <Text variant="caption" color="textSecondary" numberOfLines={2}>
-                  {item.note}
+                  {caption}
                 </Text>
               )}
               {item.mismatchedPrice && (

@@ -1,4 +1,4 @@
-import { getListTraits } from '@tallybag/common';
+import { getListTraits, showsMoney } from '@tallybag/common';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +11,7 @@ import { useList } from '../../hooks/lists/useLists.js';
 import { useDeleteItem } from '../../hooks/items/useItemActions.js';
 import { useProAccess } from '../../hooks/account/useProAccess.js';
 import { useQuickAdd } from '../../hooks/quickAdd/useQuickAdd.js';
+import { useSectionFilter } from '../../hooks/sections/useSectionFilter.js';
 import { useSheet } from '../../hooks/common/sheets/useSheet.js';
 import { useToggleItem } from '../../hooks/items/useToggleItem.js';
 import { CalculatorSheet } from '../calculator/CalculatorSheet.js';
@@ -20,6 +21,7 @@ import { Pane } from '../common/layout/Screen.js';
 import { ScreenHeader } from '../common/layout/ScreenHeader.js';
 import { ReactivationSheet } from '../restock/ReactivationSheet.js';
 import { ItemEditorSheet } from '../items/ItemEditorSheet.js';
+import { SectionChips } from '../sections/SectionChips.js';
 import { ListAccessNotice } from '../sharing/ListAccessNotice.js';
 import { RemovedItemsNotice } from '../sync/RemovedItemsNotice.js';
 import { SyncIndicator } from '../sync/SyncIndicator.js';
@@ -55,7 +57,12 @@ function LoadedListPane({ list, items, dismissal, style }) {
   const priceSheet = useSheet();
   const editorSheet = useSheet();
   const reactivationSheet = useSheet();
-  const quickAdd = useQuickAdd(list, { onPriceNeeded: priceSheet.open });
+  const sectionFilter = useSectionFilter(list, items);
+  const quickAdd = useQuickAdd(list, {
+    section: sectionFilter.selectedSection?.name,
+    onAdded: sectionFilter.revealItem,
+    onPriceNeeded: priceSheet.open,
+  });
   const { isPinned, handleLayout } = useHeaderPinning();
   useOverBudgetToast(list, items, toggle);
   useKeepScreenOn();
@@ -82,9 +89,10 @@ function LoadedListPane({ list, items, dismissal, style }) {
         {!isPinned && budgetHeader}
         <ListAccessNotice list={list} />
         <RemovedItemsNotice list={list} />
+        <SectionChips filter={sectionFilter} />
       </>
     ),
-    [budgetHeader, isPinned, list],
+    [budgetHeader, isPinned, list, sectionFilter],
   );
 
   const header = (
@@ -116,7 +124,7 @@ function LoadedListPane({ list, items, dismissal, style }) {
       toastEdge={isTyping ? 'top' : 'bottom'}
       style={style}
     >
-      {items.length === 0 ? (
+      {sectionFilter.items.length === 0 ? (
         <EmptyList
           list={list}
           header={listHeader}
@@ -125,7 +133,9 @@ function LoadedListPane({ list, items, dismissal, style }) {
       ) : (
         <ItemList
           list={list}
-          items={items}
+          items={sectionFilter.items}
+          hasPrices={showsMoney(list, items)}
+          selectedSection={sectionFilter.selectedSection}
           header={listHeader}
           isBelowCard={isPinned}
           scrollTargetItemId={quickAdd.addedItemId}

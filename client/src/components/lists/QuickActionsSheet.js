@@ -23,7 +23,7 @@ export function QuickActionsSheet({ list, items, isOpen, onClose, onReactivate }
   const resetSheet = useSheet();
   const shareSheet = useSheet();
   const pendingReset = resetSheet.value;
-  const { hasAisles } = getListTraits(list.type);
+  const { hasAisles, hasSections } = getListTraits(list.type);
 
   function createActionHandler(action) {
     return () => {
@@ -83,6 +83,15 @@ export function QuickActionsSheet({ list, items, isOpen, onClose, onReactivate }
               navigation.navigate('ListEditor', { listId: list.id }),
             )}
           />
+          {hasSections && (
+            <Row
+              icon="albums-outline"
+              title={t('sections:title')}
+              onPress={createActionHandler(() =>
+                navigation.navigate('Sections', { listId: list.id }),
+              )}
+            />
+          )}
           {hasAisles && (
             <Row
               icon="swap-vertical-outline"

@@ -20,7 +20,8 @@ export function MatchRow({ list, item, typedEntry, onToggle, onAdd }) {
   const { t } = useTranslation('items');
   const { formatAmount, formatShortAmount } = useFormatters(list.currency);
   const getEmoji = useItemEmoji(list.type);
-  const detail = t(item.checked ? 'quickAdd.matchDone' : 'quickAdd.matchOpen');
+  const status = t(item.checked ? 'quickAdd.matchDone' : 'quickAdd.matchOpen');
+  const detail = item.section ? `${item.section} · ${status}` : status;
   const extraAmount = getExtraAmount(item, typedEntry);
   const amount = extraAmount.unit ? formatShortAmount(extraAmount) : formatAmount(extraAmount);
   const { name, section } = item;
@@ -50,7 +51,7 @@ export function MatchRow({ list, item, typedEntry, onToggle, onAdd }) {
           style={styles.more}
           aria-label={t('quickAdd.addMore', { name, amount })}
           background="surfaceVariant"
-          onPress={() => onAdd({ section, ...typedEntry, ...extraAmount, name, hasAmount: true })}
+          onPress={() => onAdd({ ...typedEntry, ...extraAmount, name, section, hasAmount: true })}
         />
       )}
     </ChoiceRow>

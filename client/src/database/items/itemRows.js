@@ -1,6 +1,13 @@
 // A row is what the user sees: one item record, or several open ones that `groupItemRows` joins.
 
-import { findItemRow, findRepeatedItems, getListTraits, groupItemRows, pickFields, RECORD_DEFINITIONS } from '@tallybag/common';
+import {
+  findItemRow,
+  findRepeatedItems,
+  getListTraits,
+  groupItemRows,
+  pickFields,
+  RECORD_DEFINITIONS,
+} from '@tallybag/common';
 
 import { RepositoryError } from '../core/errors.js';
 import { purgeRecords, updateRecord } from '../core/records.js';
@@ -30,7 +37,9 @@ export function convertToFields(item, currency) {
 export function convertToRows(records, list) {
   // A moved item, or one whose list changed its type, may store a section that the list lacks.
   const ignoredFields = getListTraits(list.type).hasSections ? {} : { section: null };
-  const items = records.map((record) => Object.assign(convertToItem(record, list.currency), ignoredFields));
+  const items = records.map((record) =>
+    Object.assign(convertToItem(record, list.currency), ignoredFields),
+  );
   return groupItemRows(items, { listType: list.type });
 }
 

@@ -63,7 +63,8 @@ export function getEntryHistory(histories, { normalizedName, section }) {
   return {
     ...history,
     openRows: history.openRows.filter(isInSection),
-    checkedRow: checkedRows.sort((first, second) => first.checkedAt - second.checkedAt).pop() ?? null,
+    checkedRow:
+      checkedRows.sort((first, second) => first.checkedAt - second.checkedAt).pop() ?? null,
     lastPurchase: section ? null : history.lastPurchase,
   };
 }

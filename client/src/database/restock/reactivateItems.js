@@ -9,7 +9,11 @@ import { insertItems } from '../items/insertItems.js';
 import { choosePrice } from '../items/itemDrafts.js';
 import { selectProductRows } from '../items/itemRows.js';
 import { parseEntry } from '../items/itemSchemas.js';
-import { getReplacedId, selectProductHistories } from '../items/productHistories.js';
+import {
+  getEntryHistory,
+  getReplacedId,
+  selectProductHistories,
+} from '../items/productHistories.js';
 import { createNoteFilter } from '../spending/purchases.js';
 
 /**
@@ -34,7 +38,7 @@ export function reactivateItems(database, listId, suggestions) {
     const drafts = [];
     const replacedRows = [];
     for (const entry of entries) {
-      const history = histories.get(entry.normalizedName);
+      const history = getEntryHistory(histories, entry);
       const { openRows, checkedRow, lastPrices } = history;
       if (openRows.length > 0) {
         continue;
@@ -54,7 +58,7 @@ export function reactivateItems(database, listId, suggestions) {
         replacesId: getReplacedId(history),
       };
       drafts.push(draft);
-      openRows.push(draft);
+      histories.get(entry.normalizedName).openRows.push(draft);
       if (checkedRow) {
         replacedRows.push(checkedRow);
       }

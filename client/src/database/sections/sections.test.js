@@ -174,7 +174,7 @@ describe('copies', () => {
     const { database, list } = await createReorderedList();
     const other = await createDatabaseWithClock();
 
-    await restoreBackup(other.database, (await exportBackup(database)).text);
+    await restoreBackup(other.database, await exportBackup(database));
 
     await expectSameSections({ database: other.database, list });
   });

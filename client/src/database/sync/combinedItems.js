@@ -20,6 +20,7 @@ const COMBINED_ITEMS_SQL = `
   SELECT removed.snapshot, removed.editedAt, items.id AS combinedId, max(items.createdAt)
   FROM removed_items AS removed JOIN items ON items.listId = removed.listId
   WHERE items.normalizedName = snapshot ->> 'normalizedName' AND items.unit IS snapshot ->> 'unit'
+    AND lower(items.section) IS lower(snapshot ->> 'section')
     AND items.createdAt > snapshot ->> 'createdAt' AND items.deletedAt IS NULL
     AND items.timestamps ->> 'quantity' > items.timestamps ->> 'createdAt'
   GROUP BY removed.id`;

@@ -3,6 +3,7 @@ import {
   normalizeUnit,
   noteSchema,
   priceBasisSchema,
+  sectionSchema,
   unitSchema,
 } from '@tallybag/common';
 import { z } from 'zod';
@@ -33,6 +34,10 @@ export function createItemFormSchema(context) {
     unitPriceMinor: createAmountTextSchema(context),
     priceBasis: priceBasisSchema,
     categoryId: z.string(),
+    section: z.preprocess(
+      (text) => text.trim() || null,
+      createTextSchema(sectionSchema.nullable(), context),
+    ),
     note: createTextSchema(noteSchema, context).transform((note) => note || null),
   });
 }

@@ -22,7 +22,8 @@ const DEPENDENT_FIELDS = ['unit', 'unitPriceMinor', 'priceBasis'];
 export function useItemForm({ item, currency, onSave }) {
   const { t } = useTranslation();
   const context = { t, currency, locale: useLocale() };
-  const [originalItem] = useState(item);
+  // A purchase or a Review row lacks some of an item's fields, which must not count as changed.
+  const [originalItem] = useState({ section: null, ...item });
   // The line as it was when its price was last entered. Each new amount adapts this price, so the
   // result depends neither on the order of the edits nor on partly typed units.
   const [pricedLine, setPricedLine] = useState(item);
@@ -35,6 +36,7 @@ export function useItemForm({ item, currency, onSave }) {
       unitPriceMinor: formatAmountField(item.unitPriceMinor, context),
       priceBasis: item.priceBasis,
       categoryId: item.categoryId,
+      section: item.section ?? '',
       note: item.note ?? '',
     },
   });

@@ -1,11 +1,17 @@
 import { findItemRow, groupItems } from '@tallybag/common';
 import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useCategories } from '../categories/useCategories.js';
+import { createSectionGroups, getSectionGroupKey } from '../sections/sectionGroups.js';
 
 const DONE_KEY = 'done';
 
 function getCategoryKey(category) {
   return `category:${category.id}`;
+}
+
+function createAisleGroup(aisle) {
+  return { type: 'heading', key: getCategoryKey(aisle), title: aisle.label, items: aisle.items };
 }
 
 function createGroupRows({ items, ...heading }, collapsedKeys) {
@@ -14,6 +20,7 @@ function createGroupRows({ items, ...heading }, collapsedKeys) {
     type: 'item',
     key: item.rowKey,
     item,
+    isInDone: heading.key === DONE_KEY,
     isFirst: index === 0,
     isLast: index === items.length - 1,
   }));
@@ -22,38 +29,39 @@ function createGroupRows({ items, ...heading }, collapsedKeys) {
 
 /**
  * Flattens a list into `rows` of the types 'heading', 'item', 'allDone' and 'doneHeading'.
- * `toggleGroup(key)` collapses or expands a heading's rows. The aisle of `revealedItemId` expands.
+ * `toggleGroup(key)` collapses or expands a heading's rows. The group of `revealedItemId` expands.
  */
 export function useListRows({ list, items, pinnedCheckedAt, revealedItemId }) {
+  const { t } = useTranslation('items');
   const { getCategory } = useCategories();
   const [collapsedKeys, setCollapsedKeys] = useState([DONE_KEY]);
   const [lastRevealedItemId, setLastRevealedItemId] = useState(null);
 
   const revealedItem = revealedItemId !== lastRevealedItemId && findItemRow(items, revealedItemId);
   if (revealedItem) {
-    const revealedKey = getCategoryKey(getCategory(revealedItem));
+    const revealedKeys = [
+      getCategoryKey(getCategory(revealedItem)),
+      getSectionGroupKey(revealedItem.section),
+    ];
     setLastRevealedItemId(revealedItemId);
-    setCollapsedKeys(collapsedKeys.filter((key) => key !== revealedKey));
+    setCollapsedKeys(collapsedKeys.filter((key) => !revealedKeys.includes(key)));
   }
 
   const rows = useMemo(() => {
-    const { sections, doneItems } = groupItems(items, {
+    const { sections: aisles, doneItems } = groupItems(items, {
       getCategory,
       categoryOrder: list.categoryOrder,
       pinnedCheckedAt,
     });
-    const groups = sections.map((section) => ({
-      type: 'heading',
-      key: getCategoryKey(section),
-      title: section.label,
-      items: section.items,
-    }));
+    const groups = items.some((item) => item.section)
+      ? createSectionGroups(aisles, { list, items, t })
+      : aisles.map(createAisleGroup);
     if (doneItems.length > 0) {
       groups.push({ type: 'doneHeading', key: DONE_KEY, items: doneItems });
     }
     const groupRows = groups.flatMap((group) => createGroupRows(group, collapsedKeys));
-    return sections.length === 0 ? [{ type: 'allDone', key: 'allDone' }, ...groupRows] : groupRows;
-  }, [collapsedKeys, getCategory, items, list.categoryOrder, pinnedCheckedAt]);
+    return aisles.length === 0 ? [{ type: 'allDone', key: 'allDone' }, ...groupRows] : groupRows;
+  }, [collapsedKeys, getCategory, items, list, pinnedCheckedAt, t]);
 
   function toggleGroup(groupKey) {
     setCollapsedKeys((keys) =>

@@ -20,9 +20,10 @@ async function writeEntries(database, listId, { entries, isInCart }) {
 
 /**
  * Returns `addEntries({ entries, isInCart })`, which reports its outcome, and the `addedItemId`.
+ * `onAdded(item)` receives the first row that was added to.
  * `onPriceNeeded(itemId)` is called for an item that went in the cart without a typed price.
  */
-export function useAddEntries(list, { onPriceNeeded, onError }) {
+export function useAddEntries(list, { onAdded, onPriceNeeded, onError }) {
   const { t } = useTranslation('items');
   const { formatAmount } = useFormatters(list.currency);
   const showUndoToast = useUndoToast();
@@ -54,6 +55,7 @@ export function useAddEntries(list, { onPriceNeeded, onError }) {
       onSuccess(result, { entries, isInCart }) {
         const [item] = result.items;
         setAddedItemId(item.id);
+        onAdded(item);
         reportOutcome(result, entries);
         if (isInCart && (item.unitPriceMinor === null || item.isPriceRecalled)) {
           onPriceNeeded(item.id);

@@ -11,9 +11,9 @@ const OTHER_BASIS = { unit: 'total', total: 'unit' };
 
 /**
  * The state of the quick-add field. `entries` are the items that its text describes.
- * `onPriceNeeded` is as in `useAddEntries`.
+ * `section` is that of an entry that names none. The callbacks are as in `useAddEntries`.
  */
-export function useQuickAdd(list, { onPriceNeeded }) {
+export function useQuickAdd(list, { section, onAdded, onPriceNeeded }) {
   const { t } = useTranslation('items');
   const locale = useLocale();
   const inputRef = useRef(null);
@@ -25,13 +25,15 @@ export function useQuickAdd(list, { onPriceNeeded }) {
   const entries = useMemo(() => {
     const options = { currency: list.currency, locale, listType: list.type };
     return parseQuickAdd(isTooLong ? '' : text, options).map((entry, index) => ({
+      section,
       ...entry,
       priceBasis: basisByIndex[index] ?? entry.priceBasis,
       source: 'manual',
     }));
-  }, [basisByIndex, isTooLong, list.currency, list.type, locale, text]);
+  }, [basisByIndex, isTooLong, list.currency, list.type, locale, section, text]);
 
   const { addEntries, addedItemId } = useAddEntries(list, {
+    onAdded,
     onPriceNeeded,
     onError(writeError, { typedText }) {
       setText((currentText) => currentText || typedText);
@@ -74,7 +76,11 @@ export function useQuickAdd(list, { onPriceNeeded }) {
     } else if (newEntries.length > 0) {
       // The field clears before the write finishes, so that the next item can be typed at once.
       finishTyping();
-      addEntries({ entries: newEntries, isInCart, typedText: text });
+      addEntries({
+        entries: newEntries.map((entry) => ({ section, ...entry })),
+        isInCart,
+        typedText: text,
+      });
     }
   }
 

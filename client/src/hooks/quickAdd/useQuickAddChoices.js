@@ -1,4 +1,4 @@
-import { findItemsByName, getProductKey } from '@tallybag/common';
+import { findItemsByName, getProductKey, isSameSection } from '@tallybag/common';
 import { useSuggestions } from './useSuggestions.js';
 
 const MAX_MATCH_COUNT = 3;
@@ -17,6 +17,7 @@ export function useQuickAddChoices(list, items, entries) {
   }
 
   const matches = findItemsByName(items, entry.name)
+    .filter((item) => !entry.section || isSameSection(item.section, entry.section))
     .sort((first, second) => first.checked - second.checked)
     .slice(0, MAX_MATCH_COUNT);
   const hasDetails = entry.hasAmount || entry.unitPriceMinor !== null || entry.foreignPrice;

@@ -41,13 +41,21 @@ export function ReorderableRow({ row, index, rowCount, onMove }) {
       aria-label={[row.title, row.subtitle, position].filter(Boolean).join(', ')}
       accessibilityActions={[...actions, ...editActions]}
       onAccessibilityAction={({ nativeEvent }) =>
-        nativeEvent.actionName === 'edit' ? row.onEdit() : moveByOffset(ACTION_OFFSETS[nativeEvent.actionName])
+        nativeEvent.actionName === 'edit'
+          ? row.onEdit()
+          : moveByOffset(ACTION_OFFSETS[nativeEvent.actionName])
       }
       onKeyDown={handleKeyDown}
       style={styles.card}
     >
       <Row leading={row.leading} title={row.title} subtitle={row.subtitle} style={styles.row} />
-      {row.onEdit && (<RowIconButton icon="pencil-outline" label={`${t('edit')} ${row.title}`} onPress={row.onEdit} />)}
+      {row.onEdit && (
+        <RowIconButton
+          icon="pencil-outline"
+          label={`${t('edit')} ${row.title}`}
+          onPress={row.onEdit}
+        />
+      )}
       <Sortable.Handle>
         <View style={styles.handle}>
           <Icon name="reorder-three" size={26} />
