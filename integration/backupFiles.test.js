@@ -70,6 +70,7 @@ describe('two accounts sync one backup that was made without an account', () => 
       purchaseCount: 0,
       categoryCount: 0,
       preferenceCount: 0,
+      tripCount: 0,
     });
   });
 });

@@ -13,6 +13,7 @@ export * from './speech/index.js';
 export * from './spending/index.js';
 export * from './sync/index.js';
 export * from './templates/index.js';
+export * from './trips/index.js';
 export * from './enums.js';
 export * from './limits.js';
 export * from './listTraits.js';

@@ -9,10 +9,13 @@ export const LIMITS = {
   sectionCount: 100,
   travelerCount: 12,
   nightCount: 365,
+  storeNameLength: 40,
   minQuantity: 0.01,
   maxQuantity: 9999,
   quantityDecimals: 3,
   amountMinor: 999_999_999,
+  // More would exceed the size limit of a pushed record.
+  tripRecordLineCount: 250,
   pushRecordCount: 1000,
   accountRecordCount: 500_000,
   accountGuestRecordCount: 500_000,

@@ -14,8 +14,8 @@ function setPriceCurrency(database, itemId, priceCurrency) {
 
 /**
  * Creates `lists`, each `{ name, type?, budgetMinor?, currency?, items? }`, regardless of the free
- * limit. An item is an entry for `addItems` with an optional `checked` and `priceCurrency`.
- * Returns the lists.
+ * limit. An item is an entry for `addItems` with an optional `checked`, `checkedAt` and
+ * `priceCurrency`. Returns the lists.
  */
 export async function seedLists(database, lists) {
   const createdLists = [];
@@ -27,12 +27,12 @@ export async function seedLists(database, lists) {
     );
     const { items } = await addItems(database, list.id, entries);
     for (const [index, item] of items.entries()) {
-      const { checked, priceCurrency } = entries[index];
+      const { checked, checkedAt, priceCurrency } = entries[index];
       if (priceCurrency) {
         await setPriceCurrency(database, item.id, priceCurrency);
       }
       if (checked) {
-        await checkItem(database, item.id);
+        await checkItem(database, item.id, { now: checkedAt });
       }
     }
     createdLists.push(list);

@@ -17,6 +17,7 @@ import sharing from './en/sharing.json';
 import spending from './en/spending.json';
 import sync from './en/sync.json';
 import templates from './en/templates.json';
+import trips from './en/trips.json';
 
 export const i18n = createInstance();
 
@@ -41,6 +42,7 @@ i18n.init({
       spending,
       sync,
       templates,
+      trips,
     },
   },
   // React Native renders strings as text, so HTML escaping would show entities.

@@ -20,6 +20,7 @@ import { ReviewScreen } from '../screens/ai/ReviewScreen.js';
 import { ScanPhotoScreen } from '../screens/ai/ScanPhotoScreen.js';
 import { SignInScreen } from '../screens/account/SignInScreen.js';
 import { SectionsScreen } from '../screens/sections/SectionsScreen.js';
+import { TripScreen } from '../screens/trips/TripScreen.js';
 import { TemplatesScreen } from '../screens/templates/TemplatesScreen.js';
 import { VoiceAddScreen } from '../screens/ai/VoiceAddScreen.js';
 import { absorbSecondTap } from '../store/useDoubleTapStore.js';
@@ -76,6 +77,7 @@ export function RootNavigator() {
               <Stack.Screen name="VoiceAdd" component={VoiceAddScreen} />
               <Stack.Screen name="ImportText" component={ImportTextScreen} />
               <Stack.Screen name="ScanPhoto" component={ScanPhotoScreen} />
+              <Stack.Screen name="Trip" component={TripScreen} />
               <Stack.Screen name="Paywall" component={PaywallScreen} />
             </Stack.Group>
           </Stack.Navigator>

@@ -27,6 +27,13 @@ const COLUMNS = [
 // name `a;=1+1` as a formula.
 const TEXT_COLUMNS = ['list', 'item', 'category', 'unit'];
 
+const FORMULA_START_PATTERN = /^[=+\-@\t\r]/;
+
+/** Not Papa's `escapeFormulae`, which would also turn a negative amount into text. */
+function escapeFormula(text) {
+  return FORMULA_START_PATTERN.test(text ?? '') ? `'${text}` : text;
+}
+
 function formatRow(purchase, locale) {
   const { currency } = purchase;
   const formatPrice = (minor) =>
@@ -42,7 +49,9 @@ function formatRow(purchase, locale) {
     total: formatPrice(calculateLineTotal(purchase)),
     currency,
   };
-  return COLUMNS.map((column) => cells[column]);
+  return COLUMNS.map((column) =>
+    TEXT_COLUMNS.includes(column) ? escapeFormula(cells[column]) : cells[column],
+  );
 }
 
 /**
@@ -54,7 +63,6 @@ export async function formatSpendingCsv(purchases, { headers, locale }) {
     delimiter: getDecimalSeparator(locale) === ',' ? ';' : ',',
     newline: LINE_BREAK,
     quotes: COLUMNS.map((column) => TEXT_COLUMNS.includes(column)),
-    escapeFormulae: true,
   };
   const headerLine = Papa.unparse([COLUMNS.map((column) => headers[column])], options);
   const lineBatches = await flatMapBatches(purchases, (batch) => {

@@ -18,6 +18,12 @@ export function formatShortMoney(minor, { currency, locale }) {
   return getCurrencyDecimals(currency) === 0 ? text : text.replace(zeroDecimals, '');
 }
 
+/** As `formatMoney`, rounded to a whole amount: "$151" for 150.50. */
+export function formatRoundedMoney(minor, { currency, locale }) {
+  const minorPerMajor = 10 ** getCurrencyDecimals(currency);
+  return formatShortMoney(Math.round(minor / minorPerMajor) * minorPerMajor, { currency, locale });
+}
+
 /** Returns the symbol with which `locale` writes `currency`, such as "$" or "CHF". */
 export function getCurrencySymbol({ currency, locale }) {
   return formatMoney(0, { currency, locale }).replace(ZERO_AMOUNT, '').trim();

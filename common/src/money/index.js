@@ -8,6 +8,7 @@ export {
 export {
   formatMoney,
   formatMoneyInput,
+  formatRoundedMoney,
   formatShortMoney,
   getCurrencySymbol,
 } from './formatMoney.js';

@@ -29,6 +29,8 @@ export const listNameSchema = singleLineSchema.min(1).max(LIMITS.listNameLength)
 
 export const itemNameSchema = singleLineSchema.min(1).max(LIMITS.itemNameLength);
 
+export const storeNameSchema = singleLineSchema.min(1).max(LIMITS.storeNameLength);
+
 /** Accepts the empty string, which the repositories store as null. */
 export const unitSchema = singleLineSchema.max(LIMITS.unitLength);
 

@@ -1,9 +1,6 @@
+export { findPriceChanges } from './findPriceChanges.js';
 export { getDayRange } from './getDayRange.js';
+export { getMonthRange, isInPeriod, listSpendingMonths } from './periods.js';
 export { selectCountedPurchases } from './selectCountedPurchases.js';
-export { selectSpendingPurchases } from './selectSpendingPurchases.js';
-export {
-  getSpendingStart,
-  listSpendingMonths,
-  summarizeMonth,
-  summarizeSpending,
-} from './summarizeSpending.js';
+export { selectSpending } from './selectSpending.js';
+export { calculateTotalsByField, summarizeMonth, summarizeSpending } from './summarizeSpending.js';

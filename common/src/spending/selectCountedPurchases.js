@@ -2,8 +2,9 @@ function hasCheckCount({ checkCount }) {
   return typeof checkCount === 'number';
 }
 
-function getCheckKey({ itemId, checkCount }) {
-  return `${itemId} ${checkCount}`;
+/** The records of one check have the same key. A purchase of version 1.0.0 has its own. */
+export function getCheckKey(purchase) {
+  return hasCheckCount(purchase) ? `${purchase.itemId} ${purchase.checkCount}` : purchase.id;
 }
 
 /** The records of a check differ only if their row left the list before they met. */

@@ -7,7 +7,9 @@ function omitRepeatedChecks(dayPurchases) {
   const latestByItemId = new Map(dayPurchases.map((purchase) => [purchase.itemId, purchase]));
   return dayPurchases.filter(
     (purchase) =>
-      typeof purchase.checkCount === 'number' || latestByItemId.get(purchase.itemId) === purchase,
+      typeof purchase.checkCount === 'number' ||
+      Boolean(purchase.tripId) ||
+      latestByItemId.get(purchase.itemId) === purchase,
   );
 }
 
@@ -16,7 +18,7 @@ export function selectSpendingPurchases(purchases) {
   return groupByDay(selectCountedPurchases(purchases))
     .flatMap((day) => omitRepeatedChecks(day.purchases))
     .filter(
-      ({ unitPriceMinor, listType }) =>
-        unitPriceMinor !== null || getListTraits(listType).tracksSpending,
+      ({ unitPriceMinor, listType, tripId }) =>
+        unitPriceMinor !== null || Boolean(tripId) || getListTraits(listType).tracksSpending,
     );
 }

@@ -5,88 +5,133 @@ import { calculateTotals } from '../money/index.js';
 import { findPriceChanges } from './findPriceChanges.js';
 import { groupByDay } from './groupByDay.js';
 import { groupByKey } from './groupByKey.js';
-import { selectSpendingPurchases } from './selectSpendingPurchases.js';
+import { getComparisonPeriod, isInPeriod, listSpendingMonths, listWeeks } from './periods.js';
+import { selectSpending } from './selectSpending.js';
 
-const MONTH_COUNT = 6;
-const EARLIER_PRICE_WINDOW_DAYS = 120;
 const RECENT_PRICE_WINDOW_DAYS = 30;
 
-/** Returns `{ start, end }` of the six local months up to `now`, oldest first. `end` is exclusive. */
-export function listSpendingMonths(now) {
-  const date = new Date(now);
-  const createMonthStart = (month) => new Date(date.getFullYear(), month, 1).getTime();
-  return Array.from({ length: MONTH_COUNT }, (_, index) => {
-    const month = date.getMonth() + index + 1 - MONTH_COUNT;
-    return { start: createMonthStart(month), end: createMonthStart(month + 1) };
-  });
+function selectPeriod({ purchases, trips }, period) {
+  return {
+    purchases: purchases.filter(({ countedAt }) => isInPeriod(countedAt, period)),
+    trips: trips.filter(({ completedAt }) => isInPeriod(completedAt, period)),
+  };
 }
 
-/** Returns the earliest `completedAt` with which the prices of the oldest month are compared. */
-export function getSpendingStart(now) {
-  const [firstMonth] = listSpendingMonths(now);
-  return subDays(firstMonth.start, EARLIER_PRICE_WINDOW_DAYS).getTime();
+function sumDifferences(trips) {
+  return trips.reduce((sum, { differenceMinor }) => sum + differenceMinor, 0);
 }
 
-function selectMonthPurchases(purchases, { start, end }) {
-  return purchases.filter(({ completedAt }) => completedAt >= start && completedAt < end);
+function calculateSpent({ purchases, trips }) {
+  return calculateTotals(purchases).totalMinor + sumDifferences(trips);
+}
+
+/** The total of a trip covers its unpriced lines. */
+function countUnpriced({ purchases, trips }) {
+  const coveringIds = new Set(trips.filter(({ hasTotal }) => hasTotal).map(({ id }) => id));
+  return purchases.filter(
+    ({ unitPriceMinor, tripId }) => unitPriceMinor === null && !coveringIds.has(tripId),
+  ).length;
+}
+
+/** A trip belongs, with all its lines, to the member who finished it. */
+function selectByBuyer({ purchases, trips }, isIncludedBuyer) {
+  const includedTrips = trips.filter(({ buyerId }) => isIncludedBuyer(buyerId));
+  const tripIds = new Set(includedTrips.map(({ id }) => id));
+  return {
+    purchases: purchases.filter(({ tripId, buyerId }) =>
+      tripId === null ? isIncludedBuyer(buyerId) : tripIds.has(tripId),
+    ),
+    trips: includedTrips,
+  };
 }
 
 /**
- * Returns `{ currency, purchases, earlierPurchases, months }` for each currency, the most used first.
- * `months` are those of `listSpendingMonths`, each with its `totalMinor` and `unpricedCount`.
- * `earlierPurchases` precede them, and only supply previous prices.
+ * Returns `{ currency, purchases, trips, earlierPurchases, months }` for each currency, the most
+ * used first. Each of `months` gains its `totalMinor` and `unpricedCount`. `earlierPurchases`
+ * are its `earlierPrices`: purchases before `months`, which only supply previous prices.
  */
-export function summarizeSpending({ purchases, now }) {
-  const months = listSpendingMonths(now);
+export function summarizeSpending({
+  purchases,
+  tripRecords,
+  earlierPrices = [],
+  now,
+  months = listSpendingMonths(now),
+  isIncludedBuyer = () => true,
+}) {
   const period = { start: months[0].start, end: months.at(-1).end };
-  const countedPurchases = selectSpendingPurchases(purchases);
-  const periodPurchases = selectMonthPurchases(countedPurchases, period);
-  const earlierPurchases = countedPurchases.filter(({ completedAt }) => completedAt < period.start);
+  const spending = selectSpending({ purchases, tripRecords });
+  const included = selectByBuyer(selectPeriod(spending, period), isIncludedBuyer);
 
-  return [...groupByKey(periodPurchases, (purchase) => purchase.currency)]
-    .map(([currency, currencyPurchases]) => ({
-      currency,
-      purchases: currencyPurchases,
-      earlierPurchases: earlierPurchases.filter((purchase) => purchase.currency === currency),
-      months: months.map((month) => {
-        const totals = calculateTotals(selectMonthPurchases(currencyPurchases, month));
-        return { ...month, totalMinor: totals.totalMinor, unpricedCount: totals.unpricedCount };
-      }),
-    }))
+  return [...groupByKey(included.purchases, (purchase) => purchase.currency)]
+    .map(([currency, currencyPurchases]) => {
+      const isInCurrency = (record) => record.currency === currency;
+      const records = { purchases: currencyPurchases, trips: included.trips.filter(isInCurrency) };
+      return {
+        currency,
+        ...records,
+        earlierPurchases: earlierPrices.filter(isInCurrency),
+        months: months.map((month) => {
+          const monthRecords = selectPeriod(records, month);
+          const totalMinor = calculateSpent(monthRecords);
+          return { ...month, totalMinor, unpricedCount: countUnpriced(monthRecords) };
+        }),
+      };
+    })
     .sort((first, second) => second.purchases.length - first.purchases.length);
 }
 
-/** Returns `{ id, totalMinor }` for each id with a cost, largest first. */
-function calculateTotalsById(purchases, getId) {
-  return [...groupByKey(purchases, getId)]
-    .map(([id, group]) => ({ id, totalMinor: calculateTotals(group).totalMinor }))
+/** Returns `{ id, totalMinor, purchase }` for each value of `field` with a cost, largest first. */
+export function calculateTotalsByField({ purchases, trips = [] }, field) {
+  return [...groupByKey(purchases, (purchase) => purchase[field])]
+    .map(([id, group]) => ({
+      id,
+      totalMinor: calculateSpent({
+        purchases: group,
+        trips: trips.filter((trip) => trip[field] === id),
+      }),
+      purchase: group[0],
+    }))
     .filter(({ totalMinor }) => totalMinor > 0)
     .sort((first, second) => second.totalMinor - first.totalMinor);
 }
 
+function listDays(purchases) {
+  return groupByDay(purchases)
+    .reverse()
+    .map((day) => ({
+      dayStart: day.dayStart,
+      purchases: day.purchases.reverse(),
+      totalMinor: calculateTotals(day.purchases).totalMinor,
+    }));
+}
+
 /**
- * Returns one month by category, by list and by day (newest first), and its price changes.
+ * Returns one month by week, by category and by list, its price changes, and the total of the
+ * `comparison` period. Its `trips` and the `days` of its other purchases are newest first.
+ * `differenceMinor` is the part of the total that is in no category.
  * All but `now` come from one currency of `summarizeSpending`.
  */
-export function summarizeMonth({ purchases, earlierPurchases = [], month, now }) {
-  const monthPurchases = selectMonthPurchases(purchases, month);
+export function summarizeMonth({ purchases, trips = [], earlierPurchases = [], month, now }) {
+  const records = selectPeriod({ purchases, trips }, month);
+  const addTotal = (source, period) => ({
+    ...period,
+    totalMinor: calculateSpent(selectPeriod(source, period)),
+  });
   // Early in the current month, the changes of the previous weeks are still recent.
   const recentStart = startOfDay(subDays(now, RECENT_PRICE_WINDOW_DAYS)).getTime();
   const priceChangeStart = now < month.end ? Math.min(month.start, recentStart) : month.start;
 
   return {
-    categoryTotals: calculateTotalsById(monthPurchases, (purchase) => purchase.categoryId),
-    listTotals: calculateTotalsById(monthPurchases, (purchase) => purchase.listId),
+    weeks: listWeeks(month).map((week) => addTotal(records, week)),
+    comparison: addTotal({ purchases, trips }, getComparisonPeriod(month, now)),
+    categoryTotals: calculateTotalsByField({ purchases: records.purchases }, 'categoryId'),
+    differenceMinor: sumDifferences(records.trips),
+    listTotals: calculateTotalsByField(records, 'listId'),
     priceChanges: findPriceChanges([...earlierPurchases, ...purchases], {
       start: priceChangeStart,
       end: month.end,
     }),
-    days: groupByDay(monthPurchases)
-      .reverse()
-      .map((day) => ({
-        dayStart: day.dayStart,
-        purchases: day.purchases.reverse(),
-        totalMinor: calculateTotals(day.purchases).totalMinor,
-      })),
+    trips: records.trips.reverse(),
+    days: listDays(records.purchases.filter(({ tripId }) => tripId === null)),
   };
 }

@@ -1,6 +1,12 @@
 import { listListSummaries } from '@tallybag/client/src/database/lists/lists.js';
 import { seedPurchases } from '../seedPurchases.js';
 import { seedSampleHistory } from '../seedSamples.js';
+import { seedTrips } from '../seedTrips.js';
+
+async function findList(database, listName) {
+  const lists = await listListSummaries(database);
+  return lists.find(({ name }) => name === listName);
+}
 
 export const HISTORY_ACTIONS = {
   loadSampleHistory: {
@@ -9,9 +15,12 @@ export const HISTORY_ACTIONS = {
   },
   seedPurchases: {
     async run({ database }, { listName, purchases }) {
-      const lists = await listListSummaries(database);
-      const list = lists.find(({ name }) => name === listName);
-      await seedPurchases(database, list, purchases);
+      await seedPurchases(database, await findList(database, listName), purchases);
+    },
+  },
+  seedTrips: {
+    async run({ database }, { listName, trips }) {
+      await seedTrips(database, await findList(database, listName), trips);
     },
   },
 };

@@ -1,4 +1,4 @@
-import { calculateTotals } from '@tallybag/common';
+import { calculateListTotals } from '@tallybag/common';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/theme.js';
@@ -40,7 +40,7 @@ function Calculator({ list, items }) {
   const { formatMoney } = useFormatters(list.currency);
   const orderedItems = useAisleOrder(list, items);
   const calculator = useCalculator({ list, items: orderedItems });
-  const { spentMinor, totalMinor } = calculateTotals(items);
+  const { spentMinor, totalMinor } = calculateListTotals(list, items);
 
   return (
     <View style={styles.calculator}>

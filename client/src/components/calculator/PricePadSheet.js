@@ -1,4 +1,4 @@
-import { calculateLineTotal, calculateTotals, findItemRow } from '@tallybag/common';
+import { calculateLineTotal, calculateListTotals, findItemRow } from '@tallybag/common';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
@@ -51,7 +51,10 @@ function PricePad({ list, items, item, onSelectItem, onClose }) {
 
   const draft = { ...item, ...pad.cartChanges, checked: true };
   const lineTotalMinor = pad.changes ? calculateLineTotal(draft) : null;
-  const { spentMinor } = calculateTotals(items.map((row) => (row === item ? draft : row)));
+  const { spentMinor } = calculateListTotals(
+    list,
+    items.map((row) => (row === item ? draft : row)),
+  );
   const budget = useBudgetStatus({ ...list, spentMinor });
 
   function handleApplied() {

@@ -25,6 +25,9 @@ import { SectionChips } from '../sections/SectionChips.js';
 import { ListAccessNotice } from '../sharing/ListAccessNotice.js';
 import { RemovedItemsNotice } from '../sync/RemovedItemsNotice.js';
 import { SyncIndicator } from '../sync/SyncIndicator.js';
+import { EarlierShopNotice } from '../trips/EarlierShopNotice.js';
+import { FinishShopButton } from '../trips/FinishShopButton.js';
+import { FinishShopSheet } from '../trips/FinishShopSheet.js';
 import { EmptyList } from '../items/EmptyList.js';
 import { ItemList } from '../items/ItemList.js';
 import { BudgetHeader } from './BudgetHeader.js';
@@ -57,6 +60,7 @@ function LoadedListPane({ list, items, dismissal, style }) {
   const priceSheet = useSheet();
   const editorSheet = useSheet();
   const reactivationSheet = useSheet();
+  const finishSheet = useSheet();
   const sectionFilter = useSectionFilter(list, items);
   const quickAdd = useQuickAdd(list, {
     section: sectionFilter.selectedSection?.name,
@@ -89,10 +93,15 @@ function LoadedListPane({ list, items, dismissal, style }) {
         {!isPinned && budgetHeader}
         <ListAccessNotice list={list} />
         <RemovedItemsNotice list={list} />
+        <EarlierShopNotice list={list} items={items} onFinish={finishSheet.open} />
         <SectionChips filter={sectionFilter} />
       </>
     ),
-    [budgetHeader, isPinned, list, sectionFilter],
+    [budgetHeader, finishSheet.open, isPinned, items, list, sectionFilter],
+  );
+  const listFooter = useMemo(
+    () => <FinishShopButton list={list} items={items} onPress={finishSheet.open} />,
+    [finishSheet.open, items, list],
   );
 
   const header = (
@@ -137,6 +146,7 @@ function LoadedListPane({ list, items, dismissal, style }) {
           hasPrices={showsMoney(list, items)}
           selectedSection={sectionFilter.selectedSection}
           header={listHeader}
+          footer={listFooter}
           isBelowCard={isPinned}
           scrollTargetItemId={quickAdd.addedItemId}
           onToggle={toggle.toggleItem}
@@ -182,6 +192,13 @@ function LoadedListPane({ list, items, dismissal, style }) {
         isOpen={editorSheet.isOpen}
         onClose={editorSheet.close}
         onDelete={deleteItem}
+      />
+      <FinishShopSheet
+        list={list}
+        items={items}
+        checkedBefore={finishSheet.value}
+        isOpen={finishSheet.isOpen}
+        onClose={finishSheet.close}
       />
       <ReactivationSheet
         list={list}

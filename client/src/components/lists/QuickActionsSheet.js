@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { calculateTotals, getListTraits } from '@tallybag/common';
+import { calculateListTotals, getListTraits } from '@tallybag/common';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/common/useFormatters.js';
 import { useDuplicateList, useResetList } from '../../hooks/lists/useListActions.js';
@@ -33,7 +33,7 @@ export function QuickActionsSheet({ list, items, isOpen, onClose, onReactivate }
   }
 
   function requestReset(action) {
-    const { spentMinor } = calculateTotals(items);
+    const { spentMinor } = calculateListTotals(list, items);
     if (!items.some((item) => item.checked)) {
       showToast({ message: t('actions.nothingChecked'), icon: 'information-circle' });
     } else if (spentMinor > 0) {

@@ -1,27 +1,21 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LIST_TYPE_ICONS } from '../../constants/listTypes.js';
-import { useCategories } from '../../hooks/categories/useCategories.js';
 import { SectionHeading } from '../common/layout/SectionHeading.js';
+import { CategoryCard } from './CategoryCard.js';
 import { ExpandableGroup } from './ExpandableGroup.js';
 import { PriceChangeRow } from './PriceChangeRow.js';
 import { TotalsCard } from './TotalsCard.js';
+import { TripRow } from './TripRow.js';
 
 /**
- * The cards of a month's `summary`: by category, price changes and by list. It is memoized because
- * an expanded card is not virtualized.
+ * The cards of the `report`'s month: categories, trips, price changes and lists. It is memoized
+ * because an expanded card is not virtualized.
  */
-export const MonthBreakdown = memo(function MonthBreakdown({ summary, currency, listsById }) {
+export const MonthBreakdown = memo(function MonthBreakdown({ report }) {
   const { t } = useTranslation('spending');
-  const { getCategory } = useCategories();
-  const { categoryTotals, listTotals, priceChanges, days } = summary;
-
-  /** Another member's custom category is known only from its purchases. */
-  function describeCategory(categoryId) {
-    const isInCategory = (purchase) => purchase.categoryId === categoryId;
-    const day = days.find(({ purchases }) => purchases.some(isInCategory));
-    return getCategory(day.purchases.find(isInCategory));
-  }
+  const { summary, currency, listsById, accountId } = report;
+  const { trips, listTotals, priceChanges } = summary;
 
   function describeList(listId) {
     const list = listsById.get(listId);
@@ -31,19 +25,27 @@ export const MonthBreakdown = memo(function MonthBreakdown({ summary, currency, 
     return { label: list.name, icon: LIST_TYPE_ICONS[list.type].emoji };
   }
 
+  const renderTrip = (trip) => (
+    <TripRow
+      key={trip.id}
+      trip={trip}
+      listName={listsById.get(trip.listId)?.name}
+      accountId={accountId}
+    />
+  );
+
   return (
     <>
-      {categoryTotals.length > 0 && (
-        <TotalsCard
-          label={t('byCategory')}
-          totals={categoryTotals}
-          currency={currency}
-          describeId={describeCategory}
-        />
+      <CategoryCard summary={summary} currency={currency} />
+      {trips.length > 0 && (
+        <>
+          <SectionHeading title={t('trips')} />
+          <ExpandableGroup label={t('trips')} values={trips} renderValue={renderTrip} />
+        </>
       )}
       {priceChanges.length > 0 && (
         <>
-          <SectionHeading emoji="🏷️" title={t('priceChanges')} />
+          <SectionHeading title={t('priceChanges')} />
           <ExpandableGroup
             label={t('priceChanges')}
             values={priceChanges}
@@ -53,7 +55,7 @@ export const MonthBreakdown = memo(function MonthBreakdown({ summary, currency, 
       )}
       {listTotals.length > 0 && (
         <>
-          <SectionHeading emoji="📝" title={t('byList')} />
+          <SectionHeading title={t('byList')} />
           <TotalsCard
             label={t('byList')}
             totals={listTotals}

@@ -13,6 +13,17 @@ function getDescriptionKey({ priceBasis, unit }) {
   return unit ? 'priceChangePerUnit' : 'priceChange';
 }
 
+function formatPercent(percent, t) {
+  const size = Math.abs(percent);
+  return size < 1 ? t('underOnePercent') : t('percent', { percent: Math.round(size) });
+}
+
+export function PriceChangeBadge({ percent }) {
+  const { t } = useTranslation('spending');
+  const badgeProps = percent > 0 ? INCREASE_BADGE : DECREASE_BADGE;
+  return <Badge label={formatPercent(percent, t)} {...badgeProps} />;
+}
+
 export function PriceChangeRow({ change: { purchase, previousPriceMinor, percent } }) {
   const { t } = useTranslation('spending');
   const { formatAmount, formatMoney } = useFormatters(purchase.currency);
@@ -23,12 +34,8 @@ export function PriceChangeRow({ change: { purchase, previousPriceMinor, percent
     unit: purchase.unit,
     amount: formatAmount(purchase),
   });
-  const percentText =
-    Math.abs(percent) < 1
-      ? t('underOnePercent')
-      : t('percent', { percent: Math.round(Math.abs(percent)) });
   const direction = t(isIncrease ? 'priceUp' : 'priceDown', {
-    percent: percentText,
+    percent: formatPercent(percent, t),
   });
 
   return (
@@ -38,7 +45,7 @@ export function PriceChangeRow({ change: { purchase, previousPriceMinor, percent
       aria-label={`${purchase.name}, ${description}, ${direction}`}
       title={purchase.name}
       subtitle={description}
-      trailing={<Badge label={percentText} {...(isIncrease ? INCREASE_BADGE : DECREASE_BADGE)} />}
+      trailing={<PriceChangeBadge percent={percent} />}
     />
   );
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useUpdatePurchase } from '../../hooks/spending/useSpending.js';
+import { useUpdatePurchase } from '../../hooks/spending/usePurchaseActions.js';
 import { useSpendingDates } from '../../hooks/spending/useSpendingDates.js';
 import { FormSheet } from '../common/forms/FormSheet.js';
 import { Text } from '../common/Text.js';

@@ -25,6 +25,7 @@ const NO_CHANGES = {
   purchaseCount: 0,
   categoryCount: 0,
   preferenceCount: 0,
+  tripCount: 0,
 };
 
 /** Returns a database of account A with a list, checked Milk and open Honey, and its backup. */
@@ -67,6 +68,7 @@ describe('restoring on a fresh install', () => {
       purchaseCount: 1,
       categoryCount: 1,
       preferenceCount: 0,
+      tripCount: 0,
     });
     expect(await readContent(database)).toEqual(await readContent(original));
     expect(await listItems(database, list.id)).toEqual(await listItems(original, list.id));

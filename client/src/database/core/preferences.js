@@ -1,4 +1,5 @@
 import {
+  amountMinorSchema,
   categoryIdSchema,
   DEFAULT_VALUE_TIMESTAMP,
   deriveRecordId,
@@ -21,6 +22,8 @@ const VALUE_SCHEMAS = {
   restockDismissal: timestampSchema,
   // The list that Restock adds to.
   restockTarget: recordIdSchema,
+  // By currency: the budget of Spending, in minor units.
+  monthlyBudget: amountMinorSchema,
 };
 
 /** Every device gives a key the same id, so their values merge as one record. */

@@ -1,10 +1,12 @@
-import { calculateTotals } from '@tallybag/common';
+import { calculateListTotals, calculateTotals } from '@tallybag/common';
 
 import { combineItemGroup, findItemGroup, selectCheckedRows } from './itemRows.js';
 import { CORRECTION_WINDOW_MS, selectCurrentPurchases } from '../spending/followItems.js';
 import { insertPurchase } from '../spending/purchases.js';
 import { shareReversal } from '../spending/sharedReversals.js';
 import { markUnsentEdits } from '../sync/unsentChanges.js';
+import { selectTripDifferences } from '../trips/listTrips.js';
+import { storeLineTotals } from '../trips/tripLines.js';
 import { deleteRecords, purgeRecords, updateRecord, updateRecords } from '../core/records.js';
 import { findLiveRecord, selectRecordIds, selectRecords } from '../core/recordTables.js';
 import { writeUndoable } from '../core/undo.js';
@@ -42,7 +44,9 @@ async function calculateOverBudget(reader, { list, row }) {
   if (row.checked || row.unitPriceMinor === null || list.budgetMinor === null) {
     return null;
   }
-  const { spentMinor } = calculateTotals(await selectCheckedRows(reader, list));
+  const [tripDifferenceMinor] = await selectTripDifferences(reader, [list]);
+  const checkedRows = await selectCheckedRows(reader, list);
+  const { spentMinor } = calculateListTotals({ tripDifferenceMinor }, checkedRows);
   const excessMinor = spentMinor + calculateTotals([row]).totalMinor - list.budgetMinor;
   return spentMinor <= list.budgetMinor && excessMinor > 0 ? excessMinor : null;
 }
@@ -65,6 +69,7 @@ async function retractCheck(transaction, record) {
     return record.checkCount;
   }
   const purchases = await selectCurrentPurchases(transaction, record.id);
+  await storeLineTotals(transaction, purchases);
   if (purchases.length === 0) {
     await shareReversal(transaction, record);
   } else if (elapsedMs <= ACCIDENTAL_CHECK_WINDOW_MS) {

@@ -4,6 +4,7 @@ import { RepositoryError } from '../core/errors.js';
 import { deleteRecords, updateRecords } from '../core/records.js';
 import { selectRecordIds, selectRecords } from '../core/recordTables.js';
 import { CORRECTION_WINDOW_MS } from '../spending/followItems.js';
+import { convertTripCurrency } from '../trips/tripLines.js';
 
 function selectOldCheckedItemIds(reader, listId, now) {
   return selectRecordIds(reader, 'item', 'listId = ? AND checkedAt < ? AND deletedAt IS NULL', [
@@ -73,4 +74,5 @@ export async function convertListPrices(transaction, listId, currencies) {
     },
   }));
   await updateRecords(transaction, 'purchase', purchaseUpdates);
+  await convertTripCurrency(transaction, purchases, currencies);
 }

@@ -1,8 +1,9 @@
-import { calculateTotals } from '@tallybag/common';
+import { calculateListTotals, calculateTotals } from '@tallybag/common';
 
 import { selectRecordValues } from '../core/recordTables.js';
 import { getEffectivePrice } from '../items/itemPrices.js';
 import { convertToItem, convertToRows } from '../items/itemRows.js';
+import { selectTripDifferences } from '../trips/listTrips.js';
 
 // Only a product with several records on its list can have fewer rows than records.
 const REPEATED_PRODUCTS_CONDITION = `
@@ -48,13 +49,18 @@ export async function selectItemSummaries(reader, lists) {
     repeatedRecordsByListId.get(record.listId)?.push(record);
   }
 
-  return lists.map((list) => {
+  const tripDifferences = await selectTripDifferences(reader, lists);
+
+  return lists.map((list, index) => {
     const {
       recordCount = 0,
       checkedCount = 0,
       linesJson = '[]',
     } = linesByListId.get(list.id) ?? {};
-    const { spentMinor, totalMinor } = calculateTotals(parseLines(linesJson, list.currency));
+    const { spentMinor, totalMinor } = calculateListTotals(
+      { tripDifferenceMinor: tripDifferences[index] },
+      parseLines(linesJson, list.currency),
+    );
     const change = calculateGroupingChange(repeatedRecordsByListId.get(list.id), list);
     const itemCount = recordCount + change.count;
     return {

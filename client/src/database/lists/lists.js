@@ -5,6 +5,7 @@ import { clearOldCheckedItems, convertAmount, convertListPrices } from './curren
 import { ListLimitError, RepositoryError } from '../core/errors.js';
 import { insertItemRecords } from '../items/insertItems.js';
 import { selectItems } from '../items/itemRows.js';
+import { selectTripDifferences } from '../trips/listTrips.js';
 import { selectItemSummaries } from './itemSummaries.js';
 import {
   deleteRecord,
@@ -49,6 +50,18 @@ export function listListSummaries(database) {
 export async function getList(database, listId) {
   const record = await database.read((reader) => findLiveRecord(reader, 'list', listId));
   return record && convertToList(record);
+}
+
+/** Like `getList`, with the `tripDifferenceMinor` that `calculateListTotals` takes. */
+export function getListWithTrips(database, listId) {
+  return database.read(async (reader) => {
+    const record = await findLiveRecord(reader, 'list', listId);
+    if (!record) {
+      return null;
+    }
+    const [tripDifferenceMinor] = await selectTripDifferences(reader, [record]);
+    return { ...convertToList(record), tripDifferenceMinor };
+  });
 }
 
 async function isBelowListLimit(reader, { isPro }) {

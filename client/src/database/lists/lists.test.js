@@ -118,7 +118,7 @@ describe('a summary', () => {
     expect(await listListSummaries(database)).toMatchObject([{ spentMinor }]);
   });
 
-  test.each([1, 20])('of %i lists takes three queries', async (listCount) => {
+  test.each([1, 20])('of %i lists takes four queries', async (listCount) => {
     const { database, connection } = await createDatabaseWithClock();
     await Promise.all(Array.from({ length: listCount }, () => createTestList(database)));
     const getAllAsync = vi.spyOn(connection, 'getAllAsync');
@@ -126,7 +126,7 @@ describe('a summary', () => {
 
     await listListSummaries(database);
 
-    expect(getAllAsync.mock.calls.length + getFirstAsync.mock.calls.length).toBe(3);
+    expect(getAllAsync.mock.calls.length + getFirstAsync.mock.calls.length).toBe(4);
   });
 });
 

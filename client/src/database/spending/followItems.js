@@ -12,7 +12,7 @@ const LINE_FIELDS = ['quantity', 'unit', 'unitPriceMinor', 'priceBasis', 'curren
 // `checkedAt` finds the record of the check that the row shows, and that record's `checkCount` the
 // records of other devices. The row's own count is outdated after a check by version 1.0.0.
 // CROSS JOIN makes SQLite start from the checked rows, and not from the whole history.
-const CHECKED_PURCHASES_SQL = `
+export const CHECKED_PURCHASES_SQL = `
   SELECT DISTINCT purchases.id, purchases.itemId, items.listId FROM items
     JOIN lists ON lists.id = items.listId
     CROSS JOIN purchases AS shown INDEXED BY purchases_by_item

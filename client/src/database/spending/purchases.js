@@ -4,6 +4,7 @@ import { deleteRecords, insertRecord } from '../core/records.js';
 import { requireLiveRecord, selectRecords } from '../core/recordTables.js';
 import { writeUndoable } from '../core/undo.js';
 import { getSharingFields, isListShared } from '../sharing/sharedHistory.js';
+import { storeLineTotals } from '../trips/tripLines.js';
 import { getPurchaseDetails } from './followItems.js';
 
 /** Records the check of `item`, a record of `list`. */
@@ -56,6 +57,7 @@ export function deletePurchase(database, purchaseId) {
     const purchase = await requireLiveRecord(transaction, 'purchase', purchaseId);
     const records = await selectPurchaseGroup(transaction, purchase);
     const ids = records.map(({ id }) => id);
+    await storeLineTotals(transaction, records);
     await deleteRecords(transaction, 'purchase', ids);
   });
 }

@@ -1,27 +1,59 @@
-import { getSpendingStart, summarizeSpending } from '@tallybag/common';
+import { getListTraits, LIST_TYPES, listSpendingMonths, summarizeSpending } from '@tallybag/common';
 
+import { JSON_ARRAY_SQL } from '../core/recordTables.js';
 import { readSetting } from '../core/settings.js';
+import { selectHistory } from '../trips/selectHistory.js';
 import { createCategoryResolver } from './purchaseCategories.js';
-import { selectPurchaseRows } from './selectPurchaseRows.js';
+import { selectEarlierPrices } from './selectPurchaseRows.js';
+
+const PERIOD_IDS_SQL = 'SELECT id FROM purchases WHERE completedAt >= ? AND completedAt < ?';
+
+const SPENDING_LIST_TYPES_JSON = JSON.stringify(
+  LIST_TYPES.filter((type) => getListTraits(type).tracksSpending),
+);
+
+// An unpriced check on another type of list is spending only as part of a trip.
+const FIRST_PURCHASE_SQL = `
+  SELECT completedAt, currency FROM purchases
+  WHERE deletedAt IS NULL AND NOT isReversed
+    AND (unitPriceMinor IS NOT NULL OR listType IN ${JSON_ARRAY_SQL}
+      OR id IN (SELECT purchaseId FROM trip_lines))
+  ORDER BY completedAt LIMIT 1`;
 
 /**
- * Returns `currencies`, as from `summarizeSpending`, `listsById`, and the `accountId` that is the
- * `buyerId` of the user's own purchases. A purchase of a deleted list has a null `listId`.
+ * Reads the `monthCount` months up to the one of `now`; with `isOwnOnly`, without other members'
+ * spending. Returns:
+ * - `currencies`, as from `summarizeSpending`. A record of a deleted list has a null `listId`.
+ * - `listsById`, and the `accountId` that is the `buyerId` of the user's own records.
+ * - `hasOtherBuyers`, whether those months have a record of another member.
+ * - `firstPurchase`, the `{ completedAt, currency }` with which all history starts, or null.
  */
-export async function getSpending(database, { now }) {
-  const { purchases, lists, resolveCategory, accountId } = await database.read(async (reader) => ({
-    purchases: await selectPurchaseRows(reader, 'completedAt >= ?', [getSpendingStart(now)]),
-    lists: await reader.getAll('SELECT id, name, type FROM lists WHERE deletedAt IS NULL'),
-    resolveCategory: await createCategoryResolver(reader),
-    accountId: await readSetting(reader, 'dataAccountId'),
-  }));
+export function getSpending(database, { now, monthCount, isOwnOnly = false }) {
+  return database.read(async (reader) => {
+    const months = listSpendingMonths(now, monthCount);
+    const { start } = months[0];
+    const history = await selectHistory(reader, PERIOD_IDS_SQL, [start, months.at(-1).end]);
+    const earlierPrices = await selectEarlierPrices(reader, start);
+    const lists = await reader.getAll('SELECT id, name, type FROM lists WHERE deletedAt IS NULL');
+    const listsById = new Map(lists.map((list) => [list.id, list]));
+    const resolveCategory = await createCategoryResolver(reader);
+    const accountId = await readSetting(reader, 'dataAccountId');
+    const isOwnBuyer = (buyerId) => buyerId === null || buyerId === accountId;
 
-  const listsById = new Map(lists.map((list) => [list.id, list]));
-  for (const purchase of purchases) {
-    Object.assign(purchase, resolveCategory(purchase));
-    if (!listsById.has(purchase.listId)) {
-      purchase.listId = null;
+    const records = [...history.purchases, ...history.tripRecords];
+    for (const record of records.filter(({ listId }) => !listsById.has(listId))) {
+      record.listId = null;
     }
-  }
-  return { currencies: summarizeSpending({ purchases, now }), listsById, accountId };
+    history.purchases.forEach((purchase) => Object.assign(purchase, resolveCategory(purchase)));
+
+    const isIncludedBuyer = (buyerId) => !isOwnOnly || isOwnBuyer(buyerId);
+    return {
+      currencies: summarizeSpending({ ...history, months, earlierPrices, isIncludedBuyer }),
+      listsById,
+      accountId,
+      hasOtherBuyers: records.some(({ buyerId }) => !isOwnBuyer(buyerId)),
+      firstPurchase:
+        (await reader.getFirst(FIRST_PURCHASE_SQL, [SPENDING_LIST_TYPES_JSON])) ?? null,
+    };
+  });
 }

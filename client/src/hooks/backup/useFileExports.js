@@ -54,6 +54,8 @@ export function useSpendingExport() {
       exportSpendingCsv(database, {
         headers: t('csv.headers', { returnObjects: true }),
         getCategoryLabel: (categoryId) => t(`categories:builtIn.${categoryId}`),
+        getDifferenceLabel: ({ storeName }) =>
+          [t('trips:difference'), storeName].filter(Boolean).join(' · '),
         locale,
       }),
     successTitle: t('csv.done'),

@@ -1,6 +1,7 @@
 import {
   formatAmount,
   formatMoney,
+  formatRoundedMoney,
   formatShortAmount,
   formatShortMoney,
   getCurrencySymbol,
@@ -15,6 +16,9 @@ export function useFormatters(currency) {
     () => ({
       formatMoney: (amountMinor) => formatMoney(amountMinor, { currency, locale }),
       formatShortMoney: (amountMinor) => formatShortMoney(amountMinor, { currency, locale }),
+      formatRoundedMoney: (amountMinor) => formatRoundedMoney(amountMinor, { currency, locale }),
+      formatSignedMoney: (amountMinor) =>
+        (amountMinor > 0 ? '+' : '') + formatMoney(amountMinor, { currency, locale }),
       getCurrencySymbol: () => getCurrencySymbol({ currency, locale }),
       formatAmount: (item) => formatAmount(item, { locale }),
       formatShortAmount: (item) => formatShortAmount(item, { locale }),

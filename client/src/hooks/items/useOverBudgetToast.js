@@ -1,4 +1,4 @@
-import { calculateTotals } from '@tallybag/common';
+import { calculateListTotals } from '@tallybag/common';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { dismissToast, showToast } from '../../store/useToastStore.js';
@@ -28,8 +28,8 @@ export function useOverBudgetToast(list, items, { toggleItem, toggledItemId, isS
 
   const handleItemsChange = useEffectEvent((oldItems, newItems) => {
     const budgetMinor = list.budgetMinor ?? Infinity;
-    const oldSpentMinor = calculateTotals(oldItems).spentMinor;
-    const newSpentMinor = calculateTotals(newItems).spentMinor;
+    const oldSpentMinor = calculateListTotals(list, oldItems).spentMinor;
+    const newSpentMinor = calculateListTotals(list, newItems).spentMinor;
 
     if (oldSpentMinor <= budgetMinor && newSpentMinor > budgetMinor) {
       const wasChecked = findCheckedItem(oldItems, toggledItemId);

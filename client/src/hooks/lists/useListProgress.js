@@ -1,4 +1,4 @@
-import { calculateTotals, getListTraits, showsMoney } from '@tallybag/common';
+import { calculateListTotals, getListTraits, showsMoney } from '@tallybag/common';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../common/useFormatters.js';
@@ -15,7 +15,10 @@ function getFraction(part, whole) {
 export function useListProgress(list, items) {
   const { t } = useTranslation('lists');
   const { formatMoney, formatShortMoney } = useFormatters(list.currency);
-  const { spentMinor, totalMinor, unpricedCount } = useMemo(() => calculateTotals(items), [items]);
+  const { spentMinor, totalMinor, unpricedCount } = useMemo(
+    () => calculateListTotals(list, items),
+    [items, list],
+  );
   const budget = useBudgetStatus({ ...list, spentMinor });
   const status = budget?.status ?? 'normal';
   const checkedCount = items.filter((item) => item.checked).length;

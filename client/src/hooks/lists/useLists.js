@@ -1,4 +1,4 @@
-import { getList, listListSummaries } from '../../database/lists/lists.js';
+import { getListWithTrips, listListSummaries } from '../../database/lists/lists.js';
 import { useDatabaseQuery } from '../common/useDatabaseQuery.js';
 
 export const LIST_SUMMARIES_QUERY_KEY = ['listSummaries'];
@@ -11,7 +11,7 @@ export function getListQueryKey(listId) {
 export function useListSummaries() {
   return useDatabaseQuery({
     queryKey: LIST_SUMMARIES_QUERY_KEY,
-    tables: ['lists', 'items'],
+    tables: ['lists', 'items', 'purchases', 'trips'],
     read: listListSummaries,
   }).data;
 }
@@ -20,8 +20,8 @@ export function useListSummaries() {
 export function useList(listId) {
   return useDatabaseQuery({
     queryKey: getListQueryKey(listId),
-    tables: ['lists'],
-    read: (database) => getList(database, listId),
+    tables: ['lists', 'items', 'purchases', 'trips'],
+    read: (database) => getListWithTrips(database, listId),
     enabled: Boolean(listId),
   }).data;
 }

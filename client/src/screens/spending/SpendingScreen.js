@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/controls/Button.js';
+import { SegmentedControl } from '../../components/common/controls/SegmentedControl.js';
 import { EmptyState } from '../../components/common/EmptyState.js';
 import { LoadingState } from '../../components/common/LoadingState.js';
 import { Screen } from '../../components/common/layout/Screen.js';
@@ -9,17 +10,32 @@ import { useSpending } from '../../hooks/spending/useSpending.js';
 
 export function SpendingScreen({ navigation }) {
   const { t } = useTranslation('spending');
-  const spending = useSpending();
-  const header = <TabHeader title={t('title')} />;
+  const { report, actions, isOwnOnly, hasBuyerChoice, setIsOwnOnly } = useSpending();
+  const header = (
+    <TabHeader title={t('title')}>
+      {hasBuyerChoice && (
+        <SegmentedControl
+          label={t('buyers.label')}
+          options={[
+            { value: false, label: t('buyers.everyone') },
+            { value: true, label: t('buyers.me') },
+          ]}
+          value={isOwnOnly}
+          onChange={setIsOwnOnly}
+          isCompact
+        />
+      )}
+    </TabHeader>
+  );
 
-  if (!spending) {
+  if (report === undefined) {
     return (
       <Screen header={header}>
         <LoadingState />
       </Screen>
     );
   }
-  if (spending.currencies.length === 0) {
+  if (report === null) {
     return (
       <Screen header={header}>
         <EmptyState
@@ -38,7 +54,7 @@ export function SpendingScreen({ navigation }) {
   }
   return (
     <Screen header={header} isScrollable={false}>
-      <SpendingReport {...spending} />
+      <SpendingReport report={report} actions={actions} />
     </Screen>
   );
 }

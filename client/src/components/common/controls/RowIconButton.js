@@ -7,9 +7,9 @@ import { Touchable } from './Touchable.js';
  * An icon button without a background, for the rows of a long list. `color` is a colour token.
  * Not Paper's IconButton, whose animated surface in every row makes a list slower to open.
  */
-export function RowIconButton({ icon, label, color, iconSize, onPress }) {
+export function RowIconButton({ icon, label, color, iconSize, ...props }) {
   return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.button}>
+    <Touchable aria-label={label} style={styles.button} {...props}>
       <Icon name={icon} size={iconSize} color={color} />
     </Touchable>
   );

@@ -1,21 +1,26 @@
 import { StyleSheet, View } from 'react-native';
-import { RADIUS, SPACING } from '../../../constants/theme.js';
+import { RADIUS, SIZES, SPACING } from '../../../constants/theme.js';
 import { useColors } from '../../../hooks/common/useColors.js';
 import { Text } from '../Text.js';
 import { PressableSurface } from './PressableSurface.js';
 
 /**
- * A single choice among `options`, each `{ value, label }`.
+ * A single choice among `options`, each `{ value, label }`. With `isCompact`, each option is only
+ * as wide as its label.
  * Not Paper's SegmentedButtons, which truncates its labels and has no radio role.
  */
-export function SegmentedControl({ label, options, value, onChange }) {
+export function SegmentedControl({ label, options, value, onChange, isCompact = false }) {
   const colors = useColors();
   const minWidth = `${Math.floor(100 / options.length)}%`;
   return (
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.track, { backgroundColor: colors.surfaceVariant }]}
+      style={[
+        styles.track,
+        isCompact && styles.compactTrack,
+        { backgroundColor: colors.surfaceVariant },
+      ]}
     >
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -30,7 +35,7 @@ export function SegmentedControl({ label, options, value, onChange }) {
             onPress={() => onChange(option.value)}
             color={color}
             background={isSelected ? 'primary' : null}
-            style={[styles.segment, { minWidth }]}
+            style={[styles.segment, isCompact ? styles.compactSegment : { minWidth }]}
           >
             <Text variant="label" color={color} isCentered>
               {option.label}
@@ -57,4 +62,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.sm,
     borderRadius: 12,
   },
+  compactTrack: { maxWidth: '100%', padding: 2, borderRadius: RADIUS.card },
+  compactSegment: { minWidth: SIZES.touchTarget, paddingHorizontal: 10, borderRadius: RADIUS.full },
 });

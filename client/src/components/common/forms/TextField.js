@@ -1,6 +1,6 @@
 import { useImperativeHandle, useRef, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { RADIUS, SIZES, SPACING } from '../../../constants/theme.js';
+import { MAX_FONT_SCALES, RADIUS, SIZES, SPACING, TYPOGRAPHY } from '../../../constants/theme.js';
 import { useColors } from '../../../hooks/common/useColors.js';
 import { FieldError } from './FieldError.js';
 import { Input } from './Input.js';
@@ -17,6 +17,7 @@ export function TextField({
   prefix,
   leading,
   trailing,
+  textVariant = 'body',
   isCentered = false,
   onBlur,
   style,
@@ -52,7 +53,7 @@ export function TextField({
           </Text>
           <View style={styles.value}>
             {prefix && (
-              <Text color="textSecondary" aria-hidden>
+              <Text variant={textVariant} color="textSecondary" aria-hidden>
                 {prefix}
               </Text>
             )}
@@ -64,7 +65,12 @@ export function TextField({
                 setIsFocused(false);
                 onBlur?.();
               }}
-              style={[styles.input, isCentered && styles.centered]}
+              maxFontSizeMultiplier={MAX_FONT_SCALES[textVariant]}
+              style={[
+                styles.input,
+                textVariant !== 'body' && TYPOGRAPHY[textVariant],
+                isCentered && styles.centered,
+              ]}
               {...inputProps}
             />
           </View>

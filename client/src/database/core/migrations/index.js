@@ -8,6 +8,7 @@ import { ADD_ITEM_ORIGINS_SQL } from './007_addItemOrigins.js';
 import { CREATE_UNSENT_CHANGES_SQL } from './008_createUnsentChanges.js';
 import { ADD_EDIT_TIMES_SQL } from './009_addEditTimes.js';
 import { ADD_SECTIONS_SQL } from './010_addSections.js';
+import { CREATE_TRIPS_SQL } from './011_createTrips.js';
 
 /**
  * Each migration is SQL, or an async function of the connection. `PRAGMA user_version` is the number
@@ -24,4 +25,5 @@ export const MIGRATIONS = [
   CREATE_UNSENT_CHANGES_SQL,
   ADD_EDIT_TIMES_SQL,
   ADD_SECTIONS_SQL,
+  CREATE_TRIPS_SQL,
 ];

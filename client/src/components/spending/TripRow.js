@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../hooks/common/useFormatters.js';
+import { describeBuyer } from '../../hooks/spending/describeBuyer.js';
+import { useSpendingDates } from '../../hooks/spending/useSpendingDates.js';
+import { Avatar } from '../common/Avatar.js';
+import { Row } from '../common/controls/Row.js';
+import { EmojiTile } from '../common/Emoji.js';
+import { Text } from '../common/Text.js';
+
+const PICTURE_SIZE = 32;
+
+export function TripRow({ trip, listName, accountId }) {
+  const { t } = useTranslation('trips');
+  const navigation = useNavigation();
+  const { formatMoney } = useFormatters(trip.currency);
+  const { formatShortDay } = useSpendingDates();
+  const title = trip.storeName ?? listName ?? t('summary.title');
+  const lines = t('lines', { count: trip.purchases.length });
+  const subtitle = `${formatShortDay(trip.completedAt)} · ${lines}`;
+  const buyer = describeBuyer(trip, { accountId, t });
+  const hasAmount = trip.hasTotal || trip.totalMinor > 0;
+  const total = hasAmount ? formatMoney(trip.totalMinor) : t('summary.noTotal');
+
+  return (
+    <Row
+      aria-label={[title, subtitle, buyer, total].filter(Boolean).join(', ')}
+      title={title}
+      subtitle={subtitle}
+      leading={
+        trip.buyerName === null ? (
+          <EmojiTile emoji="🛒" size={PICTURE_SIZE} />
+        ) : (
+          <Avatar
+            name={trip.buyerName}
+            size={PICTURE_SIZE}
+            variant="label"
+            color={buyer ? 'ai' : 'primary'}
+            background={buyer ? 'aiContainer' : 'primaryContainer'}
+          />
+        )
+      }
+      trailing={
+        <Text
+          variant={hasAmount ? 'button' : 'caption'}
+          color={hasAmount ? 'text' : 'textSecondary'}
+          maxFontSizeMultiplier={1.4}
+          isNumeric
+        >
+          {total}
+        </Text>
+      }
+      hasChevron
+      onPress={() => navigation.navigate('Trip', { tripId: trip.id })}
+    />
+  );
+}

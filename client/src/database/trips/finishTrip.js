@@ -1,0 +1,127 @@
+import { calculateLineTotal, calculateTotals, LIMITS, planListTrip } from '@tallybag/common';
+
+import { RepositoryError } from '../core/errors.js';
+import {
+  deleteRecords,
+  estimateServerTime,
+  insertRecords,
+  purgeRecords,
+  updateRecords,
+} from '../core/records.js';
+import {
+  findLiveRecord,
+  JSON_ARRAY_SQL,
+  requireLiveRecord,
+  selectRecords,
+  selectRecordValues,
+} from '../core/recordTables.js';
+import { undoAction, writeUndoable } from '../core/undo.js';
+import { selectItems } from '../items/itemRows.js';
+import { getSharingFields } from '../sharing/sharedHistory.js';
+import { selectTripDifferences, selectUnfinishedPurchases } from './listTrips.js';
+import { parseTripDetails } from './parseTripDetails.js';
+import { selectTrips } from './selectHistory.js';
+
+/** Each part fits in a record, and starts with the first line, which makes them all one trip. */
+function splitLines([firstLine, ...otherLines]) {
+  const partLength = LIMITS.tripRecordLineCount - 1;
+  const partCount = Math.max(1, Math.ceil(otherLines.length / partLength));
+  return Array.from({ length: partCount }, (_, index) => [
+    firstLine,
+    ...otherLines.slice(index * partLength, (index + 1) * partLength),
+  ]);
+}
+
+async function insertTrip(transaction, list, lines, details) {
+  const { totalMinor: linesMinor, unpricedCount } = calculateTotals(lines);
+  const values = {
+    ...details,
+    ...(await getSharingFields(transaction, list.id)),
+    listId: list.id,
+    currency: list.currency,
+    totalMinor: details.totalMinor ?? (unpricedCount === lines.length ? null : linesMinor),
+    totalSetAt: await estimateServerTime(transaction),
+  };
+  const valuesList = splitLines(lines).map((part) => ({
+    ...values,
+    purchaseIds: part.map(({ id }) => id),
+    lineTotalsMinor: part.map((line) => calculateLineTotal(line) ?? 0),
+  }));
+  const [record] = await insertRecords(transaction, 'trip', valuesList);
+  const [trip] = await selectTrips(transaction, [record.id]);
+  return trip;
+}
+
+async function clearItems(transaction, listId, isCleared) {
+  const condition = 'listId = ? AND checkedAt IS NOT NULL AND deletedAt IS NULL';
+  const checkedRecords = await selectRecordValues(transaction, 'item', condition, [listId]);
+  const records = checkedRecords.filter(isCleared);
+  const ids = records.map(({ id }) => id);
+  await deleteRecords(transaction, 'item', ids);
+  return records;
+}
+
+/**
+ * Finishes the shop on the list `listId`. `options` may have the details of `parseTripDetails`, and
+ * `includesOtherStores` and `checkedBefore` for `planListTrip`. The total defaults to the lines' sum.
+ *
+ * Returns the `trip`, the `clearedItems`, and the list's `spentMinor` just before they were cleared.
+ */
+export async function recordTrip(transaction, listId, options = {}) {
+  const { includesOtherStores, checkedBefore } = options;
+  const details = parseTripDetails(options);
+  const list = await requireLiveRecord(transaction, 'list', listId);
+  const items = await selectItems(transaction, list);
+  const purchases = await selectUnfinishedPurchases(transaction, list);
+  const scope = { storeName: details.storeName, includesOtherStores, checkedBefore };
+  const plan = planListTrip({ list, items, purchases, ...scope });
+  if (plan.lines.length === 0) {
+    throw new RepositoryError('nothing_to_finish', `list ${listId} has no unfinished purchase`);
+  }
+  const trip = await insertTrip(transaction, list, plan.lines, details);
+  const [differenceMinor] = await selectTripDifferences(transaction, [list]);
+  return {
+    trip,
+    spentMinor: calculateTotals(items).spentMinor + differenceMinor,
+    clearedItems: await clearItems(transaction, listId, plan.isCleared),
+  };
+}
+
+/** Runs `recordTrip`, and adds an `undoToken` to its result. */
+export function finishTrip(database, listId, options = {}) {
+  return writeUndoable(
+    database,
+    (transaction) => recordTrip(transaction, listId, options),
+    options,
+  );
+}
+
+/** A purged id is dead on every device, so each item returns under a new one, with its purchases. */
+async function reinsertItems(transaction, items) {
+  const newIds = new Map(items.map(({ id }) => [id, transaction.createId()]));
+  const valuesList = items.map((item) => ({ ...item, id: newIds.get(item.id), replacesId: null }));
+  await insertRecords(transaction, 'item', valuesList);
+  const purchases = await selectRecords(transaction, 'purchase', `itemId IN ${JSON_ARRAY_SQL}`, [
+    JSON.stringify([...newIds.keys()]),
+  ]);
+  const updates = purchases.map((record) => ({
+    record,
+    changes: { itemId: newIds.get(record.itemId) },
+  }));
+  await updateRecords(transaction, 'purchase', updates);
+}
+
+/** Reverts a result of `finishTrip`, also after the undo window of its cleared items. */
+export async function undoFinishTrip(database, { trip, clearedItems, undoToken }) {
+  if (await undoAction(database, undoToken)) {
+    return;
+  }
+  await database.write(async (transaction) => {
+    // A second Undo finds no trip, and must not insert the items again.
+    if (await findLiveRecord(transaction, 'trip', trip.id)) {
+      await requireLiveRecord(transaction, 'list', trip.listId);
+      await reinsertItems(transaction, clearedItems);
+      await purgeRecords(transaction, 'trip', trip.recordIds);
+    }
+  });
+}

@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import { normalizeName } from '@tallybag/common';
+import { useTranslation } from 'react-i18next';
+import { finishTrip, undoFinishTrip } from '../../database/trips/finishTrip.js';
+import { listRecentStoreNames } from '../../database/trips/listTrips.js';
+import { setFinishedTrip } from '../../store/useFinishedTripStore.js';
+import { showToast } from '../../store/useToastStore.js';
+import { useDatabaseMutation } from '../common/useDatabaseMutation.js';
+import { useDatabaseQuery } from '../common/useDatabaseQuery.js';
+
+/** Returns the mutation that finishes a shop with the options of `finishTrip`, and opens its summary. */
+export function useFinishTrip(listId, { onFinished }) {
+  const navigation = useNavigation();
+  return useDatabaseMutation((database, options) => finishTrip(database, listId, options), {
+    onSuccess(result) {
+      setFinishedTrip(result);
+      onFinished();
+      navigation.navigate('Trip', { tripId: result.trip.id, isJustFinished: true });
+    },
+  });
+}
+
+export function useUndoFinishTrip() {
+  const { t } = useTranslation('trips');
+  return useDatabaseMutation(undoFinishTrip, {
+    onSuccess: () => showToast({ message: t('summary.undone') }),
+  });
+}
+
+/** Returns the stores of the list's items, and then those of its recent trips. */
+export function useStoreChoices(list, items) {
+  const { data: recentNames = [] } = useDatabaseQuery({
+    queryKey: ['recentStoreNames', list.id],
+    tables: ['trips'],
+    read: (database) => listRecentStoreNames(database, list.id),
+  });
+  const names = [...items.map(({ store }) => store).filter(Boolean), ...recentNames];
+  return [...new Map(names.map((name) => [normalizeName(name), name])).values()];
+}

@@ -1,0 +1,85 @@
+import { screen } from '@testing-library/react-native';
+import { seedTrips } from '../../../../dev/app/seedTrips.js';
+import { renderTab } from '../../../test/purchaseSteps.js';
+import { findControl, pressControl, renderList, typeText } from '../../../test/renderApp.js';
+import { setClock } from '../../../test/setClock.js';
+
+const MILK = { name: 'Milk', unitPriceMinor: 150, checked: true };
+const BASIL = { name: 'Basil' };
+
+beforeEach(() => setClock('2027-06-20T12:00'));
+afterEach(() => Date.now.mockRestore());
+
+async function finishShop(list, total) {
+  await renderList({ items: [MILK, BASIL], budgetMinor: 1000, ...list });
+  await pressControl('Finish shop');
+  await typeText('Total on the receipt', total);
+  await pressControl('Finish');
+}
+
+test('the summary compares the typed total with the budget', async () => {
+  await finishShop({}, '2.10');
+
+  expect(await screen.findByText('$7.90 under budget')).toBeOnTheScreen();
+});
+
+test('an unreadable total is refused', async () => {
+  await finishShop({}, 'ten');
+
+  expect(await screen.findByText(/12\.50/)).toBeOnTheScreen();
+});
+
+test('Undo returns to the unfinished shop', async () => {
+  await finishShop({}, '2.10');
+
+  await pressControl('Undo');
+
+  expect(await findControl('Finish shop')).toBeOnTheScreen();
+});
+
+test("an event list's header counts the total paid", async () => {
+  await finishShop({ type: 'event' }, '2.10');
+
+  await pressControl('Done');
+
+  expect(await screen.findByText('$7.90 left')).toBeOnTheScreen();
+});
+
+test('a list with checks from an earlier day offers to finish that shop', async () => {
+  const earlierMilk = { ...MILK, checkedAt: Date.parse('2027-06-19T18:00') };
+  await renderList({ items: [earlierMilk, { ...BASIL, checked: true }] });
+
+  await pressControl('Finish it');
+
+  expect(await screen.findByText('Basil stays on the list for next time.')).toBeOnTheScreen();
+});
+
+describe('a trip in Spending', () => {
+  async function openTrip() {
+    const trip = { entries: [MILK], ageDays: 1, totalMinor: 210, storeName: 'Market' };
+    await renderTab('Spending', {
+      prepareDatabase: (database, [list]) => seedTrips(database, list, [trip]),
+    });
+    await pressControl('Market');
+  }
+
+  test('takes a corrected total', async () => {
+    await openTrip();
+
+    await pressControl('Edit shop');
+    await typeText('Total on the receipt', '2.50');
+    await pressControl('Save');
+
+    expect(await screen.findAllByText('$2.50')).not.toHaveLength(0);
+  });
+
+  test('can be deleted', async () => {
+    await openTrip();
+
+    await pressControl('Delete shop');
+    await screen.findByText('Delete this shop?');
+    await pressControl('Delete shop');
+
+    expect(await screen.findByText('See where the money goes')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,59 @@
+import { getListTraits } from '../listTraits.js';
+import { normalizeName } from '../normalizeName.js';
+
+function getStoreKey(storeName) {
+  return storeName ? normalizeName(storeName) : null;
+}
+
+/** A line without a store belongs to this one, unless its buyer shopped only in other stores. */
+function selectStoreLines(lines, storeKey) {
+  const isInStore = ({ store }) => getStoreKey(store) === storeKey;
+  const getBuyerIds = (storeLines) => new Set(storeLines.map(({ buyerId }) => buyerId));
+  const presentBuyerIds = getBuyerIds(lines.filter(isInStore));
+  const storeBuyerIds = getBuyerIds(lines.filter(({ store }) => store));
+  const isAbsent = (buyerId) =>
+    buyerId !== null && storeBuyerIds.has(buyerId) && !presentBuyerIds.has(buyerId);
+  return lines.filter((line) => (line.store ? isInStore(line) : !isAbsent(line.buyerId)));
+}
+
+/**
+ * Decides what finishing a shop at `storeName`, which may be null, does to a list of `listType`.
+ * `lines` are the unfinished purchases, and `openItems` the open rows.
+ *
+ * Returns the trip's `lines`, the `otherStoreCount` of lines that are marked for another store and
+ * are left out unless `includesOtherStores`, and whether the list `clearsCheckedItems`.
+ */
+export function planTrip({ listType, lines, openItems, storeName, includesOtherStores = false }) {
+  const storeKey = getStoreKey(storeName);
+  const matchingLines = storeKey === null ? [] : selectStoreLines(lines, storeKey);
+  const storeLines = matchingLines.length > 0 ? matchingLines : lines;
+  const tripLines = includesOtherStores ? lines : storeLines;
+
+  // Without a name, the shop was in the stores of its lines.
+  const finishedStoreKeys = storeKey ? [storeKey] : lines.map(({ store }) => getStoreKey(store));
+  const isInOtherStore = ({ store }) => store && !finishedStoreKeys.includes(getStoreKey(store));
+  const hasOtherStoreLeft = tripLines.length < lines.length || openItems.some(isInOtherStore);
+  return {
+    lines: tripLines,
+    otherStoreCount: lines.length - storeLines.length,
+    clearsCheckedItems:
+      getListTraits(listType).checkedRowsAtFinish === 'clear' && !hasOtherStoreLeft,
+  };
+}
+
+/**
+ * Returns the result of `planTrip` for a list with the rows `items` and unfinished `purchases`, and
+ * `isCleared(item)`. Checks from the time `checkedBefore` on are left for the next shop.
+ */
+export function planListTrip({ list, items, purchases, checkedBefore = Infinity, ...options }) {
+  const plan = planTrip({
+    listType: list.type,
+    lines: purchases.filter(({ completedAt }) => completedAt < checkedBefore),
+    openItems: items.filter(({ checked }) => !checked),
+    ...options,
+  });
+  const lineItemIds = new Set(plan.lines.map(({ itemId }) => itemId));
+  const isInShop = ({ id, checkedAt }) => checkedAt < checkedBefore || lineItemIds.has(id);
+  const isCleared = (item) => plan.clearsCheckedItems && item.checkedAt !== null && isInShop(item);
+  return { ...plan, isCleared };
+}

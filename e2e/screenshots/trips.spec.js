@@ -1,0 +1,45 @@
+import { captureState, LARGEST_TEXT_VARIANT } from '../support/captureState.js';
+import { runDevAction, tapControl, test } from '../support/fixtures.js';
+import { openSeededList } from '../support/listSteps.js';
+import { SHOP_ENTRIES } from '../support/sampleShop.js';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+const OPEN_ITEM = { name: 'Cilantro', unitPriceMinor: 299 };
+const CHECKED_ITEMS = SHOP_ENTRIES.map((entry) => ({ ...entry, checked: true }));
+const LIST = { name: 'Weekly shop', budgetMinor: 15_000, items: [OPEN_ITEM, ...CHECKED_ITEMS] };
+
+test('finish shop', async ({ page }) => {
+  await openSeededList(page, LIST);
+  const entries = [{ name: 'Eggs', unitPriceMinor: 310 }];
+  const trips = ['Discounter', 'Corner Market'].map((storeName, index) => ({
+    storeName,
+    entries,
+    ageDays: 7 - index,
+    totalMinor: 6420,
+  }));
+  await runDevAction(page, 'seedTrips', { listName: LIST.name, trips });
+  await captureState(page, 'finish-ready');
+  await tapControl(page, 'Finish shop');
+  await tapControl(page, 'Corner Market', 'checkbox');
+  await page.getByLabel('Total on the receipt').fill('99.50');
+  await captureState(page, 'finish-below-lines');
+  await page.getByLabel('Total on the receipt').fill('124.68');
+  await captureState(page, 'finish-sheet', [LARGEST_TEXT_VARIANT]);
+  await tapControl(page, 'Finish');
+  await page.getByRole('button', { name: 'Undo' }).waitFor();
+  await captureState(page, 'finish-summary', [LARGEST_TEXT_VARIANT]);
+});
+
+test('finish an earlier shop without prices', async ({ page }) => {
+  const checkedAt = Date.now() - 2 * DAY_MS;
+  const items = SHOP_ENTRIES.map(({ name }) => ({ name, checked: true, checkedAt }));
+  await openSeededList(page, { ...LIST, items: [OPEN_ITEM, ...items] });
+  await captureState(page, 'finish-earlier-shop');
+  await tapControl(page, 'Finish it');
+  await tapControl(page, 'Add a store');
+  await captureState(page, 'finish-nothing-priced');
+  await page.getByLabel('Total on the receipt').fill('163.20');
+  await tapControl(page, 'Finish');
+  await page.getByRole('button', { name: 'Undo' }).waitFor();
+  await captureState(page, 'finish-summary-over-budget');
+});
