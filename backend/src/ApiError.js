@@ -12,3 +12,7 @@ export class ApiError extends Error {
 export function createDatabaseUnavailableError(cause) {
   return new ApiError(503, 'database_unavailable', 'The database is unreachable', { cause });
 }
+
+export function createRequestCancelledError() {
+  return new ApiError(499, 'request_cancelled', 'The client closed the connection');
+}

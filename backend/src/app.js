@@ -12,6 +12,7 @@ import { addHealthRoutes } from './routes/healthRoutes.js';
 import { addSharingRoutes } from './routes/sharingRoutes.js';
 import { addSyncRoutes } from './routes/syncRoutes.js';
 import { addWebAppRoutes } from './routes/webAppRoutes.js';
+import { createDatabaseWorker } from './services/createDatabaseWorker.js';
 
 const DEFAULT_BODY_LIMIT_BYTES = 128 * 1024;
 const REQUEST_TIMEOUT_MS = 120_000;
@@ -97,11 +98,14 @@ export function createApp({ pool, mailer, aiEngine, config, logStream }) {
   app.register(cors, CORS_OPTIONS);
   app.register(compress, { globalDecompression: false });
 
+  const databaseWorker = createDatabaseWorker(config.databaseUrl);
+  app.addHook('onClose', databaseWorker.close);
+
   app.register(addHealthRoutes, { pool });
-  app.register(addAccountRoutes, { pool, mailer, config });
+  app.register(addAccountRoutes, { pool, mailer, databaseWorker, config });
   app.register(addBillingRoutes, { pool, config });
   app.register(addAiRoutes, { pool, aiEngine, config });
-  app.register(addSyncRoutes, { pool, config });
+  app.register(addSyncRoutes, { pool, databaseWorker, config });
   app.register(addSharingRoutes, { pool, config });
   app.register(addWebAppRoutes, { config });
   return app;

@@ -1,5 +1,5 @@
 import { fileURLToPath } from 'node:url';
-import { LIMITS } from '@tallybag/common';
+import { LIMITS, MAX_BACKUP_BYTES } from '@tallybag/common';
 import { Webhook } from 'standardwebhooks';
 import { z } from 'zod';
 
@@ -90,6 +90,7 @@ export function parseConfig(environment) {
     mailTimeoutMs: MAIL_TIMEOUT_MS,
     transferIdleTimeoutMs: TRANSFER_IDLE_TIMEOUT_MS,
     aiTimeoutMs: LIMITS.aiTimeoutMs,
+    maxExportBytes: MAX_BACKUP_BYTES,
     webDirectory: WEB_DIRECTORY,
   };
 }

@@ -79,3 +79,60 @@ describe('the response to the deletion is lost', () => {
     await waitForSignOut(app);
   });
 });
+
+describe('the backend has a restored or wrong database', () => {
+  /** `table` loses its row for the account, as it would in a backup from before that row. */
+  async function createAppAfterRestore({ table, column }) {
+    const { account, app } = await context.createSyncedApp();
+    const { pool } = context.backend;
+    await pool.query(`DELETE FROM ${table} WHERE ${column} = $1`, [account.accountId]);
+    await pool.query('UPDATE sync_epoch SET epoch = gen_random_uuid()');
+    return app;
+  }
+  const LOST_ACCOUNT = { table: 'accounts', column: 'id' };
+  const LOST_SESSION = { table: 'sessions', column: 'account_id' };
+
+  test('a device does not take a missing account for a deleted one', async () => {
+    const app = await createAppAfterRestore(LOST_ACCOUNT);
+
+    await app.session.detectAccountDeletion();
+
+    expect(app.session.getState().account).not.toBeNull();
+    expect(await getSetting(app.database, 'deletedAccountEmail')).toBeNull();
+  });
+
+  test.each([LOST_ACCOUNT, LOST_SESSION])(
+    'a device counts its synced lists as stored only there when $table lacks its row',
+    async (lostRow) => {
+      const app = await createAppAfterRestore(lostRow);
+
+      await app.sync();
+
+      const getListNames = async () => (await summarizeLocalOnlyData(app.database)).listNames;
+      await expect.poll(getListNames, POLL_OPTIONS).toEqual(['Groceries']);
+    },
+  );
+
+  test('a removal that was confirmed before the device knew removes nothing', async () => {
+    const app = await createAppAfterRestore(LOST_SESSION);
+
+    await app.session.signOut({ shouldRemoveData: true });
+
+    expect(await app.getListNames()).toEqual(['Groceries']);
+  });
+
+  test('a removal that was confirmed after the warning removes the data', async () => {
+    const app = await createAppAfterRestore(LOST_SESSION);
+    await app.session.detectAccountDeletion();
+
+    await app.session.signOut({ shouldRemoveData: true });
+
+    expect(await app.getListNames()).toEqual([]);
+  });
+
+  test('a deletion is not reported as done', async () => {
+    const app = await createAppAfterRestore(LOST_ACCOUNT);
+
+    await expect(app.session.deleteAccount({ shouldRemoveData: true })).rejects.toThrow();
+  });
+});

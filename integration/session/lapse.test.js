@@ -5,6 +5,7 @@ import { listItems, updateItem } from '../../client/src/database/items/items.js'
 import { deleteList } from '../../client/src/database/lists/lists.js';
 import { getSharedLists } from '../../client/src/database/sharing/sharedLists.js';
 import { listPurchases } from '../../client/src/database/spending/purchases.js';
+import { ApiError } from '../../client/src/services/api/ApiError.js';
 import { createNetworkError } from '../test/createTestDevice.js';
 import { setUpSessionTests } from '../test/setUpSessionTests.js';
 import { endUndoWindow, POLL_OPTIONS, syncInOrder } from '../test/setUpSyncTests.js';
@@ -60,6 +61,29 @@ describe('signing in without Pro', () => {
     expect(summary).toMatchObject({ listNames: [], changeCount: 0 });
   });
 
+  test('does not count them either after it joins an active list', async () => {
+    const { account } = await createLapsedAccount();
+    const newApp = await context.createApp(account);
+    await waitForDownload(newApp);
+
+    await newApp.session.sharing.joinList((await context.createSharedDevices()).code);
+    await newApp.sync();
+
+    const summary = await summarizeLocalOnlyData(newApp.database);
+    expect(summary).toMatchObject({ listNames: [], changeCount: 0 });
+  });
+
+  test('keeps them at a removal once the database has been restored', async () => {
+    const { account } = await createLapsedAccount();
+    const newApp = await context.createApp(account);
+    await waitForDownload(newApp);
+    await context.backend.pool.query('UPDATE sync_epoch SET epoch = gen_random_uuid()');
+
+    await newApp.session.signOut({ shouldRemoveData: true });
+
+    expect(await newApp.getListNames()).toEqual(['Groceries']);
+  });
+
   test('skips a list that the device has deleted', async () => {
     const { account, app, list } = await createLapsedAccount();
     await deleteList(app.database, list.id);
@@ -92,6 +116,20 @@ describe('signing in without Pro', () => {
     await newApp.session.refreshAccount();
 
     await expect.poll(newApp.getListNames, POLL_OPTIONS).toEqual(['Groceries']);
+  });
+
+  test('does not repeat a download that is too large', async () => {
+    const { account } = await createLapsedAccount();
+    const newApp = await context.createApp();
+    const exportAccount = vi.spyOn(newApp.apiClient.auth, 'exportAccount');
+    exportAccount.mockRejectedValue(new ApiError({ status: 413, code: 'export_too_large' }));
+    await newApp.signIn(account);
+    await expect.poll(() => newApp.session.getState().isExportTooLarge, POLL_OPTIONS).toBe(true);
+
+    await newApp.session.refreshAccount();
+    await newApp.sync();
+
+    expect(exportAccount).toHaveBeenCalledTimes(1);
   });
 
   test('doubles nothing after a renewal', async () => {

@@ -138,3 +138,8 @@ export async function notifyAccounts(client, accountIds) {
     values: [CHANGE_CHANNEL, accountIds],
   });
 }
+
+export async function readSyncEpoch(client) {
+  const { rows } = await client.query('SELECT epoch FROM sync_epoch');
+  return rows[0].epoch;
+}

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { LIMITS, parseBackup } from '@tallybag/common';
 import { createTestBackend } from '../../test/createTestBackend.js';
 import {
@@ -20,6 +21,13 @@ async function createOwnerWithList() {
   const item = createItemRecord(list);
   await owner.push(list, item);
   return { owner, list, item };
+}
+
+/** Returns a second instance on the same database, with other settings. */
+async function createBackendWithConfig(config) {
+  const otherBackend = await createTestBackend({ databaseUrl: backend.databaseUrl, config });
+  onTestFinished(otherBackend.close);
+  return otherBackend;
 }
 
 async function readExport(account) {
@@ -85,6 +93,34 @@ describe('GET /account/export', () => {
     expect(exports.map(({ items }) => items.length)).toEqual([1, 1]);
   });
 
+  test('answers export_too_large past the byte limit', async () => {
+    const { owner } = await createOwnerWithList();
+    const limitedBackend = await createBackendWithConfig({ maxExportBytes: 300 });
+
+    const response = await limitedBackend.request('GET', '/account/export', { account: owner });
+
+    expect([response.statusCode, response.json().code]).toEqual([413, 'export_too_large']);
+  });
+
+  test("holds no connection of the main thread's pool while it reads", async () => {
+    const { owner } = await createOwnerWithList();
+    const client = await backend.pool.connect();
+    await client.query('BEGIN; LOCK TABLE records');
+    const exportPromise = readExport(owner);
+    const waitersSql = `SELECT FROM pg_locks WHERE relation = 'records'::regclass AND NOT granted
+      AND database = (SELECT oid FROM pg_database WHERE datname = current_database())`;
+    await expect
+      .poll(async () => (await client.query(waitersSql)).rowCount, { timeout: 15_000 })
+      .toBe(1);
+
+    const otherBusyCount = backend.pool.totalCount - backend.pool.idleCount - 1;
+
+    await client.query('ROLLBACK');
+    client.release();
+    await exportPromise;
+    expect(otherBusyCount).toBe(0);
+  });
+
   test('needs a token', async () => {
     expect((await backend.request('GET', '/account/export')).statusCode).toBe(401);
   });
@@ -105,5 +141,26 @@ describe('GET /accounts/:accountId', () => {
     const response = await backend.request('GET', `/accounts/${account.accountId}`);
 
     expect(response.json().code).toBe('account_not_found');
+  });
+
+  test('answers epoch_changed for another epoch, whether or not the account exists', async () => {
+    const { accountId } = await backend.signIn();
+
+    const responses = await Promise.all(
+      [accountId, randomUUID()].map((id) =>
+        backend.request('GET', `/accounts/${id}?epoch=${randomUUID()}`),
+      ),
+    );
+
+    expect(responses.map(({ statusCode }) => statusCode)).toEqual([409, 409]);
+  });
+
+  test('answers 429 past the limit of one IP address', async () => {
+    const { app } = await createBackendWithConfig({ signInRequestsPerIp: 1 });
+    const lookUpAccount = () =>
+      app.inject({ url: `/accounts/${randomUUID()}`, remoteAddress: '192.0.2.1' });
+    await lookUpAccount();
+
+    expect((await lookUpAccount()).statusCode).toBe(429);
   });
 });

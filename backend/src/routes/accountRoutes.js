@@ -1,8 +1,9 @@
 import { finished } from 'node:stream';
 import { emailSchema, signInCodeSchema } from '@tallybag/common';
 import { z } from 'zod';
-import { assertAccountExists, deleteAccount } from '../services/accountService.js';
-import { createExportService } from '../services/createExportService.js';
+import { deleteAccount } from '../services/accountService.js';
+import { createAccountLookup } from '../services/createAccountLookup.js';
+import { createExportService } from '../services/export/createExportService.js';
 import { createSignInService } from '../services/createSignInService.js';
 import { revokeOtherSessions, revokeSession } from '../services/sessionService.js';
 import { createConcurrencyGuard } from './createConcurrencyGuard.js';
@@ -11,12 +12,18 @@ import { getBearerToken, requireAccount } from './guards.js';
 const codeRequestSchema = z.object({ email: emailSchema });
 const verifyRequestSchema = z.object({ email: emailSchema, code: signInCodeSchema });
 const accountParamsSchema = z.object({ accountId: z.guid() });
+const accountQuerySchema = z.object({ epoch: z.guid().optional() });
 
-export async function addAccountRoutes(app, { pool, mailer, config }) {
+export async function addAccountRoutes(app, { pool, mailer, databaseWorker, config }) {
   const signInService = createSignInService({ pool, mailer, config });
-  const exportService = createExportService(pool);
+  const assertAccountExists = createAccountLookup({ pool, config });
+  const exportService = createExportService({
+    pool,
+    databaseWorker,
+    maxBytes: config.maxExportBytes,
+  });
   const limitExports = createConcurrencyGuard({
-    description: 'exports per account',
+    description: 'Exports of one account',
     concurrency: 1,
     getKey: (request) => request.account.id,
   });
@@ -44,9 +51,9 @@ export async function addAccountRoutes(app, { pool, mailer, config }) {
 
   app.get(
     '/accounts/:accountId',
-    { schema: { params: accountParamsSchema } },
+    { schema: { params: accountParamsSchema, querystring: accountQuerySchema } },
     async (request, reply) => {
-      await assertAccountExists(pool, request.params.accountId);
+      await assertAccountExists({ ...request.params, ...request.query, ip: request.ip });
       return reply.code(204).send();
     },
   );

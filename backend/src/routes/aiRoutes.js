@@ -1,6 +1,6 @@
 import { CURRENCY_CODES, LIMITS, LIST_TYPES } from '@tallybag/common';
 import { z } from 'zod';
-import { ApiError } from '../ApiError.js';
+import { ApiError, createRequestCancelledError } from '../ApiError.js';
 import { createRateLimit } from '../services/createRateLimit.js';
 import { createConcurrencyGuard } from './createConcurrencyGuard.js';
 import { requirePro } from './guards.js';
@@ -34,8 +34,7 @@ const namesRequestSchema = z.object({
 async function runWithCancellation({ request, reply, timeoutMs }, runEngine) {
   // Fastify's request.signal aborts, and its handlerTimeout is cleared, once a POST body is read.
   const controller = new AbortController();
-  const abortOnDisconnect = () =>
-    controller.abort(new ApiError(499, 'request_cancelled', 'The client closed the connection'));
+  const abortOnDisconnect = () => controller.abort(createRequestCancelledError());
   const abortOnTimeout = () =>
     controller.abort(
       new ApiError(504, 'ai_timeout', `The engine exceeded the timeout of ${timeoutMs} ms`),

@@ -28,14 +28,13 @@ function serializePage({ recordJsons, ...fields }) {
   return `{${fieldsJson},"records":[${recordJsons.join(',')}]}`;
 }
 
-export async function addSyncRoutes(app, { pool, config }) {
+export async function addSyncRoutes(app, { pool, databaseWorker, config }) {
   const notifier = createChangeNotifier({ pool, databaseUrl: config.databaseUrl, logger: app.log });
   app.addHook('onListen', notifier.start);
   app.addHook('onClose', async () => notifier.stop());
   app.register(addLiveRoutes, { pool, notifier });
 
-  const pushService = createPushService({ pool, notifier, databaseUrl: config.databaseUrl });
-  app.addHook('onClose', pushService.close);
+  const pushService = createPushService({ pool, notifier, databaseWorker });
   const limitUploads = createConcurrencyGuard({
     description: 'Uploads of one account',
     concurrency: UPLOADS_PER_ACCOUNT,

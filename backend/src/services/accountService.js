@@ -1,6 +1,5 @@
-import { ApiError } from '../ApiError.js';
 import { withTransaction } from '../database/pool.js';
-import { deleteAccountRow, hasAccountRow } from '../repositories/accountRepository.js';
+import { deleteAccountRow } from '../repositories/accountRepository.js';
 import { deleteSignInCodes } from '../repositories/signInCodeRepository.js';
 import { deleteRateLimits } from './createRateLimit.js';
 import { hashAddress } from './hashAddress.js';
@@ -16,11 +15,4 @@ export async function deleteAccount(pool, { account, authSecret }) {
     await deleteAccountRow(client, account.id);
     await deleteRateLimits(client, [account.id, emailHash]);
   });
-}
-
-/** A deletion leaves no row, so a device learns of it by asking for the account's id. */
-export async function assertAccountExists(pool, accountId) {
-  if (!(await hasAccountRow(pool, accountId))) {
-    throw new ApiError(404, 'account_not_found', 'No account has accountId');
-  }
 }

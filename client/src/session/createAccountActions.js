@@ -1,5 +1,7 @@
 import { Mutex } from 'async-mutex';
+import { summarizeLocalOnlyData } from '../database/account/accountData.js';
 import { setSetting } from '../database/core/settings.js';
+import { checkAccountDeletion } from './checkAccountDeletion.js';
 import { clearStoredSession } from './storedSession.js';
 
 /** The ways in which a session ends: signing out, and the deletion of its account anywhere. */
@@ -20,7 +22,7 @@ export function createAccountActions(services, { sessionStore, localData, revoke
     if (account === null || !networkStatus.isOnline()) {
       return false;
     }
-    return apiClient.auth.isAccountDeleted(account.id).catch(() => false);
+    return checkAccountDeletion(services, account.id).catch(() => false);
   }
 
   /** Returns whether the account was deleted, in which case the data is kept and the user told. */
@@ -35,16 +37,23 @@ export function createAccountActions(services, { sessionStore, localData, revoke
     return true;
   }
 
-  /** Removes nothing if the account proves to be deleted: the user was told of other copies. */
+  async function countLocalOnlyChanges() {
+    return (await summarizeLocalOnlyData(database)).changeCount;
+  }
+
+  /** Removes nothing if the backend proves to hold less than the user was told that it holds. */
   async function signOut({ shouldRemoveData }) {
+    const confirmedChangeCount = await countLocalOnlyChanges();
     const isSignedOut = sessionStore.getState().account === null;
     if (isSignedOut || (shouldRemoveData && (await endSessionIfDeleted()))) {
       return { isDataRemoved: false };
     }
+    const isDataRemoved =
+      shouldRemoveData && (await countLocalOnlyChanges()) <= confirmedChangeCount;
     const token = sessionStore.getToken();
-    await endSession({ shouldRemoveData });
+    await endSession({ shouldRemoveData: isDataRemoved });
     revokeToken(token);
-    return { isDataRemoved: shouldRemoveData };
+    return { isDataRemoved };
   }
 
   async function deleteAccount({ shouldRemoveData }) {

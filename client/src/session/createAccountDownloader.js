@@ -20,6 +20,11 @@ export function createAccountDownloader({ apiClient, database }, { sessionStore,
       if (backup.lists.length > 0) {
         await syncEngine.syncNow();
       }
+    } catch (error) {
+      if (error.code !== 'export_too_large') {
+        throw error;
+      }
+      sessionStore.setActivity({ oversizedExportToken: token });
     } finally {
       sessionStore.setActivity({ isDownloading: false });
     }
@@ -38,7 +43,8 @@ export function createAccountDownloader({ apiClient, database }, { sessionStore,
     }
     const isNeeded =
       (await isDownloadNeeded(database, account.id)) && (await getIsSyncEnabled(database));
-    if (isNeeded && !sessionStore.getState().isDownloading) {
+    const { isDownloading, isExportTooLarge } = sessionStore.getState();
+    if (isNeeded && !isDownloading && !isExportTooLarge) {
       await downloadRecords(account.id, token);
     }
   };

@@ -13,21 +13,20 @@ export function createSessionStore({ database, tokenStore }, { initialSession, o
     token: null,
     isTokenRejected: false,
     isDownloading: false,
+    oversizedExportToken: null,
     payingAccountId: null,
   }));
   const mutex = new Mutex();
 
   /** The only source of `isPro`. It is derived on each call, so a late timer cannot extend it. */
   function getState() {
-    const { account, entitlement, isTokenRejected, isDownloading, payingAccountId } =
-      store.getState();
+    const { token, oversizedExportToken, payingAccountId, ...state } = store.getState();
+    const { account, entitlement } = state;
     const now = Date.now();
     const isPro = isProAt(entitlement, now);
     return {
-      account,
-      entitlement,
-      isTokenRejected,
-      isDownloading,
+      ...state,
+      isExportTooLarge: token !== null && token === oversizedExportToken,
       isPaymentPending: !isPro && account !== null && account.id === payingAccountId,
       isPro,
       subscriptionStatus: getSubscriptionStatus(entitlement, now),
@@ -94,7 +93,7 @@ export function createSessionStore({ database, tokenStore }, { initialSession, o
     reload: () => mutex.runExclusive(loadSession),
     reloadIfChanged,
     markTokenRejected,
-    // Takes `isDownloading` or `payingAccountId`, which are not stored.
+    // Takes `isDownloading`, `oversizedExportToken` or `payingAccountId`, which are not stored.
     setActivity: store.setState,
   };
 }

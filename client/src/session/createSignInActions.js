@@ -5,6 +5,7 @@ import {
   keepLocalData,
   removeLocalData,
 } from '../database/account/accountData.js';
+import { checkAccountDeletion } from './checkAccountDeletion.js';
 import { writeStoredSession } from './storedSession.js';
 
 /**
@@ -48,7 +49,7 @@ export function createSignInActions(services, dependencies) {
       return;
     }
     // The choice must count all of a deleted account's data as stored only here.
-    if (await apiClient.auth.isAccountDeleted(otherAccountId).catch(() => false)) {
+    if (await checkAccountDeletion(services, otherAccountId).catch(() => false)) {
       await keepLocalData(database, { isAccountDeleted: true });
     }
     pendingSignIn = { token, accountId, email };

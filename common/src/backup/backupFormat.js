@@ -22,6 +22,8 @@ const headerSchema = z.object({
   exportedAt: timestampSchema,
   // Record ids belong to the account that synchronized them, or to a joined list's owner.
   accountId: storableTextSchema.min(1).nullable(),
+  // Only in the backend's export: the epoch under which it stores these records.
+  syncEpoch: z.guid().optional(),
 });
 
 /** Returns the fields of a backup file that precede its collections. */

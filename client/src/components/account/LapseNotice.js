@@ -6,6 +6,7 @@ import { NoticeCard } from '../common/layout/NoticeCard.js';
 const APPEARANCES = {
   downloading: { emoji: '📚', tone: 'primary' },
   notDownloaded: { emoji: '⚠️', tone: 'warning' },
+  tooLarge: { emoji: '⚠️', tone: 'warning' },
   downloaded: { emoji: '📚', tone: 'primary' },
   paused: { emoji: '⏰', tone: 'warning' },
 };
@@ -19,13 +20,18 @@ export function LapseNotice({ style }) {
     return null;
   }
 
+  const renewAction = {
+    label: t('subscription.lapsed.action'),
+    onPress: () => navigation.navigate('Paywall'),
+  };
   const renewalActions = [
-    { label: t('subscription.lapsed.action'), onPress: () => navigation.navigate('Paywall') },
+    renewAction,
     { label: t('notices.dismiss'), variant: 'text', onPress: dismiss },
   ];
   const actionsByKind = {
     downloading: [{ label: t('lapse.downloading.action'), isLoading: true }],
     notDownloaded: [{ label: t('common:retry'), onPress: retry }],
+    tooLarge: [renewAction],
     downloaded: renewalActions,
     paused: renewalActions,
   };

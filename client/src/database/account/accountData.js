@@ -122,6 +122,11 @@ export function removeLocalData(database, { nextAccountId = null } = {}) {
   return database.write((transaction) => removeData(transaction, nextAccountId));
 }
 
+/** Makes every record count as stored only on the device, until a push stores it again. */
+export function markDataUnsynced(database) {
+  return database.write(markEverythingPending, { isRemote: true });
+}
+
 /** Signs out and keeps the data, which still belongs to its account. */
 export function keepLocalData(database, { isAccountDeleted = false } = {}) {
   return database.write(async (transaction) => {

@@ -2,7 +2,7 @@ import { flatMapBatches, RECORD_TYPES } from '@tallybag/common';
 
 import { RECORD_TABLES } from '../core/recordTables.js';
 import { readSetting, setSetting, writeSetting } from '../core/settings.js';
-import { markListsUploaded } from '../sync/serverState.js';
+import { markListsUploaded, storeEpoch } from '../sync/serverState.js';
 import { mergeRemoteRecords } from '../sync/storePullResponse.js';
 import { convertToSyncRecord } from '../sync/syncRecords.js';
 
@@ -30,6 +30,9 @@ export function resetDownload(database) {
  */
 export function storeDownload(database, { accountId, backup }) {
   async function storeRecords(transaction) {
+    if (backup.syncEpoch) {
+      await storeEpoch(transaction, backup.syncEpoch);
+    }
     const initialListCount = await countLists(transaction);
     for (const type of RECORD_TYPES) {
       await flatMapBatches(backup[RECORD_TABLES[type]], async (rows) => {

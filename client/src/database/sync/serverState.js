@@ -48,6 +48,14 @@ export async function markEverythingPending(transaction) {
   await transaction.modifyTable('uploaded_lists', 'DELETE FROM uploaded_lists');
 }
 
+/** Under another epoch, the server may lack any record that it acknowledged before. */
+export async function storeEpoch(transaction, epoch) {
+  if (epoch !== (await readServerState(transaction)).epoch) {
+    await markEverythingPending(transaction);
+    await transaction.modifyTable('sync_state', 'UPDATE sync_state SET epoch = ?', [epoch]);
+  }
+}
+
 /**
  * The server read `serverTime` between `sentAt` and now, which bounds the offset. The stored offset
  * moves only as far as those bounds require, so a slow response or a suspended app does not shift it.
@@ -72,15 +80,7 @@ export function writeResponse(database, { response, sentAt, signal }, callback) 
       throw new Error('The response belongs to a sync session that has ended');
     }
 
-    // Under another epoch, the server may lack any record that it acknowledged before.
-    const { epoch } = await readServerState(transaction);
-    if (response.epoch !== epoch) {
-      await markEverythingPending(transaction);
-      await transaction.modifyTable('sync_state', 'UPDATE sync_state SET epoch = ?', [
-        response.epoch,
-      ]);
-    }
-
+    await storeEpoch(transaction, response.epoch);
     await updateServerOffset(transaction, { serverTime: response.serverTime, sentAt });
     return callback(transaction);
   }

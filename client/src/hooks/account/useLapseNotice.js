@@ -2,7 +2,7 @@ import { useSetting } from '../common/useSetting.js';
 import { useLastSyncTime } from '../sync/useSyncSettings.js';
 import { useSession, useSessionState } from './useSession.js';
 
-/** `kind` is 'downloading', 'notDownloaded', 'downloaded', 'paused', or null for no notice. */
+/** `kind` is 'downloading', 'notDownloaded', 'tooLarge', 'downloaded', 'paused', or null. */
 export function useLapseNotice() {
   const { refreshAccount } = useSession();
   const hasLapsed = useSessionState(
@@ -11,6 +11,7 @@ export function useLapseNotice() {
   );
   const expiresAt = useSessionState((state) => state.entitlement.expiresAt);
   const isDownloading = useSessionState((state) => state.isDownloading);
+  const isExportTooLarge = useSessionState((state) => state.isExportTooLarge);
   const [isSyncEnabled] = useSetting('syncEnabled');
   const [listCount] = useSetting('downloadedListCount');
   const [dismissedLapseTime, setDismissedLapseTime] = useSetting('dismissedLapseTime');
@@ -21,7 +22,11 @@ export function useLapseNotice() {
       return null;
     }
     // A device that has synced since its sign-in has the lists already.
-    if (listCount === null && lastSyncAt === null) {
+    const areListsMissing = listCount === null && lastSyncAt === null;
+    if (areListsMissing && isExportTooLarge) {
+      return 'tooLarge';
+    }
+    if (areListsMissing) {
       return isDownloading ? 'downloading' : 'notDownloaded';
     }
     if (dismissedLapseTime === expiresAt) {

@@ -70,6 +70,12 @@ describe('a lapsed account', () => {
     expect(screen.queryByText('No lists yet')).toBeNull();
   });
 
+  test('is told when its data is too large to fetch', async () => {
+    await renderLapsedApp(() => ({ status: 413, data: { code: 'export_too_large' } }));
+
+    expect(await screen.findByText('Too much to fetch at once')).toBeOnTheScreen();
+  });
+
   test('is told that sync is paused until it dismisses the notice', async () => {
     await renderLapsedApp(sendEmptyExport);
     await screen.findByText('Sync is paused');

@@ -5,13 +5,18 @@ export function createAuthApi(sendRequest) {
     return sendRequest({ method: 'POST', url, data, token: null });
   }
 
-  async function isAccountDeleted(accountId) {
+  /** Resolves to 'active', 'deleted', or 'unknown' under another `epoch` or past the rate limit. */
+  async function getAccountStatus(accountId, epoch) {
     try {
-      await sendRequest({ method: 'GET', url: `/accounts/${accountId}`, token: null });
-      return false;
+      const url = `/accounts/${accountId}`;
+      await sendRequest({ method: 'GET', url, params: { epoch }, token: null });
+      return 'active';
     } catch (error) {
       if (error.code === 'account_not_found') {
-        return true;
+        return 'deleted';
+      }
+      if (['epoch_changed', 'rate_limited'].includes(error.code)) {
+        return 'unknown';
       }
       throw error;
     }
@@ -23,7 +28,7 @@ export function createAuthApi(sendRequest) {
     // Takes the token because the device has already cleared it.
     signOut: (token) => sendRequest({ method: 'POST', url: '/auth/sign-out', data: {}, token }),
     signOutOthers: () => sendRequest({ method: 'POST', url: '/auth/sign-out-others', data: {} }),
-    isAccountDeleted,
+    getAccountStatus,
     // Resolves to the text of a backup.
     exportAccount: (token) =>
       sendRequest({

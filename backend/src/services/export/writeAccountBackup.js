@@ -1,3 +1,4 @@
+import { appendFileSync } from 'node:fs';
 import {
   applyFieldDefaults,
   createBackupHeader,
@@ -8,7 +9,10 @@ import {
   RECORD_DEFINITIONS,
   RECORD_TYPES,
 } from '@tallybag/common';
-import { readAccountRecords } from '../repositories/exportRepository.js';
+import { ApiError, createRequestCancelledError } from '../../ApiError.js';
+import { withTransaction } from '../../database/pool.js';
+import { readAccountRecords, startSnapshot } from '../../repositories/exportRepository.js';
+import { readSyncEpoch } from '../../repositories/syncAccountRepository.js';
 
 /**
  * Returns the one record that a backup holds for `records`, which share an id. As on a device, a
@@ -46,8 +50,9 @@ async function* generateCollection(client, { accountId, type }) {
 }
 
 /** Yields, in parts, the text of a backup of the account's lists and history. It omits joined lists. */
-export async function* generateAccountBackup(client, accountId) {
-  const header = createBackupHeader({ exportedAt: Date.now(), accountId });
+async function* generateAccountBackup(client, accountId) {
+  const syncEpoch = await readSyncEpoch(client);
+  const header = createBackupHeader({ exportedAt: Date.now(), accountId, syncEpoch });
   yield JSON.stringify(header).slice(0, -1);
   for (const type of RECORD_TYPES) {
     yield `,"${RECORD_DEFINITIONS[type].table}":[`;
@@ -55,4 +60,22 @@ export async function* generateAccountBackup(client, accountId) {
     yield ']';
   }
   yield '}';
+}
+
+/** Runs in the database worker. Writes one snapshot of the account to `fileDescriptor`. */
+export function writeAccountBackup(pool, { accountId, fileDescriptor, maxBytes, abortFlag }) {
+  return withTransaction(pool, async (client) => {
+    await startSnapshot(client);
+    let byteCount = 0;
+    for await (const text of generateAccountBackup(client, accountId)) {
+      if (Atomics.load(abortFlag, 0) === 1) {
+        throw createRequestCancelledError();
+      }
+      byteCount += Buffer.byteLength(text);
+      if (byteCount > maxBytes) {
+        throw new ApiError(413, 'export_too_large', `The export exceeds ${maxBytes} bytes`);
+      }
+      appendFileSync(fileDescriptor, text);
+    }
+  });
 }
