@@ -10,6 +10,7 @@ export const LIMITS = {
   travelerCount: 12,
   nightCount: 365,
   storeNameLength: 40,
+  displayNameLength: 30,
   minQuantity: 0.01,
   maxQuantity: 9999,
   quantityDecimals: 3,

@@ -18,3 +18,14 @@ export async function hasAccountRow(client, accountId) {
   const { rowCount } = await client.query('SELECT FROM accounts WHERE id = $1', [accountId]);
   return rowCount > 0;
 }
+
+export async function findDisplayName(client, accountId) {
+  const { rows } = await client.query('SELECT display_name FROM accounts WHERE id = $1', [
+    accountId,
+  ]);
+  return rows[0]?.display_name ?? null;
+}
+
+export async function updateChosenName(client, { accountId, chosenName }) {
+  await client.query('UPDATE accounts SET chosen_name = $2 WHERE id = $1', [accountId, chosenName]);
+}

@@ -29,7 +29,8 @@ export async function setMembershipPaused(client, { scopeId, accountId, isPaused
 /** Returns `{ accountId, email, role }` for the owner of a live scope, then for each guest. */
 export async function listScopeMembers(client, scopeId) {
   const { rows } = await client.query(
-    `SELECT accounts.id AS "accountId", accounts.email, members.role
+    `SELECT accounts.id AS "accountId", accounts.email, members.role,
+       accounts.display_name AS "displayName"
      FROM (
        SELECT owner_id AS account_id, 'owner' AS role, NULL AS joined_at
        FROM scopes WHERE id = $1 AND NOT is_deleted

@@ -5,7 +5,7 @@ export const CHANGE_CHANNEL = 'account_changes';
 // Everything that decides what a pull returns, as columns of a query on accounts.
 const SYNC_STATE_COLUMNS = `
   accounts.id AS "accountId",
-  split_part(email, '@', 1) AS "displayName",
+  display_name AS "displayName",
   (SELECT epoch FROM sync_epoch),
   sync_version AS version,
   is_sync_paused AS "isPaused",
@@ -36,12 +36,31 @@ const FIND_SYNC_STATE_SQL = `
   SELECT to_json(state) AS state
   FROM (SELECT ${SYNC_STATE_COLUMNS} FROM accounts WHERE id = $1) AS state`;
 
+// The members of each shared list of the account, owner first, by list id.
+const LIST_MEMBERS_COLUMN = `(
+  SELECT coalesce(json_object_agg(scope_id, (
+    SELECT json_agg(
+      json_build_object('accountId', member.id, 'displayName', member.display_name)
+      ORDER BY joined_at NULLS FIRST
+    )
+    FROM (
+      SELECT shared.owner_id AS account_id, NULL AS joined_at
+      UNION ALL SELECT account_id, joined_at FROM memberships WHERE scope_id = shared.scope_id
+    ) AS members
+    JOIN accounts AS member ON member.id = members.account_id
+  )), '{}')
+  FROM (
+    SELECT scope_id, owner_id FROM memberships WHERE account_id = accounts.id
+    UNION SELECT scope_id, owner_id FROM memberships WHERE owner_id = accounts.id
+  ) AS shared
+) AS "listMembers"`;
+
 // A candidate that is not in the page shows that another page follows. octet_length reads only the
 // header of a large value. The subqueries around $4 hide its value from the planner, which then
 // reuses one plan instead of planning each call.
 const FIND_SYNC_PAGE_SQL = `
   WITH account AS MATERIALIZED (
-    SELECT ${SYNC_STATE_COLUMNS},
+    SELECT ${SYNC_STATE_COLUMNS}, ${LIST_MEMBERS_COLUMN},
       CASE WHEN $2 = (SELECT epoch::text FROM sync_epoch) AND $3 <= sync_version
         THEN $3 ELSE 0
       END AS "afterVersion"

@@ -1,7 +1,7 @@
 import { finished } from 'node:stream';
-import { emailSchema, signInCodeSchema } from '@tallybag/common';
+import { chosenNameSchema, emailSchema, signInCodeSchema } from '@tallybag/common';
 import { z } from 'zod';
-import { deleteAccount } from '../services/accountService.js';
+import { deleteAccount, getProfile, updateProfile } from '../services/accountService.js';
 import { createAccountLookup } from '../services/createAccountLookup.js';
 import { createExportService } from '../services/export/createExportService.js';
 import { createSignInService } from '../services/createSignInService.js';
@@ -13,6 +13,7 @@ const codeRequestSchema = z.object({ email: emailSchema });
 const verifyRequestSchema = z.object({ email: emailSchema, code: signInCodeSchema });
 const accountParamsSchema = z.object({ accountId: z.guid() });
 const accountQuerySchema = z.object({ epoch: z.guid().optional() });
+const profileRequestSchema = z.object({ displayName: chosenNameSchema });
 
 export async function addAccountRoutes(app, { pool, mailer, databaseWorker, config }) {
   const signInService = createSignInService({ pool, mailer, config });
@@ -56,6 +57,16 @@ export async function addAccountRoutes(app, { pool, mailer, databaseWorker, conf
       await assertAccountExists({ ...request.params, ...request.query, ip: request.ip });
       return reply.code(204).send();
     },
+  );
+
+  app.get('/account/profile', { onRequest: requireAccount }, (request) =>
+    getProfile(pool, request.account.id),
+  );
+
+  app.post(
+    '/account/profile',
+    { onRequest: requireAccount, schema: { body: profileRequestSchema } },
+    (request) => updateProfile(pool, { accountId: request.account.id, ...request.body }),
   );
 
   app.get(

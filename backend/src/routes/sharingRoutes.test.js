@@ -158,8 +158,18 @@ describe('members', () => {
     const { members } = await guest.sendRequest('GET', `/lists/${list.id}/members`);
 
     expect(members).toEqual([
-      { accountId: owner.accountId, email: owner.email, role: 'owner' },
-      { accountId: guest.accountId, email: guest.email, role: 'guest' },
+      {
+        accountId: owner.accountId,
+        email: owner.email,
+        displayName: owner.email.split('@')[0],
+        role: 'owner',
+      },
+      {
+        accountId: guest.accountId,
+        email: guest.email,
+        displayName: guest.email.split('@')[0],
+        role: 'guest',
+      },
     ]);
   });
 

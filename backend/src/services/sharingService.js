@@ -69,7 +69,7 @@ function assertOwner(scope, accountId) {
   }
 }
 
-async function publishChange(client, accountIds) {
+export async function publishChange(client, accountIds) {
   await advanceSyncVersions(client, accountIds);
   await notifyAccounts(client, accountIds);
 }

@@ -3,3 +3,4 @@ export * from './groupItems.js';
 export { formatItemName, formatShortAmount } from './formatItem.js';
 export * from './itemRows.js';
 export * from './sections.js';
+export * from './stores.js';

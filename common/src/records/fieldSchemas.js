@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { ITEM_SOURCES, LIST_TYPES, PRICE_BASES } from '../enums.js';
 import { LIMITS } from '../limits.js';
-import { normalizeWhitespace } from '../normalizeName.js';
+import { normalizeName, normalizeWhitespace } from '../normalizeName.js';
 
 const MAX_CATEGORY_ID_LENGTH = 64;
 const MAX_CATEGORY_ICON_LENGTH = 32;
@@ -78,3 +78,9 @@ export const timestampSchema = z.int().min(0).max(MAX_DATE_MS);
 export const checkCountSchema = z.int().nonnegative();
 /** As long as the longest email address, from which it can be derived. */
 export const displayNameSchema = z.string().min(1).max(254);
+
+/** A display name that the user types. One of invisible characters counts as empty. */
+export const chosenNameSchema = singleLineSchema
+  .overwrite((name) => (normalizeName(name) === '' ? '' : name))
+  .min(1)
+  .max(LIMITS.displayNameLength);

@@ -105,6 +105,7 @@ export async function pullChanges(pool, { token, since, limit }) {
     removedScopeIds: removals.map(({ scopeId }) => scopeId),
     removalReasons: Object.fromEntries(removals.map(({ scopeId, reason }) => [scopeId, reason])),
     sharedLists: describeSharedLists(state),
+    listMembers: state.listMembers,
     isPro: !state.isPaused,
     displayName: state.displayName,
     cursor: `${state.epoch}.${lastVersion}`,

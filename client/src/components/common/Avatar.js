@@ -11,7 +11,7 @@ export function Avatar({ name, size, variant, color, background }) {
   return (
     <PaperAvatar.Text
       aria-hidden
-      label={name[0].toUpperCase()}
+      label={[...name][0].toUpperCase()}
       size={size}
       color={colors[color]}
       maxFontSizeMultiplier={1}

@@ -16,11 +16,17 @@ const SYNCED_TABLES = [
   'restored_records',
   'unsent_changes',
   'removed_items',
+  'seen_items',
   ...SERVER_STATE_TABLES,
 ];
 const DEVICE_TABLES = ['ai_jobs', 'lost_lists'];
 // The settings that last from one sign-in to its sign-out.
-const SESSION_SETTINGS = ['dismissedLapseTime', 'downloadedListCount', 'invitations'];
+const SESSION_SETTINGS = [
+  'dismissedLapseTime',
+  'downloadedListCount',
+  'invitations',
+  'listMembers',
+];
 
 async function clearSessionSettings(transaction) {
   await deleteRows(transaction, 'settings', 'key', SESSION_SETTINGS);
@@ -44,6 +50,7 @@ async function assignData(transaction, accountId) {
   await resetServerState(transaction, { shouldForgetEpoch: true });
   await writeSetting(transaction, 'dataAccountId', accountId);
   await writeSetting(transaction, 'syncEnabled', true);
+  await writeSetting(transaction, 'displayName', null);
   await writeSetting(transaction, 'deletedAccountEmail', null);
   await clearSessionSettings(transaction);
 }

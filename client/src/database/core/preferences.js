@@ -1,15 +1,17 @@
 import {
   amountMinorSchema,
   categoryIdSchema,
+  categoryOrderSchema,
   DEFAULT_VALUE_TIMESTAMP,
   deriveRecordId,
   recordIdSchema,
   RECORD_DEFINITIONS,
+  storeNameSchema,
   timestampSchema,
 } from '@tallybag/common';
 
 import { updateRecord } from './records.js';
-import { findLiveRecord, saveRecords } from './recordTables.js';
+import { findLiveRecord, JSON_ARRAY_SQL, saveRecords } from './recordTables.js';
 
 /** The subject of a kind that has one value for the whole account. */
 export const NO_SUBJECT = '';
@@ -24,6 +26,10 @@ const VALUE_SCHEMAS = {
   restockTarget: recordIdSchema,
   // By currency: the budget of Spending, in minor units.
   monthlyBudget: amountMinorSchema,
+  // By product key: the store that the user chose.
+  store: storeNameSchema,
+  // By store key: its aisle order.
+  storeAisleOrder: categoryOrderSchema,
 };
 
 /** Every device gives a key the same id, so their values merge as one record. */
@@ -45,12 +51,15 @@ export async function readPreference(reader, kind, subject = NO_SUBJECT) {
   return row && parseStoredValue(kind, JSON.parse(row.value));
 }
 
-/** Returns the values of `kind` that are set, in a map by subject. */
-export async function readPreferences(reader, kind) {
-  const rows = await reader.getAll(
-    'SELECT subject, value FROM preferences WHERE kind = ? AND value IS NOT NULL',
-    [kind],
-  );
+/** Returns the values of `kind` that are set, in a map by subject: all, or those of `subjects`. */
+export async function readPreferences(reader, kind, subjects) {
+  const sql = 'SELECT subject, value FROM preferences WHERE kind = ? AND value IS NOT NULL';
+  const rows = subjects
+    ? await reader.getAll(`${sql} AND subject IN ${JSON_ARRAY_SQL}`, [
+        kind,
+        JSON.stringify(subjects),
+      ])
+    : await reader.getAll(sql, [kind]);
   const entries = rows.map((row) => [row.subject, parseStoredValue(kind, JSON.parse(row.value))]);
   return new Map(entries.filter(([, value]) => value !== null));
 }

@@ -3,6 +3,7 @@ import { readPreferences } from '../core/preferences.js';
 import { deleteRecords } from '../core/records.js';
 import { requireLiveRecord } from '../core/recordTables.js';
 import { writeUndoable } from '../core/undo.js';
+import { saveEntryStores } from '../stores/itemStores.js';
 import { insertItems } from './insertItems.js';
 import { createItemDraft } from './itemDrafts.js';
 import { selectProductRows } from './itemRows.js';
@@ -35,6 +36,7 @@ export async function addEntries(transaction, list, inputs) {
   const earlierRows = await selectProductRows(transaction, list, entries);
   const histories = await selectProductHistories(transaction, list, entries, earlierRows);
   const categoryChoices = await updateCategoryChoices(transaction, entries);
+  await saveEntryStores(transaction, entries);
 
   const drafts = [];
   const replacedRows = [];

@@ -4,10 +4,10 @@ import { recordCheck } from './checkItems.js';
 import { editItem } from './items.js';
 
 /** Applies `changes` to a row and checks it, in one transaction. */
-export function putItemInCart(database, itemId, changes) {
+export function putItemInCart(database, itemId, changes, { selectedStore } = {}) {
   return database.write(async (transaction) => {
     const row = await editItem(transaction, itemId, changes);
-    await recordCheck(transaction, row.id);
+    await recordCheck(transaction, row.id, { selectedStore });
   });
 }
 

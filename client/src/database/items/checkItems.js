@@ -24,8 +24,11 @@ async function getNextCheckCount(reader, record) {
   return Math.max(record.checkCount, lastCount ?? 0) + 1;
 }
 
-/** Checks a row and records its purchase. Has no effect on a checked or deleted row. */
-export async function recordCheck(transaction, itemId) {
+/**
+ * Checks a row and records its purchase, made under the chip `selectedStore` if there is one. Has no
+ * effect on a checked or deleted row.
+ */
+export async function recordCheck(transaction, itemId, { selectedStore } = {}) {
   const group = await findItemGroup(transaction, itemId);
   if (!group || group.row.checked) {
     return;
@@ -36,7 +39,8 @@ export async function recordCheck(transaction, itemId) {
     checkedAt: transaction.now,
     checkCount: await getNextCheckCount(transaction, record),
   };
-  await insertPurchase(transaction, list, await updateRecord(transaction, 'item', record, changes));
+  const checkedRecord = await updateRecord(transaction, 'item', record, changes);
+  await insertPurchase(transaction, list, checkedRecord, { selectedStore });
 }
 
 /** Returns by how much checking the row of `group` exceeds the budget, if that check crosses it. */
@@ -52,11 +56,11 @@ async function calculateOverBudget(reader, { list, row }) {
 }
 
 /** Returns `{ overBudgetMinor }`, which is null unless this check takes Spent over the budget. */
-export function checkItem(database, itemId, options) {
+export function checkItem(database, itemId, { selectedStore, ...options } = {}) {
   return database.write(async (transaction) => {
     const group = await findItemGroup(transaction, itemId);
     const overBudgetMinor = group && (await calculateOverBudget(transaction, group));
-    await recordCheck(transaction, itemId);
+    await recordCheck(transaction, itemId, { selectedStore });
     return { overBudgetMinor };
   }, options);
 }

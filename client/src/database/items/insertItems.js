@@ -1,5 +1,6 @@
 import { insertRecords } from '../core/records.js';
 import { selectRecordsByIds } from '../core/recordTables.js';
+import { getSharingFields } from '../sharing/sharedHistory.js';
 import { convertToFields, convertToItem, selectProductRows } from './itemRows.js';
 
 /** Inserts an open record into `list` for each draft: an object with the fields of an item. */
@@ -10,10 +11,12 @@ export async function insertItemRecords(transaction, list, drafts) {
     [list.id],
   );
   const firstCreatedAt = Math.max(transaction.now, (lastCreatedAt ?? -1) + 1);
+  const { buyerId: addedBy } = await getSharingFields(transaction, list.id);
   const valuesList = drafts.map((draft, index) => ({
     ...convertToFields(draft, list.currency),
     listId: list.id,
     replacesId: draft.replacesId,
+    addedBy,
     createdAt: firstCreatedAt + index,
   }));
   return insertRecords(transaction, 'item', valuesList);

@@ -4,6 +4,7 @@ import {
   CATEGORY_IDS,
   FALLBACK_CATEGORY_ID,
   getProductKey,
+  isSameStore,
   matchCategory,
 } from '@tallybag/common';
 
@@ -12,7 +13,8 @@ import {
   resolveCategoryFields,
   saveCategoryChoice,
 } from '../categories/itemCategories.js';
-import { createPriceFields } from './itemPrices.js';
+import { createPriceFields, findReusablePrice } from './itemPrices.js';
+import { selectProductHistories } from './productHistories.js';
 
 /** Returns the price fields of `row` after `changes`, or no fields if the price is not affected. */
 export function getPriceChanges(row, changes, currency) {
@@ -29,6 +31,25 @@ export function getPriceChanges(row, changes, currency) {
   // Adapting a valid price to another unit can exceed the limit.
   amountMinorSchema.nullable().parse(unitPriceMinor);
   return createPriceFields({ unitPriceMinor, priceBasis, unit }, currency);
+}
+
+/**
+ * Returns the price fields for an open `row` that `changes` only move to another store: the last
+ * price there, unless the row's price was typed. Otherwise it returns no fields.
+ */
+export async function getStorePriceChanges(reader, { list, row }, { store, ...otherChanges }) {
+  const hasTypedPrice = row.unitPriceMinor !== null && !row.isPriceRecalled;
+  const isMoved = store && !isSameStore(store, row.store) && Object.keys(otherChanges).length === 0;
+  if (!isMoved || row.checked || hasTypedPrice || row.mismatchedPrice) {
+    return {};
+  }
+  const histories = await selectProductHistories(reader, list, [row], []);
+  const price = histories
+    .get(row.normalizedName)
+    .lastPrices.filter((line) => isSameStore(line.store, store))
+    .map((line) => findReusablePrice(line, row))
+    .find(Boolean);
+  return price ? createPriceFields({ ...row, ...price, isPriceRecalled: true }, list.currency) : {};
 }
 
 /** Only a person picks a custom category, and that may have been another member of the list. */

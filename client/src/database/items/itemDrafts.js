@@ -1,4 +1,4 @@
-import { getDefaultPriceBasis, isPortionUnit } from '@tallybag/common';
+import { getDefaultPriceBasis, isPortionUnit, sortPricesByStore } from '@tallybag/common';
 import { isSameDay } from 'date-fns/isSameDay';
 
 import { findReusablePrice } from './itemPrices.js';
@@ -28,6 +28,11 @@ export function choosePrice(draft, pricedLines) {
     : { priceBasis: getDefaultPriceBasis(draft.unit), isPriceRecalled: false };
 }
 
+/** Returns the store of a product that has no open row, or null. */
+export function recallStore({ recalledStore, checkedRow }) {
+  return recalledStore ?? checkedRow?.store ?? null;
+}
+
 /** A row checked today stays in Done, so that today's spent amount does not fall. */
 function isReplaceable(checkedRow, now) {
   return checkedRow !== null && checkedRow.checkedAt < now && !isSameDay(checkedRow.checkedAt, now);
@@ -40,16 +45,20 @@ function isReplaceable(checkedRow, now) {
 export function createItemDraft(entry, history, now) {
   const { openRows, checkedRow, lastPurchase, lastPrices } = history;
   if (openRows.length > 0) {
-    const draft = { ...entry, ...choosePrice(entry, [...openRows, ...lastPrices]) };
+    const store = entry.store ?? openRows[0].store;
+    const pricedLines = sortPricesByStore([...openRows, ...lastPrices], store);
+    const draft = { ...entry, ...choosePrice(entry, pricedLines), store };
     return { draft, replacedRow: null, similarItem: openRows[0] };
   }
 
   const boughtItem = checkedRow ?? lastPurchase;
   const restoredEntry = { ...entry, ...(boughtItem && getRestoredFields(entry, boughtItem)) };
+  const store = entry.store ?? recallStore(history);
   const draft = {
     ...checkedRow,
     ...restoredEntry,
-    ...choosePrice(restoredEntry, lastPrices),
+    ...choosePrice(restoredEntry, sortPricesByStore(lastPrices, store)),
+    store,
     mismatchedPrice: null,
     // An add with its own amount counts in full, whatever another device puts back.
     replacesId: entry.hasAmount ? null : getReplacedId(history),

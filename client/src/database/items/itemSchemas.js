@@ -2,9 +2,11 @@ import {
   getDefaultPriceBasis,
   itemEntrySchema,
   getProductKey,
+  getStoreKey,
   normalizeUnit,
   noteSchema,
   RECORD_DEFINITIONS,
+  storeNameSchema,
   unitSchema,
 } from '@tallybag/common';
 import { z } from 'zod';
@@ -12,6 +14,11 @@ import { z } from 'zod';
 const NORMALIZING_SHAPE = {
   unit: unitSchema.transform((unit) => normalizeUnit(unit)).nullish(),
   note: noteSchema.transform((note) => note || null).nullish(),
+  store: z
+    .string()
+    .transform((store) => (getStoreKey(store) ? store : null))
+    .pipe(storeNameSchema.nullable())
+    .nullish(),
 };
 
 export const itemChangesSchema = RECORD_DEFINITIONS.item.inputSchema

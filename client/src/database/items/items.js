@@ -6,9 +6,10 @@ import { deleteRecords, updateRecords } from '../core/records.js';
 import { findLiveRecord, requireLiveRecord } from '../core/recordTables.js';
 import { writeUndoable } from '../core/undo.js';
 import { updatePurchasesOfItems } from '../spending/followItems.js';
+import { saveStoreChange } from '../stores/itemStores.js';
 import { markUnsentEdits } from '../sync/unsentChanges.js';
 import { insertItems } from './insertItems.js';
-import { getCategoryChanges, getPriceChanges } from './itemChanges.js';
+import { getCategoryChanges, getPriceChanges, getStorePriceChanges } from './itemChanges.js';
 import {
   combineItemGroup,
   findItemGroup,
@@ -48,7 +49,11 @@ export async function editItem(transaction, itemId, input) {
   const changes = itemChangesSchema.parse(input);
   const { quantity, unit, unitPriceMinor, priceBasis, categoryId, ...details } = changes;
   const amount = { quantity: quantity ?? row.quantity, unit: unit === undefined ? row.unit : unit };
-  const priceChanges = getPriceChanges(row, changes, list.currency);
+  const priceChanges = {
+    ...getPriceChanges(row, changes, list.currency),
+    ...(await getStorePriceChanges(transaction, group, changes)),
+  };
+  await saveStoreChange(transaction, row, changes);
   const fields = {
     ...details,
     ...priceChanges,
@@ -68,6 +73,13 @@ export async function editItem(transaction, itemId, input) {
 
 export function updateItem(database, itemId, changes, options) {
   return database.write((transaction) => editItem(transaction, itemId, changes), options);
+}
+
+/** Puts a row in the store `storeName`, or in none if that is null. */
+export function setItemStore(database, itemId, storeName) {
+  return writeUndoable(database, async (transaction) => ({
+    item: await editItem(transaction, itemId, { store: storeName }),
+  }));
 }
 
 /** Applies the AI's category for `item`, as it was added, unless the user has decided otherwise. */

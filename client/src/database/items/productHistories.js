@@ -2,14 +2,17 @@ import { getListTraits, isSameSection } from '@tallybag/common';
 
 import { JSON_ARRAY_SQL } from '../core/recordTables.js';
 import { createNoteFilter } from '../spending/purchases.js';
+import { selectRecalledStores } from '../stores/itemStores.js';
 
 const PURCHASE_CONDITION = `normalizedName IN ${JSON_ARRAY_SQL} AND NOT isReversed AND deletedAt IS NULL`;
 
 // With a single MAX aggregate, SQLite takes the other columns from the row that has the maximum.
 const LAST_PRICES_SQL = `
-  SELECT normalizedName, quantity, unit, unitPriceMinor, priceBasis, MAX(completedAt) AS completedAt
+  SELECT normalizedName, quantity, unit, unitPriceMinor, priceBasis,
+    COALESCE(store, selectedStore) AS store, MAX(completedAt) AS completedAt
   FROM purchases WHERE ${PURCHASE_CONDITION} AND currency = ? AND unitPriceMinor IS NOT NULL
-  GROUP BY normalizedName, unit, IIF(priceBasis = 'total', quantity, NULL)
+  GROUP BY normalizedName, unit, IIF(priceBasis = 'total', quantity, NULL),
+    COALESCE(store, selectedStore)
   ORDER BY completedAt DESC`;
 
 // As for the lightbulb, a shopping list draws on all shopping lists, and any other on itself.
@@ -23,13 +26,14 @@ const LAST_PURCHASES_SQL = `
  * Returns, by the `normalizedName` of each of `entries`, what `list` knows of that product:
  * - `openRows` and `checkedRows`, both taken from `rows`.
  * - `lastPurchase`, or null. Its note is one that the list may recall.
- * - `lastPrices` in the list's currency, newest first: one for each unit and each whole amount.
+ * - `lastPrices` in the list's currency, newest first: one for each store, unit and whole amount.
+ * - `recalledStore`, or null.
  */
 export async function selectProductHistories(reader, list, entries, rows) {
   const histories = new Map(
     entries.map(({ normalizedName }) => [
       normalizedName,
-      { openRows: [], checkedRows: [], lastPurchase: null, lastPrices: [] },
+      { openRows: [], checkedRows: [], lastPurchase: null, lastPrices: [], recalledStore: null },
     ]),
   );
   for (const row of rows.filter(({ normalizedName }) => histories.has(normalizedName))) {
@@ -48,6 +52,9 @@ export async function selectProductHistories(reader, list, entries, rows) {
     : [];
   for (const price of prices) {
     histories.get(price.normalizedName).lastPrices.push(price);
+  }
+  for (const [key, store] of await selectRecalledStores(reader, list, [...histories.keys()])) {
+    histories.get(key).recalledStore = store;
   }
   return histories;
 }

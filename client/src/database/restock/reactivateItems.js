@@ -6,7 +6,7 @@ import { deleteRecords } from '../core/records.js';
 import { requireLiveRecord } from '../core/recordTables.js';
 import { writeUndoable } from '../core/undo.js';
 import { insertItems } from '../items/insertItems.js';
-import { choosePrice } from '../items/itemDrafts.js';
+import { choosePrice, recallStore } from '../items/itemDrafts.js';
 import { selectProductRows } from '../items/itemRows.js';
 import { parseEntry } from '../items/itemSchemas.js';
 import {
@@ -53,6 +53,7 @@ export function reactivateItems(database, listId, suggestions) {
         ...entry,
         ...choosePrice(entry, lastPrices),
         ...category,
+        store: recallStore(history),
         isPriceRecalled: true,
         mismatchedPrice: null,
         replacesId: getReplacedId(history),

@@ -1,14 +1,7 @@
-import { readSetting, writeSetting } from '../core/settings.js';
+import { readSetting } from '../core/settings.js';
 
 export async function isListShared(reader, listId) {
   return Boolean(await reader.getFirst('SELECT 1 FROM shared_lists WHERE listId = ?', [listId]));
-}
-
-/** Keeps the account's name from a pull, so that a purchase made offline can carry it. */
-export async function storeDisplayName(transaction, { displayName = null }) {
-  if (displayName !== (await readSetting(transaction, 'displayName'))) {
-    await writeSetting(transaction, 'displayName', displayName);
-  }
 }
 
 /** Returns the scope and the buyer for a new record of shared history on the list `listId`. */

@@ -8,7 +8,12 @@ import { storeLineTotals } from '../trips/tripLines.js';
 import { getPurchaseDetails } from './followItems.js';
 
 /** Records the check of `item`, a record of `list`. */
-export async function insertPurchase(transaction, list, item, { isReversed = false } = {}) {
+export async function insertPurchase(
+  transaction,
+  list,
+  item,
+  { isReversed = false, selectedStore = null } = {},
+) {
   return insertRecord(transaction, 'purchase', {
     ...getPurchaseDetails(item, list),
     ...(await getSharingFields(transaction, list.id)),
@@ -18,6 +23,7 @@ export async function insertPurchase(transaction, list, item, { isReversed = fal
     completedAt: item.checkedAt,
     checkCount: item.checkCount,
     isReversed,
+    selectedStore,
   });
 }
 

@@ -10,7 +10,7 @@ import { preserveRestoredRecords } from '../backup/restoredRecords.js';
 import { keepUnsentChanges, settleUnsentChanges } from './offerBack.js';
 import { markListsUploaded, writeResponse } from './serverState.js';
 import { replaceSharedLists } from '../sharing/sharedLists.js';
-import { storeDisplayName } from '../sharing/sharedHistory.js';
+import { storeMemberNames } from '../sharing/listMembers.js';
 import { updateOutdatedPurchases } from '../spending/followItems.js';
 import { applySharedReversals } from '../spending/sharedReversals.js';
 import { convertToRow, convertToSyncRecord } from './syncRecords.js';
@@ -132,7 +132,7 @@ export function storePullResponse(database, { response, sentAt, signal }) {
     await applySharedReversals(transaction, response.records);
     await markListsUploaded(transaction, response.records);
     await replaceSharedLists(transaction, response);
-    await storeDisplayName(transaction, response);
+    await storeMemberNames(transaction, response);
     await transaction.modifyTable('sync_state', 'UPDATE sync_state SET cursor = ?', [
       response.cursor,
     ]);

@@ -29,6 +29,8 @@ export function createAuthApi(sendRequest) {
     signOut: (token) => sendRequest({ method: 'POST', url: '/auth/sign-out', data: {}, token }),
     signOutOthers: () => sendRequest({ method: 'POST', url: '/auth/sign-out-others', data: {} }),
     getAccountStatus,
+    getProfile: () => sendRequest({ method: 'GET', url: '/account/profile' }),
+    updateProfile: (data) => sendRequest({ method: 'POST', url: '/account/profile', data }),
     // Resolves to the text of a backup.
     exportAccount: (token) =>
       sendRequest({

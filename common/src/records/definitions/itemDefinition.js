@@ -15,6 +15,7 @@ import {
   quantitySchema,
   recordIdSchema,
   sectionSchema,
+  storeNameSchema,
   timestampSchema,
   unitSchema,
 } from '../fieldSchemas.js';
@@ -46,10 +47,13 @@ export const ITEM_DEFINITION = defineRecord({
     categoryIcon: { schema: categoryIconSchema.nullable(), group: 'category', isInternal: true },
     note: { schema: noteSchema.nullable() },
     section: { schema: sectionSchema.nullable() },
+    store: { schema: storeNameSchema.nullable() },
     checkedAt: { schema: timestampSchema.nullable(), isInternal: true },
     checkCount: { schema: checkCountSchema, defaultValue: 0, isInternal: true },
     // The item that this one puts back or was moved from.
     replacesId: { schema: recordIdSchema.nullable(), isInternal: true, isReference: true },
+    // The account that added it. Null unless the list was shared.
+    addedBy: { schema: recordIdSchema.nullable(), isInternal: true },
     source: { schema: itemSourceSchema, defaultValue: 'manual' },
     createdAt: { schema: timestampSchema, defaultValue: 0, isInternal: true },
   },

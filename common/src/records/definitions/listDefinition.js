@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { defineRecord } from '../defineRecord.js';
 import {
   amountMinorSchema,
+  categoryIconSchema,
   categoryOrderSchema,
   currencySchema,
   listNameSchema,
@@ -20,6 +21,7 @@ export const LIST_DEFINITION = defineRecord({
   fields: {
     name: { schema: listNameSchema },
     type: { schema: listTypeSchema, defaultValue: 'shopping' },
+    emoji: { schema: categoryIconSchema.nullable() },
     budgetMinor: { schema: amountMinorSchema.nullable(), group: 'budget' },
     currency: {
       schema: currencySchema,

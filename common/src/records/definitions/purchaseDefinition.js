@@ -17,6 +17,7 @@ import {
   priceBasisSchema,
   quantitySchema,
   recordIdSchema,
+  storeNameSchema,
   timestampSchema,
   unitSchema,
 } from '../fieldSchemas.js';
@@ -43,6 +44,9 @@ export const PURCHASE_DEFINITION = defineRecord({
     // The item's count after this check. Null if version 1.0.0 made the purchase.
     checkCount: { schema: checkCountSchema.nullable() },
     note: { schema: noteSchema.nullable() },
+    store: { schema: storeNameSchema.nullable() },
+    // The store whose chip was selected at the check: where an item without a store was bought.
+    selectedStore: { schema: storeNameSchema.nullable() },
     // Another member's custom category is known only from these.
     categoryLabel: { schema: categoryLabelSchema.nullable(), group: 'customCategory' },
     categoryIcon: { schema: categoryIconSchema.nullable(), group: 'customCategory' },

@@ -9,6 +9,7 @@ import { CREATE_UNSENT_CHANGES_SQL } from './008_createUnsentChanges.js';
 import { ADD_EDIT_TIMES_SQL } from './009_addEditTimes.js';
 import { ADD_SECTIONS_SQL } from './010_addSections.js';
 import { CREATE_TRIPS_SQL } from './011_createTrips.js';
+import { ADD_STORES_AND_MEMBERS_SQL } from './012_addStoresAndMembers.js';
 
 /**
  * Each migration is SQL, or an async function of the connection. `PRAGMA user_version` is the number
@@ -26,4 +27,5 @@ export const MIGRATIONS = [
   ADD_EDIT_TIMES_SQL,
   ADD_SECTIONS_SQL,
   CREATE_TRIPS_SQL,
+  ADD_STORES_AND_MEMBERS_SQL,
 ];
