@@ -22,7 +22,7 @@ test('a pasted recipe is added to the open list', async ({ openDevice }) => {
   await runDevAction(page, 'seedLists', [{ name: 'Groceries' }]);
   await page.evaluate(
     (text) => navigator.clipboard.writeText(text),
-    'Pancakes\n\nIngredients\n2 eggs\n500 g flour\n1½ cups milk\n\nMethod\nWhisk until smooth.',
+    'Pancakes\n\nIngredients\n2 eggs\n500 g flour\n1½ cups milk\n1 tsp salt\n\nMethod\nWhisk until smooth.',
   );
   await tapControl(page, 'Groceries');
   await tapControl(page, 'Quick actions');
@@ -33,7 +33,20 @@ test('a pasted recipe is added to the open list', async ({ openDevice }) => {
   await tapControl(page, 'Add selected');
 
   await expect(page.getByText('Added 3 items')).toBeVisible();
-  await expect(page.getByRole('checkbox', { name: /^Milk, 1.5 cups/ })).toBeVisible();
+  await expect(page.getByRole('checkbox', { name: 'Milk, 1.5 cups, Pancakes' })).toBeVisible();
+});
+
+test('a to-do list from the centre button stays a list of tasks', async ({ page }) => {
+  await signInToNewProAccount(page);
+  await openAiEntry(page, 'Import text');
+
+  await tapControl(page, 'Tasks', 'radio');
+  await page.getByLabel('Text to import').fill('book a haircut\ncall mum');
+  await tapControl(page, 'Build list');
+  await tapControl(page, 'Add selected');
+
+  await expect(page.getByText('New list with 2 items')).toBeVisible();
+  await expect(page.getByRole('checkbox', { name: 'Book a haircut' })).toBeVisible();
 });
 
 test('a photo builds a new list with the given name', async ({ page }) => {

@@ -8,17 +8,9 @@ import {
 import { captureState } from '../support/captureState.js';
 import { captureWithText } from '../support/captureWithText.js';
 import { runDevAction, tapControl, test } from '../support/fixtures.js';
-import { LONGEST_ITEM_NAME } from '../support/longestNames.js';
 
 const RECIPE = 'Pancakes for four\n\n2 eggs\nflour 500 g\n1½ cups milk\na pinch of salt';
 const TRANSCRIPT = 'two litres of milk, a dozen eggs, some basil and dog treats';
-const ENTRIES = [
-  { name: 'eggs', quantity: 2, categoryId: 'dairy', unitPriceMinor: 45 },
-  { name: 'flour', quantity: 500, unit: 'g', categoryId: 'pantry', note: 'sifted' },
-  { name: 'milk', quantity: 1.5, unit: 'cup', categoryId: 'dairy' },
-  { name: 'blueberries', categoryId: 'produce', confidence: 0.4 },
-  { name: 'salt', unit: 'pinch', categoryId: 'spices' },
-];
 
 test.use({ launchOptions: FAKE_MICROPHONE_LAUNCH_OPTIONS });
 
@@ -171,35 +163,4 @@ test('voice add at the limit', async ({ openDevice }) => {
   );
   await openAiEntry(page, 'Voice add');
   await captureWithText(page, '2-minute limit reached', 'voice-limit');
-});
-
-test('review', async ({ page }) => {
-  await signInToNewProAccount(page);
-  await runDevAction(page, 'seedLists', [
-    { name: 'Weekly groceries', items: [{ name: 'Milk' }] },
-    { name: 'Lisbon', type: 'travel', currency: 'EUR' },
-  ]);
-  await stubRoute(page, 'parse-text', ENTRIES);
-  await tapControl(page, 'Weekly groceries');
-  await tapControl(page, 'Quick actions');
-  await tapControl(page, 'Import text');
-  await page.getByLabel('Text to import').fill(RECIPE);
-  await tapControl(page, 'Build list');
-  await tapControl(page, 'Salt', 'checkbox');
-  await captureState(page, 'review');
-  await tapControl(page, 'Add to');
-  await tapControl(page, 'Lisbon', 'radio');
-  await tapControl(page, 'Select all');
-  await tapControl(page, 'Select none');
-  await captureState(page, 'review-none-selected');
-  await tapControl(page, 'Select all');
-  await tapControl(page, 'Edit Flour');
-  await captureState(page, 'review-editing');
-  await page.getByRole('textbox', { name: 'Name' }).fill(LONGEST_ITEM_NAME);
-  await tapControl(page, 'Save');
-  await tapControl(page, 'Add to');
-  await tapControl(page, 'New list', 'radio');
-  await captureState(page, 'review-new-list');
-  await tapControl(page, 'Name and type');
-  await captureState(page, 'review-new-list-name');
 });

@@ -1,3 +1,4 @@
+export { findPantryStaples } from './findPantryStaples.js';
 export { getHistoryStart } from './itemHistories.js';
 export { calculateSpentReduction, restrictPriceToCurrency } from './reactivationEffects.js';
 export { isBoughtOnce, suggestReactivations } from './suggestReactivations.js';

@@ -1,31 +1,30 @@
-import { getProductKey } from '@tallybag/common';
 import { createAiJob, finishAiJob } from '../../database/ai/aiJobs.js';
-import { findCategoryChoice } from '../../database/categories/itemCategories.js';
+import { applyProductFacts } from '../../database/ai/productFacts.js';
 import { parseAiEntries } from '../../services/api/parseAiEntries.js';
 
-export function getErrorCode(error) {
+function getErrorCode(error) {
   return error.code ?? 'unexpected_error';
 }
 
-/** The user's stored choice takes precedence on insertion, so Review must show it too. */
-function applyCategoryChoices(database, entries) {
-  return database.read(async (reader) => {
-    const categorizedEntries = [];
-    for (const entry of entries) {
-      const chosenId = await findCategoryChoice(reader, getProductKey(entry.name));
-      categorizedEntries.push({ ...entry, categoryId: chosenId ?? entry.categoryId });
-    }
-    return categorizedEntries;
-  });
+/** Returns why the mutation of `runAiJob` gave no entries, or null. */
+export function getFailureCode({ error, data }) {
+  if (error) {
+    return getErrorCode(error);
+  }
+  return data?.entries.length === 0 ? 'nothing_recognised' : null;
 }
 
-/** Records `fetchEntries()` as an AiJob, and resolves to the valid entries of its response. */
-export async function runAiJob(database, { kind, inputChars, fetchEntries }) {
-  const job = await createAiJob(database, { kind, inputChars });
+/**
+ * Records `input.fetchEntries(options)` as an AiJob. Resolves to a reading: the valid `entries` of
+ * the response, skipped text included, with the `listType` and `currency` that they were read for.
+ */
+export async function runAiJob(database, input, options) {
+  const job = await createAiJob(database, { kind: input.kind, inputChars: input.inputChars });
   try {
-    const entries = await applyCategoryChoices(database, parseAiEntries(await fetchEntries()));
+    const responseBody = await input.fetchEntries({ ...options, includeSkipped: true });
+    const entries = await applyProductFacts(database, parseAiEntries(responseBody));
     await finishAiJob(database, job.id);
-    return entries;
+    return { entries, listType: options.listType, currency: options.currency };
   } catch (error) {
     await finishAiJob(database, job.id, { error: getErrorCode(error) });
     throw error;

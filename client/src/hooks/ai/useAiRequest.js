@@ -1,54 +1,41 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
-import { getErrorCode, runAiJob } from './runAiJob.js';
+import { getFailureCode, runAiJob } from './runAiJob.js';
 import { useReviewStore } from '../../store/useReviewStore.js';
 import { useAccount } from '../account/useAccount.js';
 import { useIsOnline } from '../common/useIsOnline.js';
 import { useProAccess } from '../account/useProAccess.js';
 import { useRequestErrorHandler } from '../account/useRequestErrorHandler.js';
 import { useServices } from '../common/useServices.js';
-import { useAiOptions } from './useAiOptions.js';
-
-function getFailureCode({ error, data }) {
-  if (error) {
-    return getErrorCode(error);
-  }
-  return data?.entries.length === 0 ? 'nothing_recognised' : null;
-}
+import { useAiOptions, useAiTarget } from './useAiOptions.js';
 
 /**
  * The request of an AI entry screen. `submit({ inputChars, fetchEntries })` calls
  * `fetchEntries(options)` once the user is Pro and signed in, and opens Review with its entries.
  * `reset` cancels a running request and clears `failureCode`. The input stays with the caller.
  */
-export function useAiRequest({ kind, listId }) {
+export function useAiRequest(kind) {
   const navigation = useNavigation();
   const { database, networkStatus } = useServices();
   const { requirePro } = useProAccess();
   const { requireAccount } = useAccount();
   const handleRequestError = useRequestErrorHandler();
-  const readAiOptions = useAiOptions(listId);
+  const { listId } = useAiTarget();
+  const readAiOptions = useAiOptions();
   const isOnline = useIsOnline();
   const controllerRef = useRef(null);
 
   useEffect(() => () => controllerRef.current?.abort(), []);
 
   const mutation = useMutation({
-    async mutationFn({ inputChars, fetchEntries, signal }) {
-      const options = await readAiOptions();
-      const entries = await runAiJob(database, {
-        kind,
-        inputChars,
-        fetchEntries: () => fetchEntries({ ...options, signal }),
-      });
-      return { source: kind, listId, currency: options.currency, entries };
-    },
+    mutationFn: async ({ input, signal }) =>
+      runAiJob(database, input, { ...(await readAiOptions()), signal }),
   });
 
-  function openReview(result) {
-    if (result.entries.length > 0) {
-      useReviewStore.setState({ result });
+  function openReview(reading, { input }) {
+    if (reading.entries.length > 0) {
+      useReviewStore.setState({ result: { listId, input, reading } });
       navigation.navigate('Review');
     }
   }
@@ -58,7 +45,7 @@ export function useAiRequest({ kind, listId }) {
     controllerRef.current = new AbortController();
     // Callbacks passed here, unlike the mutation's own, do not run after a reset or an unmount.
     mutation.mutate(
-      { ...input, signal: controllerRef.current.signal },
+      { input: { ...input, kind }, signal: controllerRef.current.signal },
       {
         onSuccess: openReview,
         onError: (error) => handleRequestError(error, () => sendInput(input)),

@@ -11,10 +11,10 @@ function throwUnreadablePhoto(cause) {
   });
 }
 
-export function usePhotoScan(listId) {
+export function usePhotoScan() {
   const { t } = useTranslation('ai');
   const { apiClient, camera } = useServices();
-  const request = useAiRequest({ kind: 'scan', listId });
+  const request = useAiRequest('scan');
   const permission = usePermission(camera);
   const [photoUri, setPhotoUri] = useState(null);
 

@@ -10,10 +10,10 @@ function appendLines(text, addedText) {
   return text.trim() ? `${text.trimEnd()}\n${addedText}` : addedText;
 }
 
-export function useTextImport(listId) {
+export function useTextImport() {
   const { t } = useTranslation('ai');
   const { apiClient, clipboard } = useServices();
-  const request = useAiRequest({ kind: 'import', listId });
+  const request = useAiRequest('import');
   const [text, setText] = useState('');
   const hasText = text.trim() !== '';
   const excessLength = Math.max(0, text.length - LIMITS.importTextLength);

@@ -6,33 +6,42 @@ import { useStore } from 'zustand';
 import { createVoiceRecorder } from '../../services/device/microphone/createVoiceRecorder.js';
 import { showToast } from '../../store/useToastStore.js';
 import { useServices } from '../common/useServices.js';
-import { useAiOptions } from './useAiOptions.js';
+import { useAiOptions, useAiTarget } from './useAiOptions.js';
 import { useAiRequest } from './useAiRequest.js';
 import { usePermission } from './usePermission.js';
 
-function useVoiceRecorder(listId) {
+function useVoiceRecorder() {
   const { apiClient, microphone } = useServices();
   const { useCapture } = microphone;
   const startCapture = useCapture();
-  const readAiOptions = useAiOptions(listId);
+  const { listType: newListType } = useAiTarget();
+  const readAiOptions = useAiOptions();
 
-  async function transcribePhrase(wavBuffer, signal) {
+  async function transcribePhrase(wavBuffer, signal, requestedListType) {
     const options = await readAiOptions();
-    return apiClient.ai.parseVoice(wavBuffer, { ...options, signal });
+    const listType = requestedListType ?? options.listType;
+    const result = await apiClient.ai.parseVoice(wavBuffer, { ...options, listType, signal });
+    return { ...result, listType };
   }
 
   const [recorder] = useState(() => createVoiceRecorder({ startCapture, transcribePhrase }));
+  useEffect(() => {
+    const controller = new AbortController();
+    // The transcript follows a change of type. The recorder's `failedCount` shows a failure.
+    recorder.fetchFullTranscript(controller.signal, newListType).catch(() => {});
+    return () => controller.abort();
+  }, [recorder, newListType]);
   useEffect(() => recorder.clear, [recorder]);
   useFocusEffect(useCallback(() => () => recorder.stop('interrupted'), [recorder]));
   return recorder;
 }
 
-export function useVoiceEntry(listId) {
+export function useVoiceEntry() {
   const { t } = useTranslation('ai');
   const { apiClient, microphone } = useServices();
-  const request = useAiRequest({ kind: 'voice', listId });
+  const request = useAiRequest('voice');
   const permission = usePermission(microphone);
-  const recorder = useVoiceRecorder(listId);
+  const recorder = useVoiceRecorder();
   const recording = useStore(recorder.store);
   const hasAutoStarted = useRef(false);
 
@@ -40,7 +49,8 @@ export function useVoiceEntry(listId) {
     recorder.stop();
     request.submit({
       async fetchEntries(options) {
-        const { transcript, words } = await recorder.fetchFullTranscript(options.signal);
+        const { signal, listType } = options;
+        const { transcript, words } = await recorder.fetchFullTranscript(signal, listType);
         const entries = transcript ? await apiClient.ai.parseText(transcript, options) : [];
         return applyWordConfidences(entries, words);
       },

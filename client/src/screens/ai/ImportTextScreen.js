@@ -2,13 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { AiEntryLayout } from '../../components/ai/AiEntryLayout.js';
 import { AiRequestButtons } from '../../components/ai/AiRequestButtons.js';
 import { AiRequestNotice } from '../../components/ai/AiRequestNotice.js';
+import { NewListTypeChips } from '../../components/ai/NewListTypeChips.js';
 import { PasteBox } from '../../components/ai/PasteBox.js';
 import { useTextImport } from '../../hooks/ai/useTextImport.js';
 
-export function ImportTextScreen({ route }) {
+export function ImportTextScreen() {
   const { t } = useTranslation('ai');
   const { request, text, hasText, excessLength, changeText, pasteText, clearText, buildList } =
-    useTextImport(route.params?.listId);
+    useTextImport();
 
   const footer = (
     <AiRequestButtons
@@ -20,6 +21,7 @@ export function ImportTextScreen({ route }) {
 
   return (
     <AiEntryLayout title={t('import.title')} hasInput={hasText} footer={footer}>
+      <NewListTypeChips request={request} />
       <AiRequestNotice request={request} />
       <PasteBox
         text={text}

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ReviewForm } from '../../components/ai/ReviewForm.js';
+import { ReviewForm } from '../../components/review/ReviewForm.js';
 import { EmptyState } from '../../components/common/EmptyState.js';
 import { LoadingState } from '../../components/common/LoadingState.js';
 import { Screen } from '../../components/common/layout/Screen.js';

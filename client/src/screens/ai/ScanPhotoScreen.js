@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { AiEntryLayout } from '../../components/ai/AiEntryLayout.js';
 import { AiRequestButtons } from '../../components/ai/AiRequestButtons.js';
 import { AiRequestNotice } from '../../components/ai/AiRequestNotice.js';
+import { NewListTypeChips } from '../../components/ai/NewListTypeChips.js';
 import { PhotoPreview } from '../../components/ai/PhotoPreview.js';
 import { PhotoSourceButtons } from '../../components/ai/PhotoSourceButtons.js';
 import { Button } from '../../components/common/controls/Button.js';
@@ -12,10 +13,10 @@ import { usePhotoScan } from '../../hooks/ai/usePhotoScan.js';
 /** Sending the same photo again cannot change these outcomes. */
 const PHOTO_FAILURE_CODES = ['nothing_recognised', 'unreadable_photo'];
 
-export function ScanPhotoScreen({ route }) {
+export function ScanPhotoScreen() {
   const { t } = useTranslation('ai');
   const { request, permission, photoUri, takePhoto, pickPhoto, removePhoto, buildList } =
-    usePhotoScan(route.params?.listId);
+    usePhotoScan();
 
   if (permission.status === null) {
     return <AiEntryLayout title={t('scan.title')} />;
@@ -37,6 +38,7 @@ export function ScanPhotoScreen({ route }) {
 
   return (
     <AiEntryLayout title={t('scan.title')} footer={footer}>
+      <NewListTypeChips request={request} />
       <AiRequestNotice request={request} />
       {photoUri ? (
         <PhotoPreview uri={photoUri} isReadable={request.failureCode !== 'unreadable_photo'} />

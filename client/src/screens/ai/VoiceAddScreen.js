@@ -3,6 +3,7 @@ import { AiEntryLayout } from '../../components/ai/AiEntryLayout.js';
 import { AiRequestButtons } from '../../components/ai/AiRequestButtons.js';
 import { AiRequestNotice } from '../../components/ai/AiRequestNotice.js';
 import { MicrophonePermission } from '../../components/ai/MicrophonePermission.js';
+import { NewListTypeChips } from '../../components/ai/NewListTypeChips.js';
 import { RecordingControls } from '../../components/ai/RecordingControls.js';
 import { TranscriptCard } from '../../components/ai/TranscriptCard.js';
 import { Button } from '../../components/common/controls/Button.js';
@@ -15,7 +16,7 @@ const STOP_NOTICES = {
 
 export function VoiceAddScreen({ navigation, route }) {
   const { t } = useTranslation('ai');
-  const voice = useVoiceEntry(route.params?.listId);
+  const voice = useVoiceEntry();
   const { request, permission, recording, isRecording, hasSpeech } = voice;
   const { stopReason } = recording;
 
@@ -45,6 +46,7 @@ export function VoiceAddScreen({ navigation, route }) {
       hasInput={hasSpeech}
       footer={<VoiceActions {...voice} />}
     >
+      <NewListTypeChips request={request} />
       <AiRequestNotice request={request} fallbackNotice={request.isPending ? null : stopNotice} />
       <TranscriptCard recording={recording} onClear={voice.clearRecording} />
     </AiEntryLayout>

@@ -1,13 +1,14 @@
 import { LIMITS } from '@tallybag/common';
 
 export function createAiApi(sendRequest) {
-  function postInput(url, data, contentType, { signal, listType, locale, currency } = {}) {
+  function postInput(url, data, contentType, options = {}) {
+    const { signal, listType, locale, currency, includeSkipped } = options;
     return sendRequest({
       method: 'POST',
       url,
       data,
       headers: { 'Content-Type': contentType },
-      params: { listType, locale, currency },
+      params: { listType, locale, currency, includeSkipped },
       timeout: LIMITS.aiTimeoutMs,
       signal,
     });

@@ -8,10 +8,14 @@ import {
 } from '@tallybag/common';
 import { z } from 'zod';
 
-const aiEntrySchema = itemEntrySchema.omit({ source: true }).extend({
-  categoryId: z.unknown().optional(),
-  confidence: z.number().min(0).max(1).nullish(),
-});
+// Other fields, such as `isSkipped` and `recipeTitle`, pass through to Review.
+const aiEntrySchema = itemEntrySchema
+  .omit({ source: true })
+  .extend({
+    categoryId: z.unknown().optional(),
+    confidence: z.number().min(0).max(1).nullish(),
+  })
+  .loose();
 
 /** Recipes and transcripts are in lower case. A name with its own capitals, like "iPad", stays. */
 function capitalizeName(name) {

@@ -2,8 +2,9 @@ import { joinTranscripts } from '@tallybag/common';
 
 /**
  * Transcribes phrases as they arrive and joins their text in spoken order.
- * `transcribePhrase(wavBuffer, signal)` resolves to a phrase's `{ transcript, words }`. `onChange`
- * receives `{ transcript, pendingCount, failedCount }`.
+ * `transcribePhrase(wavBuffer, signal, listType)` resolves to a phrase's `{ transcript, words }` and
+ * the `listType` that it used, which is its own default if none is given. `onChange` receives
+ * `{ transcript, pendingCount, failedCount }`.
  */
 export function createTranscriber({ transcribePhrase, onChange }) {
   let phrases = [];
@@ -25,7 +26,7 @@ export function createTranscriber({ transcribePhrase, onChange }) {
   }
 
   /** Replaces the phrase's earlier request, if it has one. */
-  function sendPhrase(phrase) {
+  function sendPhrase(phrase, listType) {
     phrase.controller?.abort();
     const controller = new AbortController();
     Object.assign(phrase, { status: 'pending', controller });
@@ -36,9 +37,9 @@ export function createTranscriber({ transcribePhrase, onChange }) {
         reportChange();
       }
     }
-    phrase.request = transcribePhrase(phrase.wavBuffer, controller.signal).then(
-      ({ transcript, words = [] }) =>
-        storeResult({ status: 'done', transcript, words, wavBuffer: null }),
+    phrase.request = transcribePhrase(phrase.wavBuffer, controller.signal, listType).then(
+      ({ transcript, words = [], listType: usedListType }) =>
+        storeResult({ status: 'done', transcript, words, listType: usedListType }),
       (error) => storeResult({ status: 'failed', error }),
     );
     reportChange();
@@ -54,9 +55,10 @@ export function createTranscriber({ transcribePhrase, onChange }) {
     /**
      * Resolves to the whole `{ transcript, words }`, or rejects with the first error. It resends each
      * phrase that has failed, or that an earlier call left pending, since that request may have
-     * stalled. `signal` stops further retries; a request in flight keeps its result.
+     * stalled, and each that was heard for another `listType`, which decides the vocabulary.
+     * `signal` stops further retries; a request in flight keeps its result.
      */
-    async fetchFullTranscript(signal) {
+    async fetchFullTranscript(signal, listType) {
       const retryPhrases = phrases.filter(
         ({ status, wasAwaited }) => status === 'failed' || wasAwaited,
       );
@@ -66,9 +68,13 @@ export function createTranscriber({ transcribePhrase, onChange }) {
       for (const phrase of phrases) {
         // One retry at a time: a backlog sent at once would fill the backend's queue.
         if (retryPhrases.includes(phrase) && phrase.status !== 'done' && !signal.aborted) {
-          sendPhrase(phrase);
+          sendPhrase(phrase, listType);
         }
         await phrase.request;
+        if (phrase.status === 'done' && phrase.listType !== listType && !signal.aborted) {
+          sendPhrase(phrase, listType);
+          await phrase.request;
+        }
         if (phrase.status === 'failed') {
           throw phrase.error;
         }

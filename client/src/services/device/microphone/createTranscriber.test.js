@@ -75,3 +75,18 @@ test('the words of all phrases are returned in order', async () => {
 
   expect(words.map(({ text }) => text)).toEqual(['milk', 'eggs']);
 });
+
+test('a phrase that was heard for another list type is heard again', async () => {
+  const transcriber = createTranscriber({
+    transcribePhrase: async (audio, _, listType = 'shopping') => ({
+      transcript: listType === 'tasks' ? 'book a haircut' : 'tater tot',
+      listType,
+    }),
+    onChange: () => {},
+  });
+  transcriber.addPhrase('audio');
+
+  expect(await transcriber.fetchFullTranscript(signal, 'tasks')).toMatchObject({
+    transcript: 'book a haircut',
+  });
+});

@@ -1,20 +1,21 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { SPACING } from '../../constants/theme.js';
-import { useNewListForm } from '../../hooks/ai/useNewListForm.js';
+import { StyleSheet, View } from 'react-native';
+import { RADIUS, SIZES, SPACING } from '../../constants/theme.js';
+import { useNewListForm } from '../../hooks/review/useNewListForm.js';
 import { useSheet } from '../../hooks/common/sheets/useSheet.js';
 import { Button } from '../common/controls/Button.js';
-import { EmojiTile } from '../common/Emoji.js';
+import { IconButton } from '../common/controls/IconButton.js';
+import { PressableSurface } from '../common/controls/PressableSurface.js';
 import { FormField } from '../common/forms/FormField.js';
-import { PickerField } from '../common/forms/PickerField.js';
-import { RowGroup } from '../common/controls/Row.js';
+import { Icon } from '../common/Icon.js';
+import { Text } from '../common/Text.js';
 import { ListPickerSheet } from '../lists/ListPickerSheet.js';
 import { ListTypePicker } from '../lists/ListTypePicker.js';
 import { ListTypeTile } from '../lists/ListTypeTile.js';
 import { FormSheet } from '../common/forms/FormSheet.js';
 
-const TILE_SIZE = 40;
+const TILE_SIZE = 34;
 
 /** Chooses the list that receives the items. A new list, whose id is null, can also be named. */
 export function ReviewTarget({ target, lists, onSelect, onEditNewList }) {
@@ -22,7 +23,7 @@ export function ReviewTarget({ target, lists, onSelect, onEditNewList }) {
   const pickerSheet = useSheet();
   const newListSheet = useSheet();
   const isNewList = target.id === null;
-  const typeTile = <ListTypeTile type={target.type} size={TILE_SIZE} />;
+  const label = t(isNewList ? `review.addToNewList.${target.type}` : 'review.addTo');
 
   function saveNewList(values) {
     onEditNewList(values);
@@ -31,26 +32,31 @@ export function ReviewTarget({ target, lists, onSelect, onEditNewList }) {
 
   return (
     <>
-      <RowGroup>
-        <PickerField
-          label={t('review.addTo')}
-          value={isNewList ? t('review.newList') : target.name}
-          leading={isNewList ? <EmojiTile emoji="📝" size={TILE_SIZE} /> : typeTile}
+      <View style={styles.bar}>
+        <PressableSurface
+          aria-label={`${label}, ${target.name}`}
           background="surface"
           onPress={() => pickerSheet.open()}
-          style={styles.field}
-        />
+          style={styles.picker}
+        >
+          <ListTypeTile type={target.type} size={TILE_SIZE} />
+          <View style={styles.text}>
+            <Text variant="caption" color="textSecondary" numberOfLines={1}>
+              {label}
+            </Text>
+            <Text numberOfLines={1}>{target.name}</Text>
+          </View>
+          <Icon name="chevron-forward" size={18} />
+        </PressableSurface>
         {isNewList && (
-          <PickerField
+          <IconButton
+            icon="pencil"
             label={t('review.newListName')}
-            value={target.name}
-            leading={typeTile}
             background="surface"
             onPress={() => newListSheet.open()}
-            style={styles.field}
           />
         )}
-      </RowGroup>
+      </View>
       <ListPickerSheet
         isOpen={pickerSheet.isOpen}
         onClose={pickerSheet.close}
@@ -96,9 +102,16 @@ function NewListForm({ list, onSave, onDirtyChange }) {
 }
 
 const styles = StyleSheet.create({
-  field: {
-    marginHorizontal: -SPACING.sm,
-    paddingHorizontal: SPACING.sm,
-    paddingVertical: SPACING.md,
+  bar: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  picker: {
+    flex: 1,
+    minHeight: SIZES.itemRow,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: 6,
+    borderRadius: RADIUS.group,
   },
+  text: { flex: 1 },
 });

@@ -2,6 +2,7 @@ import { NavigationContainerRefContext } from '@react-navigation/native';
 import { useContext, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { addItems } from '../../database/items/addItems.js';
+import { listItems } from '../../database/items/items.js';
 import { createListWithItems, deleteList } from '../../database/lists/lists.js';
 import { useReviewStore } from '../../store/useReviewStore.js';
 import { showToast } from '../../store/useToastStore.js';
@@ -9,6 +10,12 @@ import { useDatabaseMutation } from '../common/useDatabaseMutation.js';
 import { useListCreation } from '../lists/useListLimit.js';
 import { useOpenList } from '../lists/useOpenList.js';
 import { useUndoToast } from '../common/useUndoToast.js';
+
+async function createTargetList(database, { target: { name, type, currency }, rows }, options) {
+  const fields = { name, type, currency, budgetMinor: null };
+  const list = await createListWithItems(database, fields, rows, options);
+  return { list, items: await listItems(database, list.id) };
+}
 
 /** Returns the function that undoes the creation of a list: it deletes it and shows Home. */
 function useListCreationUndo() {
@@ -40,26 +47,22 @@ export function useReviewSubmission({ onSaved }) {
   const addMutation = useDatabaseMutation(
     (database, { target, rows }) => addItems(database, target.id, rows),
     {
-      onSuccess({ undoToken }, { target, rows }) {
+      onSuccess({ items, undoToken }, { target }) {
         closeReview(target.id);
-        showUndoToast(t('review.added', { count: rows.length }), undoToken);
+        showUndoToast(t('review.added', { count: items.length }), undoToken);
       },
     },
   );
 
-  const createMutation = useListCreation(
-    (database, { target: { name, type, currency }, rows }, options) =>
-      createListWithItems(database, { name, type, currency, budgetMinor: null }, rows, options),
-    {
-      onSuccess(list, { rows }) {
-        closeReview(list.id);
-        showToast({
-          message: t('review.created', { count: rows.length }),
-          action: { label: t('common:undo'), onPress: () => undoListCreation(list) },
-        });
-      },
+  const createMutation = useListCreation(createTargetList, {
+    onSuccess({ list, items }) {
+      closeReview(list.id);
+      showToast({
+        message: t('review.created', { count: items.length }),
+        action: { label: t('common:undo'), onPress: () => undoListCreation(list) },
+      });
     },
-  );
+  });
 
   function addRows(target, rows) {
     if (isSubmitted.current) {
