@@ -59,7 +59,7 @@ test('review with a changed list type', async ({ page }) => {
   await captureState(page, 'review-new-list-name');
   await tapControl(page, 'Save');
   await page.route('**/ai/parse-text*', (route) => route.abort(), { times: 1 });
-  await tapControl(page, 'Add to');
+  await tapControl(page, 'Add to a new list');
   await tapControl(page, 'Around the house', 'radio');
   await captureWithText(page, 'It couldn’t be read again', 'review-type-failed');
   await tapControl(page, 'Try again');

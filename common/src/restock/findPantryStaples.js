@@ -1,8 +1,8 @@
 import { isPortionUnit } from '../itemText/units.js';
+import { getListTraits } from '../listTraits.js';
 import { getProductKey } from '../normalizeName.js';
 
 const RECENT_PURCHASE_MS = 60 * 24 * 60 * 60 * 1000;
-const FOOD_LIST_TYPES = ['shopping', 'event'];
 const STAPLE_NOUNS = ['salt', 'oil'];
 const FRESH_UNITS = ['bunch', 'sprig', 'handful', 'stalk'];
 const SMALL_UNITS = ['tsp', 'tbsp', 'pinch', 'dash'];
@@ -51,7 +51,7 @@ function isRecipeLine({ unit, skipReason, name }) {
  * among them, because someone asked for it.
  */
 export function findPantryStaples(entries, { listType, now }) {
-  if (!FOOD_LIST_TYPES.includes(listType)) {
+  if (!getListTraits(listType).hasRecipes) {
     return new Set();
   }
   const hasTitledRecipe = entries.some(({ recipeTitle }) => recipeTitle);

@@ -1,6 +1,10 @@
+import { showsMoney } from '@tallybag/common';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/theme.js';
 import { useDiscardGuard } from '../../hooks/common/forms/useDiscardGuard.js';
 import { useSheet } from '../../hooks/common/sheets/useSheet.js';
+import { useHeaderPinning } from '../../hooks/lists/useHeaderPinning.js';
 import { useReview } from '../../hooks/review/useReview.js';
 import { useReviewSubmission } from '../../hooks/review/useReviewSubmission.js';
 import { useReviewTarget } from '../../hooks/review/useReviewTarget.js';
@@ -10,6 +14,7 @@ import { FormSheet } from '../common/forms/FormSheet.js';
 import { DiscardSheet } from '../common/layout/ConfirmSheet.js';
 import { Screen } from '../common/layout/Screen.js';
 import { ScreenHeader } from '../common/layout/ScreenHeader.js';
+import { ScrollFade } from '../common/layout/ScrollFade.js';
 import { ItemForm } from '../items/ItemForm.js';
 import { ReviewList } from './ReviewList.js';
 import { RowNotices, TargetNotice } from './ReviewNotices.js';
@@ -24,6 +29,7 @@ export function ReviewForm({ result, lists }) {
   const { itemRows, rereading } = review;
   const discardGuard = useDiscardGuard(review.hasChoices || target.isChanged);
   const { addRows, isSaving } = useReviewSubmission({ onSaved: discardGuard.allowRemoval });
+  const { isPinned, handleLayout } = useHeaderPinning();
   const editorSheet = useSheet();
   const typedRowSheet = useSheet();
 
@@ -37,20 +43,16 @@ export function ReviewForm({ result, lists }) {
     typedRowSheet.close();
   }
 
-  const header = (
-    <ScreenHeader title={t('review.title')}>
-      {itemRows.length > 0 && (
-        <Chip
-          label={t(review.isAllSelected ? 'common:selectNone' : 'common:selectAll')}
-          color="primary"
-          background={null}
-          onPress={review.toggleAllRows}
-        />
-      )}
-    </ScreenHeader>
+  const selectionChip = itemRows.length > 0 && (
+    <Chip
+      label={t(review.isAllSelected ? 'common:selectNone' : 'common:selectAll')}
+      color="primary"
+      background={null}
+      onPress={review.toggleAllRows}
+    />
   );
 
-  const footer = (
+  const targetControls = (
     <>
       <TargetNotice isTargetDeleted={target.isDeleted} rereading={rereading} />
       <ReviewTarget
@@ -58,7 +60,28 @@ export function ReviewForm({ result, lists }) {
         lists={lists}
         onSelect={target.selectList}
         onEditNewList={target.editNewList}
+        onLayout={handleLayout}
       />
+    </>
+  );
+
+  const header = <ScreenHeader title={t('review.title')}>{isPinned && selectionChip}</ScreenHeader>;
+
+  const listHeader = (
+    <>
+      {!isPinned && (
+        <View style={styles.controls}>
+          {targetControls}
+          {selectionChip}
+        </View>
+      )}
+      <RowNotices itemRows={itemRows} currency={list.currency} />
+    </>
+  );
+
+  const footer = (
+    <>
+      {isPinned && targetControls}
       {rereading.isPending ? (
         <Button label={t('review.rereading')} variant="ai" isLoading />
       ) : (
@@ -78,10 +101,11 @@ export function ReviewForm({ result, lists }) {
         <ReviewList
           review={review}
           list={list}
-          header={<RowNotices itemRows={itemRows} currency={list.currency} />}
+          header={listHeader}
           onEditRow={editorSheet.open}
           onAddRow={() => typedRowSheet.open()}
         />
+        <ScrollFade />
       </Screen>
       <FormSheet
         isOpen={editorSheet.isOpen}
@@ -90,6 +114,8 @@ export function ReviewForm({ result, lists }) {
         renderForm={(formProps) => (
           <ItemForm
             item={editorSheet.value}
+            listType={list.type}
+            hasPrices={showsMoney(list, itemRows)}
             currency={list.currency}
             onSave={saveRow}
             {...formProps}
@@ -108,3 +134,7 @@ export function ReviewForm({ result, lists }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  controls: { gap: SPACING.sm, marginBottom: SPACING.sm },
+});

@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { getListTraits } from '@tallybag/common';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -25,7 +26,7 @@ export function ReviewList({ review, list, header, onEditRow, onAddRow }) {
   const listItems = useItems(list.id) ?? [];
   const [chosenExpansion, setChosenExpansion] = useState(null);
   const isSkippedExpanded = chosenExpansion ?? review.itemRows.length === 0;
-  const hasAisles = list.type !== 'tasks';
+  const { hasAisles } = getListTraits(list.type);
 
   function restoreRow(row) {
     // Another line moves under the finger.

@@ -25,7 +25,7 @@ function describeTarget({ isTargetDeleted, rereading }, t) {
   return null;
 }
 
-/** Tells what happened to the target list. It stays in view, however far the rows are scrolled. */
+/** Tells what happened to the target list. */
 export function TargetNotice(props) {
   const { t } = useTranslation('ai');
   const notice = describeTarget(props, t);

@@ -18,12 +18,12 @@ import { FormSheet } from '../common/forms/FormSheet.js';
 const TILE_SIZE = 34;
 
 /** Chooses the list that receives the items. A new list, whose id is null, can also be named. */
-export function ReviewTarget({ target, lists, onSelect, onEditNewList }) {
+export function ReviewTarget({ target, lists, onSelect, onEditNewList, onLayout }) {
   const { t } = useTranslation('ai');
   const pickerSheet = useSheet();
   const newListSheet = useSheet();
   const isNewList = target.id === null;
-  const label = t(isNewList ? `review.addToNewList.${target.type}` : 'review.addTo');
+  const label = t(isNewList ? 'review.addToNewList' : 'review.addTo');
 
   function saveNewList(values) {
     onEditNewList(values);
@@ -32,7 +32,7 @@ export function ReviewTarget({ target, lists, onSelect, onEditNewList }) {
 
   return (
     <>
-      <View style={styles.bar}>
+      <View style={styles.bar} onLayout={onLayout}>
         <PressableSurface
           aria-label={`${label}, ${target.name}`}
           background="surface"

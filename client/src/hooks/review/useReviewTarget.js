@@ -22,7 +22,7 @@ export function useReviewTarget({ result, lists }) {
     const date = new Date().toLocaleDateString(locale, { month: 'short', day: 'numeric' });
     const { listType: type, currency } = result.reading;
     const name = findTitle(result.reading) ?? t('review.defaultListName', { date });
-    return { id: null, name, type, currency };
+    return { id: null, name, type, currency, budgetMinor: null };
   });
   const existingList = lists.find(({ id }) => id === listId);
 

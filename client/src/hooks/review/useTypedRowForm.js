@@ -13,7 +13,7 @@ export function useTypedRowForm({ list: { type: listType, currency }, onSave }) 
   const locale = useLocale();
 
   function parseEntries(text, context) {
-    const typedEntries = parseQuickAdd(text, { listType, locale, currency, now: Date.now() });
+    const typedEntries = parseQuickAdd(text, { listType, locale, currency });
     const entries = parseAiEntries(typedEntries);
     if (entries.length === 0 || entries.length < typedEntries.length) {
       context.addIssue({ code: 'custom', message: t('review.addRowInvalid') });
