@@ -33,7 +33,7 @@ test('a pasted recipe is added to the open list', async ({ openDevice }) => {
   await tapControl(page, 'Add selected');
 
   await expect(page.getByText('Added 3 items')).toBeVisible();
-  await expect(page.getByRole('checkbox', { name: 'Milk, 1.5 cups, Pancakes' })).toBeVisible();
+  await expect(page.getByRole('checkbox', { name: 'Milk, 1.5 cups · Pancakes' })).toBeVisible();
 });
 
 test('a to-do list from the centre button stays a list of tasks', async ({ page }) => {

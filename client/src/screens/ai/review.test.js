@@ -42,7 +42,7 @@ test('one tap makes a skipped line a selected item', async () => {
   await importText(RECIPE);
   await pressControl('Skipped text');
 
-  await pressControl('Make an item: Water');
+  await pressControl('Make an item: Water 1 cup');
 
   expect(await findControl('Water, 1 cup', 'checkbox')).toBeChecked();
 });

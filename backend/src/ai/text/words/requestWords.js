@@ -59,7 +59,7 @@ export const DECLINING_PREFIXES = createPhraseSet(`
 
 /** Phrases after a name that decline it: "eggs - already have". */
 export const DECLINING_SUFFIX = new RegExp(
-  String.raw`(?:[ (,:–—-]+(?:(?:we |i )?already (?:have|got|bought|packed)(?: \w+)?|(?:we|i) (?:have|got) (?:some|it|them|enough|plenty)|(?:is |are )?(?:not|no longer) needed)\)?| (?:is|are) (?:fine|ok|sorted)| [(–—-] ?(?:done|bought|packed|(?:got|have)(?: it| some| them)?)\)?)[.!]*$`,
+  String.raw`(?:[ (,:–—-]+(?:(?:we |i )?already (?:have|got|bought|packed)(?: (?:some|it|them|one|this|that|these|those|enough|plenty))?|(?:we|i) (?:have|got) (?:some|it|them|enough|plenty)|(?:is |are )?(?:not|no longer) needed)\)?| (?:is|are) (?:fine|ok|sorted)| [(–—-] ?(?:done|bought|packed|(?:got|have)(?: it| some| them)?)\)?)[.!]*$`,
   'i',
 );
 
