@@ -256,7 +256,7 @@ describe('Review', () => {
     await pressControl('Add to');
     await pressControl('New list', 'radio');
     await pressControl('Add selected');
-    await screen.findByLabelText('Add an item');
+    await screen.findByPlaceholderText('Add or find');
 
     await pressControl('Undo');
 
