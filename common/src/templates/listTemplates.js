@@ -1,4 +1,5 @@
 import { defineTemplate } from './defineTemplate.js';
+import { BEACH_TRIP, CAMPING, CITY_BREAK } from './travelTemplates.js';
 
 const WEEKLY_GROCERIES = defineTemplate({
   id: 'weekly_groceries',
@@ -25,104 +26,6 @@ const WEEKLY_GROCERIES = defineTemplate({
     pantry: ['Pasta', 'Rice', ['Chopped tomatoes', 2, 'can'], 'Cereal'],
     beverages: ['Coffee', 'Orange juice'],
     household: ['Toilet paper', 'Dish soap'],
-  },
-});
-
-const BEACH_TRIP = defineTemplate({
-  id: 'beach_trip',
-  name: 'Beach trip',
-  type: 'travel',
-  emoji: '🏖️',
-  itemsByCategory: {
-    snacks: ['Snacks'],
-    personal_care: [
-      'Sunscreen',
-      'After-sun lotion',
-      'Lip balm',
-      'Toothbrush',
-      'Toothpaste',
-      'Shampoo',
-    ],
-    pharmacy: ['Insect repellent', 'First aid kit'],
-    electronics: ['Phone charger', 'Waterproof phone case', 'Headphones'],
-    clothing: [
-      ['Swimsuit', 2],
-      ['T-shirts', 5],
-      ['Shorts', 3],
-      ['Underwear', 7],
-      'Sun hat',
-      'Sunglasses',
-      'Flip-flops',
-      'Light sweater',
-    ],
-    travel: [
-      'Passport or ID',
-      ['Beach towels', 2],
-      'Beach bag',
-      'Beach umbrella',
-      'Water bottle',
-      'Snorkel and mask',
-      'Book',
-    ],
-  },
-});
-
-const CITY_BREAK = defineTemplate({
-  id: 'city_break',
-  name: 'City break',
-  type: 'travel',
-  emoji: '🏙️',
-  itemsByCategory: {
-    personal_care: ['Toothbrush', 'Toothpaste', 'Deodorant', 'Hairbrush'],
-    pharmacy: ['Medication', 'Painkillers', 'Blister pads'],
-    electronics: ['Phone charger', 'Power bank', 'Plug adapter', 'Headphones'],
-    clothing: [
-      'Walking shoes',
-      'Rain jacket',
-      ['Tops', 3],
-      ['Underwear', 3],
-      ['Socks', 3, 'pair'],
-      'Evening outfit',
-      'Pajamas',
-    ],
-    travel: [
-      'Passport or ID',
-      'Tickets',
-      'Hotel confirmation',
-      'Cards and cash',
-      'Day bag',
-      'Water bottle',
-    ],
-    tasks: ['Check in online', 'Download offline maps'],
-  },
-});
-
-const CAMPING = defineTemplate({
-  id: 'camping',
-  name: 'Camping',
-  type: 'travel',
-  emoji: '🏕️',
-  itemsByCategory: {
-    snacks: ['Trail mix', 'Marshmallows'],
-    beverages: ['Drinking water', 'Coffee'],
-    household: ['Matches', 'Trash bags', 'Toilet paper', 'Dish soap'],
-    personal_care: ['Sunscreen', 'Toothbrush', 'Quick-dry towel'],
-    pharmacy: ['First aid kit', 'Insect repellent'],
-    hardware: ['Mallet', 'Multi-tool'],
-    electronics: ['Headlamp', 'Spare batteries', 'Power bank'],
-    clothing: ['Hiking boots', 'Rain jacket', 'Fleece', ['Warm socks', 3, 'pair']],
-    travel: [
-      'Tent',
-      'Tent pegs',
-      ['Sleeping bags', 2],
-      ['Sleeping pads', 2],
-      ['Camping chairs', 2],
-      'Camping stove',
-      'Stove fuel',
-      'Cooking pot',
-      'Plates and cutlery',
-      'Cooler',
-    ],
   },
 });
 

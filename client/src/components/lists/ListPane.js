@@ -24,13 +24,13 @@ import { ItemEditorSheet } from '../items/ItemEditorSheet.js';
 import { SectionChips } from '../sections/SectionChips.js';
 import { ListAccessNotice } from '../sharing/ListAccessNotice.js';
 import { RemovedItemsNotice } from '../sync/RemovedItemsNotice.js';
-import { SyncIndicator } from '../sync/SyncIndicator.js';
 import { EarlierShopNotice } from '../trips/EarlierShopNotice.js';
 import { FinishShopButton } from '../trips/FinishShopButton.js';
 import { FinishShopSheet } from '../trips/FinishShopSheet.js';
 import { EmptyList } from '../items/EmptyList.js';
 import { ItemList } from '../items/ItemList.js';
 import { BudgetHeader } from './BudgetHeader.js';
+import { ListSubtitle } from './ListSubtitle.js';
 import { MissingListPane } from './MissingListPane.js';
 import { QuickActionsSheet } from './QuickActionsSheet.js';
 import { QuickAddField } from '../quickAdd/QuickAddField.js';
@@ -106,7 +106,7 @@ function LoadedListPane({ list, items, dismissal, style }) {
 
   const header = (
     <>
-      <ScreenHeader title={list.name} subtitle={<SyncIndicator isInline />} dismissal={dismissal}>
+      <ScreenHeader title={list.name} subtitle={<ListSubtitle list={list} />} dismissal={dismissal}>
         {getListTraits(list.type).sharesHistory && (
           <IconButton
             icon="bulb-outline"

@@ -12,6 +12,7 @@ import { Row, RowList } from '../common/controls/Row.js';
 import { Sheet, SheetTitle } from '../common/layout/Sheet.js';
 import { AiEntryTiles } from '../ai/AiEntryTiles.js';
 import { ShareSheet } from '../sharing/ShareSheet.js';
+import { PackAgainSheet } from '../templates/PackAgainSheet.js';
 
 export function QuickActionsSheet({ list, items, isOpen, onClose, onReactivate }) {
   const { t } = useTranslation('lists');
@@ -22,8 +23,9 @@ export function QuickActionsSheet({ list, items, isOpen, onClose, onReactivate }
   const duplicateList = useDuplicateList();
   const resetSheet = useSheet();
   const shareSheet = useSheet();
+  const packAgainSheet = useSheet();
   const pendingReset = resetSheet.value;
-  const { hasAisles, hasSections } = getListTraits(list.type);
+  const { canPackAgain, hasAisles, hasSections } = getListTraits(list.type);
 
   function createActionHandler(action) {
     return () => {
@@ -48,6 +50,13 @@ export function QuickActionsSheet({ list, items, isOpen, onClose, onReactivate }
       <Sheet isOpen={isOpen} onClose={onClose} label={t('detail.quickActions')}>
         <SheetTitle title={t('detail.quickActions')} />
         <RowList>
+          {canPackAgain && items.length > 0 && (
+            <Row
+              icon="briefcase-outline"
+              title={t('templates:packAgain.title')}
+              onPress={createActionHandler(packAgainSheet.open)}
+            />
+          )}
           <Row
             icon="refresh-outline"
             title={t('actions.uncheckAll.label')}
@@ -119,6 +128,12 @@ export function QuickActionsSheet({ list, items, isOpen, onClose, onReactivate }
           confirmLabel={t(`actions.${pendingReset.action}.label`)}
         />
       )}
+      <PackAgainSheet
+        list={list}
+        items={items}
+        isOpen={packAgainSheet.isOpen}
+        onClose={packAgainSheet.close}
+      />
       <ShareSheet list={list} items={items} isOpen={shareSheet.isOpen} onClose={shareSheet.close} />
     </>
   );

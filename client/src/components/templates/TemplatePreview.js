@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { getTemplateQuantity } from '@tallybag/common';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -17,6 +18,7 @@ import { Screen } from '../common/layout/Screen.js';
 import { ScreenHeader } from '../common/layout/ScreenHeader.js';
 import { SectionHeading } from '../common/layout/SectionHeading.js';
 import { Text } from '../common/Text.js';
+import { TravelQuestions } from './TravelQuestions.js';
 
 /** A template's items, all selected at first, and the button that creates the list. */
 export function TemplatePreview({ template, onBack }) {
@@ -28,7 +30,9 @@ export function TemplatePreview({ template, onBack }) {
 
   function renderItem(item) {
     const isSelected = form.selectedItems.includes(item);
-    const amount = item.quantity !== 1 || item.unit !== null ? formatAmount(item) : null;
+    const quantity = getTemplateQuantity(item, form.nightCount);
+    const amount =
+      quantity !== 1 || item.unit !== null ? formatAmount({ ...item, quantity }) : null;
     return (
       <Row
         key={item.name}
@@ -48,7 +52,7 @@ export function TemplatePreview({ template, onBack }) {
       header={<ScreenHeader title={template.name} onDismiss={onBack} />}
       footer={
         <Button
-          label={t('create', { count: selectedCount })}
+          label={t('create', { count: form.entryCount })}
           isLoading={form.isSaving}
           onPress={form.submit}
         />
@@ -72,10 +76,11 @@ export function TemplatePreview({ template, onBack }) {
         </View>
         <Emoji emoji={template.emoji} size={80} />
       </HeroCard>
-      {form.sections.map((section) => (
-        <Fragment key={section.id}>
-          <SectionHeading emoji={section.icon} title={section.label} />
-          <RowGroup>{section.items.map(renderItem)}</RowGroup>
+      {form.hasQuestions && <TravelQuestions control={form.control} />}
+      {form.groups.map((group) => (
+        <Fragment key={group.id}>
+          <SectionHeading emoji={group.icon} title={group.label} />
+          <RowGroup>{group.items.map(renderItem)}</RowGroup>
         </Fragment>
       ))}
     </Screen>

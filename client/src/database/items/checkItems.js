@@ -90,7 +90,7 @@ async function retractCheck(transaction, record) {
 }
 
 /** Unchecking asks for an item again, unless it only takes back a check that is still pending. */
-function markUnchecks(transaction, uncheckedRecords) {
+export function markUnchecks(transaction, uncheckedRecords) {
   const isOnlyPendingChange = ({ pendingVersion }) => pendingVersion === 1;
   return markUnsentEdits(transaction, uncheckedRecords.filter(isOnlyPendingChange));
 }

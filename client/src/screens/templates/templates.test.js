@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { pressControl, renderApp } from '../../../test/renderApp.js';
+import { pressControl, renderApp, typeText } from '../../../test/renderApp.js';
 import { listItems } from '../../database/items/items.js';
 import { createList, listListSummaries } from '../../database/lists/lists.js';
 
@@ -28,9 +28,37 @@ test('reaching the free limit during the preview opens the paywall', async () =>
   const fields = { name: 'Third', type: 'tasks', budgetMinor: null, currency: 'USD' };
   await createList(database, fields, { isPro: false });
 
-  await pressControl('Create list with 32 items');
+  await pressControl('Create list with 34 items');
 
   expect(await screen.findByText(/You’ve used your 3 free lists/)).toBeOnTheScreen();
   const lists = await listListSummaries(database);
   expect(lists.map(({ name }) => name)).not.toContain('Camping');
+});
+
+test('a travel template packs for each person and night', async () => {
+  const { database } = await renderApp();
+  await openTemplate('Beach trip');
+  await pressControl('Select none');
+  await pressControl('T-shirts', 'checkbox');
+  await typeText('Who is going?', 'Sam and Mia');
+  await pressControl('One night fewer');
+
+  await pressControl('Create list with 2 items');
+
+  expect(await screen.findByText('6 nights')).toBeOnTheScreen();
+  const [list] = await listListSummaries(database);
+  expect(await listItems(database, list.id)).toMatchObject([
+    { section: 'Sam', quantity: 6 },
+    { section: 'Mia', quantity: 6 },
+  ]);
+});
+
+test('a travel template refuses a trip of no nights', async () => {
+  await renderApp();
+  await openTemplate('Camping');
+  await typeText('Nights', '0');
+
+  await pressControl('Create list with 34 items');
+
+  expect(await screen.findByText('Enter 1 to 365 nights.')).toBeOnTheScreen();
 });

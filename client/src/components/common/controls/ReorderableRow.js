@@ -51,7 +51,7 @@ export function ReorderableRow({ row, index, rowCount, onMove }) {
       <Row leading={row.leading} title={row.title} subtitle={row.subtitle} style={styles.row} />
       {row.onEdit && (
         <RowIconButton
-          icon="pencil-outline"
+          icon="create-outline"
           label={`${t('edit')} ${row.title}`}
           onPress={row.onEdit}
         />

@@ -1,0 +1,28 @@
+import { getListTraits } from '@tallybag/common';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/theme.js';
+import { Text } from '../common/Text.js';
+import { SyncIndicator } from '../sync/SyncIndicator.js';
+
+const MAX_FONT_SCALE = 2;
+
+/** The line below a list's name: the length of its trip, and the state of sync. */
+export function ListSubtitle({ list }) {
+  const { t } = useTranslation('templates');
+  const hasNights = getListTraits(list.type).canPackAgain && list.nightCount !== null;
+  return (
+    <View style={styles.line}>
+      {hasNights && (
+        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {t('nights.count', { count: list.nightCount })}
+        </Text>
+      )}
+      <SyncIndicator isInline />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+});
