@@ -1,3 +1,4 @@
+import { signInToNewProAccount } from '../support/aiMedia.js';
 import { expect, tapControl, test } from '../support/fixtures.js';
 import { getItemRow, openSeededList, readItemNames } from '../support/listSteps.js';
 
@@ -52,4 +53,19 @@ test('a party is split into sections, which are renamed and reordered under one 
 
   await expect(page.getByRole('radio', { name: 'Decorations 1' })).toBeVisible();
   await expect.poll(() => readItemNames(page)).toEqual(['balloons', 'pizzas']);
+});
+
+test('the headings of an imported packing list become its sections', async ({ page }) => {
+  await signInToNewProAccount(page);
+  await openSeededList(page, { name: 'Holiday', type: 'travel' });
+  await tapControl(page, 'Quick actions');
+  await tapControl(page, 'Import text');
+  await page.getByLabel('Text to import').fill('Mia:\n- 2 hats\n- teddy\n\nSam:\n- 3 hats');
+  await tapControl(page, 'Build list');
+  await expect(page.getByRole('heading', { name: 'Sam' })).toBeVisible();
+
+  await tapControl(page, 'Add selected');
+
+  await expect(page.getByRole('radio', { name: 'Mia 2' })).toBeVisible();
+  await expect(page.getByRole('radio', { name: 'Sam 1' })).toBeVisible();
 });

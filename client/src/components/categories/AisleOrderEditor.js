@@ -28,7 +28,7 @@ export function AisleOrderEditor({ list, items }) {
   const header = (
     <>
       <Text variant="paragraph" color="textSecondary">
-        {t('aisleOrder.hint', { name: list.name })}
+        {t('aisleOrder.hint', { name: list.name, context: list.type })}
       </Text>
       {canFilter && (
         <SegmentedControl
@@ -43,14 +43,14 @@ export function AisleOrderEditor({ list, items }) {
 
   return (
     <Screen
-      header={<ScreenHeader title={t('aisleOrder.title')} />}
+      header={<ScreenHeader title={t('aisleOrder.title', { context: list.type })} />}
       footer={
         isCustomized && <Button label={t('aisleOrder.reset')} variant="text" onPress={resetOrder} />
       }
       isScrollable={false}
     >
       <ReorderableRows
-        label={t('aisleOrder.title')}
+        label={t('aisleOrder.title', { context: list.type })}
         header={header}
         rows={rows}
         onMove={(fromIndex, toIndex) => moveCategory(rows[fromIndex].id, rows[toIndex].id)}

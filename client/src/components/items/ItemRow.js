@@ -159,12 +159,15 @@ function PriceButton({ item, currency, onPress }) {
 
 const styles = StyleSheet.create({
   frame: { borderLeftWidth: 1, borderRightWidth: 1 },
+  // The margins offset the borders, because FlashList ignores a 1 px change of a recycled height.
   first: {
+    marginTop: -1,
     borderTopWidth: 1,
     borderTopLeftRadius: RADIUS.group,
     borderTopRightRadius: RADIUS.group,
   },
   last: {
+    marginBottom: -1,
     borderBottomWidth: 1,
     borderBottomLeftRadius: RADIUS.group,
     borderBottomRightRadius: RADIUS.group,

@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { createTextSchema } from '../../hooks/common/forms/fieldSchemas.js';
+import { useSheetAutoFocus } from '../../hooks/common/sheets/useSheetAutoFocus.js';
 import { Button } from '../common/controls/Button.js';
 import { FormField } from '../common/forms/FormField.js';
 
@@ -19,12 +20,13 @@ export function SectionForm({ name, names, onDirtyChange, onSave }) {
   const { t } = useTranslation('sections');
   const nameSchema =
     name === null ? createNewNameSchema(names, { t }) : createTextSchema(sectionSchema, { t });
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, setFocus, formState } = useForm({
     resolver: zodResolver(z.object({ name: nameSchema })),
     defaultValues: { name: name ?? '' },
   });
   const { isDirty } = formState;
   const submit = handleSubmit((values) => onSave(values.name));
+  useSheetAutoFocus(setFocus, 'name');
 
   useEffect(() => {
     onDirtyChange(isDirty);
@@ -37,7 +39,6 @@ export function SectionForm({ name, names, onDirtyChange, onSave }) {
         name="name"
         label={t('name')}
         placeholder={t('placeholder')}
-        autoFocus
         onSubmitEditing={submit}
       />
       <Button label={t('common:save')} onPress={submit} />

@@ -1,4 +1,4 @@
-import { calculateTotals } from '@tallybag/common';
+import { calculateListTotals } from '@tallybag/common';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/common/useFormatters.js';
 import { PACKING_PURPOSES, usePackAgainForm } from '../../hooks/templates/usePackAgainForm.js';
@@ -24,7 +24,7 @@ function PackAgainForm({ list, items, onSaved }) {
   const { t } = useTranslation('templates', { keyPrefix: 'packAgain' });
   const { formatMoney } = useFormatters(list.currency);
   const form = usePackAgainForm(list, items, { onSaved });
-  const { spentMinor } = calculateTotals(items);
+  const { spentMinor } = calculateListTotals(list, items);
   const sentences = [
     t(`${form.purpose}.message`),
     form.asksNights && t('nightsHint'),

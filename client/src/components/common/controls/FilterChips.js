@@ -1,5 +1,6 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../../constants/theme.js';
+import { useColors } from '../../../hooks/common/useColors.js';
 import { Chip } from './Chip.js';
 
 /**
@@ -7,6 +8,7 @@ import { Chip } from './Chip.js';
  * is optional. The row scrolls to the edges of a screen with the usual padding.
  */
 export function FilterChips({ label, options, value, onChange, children }) {
+  const colors = useColors();
   return (
     <ScrollView
       horizontal
@@ -27,7 +29,10 @@ export function FilterChips({ label, options, value, onChange, children }) {
               color={isSelected ? 'onInverseSurface' : 'text'}
               background={isSelected ? 'inverseSurface' : 'surface'}
               onPress={() => onChange(option.value)}
-              style={styles.chip}
+              style={[
+                styles.chip,
+                { borderColor: isSelected ? colors.inverseSurface : colors.cardBorder },
+              ]}
             />
           );
         })}
@@ -42,5 +47,5 @@ const styles = StyleSheet.create({
   // The vertical padding holds the chips' hit slop.
   content: { gap: 6, paddingHorizontal: SPACING.lg, paddingTop: 10, paddingBottom: SPACING.xs },
   options: { flexDirection: 'row', gap: 6 },
-  chip: { minHeight: 40, maxWidth: undefined },
+  chip: { minHeight: 40, maxWidth: undefined, borderWidth: 1 },
 });
