@@ -97,9 +97,7 @@ export function createAiEngine({ speechModelDirectory: modelDirectory } = {}) {
 
   /** Rejects with the cause if the speech engine cannot load. */
   async function loadSpeechEngine(signal) {
-    const loadRecognizer = () =>
-      speechPool.runTask('loadRecognizer', { options: { modelDirectory }, signal });
-    await Promise.all(Array.from({ length: speechEngine.threadCount }, loadRecognizer));
+    await speechPool.runTask('loadRecognizer', { options: { modelDirectory }, signal });
   }
 
   /** Loads the engines sequentially, the most frequently used first. */

@@ -4,6 +4,7 @@ import { WORKER_HEAP_LIMITS } from '../workerHeapLimits.js';
 import { MediaError } from './MediaError.js';
 
 const BUSY_RETRY_AFTER_SECONDS = 2;
+const EXTRA_THREAD_IDLE_TIMEOUT_MS = 10_000;
 
 /** Runs the exports of the module at `tasksUrl` in worker threads, behind a bounded queue. */
 export function createWorkerPool({ tasksUrl, threadCount, tasksPerThread = 1, maxRequestCount }) {
@@ -11,11 +12,12 @@ export function createWorkerPool({ tasksUrl, threadCount, tasksPerThread = 1, ma
     filename: new URL('./worker.js', import.meta.url).href,
     name: 'handleTask',
     workerData: { tasksUrl: tasksUrl.href },
-    // A thread starts on demand and is never terminated, so its models stay loaded.
-    minThreads: 0,
+    // The first thread is never terminated, so its models stay loaded. Each further one holds a
+    // copy of them, and so lasts only while it has work.
+    minThreads: 1,
     maxThreads: threadCount,
     concurrentTasksPerWorker: tasksPerThread,
-    idleTimeout: Infinity,
+    idleTimeout: EXTRA_THREAD_IDLE_TIMEOUT_MS,
     stricterFIFO: true,
     resourceLimits: WORKER_HEAP_LIMITS,
   });

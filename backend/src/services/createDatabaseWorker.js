@@ -4,7 +4,7 @@ import { WORKER_HEAP_LIMITS } from '../workerHeapLimits.js';
 
 // One account runs at most one push and one export, and each task holds one connection.
 const TASK_CONCURRENCY = 6;
-const IDLE_TIMEOUT_MS = 10 * 60_000;
+const IDLE_TIMEOUT_MS = 60_000;
 
 /** One thread with its own connections, for work that would occupy the main thread or its pool. */
 export function createDatabaseWorker(databaseUrl) {
