@@ -2,7 +2,7 @@ import { isPortionUnit } from '../itemText/units.js';
 import { LIMITS } from '../limits.js';
 import { getListTraits } from '../listTraits.js';
 import { addQuantities } from '../money/quantities.js';
-import { isSameSection } from './sections.js';
+import { getSectionKey } from './sections.js';
 
 /** Whether the price of `item` covers exactly its quantity. A pack price covers any portion. */
 export function hasWholeAmountPrice({ unit, unitPriceMinor, priceBasis }) {
@@ -26,8 +26,9 @@ function joinNotes(notes) {
   return [...notes].filter(Boolean).join('\n') || null;
 }
 
-function createGroup(item) {
+function createGroup(item, sectionKey) {
   return {
+    sectionKey,
     items: [item],
     repeatedItems: [],
     quantity: item.quantity,
@@ -36,12 +37,12 @@ function createGroup(item) {
   };
 }
 
-function canJoinGroup(group, item) {
+function canJoinGroup(group, item, sectionKey) {
   return (
     !item.checked &&
     !group.items[0].checked &&
     item.unit === group.items[0].unit &&
-    isSameSection(item.section, group.items[0].section) &&
+    sectionKey === group.sectionKey &&
     canShareRow([group.pricedItem, item]) &&
     addQuantities(group.quantity, item.quantity) <= LIMITS.maxQuantity &&
     (joinNotes(new Set([...group.notes, item.note])) ?? '').length <= LIMITS.noteLength
@@ -148,11 +149,12 @@ export function groupItemRows(items, { listType }) {
 
   for (const item of items.filter((candidate) => !countedItemsByItem.has(candidate))) {
     const groups = groupsByName.get(item.normalizedName) ?? [];
-    let group = mergesItems ? groups.find((other) => canJoinGroup(other, item)) : null;
+    const sectionKey = getSectionKey(item.section);
+    let group = mergesItems ? groups.find((other) => canJoinGroup(other, item, sectionKey)) : null;
     if (group) {
       joinGroup(group, item);
     } else {
-      group = createGroup(item);
+      group = createGroup(item, sectionKey);
       rowKeysByGroup.set(group, `${groups.length} ${item.normalizedName}`);
       groups.push(group);
       groupsByName.set(item.normalizedName, groups);
