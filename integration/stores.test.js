@@ -2,7 +2,7 @@ import { addItem } from '../client/src/database/items/addItems.js';
 import { checkItem, clearDoneItems } from '../client/src/database/items/checkItems.js';
 import { listItems, setItemStore, updateItem } from '../client/src/database/items/items.js';
 import {
-  getStoreAisleOrders,
+  listStoreAisleOrders,
   setStoreAisleOrder,
 } from '../client/src/database/stores/itemStores.js';
 import { addList, setUpSyncTests, syncInOrder } from './test/setUpSyncTests.js';
@@ -37,7 +37,9 @@ test("a store's aisle order reaches the account's other device", async () => {
 
   await syncInOrder(phone, tablet);
 
-  expect(await getStoreAisleOrders(tablet.database)).toEqual({ aldi: ['dairy', 'produce'] });
+  expect(await listStoreAisleOrders(tablet.database)).toEqual([
+    { storeKey: 'aldi', categoryOrder: ['dairy', 'produce'] },
+  ]);
 });
 
 test('a shared list does not recall the store of a private list', async () => {

@@ -15,6 +15,7 @@ import sections from './en/sections.json';
 import settings from './en/settings.json';
 import sharing from './en/sharing.json';
 import spending from './en/spending.json';
+import stores from './en/stores.json';
 import sync from './en/sync.json';
 import templates from './en/templates.json';
 import trips from './en/trips.json';
@@ -40,6 +41,7 @@ i18n.init({
       settings,
       sharing,
       spending,
+      stores,
       sync,
       templates,
       trips,

@@ -1,4 +1,9 @@
-import { calculateLineTotal, calculateListTotals, findItemRow } from '@tallybag/common';
+import {
+  calculateLineTotal,
+  calculateListTotals,
+  filterItemsByStore,
+  findItemRow,
+} from '@tallybag/common';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
@@ -43,10 +48,10 @@ function PricePad({ list, items, item, onSelectItem, onClose }) {
   const { t } = useTranslation('calculator');
   const { haptics } = useServices();
   const { formatMoney } = useFormatters(list.currency);
-  const orderedItems = useAisleOrder(list, items);
+  const orderedItems = useAisleOrder(list, filterItemsByStore(items, list.selectedStore));
   const pad = usePricePad(item, list.currency);
   const applyMutation = useUpdateItem();
-  const cartMutation = usePutItemInCart();
+  const cartMutation = usePutItemInCart(list);
   const isSaving = applyMutation.isPending || cartMutation.isPending;
 
   const draft = { ...item, ...pad.cartChanges, checked: true };

@@ -1,3 +1,4 @@
+import { filterItemsByStore } from '@tallybag/common';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAisleOrder } from '../../hooks/categories/useAisleOrder.js';
@@ -11,9 +12,14 @@ import { ReorderableRows } from '../common/controls/ReorderableRows.js';
 
 const SCOPES = ['used', 'all'];
 
-export function AisleOrderEditor({ list, items }) {
+/** Edits the order of the store `storeName`, or without one the order of `list`. */
+export function AisleOrderEditor({ list, items, storeName }) {
   const { t } = useTranslation('categories');
-  const { categories, isCustomized, moveCategory, resetOrder } = useAisleOrder(list, items);
+  const { categories, isCustomized, moveCategory, resetOrder } = useAisleOrder(
+    list,
+    filterItemsByStore(items, storeName),
+    storeName,
+  );
   const [scope, setScope] = useState('used');
   const usedCategories = categories.filter(({ itemCount }) => itemCount > 0);
   const canFilter = usedCategories.length > 1;
@@ -28,7 +34,9 @@ export function AisleOrderEditor({ list, items }) {
   const header = (
     <>
       <Text variant="paragraph" color="textSecondary">
-        {t('aisleOrder.hint', { name: list.name, context: list.type })}
+        {storeName
+          ? t('aisleOrder.storeHint', { storeName })
+          : t('aisleOrder.hint', { name: list.name, context: list.type })}
       </Text>
       {canFilter && (
         <SegmentedControl
@@ -45,7 +53,13 @@ export function AisleOrderEditor({ list, items }) {
     <Screen
       header={<ScreenHeader title={t('aisleOrder.title', { context: list.type })} />}
       footer={
-        isCustomized && <Button label={t('aisleOrder.reset')} variant="text" onPress={resetOrder} />
+        isCustomized && (
+          <Button
+            label={t(storeName ? 'aisleOrder.storeReset' : 'aisleOrder.reset')}
+            variant="text"
+            onPress={resetOrder}
+          />
+        )
       }
       isScrollable={false}
     >

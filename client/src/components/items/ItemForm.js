@@ -7,6 +7,7 @@ import { Button } from '../common/controls/Button.js';
 import { Chip } from '../common/controls/Chip.js';
 import { FormField } from '../common/forms/FormField.js';
 import { SectionField } from '../sections/SectionField.js';
+import { StoreField } from '../stores/StoreField.js';
 import { AmountFields } from './editor/AmountFields.js';
 import { CategoryField } from './editor/CategoryField.js';
 import { PriceFields } from './editor/PriceFields.js';
@@ -32,6 +33,8 @@ export function ItemForm({
   const [isPriceRequested, setIsPriceRequested] = useState(false);
   // An item that came from another type of list keeps its amount, which must stay editable.
   const hasAmount = traits.hasAmounts || item.quantity !== 1 || item.unit !== null;
+  // An entry that is not stored yet has no `store`, and is given the remembered one when added.
+  const hasStore = traits.hasStores && item.store !== undefined;
   const hasPrice =
     traits.tracksSpending || hasPrices || item.unitPriceMinor !== null || isPriceRequested;
 
@@ -48,6 +51,7 @@ export function ItemForm({
         <SectionField form={form} names={listSectionNames(listItems, sectionOrder)} />
       )}
       {traits.hasAisles && <CategoryField form={form} items={[item, ...listItems]} />}
+      {hasStore && <StoreField form={form} listItems={listItems} />}
       <FormField control={control} name="note" label={t('editor.note')} multiline />
       {!hasPrice && (
         <Chip

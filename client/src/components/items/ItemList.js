@@ -83,7 +83,11 @@ export const ItemList = memo(function ItemList({
           <Notice
             emoji="🎉"
             title={t('list.allDoneTitle', { context: list.type })}
-            message={t('list.allDoneMessage', { context: selectedSection ? 'section' : list.type })}
+            message={
+              list.selectedStore
+                ? t('stores:allDone', { store: list.selectedStore })
+                : t('list.allDoneMessage', { context: selectedSection ? 'section' : list.type })
+            }
             style={styles.allDone}
           />
         );

@@ -13,6 +13,7 @@ import { useProAccess } from '../../hooks/account/useProAccess.js';
 import { useQuickAdd } from '../../hooks/quickAdd/useQuickAdd.js';
 import { useSectionFilter } from '../../hooks/sections/useSectionFilter.js';
 import { useSheet } from '../../hooks/common/sheets/useSheet.js';
+import { useStoreFilter } from '../../hooks/stores/useStoreFilter.js';
 import { useToggleItem } from '../../hooks/items/useToggleItem.js';
 import { CalculatorSheet } from '../calculator/CalculatorSheet.js';
 import { PricePadSheet } from '../calculator/PricePadSheet.js';
@@ -23,6 +24,8 @@ import { ReactivationSheet } from '../restock/ReactivationSheet.js';
 import { ItemEditorSheet } from '../items/ItemEditorSheet.js';
 import { SectionChips } from '../sections/SectionChips.js';
 import { ListAccessNotice } from '../sharing/ListAccessNotice.js';
+import { StoreChips } from '../stores/StoreChips.js';
+import { StoreMoveBar } from '../stores/StoreMoveBar.js';
 import { RemovedItemsNotice } from '../sync/RemovedItemsNotice.js';
 import { EarlierShopNotice } from '../trips/EarlierShopNotice.js';
 import { FinishShopButton } from '../trips/FinishShopButton.js';
@@ -50,8 +53,10 @@ export function ListPane({ listId, dismissal, style }) {
   return <LoadedListPane list={list} items={items} dismissal={dismissal} style={style} />;
 }
 
-function LoadedListPane({ list, items, dismissal, style }) {
+function LoadedListPane({ list: storedList, items, dismissal, style }) {
   const { t } = useTranslation('lists');
+  const storeFilter = useStoreFilter(storedList, items);
+  const { list } = storeFilter;
   const { requirePro } = useProAccess();
   const toggle = useToggleItem(list);
   const deleteItem = useDeleteItem();
@@ -61,7 +66,7 @@ function LoadedListPane({ list, items, dismissal, style }) {
   const editorSheet = useSheet();
   const reactivationSheet = useSheet();
   const finishSheet = useSheet();
-  const sectionFilter = useSectionFilter(list, items);
+  const sectionFilter = useSectionFilter(list, storeFilter.items);
   const quickAdd = useQuickAdd(list, {
     section: sectionFilter.selectedSection?.name,
     onAdded: sectionFilter.revealItem,
@@ -94,10 +99,11 @@ function LoadedListPane({ list, items, dismissal, style }) {
         <ListAccessNotice list={list} />
         <RemovedItemsNotice list={list} />
         <EarlierShopNotice list={list} items={items} onFinish={finishSheet.open} />
+        <StoreChips filter={storeFilter} items={items} />
         <SectionChips filter={sectionFilter} />
       </>
     ),
-    [budgetHeader, finishSheet.open, isPinned, items, list, sectionFilter],
+    [budgetHeader, finishSheet.open, isPinned, items, list, sectionFilter, storeFilter],
   );
   const listFooter = useMemo(
     () => <FinishShopButton list={list} items={items} onPress={finishSheet.open} />,
@@ -127,7 +133,11 @@ function LoadedListPane({ list, items, dismissal, style }) {
   return (
     <Pane
       header={header}
-      footer={<QuickAddField list={list} items={items} quickAdd={quickAdd} />}
+      footer={
+        <StoreMoveBar items={items} storeNames={storeFilter.storeNames}>
+          <QuickAddField list={list} items={items} quickAdd={quickAdd} />
+        </StoreMoveBar>
+      }
       isScrollable={false}
       // At the bottom, a toast's Undo would cover the add button of the last suggestion.
       toastEdge={isTyping ? 'top' : 'bottom'}
@@ -194,6 +204,7 @@ function LoadedListPane({ list, items, dismissal, style }) {
         onDelete={deleteItem}
       />
       <FinishShopSheet
+        selectedStore={list.selectedStore}
         list={list}
         items={items}
         checkedBefore={finishSheet.value}

@@ -105,8 +105,12 @@ export function QuickActionsSheet({ list, items, isOpen, onClose, onReactivate }
             <Row
               icon="swap-vertical-outline"
               title={t('actions.aisleOrder', { context: list.type })}
+              subtitle={list.selectedStore}
               onPress={createActionHandler(() =>
-                navigation.navigate('AisleOrder', { listId: list.id }),
+                navigation.navigate('AisleOrder', {
+                  listId: list.id,
+                  storeName: list.selectedStore,
+                }),
               )}
             />
           )}

@@ -45,11 +45,10 @@ export async function listRememberedStores(database) {
   return [...storesByKey.values()];
 }
 
-/** Returns the stores' own aisle orders, by store key. */
-export async function getStoreAisleOrders(database) {
-  return Object.fromEntries(
-    await database.read((reader) => readPreferences(reader, 'storeAisleOrder')),
-  );
+/** Returns `{ storeKey, categoryOrder }` for each store that has an aisle order of its own. */
+export async function listStoreAisleOrders(database) {
+  const ordersByKey = await database.read((reader) => readPreferences(reader, 'storeAisleOrder'));
+  return [...ordersByKey].map(([storeKey, categoryOrder]) => ({ storeKey, categoryOrder }));
 }
 
 /** With a null `categoryOrder`, the store follows each list's order again. */

@@ -6,7 +6,7 @@ import { addItem } from '../items/addItems.js';
 import { checkItem, clearDoneItems } from '../items/checkItems.js';
 import { deleteItem, getItem, listItems, moveItem, setItemStore } from '../items/items.js';
 import { duplicateList } from '../lists/lists.js';
-import { getStoreAisleOrders, setStoreAisleOrder } from './itemStores.js';
+import { listStoreAisleOrders, setStoreAisleOrder } from './itemStores.js';
 
 async function addMilk({ database, list }, fields) {
   const { item } = await addItem(database, list.id, { name: 'Milk', ...fields });
@@ -138,7 +138,9 @@ test('two spellings of a store share one aisle order', async () => {
   await setStoreAisleOrder(database, 'Aldi', ['dairy', 'produce']);
   await setStoreAisleOrder(database, 'ALDI', ['meat', 'dairy']);
 
-  expect(await getStoreAisleOrders(database)).toEqual({ aldi: ['meat', 'dairy'] });
+  expect(await listStoreAisleOrders(database)).toEqual([
+    { storeKey: 'aldi', categoryOrder: ['meat', 'dairy'] },
+  ]);
 });
 
 test('a backup restores stores, remembered stores and aisle orders', async () => {
@@ -151,5 +153,7 @@ test('a backup restores stores, remembered stores and aisle orders', async () =>
 
   expect(await listItems(target.database, source.list.id)).toMatchObject([{ store: 'Aldi' }]);
   expect((await addMilk(target)).store).toBe('Aldi');
-  expect(await getStoreAisleOrders(target.database)).toEqual({ aldi: ['dairy', 'produce'] });
+  expect(await listStoreAisleOrders(target.database)).toEqual([
+    { storeKey: 'aldi', categoryOrder: ['dairy', 'produce'] },
+  ]);
 });

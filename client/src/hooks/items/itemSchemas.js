@@ -4,6 +4,7 @@ import {
   noteSchema,
   priceBasisSchema,
   sectionSchema,
+  storeNameSchema,
   unitSchema,
 } from '@tallybag/common';
 import { z } from 'zod';
@@ -14,6 +15,14 @@ import {
   createQuantitySchema,
   createTextSchema,
 } from '../common/forms/fieldSchemas.js';
+
+/** Blank text is null. */
+function createOptionalTextSchema(storageSchema, context) {
+  return z.preprocess(
+    (text) => text.trim() || null,
+    createTextSchema(storageSchema.nullable(), context),
+  );
+}
 
 /** Validates an entry that has already been parsed from quick-add text. */
 export function createEntrySchema(context) {
@@ -34,10 +43,8 @@ export function createItemFormSchema(context) {
     unitPriceMinor: createAmountTextSchema(context),
     priceBasis: priceBasisSchema,
     categoryId: z.string(),
-    section: z.preprocess(
-      (text) => text.trim() || null,
-      createTextSchema(sectionSchema.nullable(), context),
-    ),
+    section: createOptionalTextSchema(sectionSchema, context),
+    store: createOptionalTextSchema(storeNameSchema, context),
     note: createTextSchema(noteSchema, context).transform((note) => note || null),
   });
 }

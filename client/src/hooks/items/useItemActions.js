@@ -25,10 +25,10 @@ export function useUpdateItem() {
   );
 }
 
-/** As `useUpdateItem`, and checks the item too. */
-export function usePutItemInCart() {
+/** As `useUpdateItem`, and checks the item too, under the selected store of its list. */
+export function usePutItemInCart({ selectedStore }) {
   return useDatabaseMutation((database, { itemId, changes }) =>
-    putItemInCart(database, itemId, changes),
+    putItemInCart(database, itemId, changes, { selectedStore }),
   );
 }
 

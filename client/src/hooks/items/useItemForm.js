@@ -23,7 +23,7 @@ export function useItemForm({ item, currency, onSave }) {
   const { t } = useTranslation();
   const context = { t, currency, locale: useLocale() };
   // A purchase or a Review row lacks some of an item's fields, which must not count as changed.
-  const [originalItem] = useState({ section: null, ...item });
+  const [originalItem] = useState({ section: null, store: null, ...item });
   // The line as it was when its price was last entered. Each new amount adapts this price, so the
   // result depends neither on the order of the edits nor on partly typed units.
   const [pricedLine, setPricedLine] = useState(item);
@@ -37,6 +37,7 @@ export function useItemForm({ item, currency, onSave }) {
       priceBasis: item.priceBasis,
       categoryId: item.categoryId,
       section: item.section ?? '',
+      store: item.store ?? '',
       note: item.note ?? '',
     },
   });

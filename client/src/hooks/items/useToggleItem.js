@@ -7,10 +7,6 @@ import { useDatabaseMutation } from '../common/useDatabaseMutation.js';
 import { useServices } from '../common/useServices.js';
 import { getItemsQueryKey } from './useItems.js';
 
-function writeToggle(database, item) {
-  return item.checked ? uncheckItem(database, item.id) : checkItem(database, item.id);
-}
-
 /**
  * Returns `toggleItem(item)`, which keeps its identity between renders, the last `toggledItemId`
  * and `isSaving`. The row and the total change before the write finishes, and return to the stored
@@ -21,6 +17,11 @@ export function useToggleItem(list) {
   const { haptics } = useServices();
   const queryClient = useQueryClient();
   const queryKey = getItemsQueryKey(list.id);
+
+  const writeToggle = (database, { id, checked }) =>
+    checked
+      ? uncheckItem(database, id)
+      : checkItem(database, id, { selectedStore: list.selectedStore });
 
   const mutation = useDatabaseMutation(writeToggle, {
     async onMutate({ id, checked }) {

@@ -8,10 +8,11 @@ import { useDatabaseQuery } from '../common/useDatabaseQuery.js';
  */
 export function useEntryPreviews(list, entries) {
   const { data: previewsByEntry } = useDatabaseQuery({
-    queryKey: ['entryPreviews', list.id, entries],
-    tables: ['lists', 'items', 'purchases'],
+    queryKey: ['entryPreviews', list.id, list.selectedStore, entries],
+    tables: ['lists', 'items', 'purchases', 'preferences'],
     async read(database) {
-      const previews = await previewItems(database, list.id, entries);
+      const storeEntries = entries.map((entry) => ({ store: list.selectedStore, ...entry }));
+      const previews = await previewItems(database, list.id, storeEntries);
       return new Map(entries.map((entry, index) => [JSON.stringify(entry), previews[index]]));
     },
     placeholderData: keepPreviousData,

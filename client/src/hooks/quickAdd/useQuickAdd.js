@@ -77,7 +77,7 @@ export function useQuickAdd(list, { section, onAdded, onPriceNeeded }) {
       // The field clears before the write finishes, so that the next item can be typed at once.
       finishTyping();
       addEntries({
-        entries: newEntries.map((entry) => ({ section, ...entry })),
+        entries: newEntries.map((entry) => ({ section, store: list.selectedStore, ...entry })),
         isInCart,
         typedText: text,
       });

@@ -13,5 +13,5 @@ export function AisleOrderScreen({ route }) {
     const isMissing = !listId || list === null;
     return <Background>{isMissing && <MissingListPane listId={listId} />}</Background>;
   }
-  return <AisleOrderEditor list={list} items={items} />;
+  return <AisleOrderEditor list={list} items={items} storeName={route.params.storeName} />;
 }
