@@ -51,6 +51,13 @@ test("the next account's choice counts the deleted account's synced data as the 
   });
 });
 
+test('a double tap on the deletion reports no error', async () => {
+  const { app } = await context.createSyncedApp();
+  const deleteAccount = () => app.session.deleteAccount({ shouldRemoveData: false });
+
+  await expect(Promise.all([deleteAccount(), deleteAccount()])).resolves.toHaveLength(2);
+});
+
 describe('the response to the deletion is lost', () => {
   async function createAppThatLosesResponse() {
     const { account, app } = await context.createSyncedApp();

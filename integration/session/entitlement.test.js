@@ -39,6 +39,21 @@ describe('checkout', () => {
     expect(app.browser.showPage).not.toHaveBeenCalled();
   });
 
+  test('opens once for a double tap', async () => {
+    const { account, app } = await createFreeApp();
+    app.browser.showPage.mockImplementation(async () => {
+      await context.backend.grantPro(account.accountId);
+      return { isBlocked: false };
+    });
+
+    await Promise.all([
+      app.session.purchasePlan('pro_yearly'),
+      app.session.purchasePlan('pro_yearly'),
+    ]);
+
+    expect(app.browser.showPage).toHaveBeenCalledTimes(1);
+  });
+
   test('opens without a request on the tap after a blocked tab', async () => {
     const { app } = await createFreeApp();
     app.browser.showPage.mockResolvedValue({ isBlocked: true });

@@ -122,7 +122,7 @@ describe('signing in without Pro', () => {
     const { account } = await createLapsedAccount();
     const newApp = await context.createApp();
     const exportAccount = vi.spyOn(newApp.apiClient.auth, 'exportAccount');
-    exportAccount.mockRejectedValue(new ApiError({ status: 413, code: 'export_too_large' }));
+    exportAccount.mockRejectedValue(new ApiError({ status: 413, code: 'server_error' }));
     await newApp.signIn(account);
     await expect.poll(() => newApp.session.getState().isExportTooLarge, POLL_OPTIONS).toBe(true);
 

@@ -89,3 +89,12 @@ test('a device that another has signed out keeps its account and asks for a sign
 
   expect(app.session.getState()).toMatchObject({ isTokenRejected: true, isPro: true });
 });
+
+test('a double tap on a sign-out that removes the data reports the removal both times', async () => {
+  const { app } = await context.createSyncedApp();
+  const signOut = () => app.session.signOut({ shouldRemoveData: true });
+
+  const results = await Promise.all([signOut(), signOut()]);
+
+  expect(results).toEqual([{ isDataRemoved: true }, { isDataRemoved: true }]);
+});

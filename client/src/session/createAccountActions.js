@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import { summarizeLocalOnlyData } from '../database/account/accountData.js';
 import { setSetting } from '../database/core/settings.js';
 import { checkAccountDeletion } from './checkAccountDeletion.js';
+import { createSingleFlight } from './createSingleFlight.js';
 import { clearStoredSession } from './storedSession.js';
 
 /** The ways in which a session ends: signing out, and the deletion of its account anywhere. */
@@ -69,8 +70,10 @@ export function createAccountActions(services, { sessionStore, localData, revoke
   }
 
   return {
-    signOut: (options) => mutex.runExclusive(() => signOut(options)),
-    deleteAccount: (options) => mutex.runExclusive(() => deleteAccount(options)),
+    signOut: createSingleFlight((options) => mutex.runExclusive(() => signOut(options))),
+    deleteAccount: createSingleFlight((options) =>
+      mutex.runExclusive(() => deleteAccount(options)),
+    ),
     detectAccountDeletion: () => mutex.runExclusive(endSessionIfDeleted),
   };
 }

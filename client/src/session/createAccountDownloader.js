@@ -21,7 +21,8 @@ export function createAccountDownloader({ apiClient, database }, { sessionStore,
         await syncEngine.syncNow();
       }
     } catch (error) {
-      if (error.code !== 'export_too_large') {
+      // The response is read as text, so `error.code` is not the backend's.
+      if (error.status !== 413) {
         throw error;
       }
       sessionStore.setActivity({ oversizedExportToken: token });

@@ -1,4 +1,5 @@
 import { createTimer, startSystemTimer } from '../sync/timers.js';
+import { createSingleFlight } from './createSingleFlight.js';
 
 const PAYMENT_TIMEOUT_MS = 5 * 60_000;
 // A browser opens a tab only just after a tap, so the tap after a blocked checkout sends no request.
@@ -58,5 +59,5 @@ export function createPurchaseActions({ billing }, { sessionStore, requestEntitl
     await requestEntitlement(() => billing.restore());
   }
 
-  return { purchasePlan, restorePurchases, endPaymentWait };
+  return { purchasePlan: createSingleFlight(purchasePlan), restorePurchases, endPaymentWait };
 }

@@ -71,7 +71,7 @@ describe('a lapsed account', () => {
   });
 
   test('is told when its data is too large to fetch', async () => {
-    await renderLapsedApp(() => ({ status: 413, data: { code: 'export_too_large' } }));
+    await renderLapsedApp(() => ({ status: 413, data: '{"code":"export_too_large"}' }));
 
     expect(await screen.findByText('Too much to fetch at once')).toBeOnTheScreen();
   });
