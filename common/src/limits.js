@@ -27,6 +27,8 @@ export const LIMITS = {
   photoBytes: 5 * 1024 * 1024,
   photoEdgePixels: 1600,
   receiptEdgePixels: 4096,
+  receiptPhotoCount: 6,
+  receiptFingerprintLength: 128,
   audioBytes: 12 * 1024 * 1024,
   audioSeconds: 120,
   aiTimeoutMs: 30_000,

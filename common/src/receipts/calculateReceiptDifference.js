@@ -1,16 +1,13 @@
-/**
- * Returns the printed total minus what the lines, tax and order discount add up to: 0 for a receipt
- * that adds up, positive if something is missing, and null without a total.
- */
-export function calculateReceiptDifference({
-  lines,
-  totalMinor,
-  addedTaxMinor,
-  orderDiscountMinor,
-}) {
-  if (totalMinor === null) {
-    return null;
-  }
+/** Returns what the lines, tax and order discount of a receipt add up to. */
+export function calculateReceiptSum({ lines, addedTaxMinor, orderDiscountMinor }) {
   const linesMinor = lines.reduce((sum, { amountMinor }) => sum + amountMinor, 0);
-  return totalMinor - (linesMinor + addedTaxMinor - orderDiscountMinor);
+  return linesMinor + addedTaxMinor - orderDiscountMinor;
+}
+
+/**
+ * Returns the printed total minus `calculateReceiptSum`: 0 for a receipt that adds up, positive if
+ * something is missing, and null without a total.
+ */
+export function calculateReceiptDifference(receipt) {
+  return receipt.totalMinor === null ? null : receipt.totalMinor - calculateReceiptSum(receipt);
 }

@@ -1,3 +1,5 @@
+import { LIMITS } from '../limits.js';
+
 /**
  * Returns a string that is equal for two scans of one receipt. Names are left out, because they
  * read differently from photo to photo. The lines' amounts stand in for a missing date or total.
@@ -7,5 +9,6 @@ export function getReceiptFingerprint({ date, totalMinor, lines }) {
     return `${date}:${totalMinor}`;
   }
   const amounts = lines.map(({ amountMinor }) => amountMinor).sort((a, b) => a - b);
-  return `${date ?? ''}:${totalMinor ?? ''}:${amounts.join(',')}`;
+  const fingerprint = `${date ?? ''}:${totalMinor ?? ''}:${amounts.join(',')}`;
+  return fingerprint.slice(0, LIMITS.receiptFingerprintLength);
 }

@@ -1,5 +1,8 @@
-export { calculateReceiptDifference } from './calculateReceiptDifference.js';
+export { assignReceiptLines } from './assignReceiptLines.js';
+export { calculateReceiptDifference, calculateReceiptSum } from './calculateReceiptDifference.js';
+export { formatLineName } from './formatLineName.js';
 export { getReceiptFingerprint } from './getReceiptFingerprint.js';
 export { joinReceiptParts } from './joinReceiptParts.js';
 export { matchReceiptLines } from './matchReceiptLines.js';
+export { priceReceiptLines } from './priceReceiptLines.js';
 export { getReceiptLineKey } from './receiptWords.js';

@@ -1,5 +1,6 @@
 export { findPriceChanges } from './findPriceChanges.js';
 export { getDayRange } from './getDayRange.js';
+export { groupByKey } from './groupByKey.js';
 export { getMonthRange, isInPeriod, listSpendingMonths } from './periods.js';
 export { selectCountedPurchases } from './selectCountedPurchases.js';
 export { selectSpending } from './selectSpending.js';

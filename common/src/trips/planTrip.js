@@ -21,13 +21,22 @@ function selectStoreLines(lines, storeKey) {
  * `lines` are the unfinished purchases, and `openItems` the open rows.
  *
  * Returns the trip's `lines`, the `otherStoreCount` of lines that are marked for another store and
- * are left out unless `includesOtherStores`, and whether the list `clearsCheckedItems`.
+ * are left out unless `includesOtherStores`, and whether the list `clearsCheckedItems`. The lines of
+ * `includedItemIds`, which a receipt shows, are never left out.
  */
-export function planTrip({ listType, lines, openItems, storeName, includesOtherStores = false }) {
+export function planTrip({
+  listType,
+  lines,
+  openItems,
+  storeName,
+  includesOtherStores = false,
+  includedItemIds = [],
+}) {
   const storeKey = getStoreKey(storeName);
   const matchingLines = storeKey === null ? [] : selectStoreLines(lines, storeKey);
   const storeLines = matchingLines.length > 0 ? matchingLines : lines;
-  const tripLines = includesOtherStores ? lines : storeLines;
+  const isIncluded = (line) => storeLines.includes(line) || includedItemIds.includes(line.itemId);
+  const tripLines = includesOtherStores ? lines : lines.filter(isIncluded);
 
   // Without a name, the shop was in the stores of its lines.
   const finishedStoreKeys = storeKey ? [storeKey] : lines.map(({ store }) => getStoreKey(store));

@@ -4,6 +4,7 @@ import {
   categoryOrderSchema,
   DEFAULT_VALUE_TIMESTAMP,
   deriveRecordId,
+  itemNameSchema,
   recordIdSchema,
   RECORD_DEFINITIONS,
   storeNameSchema,
@@ -26,6 +27,8 @@ const VALUE_SCHEMAS = {
   restockTarget: recordIdSchema,
   // By currency: the budget of Spending, in minor units.
   monthlyBudget: amountMinorSchema,
+  // By the key of a receipt's line: the name of the item that the user assigned it to.
+  receiptName: itemNameSchema,
   // By product key: the store that the user chose.
   store: storeNameSchema,
   // By store key: its aisle order.

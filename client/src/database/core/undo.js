@@ -56,6 +56,19 @@ async function revertUpdate(transaction, { type, edits }) {
   await updateRecords(transaction, type, updates);
 }
 
+/** Reverts everything but the deletions of the action that returned `undoToken`. */
+export async function revertWrites(transaction, undoToken) {
+  for (const entry of [...undoToken.journal].reverse()) {
+    if (entry.operation === 'insert') {
+      await revertInsertion(transaction, entry);
+    } else if (entry.operation === 'update') {
+      await revertUpdate(transaction, entry);
+    } else if (entry.operation === 'custom') {
+      await entry.revert(transaction);
+    }
+  }
+}
+
 /**
  * Reverts the action that returned `undoToken`. Returns false and changes nothing if the records
  * that it deleted have been purged: reverting the rest of a move would then lose the item.
@@ -71,15 +84,7 @@ export function undoAction(database, undoToken) {
       return false;
     }
 
-    for (const entry of [...undoToken.journal].reverse()) {
-      if (entry.operation === 'insert') {
-        await revertInsertion(transaction, entry);
-      } else if (entry.operation === 'update') {
-        await revertUpdate(transaction, entry);
-      } else if (entry.operation === 'custom') {
-        await entry.revert(transaction);
-      }
-    }
+    await revertWrites(transaction, undoToken);
     return true;
   });
 }

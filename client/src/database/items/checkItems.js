@@ -26,9 +26,9 @@ async function getNextCheckCount(reader, record) {
 
 /**
  * Checks a row and records its purchase, made under the chip `selectedStore` if there is one. Has no
- * effect on a checked or deleted row.
+ * effect on a checked or deleted row. `checkedAt` dates a check that is recorded after the shop.
  */
-export async function recordCheck(transaction, itemId, { selectedStore } = {}) {
+export async function recordCheck(transaction, itemId, { selectedStore, checkedAt } = {}) {
   const group = await findItemGroup(transaction, itemId);
   if (!group || group.row.checked) {
     return;
@@ -36,7 +36,7 @@ export async function recordCheck(transaction, itemId, { selectedStore } = {}) {
   const { list } = group;
   const record = await combineItemGroup(transaction, group);
   const changes = {
-    checkedAt: transaction.now,
+    checkedAt: checkedAt ?? transaction.now,
     checkCount: await getNextCheckCount(transaction, record),
   };
   const checkedRecord = await updateRecord(transaction, 'item', record, changes);

@@ -41,15 +41,17 @@ async function editPurchaseGroup(transaction, purchase, changes) {
 }
 
 /** Takes the changes of `updateItem`. While the purchase's row is checked, they edit that row. */
+export async function editPurchase(transaction, purchaseId, changes) {
+  const purchase = await requireLiveRecord(transaction, 'purchase', purchaseId);
+  const parsedChanges = itemChangesSchema.parse(changes);
+  const values = { ...parsedChanges, ...getChangedLine(purchase, parsedChanges) };
+  if (await isFollowingItem(transaction, purchase)) {
+    await editItem(transaction, purchase.itemId, values);
+  } else {
+    await editPurchaseGroup(transaction, purchase, values);
+  }
+}
+
 export function updatePurchase(database, purchaseId, changes, options) {
-  return database.write(async (transaction) => {
-    const purchase = await requireLiveRecord(transaction, 'purchase', purchaseId);
-    const parsedChanges = itemChangesSchema.parse(changes);
-    const values = { ...parsedChanges, ...getChangedLine(purchase, parsedChanges) };
-    if (await isFollowingItem(transaction, purchase)) {
-      await editItem(transaction, purchase.itemId, values);
-    } else {
-      await editPurchaseGroup(transaction, purchase, values);
-    }
-  }, options);
+  return database.write((transaction) => editPurchase(transaction, purchaseId, changes), options);
 }

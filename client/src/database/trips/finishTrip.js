@@ -15,7 +15,7 @@ import {
   selectRecords,
   selectRecordValues,
 } from '../core/recordTables.js';
-import { undoAction, writeUndoable } from '../core/undo.js';
+import { revertWrites, undoAction, writeUndoable } from '../core/undo.js';
 import { selectItems } from '../items/itemRows.js';
 import { getSharingFields } from '../sharing/sharedHistory.js';
 import { selectTripDifferences, selectUnfinishedPurchases } from './listTrips.js';
@@ -52,6 +52,25 @@ async function insertTrip(transaction, list, lines, details) {
   return trip;
 }
 
+/** Adds `purchases` to `trip` as further parts of its total, since a record's lines never change. */
+export async function appendTripLines(transaction, trip, purchases) {
+  if (purchases.length === 0) {
+    return;
+  }
+  const record = await requireLiveRecord(transaction, 'trip', trip.id);
+  const lines = [
+    { id: record.purchaseIds[0], totalMinor: record.lineTotalsMinor[0] ?? 0 },
+    ...purchases.map((line) => ({ id: line.id, totalMinor: calculateLineTotal(line) ?? 0 })),
+  ];
+  const valuesList = splitLines(lines).map((part) => ({
+    ...record,
+    id: transaction.createId(),
+    purchaseIds: part.map(({ id }) => id),
+    lineTotalsMinor: part.map(({ totalMinor }) => totalMinor),
+  }));
+  await insertRecords(transaction, 'trip', valuesList);
+}
+
 async function clearItems(transaction, listId, isCleared) {
   const condition = 'listId = ? AND checkedAt IS NOT NULL AND deletedAt IS NULL';
   const checkedRecords = await selectRecordValues(transaction, 'item', condition, [listId]);
@@ -63,17 +82,23 @@ async function clearItems(transaction, listId, isCleared) {
 
 /**
  * Finishes the shop on the list `listId`. `options` may have the details of `parseTripDetails`, and
- * `includesOtherStores` and `checkedBefore` for `planListTrip`. The total defaults to the lines' sum.
+ * `includesOtherStores`, `includedItemIds` and `checkedBefore` for `planListTrip`. The total defaults
+ * to the lines' sum.
  *
  * Returns the `trip`, the `clearedItems`, and the list's `spentMinor` just before they were cleared.
  */
 export async function recordTrip(transaction, listId, options = {}) {
-  const { includesOtherStores, checkedBefore } = options;
+  const { includesOtherStores, includedItemIds, checkedBefore } = options;
   const details = parseTripDetails(options);
   const list = await requireLiveRecord(transaction, 'list', listId);
   const items = await selectItems(transaction, list);
   const purchases = await selectUnfinishedPurchases(transaction, list);
-  const scope = { storeName: details.storeName, includesOtherStores, checkedBefore };
+  const scope = {
+    storeName: details.storeName,
+    includesOtherStores,
+    includedItemIds,
+    checkedBefore,
+  };
   const plan = planListTrip({ list, items, purchases, ...scope });
   if (plan.lines.length === 0) {
     throw new RepositoryError('nothing_to_finish', `list ${listId} has no unfinished purchase`);
@@ -120,6 +145,7 @@ export async function undoFinishTrip(database, { trip, clearedItems, undoToken }
     // A second Undo finds no trip, and must not insert the items again.
     if (await findLiveRecord(transaction, 'trip', trip.id)) {
       await requireLiveRecord(transaction, 'list', trip.listId);
+      await revertWrites(transaction, undoToken);
       await reinsertItems(transaction, clearedItems);
       await purgeRecords(transaction, 'trip', trip.recordIds);
     }

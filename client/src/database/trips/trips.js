@@ -12,7 +12,7 @@ export async function findTrip(reader, tripId) {
   return trips.find(({ recordIds }) => recordIds.includes(tripId)) ?? null;
 }
 
-async function requireTrip(reader, tripId) {
+export async function requireTrip(reader, tripId) {
   const trip = await findTrip(reader, tripId);
   if (!trip) {
     throw new RepositoryError('not_found', `no trip has id ${tripId}`);

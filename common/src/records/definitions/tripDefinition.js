@@ -12,8 +12,6 @@ import {
   timestampSchema,
 } from '../fieldSchemas.js';
 
-const MAX_FINGERPRINT_LENGTH = 128;
-
 const optionalAmountSchema = amountMinorSchema.nullable();
 
 export const TRIP_DEFINITION = defineRecord({
@@ -37,7 +35,7 @@ export const TRIP_DEFINITION = defineRecord({
     addedTaxMinor: { schema: optionalAmountSchema, group: 'receipt' },
     orderDiscountMinor: { schema: optionalAmountSchema, group: 'receipt' },
     receiptFingerprint: {
-      schema: storableTextSchema.min(1).max(MAX_FINGERPRINT_LENGTH).nullable(),
+      schema: storableTextSchema.min(1).max(LIMITS.receiptFingerprintLength).nullable(),
       group: 'receipt',
     },
     // Null unless the list was shared.

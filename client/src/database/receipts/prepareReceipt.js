@@ -1,0 +1,64 @@
+import { assignReceiptLines, getReceiptFingerprint, storeNameSchema } from '@tallybag/common';
+
+import { readPreferences } from '../core/preferences.js';
+import { selectRecordIds } from '../core/recordTables.js';
+import { selectTrips } from '../trips/selectHistory.js';
+import { selectShop } from './selectShop.js';
+
+const MAX_BOUGHT_NAME_COUNT = 200;
+const RECENT_PURCHASE_COUNT = 1000;
+
+const BOUGHT_NAMES_SQL = `
+  SELECT name, max(completedAt) AS lastCompletedAt FROM (
+    SELECT * FROM purchases WHERE deletedAt IS NULL AND NOT isReversed AND listType = ?
+    ORDER BY completedAt DESC LIMIT ${RECENT_PURCHASE_COUNT}
+  ) GROUP BY normalizedName ORDER BY lastCompletedAt DESC LIMIT ${MAX_BOUGHT_NAME_COUNT}`;
+
+async function findScannedTrip(reader, receiptFingerprint, currency) {
+  const condition = 'receiptFingerprint = ? AND currency = ? AND deletedAt IS NULL';
+  const ids = await selectRecordIds(reader, 'trip', condition, [receiptFingerprint, currency]);
+  const [trip = null] = await selectTrips(reader, ids);
+  return trip;
+}
+
+/** A checked target is a purchase, and an open one is a row. */
+function listTargets({ purchases, openRows }) {
+  return [
+    ...purchases.map((purchase) => ({ ...purchase, checked: true })),
+    ...openRows.map((row) => ({ ...row, itemId: row.id })),
+  ];
+}
+
+/**
+ * Returns the draft that `saveReceipt` takes, for `receipt`, a result of `joinReceiptParts`, and the
+ * shop of `scope`. Its `lines` are assigned to its `targets`, and `scannedTrip` is the trip that
+ * already has this receipt, or null. It writes nothing.
+ */
+export function prepareReceipt(database, scope, receipt) {
+  return database.read(async (reader) => {
+    const shop = await selectShop(reader, scope);
+    const { type, currency } = shop.list;
+    const targets = listTargets(shop);
+    const boughtRows = await reader.getAll(BOUGHT_NAMES_SQL, [type]);
+    const lines = assignReceiptLines(receipt.lines, {
+      targets,
+      boughtNames: boughtRows.map(({ name }) => name),
+      corrections: await readPreferences(reader, 'receiptName'),
+    });
+    const receiptFingerprint = getReceiptFingerprint(receipt);
+    return {
+      scope,
+      currency,
+      targets,
+      lines: lines.map((line, id) => ({ ...line, id, isSelected: line.name !== null })),
+      storeName: shop.storeName ?? storeNameSchema.safeParse(receipt.merchant).data ?? null,
+      date: receipt.date,
+      shopTime: shop.purchases.at(-1)?.completedAt ?? database.getNow(),
+      totalMinor: receipt.totalMinor,
+      addedTaxMinor: receipt.addedTaxMinor,
+      orderDiscountMinor: receipt.orderDiscountMinor,
+      receiptFingerprint,
+      scannedTrip: await findScannedTrip(reader, receiptFingerprint, currency),
+    };
+  });
+}
