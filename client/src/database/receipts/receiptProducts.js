@@ -49,6 +49,12 @@ async function insertUnplanned(transaction, shop, { name, price }) {
   });
 }
 
+/** The row's purchase was deleted, and nothing recreates it. */
+async function isCheckedWithoutPurchase(reader, { row }) {
+  const purchases = row.checked ? await selectCurrentPurchases(reader, row.id) : null;
+  return purchases?.every(({ deletedAt }) => deletedAt !== null) ?? false;
+}
+
 /**
  * Records a product of `listProducts` as bought in `shop` at `shop.checkedAt`. Returns its `purchase`,
  * and `originalItem`: the record of its row before the change, or null if it had none.
@@ -60,10 +66,10 @@ export async function recordProduct(transaction, shop, product) {
   if (purchase && !purchase.isReversed) {
     const originalItem = await findLiveRecord(transaction, 'item', purchase.itemId);
     await editPurchase(transaction, purchase.id, price);
-    return { purchase, originalItem };
+    return { purchase: { ...purchase, ...price }, originalItem };
   }
   const group = target && (await findItemGroup(transaction, target.itemId));
-  if (!group) {
+  if (!group || (await isCheckedWithoutPurchase(transaction, group))) {
     return { purchase: await insertUnplanned(transaction, shop, product), originalItem: null };
   }
   const originalItem = await combineItemGroup(transaction, group);

@@ -37,6 +37,18 @@ function getTripDetails(draft) {
   return { ...pickFields(draft, DETAIL_FIELDS), totalMinor };
 }
 
+/** Adds to `trip` the purchases of `results` that it lacks, and returns those results. */
+async function appendMissingLines(transaction, trip, results) {
+  const tripPurchaseIds = new Set(trip.purchases.map(({ id }) => id));
+  const addedResults = results.filter(({ purchase }) => !tripPurchaseIds.has(purchase.id));
+  await appendTripLines(
+    transaction,
+    trip,
+    addedResults.map(({ purchase }) => purchase),
+  );
+  return addedResults;
+}
+
 async function finishShop(transaction, { scope, details, results }) {
   const originalsById = new Map(
     results.map(({ purchase, originalItem }) => [purchase.itemId, originalItem]),
@@ -46,6 +58,8 @@ async function finishShop(transaction, { scope, details, results }) {
     ...details,
     includedItemIds: [...originalsById.keys()],
   });
+  // Finishing misses the purchase of a row that was removed during the review.
+  await appendMissingLines(transaction, result.trip, results);
   // A late Undo inserts these again, so they are the rows as they were before the receipt.
   const clearedItems = result.clearedItems
     .map((item) => (originalsById.has(item.id) ? originalsById.get(item.id) : item))
@@ -55,13 +69,7 @@ async function finishShop(transaction, { scope, details, results }) {
 
 async function updateFinishedShop(transaction, { shop, details, results }) {
   const { trip, hasRows } = shop;
-  const tripPurchaseIds = new Set(trip.purchases.map(({ id }) => id));
-  const addedResults = results.filter(({ purchase }) => !tripPurchaseIds.has(purchase.id));
-  await appendTripLines(
-    transaction,
-    trip,
-    addedResults.map(({ purchase }) => purchase),
-  );
+  const addedResults = await appendMissingLines(transaction, trip, results);
   await editTrip(transaction, trip.id, details);
   if (!hasRows) {
     const checkedIds = addedResults.flatMap(({ originalItem }) => originalItem?.id ?? []);

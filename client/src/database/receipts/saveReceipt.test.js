@@ -215,8 +215,9 @@ describe('a change during the review', () => {
     const draft = await prepareReceipt(database, { listId: list.id }, RECEIPT);
     await deleteItem(database, milk.id);
 
-    const { trip } = await saveReceipt(database, draft);
+    await saveReceipt(database, draft);
 
+    const [trip] = await listSpendingTrips(database);
     expect(trip.purchases).toHaveLength(4);
     expect(await listPurchases(database)).toHaveLength(4);
   });
