@@ -11,7 +11,7 @@ export function HomeEmptyState({ onCreateList }) {
   const { t } = useTranslation('lists');
   const { isPro } = useProAccess();
   const { kind } = useLapseNotice();
-  if (kind === 'downloading' || kind === 'notDownloaded') {
+  if (['downloading', 'notDownloaded', 'tooLarge'].includes(kind)) {
     return null;
   }
   return (

@@ -74,6 +74,7 @@ describe('a lapsed account', () => {
     await renderLapsedApp(() => ({ status: 413, data: '{"code":"export_too_large"}' }));
 
     expect(await screen.findByText('Too much to fetch at once')).toBeOnTheScreen();
+    expect(screen.queryByText('No lists yet')).toBeNull();
   });
 
   test('is told that sync is paused until it dismisses the notice', async () => {
