@@ -1,15 +1,24 @@
 import { expect } from 'vitest';
 import { getProductId, sumLineTotals, sumValues } from './products.js';
-import { describeLine } from './readView.js';
+import { describeLine, findTripOfRow, isSameCheck } from './readView.js';
 
-/** Every figure is the sum of its rows. */
-function expectTotalsToAddUp({ lists, rows, purchases, spendingMinor }) {
+function sumTripDifferences(trips) {
+  return sumValues(trips, (trip) => trip.totalMinor - sumLineTotals(trip.purchases));
+}
+
+/** Every figure is the sum of its rows, and of what their trips cost beyond them. */
+function expectTotalsToAddUp(view) {
+  const { lists, rows, purchases, trips, spendingMinor } = view;
   for (const list of lists) {
     const listRows = rows.filter(({ listId }) => listId === list.id);
-    expect(list.totalMinor).toBe(sumLineTotals(listRows));
-    expect(list.spentMinor).toBe(sumLineTotals(listRows.filter(({ checked }) => checked)));
+    const listTrips = new Set(listRows.map((row) => findTripOfRow(view, row)).filter(Boolean));
+    const differenceMinor = sumTripDifferences([...listTrips]);
+    expect(list.totalMinor).toBe(sumLineTotals(listRows) + differenceMinor);
+    expect(list.spentMinor).toBe(
+      sumLineTotals(listRows.filter(({ checked }) => checked)) + differenceMinor,
+    );
   }
-  expect(spendingMinor).toBe(sumLineTotals(purchases));
+  expect(spendingMinor).toBe(sumLineTotals(purchases) + sumTripDifferences(trips));
 }
 
 /** A product has a second open row only for a second price. */
@@ -47,6 +56,8 @@ export function createModel() {
   // For each item, how many earlier purchases of it each checking user saw. Equal counts are one check.
   const seenPurchaseCounts = new Map();
   const retractedItemIds = new Set();
+  // Each Finish shop in order, as `{ lines, totalMinor }`. The total is null if none was known.
+  const finishes = [];
 
   const countPurchases = (view, id) => view.purchases.filter(({ itemId }) => itemId === id).length;
 
@@ -87,16 +98,36 @@ export function createModel() {
     expect(view.purchases.filter(({ itemId }) => !seenPurchaseCounts.has(itemId))).toEqual([]);
   }
 
+  /** Finishes with a common line are one trip, at the latest total. A retraction may lower it. */
+  function expectOneTripPerShop({ trips }) {
+    const hasCommonLine = (lines, others) =>
+      lines.some((line) => others.some((other) => isSameCheck(line, other)));
+    const hasRetraction = ({ lines }) => lines.some(({ itemId }) => retractedItemIds.has(itemId));
+
+    for (const { lines } of finishes.filter((finish) => !hasRetraction(finish))) {
+      expect(trips.filter(({ purchases }) => hasCommonLine(lines, purchases))).toHaveLength(1);
+    }
+    for (const { purchases, totalMinor } of trips) {
+      const tripFinishes = finishes.filter(({ lines }) => hasCommonLine(lines, purchases));
+      const latestFinish = tripFinishes.findLast((finish) => finish.totalMinor !== null);
+      if (!tripFinishes.some(hasRetraction)) {
+        expect(totalMinor).toBe(latestFinish?.totalMinor ?? sumLineTotals(purchases));
+      }
+    }
+  }
+
   /** Holds once every device has every change. */
   function expectActionsKept(view) {
     expectNoAddLost(view);
     expectOnePurchasePerCheck(view);
+    expectOneTripPerShop(view);
   }
 
   return {
     requestedQuantities,
     reopenedIds,
     retractedItemIds,
+    finishes,
     settleRow,
     noteCheck,
     expectActionsKept,

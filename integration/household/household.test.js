@@ -10,6 +10,7 @@ import {
 } from '../test/setUpSyncTests.js';
 import { createModel, expectConsistentView } from './createModel.js';
 import { describeView, readView } from './readView.js';
+import { TRIP_ACTIONS } from './tripActions.js';
 import { USER_ACTIONS } from './userActions.js';
 
 const HISTORY_COUNT = Number(process.env.SYNC_HISTORY_COUNT ?? 15);
@@ -65,13 +66,14 @@ const ENVIRONMENT_STEPS = {
     vi.setSystemTime(Date.now() + pick([60_000, 6 * HOUR_MS, DAY_MS, 2 * DAY_MS]));
   },
 };
-const STEPS = { ...USER_ACTIONS, ...ENVIRONMENT_STEPS, actOnTwoDevices };
+const STEPS = { ...USER_ACTIONS, ...TRIP_ACTIONS, ...ENVIRONMENT_STEPS, actOnTwoDevices };
 const STEP_WEIGHTS = {
   add: 4,
   check: 5,
   uncheck: 2,
   price: 2,
   putBack: 2,
+  finish: 3,
   sync: 4,
   syncAll: 3,
   passTime: 2,

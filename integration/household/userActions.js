@@ -9,7 +9,7 @@ import {
 } from '../../client/src/database/items/checkItems.js';
 import { deleteItem, moveItem, updateItem } from '../../client/src/database/items/items.js';
 import { getProductId, PRICES_MINOR, PRODUCTS, sumLineTotals, sumQuantities } from './products.js';
-import { describeView, getOpenQuantity, readView } from './readView.js';
+import { describeView, findTripOfRow, getOpenQuantity, readView } from './readView.js';
 
 const CORRECTION_WINDOW_MS = 12 * 60 * 60 * 1000;
 
@@ -89,13 +89,23 @@ const check = createRowAction(isOpen, async ({ model, device, database, view, ro
   model.noteCheck(row, view);
 });
 
+/** A trip falls by the line, but not below zero, and counts nothing without its last line. */
+function calculateRefund(view, row) {
+  const trip = findTripOfRow(view, row);
+  const lineMinor = sumLineTotals([row]);
+  if (!trip) {
+    return lineMinor;
+  }
+  return trip.purchases.length === 1 ? trip.totalMinor : Math.min(lineMinor, trip.totalMinor);
+}
+
 const uncheck = createRowAction(isChecked, async ({ model, device, database, view, row }) => {
   const isCorrection = Date.now() - row.checkedAt <= CORRECTION_WINDOW_MS;
 
   await uncheckItem(database, row.id);
 
   const nextView = await readView(device);
-  const refundMinor = isCorrection ? sumLineTotals([row]) : 0;
+  const refundMinor = isCorrection ? calculateRefund(view, row) : 0;
   expect(nextView.spendingMinor).toBe(view.spendingMinor - refundMinor);
   expect(getOpenQuantity(nextView, row.listId, row)).toBeGreaterThanOrEqual(row.quantity);
   if (isCorrection) {
@@ -110,7 +120,8 @@ const price = createRowAction(Boolean, async ({ device, database, view, row, pic
 
   const nextView = await readView(device);
   const differenceMinor = sumLineTotals([{ ...row, ...changes }]) - sumLineTotals([row]);
-  expect(nextView.spendingMinor).toBe(view.spendingMinor + (row.checked ? differenceMinor : 0));
+  const isSpent = row.checked && !findTripOfRow(view, row)?.hasTotal;
+  expect(nextView.spendingMinor).toBe(view.spendingMinor + (isSpent ? differenceMinor : 0));
   expect(sumQuantities(nextView.rows)).toBe(sumQuantities(view.rows));
 });
 
