@@ -6,16 +6,17 @@ import { selectSpendingPurchases } from './selectSpendingPurchases.js';
  * `tripId`, which may be null, and `countedAt`: the time of its trip, or else its own.
  */
 export function selectSpending({ purchases, tripRecords = [] }) {
-  const trips = groupTrips(tripRecords, purchases);
-  const tripsByPurchase = new Map(
-    trips.flatMap((trip) => trip.purchases.map((purchase) => [purchase, trip])),
-  );
-  // The trips hold these same objects, so they are annotated and not copied.
-  const annotatedPurchases = purchases.map((purchase) => {
-    const trip = tripsByPurchase.get(purchase);
-    purchase.tripId = trip?.id ?? null;
-    purchase.countedAt = (trip ?? purchase).completedAt;
-    return purchase;
-  });
-  return { purchases: selectSpendingPurchases(annotatedPurchases), trips };
+  const lines = purchases.map((purchase) => ({
+    tripId: null,
+    countedAt: purchase.completedAt,
+    ...purchase,
+  }));
+  const trips = groupTrips(tripRecords, lines);
+  for (const trip of trips) {
+    for (const line of trip.purchases) {
+      line.tripId = trip.id;
+      line.countedAt = trip.completedAt;
+    }
+  }
+  return { purchases: selectSpendingPurchases(lines), trips };
 }
