@@ -1,7 +1,8 @@
 import { captureState, LARGEST_TEXT_VARIANT } from '../support/captureState.js';
 import { runDevAction, tapControl, test } from '../support/fixtures.js';
-import { openSeededList } from '../support/listSteps.js';
+import { getItemRow, openSeededList } from '../support/listSteps.js';
 import { SHOP_ENTRIES } from '../support/sampleShop.js';
+import { createInvitation } from '../support/sharingSteps.js';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const OPEN_ITEM = { name: 'Cilantro', unitPriceMinor: 299 };
@@ -42,4 +43,22 @@ test('finish an earlier shop without prices', async ({ page }) => {
   await tapControl(page, 'Finish');
   await page.getByRole('button', { name: 'Undo' }).waitFor();
   await captureState(page, 'finish-summary-over-budget');
+});
+
+test('finish one store of two on a shared list', async ({ page }) => {
+  const items = [
+    { name: 'Salmon', unitPriceMinor: 3757, store: 'Corner Market' },
+    { name: 'Beer', unitPriceMinor: 899, store: 'Discounter' },
+    { name: 'Rice', unitPriceMinor: 249, store: 'Discounter' },
+  ];
+  await createInvitation(page, { ...LIST, items });
+  await page.keyboard.press('Escape');
+  await getItemRow(page, 'Salmon').tap();
+  await getItemRow(page, 'Beer').tap();
+  await page.getByRole('radio', { name: /^Corner Market/ }).tap();
+  await tapControl(page, 'Finish shop');
+  await captureState(page, 'finish-one-store-shared');
+  await tapControl(page, 'Finish');
+  await page.getByRole('button', { name: 'Undo' }).waitFor();
+  await captureState(page, 'finish-summary-one-store');
 });

@@ -73,6 +73,7 @@ const STEP_WEIGHTS = {
   uncheck: 2,
   price: 2,
   putBack: 2,
+  assignStore: 2,
   finish: 3,
   sync: 4,
   syncAll: 3,

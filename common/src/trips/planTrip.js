@@ -1,19 +1,22 @@
 import { getListTraits } from '../listTraits.js';
-import { normalizeName } from '../normalizeName.js';
+import { getDistinctStores, isSameStore } from '../lists/stores.js';
 
-function getStoreKey(storeName) {
-  return storeName ? normalizeName(storeName) : null;
+/** Returns the store of a purchase's item, or else the one under whose chip it was checked. */
+export function getPurchaseStore({ store, selectedStore }) {
+  return store ?? selectedStore ?? null;
 }
 
 /** A line without a store belongs to this one, unless its buyer shopped only in other stores. */
-function selectStoreLines(lines, storeKey) {
-  const isInStore = ({ store }) => getStoreKey(store) === storeKey;
+function selectStoreLines(lines, storeName) {
+  const isInStore = (line) => isSameStore(getPurchaseStore(line), storeName);
   const getBuyerIds = (storeLines) => new Set(storeLines.map(({ buyerId }) => buyerId));
   const presentBuyerIds = getBuyerIds(lines.filter(isInStore));
-  const storeBuyerIds = getBuyerIds(lines.filter(({ store }) => store));
+  const storeBuyerIds = getBuyerIds(lines.filter(getPurchaseStore));
   const isAbsent = (buyerId) =>
     buyerId !== null && storeBuyerIds.has(buyerId) && !presentBuyerIds.has(buyerId);
-  return lines.filter((line) => (line.store ? isInStore(line) : !isAbsent(line.buyerId)));
+  return lines.filter((line) =>
+    getPurchaseStore(line) ? isInStore(line) : !isAbsent(line.buyerId),
+  );
 }
 
 /**
@@ -32,15 +35,15 @@ export function planTrip({
   includesOtherStores = false,
   includedItemIds = [],
 }) {
-  const storeKey = getStoreKey(storeName);
-  const matchingLines = storeKey === null ? [] : selectStoreLines(lines, storeKey);
+  const matchingLines = storeName ? selectStoreLines(lines, storeName) : [];
   const storeLines = matchingLines.length > 0 ? matchingLines : lines;
   const isIncluded = (line) => storeLines.includes(line) || includedItemIds.includes(line.itemId);
   const tripLines = includesOtherStores ? lines : lines.filter(isIncluded);
 
   // Without a name, the shop was in the stores of its lines.
-  const finishedStoreKeys = storeKey ? [storeKey] : lines.map(({ store }) => getStoreKey(store));
-  const isInOtherStore = ({ store }) => store && !finishedStoreKeys.includes(getStoreKey(store));
+  const finishedStores = storeName ? [storeName] : getDistinctStores(lines.map(getPurchaseStore));
+  const isInOtherStore = ({ store }) =>
+    store && !finishedStores.some((name) => isSameStore(name, store));
   const hasOtherStoreLeft = tripLines.length < lines.length || openItems.some(isInOtherStore);
   return {
     lines: tripLines,

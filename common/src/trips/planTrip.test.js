@@ -18,6 +18,12 @@ test.each([
   expect(planShop({ lines: [MILK, BEER, SALT], ...options }).lines).toEqual(expectedLines);
 });
 
+test('a line without a store belongs to the store under whose chip it was checked', () => {
+  const lines = [MILK, { ...SALT, selectedStore: 'Discounter' }];
+
+  expect(planShop({ lines }).lines).toEqual([MILK]);
+});
+
 test('a line without a store goes with the store in which its buyer shopped', () => {
   const ownMilk = { ...MILK, buyerId: 'sam' };
   const lines = [ownMilk, { ...BEER, buyerId: 'alex' }, { ...SALT, buyerId: 'alex' }];

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/common/useFormatters.js';
 import { describeBuyer } from '../../hooks/spending/describeBuyer.js';
 import { useSpendingDates } from '../../hooks/spending/useSpendingDates.js';
-import { Avatar } from '../common/Avatar.js';
 import { Row } from '../common/controls/Row.js';
 import { EmojiTile } from '../common/Emoji.js';
 import { Text } from '../common/Text.js';
+import { MemberAvatar } from '../sharing/MemberAvatar.js';
 
 const PICTURE_SIZE = 32;
 
@@ -31,12 +31,9 @@ export function TripRow({ trip, listName, accountId }) {
         trip.buyerName === null ? (
           <EmojiTile emoji="🛒" size={PICTURE_SIZE} />
         ) : (
-          <Avatar
-            name={trip.buyerName}
+          <MemberAvatar
+            member={{ accountId: trip.buyerId, displayName: trip.buyerName }}
             size={PICTURE_SIZE}
-            variant="label"
-            color={buyer ? 'ai' : 'primary'}
-            background={buyer ? 'aiContainer' : 'primaryContainer'}
           />
         )
       }

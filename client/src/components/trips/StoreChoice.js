@@ -1,4 +1,4 @@
-import { normalizeName } from '@tallybag/common';
+import { isSameStore } from '@tallybag/common';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,7 +12,7 @@ import { Text } from '../common/Text.js';
 export function StoreChoice({ form, storeNames }) {
   const { t } = useTranslation('trips');
   const [isTyping, setIsTyping] = useState(false);
-  const isSelected = (name) => normalizeName(name) === normalizeName(form.storeName ?? '');
+  const isSelected = (name) => isSameStore(name, form.storeName);
 
   function startTyping() {
     form.selectStore(null);

@@ -1,4 +1,10 @@
-import { calculateLineTotal, calculateTotals, LIMITS, planListTrip } from '@tallybag/common';
+import {
+  calculateLineTotal,
+  calculateTotals,
+  getPurchaseStore,
+  LIMITS,
+  planListTrip,
+} from '@tallybag/common';
 
 import { RepositoryError } from '../core/errors.js';
 import {
@@ -13,6 +19,7 @@ import {
   JSON_ARRAY_SQL,
   requireLiveRecord,
   selectRecords,
+  selectRecordsByIds,
   selectRecordValues,
 } from '../core/recordTables.js';
 import { revertWrites, undoAction, writeUndoable } from '../core/undo.js';
@@ -71,6 +78,14 @@ export async function appendTripLines(transaction, trip, purchases) {
   await insertRecords(transaction, 'trip', valuesList);
 }
 
+/** The prices of `lines` that name no store are then recalled as those of `storeName`. */
+async function assignStore(transaction, lines, storeName) {
+  const ids = lines.filter((line) => getPurchaseStore(line) === null).map(({ id }) => id);
+  const records = await selectRecordsByIds(transaction, 'purchase', ids);
+  const updates = records.map((record) => ({ record, changes: { selectedStore: storeName } }));
+  await updateRecords(transaction, 'purchase', updates);
+}
+
 async function clearItems(transaction, listId, isCleared) {
   const condition = 'listId = ? AND checkedAt IS NOT NULL AND deletedAt IS NULL';
   const checkedRecords = await selectRecordValues(transaction, 'item', condition, [listId]);
@@ -103,6 +118,7 @@ export async function recordTrip(transaction, listId, options = {}) {
   if (plan.lines.length === 0) {
     throw new RepositoryError('nothing_to_finish', `list ${listId} has no unfinished purchase`);
   }
+  await assignStore(transaction, plan.lines, details.storeName);
   const trip = await insertTrip(transaction, list, plan.lines, details);
   const [differenceMinor] = await selectTripDifferences(transaction, [list]);
   return {

@@ -24,8 +24,10 @@ function createRelatedIdsSql(seedSql) {
 export async function selectHistory(reader, seedSql, parameters) {
   const { idsJson } = await reader.getFirst(createRelatedIdsSql(seedSql), parameters);
   const condition = `id IN ${JSON_ARRAY_SQL}`;
+  // Selecting by rowid gives the order of insertion without sorting the whole rows.
+  const purchaseCondition = `rowid IN (SELECT rowid FROM purchases WHERE ${condition}) ORDER BY rowid`;
   return {
-    purchases: await selectPurchaseRows(reader, `${condition} ORDER BY rowid`, [idsJson]),
+    purchases: await selectPurchaseRows(reader, purchaseCondition, [idsJson]),
     tripRecords: await selectRecordValues(reader, 'trip', `${condition} AND deletedAt IS NULL`, [
       idsJson,
     ]),

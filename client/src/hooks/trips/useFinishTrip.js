@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { normalizeName } from '@tallybag/common';
+import { getDistinctStores } from '@tallybag/common';
 import { useTranslation } from 'react-i18next';
 import { finishTrip, undoFinishTrip } from '../../database/trips/finishTrip.js';
 import { listRecentStoreNames } from '../../database/trips/listTrips.js';
@@ -27,13 +27,12 @@ export function useUndoFinishTrip() {
   });
 }
 
-/** Returns the stores of the list's items, and then those of its recent trips. */
+/** Returns the stores of the list's items and of its recent trips. */
 export function useStoreChoices(list, items) {
   const { data: recentNames = [] } = useDatabaseQuery({
     queryKey: ['recentStoreNames', list.id],
     tables: ['trips'],
     read: (database) => listRecentStoreNames(database, list.id),
   });
-  const names = [...items.map(({ store }) => store).filter(Boolean), ...recentNames];
-  return [...new Map(names.map((name) => [normalizeName(name), name])).values()];
+  return getDistinctStores([...items.map(({ store }) => store), ...recentNames]);
 }
