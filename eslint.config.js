@@ -88,7 +88,7 @@ const DRAWING_PACKAGES = ['expo-blur', 'expo-image', 'expo-linear-gradient', 'ex
 const DEVICE_PACKAGES = {
   group: [
     'axios',
-    '@react-native-community/netinfo',
+    '@react-native-community/*',
     'expo-*',
     ...DRAWING_PACKAGES.map((name) => `!${name}`),
   ],

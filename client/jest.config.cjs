@@ -27,8 +27,10 @@ function createProject(platform, testMatch) {
     setupFiles: ['react-native-gesture-handler/jestSetup.js'],
     setupFilesAfterEnv: ['<rootDir>/test/setUpJest.js'],
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
-    // Metro bundles these from source; their compiled builds contain no worklets.
     moduleNameMapper: {
+      // Jest's resolver cannot match this package's two export patterns.
+      '^chrono-node/en$': require.resolve('chrono-node/en'),
+      // Metro bundles these from source; their compiled builds contain no worklets.
       '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts',
       '^react-native-gesture-handler$': 'react-native-gesture-handler/src/index.ts',
       '^react-native-gesture-handler/ReanimatedSwipeable$':

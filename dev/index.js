@@ -5,8 +5,8 @@ import { createDevServices } from './app/createDevServices.js';
 import { DevControls } from './app/DevControls.js';
 
 // Browser tests set these options before the page loads, and call the actions directly.
-const { apiUrl, hasControls = true } = globalThis.tallybagDevOptions ?? {};
-const services = createDevServices({ apiUrl });
+const { apiUrl, hasControls = true, refusesNotifications } = globalThis.tallybagDevOptions ?? {};
+const services = createDevServices({ apiUrl, refusesNotifications });
 const actions = createDevActions(services);
 globalThis.tallybagDev = { services, actions };
 

@@ -2,6 +2,7 @@ import { createFakeBilling } from '../../dev/app/createFakeBilling.js';
 import { createApiClient } from '../src/services/api/createApiClient.js';
 import { appState } from '../src/services/device/appState.js';
 import { clipboard } from '../src/services/device/clipboard.js';
+import { IosDatePicker } from '../src/services/device/datePickers.js';
 import { haptics } from '../src/services/device/haptics.js';
 import { keepAwake } from '../src/services/device/keepAwake.js';
 import { linking } from '../src/services/device/linking.js';
@@ -13,6 +14,7 @@ import { createMemoryTokenStore } from './createMemoryTokenStore.js';
 const DEVICE_SERVICES = {
   appState,
   clipboard,
+  DatePicker: IosDatePicker,
   haptics,
   keepAwake,
   linking,
@@ -56,6 +58,7 @@ export function createTestServices({ database, token, isOnline, routes, override
     }),
     deviceLocale: { languageTag: 'en-US', currencyCode: 'USD', regionCode: 'US' },
     networkStatus: createFakeNetworkStatus(isOnline),
+    notifications: null,
     openDatabase: async () => database,
     tokenStore,
   };

@@ -1,3 +1,5 @@
+export const REPEAT_UNITS = ['day', 'week', 'month', 'year'];
+
 export const LIST_TYPES = ['shopping', 'travel', 'event', 'tasks'];
 
 export const ITEM_SOURCES = ['manual', 'voice', 'import', 'scan', 'suggestion', 'reactivation'];

@@ -12,6 +12,7 @@ export * from './restock/index.js';
 export * from './speech/index.js';
 export * from './spending/index.js';
 export * from './sync/index.js';
+export * from './tasks/index.js';
 export * from './templates/index.js';
 export * from './trips/index.js';
 export * from './enums.js';

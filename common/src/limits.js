@@ -11,6 +11,7 @@ export const LIMITS = {
   nightCount: 365,
   storeNameLength: 40,
   displayNameLength: 30,
+  repeatInterval: 365,
   minQuantity: 0.01,
   maxQuantity: 9999,
   quantityDecimals: 3,

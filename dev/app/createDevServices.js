@@ -2,6 +2,7 @@ import { createServices } from '@tallybag/client/src/services/createServices.js'
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { createFakeBilling } from './createFakeBilling.js';
+import { createFakeNotifications } from './createFakeNotifications.js';
 
 const BACKEND_PORT = 3000;
 
@@ -12,10 +13,13 @@ function getDevApiUrl() {
   return `http://${hostname}:${BACKEND_PORT}`;
 }
 
-/** The production services with the fake Billing. */
-export function createDevServices({ apiUrl }) {
+/** The production services with the fake Billing. `refusesNotifications` imitates a phone that does. */
+export function createDevServices({ apiUrl, refusesNotifications }) {
   const services = createServices({
     apiUrl: apiUrl ?? process.env.EXPO_PUBLIC_API_URL ?? getDevApiUrl(),
   });
-  return { ...services, billing: createFakeBilling(services) };
+  const notifications = refusesNotifications
+    ? createFakeNotifications({ willAllow: false })
+    : services.notifications;
+  return { ...services, billing: createFakeBilling(services), notifications };
 }

@@ -21,6 +21,11 @@ const querySchema = z.object({
   listType: z.enum(LIST_TYPES).optional(),
   locale: z.string().refine(isLocale, 'Expected a BCP 47 language tag').optional(),
   currency: z.enum(CURRENCY_CODES, 'Expected an ISO 4217 currency code').optional(),
+  // The device's clock. As a Date in this process's zone, it shows the same date and time.
+  now: z.iso
+    .datetime({ local: true, precision: z.TimePrecision.Minute })
+    .transform((localTime) => new Date(localTime))
+    .optional(),
   includeSkipped: z.stringbool().optional(),
 });
 const textRequestSchema = z.object({ text: z.string().max(LIMITS.importTextLength) });

@@ -10,5 +10,6 @@ export const SETTING_DEFAULTS = {
   entitlement: FREE_ENTITLEMENT,
   invitations: {},
   isKeepAwakeEnabled: false,
+  isReminderNoticeDismissed: false,
   syncEnabled: true,
 };

@@ -17,6 +17,7 @@ import sharing from './en/sharing.json';
 import spending from './en/spending.json';
 import stores from './en/stores.json';
 import sync from './en/sync.json';
+import tasks from './en/tasks.json';
 import templates from './en/templates.json';
 import trips from './en/trips.json';
 
@@ -43,6 +44,7 @@ i18n.init({
       spending,
       stores,
       sync,
+      tasks,
       templates,
       trips,
     },

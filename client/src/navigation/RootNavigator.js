@@ -1,10 +1,12 @@
 import { PortalProvider } from '@gorhom/portal';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
+import { Reminders } from '../components/tasks/Reminders.js';
 import { LIBRARY_THEMES } from '../constants/libraryThemes.js';
 import { AccountScreen } from '../screens/account/AccountScreen.js';
 import { AisleOrderScreen } from '../screens/categories/AisleOrderScreen.js';
@@ -16,6 +18,7 @@ import { ListDetailScreen } from '../screens/lists/ListDetailScreen.js';
 import { ListEditorScreen } from '../screens/lists/ListEditorScreen.js';
 import { PaywallScreen } from '../screens/account/PaywallScreen.js';
 import { ReorderListsScreen } from '../screens/lists/ReorderListsScreen.js';
+import { ReorderTasksScreen } from '../screens/tasks/ReorderTasksScreen.js';
 import { ReviewScreen } from '../screens/ai/ReviewScreen.js';
 import { ScanPhotoScreen } from '../screens/ai/ScanPhotoScreen.js';
 import { SignInScreen } from '../screens/account/SignInScreen.js';
@@ -35,6 +38,7 @@ export function RootNavigator() {
   const theme = LIBRARY_THEMES[useTheme().dark ? 'dark' : 'light'].navigation;
   const hasOpenSheet = useSheetStore(({ sheetIds }) => sheetIds.length > 0);
   const isMotionReduced = useReducedMotion();
+  const [isReady, setIsReady] = useState(false);
 
   // Modals are cards that slide up: a native iOS modal would cover the sheets that it opens.
   const modalOptions = {
@@ -47,7 +51,9 @@ export function RootNavigator() {
       theme={theme}
       linking={LINKING}
       documentTitle={{ formatter: () => t('appName') }}
+      onReady={() => setIsReady(true)}
     >
+      {isReady && <Reminders />}
       <PortalProvider>
         <View
           role="main"
@@ -68,6 +74,7 @@ export function RootNavigator() {
             <Stack.Screen name="Categories" component={CategoriesScreen} />
             <Stack.Screen name="ReorderLists" component={ReorderListsScreen} />
             <Stack.Screen name="Sections" component={SectionsScreen} />
+            <Stack.Screen name="ReorderTasks" component={ReorderTasksScreen} />
             <Stack.Screen name="Review" component={ReviewScreen} />
             <Stack.Screen name="SignIn" component={SignInScreen} />
             <Stack.Group screenOptions={modalOptions}>

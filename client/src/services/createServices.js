@@ -9,6 +9,7 @@ import { appState } from './device/appState.js';
 import { createInAppBrowser, createTabBrowser } from './device/browser.js';
 import { createCamera } from './device/camera.js';
 import { clipboard } from './device/clipboard.js';
+import { AndroidDatePicker, BrowserDatePicker, IosDatePicker } from './device/datePickers.js';
 import { createBrowserFiles, createDeviceFiles } from './device/files.js';
 import { haptics } from './device/haptics.js';
 import { keepAwake } from './device/keepAwake.js';
@@ -16,6 +17,7 @@ import { linking } from './device/linking.js';
 import { createBrowserMicrophone } from './device/microphone/browserMicrophone.js';
 import { createDeviceMicrophone } from './device/microphone/deviceMicrophone.js';
 import { createBrowserNetworkStatus, createDeviceNetworkStatus } from './device/networkStatus.js';
+import { createNotifications } from './device/notifications.js';
 import { createBrowserShareSheet, createDeviceShareSheet } from './device/shareSheets.js';
 import { createSystemUi } from './device/systemUi.js';
 import { createBrowserTokenStore, createSecureTokenStore } from './device/tokenStores.js';
@@ -28,9 +30,11 @@ function createDeviceServices(apiUrl) {
   return {
     apiUrl,
     browser: createInAppBrowser(),
+    DatePicker: Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker,
     files: createDeviceFiles(),
     microphone: createDeviceMicrophone(),
     networkStatus: createDeviceNetworkStatus({ appState, probeBackend }),
+    notifications: createNotifications(),
     reloadPage: null,
     shareSheet: createDeviceShareSheet(),
     tokenStore: createSecureTokenStore(),
@@ -42,9 +46,11 @@ function createBrowserServices(apiUrl) {
     // By default the backend serves the web build itself.
     apiUrl: apiUrl || window.location.origin,
     browser: createTabBrowser(),
+    DatePicker: BrowserDatePicker,
     files: createBrowserFiles(),
     microphone: createBrowserMicrophone(),
     networkStatus: createBrowserNetworkStatus(),
+    notifications: null,
     reloadPage: () => window.location.reload(),
     shareSheet: createBrowserShareSheet(),
     tokenStore: createBrowserTokenStore(),

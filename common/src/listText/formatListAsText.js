@@ -51,7 +51,11 @@ function formatBlock(heading, items, options) {
  * `getCategoryLabel(categoryId, item)` returns a heading; `item` is one item of that category.
  */
 export function formatListAsText({ list, items, getCategoryLabel, locale }) {
-  const options = { currency: list.currency, locale };
+  const options = {
+    currency: list.currency,
+    locale,
+    hasDueDates: getListTraits(list.type).hasDueDates,
+  };
   const sections = groupBySection(items, list.sectionOrder);
   const groups = [
     ...groupByCategoryLabel({

@@ -9,9 +9,11 @@ import { parseMoney } from '../money/parseMoney.js';
 import { normalizeNumberText } from '../money/parseDecimal.js';
 import { parseQuantity } from '../money/quantities.js';
 import { normalizeWhitespace } from '../normalizeName.js';
+import { splitDuePhrase } from '../tasks/splitDuePhrase.js';
+import { formatDueField, parseDueField } from './dueField.js';
 
 /*
- * One item of an exported list is "name · amount · price", where the last two fields are optional:
+ * One item of an exported list is "name · amount · price · due", of which only the name is required:
  * "Salmon · 0.35 kg · $21.00 per kg". Fields are read from the right, so a name can contain any
  * text.
  */
@@ -30,18 +32,22 @@ function formatPrice({ unit, unitPriceMinor, priceBasis }, options) {
   return unit ? `${price} per ${unit}` : `${price} each`;
 }
 
-/** Returns the fields of `item` as one line. `options` is `{ currency, locale }`. */
+/** Returns the fields of `item` as one line. `options` is `{ currency, locale, hasDueDates }`. */
 export function formatItemLine(item, options) {
   const name = normalizeWhitespace(item.name);
-  // An explicit "1" marks the end of a name that would otherwise be read as having an amount.
+  // An explicit "1" marks the end of a name that would be read as having an amount or a date.
   // A reader in another locale or currency can take any digits for an amount or a price.
   const isAmbiguous = /[·\p{N}]/u.test(name) || parseItemText(name, options).name !== name;
+  const hasDatePhrase = options.hasDueDates && splitDuePhrase(name, options) !== null;
   const fields = [name];
-  if (item.quantity !== 1 || item.unit || isAmbiguous) {
+  if (item.quantity !== 1 || item.unit || isAmbiguous || hasDatePhrase) {
     fields.push(formatAmount(item, options));
   }
   if (typeof item.unitPriceMinor === 'number') {
     fields.push(formatPrice(item, options));
+  }
+  if (item.dueDate) {
+    fields.push(formatDueField(item));
   }
   return fields.join(FIELD_SEPARATOR);
 }
@@ -86,15 +92,19 @@ function parseAmountField(field) {
  */
 export function parseItemLine(line, options) {
   const fields = normalizeWhitespace(line).split(FIELD_SEPARATOR);
+  const due = fields.length > 1 ? parseDueField(fields.at(-1)) : null;
+  if (due) {
+    fields.pop();
+  }
   const price = fields.length > 1 ? parsePriceField(fields.at(-1), options) : null;
   if (price) {
     fields.pop();
   }
   const amount = fields.length > 1 ? parseAmountField(fields.at(-1)) : null;
   if (!amount) {
-    return { ...parseItemText(fields.join(FIELD_SEPARATOR), options), ...price };
+    return { ...parseItemText(fields.join(FIELD_SEPARATOR), options), ...price, ...due };
   }
   const name = fields.slice(0, -1).join(FIELD_SEPARATOR);
   const priceBasis = getDefaultPriceBasis(amount.unit);
-  return { name, ...amount, hasAmount: true, unitPriceMinor: null, priceBasis, ...price };
+  return { name, ...amount, hasAmount: true, unitPriceMinor: null, priceBasis, ...price, ...due };
 }

@@ -4,6 +4,9 @@ import { getListTraits } from '../listTraits.js';
 import { addQuantities } from '../money/quantities.js';
 import { getSectionKey } from './sections.js';
 
+/** Open items share a row only if these fields are equal. */
+const ROW_FIELDS = ['unit', 'dueDate', 'dueTime', 'assigneeId'];
+
 /** Whether the price of `item` covers exactly its quantity. A pack price covers any portion. */
 export function hasWholeAmountPrice({ unit, unitPriceMinor, priceBasis }) {
   return unitPriceMinor !== null && priceBasis === 'total' && !isPortionUnit(unit);
@@ -41,8 +44,8 @@ function canJoinGroup(group, item, sectionKey) {
   return (
     !item.checked &&
     !group.items[0].checked &&
-    item.unit === group.items[0].unit &&
     sectionKey === group.sectionKey &&
+    ROW_FIELDS.every((field) => item[field] === group.items[0][field]) &&
     canShareRow([group.pricedItem, item]) &&
     addQuantities(group.quantity, item.quantity) <= LIMITS.maxQuantity &&
     (joinNotes(new Set([...group.notes, item.note])) ?? '').length <= LIMITS.noteLength
@@ -108,17 +111,28 @@ function createRow(group, rowKey) {
   return { ...values, id: recordIds[recordIds.length - 1], recordIds, rowKey };
 }
 
+/** Returns the id that `item` shares with the other devices' versions of it, or null. */
+export function getOriginId(item) {
+  return item.replacesId ?? (item.repeat ? item.id : null);
+}
+
+function compareByPrecedence(first, second) {
+  const [firstDate, secondDate] = [first.dueDate ?? '', second.dueDate ?? ''];
+  if (firstDate !== secondDate) {
+    return firstDate > secondDate ? -1 : 1;
+  }
+  return second.quantity - first.quantity || (first.id < second.id ? -1 : 1);
+}
+
 /**
- * Two devices that put back or move one item each insert an open record with its `replacesId`.
- * Returns a map from each such record that does not count to the one that does: the one with the
- * largest quantity, then the lowest id.
+ * Two devices that put back, move or repeat one item each insert an open record with its
+ * `replacesId`. Returns a map from each such record that does not count to the one that does: the
+ * one with the latest due date, then the largest quantity, then the lowest id.
  */
 export function findRepeatedItems(items) {
-  const getKey = (item) => `${item.replacesId} ${item.normalizedName}`;
-  const replacements = items.filter((item) => item.replacesId && !item.checked);
-  replacements.sort(
-    (first, second) => second.quantity - first.quantity || (first.id < second.id ? -1 : 1),
-  );
+  const getKey = (item) => `${getOriginId(item)} ${item.normalizedName}`;
+  const replacements = items.filter((item) => getOriginId(item) && !item.checked);
+  replacements.sort(compareByPrecedence);
   const countedItemsByKey = new Map();
   const countedItemsByItem = new Map();
   for (const item of replacements) {
@@ -134,7 +148,7 @@ export function findRepeatedItems(items) {
 
 /**
  * Returns the rows that the user sees for `items`, the records of one list in creation order. Open
- * items of one product, unit and section are one row, unless their typed prices differ or the sum
+ * items of one product, unit, section, date and assignee are one row, unless their typed prices differ or the sum
  * passes a limit. Tasks never merge. A row has the fields of an item, and:
  * - `recordIds`: the ids of its records, oldest first. Any of them names the row.
  * - `id`: the newest of them, which remains when the records are combined.
@@ -165,6 +179,13 @@ export function groupItemRows(items, { listType }) {
     groupsByItem.get(countedItem).repeatedItems.push(item);
   }
   return [...rowKeysByGroup].map(([group, rowKey]) => createRow(group, rowKey));
+}
+
+/** Returns `rows` with only the latest occurrence of each repeating task, open or done. */
+export function omitEarlierOccurrences(rows) {
+  const occurrences = rows.filter((row) => row.repeat).map((row) => ({ ...row, checked: false }));
+  const earlierIds = new Set([...findRepeatedItems(occurrences).keys()].map(({ id }) => id));
+  return rows.filter(({ id }) => !earlierIds.has(id));
 }
 
 /** Returns the row among `rows` that holds the record `itemId`, or null. */

@@ -1,12 +1,13 @@
 import { z } from 'zod';
 
-import { ITEM_SOURCES, LIST_TYPES, PRICE_BASES } from '../enums.js';
+import { ITEM_SOURCES, LIST_TYPES, PRICE_BASES, REPEAT_UNITS } from '../enums.js';
 import { LIMITS } from '../limits.js';
 import { normalizeName, normalizeWhitespace } from '../normalizeName.js';
 
 const MAX_CATEGORY_ID_LENGTH = 64;
 const MAX_CATEGORY_ICON_LENGTH = 32;
 const MAX_CATEGORY_ORDER_LENGTH = 1000;
+const MIN_DUE_DATE = '1970-01-01';
 const MAX_DATE_MS = 8_640_000_000_000_000;
 
 // With the `u` flag a surrogate pair is one code point, so this range matches lone surrogates only.
@@ -69,6 +70,23 @@ export const listTypeSchema = z.enum(LIST_TYPES);
 export const itemSourceSchema = z.enum(ITEM_SOURCES);
 
 export const priceBasisSchema = z.enum(PRICE_BASES);
+
+/** A local calendar date, YYYY-MM-DD. */
+export const dueDateSchema = z.iso.date().refine((date) => date >= MIN_DUE_DATE, {
+  message: `dueDate must not be before ${MIN_DUE_DATE}`,
+});
+
+/** A local time of day, HH:mm. */
+export const dueTimeSchema = z.iso.time({ precision: z.TimePrecision.Minute });
+
+export const repeatSchema = z.object({
+  unit: z.enum(REPEAT_UNITS),
+  interval: z.int().min(1).max(LIMITS.repeatInterval),
+});
+
+export const dayOfMonthSchema = z.int().min(1).max(31);
+
+export const positionSchema = z.int().nonnegative();
 
 export const recordIdSchema = z.guid();
 

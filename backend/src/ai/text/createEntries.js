@@ -2,7 +2,16 @@ import { LIMITS, trimPunctuation } from '@tallybag/common';
 
 import { categorizeName } from '../categories/categorizeName.js';
 
-const OPTIONAL_FIELDS = ['section', 'recipeTitle', 'foreignPrice', 'skipReason'];
+const OPTIONAL_FIELDS = [
+  'section',
+  'dueDate',
+  'dueTime',
+  'repeat',
+  'repeatDay',
+  'recipeTitle',
+  'foreignPrice',
+  'skipReason',
+];
 const ELLIPSIS = '…';
 /** Below the threshold at which Review marks a row. */
 const UNCERTAIN_CONFIDENCE = 0.3;

@@ -1,4 +1,10 @@
-import { containsLetterOrEmoji, getProductKey, getSection, parseItemLine } from '@tallybag/common';
+import {
+  containsLetterOrEmoji,
+  getListTraits,
+  getProductKey,
+  getSection,
+  parseItemLine,
+} from '@tallybag/common';
 
 import { createEntries, createSkippedItem } from './createEntries.js';
 import { readExportedList } from './formats/readExportedList.js';
@@ -10,6 +16,7 @@ import {
   readLineItems,
   readLineTasks,
 } from './lines/readLineItems.js';
+import { readDatedItems } from './lines/readDatedItems.js';
 import { readLines } from './lines/readLines.js';
 import { readRequest } from './requests/readRequest.js';
 
@@ -23,6 +30,15 @@ function isInMessage(lines, index) {
   return lines[index].isChat || (isAmongTalk && request?.text !== '');
 }
 
+function readItemLine(line, context, options) {
+  if (line.marker === 'checkbox') {
+    return [parseItemLine(line.text, options)];
+  }
+  return getListTraits(options.listType).hasAmounts
+    ? readLineItems(line, context, options)
+    : readLineTasks(line);
+}
+
 function readLine(lines, index, options) {
   const line = lines[index];
   if (line.kind === 'row') {
@@ -34,14 +50,9 @@ function readLine(lines, index, options) {
   if (line.kind !== 'item') {
     return [createSkippedItem(line.text, line.kind === 'note' ? 'other' : line.kind)];
   }
-  if (line.marker === 'checkbox') {
-    return [parseItemLine(line.text, options)];
-  }
-  if (options.listType === 'tasks') {
-    return readLineTasks(line);
-  }
   const isTranscript = lines.length === 1 && /^\p{Ll}/u.test(line.text);
-  return readLineItems(line, { isTranscript, isInMessage: isInMessage(lines, index) }, options);
+  const context = { isTranscript, isInMessage: isInMessage(lines, index) };
+  return readDatedItems(line, (itemLine) => readItemLine(itemLine, context, options), options);
 }
 
 /** Returns the `{ label, isDeclining, indent }` of the heading that `line` is under, or null. */
@@ -94,7 +105,7 @@ function applyCorrections(items) {
 
 /**
  * Returns the entries in a list, message, table, recipe or transcript, in the order of the text and
- * within LIMITS. `options` is `{ listType, locale, currency, includeSkipped }`, all optional. With
+ * within LIMITS. `options` is `{ listType, locale, currency, now, includeSkipped }`, all optional. With
  * `includeSkipped`, text that is not taken as an item is an entry too, with `isSkipped` and a
  * `skipReason`. docs/api.md lists the fields.
  */

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useMoveItem, useUpdateItem } from '../../hooks/items/useItemActions.js';
 import { useListSummaries } from '../../hooks/lists/useLists.js';
 import { useSheet } from '../../hooks/common/sheets/useSheet.js';
+import { useListMembers } from '../../hooks/sharing/useListMembers.js';
 import { FormSheet } from '../common/forms/FormSheet.js';
 import { IconButton } from '../common/controls/IconButton.js';
 import { ListPickerSheet } from '../lists/ListPickerSheet.js';
@@ -13,6 +14,7 @@ export function ItemEditorSheet({ list, items, item, isOpen, onClose, onDelete }
   const moveSheet = useSheet();
   const updateMutation = useUpdateItem();
   const moveItem = useMoveItem();
+  const members = useListMembers(list.id);
   const otherLists = (useListSummaries() ?? []).filter(({ id }) => id !== list.id);
 
   if (!item) {
@@ -64,6 +66,7 @@ export function ItemEditorSheet({ list, items, item, isOpen, onClose, onDelete }
             item={item}
             listType={list.type}
             listItems={items}
+            members={members}
             sectionOrder={list.sectionOrder}
             hasPrices={showsMoney(list, items)}
             currency={list.currency}

@@ -8,6 +8,8 @@ import { Chip } from '../common/controls/Chip.js';
 import { FormField } from '../common/forms/FormField.js';
 import { SectionField } from '../sections/SectionField.js';
 import { StoreField } from '../stores/StoreField.js';
+import { AssigneeField } from '../tasks/AssigneeField.js';
+import { DueFields } from '../tasks/DueFields.js';
 import { AmountFields } from './editor/AmountFields.js';
 import { CategoryField } from './editor/CategoryField.js';
 import { PriceFields } from './editor/PriceFields.js';
@@ -20,6 +22,7 @@ export function ItemForm({
   item,
   listType,
   listItems = [],
+  members = [],
   sectionOrder,
   hasPrices = false,
   currency,
@@ -52,6 +55,8 @@ export function ItemForm({
       )}
       {traits.hasAisles && <CategoryField form={form} items={[item, ...listItems]} />}
       {hasStore && <StoreField form={form} listItems={listItems} />}
+      {traits.hasDueDates && <DueFields form={form} />}
+      {traits.hasAssignees && members.length > 1 && <AssigneeField form={form} members={members} />}
       <FormField control={control} name="note" label={t('editor.note')} multiline />
       {!hasPrice && (
         <Chip

@@ -9,8 +9,10 @@ import { useItemEmoji } from '../../hooks/items/useItemEmoji.js';
 import { useListRows } from '../../hooks/items/useListRows.js';
 import { usePinnedItems } from '../../hooks/items/usePinnedItems.js';
 import { useScrollToRow } from '../../hooks/items/useScrollToRow.js';
+import { useTaskDetails } from '../../hooks/tasks/useTaskDetails.js';
 import { setSwipedItem } from '../../store/useSwipedItemStore.js';
 import { Notice } from '../common/Notice.js';
+import { ReorderTasksButton } from '../tasks/ReorderTasksButton.js';
 import { GroupHeading } from './GroupHeading.js';
 import { ItemRow } from './ItemRow.js';
 
@@ -28,6 +30,7 @@ export const ItemList = memo(function ItemList({
   footer,
   isBelowCard,
   selectedSection,
+  isMineSelected,
   scrollTargetItemId,
   onToggle,
   onEdit,
@@ -37,6 +40,7 @@ export const ItemList = memo(function ItemList({
   const { t } = useTranslation('items');
   const colors = useColors();
   const getEmoji = useItemEmoji(list.type);
+  const getTaskDetails = useTaskDetails(list);
   const listRef = useRef(null);
   const { pinnedCheckedAt, pinItem, touchHandlers } = usePinnedItems();
   const { rows, toggleGroup } = useListRows({
@@ -56,6 +60,15 @@ export const ItemList = memo(function ItemList({
     },
     [onToggle, pinItem],
   );
+
+  function getAllDoneMessage() {
+    if (isMineSelected) {
+      return t('tasks:assignee.allDone');
+    }
+    return list.selectedStore
+      ? t('stores:allDone', { store: list.selectedStore })
+      : t('list.allDoneMessage', { context: selectedSection ? 'section' : list.type });
+  }
 
   function renderRow({ item: row }) {
     switch (row.type) {
@@ -78,16 +91,14 @@ export const ItemList = memo(function ItemList({
             onPress={() => toggleGroup(row.key)}
           />
         );
+      case 'reorder':
+        return <ReorderTasksButton listId={list.id} />;
       case 'allDone':
         return (
           <Notice
             emoji="🎉"
             title={t('list.allDoneTitle', { context: list.type })}
-            message={
-              list.selectedStore
-                ? t('stores:allDone', { store: list.selectedStore })
-                : t('list.allDoneMessage', { context: selectedSection ? 'section' : list.type })
-            }
+            message={getAllDoneMessage()}
             style={styles.allDone}
           />
         );
@@ -95,6 +106,7 @@ export const ItemList = memo(function ItemList({
         return (
           <ItemRow
             item={row.item}
+            {...getTaskDetails(row.item)}
             emoji={getEmoji(row.item)}
             isFirst={row.isFirst}
             isLast={row.isLast}

@@ -18,6 +18,8 @@ import { Touchable } from '../common/controls/Touchable.js';
 import { Emoji } from '../common/Emoji.js';
 import { Icon } from '../common/Icon.js';
 import { Text } from '../common/Text.js';
+import { MemberAvatar } from '../sharing/MemberAvatar.js';
+import { DueLine } from '../tasks/DueLine.js';
 import { ItemName } from './ItemName.js';
 import { SwipeableRow } from './SwipeableRow.js';
 
@@ -27,6 +29,9 @@ const KEYBOARD_ACTIONS = { e: 'edit', Delete: 'delete' };
 export const ItemRow = memo(function ItemRow({
   item,
   emoji,
+  dueText,
+  isOverdue,
+  assignee,
   isFirst,
   isLast,
   isInDone,
@@ -44,7 +49,19 @@ export const ItemRow = memo(function ItemRow({
   const checkStyle = useAnimatedStyle(() => ({ transform: [{ scale: checkScale.get() }] }));
 
   const amount = formatShortAmount(item);
-  const details = [amount && formatPricedAmount(item), item.section, item.note]
+  const assigneeLabel =
+    assignee &&
+    t('tasks:assignee.label', {
+      name: assignee.displayName,
+      context: assignee.isSelf ? 'self' : undefined,
+    });
+  const details = [
+    amount && formatPricedAmount(item),
+    dueText,
+    assigneeLabel,
+    item.section,
+    item.note,
+  ]
     .filter(Boolean)
     .join(' · ');
   // Done has the rows of all sections.
@@ -97,6 +114,9 @@ export const ItemRow = memo(function ItemRow({
             {emoji && <Emoji emoji={emoji} size={26} />}
             <View style={styles.text}>
               <ItemName name={item.name} amount={amount} isChecked={item.checked} />
+              {Boolean(dueText) && (
+                <DueLine text={dueText} isOverdue={isOverdue} isRepeating={item.repeat !== null} />
+              )}
               {caption && (
                 <Text variant="caption" color="textSecondary" numberOfLines={2}>
                   {caption}
@@ -106,6 +126,7 @@ export const ItemRow = memo(function ItemRow({
                 <PriceWarning price={{ ...item, ...item.mismatchedPrice }} />
               )}
             </View>
+            {assignee && <MemberAvatar member={assignee} size={26} />}
           </Touchable>
           {hasPrices && (
             <PriceButton

@@ -15,6 +15,7 @@ import { useSectionFilter } from '../../hooks/sections/useSectionFilter.js';
 import { useSheet } from '../../hooks/common/sheets/useSheet.js';
 import { useStoreFilter } from '../../hooks/stores/useStoreFilter.js';
 import { useToggleItem } from '../../hooks/items/useToggleItem.js';
+import { useAssigneeFilter } from '../../hooks/tasks/useAssigneeFilter.js';
 import { CalculatorSheet } from '../calculator/CalculatorSheet.js';
 import { PricePadSheet } from '../calculator/PricePadSheet.js';
 import { IconButton } from '../common/controls/IconButton.js';
@@ -30,6 +31,8 @@ import { RemovedItemsNotice } from '../sync/RemovedItemsNotice.js';
 import { EarlierShopNotice } from '../trips/EarlierShopNotice.js';
 import { FinishShopButton } from '../trips/FinishShopButton.js';
 import { FinishShopSheet } from '../trips/FinishShopSheet.js';
+import { AssigneeChips } from '../tasks/AssigneeChips.js';
+import { ReminderNotice } from '../tasks/ReminderNotice.js';
 import { EmptyList } from '../items/EmptyList.js';
 import { ItemList } from '../items/ItemList.js';
 import { BudgetHeader } from './BudgetHeader.js';
@@ -67,7 +70,9 @@ function LoadedListPane({ list: storedList, items, dismissal, style }) {
   const reactivationSheet = useSheet();
   const finishSheet = useSheet();
   const sectionFilter = useSectionFilter(list, storeFilter.items);
+  const assigneeFilter = useAssigneeFilter(list, sectionFilter.items);
   const quickAdd = useQuickAdd(list, {
+    assigneeId: assigneeFilter.assigneeId,
     section: sectionFilter.selectedSection?.name,
     onAdded: sectionFilter.revealItem,
     onPriceNeeded: priceSheet.open,
@@ -99,11 +104,22 @@ function LoadedListPane({ list: storedList, items, dismissal, style }) {
         <ListAccessNotice list={list} />
         <RemovedItemsNotice list={list} />
         <EarlierShopNotice list={list} items={items} onFinish={finishSheet.open} />
+        {getListTraits(list.type).hasDueDates && <ReminderNotice items={items} />}
         <StoreChips filter={storeFilter} items={items} />
         <SectionChips filter={sectionFilter} />
+        <AssigneeChips filter={assigneeFilter} />
       </>
     ),
-    [budgetHeader, finishSheet.open, isPinned, items, list, sectionFilter, storeFilter],
+    [
+      assigneeFilter,
+      budgetHeader,
+      finishSheet.open,
+      isPinned,
+      items,
+      list,
+      sectionFilter,
+      storeFilter,
+    ],
   );
   const listFooter = useMemo(
     () => <FinishShopButton list={list} items={items} onPress={finishSheet.open} />,
@@ -152,7 +168,8 @@ function LoadedListPane({ list: storedList, items, dismissal, style }) {
       ) : (
         <ItemList
           list={list}
-          items={sectionFilter.items}
+          items={assigneeFilter.items}
+          isMineSelected={assigneeFilter.isMineSelected}
           hasPrices={showsMoney(list, items)}
           selectedSection={sectionFilter.selectedSection}
           header={listHeader}

@@ -6,6 +6,7 @@ import { useCategories } from '../../hooks/categories/useCategories.js';
 import { useFormatters } from '../../hooks/common/useFormatters.js';
 import { useItemEmoji } from '../../hooks/items/useItemEmoji.js';
 import { usePriceDescription } from '../../hooks/items/usePriceDescription.js';
+import { useDueLabels } from '../../hooks/tasks/useDueLabels.js';
 import { RowIconButton } from '../common/controls/RowIconButton.js';
 import { Touchable } from '../common/controls/Touchable.js';
 import { Icon } from '../common/Icon.js';
@@ -22,6 +23,7 @@ export function EntryRow({ list, preview, query, onAdd, onAddToCart, onSwitchBas
   const { getCategory } = useCategories();
   const { formatMoney, formatShortAmount } = useFormatters(list.currency);
   const describePrice = usePriceDescription(list.currency);
+  const { describeDue } = useDueLabels();
   const getEmoji = useItemEmoji(list.type);
 
   const { name, foreignPrice } = preview;
@@ -31,7 +33,8 @@ export function EntryRow({ list, preview, query, onAdd, onAddToCart, onSwitchBas
   const isTotalShown = onSwitchBasis && totalMinor !== null && !item.isPriceRecalled;
   const lastPaid = item.isPriceRecalled && t('quickAdd.lastPaid', { amount: describePrice(item) });
   const aisle = getListTraits(list.type).hasAisles ? getCategory(item).label : null;
-  const detail = [item.section, lastPaid, item.note].filter(Boolean).join(' · ') || aisle;
+  const detail =
+    [item.section, describeDue(item), lastPaid, item.note].filter(Boolean).join(' · ') || aisle;
   const warning =
     foreignPrice && t('quickAdd.foreignPrice', { price: foreignPrice, currency: list.currency });
   const total = isTotalShown && formatMoney(totalMinor);

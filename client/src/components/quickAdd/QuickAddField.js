@@ -9,6 +9,8 @@ import { FieldError } from '../common/forms/FieldError.js';
 import { Icon } from '../common/Icon.js';
 import { IconButton } from '../common/controls/IconButton.js';
 import { Input } from '../common/forms/Input.js';
+import { DueChip } from '../tasks/DueChip.js';
+import { PhraseHighlight } from '../tasks/PhraseHighlight.js';
 import { UsualItems } from './UsualItems.js';
 
 const MAX_VISIBLE_LINE_COUNT = 3;
@@ -24,6 +26,7 @@ export function QuickAddField({ list, items, quickAdd }) {
   const openVoiceAdd = () =>
     requirePro('ai', () => navigation.navigate('VoiceAdd', { listId: list.id }));
 
+  const datedEntries = entries.filter((entry) => entry.dueDate);
   const addTypedItems = () => submitEntries(entries);
 
   // In the browser, a multiline field that keeps its focus does not submit on Enter.
@@ -38,6 +41,9 @@ export function QuickAddField({ list, items, quickAdd }) {
     <>
       {isFocused && text === '' && (
         <UsualItems list={list} items={items} onAdd={(entry) => submitEntries([entry])} />
+      )}
+      {datedEntries.length > 0 && (
+        <DueChip datedEntries={datedEntries} onPress={quickAdd.keepDateText} />
       )}
       <FieldError message={error} />
       <View
@@ -59,27 +65,32 @@ export function QuickAddField({ list, items, quickAdd }) {
             <Icon name="add" color="primary" />
           </View>
         )}
-        <Input
-          ref={inputRef}
-          aria-label={t('quickAdd.label')}
-          placeholder={t('quickAdd.placeholder')}
-          value={text}
-          onChangeText={changeText}
-          onSubmitEditing={addTypedItems}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
-          onKeyPress={Platform.OS === 'web' ? handleBrowserKey : undefined}
-          // A single-line field would join pasted lines.
-          multiline
-          rows={Math.min(text.split('\n').length, MAX_VISIBLE_LINE_COUNT)}
-          // The keyboard stays open for the next item.
-          submitBehavior="submit"
-          returnKeyType="done"
-          autoComplete="off"
-          // On iOS a correction can arrive after `onSubmitEditing`.
-          autoCorrect={false}
-          style={styles.input}
-        />
+        <View style={styles.text}>
+          {datedEntries.length === 1 && (
+            <PhraseHighlight text={text} name={datedEntries[0].name} style={styles.input} />
+          )}
+          <Input
+            ref={inputRef}
+            aria-label={t('quickAdd.label')}
+            placeholder={t('quickAdd.placeholder')}
+            value={text}
+            onChangeText={changeText}
+            onSubmitEditing={addTypedItems}
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => setIsFocused(false)}
+            onKeyPress={Platform.OS === 'web' ? handleBrowserKey : undefined}
+            // A single-line field would join pasted lines.
+            multiline
+            rows={Math.min(text.split('\n').length, MAX_VISIBLE_LINE_COUNT)}
+            // The keyboard stays open for the next item.
+            submitBehavior="submit"
+            returnKeyType="done"
+            autoComplete="off"
+            // On iOS a correction can arrive after `onSubmitEditing`.
+            autoCorrect={false}
+            style={styles.input}
+          />
+        </View>
         {entries.length > 0 ? (
           <IconButton
             icon="arrow-up"
@@ -115,5 +126,7 @@ const styles = StyleSheet.create({
   },
   // As wide as the clear button that replaces it, so that the text does not shift.
   icon: { width: 44, alignItems: 'center' },
-  input: { flex: 1, paddingTop: 14, paddingBottom: 14, textAlignVertical: 'center' },
+  text: { flex: 1 },
+  // A browser paints the highlight over an input that is not positioned.
+  input: { position: 'relative', paddingTop: 14, paddingBottom: 14, textAlignVertical: 'center' },
 });

@@ -19,6 +19,11 @@ export function SuggestionPanel({ list, items, quickAdd, onToggle }) {
   const suggestedPreviews = useEntryPreviews(list, suggestedEntries);
   const isSingleEntry = entries.length === 1;
 
+  // The date's chip says all there is to say about a single task.
+  if (isSingleEntry && entries[0].dueDate && !getListTraits(list.type).hasAmounts) {
+    return null;
+  }
+
   // An item that is open on the list is checked in its own row, with its whole amount.
   function getCartHandler(entry) {
     const productKey = getProductKey(entry.name);

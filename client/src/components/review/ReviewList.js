@@ -11,6 +11,7 @@ import { useItemEmoji } from '../../hooks/items/useItemEmoji.js';
 import { useItems } from '../../hooks/items/useItems.js';
 import { createReviewCells } from '../../hooks/review/reviewCells.js';
 import { predictDuplicate } from '../../hooks/review/reviewRows.js';
+import { useDueLabels } from '../../hooks/tasks/useDueLabels.js';
 import { absorbSecondTap } from '../../store/useDoubleTapStore.js';
 import { GroupHeading } from '../items/GroupHeading.js';
 import { AddRowButton, CardCell, ReviewHeading, SkippedRow } from './ReviewCells.js';
@@ -20,13 +21,14 @@ import { ReviewRow } from './ReviewRow.js';
 export function ReviewList({ review, list, header, onEditRow, onAddRow }) {
   const { t } = useTranslation('ai');
   const { getCategory } = useCategories();
+  const { describeDue } = useDueLabels();
   const getEmoji = useItemEmoji();
   const { formatShortAmount } = useFormatters(list.currency);
   const today = useToday();
   const listItems = useItems(list.id) ?? [];
   const [chosenExpansion, setChosenExpansion] = useState(null);
   const isSkippedExpanded = chosenExpansion ?? review.itemRows.length === 0;
-  const { hasAisles } = getListTraits(list.type);
+  const { hasAisles, hasDueDates } = getListTraits(list.type);
 
   function restoreRow(row) {
     // Another line moves under the finger.
@@ -49,6 +51,7 @@ export function ReviewList({ review, list, header, onEditRow, onAddRow }) {
             row={row}
             emoji={hasAisles ? getEmoji(row) : null}
             categoryLabel={hasAisles ? getCategory(row).label : null}
+            dueText={hasDueDates ? describeDue(row) : ''}
             currency={list.currency}
             duplicate={predictDuplicate(row, listItems, list)}
             today={today}

@@ -18,6 +18,7 @@ export const ReviewRow = memo(function ReviewRow({
   row,
   emoji,
   categoryLabel,
+  dueText,
   currency,
   duplicate,
   today,
@@ -31,6 +32,7 @@ export const ReviewRow = memo(function ReviewRow({
   const amount = formatShortAmount(row);
   const hasLastPurchase = row.isAtHome && Boolean(row.lastBoughtAt);
   const details = [
+    dueText,
     categoryLabel,
     lineTotalMinor !== null && formatMoney(lineTotalMinor),
     row.foreignPrice && t('review.foreignPrice', { price: row.foreignPrice }),

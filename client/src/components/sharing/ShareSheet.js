@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useListSharing } from '../../hooks/sharing/useListSharing.js';
 import { useSharedList } from '../../hooks/sharing/useSharedList.js';
+import { useListMembers } from '../../hooks/sharing/useListMembers.js';
 import { useTextSharing } from '../../hooks/sharing/useTextSharing.js';
 import { useIsOnline } from '../../hooks/common/useIsOnline.js';
 import { useSheet } from '../../hooks/common/sheets/useSheet.js';
@@ -20,6 +21,7 @@ export function ShareSheet({ list, items, isOpen, onClose }) {
   const isShared = useSharedList(list.id) !== undefined;
   const isOnline = useIsOnline();
   const { shareList } = useTextSharing();
+  const listMembers = useListMembers(list.id);
   const removeSheet = useSheet();
   const leaveSheet = useSheet();
   const isOwner = list.role === 'owner';
@@ -70,7 +72,7 @@ export function ShareSheet({ list, items, isOpen, onClose }) {
             icon="chatbubble-outline"
             title={t('text.title')}
             subtitle={t('text.hint')}
-            onPress={() => shareList(list, items)}
+            onPress={() => shareList(list, items, listMembers)}
           />
           {!isOwner && (
             <Row

@@ -1,9 +1,13 @@
+import { getListTraits } from '@tallybag/common';
+
 import { resolveEntryCategory, saveCategoryChoice } from '../categories/itemCategories.js';
 import { readPreferences } from '../core/preferences.js';
 import { deleteRecords } from '../core/records.js';
 import { requireLiveRecord } from '../core/recordTables.js';
 import { writeUndoable } from '../core/undo.js';
 import { saveEntryStores } from '../stores/itemStores.js';
+import { selectListMembers } from '../sharing/listMembers.js';
+import { resolveAssigneeMention } from '../tasks/assignees.js';
 import { insertItems } from './insertItems.js';
 import { createItemDraft } from './itemDrafts.js';
 import { selectProductRows } from './itemRows.js';
@@ -32,7 +36,10 @@ function getOutcome(row, replacedRow) {
  * the row that holds it. An add is never an edit of a quantity, which a concurrent edit would undo.
  */
 export async function addEntries(transaction, list, inputs) {
-  const entries = inputs.map(parseEntry);
+  const members = getListTraits(list.type).hasAssignees
+    ? await selectListMembers(transaction, list.id)
+    : [];
+  const entries = inputs.map((input) => parseEntry(resolveAssigneeMention(input, members)));
   const earlierRows = await selectProductRows(transaction, list, entries);
   const histories = await selectProductHistories(transaction, list, entries, earlierRows);
   const categoryChoices = await updateCategoryChoices(transaction, entries);

@@ -7,6 +7,7 @@ import { shareReversal } from '../spending/sharedReversals.js';
 import { markUnsentEdits } from '../sync/unsentChanges.js';
 import { selectTripDifferences } from '../trips/listTrips.js';
 import { storeLineTotals } from '../trips/tripLines.js';
+import { insertNextOccurrence, retractNextOccurrence } from '../tasks/repeatTasks.js';
 import { deleteRecords, purgeRecords, updateRecord, updateRecords } from '../core/records.js';
 import { findLiveRecord, selectRecordIds, selectRecords } from '../core/recordTables.js';
 import { writeUndoable } from '../core/undo.js';
@@ -41,6 +42,7 @@ export async function recordCheck(transaction, itemId, { selectedStore, checkedA
   };
   const checkedRecord = await updateRecord(transaction, 'item', record, changes);
   await insertPurchase(transaction, list, checkedRecord, { selectedStore });
+  await insertNextOccurrence(transaction, list, record);
 }
 
 /** Returns by how much checking the row of `group` exceeds the budget, if that check crosses it. */
@@ -103,7 +105,8 @@ export function uncheckItem(database, itemId, options) {
       return;
     }
     const checkCount = await retractCheck(transaction, record);
-    const changes = { checkedAt: null, checkCount };
+    const repeatChanges = await retractNextOccurrence(transaction, record);
+    const changes = { checkedAt: null, checkCount, ...repeatChanges };
     await markUnchecks(transaction, [await updateRecord(transaction, 'item', record, changes)]);
   }, options);
 }

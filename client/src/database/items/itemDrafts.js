@@ -4,6 +4,16 @@ import { isSameDay } from 'date-fns/isSameDay';
 import { findReusablePrice } from './itemPrices.js';
 import { getReplacedId } from './productHistories.js';
 
+/** What applied to a checked row only that time. */
+const UNSCHEDULED_FIELDS = {
+  dueDate: null,
+  dueTime: null,
+  repeat: null,
+  repeatDay: null,
+  assigneeId: null,
+  position: null,
+};
+
 /** Returns the amount and note with which a bought item returns, where `entry` has none. */
 function getRestoredFields(entry, boughtItem) {
   const note = entry.note ?? boughtItem.note;
@@ -56,12 +66,13 @@ export function createItemDraft(entry, history, now) {
   const store = entry.store ?? recallStore(history);
   const draft = {
     ...checkedRow,
+    ...UNSCHEDULED_FIELDS,
     ...restoredEntry,
     ...choosePrice(restoredEntry, sortPricesByStore(lastPrices, store)),
     store,
     mismatchedPrice: null,
-    // An add with its own amount counts in full, whatever another device puts back.
-    replacesId: entry.hasAmount ? null : getReplacedId(history),
+    // An add with its own amount or date counts in full, whatever another device puts back.
+    replacesId: entry.hasAmount || entry.dueDate ? null : getReplacedId(history),
   };
   const replacedRow = isReplaceable(checkedRow, now) ? checkedRow : null;
   return { draft, replacedRow, similarItem: checkedRow };

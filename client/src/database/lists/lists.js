@@ -1,4 +1,9 @@
-import { LIMITS, LIST_CONTENT_TYPES, RECORD_DEFINITIONS } from '@tallybag/common';
+import {
+  LIMITS,
+  LIST_CONTENT_TYPES,
+  RECORD_DEFINITIONS,
+  omitEarlierOccurrences,
+} from '@tallybag/common';
 
 import { addEntries } from '../items/addItems.js';
 import { clearOldCheckedItems, convertAmount, convertListPrices } from './currencyChange.js';
@@ -112,7 +117,7 @@ export function duplicateList(database, listId, { name }, { isPro }) {
     const original = await requireLiveRecord(transaction, 'list', listId);
     const copy = await insertList(transaction, { ...original, name }, { isPro });
     const rows = await selectItems(transaction, original);
-    const drafts = rows.map((row) => ({ ...row, replacesId: null }));
+    const drafts = omitEarlierOccurrences(rows).map((row) => ({ ...row, replacesId: null }));
     await insertItemRecords(transaction, copy, drafts);
     return copy;
   });

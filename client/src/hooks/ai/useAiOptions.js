@@ -1,4 +1,6 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
+import { getListTraits } from '@tallybag/common';
+import { lightFormat } from 'date-fns/lightFormat';
 import { getList } from '../../database/lists/lists.js';
 import { useDefaultCurrency } from '../lists/useDefaultCurrency.js';
 import { useLocale } from '../common/useLocale.js';
@@ -16,7 +18,8 @@ export function useAiTarget() {
 }
 
 /**
- * Returns `readAiOptions()`, which resolves to the `{ listType, locale, currency }` of a request.
+ * Returns `readAiOptions()`, which resolves to the `{ listType, locale, currency }` of a request,
+ * and the local time as `now` if the list has due dates.
  * It reads the target when called, so the function of an earlier render stays valid.
  */
 export function useAiOptions() {
@@ -30,10 +33,14 @@ export function useAiOptions() {
     const currentRoute = navigation.getState().routes.find(({ key }) => key === route.key);
     const { listId, listType } = readTarget(currentRoute ?? route);
     const list = listId ? await getList(database, listId) : null;
+    const targetType = list?.type ?? listType;
     return {
-      listType: list?.type ?? listType,
+      listType: targetType,
       locale,
       currency: list?.currency ?? defaultCurrency,
+      now: getListTraits(targetType).hasDueDates
+        ? lightFormat(Date.now(), "yyyy-MM-dd'T'HH:mm")
+        : undefined,
     };
   };
 }

@@ -1,4 +1,5 @@
 import { startOfDay } from 'date-fns/startOfDay';
+import { startOfMinute } from 'date-fns/startOfMinute';
 import { useCallback, useSyncExternalStore } from 'react';
 import { useServices } from './useServices.js';
 
@@ -18,9 +19,22 @@ function getToday() {
   return startOfDay(Date.now()).getTime();
 }
 
-/** Returns the start of the local day, and renders again only when that changes. */
-export function useToday() {
+function getMinute() {
+  return startOfMinute(Date.now()).getTime();
+}
+
+function useClock(getTime) {
   const { appState } = useServices();
   const subscribe = useCallback((listener) => subscribeToClock(appState, listener), [appState]);
-  return useSyncExternalStore(subscribe, getToday);
+  return useSyncExternalStore(subscribe, getTime);
+}
+
+/** Returns the start of the local day, and renders again only when that changes. */
+export function useToday() {
+  return useClock(getToday);
+}
+
+/** Returns the start of the current minute. */
+export function useMinute() {
+  return useClock(getMinute);
 }

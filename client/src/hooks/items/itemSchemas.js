@@ -1,8 +1,11 @@
 import {
+  dueDateSchema,
+  dueTimeSchema,
   itemNameSchema,
   normalizeUnit,
   noteSchema,
   priceBasisSchema,
+  repeatSchema,
   sectionSchema,
   storeNameSchema,
   unitSchema,
@@ -46,5 +49,9 @@ export function createItemFormSchema(context) {
     section: createOptionalTextSchema(sectionSchema, context),
     store: createOptionalTextSchema(storeNameSchema, context),
     note: createTextSchema(noteSchema, context).transform((note) => note || null),
+    dueDate: dueDateSchema.nullable(),
+    dueTime: dueTimeSchema.nullable(),
+    repeat: repeatSchema.nullable(),
+    assigneeId: z.string().nullable(),
   });
 }

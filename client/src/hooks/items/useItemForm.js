@@ -6,6 +6,7 @@ import {
   normalizeUnit,
   parseMoney,
   parseQuantity,
+  pickFields,
   quantitySchema,
 } from '@tallybag/common';
 import { useState } from 'react';
@@ -17,13 +18,14 @@ import { createItemFormSchema } from './itemSchemas.js';
 
 // A price is entered for the unit and basis on screen, so the three are saved together.
 const DEPENDENT_FIELDS = ['unit', 'unitPriceMinor', 'priceBasis'];
+const EMPTY_TASK_FIELDS = { dueDate: null, dueTime: null, repeat: null, assigneeId: null };
 
 /** The item editor's form. `onSave` receives only the values that differ from `item`. */
 export function useItemForm({ item, currency, onSave }) {
   const { t } = useTranslation();
   const context = { t, currency, locale: useLocale() };
   // A purchase or a Review row lacks some of an item's fields, which must not count as changed.
-  const [originalItem] = useState({ section: null, store: null, ...item });
+  const [originalItem] = useState({ section: null, store: null, ...EMPTY_TASK_FIELDS, ...item });
   // The line as it was when its price was last entered. Each new amount adapts this price, so the
   // result depends neither on the order of the edits nor on partly typed units.
   const [pricedLine, setPricedLine] = useState(item);
@@ -39,6 +41,7 @@ export function useItemForm({ item, currency, onSave }) {
       section: item.section ?? '',
       store: item.store ?? '',
       note: item.note ?? '',
+      ...pickFields(originalItem, Object.keys(EMPTY_TASK_FIELDS)),
     },
   });
   const fields = useWatch({ control });

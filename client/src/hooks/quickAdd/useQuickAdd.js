@@ -11,26 +11,27 @@ const OTHER_BASIS = { unit: 'total', total: 'unit' };
 
 /**
  * The state of the quick-add field. `entries` are the items that its text describes.
- * `section` is that of an entry that names none. The callbacks are as in `useAddEntries`.
+ * `section` and `assigneeId` are for an entry that names none. The callbacks are as in `useAddEntries`.
  */
-export function useQuickAdd(list, { section, onAdded, onPriceNeeded }) {
+export function useQuickAdd(list, { section, assigneeId, onAdded, onPriceNeeded }) {
   const { t } = useTranslation('items');
   const locale = useLocale();
   const inputRef = useRef(null);
   const [text, setText] = useState('');
   const [error, setError] = useState(null);
   const [basisByIndex, setBasisByIndex] = useState({});
+  const [keepsDateText, setKeepsDateText] = useState(false);
   const isTooLong = text.length > LIMITS.importTextLength;
 
   const entries = useMemo(() => {
-    const options = { currency: list.currency, locale, listType: list.type };
+    const options = { currency: list.currency, locale, listType: list.type, keepsDateText };
     return parseQuickAdd(isTooLong ? '' : text, options).map((entry, index) => ({
       section,
       ...entry,
       priceBasis: basisByIndex[index] ?? entry.priceBasis,
       source: 'manual',
     }));
-  }, [basisByIndex, isTooLong, list.currency, list.type, locale, section, text]);
+  }, [basisByIndex, isTooLong, keepsDateText, list.currency, list.type, locale, section, text]);
 
   const { addEntries, addedItemId } = useAddEntries(list, {
     onAdded,
@@ -58,6 +59,7 @@ export function useQuickAdd(list, { section, onAdded, onPriceNeeded }) {
     setText(newText);
     setError(null);
     setBasisByIndex({});
+    setKeepsDateText(keepsDateText && newText !== '');
   }
 
   /** Clears the field after a choice, and keeps the keyboard open for the next item. */
@@ -77,7 +79,12 @@ export function useQuickAdd(list, { section, onAdded, onPriceNeeded }) {
       // The field clears before the write finishes, so that the next item can be typed at once.
       finishTyping();
       addEntries({
-        entries: newEntries.map((entry) => ({ section, store: list.selectedStore, ...entry })),
+        entries: newEntries.map((entry) => ({
+          section,
+          store: list.selectedStore,
+          assigneeId,
+          ...entry,
+        })),
         isInCart,
         typedText: text,
       });
@@ -92,6 +99,7 @@ export function useQuickAdd(list, { section, onAdded, onPriceNeeded }) {
     addedItemId,
     changeText,
     finishTyping,
+    keepDateText: () => setKeepsDateText(true),
     submitEntries,
     switchBasis: (index) =>
       setBasisByIndex({ ...basisByIndex, [index]: OTHER_BASIS[entries[index].priceBasis] }),

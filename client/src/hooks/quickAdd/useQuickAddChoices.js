@@ -20,7 +20,8 @@ export function useQuickAddChoices(list, items, entries) {
     .filter((item) => !entry.section || isSameSection(item.section, entry.section))
     .sort((first, second) => first.checked - second.checked)
     .slice(0, MAX_MATCH_COUNT);
-  const hasDetails = entry.hasAmount || entry.unitPriceMinor !== null || entry.foreignPrice;
+  const hasDetails =
+    entry.hasAmount || entry.unitPriceMinor !== null || entry.foreignPrice || entry.dueDate;
   const isPreviewed = hasDetails || matches.length + suggestions.length === 0;
   const offeredKeys = [
     ...matches.filter((item) => !item.checked).map((item) => item.normalizedName),

@@ -1,6 +1,7 @@
 import { formatListAsText } from '@tallybag/common';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { addAssigneeMention } from '../../database/tasks/assignees.js';
 import { showErrorToast, showToast } from '../../store/useToastStore.js';
 import { useCategories } from '../categories/useCategories.js';
 import { useLocale } from '../common/useLocale.js';
@@ -25,7 +26,8 @@ export function useTextSharing() {
     onError,
   });
 
-  function shareList(list, items) {
+  function shareList(list, rows, members) {
+    const items = rows.map((row) => addAssigneeMention(row, members));
     const getCategoryLabel = (categoryId, item) => getCategory(item).label;
     share.mutate(formatListAsText({ list, items, getCategoryLabel, locale }));
   }

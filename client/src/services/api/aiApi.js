@@ -2,13 +2,13 @@ import { LIMITS } from '@tallybag/common';
 
 export function createAiApi(sendRequest) {
   function postInput(url, data, contentType, options = {}) {
-    const { signal, listType, locale, currency, includeSkipped } = options;
+    const { signal, listType, locale, currency, now, includeSkipped } = options;
     return sendRequest({
       method: 'POST',
       url,
       data,
       headers: { 'Content-Type': contentType },
-      params: { listType, locale, currency, includeSkipped },
+      params: { listType, locale, currency, now, includeSkipped },
       timeout: LIMITS.aiTimeoutMs,
       signal,
     });

@@ -8,14 +8,19 @@ import {
   categoryLabelSchema,
   checkCountSchema,
   currencySchema,
+  dayOfMonthSchema,
+  dueDateSchema,
+  dueTimeSchema,
   itemNameSchema,
   itemSourceSchema,
   noteSchema,
+  positionSchema,
   priceBasisSchema,
   quantitySchema,
   recordIdSchema,
   sectionSchema,
   storeNameSchema,
+  repeatSchema,
   timestampSchema,
   unitSchema,
 } from '../fieldSchemas.js';
@@ -48,9 +53,18 @@ export const ITEM_DEFINITION = defineRecord({
     note: { schema: noteSchema.nullable() },
     section: { schema: sectionSchema.nullable() },
     store: { schema: storeNameSchema.nullable() },
+    dueDate: { schema: dueDateSchema.nullable(), group: 'due' },
+    dueTime: { schema: dueTimeSchema.nullable(), group: 'due' },
+    repeat: { schema: repeatSchema.nullable(), group: 'due' },
+    // The day of the month that `repeat` returns to, while `dueDate` is in a month without it.
+    repeatDay: { schema: dayOfMonthSchema.nullable(), group: 'due' },
+    // The account id of a member of the list.
+    assigneeId: { schema: recordIdSchema.nullable() },
+    // The order that the user gave the list's undated tasks.
+    position: { schema: positionSchema.nullable() },
     checkedAt: { schema: timestampSchema.nullable(), isInternal: true },
     checkCount: { schema: checkCountSchema, defaultValue: 0, isInternal: true },
-    // The item that this one puts back or was moved from.
+    // The item that this one puts back, was moved from or repeats.
     replacesId: { schema: recordIdSchema.nullable(), isInternal: true, isReference: true },
     // The account that added it. Null unless the list was shared.
     addedBy: { schema: recordIdSchema.nullable(), isInternal: true },

@@ -10,6 +10,7 @@ import { ADD_EDIT_TIMES_SQL } from './009_addEditTimes.js';
 import { ADD_SECTIONS_SQL } from './010_addSections.js';
 import { CREATE_TRIPS_SQL } from './011_createTrips.js';
 import { ADD_STORES_AND_MEMBERS_SQL } from './012_addStoresAndMembers.js';
+import { ADD_DUE_DATES_SQL } from './013_addDueDates.js';
 
 /**
  * Each migration is SQL, or an async function of the connection. `PRAGMA user_version` is the number
@@ -28,4 +29,5 @@ export const MIGRATIONS = [
   ADD_SECTIONS_SQL,
   CREATE_TRIPS_SQL,
   ADD_STORES_AND_MEMBERS_SQL,
+  ADD_DUE_DATES_SQL,
 ];

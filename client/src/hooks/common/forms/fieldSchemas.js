@@ -80,7 +80,8 @@ export function formatAmountField(amountMinor, context) {
  * are preserved. If one of `dependentFields` differs, all of them are returned.
  */
 export function pickChangedValues(values, original, dependentFields = []) {
-  const isChanged = (field) => values[field] !== original[field];
+  // The form copies a value that is an object.
+  const isChanged = (field) => JSON.stringify(values[field]) !== JSON.stringify(original[field]);
   const changedFields = Object.keys(values).filter(isChanged);
   const fields = dependentFields.some(isChanged)
     ? [...changedFields, ...dependentFields]

@@ -1,0 +1,31 @@
+import { getListTraits } from '@tallybag/common';
+
+import { selectRecordValues } from '../core/recordTables.js';
+import { convertToRows } from '../items/itemRows.js';
+
+const DUE_CONDITION = `
+  dueDate IS NOT NULL AND checkedAt IS NULL AND deletedAt IS NULL ORDER BY +createdAt, id`;
+
+/** Returns `{ list, rows }` for each list that shows dates, with its open rows that have one. */
+export async function selectDueRows(reader) {
+  const lists = await selectRecordValues(reader, 'list', 'deletedAt IS NULL');
+  const datedLists = lists.filter((list) => getListTraits(list.type).hasDueDates);
+  const recordsByListId = new Map(datedLists.map(({ id }) => [id, []]));
+  for (const record of await selectRecordValues(reader, 'item', DUE_CONDITION)) {
+    recordsByListId.get(record.listId)?.push(record);
+  }
+  return datedLists.map((list) => ({
+    list,
+    rows: convertToRows(recordsByListId.get(list.id), list),
+  }));
+}
+
+/** Returns `{ todayCount, overdueCount }` by list id. `today` is a due date. */
+export async function countDueItems(database, today) {
+  const dueLists = await database.read(selectDueRows);
+  const countRows = (rows) => ({
+    todayCount: rows.filter(({ dueDate }) => dueDate === today).length,
+    overdueCount: rows.filter(({ dueDate }) => dueDate < today).length,
+  });
+  return Object.fromEntries(dueLists.map(({ list, rows }) => [list.id, countRows(rows)]));
+}

@@ -1,0 +1,99 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createFakeNotifications } from '../../../../dev/app/createFakeNotifications.js';
+import {
+  findControl,
+  performAction,
+  pressControl,
+  renderApp,
+  renderList,
+  typeText,
+} from '../../../test/renderApp.js';
+import { setClock } from '../../../test/setClock.js';
+import { listItems } from '../../database/items/items.js';
+
+const HOUSE = { name: 'House', type: 'tasks' };
+
+// A Tuesday.
+beforeEach(() => setClock('2027-01-12T13:00'));
+afterEach(() => jest.restoreAllMocks());
+
+function expectItems({ database, list }, expected) {
+  return waitFor(async () => expect(await listItems(database, list.id)).toMatchObject(expected));
+}
+
+async function addTypedText(text) {
+  await typeText('Add an item', text);
+  fireEvent(screen.getByLabelText('Add an item'), 'submitEditing');
+}
+
+test('quick add stores a typed date and repeat', async () => {
+  await renderList(HOUSE);
+
+  await addTypedText('Bins every Tuesday 7pm');
+
+  expect(await screen.findByText(/^7:00\sPM · every Tuesday/)).toBeTruthy();
+});
+
+test('the chip keeps the phrase as text', async () => {
+  const app = await renderList(HOUSE);
+  await typeText('Add an item', 'Read Gone Tomorrow');
+
+  await pressControl('Tomorrow. Keep as text');
+  fireEvent(screen.getByLabelText('Add an item'), 'submitEditing');
+
+  await expectItems(app, [{ name: 'Read Gone Tomorrow', dueDate: null }]);
+});
+
+test('the editor sets a date, a time and a repeat', async () => {
+  const app = await renderList({ ...HOUSE, items: [{ name: 'Rent' }] });
+  await performAction('Rent', 'checkbox', 'edit');
+
+  await pressControl('Tomorrow');
+  await pressControl('Time');
+  const nativeEvent = { timestamp: new Date(2025, 0, 15, 8, 30).getTime() };
+  fireEvent(await screen.findByLabelText('Choose the time'), 'change', { nativeEvent });
+  fireEvent.press(await findControl('Monthly', 'radio'));
+  fireEvent.press(await findControl('Save'));
+
+  const repeat = { unit: 'month', interval: 1 };
+  await expectItems(app, [{ dueDate: '2027-01-13', dueTime: '08:30', repeat }]);
+});
+
+test('removing the date removes its time and repeat', async () => {
+  const due = { dueDate: '2027-01-13', dueTime: '08:30', repeat: { unit: 'day', interval: 1 } };
+  const app = await renderList({ ...HOUSE, items: [{ name: 'Rent', ...due }] });
+  await performAction('Rent', 'checkbox', 'edit');
+
+  await pressControl('Remove the date');
+  await pressControl('Save');
+
+  await expectItems(app, [{ dueDate: null, dueTime: null, repeat: null }]);
+});
+
+test('an undated task moves without a drag', async () => {
+  const app = await renderList({ ...HOUSE, items: [{ name: 'Paint' }, { name: 'Sand' }] });
+  await pressControl('Reorder');
+
+  await performAction('Sand', 'listitem', 'moveUp');
+
+  await expectItems(app, [{ position: 1 }, { position: 0 }]);
+});
+
+test('a tapped reminder opens its list', async () => {
+  const notifications = createFakeNotifications();
+  const { lists } = await renderApp({ lists: [HOUSE], services: { notifications } });
+
+  act(() => notifications.tapReminder({ listId: lists[0].id }));
+
+  expect(await screen.findByLabelText('Add an item')).toBeTruthy();
+});
+
+test('a refused permission is explained, and the date is kept', async () => {
+  const notifications = createFakeNotifications({ willAllow: false });
+  const app = await renderList(HOUSE, { services: { notifications } });
+
+  await addTypedText('Dentist tomorrow 3pm');
+
+  expect(await findControl('Open Settings')).toBeTruthy();
+  await expectItems(app, [{ dueDate: '2027-01-13', dueTime: '15:00' }]);
+});
