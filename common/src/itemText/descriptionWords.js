@@ -51,7 +51,7 @@ export const NOTE_PREFIXES = createPhraseSet(`
   preferably, ideally, optional, about, approximately, approx, at room temperature,
   room temperature, or to, or more, or as, or less, or other, or another, or any, or similar, e.g,
   eg, i.e, see, mixed with, stirred together, combined with, of your choice, of choice, but,
-  weighing
+  weighing, not, instead of, rather than, no wait, actually
 `);
 
 export const NOTE_PREPOSITIONS = createWordSet(`or with without in into on at from to`);

@@ -5,7 +5,7 @@ export { parseItemText } from './parseItemText.js';
 export { parseQuickAdd } from './parseQuickAdd.js';
 export { readCount, readUnit } from './readAmount.js';
 export { readSpokenFraction, readSpokenNumber } from './readSpokenNumber.js';
-export { parseAmount } from './splitAmount.js';
+export { LABEL_WORDS, parseAmount } from './splitAmount.js';
 export { getSection, splitLabel, splitLines, splitMarker } from './splitLines.js';
 export { splitPhrases } from './splitPhrases.js';
 export { splitPrice } from './splitPrice.js';

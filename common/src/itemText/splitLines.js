@@ -18,7 +18,9 @@ const MARKER_PATTERNS = [
     'bullet',
     /^(?:☐\ufe0f?|\[ ?\]|\( ?\)|[•◦‣⁃∙·●○◯■□▪▫▢◻◽⬜►▶➤→🔲🔹🔸・§Ø❖\uf0b7\uf0a7]\ufe0f?) ?/u,
   ],
-  ['bullet', /^(?:[-–—+*>]{1,2} |[-–*](?=[\p{L}\p{N}[])(?!.*\*$))/u],
+  ['bullet', /^(?:[-–—+*>]{1,2} |[-–*](?=[\p{L}\p{N}[])(?!.*\*$)|[+>](?=\p{L}))/u],
+  // An emoji would hide the amount after it.
+  ['bullet', /^\p{So}\ufe0f? ?(?=\p{N})/u],
   ['number', /^(?:\(?\d{1,3}\) ?|\d{1,3}[.、](?: |(?=\p{L}))|[a-z][.)] |\d\ufe0f?\u20e3 ?)/iu],
 ];
 

@@ -10,6 +10,9 @@ import { getLabel, isGroupName, isSentence, isSmallTalk } from './lineTraits.js'
 
 const MAX_HEADING_WORD_COUNT = 8;
 const LIST_NAME = /^(?!add|put)[^,]*\b(?:check)?list\W*$/i;
+/** The sender or the status of a message: "Read 9:43 AM". */
+const TIME_ENDING = / \d\d?:\d\d(?: ?[ap]m)?$/i;
+const COMPLETED_HEADING = /^\d+ (?:completed|checked) items?$/i;
 const CONTAINER_NAME = /\b(?:bag|box|kit|case|backpack|suitcase)$/i;
 
 function hasListMarker({ marker }) {
@@ -51,10 +54,11 @@ function isTitle([line, ...otherLines], { listType }) {
 }
 
 /** Matches the heading of the lines below it: "Dairy", "Mia:", "## Kitchen". */
-function isHeading(line, nextLine, { listType, canBeGroup }) {
+function isHeading(line, [previousLine, nextLine], { listType, canBeGroup }) {
   const { text, startsBlock } = line;
   if (
     line.marker === 'heading' ||
+    COMPLETED_HEADING.test(text) ||
     (text.endsWith(':') && !isSentence(text) && line.marker !== 'checkbox')
   ) {
     return true;
@@ -64,7 +68,9 @@ function isHeading(line, nextLine, { listType, canBeGroup }) {
   }
   const isProduct = findCatalogEntry(text) !== null && !isGroupName(text);
   if (hasListMarker(nextLine) || (line.isBold && !nextLine.isBold)) {
-    return listType === 'shopping' ? !isProduct || line.isBold : startsBlock;
+    const followsGroup = previousLine?.kind === 'title' || previousLine?.marker === nextLine.marker;
+    const startsGroup = startsBlock || (followsGroup && !isProduct && !startsTask(text));
+    return listType === 'shopping' ? !isProduct || line.isBold : startsGroup;
   }
   const isCapitalized = /^\P{Ll}*\p{Lu}{3}\P{Ll}*$/u.test(text) && /\p{Ll}/u.test(nextLine.text);
   const startsGroup =
@@ -97,11 +103,12 @@ function classifyChild(line, parent, { listType }) {
  */
 export function classifyLines(lines, options) {
   const { listType = 'shopping' } = options;
+  const { hasDueDates, hasRecipes } = getListTraits(listType);
   classifyTables(lines);
   for (const line of lines) {
     line.role = line.kind ? 'text' : getLineRole(line);
   }
-  if (getListTraits(listType).hasRecipes) {
+  if (hasRecipes) {
     classifyRecipes(lines);
   }
   if (lines.length > 1 && lines[0].kind === null && isTitle(lines, options)) {
@@ -111,14 +118,21 @@ export function classifyLines(lines, options) {
   const isPage = lines.filter(({ role }) => role === 'control').length > 1;
   let parents = [];
   for (const [index, line] of [...lines.entries()].filter(([, { kind }]) => kind === null)) {
+    const isStamp =
+      !hasDueDates && !line.marker && line.role === 'text' && TIME_ENDING.test(line.text);
     const isPageText =
-      line.role === 'metadata' || (isPage && /control|ingredientHeading/.test(line.role));
+      line.role === 'metadata' ||
+      isStamp ||
+      (isPage && /control|ingredientHeading/.test(line.role));
     const isTask = listType === 'tasks' && startsTask(line.text);
     line.kind = isPageText && !isTask && line.marker !== 'checkbox' ? 'other' : 'item';
     parents = parents.filter(({ indent }) => indent < line.indent);
     if (
       lines[index + 1] &&
-      isHeading(line, lines[index + 1], { listType, canBeGroup: hasGroups || index > 0 })
+      isHeading(line, [lines[index - 1], lines[index + 1]], {
+        listType,
+        canBeGroup: hasGroups || index > 0,
+      })
     ) {
       line.kind = 'heading';
     } else if (parents.length > 0) {

@@ -20,6 +20,8 @@ const MIN_SENTENCE_WORD_COUNT = 4;
 /** A subject with its verb: "dinner was late", "the kids ate all the cereal". */
 const CLAUSE_PATTERN =
   / (?:is|was|are|were) |^(?:the|my|our) \S+ (?!for|from|with|in|on|of)\S+ (?:all|the|up) /;
+/** Faces, hands and hearts, which no list has as items. */
+const REACTION = /^(?:[😀-🙏👍👌❤🥰🤣 ]|\p{Emoji_Modifier}|\ufe0f)+$/u;
 const STEP_PREFIX =
   /^(?:in|meanwhile|once|when|after|while|then|next|now|finally|first|using|gently)$/;
 
@@ -92,7 +94,7 @@ export function isSmallTalk(text) {
   const words = splitNormalizedWords(text);
   const length = matchPhrase(words, SMALL_TALK_PREFIXES);
   if (length === 0) {
-    return words.join('') === 'x';
+    return words.join('') === 'x' || REACTION.test(text);
   }
   const rest = words.slice(length).join(' ');
   const isShort = words.length <= length + 3 && !/\d/.test(rest);

@@ -6,17 +6,20 @@ import { segmentPhrase } from '../phrases/segmentPhrase.js';
 import { readClause } from '../requests/readClause.js';
 import { readRequest } from '../requests/readRequest.js';
 import { splitTasks, startsTask } from '../requests/splitTasks.js';
+import { DECLINING_SUFFIX } from '../words/requestWords.js';
 import { isSentence, isSmallTalk, isTask, namesProduct } from './lineTraits.js';
 
 /** The space after a sentence, outside brackets. "Tbsp." and "St." are abbreviations. */
 const SENTENCE_BREAK =
-  /(?<=[!?]|[\p{L})]{4}\.|\p{L}\.\.\.|\p{Ll}{2}\.(?= \p{Lu}))(?<!\b(?:[Tt]bsp?|tsp|oz|lbs?|[Aa]pprox|Mrs|\d \p{L}+)\.(?= \p{Ll})|\([^()]{0,80}) |。/u;
+  /(?<=[!?]|[\p{L})]{4}\.|\p{L}\.\.\.|\p{Ll}{2}\.(?= \p{Lu}))(?<!\b(?:[Tt]bsp?|[Tt]sp|oz|lbs?|[Pp]kg|[Pp]ck|[Aa]pprox|Mrs)\.|\d \p{L}+\.(?= \p{Ll})|\([^()]{0,80}) |。/u;
 /** A conjunction that starts a clause with its own intent: "we have eggs but need milk". */
 const CLAUSE_BREAK =
   /,? (?:but|so|and) (?=(?:(?:also|please|we|i|we['’]re|can you|could you|do|still) )*(?:need|get|grab|buy|add|pick up|don['’]?t|out of|not?|have|already|just|only)\b)|, (?=(?:just|no need|if you|when you) )|,? otherwise /i;
+const PLAIN_LINE = /^(?=.*\d)(?!.* and )[\w ./]+$/;
 const INLINE_MARKER = / (?:[-–—*]|\p{Emoji_Presentation}\ufe0f?) /u;
 const SUPPLY_VERB =
-  /^(?:buy|get|pack|bring|need|grab|add|pick up|don['’]?t|remember|i|we|also|then)\b/i;
+  /^(?:buy|get|pack|need|grab|add|pick up|don['’]?t|remember|i|we|also|then)\b|\bbring\b/i;
+const STATEMENT = /^(?:i|we|he|she|they|it|that|there)\b(?![-.]|['’]ll| will| still need)/i;
 const TAP_WATER = /^(?:(?:cold|cool|warm|lukewarm|hot|boiling|boiled|tap|iced?|filtered) )*water$/i;
 /** The items after one of these labels or headings are not to be bought. */
 export const DECLINING_LABEL =
@@ -36,13 +39,19 @@ function isTaskItem(text, { listType }) {
 }
 
 /** Returns the tasks in one line. A marked line is one task, as written. */
-export function readLineTasks({ text, marker }) {
-  const names = marker ? [text] : text.split(SENTENCE_BREAK).flatMap(splitTasks);
-  return names.map((name) =>
-    !marker && isSmallTalk(name)
-      ? createSkippedItem(name)
-      : { name: name.replace(/(?<=\p{L}{4})\.$/u, '') },
-  );
+export function readLineTasks({ text, marker, isChat }) {
+  const sentences = marker ? [text] : text.split(SENTENCE_BREAK);
+  const isMessage = isChat || sentences.length > 1;
+  return (marker ? sentences : sentences.flatMap(splitTasks)).map((taskText) => {
+    const isStatement = isMessage && STATEMENT.test(taskText);
+    if (!marker && (isSmallTalk(taskText) || isStatement)) {
+      return createSkippedItem(taskText);
+    }
+    const name = taskText.replace(DECLINING_SUFFIX, '');
+    return name === taskText
+      ? { name: name.replace(/(?<=\p{L}{4})\.$/u, '') }
+      : createSkippedItem(name, 'checked');
+  });
 }
 
 /**
@@ -50,15 +59,20 @@ export function readLineTasks({ text, marker }) {
  * `skipReason`. With `context.isInMessage`, an unknown name is an item only when it is requested.
  */
 export function readLineItems(line, context, options) {
+  // Most lines of a list are one amount and one catalog name, and need no further analysis.
+  const lineItem = PLAIN_LINE.test(line.text) && parsePhrase(line.text, options);
+  if (lineItem?.hasAmount && !lineItem.note && findCatalogEntry(lineItem.name)) {
+    return [lineItem];
+  }
   const sentences = convertSpokenPrices(line.text, options).split(SENTENCE_BREAK);
   const isMessage =
     sentences.length > 1 && sentences.some((text) => isSentence(text) || readRequest(text).intent);
   return sentences.flatMap((sentence) => {
     const { label, text } = splitLabel(sentence, options);
     const intent = label && (DECLINING_LABEL.test(label) ? 'decline' : readRequest(label).intent);
-    const isInMessage = (context.isInMessage || isMessage) && !label;
-    const clauseContext = { ...context, marker: line.marker, intent, isInMessage };
     const clauses = replaceInlineMarkers(text).split(CLAUSE_BREAK);
+    const isInMessage = (context.isInMessage || isMessage || clauses.length > 1) && !label;
+    const clauseContext = { ...context, marker: line.marker, intent, isInMessage };
     const items = isTaskItem(text, options)
       ? [{ name: text }]
       : clauses.flatMap((clause) => readClause(clause, clauseContext, options));

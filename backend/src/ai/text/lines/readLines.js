@@ -22,6 +22,8 @@ const CHAT_EDIT_MARK = / ?<this message was edited>$/i;
 /** The line above a message in other chat apps: "Ana — Today at 5:02 PM". */
 const CHAT_HEADER =
   /^(?:[\p{L} ]{0,30}[—,] |[\p{L} ]{1,30} )?\[?(?:(?:today|yesterday)(?: at)? |[\d/.-]{6,10},? )\d\d?:\d\d(?: ?[ap]m)?\]?$|^on .{6,80} wrote:$/iu;
+/** The dots between a name and its price. */
+const DOT_LEADER = /(?<!\.)\.{4,}(?= ?[\p{Sc}\d])/u;
 const HEADING_MARKS = /^#{1,6} | #+$|^={2,6} ?| ?={2,6}$/g;
 /** Word processors and plain notes use a letter as a bullet or a tick. */
 const LETTER_MARKER = /^([ \t]*)([oxv])[ \t]+(?=\S)/gim;
@@ -35,7 +37,7 @@ function createLine(text, fields) {
 }
 
 function readLine(source) {
-  const spacedText = normalizeWhitespace(source);
+  const spacedText = normalizeWhitespace(source.replace(DOT_LEADER, ' '));
   const [chatPrefix = '', sender] = CHAT_PREFIX.exec(spacedText) ?? [];
   const fullText = spacedText.slice(chatPrefix.length).replace(CHAT_EDIT_MARK, '');
   const fields = { source, indent: source.search(/\S/), isChat: chatPrefix !== '' };

@@ -14,7 +14,7 @@ import {
 import { CONNECTOR_PHRASES, HESITATION_WORDS } from '../words/requestWords.js';
 
 const MAX_NAME_WORD_COUNT = 5;
-const CONNECTOR_SYMBOLS = new Set(['&', '+', '/']);
+const CONNECTOR_SYMBOLS = new Set(['&', '+', '/', 'n']);
 const WORD_TYPES = new Map(Object.entries({ of: 'of', some: 'amount' }));
 /** Pairs that are two items, even when the catalog has them as one name. */
 const SEPARATE_ITEM_PAIRS = new Set(['salt and pepper', 'oil and vinegar']);
@@ -75,7 +75,8 @@ function matchAmount({ words, normalizedWords }, index) {
   }
   const count = readCount(words[index]);
   const isDigits = count !== null && (count.rest === '' || findUnit(count.rest) !== null);
-  return number || isDigits ? { type: 'amount', length } : null;
+  // "Zero" is a part of names.
+  return number?.value > 0 || isDigits ? { type: 'amount', length } : null;
 }
 
 function getWordType({ normalizedWords }, index) {

@@ -1,4 +1,4 @@
-import { isPlural, normalizeWord } from '@tallybag/common';
+import { findUnit, isPlural, LABEL_WORDS, normalizeWord } from '@tallybag/common';
 
 import * as compoundWords from '../words/compoundWords.js';
 import { readTokens } from './readTokens.js';
@@ -44,6 +44,14 @@ function findNextNoun(tokens, index) {
   return lookahead.find(({ type }) => !skippedTypes.includes(type));
 }
 
+/** Returns whether an amount counts the name after it, unlike in "iPhone 15 case" and "AA 4 pack". */
+function isLeadingAmount(tokens, index) {
+  const noun = tokens[index].type === 'amount' && findNextNoun(tokens, index);
+  const isTrailingUnit =
+    tokens[0].type !== 'amount' && noun === tokens.at(-1) && findUnit(noun.text);
+  return isNoun(noun) && !isTrailingUnit && !LABEL_WORDS.has(normalizeWord(tokens[index - 1].text));
+}
+
 /** Returns whether two adjacent names are two items. A typed "Drinks cooler" is probably one. */
 function areSeparateNames(first, second, isTranscript) {
   const areStaples = isStaple(first) && isStaple(second) && !isCompound(first, second);
@@ -57,7 +65,7 @@ function isDictation(tokens, isTranscript) {
   const followsName = (test) =>
     tokens.some((token, index) => tokens[index - 1]?.entry && test(token, index));
   const hasLaterAmount = followsName(
-    ({ type }, index) => type === 'amount' && findNextNoun(tokens, index)?.entry,
+    (token, index) => isLeadingAmount(tokens, index) && findNextNoun(tokens, index)?.entry,
   );
   // A typed amount starts one ingredient, whose name can be long: "2 cups brown rice cereal".
   const isIngredient = /^\p{N}/u.test(tokens[0]?.text);
@@ -76,7 +84,7 @@ function isDictation(tokens, isTranscript) {
 /** Returns whether the "and" or "&" at `index` separates two items. */
 function isItemSeparator(tokens, index, { isEnumeration, isInNote }) {
   const [previous, connector, next, afterNext] = [-1, 0, 1, 2].map((step) => tokens[index + step]);
-  if (!previous || !next) {
+  if (!previous || !next || [previous.type, next.type].includes('connector')) {
     return true;
   }
   const isNextInCatalog = findNextNoun(tokens, index + 1)?.type === 'name';
@@ -86,7 +94,8 @@ function isItemSeparator(tokens, index, { isEnumeration, isInNote }) {
   }
   // "Sweet and sour sauce" and "salt and vinegar chips" share their last word.
   const isSharedHead = isFlavor(previous) && next.type === 'name' && isCompound(next, afterNext);
-  if (previous.type === 'modifier' || isSharedHead) {
+  const isMixedNumber = previous.type === 'amount' && /^(?:\d\/\d|\p{No})$/u.test(next.text);
+  if (previous.type === 'modifier' || isSharedHead || isMixedNumber) {
     return false;
   }
   if (isEnumeration || next.type === 'amount' || previous.type === 'price') {
@@ -99,11 +108,16 @@ function isItemSeparator(tokens, index, { isEnumeration, isInNote }) {
 /** Returns whether an item of a dictated list starts at `index`, with no word before it. */
 function startsDictatedItem(tokens, index) {
   const [previous, token] = [tokens[index - 1], tokens[index]];
+  const isAmount = ({ type }) => type === 'amount' || type === 'unit';
+  // In "milk 2 eggs 12", each amount ends its item.
+  if (!isAmount(tokens[0]) && isAmount(tokens.at(-1)) && [previous, token].some(isAmount)) {
+    return !isAmount(token);
+  }
   switch (token.type) {
     case 'name':
       return previous.type === 'name' && !isCompound(previous, token);
     case 'amount':
-      return isNoun(previous) && isNoun(findNextNoun(tokens, index));
+      return isNoun(previous) && isLeadingAmount(tokens, index);
     case 'unit':
     case 'modifier':
       return previous.type === 'name' && findNextNoun(tokens, index)?.type === 'name';

@@ -12,7 +12,7 @@ const REMARK = /^[^,]+(?:: [^:]+$|(?:,| [-–—]) (?:for|to|in case|because|so|
 const SUBORDINATE_CLAUSE =
   /^(?:that )?(.+?) ((?:i|you|we|he|she|they|when|if|because|cause|since|so|that|which|before|after|while)\b.*)$/i;
 /** The request that joins two dictated items, unlike the question "do we need rice". */
-const INNER_REQUEST = /(?<!\b(?:do|did|if)) (?:i|we) (?:also )?need\b/gi;
+const INNER_REQUEST = /(?<!\b(?:do|did|if)) (?:(?:i|we) (?:also )?need|what else)\b/gi;
 
 /** The products of any other sentence are offered by name, and selected only if it is a request. */
 function readSentence(text, intent, options) {

@@ -34,8 +34,8 @@ const LIST_SUFFIXES = new Set([...SUFFIXES, ...LIST_FILLER_SUFFIXES]);
 const QUESTION = /^(?:do|did|does|should|shall) (?:we|i|they|you(?! mind| think))\b/i;
 /** "No eggs" declines a product, and "no sugar yogurt" is one. */
 const NEGATED_NAME = /^(?:(?:actually|oh|but|and) )*(?:no|(not)) (?:the )?(.+)$/i;
-/** After a name alone, only these verbs make a request: "Best Buy voucher" is an item. */
-const UNAMBIGUOUS_VERB = /^(?:add|needs?|wants?|out|low)$/;
+/** After a name alone, other verbs make a request only before a catalog product. */
+const UNAMBIGUOUS_VERB = /^(?:add|needs?|wants?|out|low|should|must)$/;
 const NEGATION = /^(?:dont|doesnt|didnt|wont|not|no|never)$/;
 /** Words that address a listener, and that the catalog also has as items. */
 const VOCATIVE = /^(?:computer|honey|phone|baby)$/;
@@ -47,7 +47,7 @@ const TIME_SUFFIX = new RegExp(
   'i',
 );
 
-function isCatalogProduct(text) {
+export function isCatalogProduct(text) {
   return (findCatalogEntry(text)?.categoryId ?? 'tasks') !== 'tasks';
 }
 
@@ -79,7 +79,9 @@ function findVerbIndex(words, startIndex, hasList) {
   for (let index = startIndex; index < endIndex && !startsProductName(words, index); index += 1) {
     const word = words[index];
     const canBeVerb = isClause || hasList || UNAMBIGUOUS_VERB.test(word);
-    const isRequest = canBeVerb && matchPhrase(words, REQUEST_VERBS, index) > 0;
+    const isRequest =
+      matchPhrase(words, REQUEST_VERBS, index) > 0 &&
+      (canBeVerb || namesProduct(words.slice(index + 1).join(' ')));
     if (isRequest || (isClause && matchPhrase(words, DECLINING_PREFIXES, index) > 0)) {
       return index;
     }

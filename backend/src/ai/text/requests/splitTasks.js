@@ -7,6 +7,7 @@ import {
 
 import { TASK_PREFIXES, VERBS } from '../../speech/grammar/taskPhrases.js';
 import { FILLER_PREFIXES, REMINDER_PREFIXES } from '../words/requestWords.js';
+import { isCatalogProduct } from './readRequest.js';
 import { splitListReference } from './splitListReference.js';
 
 // The speech grammar starts every task with one of these, or with a task from the catalog.
@@ -14,7 +15,7 @@ const TASK_START_PHRASES = new Set(
   [...TASK_PREFIXES, ...VERBS].map((phrase) => splitNormalizedWords(phrase).join(' ')),
 );
 const REQUEST_WORDING = new Set([...FILLER_PREFIXES, ...REMINDER_PREFIXES]);
-const LEADING_CONNECTOR = /^(?:and then|and also|and|then|also) /i;
+const SEPARATOR = /([,;]? (?:and then|and after that|then) |[,;] (?:and also |and |also )?| and )/i;
 
 export function startsTask(text) {
   const isCatalogTask = findCatalogEntry(text)?.categoryId === 'tasks';
@@ -37,15 +38,24 @@ function readTask(text) {
 }
 
 /**
- * Splits a sentence at each comma before another task, which is how a transcript marks its pauses:
- * "call mum, pay rent". "Buy milk, eggs and bread" stays one task.
+ * Splits a sentence at each comma or "then" before another task: "call mum, pay rent". A request
+ * also splits at "and": "can you call mum and pay rent". "Buy milk, eggs and bread" is one task.
  */
 export function splitTasks(text) {
-  const [firstPart, ...otherParts] = text.split(/[,;] /);
-  const tasks = [firstPart];
-  for (const part of otherParts) {
-    const taskText = part.replace(LEADING_CONNECTOR, '');
-    tasks.push(startsTask(readTask(taskText)) ? taskText : `${tasks.pop()}, ${part}`);
+  const parts = text.split(SEPARATOR);
+  const isNounList = /^\p{L}+(?:, [^,]{1,20}){2,}$/u.test(text) && readTask(text) === text;
+  const tasks = [parts[0]];
+  let isRequest = false;
+  for (let index = 1; index < parts.length; index += 2) {
+    const [separator, part] = [parts[index], parts[index + 1]];
+    const previousTask = readTask(tasks.at(-1));
+    isRequest ||= previousTask !== tasks.at(-1);
+    // "Wash and fold the sheets" and "buy bread and water bottles" are one task each.
+    const canSplit =
+      separator !== ' and ' ||
+      (isRequest && !TASK_START_PHRASES.has(previousTask) && !isCatalogProduct(part));
+    const isNewTask = canSplit && (isNounList || startsTask(readTask(part)));
+    tasks.push(isNewTask ? part : tasks.pop() + separator + part);
   }
-  return tasks.map(readTask);
+  return tasks.map(readTask).map((task) => (isRequest ? task.replace(/[?!.]$/, '') : task));
 }

@@ -1,8 +1,8 @@
 import { createPhraseSet, createWordSet } from '@tallybag/common';
 
 export const INGREDIENT_HEADINGS = createPhraseSet(`
-  ingredients, ingredient list, the ingredients, what you need, what youll need, you will need,
-  youll need, zutaten, ingrédients, ingredientes, ingredienti
+  ingredients, ingredient list, ingredients list, the ingredients, what you need, what youll need, you will need,
+  youll need, what you will need, zutaten, ingrédients, ingredientes, ingredienti
 `);
 
 export const METHOD_HEADINGS = createPhraseSet(`
@@ -22,7 +22,8 @@ export const METADATA_LABELS = createPhraseSet(`
   additional time, rest time, chill time, ready in, serves, servings, serving size, portions, yield,
   yields, makes, calories, difficulty, course, cuisine, author, source, rating, tags, step, total,
   subtotal, grand total, budget, date, subject, from, to, cc, sent, updated, published, created,
-  title, category, categories, keywords, description, nutritional info
+  title, category, categories, keywords, description, nutritional info, tax, sales tax, vat, tip,
+  delivery, delivery fee, service fee, shipping, discount, savings, baking time, resting time
 `);
 
 /** Menus and buttons that are copied with a web page. */
@@ -33,7 +34,7 @@ export const PAGE_LABELS = createPhraseSet(`
   shop ingredients, select all, deselect all, original recipe, scale, units, optional, home, menu, search, recipes, about, about us,
   contact, contact us, log in, login, sign in, sign up, subscribe, newsletter, my account,
   privacy policy, terms of, cookie policy, cookie settings, accept cookies, accept all, careers,
-  follow us, read more, leave a comment, leave a reply, you may also, you might also, back to top
+  follow us, follow for, link in bio, read more, leave a comment, leave a reply, you may also, you might also, back to top
 `);
 
 /** Headings that cannot be items. */
@@ -59,7 +60,7 @@ export const GROUP_HEADINGS = new Set([
 export const TITLE_WORDS = createWordSet(`
   a and the my our for to of this new blank fresh next do dos buy get pack bring need needed things
   stuff items list lists checklist shopping shop grocery groceries supermarket market store run
-  packing supplies errands todo to-do todos tasks chores weekly monthly daily big week weeks weekend
+  packing supplies budget errands todo to-do todos tasks chores weekly monthly daily big week weeks weekend
   today todays tomorrow tonight party birthday bbq picnic camping beach trip holiday vacation
   christmas thanksgiving dinner lunch meal plan prep monday tuesday wednesday thursday friday
   saturday sunday january february march april may june july august september october november

@@ -12,7 +12,9 @@ export const FILLER_PREFIXES = createPhraseSet(`
   i must, i want you to, i need you to, id like you to, i would like you to, i need to, we need to,
   need to, i want to, i would like to, id like to, id like to have, make sure to, make sure you,
   make sure, be sure to, help me, wait, wait no, oops, i forgot, almost forgot, one more thing, only,
-  got to, ive got to, weve got to
+  got to, ive got to, weve got to, gotta, i gotta, hey there, oh yeah, by the way, alright, all right,
+  basically, you know, i mean, when you get a chance, can someone, can everyone,
+  first, finally, after that
 `);
 
 /** Prefixes after which the rest of the sentence is a task. */
@@ -24,7 +26,9 @@ export const REMINDER_PREFIXES = createPhraseSet(`
 /** Verbs that request items, also after other words: "if you go out get milk". */
 export const REQUEST_VERBS = createPhraseSet(`
   add, adding, put, putting, include, buy, buying, get, getting, grab, grabbing, pick up, picking up,
-  need, needs, want, wants, out of, low on, short on, dont forget, the last of, store for, shop for
+  need, needs, want, wants, out of, low on, short on, dont forget, the last of, store for, shop for,
+  shops for, asked for, asking for, would like, craving, could use, good to have, nice to have,
+  should bring, must bring, could bring, to bring, should pack
 `);
 
 /** Other prefixes after which the rest of the sentence names items. */
@@ -32,7 +36,7 @@ export const REQUEST_PREFIXES = createPhraseSet(`
   put down, insert, append, write down, note down, jot down, buy me, get me, get us, grab me, grab us,
   pick me up, fetch, order, reorder, purchase, bring, bring me, bring home, pack, restock, stock up on,
   id like, i would like, we could use, we could do with, can i have, could i have, ill have,
-  do not forget, dont let me forget,
+  do not forget, dont let me forget, id love, gimme, make me, make us, brew a, brew me, pour me,
   remember, we have no, theres no, there is no, no more, remind me about,
   we dont have any, we dont have, i dont have any, we havent got any, there arent any, there isnt any,
   we finished, i finished, we used up, i used up, make that, make it, give me, may i have, ill take
@@ -47,7 +51,7 @@ export const LIST_REQUEST_PREFIXES = createPhraseSet(`
 
 /** Prefixes after which the rest of the sentence names items that are not to be bought. */
 export const DECLINING_PREFIXES = createPhraseSet(`
-  dont get, dont buy, dont add, dont bring, dont pack, do not get, do not buy, do not add, dont need,
+  dont get, dont buy, dont add, dont bring, dont pack, do not bring, do not pack, do not get, do not buy, do not add, dont need,
   do not need, dont want, wont need, no need for, no need to get, no need to buy, dont bother with,
   dont bother getting, dont worry about, never mind, nevermind, forget, forget about, scratch, skip,
   cancel, remove, delete, erase, cross off, take off, leave out, hold off on, we have, i have,
@@ -66,7 +70,8 @@ export const DECLINING_SUFFIX = new RegExp(
 /** Phrases after a name that request it: "milk is running low". */
 export const REQUEST_SUFFIXES = createPhraseSet(`
   please, pls, plz, is gone, is finished, has run out, ran out, would be great, would be nice,
-  is running low, are running low, is low, can you add it, can you get some
+  is running low, are running low, is running out, are finished, are gone,
+  is low, can you add it, can you get some
 `);
 
 export const FILLER_SUFFIXES = createPhraseSet(`
@@ -74,7 +79,7 @@ export const FILLER_SUFFIXES = createPhraseSet(`
   if you can, on your way home, on the way home, on your way back, on the way back, from the store,
   from the shop, from the supermarket, at the store, at the shop, while youre there, while youre out,
   thats it, thats all, and, etc, on there, on that, to that, on it, to it, now, right now, x, xx, will you, soon, instead, though,
-  then, after all, after work, left, anymore
+  then, after all, after work, after school, left, anymore, period, full stop, lol
 `);
 
 /** Phrases between the items and the name of a list: "milk [should go] on my list". */
@@ -121,13 +126,14 @@ export const SMALL_TALK_PREFIXES = createPhraseSet(`
   thx, ty, ta, cheers, sure, no problem, no worries, nope, yep, yes, yeah, ok, okay, np, great, cool,
   perfect, sounds good, got it, lol, haha, bye, sorry, xx, xxx, xoxo, enjoy, anything else, will do,
   on my way, see you, see ya, love, luv, lots of love, best wishes, regards, kind regards, drive safe,
-  take care, talk soon, running late, k, omw, please, um, uh, oh, actually
+  take care, talk soon, running late, k, omw, please, um, uh, oh, actually, delivered, hope, nothing
 `);
 
 /** Phrases that separate two spoken items. */
 export const CONNECTOR_PHRASES = createPhraseSet(`
   and, and also, and then, and maybe, oh and, also, then, as well as, along with, i need, we need,
-  i also need, we also need, and i need, and we need, comma, with some, with a bit of, with a little
+  i also need, we also need, and i need, and we need, comma, with some, with a bit of, with a little,
+  what else, oh yeah, finally
 `);
 
 export const HESITATION_WORDS = createWordSet(`um umm uh uhm er erm hmm`);
