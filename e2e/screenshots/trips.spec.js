@@ -2,7 +2,7 @@ import { captureState, LARGEST_TEXT_VARIANT } from '../support/captureState.js';
 import { runDevAction, tapControl, test } from '../support/fixtures.js';
 import { getItemRow, openSeededList } from '../support/listSteps.js';
 import { SHOP_ENTRIES } from '../support/sampleShop.js';
-import { createInvitation } from '../support/sharingSteps.js';
+import { createInvitation, joinListAsGuest } from '../support/sharingSteps.js';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const OPEN_ITEM = { name: 'Cilantro', unitPriceMinor: 299 };
@@ -45,13 +45,15 @@ test('finish an earlier shop without prices', async ({ page }) => {
   await captureState(page, 'finish-summary-over-budget');
 });
 
-test('finish one store of two on a shared list', async ({ page }) => {
+test('finish one store of two on a shared list', async ({ page, openDevice }) => {
   const items = [
     { name: 'Salmon', unitPriceMinor: 3757, store: 'Corner Market' },
     { name: 'Beer', unitPriceMinor: 899, store: 'Discounter' },
     { name: 'Rice', unitPriceMinor: 249, store: 'Discounter' },
   ];
-  await createInvitation(page, { ...LIST, items });
+  const code = await createInvitation(page, { ...LIST, items });
+  await joinListAsGuest(openDevice, code, 'alex.finish@example.com');
+  await page.getByText('alex.finish').first().waitFor();
   await page.keyboard.press('Escape');
   await getItemRow(page, 'Salmon').tap();
   await getItemRow(page, 'Beer').tap();

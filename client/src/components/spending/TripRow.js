@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/theme.js';
 import { useFormatters } from '../../hooks/common/useFormatters.js';
 import { describeBuyer } from '../../hooks/spending/describeBuyer.js';
 import { useSpendingDates } from '../../hooks/spending/useSpendingDates.js';
@@ -22,33 +24,40 @@ export function TripRow({ trip, listName, accountId }) {
   const hasAmount = trip.hasTotal || trip.totalMinor > 0;
   const total = hasAmount ? formatMoney(trip.totalMinor) : t('summary.noTotal');
 
+  // The avatar is outside the button, whose label would otherwise have to start with its initial.
   return (
-    <Row
-      aria-label={[title, subtitle, buyer, total].filter(Boolean).join(', ')}
-      title={title}
-      subtitle={subtitle}
-      leading={
-        trip.buyerName === null ? (
-          <EmojiTile emoji="🛒" size={PICTURE_SIZE} />
-        ) : (
-          <MemberAvatar
-            member={{ accountId: trip.buyerId, displayName: trip.buyerName }}
-            size={PICTURE_SIZE}
-          />
-        )
-      }
-      trailing={
-        <Text
-          variant={hasAmount ? 'button' : 'caption'}
-          color={hasAmount ? 'text' : 'textSecondary'}
-          maxFontSizeMultiplier={1.4}
-          isNumeric
-        >
-          {total}
-        </Text>
-      }
-      hasChevron
-      onPress={() => navigation.navigate('Trip', { tripId: trip.id })}
-    />
+    <View style={styles.row}>
+      {trip.buyerName === null ? (
+        <EmojiTile emoji="🛒" size={PICTURE_SIZE} />
+      ) : (
+        <MemberAvatar
+          member={{ accountId: trip.buyerId, displayName: trip.buyerName }}
+          size={PICTURE_SIZE}
+        />
+      )}
+      <Row
+        aria-label={[title, subtitle, total, buyer].filter(Boolean).join(', ')}
+        title={title}
+        subtitle={subtitle}
+        trailing={
+          <Text
+            variant={hasAmount ? 'button' : 'caption'}
+            color={hasAmount ? 'text' : 'textSecondary'}
+            maxFontSizeMultiplier={1.4}
+            isNumeric
+          >
+            {total}
+          </Text>
+        }
+        hasChevron
+        onPress={() => navigation.navigate('Trip', { tripId: trip.id })}
+        style={styles.button}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  button: { flex: 1 },
+});
