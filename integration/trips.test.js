@@ -12,6 +12,7 @@ import { buyItem, describeRows, listSpendingTrips } from '../client/test/tripFix
 import {
   addList,
   createNames,
+  DAY_MS,
   endUndoWindow,
   setUpSyncTests,
   syncInOrder,
@@ -87,6 +88,20 @@ test('two devices that each check one row and finish count one trip', async () =
   await syncAll(phone, tablet);
 
   expect(await getTotals(phone, tablet)).toEqual([300, 300]);
+});
+
+test('a row that two devices check in different months counts in one of them', async () => {
+  const { phone, tablet, item } = await context.createSyncedDevices();
+  const times = [Date.now() - 40 * DAY_MS, Date.now()];
+  await checkItem(phone.database, item.id, { now: times[0] });
+  await checkItem(tablet.database, item.id, { now: times[1] });
+  await syncAll(phone, tablet);
+
+  const months = await Promise.all(
+    times.map((now) => getSpending(phone.database, { now, monthCount: 1 })),
+  );
+
+  expect(months.flatMap(({ currencies }) => currencies)).toHaveLength(1);
 });
 
 test('a total that is corrected after two devices finished replaces both', async () => {

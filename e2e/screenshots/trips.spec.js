@@ -1,3 +1,4 @@
+import { createEmail } from '../support/accountSteps.js';
 import { captureState, LARGEST_TEXT_VARIANT } from '../support/captureState.js';
 import { runDevAction, tapControl, test } from '../support/fixtures.js';
 import { getItemRow, openSeededList } from '../support/listSteps.js';
@@ -52,8 +53,9 @@ test('finish one store of two on a shared list', async ({ page, openDevice }) =>
     { name: 'Rice', unitPriceMinor: 249, store: 'Discounter' },
   ];
   const code = await createInvitation(page, { ...LIST, items });
-  await joinListAsGuest(openDevice, code, 'alex.finish@example.com');
-  await page.getByText('alex.finish').first().waitFor();
+  const email = createEmail();
+  await joinListAsGuest(openDevice, code, email);
+  await page.getByText(email).waitFor();
   await page.keyboard.press('Escape');
   await getItemRow(page, 'Salmon').tap();
   await getItemRow(page, 'Beer').tap();

@@ -6,8 +6,6 @@ import { selectHistory } from '../trips/selectHistory.js';
 import { createCategoryResolver } from './purchaseCategories.js';
 import { selectEarlierPrices } from './selectPurchaseRows.js';
 
-const PERIOD_IDS_SQL = 'SELECT id FROM purchases WHERE completedAt >= ? AND completedAt < ?';
-
 const SPENDING_LIST_TYPES_JSON = JSON.stringify(
   LIST_TYPES.filter((type) => getListTraits(type).tracksSpending),
 );
@@ -32,7 +30,7 @@ export function getSpending(database, { now, monthCount, isOwnOnly = false }) {
   return database.read(async (reader) => {
     const months = listSpendingMonths(now, monthCount);
     const { start } = months[0];
-    const history = await selectHistory(reader, PERIOD_IDS_SQL, [start, months.at(-1).end]);
+    const history = await selectHistory(reader, { start, end: months.at(-1).end });
     const earlierPrices = await selectEarlierPrices(reader, start);
     const lists = await reader.getAll('SELECT id, name, type FROM lists WHERE deletedAt IS NULL');
     const listsById = new Map(lists.map((list) => [list.id, list]));
