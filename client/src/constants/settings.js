@@ -6,6 +6,7 @@ export const SETTING_DEFAULTS = {
   appearance: 'system',
   deletedAccountEmail: null,
   dismissedLapseTime: null,
+  displayName: null,
   downloadedListCount: null,
   entitlement: FREE_ENTITLEMENT,
   invitations: {},

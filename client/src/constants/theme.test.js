@@ -12,6 +12,7 @@ const CONTENT_BACKGROUNDS = {
   warning: [...SURFACES, 'warningContainer', 'aiContainer'],
   error: [...SURFACES, 'errorContainer'],
   ai: [...SURFACES, 'aiContainer'],
+  violet: ['violetContainer'],
   onPrimary: ['primary'],
   onError: ['error'],
   onAi: ['ai'],

@@ -1,28 +1,30 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
+import { useDisplayName } from '../../hooks/account/useDisplayName.js';
 import { useSessionState } from '../../hooks/account/useSession.js';
 import { Avatar } from '../common/Avatar.js';
 import { Badge } from '../common/Badge.js';
 import { HeroCard } from '../common/layout/Card.js';
 import { Text } from '../common/Text.js';
 
-export function AccountCard({ email }) {
+export function AccountCard({ account }) {
   const { t } = useTranslation('account');
+  const displayName = useDisplayName(account);
   const status = useSessionState((state) => state.subscriptionStatus);
   const isPro = useSessionState((state) => state.isPro);
 
   return (
     <HeroCard style={styles.card}>
       <Avatar
-        name={email}
+        name={displayName}
         size={72}
         variant="display"
         color="onHeroFill"
         background="heroPrimaryFill"
       />
       <Text variant="title" color="onHero" isCentered style={styles.email}>
-        {email}
+        {account.email}
       </Text>
       <Badge
         label={t(`account.status.${status}`)}

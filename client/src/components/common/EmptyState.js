@@ -1,10 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/theme.js';
 import { useColors } from '../../hooks/common/useColors.js';
+import { BrandMark } from './BrandMark.js';
 import { Emoji } from './Emoji.js';
 import { Text } from './Text.js';
 
-/** An illustration of one to three `emojis`, a title, a message and action buttons as children. */
+/**
+ * An illustration of one to three `emojis`, a title, a message and action buttons as children. A
+ * null first emoji is the brand's bag.
+ */
 export function EmptyState({ emojis, title, message, children }) {
   const colors = useColors();
   const [mainEmoji, leftEmoji, rightEmoji] = emojis;
@@ -16,7 +20,7 @@ export function EmptyState({ emojis, title, message, children }) {
           { backgroundColor: colors.surface, borderColor: colors.primaryContainer },
         ]}
       >
-        <Emoji emoji={mainEmoji} size={104} />
+        {mainEmoji ? <Emoji emoji={mainEmoji} size={104} /> : <BrandMark size={112} />}
         {leftEmoji && <Emoji emoji={leftEmoji} size={50} style={styles.leftEmoji} />}
         {rightEmoji && <Emoji emoji={rightEmoji} size={50} style={styles.rightEmoji} />}
       </View>

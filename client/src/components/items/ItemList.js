@@ -10,6 +10,7 @@ import { useListRows } from '../../hooks/items/useListRows.js';
 import { usePinnedItems } from '../../hooks/items/usePinnedItems.js';
 import { useScrollToRow } from '../../hooks/items/useScrollToRow.js';
 import { useTaskDetails } from '../../hooks/tasks/useTaskDetails.js';
+import { useRowAuthors } from '../../hooks/sharing/useRowAuthors.js';
 import { setSwipedItem } from '../../store/useSwipedItemStore.js';
 import { Notice } from '../common/Notice.js';
 import { ReorderTasksButton } from '../tasks/ReorderTasksButton.js';
@@ -49,6 +50,7 @@ export const ItemList = memo(function ItemList({
     pinnedCheckedAt,
     revealedItemId: scrollTargetItemId,
   });
+  const getAuthorProps = useRowAuthors(list);
   const overlap = isBelowCard ? RADIUS.group : 0;
   useScrollToRow(listRef, rows, scrollTargetItemId);
 
@@ -113,6 +115,7 @@ export const ItemList = memo(function ItemList({
             isInDone={row.isInDone}
             currency={list.currency}
             hasPrices={hasPrices}
+            {...getAuthorProps(row.item)}
             onToggle={toggleItem}
             onEdit={onEdit}
             onDelete={onDelete}

@@ -20,6 +20,7 @@ import { Icon } from '../common/Icon.js';
 import { Text } from '../common/Text.js';
 import { MemberAvatar } from '../sharing/MemberAvatar.js';
 import { DueLine } from '../tasks/DueLine.js';
+import { RowAuthor } from '../sharing/RowAuthor.js';
 import { ItemName } from './ItemName.js';
 import { SwipeableRow } from './SwipeableRow.js';
 
@@ -37,6 +38,9 @@ export const ItemRow = memo(function ItemRow({
   isInDone,
   currency,
   hasPrices,
+  author,
+  authorLabel,
+  isNew,
   onToggle,
   onEdit,
   onDelete,
@@ -65,7 +69,9 @@ export const ItemRow = memo(function ItemRow({
     .filter(Boolean)
     .join(' · ');
   // Done has the rows of all sections.
-  const caption = [isInDone && item.section, item.note].filter(Boolean).join(' · ') || null;
+  const caption =
+    [isInDone && item.section, item.note, !author && authorLabel].filter(Boolean).join(' · ') ||
+    null;
   const actions = { edit: () => onEdit(item), delete: () => onDelete(item) };
 
   function toggleItem() {
@@ -95,7 +101,9 @@ export const ItemRow = memo(function ItemRow({
           {!isFirst && <View style={[styles.divider, { backgroundColor: colors.divider }]} />}
           <Touchable
             role="checkbox"
-            aria-label={details ? `${item.name}, ${details}` : item.name}
+            aria-label={[item.name, details, isNew && t('sharing:row.new'), authorLabel]
+              .filter(Boolean)
+              .join(', ')}
             aria-checked={item.checked}
             accessibilityActions={Object.keys(actions).map((name) => ({
               name,
@@ -126,6 +134,7 @@ export const ItemRow = memo(function ItemRow({
                 <PriceWarning price={{ ...item, ...item.mismatchedPrice }} />
               )}
             </View>
+            <RowAuthor author={author} isNew={isNew} />
             {assignee && <MemberAvatar member={assignee} size={26} />}
           </Touchable>
           {hasPrices && (

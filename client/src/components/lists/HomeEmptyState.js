@@ -16,7 +16,7 @@ export function HomeEmptyState({ onCreateList }) {
   }
   return (
     <EmptyState
-      emojis={['🛍️', '🥑', '🧳']}
+      emojis={[null, '🥑', '🧳']}
       title={t('home.emptyTitle')}
       message={t('home.emptyMessage')}
     >

@@ -68,8 +68,8 @@ export function HomePane({ lists, selectedListId, style }) {
           <ListCard
             list={list}
             isSelected={list.id === selectedListId}
-            onOpen={() => openList(list.id)}
-            onRemove={() => removeSheet.open(list)}
+            onOpen={openList}
+            onRemove={removeSheet.open}
           />
         </View>
       )}

@@ -1,89 +1,129 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
-import { useBudgetStatus } from '../../hooks/lists/useBudgetStatus.js';
 import { useColors } from '../../hooks/common/useColors.js';
-import { useFormatters } from '../../hooks/common/useFormatters.js';
-import { useSharedLabel } from '../../hooks/sharing/useSharedList.js';
+import { useCardProgress } from '../../hooks/lists/useCardProgress.js';
+import { useListMembers } from '../../hooks/sharing/useListMembers.js';
+import { useMembersLabel } from '../../hooks/sharing/useMembersLabel.js';
+import { useNewItemCount } from '../../hooks/sharing/useNewItems.js';
+import { useSharedLabel, useSharedList } from '../../hooks/sharing/useSharedList.js';
+import { Touchable } from '../common/controls/Touchable.js';
 import { Card } from '../common/layout/Card.js';
-import { Icon } from '../common/Icon.js';
 import { ProgressBar } from '../common/ProgressBar.js';
 import { Text } from '../common/Text.js';
-import { Touchable } from '../common/controls/Touchable.js';
-import { ListTypeTile } from './ListTypeTile.js';
+import { MemberAvatars } from '../sharing/MemberAvatar.js';
 import { SharedBadge } from '../sharing/SharedBadge.js';
+import { ListTypeTile } from './ListTypeTile.js';
 
-const STATUS_COLORS = {
-  normal: { bar: 'primaryFill', text: 'primary' },
-  warning: { bar: 'warningFill', text: 'warning' },
-  exceeded: { bar: 'error', text: 'error' },
-};
+const STATUS_COLORS = { warning: 'warning', exceeded: 'error' };
 
-/** `list` is a list summary. */
-export function ListCard({ list, isSelected, onOpen, onRemove }) {
+/** `list` is a list summary. Memoized, so `onOpen(listId)` and `onRemove(list)` must be stable. */
+export const ListCard = memo(function ListCard({ list, isSelected, onOpen, onRemove }) {
   const { t } = useTranslation('lists');
   const colors = useColors();
-  const { formatMoney } = useFormatters(list.currency);
-  const budget = useBudgetStatus(list);
-  const counts = t('card.counts', { count: list.itemCount, openCount: list.openCount });
+  const { bar, money } = useCardProgress(list);
+  const members = useListMembers(list.id);
+  const newItemCount = useNewItemCount(list.id);
   const sharedLabel = useSharedLabel(list);
-  const spent = formatMoney(list.spentMinor);
-  const budgetSuffix = budget && t('budget.of', { amount: formatMoney(list.budgetMinor) });
-  const budgetDetails = budget ? [`${spent} ${budgetSuffix}`, budget.label] : [];
+  // The avatars show that a list is shared, but not that sharing is paused.
+  const hasSharedBadge = useSharedList(list.id)?.isPaused || members.length === 0;
+  const membersLabel = useMembersLabel(list.id);
+  const counts = t('card.counts', { count: list.itemCount, openCount: list.openCount });
+  const newLabel = newItemCount > 0 && t('card.new', { count: newItemCount });
+  const labelParts = [
+    list.name,
+    counts,
+    newLabel,
+    hasSharedBadge && sharedLabel,
+    money && `${money.spent} ${money.suffix}`,
+    money?.planLabel,
+    money?.statusLabel,
+    membersLabel,
+  ];
   const removeLabel = t(list.role === 'guest' ? 'card.leave' : 'card.delete');
+  const removeList = () => onRemove(list);
 
   return (
     <Touchable
-      aria-label={[list.name, counts, sharedLabel, ...budgetDetails].filter(Boolean).join(', ')}
+      aria-label={labelParts.filter(Boolean).join(', ')}
       accessibilityHint={t('card.hint')}
       accessibilityActions={[{ name: 'remove', label: removeLabel }]}
-      onAccessibilityAction={onRemove}
-      onKeyDown={(event) => event.key === 'Delete' && onRemove()}
-      onPress={onOpen}
-      onLongPress={onRemove}
+      onAccessibilityAction={removeList}
+      onKeyDown={(event) => event.key === 'Delete' && removeList()}
+      onPress={() => onOpen(list.id)}
+      onLongPress={removeList}
     >
       <Card style={isSelected && [styles.selected, { borderColor: colors.primary }]}>
         <View style={styles.heading}>
-          <ListTypeTile type={list.type} />
-          <View style={styles.titles}>
-            <Text variant="title">{list.name}</Text>
-            <View style={styles.counts}>
-              <Text variant="caption" color="textSecondary">
-                {counts}
-              </Text>
-              <SharedBadge list={list} />
+          <ListTypeTile type={list.type} emoji={list.emoji} size={48} />
+          <View style={styles.details}>
+            <View style={styles.titles}>
+              <Text variant="title">{list.name}</Text>
+              <View style={styles.counts}>
+                <Text variant="caption" color="textSecondary">
+                  {counts}
+                  {newLabel && ' · '}
+                  {newLabel && (
+                    <Text variant="label" color="ai">
+                      {newLabel}
+                    </Text>
+                  )}
+                </Text>
+                {hasSharedBadge && <SharedBadge list={list} />}
+              </View>
             </View>
+            {members.length > 0 && <MemberAvatars members={members} />}
           </View>
-          <Icon name="chevron-forward" size={18} />
         </View>
-        {budget && (
-          <View style={styles.budget}>
-            <ProgressBar fraction={budget.fraction} color={STATUS_COLORS[budget.status].bar} />
-            <View style={styles.amounts}>
-              <Text variant="caption" color="textSecondary" isNumeric>
-                <Text variant="label">{spent}</Text> {budgetSuffix}
-              </Text>
-              <Text variant="label" color={STATUS_COLORS[budget.status].text} isNumeric>
-                {budget.label}
-              </Text>
-            </View>
+        {bar && (
+          <View style={styles.progress}>
+            <ProgressBar {...bar} />
+            {money && <CardAmounts money={money} />}
           </View>
         )}
       </Card>
     </Touchable>
+  );
+});
+
+function CardAmounts({ money: { spent, suffix, status, statusLabel, isPlanOver, planLabel } }) {
+  return (
+    <View style={styles.amounts}>
+      <Text variant="caption" color="textSecondary" isNumeric>
+        <Text variant="label">{spent}</Text> {suffix}
+      </Text>
+      <Text variant="label" color={isPlanOver ? 'warning' : 'primary'} isNumeric>
+        {planLabel}
+      </Text>
+      {status !== 'normal' && (
+        <Text variant="label" color={STATUS_COLORS[status]} isNumeric style={styles.status}>
+          {statusLabel}
+        </Text>
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   selected: { borderWidth: 2, padding: SPACING.lg - 1 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  titles: { flex: 1 },
+  // Avatars that would leave the name too little room move below it.
+  details: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.xs,
+  },
+  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
   counts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
-  budget: { gap: SPACING.sm },
+  progress: { gap: SPACING.sm },
   amounts: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     columnGap: SPACING.md,
   },
+  status: { width: '100%' },
 });

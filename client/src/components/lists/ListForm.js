@@ -24,6 +24,7 @@ import { PickerField } from '../common/forms/PickerField.js';
 import { Screen } from '../common/layout/Screen.js';
 import { ScreenHeader } from '../common/layout/ScreenHeader.js';
 import { CurrencyPickerSheet } from './CurrencyPickerSheet.js';
+import { ListEmojiField } from './ListEmojiField.js';
 import { ListTypePicker } from './ListTypePicker.js';
 
 const EXAMPLE_AMOUNT = '12.50';
@@ -38,7 +39,7 @@ export function ListForm({ list }) {
   const [isBudgetRequested, setIsBudgetRequested] = useState(false);
   const form = useListForm({ list, onSaved: handleSaved });
   const discardGuard = useDiscardGuard(form.isDirty);
-  const { type, currency, budgetMinor: budgetText } = form.fields;
+  const { type, emoji, currency, budgetMinor: budgetText } = form.fields;
   const { getCurrencySymbol } = useFormatters(currency);
   const isBudgetVisible =
     isBudgetRequested || budgetText !== '' || getListTraits(type).tracksSpending;
@@ -72,6 +73,7 @@ export function ListForm({ list }) {
           onSubmitEditing={form.submit}
         />
         <ListTypePicker value={type} onChange={form.changeType} />
+        <ListEmojiField type={type} value={emoji} onChange={form.changeEmoji} />
 
         {isBudgetVisible ? (
           <FormField

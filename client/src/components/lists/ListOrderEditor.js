@@ -11,7 +11,7 @@ export function ListOrderEditor({ lists }) {
   const { orderedLists, saveOrder } = useListOrder(lists);
   const rows = orderedLists.map((list) => ({
     id: list.id,
-    leading: <ListTypeTile type={list.type} size={40} />,
+    leading: <ListTypeTile type={list.type} emoji={list.emoji} size={40} />,
     title: list.name,
     subtitle: t('card.counts', { count: list.itemCount, openCount: list.openCount }),
   }));

@@ -31,7 +31,7 @@ export function ListPickerSheet({
         {lists.map((list) => (
           <OptionRow
             key={list.id}
-            leading={<ListTypeTile type={list.type} size={TILE_SIZE} />}
+            leading={<ListTypeTile type={list.type} emoji={list.emoji} size={TILE_SIZE} />}
             title={list.name}
             isSelected={list.id === selectedListId}
             onPress={() => selectList(list)}

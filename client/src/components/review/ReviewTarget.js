@@ -39,7 +39,7 @@ export function ReviewTarget({ target, lists, onSelect, onEditNewList, onLayout 
           onPress={() => pickerSheet.open()}
           style={styles.picker}
         >
-          <ListTypeTile type={target.type} size={TILE_SIZE} />
+          <ListTypeTile type={target.type} emoji={target.emoji} size={TILE_SIZE} />
           <View style={styles.text}>
             <Text variant="caption" color="textSecondary" numberOfLines={1}>
               {label}

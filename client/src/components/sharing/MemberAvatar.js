@@ -5,12 +5,13 @@ import { useColors } from '../../hooks/common/useColors.js';
 import { Avatar } from '../common/Avatar.js';
 
 const OWN_TONE = 'primary';
-const OTHER_TONES = ['ai', 'warning', 'error'];
+const OTHER_TONES = ['ai', 'warning', 'violet'];
 const LARGE_SIZE = 36;
 
 /** It follows from the id alone, so a person has one colour on every list and in Spending. */
 function getOtherTone(accountId) {
-  return OTHER_TONES[Number.parseInt(accountId.slice(0, 8), 16) % OTHER_TONES.length];
+  const codeSum = [...accountId].reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  return OTHER_TONES[codeSum % OTHER_TONES.length];
 }
 
 /** A decorative initial. `member` is `{ accountId, displayName }`; without an id it is the user. */

@@ -1,23 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native-paper';
-import { Avatar } from '../common/Avatar.js';
 import { IconButton } from '../common/controls/IconButton.js';
 import { Row } from '../common/controls/Row.js';
+import { MemberAvatar } from './MemberAvatar.js';
 
 /** `onRemove` is given only when the user may remove this member. */
 export function MemberRow({ member, isSelf, isRemoving, onRemove }) {
   const { t } = useTranslation('sharing');
-  const tone = member.role === 'owner' ? 'primary' : 'ai';
-
-  const avatar = (
-    <Avatar
-      name={member.email}
-      size={40}
-      variant="title"
-      color={tone}
-      background={`${tone}Container`}
-    />
-  );
+  const roleLabel = t(isSelf ? `members.${member.role}Self` : `members.${member.role}`);
   const removeButton = onRemove && (
     <IconButton
       icon="person-remove-outline"
@@ -30,9 +20,9 @@ export function MemberRow({ member, isSelf, isRemoving, onRemove }) {
 
   return (
     <Row
-      leading={avatar}
-      title={member.email}
-      subtitle={t(isSelf ? `members.${member.role}Self` : `members.${member.role}`)}
+      leading={<MemberAvatar member={member} size={40} />}
+      title={member.displayName}
+      subtitle={`${roleLabel}\n${member.email}`}
       trailing={isRemoving ? <ActivityIndicator aria-label={t('common:loading')} /> : removeButton}
     />
   );

@@ -48,7 +48,7 @@ export function ShareSheet({ list, items, isOpen, onClose }) {
         <SheetTitle
           title={t('title')}
           subtitle={list.name}
-          leading={<ListTypeTile type={list.type} />}
+          leading={<ListTypeTile type={list.type} emoji={list.emoji} />}
         />
         {!isOnline && (
           <Notice

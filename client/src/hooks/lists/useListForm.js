@@ -27,6 +27,7 @@ function createListFormSchema(context) {
   return z.object({
     name: createTextSchema(listNameSchema, context),
     type: listTypeSchema,
+    emoji: z.string().nullable(),
     budgetMinor: createAmountTextSchema(context),
     currency: currencySchema,
   });
@@ -39,7 +40,13 @@ export function useListForm({ list, onSaved }) {
   const defaultCurrency = useDefaultCurrency();
   const showUndoToast = useUndoToast();
   const [original] = useState(
-    list ?? { name: '', type: 'shopping', budgetMinor: null, currency: defaultCurrency },
+    list ?? {
+      name: '',
+      type: 'shopping',
+      emoji: null,
+      budgetMinor: null,
+      currency: defaultCurrency,
+    },
   );
   const { control, handleSubmit, setValue, formState } = useForm({
     resolver: (values, ...rest) =>
@@ -47,6 +54,7 @@ export function useListForm({ list, onSaved }) {
     defaultValues: {
       name: original.name,
       type: original.type,
+      emoji: original.emoji,
       budgetMinor: formatAmountField(original.budgetMinor, { locale, currency: original.currency }),
       currency: original.currency,
     },
@@ -107,6 +115,7 @@ export function useListForm({ list, onSaved }) {
     isDirty: formState.isDirty,
     isSaving,
     changeType: (type) => changeField('type', type),
+    changeEmoji: (emoji) => changeField('emoji', emoji),
     changeCurrency,
     submit: submitForm,
   };

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { AccountCard } from '../../components/account/AccountCard.js';
 import { DeleteAccountSheet } from '../../components/account/DeleteAccountSheet.js';
 import { DeletedAccountNotice } from '../../components/account/DeletedAccountNotice.js';
+import { DisplayNameRow } from '../../components/account/DisplayNameRow.js';
 import { OtherDevicesRow } from '../../components/account/OtherDevicesRow.js';
 import { PortalRow } from '../../components/account/PortalRow.js';
 import { SignOutSheet } from '../../components/account/SignOutSheet.js';
@@ -91,9 +92,10 @@ export function AccountScreen({ navigation }) {
 
   return (
     <Screen header={header}>
-      <AccountCard email={account.email} />
+      <AccountCard account={account} />
       <SessionEndedNotice onSignIn={() => requireSignIn()} />
       {otherDevicesSignOut.isSuccess && <OtherDevicesNotice />}
+      <DisplayNameRow account={account} />
       <RowGroup>
         {openPortal && <PortalRow onPress={openPortal} />}
         <OtherDevicesRow signOut={otherDevicesSignOut} onPress={() => otherDevicesSheet.open()} />

@@ -1,0 +1,68 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDisplayName, useDisplayNameForm } from '../../hooks/account/useDisplayName.js';
+import { useSheet } from '../../hooks/common/sheets/useSheet.js';
+import { Button } from '../common/controls/Button.js';
+import { Row, RowGroup } from '../common/controls/Row.js';
+import { FormField } from '../common/forms/FormField.js';
+import { FormSheet } from '../common/forms/FormSheet.js';
+import { Text } from '../common/Text.js';
+
+export function DisplayNameRow({ account }) {
+  const { t } = useTranslation('account');
+  const displayName = useDisplayName(account);
+  const sheet = useSheet();
+  return (
+    <>
+      <RowGroup>
+        <Row
+          icon="person-outline"
+          title={t('displayName.title')}
+          subtitle={displayName}
+          hasChevron
+          onPress={() => sheet.open()}
+        />
+      </RowGroup>
+      <FormSheet
+        isOpen={sheet.isOpen}
+        onClose={sheet.close}
+        title={t('displayName.title')}
+        renderForm={({ onDirtyChange }) => (
+          <DisplayNameForm
+            account={account}
+            displayName={displayName}
+            onDirtyChange={onDirtyChange}
+            onClose={sheet.close}
+          />
+        )}
+      />
+    </>
+  );
+}
+
+function DisplayNameForm({ onDirtyChange, ...formOptions }) {
+  const { t } = useTranslation('account');
+  const { control, isDirty, isSaving, submit } = useDisplayNameForm(formOptions);
+
+  useEffect(() => {
+    onDirtyChange(isDirty);
+  }, [isDirty, onDirtyChange]);
+
+  return (
+    <>
+      <Text variant="paragraph" color="textSecondary">
+        {t('displayName.hint')}
+      </Text>
+      <FormField
+        control={control}
+        name="displayName"
+        label={t('displayName.label')}
+        autoCapitalize="words"
+        autoComplete="given-name"
+        returnKeyType="done"
+        onSubmitEditing={submit}
+      />
+      <Button label={t('common:save')} isLoading={isSaving} onPress={submit} />
+    </>
+  );
+}
