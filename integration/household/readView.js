@@ -47,7 +47,8 @@ export function describeLine(line) {
 
 /** Returns `view` without ids and order, for comparison with another one. */
 export function describeView({ rows, purchases, trips, spendingMinor }) {
-  const describeRow = (row) => `${row.listId} ${describeLine(row)} checked: ${row.checked}`;
+  const describeRow = (row) =>
+    `${row.listId} ${describeLine(row)} from ${row.store} checked: ${row.checked}`;
   return {
     rows: rows.map(describeRow).sort(),
     purchases: purchases.map(describeLine).sort(),

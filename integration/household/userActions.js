@@ -7,11 +7,17 @@ import {
   uncheckAllItems,
   uncheckItem,
 } from '../../client/src/database/items/checkItems.js';
-import { deleteItem, moveItem, updateItem } from '../../client/src/database/items/items.js';
+import {
+  deleteItem,
+  moveItem,
+  setItemStore,
+  updateItem,
+} from '../../client/src/database/items/items.js';
 import { getProductId, PRICES_MINOR, PRODUCTS, sumLineTotals, sumQuantities } from './products.js';
 import { describeView, findTripOfRow, getOpenQuantity, readView } from './readView.js';
 
 const CORRECTION_WINDOW_MS = 12 * 60 * 60 * 1000;
+const STORES = [null, 'Market', 'market', 'Discounter'];
 
 // An action receives the `model`, a `device`, the `view` that its user sees, and `pick`, which
 // chooses an element. It asserts its own effect on that device, and notes it in the model.
@@ -37,6 +43,7 @@ function pickEntry(pick) {
     unit,
     unitPriceMinor,
     priceBasis: 'unit',
+    store: pick(STORES),
   };
 }
 
@@ -55,6 +62,9 @@ async function add({ model, device, view, pick }) {
     getOpenQuantity(view, listId, entry) + entry.quantity,
   );
   expect(nextView.spendingMinor).toBe(view.spendingMinor);
+  if (entry.store) {
+    expect(item.store).toBe(entry.store);
+  }
   model.requestedQuantities.set(item.id, entry.quantity);
 }
 
@@ -76,8 +86,8 @@ async function putBack({ model, device, view, pick }) {
   model.reopenedIds.add(item.id);
 }
 
-const check = createRowAction(isOpen, async ({ model, device, database, view, row }) => {
-  await checkItem(database, row.id);
+const check = createRowAction(isOpen, async ({ model, device, database, view, row, pick }) => {
+  await checkItem(database, row.id, { selectedStore: pick(STORES) });
 
   const nextView = await readView(device);
   expect(nextView.purchases).toHaveLength(view.purchases.length + 1);
@@ -135,6 +145,17 @@ const rename = createRowAction(Boolean, async ({ device, database, view, row, pi
   expect(nextView.spendingMinor).toBe(view.spendingMinor);
 });
 
+const assignStore = createRowAction(Boolean, async ({ device, database, view, row, pick }) => {
+  const store = pick(STORES);
+
+  const { item } = await setItemStore(database, row.id, store);
+
+  const nextView = await readView(device);
+  expect(item.store).toBe(store);
+  expect(sumQuantities(nextView.rows)).toBe(sumQuantities(view.rows));
+  expect(nextView.spendingMinor).toBe(view.spendingMinor);
+});
+
 const move = createRowAction(isOpen, async ({ model, device, database, view, row }) => {
   const { id: listId } = getOtherList(view, row);
 
@@ -171,6 +192,7 @@ function createDoneRowsAction(performAction) {
 const UNDOABLE_ACTIONS = [
   ({ database, row, pick }) => addItem(database, row.listId, pickEntry(pick)),
   ({ database, row }) => deleteItem(database, row.id),
+  ({ database, row, pick }) => setItemStore(database, row.id, pick(STORES)),
   ({ database, row }) => clearDoneItems(database, row.listId),
   ({ database, row }) => uncheckAllItems(database, row.listId),
   ({ database, view, row }) =>
@@ -194,6 +216,7 @@ export const USER_ACTIONS = {
   uncheck,
   price,
   rename,
+  assignStore,
   move,
   remove,
   clearDone: createDoneRowsAction(clearDoneItems),
