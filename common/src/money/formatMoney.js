@@ -3,6 +3,13 @@ import { convertToMajorUnits } from './minorUnits.js';
 import { getCurrencyFormat, getDecimalSeparator } from './numberFormats.js';
 
 const ZERO_AMOUNT = /\p{Nd}(?:[.,٫]\p{Nd}+)?/u;
+const LAST_DIGIT = /\p{Nd}(?=\P{Nd}*$)/u;
+
+const SCALES = [
+  { minimum: 1e7, divisor: 1e6, suffix: 'M' },
+  { minimum: 1e4, divisor: 1e3, suffix: 'K' },
+  { minimum: -Infinity, divisor: 1, suffix: '' },
+];
 
 /** Returns `minor` for display, such as "$46.20". */
 export function formatMoney(minor, { currency, locale }) {
@@ -18,10 +25,13 @@ export function formatShortMoney(minor, { currency, locale }) {
   return getCurrencyDecimals(currency) === 0 ? text : text.replace(zeroDecimals, '');
 }
 
-/** As `formatMoney`, rounded to a whole amount: "$151" for 150.50. */
+/** As `formatMoney`, rounded to a few digits: "$151" for 150.50, and "$12K" for 12,345. */
 export function formatRoundedMoney(minor, { currency, locale }) {
   const minorPerMajor = 10 ** getCurrencyDecimals(currency);
-  return formatShortMoney(Math.round(minor / minorPerMajor) * minorPerMajor, { currency, locale });
+  const major = minor / minorPerMajor;
+  const { divisor, suffix } = SCALES.find(({ minimum }) => major >= minimum);
+  const roundedMinor = Math.round(major / divisor) * minorPerMajor;
+  return formatShortMoney(roundedMinor, { currency, locale }).replace(LAST_DIGIT, `$&${suffix}`);
 }
 
 /** Returns the symbol with which `locale` writes `currency`, such as "$" or "CHF". */
