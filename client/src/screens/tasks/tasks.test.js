@@ -79,6 +79,12 @@ test('an undated task moves without a drag', async () => {
   await expectItems(app, [{ position: 1 }, { position: 0 }]);
 });
 
+test('Home shows what is due today', async () => {
+  await renderApp({ lists: [{ ...HOUSE, items: [{ name: 'Bins', dueDate: '2027-01-12' }] }] });
+
+  expect(await screen.findByText('1 due today')).toBeTruthy();
+});
+
 test('a tapped reminder opens its list', async () => {
   const notifications = createFakeNotifications();
   const { lists } = await renderApp({ lists: [HOUSE], services: { notifications } });
