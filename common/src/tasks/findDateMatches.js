@@ -4,28 +4,31 @@ import { casual, GB } from 'chrono-node/en';
 import { startOfDay } from 'date-fns/startOfDay';
 
 import { memoizeByLocale } from '../money/memoizeByLocale.js';
+import { WEEKDAY } from './splitRepeat.js';
 
 const MONTH = String.raw`\b(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)\b`;
 const ORDINAL_WORD = '(?:twenty|thirty|first|second|third|[a-z]+th)';
 const DAY_BEFORE = String.raw`(?:\d(?:st|nd|rd|th)?|${ORDINAL_WORD} of)(?: of)? `;
 const DAY_AFTER = String.raw`\.? (?:\d\d?(?:st|nd|rd|th)?\b(?!:| ?[ap]m\b)|${ORDINAL_WORD}\b(?<!with|both))`;
 
-/** Words that are a name or a noun, unless the words around them make them a date. */
+/** Names, nouns, prices and counts, unless the words around them make them a date. */
 const NAME_PATTERNS = [
   new RegExp(`(?<!${DAY_BEFORE})${MONTH}(?!${DAY_AFTER})`, 'gi'),
   /(?<!\b(?:on|by|due|this|next) )\b[Ss]un\b/g,
   /\b(?:SAT|SUN)\b/g,
+  /[$€£]\d[\d.,]*/g,
+  new RegExp(String.raw`(?<!\bat |[\d.:/-])\d[\d.,]*(?= (?:on |by )?(?:to(?:day|night|morrow)|${WEEKDAY})\b)`, 'gi'),
   /(?<=\b(?:the|black|good|cyber) )(?:sat|monday|friday)\b/gi,
 ];
 const PREPOSITION = /(?:^| )(?:due(?: on| by)?|on|by|before|for|at|@|starting(?: on| from)?) $/i;
 const REPEAT_START = / from $/i;
 const OWN_PREPOSITION = /^(?:on|at|in|by|this|next) /i;
 /** "Notes from Monday" says what the task is about. */
-const TOPIC_PREPOSITION = /\b(?:from|about|of|since|until|after|every|each) $/i;
+const TOPIC_PREPOSITION = /\b(?:from|about|of|since|until|after|every(?: \w+(?:st|nd|rd|th))?|each) $/i;
 const UNAMBIGUOUS_WORD = /\b(?:today|tonight|tomorrow|tmrw?)\b|\d ?[ap]\.?m\b/i;
-const NOT_A_DEADLINE = /^(?:for|within|about|around|last|past|now|[+-])|\b(?:ago|earlier)$/i;
+const NOT_A_DEADLINE = /^(?:for|within|about|around|last|past|now|[+-])|^an? \w+$|\b(?:ago|earlier)$/i;
 const FRACTION = /^(?:[1-7]\/[2348]|24\/7)$/;
-const CLOCK_TIME = /[ap]\.?m\b|\d\d:\d\d|noon|midday|midnight|o.?clock/i;
+const CLOCK_TIME = /[ap]\.?m\b|\d\d:\d\d|\d:\d[05]|noon|midday|midnight|o.?clock/i;
 const DAY_PART = /^this (?:morning|afternoon|evening|night)$/i;
 
 const getParser = memoizeByLocale(({ locale }) => {

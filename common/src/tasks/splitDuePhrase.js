@@ -87,7 +87,7 @@ function removeMatches(text, matches) {
     text,
   );
   return normalizeWhitespace(rest.replace(/\(\s*\)/, ''))
-    .replace(/ (?=[,;.!?](?: |$))/g, '')
+    .replace(/ \.$| (?=[,;.!?](?: |$))/g, '')
     .replace(/^[,;:–—-]+ | ?[,;:–—-]+[.!]?$/g, '');
 }
 

@@ -23,7 +23,15 @@ function createRepeat(unit, intervalText = '1') {
 /** `read` takes the pattern's groups in lower case. Its `dateText` replaces the matched text. */
 const REPEAT_FORMS = [
   {
-    pattern: String.raw`(?:of )?(?:every|each) ${INTERVAL}(day|week|month|year)s?\b(?!['’])`,
+    pattern: String.raw`(?:(?:on |by )?(?:the )?last day of (?:every|each) month|(?:every month|monthly) on the last day)\b`,
+    read: () => ({ repeat: createRepeat('month'), dateText: 'on the 31st' }),
+  },
+  {
+    pattern: String.raw`(?:on |by )?(?:the )?(\d\d?(?:st|nd|rd|th)) of (?:every|each) month\b`,
+    read: (day) => ({ repeat: createRepeat('month'), dateText: `on the ${day}` }),
+  },
+  {
+    pattern: String.raw`(?:every|each) ${INTERVAL}(day|week|month|year)s?\b(?!['’])`,
     read: (interval, unit) => ({ repeat: createRepeat(unit, interval) }),
   },
   {
