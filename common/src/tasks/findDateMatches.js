@@ -17,16 +17,21 @@ const NAME_PATTERNS = [
   /(?<!\b(?:on|by|due|this|next) )\b[Ss]un\b/g,
   /\b(?:SAT|SUN)\b/g,
   /[$€£]\d[\d.,]*/g,
-  new RegExp(String.raw`(?<!\bat |[\d.:/-])\d[\d.,]*(?= (?:on |by )?(?:to(?:day|night|morrow)|${WEEKDAY})\b)`, 'gi'),
+  new RegExp(
+    String.raw`(?<!\bat |[\d.:/-])\d[\d.,]*(?= (?:on |by )?(?:to(?:day|night|morrow)|${WEEKDAY})\b)`,
+    'gi',
+  ),
   /(?<=\b(?:the|black|good|cyber) )(?:sat|monday|friday)\b/gi,
 ];
 const PREPOSITION = /(?:^| )(?:due(?: on| by)?|on|by|before|for|at|@|starting(?: on| from)?) $/i;
 const REPEAT_START = / from $/i;
 const OWN_PREPOSITION = /^(?:on|at|in|by|this|next) /i;
 /** "Notes from Monday" says what the task is about. */
-const TOPIC_PREPOSITION = /\b(?:from|about|of|since|until|after|every(?: \w+(?:st|nd|rd|th))?|each) $/i;
+const TOPIC_PREPOSITION =
+  /\b(?:from|about|of|since|until|after|every(?: \w+(?:st|nd|rd|th))?|each) $/i;
 const UNAMBIGUOUS_WORD = /\b(?:today|tonight|tomorrow|tmrw?)\b|\d ?[ap]\.?m\b/i;
-const NOT_A_DEADLINE = /^(?:for|within|about|around|last|past|now|[+-])|^an? \w+$|\b(?:ago|earlier)$/i;
+const NOT_A_DEADLINE =
+  /^(?:for|within|about|around|last|past|now|[+-])|^an? \w+$|\b(?:ago|earlier)$/i;
 const FRACTION = /^(?:[1-7]\/[2348]|24\/7)$/;
 const CLOCK_TIME = /[ap]\.?m\b|\d\d:\d\d|\d:\d[05]|noon|midday|midnight|o.?clock/i;
 const DAY_PART = /^this (?:morning|afternoon|evening|night)$/i;

@@ -92,6 +92,12 @@ test('transcribes a task for a tasks list', async () => {
   expect(transcript).toBe('send the contract to the lawyer');
 });
 
+test("transcribes a task's repeat and time", async () => {
+  const transcript = await transcribeAudio(readFixture('spokenRepeat.wav'), { listType: 'tasks' });
+
+  expect(transcript).toBe('take out the trash every tuesday at seven p m');
+});
+
 test.each([
   ['noise bursts', (seconds) => 8000 * getNoise(seconds)],
   [

@@ -8,6 +8,8 @@ import { useListMembers } from '../../hooks/sharing/useListMembers.js';
 import { useMembersLabel } from '../../hooks/sharing/useMembersLabel.js';
 import { useNewItemCount } from '../../hooks/sharing/useNewItems.js';
 import { useSharedLabel, useSharedList } from '../../hooks/sharing/useSharedList.js';
+import { useDueBadge } from '../../hooks/tasks/useDueBadge.js';
+import { Badge } from '../common/Badge.js';
 import { Touchable } from '../common/controls/Touchable.js';
 import { Card } from '../common/layout/Card.js';
 import { ProgressBar } from '../common/ProgressBar.js';
@@ -29,12 +31,14 @@ export const ListCard = memo(function ListCard({ list, isSelected, onOpen, onRem
   // The avatars show that a list is shared, but not that sharing is paused.
   const hasSharedBadge = useSharedList(list.id)?.isPaused || members.length === 0;
   const membersLabel = useMembersLabel(list.id);
+  const dueBadge = useDueBadge(list.id);
   const counts = t('card.counts', { count: list.itemCount, openCount: list.openCount });
   const newLabel = newItemCount > 0 && t('card.new', { count: newItemCount });
   const labelParts = [
     list.name,
     counts,
     newLabel,
+    dueBadge?.label,
     hasSharedBadge && sharedLabel,
     money && `${money.spent} ${money.suffix}`,
     money?.planLabel,
@@ -73,6 +77,7 @@ export const ListCard = memo(function ListCard({ list, isSelected, onOpen, onRem
                 {hasSharedBadge && <SharedBadge list={list} />}
               </View>
             </View>
+            {dueBadge && <Badge {...dueBadge} />}
             {members.length > 0 && <MemberAvatars members={members} />}
           </View>
         </View>

@@ -220,8 +220,14 @@ function createTaskStates({ tasks, taskNouns }) {
       createEmptyArc('beforeTask', 0.03),
       createArc('afterTaskWord', 0.2, taskPhrases.PREPOSITIONS),
       createArc('afterTask', 0.1, taskPhrases.TIME_PHRASES),
+      createArc('clockHour', 0.05, ['at']),
       createArc('beforeTask', 0.1, ['and']),
       createArc('afterTask', 0.01, phrases.REQUEST_SUFFIXES),
+    ],
+    clockHour: [createArc('clockSuffix', 1, taskPhrases.CLOCK_HOURS)],
+    clockSuffix: [
+      createEmptyArc('afterTask', 0.2),
+      createArc('afterTask', 0.8, taskPhrases.CLOCK_SUFFIXES),
     ],
   };
 }

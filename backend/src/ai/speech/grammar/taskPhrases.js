@@ -36,7 +36,16 @@ export const TIME_PHRASES = parsePhraseList(`
   tomorrow, today, tonight, next week, this week, this weekend, monday, friday, tuesday, wednesday,
   thursday, saturday, sunday, o'clock, morning, this afternoon, this evening, this morning,
   afternoon, evening, noon, later, next month, night, january, february, march, april, may, june,
-  july, august, september, october, november, december
+  july, august, september, october, november, december, every, every day, every week,
+  every month
+`);
+
+export const CLOCK_HOURS = parsePhraseList(`
+  nine, eight, ten, seven, six, five, three, two, four, eleven, one, twelve
+`);
+
+export const CLOCK_SUFFIXES = parsePhraseList(`
+  p m, a m, o'clock, thirty, thirty p m, thirty a m
 `);
 
 export const FREQUENT_NOUNS = parsePhraseList(`
