@@ -2,7 +2,6 @@ import { createFakeBilling } from '../../dev/app/createFakeBilling.js';
 import { createApiClient } from '../src/services/api/createApiClient.js';
 import { appState } from '../src/services/device/appState.js';
 import { clipboard } from '../src/services/device/clipboard.js';
-import { IosDatePicker } from '../src/services/device/datePickers.js';
 import { haptics } from '../src/services/device/haptics.js';
 import { keepAwake } from '../src/services/device/keepAwake.js';
 import { linking } from '../src/services/device/linking.js';
@@ -14,7 +13,6 @@ import { createMemoryTokenStore } from './createMemoryTokenStore.js';
 const DEVICE_SERVICES = {
   appState,
   clipboard,
-  DatePicker: IosDatePicker,
   haptics,
   keepAwake,
   linking,

@@ -82,6 +82,13 @@ test('the query parameters reach the engine', async () => {
   });
 });
 
+test("`now` reaches the engine as a Date with the device's clock time", async () => {
+  await postAiRequest('/ai/parse-text?now=2027-01-12T23:30');
+
+  const [, options] = aiEngine.parseText.mock.lastCall;
+  expect(options.now).toEqual(new Date(2027, 0, 12, 23, 30));
+});
+
 test('the rate limit counts all AI routes together, per account', async () => {
   await postAiRequest('/ai/parse-text');
   await postAiRequest('/ai/categorize');
@@ -106,6 +113,7 @@ test.each([
   ['body.names.1', '/ai/categorize', { body: { names: ['milk', ' '] } }],
   ['querystring.listType', '/ai/parse-text?listType=wishes', {}],
   ['querystring.locale', '/ai/parse-text?locale=not_a_tag', {}],
+  ['querystring.now', '/ai/parse-text?now=tomorrow', {}],
   ['querystring.currency', '/ai/parse-text?currency=dollars', {}],
 ])('an invalid %s returns 400 naming it', async (field, path, overrides) => {
   const response = await postAiRequest(path, overrides);

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../constants/theme.js';
+import { SIZES, SPACING } from '../../constants/theme.js';
 import { Chip } from '../common/controls/Chip.js';
 import { Text } from '../common/Text.js';
 
@@ -35,5 +35,10 @@ const styles = StyleSheet.create({
   field: { gap: 6 },
   label: { paddingHorizontal: SPACING.xs },
   options: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  chip: { minHeight: 40, paddingHorizontal: SPACING.md },
+  chip: {
+    minWidth: SIZES.touchTarget,
+    minHeight: 40,
+    justifyContent: 'center',
+    paddingHorizontal: 10,
+  },
 });

@@ -10,6 +10,7 @@ import {
 } from '../../../test/renderApp.js';
 import { setClock } from '../../../test/setClock.js';
 import { listItems } from '../../database/items/items.js';
+import { IosDatePicker } from '../../services/device/datePickers.js';
 
 const HOUSE = { name: 'House', type: 'tasks' };
 
@@ -45,7 +46,8 @@ test('the chip keeps the phrase as text', async () => {
 });
 
 test('the editor sets a date, a time and a repeat', async () => {
-  const app = await renderList({ ...HOUSE, items: [{ name: 'Rent' }] });
+  const services = { DatePicker: IosDatePicker };
+  const app = await renderList({ ...HOUSE, items: [{ name: 'Rent' }] }, { services });
   await performAction('Rent', 'checkbox', 'edit');
 
   await pressControl('Tomorrow');
