@@ -135,7 +135,13 @@ export default defineConfig([
     },
   },
   {
-    files: ['*.js', '**/*.cjs', '{backend,benchmarks,dev,e2e,integration,.ci}/**', ...TEST_FILES],
+    files: [
+      '*.js',
+      '**/*.cjs',
+      '{backend,benchmarks,dev,e2e,integration,.ci}/**',
+      'client/scripts/**',
+      ...TEST_FILES,
+    ],
     languageOptions: { globals: globals.node },
   },
   { files: TEST_FILES, languageOptions: { globals: { ...globals.jest, ...globals.vitest } } },

@@ -41,7 +41,7 @@ export function App({ services }) {
 }
 
 function LaunchGate({ services }) {
-  const { isSettled, database, retryLaunch } = useLaunch(services);
+  const { isSettled, database, errorCode, retryLaunch } = useLaunch(services);
   const openedServices = useMemo(() => ({ ...services, database }), [services, database]);
 
   if (!isSettled) {
@@ -50,7 +50,7 @@ function LaunchGate({ services }) {
   if (!database) {
     return (
       <ServicesContext value={services}>
-        <DatabaseErrorView onRetry={retryLaunch} />
+        <DatabaseErrorView errorCode={errorCode} onRetry={retryLaunch} />
       </ServicesContext>
     );
   }

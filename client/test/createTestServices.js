@@ -55,6 +55,7 @@ export function createTestServices({ database, token, isOnline, routes, override
       close() {},
     }),
     deviceLocale: { languageTag: 'en-US', currencyCode: 'USD', regionCode: 'US' },
+    legalUrls: {},
     networkStatus: createFakeNetworkStatus(isOnline),
     notifications: null,
     openDatabase: async () => database,

@@ -5,6 +5,10 @@ import { createFakeBilling } from './createFakeBilling.js';
 import { createFakeNotifications } from './createFakeNotifications.js';
 
 const BACKEND_PORT = 3000;
+const SAMPLE_LEGAL_URLS = {
+  privacyPolicy: 'https://example.com/privacy',
+  terms: 'https://example.com/terms',
+};
 
 /** The backend runs on the computer that serves the bundle, so a phone needs no configuration. */
 function getDevApiUrl() {
@@ -13,7 +17,10 @@ function getDevApiUrl() {
   return `http://${hostname}:${BACKEND_PORT}`;
 }
 
-/** The production services with the fake Billing. `refusesNotifications` imitates a phone that does. */
+/**
+ * The production services with the fake Billing and sample legal links. `refusesNotifications`
+ * imitates a phone that does.
+ */
 export function createDevServices({ apiUrl, refusesNotifications }) {
   const services = createServices({
     apiUrl: apiUrl ?? process.env.EXPO_PUBLIC_API_URL ?? getDevApiUrl(),
@@ -21,5 +28,10 @@ export function createDevServices({ apiUrl, refusesNotifications }) {
   const notifications = refusesNotifications
     ? createFakeNotifications({ willAllow: false })
     : services.notifications;
-  return { ...services, billing: createFakeBilling(services), notifications };
+  return {
+    ...services,
+    billing: createFakeBilling(services),
+    legalUrls: SAMPLE_LEGAL_URLS,
+    notifications,
+  };
 }

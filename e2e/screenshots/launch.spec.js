@@ -1,3 +1,4 @@
+import { blockStorage } from '../support/browserSteps.js';
 import { captureState } from '../support/captureState.js';
 import { runDevAction, test } from '../support/fixtures.js';
 
@@ -14,9 +15,15 @@ test('unexpected error', async ({ page }) => {
   await captureState(page, 'launch-unexpected-error');
 });
 
-test('database locked by another tab', async ({ page }) => {
+test('launch: an invitation while another tab is open', async ({ page }) => {
   const secondTab = await page.context().newPage();
-  await secondTab.goto('/');
-  await secondTab.getByRole('button', { name: 'Reload' }).waitFor();
-  await captureState(secondTab, 'launch-database-error');
+  await secondTab.goto('/join/7KQM-2XWD-9HTR-4BNC');
+  await secondTab.getByRole('button', { name: 'Use it here' }).waitFor();
+  await captureState(secondTab, 'launch-other-tab');
+});
+
+test('launch: a private window', async ({ page }) => {
+  await blockStorage(page);
+  await page.getByRole('button', { name: 'Reload' }).waitFor();
+  await captureState(page, 'launch-storage-blocked');
 });

@@ -9,7 +9,12 @@ export const test = baseTest.extend({
     const pageErrors = [];
 
     await provide(
-      async ({ apiUrl = process.env.E2E_API_URL, path = '/', ...contextOptions } = {}) => {
+      async ({
+        apiUrl = process.env.E2E_API_URL,
+        path = '/',
+        hasServiceWorker = false,
+        ...contextOptions
+      } = {}) => {
         const context = await browser.newContext({
           ...PHONE_OPTIONS,
           baseURL: process.env.E2E_APP_URL ?? apiUrl,
@@ -20,7 +25,7 @@ export const test = baseTest.extend({
           (options) => {
             globalThis.tallybagDevOptions = options;
           },
-          { apiUrl, hasControls: false },
+          { apiUrl, hasControls: false, hasServiceWorker },
         );
         const page = await context.newPage();
         page.on('pageerror', (error) => pageErrors.push(error.stack));

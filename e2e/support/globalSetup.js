@@ -1,6 +1,8 @@
 import { execFileSync } from 'node:child_process';
 import { createRequire } from 'node:module';
+import { join } from 'node:path';
 import { createTemporaryDatabase } from '../../backend/test/createTemporaryDatabase.js';
+import { writeServiceWorker } from '../../client/scripts/writeServiceWorker.js';
 import { DEV_DIRECTORY, startBackendProcess } from './startBackendProcess.js';
 
 function exportDevApp() {
@@ -16,6 +18,7 @@ function exportDevApp() {
 export default async function setUpTests() {
   if (!process.env.E2E_APP_URL) {
     exportDevApp();
+    await writeServiceWorker(join(DEV_DIRECTORY, 'dist'));
   }
   const database = await createTemporaryDatabase();
   const backend = await startBackendProcess(database.url);

@@ -21,6 +21,7 @@ import { createNotifications } from './device/notifications.js';
 import { createBrowserShareSheet, createDeviceShareSheet } from './device/shareSheets.js';
 import { createSystemUi } from './device/systemUi.js';
 import { createBrowserTokenStore, createSecureTokenStore } from './device/tokenStores.js';
+import { createBrowserTab } from './web/createBrowserTab.js';
 
 const DATABASE_NAME = 'tallybag.db';
 
@@ -30,12 +31,12 @@ function createDeviceServices(apiUrl) {
   return {
     apiUrl,
     browser: createInAppBrowser(),
+    browserTab: null,
     DatePicker: Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker,
     files: createDeviceFiles(),
     microphone: createDeviceMicrophone(),
     networkStatus: createDeviceNetworkStatus({ appState, probeBackend }),
     notifications: createNotifications(),
-    reloadPage: null,
     shareSheet: createDeviceShareSheet(),
     tokenStore: createSecureTokenStore(),
   };
@@ -46,27 +47,30 @@ function createBrowserServices(apiUrl) {
     // By default the backend serves the web build itself.
     apiUrl: apiUrl || window.location.origin,
     browser: createTabBrowser(),
+    browserTab: createBrowserTab(),
     DatePicker: BrowserDatePicker,
     files: createBrowserFiles(),
     microphone: createBrowserMicrophone(),
     networkStatus: createBrowserNetworkStatus(),
     notifications: null,
-    reloadPage: () => window.location.reload(),
     shareSheet: createBrowserShareSheet(),
     tokenStore: createBrowserTokenStore(),
   };
 }
 
+async function openDatabaseFile() {
+  return openDatabase(await openDatabaseAsync(DATABASE_NAME), { createId: randomUUID });
+}
+
 /** Returns a function that opens the database once, and retries after a failure. */
-function createDatabaseOpener() {
+function createDatabaseOpener(browserTab) {
+  const open = browserTab ? () => browserTab.openExclusively(openDatabaseFile) : openDatabaseFile;
   let databasePromise = null;
   return function openSharedDatabase() {
-    databasePromise ??= openDatabaseAsync(DATABASE_NAME)
-      .then((connection) => openDatabase(connection, { createId: randomUUID }))
-      .catch((error) => {
-        databasePromise = null;
-        throw error;
-      });
+    databasePromise ??= open().catch((error) => {
+      databasePromise = null;
+      throw error;
+    });
     return databasePromise;
   };
 }
@@ -90,8 +94,12 @@ export function createServices({ apiUrl = process.env.EXPO_PUBLIC_API_URL } = {}
     deviceLocale: getLocales()[0],
     haptics,
     keepAwake,
+    legalUrls: {
+      privacyPolicy: process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL,
+      terms: process.env.EXPO_PUBLIC_TERMS_URL,
+    },
     linking,
-    openDatabase: createDatabaseOpener(),
+    openDatabase: createDatabaseOpener(platformServices.browserTab),
     systemUi: createSystemUi(),
   };
 }

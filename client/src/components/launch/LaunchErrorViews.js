@@ -1,55 +1,78 @@
+import { parseInvitationCode } from '@tallybag/common';
+import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
-import { SPACING } from '../../constants/theme.js';
 import { useServices } from '../../hooks/common/useServices.js';
-import { Background } from '../common/layout/Background.js';
 import { Button } from '../common/controls/Button.js';
-import { EmptyState } from '../common/EmptyState.js';
-import { AppThemeProvider } from './AppThemeProvider.js';
-import { SystemBackground } from './SystemBackground.js';
+import { OpenAppButton } from '../sharing/OpenAppButton.js';
+import { ErrorView } from './ErrorView.js';
 
-function ErrorView({ emoji, title, message, actionLabel, onAction }) {
+const INVITATION_PATH_PATTERN = /^\/join\/([^/]+)/;
+const ERROR_EMOJIS = {
+  insecure_context: '🔒',
+  newer_database: '✨',
+  storage_blocked: '🕶️',
+  storage_full: '💾',
+  unknown: '💾',
+};
+
+/** An invitation works in the phone app even when this tab cannot open the database. */
+function InvitationButton() {
+  const { browserTab } = useServices();
+  const codeText = browserTab?.getPath().match(INVITATION_PATH_PATTERN)?.[1];
+  const code = codeText && parseInvitationCode(codeText);
+  return code ? <OpenAppButton invitationCode={code} /> : null;
+}
+
+function OtherTabView({ onTakenOver }) {
+  const { t } = useTranslation('launch');
+  const { browserTab } = useServices();
+  const takeover = useMutation({
+    mutationFn: browserTab.takeOver,
+    onSuccess: (hasLock) => hasLock && onTakenOver(),
+  });
+  const message = t(takeover.data === false ? 'otherTab.failedMessage' : 'otherTab.message');
   return (
-    <AppThemeProvider>
-      <SystemBackground />
-      <Background>
-        <ScrollView contentContainerStyle={styles.content}>
-          <EmptyState emojis={[emoji]} title={title} message={message}>
-            <Button label={actionLabel} icon="refresh" onPress={() => onAction()} />
-          </EmptyState>
-        </ScrollView>
-      </Background>
-    </AppThemeProvider>
+    <ErrorView emoji="💻" title={t('otherTab.title')} message={message}>
+      <Button
+        label={t('otherTab.takeOver')}
+        isLoading={takeover.isPending}
+        onPress={() => takeover.mutate()}
+      />
+      <InvitationButton />
+    </ErrorView>
   );
 }
 
-export function DatabaseErrorView({ onRetry }) {
+export function DatabaseErrorView({ errorCode, onRetry }) {
   const { t } = useTranslation('launch');
-  const { reloadPage } = useServices();
-  // In a browser another tab holds the file, and the SQLite worker recovers only on reload.
-  const recovery = reloadPage
-    ? {
-        message: t('browserMessage'),
-        actionLabel: t('reload'),
-        onAction: reloadPage,
-      }
-    : { message: t('databaseMessage'), actionLabel: t('common:retry'), onAction: onRetry };
-  return <ErrorView emoji="💾" title={t('databaseTitle')} {...recovery} />;
+  const { browserTab } = useServices();
+  if (errorCode === 'open_elsewhere') {
+    return <OtherTabView onTakenOver={onRetry} />;
+  }
+
+  const cause = errorCode in ERROR_EMOJIS ? errorCode : 'unknown';
+  const context = browserTab ? 'browser' : undefined;
+  // In a browser, the SQLite worker recovers from a failure only on reload.
+  const retry = browserTab?.reload ?? onRetry;
+  return (
+    <ErrorView
+      emoji={ERROR_EMOJIS[cause]}
+      title={t(`errors.${cause}.title`)}
+      message={t(`errors.${cause}.message`, { context })}
+    >
+      {cause !== 'insecure_context' && (
+        <Button label={t('retry', { context })} icon="refresh" onPress={() => retry()} />
+      )}
+      <InvitationButton />
+    </ErrorView>
+  );
 }
 
 export function UnexpectedErrorView({ onRestart }) {
   const { t } = useTranslation('launch');
   return (
-    <ErrorView
-      emoji="⚠️"
-      title={t('unexpectedTitle')}
-      message={t('unexpectedMessage')}
-      actionLabel={t('restart')}
-      onAction={onRestart}
-    />
+    <ErrorView emoji="⚠️" title={t('unexpectedTitle')} message={t('unexpectedMessage')}>
+      <Button label={t('restart')} icon="refresh" onPress={() => onRestart()} />
+    </ErrorView>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1, padding: SPACING.lg },
-});

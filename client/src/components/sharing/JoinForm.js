@@ -6,7 +6,6 @@ import { useJoinForm } from '../../hooks/sharing/useJoinForm.js';
 import { useAccount } from '../../hooks/account/useAccount.js';
 import { useAnnouncement } from '../../hooks/common/useAnnouncement.js';
 import { useIsOnline } from '../../hooks/common/useIsOnline.js';
-import { useServices } from '../../hooks/common/useServices.js';
 import { StepHeading } from '../common/layout/StepHeading.js';
 import { Button } from '../common/controls/Button.js';
 import { Card } from '../common/layout/Card.js';
@@ -16,11 +15,11 @@ import { Notice } from '../common/Notice.js';
 import { Screen } from '../common/layout/Screen.js';
 import { ScreenHeader } from '../common/layout/ScreenHeader.js';
 import { Text } from '../common/Text.js';
+import { OpenAppButton } from './OpenAppButton.js';
 
 /** A link fills in `initialCode` but does not join, because joining discloses the user's email. */
 export function JoinForm({ initialCode }) {
   const { t } = useTranslation('sharing');
-  const { linking } = useServices();
   const { account } = useAccount();
   const isOnline = useIsOnline();
   const form = useJoinForm(initialCode);
@@ -35,13 +34,7 @@ export function JoinForm({ initialCode }) {
         isLoading={form.isJoining}
         onPress={form.submit}
       />
-      {linkedCode && Platform.OS === 'web' && (
-        <Button
-          label={t('join.openApp')}
-          variant="text"
-          onPress={() => linking.openAppLink(`tallybag://join/${linkedCode}`)}
-        />
-      )}
+      {linkedCode && Platform.OS === 'web' && <OpenAppButton invitationCode={linkedCode} />}
     </>
   );
   const pasteButton = (

@@ -15,3 +15,11 @@ export class ListLimitError extends RepositoryError {
     this.name = 'ListLimitError';
   }
 }
+
+// SQLite's message, and the browser's exception. expo-sqlite passes on only the text of either.
+const STORAGE_FULL_PATTERN = /database or disk is full|QuotaExceededError/;
+
+/** Returns the code by which the app chooses its wording for a failed database call, if any. */
+export function getErrorCode(error) {
+  return STORAGE_FULL_PATTERN.test(error.message) ? 'storage_full' : error.code;
+}

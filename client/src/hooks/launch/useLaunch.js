@@ -2,6 +2,7 @@ import { prepareCatalogIndex } from '@tallybag/common';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { FONT_ASSETS } from '../../constants/fonts.js';
+import { getErrorCode } from '../../database/core/errors.js';
 import { subscribeQueriesToDatabase } from '../common/useDatabaseQuery.js';
 import { preloadSettings } from '../common/useSetting.js';
 
@@ -30,7 +31,7 @@ export function useLaunch(services) {
     queryFn: () => prepareDatabase(services, queryClient),
   });
   // A font that fails to load falls back to the system font; it does not block the app.
-  const isSettled = fontQuery.isFetched && databaseQuery.isFetched;
+  const isSettled = fontQuery.isFetched && !databaseQuery.isPending;
 
   useEffect(() => {
     if (!isSettled) {
@@ -41,5 +42,10 @@ export function useLaunch(services) {
     return () => clearTimeout(timer);
   }, [isSettled, systemUi]);
 
-  return { isSettled, database: databaseQuery.data, retryLaunch: databaseQuery.refetch };
+  return {
+    isSettled,
+    database: databaseQuery.data,
+    errorCode: databaseQuery.error && getErrorCode(databaseQuery.error),
+    retryLaunch: databaseQuery.refetch,
+  };
 }

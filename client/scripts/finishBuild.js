@@ -1,0 +1,3 @@
+import { writeServiceWorker } from './writeServiceWorker.js';
+
+await writeServiceWorker('dist');

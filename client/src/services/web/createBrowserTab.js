@@ -1,0 +1,75 @@
+const LOCK_NAME = 'tallybag-database';
+const TAKEOVER_CHANNEL_NAME = 'tallybag-takeover';
+// After a reload, the previous page may not have released the lock yet.
+const LAUNCH_TIMEOUT_MS = 700;
+const TAKEOVER_TIMEOUT_MS = 5000;
+
+function createStorageError(code, message) {
+  return Object.assign(new Error(message), { code });
+}
+
+/** Resolves to whether the lock was granted within `timeoutMs`. It is held until the page unloads. */
+function acquireLock(timeoutMs) {
+  return new Promise((resolve) => {
+    navigator.locks
+      .request(LOCK_NAME, { signal: AbortSignal.timeout(timeoutMs) }, () => {
+        resolve(true);
+        return new Promise(() => {});
+      })
+      .catch(() => resolve(false));
+  });
+}
+
+async function assertStorageAvailable() {
+  if (!window.isSecureContext) {
+    throw createStorageError('insecure_context', 'the file system needs HTTPS or localhost');
+  }
+  try {
+    await navigator.storage.getDirectory();
+  } catch (error) {
+    throw createStorageError('storage_blocked', `getDirectory failed: ${error.message}`);
+  }
+}
+
+/** This browser tab. Only one tab at a time can have the SQLite file open. */
+export function createBrowserTab() {
+  let hasLock = false;
+  const reload = () => window.location.reload();
+
+  function releaseOnTakeover(database) {
+    // Only unloading ends the SQLite worker, which keeps the file handles after `close`.
+    new BroadcastChannel(TAKEOVER_CHANNEL_NAME).onmessage = () => database.close().finally(reload);
+  }
+
+  return {
+    reload,
+    getPath: () => window.location.pathname,
+
+    /**
+     * Returns the result of `openDatabase()`. Rejects with the code 'insecure_context',
+     * 'storage_blocked' or 'open_elsewhere' if this tab cannot have the file.
+     */
+    async openExclusively(openDatabase) {
+      await assertStorageAvailable();
+      hasLock ||= await acquireLock(LAUNCH_TIMEOUT_MS);
+      if (!hasLock) {
+        throw createStorageError('open_elsewhere', `another tab holds the lock ${LOCK_NAME}`);
+      }
+      const database = await openDatabase();
+      releaseOnTakeover(database);
+      // Without this permission the browser may evict the file when the disk is nearly full.
+      navigator.storage.persist();
+      return database;
+    },
+
+    /** Asks the tab that has the file to release it. Resolves to whether this tab got the lock. */
+    async takeOver() {
+      const lockPromise = acquireLock(TAKEOVER_TIMEOUT_MS);
+      const channel = new BroadcastChannel(TAKEOVER_CHANNEL_NAME);
+      channel.postMessage(null);
+      channel.close();
+      hasLock = await lockPromise;
+      return hasLock;
+    },
+  };
+}
