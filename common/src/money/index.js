@@ -12,6 +12,7 @@ export {
   formatShortMoney,
   getCurrencySymbol,
 } from './formatMoney.js';
+export { getNumberLocale } from './getNumberLocale.js';
 export { convertFaceValue, convertToMinorUnits } from './minorUnits.js';
 export { getDecimalSeparator } from './numberFormats.js';
 export { parseMoney } from './parseMoney.js';

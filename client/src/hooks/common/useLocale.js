@@ -1,6 +1,9 @@
+import { getNumberLocale } from '@tallybag/common';
+import { useMemo } from 'react';
 import { useServices } from './useServices.js';
 
 /** Returns the language tag with which numbers and money are parsed and formatted. */
 export function useLocale() {
-  return useServices().deviceLocale.languageTag;
+  const { deviceLocale } = useServices();
+  return useMemo(() => getNumberLocale(deviceLocale), [deviceLocale]);
 }
