@@ -29,7 +29,7 @@ function getDayPeriod() {
 }
 
 /** The lists as cards. `selectedListId` is set when that list is shown in a second pane. */
-export function HomePane({ lists, selectedListId, style }) {
+export function HomePane({ lists, selectedListId }) {
   const { t } = useTranslation('lists');
   const navigation = useNavigation();
   const { isPro } = useProAccess();
@@ -93,12 +93,7 @@ export function HomePane({ lists, selectedListId, style }) {
 
   return (
     <>
-      <Pane
-        header={header}
-        isScrollable={lists.length === 0}
-        hasToast={!selectedListId}
-        style={style}
-      >
+      <Pane header={header} isScrollable={lists.length === 0} hasToast={!selectedListId}>
         {lists.length === 0 ? emptyState : cards}
       </Pane>
       {removeSheet.value && (

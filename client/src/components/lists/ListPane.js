@@ -42,8 +42,8 @@ import { QuickActionsSheet } from './QuickActionsSheet.js';
 import { QuickAddField } from '../quickAdd/QuickAddField.js';
 import { SuggestionPanel } from '../quickAdd/SuggestionPanel.js';
 
-/** One list, on its own screen or beside Home. `dismissal` is as in `ScreenHeader`. */
-export function ListPane({ listId, dismissal, style }) {
+/** One list, on its own screen or beside Home. `dismissal` and `onDismiss` are `ScreenHeader`'s. */
+export function ListPane({ listId, dismissal, onDismiss, style }) {
   const list = useList(listId);
   const items = useItems(listId);
 
@@ -53,10 +53,18 @@ export function ListPane({ listId, dismissal, style }) {
   if (!list || !items) {
     return <Pane style={style} />;
   }
-  return <LoadedListPane list={list} items={items} dismissal={dismissal} style={style} />;
+  return (
+    <LoadedListPane
+      list={list}
+      items={items}
+      dismissal={dismissal}
+      onDismiss={onDismiss}
+      style={style}
+    />
+  );
 }
 
-function LoadedListPane({ list: storedList, items, dismissal, style }) {
+function LoadedListPane({ list: storedList, items, dismissal, onDismiss, style }) {
   const { t } = useTranslation('lists');
   const storeFilter = useStoreFilter(storedList, items);
   const { list } = storeFilter;
@@ -128,7 +136,12 @@ function LoadedListPane({ list: storedList, items, dismissal, style }) {
 
   const header = (
     <>
-      <ScreenHeader title={list.name} subtitle={<ListSubtitle list={list} />} dismissal={dismissal}>
+      <ScreenHeader
+        title={list.name}
+        subtitle={<ListSubtitle list={list} />}
+        dismissal={dismissal}
+        onDismiss={onDismiss}
+      >
         {getListTraits(list.type).sharesHistory && (
           <IconButton
             icon="bulb-outline"

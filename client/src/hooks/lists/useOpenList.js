@@ -10,7 +10,7 @@ export function useOpenList() {
 
   return useCallback(
     (listId) => {
-      useSelectedListStore.setState({ selectedListId: listId });
+      useSelectedListStore.setState({ selectedListId: listId, isListPaneActive: isTwoPane });
       if (isTwoPane) {
         rootNavigation.navigate('Tabs', { screen: 'Lists' }, { pop: true });
         return;

@@ -1,43 +1,60 @@
+import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { Background } from '../../components/common/layout/Background.js';
 import { HomePane } from '../../components/lists/HomePane.js';
 import { ListPane } from '../../components/lists/ListPane.js';
+import { PaneFrame } from '../../components/lists/PaneFrame.js';
 import { SPACING } from '../../constants/theme.js';
+import { useAndroidBack } from '../../hooks/common/useAndroidBack.js';
 import { useIsTwoPane } from '../../hooks/common/useIsTwoPane.js';
 import { useListSummaries } from '../../hooks/lists/useLists.js';
-import { useSelectedListStore } from '../../store/useSelectedListStore.js';
+import {
+  activateHomePane,
+  activateListPane,
+  useSelectedListStore,
+} from '../../store/useSelectedListStore.js';
 
+/** Each pane keeps its position in the tree, so that resizing the window does not remount it. */
 export function HomeScreen() {
   const lists = useListSummaries();
   const isTwoPane = useIsTwoPane();
-  const selectedListId = useSelectedListStore((state) => state.selectedListId);
+  const isFocused = useIsFocused();
+  const { selectedListId, isListPaneActive } = useSelectedListStore();
+  const selectedList = lists?.find((list) => list.id === selectedListId);
+  const isListAlone = !isTwoPane && isListPaneActive && Boolean(selectedList);
+  useAndroidBack(isListAlone && isFocused, activateHomePane);
 
   if (!lists) {
     return <Background />;
   }
-  if (!isTwoPane || lists.length === 0) {
-    return (
-      <Background>
-        <HomePane lists={lists} />
-      </Background>
-    );
-  }
-
-  const selectedList = lists.find((list) => list.id === selectedListId) ?? lists[0];
+  const listId = isTwoPane || isListAlone ? (selectedList ?? lists[0])?.id : undefined;
   return (
     <Background>
-      <HomePane lists={lists} selectedListId={selectedList.id} style={styles.homePane} />
-      <ListPane
-        key={selectedList.id}
-        listId={selectedList.id}
-        dismissal={null}
-        style={styles.listPane}
-      />
+      {!isListAlone && (
+        <PaneFrame onActivate={activateHomePane} style={listId && styles.homePane}>
+          <HomePane lists={lists} selectedListId={listId} />
+        </PaneFrame>
+      )}
+      {listId && (
+        <PaneFrame
+          onActivate={() => activateListPane(listId)}
+          style={isTwoPane && styles.listFrame}
+        >
+          <ListPane
+            key={listId}
+            listId={listId}
+            dismissal={isListAlone ? 'back' : null}
+            onDismiss={activateHomePane}
+            style={styles.listPane}
+          />
+        </PaneFrame>
+      )}
     </Background>
   );
 }
 
 const styles = StyleSheet.create({
   homePane: { maxWidth: 400 },
-  listPane: { flex: 1.5, maxWidth: 760, paddingTop: SPACING.xl },
+  listFrame: { flex: 1.5, maxWidth: 760, paddingTop: SPACING.xl },
+  listPane: { maxWidth: '100%' },
 });
