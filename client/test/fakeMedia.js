@@ -50,7 +50,7 @@ export function createFakeCamera(permission = {}) {
   return {
     ...createFakePermission(permission),
     takePhoto: async () => 'file:///camera.jpg',
-    pickPhoto: async () => 'file:///library.jpg',
+    pickPhotos: async () => ['file:///library.jpg'],
     getPendingPhoto: async () => null,
     encodePhoto: async () => Uint8Array.of(0xff, 0xd8, 0xff, 0xd9).buffer,
   };

@@ -10,6 +10,7 @@ import common from './en/common.json';
 import items from './en/items.json';
 import launch from './en/launch.json';
 import lists from './en/lists.json';
+import receipts from './en/receipts.json';
 import restock from './en/restock.json';
 import sections from './en/sections.json';
 import settings from './en/settings.json';
@@ -37,6 +38,7 @@ i18n.init({
       items,
       launch,
       lists,
+      receipts,
       restock,
       sections,
       settings,

@@ -17,10 +17,12 @@ import { JoinListScreen } from '../screens/sharing/JoinListScreen.js';
 import { ListDetailScreen } from '../screens/lists/ListDetailScreen.js';
 import { ListEditorScreen } from '../screens/lists/ListEditorScreen.js';
 import { PaywallScreen } from '../screens/account/PaywallScreen.js';
+import { ReceiptScreen } from '../screens/receipts/ReceiptScreen.js';
 import { ReorderListsScreen } from '../screens/lists/ReorderListsScreen.js';
 import { ReorderTasksScreen } from '../screens/tasks/ReorderTasksScreen.js';
 import { ReviewScreen } from '../screens/ai/ReviewScreen.js';
 import { ScanPhotoScreen } from '../screens/ai/ScanPhotoScreen.js';
+import { ScanReceiptScreen } from '../screens/receipts/ScanReceiptScreen.js';
 import { SignInScreen } from '../screens/account/SignInScreen.js';
 import { SectionsScreen } from '../screens/sections/SectionsScreen.js';
 import { TripScreen } from '../screens/trips/TripScreen.js';
@@ -72,6 +74,7 @@ export function RootNavigator() {
             <Stack.Screen name="AisleOrder" component={AisleOrderScreen} />
             <Stack.Screen name="Backup" component={BackupScreen} />
             <Stack.Screen name="Categories" component={CategoriesScreen} />
+            <Stack.Screen name="Receipt" component={ReceiptScreen} />
             <Stack.Screen name="ReorderLists" component={ReorderListsScreen} />
             <Stack.Screen name="Sections" component={SectionsScreen} />
             <Stack.Screen name="ReorderTasks" component={ReorderTasksScreen} />
@@ -84,6 +87,7 @@ export function RootNavigator() {
               <Stack.Screen name="VoiceAdd" component={VoiceAddScreen} />
               <Stack.Screen name="ImportText" component={ImportTextScreen} />
               <Stack.Screen name="ScanPhoto" component={ScanPhotoScreen} />
+              <Stack.Screen name="ScanReceipt" component={ScanReceiptScreen} />
               <Stack.Screen name="Trip" component={TripScreen} />
               <Stack.Screen name="Paywall" component={PaywallScreen} />
             </Stack.Group>

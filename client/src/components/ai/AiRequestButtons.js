@@ -10,7 +10,7 @@ const ACCESS_ERROR_ACTIONS = {
 };
 
 /** Sends the input of `request`, or shows progress and Cancel. Children are further actions. */
-export function AiRequestButtons({ request, isDisabled = false, onSubmit, children }) {
+export function AiRequestButtons({ request, isDisabled = false, submitLabel, onSubmit, children }) {
   const { t } = useTranslation('ai');
   const pendingLabel = t(`${request.kind}.pending`);
   useAnnouncement(request.isPending ? pendingLabel : null);
@@ -31,7 +31,7 @@ export function AiRequestButtons({ request, isDisabled = false, onSubmit, childr
     <>
       {children}
       <Button
-        label={t(labelKey)}
+        label={submitLabel && !request.failureCode ? submitLabel : t(labelKey)}
         icon={icon}
         variant="ai"
         isDisabled={isDisabled || !request.isOnline}

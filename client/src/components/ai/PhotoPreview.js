@@ -5,7 +5,7 @@ import { RADIUS, SPACING } from '../../constants/theme.js';
 import { Card } from '../common/layout/Card.js';
 import { Emoji } from '../common/Emoji.js';
 
-export function PhotoPreview({ uri, isReadable }) {
+export function PhotoPreview({ uri, label, isReadable }) {
   const { t } = useTranslation('ai');
   return (
     <Card style={styles.card}>
@@ -16,7 +16,7 @@ export function PhotoPreview({ uri, isReadable }) {
             contentFit="contain"
             cachePolicy="none"
             accessible
-            accessibilityLabel={t('scan.photo')}
+            accessibilityLabel={label ?? t('scan.photo')}
             style={StyleSheet.absoluteFill}
           />
         ) : (

@@ -2,7 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../common/controls/Button.js';
 
 /** Camera first, or the library first when the camera is denied. */
-export function PhotoSourceButtons({ permission, isDisabled, onTakePhoto, onPickPhoto }) {
+export function PhotoSourceButtons({
+  permission,
+  isDisabled,
+  takeLabel,
+  onTakePhoto,
+  onPickPhoto,
+}) {
   const { t } = useTranslation('ai');
   const isDenied = permission.status === 'denied';
   const libraryButton = (
@@ -19,7 +25,7 @@ export function PhotoSourceButtons({ permission, isDisabled, onTakePhoto, onPick
     return (
       <>
         <Button
-          label={t('scan.take')}
+          label={takeLabel ?? t('scan.take')}
           icon="camera-outline"
           isDisabled={isDisabled}
           onPress={onTakePhoto}

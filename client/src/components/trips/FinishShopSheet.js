@@ -11,6 +11,7 @@ import { Button } from '../common/controls/Button.js';
 import { SwitchRow } from '../common/controls/SwitchRow.js';
 import { FormSheet } from '../common/forms/FormSheet.js';
 import { Text } from '../common/Text.js';
+import { ScanReceiptCard } from '../receipts/ScanReceiptCard.js';
 import { StoreChoice } from './StoreChoice.js';
 import { TotalField } from './TotalField.js';
 
@@ -70,9 +71,17 @@ function FinishShopForm({ list, items, selectedStore, checkedBefore, onDirtyChan
   const plan = planListTrip({ list, items, purchases, storeName: form.storeName, ...scope });
   const isShared = plan.lines.some(({ sharedListId }) => sharedListId !== null);
   const notes = [describeOutcome({ list, items, plan, t }), isShared && t('outcome.shared')];
+  const shop = {
+    ...scope,
+    listId: list.id,
+    currency: list.currency,
+    storeName: form.storeName,
+    typedTotalMinor: form.totalMinor,
+  };
 
   return (
     <>
+      <ScanReceiptCard shop={shop} onOpen={onFinished} />
       <TotalField form={form} lines={plan.lines} currency={list.currency} />
       <StoreChoice form={form} storeNames={storeNames} />
       {plan.otherStoreCount > 0 && (

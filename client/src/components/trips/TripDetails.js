@@ -6,6 +6,7 @@ import { describeBuyer } from '../../hooks/spending/describeBuyer.js';
 import { Button } from '../common/controls/Button.js';
 import { ConfirmSheet } from '../common/layout/ConfirmSheet.js';
 import { SectionHeading } from '../common/layout/SectionHeading.js';
+import { ScanReceiptCard } from '../receipts/ScanReceiptCard.js';
 import { PurchaseList } from '../spending/PurchaseList.js';
 import { TripSummary } from './TripSummary.js';
 
@@ -17,11 +18,25 @@ export function TripDetails({ summary, onDelete }) {
   const lines = t('lines', { count: trip.purchases.length });
   const describeOrigin = (purchase) =>
     purchase.buyerId === trip.buyerId ? '' : describeBuyer(purchase, { accountId, t });
+  const header = (
+    <>
+      <TripSummary summary={summary} />
+      <ScanReceiptCard
+        shop={{
+          tripId: trip.id,
+          currency: trip.currency,
+          typedTotalMinor: trip.hasTotal ? trip.totalMinor : null,
+        }}
+        hasReceipt={trip.receiptFingerprint !== null}
+        style={styles.receiptCard}
+      />
+    </>
+  );
 
   return (
     <>
       <PurchaseList
-        header={<TripSummary summary={summary} />}
+        header={header}
         sections={[{ key: trip.id, values: trip.purchases }]}
         renderHeading={() => <SectionHeading title={lines} />}
         describeOrigin={describeOrigin}
@@ -52,5 +67,6 @@ export function TripDetails({ summary, onDelete }) {
 }
 
 const styles = StyleSheet.create({
+  receiptCard: { marginTop: SPACING.md },
   deleteButton: { marginTop: SPACING.md },
 });

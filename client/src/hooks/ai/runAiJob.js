@@ -6,12 +6,12 @@ function getErrorCode(error) {
   return error.code ?? 'unexpected_error';
 }
 
-/** Returns why the mutation of `runAiJob` gave no entries, or null. */
+/** Returns why the mutation of an AI request failed or gave no entries, or null. */
 export function getFailureCode({ error, data }) {
   if (error) {
     return getErrorCode(error);
   }
-  return data?.entries.length === 0 ? 'nothing_recognised' : null;
+  return data?.entries?.length === 0 ? 'nothing_recognised' : null;
 }
 
 /**

@@ -1,9 +1,7 @@
-import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { showErrorToast } from '../../store/useToastStore.js';
+import { useCallback, useState } from 'react';
 import { useServices } from '../common/useServices.js';
 import { useAiRequest } from './useAiRequest.js';
-import { usePermission } from './usePermission.js';
+import { usePhotoSource } from './usePhotoSource.js';
 
 function throwUnreadablePhoto(cause) {
   throw Object.assign(new Error('photo cannot be decoded', { cause }), {
@@ -12,19 +10,10 @@ function throwUnreadablePhoto(cause) {
 }
 
 export function usePhotoScan() {
-  const { t } = useTranslation('ai');
   const { apiClient, camera } = useServices();
   const request = useAiRequest('scan');
-  const permission = usePermission(camera);
   const [photoUri, setPhotoUri] = useState(null);
-
-  useEffect(() => {
-    // Without a pending photo the screen is as usable as before, so a failure needs no message.
-    camera.getPendingPhoto().then(
-      (uri) => setPhotoUri((currentUri) => currentUri ?? uri),
-      () => {},
-    );
-  }, [camera]);
+  const restorePhoto = useCallback((uri) => setPhotoUri((currentUri) => currentUri ?? uri), []);
 
   function submitPhoto(uri) {
     request.submit({
@@ -35,19 +24,10 @@ export function usePhotoScan() {
     });
   }
 
-  async function scanPhoto(selectPhoto, failureMessage) {
-    const uri = await selectPhoto().catch(() => showErrorToast(failureMessage));
-    if (uri) {
-      request.reset();
-      setPhotoUri(uri);
-      submitPhoto(uri);
-    }
-  }
-
-  async function takePhoto() {
-    if (permission.status === 'granted' || (await permission.request())) {
-      await scanPhoto(camera.takePhoto, t('scan.cameraFailed'));
-    }
+  function scanPhoto([uri]) {
+    request.reset();
+    setPhotoUri(uri);
+    submitPhoto(uri);
   }
 
   function removePhoto() {
@@ -55,13 +35,6 @@ export function usePhotoScan() {
     setPhotoUri(null);
   }
 
-  return {
-    request,
-    permission,
-    photoUri,
-    takePhoto,
-    pickPhoto: () => scanPhoto(camera.pickPhoto, t('scan.libraryFailed')),
-    removePhoto,
-    buildList: () => submitPhoto(photoUri),
-  };
+  const source = usePhotoSource({ onSelect: scanPhoto, onRestore: restorePhoto });
+  return { ...source, request, photoUri, removePhoto, buildList: () => submitPhoto(photoUri) };
 }

@@ -15,7 +15,7 @@ const PHOTO_FAILURE_CODES = ['nothing_recognised', 'unreadable_photo'];
 
 export function ScanPhotoScreen() {
   const { t } = useTranslation('ai');
-  const { request, permission, photoUri, takePhoto, pickPhoto, removePhoto, buildList } =
+  const { request, permission, photoUri, takePhoto, pickPhotos, removePhoto, buildList } =
     usePhotoScan();
 
   if (permission.status === null) {
@@ -28,7 +28,7 @@ export function ScanPhotoScreen() {
       permission={permission}
       isDisabled={!request.isOnline}
       onTakePhoto={takePhoto}
-      onPickPhoto={pickPhoto}
+      onPickPhoto={pickPhotos}
     />
   ) : (
     <AiRequestButtons request={request} onSubmit={buildList}>

@@ -21,6 +21,8 @@ export function createAiApi(sendRequest) {
       postInput('/ai/categorize', { names }, 'application/json', options),
     parsePhoto: (jpegBuffer, options) =>
       postInput('/ai/parse-photo', jpegBuffer, 'image/jpeg', options),
+    parseReceipt: (jpegBuffer, options) =>
+      postInput('/ai/parse-receipt', jpegBuffer, 'image/jpeg', options),
     parseVoice: (wavBuffer, options) =>
       postInput('/ai/parse-voice', wavBuffer, 'audio/wav', options),
   };

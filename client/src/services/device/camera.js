@@ -5,7 +5,8 @@ import * as ImagePicker from 'expo-image-picker';
 import { Linking } from 'react-native';
 
 const PICKER_OPTIONS = { mediaTypes: ['images'] };
-const JPEG_QUALITY = 0.85;
+// A noisy 12-megapixel photo can exceed the byte limit at the first quality.
+const JPEG_QUALITIES = [0.85, 0.7, 0.5, 0.3];
 const PAPER_COLOR = 'white';
 
 function getPhotoUri({ canceled, assets }) {
@@ -18,16 +19,40 @@ async function getPendingPhoto() {
   return result?.assets?.[0].uri ?? null;
 }
 
-/** Returns the photo at `uri` as an ArrayBuffer of JPEG, at most 1600 px on its long edge. */
-async function encodePhoto(uri) {
+/** The system's photo picker needs no permission. */
+async function pickPhotos(maxCount) {
+  const { canceled, assets } = await ImagePicker.launchImageLibraryAsync({
+    ...PICKER_OPTIONS,
+    allowsMultipleSelection: maxCount > 1,
+    selectionLimit: maxCount,
+    orderedSelection: true,
+  });
+  return canceled ? [] : assets.map(({ uri }) => uri);
+}
+
+/** Returns the bytes of `image` as JPEG, at the best quality that fits the upload limit. */
+async function saveJpeg(image) {
+  let bytes;
+  for (const compress of JPEG_QUALITIES) {
+    const { base64 } = await image.saveAsync({ format: SaveFormat.JPEG, compress, base64: true });
+    bytes = toByteArray(base64);
+    if (bytes.length <= LIMITS.photoBytes) {
+      break;
+    }
+  }
+  return bytes;
+}
+
+/** Returns the photo at `uri` as an ArrayBuffer of JPEG, at most `edgePixels` on its long edge. */
+async function encodePhoto(uri, { edgePixels = LIMITS.photoEdgePixels } = {}) {
   const context = ImageManipulator.manipulate(uri);
   // The picker's dimensions can be 0, so the size is read from the decoded, upright image.
   let image = await context.renderAsync();
   const { width, height } = image;
-  if (Math.max(width, height) > LIMITS.photoEdgePixels) {
+  if (Math.max(width, height) > edgePixels) {
     image.release();
     const longEdge = width >= height ? 'width' : 'height';
-    image = await context.resize({ [longEdge]: LIMITS.photoEdgePixels }).renderAsync();
+    image = await context.resize({ [longEdge]: edgePixels }).renderAsync();
   }
   // JPEG has no transparency, and a browser would turn it black. Only the web module has `extent`.
   if (context.extent) {
@@ -35,25 +60,20 @@ async function encodePhoto(uri) {
     image.release();
     image = await context.extent(extent).renderAsync();
   }
-  const { base64 } = await image.saveAsync({
-    format: SaveFormat.JPEG,
-    compress: JPEG_QUALITY,
-    base64: true,
-  });
+  const bytes = await saveJpeg(image);
   image.release();
   context.release();
-  return toByteArray(base64).buffer;
+  return bytes.buffer;
 }
 
-/** `takePhoto` and `pickPhoto` resolve to a URI, or to null if the user cancels. */
+/** `takePhoto` resolves to a URI, or to null if the user cancels, and `pickPhotos` to an array. */
 export function createCamera() {
   return {
     getPermission: ImagePicker.getCameraPermissionsAsync,
     requestPermission: ImagePicker.requestCameraPermissionsAsync,
     openSettings: () => Linking.openSettings(),
     takePhoto: async () => getPhotoUri(await ImagePicker.launchCameraAsync(PICKER_OPTIONS)),
-    // The system's photo picker needs no permission.
-    pickPhoto: async () => getPhotoUri(await ImagePicker.launchImageLibraryAsync(PICKER_OPTIONS)),
+    pickPhotos,
     getPendingPhoto,
     encodePhoto,
   };

@@ -1,0 +1,89 @@
+import { storeNameSchema } from '@tallybag/common';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { z } from 'zod';
+import { SPACING } from '../../constants/theme.js';
+import {
+  createAmountTextSchema,
+  createTextSchema,
+  formatAmountField,
+} from '../../hooks/common/forms/fieldSchemas.js';
+import { useFormatters } from '../../hooks/common/useFormatters.js';
+import { useReceiptForm } from '../../hooks/receipts/useReceiptForm.js';
+import { Button } from '../common/controls/Button.js';
+import { FormField } from '../common/forms/FormField.js';
+
+function describeFields(draft, context) {
+  const amountSchema = createAmountTextSchema(context);
+  const describePart = (amountMinor) => ({
+    schema: amountSchema.transform((value) => value ?? 0),
+    text: formatAmountField(amountMinor || null, context),
+  });
+  return {
+    totalMinor: { schema: amountSchema, text: formatAmountField(draft.totalMinor, context) },
+    addedTaxMinor: describePart(draft.addedTaxMinor),
+    orderDiscountMinor: describePart(draft.orderDiscountMinor),
+    storeName: {
+      schema: z.preprocess(
+        (text) => text.trim() || null,
+        createTextSchema(storeNameSchema.nullable(), context),
+      ),
+      text: draft.storeName ?? '',
+    },
+  };
+}
+
+/** Calls `onSave` with the total, tax, discount and store that replace those of `draft`. */
+export function ReceiptTotalsForm({ draft, onDirtyChange, onSave }) {
+  const { t } = useTranslation('receipts');
+  const { getCurrencySymbol } = useFormatters(draft.currency);
+  const { control, submit } = useReceiptForm({
+    currency: draft.currency,
+    describeFields: (context) => describeFields(draft, context),
+    onDirtyChange,
+    onSubmit: onSave,
+  });
+  const amountProps = {
+    control,
+    prefix: getCurrencySymbol(),
+    inputMode: 'decimal',
+    onSubmitEditing: submit,
+  };
+
+  return (
+    <>
+      <FormField
+        {...amountProps}
+        name="totalMinor"
+        label={t('trips:total')}
+        textVariant="display"
+      />
+      <View style={styles.parts}>
+        <FormField
+          {...amountProps}
+          name="addedTaxMinor"
+          label={t('totals.tax')}
+          style={styles.part}
+        />
+        <FormField
+          {...amountProps}
+          name="orderDiscountMinor"
+          label={t('totals.discount')}
+          style={styles.part}
+        />
+      </View>
+      <FormField
+        control={control}
+        name="storeName"
+        label={t('trips:store.name')}
+        autoCapitalize="words"
+      />
+      <Button label={t('apply')} onPress={submit} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  parts: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  part: { flexGrow: 1, flexBasis: 130 },
+});
