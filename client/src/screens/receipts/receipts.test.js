@@ -25,9 +25,9 @@ async function openScan(options) {
   return app;
 }
 
-async function scanReceipt(handleRequest, options) {
+async function scanReceipt(handleRequest, camera = createFakeCamera()) {
   const routes = { 'POST /ai/parse-receipt': handleRequest };
-  const app = await openScan({ isPro: true, routes, ...options });
+  const app = await openScan({ isPro: true, routes, services: { camera } });
   await pressControl('Choose from library');
   return app;
 }
@@ -63,7 +63,7 @@ test('a retry sends only the photo that failed', async () => {
     .mockImplementationOnce(respondWith({ ...RECEIPT, problem: 'no_total', totalMinor: null }))
     .mockImplementationOnce(() => ({ status: 504, data: { code: 'ai_timeout' } }));
   const camera = { ...createFakeCamera(), pickPhotos: async () => ['file:///1', 'file:///2'] };
-  await scanReceipt(handleRequest, { camera });
+  await scanReceipt(handleRequest, camera);
 
   await pressControl('Try again');
 
