@@ -7,9 +7,10 @@ import { PhotoPreview } from '../ai/PhotoPreview.js';
 import { Badge } from '../common/Badge.js';
 import { IconButton } from '../common/controls/IconButton.js';
 
-function describeStatus(photo, t) {
+function describeStatus(photo, isReading, t) {
   if (photo.part === null) {
-    return { label: t('scan.status.unread'), color: 'ai', background: 'aiContainer' };
+    const label = t(isReading ? 'scan.status.reading' : 'scan.status.unread');
+    return { label, color: 'ai', background: 'aiContainer' };
   }
   if (isPhotoRefused(photo)) {
     const label = t(`scan.status.${photo.part.problem}`);
@@ -20,7 +21,7 @@ function describeStatus(photo, t) {
 }
 
 /** The `photos` of `useReceiptScan`, two to a row, each with what was read from it. */
-export function ReceiptPhotos({ photos, onRemove }) {
+export function ReceiptPhotos({ photos, isReading, onRemove }) {
   const { t } = useTranslation('receipts');
 
   function removePhoto(uri) {
@@ -38,7 +39,7 @@ export function ReceiptPhotos({ photos, onRemove }) {
             label={t('scan.photo', { number: index + 1 })}
             isReadable={photo.part?.problem !== 'unreadable_photo'}
           />
-          <Badge {...describeStatus(photo, t)} style={styles.status} />
+          <Badge {...describeStatus(photo, isReading, t)} style={styles.status} />
           <View style={styles.remove}>
             <IconButton
               icon="trash-outline"

@@ -112,7 +112,7 @@ const styles = StyleSheet.create({
     gap: 10,
     paddingVertical: 6,
   },
-  lineContent: { flexGrow: 1, flexBasis: 140 },
+  lineContent: { flexGrow: 1, flexBasis: '66%' },
   text: { flex: 1 },
   name: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   nameText: { flexShrink: 1 },

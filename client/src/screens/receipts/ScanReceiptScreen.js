@@ -40,7 +40,7 @@ export function ScanReceiptScreen({ route }) {
     >
       <AiRequestNotice request={request} fallbackNotice={problemNotice} />
       {photos.length > 0 ? (
-        <ReceiptPhotos photos={photos} onRemove={scan.removePhoto} />
+        <ReceiptPhotos photos={photos} isReading={request.isPending} onRemove={scan.removePhoto} />
       ) : (
         <ReceiptIntroduction isDenied={permission.status === 'denied'} />
       )}

@@ -1,8 +1,11 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { getReceiptFingerprint } from '@tallybag/common';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createFakeCamera } from '../../../test/fakeMedia.js';
 import { createReceipt } from '../../../test/receiptFixtures.js';
 import { findControl, pressControl, renderList, typeText } from '../../../test/renderApp.js';
+import { buyItem } from '../../../test/tripFixtures.js';
 import { listPurchases } from '../../database/spending/purchases.js';
+import { finishTrip } from '../../database/trips/finishTrip.js';
 
 const LIST = {
   items: [
@@ -99,6 +102,23 @@ test('Undo on the summary takes the prices back', async () => {
   await pressControl('Undo');
 
   await waitFor(async () => expect(await getPrices(database)).toEqual(NO_PRICES));
+});
+
+test('a receipt that another shop has is saved only after a question', async () => {
+  const { database, list } = await openScan({
+    isPro: true,
+    routes: { 'POST /ai/parse-receipt': respondWith(RECEIPT) },
+    services: { camera: createFakeCamera() },
+  });
+  await act(async () => {
+    await finishTrip(database, list.id, { receiptFingerprint: getReceiptFingerprint(RECEIPT) });
+    await buyItem(database, list, { name: 'Milk' });
+  });
+  await pressControl('Choose from library');
+
+  await pressControl('Save and finish');
+
+  expect(await screen.findByText('Save this receipt twice?')).toBeOnTheScreen();
 });
 
 test('Back asks before it discards an edit', async () => {
