@@ -26,7 +26,7 @@ test('a photographed receipt gives next week’s list its Planned total', async 
   await expect(page.getByText('Adds up to $15.95')).toBeVisible(READING_TIMEOUT);
   await tapControl(page, 'Save and finish');
   await tapControl(page, 'Done');
-  await page.getByLabel('Add an item').fill('2 milk, soup, eggs, cookies');
+  await page.getByLabel('Add an item').fill('2 Milk, Soup, Eggs, Cookies');
   await page.keyboard.press('Enter');
 
   await expect(getItemRow(page, 'Cookies')).toBeVisible();
