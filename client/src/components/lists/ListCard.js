@@ -14,7 +14,7 @@ import { Touchable } from '../common/controls/Touchable.js';
 import { Card } from '../common/layout/Card.js';
 import { ProgressBar } from '../common/ProgressBar.js';
 import { Text } from '../common/Text.js';
-import { MemberAvatars } from '../sharing/MemberAvatar.js';
+import { getAvatarsWidth, MemberAvatars } from '../sharing/MemberAvatar.js';
 import { SharedBadge } from '../sharing/SharedBadge.js';
 import { ListTypeTile } from './ListTypeTile.js';
 
@@ -38,8 +38,8 @@ export const ListCard = memo(function ListCard({ list, isSelected, onOpen, onRem
     list.name,
     counts,
     newLabel,
-    dueBadge?.label,
     hasSharedBadge && sharedLabel,
+    dueBadge?.label,
     money && `${money.spent} ${money.suffix}`,
     money?.planLabel,
     money?.statusLabel,
@@ -49,46 +49,49 @@ export const ListCard = memo(function ListCard({ list, isSelected, onOpen, onRem
   const removeList = () => onRemove(list);
 
   return (
-    <Touchable
-      aria-label={labelParts.filter(Boolean).join(', ')}
-      accessibilityHint={t('card.hint')}
-      accessibilityActions={[{ name: 'remove', label: removeLabel }]}
-      onAccessibilityAction={removeList}
-      onKeyDown={(event) => event.key === 'Delete' && removeList()}
-      onPress={() => onOpen(list.id)}
-      onLongPress={removeList}
-    >
-      <Card style={isSelected && [styles.selected, { borderColor: colors.primary }]}>
-        <View style={styles.heading}>
-          <ListTypeTile type={list.type} emoji={list.emoji} size={48} />
-          <View style={styles.details}>
-            <View style={styles.titles}>
-              <Text variant="title">{list.name}</Text>
-              <View style={styles.counts}>
-                <Text variant="caption" color="textSecondary">
-                  {counts}
-                  {newLabel && ' · '}
-                  {newLabel && (
-                    <Text variant="label" color="ai">
-                      {newLabel}
-                    </Text>
-                  )}
-                </Text>
-                {hasSharedBadge && <SharedBadge list={list} />}
+    <View>
+      <Touchable
+        aria-label={labelParts.filter(Boolean).join(', ')}
+        accessibilityHint={t('card.hint')}
+        accessibilityActions={[{ name: 'remove', label: removeLabel }]}
+        onAccessibilityAction={removeList}
+        onKeyDown={(event) => event.key === 'Delete' && removeList()}
+        onPress={() => onOpen(list.id)}
+        onLongPress={removeList}
+      >
+        <Card style={isSelected && [styles.selected, { borderColor: colors.primary }]}>
+          <View style={styles.heading}>
+            <ListTypeTile type={list.type} emoji={list.emoji} size={48} />
+            <View style={[styles.details, { paddingRight: getAvatarsWidth(members) }]}>
+              <View style={styles.titles}>
+                <Text variant="title">{list.name}</Text>
+                <View style={styles.counts}>
+                  <Text variant="caption" color="textSecondary">
+                    {counts}
+                    {newLabel && ' · '}
+                    {newLabel && (
+                      <Text variant="label" color="ai">
+                        {newLabel}
+                      </Text>
+                    )}
+                  </Text>
+                  {hasSharedBadge && <SharedBadge list={list} />}
+                </View>
               </View>
+              {dueBadge && <Badge {...dueBadge} />}
             </View>
-            {dueBadge && <Badge {...dueBadge} />}
-            {members.length > 0 && <MemberAvatars members={members} />}
           </View>
-        </View>
-        {bar && (
-          <View style={styles.progress}>
-            <ProgressBar {...bar} />
-            {money && <CardAmounts money={money} />}
-          </View>
-        )}
-      </Card>
-    </Touchable>
+          {bar && (
+            <View style={styles.progress}>
+              <ProgressBar {...bar} />
+              {money && <CardAmounts money={money} />}
+            </View>
+          )}
+        </Card>
+      </Touchable>
+      {/* Inside the button, the initials would count as visible words that its label lacks. */}
+      {members.length > 0 && <MemberAvatars members={members} style={styles.avatars} />}
+    </View>
   );
 });
 
@@ -113,7 +116,8 @@ function CardAmounts({ money: { spent, suffix, status, statusLabel, isPlanOver, 
 const styles = StyleSheet.create({
   selected: { borderWidth: 2, padding: SPACING.lg - 1 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  // Avatars that would leave the name too little room move below it.
+  avatars: { position: 'absolute', top: SPACING.xl, right: SPACING.lg, pointerEvents: 'none' },
+  // A badge that would leave the name too little room moves below it.
   details: {
     flex: 1,
     flexDirection: 'row',

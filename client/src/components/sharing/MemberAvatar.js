@@ -7,6 +7,9 @@ import { Avatar } from '../common/Avatar.js';
 const OWN_TONE = 'primary';
 const OTHER_TONES = ['ai', 'warning', 'violet'];
 const LARGE_SIZE = 36;
+const MAX_AVATAR_COUNT = 3;
+const RING_SIZE = 32;
+const OVERLAP = 8;
 
 /** It follows from the id alone, so a person has one colour on every list and in Spending. */
 function getOtherTone(accountId) {
@@ -29,14 +32,20 @@ export function MemberAvatar({ member: { accountId, displayName }, size = 26 }) 
   );
 }
 
-/** The overlapping avatars of `members`, for use on a card. */
-export function MemberAvatars({ members }) {
+/** Returns the width that `MemberAvatars` takes for `members`. */
+export function getAvatarsWidth(members) {
+  const avatarCount = Math.min(members.length, MAX_AVATAR_COUNT);
+  return avatarCount === 0 ? 0 : avatarCount * (RING_SIZE - OVERLAP) + OVERLAP;
+}
+
+/** The overlapping avatars of the first of `members`, for use on a card. */
+export function MemberAvatars({ members, style }) {
   const colors = useColors();
   return (
-    <View style={styles.avatars}>
-      {members.map((member) => (
+    <View style={[styles.avatars, style]}>
+      {members.slice(0, MAX_AVATAR_COUNT).map((member) => (
         <View key={member.accountId} style={[styles.ring, { backgroundColor: colors.surface }]}>
-          <MemberAvatar member={member} size={28} />
+          <MemberAvatar member={member} size={RING_SIZE - 4} />
         </View>
       ))}
     </View>
@@ -44,6 +53,6 @@ export function MemberAvatars({ members }) {
 }
 
 const styles = StyleSheet.create({
-  avatars: { flexDirection: 'row', paddingLeft: 8 },
-  ring: { marginLeft: -8, padding: 2, borderRadius: RADIUS.full },
+  avatars: { flexDirection: 'row', paddingLeft: OVERLAP },
+  ring: { marginLeft: -OVERLAP, padding: 2, borderRadius: RADIUS.full },
 });
