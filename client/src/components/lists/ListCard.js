@@ -68,13 +68,13 @@ export const ListCard = memo(function ListCard({ list, isSelected, onOpen, onRem
                 <View style={styles.counts}>
                   <Text variant="caption" color="textSecondary">
                     {counts}
-                    {newLabel && ' · '}
-                    {newLabel && (
-                      <Text variant="label" color="ai">
-                        {newLabel}
-                      </Text>
-                    )}
+                    {newLabel && ' ·'}
                   </Text>
+                  {newLabel && (
+                    <Text variant="label" color="ai">
+                      {newLabel}
+                    </Text>
+                  )}
                   {hasSharedBadge && <SharedBadge list={list} />}
                 </View>
               </View>
@@ -126,7 +126,7 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
   },
   titles: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
-  counts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  counts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.xs },
   progress: { gap: SPACING.sm },
   amounts: {
     flexDirection: 'row',
