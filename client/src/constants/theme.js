@@ -111,6 +111,12 @@ export const FONTS = {
 export const TYPOGRAPHY = {
   display: { fontFamily: FONTS.extraBold, fontSize: 32, lineHeight: 40, letterSpacing: -0.8 },
   headline: { fontFamily: FONTS.extraBold, fontSize: 22, lineHeight: 28, letterSpacing: -0.4 },
+  narrowHeadline: {
+    fontFamily: FONTS.extraBold,
+    fontSize: 18,
+    lineHeight: 23,
+    letterSpacing: -0.4,
+  },
   title: { fontFamily: FONTS.bold, fontSize: 17, lineHeight: 22 },
   body: { fontFamily: FONTS.semiBold, fontSize: 16, lineHeight: 21 },
   button: { fontFamily: FONTS.bold, fontSize: 16, lineHeight: 21 },
@@ -120,8 +126,22 @@ export const TYPOGRAPHY = {
   tab: { fontFamily: FONTS.bold, fontSize: 11, lineHeight: 15 },
 };
 
-/** Variants that are large already, or share a fixed row, grow less than the system text size. */
-export const MAX_FONT_SCALES = { display: 1.3, headline: 1.4, tab: 1.2 };
+/**
+ * Text follows the system size up to 200%, beyond which a long word is wider than a phone. Variants
+ * that are large already, or share a fixed row, grow less.
+ */
+export const MAX_FONT_SCALES = {
+  display: 1.3,
+  headline: 1.4,
+  narrowHeadline: 1.25,
+  title: 1.8,
+  body: 2,
+  button: 2,
+  paragraph: 2,
+  label: 2,
+  caption: 2,
+  tab: 1.2,
+};
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, xxxl: 48 };
 

@@ -2,13 +2,16 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
-import { RADIUS, SHADOWS, SIZES, SPACING } from '../../constants/theme.js';
+import { MAX_FONT_SCALES, RADIUS, SHADOWS, SIZES, SPACING } from '../../constants/theme.js';
 import { useAnnouncement } from '../../hooks/common/useAnnouncement.js';
 import { dismissToast, expireToast, useToastStore } from '../../store/useToastStore.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 
 const REDUCED_MOTION_THEME = { animation: { scale: 0 } };
+const MAX_LINE_COUNT = 4;
+// An action that leaves the message less than this width moves below it.
+const MIN_MESSAGE_WIDTH = 170;
 
 /** Shows the current toast. Only the focused screen or the top sheet renders one. */
 export function Toast({ style }) {
@@ -31,6 +34,7 @@ export function Toast({ style }) {
   const action = toast.action && {
     ...toast.action,
     accessibilityLabel: toast.action.label,
+    maxFontSizeMultiplier: MAX_FONT_SCALES.label,
     style: styles.action,
     contentStyle: styles.actionContent,
     labelStyle: styles.actionLabel,
@@ -55,7 +59,7 @@ export function Toast({ style }) {
       >
         <View style={styles.message}>
           <Icon name={toast.icon} color="onInverseSurface" />
-          <Text variant="label" color="onInverseSurface">
+          <Text variant="label" color="onInverseSurface" numberOfLines={MAX_LINE_COUNT}>
             {toast.message}
           </Text>
         </View>
@@ -68,8 +72,21 @@ const styles = StyleSheet.create({
   container: { position: 'absolute', left: SPACING.lg, right: SPACING.lg },
   // The caller positions the container, already inside the safe area.
   wrapper: { position: 'relative', paddingBottom: 0, paddingHorizontal: 0 },
-  toast: { ...SHADOWS.floating, minHeight: SIZES.button, margin: 0, borderRadius: RADIUS.control },
-  content: { justifyContent: 'center', marginVertical: SPACING.sm, marginRight: SPACING.sm },
+  toast: {
+    ...SHADOWS.floating,
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignContent: 'center',
+    minHeight: SIZES.button,
+    margin: 0,
+    borderRadius: RADIUS.control,
+  },
+  content: {
+    minWidth: MIN_MESSAGE_WIDTH,
+    justifyContent: 'center',
+    marginVertical: SPACING.sm,
+    marginRight: SPACING.sm,
+  },
   message: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   action: { marginLeft: SPACING.md, marginRight: 0, borderRadius: RADIUS.control },
   actionContent: { minHeight: SIZES.button },

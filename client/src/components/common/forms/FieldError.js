@@ -1,11 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { HelperText } from 'react-native-paper';
-import { SPACING, TYPOGRAPHY } from '../../../constants/theme.js';
+import { MAX_FONT_SCALES, SPACING, TYPOGRAPHY } from '../../../constants/theme.js';
 import { useAnnouncement } from '../../../hooks/common/useAnnouncement.js';
 import { Icon } from '../Icon.js';
-
-// HelperText stops growing at 150% unless its limit is 0, which means none.
-const NO_FONT_SCALE_LIMIT = 0;
 
 /** Shows and announces `message`; renders nothing without one. */
 export function FieldError({ message, style }) {
@@ -19,7 +16,7 @@ export function FieldError({ message, style }) {
       <HelperText
         type="error"
         padding="none"
-        maxFontSizeMultiplier={NO_FONT_SCALE_LIMIT}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.caption}
         style={styles.message}
       >
         {message}

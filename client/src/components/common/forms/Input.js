@@ -2,7 +2,7 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { useContext } from 'react';
 import { Platform, StyleSheet, TextInput } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { TYPOGRAPHY } from '../../../constants/theme.js';
+import { MAX_FONT_SCALES, TYPOGRAPHY } from '../../../constants/theme.js';
 import { IsInSheetContext } from '../layout/Sheet.js';
 
 /** An unframed, themed text input that works on a screen and in a sheet. */
@@ -13,6 +13,7 @@ export function Input({ style, ...props }) {
   const InputComponent = isInDeviceSheet ? BottomSheetTextInput : TextInput;
   return (
     <InputComponent
+      maxFontSizeMultiplier={MAX_FONT_SCALES.body}
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.primary}
       keyboardAppearance={dark ? 'dark' : 'light'}

@@ -1,12 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { MAX_FONT_SCALES, SPACING } from '../../../constants/theme.js';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SPACING } from '../../../constants/theme.js';
 import { IconButton } from '../controls/IconButton.js';
 import { Text } from '../Text.js';
 
 const LONG_TITLE_LENGTH = 24;
+const NARROW_WINDOW_WIDTH = 360;
 const DISMISS_ICONS = { back: 'chevron-back', close: 'close' };
+
+/** In a narrow window, one word of a full headline can be wider than the space between buttons. */
+function useTitleVariant(title) {
+  const { width } = useWindowDimensions();
+  return width < NARROW_WINDOW_WIDTH || title?.length > LONG_TITLE_LENGTH
+    ? 'narrowHeadline'
+    : 'headline';
+}
 
 /**
  * The header of a stack screen. `dismissal` is 'back', 'close' or null; children are actions, and
@@ -16,6 +25,7 @@ const DISMISS_ICONS = { back: 'chevron-back', close: 'close' };
 export function ScreenHeader({ title, subtitle, dismissal = 'back', onDismiss, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const titleVariant = useTitleVariant(title);
   return (
     <View style={styles.header}>
       {dismissal && (
@@ -28,12 +38,7 @@ export function ScreenHeader({ title, subtitle, dismissal = 'back', onDismiss, c
       )}
       <View style={styles.title}>
         {Boolean(title) && (
-          <Text
-            role="heading"
-            variant={title.length > LONG_TITLE_LENGTH ? 'title' : 'headline'}
-            maxFontSizeMultiplier={MAX_FONT_SCALES.headline}
-            numberOfLines={3}
-          >
+          <Text role="heading" variant={titleVariant} numberOfLines={3}>
             {title}
           </Text>
         )}
