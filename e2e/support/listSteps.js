@@ -14,13 +14,9 @@ export async function openSeededList(page, list) {
   await tapControl(page, list.name);
 }
 
-/** Returns the item names from top to bottom. Recycled rows are not in that order in the DOM. */
+/** Returns the item names from top to bottom. */
 export function readItemNames(page) {
   return page
     .getByRole('checkbox')
-    .evaluateAll((rows) =>
-      rows
-        .sort((first, second) => first.getBoundingClientRect().y - second.getBoundingClientRect().y)
-        .map((row) => row.ariaLabel.split(',')[0]),
-    );
+    .evaluateAll((rows) => rows.map((row) => row.ariaLabel.split(',')[0]));
 }

@@ -12,6 +12,7 @@ import { AccountScreen } from '../screens/account/AccountScreen.js';
 import { AisleOrderScreen } from '../screens/categories/AisleOrderScreen.js';
 import { BackupScreen } from '../screens/backup/BackupScreen.js';
 import { CategoriesScreen } from '../screens/categories/CategoriesScreen.js';
+import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen.js';
 import { ImportTextScreen } from '../screens/ai/ImportTextScreen.js';
 import { JoinListScreen } from '../screens/sharing/JoinListScreen.js';
 import { ListDetailScreen } from '../screens/lists/ListDetailScreen.js';
@@ -30,6 +31,7 @@ import { TemplatesScreen } from '../screens/templates/TemplatesScreen.js';
 import { VoiceAddScreen } from '../screens/ai/VoiceAddScreen.js';
 import { absorbSecondTap } from '../store/useDoubleTapStore.js';
 import { useSheetStore } from '../store/useSheetStore.js';
+import { renderScreenLayout, SCREEN_PRESENTATION } from './browserScreens.js';
 import { LINKING } from './linking.js';
 import { TabNavigator } from './TabNavigator.js';
 
@@ -66,7 +68,12 @@ export function RootNavigator() {
         >
           <Stack.Navigator
             screenListeners={{ focus: absorbSecondTap }}
-            screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
+            screenLayout={renderScreenLayout}
+            screenOptions={{
+              headerShown: false,
+              presentation: SCREEN_PRESENTATION,
+              animation: isMotionReduced ? 'none' : 'default',
+            }}
           >
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="ListDetail" component={ListDetailScreen} />
@@ -75,6 +82,7 @@ export function RootNavigator() {
             <Stack.Screen name="Backup" component={BackupScreen} />
             <Stack.Screen name="Categories" component={CategoriesScreen} />
             <Stack.Screen name="Receipt" component={ReceiptScreen} />
+            <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
             <Stack.Screen name="ReorderLists" component={ReorderListsScreen} />
             <Stack.Screen name="Sections" component={SectionsScreen} />
             <Stack.Screen name="ReorderTasks" component={ReorderTasksScreen} />

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { renderScreenLayout } from './browserScreens.js';
 import { TabBar } from './TabBar.js';
 import { HomeScreen } from '../screens/lists/HomeScreen.js';
 import { RestockScreen } from '../screens/restock/RestockScreen.js';
@@ -9,7 +10,11 @@ const Tab = createBottomTabNavigator();
 
 export function TabNavigator() {
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tab.Navigator
+      screenLayout={renderScreenLayout}
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
       <Tab.Screen name="Lists" component={HomeScreen} />
       <Tab.Screen name="Restock" component={RestockScreen} />
       <Tab.Screen name="Spending" component={SpendingScreen} />

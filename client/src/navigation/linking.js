@@ -8,6 +8,7 @@ export const LINKING = {
         screens: { Lists: '', Restock: 'restock', Spending: 'spending', Settings: 'settings' },
       },
       ListDetail: 'list/:listId',
+      DeleteAccount: 'delete-account',
       JoinList: 'join/:code?',
     },
   },

@@ -7,6 +7,7 @@ import { FormField } from '../common/forms/FormField.js';
 import { Screen } from '../common/layout/Screen.js';
 import { ScreenHeader } from '../common/layout/ScreenHeader.js';
 import { StepHeading } from '../common/layout/StepHeading.js';
+import { LegalLinks } from './LegalLinks.js';
 
 /** `isRenewal` is true when the backend has rejected the token of a signed-in user. */
 export function EmailStep({ initialEmail, isRenewal, onSent }) {
@@ -40,6 +41,7 @@ export function EmailStep({ initialEmail, isRenewal, onSent }) {
           onPress={() => submit()}
         />
       </Card>
+      <LegalLinks />
     </Screen>
   );
 }

@@ -8,6 +8,7 @@ import { Notice } from '../../components/common/Notice.js';
 import { Screen } from '../../components/common/layout/Screen.js';
 import { ScreenHeader } from '../../components/common/layout/ScreenHeader.js';
 import { Text } from '../../components/common/Text.js';
+import { LegalLinks } from '../../components/account/LegalLinks.js';
 import { PaywallFeatures } from '../../components/account/PaywallFeatures.js';
 import { PlanPicker } from '../../components/account/PlanPicker.js';
 import { SPACING } from '../../constants/theme.js';
@@ -118,6 +119,7 @@ export function PaywallScreen({ route }) {
           </Text>
         </>
       )}
+      <LegalLinks />
     </Screen>
   );
 }

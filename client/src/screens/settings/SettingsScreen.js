@@ -5,6 +5,7 @@ import { TabHeader } from '../../components/common/layout/ScreenHeader.js';
 import { SwitchRow } from '../../components/common/controls/SwitchRow.js';
 import { AccountRows } from '../../components/account/AccountRows.js';
 import { DeletedAccountNotice } from '../../components/account/DeletedAccountNotice.js';
+import { LegalLinks } from '../../components/account/LegalLinks.js';
 import { AppearanceCard } from '../../components/settings/AppearanceCard.js';
 import { SubscriptionCard } from '../../components/account/SubscriptionCard.js';
 import { RejectedChangesNotice } from '../../components/sync/RejectedChangesNotice.js';
@@ -41,6 +42,7 @@ export function SettingsScreen({ navigation }) {
           onPress={() => navigation.navigate('Backup')}
         />
       </RowGroup>
+      <LegalLinks />
     </Screen>
   );
 }
