@@ -3,10 +3,13 @@ import { restoreBackup } from '../client/src/database/backup/restoreBackup.js';
 import { checkItem } from '../client/src/database/items/checkItems.js';
 import { updateItem } from '../client/src/database/items/items.js';
 import { deleteList } from '../client/src/database/lists/lists.js';
+import { prepareReceipt } from '../client/src/database/receipts/prepareReceipt.js';
+import { saveReceipt } from '../client/src/database/receipts/saveReceipt.js';
 import { deletePurchase } from '../client/src/database/spending/purchases.js';
 import { getSpending } from '../client/src/database/spending/spending.js';
 import { finishTrip, undoFinishTrip } from '../client/src/database/trips/finishTrip.js';
 import { updateTrip } from '../client/src/database/trips/trips.js';
+import { createReceipt } from '../client/test/receiptFixtures.js';
 import { getSpendingTotal } from '../client/test/spendingFixtures.js';
 import { buyItem, describeRows, listSpendingTrips } from '../client/test/tripFixtures.js';
 import {
@@ -55,6 +58,24 @@ test("a guest's trip reaches the owner with its buyer", async () => {
   expect(await listSpendingTrips(owner.database)).toMatchObject([
     { totalMinor: 1020, buyerName: expect.any(String) },
   ]);
+});
+
+test("the owner's receipt completes a guest's trip for both", async () => {
+  const { owner, guest, trip } = await createSharedTrip();
+  const receipt = createReceipt([
+    ['MILK', 179],
+    ['COFFEE', 899],
+    ['COOKIES', 349],
+  ]);
+
+  await saveReceipt(
+    owner.database,
+    await prepareReceipt(owner.database, { tripId: trip.id }, receipt),
+  );
+  await syncAll(owner, guest);
+
+  expect(await getTotals(owner, guest)).toEqual([1427, 1427]);
+  expect(await listSpendingTrips(guest.database)).toMatchObject([{ linesMinor: 1427 }]);
 });
 
 test('Me counts a trip, with all its lines, for the member who finished it', async () => {

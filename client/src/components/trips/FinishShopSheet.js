@@ -1,4 +1,10 @@
-import { formatItemName, getListTraits, planListTrip } from '@tallybag/common';
+import {
+  formatItemName,
+  getDistinctStores,
+  getListTraits,
+  getPurchaseStore,
+  planListTrip,
+} from '@tallybag/common';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -34,7 +40,7 @@ export function FinishShopSheet({ isOpen, onClose, ...props }) {
 }
 
 function findOnlyStore(purchases) {
-  const stores = [...new Set(purchases.map(({ store }) => store).filter(Boolean))];
+  const stores = getDistinctStores(purchases.map(getPurchaseStore));
   return stores.length === 1 ? stores[0] : null;
 }
 

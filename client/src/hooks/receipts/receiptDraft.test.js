@@ -1,5 +1,4 @@
 import { assignReceiptLines, getProductKey } from '@tallybag/common';
-import { expect, test } from 'vitest';
 
 import { createReceipt } from '../../../test/receiptFixtures.js';
 import {
