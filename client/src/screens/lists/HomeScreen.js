@@ -19,7 +19,8 @@ export function HomeScreen() {
   const lists = useListSummaries();
   const isTwoPane = useIsTwoPane();
   const isFocused = useIsFocused();
-  const { selectedListId, isListPaneActive } = useSelectedListStore();
+  const selectedListId = useSelectedListStore((state) => state.selectedListId);
+  const isListPaneActive = useSelectedListStore((state) => state.isListPaneActive);
   const selectedList = lists?.find((list) => list.id === selectedListId);
   const isListAlone = !isTwoPane && isListPaneActive && Boolean(selectedList);
   useAndroidBack(isListAlone && isFocused, activateHomePane);
