@@ -145,5 +145,5 @@ test('a computer adds, checks and edits with the keyboard', async ({ openDevice 
   await getItemRow(page, 'Milk').press('Space');
 
   await expect(page.getByRole('button', { name: /^Groceries, 0 open/ })).toBeVisible();
-  await expect(page.getByText('Planned $1.20')).toBeVisible();
+  await expect(page.getByText('Planned $1.20').last()).toBeVisible();
 });
