@@ -52,7 +52,7 @@ export function createAiEngine({ speechModelDirectory: modelDirectory } = {}) {
   function parsePhoto(bytes, options, signal) {
     return photoPool.admitRequest(async () => {
       // Validated before it is queued, so that a rejection does not wait for other photos.
-      await validatePhoto(bytes);
+      await validatePhoto(bytes, { format: options?.format });
       return photoPool.runTask('parsePhoto', { input: bytes, options, signal });
     });
   }

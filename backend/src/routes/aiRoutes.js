@@ -6,6 +6,7 @@ import { createConcurrencyGuard } from './createConcurrencyGuard.js';
 import { requirePro } from './guards.js';
 
 const JPEG_CONTENT_TYPES = ['image/jpeg'];
+const PNG_CONTENT_TYPE = 'image/png';
 const WAV_CONTENT_TYPES = ['audio/wav', 'audio/wave', 'audio/x-wav', 'audio/vnd.wave'];
 
 function isLocale(value) {
@@ -34,6 +35,12 @@ const namesRequestSchema = z.object({
     .array(z.string().trim().min(1).max(LIMITS.itemNameLength))
     .max(LIMITS.categorizeNameCount),
 });
+
+function getFormatOptions({ headers }) {
+  return headers['content-type'].toLowerCase().startsWith(PNG_CONTENT_TYPE)
+    ? { format: 'PNG' }
+    : {};
+}
 
 /** Calls `runEngine(options, signal)`, and aborts it on a disconnect or after `timeoutMs`. */
 async function runWithCancellation({ request, reply, timeoutMs }, runEngine) {
@@ -71,7 +78,7 @@ export async function addAiRoutes(app, { pool, aiEngine, config }) {
   function createHandler(runEngine) {
     return (request, reply) =>
       runWithCancellation({ request, reply, timeoutMs: config.aiTimeoutMs }, (options, signal) =>
-        runEngine(request.body, options, signal),
+        runEngine(request.body, { ...options, ...getFormatOptions(request) }, signal),
       );
   }
 
@@ -120,7 +127,7 @@ export async function addAiRoutes(app, { pool, aiEngine, config }) {
 
   registerMediaRoute({
     path: '/ai/parse-photo',
-    contentTypes: JPEG_CONTENT_TYPES,
+    contentTypes: [...JPEG_CONTENT_TYPES, PNG_CONTENT_TYPE],
     bodyLimit: LIMITS.photoBytes,
     runEngine: aiEngine.parsePhoto,
   });

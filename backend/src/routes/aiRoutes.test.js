@@ -20,6 +20,7 @@ const delayedEngine = createFixedAiEngine({ mode: 'delay' });
 const aiEngine = {
   ...fixedEngine,
   parseText: vi.fn(fixedEngine.parseText),
+  parsePhoto: vi.fn(fixedEngine.parsePhoto),
   parseVoice: vi.fn(fixedEngine.parseVoice),
 };
 
@@ -129,6 +130,12 @@ test.each([
   const response = await postAiRequest(path, { body: Buffer.alloc(limitMebibytes * MEBIBYTE + 1) });
 
   expect(getStatusAndCode(response)).toEqual([413, 'media_too_large']);
+});
+
+test('a photo sent as image/png is read as a PNG', async () => {
+  await postAiRequest('/ai/parse-photo', { headers: { 'content-type': 'image/png' } });
+
+  expect(aiEngine.parsePhoto.mock.lastCall[1]).toEqual({ format: 'PNG' });
 });
 
 test('audio sent to the photo route returns 415', async () => {

@@ -62,13 +62,14 @@ function listSkipReasons(rows, listType) {
 }
 
 /**
- * Returns the entries of the list in a JPEG photo, in reading order, each with a `confidence`.
- * `options` is as for `parseText`, plus a `signal` whose `throwIfAborted` stops the work. Do not
- * terminate the calling thread instead: that aborts the process. Invalid input throws a MediaError.
+ * Returns the entries of the list in a photo, in reading order, each with a `confidence`.
+ * `options` is as for `parseText`, plus the `format` ('JPEG' by default, or 'PNG') and a `signal`
+ * whose `throwIfAborted` stops the work. Do not terminate the calling thread instead: that aborts
+ * the process. Invalid input throws a MediaError.
  */
-export async function parsePhoto(jpegBytes, { signal, ...options } = {}) {
-  await validatePhoto(jpegBytes);
-  const image = await decodeImage(jpegBytes);
+export async function parsePhoto(bytes, { signal, format, ...options } = {}) {
+  await validatePhoto(bytes, { format });
+  const image = await decodeImage(bytes);
   const segments = await readPage(image, { listType: options.listType, signal });
 
   const markedRows = arrangeRows(segments.filter(({ confidence }) => confidence >= MIN_CONFIDENCE));

@@ -25,6 +25,17 @@ test('gives a printed catalog word a confidence above the threshold of Review', 
   expect(entry.confidence).toBeGreaterThan(0.6);
 });
 
+test.each(['srgb', 'b-w'])('reads black text on a transparent PNG in %s', async (colorSpace) => {
+  const photo = await createListPhoto([NAMES]);
+  const opacity = await sharp(photo).threshold().negate().toColourspace('b-w').png().toBuffer();
+  const { width, height } = await sharp(photo).metadata();
+  const create = { width, height, channels: 3, background: 'black' };
+  const ink = await sharp({ create }).joinChannel(opacity).png().toBuffer();
+  const png = await sharp(ink).toColourspace(colorSpace).toBuffer();
+
+  expect(await parseNames(png, { format: 'PNG' })).toEqual(NAMES);
+});
+
 test('omits the title and the row numbers', async () => {
   const photo = await createListPhoto([
     ['Shopping list', '1. Bananas', '2. Olive oil', '3. Coffee'],

@@ -15,8 +15,11 @@ export function openImage({ data, width, height }) {
   return sharp(data, { raw: { width, height, channels: CHANNEL_COUNT } });
 }
 
-export function decodeImage(jpegBytes) {
-  return renderImage(sharp(jpegBytes).autoOrient().toColourspace('srgb'));
+/** Transparent pixels become white. */
+export function decodeImage(bytes) {
+  return renderImage(
+    sharp(bytes).autoOrient().flatten({ background: 'white' }).toColourspace('srgb'),
+  );
 }
 
 export function rotateImage(image, degrees) {

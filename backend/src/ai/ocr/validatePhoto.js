@@ -2,18 +2,24 @@ import { LIMITS } from '@tallybag/common';
 import sharp from 'sharp';
 import { MediaError } from '../MediaError.js';
 
-const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
+const SIGNATURES = {
+  JPEG: Buffer.from([0xff, 0xd8, 0xff]),
+  PNG: Buffer.from([0x89, 0x50, 0x4e, 0x47]),
+};
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 // libvips would otherwise keep recently decoded photos in memory.
 sharp.cache(false);
 
 function rejectCorruptPhoto() {
-  throw new MediaError('invalid_media', 'The JPEG image is truncated or corrupt');
+  throw new MediaError('invalid_media', 'The image is truncated or corrupt');
 }
 
-/** Throws a MediaError unless `bytes` is a complete JPEG image within the size limits. */
-export async function validatePhoto(bytes, { maxEdgePixels = LIMITS.photoEdgePixels } = {}) {
+/** Throws a MediaError unless `bytes` is a complete image in `format` within the size limits. */
+export async function validatePhoto(
+  bytes,
+  { format = 'JPEG', maxEdgePixels = LIMITS.photoEdgePixels } = {},
+) {
   if (bytes.length === 0) {
     throw new MediaError('empty_media', 'The photo is empty');
   }
@@ -22,9 +28,10 @@ export async function validatePhoto(bytes, { maxEdgePixels = LIMITS.photoEdgePix
     const message = `The photo must be at most ${limit}, received ${bytes.length} bytes`;
     throw new MediaError('media_too_large', message);
   }
-  // sharp would accept PNG, SVG and other formats too.
-  if (!JPEG_SIGNATURE.equals(bytes.subarray(0, JPEG_SIGNATURE.length))) {
-    throw new MediaError('invalid_media', 'The photo is not a JPEG image');
+  // sharp would accept SVG and other formats too.
+  const signature = SIGNATURES[format];
+  if (!signature.equals(bytes.subarray(0, signature.length))) {
+    throw new MediaError('invalid_media', `The photo is not a ${format} image`);
   }
 
   const header = sharp(bytes, { limitInputPixels: false });
@@ -35,6 +42,6 @@ export async function validatePhoto(bytes, { maxEdgePixels = LIMITS.photoEdgePix
     throw new MediaError('media_too_large', message);
   }
 
-  // A thumbnail reads all of the scan data, at an eighth of the resolution.
+  // A thumbnail reads all of the data, and a JPEG's at an eighth of the resolution.
   await sharp(bytes).resize(1, 1, { fit: 'fill' }).raw().toBuffer().catch(rejectCorruptPhoto);
 }

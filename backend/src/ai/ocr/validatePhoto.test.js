@@ -18,6 +18,18 @@ test('accepts a long edge of maxEdgePixels', async () => {
   await expect(validatePhoto(largePhoto, { maxEdgePixels: 2000 })).resolves.toBeUndefined();
 });
 
+test('rejects a JPEG that is labelled as a PNG', async () => {
+  await expect(validatePhoto(photo, { format: 'PNG' })).rejects.toThrow('not a PNG image');
+});
+
+test('rejects a truncated PNG', async () => {
+  const png = await sharp(photo).png().toBuffer();
+
+  await expect(validatePhoto(png.subarray(0, png.length / 2), { format: 'PNG' })).rejects.toThrow(
+    'truncated or corrupt',
+  );
+});
+
 test.each([
   ['an empty body', () => Buffer.alloc(0), 'empty_media'],
   ['text', () => Buffer.from('milk, eggs'), 'invalid_media'],

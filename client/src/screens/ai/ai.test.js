@@ -10,6 +10,10 @@ const ENTRIES = [
   { name: 'flour', quantity: 500, unit: 'g', categoryId: 'pantry', confidence: 0.4 },
 ];
 const respondWithEntries = () => ({ data: ENTRIES });
+const SKIPPED_ENTRY = { name: 'milk', isSkipped: true, skipReason: 'declined' };
+const respondWithSkippedText = ({ params }) => ({
+  data: params.includeSkipped ? [...ENTRIES, SKIPPED_ENTRY] : ENTRIES,
+});
 const createFailure = (status, code) => () => ({ status, data: { code } });
 
 async function openEntry(title, { list = {}, ...options }) {
@@ -17,6 +21,14 @@ async function openEntry(title, { list = {}, ...options }) {
   await pressControl('Quick actions');
   await pressControl(title);
   return app;
+}
+
+async function chooseNewTasksList() {
+  await pressControl('Add to');
+  await pressControl('New list', 'radio');
+  await pressControl('Name and type');
+  await pressControl('Tasks', 'radio');
+  await pressControl('Save');
 }
 
 async function importText(handleRequest, { routes, ...options } = {}) {
@@ -149,14 +161,21 @@ describe('Voice add', () => {
       }),
       'POST /ai/parse-text': ({ data }) => ({ data: [{ name: JSON.parse(data).text }] }),
     });
-    await pressControl('Add to');
-    await pressControl('New list', 'radio');
-    await pressControl('Name and type');
-    await pressControl('Tasks', 'radio');
 
-    await pressControl('Save');
+    await chooseNewTasksList();
 
     expect(await findControl('Book a haircut', 'checkbox')).toBeChecked();
+  });
+
+  test('offers a declined item as skipped text', async () => {
+    await dictatePhrase({
+      'POST /ai/parse-voice': () => ({ data: { transcript: 'eggs, we still have milk' } }),
+      'POST /ai/parse-text': respondWithSkippedText,
+    });
+
+    await pressControl('Skipped text');
+
+    expect(await findControl('Make an item: Milk')).toBeEnabled();
   });
 
   test('keeps the transcript after Cancel', async () => {
@@ -192,6 +211,33 @@ test('Scan photo reads a library photo while the camera is denied', async () => 
   await pressControl('Choose from library');
 
   expect(await screen.findAllByRole('checkbox')).toHaveLength(2);
+});
+
+test('Scan photo offers the rows that it skipped', async () => {
+  await openEntry('Scan photo', {
+    routes: { 'POST /ai/parse-photo': respondWithSkippedText },
+    services: { camera: createFakeCamera() },
+  });
+  await pressControl('Choose from library');
+
+  await pressControl('Skipped text');
+
+  expect(await findControl('Make an item: Milk')).toBeEnabled();
+});
+
+test('Scan photo sends the photo again when Review changes the list type', async () => {
+  const respondByType = ({ params }) => ({
+    data: [{ name: params.listType === 'tasks' ? 'call mum' : 'calamari' }],
+  });
+  await openEntry('Scan photo', {
+    routes: { 'POST /ai/parse-photo': respondByType },
+    services: { camera: createFakeCamera() },
+  });
+  await pressControl('Choose from library');
+
+  await chooseNewTasksList();
+
+  expect(await findControl('Call mum', 'checkbox')).toBeChecked();
 });
 
 test('Scan photo offers the photo that was taken while the process was terminated', async () => {

@@ -66,7 +66,7 @@ function isHeading(line, [previousLine, nextLine], { listType, canBeGroup }) {
   if (!canBeHeading(line)) {
     return false;
   }
-  const isProduct = findCatalogEntry(text) !== null && !isGroupName(text);
+  const isProduct = findCatalogEntry(text.replace(/ \S*\d.*/, '')) !== null && !isGroupName(text);
   if (hasListMarker(nextLine) || (line.isBold && !nextLine.isBold)) {
     const followsGroup = previousLine?.kind === 'title' || previousLine?.marker === nextLine.marker;
     const startsGroup = startsBlock || (followsGroup && !isProduct && !startsTask(text));

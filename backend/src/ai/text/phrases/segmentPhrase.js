@@ -64,8 +64,12 @@ function isDictation(tokens, isTranscript) {
   const [nameCount, unknownCount, linkCount] = ['name', 'unknown', 'link'].map(countTokens);
   const followsName = (test) =>
     tokens.some((token, index) => tokens[index - 1]?.entry && test(token, index));
+  // In a typed line, "a" more often joins one name: "book a haircut".
   const hasLaterAmount = followsName(
-    (token, index) => isLeadingAmount(tokens, index) && findNextNoun(tokens, index)?.entry,
+    ({ text }, index) =>
+      (isTranscript || !/^an?$/i.test(text)) &&
+      isLeadingAmount(tokens, index) &&
+      findNextNoun(tokens, index).entry,
   );
   // A typed amount starts one ingredient, whose name can be long: "2 cups brown rice cereal".
   const isIngredient = /^\p{N}/u.test(tokens[0]?.text);
