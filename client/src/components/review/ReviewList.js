@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { getListTraits } from '@tallybag/common';
+import { formatItemName, getListTraits } from '@tallybag/common';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -65,7 +65,12 @@ export function ReviewList({ review, list, header, onEditRow, onAddRow }) {
   function renderCell({ item: cell }) {
     switch (cell.type) {
       case 'heading':
-        return <ReviewHeading title={cell.title ?? t('review.items')} count={cell.count} />;
+        return (
+          <ReviewHeading
+            title={cell.title ? formatItemName(cell.title) : t('review.items')}
+            count={cell.count}
+          />
+        );
       case 'atHomeHeading':
         return <ReviewHeading title={t('review.atHome')} count={cell.count} />;
       case 'skippedHeading': {

@@ -18,8 +18,10 @@ export function usePhotoScan() {
   function submitPhoto(uri) {
     request.submit({
       async fetchEntries(options) {
-        const jpegBuffer = await camera.encodePhoto(uri).catch(throwUnreadablePhoto);
-        return apiClient.ai.parsePhoto(jpegBuffer, options);
+        const imageBuffer = await camera
+          .encodePhoto(uri, { allowsPng: true })
+          .catch(throwUnreadablePhoto);
+        return apiClient.ai.parsePhoto(imageBuffer, options);
       },
     });
   }

@@ -1,5 +1,11 @@
 import { LIMITS } from '@tallybag/common';
 
+const PNG_FIRST_BYTE = 0x89;
+
+function getImageType(imageBuffer) {
+  return new Uint8Array(imageBuffer)[0] === PNG_FIRST_BYTE ? 'image/png' : 'image/jpeg';
+}
+
 export function createAiApi(sendRequest) {
   function postInput(url, data, contentType, options = {}) {
     const { signal, listType, locale, currency, now, includeSkipped } = options;
@@ -19,8 +25,8 @@ export function createAiApi(sendRequest) {
       postInput('/ai/parse-text', { text }, 'application/json', options),
     categorize: (names, options) =>
       postInput('/ai/categorize', { names }, 'application/json', options),
-    parsePhoto: (jpegBuffer, options) =>
-      postInput('/ai/parse-photo', jpegBuffer, 'image/jpeg', options),
+    parsePhoto: (imageBuffer, options) =>
+      postInput('/ai/parse-photo', imageBuffer, getImageType(imageBuffer), options),
     parseReceipt: (jpegBuffer, options) =>
       postInput('/ai/parse-receipt', jpegBuffer, 'image/jpeg', options),
     parseVoice: (wavBuffer, options) =>

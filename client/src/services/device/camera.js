@@ -6,7 +6,13 @@ import { Linking } from 'react-native';
 
 const PICKER_OPTIONS = { mediaTypes: ['images'] };
 // A noisy 12-megapixel photo can exceed the byte limit at the first quality.
-const JPEG_QUALITIES = [0.85, 0.7, 0.5, 0.3];
+const JPEG_ENCODINGS = [0.85, 0.7, 0.5, 0.3].map((compress) => ({
+  format: SaveFormat.JPEG,
+  compress,
+}));
+const PNG_ENCODING = { format: SaveFormat.PNG };
+/** The picker's file has the extension of its format. These formats can be transparent. */
+const TRANSPARENT_FORMAT_URI = /\.(?:png|webp|gif)$/i;
 const PAPER_COLOR = 'white';
 
 function getPhotoUri({ canceled, assets }) {
@@ -30,11 +36,11 @@ async function pickPhotos(maxCount) {
   return canceled ? [] : assets.map(({ uri }) => uri);
 }
 
-/** Returns the bytes of `image` as JPEG, at the best quality that fits the upload limit. */
-async function saveJpeg(image) {
+/** Returns the bytes of `image` in the first of `encodings` that fits the upload limit. */
+async function saveImage(image, encodings) {
   let bytes;
-  for (const compress of JPEG_QUALITIES) {
-    const { base64 } = await image.saveAsync({ format: SaveFormat.JPEG, compress, base64: true });
+  for (const encoding of encodings) {
+    const { base64 } = await image.saveAsync({ ...encoding, base64: true });
     bytes = toByteArray(base64);
     if (bytes.length <= LIMITS.photoBytes) {
       break;
@@ -43,8 +49,11 @@ async function saveJpeg(image) {
   return bytes;
 }
 
-/** Returns the photo at `uri` as an ArrayBuffer of JPEG, at most `edgePixels` on its long edge. */
-async function encodePhoto(uri, { edgePixels = LIMITS.photoEdgePixels } = {}) {
+/**
+ * Returns the photo at `uri` as an ArrayBuffer of JPEG, at most `edgePixels` on its long edge. With
+ * `allowsPng`, an image that can be transparent is PNG, since Android's JPEG would turn it black.
+ */
+async function encodePhoto(uri, { edgePixels = LIMITS.photoEdgePixels, allowsPng = false } = {}) {
   const context = ImageManipulator.manipulate(uri);
   // The picker's dimensions can be 0, so the size is read from the decoded, upright image.
   let image = await context.renderAsync();
@@ -60,7 +69,8 @@ async function encodePhoto(uri, { edgePixels = LIMITS.photoEdgePixels } = {}) {
     image.release();
     image = await context.extent(extent).renderAsync();
   }
-  const bytes = await saveJpeg(image);
+  const isPng = allowsPng && TRANSPARENT_FORMAT_URI.test(uri);
+  const bytes = await saveImage(image, isPng ? [PNG_ENCODING, ...JPEG_ENCODINGS] : JPEG_ENCODINGS);
   image.release();
   context.release();
   return bytes.buffer;
