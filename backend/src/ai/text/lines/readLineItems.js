@@ -18,7 +18,7 @@ const CLAUSE_BREAK =
 const PLAIN_LINE = /^(?=.*\d)(?!.* and )[\w ./]+$/;
 const INLINE_MARKER = / (?:[-–—*]|\p{Emoji_Presentation}\ufe0f?) /u;
 const SUPPLY_VERB =
-  /^(?:buy|get|pack|need|grab|add|pick up|don['’]?t|remember|i|we|also|then)\b|\bbring\b/i;
+  /^(?:buy|get|pack|need|grab|add|pick up|don['’]?t|remember|i|we|also|then)\b|\b(?:bring|(?:you|to) pack)\b/i;
 const STATEMENT = /^(?:i|we|he|she|they|it|that|there)\b(?![-.]|['’]ll| will| still need)/i;
 const TAP_WATER = /^(?:(?:cold|cool|warm|lukewarm|hot|boiling|boiled|tap|iced?|filtered) )*water$/i;
 /** The items after one of these labels or headings are not to be bought. */

@@ -64,17 +64,15 @@ function isDictation(tokens, isTranscript) {
   const [nameCount, unknownCount, linkCount] = ['name', 'unknown', 'link'].map(countTokens);
   const followsName = (test) =>
     tokens.some((token, index) => tokens[index - 1]?.entry && test(token, index));
-  // In a typed line, "a" more often joins one name: "book a haircut".
+  // A typed "book a haircut" is one item.
+  const isTypedPhrase = !isTranscript && tokens.length === 3 && /^an?$/i.test(tokens[1].text);
   const hasLaterAmount = followsName(
-    ({ text }, index) =>
-      (isTranscript || !/^an?$/i.test(text)) &&
-      isLeadingAmount(tokens, index) &&
-      findNextNoun(tokens, index).entry,
+    (token, index) => isLeadingAmount(tokens, index) && findNextNoun(tokens, index).entry,
   );
   // A typed amount starts one ingredient, whose name can be long: "2 cups brown rice cereal".
   const isIngredient = /^\p{N}/u.test(tokens[0]?.text);
   if (
-    hasLaterAmount ||
+    (hasLaterAmount && !isTypedPhrase) ||
     (!isIngredient && nameCount - countTokens('connector') >= MIN_DICTATED_NAME_COUNT)
   ) {
     return unknownCount <= nameCount && linkCount < nameCount / 2;

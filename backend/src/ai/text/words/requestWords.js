@@ -28,7 +28,7 @@ export const REQUEST_VERBS = createPhraseSet(`
   add, adding, put, putting, include, buy, buying, get, getting, grab, grabbing, pick up, picking up,
   need, needs, want, wants, out of, low on, short on, dont forget, the last of, store for, shop for,
   shops for, asked for, asking for, would like, craving, could use, good to have, nice to have,
-  should bring, must bring, could bring, to bring, should pack
+  should bring, must bring, could bring, to bring, should pack, out for
 `);
 
 /** Other prefixes after which the rest of the sentence names items. */
