@@ -42,10 +42,16 @@ export function getDiscountStyle({ kind, amountMinor }) {
   return ['saving', 'discount', 'depositReturn'].includes(kind) ? kind : null;
 }
 
+/** A sale price above that of `line` is for a larger amount, such as a kilogram. */
+function applySalePrice(line, { amountMinor }) {
+  line.amountMinor = Math.min(line.amountMinor, amountMinor);
+}
+
 /**
  * Returns the `lines` of `entries` after their discounts, and the `orderDiscountMinor` that belongs
  * to no line, of which `leadingDiscountMinor` is above the first line.
- * A discount whose style is not in `appliedStyles` only informs.
+ * A discount whose style is not in `appliedStyles` only informs. The style `salePrice` replaces the
+ * amount of the line above it.
  */
 export function applyDiscounts(entries, appliedStyles) {
   const lines = [];
@@ -53,7 +59,11 @@ export function applyDiscounts(entries, appliedStyles) {
   let leadingDiscountMinor = 0;
   for (const entry of entries) {
     const style = getDiscountStyle(entry);
-    if (!style) {
+    if (!style && entry.kind === 'salePrice' && lines.length > 0) {
+      if (appliedStyles.includes('salePrice')) {
+        applySalePrice(lines.at(-1), entry);
+      }
+    } else if (!style) {
       lines.push({ ...entry });
     } else if (appliedStyles.includes(style)) {
       const line = findDiscountedLine(entry, lines);

@@ -26,6 +26,12 @@ function listUnpricedNeighbors(rows, index, step) {
   return neighbors;
 }
 
+/** Returns the unpriced name above the sale price in `rows[index]`, past any regular price. */
+function findSaleNameRow(rows, index, usedRows) {
+  const row = rows.slice(0, index).findLast(({ kind }) => kind !== 'information');
+  return row && !row.amount && !usedRows.has(row) && isNameRow(row) ? row : null;
+}
+
 function createEntry(rows, index, { usedRows, decimals }) {
   const row = rows[index];
   const listUnused = (step) =>
@@ -35,7 +41,8 @@ function createEntry(rows, index, { usedRows, decimals }) {
   const { name, ...ownQuantity } = splitQuantity(row.label, Math.abs(amountMinor), decimals);
 
   const nameRows = amountMinor < 0 ? rowsAbove.slice(0, 1) : [...rowsAbove, ...rowsBelow];
-  const nameRow = isName(name) ? row : (nameRows.find(isNameRow) ?? row);
+  const saleNameRow = row.kind === 'salePrice' ? findSaleNameRow(rows, index, usedRows) : null;
+  const nameRow = saleNameRow ?? (isName(name) ? row : (nameRows.find(isNameRow) ?? row));
   const label = nameRow === row ? name : nameRow.label;
 
   // A quantity row stands above its item in some shops and below it in others.
@@ -49,7 +56,7 @@ function createEntry(rows, index, { usedRows, decimals }) {
     nameRow,
     label,
     text: formatName(label),
-    kind: row.kind ?? nameRow.kind,
+    kind: saleNameRow ? null : (row.kind ?? nameRow.kind),
     amountMinor,
     quantity,
     unit,

@@ -8,11 +8,13 @@ const NO_SUMMARY = { totalMinor: null, addedTaxMinor: 0, discountMinor: 0, extra
 
 // Some savings are subtracted and some only inform. The most frequent conventions are first.
 const APPLIED_DISCOUNT_STYLES = [
+  ['negative', 'negativeSaving', 'discount', 'depositReturn', 'salePrice'],
   ['negative', 'negativeSaving', 'discount', 'depositReturn'],
   ['negative', 'negativeSaving'],
   ['negative', 'negativeSaving', 'discount', 'depositReturn', 'saving'],
   ['negative', 'discount', 'depositReturn'],
   ['negative'],
+  ['salePrice'],
   [],
 ];
 

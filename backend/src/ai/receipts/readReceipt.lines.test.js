@@ -186,3 +186,23 @@ test.each([
 
   expect(line).toBe('MEMBER | 100');
 });
+
+describe('a sale price', () => {
+  test.each([
+    ['replaces the price above it', ['COLA           7.99', ' Sale price    5.99']],
+    [
+      'replaces the price when its saving follows',
+      ['COLA           7.99', ' Member price  5.99', ' You saved     2.00'],
+    ],
+    ['only informs when it repeats the price', ['COLA           5.99', ' Sale price    5.99']],
+    [
+      'only informs when its saving is subtracted',
+      ['COLA           7.99', ' Sale price    5.99', ' Savings      -2.00'],
+    ],
+    ['prices the name above it', ['COLA', ' Reg price     7.99', ' Sale price    5.99']],
+  ])('%s', async (_, rows) => {
+    const text = ['BREAD          9.00', ...rows, 'TOTAL         14.99'].join('\n');
+
+    expect(await readLines(text)).toEqual(['BREAD | 900', 'COLA | 599']);
+  });
+});

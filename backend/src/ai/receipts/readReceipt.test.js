@@ -23,16 +23,17 @@ const listAmounts = ({ lines }) => lines.map(({ amountMinor }) => amountMinor);
 test.each([
   ['added tax', ['SUBTOTAL 10.00', 'TAX 0.80', 'TOTAL 10.80'], [1080, 80, 0]],
   ['tax without a subtotal', ['TAX 0.80', '**** BALANCE 10.80'], [1080, 80, 0]],
-  ['two taxes', ['GST 5% 0.50', 'PST 7% 0.70', 'TOTAL 11.20'], [1120, 120, 0]],
+  ['two taxes', ['GST 5% 0.50', 'PST 7% 0.70', 'TOTAL 11.20'], [1120, 120, 0], 'CAD'],
   [
     'taxes and their sum',
     ['GST 0.50', 'PST 0.70', 'TOTAL TAX 1.20', 'TOTAL 11.20'],
     [1120, 120, 0],
+    'CAD',
   ],
   ['a misread tax', ['SUBTOTAL 10.00', 'HSI 0.80', 'TOTAL 10.80'], [1080, 80, 0]],
   ['an unread tax', ['SUBTOTAL 10.00', 'TOTAL 10.80', 'VISA 10.80'], [1080, 80, 0]],
-  ['included tax', ['VAT 20% 1.67', 'TOTAL 10.00'], [1000, 0, 0]],
-  ['tax below the total', ['TOTAL 10.00', 'GST INCLUDED 0.91'], [1000, 0, 0]],
+  ['included tax', ['VAT 20% 1.67', 'TOTAL 10.00'], [1000, 0, 0], 'GBP'],
+  ['tax below the total', ['TOTAL 10.00', 'GST INCLUDED 0.91'], [1000, 0, 0], 'AUD'],
   ['net and tax', ['NETTO 8.40', 'MWST 19% 1.60', 'SUMME 10.00'], [1000, 0, 0]],
   ['an order discount', ['SUBTOTAL 10.00', 'COUPON -2.00', 'TOTAL 8.00'], [800, 0, 200]],
   ['a percentage of the order', ['10% OFF -1.00', 'TOTAL 9.00'], [900, 0, 100]],
@@ -47,8 +48,8 @@ test.each([
   ['only cash and change', ['CASH 20.00', 'CHANGE 10.00'], [1000, 0, 0]],
   ['spaced letters', ['T O T A L 10.00'], [1000, 0, 0]],
   ['an item count', ['TOTAL (2 ITEMS) 10.00'], [1000, 0, 0]],
-])('a summary with %s', async (_, texts, expectedAmounts) => {
-  const receipt = await readText(PURCHASES + formatRows(texts));
+])('a summary with %s', async (_, texts, expectedAmounts, currency) => {
+  const receipt = await readText(PURCHASES + formatRows(texts), { currency });
 
   const { totalMinor, addedTaxMinor, orderDiscountMinor } = receipt;
   expect([listAmounts(receipt), [totalMinor, addedTaxMinor, orderDiscountMinor]]).toEqual([
@@ -130,12 +131,27 @@ test.each([
   ['other_currency', 'a code', PURCHASES + formatRows(['TOTAL CAD 10.00']), 'USD'],
   ['other_currency', 'dollar signs', formatRows(['TEA $1.00', 'JAM $2.00', 'TOTAL $3.00']), 'EUR'],
   ['other_currency', 'commas', formatRows(['TEE 1,00', 'BROT 2,00', 'SUMME 3,00']), 'USD'],
+  ['other_currency', 'a column heading', `GBP${PURCHASES}${formatRows(['TOTAL 10.00'])}`, 'EUR'],
+  [
+    'other_currency',
+    'a VAT number',
+    `VAT No. 123${PURCHASES}${formatRows(['TOTAL 10.00'])}`,
+    'USD',
+  ],
+  ['other_currency', 'a VAT rate', PURCHASES + formatRows(['TOTAL 10.00', 'VAT 20% 1.67']), 'USD'],
+  ['other_currency', 'a Canadian tax', PURCHASES + formatRows(['HST 1.30', 'TOTAL 11.30']), 'USD'],
 ])('%s is reported, without lines, for %s', async (problem, _, text, currency) => {
   expect(await readText(text, { currency })).toMatchObject({
     problem,
     totalMinor: null,
     lines: [],
   });
+});
+
+test.each(['VAT 69 WHISKY', 'GST TOWELS'])('the product %s is no foreign tax', async (name) => {
+  const text = PURCHASES + formatRows([`${name} 9.00`, 'TOTAL 19.00']);
+
+  expect((await readText(text)).problem).toBeNull();
 });
 
 test('a returns policy is not a refund', async () => {

@@ -52,6 +52,9 @@ const WORD_PATTERNS = Object.entries({
   information: `
     points?, punkte, return value, reg(ular)? price, orig(inal)? price, normal price, was, tare,
     normalpreis, grundpreis, statt, price you pay, items sold, number of items, taxable`,
+  salePrice: `
+    (sale|member|card|club|clubcard|special|promo|your|new|reduced|clearance) ?price, ^now$,
+    aktionspreis, sonderpreis`,
   change: 'change, ruckgeld, ruckg, zuruck, wechselgeld, rendu, cambio, resto, wisselgeld',
   depositReturn: `
     leergut\\w*, pfandruck\\w*, pfandbon, (bottle|deposit|bag) (return|refund|credit), emballage`,
