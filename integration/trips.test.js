@@ -2,7 +2,7 @@ import { exportBackup } from '../client/src/database/backup/exportBackup.js';
 import { restoreBackup } from '../client/src/database/backup/restoreBackup.js';
 import { checkItem } from '../client/src/database/items/checkItems.js';
 import { updateItem } from '../client/src/database/items/items.js';
-import { deleteList } from '../client/src/database/lists/lists.js';
+import { deleteList, updateList } from '../client/src/database/lists/lists.js';
 import { prepareReceipt } from '../client/src/database/receipts/prepareReceipt.js';
 import { saveReceipt } from '../client/src/database/receipts/saveReceipt.js';
 import { deletePurchase } from '../client/src/database/spending/purchases.js';
@@ -77,6 +77,32 @@ test("the owner's receipt completes a guest's trip for both", async () => {
   expect(await getTotals(owner, guest)).toEqual([1427, 1427]);
   expect(await listSpendingTrips(guest.database)).toMatchObject([{ linesMinor: 1427 }]);
 });
+
+test.each(['shopping', 'event'])(
+  'two devices that save one receipt on a list of type %s record each line once',
+  async (type) => {
+    const { owner, guest, list } = await createSharedShop();
+    await updateList(owner.database, list.id, { type });
+    await syncAll(owner, guest);
+    const scanReceipt = async ({ database }, cookiesText) => {
+      const receipt = createReceipt([
+        ['COFFEE', 800],
+        [cookiesText, 349],
+        ['SOAP', 349],
+      ]);
+      await saveReceipt(database, await prepareReceipt(database, { listId: list.id }, receipt));
+    };
+    await scanReceipt(owner, 'COOKIES');
+    await scanReceipt(guest, 'CODKTES');
+
+    await syncAll(owner, guest);
+
+    for (const { database } of [owner, guest]) {
+      const trips = await listSpendingTrips(database);
+      expect(trips).toMatchObject([{ totalMinor: 1498, linesMinor: 1498 }]);
+    }
+  },
+);
 
 test('Me counts a trip, with all its lines, for the member who finished it', async () => {
   const { owner, guest } = await createSharedTrip();

@@ -3,6 +3,7 @@ import { createLazyGetter } from '../catalog/memoize.js';
 import { calculateLineTotal } from '../money/totals.js';
 import { getProductKey } from '../normalizeName.js';
 import { formatLineName } from './formatLineName.js';
+import { isFeeText } from './isFeeText.js';
 import { matchReceiptLines } from './matchReceiptLines.js';
 import { getReceiptLineKey } from './receiptWords.js';
 
@@ -59,6 +60,7 @@ function chooseTarget(line, name, targets, usedTargets) {
 /**
  * Returns the receipt's `lines`, each with the `targetId` of one of `targets`, the shop's items, or
  * null, and with the `name` under which it is saved, which is null for an unreadable line.
+ * `isFee` marks a fee or a deposit that the user has neither listed nor corrected.
  * `boughtNames` name unplanned lines in the user's words. `corrections` are for `matchReceiptLines`.
  */
 export function assignReceiptLines(lines, { targets, boughtNames = [], corrections = new Map() }) {
@@ -71,6 +73,10 @@ export function assignReceiptLines(lines, { targets, boughtNames = [], correctio
   const usedTargets = new Set();
   return lines.map((line, index) => {
     const match = matches[index];
+    const isCorrected = corrections.has(getReceiptLineKey(line.text));
+    if (match.name === null && !isCorrected && isFeeText(line.text)) {
+      return { ...line, name: formatLineName(line.text), targetId: null, isFee: true };
+    }
     const name = match.name ?? nameLine(line);
     const target = name === null ? undefined : chooseTarget(line, name, targets, usedTargets);
     usedTargets.add(target);

@@ -1,4 +1,5 @@
 import { getEntriesById } from '../catalog/catalogEntries.js';
+import { isFeeText } from './isFeeText.js';
 import { describeWord, splitReceiptWords } from './receiptWords.js';
 import { scoreWord } from './scoreWord.js';
 import { getVocabulary } from './vocabulary.js';
@@ -54,6 +55,5 @@ export function describeLine(text) {
     indexes: [index, index + 1],
     isKnown: true,
   }));
-  const isCharge = words.some(({ stem }) => getVocabulary().chargeStems.has(stem));
-  return { words, joinedWords, phrases: findPhrases(words), isCharge };
+  return { words, joinedWords, phrases: findPhrases(words), isFee: isFeeText(text) };
 }

@@ -1,4 +1,5 @@
 import { findCategoryMatch } from '../catalog/matchCategory.js';
+import { isFeeText } from './isFeeText.js';
 import { describeWord, splitReceiptWords } from './receiptWords.js';
 import { getVocabulary } from './vocabulary.js';
 
@@ -67,6 +68,7 @@ export function describeName(name) {
   }
   return {
     categoryId: findCategoryMatch(name)?.categoryId ?? null,
+    isFee: isFeeText(name),
     wordings: words.length > 0 ? [ownWording, ...rewordings] : [],
   };
 }

@@ -1,5 +1,6 @@
 export { assignReceiptLines } from './assignReceiptLines.js';
 export { calculateReceiptDifference, calculateReceiptSum } from './calculateReceiptDifference.js';
+export { calculateDraftDifference, calculateDraftTotal } from './draftTotals.js';
 export { formatLineName } from './formatLineName.js';
 export { getReceiptFingerprint } from './getReceiptFingerprint.js';
 export { joinReceiptParts } from './joinReceiptParts.js';

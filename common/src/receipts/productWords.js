@@ -110,6 +110,3 @@ export const DESCRIPTIVE_WORDS = `
 /** Like produce and spices, these name a flavor when they follow a product: "YOGURT HONEY". */
 export const FLAVOR_WORDS =
   'almond bacon bean caramel cheese chicken chip chocolate honey peanut raisin vinegar';
-
-/** Lines with these words are charges, though they name the product or its container. */
-export const CHARGE_WORDS = 'deposit pfand crv fee levy surcharge redemption consigne';

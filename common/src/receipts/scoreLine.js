@@ -108,9 +108,10 @@ function scoreWording(line, { words, requiredCount, certainty }, categoryId) {
  * Returns the `score`, up to 1, with which a described `line` is the described `name`, and the
  * `coverage`: the fraction of the line's words that the name accounts for.
  */
-export function scoreLine(line, { wordings, categoryId }) {
+export function scoreLine(line, { wordings, categoryId, isFee }) {
   let best = { score: 0, coverage: 0 };
-  for (const wording of line.isCharge ? [] : wordings) {
+  // A deposit can name its product, but is no part of that product's price.
+  for (const wording of line.isFee && !isFee ? [] : wordings) {
     const result = scoreWording(line, wording, categoryId);
     if (result.score > best.score) {
       best = result;

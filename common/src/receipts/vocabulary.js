@@ -1,7 +1,7 @@
 import { getCatalogEntries } from '../catalog/catalogEntries.js';
 import { createLazyGetter } from '../catalog/memoize.js';
 import { stemWord } from '../plurals.js';
-import { CHARGE_WORDS, DESCRIPTIVE_WORDS, FLAVOR_WORDS, PRODUCT_KINDS } from './productWords.js';
+import { DESCRIPTIVE_WORDS, FLAVOR_WORDS, PRODUCT_KINDS } from './productWords.js';
 import { describeWord, splitReceiptWords } from './receiptWords.js';
 
 // Rare names are left out, because they are also the abbreviations of frequent ones.
@@ -41,7 +41,6 @@ export const getVocabulary = createLazyGetter(() => {
   return {
     descriptiveStems,
     descriptiveWords,
-    chargeStems: new Set(splitStems(CHARGE_WORDS)),
     flavorWords: new Set(splitReceiptWords(FLAVOR_WORDS)),
     kinds: PRODUCT_KINDS.trim().split('\n').map(parseKind),
     products,

@@ -28,7 +28,7 @@ export function ReceiptLineList({ draft, header, onToggle, onAssign, onEdit }) {
 
   function getLineEmoji(line) {
     const { name } = line;
-    if (name === null) {
+    if (name === null || line.isFee) {
       return '🧾';
     }
     return getEmoji(findTarget(draft, line) ?? { name, categoryId: matchCategory(name) });

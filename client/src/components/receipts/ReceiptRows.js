@@ -44,7 +44,7 @@ export function ReceiptLineRow({ draft, line, emoji, onToggle, onAssign, onEdit 
           <View style={styles.text}>
             <View style={styles.name}>
               <View style={styles.nameText}>
-                <ItemName name={name} amount={amount} isChecked={!line.isSelected} />
+                <ItemName name={name} amount={amount} isChecked={!line.isSelected && !line.isFee} />
               </View>
               {line.isDoubtful && <Icon name="chevron-down" size={16} color="warning" />}
             </View>

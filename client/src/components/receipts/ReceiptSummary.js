@@ -1,4 +1,4 @@
-import { calculateReceiptSum } from '@tallybag/common';
+import { calculateDraftDifference, calculateDraftTotal } from '@tallybag/common';
 import { isSameDay } from 'date-fns/isSameDay';
 import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
 import { useAnnouncement } from '../../hooks/common/useAnnouncement.js';
 import { useFormatters } from '../../hooks/common/useFormatters.js';
-import { calculateDraftDifference } from '../../hooks/receipts/receiptDraft.js';
 import { useSpendingDates } from '../../hooks/spending/useSpendingDates.js';
 import { Touchable } from '../common/controls/Touchable.js';
 import { Icon } from '../common/Icon.js';
@@ -17,12 +16,10 @@ import { Text } from '../common/Text.js';
 /** Returns the `title` and `hint` that say whether the lines add up to the total. */
 function describeBalance(draft, { t, formatMoney }) {
   const differenceMinor = calculateDraftDifference(draft);
+  const total = formatMoney(calculateDraftTotal(draft));
   if (differenceMinor === null) {
-    const lines = draft.lines.filter(({ isSelected }) => isSelected);
-    const total = formatMoney(Math.max(0, calculateReceiptSum({ ...draft, lines })));
     return { title: t('summary.noTotal'), hint: t('summary.noTotalHint', { total }) };
   }
-  const total = formatMoney(draft.totalMinor);
   if (differenceMinor === 0) {
     return { title: t('summary.addsUp', { total }), hint: null };
   }

@@ -50,7 +50,11 @@ export function prepareReceipt(database, scope, receipt) {
       scope,
       currency,
       targets,
-      lines: lines.map((line, id) => ({ ...line, id, isSelected: line.name !== null })),
+      lines: lines.map((line, id) => ({
+        ...line,
+        id,
+        isSelected: line.name !== null && !line.isFee,
+      })),
       storeName: shop.storeName ?? storeNameSchema.safeParse(receipt.merchant).data ?? null,
       date: receipt.date,
       shopTime: shop.purchases.at(-1)?.completedAt ?? database.getNow(),

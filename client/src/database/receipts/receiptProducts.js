@@ -1,4 +1,10 @@
-import { getProductKey, groupByKey, priceReceiptLines } from '@tallybag/common';
+import {
+  calculateLineTotal,
+  deriveRecordId,
+  getProductKey,
+  groupByKey,
+  priceReceiptLines,
+} from '@tallybag/common';
 
 import { findCategoryChoice, resolveEntryCategory } from '../categories/itemCategories.js';
 import { insertRecord } from '../core/records.js';
@@ -9,6 +15,11 @@ import { parseEntry } from '../items/itemSchemas.js';
 import { editItem } from '../items/items.js';
 import { getPurchaseDetails, selectCurrentPurchases } from '../spending/followItems.js';
 import { editPurchase } from '../spending/updatePurchase.js';
+
+const USED_ITEM_ID_SQL = `
+  SELECT 1 FROM purchases WHERE itemId = ?1
+  UNION SELECT 1 FROM items WHERE id = ?1
+  UNION SELECT 1 FROM tombstones WHERE type = 'item' AND id = ?1`;
 
 /** Returns `{ name, target, price }` for each product of the selected lines of a draft. */
 export function listProducts({ lines, targets }) {
@@ -21,6 +32,22 @@ export function listProducts({ lines, targets }) {
   });
 }
 
+/**
+ * Two devices that save one receipt derive the same id for a line, so that their purchases are one
+ * check. The id depends on the line's total, because its name reads differently from photo to photo.
+ */
+async function deriveItemId(reader, { list, receiptFingerprint }, price) {
+  for (let index = 0; ; index += 1) {
+    const id = deriveRecordId(
+      list.id,
+      [receiptFingerprint, calculateLineTotal(price), index].join(),
+    );
+    if (!(await reader.getFirst(USED_ITEM_ID_SQL, [id]))) {
+      return id;
+    }
+  }
+}
+
 /** Inserts a row that is already checked, so that it joins no open row of the same product. */
 async function insertUnplanned(transaction, shop, { name, price }) {
   const { list, checkedAt } = shop;
@@ -31,7 +58,7 @@ async function insertUnplanned(transaction, shop, { name, price }) {
   const item = {
     ...convertToFields({ ...entry, ...category }, list.currency),
     ...check,
-    id: transaction.createId(),
+    id: await deriveItemId(transaction, shop, price),
     createdAt: transaction.now,
     checkedAt,
   };

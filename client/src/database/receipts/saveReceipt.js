@@ -1,4 +1,4 @@
-import { calculateReceiptSum, getReceiptLineKey, pickFields } from '@tallybag/common';
+import { calculateDraftTotal, getReceiptLineKey, pickFields } from '@tallybag/common';
 
 import { RepositoryError } from '../core/errors.js';
 import { writePreference } from '../core/preferences.js';
@@ -32,9 +32,7 @@ async function saveCorrections(transaction, lines) {
 }
 
 function getTripDetails(draft) {
-  const lines = draft.lines.filter(({ isSelected }) => isSelected);
-  const totalMinor = draft.totalMinor ?? Math.max(0, calculateReceiptSum({ ...draft, lines }));
-  return { ...pickFields(draft, DETAIL_FIELDS), totalMinor };
+  return { ...pickFields(draft, DETAIL_FIELDS), totalMinor: calculateDraftTotal(draft) };
 }
 
 /** Adds to `trip` the purchases of `results` that it lacks, and returns those results. */
@@ -90,6 +88,7 @@ export function saveReceipt(database, draft) {
       ...(await selectShop(transaction, scope)),
       checkedAt: draft.shopTime,
       storeName: draft.storeName,
+      receiptFingerprint: draft.receiptFingerprint,
     };
     if (shop.list.currency !== draft.currency) {
       throw new RepositoryError('currency_changed', `the shop is no longer in ${draft.currency}`);

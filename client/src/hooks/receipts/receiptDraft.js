@@ -1,7 +1,6 @@
 // Pure edits and views of a draft from `prepareReceipt`.
 
 import {
-  calculateReceiptDifference,
   getProductKey,
   getReceiptLineKey,
   normalizeName,
@@ -43,6 +42,8 @@ export function assignLine(draft, line, choice) {
     targetId: target?.id ?? null,
     isDoubtful: false,
     isCorrected: true,
+    isFee: false,
+    ...(line.isFee && { isSelected: true }),
   });
   return updateLines(assignedDraft, ({ id }) => id === line.id, { isSelected: true });
 }
@@ -51,15 +52,6 @@ export function assignLine(draft, line, choice) {
 export function createMissingLine({ id, name }) {
   const amount = { amountMinor: null, quantity: 1, unit: null };
   return { ...amount, text: '', name, targetId: id, isSelected: true, isDoubtful: false };
-}
-
-/**
- * Returns the result of `calculateReceiptDifference` for the selected lines. It is 0 too if all the
- * lines add up, since the user then only chose not to record some.
- */
-export function calculateDraftDifference(draft) {
-  const selectedDraft = { ...draft, lines: draft.lines.filter(isSelected) };
-  return calculateReceiptDifference(draft) === 0 ? 0 : calculateReceiptDifference(selectedDraft);
 }
 
 export function findTarget({ targets }, line) {
@@ -81,12 +73,14 @@ function listAssignedIds({ lines }) {
 
 /** Returns the groups of the review that have `values`, in their order on the screen. */
 export function groupLines(draft) {
-  const sureLines = draft.lines.filter(({ isDoubtful }) => !isDoubtful);
+  const productLines = draft.lines.filter(({ isFee }) => !isFee);
+  const sureLines = productLines.filter(({ isDoubtful }) => !isDoubtful);
   const assignedIds = listAssignedIds(draft);
   const isMissing = ({ id, checked }) => checked && !assignedIds.has(id);
   return [
-    { key: 'doubtful', values: draft.lines.filter(({ isDoubtful }) => isDoubtful) },
+    { key: 'doubtful', values: productLines.filter(({ isDoubtful }) => isDoubtful) },
     { key: 'unplanned', values: sureLines.filter(({ targetId }) => targetId === null) },
+    { key: 'fees', values: draft.lines.filter(({ isFee }) => isFee) },
     { key: 'missing', values: draft.targets.filter(isMissing) },
     { key: 'planned', values: sureLines.filter(({ targetId }) => targetId !== null) },
   ].filter(({ values }) => values.length > 0);

@@ -1,9 +1,8 @@
-import { assignReceiptLines, getProductKey } from '@tallybag/common';
+import { assignReceiptLines, calculateDraftDifference, getProductKey } from '@tallybag/common';
 
 import { createReceipt } from '../../../test/receiptFixtures.js';
 import {
   assignLine,
-  calculateDraftDifference,
   createMissingLine,
   editLine,
   groupLines,
