@@ -1,9 +1,7 @@
 import { findUprightPage } from '../../ocr/findUprightPage.js';
-import { recognizeText } from '../../ocr/recognizeText.js';
 import { calculateMean } from '../../ocr/statistics.js';
 import { arrangeRows } from './arrangeRows.js';
 import { cropToText } from './cropToText.js';
-import { decodeText } from './decodeText.js';
 import { detectWords } from './detectWords.js';
 import { removeFaintWords } from './removeFaintWords.js';
 
@@ -12,7 +10,7 @@ const SAMPLE_ASPECT_RATIO = 5;
 // Upright print scores above 0.9, and upside down print below 0.8.
 const UPRIGHT_SCORE = 0.88;
 
-async function scoreOrientation({ image, segments }, signal) {
+async function scoreOrientation({ image, segments }, readWord) {
   const getDeviation = (box) => Math.abs(box.width / box.height - SAMPLE_ASPECT_RATIO);
   const samples = segments
     .map(({ box }) => box)
@@ -20,13 +18,16 @@ async function scoreOrientation({ image, segments }, signal) {
     .slice(0, SAMPLE_WORD_COUNT);
   const confidences = [];
   for (const box of samples) {
-    confidences.push(decodeText(await recognizeText(image, box, { signal })).confidence);
+    confidences.push((await readWord(image, box)).confidence);
   }
   return calculateMean(confidences);
 }
 
-/** Returns the upright `image` of the receipt in `bytes`, and the boxes of each of its `rows`. */
-export async function findPage(bytes, { signal }) {
+/**
+ * Returns the upright `image` of the receipt in `bytes`, and the boxes of each of its `rows`.
+ * `readWord(image, box)` resolves to a word with its `confidence`.
+ */
+export async function findPage(bytes, { readWord, signal }) {
   const crop = await cropToText(bytes, { signal });
   if (!crop) {
     return { image: null, rows: [] };
@@ -36,7 +37,7 @@ export async function findPage(bytes, { signal }) {
       const boxes = await detectWords(pageImage, { signal });
       return removeFaintWords(pageImage, boxes).map((box) => ({ box }));
     },
-    scorePage: (page) => scoreOrientation(page, signal),
+    scorePage: (page) => scoreOrientation(page, readWord),
     sufficientScore: UPRIGHT_SCORE,
   });
   return { image, rows: arrangeRows(segments.map(({ box }) => box)) };

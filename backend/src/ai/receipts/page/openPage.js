@@ -19,18 +19,27 @@ const isLegible = ({ confidence }) => confidence >= MIN_WORD_CONFIDENCE;
  * demand. A word is `{ text, confidence, digitConfidence, box }`.
  */
 export async function openPage(bytes, { signal }) {
-  const { image, rows } = await findPage(bytes, { signal });
   const wordsByBox = new Map();
 
-  async function readWord(box, crop) {
+  async function recognizeWord(image, box, crop) {
     return { ...decodeText(await recognizeText(image, box, { ...crop, signal })), box };
   }
 
-  async function readRow(index) {
-    for (const box of rows[index]) {
-      wordsByBox.set(box, await readWord(box));
+  async function readWord(image, box) {
+    if (!wordsByBox.has(box)) {
+      wordsByBox.set(box, await recognizeWord(image, box));
     }
-    return rows[index].map((box) => wordsByBox.get(box)).filter(isLegible);
+    return wordsByBox.get(box);
+  }
+
+  const { image, rows } = await findPage(bytes, { readWord, signal });
+
+  async function readRow(index) {
+    const words = [];
+    for (const box of rows[index]) {
+      words.push(await readWord(image, box));
+    }
+    return words.filter(isLegible);
   }
 
   async function rereadRow(index) {
@@ -40,7 +49,7 @@ export async function openPage(bytes, { signal }) {
       for (const box of rows[index]) {
         const canHavePrice =
           box === rows[index].at(-1) || box.width <= box.height * MAX_PRICE_ASPECT_RATIO;
-        words.push(canHavePrice ? await readWord(box, crop) : wordsByBox.get(box));
+        words.push(await (canHavePrice ? recognizeWord(image, box, crop) : readWord(image, box)));
       }
       readings.push(words.filter(isLegible));
     }
