@@ -40,6 +40,9 @@ export async function recordCheck(transaction, itemId, { selectedStore, checkedA
     checkedAt: checkedAt ?? transaction.now,
     checkCount: await getNextCheckCount(transaction, record),
   };
+  if (changes.checkedAt === record.retractedCheckedAt) {
+    changes.retractedCheckedAt = null;
+  }
   const checkedRecord = await updateRecord(transaction, 'item', record, changes);
   await insertPurchase(transaction, list, checkedRecord, { selectedStore });
   await insertNextOccurrence(transaction, list, record);
@@ -67,12 +70,12 @@ export function checkItem(database, itemId, { selectedStore, ...options } = {}) 
   }, options);
 }
 
-/** Deletes or reverses the purchase of a recent check, and returns the item's `checkCount`. */
+/** Deletes or reverses the purchase of a recent check, and returns the changes to its item. */
 async function retractCheck(transaction, record) {
   // The difference is negative if the check came from a device whose clock is ahead.
   const elapsedMs = Math.abs(transaction.now - record.checkedAt);
   if (elapsedMs > CORRECTION_WINDOW_MS) {
-    return record.checkCount;
+    return {};
   }
   const purchases = await selectCurrentPurchases(transaction, record.id);
   await storeLineTotals(transaction, purchases);
@@ -88,7 +91,8 @@ async function retractCheck(transaction, record) {
   }
   // The next check takes the same count, as does that of a device that has seen neither.
   const retractedCount = purchases[0]?.checkCount;
-  return retractedCount ? retractedCount - 1 : record.checkCount;
+  const checkCount = retractedCount ? retractedCount - 1 : record.checkCount;
+  return { checkCount, retractedCheckedAt: record.checkedAt };
 }
 
 /** Unchecking asks for an item again, unless it only takes back a check that is still pending. */
@@ -104,9 +108,9 @@ export function uncheckItem(database, itemId, options) {
     if (!record || record.checkedAt === null) {
       return;
     }
-    const checkCount = await retractCheck(transaction, record);
+    const checkChanges = await retractCheck(transaction, record);
     const repeatChanges = await retractNextOccurrence(transaction, record);
-    const changes = { checkedAt: null, checkCount, ...repeatChanges };
+    const changes = { checkedAt: null, ...checkChanges, ...repeatChanges };
     await markUnchecks(transaction, [await updateRecord(transaction, 'item', record, changes)]);
   }, options);
 }

@@ -7,6 +7,7 @@ import {
   selectRecordsByIds,
 } from '../core/recordTables.js';
 import { preserveRestoredRecords } from '../backup/restoredRecords.js';
+import { uncheckRetractedChecks } from '../items/retractedChecks.js';
 import { keepUnsentChanges, settleUnsentChanges } from './offerBack.js';
 import { markListsUploaded, writeResponse } from './serverState.js';
 import { replaceSharedLists } from '../sharing/sharedLists.js';
@@ -138,6 +139,7 @@ export function storePullResponse(database, { response, sentAt, signal }) {
     ]);
     if (!response.hasMore) {
       await settleUnsentChanges(transaction);
+      await uncheckRetractedChecks(transaction);
       await updateOutdatedPurchases(transaction);
       await transaction.modifyTable('sync_state', 'UPDATE sync_state SET lastSyncAt = ?', [
         transaction.now,

@@ -64,6 +64,8 @@ export const ITEM_DEFINITION = defineRecord({
     position: { schema: positionSchema.nullable() },
     checkedAt: { schema: timestampSchema.nullable(), isInternal: true },
     checkCount: { schema: checkCountSchema, defaultValue: 0, isInternal: true },
+    // The `checkedAt` of the last check whose purchase an uncheck took back.
+    retractedCheckedAt: { schema: timestampSchema.nullable(), isInternal: true },
     // The item that this one puts back, was moved from or repeats.
     replacesId: { schema: recordIdSchema.nullable(), isInternal: true, isReference: true },
     // The account that added it. Null unless the list was shared.

@@ -11,6 +11,7 @@ import { ADD_SECTIONS_SQL } from './010_addSections.js';
 import { CREATE_TRIPS_SQL } from './011_createTrips.js';
 import { ADD_STORES_AND_MEMBERS_SQL } from './012_addStoresAndMembers.js';
 import { ADD_DUE_DATES_SQL } from './013_addDueDates.js';
+import { ADD_RETRACTED_CHECKS_SQL } from './014_addRetractedChecks.js';
 
 /**
  * Each migration is SQL, or an async function of the connection. `PRAGMA user_version` is the number
@@ -30,4 +31,5 @@ export const MIGRATIONS = [
   CREATE_TRIPS_SQL,
   ADD_STORES_AND_MEMBERS_SQL,
   ADD_DUE_DATES_SQL,
+  ADD_RETRACTED_CHECKS_SQL,
 ];
