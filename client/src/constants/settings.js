@@ -12,5 +12,6 @@ export const SETTING_DEFAULTS = {
   invitations: {},
   isKeepAwakeEnabled: false,
   isReminderNoticeDismissed: false,
+  selectedStores: {},
   syncEnabled: true,
 };

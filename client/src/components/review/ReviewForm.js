@@ -43,6 +43,14 @@ export function ReviewForm({ result, lists }) {
     typedRowSheet.close();
   }
 
+  function addSelectedRows() {
+    const store = target.selectedStore;
+    addRows(
+      list,
+      review.getSelectedEntries().map((entry) => ({ ...entry, store: entry.store ?? store })),
+    );
+  }
+
   const selectionChip = itemRows.length > 0 && (
     <Chip
       label={t(review.isAllSelected ? 'common:selectNone' : 'common:selectAll')}
@@ -57,6 +65,7 @@ export function ReviewForm({ result, lists }) {
       <TargetNotice isTargetDeleted={target.isDeleted} rereading={rereading} />
       <ReviewTarget
         target={list}
+        selectedStore={target.selectedStore}
         lists={lists}
         onSelect={target.selectList}
         onEditNewList={target.editNewList}
@@ -89,7 +98,7 @@ export function ReviewForm({ result, lists }) {
           label={t('review.add')}
           isDisabled={!review.hasSelection}
           isLoading={isSaving}
-          onPress={() => addRows(list, review.getSelectedEntries())}
+          onPress={addSelectedRows}
         />
       )}
     </>

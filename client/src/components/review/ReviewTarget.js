@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS, SIZES, SPACING } from '../../constants/theme.js';
 import { useNewListForm } from '../../hooks/review/useNewListForm.js';
 import { useSheet } from '../../hooks/common/sheets/useSheet.js';
+import { formatTargetName } from '../../hooks/stores/formatTargetName.js';
 import { Button } from '../common/controls/Button.js';
 import { IconButton } from '../common/controls/IconButton.js';
 import { PressableSurface } from '../common/controls/PressableSurface.js';
@@ -18,12 +19,13 @@ import { FormSheet } from '../common/forms/FormSheet.js';
 const TILE_SIZE = 34;
 
 /** Chooses the list that receives the items. A new list, whose id is null, can also be named. */
-export function ReviewTarget({ target, lists, onSelect, onEditNewList, onLayout }) {
+export function ReviewTarget({ target, selectedStore, lists, onSelect, onEditNewList, onLayout }) {
   const { t } = useTranslation('ai');
   const pickerSheet = useSheet();
   const newListSheet = useSheet();
   const isNewList = target.id === null;
   const label = t(isNewList ? 'review.addToNewList' : 'review.addTo');
+  const targetName = formatTargetName({ name: target.name, selectedStore });
 
   function saveNewList(values) {
     onEditNewList(values);
@@ -34,7 +36,7 @@ export function ReviewTarget({ target, lists, onSelect, onEditNewList, onLayout 
     <>
       <View style={styles.bar} onLayout={onLayout}>
         <PressableSurface
-          aria-label={`${label}, ${target.name}`}
+          aria-label={`${label}, ${targetName}`}
           background="surface"
           onPress={() => pickerSheet.open()}
           style={styles.picker}
@@ -44,7 +46,7 @@ export function ReviewTarget({ target, lists, onSelect, onEditNewList, onLayout 
             <Text variant="caption" color="textSecondary" numberOfLines={1}>
               {label}
             </Text>
-            <Text numberOfLines={1}>{target.name}</Text>
+            <Text numberOfLines={1}>{targetName}</Text>
           </View>
           <Icon name="chevron-forward" size={18} />
         </PressableSurface>

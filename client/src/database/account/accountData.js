@@ -26,6 +26,7 @@ const SESSION_SETTINGS = [
   'downloadedListCount',
   'invitations',
   'listMembers',
+  'selectedStores',
 ];
 
 async function clearSessionSettings(transaction) {

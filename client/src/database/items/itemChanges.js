@@ -13,7 +13,7 @@ import {
   resolveCategoryFields,
   saveCategoryChoice,
 } from '../categories/itemCategories.js';
-import { createPriceFields, findReusablePrice } from './itemPrices.js';
+import { createPriceFields, findStorePrice } from './itemPrices.js';
 import { selectProductHistories } from './productHistories.js';
 
 /** Returns the price fields of `row` after `changes`, or no fields if the price is not affected. */
@@ -44,11 +44,7 @@ export async function getStorePriceChanges(reader, { list, row }, { store, ...ot
     return {};
   }
   const histories = await selectProductHistories(reader, list, [row], []);
-  const price = histories
-    .get(row.normalizedName)
-    .lastPrices.filter((line) => isSameStore(line.store, store))
-    .map((line) => findReusablePrice(line, row))
-    .find(Boolean);
+  const price = findStorePrice(histories.get(row.normalizedName).lastPrices, store, row);
   return price ? createPriceFields({ ...row, ...price, isPriceRecalled: true }, list.currency) : {};
 }
 

@@ -1,4 +1,4 @@
-import { getDefaultPriceBasis, isPortionUnit } from '@tallybag/common';
+import { getDefaultPriceBasis, isPortionUnit, isSameStore } from '@tallybag/common';
 
 /**
  * Returns the fields that store the price of `item`, and what it was entered for. A recalled price
@@ -71,4 +71,10 @@ export function findReusablePrice(source, amount) {
     return { unitPriceMinor, priceBasis: getDefaultPriceBasis(amount.unit) };
   }
   return null;
+}
+
+/** Returns the first of `lastPrices` that was paid at `store` and applies to `amount`, or null. */
+export function findStorePrice(lastPrices, store, amount) {
+  const storeLines = lastPrices.filter((line) => isSameStore(line.store, store));
+  return storeLines.map((line) => findReusablePrice(line, amount)).find(Boolean) ?? null;
 }

@@ -1,4 +1,4 @@
-import { calculateTotals, restrictPriceToCurrency } from '@tallybag/common';
+import { calculateTotals, restrictPriceToCurrency, sortPricesByStore } from '@tallybag/common';
 
 import { resolveEntryCategory } from '../categories/itemCategories.js';
 import { readPreferences } from '../core/preferences.js';
@@ -19,8 +19,9 @@ import { createNoteFilter } from '../spending/purchases.js';
 /**
  * Opens an item for each of `suggestions`, which have the fields of a purchase. It replaces the
  * product's most recently checked row, under a new id. A product that is already open is skipped.
+ * The items go to `selectedStore`, which is not remembered for them, or else to their own stores.
  */
-export function reactivateItems(database, listId, suggestions) {
+export function reactivateItems(database, listId, suggestions, { selectedStore } = {}) {
   return writeUndoable(database, async (transaction) => {
     const list = await requireLiveRecord(transaction, 'list', listId);
     const getNote = await createNoteFilter(transaction, list.id);
@@ -48,12 +49,13 @@ export function reactivateItems(database, listId, suggestions) {
         chosenCategoryId: categoryChoices.get(entry.normalizedName),
         replacedItem: checkedRow,
       });
+      const store = selectedStore ?? recallStore(history);
       const draft = {
         ...checkedRow,
         ...entry,
-        ...choosePrice(entry, lastPrices),
+        ...choosePrice(entry, sortPricesByStore(lastPrices, store)),
         ...category,
-        store: recallStore(history),
+        store,
         isPriceRecalled: true,
         mismatchedPrice: null,
         replacesId: getReplacedId(history),

@@ -7,6 +7,7 @@ import {
 
 import { selectItems } from '../items/itemRows.js';
 import { selectPurchaseRows, SHOPPING_PURCHASE_CONDITION } from '../spending/selectPurchaseRows.js';
+import { applyStorePrices } from './storePrices.js';
 
 /**
  * Returns the `suggestions` for a list, priced only in its currency, and whether it `hasHistory`.
@@ -25,11 +26,12 @@ export async function getReactivations(database, list, { now }) {
   }));
 
   const openItems = items.filter((item) => !item.checked);
+  const suggestions = suggestReactivations({ purchases, openItems, now }).map((entry) => ({
+    ...restrictPriceToCurrency(entry, list.currency),
+    currency: list.currency,
+  }));
   return {
-    suggestions: suggestReactivations({ purchases, openItems, now }).map((entry) => ({
-      ...restrictPriceToCurrency(entry, list.currency),
-      currency: list.currency,
-    })),
+    suggestions: await database.read((reader) => applyStorePrices(reader, list, suggestions)),
     hasHistory: purchases.length > 0,
   };
 }

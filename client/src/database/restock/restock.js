@@ -2,6 +2,8 @@ import { getHistoryStart, suggestRestock } from '@tallybag/common';
 
 import { readRestockDismissals, readRestockTargetId } from './restockPreferences.js';
 import { selectPurchaseRows, SHOPPING_PURCHASE_CONDITION } from '../spending/selectPurchaseRows.js';
+import { readSelectedStore } from '../stores/selectedStores.js';
+import { applyStorePrices } from './storePrices.js';
 
 function sortByPurchaseCount(lists, purchases) {
   const counts = new Map();
@@ -10,6 +12,16 @@ function sortByPurchaseCount(lists, purchases) {
   }
   const getCount = (list) => counts.get(list.id) ?? 0;
   return [...lists].sort((first, second) => getCount(second) - getCount(first));
+}
+
+/** Returns `targetList` with its `selectedStore`, and the suggestions priced for its stores. */
+async function priceForTarget(reader, list, { dueNow, dueThisWeek }, now) {
+  const targetList = { ...list, selectedStore: await readSelectedStore(reader, list.id, now) };
+  return {
+    targetList,
+    dueNow: await applyStorePrices(reader, targetList, dueNow),
+    dueThisWeek: await applyStorePrices(reader, targetList, dueThisWeek),
+  };
 }
 
 /**
@@ -33,17 +45,17 @@ export async function getRestock(database, { now }) {
       dismissals: await readRestockDismissals(reader),
       targetId: await readRestockTargetId(reader),
       lists: await reader.getAll(
-        `SELECT id, name, type, currency FROM lists WHERE type = 'shopping' AND deletedAt IS NULL
-       ORDER BY COALESCE(homePosition, sortOrder)`,
+        `SELECT id, name, type, emoji, currency FROM lists
+       WHERE type = 'shopping' AND deletedAt IS NULL ORDER BY COALESCE(homePosition, sortOrder)`,
       ),
     }),
   );
 
   const sortedLists = sortByPurchaseCount(lists, purchases);
-  return {
-    ...suggestRestock({ purchases, openItems, dismissals, now }),
-    lists: sortedLists,
-    targetList: sortedLists.find(({ id }) => id === targetId) ?? sortedLists[0] ?? null,
-    hasHistory: purchases.length > 0,
-  };
+  const list = sortedLists.find(({ id }) => id === targetId) ?? sortedLists[0];
+  const suggestions = suggestRestock({ purchases, openItems, dismissals, now });
+  const target = list
+    ? await database.read((reader) => priceForTarget(reader, list, suggestions, now))
+    : { ...suggestions, targetList: null };
+  return { ...target, lists: sortedLists, hasHistory: purchases.length > 0 };
 }

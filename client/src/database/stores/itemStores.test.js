@@ -6,7 +6,11 @@ import { addItem } from '../items/addItems.js';
 import { checkItem, clearDoneItems } from '../items/checkItems.js';
 import { deleteItem, getItem, listItems, moveItem, setItemStore } from '../items/items.js';
 import { duplicateList } from '../lists/lists.js';
+import { reactivateItems } from '../restock/reactivateItems.js';
+import { getReactivations } from '../restock/reactivations.js';
+import { getRestock } from '../restock/restock.js';
 import { listStoreAisleOrders, setStoreAisleOrder } from './itemStores.js';
+import { readSelectedStore, setSelectedStore } from './selectedStores.js';
 
 async function addMilk({ database, list }, fields) {
   const { item } = await addItem(database, list.id, { name: 'Milk', ...fields });
@@ -112,6 +116,51 @@ describe('after milk cost 1.00 at Aldi and then 1.50 at Lidl', () => {
 
     expect(item.unitPriceMinor).toBe(expectedMinor);
   });
+
+  async function reactivateMilk({ database, list, clock }, selectedStore) {
+    const { suggestions } = await getReactivations(database, { ...list, selectedStore }, clock);
+    const { items } = await reactivateItems(database, list.id, suggestions, { selectedStore });
+    return items[0];
+  }
+
+  test.each([
+    ['Aldi', { store: 'Aldi', unitPriceMinor: 100 }],
+    [null, { store: 'Lidl', unitPriceMinor: 150 }],
+  ])('the lightbulb under the chip %s adds %j', async (selectedStore, expectedItem) => {
+    const context = await createDatabaseWithPrices();
+
+    expect(await reactivateMilk(context, selectedStore)).toMatchObject(expectedItem);
+  });
+
+  test("the lightbulb offers the price at the product's own store", async () => {
+    const context = await createDatabaseWithPrices();
+    await deleteItem(context.database, (await addMilk(context, { store: 'Aldi' })).id);
+
+    expect(await reactivateMilk(context, null)).toMatchObject({ unitPriceMinor: 100 });
+  });
+
+  test('Restock offers the price at the store that is selected on its list', async () => {
+    const context = await createDatabaseWithPrices();
+    const { database, list, clock } = context;
+    await buyMilk(context, { store: 'Lidl', unitPriceMinor: 150 });
+    await setSelectedStore(database, list.id, 'Aldi');
+
+    const { dueNow, dueThisWeek } = await getRestock(database, clock);
+
+    expect([...dueNow, ...dueThisWeek]).toMatchObject([{ unitPriceMinor: 100 }]);
+  });
+});
+
+test.each([
+  [0, 'Aldi'],
+  [1, null],
+])("%d days after a store's chip was selected, the selection is %s", async (dayCount, expected) => {
+  const { database, list, clock } = await createDatabaseWithList();
+  await setSelectedStore(database, list.id, 'Aldi');
+
+  const now = clock.now + dayCount * DAY_MS;
+
+  expect(await database.read((reader) => readSelectedStore(reader, list.id, now))).toBe(expected);
 });
 
 test('a duplicated list keeps its stores', async () => {

@@ -31,7 +31,8 @@ export function useReactivation({ list, items, suggestions, onDone }) {
   const hasOnceSelection = selection.some(isBoughtOnce);
 
   const mutation = useDatabaseMutation(
-    (database) => reactivateItems(database, list.id, selection),
+    (database) =>
+      reactivateItems(database, list.id, selection, { selectedStore: list.selectedStore }),
     {
       onSuccess(result) {
         onDone();

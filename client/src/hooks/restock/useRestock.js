@@ -7,6 +7,7 @@ import { useDatabaseMutation } from '../common/useDatabaseMutation.js';
 import { useTabQuery } from '../common/useTabQuery.js';
 import { useLocale } from '../common/useLocale.js';
 import { useUndoToast } from '../common/useUndoToast.js';
+import { formatTargetName } from '../stores/formatTargetName.js';
 
 /** Returns the result of `getRestock`, or undefined while loading. */
 export function useRestock() {
@@ -29,10 +30,11 @@ export function useRestockActions() {
   const showUndoToast = useUndoToast();
 
   function describeAddition({ items, spentReductionMinor }, list) {
+    const listName = formatTargetName(list);
     const message =
       items.length === 1
-        ? t('addedItem', { name: items[0].name, listName: list.name })
-        : t('addedItems', { count: items.length, listName: list.name });
+        ? t('addedItem', { name: items[0].name, listName })
+        : t('addedItems', { count: items.length, listName });
     if (spentReductionMinor === 0) {
       return message;
     }
@@ -41,7 +43,8 @@ export function useRestockActions() {
   }
 
   const { mutate: addSuggestions } = useDatabaseMutation(
-    (database, { list, suggestions }) => reactivateItems(database, list.id, suggestions),
+    (database, { list, suggestions }) =>
+      reactivateItems(database, list.id, suggestions, { selectedStore: list.selectedStore }),
     {
       onSuccess(result, { list }) {
         // The second tap of a double tap adds nothing, and must not replace the first one's Undo.

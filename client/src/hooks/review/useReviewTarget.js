@@ -2,6 +2,7 @@ import { LIMITS } from '@tallybag/common';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocale } from '../common/useLocale.js';
+import { useSelectedStore } from '../stores/useSelectedStore.js';
 
 function findTitle({ entries }) {
   const title = entries.find(({ skipReason }) => skipReason === 'title')?.name;
@@ -25,6 +26,7 @@ export function useReviewTarget({ result, lists }) {
     return { id: null, name, type, currency, budgetMinor: null };
   });
   const existingList = lists.find(({ id }) => id === listId);
+  const selectedStore = useSelectedStore(existingList?.id);
 
   function selectList(list) {
     setListId(list?.id);
@@ -42,6 +44,7 @@ export function useReviewTarget({ result, lists }) {
 
   return {
     list: existingList ?? newList,
+    selectedStore,
     isDeleted: Boolean(listId) && !existingList,
     isChanged: isEdited || listId !== result.listId,
     selectList,

@@ -4,7 +4,8 @@ import {
   getListTraits,
   isSameStore,
 } from '@tallybag/common';
-import { useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useSaveSelectedStore, useSelectedStore } from './useSelectedStore.js';
 import { useStoreAisleOrder } from './useStoreAisleOrder.js';
 
 /**
@@ -13,7 +14,17 @@ import { useStoreAisleOrder } from './useStoreAisleOrder.js';
  * null for All, and with that store's aisle order.
  */
 export function useStoreFilter(storedList, items) {
-  const [selectedName, selectStore] = useState(null);
+  const savedName = useSelectedStore(storedList.id);
+  const saveSelectedStore = useSaveSelectedStore(storedList.id);
+  // A chip responds before the write finishes, and stays past midnight while its list is open.
+  const [selectedName, setSelectedName] = useState(savedName);
+  const selectStore = useCallback(
+    (storeName) => {
+      setSelectedName(storeName);
+      saveSelectedStore(storeName);
+    },
+    [saveSelectedStore],
+  );
   const { hasStores } = getListTraits(storedList.type);
   const storeNames = useMemo(
     () => (hasStores ? getDistinctStores(items.map(({ store }) => store)) : []),
@@ -22,8 +33,15 @@ export function useStoreFilter(storedList, items) {
   const selectedStore = storeNames.find((name) => isSameStore(name, selectedName)) ?? null;
   // The chip went with its last item, and must not come back selected.
   if (selectedName !== null && selectedStore === null) {
-    selectStore(null);
+    setSelectedName(null);
   }
+  const isSavedStoreMissing =
+    savedName !== null && !storeNames.some((name) => isSameStore(name, savedName));
+  useEffect(() => {
+    if (isSavedStoreMissing) {
+      saveSelectedStore(null);
+    }
+  }, [isSavedStoreMissing, saveSelectedStore]);
   const categoryOrder = useStoreAisleOrder(selectedStore) ?? storedList.categoryOrder;
   const list = useMemo(
     () => ({ ...storedList, selectedStore, categoryOrder }),
@@ -32,6 +50,6 @@ export function useStoreFilter(storedList, items) {
 
   return useMemo(
     () => ({ list, storeNames, items: filterItemsByStore(items, selectedStore), selectStore }),
-    [items, list, selectedStore, storeNames],
+    [items, list, selectStore, selectedStore, storeNames],
   );
 }

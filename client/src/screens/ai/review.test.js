@@ -10,14 +10,18 @@ function respondWithReading({ data, params }) {
   return { data: parseText(JSON.parse(data).text, params) };
 }
 
-async function importText(text, handleRequest = respondWithReading) {
-  const routes = { 'POST /ai/parse-text': handleRequest };
-  const app = await renderList({}, { isPro: true, routes });
+async function openReview(text) {
   await pressControl('Quick actions');
   await pressControl('Import text');
   await typeText('Text to import', text);
   await pressControl('Build list');
   await findControl('Add selected');
+}
+
+async function importText(text, handleRequest = respondWithReading) {
+  const routes = { 'POST /ai/parse-text': handleRequest };
+  const app = await renderList({}, { isPro: true, routes });
+  await openReview(text);
   return app;
 }
 
@@ -112,4 +116,20 @@ describe('a changed list type', () => {
     await screen.findByText('It couldn’t be read again for this list');
     expect(await findControl('Milk', 'checkbox')).toBeChecked();
   });
+});
+
+test('rows go to the store whose chip is selected', async () => {
+  const routes = { 'POST /ai/parse-text': respondWithReading };
+  const items = [
+    { name: 'Apples', store: 'Aldi' },
+    { name: 'Bread', store: 'Lidl' },
+  ];
+  await renderList({ items }, { isPro: true, routes });
+  await pressControl('Aldi 1', 'radio');
+  await openReview('milk');
+
+  await pressControl('Add selected');
+
+  await findControl('Aldi 2', 'radio');
+  expect(screen.getByLabelText('Lidl 1')).toBeOnTheScreen();
 });

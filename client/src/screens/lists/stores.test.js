@@ -47,6 +47,15 @@ test("a store's chip shows its items and those without a store", async () => {
   expect(getRowNames()).toEqual(['Apples', 'Milk']);
 });
 
+test('a chip is still selected when its list opens again', async () => {
+  const { list } = await renderStore('Aldi 2');
+
+  await pressControl('Back');
+  await pressControl(list.name);
+
+  expect(await findControl('Aldi 2', 'radio')).toBeChecked();
+});
+
 test('the header covers every store', async () => {
   await renderStore('Aldi 2');
 
