@@ -8,4 +8,5 @@ export {
   getPadDefaults,
   isCountable,
   PAD_FIELDS,
+  scaleLine,
 } from './pricePad.js';

@@ -27,6 +27,16 @@ export function isCountable({ quantity, unit }) {
   return Number.isInteger(quantity) && getDefaultPriceBasis(unit) === 'unit';
 }
 
+/** Returns `line` at `quantity`. A price for a whole count, such as "3 for 5.00", keeps its rate. */
+export function scaleLine(line, quantity) {
+  const hasCountPrice =
+    line.unitPriceMinor !== null && line.priceBasis === 'total' && isCountable(line);
+  const unitPriceMinor = hasCountPrice
+    ? Math.round((line.unitPriceMinor * quantity) / line.quantity)
+    : line.unitPriceMinor;
+  return { ...line, quantity, unitPriceMinor };
+}
+
 /** Returns `text` after one key press. A decimal that `field` cannot hold is ignored. */
 export function appendPadKey(text, key, { field, currency }) {
   const decimalLimits = { price: getCurrencyDecimals(currency), weight: LIMITS.quantityDecimals };

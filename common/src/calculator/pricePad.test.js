@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
-import { appendPadKey, evaluatePad, getPadDefaults } from './pricePad.js';
+import { appendPadKey, evaluatePad, getPadDefaults, scaleLine } from './pricePad.js';
 
 describe('deals', () => {
   test.each([
@@ -26,6 +26,14 @@ describe('deals', () => {
 
     expect(changes.unitPriceMinor).toBe(totalMinor);
   });
+});
+
+test.each([
+  [{ quantity: 3, unit: null, priceBasis: 'total' }, 667],
+  [{ quantity: 3, unit: null, priceBasis: 'unit' }, 500],
+  [{ quantity: 3, unit: 'clove', priceBasis: 'total' }, 500],
+])('at a quantity of 4, a price of 5.00 for %j becomes %d', (line, expectedMinor) => {
+  expect(scaleLine({ ...line, unitPriceMinor: 500 }, 4).unitPriceMinor).toBe(expectedMinor);
 });
 
 test('a weight replaces the amount, with a price per unit of weight', () => {

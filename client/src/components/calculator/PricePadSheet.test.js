@@ -87,3 +87,14 @@ test('a price over the limit cannot go in the cart', async () => {
 
   expect(await findControl('In the cart')).toBeDisabled();
 });
+
+test('one more of "3 for 5.00" costs its share', async () => {
+  const deal = { name: 'Yogurt', quantity: 3, unitPriceMinor: 500, priceBasis: 'total' };
+  const app = await renderList({ items: [deal] });
+  await pressControl('Price of Yogurt');
+
+  await pressControl('Increase quantity');
+  await pressControl('Apply');
+
+  await waitForFirstItem(app, { quantity: 4, unitPriceMinor: 667 });
+});

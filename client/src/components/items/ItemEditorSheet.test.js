@@ -163,3 +163,13 @@ test('moving to a list in another currency reports that the price was cleared', 
 
   expect(await screen.findByText(/Its price was cleared/)).toBeOnTheScreen();
 });
+
+test('one more of "3 for 5.00" costs its share', async () => {
+  const deal = { name: 'Yogurt', quantity: 3, unitPriceMinor: 500, priceBasis: 'total' };
+  await renderList({ items: [deal] });
+  await openEditor('Yogurt');
+
+  await pressControl('Increase quantity');
+
+  expect(await screen.findByDisplayValue('6.67')).toBeOnTheScreen();
+});

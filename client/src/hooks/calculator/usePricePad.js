@@ -5,6 +5,7 @@ import {
   getPadDefaults,
   LIMITS,
   PAD_FIELDS,
+  scaleLine,
 } from '@tallybag/common';
 import { useState } from 'react';
 import { useLocale } from '../common/useLocale.js';
@@ -23,7 +24,8 @@ export function usePricePad(item, currency) {
   const [priceBasis, setPriceBasis] = useState(item.priceBasis);
   const [weightUnit, setWeightUnit] = useState(findWeightUnit(item.unit) ?? localWeightUnit);
 
-  const defaultTexts = getPadDefaults(item, { mode, weightUnit, currency });
+  const line = mode === 'price' ? scaleLine(item, steppedQuantity ?? item.quantity) : item;
+  const defaultTexts = getPadDefaults(line, { mode, weightUnit, currency });
   const texts = { ...defaultTexts, ...typedTexts };
   const field = selectedField ?? PAD_FIELDS[mode].find((name) => !defaultTexts[name]) ?? 'price';
   // A deal raises the quantity to its own count, unless the user has set one.

@@ -8,6 +8,7 @@ import {
   parseQuantity,
   pickFields,
   quantitySchema,
+  scaleLine,
 } from '@tallybag/common';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -28,7 +29,7 @@ export function useItemForm({ item, currency, onSave }) {
   const [originalItem] = useState({ section: null, store: null, ...EMPTY_TASK_FIELDS, ...item });
   // The line as it was when its price was last entered. Each new amount adapts this price, so the
   // result depends neither on the order of the edits nor on partly typed units.
-  const [pricedLine, setPricedLine] = useState(item);
+  const [pricedLine, setPricedLine] = useState(originalItem);
   const { control, handleSubmit, setValue, formState } = useForm({
     resolver: zodResolver(createItemFormSchema(context)),
     defaultValues: {
@@ -58,8 +59,8 @@ export function useItemForm({ item, currency, onSave }) {
     categoryId: fields.categoryId,
   };
 
-  function adaptPrice({ quantity = draft.quantity, unit = draft.unit }) {
-    const { unitPriceMinor, priceBasis } = adaptPriceToUnit(pricedLine, { quantity, unit });
+  function adaptPrice({ quantity = draft.quantity, unit = draft.unit, line = pricedLine }) {
+    const { unitPriceMinor, priceBasis } = adaptPriceToUnit(line, { quantity, unit });
     if (unitPriceMinor !== draft.unitPriceMinor) {
       changeField('unitPriceMinor', formatAmountField(unitPriceMinor, context));
     }
@@ -70,7 +71,10 @@ export function useItemForm({ item, currency, onSave }) {
     const quantity = addQuantities(draft.quantity, step);
     if (quantitySchema.safeParse(quantity).success) {
       changeField('quantity', formatQuantity(quantity, context));
-      adaptPrice({ quantity });
+      // A price that was typed in this form may be meant for the quantity that is being stepped to.
+      const isPriceTyped = pricedLine !== originalItem;
+      const isScaled = !isPriceTyped && draft.unit === pricedLine.unit;
+      adaptPrice({ quantity, line: isScaled ? scaleLine(pricedLine, quantity) : pricedLine });
     }
   }
 
