@@ -125,6 +125,16 @@ test('two devices that finish one shop count it once, with the later total', asy
   expect(await getTotals(owner, guest)).toEqual([870, 870]);
 });
 
+test('a later finish without a total leaves the total that another device entered', async () => {
+  const { owner, guest, list } = await createSharedShop();
+  await finishTrip(owner.database, list.id, { totalMinor: 850, now: Date.now() + 1000 });
+  await finishTrip(guest.database, list.id, { now: Date.now() + 5000 });
+
+  await syncAll(owner, guest);
+
+  expect(await getTotals(owner, guest)).toEqual([850, 850]);
+});
+
 test('two devices that each check one row and finish count one trip', async () => {
   const { phone, tablet, list, item } = await context.createSyncedDevices();
   for (const { database } of [phone, tablet]) {

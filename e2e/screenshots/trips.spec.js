@@ -46,6 +46,18 @@ test('finish an earlier shop without prices', async ({ page }) => {
   await captureState(page, 'finish-summary-over-budget');
 });
 
+test('a finished shop whose other store was skipped', async ({ page }) => {
+  const checkedAt = Date.now() - 2 * DAY_MS;
+  const items = CHECKED_ITEMS.map((item) => ({ ...item, checkedAt, store: 'Corner Market' }));
+  await openSeededList(page, { ...LIST, items: [{ ...OPEN_ITEM, store: 'Discounter' }, ...items] });
+  await tapControl(page, 'Finish it');
+  await tapControl(page, 'Finish');
+  await page.getByRole('button', { name: 'Undo' }).waitFor();
+  await page.getByRole('button', { name: 'Done', exact: true }).tap();
+  await page.getByRole('button', { name: 'Clear it' }).waitFor();
+  await captureState(page, 'list-shop-finished');
+});
+
 test('finish one store of two on a shared list', async ({ page, openDevice }) => {
   const items = [
     { name: 'Salmon', unitPriceMinor: 3757, store: 'Corner Market' },

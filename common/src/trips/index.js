@@ -1,3 +1,3 @@
 export { calculateListTotals } from './calculateListTotals.js';
 export { groupTrips } from './groupTrips.js';
-export { getPurchaseStore, planListTrip } from './planTrip.js';
+export { getPurchaseStore, isShopFinished, planListTrip } from './planTrip.js';

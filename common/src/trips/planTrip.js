@@ -69,3 +69,22 @@ export function planListTrip({ list, items, purchases, checkedBefore = Infinity,
   const isCleared = (item) => plan.clearsCheckedItems && item.checkedAt !== null && isInShop(item);
   return { ...plan, isCleared };
 }
+
+/**
+ * Whether the checked rows among `items` outlast their shop: each is in a trip, and no other store
+ * is still to be visited `today`, the start of the day. Two members who finish their stores at once
+ * leave such rows, as does a second store that is skipped.
+ */
+export function isShopFinished({ listType, items, finishedItemIds, today }) {
+  const finishedIds = new Set(finishedItemIds);
+  const checkedItems = items.filter(({ checked }) => checked);
+  const isOtherStorePending =
+    items.some(({ checked, store }) => !checked && store) &&
+    checkedItems.some(({ checkedAt }) => checkedAt >= today);
+  return (
+    getListTraits(listType).checkedRowsAtFinish === 'clear' &&
+    checkedItems.length > 0 &&
+    checkedItems.every(({ id }) => finishedIds.has(id)) &&
+    !isOtherStorePending
+  );
+}

@@ -1,4 +1,4 @@
-import { planTrip } from './planTrip.js';
+import { isShopFinished, planTrip } from './planTrip.js';
 
 const MILK = { name: 'Milk', store: 'Market', buyerId: null };
 const BEER = { name: 'Beer', store: 'Discounter', buyerId: null };
@@ -43,4 +43,28 @@ test.each([
   ['only an item without a store is open', { openItems: [SALT] }, true],
 ])('whether checked rows are cleared when %s', (_, options, isCleared) => {
   expect(planShop({ lines: [MILK], ...options }).clearsCheckedItems).toBe(isCleared);
+});
+
+const TODAY = 1000;
+const CHECKED_ROW = { id: 'salmon', store: 'Market', checked: true, checkedAt: TODAY };
+const OPEN_ROW = { id: 'beer', store: 'Aldi', checked: false, checkedAt: null };
+
+test.each([
+  ['every checked row is in a trip', [CHECKED_ROW], true],
+  ['another store is open today', [CHECKED_ROW, OPEN_ROW], false],
+  [
+    'another store was skipped on an earlier day',
+    [{ ...CHECKED_ROW, checkedAt: 0 }, OPEN_ROW],
+    true,
+  ],
+  [
+    'a checked row is in no trip',
+    [CHECKED_ROW, { ...OPEN_ROW, checked: true, checkedAt: 0 }],
+    false,
+  ],
+  ['no row is checked', [OPEN_ROW], false],
+])('whether the shop is finished when %s', (_, items, expected) => {
+  const shop = { listType: 'shopping', items, finishedItemIds: ['salmon'], today: TODAY };
+
+  expect(isShopFinished(shop)).toBe(expected);
 });

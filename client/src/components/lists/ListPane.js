@@ -29,6 +29,7 @@ import { StoreChips } from '../stores/StoreChips.js';
 import { StoreMoveBar } from '../stores/StoreMoveBar.js';
 import { RemovedItemsNotice } from '../sync/RemovedItemsNotice.js';
 import { EarlierShopNotice } from '../trips/EarlierShopNotice.js';
+import { FinishedShopNotice } from '../trips/FinishedShopNotice.js';
 import { FinishShopButton } from '../trips/FinishShopButton.js';
 import { FinishShopSheet } from '../trips/FinishShopSheet.js';
 import { AssigneeChips } from '../tasks/AssigneeChips.js';
@@ -112,6 +113,7 @@ function LoadedListPane({ list: storedList, items, dismissal, onDismiss, style }
         <ListAccessNotice list={list} />
         <RemovedItemsNotice list={list} />
         <EarlierShopNotice list={list} items={items} onFinish={finishSheet.open} />
+        <FinishedShopNotice list={list} items={items} />
         {getListTraits(list.type).hasDueDates && <ReminderNotice items={items} />}
         <StoreChips filter={storeFilter} items={items} />
         <SectionChips filter={sectionFilter} />

@@ -41,13 +41,16 @@ function splitLines([firstLine, ...otherLines]) {
 
 async function insertTrip(transaction, list, lines, details) {
   const { totalMinor: linesMinor, unpricedCount } = calculateTotals(lines);
+  const serverTime = await estimateServerTime(transaction);
+  const isTotalEntered = typeof details.totalMinor === 'number';
   const values = {
     ...details,
     ...(await getSharingFields(transaction, list.id)),
     listId: list.id,
     currency: list.currency,
     totalMinor: details.totalMinor ?? (unpricedCount === lines.length ? null : linesMinor),
-    totalSetAt: await estimateServerTime(transaction),
+    // The lines' sum dates from their last check, so it never replaces a total entered since.
+    totalSetAt: isTotalEntered ? serverTime : Math.min(serverTime, lines.at(-1).completedAt),
   };
   const valuesList = splitLines(lines).map((part) => ({
     ...values,

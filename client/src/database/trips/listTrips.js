@@ -32,6 +32,14 @@ export function listUnfinishedPurchases(database, list) {
   return database.read((reader) => selectUnfinishedPurchases(reader, list));
 }
 
+/** Returns the ids of the checked rows of the list `listId` that are in a trip. */
+export async function listFinishedItemIds(database, listId) {
+  const links = await database.read((reader) =>
+    reader.getAll(FINISHED_PURCHASES_SQL, [JSON.stringify([listId])]),
+  );
+  return links.map(({ itemId }) => itemId);
+}
+
 /** Returns, for each of `lists`, what the trips of its checked rows cost beyond their lines. */
 export async function selectTripDifferences(reader, lists) {
   const listIds = lists.map(({ id }) => id);

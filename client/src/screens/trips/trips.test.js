@@ -83,3 +83,13 @@ describe('a trip in Spending', () => {
     expect(await screen.findByText('See where the money goes')).toBeOnTheScreen();
   });
 });
+
+test("a finished store's rows can be cleared once the other store was skipped", async () => {
+  const earlierMilk = { ...MILK, store: 'Aldi', checkedAt: Date.parse('2027-06-13T18:00') };
+  await finishShop({ items: [earlierMilk, { ...BASIL, store: 'Lidl' }] }, '2.10');
+  await pressControl('Done');
+
+  await pressControl('Clear it');
+
+  expect(await screen.findByText('$10.00 left')).toBeOnTheScreen();
+});
