@@ -57,13 +57,13 @@ test('Done expanded', async ({ page }) => {
   await tapControl(page, 'Done');
   await page.mouse.move(200, 500);
   await page.mouse.wheel(0, 500);
-  await captureState(page, 'list-done-expanded');
+  await captureState(page, 'list-done-expanded', [LARGEST_TEXT_VARIANT]);
 });
 
 test('quick add', async ({ page }) => {
   await openSampleList(page);
   await page.getByLabel('Add an item').fill('to');
-  await captureState(page, 'list-suggestions');
+  await captureState(page, 'list-suggestions', [LARGEST_TEXT_VARIANT]);
   await page.getByLabel('Add an item').fill('2 cheese $3.20');
   await captureState(page, 'list-quick-add-preview');
   await page.getByLabel('Add an item').fill('6 eggs @0.30, brie €4.50\nbread');
@@ -111,7 +111,7 @@ test('empty list', async ({ page }) => {
 
 test('empty list with a budget', async ({ page }) => {
   await openSeededList(page, { name: 'Saturday market', budgetMinor: 4000 });
-  await captureState(page, 'list-empty-with-budget');
+  await captureState(page, 'list-empty-with-budget', [LARGEST_TEXT_VARIANT]);
   await tapControl(page, 'Calculator');
   await captureState(page, 'calculator-no-items');
 });
@@ -141,7 +141,7 @@ test('longest names', async ({ page }) => {
 test('item editor', async ({ page }) => {
   await openSampleList(page);
   await longPress(getItemRow(page, 'Tomatoes'));
-  await captureState(page, 'item-editor');
+  await captureState(page, 'item-editor', [LARGEST_TEXT_VARIANT]);
   await tapControl(page, 'Move to another list');
   await captureState(page, 'item-editor-move');
   await page.keyboard.press('Escape');

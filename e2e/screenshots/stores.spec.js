@@ -1,8 +1,9 @@
 import { createEmail, openTab } from '../support/accountSteps.js';
-import { captureState } from '../support/captureState.js';
+import { captureState, LARGEST_TEXT_VARIANT } from '../support/captureState.js';
 import { runDevAction, tapControl, test } from '../support/fixtures.js';
 import { longPress, swipeLeft } from '../support/gestures.js';
 import { getItemRow, openSeededList } from '../support/listSteps.js';
+import { LONGEST_STORE_NAME } from '../support/longestNames.js';
 import { createInvitation, joinListAsGuest } from '../support/sharingSteps.js';
 
 const WEEKLY_SHOP = {
@@ -52,6 +53,27 @@ test('two stores', async ({ page }) => {
   await captureState(page, 'list-one-store-moving');
 });
 
+test('the longest store name', async ({ page }) => {
+  const items = [
+    { name: 'Milk', unitPriceMinor: 120, store: LONGEST_STORE_NAME },
+    { name: 'Eggs', unitPriceMinor: 360, store: 'Discounter' },
+    { name: 'Salmon', unitPriceMinor: 1850, store: LONGEST_STORE_NAME, checked: true },
+  ];
+  await openSeededList(page, { ...WEEKLY_SHOP, items });
+  await swipeLeft(getItemRow(page, 'Eggs'));
+  await captureState(page, 'list-longest-store', [LARGEST_TEXT_VARIANT]);
+  await tapControl(page, 'Finish shop');
+  await captureState(page, 'finish-longest-store', [LARGEST_TEXT_VARIANT]);
+  await tapControl(page, 'Finish');
+  await page.getByRole('button', { name: 'Done', exact: true }).waitFor();
+  await captureState(page, 'finish-summary-longest-store', [LARGEST_TEXT_VARIANT]);
+  await tapControl(page, 'Done');
+  await tapControl(page, 'Back');
+  await tapControl(page, 'Spending');
+  await page.getByRole('group', { name: 'Shops' }).waitFor();
+  await captureState(page, 'spending-longest-store');
+});
+
 test('the store of an item', async ({ page }) => {
   await openSeededList(page, WEEKLY_SHOP);
   await longPress(getItemRow(page, 'Eggs'));
@@ -83,7 +105,7 @@ test('a household', async ({ page, openDevice }) => {
   await tapControl(guestPage, 'Save');
 
   await page.getByRole('button', { name: /2 new, .*You and Alex/ }).waitFor();
-  await captureState(page, 'home-cards');
+  await captureState(page, 'home-cards', [LARGEST_TEXT_VARIANT]);
   await tapControl(page, WEEKLY_SHOP.name);
   await tapControl(guestPage, 'Back');
   await openTab(guestPage, 'Lists');
@@ -92,6 +114,13 @@ test('a household', async ({ page, openDevice }) => {
   await guestPage.getByLabel('Add an item').press('Enter');
   await getItemRow(page, 'lemons, New').waitFor();
   await captureState(page, 'list-members');
+  await page.context().setOffline(true);
+  await getItemRow(page, 'Avocados').tap();
+  await page
+    .getByText(/^Offline/)
+    .last()
+    .waitFor();
+  await captureState(page, 'list-members-offline', [LARGEST_TEXT_VARIANT]);
 });
 
 test("a list's icon", async ({ page }) => {

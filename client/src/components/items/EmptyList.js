@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
 import { Chip } from '../common/controls/Chip.js';
 import { EmptyState } from '../common/EmptyState.js';
+import { ScrollFade } from '../common/layout/ScrollFade.js';
 
 const ILLUSTRATIONS = {
   shopping: ['🛒', '🥑', '🥖'],
@@ -21,26 +22,29 @@ const STARTER_ITEMS = {
 export function EmptyList({ list, header, onAdd }) {
   const { t } = useTranslation('items');
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-      {header}
-      <EmptyState
-        emojis={ILLUSTRATIONS[list.type]}
-        title={t('list.emptyTitle')}
-        message={t('list.emptyMessage')}
-      >
-        <View style={styles.chips}>
-          {Object.entries(STARTER_ITEMS[list.type]).map(([key, emoji]) => {
-            const name = t(`starters.${key}`);
-            return <Chip key={key} emoji={emoji} label={name} onPress={() => onAdd({ name })} />;
-          })}
-        </View>
-      </EmptyState>
-    </ScrollView>
+    <>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        {header}
+        <EmptyState
+          emojis={ILLUSTRATIONS[list.type]}
+          title={t('list.emptyTitle')}
+          message={t('list.emptyMessage')}
+        >
+          <View style={styles.chips}>
+            {Object.entries(STARTER_ITEMS[list.type]).map(([key, emoji]) => {
+              const name = t(`starters.${key}`);
+              return <Chip key={key} emoji={emoji} label={name} onPress={() => onAdd({ name })} />;
+            })}
+          </View>
+        </EmptyState>
+      </ScrollView>
+      <ScrollFade />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: SPACING.lg },
+  content: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
   chips: {
     alignSelf: 'stretch',
     flexDirection: 'row',

@@ -1,10 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
-import { LinearGradient } from 'expo-linear-gradient';
 import { memo, useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/theme.js';
-import { useColors } from '../../hooks/common/useColors.js';
 import { useItemEmoji } from '../../hooks/items/useItemEmoji.js';
 import { useListRows } from '../../hooks/items/useListRows.js';
 import { usePinnedItems } from '../../hooks/items/usePinnedItems.js';
@@ -12,12 +10,11 @@ import { useScrollToRow } from '../../hooks/items/useScrollToRow.js';
 import { useTaskDetails } from '../../hooks/tasks/useTaskDetails.js';
 import { useRowAuthors } from '../../hooks/sharing/useRowAuthors.js';
 import { setSwipedItem } from '../../store/useSwipedItemStore.js';
+import { ScrollFade } from '../common/layout/ScrollFade.js';
 import { Notice } from '../common/Notice.js';
 import { ReorderTasksButton } from '../tasks/ReorderTasksButton.js';
 import { GroupHeading } from './GroupHeading.js';
 import { ItemRow } from './ItemRow.js';
-
-const TRANSPARENT_ALPHA = '00';
 
 /**
  * The grouped rows, between a `header` and a `footer` element that scroll with them. It scrolls to
@@ -39,7 +36,6 @@ export const ItemList = memo(function ItemList({
   onEditPrice,
 }) {
   const { t } = useTranslation('items');
-  const colors = useColors();
   const getEmoji = useItemEmoji(list.type);
   const getTaskDetails = useTaskDetails(list);
   const listRef = useRef(null);
@@ -143,10 +139,7 @@ export const ItemList = memo(function ItemList({
         ListHeaderComponent={header}
         ListFooterComponent={footer}
       />
-      <LinearGradient
-        colors={[colors.background + TRANSPARENT_ALPHA, colors.background]}
-        style={styles.fade}
-      />
+      <ScrollFade />
     </View>
   );
 });
@@ -156,12 +149,4 @@ const styles = StyleSheet.create({
   // The bottom padding keeps the last row clear of a toast.
   content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xxxl + SPACING.xl },
   allDone: { marginTop: SPACING.md },
-  fade: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 0,
-    height: SPACING.lg,
-    pointerEvents: 'none',
-  },
 });

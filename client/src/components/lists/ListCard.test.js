@@ -32,3 +32,10 @@ test('the editor saves the emoji of a list', async () => {
   await screen.findByLabelText('Add an item');
   expect(await listListSummaries(database)).toMatchObject([{ emoji: '🎂' }]);
 });
+
+test('a card gives the excess once when everything is bought', async () => {
+  await renderApp({ lists: [{ name: 'Groceries', budgetMinor: 300, items: [ITEMS[0]] }] });
+
+  expect(await screen.findByText('$1.00 over budget')).toBeOnTheScreen();
+  expect(screen.getByText('Planned $4.00')).toBeOnTheScreen();
+});

@@ -34,5 +34,6 @@ export function ListSubtitle({ list }) {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  // A second line for the sync label would shift the rows under a finger.
+  line: { flexDirection: 'row', alignItems: 'center', columnGap: SPACING.sm },
 });

@@ -54,7 +54,7 @@ function SyncPill({ kind, isInline }) {
   const content = (
     <>
       <Icon name={icon} size={13} color={color} />
-      <Text variant="tab" color={color}>
+      <Text variant="tab" color={color} numberOfLines={isInline ? 1 : undefined}>
         {label}
       </Text>
     </>
@@ -106,7 +106,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
-  label: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  label: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   pill: {
     ...SHADOWS.card,
     paddingHorizontal: 10,

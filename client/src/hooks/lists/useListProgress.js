@@ -26,9 +26,11 @@ export function useListProgress(list, items) {
 
   const scaleMinor = list.budgetMinor ?? totalMinor;
   const isPlanOver = totalMinor > scaleMinor;
+  // Once everything is bought, the status label already gives the excess.
+  const hasPlannedExcess = isPlanOver && totalMinor > spentMinor;
   const plan = {
     isOver: isPlanOver,
-    label: t(isPlanOver ? 'budget.plannedOver' : 'budget.planned', {
+    label: t(hasPlannedExcess ? 'budget.plannedOver' : 'budget.planned', {
       amount: formatMoney(totalMinor),
       excess: formatMoney(totalMinor - scaleMinor),
     }),

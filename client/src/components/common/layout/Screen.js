@@ -9,6 +9,7 @@ import { SIZES, SPACING } from '../../../constants/theme.js';
 import { useFocusedInputScroll } from '../../../hooks/common/forms/useFocusedInputScroll.js';
 import { useSheetStore } from '../../../store/useSheetStore.js';
 import { Background } from './Background.js';
+import { ScrollFade } from './ScrollFade.js';
 import { Toast } from '../Toast.js';
 
 /** A whole screen: one `Pane` on the background. */
@@ -61,6 +62,7 @@ export function Pane({
         ) : (
           children
         )}
+        {isScrollable && footer && <ScrollFade />}
         {hasToast && isFocused && !hasOpenSheet && <Toast style={{ [toastEdge]: SPACING.sm }} />}
       </View>
       {footer && <View style={styles.footer}>{footer}</View>}

@@ -55,6 +55,6 @@ export function AmountFields({ form }) {
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   wideField: { flexGrow: 1, flexBasis: 190 },
-  narrowField: { flexGrow: 1, flexBasis: 80 },
+  narrowField: { flexGrow: 1, flexBasis: 96 },
   stepper: { paddingHorizontal: SPACING.xs },
 });
