@@ -9,6 +9,7 @@ import {
   readRestockDismissals,
   setRestockTarget,
 } from '../client/src/database/restock/restockPreferences.js';
+import { readPreference, writePreference } from '../client/src/database/core/preferences.js';
 import { undoAction } from '../client/src/database/core/undo.js';
 import { addList, setUpSyncTests, syncInOrder } from './test/setUpSyncTests.js';
 
@@ -32,6 +33,35 @@ test('a remembered category reaches the other device', async () => {
   await syncInOrder(phone, tablet);
 
   expect(await addMilkToNewList(tablet)).toMatchObject({ categoryId: 'deli' });
+});
+
+describe.each([
+  ['monthlyBudget', 'USD', 65_000],
+  ['store', 'milk', 'Aldi'],
+  ['receiptName', 'whl mlk', 'Milk'],
+])('the preference %s', (kind, subject, value) => {
+  const writeValue = ({ database }) =>
+    database.write((transaction) => writePreference(transaction, kind, subject, value));
+  const readValue = ({ database }) =>
+    database.read((reader) => readPreference(reader, kind, subject));
+
+  test('reaches the other device', async () => {
+    const { phone, tablet } = await context.createSyncedDevices();
+    await writeValue(phone);
+
+    await syncInOrder(phone, tablet);
+
+    expect(await readValue(tablet)).toBe(value);
+  });
+
+  test('is restored from a backup', async () => {
+    const { phone, tablet } = await context.createSyncedDevices();
+    await writeValue(phone);
+
+    await restoreBackup(tablet.database, await exportBackup(phone.database));
+
+    expect(await readValue(tablet)).toBe(value);
+  });
 });
 
 test('of two offline choices for one key, the later wins', async () => {

@@ -32,6 +32,15 @@ test('shows the purchases of the selected month', async () => {
   expect(screen.queryByText('Eggs')).toBeNull();
 });
 
+test('groups the purchases outside a shop by day', async () => {
+  const purchases = [...PURCHASES, { name: 'Ham', ageDays: 1 }, { name: 'Tea', ageDays: 0 }];
+  await renderTab('Spending', { purchases });
+
+  await findControl('Edit Tea');
+
+  expect(screen.getAllByText(/^(Today|Yesterday)$/)).toHaveLength(2);
+});
+
 test('excludes a deleted purchase from the total', async () => {
   await renderTab('Spending', { purchases: PURCHASES });
   await pressControl('Delete Eggs');
