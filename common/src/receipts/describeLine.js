@@ -5,6 +5,7 @@ import { scoreWord } from './scoreWord.js';
 import { getVocabulary } from './vocabulary.js';
 
 const MIN_PRODUCT_SCORE = 0.75;
+const MIN_PHRASE_SCORE = 0.7;
 // A word of this length that the catalog has is not an abbreviation by chance.
 const MIN_RARE_WORD_LENGTH = 5;
 
@@ -32,11 +33,22 @@ function findProduct(word) {
   return best.product;
 }
 
+/** Returns the frequent two-word name that `words` print with one word abbreviated, if any. */
+function findAbbreviatedPhrase(words) {
+  return getVocabulary().phrases.find((phrase) => {
+    const isPrinted = (word, index) => word.stem === phrase.words[index].stem;
+    const isAbbreviated = (word, index) => scoreWord(word, phrase.words[index]) >= MIN_PHRASE_SCORE;
+    return words.some(isPrinted) && words.every(isAbbreviated);
+  });
+}
+
 /** Returns the catalog's two-word names in `words`, each as `{ index, categoryId }`. */
 function findPhrases(words) {
   const stems = words.map(({ stem, product }) => product?.stem ?? stem);
   return stems.slice(1).flatMap((stem, index) => {
-    const entry = getEntriesById().get(`${stems[index]} ${stem}`);
+    const entry =
+      getEntriesById().get(`${stems[index]} ${stem}`) ??
+      findAbbreviatedPhrase(words.slice(index, index + 2));
     return entry ? [{ index, categoryId: entry.categoryId }] : [];
   });
 }

@@ -63,7 +63,10 @@ function isOtherProduct(line, matchedIndexes, categoryId) {
   const hasOtherPhrase = listPartlyMatchedPhrases(line, matchedIndexes).some(
     ({ index, categoryId: phraseCategoryId }) => {
       const isModifierOnly = isFlavor && matchedIndexes.has(index) && line.words[index + 1].product;
-      return phraseCategoryId !== categoryId || isModifierOnly;
+      // "CHOCOLATE CHIP COOKIES" are not chips, though both are snacks.
+      const isFlavoring =
+        isFlavorWord(line.words[index + 1].stem) && line.words[index + 2]?.product;
+      return phraseCategoryId !== categoryId || isModifierOnly || isFlavoring;
     },
   );
   return hasOtherHead || hasOtherPhrase;

@@ -8,7 +8,7 @@ const MIN_CONSONANT_RATIO = 0.6;
 
 /** Returns the first letter of `word` and its consonants, with doubled ones once. */
 function getConsonants(word) {
-  const letters = word.replace(/(.)\1/g, '$1').replaceAll('ck', 'k');
+  const letters = word.replace(/(.)\1/g, '$1').replace(/(.)ck/g, '$1k');
   return letters[0] + letters.slice(1).replace(VOWELS, '');
 }
 

@@ -19,6 +19,12 @@ function parseKind(line) {
   return { names, varieties };
 }
 
+function listPhrases(entries) {
+  return entries
+    .map(({ id, categoryId }) => ({ words: id.split(' ').map(describeWord), categoryId }))
+    .filter(({ words }) => words.length === 2);
+}
+
 function countStems(entries) {
   const counts = new Map();
   for (const stem of entries.flatMap(({ id }) => id.split(' '))) {
@@ -44,6 +50,7 @@ export const getVocabulary = createLazyGetter(() => {
     flavorWords: new Set(splitReceiptWords(FLAVOR_WORDS)),
     kinds: PRODUCT_KINDS.trim().split('\n').map(parseKind),
     products,
+    phrases: listPhrases(frequentEntries),
     frequentStems: new Set(frequentEntries.flatMap(({ id }) => id.split(' '))),
     entryCountsByStem: countStems(entries),
   };
