@@ -80,7 +80,7 @@ export function ReceiptSummary({ draft, onEdit }) {
 
 function ReceiptWarning({ draft: { scope, scannedTrip, date, shopTime } }) {
   const { t } = useTranslation('receipts');
-  const { formatShortDate } = useSpendingDates();
+  const { formatShortDate, formatDateWithYear } = useSpendingDates();
   if (scannedTrip) {
     const isSameTrip = scannedTrip.recordIds.includes(scope.tripId);
     return (
@@ -103,7 +103,7 @@ function ReceiptWarning({ draft: { scope, scannedTrip, date, shopTime } }) {
     <Notice
       tone="warning"
       icon="calendar-outline"
-      title={t('otherDate.title', { date: formatShortDate(printedTime) })}
+      title={t('otherDate.title', { date: formatDateWithYear(printedTime) })}
       message={t('otherDate.message', { date: formatShortDate(shopTime) })}
     />
   );

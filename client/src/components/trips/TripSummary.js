@@ -99,7 +99,10 @@ function Breakdown({ summary: { trip, categoryTotals } }) {
     },
     { label: t('summary.tax'), amountMinor: taxMinor },
     { label: t('summary.discount'), amountMinor: -discountMinor },
-    { label: t('difference'), amountMinor: trip.differenceMinor - taxMinor + discountMinor },
+    {
+      label: t(trip.receiptFingerprint ? 'receipts:remainder' : 'difference'),
+      amountMinor: trip.differenceMinor - taxMinor + discountMinor,
+    },
   ].filter(({ amountMinor }) => amountMinor !== 0);
 
   return (

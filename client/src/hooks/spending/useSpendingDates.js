@@ -27,6 +27,8 @@ export function useSpendingDates() {
     formatShortMonth: (time) => formatTime(time, { month: 'short' }),
     formatDate,
     formatShortDate,
+    formatDateWithYear: (time) =>
+      formatTime(time, { year: 'numeric', month: 'long', day: 'numeric' }),
     formatDay: (time) => findRelativeDay(time) ?? formatDate(time),
     formatShortDay: (time) => findRelativeDay(time) ?? formatShortDate(time),
   };

@@ -60,6 +60,12 @@ test.each([
   expect(await getPrices(database)).toEqual(NO_PRICES);
 });
 
+test('a receipt of another day is named with its year', async () => {
+  await scanReceipt(respondWith({ ...RECEIPT, date: '2021-11-24' }));
+
+  expect(await screen.findByText('This receipt is dated November 24, 2021')).toBeOnTheScreen();
+});
+
 test('a retry sends only the photo that failed', async () => {
   const handleRequest = jest
     .fn(respondWith(RECEIPT))
