@@ -12,6 +12,12 @@ const sumMagnitudes = (entries) =>
   calculateSum(entries.map((entry) => Math.abs(entry.amountMinor)));
 const removeDuplicates = (values) => [...new Set(values)];
 
+/** Returns the sum of a split payment. Each part can be printed twice, with the card's details. */
+function sumPayments(footer) {
+  const payments = footer.filter(({ kind }) => kind === 'payment' || kind === 'cash');
+  return calculateSum(removeDuplicates(payments.map(({ amount }) => Math.abs(amount.minor))));
+}
+
 /** The word for the total is often misread, but its amount repeats on the payment row. */
 function listPaidAmounts(footer) {
   const findMinor = (kind) => footer.find((row) => row.kind === kind)?.amount.minor;
@@ -20,9 +26,12 @@ function listPaidAmounts(footer) {
     .filter(Boolean)
     .map((minor) => Math.abs(minor) - changeMinor);
   const repeatedTotals = footer.filter(({ kind }) => kind === 'total');
-  return [...paidAmounts, ...repeatedTotals.map(({ amount }) => amount.minor)].filter(
-    (minor) => minor > 0,
-  );
+  const amounts = [
+    ...paidAmounts,
+    ...repeatedTotals.map(({ amount }) => amount.minor),
+    sumPayments(footer) - changeMinor,
+  ];
+  return removeDuplicates(amounts).filter((minor) => minor > 0);
 }
 
 /** Returns each total that may be the final one, most probable first, with the entries above it. */

@@ -45,6 +45,7 @@ test.each([
   ['a misread word for the total', ['IOIAI 10.00', 'VISA 10.00'], [1000, 0, 0]],
   ['an unknown word for the total', ['YEKUN 10.00', 'KART 10.00'], [1000, 0, 0]],
   ['a misread total', ['TOTAL 18.00', 'VISA 10.00'], [1000, 0, 0]],
+  ['only the parts of a payment', ['SUBTOTAL 10.00', 'DEBIT 7.00', 'VISA 3.00'], [1000, 0, 0]],
   ['only cash and change', ['CASH 20.00', 'CHANGE 10.00'], [1000, 0, 0]],
   ['spaced letters', ['T O T A L 10.00'], [1000, 0, 0]],
   ['an item count', ['TOTAL (2 ITEMS) 10.00'], [1000, 0, 0]],
