@@ -14,7 +14,7 @@ const NUMBER_SENSITIVE_CATEGORIES = new Map([
   ['plaster', 'hardware'],
 ]);
 
-function isTaskPhrase([firstWord, secondWord]) {
+export function isTaskPhrase([firstWord, secondWord]) {
   const { taskVerbs, ambiguousVerbs, verbComplements } = getCategoryWords();
   return (
     taskVerbs.has(firstWord) || (ambiguousVerbs.has(firstWord) && verbComplements.has(secondWord))

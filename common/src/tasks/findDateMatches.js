@@ -3,6 +3,9 @@
 import { casual, GB } from 'chrono-node/en';
 import { startOfDay } from 'date-fns/startOfDay';
 
+import { splitWords } from '../catalog/foldName.js';
+import { isTaskPhrase } from '../catalog/matchCategory.js';
+import { getListTraits } from '../listTraits.js';
 import { memoizeByLocale } from '../money/memoizeByLocale.js';
 import { WEEKDAY } from './splitRepeat.js';
 
@@ -15,6 +18,10 @@ const DAY_AFTER = String.raw`\.? (?:\d\d?(?:st|nd|rd|th)?\b(?!:| ?[ap]m\b)|${ORD
 const NAME_PATTERNS = [
   new RegExp(`(?<!${DAY_BEFORE})${MONTH}(?!${DAY_AFTER})`, 'gi'),
   /(?<!\b(?:on|by|due|this|next) )\b[Ss]un\b/g,
+  new RegExp(
+    String.raw`(?<=[a-z'’] )(?<!(?:\b(?:this|the|at|today|tomorrow|tmrw?|${WEEKDAY})|${MONTH}|\d[a-z]{2}|\b[ap]m) )(?:morning|afternoon|evening|night)\b`,
+    'gi',
+  ),
   /\b(?:SAT|SUN)\b/g,
   /[$€£]\d[\d.,]*/g,
   new RegExp(
@@ -31,8 +38,8 @@ const TOPIC_PREPOSITION =
   /\b(?:from|about|of|since|until|after|every(?: \w+(?:st|nd|rd|th))?|each) $/i;
 const UNAMBIGUOUS_WORD = /\b(?:today|tonight|tomorrow|tmrw?)\b|\d ?[ap]\.?m\b/i;
 const NOT_A_DEADLINE =
-  /^(?:for|within|about|around|last|past|now|[+-])|^an? \w+$|\b(?:ago|earlier)$/i;
-const FRACTION = /^(?:[1-7]\/[2348]|24\/7)$/;
+  /^(?:for|within|about|around|last|past|now|[+-])|^(?:an? \w+|24\/7)$|\b(?:ago|earlier)$/i;
+const FRACTION = /^[1-7]\/[2348]$/;
 const CLOCK_TIME = /[ap]\.?m\b|\d\d:\d\d|\d:\d[05]|noon|midday|midnight|o.?clock/i;
 const DAY_PART = /^this (?:morning|afternoon|evening|night)$/i;
 
@@ -79,23 +86,26 @@ function isTimeOfDay({ text, start, hasPreposition }, isAtEnd) {
   return CLOCK_TIME.test(text) || (hasPreposition && isAtEnd && !text.includes('.'));
 }
 
-function isDeadline(match) {
+function isDeadline(match, { hasAmounts }) {
   const { text, before, after, startIndex, hasPreposition, hasDay } = match;
   const isAtEnd = /^(?: ?[,;:.!?)]|\s*$)/.test(after);
   const isPossessive = /^['’]/.test(after);
-  const isFraction = FRACTION.test(text) && !(isAtEnd && /\b(?:on|by|due) $/i.test(before));
+  const isDatePosition = isAtEnd && (!hasAmounts || /\b(?:on|by|due) $/i.test(before));
+  const isFraction = FRACTION.test(text) && !isDatePosition;
   const isTopic = TOPIC_PREPOSITION.test(before.slice(0, startIndex));
   if (isPossessive || isFraction || isTopic || NOT_A_DEADLINE.test(text)) {
     return false;
   }
-  const isDescribingNoun = !isAtEnd && (!hasPreposition || / for $/i.test(before));
+  // "Friday call the bank" has a date, and "Sunday roast" has none.
+  const isBeforeTask = before === '' && isTaskPhrase(splitWords(after));
+  const isDescribingNoun = !isAtEnd && !isBeforeTask && (!hasPreposition || / for $/i.test(before));
   return (
     (hasDay || isTimeOfDay(match, isAtEnd)) && (!isDescribingNoun || UNAMBIGUOUS_WORD.test(text))
   );
 }
 
 /** Returns the phrases of `text` that say when it is due. `start` holds chrono's components. */
-export function findDateMatches(text, { locale, now, isRepeating }) {
+export function findDateMatches(text, { listType, locale, now, isRepeating }) {
   const maskedText = maskNames(text);
   const parse = (reference) =>
     getParser({ locale }).parse(maskedText, reference, { forwardDate: true });
@@ -104,5 +114,5 @@ export function findDateMatches(text, { locale, now, isRepeating }) {
   const needsTime = results.some((result) => result.tags().has('result/relativeDateAndTime'));
   return (needsTime ? parse(new Date(now)) : results)
     .map((result) => describeResult(result, text, isRepeating))
-    .filter(isDeadline);
+    .filter((match) => isDeadline(match, getListTraits(listType)));
 }

@@ -8,6 +8,7 @@ import { normalizeWhitespace } from '../normalizeName.js';
 import { dueDateSchema } from '../records/fieldSchemas.js';
 import { formatDueDate, formatDueTime, getDueOnDay, isOverdue } from './dueDates.js';
 import { findDateMatches } from './findDateMatches.js';
+import { rewriteTime, rewriteWeekOffset } from './rewritePhrases.js';
 import { splitRepeat, WEEKDAY } from './splitRepeat.js';
 
 const DAYS_PER_WEEK = 7;
@@ -22,12 +23,6 @@ const TIMES_BY_DAY_PART = {
 };
 const DAY_PART = /\b(?:morning|afternoon|evening|night)\b/i;
 
-const HOUR_WORDS = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
-const MINUTES_BY_WORD = { fifteen: ':15', thirty: ':30', 'forty five': ':45' };
-const SPOKEN_TIME = new RegExp(
-  String.raw`\bat (${HOUR_WORDS.join('|')})(?: (fifteen|thirty|forty five))?(?: ([ap]) ?m\b| o.?clock|(?=[.!]?$| (?:on|tomorrow|tonight|every)\b))`,
-  'i',
-);
 const DAY_OF_MONTH =
   /\b(?:due )?(?:on|by) the ([12]?\d|3[01])(?:st|nd|rd|th)(?: of the month)?(?=[.!]?$|,| at | \d)/i;
 /** A task has one rule, so "every Monday and Thursday" stays text. */
@@ -35,14 +30,6 @@ const SEVERAL_WEEKDAYS = new RegExp(
   String.raw`\b${WEEKDAY}s?(?:,| and| or| &) ${WEEKDAY}s?\b`,
   'i',
 );
-
-function convertSpokenTime(text) {
-  return text.replace(SPOKEN_TIME, (phrase, hourWord, minuteWord, meridiem) => {
-    const hour = HOUR_WORDS.indexOf(hourWord.toLowerCase()) + 1;
-    const minutes = MINUTES_BY_WORD[minuteWord?.toLowerCase()] ?? '';
-    return `at ${hour}${minutes}${meridiem ? `${meridiem}m` : ''}`;
-  });
-}
 
 function readTime({ start, text }) {
   if (!start.isCertain('hour')) {
@@ -94,20 +81,21 @@ function removeMatches(text, matches) {
 /**
  * Reads when `text` is due: "Bins every Tuesday 7pm". Returns null, or `{ text, due }` with the
  * remaining text and `{ dueDate, dueTime?, repeat?, repeatDay? }`. `now` is a Date or epoch
- * milliseconds, and `locale` decides whether 3/5 is in March or in May.
+ * milliseconds, and `locale` decides whether 3/5 is in March or in May. A final 3/4 is a fraction
+ * if `listType` has amounts.
  */
-export function splitDuePhrase(text, { locale, now = Date.now() } = {}) {
+export function splitDuePhrase(text, { listType, locale, now = Date.now() } = {}) {
   if (text.length > LIMITS.noteLength || SEVERAL_WEEKDAYS.test(text)) {
     return null;
   }
-  const digitText = convertSpokenTime(text);
+  const digitText = rewriteTime(text);
   const repeated = splitRepeat(digitText);
   const repeat = repeated?.repeat;
-  const dateText = normalizeWhitespace(repeated?.text ?? digitText);
+  const dateText = normalizeWhitespace(repeated?.text ?? rewriteWeekOffset(digitText));
   const day = Number(DAY_OF_MONTH.exec(dateText)?.[1]);
   const rest = normalizeWhitespace(day ? dateText.replace(DAY_OF_MONTH, '') : dateText);
 
-  const matches = findDateMatches(rest, { locale, now, isRepeating: Boolean(repeat) });
+  const matches = findDateMatches(rest, { listType, locale, now, isRepeating: Boolean(repeat) });
   const dayMatch = day ? undefined : matches.filter((match) => match.hasDay).pop();
   const hasOwnTime = dayMatch && readTime(dayMatch);
   const timeMatch = hasOwnTime ? dayMatch : matches.filter((match) => !match.hasDay).pop();

@@ -42,6 +42,16 @@ test.each([
   ['Pay rent on the 5th', 'Pay rent', '2027-02-05'],
   ['Pay rent on 3/4', 'Pay rent', '2027-03-04'],
   ['Pay rent 2027-03-04', 'Pay rent', '2027-03-04'],
+  ['Friday call the bank', 'call the bank', '2027-01-15'],
+  ['Dentist Thursday at half past 3', 'Dentist', '2027-01-14', '15:30'],
+  ['Dentist at half nine tomorrow', 'Dentist', '2027-01-13', '09:30'],
+  ['Dentist tomorrow quarter to 1', 'Dentist', '2027-01-13', '12:45'],
+  ['Dentist @ 3', 'Dentist', '2027-01-12', '15:00'],
+  ['Dentist a week on Friday', 'Dentist', '2027-01-22'],
+  ['Dentist two weeks tomorrow', 'Dentist', '2027-01-27'],
+  ['Swim twice a week on Friday', 'Swim twice a week', '2027-01-15'],
+  ['Parents evening on Thursday', 'Parents evening', '2027-01-14'],
+  ['Movie night tomorrow 8pm', 'Movie night', '2027-01-13', '20:00'],
   ['Workshop Friday 3-4pm', 'Workshop Friday 3-4pm', '2027-01-15', '15:00'],
 ])('reads %j', (text, name, dueDate, dueTime = undefined) => {
   expect(splitDuePhrase(text, OPTIONS)).toEqual({ text: name, due: { dueDate, dueTime } });
@@ -61,6 +71,11 @@ test.each([
   ['Bins on the 1st of every month', 'month', 1, '2027-02-01'],
   ['Bins 1st of each month', 'month', 1, '2027-02-01'],
   ['Bins on the last day of every month', 'month', 1, '2027-01-31'],
+  ['Bins everyday', 'day', 1, '2027-01-12'],
+  ['Bins every fortnight', 'week', 2, '2027-01-12'],
+  ['Bins once a week on Friday', 'week', 1, '2027-01-15'],
+  ['Bins every weekend', 'week', 1, '2027-01-16'],
+  ['Bins Saturdays 10am', 'week', 1, '2027-01-16', '10:00'],
   ['Bins every 15th', 'month', 1, '2027-01-15'],
   ['Bins every year on March 3', 'year', 1, '2027-03-03'],
 ])('reads the repeat in %j', (text, unit, interval, dueDate, dueTime = undefined) => {
@@ -95,6 +110,10 @@ test.each([
   'Gym every weekday',
   'Gym every 2nd Tuesday',
   'Eat 5 a day',
+  'Sunday roast ingredients',
+  'Buy everyday shoes',
+  'Watch half 2',
+  'Find a gym open 24/7',
   'Stretch every 0 days',
   'Tomorrow',
 ])('finds no date in %j', (text) => {
@@ -121,6 +140,7 @@ test('skips February for a single 31st', () => {
 
 test.each([
   ['tasks', 'Dentist tomorrow', [{ name: 'Dentist', dueDate: '2027-01-13' }]],
+  ['tasks', 'Dentist 3/4', [{ name: 'Dentist', dueDate: '2027-03-04' }]],
   ['event', '2 cakes Jan 20, 3pm', [{ name: 'cakes', quantity: 2, dueTime: '15:00' }]],
   ['event', 'Sam: ice by Friday', [{ name: 'ice', section: 'Sam', dueDate: '2027-01-15' }]],
   ['event', 'cake Friday, ice Saturday', [{ dueDate: '2027-01-15' }, { dueDate: '2027-01-16' }]],

@@ -1,12 +1,13 @@
 import { LIMITS } from '../limits.js';
 
-export const WEEKDAY =
-  '(?:(?:mon|tues|wednes|thurs|fri|satur|sun)day|mon|tues?|wed|thu(?:rs?)?|fri|sat|sun)';
+const FULL_WEEKDAY = '(?:mon|tues|wednes|thurs|fri|satur|sun)day';
+export const WEEKDAY = `(?:${FULL_WEEKDAY}|mon|tues?|wed|thu(?:rs?)?|fri|sat|sun)`;
 
 const INTERVAL_WORDS = { other: 2, two: 2, three: 3, four: 4, five: 5, six: 6 };
 const INTERVAL = String.raw`(?:(\d+|${Object.keys(INTERVAL_WORDS).join('|')}) )?`;
 const REPEATS_BY_ADVERB = {
   daily: { unit: 'day', interval: 1 },
+  everyday: { unit: 'day', interval: 1 },
   weekly: { unit: 'week', interval: 1 },
   fortnightly: { unit: 'week', interval: 2 },
   monthly: { unit: 'month', interval: 1 },
@@ -31,8 +32,16 @@ const REPEAT_FORMS = [
     read: (day) => ({ repeat: createRepeat('month'), dateText: `on the ${day}` }),
   },
   {
-    pattern: String.raw`(?:every|each) ${INTERVAL}(day|week|month|year)s?\b(?!['’])`,
+    pattern: String.raw`(?:every|each|once (?:an?|per|every)) ${INTERVAL}(day|week|month|year)s?\b(?!['’])`,
     read: (interval, unit) => ({ repeat: createRepeat(unit, interval) }),
+  },
+  {
+    pattern: String.raw`(?:every|each|once a) fortnight\b`,
+    read: () => ({ repeat: REPEATS_BY_ADVERB.fortnightly }),
+  },
+  {
+    pattern: String.raw`(?:every|each) (?:(other) )?weekend\b`,
+    read: (interval) => ({ repeat: createRepeat('week', interval), dateText: 'on saturday' }),
   },
   {
     pattern: String.raw`(?:every|each) (?:(other) )?(${WEEKDAY})\b`,
@@ -40,6 +49,10 @@ const REPEAT_FORMS = [
   },
   {
     pattern: String.raw`on (${WEEKDAY})s\b`,
+    read: (day) => ({ repeat: createRepeat('week'), dateText: `on ${day}` }),
+  },
+  {
+    pattern: String.raw`(${FULL_WEEKDAY})s(?=[.!]?$| at | \d)`,
     read: (day) => ({ repeat: createRepeat('week'), dateText: `on ${day}` }),
   },
   {
