@@ -62,17 +62,24 @@ function subscribeToTaps(listener) {
   return () => subscription.remove();
 }
 
+/**
+ * Android shows the permission prompt only once the app has a channel. Without this one, as where
+ * Expo Go lacks the channel provider, a reminder uses the library's fallback channel.
+ */
+async function createChannel(name) {
+  if (Platform.OS === 'android') {
+    const channel = { name, importance: Notifications.AndroidImportance.HIGH };
+    await Notifications.setNotificationChannelAsync(CHANNEL_ID, channel).catch((error) =>
+      console.warn('notification channel creation failed', error),
+    );
+  }
+}
+
 /** Local notifications. A reminder is `{ id, title, body, listId, dueDate, dueTime }`. */
 export function createNotifications() {
   Notifications.setNotificationHandler({ handleNotification: async () => FOREGROUND_BEHAVIOR });
   return {
-    // Android shows the permission prompt only once the app has a channel.
-    createChannel: (name) =>
-      Platform.OS === 'android' &&
-      Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-        name,
-        importance: Notifications.AndroidImportance.HIGH,
-      }),
+    createChannel,
     getPermission: Notifications.getPermissionsAsync,
     requestPermission: () => Notifications.requestPermissionsAsync(),
     openSettings: () => Linking.openSettings(),

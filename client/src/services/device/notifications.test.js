@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { createNotifications } from './notifications.js';
 
 jest.mock('expo-notifications', () => ({
+  AndroidImportance: { HIGH: 6 },
   SchedulableTriggerInputTypes: { CALENDAR: 'calendar', DATE: 'date', YEARLY: 'yearly' },
   addNotificationResponseReceivedListener: jest.fn(),
   cancelScheduledNotificationAsync: jest.fn(),
@@ -11,6 +12,7 @@ jest.mock('expo-notifications', () => ({
   getLastNotificationResponse: jest.fn(),
   getNextTriggerDateAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
 }));
 
@@ -61,6 +63,14 @@ test.each([
   Notifications.getNextTriggerDateAsync.mockResolvedValue(DUE_TIME + systemOffsetMs);
 
   expect((await scheduleReminder()).date).toBe(DUE_TIME + expectedOffsetMs);
+});
+
+test('does not reject when Android refuses the channel', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  Notifications.setNotificationChannelAsync.mockRejectedValue(new Error('no channel provider'));
+
+  await expect(createNotifications().createChannel('Reminders')).resolves.toBeUndefined();
 });
 
 test('reports the tap that launched the app', () => {
