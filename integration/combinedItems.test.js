@@ -1,6 +1,7 @@
 import { addItem } from '../client/src/database/items/addItems.js';
 import { checkItem } from '../client/src/database/items/checkItems.js';
-import { listItems, updateItem } from '../client/src/database/items/items.js';
+import { deleteItem, listItems, updateItem } from '../client/src/database/items/items.js';
+import { updateList } from '../client/src/database/lists/lists.js';
 import { listRemovedItems } from '../client/src/database/sync/removedItems.js';
 import { getSpendingTotal } from '../client/test/spendingFixtures.js';
 import { setUpSyncTests, syncInOrder } from './test/setUpSyncTests.js';
@@ -63,4 +64,23 @@ test.each([
   const { tablet, list } = await editCombinedItem(changes);
 
   expect(await listRemovedItems(tablet.database, list.id)).toMatchObject([{ name: 'Milk' }]);
+});
+
+test.each([
+  ['section', { section: 'Mia' }],
+  ['date', { dueDate: '2030-01-05' }],
+])('an edit of a deleted item does not move to a row with another %s', async (_, rowFields) => {
+  const { phone, tablet, list, item } = await context.createSyncedDevices();
+  await updateList(phone.database, list.id, { type: 'event' });
+  await syncInOrder(phone, tablet);
+  await updateItem(tablet.database, item.id, { note: 'Oat' });
+
+  phone.clockErrorMs = 1000;
+  await addItem(phone.database, list.id, { name: 'Milk', ...rowFields });
+  const otherRow = (await listItems(phone.database, list.id)).find(({ id }) => id !== item.id);
+  await updateItem(phone.database, otherRow.id, { quantity: 3 });
+  await deleteItem(phone.database, item.id);
+  await syncInOrder(phone, tablet, tablet, phone);
+
+  expect(await listItems(phone.database, list.id)).toMatchObject([{ ...rowFields, note: null }]);
 });

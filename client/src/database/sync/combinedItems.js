@@ -21,6 +21,8 @@ const COMBINED_ITEMS_SQL = `
   FROM removed_items AS removed JOIN items ON items.listId = removed.listId
   WHERE items.normalizedName = snapshot ->> 'normalizedName' AND items.unit IS snapshot ->> 'unit'
     AND lower(items.section) IS lower(snapshot ->> 'section')
+    AND items.dueDate IS snapshot ->> 'dueDate' AND items.dueTime IS snapshot ->> 'dueTime'
+    AND items.assigneeId IS snapshot ->> 'assigneeId'
     AND items.createdAt > snapshot ->> 'createdAt' AND items.deletedAt IS NULL
     AND items.timestamps ->> 'quantity' > items.timestamps ->> 'createdAt'
   GROUP BY removed.id`;
