@@ -34,7 +34,23 @@ test('a member finds the task assigned to them under Mine', async ({ page, openD
   await page.keyboard.press('Escape');
 
   await assignTask(page, 'Hoover', 1);
-  await tapControl(guest, 'Mine 1', 'radio');
+  await tapControl(guest, 'Mine 1', 'switch');
 
   await expect.poll(() => readItemNames(guest)).toEqual(['Hoover']);
+});
+
+test('Mine stays on in a section without an assigned item', async ({ page, openDevice }) => {
+  const items = [
+    { name: 'Cake', section: 'Food' },
+    { name: 'Balloons', section: 'Garden' },
+  ];
+  const party = { name: 'Party', type: 'event', items };
+  await joinListAsGuest(openDevice, await createInvitation(page, party));
+  await page.keyboard.press('Escape');
+  await assignTask(page, 'Cake', 0);
+  await tapControl(page, 'Mine 1', 'switch');
+
+  await tapControl(page, 'Garden 1', 'radio');
+
+  await expect(page.getByText('Nothing here is waiting for you.')).toBeVisible();
 });

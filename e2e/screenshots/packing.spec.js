@@ -2,6 +2,8 @@ import { captureState, LARGEST_TEXT_VARIANT } from '../support/captureState.js';
 import { tapControl, test } from '../support/fixtures.js';
 import { longPress } from '../support/gestures.js';
 import { getItemRow, openSeededList } from '../support/listSteps.js';
+import { createInvitation, joinListAsGuest } from '../support/sharingSteps.js';
+import { assignTask } from '../support/taskSteps.js';
 
 const BEACH_WEEK = {
   name: 'Beach week',
@@ -78,6 +80,20 @@ test('sections of an event', async ({ page }) => {
   await captureState(page, 'sections');
   await tapControl(page, 'Edit Food');
   await captureState(page, 'sections-edit');
+});
+
+test('an event with stores, sections and Mine', async ({ page, openDevice }) => {
+  const items = PARTY.items.map((item) => ({
+    ...item,
+    store: item.section === 'Food' ? 'Aldi' : 'Party shop',
+  }));
+  await joinListAsGuest(openDevice, await createInvitation(page, { ...PARTY, items }));
+  await page.keyboard.press('Escape');
+  await assignTask(page, 'Pizza', 0);
+  await assignTask(page, 'Juice boxes', 1);
+  await captureState(page, 'event-filters');
+  await tapControl(page, 'Mine 1', 'switch');
+  await captureState(page, 'event-mine');
 });
 
 test('no sections', async ({ page }) => {

@@ -32,7 +32,7 @@ import { EarlierShopNotice } from '../trips/EarlierShopNotice.js';
 import { FinishedShopNotice } from '../trips/FinishedShopNotice.js';
 import { FinishShopButton } from '../trips/FinishShopButton.js';
 import { FinishShopSheet } from '../trips/FinishShopSheet.js';
-import { AssigneeChips } from '../tasks/AssigneeChips.js';
+import { MineChip } from '../tasks/MineChip.js';
 import { ReminderNotice } from '../tasks/ReminderNotice.js';
 import { EmptyList } from '../items/EmptyList.js';
 import { ItemList } from '../items/ItemList.js';
@@ -79,7 +79,7 @@ function LoadedListPane({ list: storedList, items, dismissal, onDismiss, style }
   const reactivationSheet = useSheet();
   const finishSheet = useSheet();
   const sectionFilter = useSectionFilter(list, storeFilter.items);
-  const assigneeFilter = useAssigneeFilter(list, sectionFilter.items);
+  const assigneeFilter = useAssigneeFilter(list, items, sectionFilter.items);
   const quickAdd = useQuickAdd(list, {
     assigneeId: assigneeFilter.assigneeId,
     section: sectionFilter.selectedSection?.name,
@@ -116,8 +116,10 @@ function LoadedListPane({ list: storedList, items, dismissal, onDismiss, style }
         <FinishedShopNotice list={list} items={items} />
         {getListTraits(list.type).hasDueDates && <ReminderNotice items={items} />}
         <StoreChips filter={storeFilter} items={items} />
-        <SectionChips filter={sectionFilter} />
-        <AssigneeChips filter={assigneeFilter} />
+        <SectionChips
+          filter={sectionFilter}
+          leadingChip={assigneeFilter.isOffered && <MineChip filter={assigneeFilter} />}
+        />
       </>
     ),
     [

@@ -1,10 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { FilterChips } from '../common/controls/FilterChips.js';
 
-/** All, and each section with its number of open items. `filter` is from `useSectionFilter`. */
-export function SectionChips({ filter }) {
+/**
+ * All, and each section with its number of open items. `filter` is from `useSectionFilter`.
+ * `leadingChip` shares the row, and shows without sections too.
+ */
+export function SectionChips({ filter, leadingChip }) {
   const { t } = useTranslation('sections');
-  if (filter.sections.length === 0) {
+  const hasSections = filter.sections.length > 0;
+  if (!hasSections && !leadingChip) {
     return null;
   }
   const options = filter.sections.map(({ key, name, items }) => ({
@@ -15,8 +19,9 @@ export function SectionChips({ filter }) {
   return (
     <FilterChips
       label={t('title')}
-      options={[{ value: null, label: t('all') }, ...options]}
+      options={hasSections ? [{ value: null, label: t('all') }, ...options] : []}
       value={filter.selectedSection?.key ?? null}
+      leadingChip={leadingChip}
       onChange={filter.selectSection}
     />
   );

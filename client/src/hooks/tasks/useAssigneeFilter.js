@@ -3,10 +3,11 @@ import { useMemo, useState } from 'react';
 import { useListMembers } from '../sharing/useListMembers.js';
 
 /**
- * The state of the Mine chip, which keeps its identity until it changes. It `isOffered` once an item
- * is assigned to a member. `assigneeId` is the user's while Mine is selected, and null otherwise.
+ * The state of the Mine chip, which keeps its identity until it changes. It `isOffered` once any of
+ * `listItems` is assigned to a member, and narrows `items`, which the other filters have left.
+ * `assigneeId` is the user's while Mine is selected, and null otherwise.
  */
-export function useAssigneeFilter(list, items) {
+export function useAssigneeFilter(list, listItems, items) {
   const members = useListMembers(list.id);
   const [isMineChosen, selectMine] = useState(false);
 
@@ -15,7 +16,7 @@ export function useAssigneeFilter(list, items) {
     const ownId = members.find(({ isSelf }) => isSelf)?.accountId;
     const isOffered =
       getListTraits(list.type).hasAssignees &&
-      items.some(({ assigneeId }) => memberIds.includes(assigneeId));
+      listItems.some(({ assigneeId }) => memberIds.includes(assigneeId));
     const ownItems = items.filter(({ assigneeId }) => assigneeId === ownId);
     const isMineSelected = isOffered && isMineChosen;
     return {
@@ -26,5 +27,5 @@ export function useAssigneeFilter(list, items) {
       items: isMineSelected ? ownItems : items,
       ownOpenCount: ownItems.filter((item) => !item.checked).length,
     };
-  }, [isMineChosen, items, list.type, members]);
+  }, [isMineChosen, items, list.type, listItems, members]);
 }

@@ -3,12 +3,27 @@ import { SPACING } from '../../../constants/theme.js';
 import { useColors } from '../../../hooks/common/useColors.js';
 import { Chip } from './Chip.js';
 
+/** One chip of a row of filters. `count` is optional. */
+export function FilterChip({ label, count, isSelected, ...props }) {
+  const colors = useColors();
+  return (
+    <Chip
+      aria-checked={isSelected}
+      label={count === undefined ? label : `${label} ${count}`}
+      color={isSelected ? 'onInverseSurface' : 'text'}
+      background={isSelected ? 'inverseSurface' : 'surface'}
+      style={[styles.chip, { borderColor: isSelected ? colors.inverseSurface : colors.cardBorder }]}
+      {...props}
+    />
+  );
+}
+
 /**
  * A row of chips, one of which is selected. `options` are `{ value, label, count }`, where `count`
- * is optional. The row scrolls to the edges of a screen with the usual padding.
+ * is optional. `leadingChip` is a separate filter before them. The row scrolls to the edges of a
+ * screen with the usual padding.
  */
-export function FilterChips({ label, options, value, onChange, children }) {
-  const colors = useColors();
+export function FilterChips({ label, options, value, onChange, leadingChip }) {
   return (
     <ScrollView
       horizontal
@@ -17,27 +32,21 @@ export function FilterChips({ label, options, value, onChange, children }) {
       style={styles.row}
       contentContainerStyle={styles.content}
     >
-      <View role="radiogroup" aria-label={label} style={styles.options}>
-        {options.map((option) => {
-          const isSelected = option.value === value;
-          return (
-            <Chip
+      {leadingChip}
+      {options.length > 0 && (
+        <View role="radiogroup" aria-label={label} style={styles.options}>
+          {options.map((option) => (
+            <FilterChip
               key={option.value}
               role="radio"
-              aria-checked={isSelected}
-              label={option.count === undefined ? option.label : `${option.label} ${option.count}`}
-              color={isSelected ? 'onInverseSurface' : 'text'}
-              background={isSelected ? 'inverseSurface' : 'surface'}
+              label={option.label}
+              count={option.count}
+              isSelected={option.value === value}
               onPress={() => onChange(option.value)}
-              style={[
-                styles.chip,
-                { borderColor: isSelected ? colors.inverseSurface : colors.cardBorder },
-              ]}
             />
-          );
-        })}
-      </View>
-      {children}
+          ))}
+        </View>
+      )}
     </ScrollView>
   );
 }
@@ -45,7 +54,7 @@ export function FilterChips({ label, options, value, onChange, children }) {
 const styles = StyleSheet.create({
   row: { flexGrow: 0, marginHorizontal: -SPACING.lg },
   // The vertical padding holds the chips' hit slop.
-  content: { gap: 6, paddingHorizontal: SPACING.lg, paddingTop: 10, paddingBottom: SPACING.xs },
+  content: { gap: SPACING.lg, paddingHorizontal: SPACING.lg, paddingTop: 10, paddingBottom: SPACING.xs },
   options: { flexDirection: 'row', gap: 6 },
   chip: { minHeight: 40, maxWidth: undefined, borderWidth: 1 },
 });
