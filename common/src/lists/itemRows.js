@@ -78,9 +78,9 @@ function getGroupPrice({ items, pricedItem }) {
   return { unitPriceMinor: null, priceBasis, isPriceRecalled: false };
 }
 
-/** The first item names the row. Each other detail is that of the newest item that has it. */
+/** The first item names the row and its section. Each other detail is that of the newest item that has it. */
 function mergeGroupValues(group) {
-  const { name, createdAt } = group.items[0];
+  const { name, section, createdAt } = group.items[0];
   const { categoryLabel, categoryIcon } = group.items[group.items.length - 1];
   const details = {};
   for (const item of group.items) {
@@ -92,6 +92,7 @@ function mergeGroupValues(group) {
     ...details,
     ...getGroupPrice(group),
     name,
+    section,
     createdAt,
     categoryLabel,
     categoryIcon,

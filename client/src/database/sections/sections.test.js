@@ -46,7 +46,7 @@ describe('rows', () => {
   test('an add joins the row of its section, whatever the case of the name', async () => {
     const context = await createTravelList('Mia: 2 hats', 'mia: 1 hat');
 
-    expect(await listItems(context.database, context.list.id)).toMatchObject([{ quantity: 3 }]);
+    expect(await describeOpenRows(context)).toEqual(['Mia: 3 hats']);
   });
 
   test('an item that is given another section joins the row there', async () => {

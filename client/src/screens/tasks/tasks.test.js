@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { parseText } from '../../../../backend/src/ai/text/parseText.js';
 import { createFakeNotifications } from '../../../../dev/app/createFakeNotifications.js';
 import {
   findControl,
@@ -43,6 +44,18 @@ test('the chip keeps the phrase as text', async () => {
   fireEvent(screen.getByLabelText('Add an item'), 'submitEditing');
 
   await expectItems(app, [{ name: 'Read Gone Tomorrow', dueDate: null }]);
+});
+
+test('Review shows the date and the repeat of an imported task', async () => {
+  const readText = ({ data, params }) => ({ data: parseText(JSON.parse(data).text, params) });
+  await renderList(HOUSE, { isPro: true, routes: { 'POST /ai/parse-text': readText } });
+  await pressControl('Quick actions');
+  await pressControl('Import text');
+  await typeText('Text to import', 'Pay rent tomorrow 9am every month');
+
+  await pressControl('Build list');
+
+  expect(await screen.findByText(/Tomorrow, 9:00\sAM · every month/)).toBeOnTheScreen();
 });
 
 test('the editor sets a date, a time and a repeat', async () => {

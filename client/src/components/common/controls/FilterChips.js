@@ -54,7 +54,12 @@ export function FilterChips({ label, options, value, onChange, leadingChip }) {
 const styles = StyleSheet.create({
   row: { flexGrow: 0, marginHorizontal: -SPACING.lg },
   // The vertical padding holds the chips' hit slop.
-  content: { gap: SPACING.lg, paddingHorizontal: SPACING.lg, paddingTop: 10, paddingBottom: SPACING.xs },
+  content: {
+    gap: SPACING.lg,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: 10,
+    paddingBottom: SPACING.xs,
+  },
   options: { flexDirection: 'row', gap: 6 },
   chip: { minHeight: 40, maxWidth: undefined, borderWidth: 1 },
 });
