@@ -23,6 +23,6 @@ export const CATEGORY_ICONS = {
   electronics: '🔌',
   clothing: '👕',
   travel: '🧳',
-  tasks: '✅',
+  tasks: '📋',
   other: '📦',
 };
