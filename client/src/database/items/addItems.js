@@ -5,6 +5,7 @@ import { readPreferences } from '../core/preferences.js';
 import { deleteRecords } from '../core/records.js';
 import { requireLiveRecord } from '../core/recordTables.js';
 import { writeUndoable } from '../core/undo.js';
+import { saveEntrySections } from '../sections/sections.js';
 import { saveEntryStores } from '../stores/itemStores.js';
 import { selectListMembers } from '../sharing/listMembers.js';
 import { resolveAssigneeMention } from '../tasks/assignees.js';
@@ -39,7 +40,8 @@ export async function addEntries(transaction, list, inputs) {
   const members = getListTraits(list.type).hasAssignees
     ? await selectListMembers(transaction, list.id)
     : [];
-  const entries = inputs.map((input) => parseEntry(resolveAssigneeMention(input, members)));
+  const parsedEntries = inputs.map((input) => parseEntry(resolveAssigneeMention(input, members)));
+  const entries = await saveEntrySections(transaction, list, parsedEntries);
   const earlierRows = await selectProductRows(transaction, list, entries);
   const histories = await selectProductHistories(transaction, list, entries, earlierRows);
   const categoryChoices = await updateCategoryChoices(transaction, entries);

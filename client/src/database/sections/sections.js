@@ -1,4 +1,5 @@
 import {
+  getListTraits,
   isSameSection,
   LIMITS,
   listSectionNames,
@@ -25,6 +26,26 @@ function saveSectionOrder(transaction, list, names) {
   return updateRecord(transaction, 'list', list, {
     sectionOrder: sectionOrderSchema.parse(uniqueNames),
   });
+}
+
+/**
+ * Adds the sections of `entries` to the order of `list`, so that their positions and spellings do
+ * not depend on which items remain. Returns `entries` with those spellings.
+ */
+export async function saveEntrySections(transaction, list, entries) {
+  const entryNames = entries.flatMap(({ section }) => section ?? []);
+  if (entryNames.length === 0 || !getListTraits(list.type).hasSections) {
+    return entries;
+  }
+  const stored = await selectListSections(transaction, list.id);
+  const names = listSectionNames([], [...stored.names, ...entryNames]);
+  if (names.length > (stored.list.sectionOrder?.length ?? 0)) {
+    await saveSectionOrder(transaction, stored.list, names);
+  }
+  const findName = (section) => names.find((name) => isSameSection(name, section));
+  return entries.map((entry) =>
+    entry.section ? { ...entry, section: findName(entry.section) ?? entry.section } : entry,
+  );
 }
 
 /** Adds a section without items after the others. Has no effect if the list has it. */

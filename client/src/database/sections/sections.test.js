@@ -49,6 +49,24 @@ describe('rows', () => {
     expect(await describeOpenRows(context)).toEqual(['Mia: 3 hats']);
   });
 
+  test('a section keeps its position when its first row is combined by a check', async () => {
+    const context = await createTravelList('Mia: 2 hats', 'Sam: 3 hats', 'mia: 1 hat');
+
+    await checkItem(context.database, context.items[0].id);
+
+    expect(await getSectionNames(context)).toEqual(['Mia', 'Sam']);
+  });
+
+  test('Undo of an add removes the section that it started', async () => {
+    const context = await createTravelList('Mia: 2 hats');
+    const entries = [{ name: 'Hat', section: 'Sam' }];
+    const { undoToken } = await addItems(context.database, context.list.id, entries);
+
+    await undoAction(context.database, undoToken);
+
+    expect(await getSectionNames(context)).toEqual(['Mia']);
+  });
+
   test('an item that is given another section joins the row there', async () => {
     const context = await createTravelList('Mia: 2 hats', 'Sam: 3 hats');
 
