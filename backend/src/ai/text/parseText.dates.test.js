@@ -44,10 +44,11 @@ test("keeps the phrase in the name without the device's time", () => {
 });
 
 describe.each(['tasks', 'event'])('a list of type %s that is sent as text', (type) => {
-  function sendAndImport(fields) {
-    const item = { quantity: 1, unit: null, unitPriceMinor: null, categoryId: 'other', ...fields };
+  function sendAndImport(...fieldsList) {
+    const defaults = { quantity: 1, unit: null, unitPriceMinor: null, categoryId: 'other' };
+    const items = fieldsList.map((fields) => ({ ...defaults, ...fields }));
     const list = { name: 'Home', type, currency: 'USD' };
-    const text = formatListAsText({ list, items: [item], getCategoryLabel: () => 'Other' });
+    const text = formatListAsText({ list, items, getCategoryLabel: () => 'Other' });
     return parseText(text, { ...OPTIONS, listType: type });
   }
 
@@ -57,6 +58,12 @@ describe.each(['tasks', 'event'])('a list of type %s that is sent as text', (typ
     { dueDate: '2027-02-28', repeat: { unit: 'month', interval: 1 }, repeatDay: 31 },
   ])('keeps %j', (due) => {
     expect(sendAndImport({ name: 'Rent', ...due })).toMatchObject([{ name: 'Rent', ...due }]);
+  });
+
+  test('keeps the first of several items', () => {
+    const items = [{ name: 'Bins' }, { name: 'Rent' }];
+
+    expect(sendAndImport(...items)).toMatchObject(items);
   });
 
   test('keeps a date phrase in a name as text', () => {
