@@ -1,3 +1,4 @@
+import { getSectionKey } from '../lists/sections.js';
 import { calculateTotals } from '../money/index.js';
 
 /** Returns a suggestion as last bought in `currency`, or without a price if it never was. */
@@ -9,17 +10,19 @@ export function restrictPriceToCurrency(entry, currency) {
   return line ? { ...entry, ...line, currency } : { ...entry, unitPriceMinor: null };
 }
 
-/** Returns, by normalized name, the row that reactivation replaces: the last one checked. */
-function indexReplaceableItems(items) {
+/** Returns the rows that reactivation replaces: the last one checked of each product and section. */
+export function listReplaceableItems(items) {
   const checkedItems = items.filter((item) => item.checked);
   checkedItems.sort((first, second) => first.checkedAt - second.checkedAt);
-  return new Map(checkedItems.map((item) => [item.normalizedName, item]));
+  const getKey = (item) => JSON.stringify([item.normalizedName, getSectionKey(item.section)]);
+  return [...new Map(checkedItems.map((item) => [getKey(item), item])).values()];
 }
 
 /** Returns by how much reactivating `entries` lowers the spent amount of a list with `items`. */
 export function calculateSpentReduction(items, entries) {
-  const replaceableItems = indexReplaceableItems(items);
-  const replacedItems = new Set(entries.map((entry) => replaceableItems.get(entry.normalizedName)));
-  const remainingItems = items.filter((item) => !replacedItems.has(item));
-  return calculateTotals(items).spentMinor - calculateTotals(remainingItems).spentMinor;
+  const names = new Set(entries.map((entry) => entry.normalizedName));
+  const replacedItems = listReplaceableItems(items).filter((item) =>
+    names.has(item.normalizedName),
+  );
+  return calculateTotals(replacedItems).spentMinor;
 }

@@ -5,7 +5,7 @@ import { findReusablePrice } from './itemPrices.js';
 import { getReplacedId } from './productHistories.js';
 
 /** What applied to a checked row only that time. */
-const UNSCHEDULED_FIELDS = {
+export const UNSCHEDULED_FIELDS = {
   dueDate: null,
   dueTime: null,
   repeat: null,

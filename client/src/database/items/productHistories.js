@@ -2,6 +2,7 @@ import { getListTraits, isSameSection } from '@tallybag/common';
 
 import { JSON_ARRAY_SQL } from '../core/recordTables.js';
 import { createNoteFilter } from '../spending/purchases.js';
+import { SHARED_HISTORY_TYPES_SQL } from '../spending/selectPurchaseRows.js';
 import { selectRecalledStores } from '../stores/itemStores.js';
 
 const PURCHASE_CONDITION = `normalizedName IN ${JSON_ARRAY_SQL} AND NOT isReversed AND deletedAt IS NULL`;
@@ -19,7 +20,8 @@ const LAST_PRICES_SQL = `
 const LAST_PURCHASES_SQL = `
   SELECT normalizedName, listId, itemId, quantity, unit, priceBasis, note, MAX(completedAt)
   FROM purchases
-  WHERE ${PURCHASE_CONDITION} AND (listId = ? OR listType = 'shopping' AND listType = ?)
+  WHERE ${PURCHASE_CONDITION}
+    AND (listId = ? OR listType IN ${SHARED_HISTORY_TYPES_SQL} AND listType = ?)
   GROUP BY normalizedName`;
 
 /**

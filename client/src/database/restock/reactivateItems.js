@@ -1,4 +1,10 @@
-import { calculateTotals, restrictPriceToCurrency, sortPricesByStore } from '@tallybag/common';
+import {
+  calculateTotals,
+  listReplaceableItems,
+  pickFields,
+  restrictPriceToCurrency,
+  sortPricesByStore,
+} from '@tallybag/common';
 
 import { resolveEntryCategory } from '../categories/itemCategories.js';
 import { readPreferences } from '../core/preferences.js';
@@ -6,7 +12,7 @@ import { deleteRecords } from '../core/records.js';
 import { requireLiveRecord } from '../core/recordTables.js';
 import { writeUndoable } from '../core/undo.js';
 import { insertItems } from '../items/insertItems.js';
-import { choosePrice, recallStore } from '../items/itemDrafts.js';
+import { choosePrice, recallStore, UNSCHEDULED_FIELDS } from '../items/itemDrafts.js';
 import { selectProductRows } from '../items/itemRows.js';
 import { parseEntry } from '../items/itemSchemas.js';
 import {
@@ -15,6 +21,23 @@ import {
   selectProductHistories,
 } from '../items/productHistories.js';
 import { createNoteFilter } from '../spending/purchases.js';
+
+const SECTION_ROW_FIELDS = ['quantity', 'unit', 'unitPriceMinor', 'priceBasis', 'note'];
+
+/**
+ * Returns `{ entry, history }` for each item that `entry` opens. A product that was checked in
+ * several sections returns to each of them, with the amount, price and note that it had there.
+ */
+function splitBySection(entry, history) {
+  const checkedRows = listReplaceableItems(history.checkedRows);
+  if (checkedRows.length <= 1) {
+    return [{ entry, history }];
+  }
+  return checkedRows.map((checkedRow) => ({
+    entry: { ...entry, ...pickFields(checkedRow, SECTION_ROW_FIELDS) },
+    history: { ...history, checkedRow },
+  }));
+}
 
 /**
  * Opens an item for each of `suggestions`, which have the fields of a purchase. It replaces the
@@ -36,14 +59,15 @@ export function reactivateItems(database, listId, suggestions, { selectedStore }
     const histories = await selectProductHistories(transaction, list, entries, rows);
     const categoryChoices = await readPreferences(transaction, 'category');
 
+    const entriesByName = new Map(entries.map((entry) => [entry.normalizedName, entry]));
+    const reactivations = [...entriesByName.values()]
+      .filter(({ normalizedName }) => histories.get(normalizedName).openRows.length === 0)
+      .flatMap((entry) => splitBySection(entry, getEntryHistory(histories, entry)));
+
     const drafts = [];
     const replacedRows = [];
-    for (const entry of entries) {
-      const history = getEntryHistory(histories, entry);
-      const { openRows, checkedRow, lastPrices } = history;
-      if (openRows.length > 0) {
-        continue;
-      }
+    for (const { entry, history } of reactivations) {
+      const { checkedRow, lastPrices } = history;
       const category = await resolveEntryCategory(transaction, list.id, {
         entry,
         chosenCategoryId: categoryChoices.get(entry.normalizedName),
@@ -52,6 +76,7 @@ export function reactivateItems(database, listId, suggestions, { selectedStore }
       const store = selectedStore ?? recallStore(history);
       const draft = {
         ...checkedRow,
+        ...UNSCHEDULED_FIELDS,
         ...entry,
         ...choosePrice(entry, sortPricesByStore(lastPrices, store)),
         ...category,
@@ -61,7 +86,6 @@ export function reactivateItems(database, listId, suggestions, { selectedStore }
         replacesId: getReplacedId(history),
       };
       drafts.push(draft);
-      histories.get(entry.normalizedName).openRows.push(draft);
       if (checkedRow) {
         replacedRows.push(checkedRow);
       }

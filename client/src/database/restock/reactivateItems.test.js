@@ -3,6 +3,7 @@ import {
   createDatabaseWithList,
   DAY_MS,
 } from '../../../test/databaseFixtures.js';
+import { addItems } from '../items/addItems.js';
 import { checkItem } from '../items/checkItems.js';
 import { deleteItem, listItems, updateItem } from '../items/items.js';
 import { listPurchases } from '../spending/purchases.js';
@@ -116,4 +117,35 @@ test('undo restores the list as it was', async () => {
   await undoAction(database, undoToken);
 
   expect(await listItems(database, list.id)).toEqual(before);
+});
+
+async function reactivateCheckedEntries(type, entries) {
+  const { database, clock, list } = await createDatabaseWithList({ type });
+  const { items } = await addItems(database, list.id, entries);
+  for (const item of items) {
+    clock.now += 1000;
+    await checkItem(database, item.id);
+  }
+  await reactivateItems(database, list.id, await listPurchases(database));
+  return listItems(database, list.id);
+}
+
+test('a product returns to each section with the amount that it had there', async () => {
+  const entries = [
+    { name: 'Socks', quantity: 7, section: 'Mia' },
+    { name: 'Socks', quantity: 5, section: 'Sam' },
+    { name: 'Socks', quantity: 2, section: null },
+  ];
+
+  const rows = await reactivateCheckedEntries('travel', entries);
+
+  expect(rows).toMatchObject(entries.map((entry) => ({ ...entry, checked: false })));
+});
+
+test('a task returns without its earlier date', async () => {
+  const rows = await reactivateCheckedEntries('tasks', [
+    { name: 'Dentist', dueDate: '2020-03-04' },
+  ]);
+
+  expect(rows).toMatchObject([{ checked: false, dueDate: null }]);
 });

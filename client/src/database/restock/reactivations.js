@@ -6,7 +6,7 @@ import {
 } from '@tallybag/common';
 
 import { selectItems } from '../items/itemRows.js';
-import { selectPurchaseRows, SHOPPING_PURCHASE_CONDITION } from '../spending/selectPurchaseRows.js';
+import { selectPurchaseRows, SHARED_HISTORY_CONDITION } from '../spending/selectPurchaseRows.js';
 import { applyStorePrices } from './storePrices.js';
 
 /**
@@ -15,7 +15,7 @@ import { applyStorePrices } from './storePrices.js';
  */
 export async function getReactivations(database, list, { now }) {
   const scopeCondition = getListTraits(list.type).sharesHistory
-    ? `(listId = ? OR ${SHOPPING_PURCHASE_CONDITION})`
+    ? `(listId = ? OR ${SHARED_HISTORY_CONDITION})`
     : 'listId = ?';
   const { purchases, items } = await database.read(async (reader) => ({
     purchases: await selectPurchaseRows(reader, `completedAt >= ? AND ${scopeCondition}`, [

@@ -1,7 +1,11 @@
 import { getHistoryStart, suggestRestock } from '@tallybag/common';
 
 import { readRestockDismissals, readRestockTargetId } from './restockPreferences.js';
-import { selectPurchaseRows, SHOPPING_PURCHASE_CONDITION } from '../spending/selectPurchaseRows.js';
+import {
+  selectPurchaseRows,
+  SHARED_HISTORY_CONDITION,
+  SHARED_HISTORY_TYPES_SQL,
+} from '../spending/selectPurchaseRows.js';
 import { readSelectedStore } from '../stores/selectedStores.js';
 import { applyStorePrices } from './storePrices.js';
 
@@ -34,19 +38,20 @@ export async function getRestock(database, { now }) {
     async (reader) => ({
       purchases: await selectPurchaseRows(
         reader,
-        `completedAt >= ? AND ${SHOPPING_PURCHASE_CONDITION}`,
+        `completedAt >= ? AND ${SHARED_HISTORY_CONDITION}`,
         [getHistoryStart(now)],
       ),
       openItems: await reader.getAll(
         `SELECT DISTINCT normalizedName FROM items JOIN lists ON lists.id = items.listId
-       WHERE lists.type = 'shopping' AND checkedAt IS NULL
+       WHERE lists.type IN ${SHARED_HISTORY_TYPES_SQL} AND checkedAt IS NULL
          AND items.deletedAt IS NULL AND lists.deletedAt IS NULL`,
       ),
       dismissals: await readRestockDismissals(reader),
       targetId: await readRestockTargetId(reader),
       lists: await reader.getAll(
         `SELECT id, name, type, emoji, currency FROM lists
-       WHERE type = 'shopping' AND deletedAt IS NULL ORDER BY COALESCE(homePosition, sortOrder)`,
+       WHERE type IN ${SHARED_HISTORY_TYPES_SQL} AND deletedAt IS NULL
+       ORDER BY COALESCE(homePosition, sortOrder)`,
       ),
     }),
   );

@@ -1,12 +1,18 @@
+import { getListTraits, LIST_TYPES } from '@tallybag/common';
 import { subDays } from 'date-fns/subDays';
 
 import { selectRecordValues } from '../core/recordTables.js';
 
 const EARLIER_PRICE_WINDOW_DAYS = 120;
 
-/** Matches a purchase on a shopping list, unless that list has since been given another type. */
-export const SHOPPING_PURCHASE_CONDITION = `listType = 'shopping'
-  AND listId NOT IN (SELECT id FROM lists WHERE type != 'shopping')`;
+const SHARED_HISTORY_TYPES = LIST_TYPES.filter((type) => getListTraits(type).sharesHistory);
+
+/** The list types that draw on each other's purchases, as the operand of IN. */
+export const SHARED_HISTORY_TYPES_SQL = `('${SHARED_HISTORY_TYPES.join("', '")}')`;
+
+/** Matches a purchase on a list of such a type, unless that list has since been given another. */
+export const SHARED_HISTORY_CONDITION = `listType IN ${SHARED_HISTORY_TYPES_SQL}
+  AND listId NOT IN (SELECT id FROM lists WHERE type NOT IN ${SHARED_HISTORY_TYPES_SQL})`;
 
 /** Returns the live purchases that match `condition`, without their sync columns. */
 export function selectPurchaseRows(reader, condition, parameters) {
