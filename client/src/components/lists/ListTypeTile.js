@@ -4,7 +4,11 @@ import { EmojiTile } from '../common/Emoji.js';
 
 const ICONS_BY_EMOJI = new Map(Object.values(LIST_EMOJIS).map((icon) => [icon.emoji, icon]));
 
-/** A list's own `emoji` on its tint. Without one that this version has, the icon of its `type`. */
+/** Returns a list's own `emoji` with its tint. Without one that this version has, its type's. */
+export function getListIcon({ type, emoji }) {
+  return ICONS_BY_EMOJI.get(emoji) ?? LIST_TYPE_ICONS[type];
+}
+
 export function ListTypeTile({ type, emoji, size }) {
-  return <EmojiTile {...(ICONS_BY_EMOJI.get(emoji) ?? LIST_TYPE_ICONS[type])} size={size} />;
+  return <EmojiTile {...getListIcon({ type, emoji })} size={size} />;
 }

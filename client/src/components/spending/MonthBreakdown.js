@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LIST_TYPE_ICONS } from '../../constants/listTypes.js';
+import { getListIcon } from '../lists/ListTypeTile.js';
 import { SectionHeading } from '../common/layout/SectionHeading.js';
 import { CategoryCard } from './CategoryCard.js';
 import { ExpandableGroup } from './ExpandableGroup.js';
@@ -22,7 +22,7 @@ export const MonthBreakdown = memo(function MonthBreakdown({ report }) {
     if (!list) {
       return { label: t('deletedLists'), icon: '📦' };
     }
-    return { label: list.name, icon: LIST_TYPE_ICONS[list.type].emoji };
+    return { label: list.name, icon: getListIcon(list).emoji };
   }
 
   const renderTrip = (trip) => (

@@ -32,7 +32,9 @@ export function getSpending(database, { now, monthCount, isOwnOnly = false }) {
     const { start } = months[0];
     const history = await selectHistory(reader, { start, end: months.at(-1).end });
     const earlierPrices = await selectEarlierPrices(reader, start);
-    const lists = await reader.getAll('SELECT id, name, type FROM lists WHERE deletedAt IS NULL');
+    const lists = await reader.getAll(
+      'SELECT id, name, type, emoji FROM lists WHERE deletedAt IS NULL',
+    );
     const listsById = new Map(lists.map((list) => [list.id, list]));
     const resolveCategory = await createCategoryResolver(reader);
     const accountId = await readSetting(reader, 'dataAccountId');
