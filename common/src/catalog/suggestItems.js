@@ -1,7 +1,6 @@
-import Fuse from 'fuse.js';
-
 import { getListTraits } from '../listTraits.js';
 import { findCatalogEntry, getCatalogEntries } from './catalogEntries.js';
+import { findCorrections } from './findCorrections.js';
 import { foldName, splitWords } from './foldName.js';
 import { createLazyGetter, memoizeByIdentity } from './memoize.js';
 
@@ -14,9 +13,6 @@ const MATCH_WEIGHTS = { wholeName: 1000, wholeFirstWord: 5, firstWordPrefix: 4, 
 const MIN_CORRECTION_LENGTH = 3;
 /** fuse.js splits a longer pattern into chunks, each of which needs a full search. */
 const MAX_CORRECTION_LENGTH = 32;
-const TRANSPOSITION_SCORE = 0.2;
-const MAX_SCORE_DIFFERENCE = 0.12;
-const FUSE_OPTIONS = { keys: ['text'], threshold: 0.4, distance: 30, includeScore: true };
 /** The weight of popularity against a fuse.js score, which ranges from 0 (exact) to 1. */
 const CORRECTION_POPULARITY_WEIGHT = 0.15;
 
@@ -127,25 +123,6 @@ export function suggestItems(
     (record) => getMatchWeight(record, parsedQuery) * getCatalogScore(record, listType),
   );
   return createSuggestions(ownMatches, catalogMatches, limit);
-}
-
-/** Returns `text` with each pair of adjacent characters swapped in turn. */
-function listTranspositions(text) {
-  return Array.from(
-    { length: text.length - 1 },
-    (_, index) => text.slice(0, index) + text[index + 1] + text[index] + text.slice(index + 2),
-  );
-}
-
-/** Returns the closest records as `{ item: record, score }`, where a lower score is closer. */
-function findCorrections(records, text) {
-  // fuse.js counts a transposition as two errors, which is too many for a short word like "mlik".
-  const transposedResults = listTranspositions(text)
-    .flatMap((transposedText) => findPrefixMatches(records, [transposedText]))
-    .map((record) => ({ item: record, score: TRANSPOSITION_SCORE }));
-  const results = [...transposedResults, ...new Fuse(records, FUSE_OPTIONS).search(text)];
-  const bestScore = results.reduce((best, { score }) => Math.min(best, score), 1);
-  return results.filter(({ score }) => score <= bestScore + MAX_SCORE_DIFFERENCE);
 }
 
 /** Returns suggestions for a misspelled `query`, as `suggestItems` does. Debounce calls to it. */
