@@ -1,11 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
 import { useServices } from './useServices.js';
 
-export function createDatabaseQueryOptions(database, { queryKey, tables, read, ...options }) {
+export function createDatabaseQueryOptions(
+  database,
+  { queryKey, tables, read, isLowPriority = false, ...options },
+) {
   return {
     queryKey,
     queryFn: () => read(database),
-    meta: { tables },
+    meta: { tables, isLowPriority },
     staleTime: Infinity,
     ...options,
   };
@@ -13,6 +16,7 @@ export function createDatabaseQueryOptions(database, { queryKey, tables, read, .
 
 /**
  * Runs `read(database)` as a query that refetches after every commit to one of `tables`.
+ * With `isLowPriority` it refetches after the other queries, which share one connection with it.
  * A failed read is thrown to the error boundary.
  */
 export function useDatabaseQuery(options) {
@@ -27,6 +31,10 @@ export function subscribeQueriesToDatabase(queryClient, database) {
       query.meta?.tables?.some((table) => tables.includes(table)) ?? false;
     // Invalidation alone does not restart a first fetch, which may have read the older rows.
     await queryClient.cancelQueries({ predicate });
-    await queryClient.invalidateQueries({ predicate });
+    for (const isLowPriority of [false, true]) {
+      await queryClient.invalidateQueries({
+        predicate: (query) => predicate(query) && query.meta.isLowPriority === isLowPriority,
+      });
+    }
   });
 }

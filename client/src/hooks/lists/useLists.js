@@ -13,6 +13,7 @@ export function useListSummaries() {
     queryKey: LIST_SUMMARIES_QUERY_KEY,
     tables: ['lists', 'items', 'purchases', 'trips'],
     read: listListSummaries,
+    isLowPriority: true,
   }).data;
 }
 

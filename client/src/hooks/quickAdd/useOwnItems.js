@@ -9,6 +9,7 @@ export function useOwnItems(list) {
     queryKey: ['ownItems', list.id],
     tables: ['lists', 'items', 'purchases', 'preferences'],
     read: (database) => listOwnItems(database, list.id),
+    isLowPriority: true,
     structuralSharing: false,
   });
   return data ?? NO_ITEMS;
