@@ -37,6 +37,7 @@ import { TabNavigator } from './TabNavigator.js';
 
 const Stack = createNativeStackNavigator();
 
+/** With `getComponent` and Metro's inline requires, a screen's modules run when it first opens. */
 export function RootNavigator() {
   const { t } = useTranslation();
   const theme = LIBRARY_THEMES[useTheme().dark ? 'dark' : 'light'].navigation;
@@ -76,28 +77,28 @@ export function RootNavigator() {
             }}
           >
             <Stack.Screen name="Tabs" component={TabNavigator} />
-            <Stack.Screen name="ListDetail" component={ListDetailScreen} />
-            <Stack.Screen name="Account" component={AccountScreen} />
-            <Stack.Screen name="AisleOrder" component={AisleOrderScreen} />
-            <Stack.Screen name="Backup" component={BackupScreen} />
-            <Stack.Screen name="Categories" component={CategoriesScreen} />
-            <Stack.Screen name="Receipt" component={ReceiptScreen} />
-            <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
-            <Stack.Screen name="ReorderLists" component={ReorderListsScreen} />
-            <Stack.Screen name="Sections" component={SectionsScreen} />
-            <Stack.Screen name="ReorderTasks" component={ReorderTasksScreen} />
-            <Stack.Screen name="Review" component={ReviewScreen} />
-            <Stack.Screen name="SignIn" component={SignInScreen} />
+            <Stack.Screen name="ListDetail" getComponent={() => ListDetailScreen} />
+            <Stack.Screen name="Account" getComponent={() => AccountScreen} />
+            <Stack.Screen name="AisleOrder" getComponent={() => AisleOrderScreen} />
+            <Stack.Screen name="Backup" getComponent={() => BackupScreen} />
+            <Stack.Screen name="Categories" getComponent={() => CategoriesScreen} />
+            <Stack.Screen name="Receipt" getComponent={() => ReceiptScreen} />
+            <Stack.Screen name="DeleteAccount" getComponent={() => DeleteAccountScreen} />
+            <Stack.Screen name="ReorderLists" getComponent={() => ReorderListsScreen} />
+            <Stack.Screen name="Sections" getComponent={() => SectionsScreen} />
+            <Stack.Screen name="ReorderTasks" getComponent={() => ReorderTasksScreen} />
+            <Stack.Screen name="Review" getComponent={() => ReviewScreen} />
+            <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
             <Stack.Group screenOptions={modalOptions}>
-              <Stack.Screen name="ListEditor" component={ListEditorScreen} />
-              <Stack.Screen name="Templates" component={TemplatesScreen} />
-              <Stack.Screen name="JoinList" component={JoinListScreen} />
-              <Stack.Screen name="VoiceAdd" component={VoiceAddScreen} />
-              <Stack.Screen name="ImportText" component={ImportTextScreen} />
-              <Stack.Screen name="ScanPhoto" component={ScanPhotoScreen} />
-              <Stack.Screen name="ScanReceipt" component={ScanReceiptScreen} />
-              <Stack.Screen name="Trip" component={TripScreen} />
-              <Stack.Screen name="Paywall" component={PaywallScreen} />
+              <Stack.Screen name="ListEditor" getComponent={() => ListEditorScreen} />
+              <Stack.Screen name="Templates" getComponent={() => TemplatesScreen} />
+              <Stack.Screen name="JoinList" getComponent={() => JoinListScreen} />
+              <Stack.Screen name="VoiceAdd" getComponent={() => VoiceAddScreen} />
+              <Stack.Screen name="ImportText" getComponent={() => ImportTextScreen} />
+              <Stack.Screen name="ScanPhoto" getComponent={() => ScanPhotoScreen} />
+              <Stack.Screen name="ScanReceipt" getComponent={() => ScanReceiptScreen} />
+              <Stack.Screen name="Trip" getComponent={() => TripScreen} />
+              <Stack.Screen name="Paywall" getComponent={() => PaywallScreen} />
             </Stack.Group>
           </Stack.Navigator>
         </View>

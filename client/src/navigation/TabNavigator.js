@@ -16,9 +16,9 @@ export function TabNavigator() {
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tab.Screen name="Lists" component={HomeScreen} />
-      <Tab.Screen name="Restock" component={RestockScreen} />
-      <Tab.Screen name="Spending" component={SpendingScreen} />
-      <Tab.Screen name="Settings" component={SettingsScreen} />
+      <Tab.Screen name="Restock" getComponent={() => RestockScreen} />
+      <Tab.Screen name="Spending" getComponent={() => SpendingScreen} />
+      <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
     </Tab.Navigator>
   );
 }
