@@ -39,7 +39,7 @@ test('a party is split into sections, which are renamed and reordered under one 
   await openSeededList(page, { name: 'Mia turns 7', type: 'event', budgetMinor: 5000 });
   await addText(page, 'Food: 3 pizzas $8');
   await addText(page, 'Garden: balloons $4');
-  await expect(page.getByText('Planned $28.00')).toBeVisible();
+  await expect(page.getByText('Planned $28.00').last()).toBeVisible();
 
   await tapControl(page, 'Quick actions');
   await tapControl(page, 'Sections');

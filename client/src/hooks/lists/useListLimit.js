@@ -3,6 +3,7 @@ import { ListLimitError } from '../../database/core/errors.js';
 import { canCreateList } from '../../database/lists/lists.js';
 import { showErrorToast } from '../../store/useToastStore.js';
 import { describeWriteError, useDatabaseMutation } from '../common/useDatabaseMutation.js';
+import { useExclusiveMutation } from '../common/useExclusiveMutation.js';
 import { useProAccess } from '../account/useProAccess.js';
 import { useSession } from '../account/useSession.js';
 
@@ -27,7 +28,7 @@ export function useListCreation(createList, { onSuccess }) {
   const { t } = useTranslation();
   const session = useSession();
   const { requirePro } = useProAccess();
-  const mutation = useDatabaseMutation(
+  const mutation = useExclusiveMutation(
     (database, variables) => createList(database, variables, { isPro: session.getState().isPro }),
     {
       onSuccess,

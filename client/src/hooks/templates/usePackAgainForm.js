@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { packAgain } from '../../database/templates/packAgain.js';
-import { useDatabaseMutation } from '../common/useDatabaseMutation.js';
+import { useExclusiveMutation } from '../common/useExclusiveMutation.js';
 import { useLocale } from '../common/useLocale.js';
 import { useUndoToast } from '../common/useUndoToast.js';
 import { createNightCountTextSchema } from './travelSchemas.js';
@@ -28,7 +28,7 @@ export function usePackAgainForm(list, items, { onSaved }) {
     resolver: zodResolver(z.object(shape)),
     defaultValues: { nightCount: String(list.nightCount ?? '') },
   });
-  const mutation = useDatabaseMutation(
+  const mutation = useExclusiveMutation(
     (database, options) => packAgain(database, list.id, options),
     {
       onSuccess({ undoToken }) {
@@ -47,7 +47,7 @@ export function usePackAgainForm(list, items, { onSaved }) {
     unpackedCount,
     removesUnpacked,
     setRemovesUnpacked,
-    isSaving: mutation.isPending,
+    isSaving: mutation.isPending || mutation.isSuccess,
     submit: handleSubmit(({ nightCount }) =>
       mutation.mutate({ nightCount, removesUnpacked: asksRemoval && removesUnpacked }),
     ),

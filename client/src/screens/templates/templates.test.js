@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
-import { pressControl, renderApp, typeText } from '../../../test/renderApp.js';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { findControl, pressControl, renderApp, typeText } from '../../../test/renderApp.js';
 import { listItems } from '../../database/items/items.js';
 import { createList, listListSummaries } from '../../database/lists/lists.js';
 
@@ -20,6 +20,18 @@ test('the new list has only the selected items', async () => {
   await screen.findByLabelText('Add an item');
   const [list] = await listListSummaries(database);
   expect(await listItems(database, list.id)).toMatchObject([{ name: 'Apples', quantity: 6 }]);
+});
+
+test('a double tap creates one list', async () => {
+  const { database } = await renderApp();
+  await openTemplate('Camping');
+  const button = await findControl('Create list with 34 items');
+
+  fireEvent.press(button);
+  fireEvent.press(button);
+
+  await screen.findByLabelText('Add an item');
+  expect(await listListSummaries(database)).toHaveLength(1);
 });
 
 test('reaching the free limit during the preview opens the paywall', async () => {
