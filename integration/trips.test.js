@@ -1,8 +1,8 @@
 import { exportBackup } from '../client/src/database/backup/exportBackup.js';
 import { restoreBackup } from '../client/src/database/backup/restoreBackup.js';
-import { checkItem } from '../client/src/database/items/checkItems.js';
+import { checkItem, uncheckItem } from '../client/src/database/items/checkItems.js';
 import { updateItem } from '../client/src/database/items/items.js';
-import { deleteList, updateList } from '../client/src/database/lists/lists.js';
+import { deleteList, listListSummaries, updateList } from '../client/src/database/lists/lists.js';
 import { prepareReceipt } from '../client/src/database/receipts/prepareReceipt.js';
 import { saveReceipt } from '../client/src/database/receipts/saveReceipt.js';
 import { deletePurchase } from '../client/src/database/spending/purchases.js';
@@ -234,4 +234,20 @@ test.each([
   await restoreBackup(device.database, await exportBackup(owner.database));
 
   expect(await listSpendingTrips(device.database)).toMatchObject([{ totalMinor: 1020 }]);
+});
+
+test("a list's Spent leaves out a trip whose only line is open again", async () => {
+  const { owner, guest, list, item } = await context.createSharedDevices();
+  await updateList(owner.database, list.id, { type: 'event' });
+  await syncAll(owner, guest);
+  await checkItem(owner.database, item.id);
+  await finishTrip(owner.database, list.id, { totalMinor: 2500 });
+  await checkItem(guest.database, item.id);
+  await buyItem(guest.database, list, { name: 'Pears' });
+  await finishTrip(guest.database, list.id, { totalMinor: 100 });
+  await uncheckItem(guest.database, item.id, { now: Date.now() + 20_000 });
+
+  await syncAll(owner, guest);
+
+  expect(await listListSummaries(owner.database)).toMatchObject([{ spentMinor: 100 }]);
 });

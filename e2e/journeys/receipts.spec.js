@@ -30,7 +30,7 @@ test('a photographed receipt gives next week’s list its Planned total', async 
   await page.keyboard.press('Enter');
 
   await expect(getItemRow(page, 'Cookies')).toBeVisible();
-  await expect(page.getByText(/Planned \$18\.67/)).toBeVisible();
+  await expect(page.getByText(/Planned \$18\.67/).last()).toBeVisible();
 });
 
 test('a long receipt in two photos counts their overlap once', async ({ page }) => {

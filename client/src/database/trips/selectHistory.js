@@ -1,4 +1,4 @@
-import { groupTrips } from '@tallybag/common';
+import { getCheckKey, groupTrips } from '@tallybag/common';
 
 import { JSON_ARRAY_SQL, selectRecordValues } from '../core/recordTables.js';
 import { selectPurchaseRows } from '../spending/selectPurchaseRows.js';
@@ -71,5 +71,12 @@ export async function selectHistory(reader, { start, end }) {
 /** Returns the trips, as from `groupTrips`, that hold the trip records or purchases `ids`. */
 export async function selectTrips(reader, ids) {
   const { tripRecords, purchases } = await selectRelatedRecords(reader, ids);
-  return groupTrips(tripRecords, purchases);
+  // A reversed line relates a trip to those of the check's other records, without joining them.
+  const requestedIds = new Set(ids);
+  const checkKeys = new Set(purchases.filter(({ id }) => requestedIds.has(id)).map(getCheckKey));
+  return groupTrips(tripRecords, purchases).filter(
+    (trip) =>
+      trip.recordIds.some((id) => requestedIds.has(id)) ||
+      trip.purchases.some((purchase) => checkKeys.has(getCheckKey(purchase))),
+  );
 }
