@@ -2,6 +2,12 @@ import { test as baseTest, expect } from '@playwright/test';
 
 const PHONE_OPTIONS = { viewport: { width: 390, height: 844 }, hasTouch: true, locale: 'en-US' };
 
+/** A route handler that is still fetching would throw when its context closes. */
+async function closeContext(context) {
+  await Promise.all(context.pages().map((page) => page.unrouteAll({ behavior: 'ignoreErrors' })));
+  await context.close();
+}
+
 export const test = baseTest.extend({
   /** `openDevice(options)` opens the app in a new browser profile and returns its page. */
   async openDevice({ browser }, provide) {
@@ -35,7 +41,7 @@ export const test = baseTest.extend({
       },
     );
 
-    await Promise.all(contexts.map((context) => context.close()));
+    await Promise.all(contexts.map(closeContext));
     expect(pageErrors).toEqual([]);
   },
 
