@@ -1,8 +1,6 @@
 import { sortUndatedTasks } from '@tallybag/common';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/common/EmptyState.js';
-import { Screen } from '../../components/common/layout/Screen.js';
-import { ScreenHeader } from '../../components/common/layout/ScreenHeader.js';
+import { ReorderScreen } from '../../components/common/layout/ReorderScreen.js';
 import { TaskOrderEditor } from '../../components/tasks/TaskOrderEditor.js';
 import { useItems } from '../../hooks/items/useItems.js';
 
@@ -11,22 +9,15 @@ export function ReorderTasksScreen({ route }) {
   const { listId } = route.params;
   const items = useItems(listId);
   const tasks = items && sortUndatedTasks(items.filter((item) => !item.checked));
-  const header = <ScreenHeader title={t('order.title')} />;
 
-  if (tasks && tasks.length < 2) {
-    return (
-      <Screen header={header}>
-        <EmptyState
-          emojis={['📚']}
-          title={t('order.emptyTitle')}
-          message={t('order.emptyMessage')}
-        />
-      </Screen>
-    );
-  }
   return (
-    <Screen header={header} isScrollable={false}>
-      {tasks && <TaskOrderEditor listId={listId} tasks={tasks} />}
-    </Screen>
+    <ReorderScreen
+      title={t('order.title')}
+      emptyTitle={t('order.emptyTitle')}
+      emptyMessage={t('order.emptyMessage')}
+      rows={tasks}
+    >
+      <TaskOrderEditor listId={listId} tasks={tasks} />
+    </ReorderScreen>
   );
 }
