@@ -38,7 +38,7 @@ async function convergeDevices(devices) {
 /** The owner's two devices put back or move the same item, which counts once. */
 async function actOnTwoDevices({ model, devices, pick, choice }) {
   const [phone, tablet] = devices;
-  const performAction = pick([USER_ACTIONS.putBack, USER_ACTIONS.move]);
+  const performAction = pick([USER_ACTIONS.putBackProduct, USER_ACTIONS.moveRow]);
   await convergeDevices(devices);
   for (const device of [phone, tablet]) {
     const view = await readView(device);
@@ -68,13 +68,13 @@ const ENVIRONMENT_STEPS = {
 };
 const STEPS = { ...USER_ACTIONS, ...TRIP_ACTIONS, ...ENVIRONMENT_STEPS, actOnTwoDevices };
 const STEP_WEIGHTS = {
-  add: 4,
-  check: 5,
-  uncheck: 2,
-  price: 2,
-  putBack: 2,
+  addProduct: 4,
+  checkRow: 5,
+  uncheckRow: 2,
+  priceRow: 2,
+  putBackProduct: 2,
   assignStore: 2,
-  finish: 3,
+  finishShop: 3,
   sync: 4,
   syncAll: 3,
   passTime: 2,

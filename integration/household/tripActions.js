@@ -23,7 +23,7 @@ function createFinishAction(callback) {
   };
 }
 
-const finish = createFinishAction(async ({ model, device, view, row, options, result }) => {
+const finishShop = createFinishAction(async ({ model, device, view, row, options, result }) => {
   const nextView = await readView(device);
   const lines = result.trip.purchases;
   const linesMinor = sumLineTotals(lines);
@@ -43,4 +43,4 @@ const undoFinish = createFinishAction(async ({ device, view, result }) => {
   expect(describeView(await readView(device))).toEqual(describeView(view));
 });
 
-export const TRIP_ACTIONS = { finish, undoFinish };
+export const TRIP_ACTIONS = { finishShop, undoFinish };

@@ -51,7 +51,7 @@ function getOtherList(view, row) {
   return view.lists.find(({ id }) => id !== row.listId);
 }
 
-async function add({ model, device, view, pick }) {
+async function addProduct({ model, device, view, pick }) {
   const { id: listId } = pick(view.lists);
   const entry = pickEntry(pick);
 
@@ -68,7 +68,7 @@ async function add({ model, device, view, pick }) {
   model.requestedQuantities.set(item.id, entry.quantity);
 }
 
-async function putBack({ model, device, view, pick }) {
+async function putBackProduct({ model, device, view, pick }) {
   const purchase = pick(view.purchases);
   const isOnList = (row) => isOpen(row) && getProductId(row) === getProductId(purchase);
   if (!purchase || view.rows.some(isOnList)) {
@@ -86,7 +86,7 @@ async function putBack({ model, device, view, pick }) {
   model.reopenedIds.add(item.id);
 }
 
-const check = createRowAction(isOpen, async ({ model, device, database, view, row, pick }) => {
+const checkRow = createRowAction(isOpen, async ({ model, device, database, view, row, pick }) => {
   await checkItem(database, row.id, { selectedStore: pick(STORES) });
 
   const nextView = await readView(device);
@@ -109,7 +109,7 @@ function calculateRefund(view, row) {
   return trip.purchases.length === 1 ? trip.totalMinor : Math.min(lineMinor, trip.totalMinor);
 }
 
-const uncheck = createRowAction(isChecked, async ({ model, device, database, view, row }) => {
+const uncheckRow = createRowAction(isChecked, async ({ model, device, database, view, row }) => {
   const isCorrection = Date.now() - row.checkedAt <= CORRECTION_WINDOW_MS;
 
   await uncheckItem(database, row.id);
@@ -123,7 +123,7 @@ const uncheck = createRowAction(isChecked, async ({ model, device, database, vie
   }
 });
 
-const price = createRowAction(Boolean, async ({ device, database, view, row, pick }) => {
+const priceRow = createRowAction(Boolean, async ({ device, database, view, row, pick }) => {
   const changes = { unitPriceMinor: pick(PRICES_MINOR), priceBasis: 'unit' };
 
   await updateItem(database, row.id, changes);
@@ -135,7 +135,7 @@ const price = createRowAction(Boolean, async ({ device, database, view, row, pic
   expect(sumQuantities(nextView.rows)).toBe(sumQuantities(view.rows));
 });
 
-const rename = createRowAction(Boolean, async ({ device, database, view, row, pick }) => {
+const renameRow = createRowAction(Boolean, async ({ device, database, view, row, pick }) => {
   const { names } = pick(PRODUCTS.filter(({ unit }) => unit === row.unit));
 
   await updateItem(database, row.id, { name: pick(names) });
@@ -156,7 +156,7 @@ const assignStore = createRowAction(Boolean, async ({ device, database, view, ro
   expect(nextView.spendingMinor).toBe(view.spendingMinor);
 });
 
-const move = createRowAction(isOpen, async ({ model, device, database, view, row }) => {
+const moveRow = createRowAction(isOpen, async ({ model, device, database, view, row }) => {
   const { id: listId } = getOtherList(view, row);
 
   const { item } = await moveItem(database, row.id, listId);
@@ -170,7 +170,7 @@ const move = createRowAction(isOpen, async ({ model, device, database, view, row
   model.reopenedIds.add(item.id);
 });
 
-const remove = createRowAction(Boolean, async ({ model, device, database, view, row }) => {
+const deleteRow = createRowAction(Boolean, async ({ model, device, database, view, row }) => {
   await deleteItem(database, row.id);
 
   const nextView = await readView(device);
@@ -201,7 +201,7 @@ const UNDOABLE_ACTIONS = [
       : moveItem(database, row.id, getOtherList(view, row).id),
 ];
 
-const undo = createRowAction(Boolean, async (context) => {
+const undoEdit = createRowAction(Boolean, async (context) => {
   const { undoToken } = await context.pick(UNDOABLE_ACTIONS)(context);
 
   await undoAction(context.database, undoToken);
@@ -210,16 +210,16 @@ const undo = createRowAction(Boolean, async (context) => {
 });
 
 export const USER_ACTIONS = {
-  add,
-  putBack,
-  check,
-  uncheck,
-  price,
-  rename,
+  addProduct,
+  putBackProduct,
+  checkRow,
+  uncheckRow,
+  priceRow,
+  renameRow,
   assignStore,
-  move,
-  remove,
+  moveRow,
+  deleteRow,
   clearDone: createDoneRowsAction(clearDoneItems),
   uncheckAll: createDoneRowsAction(uncheckAllItems),
-  undo,
+  undoEdit,
 };
