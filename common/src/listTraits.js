@@ -2,6 +2,7 @@
  * Every difference between the list types, so that no other code compares a list's type. Their
  * wording is in the locale files, under the type as the i18next context.
  * - `tracksSpending`: Spent is the main figure, and a check without a price is a purchase too.
+ * - `holdsTasks`: an entry is something to do, worded as a sentence, and not a product.
  * - `hasAmounts`: an item has a quantity and a unit, and text is read for them and for a price.
  * - `hasRecipes`: imported text can be a recipe.
  * - `mergesItems`: open items of one product are one row.
@@ -12,6 +13,7 @@
 const TRAITS_BY_LIST_TYPE = {
   shopping: {
     tracksSpending: true,
+    holdsTasks: false,
     hasAmounts: true,
     hasAisles: true,
     hasSections: false,
@@ -38,6 +40,7 @@ const TRAITS_BY_LIST_TYPE = {
   },
   travel: {
     tracksSpending: false,
+    holdsTasks: false,
     hasAmounts: true,
     hasAisles: true,
     hasSections: true,
@@ -61,6 +64,7 @@ const TRAITS_BY_LIST_TYPE = {
   },
   event: {
     tracksSpending: true,
+    holdsTasks: false,
     hasAmounts: true,
     hasAisles: true,
     hasSections: true,
@@ -83,6 +87,7 @@ const TRAITS_BY_LIST_TYPE = {
   },
   tasks: {
     tracksSpending: false,
+    holdsTasks: true,
     hasAmounts: false,
     hasAisles: false,
     hasSections: false,

@@ -3,6 +3,7 @@ import {
   FALLBACK_CATEGORY_ID,
   findCategoryMatch,
   getCatalogEntries,
+  getListTraits,
   splitWords,
 } from '@tallybag/common';
 
@@ -75,7 +76,7 @@ function predictCategory(name, match) {
  */
 export function categorizeName(name, { listType } = {}) {
   const uncorrectedMatch = findCategoryMatch(name);
-  if (listType === 'tasks' && uncorrectedMatch?.matchType !== 'name') {
+  if (getListTraits(listType).holdsTasks && uncorrectedMatch?.matchType !== 'name') {
     return 'tasks';
   }
   if (CONCLUSIVE_MATCH_TYPES.includes(uncorrectedMatch?.matchType)) {

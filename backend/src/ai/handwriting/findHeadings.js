@@ -7,14 +7,15 @@ const MIN_ROW_COUNT_BELOW_TITLE = 3;
 // Relative to the median of the rows below.
 const TITLE_HEIGHT_RATIO = 1.4;
 const TITLE_SPACING_RATIO = 1.5;
+const TRAILING_COLON = /: ?-?$/;
 
 function hasOnlyWords({ text }, ...wordLists) {
   return findWords(text).every((word) => wordLists.some((words) => words.includes(word)));
 }
 
 /** Matches "Shopping list", "Monday 3 May" and "Total 12.50". "Groceries" can be a task. */
-function isTitleText(row, listType) {
-  if (listType === 'tasks') {
+function isTitleText(row, { holdsTasks }) {
+  if (holdsTasks) {
     return hasOnlyWords(row, TITLE_WORDS);
   }
   const isList = findWords(row.text).at(-1) === 'list';
@@ -54,26 +55,26 @@ function findSectionHeadings(rows) {
   return headings.length >= MIN_SECTION_COUNT ? headings : [];
 }
 
-/** An underlined product is an item that matters. */
+/** An underlined product is an emphasized item. */
 function isUnderlinedHeading({ text, isUnderlined }) {
   return isUnderlined && !/\d/.test(text) && !findCatalogEntry(text);
 }
 
 /** Returns the Set of titles, section headings and totals in `rows`, which are in reading order. */
-export function findHeadings(rows, listType) {
-  const headings = new Set([
-    ...rows.filter((row) => isTitleText(row, listType)),
-    ...rows.slice(0, -1).filter(({ text }) => /: ?-?$/.test(text)),
-  ]);
-  if (listType !== 'tasks') {
-    rows
-      .slice(0, -1)
-      .filter(isUnderlinedHeading)
-      .forEach((row) => headings.add(row));
-    findSectionHeadings(rows).forEach((row) => headings.add(row));
-    if (hasTitleByLayout(rows)) {
-      headings.add(rows[0]);
-    }
+export function findHeadings(rows, { holdsTasks }) {
+  const nonFinalRows = rows.slice(0, -1);
+  const headings = [
+    ...rows.filter((row) => isTitleText(row, { holdsTasks })),
+    ...nonFinalRows.filter(({ text }) => TRAILING_COLON.test(text)),
+  ];
+  // The other rules tell a heading from a product by the catalog, which has few tasks.
+  if (holdsTasks) {
+    return new Set(headings);
   }
-  return headings;
+  return new Set([
+    ...headings,
+    ...nonFinalRows.filter(isUnderlinedHeading),
+    ...findSectionHeadings(rows),
+    ...(hasTitleByLayout(rows) ? [rows[0]] : []),
+  ]);
 }

@@ -4,8 +4,8 @@ function createRows(texts) {
   return texts.map((text, index) => ({ text, height: 40, leftY: index * 50 }));
 }
 
-function getItemTexts(rows, listType) {
-  const headings = findHeadings(rows, listType);
+function getItemTexts(rows, { holdsTasks = false } = {}) {
+  const headings = findHeadings(rows, { holdsTasks });
   return rows.filter((row) => !headings.has(row)).map(({ text }) => text);
 }
 
@@ -42,5 +42,7 @@ test('an underlined row is a heading unless it is a product', () => {
 });
 
 test('keeps a shopping task on a tasks list', () => {
-  expect(getItemTexts(createRows(['Today', 'buy groceries']), 'tasks')).toEqual(['buy groceries']);
+  const rows = createRows(['Today', 'buy groceries']);
+
+  expect(getItemTexts(rows, { holdsTasks: true })).toEqual(['buy groceries']);
 });

@@ -1,14 +1,14 @@
-import { findCatalogEntry } from '@tallybag/common';
+import { findCatalogEntry, getListTraits } from '@tallybag/common';
+import { decodeImage } from '../ocr/image.js';
+import { validatePhoto } from '../ocr/validatePhoto.js';
 import { parseText } from '../text/parseText.js';
 import { BULLET, foldLetters } from './alphabet.js';
 import { arrangeRows } from './arrangeRows.js';
 import { findHeadings } from './findHeadings.js';
 import { capitalizeText, formatItemText, formatTaskText } from './formatRowText.js';
-import { decodeImage } from '../ocr/image.js';
 import { isKnownWord } from './languageModel.js';
 import { readPage } from './readPage.js';
 import { removeMarkers } from './removeMarkers.js';
-import { validatePhoto } from '../ocr/validatePhoto.js';
 import { findWords } from './vocabulary.js';
 
 // Below this confidence, a segment is a drawing, a crossed-out word or writing in another script.
@@ -37,7 +37,8 @@ function calculateEntryConfidence({ name }, { confidence }) {
 }
 
 function parseRow(row, options) {
-  const text = options.listType === 'tasks' ? formatTaskText(row.text) : formatItemText(row.text);
+  const { holdsTasks } = getListTraits(options.listType);
+  const text = holdsTasks ? formatTaskText(row.text) : formatItemText(row.text);
   // With a bullet, parseText treats the line as neither a title nor dictation.
   return parseText(`${BULLET} ${text}`, options)
     .filter((entry) => hasMinimumWordLength(entry, row))
@@ -49,8 +50,8 @@ function parseRow(row, options) {
 }
 
 /** Returns the `skipReason` of each row, or null for an item. */
-function listSkipReasons(rows, listType) {
-  const headings = findHeadings(rows, listType);
+function listSkipReasons(rows, { holdsTasks }) {
+  const headings = findHeadings(rows, { holdsTasks });
   // Ticks on every row are bullets, or the list is photographed to be used again.
   const areTicksBullets = rows.every((row) => row.isTicked || headings.has(row));
   return rows.map((row) => {
@@ -69,13 +70,14 @@ function listSkipReasons(rows, listType) {
  */
 export async function parsePhoto(bytes, { signal, format, ...options } = {}) {
   await validatePhoto(bytes, { format });
+  const { holdsTasks } = getListTraits(options.listType);
   const image = await decodeImage(bytes);
-  const segments = await readPage(image, { listType: options.listType, signal });
+  const segments = await readPage(image, { holdsTasks, signal });
 
   const markedRows = arrangeRows(segments.filter(({ confidence }) => confidence >= MIN_CONFIDENCE));
   const texts = removeMarkers(markedRows.map(({ text }) => text));
   const rows = markedRows.map((row, index) => ({ ...row, text: texts[index] }));
-  const skipReasons = listSkipReasons(rows, options.listType);
+  const skipReasons = listSkipReasons(rows, { holdsTasks });
   const entries = rows.flatMap((row, index) => {
     const skipReason = skipReasons[index];
     const skipFields = skipReason && { isSkipped: true, skipReason };

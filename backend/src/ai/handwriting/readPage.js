@@ -49,8 +49,8 @@ async function scoreOrientation({ image, segments }, { languageModel, signal }) 
 }
 
 /** Returns the text segments of `image`, in any orientation, with `text`, `confidence` and marks. */
-export async function readPage(image, { listType, signal }) {
-  const languageModel = createLanguageModel(listType === 'tasks' ? 'task' : 'item');
+export async function readPage(image, { holdsTasks, signal }) {
+  const languageModel = createLanguageModel(holdsTasks ? 'task' : 'item');
   const page = await findUprightPage(image, {
     detectSegments: (pageImage) => detectSegments(pageImage, signal),
     scorePage: (candidatePage) => scoreOrientation(candidatePage, { languageModel, signal }),
@@ -62,7 +62,7 @@ export async function readPage(image, { listType, signal }) {
 
   const segments = [];
   for (const { box, framesByCrop, ...extent } of page.segments) {
-    const canBeTitle = segments.length === 0 && listType !== 'tasks';
+    const canBeTitle = segments.length === 0 && !holdsTasks;
     const result = await readSegment(
       page.image,
       { box, framesByCrop },

@@ -1,4 +1,4 @@
-import { joinTranscripts } from '@tallybag/common';
+import { getListTraits, joinTranscripts } from '@tallybag/common';
 import { HESITATION_WORDS } from './grammar/phrases.js';
 import { createSoundSwallowerRecognizer } from './soundSwallower/createSoundSwallowerRecognizer.js';
 import { createVoskRecognizer } from './vosk/createVoskRecognizer.js';
@@ -38,7 +38,7 @@ function listWords({ text, confidence }) {
 }
 
 /**
- * Resolves to this thread's `recognizeSegment(segment, { isTaskList })`, which resolves to
+ * Resolves to this thread's `recognizeSegment(segment, { holdsTasks })`, which resolves to
  * `{ text, start, end, confidence }` phrases with times in seconds. The first call selects the
  * engine: Vosk if it has a `modelDirectory`, and otherwise SoundSwallower.
  */
@@ -55,10 +55,9 @@ export async function prepareRecognizer({ modelDirectory }) {
  */
 export async function transcribeSegment(segment, { listType, modelDirectory } = {}) {
   const recognizeSegment = await prepareRecognizer({ modelDirectory });
+  const { holdsTasks } = getListTraits(listType);
   // A recognizer handles one segment at a time, so overlapping calls in a thread run in sequence.
-  const recognition = previousRecognition.then(() =>
-    recognizeSegment(segment, { isTaskList: listType === 'tasks' }),
-  );
+  const recognition = previousRecognition.then(() => recognizeSegment(segment, { holdsTasks }));
   previousRecognition = Promise.allSettled([recognition]);
   const phrases = (await recognition).filter(({ text }) => !HESITATION_WORDS.includes(text));
   // A short noise is usually decoded as an isolated "and", which is redundant between pauses.

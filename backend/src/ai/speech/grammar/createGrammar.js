@@ -74,7 +74,7 @@ function selectMostProbablePhrases(vocabulary, count) {
   return new Map([...vocabulary].sort(([, first], [, second]) => second - first).slice(0, count));
 }
 
-function createVocabularies(dictionary, { isTaskList }) {
+function createVocabularies(dictionary, { holdsTasks }) {
   const { names, nameWords, tasks } = createCatalogVocabularies(dictionary);
   const otherItems = createNounVocabulary(OTHER_ITEMS, dictionary);
   const allItems = mixVocabularies([
@@ -82,7 +82,7 @@ function createVocabularies(dictionary, { isTaskList }) {
     [nameWords, 0.04],
     [otherItems, 0.03],
   ]);
-  const items = isTaskList ? selectMostProbablePhrases(allItems, TASK_LIST_ITEM_COUNT) : allItems;
+  const items = holdsTasks ? selectMostProbablePhrases(allItems, TASK_LIST_ITEM_COUNT) : allItems;
   const taskNouns = mixVocabularies([
     [createRankedVocabulary(taskPhrases.FREQUENT_NOUNS), 0.55],
     [createNounVocabulary(taskPhrases.OTHER_NOUNS, dictionary), 0.35],
@@ -240,9 +240,9 @@ function createTaskStates({ tasks, taskNouns }) {
  * context per state, so a state that only silence enters is a better model of words that follow a
  * pause.
  */
-export function createGrammar(dictionary, { isTaskList }) {
-  const vocabularies = createVocabularies(dictionary, { isTaskList });
-  const taskProbability = isTaskList ? TASK_LIST_TASK_PROBABILITY : ITEM_LIST_TASK_PROBABILITY;
+export function createGrammar(dictionary, { holdsTasks }) {
+  const vocabularies = createVocabularies(dictionary, { holdsTasks });
+  const taskProbability = holdsTasks ? TASK_LIST_TASK_PROBABILITY : ITEM_LIST_TASK_PROBABILITY;
   const states = {
     ...createItemStates(vocabularies, taskProbability),
     ...createPriceStates(),

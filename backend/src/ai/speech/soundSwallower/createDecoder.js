@@ -45,12 +45,12 @@ async function readDictionary() {
 }
 
 /** Returns an initialized SoundSwallower decoder with the list grammar. */
-export async function createDecoder({ isTaskList }) {
+export async function createDecoder({ holdsTasks }) {
   // A thread's decoders share one WebAssembly heap, so the second reuses what the first one freed.
   modulePromise ??= createSoundSwallower({ modelBase: MODEL_DIRECTORY });
   const soundSwallower = await modulePromise;
   const dictionary = await readDictionary();
-  const grammar = createGrammar(dictionary, { isTaskList });
+  const grammar = createGrammar(dictionary, { holdsTasks });
   const { grammarText, dictionaryText } = compileGrammar(grammar, dictionary);
 
   // SoundSwallower reads an FSG only from a file.

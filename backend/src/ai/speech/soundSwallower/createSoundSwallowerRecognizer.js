@@ -54,15 +54,15 @@ async function decodeAudio(decoder, { samples, sampleRate }) {
 /** Returns `recognizeSegment` for the built-in engine. Calls to it must not overlap. */
 export async function createSoundSwallowerRecognizer() {
   const denoiseAudio = await createDenoiser();
-  const itemDecoder = await createDecoder({ isTaskList: false });
+  const itemDecoder = await createDecoder({ holdsTasks: false });
   let taskDecoder;
 
-  return async function recognizeSegment(segment, { isTaskList }) {
-    if (isTaskList) {
-      taskDecoder ??= await createDecoder({ isTaskList });
+  return async function recognizeSegment(segment, { holdsTasks }) {
+    if (holdsTasks) {
+      taskDecoder ??= await createDecoder({ holdsTasks });
     }
     const isNoisy = measureSignalToNoise(segment) < MAX_NOISY_SEGMENT_DB;
     const audio = isNoisy ? await denoiseAudio(segment) : segment;
-    return decodeAudio(isTaskList ? taskDecoder : itemDecoder, audio);
+    return decodeAudio(holdsTasks ? taskDecoder : itemDecoder, audio);
   };
 }

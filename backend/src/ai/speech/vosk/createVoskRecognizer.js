@@ -48,9 +48,9 @@ function createSearch(vosk, recognizer) {
   };
 }
 
-function createGrammarSearch(vosk, model, { isTaskList }) {
+function createGrammarSearch(vosk, model, { holdsTasks }) {
   const hasWord = (word) => vosk.findWord(model, word) >= 0;
-  const sentences = sampleSentences(createGrammar({ has: hasWord }, { isTaskList }), {
+  const sentences = sampleSentences(createGrammar({ has: hasWord }, { holdsTasks }), {
     sentenceCount: SENTENCE_COUNT,
     isKnownPhrase: (phrase) => phrase.split(' ').every(hasWord),
   });
@@ -64,15 +64,15 @@ export function createVoskRecognizer(modelDirectory) {
   const vosk = loadLibrary();
   const model = loadModel(vosk, modelDirectory);
   const searchGeneral = createSearch(vosk, vosk.createRecognizer(model, SAMPLE_RATE));
-  const searchItems = createGrammarSearch(vosk, model, { isTaskList: false });
+  const searchItems = createGrammarSearch(vosk, model, { holdsTasks: false });
   let searchTasks;
 
-  return async function recognizeSegment(segment, { isTaskList }) {
+  return async function recognizeSegment(segment, { holdsTasks }) {
     const samples = await resampleAudio(segment, SAMPLE_RATE);
-    if (isTaskList) {
-      searchTasks ??= createGrammarSearch(vosk, model, { isTaskList });
+    if (holdsTasks) {
+      searchTasks ??= createGrammarSearch(vosk, model, { holdsTasks });
     }
-    const searchGrammar = isTaskList ? searchTasks : searchItems;
+    const searchGrammar = holdsTasks ? searchTasks : searchItems;
     return mergeHypotheses(searchGrammar(samples), searchGeneral(samples));
   };
 }
