@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDisplayName, useDisplayNameForm } from '../../hooks/account/useDisplayName.js';
 import { useSheet } from '../../hooks/common/sheets/useSheet.js';
@@ -23,30 +22,16 @@ export function DisplayNameRow({ account }) {
           onPress={() => sheet.open()}
         />
       </RowGroup>
-      <FormSheet
-        isOpen={sheet.isOpen}
-        onClose={sheet.close}
-        title={t('displayName.title')}
-        renderForm={({ onDirtyChange }) => (
-          <DisplayNameForm
-            account={account}
-            displayName={displayName}
-            onDirtyChange={onDirtyChange}
-            onClose={sheet.close}
-          />
-        )}
-      />
+      <FormSheet isOpen={sheet.isOpen} onClose={sheet.close} title={t('displayName.title')}>
+        <DisplayNameForm account={account} displayName={displayName} onClose={sheet.close} />
+      </FormSheet>
     </>
   );
 }
 
-function DisplayNameForm({ onDirtyChange, ...formOptions }) {
+function DisplayNameForm({ account, displayName, onClose }) {
   const { t } = useTranslation('account');
-  const { control, isDirty, isSaving, submit } = useDisplayNameForm(formOptions);
-
-  useEffect(() => {
-    onDirtyChange(isDirty);
-  }, [isDirty, onDirtyChange]);
+  const { control, isSaving, submit } = useDisplayNameForm({ account, displayName, onClose });
 
   return (
     <>

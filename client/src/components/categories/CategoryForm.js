@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
@@ -9,13 +8,9 @@ import { FormField } from '../common/forms/FormField.js';
 import { IconPicker } from './IconPicker.js';
 
 /** Edits `category`, or creates a category without one. */
-export function CategoryForm({ category, onDirtyChange, onSaved, onDelete }) {
+export function CategoryForm({ category, onSaved, onDelete }) {
   const { t } = useTranslation('categories');
   const form = useCategoryForm({ category, onSaved });
-
-  useEffect(() => {
-    onDirtyChange(form.isDirty);
-  }, [form.isDirty, onDirtyChange]);
 
   return (
     <>

@@ -61,22 +61,20 @@ export function ItemEditorSheet({ list, items, item, isOpen, onClose, onDelete }
         onClose={onClose}
         title={t('editor.title', { context: list.type })}
         renderActions={renderActions}
-        renderForm={({ onDirtyChange }) => (
-          <ItemForm
-            item={item}
-            listType={list.type}
-            listItems={items}
-            members={members}
-            sectionOrder={list.sectionOrder}
-            hasPrices={showsMoney(list, items)}
-            currency={list.currency}
-            onDirtyChange={onDirtyChange}
-            onSave={(changes) =>
-              updateMutation.mutate({ itemId: item.id, changes }, { onSuccess: onClose })
-            }
-          />
-        )}
-      />
+      >
+        <ItemForm
+          item={item}
+          listType={list.type}
+          listItems={items}
+          members={members}
+          sectionOrder={list.sectionOrder}
+          hasPrices={showsMoney(list, items)}
+          currency={list.currency}
+          onSave={(changes) =>
+            updateMutation.mutate({ itemId: item.id, changes }, { onSuccess: onClose })
+          }
+        />
+      </FormSheet>
       <ListPickerSheet
         isOpen={moveSheet.isOpen}
         onClose={moveSheet.close}

@@ -1,5 +1,5 @@
 import { getListTraits, listSectionNames } from '@tallybag/common';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useItemForm } from '../../hooks/items/useItemForm.js';
@@ -26,13 +26,12 @@ export function ItemForm({
   sectionOrder,
   hasPrices = false,
   currency,
-  onDirtyChange,
   onSave,
 }) {
   const { t } = useTranslation('items');
   const traits = getListTraits(listType);
   const form = useItemForm({ item, currency, onSave });
-  const { control, isDirty, submit } = form;
+  const { control, submit } = form;
   const [isPriceRequested, setIsPriceRequested] = useState(false);
   // An item that came from another type of list keeps its amount, which must stay editable.
   const hasAmount = traits.hasAmounts || item.quantity !== 1 || item.unit !== null;
@@ -40,10 +39,6 @@ export function ItemForm({
   const hasStore = traits.hasStores && item.store !== undefined;
   const hasPrice =
     traits.tracksSpending || hasPrices || item.unitPriceMinor !== null || isPriceRequested;
-
-  useEffect(() => {
-    onDirtyChange?.(isDirty);
-  }, [isDirty, onDirtyChange]);
 
   return (
     <>

@@ -12,7 +12,7 @@ import { FormField } from '../common/forms/FormField.js';
 import { Notice } from '../common/Notice.js';
 
 /** Calls `onAssign` with the target that the user picks for `line`, or with a new `{ name }`. */
-export function AssignLineForm({ draft, line, onDirtyChange, onAssign }) {
+export function AssignLineForm({ draft, line, onAssign }) {
   const { t } = useTranslation('receipts');
   const { formatMoney, formatShortAmount } = useFormatters(draft.currency);
   const getEmoji = useItemEmoji('shopping');
@@ -20,7 +20,6 @@ export function AssignLineForm({ draft, line, onDirtyChange, onAssign }) {
     describeFields: (context) => ({
       name: { schema: createTextSchema(itemNameSchema, context), text: '' },
     }),
-    onDirtyChange,
     onSubmit: onAssign,
   });
   const query = useWatch({ control: form.control, name: 'name' }).trim();

@@ -13,7 +13,7 @@ import { Button } from '../common/controls/Button.js';
 import { FormField } from '../common/forms/FormField.js';
 
 /** Calls `onSave` with the changes of `editLine`. */
-export function LinePriceForm({ draft, line, onDirtyChange, onSave }) {
+export function LinePriceForm({ draft, line, onSave }) {
   const { t } = useTranslation('receipts');
   const { getCurrencySymbol } = useFormatters(draft.currency);
   const amount = getLineAmount(draft, line);
@@ -32,7 +32,6 @@ export function LinePriceForm({ draft, line, onDirtyChange, onSave }) {
         text: formatQuantity(amount.quantity, context),
       },
     }),
-    onDirtyChange,
     onSubmit({ amountMinor, quantity }) {
       const typedAmount = { quantity, unit: amount.unit, isAmountTyped: true };
       onSave({ amountMinor, ...(quantity !== amount.quantity && typedAmount) });

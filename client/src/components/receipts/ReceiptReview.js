@@ -67,46 +67,32 @@ export function ReceiptReview({ initialDraft }) {
         />
         <ScrollFade />
       </Screen>
-      <FormSheet
-        isOpen={assignSheet.isOpen}
-        onClose={assignSheet.close}
-        title={t('assign.title')}
-        renderForm={(formProps) => (
-          <AssignLineForm
-            draft={draft}
-            line={assignSheet.value}
-            onAssign={(choice) =>
-              applyDraft(assignSheet, assignLine(draft, assignSheet.value, choice))
-            }
-            {...formProps}
-          />
-        )}
-      />
+      <FormSheet isOpen={assignSheet.isOpen} onClose={assignSheet.close} title={t('assign.title')}>
+        <AssignLineForm
+          draft={draft}
+          line={assignSheet.value}
+          onAssign={(choice) =>
+            applyDraft(assignSheet, assignLine(draft, assignSheet.value, choice))
+          }
+        />
+      </FormSheet>
       <FormSheet
         isOpen={priceSheet.isOpen}
         onClose={priceSheet.close}
         title={formatItemName(priceSheet.value?.name ?? t('line.unnamed'))}
-        renderForm={(formProps) => (
-          <LinePriceForm
-            draft={draft}
-            line={priceSheet.value}
-            onSave={(changes) => applyDraft(priceSheet, editLine(draft, priceSheet.value, changes))}
-            {...formProps}
-          />
-        )}
-      />
-      <FormSheet
-        isOpen={totalsSheet.isOpen}
-        onClose={totalsSheet.close}
-        title={t('totals.title')}
-        renderForm={(formProps) => (
-          <ReceiptTotalsForm
-            draft={draft}
-            onSave={(totals) => applyDraft(totalsSheet, { ...draft, ...totals })}
-            {...formProps}
-          />
-        )}
-      />
+      >
+        <LinePriceForm
+          draft={draft}
+          line={priceSheet.value}
+          onSave={(changes) => applyDraft(priceSheet, editLine(draft, priceSheet.value, changes))}
+        />
+      </FormSheet>
+      <FormSheet isOpen={totalsSheet.isOpen} onClose={totalsSheet.close} title={t('totals.title')}>
+        <ReceiptTotalsForm
+          draft={draft}
+          onSave={(totals) => applyDraft(totalsSheet, { ...draft, ...totals })}
+        />
+      </FormSheet>
       <ConfirmSheet
         isOpen={duplicateSheet.isOpen}
         onClose={duplicateSheet.close}

@@ -1,11 +1,10 @@
 import { storeNameSchema } from '@tallybag/common';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { z } from 'zod';
 import { SPACING } from '../../constants/theme.js';
 import {
   createAmountTextSchema,
-  createTextSchema,
+  createOptionalTextSchema,
   formatAmountField,
 } from '../../hooks/common/forms/fieldSchemas.js';
 import { useFormatters } from '../../hooks/common/useFormatters.js';
@@ -24,23 +23,19 @@ function describeFields(draft, context) {
     addedTaxMinor: describePart(draft.addedTaxMinor),
     orderDiscountMinor: describePart(draft.orderDiscountMinor),
     storeName: {
-      schema: z.preprocess(
-        (text) => text.trim() || null,
-        createTextSchema(storeNameSchema.nullable(), context),
-      ),
+      schema: createOptionalTextSchema(storeNameSchema, context),
       text: draft.storeName ?? '',
     },
   };
 }
 
 /** Calls `onSave` with the total, tax, discount and store that replace those of `draft`. */
-export function ReceiptTotalsForm({ draft, onDirtyChange, onSave }) {
+export function ReceiptTotalsForm({ draft, onSave }) {
   const { t } = useTranslation('receipts');
   const { getCurrencySymbol } = useFormatters(draft.currency);
   const { control, submit } = useReceiptForm({
     currency: draft.currency,
     describeFields: (context) => describeFields(draft, context),
-    onDirtyChange,
     onSubmit: onSave,
   });
   const amountProps = {

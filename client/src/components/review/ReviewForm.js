@@ -120,25 +120,22 @@ export function ReviewForm({ result, lists }) {
         isOpen={editorSheet.isOpen}
         onClose={editorSheet.close}
         title={t('items:editor.title')}
-        renderForm={(formProps) => (
-          <ItemForm
-            item={editorSheet.value}
-            listType={list.type}
-            hasPrices={showsMoney(list, itemRows)}
-            currency={list.currency}
-            onSave={saveRow}
-            {...formProps}
-          />
-        )}
-      />
+      >
+        <ItemForm
+          item={editorSheet.value}
+          listType={list.type}
+          hasPrices={showsMoney(list, itemRows)}
+          currency={list.currency}
+          onSave={saveRow}
+        />
+      </FormSheet>
       <FormSheet
         isOpen={typedRowSheet.isOpen}
         onClose={typedRowSheet.close}
         title={t('review.addRow')}
-        renderForm={(formProps) => (
-          <TypedRowForm list={list} onSave={saveTypedRows} {...formProps} />
-        )}
-      />
+      >
+        <TypedRowForm list={list} onSave={saveTypedRows} />
+      </FormSheet>
       <DiscardSheet {...discardGuard.sheetProps} />
     </>
   );

@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SIZES, SPACING } from '../../constants/theme.js';
@@ -72,21 +71,16 @@ export function ReviewTarget({ target, selectedStore, lists, onSelect, onEditNew
         isOpen={newListSheet.isOpen}
         onClose={newListSheet.close}
         title={t('review.newList')}
-        renderForm={(formProps) => (
-          <NewListForm list={target} onSave={saveNewList} {...formProps} />
-        )}
-      />
+      >
+        <NewListForm list={target} onSave={saveNewList} />
+      </FormSheet>
     </>
   );
 }
 
-function NewListForm({ list, onSave, onDirtyChange }) {
+function NewListForm({ list, onSave }) {
   const { t } = useTranslation('lists');
-  const { control, type, isDirty, changeType, submit } = useNewListForm({ list, onSave });
-
-  useEffect(() => {
-    onDirtyChange(isDirty);
-  }, [isDirty, onDirtyChange]);
+  const { control, type, changeType, submit } = useNewListForm({ list, onSave });
 
   return (
     <>

@@ -1,17 +1,12 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTypedRowForm } from '../../hooks/review/useTypedRowForm.js';
 import { Button } from '../common/controls/Button.js';
 import { FormField } from '../common/forms/FormField.js';
 
 /** Adds by hand what the input left out. For use inside a sheet. */
-export function TypedRowForm({ list, onSave, onDirtyChange }) {
+export function TypedRowForm({ list, onSave }) {
   const { t } = useTranslation('ai');
-  const { control, isDirty, submit } = useTypedRowForm({ list, onSave });
-
-  useEffect(() => {
-    onDirtyChange(isDirty);
-  }, [isDirty, onDirtyChange]);
+  const { control, submit } = useTypedRowForm({ list, onSave });
 
   return (
     <>

@@ -55,16 +55,14 @@ export function SectionsEditor({ list, items }) {
         onClose={formSheet.close}
         title={t(editedName === null ? 'add' : 'edit')}
         renderActions={() => removeButton}
-        renderForm={({ onDirtyChange }) => (
-          <SectionForm
-            key={editedName}
-            name={editedName}
-            names={names}
-            onDirtyChange={onDirtyChange}
-            onSave={(name) => saveSection(editedName, name, { onSuccess: formSheet.close })}
-          />
-        )}
-      />
+      >
+        <SectionForm
+          key={editedName}
+          name={editedName}
+          names={names}
+          onSave={(name) => saveSection(editedName, name, { onSuccess: formSheet.close })}
+        />
+      </FormSheet>
     </Screen>
   );
 }

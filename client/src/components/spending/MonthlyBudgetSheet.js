@@ -9,21 +9,16 @@ import { Text } from '../common/Text.js';
 export function MonthlyBudgetSheet({ isOpen, onClose, ...props }) {
   const { t } = useTranslation('spending');
   return (
-    <FormSheet
-      isOpen={isOpen}
-      onClose={onClose}
-      title={t('budget.title')}
-      renderForm={({ onDirtyChange }) => (
-        <MonthlyBudgetForm {...props} onDirtyChange={onDirtyChange} onSaved={onClose} />
-      )}
-    />
+    <FormSheet isOpen={isOpen} onClose={onClose} title={t('budget.title')}>
+      <MonthlyBudgetForm {...props} onSaved={onClose} />
+    </FormSheet>
   );
 }
 
-function MonthlyBudgetForm({ currency, budgetMinor, onDirtyChange, onSaved }) {
+function MonthlyBudgetForm({ currency, budgetMinor, onSaved }) {
   const { t } = useTranslation('spending');
   const { getCurrencySymbol } = useFormatters(currency);
-  const form = useMonthlyBudgetForm({ currency, budgetMinor, onDirtyChange, onSaved });
+  const form = useMonthlyBudgetForm({ currency, budgetMinor, onSaved });
   return (
     <>
       <FormField

@@ -16,24 +16,16 @@ export function PurchaseEditorSheet({ purchase, origin, isOpen, onClose }) {
   }
 
   return (
-    <FormSheet
-      isOpen={isOpen}
-      onClose={onClose}
-      title={t('editTitle')}
-      renderForm={({ onDirtyChange }) => (
-        <>
-          <Text variant="caption" color="textSecondary">
-            {[formatDate(purchase.completedAt), origin].filter(Boolean).join(' · ')}
-          </Text>
-          <ItemForm
-            key={purchase.id}
-            item={purchase}
-            currency={purchase.currency}
-            onDirtyChange={onDirtyChange}
-            onSave={saveChanges}
-          />
-        </>
-      )}
-    />
+    <FormSheet isOpen={isOpen} onClose={onClose} title={t('editTitle')}>
+      <Text variant="caption" color="textSecondary">
+        {[formatDate(purchase.completedAt), origin].filter(Boolean).join(' · ')}
+      </Text>
+      <ItemForm
+        key={purchase.id}
+        item={purchase}
+        currency={purchase.currency}
+        onSave={saveChanges}
+      />
+    </FormSheet>
   );
 }

@@ -28,14 +28,9 @@ import { TotalField } from './TotalField.js';
 export function FinishShopSheet({ isOpen, onClose, ...props }) {
   const { t } = useTranslation('trips');
   return (
-    <FormSheet
-      isOpen={isOpen}
-      onClose={onClose}
-      title={t('finishShop')}
-      renderForm={({ onDirtyChange }) => (
-        <FinishShopForm {...props} onDirtyChange={onDirtyChange} onFinished={onClose} />
-      )}
-    />
+    <FormSheet isOpen={isOpen} onClose={onClose} title={t('finishShop')}>
+      <FinishShopForm {...props} onFinished={onClose} />
+    </FormSheet>
   );
 }
 
@@ -57,7 +52,7 @@ function describeOutcome({ list, items, plan, t }) {
   return t('outcome.cleared', { count: remainingItems.length, name });
 }
 
-function FinishShopForm({ list, items, selectedStore, checkedBefore, onDirtyChange, onFinished }) {
+function FinishShopForm({ list, items, selectedStore, checkedBefore, onFinished }) {
   const { t } = useTranslation('trips');
   const purchases = useUnfinishedPurchases(list, items);
   const storeNames = useStoreChoices(list, items);
@@ -70,7 +65,6 @@ function FinishShopForm({ list, items, selectedStore, checkedBefore, onDirtyChan
       totalMinor: null,
       storeName: selectedStore ?? findOnlyStore(purchases),
     },
-    onDirtyChange,
     onSubmit: (details) => finishMutation.mutate({ ...details, ...scope }),
   });
   useSheetAutoFocus(form.setFocus, 'totalMinor');

@@ -11,18 +11,13 @@ import { TotalField } from './TotalField.js';
 export function TripEditorSheet({ trip, isOpen, onClose }) {
   const { t } = useTranslation('trips');
   return (
-    <FormSheet
-      isOpen={isOpen}
-      onClose={onClose}
-      title={t('edit')}
-      renderForm={({ onDirtyChange }) => (
-        <TripForm trip={trip} onDirtyChange={onDirtyChange} onSaved={onClose} />
-      )}
-    />
+    <FormSheet isOpen={isOpen} onClose={onClose} title={t('edit')}>
+      <TripForm trip={trip} onSaved={onClose} />
+    </FormSheet>
   );
 }
 
-function TripForm({ trip, onDirtyChange, onSaved }) {
+function TripForm({ trip, onSaved }) {
   const { t } = useTranslation('trips');
   const updateMutation = useUpdateTrip(trip.id);
   const [initialValues] = useState({
@@ -32,7 +27,6 @@ function TripForm({ trip, onDirtyChange, onSaved }) {
   const form = useTripForm({
     currency: trip.currency,
     initialValues,
-    onDirtyChange,
     onSubmit: (details) =>
       updateMutation.mutate(pickChangedValues(details, initialValues), { onSuccess: onSaved }),
   });

@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { chosenNameSchema } from '@tallybag/common';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { setSetting } from '../../database/core/settings.js';
 import { createTextSchema } from '../common/forms/fieldSchemas.js';
+import { useSheetForm } from '../common/sheets/useSheetForm.js';
 import { useServices } from '../common/useServices.js';
 import { useSetting } from '../common/useSetting.js';
 import { useErrorMessage } from './useErrorMessage.js';
@@ -34,7 +34,7 @@ export function useDisplayNameForm({ account, displayName, onClose }) {
   const { apiClient, database } = useServices();
   const queryClient = useQueryClient();
   const getErrorMessage = useErrorMessage();
-  const { control, handleSubmit, setError, formState } = useForm({
+  const { control, handleSubmit, setError } = useSheetForm({
     resolver: zodResolver(z.object({ displayName: createTextSchema(chosenNameSchema, { t }) })),
     defaultValues: { displayName },
   });
@@ -55,7 +55,6 @@ export function useDisplayNameForm({ account, displayName, onClose }) {
 
   return {
     control,
-    isDirty: formState.isDirty,
     isSaving: mutation.isPending,
     submit: handleSubmit((values) => mutation.mutate(values)),
   };

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { categoryIconSchema, categoryLabelSchema, normalizeName } from '@tallybag/common';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { CUSTOM_CATEGORY_ICONS } from '../../constants/customCategoryIcons.js';
@@ -9,6 +9,7 @@ import {
   deleteCategory,
   updateCategory,
 } from '../../database/categories/categories.js';
+import { useSheetForm } from '../common/sheets/useSheetForm.js';
 import { useCategories } from './useCategories.js';
 import { useDatabaseMutation } from '../common/useDatabaseMutation.js';
 import { useUndoToast } from '../common/useUndoToast.js';
@@ -30,7 +31,7 @@ export function useCategoryForm({ category, onSaved }) {
   const { t } = useTranslation();
   const { categories } = useCategories();
   const otherCategories = categories.filter(({ id }) => id !== category?.id);
-  const { control, handleSubmit, setValue, formState } = useForm({
+  const { control, handleSubmit, setValue, formState } = useSheetForm({
     resolver: zodResolver(createCategoryFormSchema({ t, otherCategories })),
     defaultValues: {
       label: category?.label ?? '',
@@ -48,7 +49,6 @@ export function useCategoryForm({ category, onSaved }) {
   return {
     control,
     icon: useWatch({ control, name: 'icon' }),
-    isDirty: formState.isDirty,
     isSaving: formState.isSubmitting || saveMutation.isPending || saveMutation.isSuccess,
     changeIcon: (icon) => setValue('icon', icon, { shouldDirty: true }),
     submit: handleSubmit((values) => saveMutation.mutate(values)),

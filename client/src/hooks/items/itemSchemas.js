@@ -12,20 +12,13 @@ import {
 } from '@tallybag/common';
 import { z } from 'zod';
 import {
-  createAmountTextSchema,
   createAmountSchema,
-  createQuantityTextSchema,
+  createAmountTextSchema,
+  createOptionalTextSchema,
   createQuantitySchema,
+  createQuantityTextSchema,
   createTextSchema,
 } from '../common/forms/fieldSchemas.js';
-
-/** Blank text is null. */
-function createOptionalTextSchema(storageSchema, context) {
-  return z.preprocess(
-    (text) => text.trim() || null,
-    createTextSchema(storageSchema.nullable(), context),
-  );
-}
 
 /** Validates an entry that has already been parsed from quick-add text. */
 export function createEntrySchema(context) {

@@ -11,8 +11,9 @@ import {
   scaleLine,
 } from '@tallybag/common';
 import { useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useSheetForm } from '../common/sheets/useSheetForm.js';
 import { useLocale } from '../common/useLocale.js';
 import { formatAmountField, pickChangedValues } from '../common/forms/fieldSchemas.js';
 import { createItemFormSchema } from './itemSchemas.js';
@@ -30,7 +31,7 @@ export function useItemForm({ item, currency, onSave }) {
   // The line as it was when its price was last entered. Each new amount adapts this price, so the
   // result depends neither on the order of the edits nor on partly typed units.
   const [pricedLine, setPricedLine] = useState(originalItem);
-  const { control, handleSubmit, setValue, formState } = useForm({
+  const { control, handleSubmit, setValue, formState } = useSheetForm({
     resolver: zodResolver(createItemFormSchema(context)),
     defaultValues: {
       name: item.name,
@@ -86,7 +87,6 @@ export function useItemForm({ item, currency, onSave }) {
   return {
     control,
     draft,
-    isDirty: formState.isDirty,
     changeField,
     changeBasis,
     stepQuantity,

@@ -1,10 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { itemNameSchema, parseQuickAdd } from '@tallybag/common';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { parseAiEntries } from '../../services/api/parseAiEntries.js';
 import { createTextSchema } from '../common/forms/fieldSchemas.js';
+import { useSheetForm } from '../common/sheets/useSheetForm.js';
 import { useLocale } from '../common/useLocale.js';
 
 /** A field that is read as quick add reads it for `list`. `onSave` receives its entries. */
@@ -22,13 +22,13 @@ export function useTypedRowForm({ list: { type: listType, currency }, onSave }) 
   }
 
   const textSchema = createTextSchema(itemNameSchema, { t });
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, formState } = useSheetForm({
     resolver: zodResolver(z.object({ entries: textSchema.transform(parseEntries) })),
     defaultValues: { entries: '' },
   });
-  const { isDirty, isSubmitSuccessful } = formState;
+  const { isSubmitSuccessful } = formState;
 
   // The sheet still takes taps while it closes.
   const submit = handleSubmit(({ entries }) => !isSubmitSuccessful && onSave(entries));
-  return { control, isDirty, submit };
+  return { control, submit };
 }

@@ -1,11 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { getMonthlyBudget, setMonthlyBudget } from '../../database/spending/monthlyBudget.js';
 import { createAmountTextSchema, formatAmountField } from '../common/forms/fieldSchemas.js';
 import { useSheetAutoFocus } from '../common/sheets/useSheetAutoFocus.js';
+import { useSheetForm } from '../common/sheets/useSheetForm.js';
 import { useDatabaseMutation } from '../common/useDatabaseMutation.js';
 import { useDatabaseQuery } from '../common/useDatabaseQuery.js';
 import { useLocale } from '../common/useLocale.js';
@@ -20,17 +19,15 @@ export function useMonthlyBudget(currency) {
   return budgetMinor;
 }
 
-export function useMonthlyBudgetForm({ currency, budgetMinor, onDirtyChange, onSaved }) {
+export function useMonthlyBudgetForm({ currency, budgetMinor, onSaved }) {
   const { t } = useTranslation();
   const context = { t, currency, locale: useLocale() };
-  const { control, handleSubmit, setFocus, formState } = useForm({
+  const { control, handleSubmit, setFocus } = useSheetForm({
     resolver: zodResolver(z.object({ budgetMinor: createAmountTextSchema(context) })),
     defaultValues: { budgetMinor: formatAmountField(budgetMinor, context) },
   });
   const { mutate } = useDatabaseMutation(setMonthlyBudget, { onSuccess: onSaved });
   useSheetAutoFocus(setFocus, 'budgetMinor');
-  const { isDirty } = formState;
-  useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
 
   return {
     control,

@@ -1,31 +1,28 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { storeNameSchema } from '@tallybag/common';
-import { useEffect } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import {
   createAmountTextSchema,
-  createTextSchema,
+  createOptionalTextSchema,
   formatAmountField,
 } from '../common/forms/fieldSchemas.js';
+import { useSheetForm } from '../common/sheets/useSheetForm.js';
 import { useLocale } from '../common/useLocale.js';
 
 /**
  * The total and the store of a trip. The returned `totalMinor` and `storeName` follow the fields, and
  * are null while those are blank or invalid. `onSubmit` receives the same two values.
  */
-export function useTripForm({ currency, initialValues, onDirtyChange, onSubmit }) {
+export function useTripForm({ currency, initialValues, onSubmit }) {
   const { t } = useTranslation();
   const context = { t, currency, locale: useLocale() };
   const schema = z.object({
     totalMinor: createAmountTextSchema(context),
-    storeName: z.preprocess(
-      (text) => text.trim() || null,
-      createTextSchema(storeNameSchema.nullable(), context),
-    ),
+    storeName: createOptionalTextSchema(storeNameSchema, context),
   });
-  const { control, handleSubmit, setFocus, setValue, formState } = useForm({
+  const { control, handleSubmit, setFocus, setValue } = useSheetForm({
     resolver: zodResolver(schema),
     defaultValues: {
       totalMinor: formatAmountField(initialValues.totalMinor, context),
@@ -34,9 +31,6 @@ export function useTripForm({ currency, initialValues, onDirtyChange, onSubmit }
   });
   const texts = useWatch({ control });
   const parseField = (name) => schema.shape[name].safeParse(texts[name]).data ?? null;
-
-  const { isDirty } = formState;
-  useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
 
   return {
     control,

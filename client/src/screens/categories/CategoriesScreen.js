@@ -63,15 +63,13 @@ export function CategoriesScreen() {
         isOpen={editorSheet.isOpen}
         onClose={editorSheet.close}
         title={t(editedCategory ? 'edit' : 'create')}
-        renderForm={({ onDirtyChange }) => (
-          <CategoryForm
-            category={editedCategory}
-            onDirtyChange={onDirtyChange}
-            onSaved={editorSheet.close}
-            onDelete={deleteEditedCategory}
-          />
-        )}
-      />
+      >
+        <CategoryForm
+          category={editedCategory}
+          onSaved={editorSheet.close}
+          onDelete={deleteEditedCategory}
+        />
+      </FormSheet>
     </Screen>
   );
 }

@@ -39,6 +39,14 @@ export function createTextSchema(storageSchema, { t }) {
   });
 }
 
+/** Blank text is null. */
+export function createOptionalTextSchema(storageSchema, context) {
+  return z.preprocess(
+    (text) => text.trim() || null,
+    createTextSchema(storageSchema.nullable(), context),
+  );
+}
+
 export function createQuantitySchema({ t, locale }) {
   return createSchemaWithMessages(quantitySchema, () =>
     t('common:validation.quantity', {
