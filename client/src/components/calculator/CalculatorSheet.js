@@ -2,7 +2,7 @@ import { calculateListTotals } from '@tallybag/common';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/theme.js';
-import { useAisleOrder } from '../../hooks/calculator/useAisleOrder.js';
+import { useItemsInAisleOrder } from '../../hooks/calculator/useItemsInAisleOrder.js';
 import { useCalculator } from '../../hooks/calculator/useCalculator.js';
 import { useColors } from '../../hooks/common/useColors.js';
 import { useFormatters } from '../../hooks/common/useFormatters.js';
@@ -38,7 +38,7 @@ export function CalculatorSheet({ isOpen, onClose, ...props }) {
 function Calculator({ list, items }) {
   const { t } = useTranslation('calculator');
   const { formatMoney } = useFormatters(list.currency);
-  const orderedItems = useAisleOrder(list, items);
+  const orderedItems = useItemsInAisleOrder(list, items);
   const calculator = useCalculator({ list, items: orderedItems });
   const { spentMinor, totalMinor } = calculateListTotals(list, items);
 

@@ -7,7 +7,10 @@ import {
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
-import { findNextUnpricedItem, useAisleOrder } from '../../hooks/calculator/useAisleOrder.js';
+import {
+  findNextUnpricedItem,
+  useItemsInAisleOrder,
+} from '../../hooks/calculator/useItemsInAisleOrder.js';
 import { usePricePad } from '../../hooks/calculator/usePricePad.js';
 import { useFormatters } from '../../hooks/common/useFormatters.js';
 import { useServices } from '../../hooks/common/useServices.js';
@@ -48,7 +51,7 @@ function PricePad({ list, items, item, onSelectItem, onClose }) {
   const { t } = useTranslation('calculator');
   const { haptics } = useServices();
   const { formatMoney } = useFormatters(list.currency);
-  const orderedItems = useAisleOrder(list, filterItemsByStore(items, list.selectedStore));
+  const orderedItems = useItemsInAisleOrder(list, filterItemsByStore(items, list.selectedStore));
   const pad = usePricePad(item, list.currency);
   const applyMutation = useUpdateItem();
   const cartMutation = usePutItemInCart(list);

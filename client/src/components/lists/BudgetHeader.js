@@ -27,9 +27,6 @@ const PROGRESS_PALETTE = {
   control: 'surface',
 };
 
-// With the bar beside a button, larger text would break a figure across lines.
-const MAX_FONT_SCALE = 2;
-
 /** The main figure of a list: Spent on an emerald card, or its progress on a blue one. */
 export function BudgetHeader({ list, items, onOpenCalculator, onLayout }) {
   const { t } = useTranslation('lists');
@@ -100,7 +97,7 @@ function PlanLine({ plan, palette }) {
 }
 
 function Caption(props) {
-  return <Text variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE} {...props} />;
+  return <Text variant="caption" {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -6,8 +6,6 @@ import { useMembersLabel } from '../../hooks/sharing/useMembersLabel.js';
 import { Text } from '../common/Text.js';
 import { SyncIndicator } from '../sync/SyncIndicator.js';
 
-const MAX_FONT_SCALE = 2;
-
 /** The line below a list's name: the length of its trip, its members and the state of sync. */
 export function ListSubtitle({ list }) {
   const { t } = useTranslation('templates');
@@ -19,12 +17,7 @@ export function ListSubtitle({ list }) {
   return (
     <View style={styles.line}>
       {parts.length > 0 && (
-        <Text
-          variant="caption"
-          color="textSecondary"
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-        >
+        <Text variant="caption" color="textSecondary" numberOfLines={1}>
           {parts.join(' · ')}
         </Text>
       )}

@@ -1,3 +1,4 @@
+import { formatItemName } from '@tallybag/common';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SIZES, SPACING } from '../../constants/theme.js';
@@ -26,7 +27,7 @@ export function ReactivationRow({ suggestion, list, isSelected, onToggle }) {
       <CheckMark isChecked={isSelected} />
       <View style={styles.text}>
         <View style={styles.title}>
-          <Text>{suggestion.name}</Text>
+          <Text>{formatItemName(suggestion.name)}</Text>
           {details !== null && (
             <Text variant="label" color="textSecondary" isNumeric>
               {details}

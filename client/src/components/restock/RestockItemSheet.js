@@ -1,3 +1,4 @@
+import { formatItemName } from '@tallybag/common';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/common/useFormatters.js';
 import { useIntervalDescription } from '../../hooks/restock/useRestock.js';
@@ -30,7 +31,7 @@ export function RestockItemSheet({
     <Sheet isOpen={isOpen} onClose={onClose} label={suggestion.name}>
       <SheetTitle
         leading={<EmojiTile emoji={emoji} />}
-        title={suggestion.name}
+        title={formatItemName(suggestion.name)}
         subtitle={describeInterval(suggestion)}
       />
       {details !== null && <Row icon="receipt-outline" title={t('lastPurchase', { details })} />}

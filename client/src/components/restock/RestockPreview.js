@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { formatItemName } from '@tallybag/common';
 import { useTranslation } from 'react-i18next';
 import { useItemEmoji } from '../../hooks/items/useItemEmoji.js';
 import { useIntervalDescription } from '../../hooks/restock/useRestock.js';
@@ -46,7 +47,7 @@ export function RestockPreview({ sections, list }) {
           <Row
             key={suggestion.normalizedName}
             emoji={getEmoji(suggestion)}
-            title={suggestion.name}
+            title={formatItemName(suggestion.name)}
             subtitle={describeInterval(suggestion)}
             trailing={<Icon name="lock-closed-outline" size={18} />}
           />

@@ -1,3 +1,4 @@
+import { formatItemName } from '@tallybag/common';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
@@ -12,7 +13,7 @@ export function RestockRow({ suggestion, emoji, onOpen, onAdd }) {
     <View style={styles.row}>
       <Row
         emoji={emoji}
-        title={suggestion.name}
+        title={formatItemName(suggestion.name)}
         subtitle={describeInterval(suggestion)}
         onPress={onOpen}
         style={styles.details}

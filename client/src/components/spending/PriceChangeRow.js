@@ -1,3 +1,4 @@
+import { formatItemName } from '@tallybag/common';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/common/useFormatters.js';
 import { Badge } from '../common/Badge.js';
@@ -43,7 +44,7 @@ export function PriceChangeRow({ change: { purchase, previousPriceMinor, percent
       accessible
       role="group"
       aria-label={`${purchase.name}, ${description}, ${direction}`}
-      title={purchase.name}
+      title={formatItemName(purchase.name)}
       subtitle={description}
       trailing={<PriceChangeBadge percent={percent} />}
     />

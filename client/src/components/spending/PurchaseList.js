@@ -1,3 +1,4 @@
+import { formatItemName } from '@tallybag/common';
 import { useTranslation } from 'react-i18next';
 import { useSheet } from '../../hooks/common/sheets/useSheet.js';
 import { usePurchaseDeletion } from '../../hooks/spending/usePurchaseActions.js';
@@ -46,7 +47,7 @@ export function PurchaseList({ describeOrigin, ...listProps }) {
           title={t('deleteTitle')}
           message={t('deleteMessage', {
             context: deleteSheet.value.sharedListId === null ? undefined : 'shared',
-            name: deleteSheet.value.name,
+            name: formatItemName(deleteSheet.value.name),
             date: formatDate(deleteSheet.value.completedAt),
           })}
           confirmLabel={t('deleteConfirm')}

@@ -1,4 +1,4 @@
-import { calculateLineTotal } from '@tallybag/common';
+import { calculateLineTotal, formatItemName } from '@tallybag/common';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SIZES, SPACING } from '../../constants/theme.js';
@@ -23,7 +23,7 @@ export function PurchaseRow({ purchase, origin, onEdit, onDelete }) {
     <View style={styles.row}>
       <Touchable aria-label={label} onPress={onEdit} style={styles.body}>
         <View style={styles.text}>
-          <Text>{purchase.name}</Text>
+          <Text>{formatItemName(purchase.name)}</Text>
           {details !== '' && (
             <Text variant="caption" color="textSecondary">
               {details}

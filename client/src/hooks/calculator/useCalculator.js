@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { useFormatters } from '../common/useFormatters.js';
 import { useUpdateItem } from '../items/useItemActions.js';
-import { findNextUnpricedItem, isUnpriced } from './useAisleOrder.js';
+import { findNextUnpricedItem, isUnpriced } from './useItemsInAisleOrder.js';
 
 const NUMBER_KEY_PATTERN = /^[\d.]/;
 

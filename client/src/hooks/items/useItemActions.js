@@ -1,3 +1,4 @@
+import { formatItemName } from '@tallybag/common';
 import { useTranslation } from 'react-i18next';
 import { putItemInCart } from '../../database/items/cartItems.js';
 import { deleteItem, moveItem, updateItem } from '../../database/items/items.js';
@@ -12,7 +13,8 @@ export function useDeleteItem() {
     onSuccess({ isDeleted, undoToken }, { name }) {
       // The second tap of a double tap deletes nothing, and must not replace the first one's Undo.
       if (isDeleted) {
-        showUndoToast(t('toasts.deleted', { name }), undoToken, { isDeletion: true });
+        const message = t('toasts.deleted', { name: formatItemName(name) });
+        showUndoToast(message, undoToken, { isDeletion: true });
       }
     },
   }).mutate;

@@ -1,6 +1,7 @@
 import { getListTraits } from '@tallybag/common';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../common/useFormatters.js';
+import { getPlanStatus } from './getPlanStatus.js';
 import { useBudgetStatus } from './useBudgetStatus.js';
 
 const BAR_COLORS = { normal: 'primaryFill', warning: 'warningFill', exceeded: 'error' };
@@ -21,11 +22,8 @@ export function useCardProgress(list) {
     return { bar, money: null };
   }
 
-  const scaleMinor = budgetMinor ?? totalMinor;
+  const { scaleMinor, isPlanOver, showsExcess } = getPlanStatus(list);
   const status = budget?.status ?? 'normal';
-  const isPlanOver = totalMinor > scaleMinor;
-  // Once everything is bought, the status label already gives the excess.
-  const hasPlannedExcess = isPlanOver && totalMinor > spentMinor;
   return {
     bar: {
       fraction: budget?.fraction ?? spentMinor / totalMinor,
@@ -39,7 +37,7 @@ export function useCardProgress(list) {
       status,
       statusLabel: budget?.label,
       isPlanOver,
-      planLabel: t(hasPlannedExcess ? 'card.plannedOver' : 'budget.planned', {
+      planLabel: t(showsExcess ? 'card.plannedOver' : 'budget.planned', {
         amount: formatMoney(totalMinor),
         excess: formatMoney(totalMinor - scaleMinor),
       }),

@@ -2,6 +2,7 @@ import { calculateListTotals, getListTraits, showsMoney } from '@tallybag/common
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../common/useFormatters.js';
+import { getPlanStatus } from './getPlanStatus.js';
 import { useBudgetStatus } from './useBudgetStatus.js';
 
 function getFraction(part, whole) {
@@ -24,13 +25,14 @@ export function useListProgress(list, items) {
   const checkedCount = items.filter((item) => item.checked).length;
   const progressSuffix = t(`budget.progress.${list.type}`, { count: items.length });
 
-  const scaleMinor = list.budgetMinor ?? totalMinor;
-  const isPlanOver = totalMinor > scaleMinor;
-  // Once everything is bought, the status label already gives the excess.
-  const hasPlannedExcess = isPlanOver && totalMinor > spentMinor;
+  const { scaleMinor, isPlanOver, showsExcess } = getPlanStatus({
+    ...list,
+    spentMinor,
+    totalMinor,
+  });
   const plan = {
     isOver: isPlanOver,
-    label: t(hasPlannedExcess ? 'budget.plannedOver' : 'budget.planned', {
+    label: t(showsExcess ? 'budget.plannedOver' : 'budget.planned', {
       amount: formatMoney(totalMinor),
       excess: formatMoney(totalMinor - scaleMinor),
     }),

@@ -1,4 +1,4 @@
-import { formatMoney } from '@tallybag/common';
+import { formatItemName, formatMoney } from '@tallybag/common';
 import { useTranslation } from 'react-i18next';
 import { reactivateItems } from '../../database/restock/reactivateItems.js';
 import { getRestock } from '../../database/restock/restock.js';
@@ -33,7 +33,7 @@ export function useRestockActions() {
     const listName = formatTargetName(list);
     const message =
       items.length === 1
-        ? t('addedItem', { name: items[0].name, listName })
+        ? t('addedItem', { name: formatItemName(items[0].name), listName })
         : t('addedItems', { count: items.length, listName });
     if (spentReductionMinor === 0) {
       return message;
@@ -58,7 +58,8 @@ export function useRestockActions() {
   const { mutate: dismissSuggestion } = useDatabaseMutation(
     (database, { normalizedName }) => dismissRestockItem(database, normalizedName),
     {
-      onSuccess: ({ undoToken }, { name }) => showUndoToast(t('dismissed', { name }), undoToken),
+      onSuccess: ({ undoToken }, { name }) =>
+        showUndoToast(t('dismissed', { name: formatItemName(name) }), undoToken),
     },
   );
 

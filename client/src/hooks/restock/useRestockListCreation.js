@@ -1,4 +1,4 @@
-import { restrictPriceToCurrency } from '@tallybag/common';
+import { formatItemName, restrictPriceToCurrency } from '@tallybag/common';
 import { useTranslation } from 'react-i18next';
 import { createListWithItems, deleteList } from '../../database/lists/lists.js';
 import { showToast } from '../../store/useToastStore.js';
@@ -22,7 +22,11 @@ export function useRestockListCreation() {
   const creation = useListCreation(createRestockList, {
     onSuccess(list, { suggestions }) {
       const messageKey = suggestions.length === 1 ? 'addedItem' : 'addedItems';
-      const values = { name: suggestions[0].name, count: suggestions.length, listName: list.name };
+      const values = {
+        name: formatItemName(suggestions[0].name),
+        count: suggestions.length,
+        listName: list.name,
+      };
       showToast({
         message: t(messageKey, values),
         action: { label: t('common:undo'), onPress: () => undoCreation(list.id) },

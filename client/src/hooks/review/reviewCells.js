@@ -1,3 +1,5 @@
+import { groupByKey } from '@tallybag/common';
+
 function createCard(cells) {
   return cells.map((cell, index) => ({
     ...cell,
@@ -10,20 +12,10 @@ function createRowCells(type, rows) {
   return rows.map((row) => ({ type, key: `${type} ${row.id}`, row }));
 }
 
-function groupByTitle(rows) {
-  const rowsByTitle = new Map();
-  for (const row of rows) {
-    const title = row.recipeTitle ?? row.section ?? null;
-    rowsByTitle.set(title, rowsByTitle.get(title) ?? []);
-    rowsByTitle.get(title).push(row);
-  }
-  return [...rowsByTitle];
-}
-
 /** A card for each recipe or section. The last one ends with the cell that adds a row. */
 function createItemCells(rows) {
   const addCell = { type: 'add', key: 'add' };
-  const groups = groupByTitle(rows);
+  const groups = [...groupByKey(rows, (row) => row.recipeTitle ?? row.section ?? null)];
   if (groups.length === 0) {
     return createCard([addCell]);
   }

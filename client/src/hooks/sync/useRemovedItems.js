@@ -1,3 +1,4 @@
+import { formatItemName } from '@tallybag/common';
 import {
   discardRemovedItems,
   listRemovedItems,
@@ -21,7 +22,7 @@ export function useRemovedItems(listId) {
   const ids = items.map(({ id }) => id);
 
   return {
-    names: [...new Set(items.map(({ name }) => name))],
+    names: [...new Set(items.map(({ name }) => formatItemName(name)))],
     restoreItems: () => restoration.mutate(ids),
     discardItems: () => dismissal.mutate(ids),
   };

@@ -47,7 +47,8 @@ export function useTemplateForm(template) {
     template.items.filter((item) => selectedItems.includes(item)),
     { travelers, nightCount, sharedSection: t('sharedSection') },
   );
-  const fields = { name: template.name, type: template.type, currency, nightCount };
+  const { name, type, emoji } = template;
+  const fields = { name, type, emoji, currency, nightCount };
   const createMutation = useListCreation(
     (database, values, options) =>
       createListWithItems(database, values.fields, values.entries, options),

@@ -7,11 +7,12 @@ import { setFinishedTrip } from '../../store/useFinishedTripStore.js';
 import { showToast } from '../../store/useToastStore.js';
 import { useDatabaseMutation } from '../common/useDatabaseMutation.js';
 import { useDatabaseQuery } from '../common/useDatabaseQuery.js';
+import { useExclusiveMutation } from '../common/useExclusiveMutation.js';
 
 /** Returns the mutation that finishes a shop with the options of `finishTrip`, and opens its summary. */
 export function useFinishTrip(listId, { onFinished }) {
   const navigation = useNavigation();
-  return useDatabaseMutation((database, options) => finishTrip(database, listId, options), {
+  return useExclusiveMutation((database, options) => finishTrip(database, listId, options), {
     onSuccess(result) {
       setFinishedTrip(result);
       onFinished();

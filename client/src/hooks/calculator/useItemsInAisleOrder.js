@@ -13,7 +13,7 @@ export function findNextUnpricedItem(items, currentItem) {
 }
 
 /** Returns `items`, open and checked alike, in the list's aisle order. */
-export function useAisleOrder({ categoryOrder }, items) {
+export function useItemsInAisleOrder({ categoryOrder }, items) {
   const { getCategory } = useCategories();
   return useMemo(
     () => groupByCategory(items, { getCategory, categoryOrder }).flatMap((aisle) => aisle.items),
