@@ -49,10 +49,10 @@ export function createAiEngine({ speechModelDirectory: modelDirectory } = {}) {
     );
   }
 
-  function parsePhoto(bytes, options, signal) {
+  function parsePhoto(bytes, { format, ...options } = {}, signal) {
     return photoPool.admitRequest(async () => {
       // Validated before it is queued, so that a rejection does not wait for other photos.
-      await validatePhoto(bytes, { format: options?.format });
+      await validatePhoto(bytes, { format });
       return photoPool.runTask('parsePhoto', { input: bytes, options, signal });
     });
   }

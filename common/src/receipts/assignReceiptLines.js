@@ -8,7 +8,7 @@ import { matchReceiptLines } from './matchReceiptLines.js';
 import { getReceiptLineKey } from './receiptWords.js';
 
 // A match below this confidence is a guess from a brand or from part of the name.
-const MIN_SURE_CONFIDENCE = 0.8;
+const MIN_RELIABLE_CONFIDENCE = 0.8;
 // Among hundreds of names, a brand often resembles a product by chance.
 const MIN_NAMING_CONFIDENCE = 0.87;
 const FREQUENT_NAME_COUNT = 500;
@@ -23,13 +23,16 @@ const getFrequentNames = createLazyGetter(() =>
     .map(getName),
 );
 
-/** Returns a Map from each of `lines` that surely stands for one of `names` to that name. */
+/** Returns a Map from each of `lines` that confidently matches one of `names` to that name. */
 function findNames(lines, names) {
   const matches = matchReceiptLines(lines, names);
-  const isSure = (index) => matches[index].confidence >= MIN_NAMING_CONFIDENCE;
-  return new Map(
-    lines.flatMap((line, index) => (isSure(index) ? [[line, matches[index].name]] : [])),
-  );
+  const namesByLine = new Map();
+  for (const [index, { name, confidence }] of matches.entries()) {
+    if (confidence >= MIN_NAMING_CONFIDENCE) {
+      namesByLine.set(lines[index], name);
+    }
+  }
+  return namesByLine;
 }
 
 /** Returns a function that names one of `lines`: as corrected, bought before, cataloged or printed. */
@@ -45,7 +48,7 @@ function createLineNamer(lines, { boughtNames, corrections }) {
 }
 
 /** A product can have several rows. Checked ones come first, then the one with the line's price. */
-function chooseTarget(line, name, targets, usedTargets) {
+function selectTarget(line, name, targets, usedTargets) {
   const productKey = getProductKey(name);
   const productTargets = targets.filter(({ normalizedName }) => normalizedName === productKey);
   const checkedTargets = productTargets.filter(({ checked }) => checked);
@@ -78,14 +81,14 @@ export function assignReceiptLines(lines, { targets, boughtNames = [], correctio
       return { ...line, name: formatLineName(line.text), targetId: null, isFee: true };
     }
     const name = match.name ?? nameLine(line);
-    const target = name === null ? undefined : chooseTarget(line, name, targets, usedTargets);
+    const target = name === null ? undefined : selectTarget(line, name, targets, usedTargets);
     usedTargets.add(target);
-    const isGuess = target !== undefined && match.confidence < MIN_SURE_CONFIDENCE;
+    const isUnreliable = target !== undefined && match.confidence < MIN_RELIABLE_CONFIDENCE;
     return {
       ...line,
       name: target?.name ?? name,
       targetId: target?.id ?? null,
-      isDoubtful: Boolean(line.isDoubtful) || isGuess || name === null,
+      isDoubtful: Boolean(line.isDoubtful) || isUnreliable || name === null,
     };
   });
 }

@@ -1,7 +1,10 @@
+export function sumLineAmounts(lines) {
+  return lines.reduce((sum, { amountMinor }) => sum + amountMinor, 0);
+}
+
 /** Returns what the lines, tax and order discount of a receipt add up to. */
 export function calculateReceiptSum({ lines, addedTaxMinor, orderDiscountMinor }) {
-  const linesMinor = lines.reduce((sum, { amountMinor }) => sum + amountMinor, 0);
-  return linesMinor + addedTaxMinor - orderDiscountMinor;
+  return sumLineAmounts(lines) + addedTaxMinor - orderDiscountMinor;
 }
 
 /**

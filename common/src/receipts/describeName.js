@@ -42,14 +42,15 @@ function listRewordings(words) {
       return [];
     }
     const modifiers = words.slice(0, -ownTerm.length);
-    const reword = (certainty) => (term) => ({
+    const createWording = (term, certainty) => ({
       words: assignRoles([...modifiers, ...term]),
       requiredCount: term.length,
       certainty,
     });
+    const synonyms = names.filter((term) => term !== ownTerm);
     return [
-      ...names.filter((term) => term !== ownTerm).map(reword(SYNONYM_CERTAINTY)),
-      ...varieties.map(reword(VARIETY_CERTAINTY)),
+      ...synonyms.map((term) => createWording(term, SYNONYM_CERTAINTY)),
+      ...varieties.map((term) => createWording(term, VARIETY_CERTAINTY)),
     ];
   });
 }

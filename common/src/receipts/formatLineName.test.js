@@ -1,4 +1,3 @@
-import { expect, test } from 'vitest';
 import { formatLineName } from './formatLineName.js';
 
 test.each([

@@ -1,5 +1,9 @@
 export { assignReceiptLines } from './assignReceiptLines.js';
-export { calculateReceiptDifference, calculateReceiptSum } from './calculateReceiptDifference.js';
+export {
+  calculateReceiptDifference,
+  calculateReceiptSum,
+  sumLineAmounts,
+} from './calculateReceiptDifference.js';
 export { calculateDraftDifference, calculateDraftTotal } from './draftTotals.js';
 export { formatLineName } from './formatLineName.js';
 export { getReceiptFingerprint } from './getReceiptFingerprint.js';

@@ -18,12 +18,11 @@ function compareLines(upperLines, lowerLines) {
     const upperKey = getReceiptLineKey(upperLine.text);
     // The upper photo can end between its last line and that line's discount.
     const isLast = upperIndex === upperLines.length - 1;
-    return lowerLines.map(
-      ({ amountMinor }, lowerIndex) =>
-        (amountMinor === upperLine.amountMinor ||
-          (isLast && amountMinor < upperLine.amountMinor)) &&
-        isSameText(upperKey, lowerKeys[lowerIndex]),
-    );
+    return lowerLines.map(({ amountMinor }, lowerIndex) => {
+      const isDiscounted = isLast && amountMinor < upperLine.amountMinor;
+      const hasMatchingAmount = amountMinor === upperLine.amountMinor || isDiscounted;
+      return hasMatchingAmount && isSameText(upperKey, lowerKeys[lowerIndex]);
+    });
   });
 }
 
@@ -72,10 +71,10 @@ function listJoins(receipt, part) {
  * ambiguous, the join that adds up to the total is chosen.
  */
 export function joinReceiptParts(parts) {
-  const refusedPart = parts.find(({ problem }) => ['refund', 'other_currency'].includes(problem));
+  const rejectedPart = parts.find(({ problem }) => ['refund', 'other_currency'].includes(problem));
   const receiptParts = parts.filter(({ problem }) => problem !== 'no_receipt');
-  if (refusedPart || receiptParts.length === 0) {
-    return refusedPart ?? parts[0];
+  if (rejectedPart || receiptParts.length === 0) {
+    return rejectedPart ?? parts[0];
   }
 
   // The photo with the total is the last one, in whichever order they were picked.

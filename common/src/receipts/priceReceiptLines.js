@@ -1,9 +1,10 @@
 import { LIMITS } from '../limits.js';
 import { addQuantities } from '../money/quantities.js';
 import { calculateLineTotal } from '../money/totals.js';
+import { sumLineAmounts } from './calculateReceiptDifference.js';
 
-/** Returns the summed amount of `lines`, or null if their units differ or it is out of range. */
-function sumAmounts(lines) {
+/** Returns the total `{ quantity, unit }`, or null if the units differ or it is out of range. */
+function sumQuantities(lines) {
   const [{ unit }] = lines;
   const quantity = lines
     .map((line) => line.quantity)
@@ -35,8 +36,8 @@ function createPrice({ quantity, unit }, totalMinor) {
  * A line with `isAmountTyped` gives its amount even if that is a plain 1.
  */
 export function priceReceiptLines(lines, item) {
-  const totalMinor = lines.reduce((sum, { amountMinor }) => sum + amountMinor, 0);
-  const amount = sumAmounts(lines) ?? { quantity: 1, unit: null };
+  const totalMinor = sumLineAmounts(lines);
+  const amount = sumQuantities(lines) ?? { quantity: 1, unit: null };
   if (item === null || amount.unit !== null || lines.some(({ isAmountTyped }) => isAmountTyped)) {
     return createPrice(amount, totalMinor);
   }

@@ -1,4 +1,3 @@
-import { expect, test } from 'vitest';
 import { priceReceiptLines } from './priceReceiptLines.js';
 
 const createLine = (amountMinor, fields) => ({ amountMinor, quantity: 1, unit: null, ...fields });

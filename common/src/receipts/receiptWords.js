@@ -17,18 +17,18 @@ export function splitReceiptWords(text) {
 }
 
 /** Makes equal the letters that the recognizer confuses, and the two spellings of an umlaut. */
-export function foldLetters(word) {
+function foldLookalikes(word) {
   return word.replace(/([aou])e/g, '$1').replaceAll('i', 'l');
 }
 
 /** Returns `word` in the forms that comparisons need. */
 export function describeWord(word) {
   const stem = stemWord(word);
-  return { word, stem, letters: foldLetters(word), stemLetters: foldLetters(stem) };
+  return { word, stem, letters: foldLookalikes(word), stemLetters: foldLookalikes(stem) };
 }
 
 /** Returns a key that is equal for readings of one line that differ in spaces or lookalikes. */
 export function getReceiptLineKey(text) {
   const characters = splitWords(text).join('');
-  return foldLetters(characters.replace(/[0158]/g, (digit) => DIGIT_LOOKALIKES[digit]));
+  return foldLookalikes(characters.replace(/[0158]/g, (digit) => DIGIT_LOOKALIKES[digit]));
 }

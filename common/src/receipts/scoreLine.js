@@ -6,9 +6,11 @@ const MIN_REQUIRED_WORD_SCORE = 0.8;
 // How much a word of a name counts for a line that has it, and against one that lacks it.
 const MATCHED_WEIGHTS = { descriptive: 0.3, modifier: 1, head: 1.6, distinctive: 2.2 };
 const MISSING_WEIGHTS = { ...MATCHED_WEIGHTS, distinctive: 1 };
+const MIN_PREFIX_LENGTH = 3;
 const CONFLICT_FACTOR = 0.5;
 const OTHER_PRODUCT_PENALTY = 0.02;
 const FLAVOR_CATEGORY_IDS = ['produce', 'spices'];
+const NO_SCORE = { score: 0, coverage: 0 };
 
 const calculateSum = (values) => values.reduce((sum, value) => sum + value, 0);
 
@@ -25,19 +27,26 @@ function findBestWord(line, expected) {
   return best;
 }
 
+/** Returns whether `printedWord` is the start of `firstWord` followed by all of `secondWord`. */
+function isConcatenation(printedWord, firstWord, secondWord) {
+  const prefix = printedWord.slice(0, -secondWord.length);
+  return (
+    printedWord.endsWith(secondWord) &&
+    prefix.length >= MIN_PREFIX_LENGTH &&
+    firstWord.startsWith(prefix)
+  );
+}
+
 /** Returns the match of each of `words`, also where the line prints two of them as one. */
 function matchWords(line, words) {
   const matches = words.map((word) => findBestWord(line, word));
   for (let index = 1; index < words.length; index += 1) {
     const [first, second] = [words[index - 1], words[index]];
-    const fusedWord = line.words.find(
-      ({ word }) =>
-        word.endsWith(second.word) &&
-        word.length - second.word.length >= 3 &&
-        first.word.startsWith(word.slice(0, -second.word.length)),
+    const concatenatedWord = line.words.find(({ word }) =>
+      isConcatenation(word, first.word, second.word),
     );
-    if (fusedWord) {
-      matches.fill({ score: 1, indexes: fusedWord.indexes }, index - 1, index + 1);
+    if (concatenatedWord) {
+      matches.fill({ score: 1, indexes: concatenatedWord.indexes }, index - 1, index + 1);
     }
   }
   return matches;
@@ -47,29 +56,38 @@ function listPartlyMatchedPhrases({ phrases }, matchedIndexes) {
   return phrases.filter(({ index }) => matchedIndexes.has(index) !== matchedIndexes.has(index + 1));
 }
 
-/** "LIME CHIPS" are not limes, and "PEANUT BUTTER" is not butter. "YOGURT PEACH" is yogurt. */
-function isOtherProduct(line, matchedIndexes, categoryId) {
+/** "LIME CHIPS" are not limes, but "YOGURT PEACH" is yogurt. */
+function hasOtherHeadWord(line, matchedIndexes, categoryId) {
   const isFlavor = FLAVOR_CATEGORY_IDS.includes(categoryId);
   const lastMatchedIndex = Math.max(...matchedIndexes);
-  const hasOtherHead = line.words.some(
-    ({ word, product }, index) =>
-      product &&
-      !matchedIndexes.has(index) &&
-      product.categoryId !== categoryId &&
-      !FLAVOR_CATEGORY_IDS.includes(product.categoryId) &&
-      (isFlavor ||
-        (index > lastMatchedIndex && !isFlavorWord(word) && !isFlavorWord(product.word))),
+  return line.words.some(({ word, product }, index) => {
+    if (!product || matchedIndexes.has(index)) {
+      return false;
+    }
+    const isOtherCategory = ![categoryId, ...FLAVOR_CATEGORY_IDS].includes(product.categoryId);
+    const isTrailingNoun =
+      index > lastMatchedIndex && !isFlavorWord(word) && !isFlavorWord(product.word);
+    return isOtherCategory && (isFlavor || isTrailingNoun);
+  });
+}
+
+/** "PEANUT BUTTER" is not butter. */
+function hasOtherPhrase(line, matchedIndexes, categoryId) {
+  const isFlavor = FLAVOR_CATEGORY_IDS.includes(categoryId);
+  return listPartlyMatchedPhrases(line, matchedIndexes).some((phrase) => {
+    const [secondWord, nextWord] = line.words.slice(phrase.index + 1);
+    const isModifierOnly = isFlavor && matchedIndexes.has(phrase.index) && secondWord.product;
+    // "CHOCOLATE CHIP COOKIES" are not chips, though both are snacks.
+    const isFlavoring = isFlavorWord(secondWord.stem) && nextWord?.product;
+    return phrase.categoryId !== categoryId || isModifierOnly || isFlavoring;
+  });
+}
+
+function isOtherProduct(line, matchedIndexes, categoryId) {
+  return (
+    hasOtherHeadWord(line, matchedIndexes, categoryId) ||
+    hasOtherPhrase(line, matchedIndexes, categoryId)
   );
-  const hasOtherPhrase = listPartlyMatchedPhrases(line, matchedIndexes).some(
-    ({ index, categoryId: phraseCategoryId }) => {
-      const isModifierOnly = isFlavor && matchedIndexes.has(index) && line.words[index + 1].product;
-      // "CHOCOLATE CHIP COOKIES" are not chips, though both are snacks.
-      const isFlavoring =
-        isFlavorWord(line.words[index + 1].stem) && line.words[index + 2]?.product;
-      return phraseCategoryId !== categoryId || isModifierOnly || isFlavoring;
-    },
-  );
-  return hasOtherHead || hasOtherPhrase;
 }
 
 function scoreWording(line, { words, requiredCount, certainty }, categoryId) {
@@ -80,7 +98,7 @@ function scoreWording(line, { words, requiredCount, certainty }, categoryId) {
     matchedIndexes.size === 0 ||
     requiredMatches.some(({ score }) => score < MIN_REQUIRED_WORD_SCORE)
   ) {
-    return { score: 0, coverage: 0 };
+    return NO_SCORE;
   }
   const weights = words.map(
     ({ role }, index) => (matches[index].score ? MATCHED_WEIGHTS : MISSING_WEIGHTS)[role],
@@ -112,9 +130,12 @@ function scoreWording(line, { words, requiredCount, certainty }, categoryId) {
  * `coverage`: the fraction of the line's words that the name accounts for.
  */
 export function scoreLine(line, { wordings, categoryId, isFee }) {
-  let best = { score: 0, coverage: 0 };
-  // A deposit can name its product, but is no part of that product's price.
-  for (const wording of line.isFee && !isFee ? [] : wordings) {
+  // A deposit can name its product, but is not part of that product's price.
+  if (line.isFee && !isFee) {
+    return NO_SCORE;
+  }
+  let best = NO_SCORE;
+  for (const wording of wordings) {
     const result = scoreWording(line, wording, categoryId);
     if (result.score > best.score) {
       best = result;

@@ -5,6 +5,14 @@ const MIN_ABBREVIATION_LENGTH = 3;
 const LETTERS_PER_MISREADING = 5;
 const MIN_COMPOUND_PART_LENGTH = 4;
 const MIN_CONSONANT_RATIO = 0.6;
+const MIN_COMPOUND_PREFIX_LENGTH = 3;
+
+// The score of each kind of evidence, where an identical stem has 1.
+const CONSONANT_PAIR_SCORE = 0.5;
+const TRUNCATION_SCORE = { base: 0.55, perLetter: 0.05, max: 0.9 };
+const CONTRACTION_SCORE = { base: 0.45, allConsonants: 0.45, misread: 0.7 };
+const MISREADING_SCORE = { base: 0.95, perEdit: -0.1 };
+const COMPOUND_SCORE = { longSuffix: 0.85, shortSuffix: 0.65, substring: 0.6 };
 
 /** Returns the first letter of `word` and its consonants, with doubled ones once. */
 function getConsonants(word) {
@@ -23,27 +31,31 @@ function isSubsequence(letters, word) {
   return true;
 }
 
-/** "MOZZ" is a truncation, and "CHKN" omits letters, mostly vowels. */
+/** "MOZZ" is a truncation, and "CHKN" is a contraction: it omits letters, mostly vowels. */
 function scoreAbbreviation(printed, expected) {
   if (printed.word[0] !== expected.word[0]) {
     return 0;
   }
   // Two letters are too few for a match of their own, but they support that of another word.
   if (printed.word.length < MIN_ABBREVIATION_LENGTH) {
-    return printed.word === getConsonants(expected.word) ? 0.5 : 0;
+    return printed.word === getConsonants(expected.word) ? CONSONANT_PAIR_SCORE : 0;
   }
   if (expected.letters.startsWith(printed.letters)) {
-    return Math.min(0.55 + printed.word.length * 0.05, 0.9);
+    const { base, perLetter, max } = TRUNCATION_SCORE;
+    return Math.min(base + printed.word.length * perLetter, max);
   }
   const expectedConsonants = getConsonants(expected.stem);
   if (!isSubsequence(printed.word, `${expected.word}s`)) {
     const isMisreadAbbreviation =
       printed.word.length > LETTERS_PER_MISREADING &&
       distance(printed.word, expectedConsonants) <= 1;
-    return isMisreadAbbreviation ? 0.7 : 0;
+    return isMisreadAbbreviation ? CONTRACTION_SCORE.misread : 0;
   }
   const consonantRatio = getConsonants(printed.word).length / expectedConsonants.length;
-  return consonantRatio < MIN_CONSONANT_RATIO ? 0 : 0.45 + 0.45 * Math.min(consonantRatio, 1);
+  if (consonantRatio < MIN_CONSONANT_RATIO) {
+    return 0;
+  }
+  return CONTRACTION_SCORE.base + CONTRACTION_SCORE.allConsonants * Math.min(consonantRatio, 1);
 }
 
 function scoreMisreading({ stemLetters: printed }, { stemLetters: expected }) {
@@ -54,22 +66,24 @@ function scoreMisreading({ stemLetters: printed }, { stemLetters: expected }) {
     return 0;
   }
   const editCount = distance(printed, expected);
-  return editCount <= maxEditCount ? 0.95 - 0.1 * editCount : 0;
+  const { base, perEdit } = MISREADING_SCORE;
+  return editCount <= maxEditCount ? base + perEdit * editCount : 0;
 }
 
 /** A compound, or two words without their space, ends in the word that names the product. */
 function scoreCompound(printed, expected) {
   const isLong = expected.word.length >= MIN_COMPOUND_PART_LENGTH;
   const prefixLength = printed.word.length - expected.word.length;
-  if (prefixLength >= 3 && printed.stemLetters.endsWith(expected.stemLetters)) {
-    return isLong ? 0.85 : 0.65;
+  const hasPrefix = prefixLength >= MIN_COMPOUND_PREFIX_LENGTH;
+  if (hasPrefix && printed.stemLetters.endsWith(expected.stemLetters)) {
+    return isLong ? COMPOUND_SCORE.longSuffix : COMPOUND_SCORE.shortSuffix;
   }
-  return isLong && printed.letters.includes(expected.letters) ? 0.6 : 0;
+  return isLong && printed.letters.includes(expected.letters) ? COMPOUND_SCORE.substring : 0;
 }
 
 /**
- * Returns from 0 to 1 how surely the `printed` word stands for the `expected` one. A printed word
- * that `isKnown` to the catalog stands only for itself: "ham" is not short for "hamburger".
+ * Returns the confidence, from 0 to 1, that the `printed` word is the `expected` one. A printed
+ * word that `isKnown` to the catalog matches only itself: "ham" is not short for "hamburger".
  */
 export function scoreWord(printed, expected) {
   if (printed.stem === expected.stem) {

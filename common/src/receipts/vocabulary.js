@@ -1,13 +1,10 @@
 import { getCatalogEntries } from '../catalog/catalogEntries.js';
 import { createLazyGetter } from '../catalog/memoize.js';
-import { stemWord } from '../plurals.js';
 import { DESCRIPTIVE_WORDS, FLAVOR_WORDS, PRODUCT_KINDS } from './productWords.js';
 import { describeWord, splitReceiptWords } from './receiptWords.js';
 
-// Rare names are left out, because they are also the abbreviations of frequent ones.
+// Rare names are omitted, because they are also the abbreviations of frequent ones.
 const MIN_KNOWN_POPULARITY = 0.3;
-
-const splitStems = (text) => splitReceiptWords(text).map(stemWord);
 
 function parseKind(line) {
   const [names, varieties] = line.split(':').map((text) =>
@@ -37,8 +34,8 @@ function countStems(entries) {
 export const getVocabulary = createLazyGetter(() => {
   const entries = getCatalogEntries().filter(({ categoryId }) => categoryId !== 'tasks');
   const frequentEntries = entries.filter(({ popularity }) => popularity >= MIN_KNOWN_POPULARITY);
-  const descriptiveStems = new Set(splitStems(DESCRIPTIVE_WORDS));
   const descriptiveWords = splitReceiptWords(DESCRIPTIVE_WORDS).map(describeWord);
+  const descriptiveStems = new Set(descriptiveWords.map(({ stem }) => stem));
   const products = frequentEntries
     .filter(({ id }) => !id.includes(' ') && !descriptiveStems.has(id))
     .flatMap(({ name, categoryId }) =>

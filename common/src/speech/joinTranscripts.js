@@ -35,7 +35,7 @@ function startsWithPrice(text) {
 /** The number in "call Ana at two" is a time, and not the quantity of the next name. */
 function endsWithClockTime(entryText) {
   const words = entryText.split(' ');
-  return TIME_PREPOSITIONS.includes(words.at(-2)) && SPOKEN_NUMBERS.includes(words.at(-1));
+  return TIME_PREPOSITIONS.includes(words.at(-2)) && isNumberWord(words.at(-1));
 }
 
 function isCompleteEntry(entryText) {

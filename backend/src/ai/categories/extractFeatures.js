@@ -1,4 +1,5 @@
 import { foldName, splitHeadWords, splitWords } from '@tallybag/common';
+import { addWeight } from '../statistics.js';
 
 const NGRAM_LENGTH = 4;
 const MAX_SENSE_COUNT = 3;
@@ -46,14 +47,10 @@ function findHeadSenses(headWords, wordNet) {
   return [];
 }
 
-function addFeature(features, feature, value) {
-  features.set(feature, (features.get(feature) ?? 0) + value);
-}
-
 /** Adds `group` with a Euclidean norm of `weight`, independent of its length. */
 function addFeatureGroup(features, group, weight) {
   for (const feature of group) {
-    addFeature(features, feature, weight / Math.sqrt(group.length));
+    addWeight(features, feature, weight / Math.sqrt(group.length));
   }
 }
 
@@ -62,7 +59,7 @@ function addSenseFeatures(features, { senses, weight, wordNet }) {
   for (const sense of selectedSenses) {
     const senseWeight = weight / selectedSenses.length;
     for (const hypernym of wordNet.listHypernyms(sense)) {
-      addFeature(features, hypernym.offset, senseWeight * FEATURE_WEIGHTS.hypernym);
+      addWeight(features, hypernym.offset, senseWeight * FEATURE_WEIGHTS.hypernym);
     }
     const definitionFeatures = foldName(sense.definition)
       .split(' ')
@@ -84,10 +81,10 @@ export function extractFeatures(name, wordNet) {
 
   for (const word of words) {
     const stem = foldName(word);
-    addFeature(features, `word:${stem}`, FEATURE_WEIGHTS.word);
+    addWeight(features, `word:${stem}`, FEATURE_WEIGHTS.word);
     addFeatureGroup(features, listNgrams(stem), FEATURE_WEIGHTS.ngrams);
     if (word === headWord) {
-      addFeature(features, `head:${stem}`, FEATURE_WEIGHTS.headWord);
+      addWeight(features, `head:${stem}`, FEATURE_WEIGHTS.headWord);
       addSenseFeatures(features, {
         senses: findHeadSenses(headWords, wordNet),
         weight: 1,
@@ -99,7 +96,7 @@ export function extractFeatures(name, wordNet) {
     }
   }
   if (words.length > 1 && wordNet.isUsuallyVerb(words[0])) {
-    addFeature(features, 'leadingVerb', FEATURE_WEIGHTS.leadingVerb);
+    addWeight(features, 'leadingVerb', FEATURE_WEIGHTS.leadingVerb);
   }
   return features;
 }

@@ -1,3 +1,5 @@
+import { calculateSum } from '../statistics.js';
+
 const EPOCH_COUNT = 4;
 const INITIAL_LEARNING_RATE = 0.7;
 
@@ -27,7 +29,7 @@ function encodeFeatures(features, featureIndexes) {
   return { indexes: Int32Array.from(indexes), values: Float32Array.from(values) };
 }
 
-function computeProbabilities({ weights, labelCount }, { indexes, values }) {
+function calculateProbabilities({ weights, labelCount }, { indexes, values }) {
   const scores = new Float64Array(labelCount);
   for (let vectorIndex = 0; vectorIndex < indexes.length; vectorIndex += 1) {
     const rowStart = indexes[vectorIndex] * labelCount;
@@ -37,13 +39,13 @@ function computeProbabilities({ weights, labelCount }, { indexes, values }) {
   }
   const maxScore = Math.max(...scores);
   const exponentials = scores.map((score) => Math.exp(score - maxScore));
-  const total = exponentials.reduce((sum, value) => sum + value, 0);
+  const total = calculateSum(exponentials);
   return exponentials.map((value) => value / total);
 }
 
 function updateWeights(model, { vector, expectedIndex }, learningRate) {
   const { weights, labelCount } = model;
-  const probabilities = computeProbabilities(model, vector);
+  const probabilities = calculateProbabilities(model, vector);
   for (let labelIndex = 0; labelIndex < labelCount; labelIndex += 1) {
     const gradient = probabilities[labelIndex] - Number(labelIndex === expectedIndex);
     if (Math.abs(gradient) >= MIN_GRADIENT) {
@@ -84,7 +86,7 @@ export function trainClassifier(examples, labels) {
     }
   }
   return (features) => {
-    const probabilities = computeProbabilities(model, encodeFeatures(features, featureIndexes));
+    const probabilities = calculateProbabilities(model, encodeFeatures(features, featureIndexes));
     return labels.map((label, index) => ({ label, probability: probabilities[index] }));
   };
 }

@@ -1,3 +1,4 @@
+import { addWeight } from '../statistics.js';
 import { LETTERS } from './alphabet.js';
 
 const BOUNDARY = ' ';
@@ -12,8 +13,8 @@ export class SpellingModel {
     for (const word of words) {
       const paddedWord = BOUNDARY + word + BOUNDARY;
       for (let index = 0; index < paddedWord.length - 1; index += 1) {
-        this.#incrementCount(paddedWord[index]);
-        this.#incrementCount(paddedWord.slice(index, index + 2));
+        addWeight(this.#counts, paddedWord[index], 1);
+        addWeight(this.#counts, paddedWord.slice(index, index + 2), 1);
       }
     }
   }
@@ -32,9 +33,5 @@ export class SpellingModel {
       previousLetter = letter;
     }
     return probability;
-  }
-
-  #incrementCount(key) {
-    this.#counts.set(key, (this.#counts.get(key) ?? 0) + 1);
   }
 }

@@ -1,6 +1,6 @@
 import { findCatalogEntry, findUnit } from '@tallybag/common';
 import { calculateGap, isFollowingInRow } from '../ocr/extents.js';
-import { calculateMedian } from '../ocr/statistics.js';
+import { calculateMedian } from '../statistics.js';
 import { findWords, UNIT_WORDS } from './vocabulary.js';
 
 // In text heights. A smaller offset between left edges is an indent.

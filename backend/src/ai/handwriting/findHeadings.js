@@ -1,5 +1,5 @@
 import { findCatalogEntry, matchCategory } from '@tallybag/common';
-import { calculateMedian } from '../ocr/statistics.js';
+import { calculateMedian } from '../statistics.js';
 import { findWords, SECTION_WORDS, SHOPPING_TITLE_WORDS, TITLE_WORDS } from './vocabulary.js';
 
 const MIN_SECTION_COUNT = 2;

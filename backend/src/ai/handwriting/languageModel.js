@@ -1,4 +1,5 @@
 import { getCatalogEntries, listInflectedForms } from '@tallybag/common';
+import { addWeight } from '../statistics.js';
 import { loadEnglishWordWeights } from './englishWords.js';
 import { Lexicon } from './Lexicon.js';
 import { SpellingModel } from './SpellingModel.js';
@@ -26,10 +27,6 @@ const SUCCESSOR_WEIGHT = 0.4;
 const INFLECTED_FORM_WEIGHT = 0.3;
 
 let sources;
-
-function addWeight(weightsByWord, word, weight) {
-  weightsByWord.set(word, (weightsByWord.get(word) ?? 0) + weight);
-}
 
 function createUniformLexicon(words) {
   return new Lexicon(new Map(words.map((word) => [word, 1])));

@@ -1,6 +1,5 @@
 import { findCatalogEntry, getListTraits } from '@tallybag/common';
 import { decodeImage } from '../ocr/image.js';
-import { validatePhoto } from '../ocr/validatePhoto.js';
 import { parseText } from '../text/parseText.js';
 import { BULLET, foldLetters } from './alphabet.js';
 import { arrangeRows } from './arrangeRows.js';
@@ -63,13 +62,12 @@ function listSkipReasons(rows, { holdsTasks }) {
 }
 
 /**
- * Returns the entries of the list in a photo, in reading order, each with a `confidence`.
- * `options` is as for `parseText`, plus the `format` ('JPEG' by default, or 'PNG') and a `signal`
+ * Returns the entries of the list in the photo `bytes`, which `validatePhoto` has accepted. They
+ * are in reading order, each with a `confidence`. `options` is as for `parseText`, plus a `signal`
  * whose `throwIfAborted` stops the work. Do not terminate the calling thread instead: that aborts
- * the process. Invalid input throws a MediaError.
+ * the process.
  */
-export async function parsePhoto(bytes, { signal, format, ...options } = {}) {
-  await validatePhoto(bytes, { format });
+export async function parsePhoto(bytes, { signal, ...options } = {}) {
   const { holdsTasks } = getListTraits(options.listType);
   const image = await decodeImage(bytes);
   const segments = await readPage(image, { holdsTasks, signal });

@@ -4,8 +4,8 @@ import { parsePhoto } from './parsePhoto.js';
 
 const NAMES = ['Bananas', 'Olive oil', 'Coffee'];
 
-async function parseNames(photo, options) {
-  const entries = await parsePhoto(photo, options);
+async function parseNames(photo) {
+  const entries = await parsePhoto(photo);
   return entries.map(({ name }) => name);
 }
 
@@ -33,7 +33,7 @@ test.each(['srgb', 'b-w'])('reads black text on a transparent PNG in %s', async 
   const ink = await sharp({ create }).joinChannel(opacity).png().toBuffer();
   const png = await sharp(ink).toColourspace(colorSpace).toBuffer();
 
-  expect(await parseNames(png, { format: 'PNG' })).toEqual(NAMES);
+  expect(await parseNames(png)).toEqual(NAMES);
 });
 
 test('omits the title and the row numbers', async () => {

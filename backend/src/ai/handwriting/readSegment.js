@@ -1,6 +1,6 @@
 import { normalizeWhitespace } from '@tallybag/common';
 import { recognizeText } from '../ocr/recognizeText.js';
-import { calculateMean } from '../ocr/statistics.js';
+import { calculateMean } from '../statistics.js';
 import { calculateLogLikelihood } from './calculateLogLikelihood.js';
 import { createCandidate, decodeFrames } from './decodeFrames.js';
 import { isKnownWord } from './languageModel.js';

@@ -1,7 +1,7 @@
 import { calculatePrincipalAngle, fitBox } from './geometry.js';
 import { createModelInput, resizeImage } from './image.js';
 import { runDetector } from './models.js';
-import { calculateMedian } from './statistics.js';
+import { calculateMedian } from '../statistics.js';
 
 const INPUT_MULTIPLE_PIXELS = 32;
 const IMAGENET_NORMALIZATION = { means: [0.485, 0.456, 0.406], deviations: [0.229, 0.224, 0.225] };

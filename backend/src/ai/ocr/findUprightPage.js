@@ -1,26 +1,19 @@
+import { calculateAspectRatio, isVerticalText } from './geometry.js';
 import { rotateImage } from './image.js';
-import { calculateSum } from './statistics.js';
 
 // At or above this ratio of width to height, segments are treated as horizontal rows.
 const MIN_HORIZONTAL_ASPECT_RATIO = 2;
 
-function calculateAspectRatio(segments) {
-  const widthSum = calculateSum(segments.map(({ box }) => box.width));
-  return widthSum / calculateSum(segments.map(({ box }) => box.height));
-}
-
-function isVertical(segments) {
-  return calculateAspectRatio(segments) < 1;
+function listBoxes({ segments }) {
+  return segments.map(({ box }) => box);
 }
 
 /** Returns the rotations to test, in degrees, most probable first. Each needs one detection. */
-function listRotations(segments) {
-  if (isVertical(segments)) {
+function listRotations(boxes) {
+  if (isVerticalText(boxes)) {
     return [90, 270, 0, 180];
   }
-  return calculateAspectRatio(segments) >= MIN_HORIZONTAL_ASPECT_RATIO
-    ? [0, 180]
-    : [0, 180, 90, 270];
+  return calculateAspectRatio(boxes) >= MIN_HORIZONTAL_ASPECT_RATIO ? [0, 180] : [0, 180, 90, 270];
 }
 
 /**
@@ -34,13 +27,13 @@ export async function findUprightPage(image, { detectSegments, scorePage, suffic
     return originalPage;
   }
   let best = { page: originalPage, score: 0 };
-  for (const degrees of listRotations(originalPage.segments)) {
+  for (const degrees of listRotations(listBoxes(originalPage))) {
     let page = originalPage;
     if (degrees !== 0) {
       const rotatedImage = await rotateImage(image, degrees);
       page = { image: rotatedImage, segments: await detectSegments(rotatedImage) };
     }
-    const score = isVertical(page.segments) ? 0 : await scorePage(page);
+    const score = isVerticalText(listBoxes(page)) ? 0 : await scorePage(page);
     if (score > best.score) {
       best = { page, score };
     }

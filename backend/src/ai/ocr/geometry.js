@@ -1,6 +1,27 @@
-import { calculateMean, calculateSum } from './statistics.js';
+import { calculateMean, calculateSum } from '../statistics.js';
 
 // A box is { centerX, centerY, width, height, angle }, in pixels and clockwise radians.
+
+/** Returns the x of the left edge of a box that is nearly horizontal. */
+export function getLeftEdge({ centerX, width }) {
+  return centerX - width / 2;
+}
+
+/** Returns the x of the right edge of a box that is nearly horizontal. */
+export function getRightEdge({ centerX, width }) {
+  return centerX + width / 2;
+}
+
+/** Returns the total width of `boxes` divided by their total height. */
+export function calculateAspectRatio(boxes) {
+  const widthSum = calculateSum(boxes.map(({ width }) => width));
+  return widthSum / calculateSum(boxes.map(({ height }) => height));
+}
+
+/** Returns whether the text in `boxes` runs up or down the image. */
+export function isVerticalText(boxes) {
+  return calculateAspectRatio(boxes) < 1;
+}
 
 export function rotatePoint({ x, y }, angle) {
   const cosine = Math.cos(angle);

@@ -1,8 +1,8 @@
 import sharp from 'sharp';
-import { clamp } from './statistics.js';
+import { clamp, getQuantile } from '../statistics.js';
 
 // An image is { data, width, height }, with interleaved 8-bit RGB samples in `data`.
-const CHANNEL_COUNT = 3;
+export const CHANNEL_COUNT = 3;
 const FOREGROUND_QUANTILE = 0.02;
 const BACKGROUND_QUANTILE = 0.9;
 
@@ -39,8 +39,8 @@ export function stretchContrast({ data, width, height }) {
     return (data[offset] + data[offset + 1] + data[offset + 2]) / CHANNEL_COUNT;
   });
   const sortedLevels = grayLevels.toSorted();
-  const foregroundLevel = sortedLevels[Math.floor(sortedLevels.length * FOREGROUND_QUANTILE)];
-  const backgroundLevel = sortedLevels[Math.floor(sortedLevels.length * BACKGROUND_QUANTILE)];
+  const foregroundLevel = getQuantile(sortedLevels, FOREGROUND_QUANTILE);
+  const backgroundLevel = getQuantile(sortedLevels, BACKGROUND_QUANTILE);
   const gain = 255 / Math.max(backgroundLevel - foregroundLevel, 1);
 
   const stretchedData = new Uint8ClampedArray(data.length);

@@ -1,12 +1,11 @@
-import { splitWords } from '@tallybag/common';
-import { calculateSum } from '../ocr/statistics.js';
+import { splitWords, sumLineAmounts } from '@tallybag/common';
 
 const ORDER_WORDS = /\b(order|basket|total|transaction|entire|einkauf|gesamt|bon)\b/i;
 const PRODUCT_CODE = /^\d{4,}$/;
 
 function isOrderPercentage({ label }, discountMinor, lines) {
   const percent = Number(/(\d+) ?%/.exec(label)?.[1]);
-  const sumMinor = calculateSum(lines.map(({ amountMinor }) => amountMinor));
+  const sumMinor = sumLineAmounts(lines);
   return lines.length > 1 && Math.abs((sumMinor * percent) / 100 - discountMinor) <= 1;
 }
 
@@ -31,7 +30,10 @@ function findDiscountedLine(discount, lines) {
   }
   const canBeDiscounted = (line) => line?.amountMinor >= discountMinor;
   const namedLine = lines.findLast((line) => canBeDiscounted(line) && isNamedIn(line, discount));
-  return namedLine ?? [lines.at(-1)].find(canBeDiscounted);
+  if (namedLine) {
+    return namedLine;
+  }
+  return canBeDiscounted(lines.at(-1)) ? lines.at(-1) : undefined;
 }
 
 /** Returns how a discount is printed, or null if `entry` is not one. */
@@ -50,7 +52,7 @@ function applySalePrice(line, { amountMinor }) {
 /**
  * Returns the `lines` of `entries` after their discounts, and the `orderDiscountMinor` that belongs
  * to no line, of which `leadingDiscountMinor` is above the first line.
- * A discount whose style is not in `appliedStyles` only informs. The style `salePrice` replaces the
+ * A discount whose style is not in `appliedStyles` is informational. The style `salePrice` replaces the
  * amount of the line above it.
  */
 export function applyDiscounts(entries, appliedStyles) {
@@ -66,13 +68,14 @@ export function applyDiscounts(entries, appliedStyles) {
     } else if (!style) {
       lines.push({ ...entry });
     } else if (appliedStyles.includes(style)) {
+      const discountMinor = Math.abs(entry.amountMinor);
       const line = findDiscountedLine(entry, lines);
       if (line) {
-        line.amountMinor -= Math.abs(entry.amountMinor);
+        line.amountMinor -= discountMinor;
         line.isVoided = line.amountMinor === 0 && !entry.kind;
       } else {
-        orderDiscountMinor += Math.abs(entry.amountMinor);
-        leadingDiscountMinor += lines.length === 0 ? Math.abs(entry.amountMinor) : 0;
+        orderDiscountMinor += discountMinor;
+        leadingDiscountMinor += lines.length === 0 ? discountMinor : 0;
       }
     }
   }

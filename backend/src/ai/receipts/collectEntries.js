@@ -4,12 +4,14 @@ import { countNameLetters, findFactors, isName, splitQuantity } from './rows/qua
 // A row of codes or of the quantity can stand between a name and its price.
 const MAX_NAME_ROW_DISTANCE = 3;
 const MIN_NAME_LETTER_RATIO = 0.4;
+const PRODUCT_CODE_OR_SPACE = /\d{6,}| /g;
+const DECIMAL_NUMBER = /\d[.,]\d/;
 const COUNT_COLUMN = /^([1-9]\d?) (?=\p{L})/u;
 
 function isNameRow({ label, kind }) {
-  const lengthWithoutCodes = label.replace(/\d{6,}| /g, '').length;
+  const lengthWithoutCodes = label.replace(PRODUCT_CODE_OR_SPACE, '').length;
   const hasEnoughLetters = countNameLetters(label) >= lengthWithoutCodes * MIN_NAME_LETTER_RATIO;
-  const isRemark = kind === 'information' || (kind !== null && /\d[.,]\d/.test(label));
+  const isRemark = kind === 'information' || (kind !== null && DECIMAL_NUMBER.test(label));
   return !isRemark && isName(label) && hasEnoughLetters;
 }
 
@@ -34,15 +36,16 @@ function findSaleNameRow(rows, index, usedRows) {
 
 function createEntry(rows, index, { usedRows, decimals }) {
   const row = rows[index];
-  const listUnused = (step) =>
+  const listUnusedNeighbors = (step) =>
     listUnpricedNeighbors(rows, index, step).filter((neighbor) => !usedRows.has(neighbor));
-  const [rowsAbove, rowsBelow] = [listUnused(-1), listUnused(1)];
+  const [rowsAbove, rowsBelow] = [listUnusedNeighbors(-1), listUnusedNeighbors(1)];
   const amountMinor = row.amount.minor;
   const { name, ...ownQuantity } = splitQuantity(row.label, Math.abs(amountMinor), decimals);
 
-  const nameRows = amountMinor < 0 ? rowsAbove.slice(0, 1) : [...rowsAbove, ...rowsBelow];
+  const neighborRows = amountMinor < 0 ? rowsAbove.slice(0, 1) : [...rowsAbove, ...rowsBelow];
   const saleNameRow = row.kind === 'salePrice' ? findSaleNameRow(rows, index, usedRows) : null;
-  const nameRow = saleNameRow ?? (isName(name) ? row : (nameRows.find(isNameRow) ?? row));
+  const neighborNameRow = isName(name) ? null : neighborRows.find(isNameRow);
+  const nameRow = saleNameRow ?? neighborNameRow ?? row;
   const label = nameRow === row ? name : nameRow.label;
 
   // A quantity row stands above its item in some shops and below it in others.
@@ -71,7 +74,11 @@ function splitCountColumn(entries) {
     return entries;
   }
   return entries.map((entry) => {
-    const [countText = '', count = entry.quantity] = COUNT_COLUMN.exec(entry.text) ?? [];
+    const match = COUNT_COLUMN.exec(entry.text);
+    if (!match) {
+      return entry;
+    }
+    const [countText, count] = match;
     const quantity = entry.unit ? entry.quantity : Number(count);
     return { ...entry, text: entry.text.slice(countText.length), quantity };
   });

@@ -19,8 +19,10 @@ function getMonthAndDay({ month, day, monthName, first, second, separator }, loc
     return [month, day];
   }
   const { region } = new Intl.Locale(locale).maximize();
-  const isMonthFirst = separator !== '.' && MONTH_FIRST_REGIONS.includes(region);
-  return second > 12 || (isMonthFirst && first <= 12) ? [first, second] : [second, first];
+  const prefersMonthFirst = separator !== '.' && MONTH_FIRST_REGIONS.includes(region);
+  const canBeMonth = (digits) => Number(digits) <= MONTH_NAMES.length;
+  const isFirstMonth = !canBeMonth(second) || (prefersMonthFirst && canBeMonth(first));
+  return isFirstMonth ? [first, second] : [second, first];
 }
 
 /** Returns the purchase date in the `text` of a row as YYYY-MM-DD, or null. */
@@ -30,7 +32,7 @@ export function findDate(text, locale = 'en-US') {
     return null;
   }
   const [month, day] = getMonthAndDay(groups, locale).map(Number);
-  const date = new Date(Date.UTC(2000 + (groups.year % 100), month - 1, day));
-  const exists = date.getUTCMonth() === month - 1 && date.getUTCDate() === day;
-  return exists ? date.toISOString().slice(0, 10) : null;
+  const date = new Date(Date.UTC(2000 + (Number(groups.year) % 100), month - 1, day));
+  const isValidDate = date.getUTCMonth() === month - 1 && date.getUTCDate() === day;
+  return isValidDate ? date.toISOString().slice(0, 10) : null;
 }

@@ -1,4 +1,4 @@
-import { calculateSum } from '../ocr/statistics.js';
+import { sumLineAmounts } from '@tallybag/common';
 import { applyDiscounts } from './applyDiscounts.js';
 import { collectEntries } from './collectEntries.js';
 import { calculateExpectedSum, listSummaries } from './listSummaries.js';
@@ -6,7 +6,7 @@ import { splitSections } from './splitSections.js';
 
 const NO_SUMMARY = { totalMinor: null, addedTaxMinor: 0, discountMinor: 0, extraEntries: [] };
 
-// Some savings are subtracted and some only inform. The most frequent conventions are first.
+// Some savings are subtracted and some are informational. The most frequent conventions are first.
 const APPLIED_DISCOUNT_STYLES = [
   ['negative', 'negativeSaving', 'discount', 'depositReturn', 'salePrice'],
   ['negative', 'negativeSaving', 'discount', 'depositReturn'],
@@ -17,8 +17,6 @@ const APPLIED_DISCOUNT_STYLES = [
   ['salePrice'],
   [],
 ];
-
-const sumAmounts = (lines) => calculateSum(lines.map(({ amountMinor }) => amountMinor));
 
 /** Returns the possible selections of the entries that are purchases, most probable first. */
 function listEntrySelections(entries, summaries) {
@@ -60,7 +58,7 @@ export function interpretRows(rows, { currency, decimals }) {
   for (const summary of summaries) {
     const expectedSum = calculateExpectedSum(summary);
     const reading = readings.find(
-      ({ lines, orderDiscountMinor }) => sumAmounts(lines) - orderDiscountMinor === expectedSum,
+      ({ lines, orderDiscountMinor }) => sumLineAmounts(lines) - orderDiscountMinor === expectedSum,
     );
     if (reading) {
       return { ...combineReadings(reading, summary), isBalanced: true };

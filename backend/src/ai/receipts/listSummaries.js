@@ -1,4 +1,5 @@
-import { calculateSum } from '../ocr/statistics.js';
+import { sumLineAmounts } from '@tallybag/common';
+import { calculateSum } from '../statistics.js';
 import { getDiscountStyle } from './applyDiscounts.js';
 
 // A summary is one way to read the rows after the purchases:
@@ -7,7 +8,6 @@ const ADDED_TAX_CURRENCIES = ['USD', 'CAD'];
 const MAX_TAX_RATE = 0.2;
 const UNKNOWN_TAX_LABEL = /^(?!BAG|TIP|FEE|CRV)[A-Z]{3}\W*$|\d ?%/;
 
-const sumAmounts = (entries) => calculateSum(entries.map(({ amountMinor }) => amountMinor));
 const sumMagnitudes = (entries) =>
   calculateSum(entries.map((entry) => Math.abs(entry.amountMinor)));
 const removeDuplicates = (values) => [...new Set(values)];
@@ -37,18 +37,17 @@ function listPaidAmounts(footer) {
 /** Returns each total that may be the final one, most probable first, with the entries above it. */
 function listTotals(entries, footer) {
   const printedTotals = entries
-    .map((entry, index) => ({ entry, index }))
-    .filter(({ entry }) => entry.kind === 'total')
-    .map(({ entry, index }) => ({
-      totalMinor: entry.amountMinor,
-      entries: entries.slice(0, index),
+    .filter(({ kind }) => kind === 'total')
+    .map((total) => ({
+      totalMinor: total.amountMinor,
+      entries: entries.slice(0, entries.indexOf(total)),
     }))
     .reverse();
   const paidTotals = listPaidAmounts(footer).map((totalMinor) => ({ totalMinor, entries }));
   return [...printedTotals, ...paidTotals];
 }
 
-/** A tax or a discount can be printed in parts, as their sum, or both, and may only inform. */
+/** A tax or a discount is printed in parts, as their sum, or both, and can be informational. */
 function listPossibleSums(entries, { isAppliedByDefault }) {
   const singleAmounts = entries.map(({ amountMinor }) => Math.abs(amountMinor));
   const sums = [sumMagnitudes(entries), sumMagnitudes(entries.slice(0, -1)), ...singleAmounts];
@@ -61,7 +60,7 @@ function isTax({ kind, label, amountMinor }) {
 }
 
 function listAdjustments({ totalMinor, entries }, currency) {
-  const roundingMinor = sumAmounts(entries.filter(({ kind }) => kind === 'rounding'));
+  const roundingMinor = sumLineAmounts(entries.filter(({ kind }) => kind === 'rounding'));
   const taxes = entries.filter(isTax);
   const discounts = entries.filter((entry) => entry.kind !== 'rounding' && getDiscountStyle(entry));
   const extras = entries.filter((entry) => !entry.kind && entry.amountMinor > 0 && !isTax(entry));
@@ -97,7 +96,7 @@ function inferSummaries(entries, footer) {
 
 /** Returns the amount that the purchases must add up to for `summary` to be right. */
 export function calculateExpectedSum({ totalMinor, addedTaxMinor, discountMinor, extraEntries }) {
-  return totalMinor - addedTaxMinor + discountMinor - sumAmounts(extraEntries);
+  return totalMinor - addedTaxMinor + discountMinor - sumLineAmounts(extraEntries);
 }
 
 /**

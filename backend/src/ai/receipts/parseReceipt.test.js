@@ -66,13 +66,14 @@ test('a receipt of 50 lines in two overlapping photos adds up', async () => {
 
   const receipt = joinReceiptParts(parts);
 
-  expect([receipt.lines.length, calculateReceiptDifference(receipt)]).toEqual([50, 0]);
+  expect(receipt.lines).toHaveLength(50);
+  expect(calculateReceiptDifference(receipt)).toBe(0);
 });
 
 test.each([
   ['a shopping list', [['milk', '2 bananas', 'bread']]],
   ['a blank page', []],
-])('%s is no receipt', async (_, columns) => {
+])('%s is not a receipt', async (_, columns) => {
   const receipt = await parseReceipt(await createListPhoto(columns));
 
   expect(receipt).toMatchObject({ problem: 'no_receipt', lines: [] });

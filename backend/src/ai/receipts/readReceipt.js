@@ -10,7 +10,7 @@ import { repairAmount } from './rows/repairAmount.js';
 const DEFAULT_DECIMALS = 2;
 const MIN_AMOUNT_CONFIDENCE = 0.9;
 const MIN_NAME_CONFIDENCE = 0.85;
-// Bounds the processing time of a page of dense text that is no receipt.
+// Bounds the processing time of a page of dense text that is not a receipt.
 const MAX_ROW_COUNT_BEFORE_AMOUNT = 40;
 // Payment rows name the currency, and a discount can still follow the first total.
 const MIN_ROW_COUNT_AFTER_TOTAL = 4;
@@ -43,12 +43,17 @@ async function readPricedRows(page, options) {
   return rows;
 }
 
-/** A date that is not in `rows` is with the payment or at the very end, so both ends are read. */
+/**
+ * A date that is not in `rows` is with the payment or at the very end, so the other rows are read
+ * alternately from the bottom and from the top.
+ */
 async function readDate(page, rows, locale) {
   let date = rows.map(({ text }) => findDate(text, locale)).find(Boolean) ?? null;
   const unreadIndexes = [...Array(page.rowCount).keys()].slice(rows.length);
+  let isBottomNext = true;
   while (!date && unreadIndexes.length > 0) {
-    const words = await page.readRow(unreadIndexes.reverse().shift());
+    const words = await page.readRow(isBottomNext ? unreadIndexes.pop() : unreadIndexes.shift());
+    isBottomNext = !isBottomNext;
     date = findDate(words.map(({ text }) => text).join(' '), locale);
   }
   return date;

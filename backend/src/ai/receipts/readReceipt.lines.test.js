@@ -145,7 +145,7 @@ describe('a discount', () => {
   });
 
   test.each(['YOU SAVED         0.50', 'Savings          -0.50', 'DISCOUNT          0.50'])(
-    '"%s" only informs if the total says so',
+    '"%s" is informational if the total says so',
     async (row) => {
       const lines = await readLines(`SOUP              4.50\n${row}\nTOTAL             4.50`);
 
@@ -194,9 +194,9 @@ describe('a sale price', () => {
       'replaces the price when its saving follows',
       ['COLA           7.99', ' Member price  5.99', ' You saved     2.00'],
     ],
-    ['only informs when it repeats the price', ['COLA           5.99', ' Sale price    5.99']],
+    ['is informational when it repeats the price', ['COLA           5.99', ' Sale price    5.99']],
     [
-      'only informs when its saving is subtracted',
+      'is informational when its saving is subtracted',
       ['COLA           7.99', ' Sale price    5.99', ' Savings      -2.00'],
     ],
     ['prices the name above it', ['COLA', ' Reg price     7.99', ' Sale price    5.99']],

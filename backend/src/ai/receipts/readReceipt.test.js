@@ -5,6 +5,7 @@ const PURCHASES = `
 BREAD                 4.00
 SOUP                  6.00
 `;
+const PURCHASE_LINES = [{ amountMinor: 400 }, { amountMinor: 600 }];
 
 function readText(text, { currency = 'USD', locale, rereadings } = {}) {
   return readReceipt(createTextPage(text, { rereadings }), { currency, locale });
@@ -52,11 +53,13 @@ test.each([
 ])('a summary with %s', async (_, texts, expectedAmounts, currency) => {
   const receipt = await readText(PURCHASES + formatRows(texts), { currency });
 
-  const { totalMinor, addedTaxMinor, orderDiscountMinor } = receipt;
-  expect([listAmounts(receipt), [totalMinor, addedTaxMinor, orderDiscountMinor]]).toEqual([
-    [400, 600],
-    expectedAmounts,
-  ]);
+  const [totalMinor, addedTaxMinor, orderDiscountMinor] = expectedAmounts;
+  expect(receipt).toMatchObject({
+    lines: PURCHASE_LINES,
+    totalMinor,
+    addedTaxMinor,
+    orderDiscountMinor,
+  });
 });
 
 test('a charge below the subtotal is a line', async () => {
@@ -104,11 +107,7 @@ describe('when the lines do not add up', () => {
 test('a part without a total gives its lines', async () => {
   const receipt = await readText(PURCHASES);
 
-  expect([receipt.problem, receipt.totalMinor, listAmounts(receipt)]).toEqual([
-    'no_total',
-    null,
-    [400, 600],
-  ]);
+  expect(receipt).toMatchObject({ problem: 'no_total', totalMinor: null, lines: PURCHASE_LINES });
 });
 
 test('a product that is named like a payment does not end a part', async () => {
@@ -149,7 +148,7 @@ test.each([
   });
 });
 
-test.each(['VAT 69 WHISKY', 'GST TOWELS'])('the product %s is no foreign tax', async (name) => {
+test.each(['VAT 69 WHISKY', 'GST TOWELS'])('the product %s is not a foreign tax', async (name) => {
   const text = PURCHASES + formatRows([`${name} 9.00`, 'TOTAL 19.00']);
 
   expect((await readText(text)).problem).toBeNull();

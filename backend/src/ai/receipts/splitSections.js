@@ -1,4 +1,5 @@
-import { calculateMedian, calculateSum } from '../ocr/statistics.js';
+import { getLeftEdge, getRightEdge } from '../ocr/geometry.js';
+import { calculateMedian, calculateSum } from '../statistics.js';
 
 // How far left of the price column a priced row can end, as a fraction of the column's distance
 // from the left margin.
@@ -7,34 +8,34 @@ const COLUMN_TOLERANCE = 0.2;
 const MIN_PAID_RATIO = 0.3;
 const TOTAL_KINDS = ['subtotal', 'total'];
 const PAYMENT_KINDS = ['payment', 'cash', 'change'];
+const LONG_WORD = /\p{L}{4}/u;
 
-/** A total's amount can be on the row below its word. */
+/** A total's amount can be on the row below its label. */
+function isSplitTotal(labelRow, amountRow) {
+  const isLabelOnly = TOTAL_KINDS.includes(labelRow?.kind) && !labelRow.amount;
+  return isLabelOnly && Boolean(amountRow?.amount) && !LONG_WORD.test(amountRow.label);
+}
+
 function joinSplitTotals(rows) {
   return rows.flatMap((row, index) => {
-    const isSplit = (labelRow, amountRow) =>
-      TOTAL_KINDS.includes(labelRow?.kind) &&
-      !labelRow.amount &&
-      amountRow?.amount &&
-      !/\p{L}{4}/u.test(amountRow.label);
-    if (isSplit(row, rows[index + 1])) {
+    if (isSplitTotal(row, rows[index + 1])) {
       return [{ ...row, amount: rows[index + 1].amount }];
     }
-    return isSplit(rows[index - 1], row) ? [] : [row];
+    return isSplitTotal(rows[index - 1], row) ? [] : [row];
   });
 }
 
 /** Text that looks like money, such as opening hours or a former price, is not in the column. */
 function keepColumnAmounts(rows) {
   const pricedRows = rows.filter(({ amount }) => amount);
-  const xs = pricedRows.map(({ amount }) => amount.x).sort((first, second) => first - second);
-  const columnX = calculateMedian(xs.slice(Math.floor(xs.length / 2)));
+  const amountXs = pricedRows.map(({ amount }) => amount.x).sort((first, second) => first - second);
+  const columnX = calculateMedian(amountXs.slice(Math.floor(amountXs.length / 2)));
   const marginX = Math.min(
-    ...rows.flatMap(({ words }) => words.map(({ box }) => box.centerX - box.width / 2)),
+    ...rows.flatMap(({ words }) => words.map(({ box }) => getLeftEdge(box))),
   );
   const minX = columnX - (columnX - marginX) * COLUMN_TOLERANCE;
   return rows.map((row) => {
-    const { centerX, width } = row.words.at(-1).box;
-    const isOutside = row.amount?.minor >= 0 && centerX + width / 2 < minX;
+    const isOutside = row.amount?.minor >= 0 && getRightEdge(row.words.at(-1).box) < minX;
     return isOutside ? { ...row, label: row.text, amount: null } : row;
   });
 }
@@ -62,7 +63,7 @@ function markUnnamedTotal(rows) {
   return rows.map((row) => (row === totalRow ? { ...row, kind: 'total' } : row));
 }
 
-/** Tells a payment from a product such as "CARD BIRTHDAY", which is cheap beside the rows above. */
+/** A product such as "CARD BIRTHDAY" has a payment's label, but is a small part of the sum above. */
 function coversPurchases(paymentRow, rows) {
   const rowsAbove = rows.slice(0, rows.indexOf(paymentRow));
   const amounts = rowsAbove.filter(({ amount }) => amount).map(({ amount }) => amount.minor);

@@ -1,10 +1,12 @@
+import { calculateMean, getQuantile } from '../statistics.js';
+
 export const FRAME_SECONDS = 0.01;
 
 /** Frames below this level, in dB relative to one 16-bit step, are digital silence. */
 const SILENCE_DB = 0;
 const MIN_SPEECH_DB = 20;
-const NOISE_PERCENTILE = 0.1;
-const PEAK_PERCENTILE = 0.98;
+const NOISE_QUANTILE = 0.1;
+const PEAK_QUANTILE = 0.98;
 /** A region must exceed the noise floor by the peak margin, and extends to the edge margin. */
 const PEAK_MARGIN_DB = 9;
 const EDGE_MARGIN_DB = 4;
@@ -46,15 +48,15 @@ export function measureLevels(samples, sampleRate) {
   const powers = measurePowers(samples, sampleRate);
   return powers.map((_, index) => {
     const window = powers.subarray(index, index + SMOOTHING_FRAME_COUNT);
-    return 10 * Math.log10(window.reduce((sum, power) => sum + power) / window.length);
+    return 10 * Math.log10(calculateMean(window));
   });
 }
 
 function getLevelRange(levels) {
   const sortedLevels = levels.toSorted();
   return {
-    noiseLevel: sortedLevels[Math.floor(sortedLevels.length * NOISE_PERCENTILE)] ?? SILENCE_DB,
-    peakLevel: sortedLevels[Math.floor(sortedLevels.length * PEAK_PERCENTILE)] ?? SILENCE_DB,
+    noiseLevel: getQuantile(sortedLevels, NOISE_QUANTILE) ?? SILENCE_DB,
+    peakLevel: getQuantile(sortedLevels, PEAK_QUANTILE) ?? SILENCE_DB,
   };
 }
 

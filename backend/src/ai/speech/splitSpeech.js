@@ -1,3 +1,4 @@
+import { calculateSum } from '../statistics.js';
 import { detectSpeech, FRAME_SECONDS, measureLevels } from './detectSpeech.js';
 import { isVoice } from './isVoice.js';
 
@@ -53,7 +54,7 @@ function findBackgroundRegion(levels) {
 }
 
 function countFrames(regions) {
-  return regions.reduce((sum, { start, end }) => sum + end - start, 0);
+  return calculateSum(regions.map(({ start, end }) => end - start));
 }
 
 function groupRegions(regions) {

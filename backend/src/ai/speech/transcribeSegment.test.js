@@ -61,8 +61,8 @@ test('reversed speech gives words with a low confidence', async () => {
 
   const [{ words }] = await transcribeSegments({ ...audio, samples: audio.samples.toReversed() });
 
-  const unsureWords = words.filter(({ confidence }) => confidence < 0.6);
-  expect(unsureWords.length).toBeGreaterThan(words.length / 2);
+  const lowConfidenceWords = words.filter(({ confidence }) => confidence < 0.6);
+  expect(lowConfidenceWords.length).toBeGreaterThan(words.length / 2);
 });
 
 test('transcribes one word that starts at the first sample', async () => {

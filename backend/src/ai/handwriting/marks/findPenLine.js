@@ -1,6 +1,6 @@
 import { countInk, hasInk, MARGIN_WIDTH, ROW_HEIGHT } from './inkColumns.js';
 
-/** A line can rise or fall by one pixel in this many, which is flatter than joined-up writing. */
+/** A line can rise or fall by one pixel in this many, which is flatter than cursive writing. */
 const STEP_WIDTH = 5;
 const MIN_TEXT_WIDTH = 1.2 * ROW_HEIGHT;
 const MIN_LINE_COVERAGE = 0.95;

@@ -36,13 +36,13 @@ function findMarkRanges(columns) {
     .filter(({ start, end }) => end - start >= MIN_MARK_SIZE && end - start <= MAX_MARK_WIDTH);
 }
 
-function isOneStroke(column) {
+function isSingleStroke(column) {
   return countInk(column) === column.lastIndexOf(1) - column.indexOf(1) + 1;
 }
 
 /** Matches one stroke that falls briefly and then rises further. */
 function isTickShape(columns) {
-  if (!columns.every(isOneStroke)) {
+  if (!columns.every(isSingleStroke)) {
     return false;
   }
   const centers = columns.map((column) => (column.indexOf(1) + column.lastIndexOf(1)) / 2);

@@ -1,4 +1,5 @@
-import { cropImage, resizeImage, stretchContrast } from '../../ocr/image.js';
+import { CHANNEL_COUNT, cropImage, resizeImage, stretchContrast } from '../../ocr/image.js';
+import { calculateSum } from '../../statistics.js';
 
 // Ink columns are a row's pixels from left to right, each column an array of 1 for ink and 0 for
 // paper, from top to bottom. All lengths in this directory are in these pixels.
@@ -7,7 +8,6 @@ export const ROW_HEIGHT = 40;
 export const MARGIN_WIDTH = 2 * ROW_HEIGHT;
 
 const MAX_INK_LEVEL = 128;
-const CHANNEL_COUNT = 3;
 
 export async function readInkColumns(image, box) {
   const scale = ROW_HEIGHT / box.height;
@@ -25,5 +25,5 @@ export function hasInk(pixels) {
 }
 
 export function countInk(pixels) {
-  return pixels.reduce((sum, pixel) => sum + pixel, 0);
+  return calculateSum(pixels);
 }

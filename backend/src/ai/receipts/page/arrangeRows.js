@@ -1,16 +1,16 @@
-import { calculateMedian, calculateSum } from '../../ocr/statistics.js';
+import { getLeftEdge, getRightEdge } from '../../ocr/geometry.js';
+import { calculateMedian, calculateSum } from '../../statistics.js';
 
 // Distances are in text heights.
 const MAX_ROW_OFFSET = 0.6;
 const MAX_WORD_OVERLAP = 1.5;
 const SLOPE_RADIUS = 3;
-// Boxes that are closer together than this say little about the curvature of their rows.
+// Boxes that are closer together than this do not determine the curvature of their rows.
 const CURVATURE_DAMPING = 2;
 // Only a box this much wider than high has an angle of its own.
 const MIN_SLOPED_ASPECT_RATIO = 2;
-
-const getLeft = ({ centerX, width }) => centerX - width / 2;
-const getRight = ({ centerX, width }) => centerX + width / 2;
+// Relative to the narrower of two words, which can be narrower than MAX_WORD_OVERLAP.
+const MAX_WIDTH_OVERLAP_RATIO = 0.8;
 
 /**
  * Returns the y at which the row through `box` reaches `targetX`. Perspective and curled paper make
@@ -23,12 +23,12 @@ function traceRow(box, targetX, { slopedBoxes, textHeight }) {
     weight: width / (1 + ((centerY - box.centerY) / (textHeight * SLOPE_RADIUS)) ** 4),
   }));
   const weightSum = calculateSum(samples.map(({ weight }) => weight)) || 1;
-  const calculateMean = (getValue) =>
+  const calculateWeightedMean = (getValue) =>
     calculateSum(samples.map((sample) => getValue(sample) * sample.weight)) / weightSum;
-  const meanX = calculateMean(({ x }) => x);
-  const meanSlope = calculateMean(({ slope }) => slope);
-  const covariance = calculateMean(({ x, slope }) => (x - meanX) * (slope - meanSlope));
-  const variance = calculateMean(({ x }) => (x - meanX) ** 2);
+  const meanX = calculateWeightedMean(({ x }) => x);
+  const meanSlope = calculateWeightedMean(({ slope }) => slope);
+  const covariance = calculateWeightedMean(({ x, slope }) => (x - meanX) * (slope - meanSlope));
+  const variance = calculateWeightedMean(({ x }) => (x - meanX) ** 2);
   const curvature = covariance / (variance + (textHeight * CURVATURE_DAMPING) ** 2);
 
   const slope = meanSlope + curvature * ((box.centerX + targetX) / 2 - meanX);
@@ -37,9 +37,12 @@ function traceRow(box, targetX, { slopedBoxes, textHeight }) {
 
 function isOverlapping(first, second) {
   const overlap =
-    Math.min(getRight(first), getRight(second)) - Math.max(getLeft(first), getLeft(second));
+    Math.min(getRightEdge(first), getRightEdge(second)) -
+    Math.max(getLeftEdge(first), getLeftEdge(second));
   const maxOverlap = Math.min(first.height, second.height) * MAX_WORD_OVERLAP;
-  return overlap > Math.min(maxOverlap, 0.8 * Math.min(first.width, second.width));
+  return (
+    overlap > Math.min(maxOverlap, MAX_WIDTH_OVERLAP_RATIO * Math.min(first.width, second.width))
+  );
 }
 
 function listNeighborPairs(words) {
@@ -80,5 +83,7 @@ export function arrangeRows(boxes) {
   }
   return [...new Set(rowsByWord.values())]
     .sort((first, second) => getRowY(first) - getRowY(second))
-    .map((row) => row.map(({ box }) => box).sort((a, b) => a.centerX - b.centerX));
+    .map((row) =>
+      row.map(({ box }) => box).sort((first, second) => first.centerX - second.centerX),
+    );
 }

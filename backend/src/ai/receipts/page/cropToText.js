@@ -1,14 +1,15 @@
 import sharp from 'sharp';
 import { detectText } from '../../ocr/detectText.js';
-import { fitBox, getBoxCorners, rotatePoint } from '../../ocr/geometry.js';
+import { fitBox, getBoxCorners, isVerticalText, rotatePoint } from '../../ocr/geometry.js';
 import { openImage, renderImage, rotateImage } from '../../ocr/image.js';
-import { calculateSum, clamp } from '../../ocr/statistics.js';
+import { clamp } from '../../statistics.js';
 
 // Enough to locate the text, not to separate its rows.
 const PREVIEW_PIXEL_COUNT = 300_000;
 const MAX_ZOOMED_AREA_RATIO = 0.7;
 // The detector misses short words in the preview, such as a column of prices.
-const MARGIN_RATIO = 0.15;
+const HORIZONTAL_MARGIN_RATIO = 0.15;
+const VERTICAL_MARGIN_RATIO = 0.3;
 // The recognizer gains nothing from more, and every later step is slower.
 const MAX_SHORT_EDGE_PIXELS = 1200;
 
@@ -20,29 +21,26 @@ function renderRegion(bytes, region, scale) {
   return renderImage(photo.extract(region).resize(Math.ceil(region.width * scale)));
 }
 
-function isSideways({ boxes }) {
-  const widthSum = calculateSum(boxes.map(({ width }) => width));
-  return widthSum < calculateSum(boxes.map(({ height }) => height));
-}
-
-function fitText({ boxes, skewAngle }) {
+function fitTextBox({ boxes, skewAngle }) {
   return boxes.length > 0 ? fitBox(boxes.flatMap(getBoxCorners), skewAngle) : null;
 }
 
 /** Returns the box around the text of a preview, at the angle of its rows, or null. */
 async function findTextBox({ image, detection }, signal) {
-  if (!isSideways(detection)) {
-    return fitText(detection);
+  if (!isVerticalText(detection.boxes)) {
+    return fitTextBox(detection);
   }
-  const box = fitText(await detectText(await rotateImage(image, 90), { scale: 1, signal }));
-  return (
-    box && {
-      ...box,
-      centerX: box.centerY,
-      centerY: image.height - box.centerX,
-      angle: box.angle - Math.PI / 2,
-    }
-  );
+  const box = fitTextBox(await detectText(await rotateImage(image, 90), { scale: 1, signal }));
+  if (!box) {
+    return null;
+  }
+  // The inverse of the rotation by 90 degrees.
+  return {
+    ...box,
+    centerX: box.centerY,
+    centerY: image.height - box.centerX,
+    angle: box.angle - Math.PI / 2,
+  };
 }
 
 /** Returns the whole pixels of `size` that the bounding rectangle of `box` covers. */
@@ -79,12 +77,12 @@ async function extractBox(bytes, size, box) {
 
 /** Returns `box`, which is in a preview of `region` at `scale`, in the photo and with a margin. */
 function convertToPhotoBox(box, { region, scale }) {
-  const margin = Math.min(box.width, box.height) * MARGIN_RATIO;
+  const shortEdge = Math.min(box.width, box.height);
   return {
     centerX: region.left + box.centerX / scale,
     centerY: region.top + box.centerY / scale,
-    width: (box.width + 2 * margin) / scale,
-    height: (box.height + 4 * margin) / scale,
+    width: (box.width + 2 * shortEdge * HORIZONTAL_MARGIN_RATIO) / scale,
+    height: (box.height + 2 * shortEdge * VERTICAL_MARGIN_RATIO) / scale,
     angle: box.angle,
   };
 }
@@ -102,11 +100,11 @@ async function detectInPreview(bytes, region, signal) {
 export async function cropToText(bytes, { signal }) {
   const { autoOrient: size } = await sharp(bytes).metadata();
   let preview = await detectInPreview(bytes, { left: 0, top: 0, ...size }, signal);
-  const roughBox = fitText({ ...preview.detection, skewAngle: 0 });
+  const roughBox = fitTextBox({ ...preview.detection, skewAngle: 0 });
   if (!roughBox) {
     return null;
   }
-  // The rows of a distant receipt merge into blots that have no direction.
+  // The rows of a distant receipt merge into regions that have no direction.
   const textRegion = getRegion(convertToPhotoBox(roughBox, preview), size);
   if (getArea(textRegion) < getArea(size) * MAX_ZOOMED_AREA_RATIO) {
     preview = await detectInPreview(bytes, textRegion, signal);

@@ -1,5 +1,5 @@
 import { BLANK_CLASS_INDEX, loadClassCharacters } from '../../ocr/recognizeText.js';
-import { calculateMedian } from '../../ocr/statistics.js';
+import { calculateMedian } from '../../statistics.js';
 
 const PRINTED_CHARACTER = /^[ -~À-ÿ¥]$/;
 // The recognizer omits some spaces and invents others beside narrow letters. A real one also
@@ -21,7 +21,8 @@ const CLASS_INDEXES = [...CLASS_CHARACTERS.keys()].filter(
 );
 
 function findBestClass(frame) {
-  let bestIndex = frame[SPACE_CLASS_INDEX] > frame[0] ? SPACE_CLASS_INDEX : BLANK_CLASS_INDEX;
+  let bestIndex =
+    frame[SPACE_CLASS_INDEX] > frame[BLANK_CLASS_INDEX] ? SPACE_CLASS_INDEX : BLANK_CLASS_INDEX;
   for (const index of CLASS_INDEXES) {
     if (frame[index] > frame[bestIndex]) {
       bestIndex = index;

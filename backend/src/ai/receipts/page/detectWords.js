@@ -1,5 +1,5 @@
 import { detectText } from '../../ocr/detectText.js';
-import { calculateMedian } from '../../ocr/statistics.js';
+import { calculateMedian } from '../../statistics.js';
 
 const DETECTOR_WIDTH_PIXELS = 640;
 // Rows of smaller text merge. It occurs on wide paper, and when other text widens the crop.

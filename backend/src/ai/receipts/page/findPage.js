@@ -1,5 +1,5 @@
 import { findUprightPage } from '../../ocr/findUprightPage.js';
-import { calculateMean } from '../../ocr/statistics.js';
+import { calculateMean } from '../../statistics.js';
 import { arrangeRows } from './arrangeRows.js';
 import { cropToText } from './cropToText.js';
 import { detectWords } from './detectWords.js';

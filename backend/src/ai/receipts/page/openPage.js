@@ -12,7 +12,7 @@ const ALTERNATIVE_CROPS = [
 // A name is not read again: it takes longest, and the sum does not depend on it.
 const MAX_PRICE_ASPECT_RATIO = 6;
 
-const isLegible = ({ confidence }) => confidence >= MIN_WORD_CONFIDENCE;
+const hasMinConfidence = ({ confidence }) => confidence >= MIN_WORD_CONFIDENCE;
 
 /**
  * Returns the page that `readReceipt` takes, for the JPEG in `bytes`. Rows are recognized on
@@ -39,7 +39,7 @@ export async function openPage(bytes, { signal }) {
     for (const box of rows[index]) {
       words.push(await readWord(image, box));
     }
-    return words.filter(isLegible);
+    return words.filter(hasMinConfidence);
   }
 
   async function rereadRow(index) {
@@ -51,7 +51,7 @@ export async function openPage(bytes, { signal }) {
           box === rows[index].at(-1) || box.width <= box.height * MAX_PRICE_ASPECT_RATIO;
         words.push(await (canHavePrice ? recognizeWord(image, box, crop) : readWord(image, box)));
       }
-      readings.push(words.filter(isLegible));
+      readings.push(words.filter(hasMinConfidence));
     }
     return readings;
   }

@@ -1,4 +1,5 @@
 import { cropImage } from '../../ocr/image.js';
+import { getQuantile } from '../../statistics.js';
 
 // The contrast is measured on a strip through the middle of a word.
 const STRIP_HEIGHT_RATIO = 0.3;
@@ -7,11 +8,7 @@ const PAPER_QUANTILE = 0.9;
 const PRINT_CONTRAST_QUANTILE = 0.8;
 const MIN_CONTRAST_RATIO = 0.4;
 
-function getQuantile(sortedValues, quantile) {
-  return sortedValues[Math.floor(sortedValues.length * quantile)];
-}
-
-/** Returns the fraction of the paper's brightness that the ink absorbs, which a shadow keeps. */
+/** Returns the fraction of the paper's brightness that the ink absorbs. A shadow does not change it. */
 function measureContrast(image, box) {
   const levels = cropImage(image, { ...box, height: box.height * STRIP_HEIGHT_RATIO }).data.sort();
   return 1 - getQuantile(levels, INK_QUANTILE) / Math.max(getQuantile(levels, PAPER_QUANTILE), 1);

@@ -10,6 +10,11 @@ const MARK_BEFORE_CODE = /^[A-Z] (?=\d{3})/;
 const TRAILING_PRICE = / \$?\d+[.,]\d\d$/;
 // A tax code, or the recognizer's reading of a currency sign.
 const TRAILING_MARK = /(?<!\d) [A-Za-z]$/;
+// Digits that the recognizer outputs for letters: "BR0CC0LI", "mi1k" and "120Z".
+const ZEROS_IN_WORD = /(?<=\p{L})0{1,2}(?=\p{Lu}{2})|(?<=\p{Lu}{2})0(?=\p{Lu})/gu;
+const ONE_IN_WORD = /(?<=\p{Ll})1(?=\p{Ll})/gu;
+const MISREAD_OUNCES = /(?<=\d)0Z\b/g;
+const OUTER_PUNCTUATION = /^[^\p{L}\d]+|[^\p{L}\d%)]+$/gu;
 
 /** Returns the printed `label` of a line without codes, and with digits inside words corrected. */
 export function formatName(label) {
@@ -19,13 +24,11 @@ export function formatName(label) {
     .replace(MARK_BEFORE_CODE, '')
     .replace(LONG_NUMBER, ' ')
     .replace(LEADING_CODE, '')
-    .replace(/(?<=\p{L})0{1,2}(?=\p{Lu}{2})|(?<=\p{Lu}{2})0(?=\p{Lu})/gu, (zeros) =>
-      'O'.repeat(zeros.length),
-    )
-    .replace(/(?<=\p{Ll})1(?=\p{Ll})/gu, 'l')
-    .replace(/(?<=\d)0Z\b/g, 'OZ')
+    .replace(ZEROS_IN_WORD, (zeros) => 'O'.repeat(zeros.length))
+    .replace(ONE_IN_WORD, 'l')
+    .replace(MISREAD_OUNCES, 'OZ')
     .replace(/[\s_]+/g, ' ')
-    .replace(/^[^\p{L}\d]+|[^\p{L}\d%)]+$/gu, '')
+    .replace(OUTER_PUNCTUATION, '')
     .replace(TRAILING_PRICE, '')
     .replace(TRAILING_MARK, '')
     .slice(0, LIMITS.itemNameLength);

@@ -1,4 +1,4 @@
-import { splitWords } from '@tallybag/common';
+import { parsePhraseList, splitWords } from '@tallybag/common';
 import { distance } from 'fastest-levenshtein';
 
 const CHARACTERS_PER_MISREADING = 3.5;
@@ -14,10 +14,8 @@ function foldLabel(text) {
     .replace(/\d/g, '');
 }
 
-const splitPhrases = (text) => text.trim().split(/,\s*/);
-
 function createWordPattern(text) {
-  return new RegExp(`(?<![a-z])(?:${splitPhrases(text).join('|')})(?![a-z])`);
+  return new RegExp(`(?<![a-z])(?:${parsePhraseList(text).join('|')})(?![a-z])`);
 }
 
 // These are compared with the whole label, because products have names such as "Total Care".
@@ -25,12 +23,14 @@ const LABEL_PHRASES = {
   subtotal: `
     subtotal, net sales, net total, merchandise total, merchandise subtotal, item total,
     item subtotal, total before tax, total before savings, total excl vat, zwischensumme,
-    zw summe, nettosumme, items subtotal, items total, sous total, total ht, subtotale, subtotaal, delsumma`,
+    zw summe, nettosumme, items subtotal, items total, sous total, total ht, subtotale, subtotaal,
+    delsumma`,
   total: `
     total, grand total, order total, sale total, total sale, total purchase, purchase total,
     total amount, total due, total to pay, to pay, balance, bal, balance due, balance to pay,
     amount due, amount payable, total payable, total incl vat, total inc vat, total incl gst,
-    total including gst, total after savings, total after tax, total sales, total owed, summe, gesamt, gesamtsumme, gesamtbetrag, endsumme,
+    total including gst, total after savings, total after tax, total sales, total owed,
+    summe, gesamt, gesamtsumme, gesamtbetrag, endsumme,
     endbetrag, bonsumme, zu zahlen, zahlbetrag, rechnungsbetrag, total ttc, a payer, net a payer,
     total a payer, montant du, total a pagar, importe total, totale, totale complessivo, totaal,
     te betalen, totalt, att betala, at betale, suma, razem, celkem, yhteensa`,
@@ -41,7 +41,7 @@ const LABEL_PHRASES = {
 };
 
 const FOLDED_PHRASES = Object.entries(LABEL_PHRASES).flatMap(([kind, text]) =>
-  splitPhrases(text).map((phrase) => ({ kind, phrase: foldLabel(phrase) })),
+  parsePhraseList(text).map((phrase) => ({ kind, phrase: foldLabel(phrase) })),
 );
 
 const LABEL_FILLER = /\b(euro?|usd|cad|gbp|chf|aud|nzd|sek|nok|dkk|pln|kr)\b/gi;
@@ -88,10 +88,10 @@ function findPhraseKind(label) {
 
 /** Returns what a row with `label` states, as a key of the tables above, or null. */
 export function classifyLabel(label) {
-  const plainLabel = splitWords(label.replaceAll('%', ' percent '))
+  const normalizedLabel = splitWords(label.replaceAll('%', ' percent '))
     .join(' ')
     .replaceAll(' percent', '%')
     .replace(/(?<=[a-z])0|0(?=[a-z]{2})/g, 'o');
-  const wordKind = WORD_PATTERNS.find(({ pattern }) => pattern.test(plainLabel))?.kind;
+  const wordKind = WORD_PATTERNS.find(({ pattern }) => pattern.test(normalizedLabel))?.kind;
   return findPhraseKind(label) ?? wordKind ?? null;
 }

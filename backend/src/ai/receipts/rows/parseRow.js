@@ -1,4 +1,5 @@
-import { calculateMean } from '../../ocr/statistics.js';
+import { getLeftEdge, getRightEdge } from '../../ocr/geometry.js';
+import { calculateMean } from '../../statistics.js';
 import { classifyLabel } from './keywords.js';
 import { isUnitPriceLabel, restoreUnits } from './quantities.js';
 import { splitAmount } from './splitAmount.js';
@@ -12,8 +13,7 @@ function removeTaxCode(label, words) {
     if (!previousBox || !TAX_CODE.test(text) || !label.endsWith(` ${text}`)) {
       return false;
     }
-    const gap = box.centerX - previousBox.centerX - (box.width + previousBox.width) / 2;
-    return gap > box.height;
+    return getLeftEdge(box) - getRightEdge(previousBox) > box.height;
   });
   return code ? label.slice(0, -code.text.length).trim() : label;
 }
@@ -23,8 +23,7 @@ function locateCharacter(words, endIndex) {
   let index = endIndex;
   for (const word of words) {
     if (index <= word.text.length) {
-      const { centerX, width } = word.box;
-      return { word, x: centerX + width * (index / word.text.length - 0.5) };
+      return { word, x: getLeftEdge(word.box) + (word.box.width * index) / word.text.length };
     }
     index -= word.text.length + 1;
   }

@@ -1,6 +1,6 @@
 import { LIMITS } from '@tallybag/common';
 
-// Digits in a word are no number, but a single letter before them is a misread currency sign.
+// Digits in a word are not a number, but a single letter before them is a misread currency sign.
 const NUMBER = /(?<![\d.,]|[a-z][a-wyz])(?:\d+(?:[.,] ?\d+)?|[.,]\d\d)/gi;
 const WEIGHT = /(\d*[.,] ?\d{1,3}) ?(kg|lb)/i;
 // "2 @", "3 Stk x" and "2 @ 1/", before a unit price.
@@ -9,6 +9,10 @@ const UNIT_PRICE_MARK = /([@x*à×/]|at|for)$/i;
 const QUANTITY_WORDS =
   /(?<![a-z])(kg|lbs?|oz|ml|ea|each|at|for|qty|net|gross|wt|reg|tare|stk?x?|stuck|pcs?|euro?|x)(?![a-z])/gi;
 const LEADING_COUNT = /^\(?(\d{1,2})(?: ?[x×] | qty |\) ?)/i;
+const LEADING_QUANTITY = /^\W?[\d.,]+ ?(x |kg|lb)?/i;
+const TRAILING_UNIT_PRICE = /[@\s$]*\d*[.,]\d+\D{0,8}$/;
+// "3 for 5.00" and "3/5.00" give the price of several units.
+const PRICE_UNIT_COUNT = /(?<![\d.,])([1-9]\d?) ?(?:\/|for) ?\$?\d/i;
 const MIN_NAME_LETTER_COUNT = 3;
 // A line total is rounded, and so is the weight that is printed.
 const ROUNDING_TOLERANCE_MINOR = 1.01;
@@ -53,8 +57,7 @@ export function findFactors(text, amountMinor, decimals) {
     index: match.index,
   }));
   const weight = findWeight(text);
-  // "3 for 5.00" and "3/5.00" give the price of several units.
-  const priceUnitCount = Number(/(?<![\d.,])([1-9]\d?) ?(?:\/|for) ?\$?\d/i.exec(text)?.[1] ?? 1);
+  const priceUnitCount = Number(PRICE_UNIT_COUNT.exec(text)?.[1] ?? 1);
 
   for (const factor of numbers.filter(({ value }) => isQuantity(value))) {
     const price = numbers.find(({ value, fractionLength, index }) => {
@@ -63,9 +66,10 @@ export function findFactors(text, amountMinor, decimals) {
       return isPrice && Math.abs(productMinor - amountMinor) <= ROUNDING_TOLERANCE_MINOR;
     });
     // The factors commute, and a count or a weight is the quantity.
-    const isCountOrWeight = factor.fractionLength !== decimals || weight?.quantity === factor.value;
-    if (price && (isCountOrWeight || decimals === 0)) {
-      const unit = weight?.quantity === factor.value ? weight.unit : null;
+    const isWeight = weight?.quantity === factor.value;
+    const canBeCount = factor.fractionLength !== decimals || decimals === 0;
+    if (price && (isWeight || canBeCount)) {
+      const unit = isWeight ? weight.unit : null;
       return { quantity: factor.value, unit, index: Math.min(factor.index, price.index) };
     }
   }
@@ -80,7 +84,7 @@ export function splitQuantity(label, amountMinor, decimals) {
     const name =
       factors.index > 1
         ? label.slice(0, factors.index)
-        : label.replace(/^\W?[\d.,]+ ?(x |kg|lb)?/i, '').replace(/[@\s$]*\d*[.,]\d+\D{0,8}$/, '');
+        : label.replace(LEADING_QUANTITY, '').replace(TRAILING_UNIT_PRICE, '');
     return { name, quantity: factors.quantity, unit: factors.unit };
   }
   const [countText, count] = LEADING_COUNT.exec(label) ?? [];

@@ -33,7 +33,8 @@ function isPriceSuffix(suffix) {
 function canStartAmount(text, index) {
   const textBefore = text.slice(0, index);
   const isAfterDigit = /\d[.,:]?$/.test(textBefore) && !/[ $]/.test(text[index]);
-  return !isAfterDigit && !(/\w$/.test(textBefore) && /[.,]/.test(text[index]));
+  const isPunctuationAfterWord = /\w$/.test(textBefore) && /[.,]/.test(text[index]);
+  return !isAfterDigit && !isPunctuationAfterWord;
 }
 
 function isNegative({ sign, innerSign, endSign }) {
@@ -53,6 +54,7 @@ export function splitAmount(rowText, decimals) {
     if (groups && isPriceSuffix(groups.suffix)) {
       const minor = Number(`${groups.integer ?? ''}${groups.fraction ?? ''}`.replace(/\D/g, ''));
       const amount = {
+        // Unlike negation, subtraction never gives -0.
         minor: isNegative(groups) ? 0 - minor : minor,
         separator: groups.separator ?? null,
         currencyMark: groups.currency ?? null,

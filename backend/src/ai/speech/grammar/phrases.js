@@ -1,6 +1,6 @@
 import { listFrequentUnits, parsePhraseList } from '@tallybag/common';
 
-// The other phrases that surround item names, in descending order of frequency.
+// Phrases around item names that only the grammar needs, in descending order of frequency.
 
 /** Phrases that precede a request prefix. */
 export const FILLER_PREFIXES = parsePhraseList(`
@@ -58,8 +58,8 @@ export const MINOR_AMOUNTS = [
 
 /**
  * Frequent words of spoken English. Without them, wording that the grammar lacks is decoded as item
- * names, which also take sounds from the real names beside them. Negations are left out:
- * one that is misheard would decline an item.
+ * names, which also take phones from the adjacent real names. Negations are omitted: a false one
+ * would deselect an item.
  */
 export const FUNCTION_WORDS = parsePhraseList(`
   i, you, the, to, a, it, that, of, we, in, is, have, me, with, for, this, do, can, like, just, so,

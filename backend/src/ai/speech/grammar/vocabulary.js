@@ -1,4 +1,5 @@
 import { getCatalogEntries, listInflectedForms } from '@tallybag/common';
+import { addWeight } from '../../statistics.js';
 
 // A vocabulary is a Map from a lower-case phrase to its relative weight.
 
@@ -9,10 +10,6 @@ const INFLECTED_FORM_WEIGHT = 0.4;
 const EXTRA_WORD_WEIGHT = 0.5;
 const MIN_NAME_WORD_LENGTH = 3;
 const RANK_OFFSET = 3;
-
-function addWeight(vocabulary, phrase, weight) {
-  vocabulary.set(phrase, (vocabulary.get(phrase) ?? 0) + weight);
-}
 
 function getSpokenName(name) {
   return name

@@ -3,8 +3,8 @@ import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import createSoundSwallower from 'soundswallower';
-import { compileGrammar } from './compileGrammar.js';
 import { createGrammar } from '../grammar/createGrammar.js';
+import { compileGrammar } from './compileGrammar.js';
 import { parseDictionary } from './pronunciations.js';
 
 const PACKAGE_DIRECTORY = dirname(createRequire(import.meta.url).resolve('soundswallower'));

@@ -1,4 +1,4 @@
-import { clamp } from '../../ocr/statistics.js';
+import { clamp } from '../../statistics.js';
 import { createRandom } from '../createRandom.js';
 import { measureSignalToNoise } from '../detectSpeech.js';
 import { NON_SPEECH_TOKENS } from '../grammar/createGrammar.js';

@@ -1,9 +1,9 @@
 import { findCatalogEntry, SPOKEN_NUMBERS } from '@tallybag/common';
-import { calculateMean } from '../../ocr/statistics.js';
+import { calculateMean } from '../../statistics.js';
 
 /** Added to the mean confidence of words that include a product or a number. */
 const LIST_WORD_BONUS = 0.25;
-/** The share of its confidence that a word keeps when the other search heard other words. */
+/** The share of its confidence that a word keeps when the other search found other words. */
 const DISPUTED_LIST_WORD_FACTOR = 0.85;
 const DISPUTED_WORD_FACTOR = 0.55;
 
@@ -11,7 +11,7 @@ function joinWords(words) {
   return words.map(({ text }) => text).join(' ');
 }
 
-/** The general search hears "salary" for celery, and "for apples" for four apples. */
+/** The general search outputs "salary" for celery, and "for apples" for four apples. */
 function isListWord({ text }) {
   return Boolean(findCatalogEntry(text)) || SPOKEN_NUMBERS.includes(text);
 }
