@@ -41,6 +41,12 @@ test('groups the purchases outside a shop by day', async () => {
   expect(screen.getAllByText(/^(Today|Yesterday)$/)).toHaveLength(2);
 });
 
+test('capitalises the name of a purchase as a list does', async () => {
+  await renderTab('Spending', { purchases: [{ name: 'oat milk', ageDays: 0 }] });
+
+  expect(await screen.findByText('Oat milk')).toBeOnTheScreen();
+});
+
 test('excludes a deleted purchase from the total', async () => {
   await renderTab('Spending', { purchases: PURCHASES });
   await pressControl('Delete Eggs');

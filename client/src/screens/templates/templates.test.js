@@ -22,6 +22,16 @@ test('the new list has only the selected items', async () => {
   expect(await listItems(database, list.id)).toMatchObject([{ name: 'Apples', quantity: 6 }]);
 });
 
+test("the new list has the template's icon", async () => {
+  const { database } = await renderApp();
+  await openTemplate('Camping');
+
+  await pressControl('Create list with 34 items');
+
+  await screen.findByLabelText('Add an item');
+  expect(await listListSummaries(database)).toMatchObject([{ emoji: '🏕️' }]);
+});
+
 test('a double tap creates one list', async () => {
   const { database } = await renderApp();
   await openTemplate('Camping');
