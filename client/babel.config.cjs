@@ -1,5 +1,19 @@
-module.exports = {
-  presets: ['babel-preset-expo'],
-  // Rewrites Paper imports to single modules, so that unused components stay out of the bundles.
-  env: { production: { plugins: ['react-native-paper/babel'] } },
+// A browser runs worklets as plain functions, so it needs neither their source text nor the code
+// behind the libraries' native platform checks.
+const WEB_WORKLET_OPTIONS = { omitNativeOnlyData: true, substituteWebPlatformChecks: true };
+
+// The preset adds the worklets plugin without options, so the web adds it itself.
+const WEB_CONFIG = {
+  presets: [['babel-preset-expo', { worklets: false, reanimated: false }]],
+  plugins: [['react-native-worklets/plugin', WEB_WORKLET_OPTIONS]],
+};
+const PHONE_CONFIG = { presets: ['babel-preset-expo'] };
+
+module.exports = function createBabelConfig(api) {
+  const isWeb = api.caller((caller) => caller?.platform === 'web');
+  return {
+    ...(isWeb ? WEB_CONFIG : PHONE_CONFIG),
+    // Rewrites Paper imports to single modules, so that unused components stay out of the bundles.
+    env: { production: { plugins: ['react-native-paper/babel'] } },
+  };
 };

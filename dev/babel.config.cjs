@@ -1,5 +1,1 @@
-module.exports = {
-  presets: ['babel-preset-expo'],
-  // Rewrites Paper imports to single modules, so that unused components stay out of the bundles.
-  env: { production: { plugins: ['react-native-paper/babel'] } },
-};
+module.exports = { extends: '../client/babel.config.cjs' };
