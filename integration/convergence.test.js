@@ -41,7 +41,8 @@ function interceptRequests(device, acknowledgedRecords) {
     if (fault.isResponseLost) {
       throw createNetworkError();
     }
-    return response;
+    // A push without its page is followed by a separate pull, which then meets the fault.
+    return device.faults[0]?.requestName === 'pull' ? { ...response, pull: undefined } : response;
   };
 }
 

@@ -83,8 +83,10 @@ describe('an unsent edit is offered back', () => {
     const { phone, tablet, list, item } = await context.createSyncedDevices();
     await updateItem(tablet.database, item.id, { quantity: 4 });
     await deleteAndSync(phone, item);
-    tablet.interceptRequest = ({ name, send }) =>
-      name === 'pull' ? Promise.reject(createNetworkError()) : send();
+    tablet.interceptRequest = async ({ name, send }) =>
+      name === 'pull'
+        ? Promise.reject(createNetworkError())
+        : { ...(await send()), pull: undefined };
     await tablet.sync();
     tablet.interceptRequest = ({ send }) => send();
 

@@ -13,7 +13,7 @@ function limitBandwidth(device, maxRecordCount) {
   device.interceptRequest = async ({ name, argument, send }) => {
     assertWithinLimit(name === 'push' ? argument : []);
     const response = await send();
-    assertWithinLimit(response.records ?? []);
+    assertWithinLimit((response.pull ?? response).records ?? []);
     return response;
   };
 }

@@ -9,22 +9,33 @@ export function getStoredType({ type, isShared }) {
 }
 
 /**
- * Returns the query that stores each of `writes`, `{ record, ownerId }`, under a new version, and
- * makes those versions visible to `memberIds`. `addedCounts` comes from `createRecordQuota`.
+ * Returns the query that stores each of `writes`, `{ record, ownerId, isAsSent }`, under a new
+ * version, and makes those versions visible to `memberIds`. The pulls of `writerId` omit those with
+ * `isAsSent`. `addedCounts` comes from `createRecordQuota`.
  */
-export function createUpsertQuery({ writes, memberIds, addedCounts }) {
+export function createUpsertQuery({ writes, memberIds, addedCounts, writerId }) {
   return {
     name: 'upsert-records',
     // JSON.stringify emits no line feed, and splitting on one is faster than escaping an array.
     // The subqueries around $6 and $9 hide their values from the planner, which then reuses one plan.
     text: `WITH written AS (
-             INSERT INTO records (scope_id, type, id, owner_id, record_json, first_version)
-             SELECT *, CASE WHEN starts_with(type, 'shared_') THEN nextval('sync_versions') END
-             FROM unnest(
-               $1::uuid[], $2::text[], $3::text[], $4::uuid[], string_to_array($5, E'\\n')
-             ) AS pushed (scope_id, type)
+             INSERT INTO records (
+               scope_id, type, id, owner_id, record_json,
+               version, first_version, writer_id, writer_version
+             )
+             SELECT scope_id, type, id, owner_id, record_json,
+               version, CASE WHEN starts_with(type, 'shared_') THEN version END,
+               $12, CASE WHEN is_as_sent THEN version END
+             FROM (
+               SELECT *, nextval('sync_versions') AS version
+               FROM unnest(
+                 $1::uuid[], $2::text[], $3::text[], $4::uuid[], string_to_array($5, E'\\n'),
+                 $11::boolean[]
+               ) AS pushed (scope_id, type, id, owner_id, record_json, is_as_sent)
+             ) AS versioned
              ON CONFLICT (scope_id, type, id)
-             DO UPDATE SET record_json = excluded.record_json, version = excluded.version
+             DO UPDATE SET record_json = excluded.record_json, version = excluded.version,
+               writer_id = excluded.writer_id, writer_version = excluded.writer_version
              RETURNING version
            ), counted AS (
              UPDATE scopes
@@ -49,6 +60,8 @@ export function createUpsertQuery({ writes, memberIds, addedCounts }) {
       memberIds.map((id) => addedCounts.guestByOwnerId.get(id) ?? 0),
       [...addedCounts.guestByScopeId.keys()],
       [...addedCounts.guestByScopeId.values()],
+      writes.map(({ isAsSent }) => isAsSent),
+      writerId,
     ],
   };
 }

@@ -6,7 +6,7 @@ const CONNECTION_TIMEOUT_MS = 10_000;
 const KEEP_ALIVE_DELAY_MS = 30_000;
 
 /**
- * Holds one LISTEN connection and reopens it when it ends. Calls `onChange(accountId)` for each
+ * Holds one LISTEN connection and reopens it when it ends. Calls `onChange(payload)` for each
  * notification, and `onListen()` after each connection, since notifications are not queued.
  */
 export function startChangeListener(databaseUrl, { onChange, onListen, onError }) {

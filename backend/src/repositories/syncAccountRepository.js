@@ -55,9 +55,29 @@ const LIST_MEMBERS_COLUMN = `(
   ) AS shared
 ) AS "listMembers"`;
 
-// A candidate that is not in the page shows that another page follows. octet_length reads only the
-// header of a large value. The subqueries around $4 hide its value from the planner, which then
-// reuses one plan instead of planning each call.
+// One more than the limit, since a candidate that is not in the page shows that another follows.
+// The subqueries around $4 and $5 hide their values from the planner, which then reuses one plan.
+const CANDIDATE_LIMIT_SQL = 'ORDER BY version LIMIT (SELECT $4::integer + 1)';
+
+const CHANGED_RECORDS_SQL = `
+  SELECT version, record_json FROM records
+  WHERE version > "afterVersion" AND version <= account.version
+    AND (writer_id = (SELECT $5::uuid) AND writer_version = version) IS NOT TRUE`;
+
+// A list's id can equal another account's, so the owner is compared too. IS NOT DISTINCT FROM cannot
+// use an index, which keeps the planner from reading all of the owner's records through theirs.
+const OWN_AND_JOINED_CHANGES_SQL = `
+  (${CHANGED_RECORDS_SQL} AND owner_id = "accountId" AND NOT "isPaused" ${CANDIDATE_LIMIT_SQL})
+  UNION ALL
+  SELECT joined_changes.* FROM memberships AS joined, LATERAL (
+    ${CHANGED_RECORDS_SQL}
+      AND scope_id = joined.scope_id AND owner_id IS NOT DISTINCT FROM joined.owner_id
+      AND (first_version IS NULL OR first_version > joined_version)
+    ${CANDIDATE_LIMIT_SQL}
+  ) AS joined_changes
+  WHERE account_id = "accountId" AND NOT is_paused`;
+
+// octet_length reads only the header of a large value.
 const FIND_SYNC_PAGE_SQL = `
   WITH account AS MATERIALIZED (
     SELECT ${SYNC_STATE_COLUMNS}, ${LIST_MEMBERS_COLUMN},
@@ -77,21 +97,9 @@ const FIND_SYNC_PAGE_SQL = `
           row_number() OVER running <= (SELECT $4::integer)
           AND sum(octet_length(record_json)) OVER running <= ${PULL_PAGE_BYTES}
         ) AS is_in_page
-      FROM (
-        SELECT "accountId", NULL::uuid, 0 WHERE NOT "isPaused"
-        UNION ALL
-        SELECT owner_id, scope_id, joined_version FROM memberships
-        WHERE account_id = "accountId" AND NOT is_paused
-      ) AS sources (owner_id, scope_id, joined_version), LATERAL (
-        SELECT version, record_json FROM records
-        WHERE owner_id = sources.owner_id
-          AND version > "afterVersion" AND version <= account.version
-          AND (sources.scope_id IS NULL OR scope_id = sources.scope_id)
-          AND (first_version IS NULL OR first_version > sources.joined_version)
-        ORDER BY version LIMIT (SELECT $4::integer + 1)
-      ) AS changes
+      FROM (${OWN_AND_JOINED_CHANGES_SQL}) AS changes
       WINDOW running AS (ORDER BY version ROWS UNBOUNDED PRECEDING)
-      ORDER BY version LIMIT (SELECT $4::integer + 1)
+      ${CANDIDATE_LIMIT_SQL}
     ) AS candidates
   ) AS page`;
 
@@ -108,14 +116,14 @@ export async function findSyncState(client, accountId) {
 /**
  * Reads, in one snapshot, the sync state of the session's account and its first `limit` records
  * after `cursor`, `{ epoch, version }`, within `PULL_PAGE_BYTES`. `state.afterVersion` is the
- * cursor's version, or 0 if this history of the database did not issue it. Returns null when no
- * session has `tokenHash`.
+ * cursor's version, or 0 if this history of the database did not issue it. Omits the records that
+ * are stored as `writerId` sent them. Returns null when no session has `tokenHash`.
  */
-export async function findSyncPage(client, { tokenHash, cursor, limit }) {
+export async function findSyncPage(client, { tokenHash, cursor, limit, writerId }) {
   const { rows } = await client.query({
     name: 'find-sync-page',
     text: FIND_SYNC_PAGE_SQL,
-    values: [tokenHash, cursor.epoch, cursor.version, limit],
+    values: [tokenHash, cursor.epoch, cursor.version, limit, writerId],
   });
   if (rows.length === 0) {
     return null;
@@ -149,12 +157,15 @@ export async function setAccountPaused(client, { accountId, isPaused }) {
   ]);
 }
 
-/** Notifies every backend process. Inside a transaction, delivery waits for the commit. */
-export async function notifyAccounts(client, accountIds) {
+/**
+ * Notifies every backend process. Each of `payloads` is an account id, optionally followed by a space
+ * and the id of a socket to skip. Inside a transaction, delivery waits for the commit.
+ */
+export async function notifyAccounts(client, payloads) {
   await client.query({
     name: 'notify-accounts',
-    text: 'SELECT pg_notify($1, id) FROM unnest($2::text[]) AS id',
-    values: [CHANGE_CHANNEL, accountIds],
+    text: 'SELECT pg_notify($1, payload) FROM unnest($2::text[]) AS payload',
+    values: [CHANGE_CHANNEL, payloads],
   });
 }
 

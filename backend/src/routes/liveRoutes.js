@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import websocket from '@fastify/websocket';
 import { UNAUTHORIZED_CLOSE_CODE } from '@tallybag/common';
 import { z } from 'zod';
@@ -73,11 +74,17 @@ export async function addLiveRoutes(app, { pool, notifier }) {
       socket.close(TRY_AGAIN_LATER_CLOSE_CODE, 'too_many_sockets');
       return;
     }
-    const unsubscribe = notifier.subscribe(account.id, () => notifySocket(socket, token));
+    const socketId = randomUUID();
+    const unsubscribe = notifier.subscribe(account.id, (senderSocketId) => {
+      // A client pulls after each of its own pushes anyway.
+      if (senderSocketId !== socketId) {
+        notifySocket(socket, token);
+      }
+    });
     socket.once('close', unsubscribe);
     startHeartbeat(socket);
     // Covers the changes between the client's last pull and this subscription.
-    socket.send(PULL_MESSAGE);
+    socket.send(JSON.stringify({ type: 'pull', socketId }));
   }
 
   app.get('/sync/live', { websocket: true }, (socket) => {

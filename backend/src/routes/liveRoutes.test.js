@@ -37,8 +37,8 @@ async function readMessage(socket) {
 async function subscribeAccount() {
   const caller = createSyncCaller(backend, await backend.signInPro());
   const socket = await openSocket(JSON.stringify({ token: caller.token }));
-  await readMessage(socket);
-  return { caller, socket };
+  const { socketId } = await readMessage(socket);
+  return { caller, socket, socketId };
 }
 
 test('a push to one process notifies a socket on another', async () => {
@@ -48,6 +48,23 @@ test('a push to one process notifies a socket on another', async () => {
   await caller.push(createListRecord());
 
   expect(await message).toEqual({ type: 'pull' });
+});
+
+test("a push with a socket's id notifies only the account's other sockets", async () => {
+  const { caller, socket, socketId } = await subscribeAccount();
+  const otherSocket = await openSocket(JSON.stringify({ token: caller.token }));
+  await readMessage(otherSocket);
+  const handleOwnMessage = vi.fn();
+  socket.on('message', handleOwnMessage);
+  const otherMessage = readMessage(otherSocket);
+
+  await caller.sendRequest('POST', '/sync/push', { records: [createListRecord()], socketId });
+
+  expect(await otherMessage).toEqual({ type: 'pull' });
+  // The sender's socket subscribed first, so a message to it would precede this pong.
+  socket.ping();
+  await once(socket, 'pong');
+  expect(handleOwnMessage).not.toHaveBeenCalled();
 });
 
 test.each(['{"token":"unknown"}', '{}', 'hello'])(

@@ -1,9 +1,9 @@
-import { PULL_PAGE_SIZE } from '@tallybag/common';
 import { z } from 'zod';
 import { createChangeNotifier } from '../services/sync/createChangeNotifier.js';
 import { createPushService } from '../services/sync/createPushService.js';
 import { pullChanges } from '../services/sync/pullChanges.js';
 import { requirePushAccess } from '../services/sync/syncAccess.js';
+import { pullQuerySchema } from '../services/sync/syncSchemas.js';
 import { createConcurrencyGuard } from './createConcurrencyGuard.js';
 import { getBearerToken, requireAccount, requireBearerToken } from './guards.js';
 import { addLiveRoutes } from './liveRoutes.js';
@@ -14,18 +14,19 @@ const UPLOADS_PER_ACCOUNT = 3;
 const PULLS_PER_SESSION = 2;
 
 const pushSchema = z.instanceof(Buffer, { error: 'Expected JSON' });
-const pullSchema = z.object({
-  since: z
-    .string()
-    .regex(/^([^.]+\.\d+)?$/, 'must be empty or the cursor of an earlier pull')
-    .default(''),
-  limit: z.coerce.number().int().min(1).max(PULL_PAGE_SIZE).default(PULL_PAGE_SIZE),
-});
+
+/** Serializes `fields`, which must not be empty, and one more property whose value is JSON text. */
+function serializeWithJson(fields, key, json) {
+  return `${JSON.stringify(fields).slice(0, -1)},"${key}":${json}}`;
+}
 
 /** Records are stored as JSON text, which goes into the response without being parsed. */
 function serializePage({ recordJsons, ...fields }) {
-  const fieldsJson = JSON.stringify(fields).slice(1, -1);
-  return `{${fieldsJson},"records":[${recordJsons.join(',')}]}`;
+  return serializeWithJson(fields, 'records', `[${recordJsons.join(',')}]`);
+}
+
+function serializePushResult({ response, page }) {
+  return page ? serializeWithJson(response, 'pull', serializePage(page)) : JSON.stringify(response);
 }
 
 export async function addSyncRoutes(app, { pool, databaseWorker, config }) {
@@ -61,15 +62,18 @@ export async function addSyncRoutes(app, { pool, databaseWorker, config }) {
       bodyLimit: PUSH_BODY_LIMIT_BYTES,
       schema: { body: pushSchema },
     },
-    ({ account, body }) => pushService.push({ account, body }),
+    async (request, reply) => {
+      const { account, body } = request;
+      const result = await pushService.push({ account, token: getBearerToken(request), body });
+      return reply.type('application/json').send(serializePushResult(result));
+    },
   );
 
   app.get(
     '/sync/pull',
-    { onRequest: [requireBearerToken, limitPulls], schema: { querystring: pullSchema } },
+    { onRequest: [requireBearerToken, limitPulls], schema: { querystring: pullQuerySchema } },
     async (request, reply) => {
-      const { since, limit } = request.query;
-      const page = await pullChanges(pool, { token: getBearerToken(request), since, limit });
+      const page = await pullChanges(pool, { ...request.query, token: getBearerToken(request) });
       return reply.type('application/json').send(serializePage(page));
     },
   );

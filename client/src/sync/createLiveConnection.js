@@ -8,7 +8,8 @@ function getLiveUrl(baseUrl) {
 
 /**
  * From `open` until `close`, keeps a WebSocket connected and calls `onNotify` whenever the server
- * has changes to pull. Both methods are idempotent.
+ * has changes to pull. Both methods are idempotent. A push that carries `getSocketId()` does not
+ * notify this socket.
  */
 export function createLiveConnection(
   { api, createWebSocket, startTimer, getRandom },
@@ -16,13 +17,16 @@ export function createLiveConnection(
 ) {
   const reconnectTimer = createTimer(startTimer, connectSocket);
   let socket = null;
+  let socketId;
   let failureCount = 0;
 
   function connectSocket() {
     socket = createWebSocket(getLiveUrl(api.baseUrl));
     // The token goes in a message, because servers and proxies log URLs.
     socket.onopen = () => socket.send(JSON.stringify({ token }));
-    socket.onmessage = () => {
+    socket.onmessage = ({ data }) => {
+      // Only the first message of a connection has the id.
+      socketId = JSON.parse(data).socketId ?? socketId;
       failureCount = 0;
       onNotify();
     };
@@ -39,6 +43,8 @@ export function createLiveConnection(
   }
 
   return {
+    getSocketId: () => socketId,
+
     open() {
       if (socket === null) {
         failureCount = 0;

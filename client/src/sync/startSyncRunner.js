@@ -48,7 +48,8 @@ export function startSyncRunner(services, { session, initialState, onChange }) {
   async function runSync() {
     updateState(getRunStartChanges(state));
     const { canPushOwnRecords, timeoutCount } = state;
-    const options = { accountId, token, canPushOwnRecords, timeoutCount, signal };
+    const socketId = connection.getSocketId();
+    const options = { accountId, token, socketId, canPushOwnRecords, timeoutCount, signal };
     const result = await attemptSync(services, options);
     if (signal.aborted) {
       return;

@@ -40,7 +40,7 @@ test('notifications during a run lead to one more run', async () => {
   );
 
   for (let count = 0; count < 5; count += 1) {
-    sockets[0].onmessage();
+    sockets[0].onmessage({ data: '{"type":"pull"}' });
     await vi.advanceTimersByTimeAsync(100);
   }
   expect(api.sync.pull).toHaveBeenCalledTimes(1);

@@ -4,12 +4,13 @@ import { notifyAccounts } from '../../repositories/syncAccountRepository.js';
 /** Tells the subscribers of an account, in every backend process, that it has changes to pull. */
 export function createChangeNotifier({ pool, databaseUrl, logger }) {
   const listenersByAccountId = new Map();
-  const queuedAccountIds = new Set();
+  const queuedPayloads = new Set();
   let isPublishing = false;
   let changeListener = null;
 
-  function callListeners(accountId) {
-    listenersByAccountId.get(accountId)?.forEach((listener) => listener());
+  function callListeners(payload) {
+    const [accountId, senderSocketId] = payload.split(' ');
+    listenersByAccountId.get(accountId)?.forEach((listener) => listener(senderSocketId));
   }
 
   /** Resolves after the first attempt to listen. A failed attempt is repeated in the background. */
@@ -22,6 +23,7 @@ export function createChangeNotifier({ pool, databaseUrl, logger }) {
     await changeListener.firstAttempt;
   }
 
+  /** Calls `listener(senderSocketId)` after each change. The id is that given to `publish`, if any. */
   function subscribe(accountId, listener) {
     const listeners = listenersByAccountId.get(accountId) ?? new Set();
     listenersByAccountId.set(accountId, listeners.add(listener));
@@ -41,15 +43,17 @@ export function createChangeNotifier({ pool, databaseUrl, logger }) {
    * Call after the commit. A NOTIFY inside the transaction would hold a database-wide lock until
    * the commit is on disk. Accounts queued while one NOTIFY is in progress share the next.
    */
-  async function publish(accountIds) {
-    accountIds.forEach((accountId) => queuedAccountIds.add(accountId));
+  async function publish(accountIds, senderSocketId) {
+    for (const accountId of accountIds) {
+      queuedPayloads.add(senderSocketId ? `${accountId} ${senderSocketId}` : accountId);
+    }
     if (isPublishing) {
       return;
     }
     isPublishing = true;
-    while (queuedAccountIds.size > 0) {
-      const batch = [...queuedAccountIds];
-      queuedAccountIds.clear();
+    while (queuedPayloads.size > 0) {
+      const batch = [...queuedPayloads];
+      queuedPayloads.clear();
       await notifyAccounts(pool, batch).catch((error) => {
         logger.warn({ err: error }, 'NOTIFY failed; clients receive the change on their next pull');
       });

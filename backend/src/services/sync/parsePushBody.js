@@ -1,12 +1,9 @@
 import { LIMITS } from '@tallybag/common';
-import { z } from 'zod';
 import { ApiError } from '../../ApiError.js';
+import { pushBodySchema } from './syncSchemas.js';
 
 // A valid record has 3 to 5 objects and arrays. Parsing millions takes seconds and hundreds of MB.
 const MAX_CONTAINER_COUNT = 100 * LIMITS.pushRecordCount;
-
-// Records are validated one by one, so that an invalid record does not fail the others.
-const recordsSchema = z.array(z.unknown()).max(LIMITS.pushRecordCount);
 
 function countContainers(json) {
   let containerCount = 0;
@@ -24,6 +21,24 @@ function countContainers(json) {
   return containerCount;
 }
 
+function countCharacter(text, character) {
+  let count = 0;
+  for (
+    let index = text.indexOf(character);
+    index >= 0;
+    index = text.indexOf(character, index + 1)
+  ) {
+    count += 1;
+  }
+  return count;
+}
+
+/** The count of all brackets, those in strings included, is an upper bound that is much faster. */
+function hasTooManyContainers(json) {
+  const bracketCount = countCharacter(json, '{') + countCharacter(json, '[');
+  return bracketCount > MAX_CONTAINER_COUNT && countContainers(json) > MAX_CONTAINER_COUNT;
+}
+
 function parseJson(json) {
   try {
     return JSON.parse(json);
@@ -32,16 +47,17 @@ function parseJson(json) {
   }
 }
 
-/** Returns the unvalidated records in the `bytes` of a push request's body. */
+/** Parses the `bytes` of a push request's body. Its `records` are not validated yet. */
 export function parsePushBody(bytes) {
   const json = new TextDecoder().decode(bytes);
-  if (countContainers(json) > MAX_CONTAINER_COUNT) {
+  if (hasTooManyContainers(json)) {
     const message = `body must have at most ${MAX_CONTAINER_COUNT} objects and arrays`;
     throw new ApiError(413, 'body_too_large', message);
   }
-  const { data, error } = recordsSchema.safeParse(parseJson(json)?.records);
+  const { data, error } = pushBodySchema.safeParse(parseJson(json));
   if (error) {
-    throw new ApiError(400, 'invalid_request', `body.records: ${error.issues[0].message}`);
+    const [{ path, message }] = error.issues;
+    throw new ApiError(400, 'invalid_request', `${['body', ...path].join('.')}: ${message}`);
   }
   return data;
 }

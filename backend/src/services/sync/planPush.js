@@ -14,6 +14,12 @@ function getRecordKey(record) {
   return `${record.scopeId} ${getStoredType(record)} ${record.id}`;
 }
 
+/** Compares with the pushed `input`, because validation may have normalized its values. */
+function isStoredAsSent(storedRecord, input) {
+  const { id, deletedAt = null, values = {}, timestamps = {} } = input;
+  return id === storedRecord.id && areRecordsEqual(storedRecord, { deletedAt, values, timestamps });
+}
+
 function isListDeletion({ type, deletedAt }) {
   return type === 'list' && deletedAt !== null;
 }
@@ -44,8 +50,8 @@ function omitOwnerOnlyFields(record) {
 }
 
 /**
- * Decides what a push of `entries`, each `{ index, record }`, writes and rejects. `scopes` and
- * `accounts` are the result of `lockRecords`.
+ * Decides what a push of `entries`, each `{ index, input, record }`, writes and rejects. `scopes`
+ * and `accounts` are the result of `lockRecords`.
  */
 export function planPush({ accountId, entries, storedRecords, scopes, accounts }) {
   const privateScope = { id: accountId, ownerId: accountId, guestIds: [], isDeleted: false };
@@ -56,7 +62,7 @@ export function planPush({ accountId, entries, storedRecords, scopes, accounts }
   const deletedScopeIds = new Set();
 
   /** Returns a rejection code, or null if the record is acknowledged. */
-  function planRecord(pushedRecord) {
+  function planRecord({ input, record: pushedRecord }) {
     const scope = isPrivateRecord(pushedRecord) ? privateScope : scopes.get(pushedRecord.scopeId);
     const accessCode = checkAccess(pushedRecord, { accountId, scope, accounts });
     if (accessCode !== null) {
@@ -85,7 +91,8 @@ export function planPush({ accountId, entries, storedRecords, scopes, accounts }
     // while its own timestamps were in the future, and must pull it again.
     if (!storedRecord || !areRecordsEqual(storedRecord, record)) {
       recordsByKey.set(key, mergedRecord);
-      writesByKey.set(key, { record: mergedRecord, ownerId });
+      const isAsSent = isStoredAsSent(mergedRecord, input);
+      writesByKey.set(key, { record: mergedRecord, ownerId, isAsSent });
     }
     if (isListDeletion(record)) {
       deletedScopeIds.add(scope.id);
@@ -96,7 +103,7 @@ export function planPush({ accountId, entries, storedRecords, scopes, accounts }
   }
 
   const rejected = entries
-    .map(({ index, record }) => ({ index, code: planRecord(record) }))
+    .map((entry) => ({ index: entry.index, code: planRecord(entry) }))
     .filter(({ code }) => code !== null);
   return {
     rejected,

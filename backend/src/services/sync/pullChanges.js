@@ -72,8 +72,8 @@ function getNewRemovals({ removals, afterVersion }) {
   return removals.filter(({ version }) => version > afterVersion);
 }
 
-async function requireSyncPage(pool, { token, cursor, limit }) {
-  const page = await findSyncPage(pool, { tokenHash: hashToken(token), cursor, limit });
+async function requireSyncPage(pool, query) {
+  const page = await findSyncPage(pool, query);
   if (page === null) {
     throw createUnauthorizedError();
   }
@@ -88,12 +88,13 @@ async function requireSyncPage(pool, { token, cursor, limit }) {
  * Returns the pull response, with `recordJsons`, the JSON text of each record, for `records`.
  * The statement that reads the page also verifies `token`.
  */
-export async function pullChanges(pool, { token, since, limit }) {
-  let page = await requireSyncPage(pool, { token, cursor: parseCursor(since), limit });
+export async function pullChanges(pool, { token, since, limit, writerId }) {
+  const query = { tokenHash: hashToken(token), limit, writerId };
+  let page = await requireSyncPage(pool, { ...query, cursor: parseCursor(since) });
   if (isAccountPauseOutdated(page.state) || findOutdatedScopes(page.state).length > 0) {
     const { accountId, epoch, afterVersion } = page.state;
     await updatePauses(pool, accountId);
-    page = await requireSyncPage(pool, { token, cursor: { epoch, version: afterVersion }, limit });
+    page = await requireSyncPage(pool, { ...query, cursor: { epoch, version: afterVersion } });
   }
 
   const { state, recordJsons, lastVersion, hasMore } = page;

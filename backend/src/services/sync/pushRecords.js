@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   getLatestTimestamp,
   isPrivateRecord,
@@ -31,7 +32,7 @@ function validateRecords(inputs, { accountId, serverTime }) {
     } else if (getLatestTimestamp(record) > serverTime + MAX_CLOCK_AHEAD_MS) {
       rejected.push({ index, code: 'clock_ahead' });
     } else {
-      entries.push({ index, record, isGuest: input.isGuest === true });
+      entries.push({ index, input, record });
     }
   });
   return { entries, rejected };
@@ -60,10 +61,10 @@ async function deleteUnusedScopes(client, { newScopeIds, writes }) {
   }
 }
 
-async function storeEntries(client, { account, entries }) {
+async function storeEntries(client, { account, entries, writerId }) {
   const accountId = account.id;
   const ownScopeIds = account.isPro
-    ? getListScopeIds(entries.filter((entry) => !entry.isGuest))
+    ? getListScopeIds(entries.filter(({ input }) => input.isGuest !== true))
     : [];
   const records = entries.map(({ record }) => record);
 
@@ -84,26 +85,28 @@ async function storeEntries(client, { account, entries }) {
   if (plan.writes.length === 0) {
     return { result };
   }
+  const upsertQuery = createUpsertQuery({ ...plan, writerId });
   if (deletedScopeIds.length === 0) {
-    return { result, lastQuery: createUpsertQuery(plan) };
+    return { result, lastQuery: upsertQuery };
   }
-  await client.query(createUpsertQuery(plan));
+  await client.query(upsertQuery);
   await deleteLists(client, { ownerId: accountId, scopeIds: deletedScopeIds, memberIds });
   return { result };
 }
 
 /**
  * Merges the records in the bytes of `body` into the stored ones, in one transaction. Returns the
- * push `response`, and the `memberIds` of the accounts to notify.
+ * push `response`, the `memberIds` of the accounts to notify, and the body's `socketId` and `pull`.
  */
 export async function pushRecords(pool, { account, body, serverTime }) {
-  const records = parsePushBody(body);
+  const { records, writerId = randomUUID(), socketId, pull } = parsePushBody(body);
   const validation = validateRecords(records, { accountId: account.id, serverTime });
   const { epoch, rejected, memberIds } = await withPipelinedTransaction(pool, (client) =>
-    storeEntries(client, { account, entries: validation.entries }),
+    storeEntries(client, { account, entries: validation.entries, writerId }),
   );
 
   const allRejected = [...validation.rejected, ...rejected];
   allRejected.sort((first, second) => first.index - second.index);
-  return { response: { epoch, serverTime, rejected: allRejected }, memberIds };
+  const response = { epoch, serverTime, rejected: allRejected, writerId };
+  return { response, memberIds, socketId, pull };
 }

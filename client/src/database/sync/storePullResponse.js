@@ -13,7 +13,7 @@ import { markListsUploaded, writeResponse } from './serverState.js';
 import { replaceSharedLists } from '../sharing/sharedLists.js';
 import { storeMemberNames } from '../sharing/listMembers.js';
 import { updateOutdatedPurchases } from '../spending/followItems.js';
-import { applySharedReversals } from '../spending/sharedReversals.js';
+import { reconcileRecords } from './reconcileRecords.js';
 import { convertToRow, convertToSyncRecord } from './syncRecords.js';
 
 async function selectDeletedIds(reader, type, ids) {
@@ -97,23 +97,6 @@ export async function mergeRemoteRecords(transaction, type, records) {
   await storeTombstones(transaction, type, tombstones);
 }
 
-/**
- * Another client may send a price without the unit and currency that it was entered for. Such a
- * price applies, so it takes the item's unit and its list's currency once both have arrived.
- */
-async function assignPriceCurrencies(transaction, records) {
-  const idsJson = JSON.stringify(records.map(({ id }) => id));
-  await transaction.modifyTable(
-    'items',
-    `UPDATE items
-     SET priceUnit = coalesce(priceUnit, unit),
-       priceCurrency = (SELECT currency FROM lists WHERE id = items.listId)
-     WHERE (id IN ${JSON_ARRAY_SQL} OR listId IN ${JSON_ARRAY_SQL})
-       AND unitPriceMinor IS NOT NULL AND priceCurrency IS NULL`,
-    [idsJson, idsJson],
-  );
-}
-
 /** Merges one page of a pull and stores its cursor, in one transaction. */
 export function storePullResponse(database, { response, sentAt, signal }) {
   return writeResponse(database, { response, sentAt, signal }, async (transaction) => {
@@ -129,8 +112,7 @@ export function storePullResponse(database, { response, sentAt, signal }) {
         await mergeRemoteRecords(transaction, type, records);
       }
     }
-    await assignPriceCurrencies(transaction, response.records);
-    await applySharedReversals(transaction, response.records);
+    await reconcileRecords(transaction, response.records);
     await markListsUploaded(transaction, response.records);
     await replaceSharedLists(transaction, response);
     await storeMemberNames(transaction, response);

@@ -7,6 +7,7 @@ import {
   selectRecordsByIds,
 } from '../core/recordTables.js';
 import { TOMBSTONE_VERSION } from './pendingRecords.js';
+import { reconcileRecords } from './reconcileRecords.js';
 import { markListsUploaded, writeResponse } from './serverState.js';
 import { markUnconfirmed } from './unsentChanges.js';
 
@@ -110,6 +111,7 @@ export function storePushResponse(database, { entries, response, sentAt, signal 
     const acknowledgedRecords = acknowledgedEntries.map(({ record }) => record);
     await markListsUploaded(transaction, acknowledgedRecords);
     await markUnconfirmed(transaction, acknowledgedRecords);
+    await reconcileRecords(transaction, acknowledgedRecords);
     await pauseLists(transaction, pausedEntries);
     await storeRejections(transaction, rejectedEntries);
   });

@@ -2,9 +2,13 @@
 // token of an account that signed in afterwards.
 export function createSyncApi(sendRequest) {
   return {
-    push: (records, { signal, token } = {}) =>
-      sendRequest({ method: 'POST', url: '/sync/push', data: { records }, signal, token }),
-    pull: (since, { limit, signal, token } = {}) =>
-      sendRequest({ method: 'GET', url: '/sync/pull', params: { since, limit }, signal, token }),
+    push: (records, { writerId, socketId, pull, signal, token } = {}) => {
+      const data = { records, writerId, socketId, pull };
+      return sendRequest({ method: 'POST', url: '/sync/push', data, signal, token });
+    },
+    pull: (since, { limit, writerId, signal, token } = {}) => {
+      const params = { since, limit, writerId };
+      return sendRequest({ method: 'GET', url: '/sync/pull', params, signal, token });
+    },
   };
 }
