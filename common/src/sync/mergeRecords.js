@@ -26,6 +26,9 @@ function compareGroups(first, second, group) {
   if (timeDifference !== 0) {
     return timeDifference;
   }
+  if (group.every((field) => first.values[field] === second.values[field])) {
+    return 0;
+  }
   // Code-unit order is the same on every device, unlike localeCompare.
   const firstText = serializeGroup(first, group);
   const secondText = serializeGroup(second, group);

@@ -30,7 +30,7 @@ function createRecordSchema(type) {
 let recordSchema;
 
 function getRecordSchema() {
-  recordSchema ??= z.discriminatedUnion('type', RECORD_TYPES.map(createRecordSchema));
+  recordSchema ??= z.compile(z.discriminatedUnion('type', RECORD_TYPES.map(createRecordSchema)));
   return recordSchema;
 }
 
