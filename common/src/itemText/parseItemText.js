@@ -13,8 +13,6 @@ const RAISED_FRACTION = / ?([⁰¹²³⁴-⁹]{1,2})[/⁄]([₀-₉]{1,2})/g;
 /** "1€20" is how French writes 1,20 €. */
 const INNER_EURO_SIGN = /(\d)€(\d\d)\b/g;
 const SPACED_THOUSANDS = /(?<![\d.,/])([1-9]\d{0,2}) (\d{3})(?!\d)/g;
-/** Nobody prices goods by the gram, so "500 g flour @1.20" is the price of the 500 g. */
-const SMALLEST_UNITS = ['mg', 'g', 'ml'];
 
 function normalizeNumbers(text, options) {
   const plainText = text
@@ -40,11 +38,14 @@ function readUnpricedText(text, options) {
   return createEntry(amount?.name ?? text, amount);
 }
 
-function getImpliedBasis({ unit }, { hasAtSign }) {
-  if (hasAtSign && !SMALLEST_UNITS.includes(unit)) {
+function getImpliedBasis(entry, { hasAtSign }) {
+  const unit = findUnit(entry.unit ?? '');
+  // No shop prices goods by a small measure, so "500 g flour @1.20" is the price of the 500 g.
+  const isSmallMeasure = unit?.priceBasis === 'total';
+  if (hasAtSign && !isSmallMeasure) {
     return 'unit';
   }
-  return findUnit(unit ?? '')?.isMeasure ? 'total' : getDefaultPriceBasis(unit);
+  return unit?.isMeasure ? 'total' : getDefaultPriceBasis(entry.unit);
 }
 
 /** Returns `entry` with `price`, or null when the price is per a unit that the amount is not in. */

@@ -106,6 +106,8 @@ test.each([
   ['tuna: 3 cans = $4.50', 450],
   ['rice 5 lb $6', 600],
   ['500 g flour @1.20', 120],
+  ['8 oz cheddar @3.50', 350],
+  ['75 cl wine @9', 900],
   ['two pizzas for eight dollars fifty', 850],
   ['two pizzas for eight dollars and five cents', 805],
 ])('the price in %j is for the whole amount', (text, unitPriceMinor) => {

@@ -1,6 +1,6 @@
 import { getListTraits } from '../listTraits.js';
 import { normalizeWhitespace } from '../normalizeName.js';
-import { splitDatedParts, splitDuePhrase } from '../tasks/splitDuePhrase.js';
+import { splitDatedParts } from '../tasks/splitDuePhrase.js';
 import { parseItemText } from './parseItemText.js';
 import { getSection, splitLabel, splitLines, splitMarker } from './splitLines.js';
 import { splitPhrases } from './splitPhrases.js';
@@ -10,22 +10,15 @@ import { splitPhrases } from './splitPhrases.js';
  * list only lines are split. On travel and event lists, "Mia: 2 swimsuits" gives a `section`, and
  * "Mia:" alone gives it to the lines below. On tasks and event lists, a date phrase gives the
  * fields of `splitDuePhrase`, unless `keepsDateText` is set.
+ * The entries of a ticked line, such as "[x] jam", have `isSkipped` and a `skipReason`.
  * `options` is `{ listType, locale, currency, now, keepsDateText }`.
  */
 export function parseQuickAdd(text, options = {}) {
-  const lines = splitLines(text)
-    .map((line) => splitMarker(normalizeWhitespace(line)).text)
-    .filter(Boolean);
   const { hasAmounts, hasDueDates } = getListTraits(options.listType);
   const readsDates = hasDueDates && !options.keepsDateText;
-  if (!hasAmounts) {
-    return lines.map((line) => {
-      const dated = readsDates ? splitDuePhrase(line, options) : null;
-      return { ...parseItemText(dated?.text ?? line, options), ...dated?.due };
-    });
-  }
+  const lines = splitLines(text).map((line) => splitMarker(normalizeWhitespace(line)));
   let heading = null;
-  return lines.flatMap((line) => {
+  return lines.flatMap(({ marker, text: line }) => {
     const labeled = splitLabel(line, options);
     const lineSection = getSection(labeled.label, options);
     heading = lineSection && labeled.text === '' ? lineSection : heading;
@@ -33,11 +26,14 @@ export function parseQuickAdd(text, options = {}) {
     const itemsText = lineSection ? labeled.text : line;
     const parts = readsDates ? splitDatedParts(itemsText, options) : [{ text: itemsText }];
     return parts.flatMap((part) =>
-      splitPhrases(part.text, options).map((phrase) => ({
-        ...parseItemText(phrase, options),
-        ...part.due,
-        ...(section && { section }),
-      })),
+      (hasAmounts ? splitPhrases(part.text, options) : [part.text])
+        .filter(Boolean)
+        .map((phrase) => ({
+          ...parseItemText(phrase, options),
+          ...part.due,
+          ...(section && { section }),
+          ...(marker === 'checked' && { isSkipped: true, skipReason: 'checked' }),
+        })),
     );
   });
 }

@@ -56,6 +56,13 @@ test('a name before an amount is not a section', () => {
   expect(entry).not.toHaveProperty('section');
 });
 
+test.each(['shopping', 'tasks'])('a ticked line is skipped on a %s list', (listType) => {
+  const [openEntry, tickedEntry] = parseQuickAdd('[ ] tea\n- [x] jam', { ...OPTIONS, listType });
+
+  expect(openEntry).not.toHaveProperty('isSkipped');
+  expect(tickedEntry).toMatchObject({ name: 'jam', isSkipped: true, skipReason: 'checked' });
+});
+
 test('a label stays in the name on a shopping list', () => {
   expect(parseNames('Mia: toothbrush')).toEqual(['Mia: toothbrush']);
 });

@@ -22,6 +22,10 @@ const FRACTIONAL_TIME = new RegExp(
   'i',
 );
 const AT_SIGN_TIME = new RegExp(String.raw` @ ?(\d\d?)${TIME_END}`, 'i');
+const HOUR_AFTER_DAY = new RegExp(
+  String.raw`(?<=\b(?:today|tonight|tomorrow|(?!sun )${WEEKDAY})) (1[0-2]|[1-9])(?=[.!]?$|, )`,
+  'i',
+);
 const WEEK_OFFSET = new RegExp(
   String.raw`(?<!(?:twice|times|for) )\b(a|one|two|three|\d) (weeks?) (?:on )?(?=(?:today|tomorrow|${WEEKDAY})\b)`,
   'i',
@@ -43,12 +47,13 @@ function formatFractionalTime(phrase, fractionText, hourText) {
   return `at ${startHour}${MINUTES_BY_FRACTION[fraction]}`;
 }
 
-/** "at seven thirty" and "half past 7" become "at 7:30", and "@ 7" becomes "at 7". */
+/** "at seven thirty" and "half past 7" become "at 7:30", and "@ 7" and "Friday 7" gain "at". */
 export function rewriteTime(text) {
   return text
     .replace(SPOKEN_TIME, formatSpokenTime)
     .replace(FRACTIONAL_TIME, formatFractionalTime)
-    .replace(AT_SIGN_TIME, ' at $1');
+    .replace(AT_SIGN_TIME, ' at $1')
+    .replace(HOUR_AFTER_DAY, ' at $1');
 }
 
 /** "a week on Friday" becomes "a week from Friday". */

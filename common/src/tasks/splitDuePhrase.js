@@ -4,6 +4,7 @@ import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 
 import { containsLetterOrEmoji } from '../itemText/matchWords.js';
 import { LIMITS } from '../limits.js';
+import { getListTraits } from '../listTraits.js';
 import { normalizeWhitespace } from '../normalizeName.js';
 import { dueDateSchema } from '../records/fieldSchemas.js';
 import { formatDueDate, formatDueTime, getDueOnDay, isOverdue } from './dueDates.js';
@@ -118,10 +119,10 @@ export function splitDuePhrase(text, { listType, locale, now = Date.now() } = {}
   return isValid ? { text: name, due: Object.fromEntries(fields) } : null;
 }
 
-/** Returns `{ text, due? }` for a line of items, or for each of its comma parts if any has a date. */
+/** Returns `{ text, due? }` for `line`, or for each comma part of a line of items that has a date. */
 export function splitDatedParts(line, options) {
   const datedLine = splitDuePhrase(line, options);
-  if (!datedLine?.text.includes(', ')) {
+  if (!getListTraits(options.listType).hasAmounts || !datedLine?.text.includes(', ')) {
     return [datedLine ?? { text: line }];
   }
   return line.split(', ').map((part) => splitDuePhrase(part, options) ?? { text: part });

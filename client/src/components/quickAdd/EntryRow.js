@@ -35,8 +35,9 @@ export function EntryRow({ list, preview, query, onAdd, onAddToCart, onSwitchBas
   const aisle = getListTraits(list.type).hasAisles ? getCategory(item).label : null;
   const detail =
     [item.section, describeDue(item), lastPaid, item.note].filter(Boolean).join(' · ') || aisle;
-  const warning =
+  const priceWarning =
     foreignPrice && t('quickAdd.foreignPrice', { price: foreignPrice, currency: list.currency });
+  const warning = preview.isSkipped ? t('quickAdd.ticked') : priceWarning;
   const total = isTotalShown && formatMoney(totalMinor);
   const canSwitchBasis = total && item.quantity !== 1;
 

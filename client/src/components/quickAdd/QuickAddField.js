@@ -27,7 +27,7 @@ export function QuickAddField({ list, items, quickAdd }) {
     requirePro('ai', () => navigation.navigate('VoiceAdd', { listId: list.id }));
 
   const datedEntries = entries.filter((entry) => entry.dueDate);
-  const addTypedItems = () => submitEntries(entries);
+  const addTypedItems = () => quickAdd.submitText();
 
   // In the browser, a multiline field that keeps its focus does not submit on Enter.
   function handleBrowserKey(event) {

@@ -13,14 +13,16 @@ import { MatchRow } from './MatchRow.js';
 export function SuggestionPanel({ list, items, quickAdd, onToggle }) {
   const { t } = useTranslation('items');
   const colors = useColors();
-  const { entries, submitEntries } = quickAdd;
+  const { entries, submitEntries, submitText } = quickAdd;
   const { matches, suggestedEntries, typedEntries } = useQuickAddChoices(list, items, entries);
   const typedPreviews = useEntryPreviews(list, typedEntries);
   const suggestedPreviews = useEntryPreviews(list, suggestedEntries);
   const isSingleEntry = entries.length === 1;
+  const openCount = entries.filter((entry) => !entry.isSkipped).length;
 
   // The date's chip says all there is to say about a single task.
-  if (isSingleEntry && entries[0].dueDate && !getListTraits(list.type).hasAmounts) {
+  const isDatedTask = entries[0]?.dueDate && !getListTraits(list.type).hasAmounts;
+  if (isSingleEntry && isDatedTask && openCount === 1) {
     return null;
   }
 
@@ -42,7 +44,7 @@ export function SuggestionPanel({ list, items, quickAdd, onToggle }) {
       key={index}
       list={list}
       preview={typedPreviews[index]}
-      onAdd={() => submitEntries(entries)}
+      onAdd={() => submitText(entry)}
       onAddToCart={getCartHandler(entry)}
       onSwitchBasis={() => quickAdd.switchBasis(index)}
     />
@@ -81,8 +83,9 @@ export function SuggestionPanel({ list, items, quickAdd, onToggle }) {
         ) : (
           <Button
             variant="tonal"
-            label={t('quickAdd.addSeveral', { count: entries.length })}
-            onPress={() => submitEntries(entries)}
+            label={t('quickAdd.addSeveral', { count: openCount })}
+            isDisabled={openCount === 0}
+            onPress={() => submitText()}
             style={styles.addAll}
           />
         )}

@@ -19,7 +19,8 @@ async function writeEntries(database, listId, { entries, isInCart }) {
 }
 
 /**
- * Returns `addEntries({ entries, isInCart })`, which reports its outcome, and the `addedItemId`.
+ * Returns `addEntries({ entries, isInCart, skippedNames })`, which reports its outcome, and the
+ * `addedItemId`. `skippedNames` are the ticked items of the text, which are not among `entries`.
  * `onAdded(item)` receives the first row that was added to.
  * `onPriceNeeded(itemId)` is called for an item that went in the cart without a typed price.
  */
@@ -30,18 +31,19 @@ export function useAddEntries(list, { onAdded, onPriceNeeded, onError }) {
   const categorizeItem = useAiCategorization(list);
   const [addedItemId, setAddedItemId] = useState(null);
 
-  function reportOutcome({ items, outcome, undoToken }, entries) {
+  function reportOutcome({ items, outcome, undoToken }, { entries, skippedNames }) {
     const message = t(`quickAdd.${outcome}`, {
       name: formatItemName(items[0].name),
       amount: formatAmount(items[0]),
       count: entries.length,
     });
     const price = entries.find((entry) => entry.foreignPrice)?.foreignPrice;
-    if (price) {
-      showUndoToast(
-        `${message}. ${t('quickAdd.foreignPrice', { price, currency: list.currency })}`,
-        undoToken,
-      );
+    const warnings = [
+      price && t('quickAdd.foreignPrice', { price, currency: list.currency }),
+      skippedNames.length > 0 && t('quickAdd.tickedLeftOut', { names: skippedNames.join(', ') }),
+    ].filter(Boolean);
+    if (warnings.length > 0) {
+      showUndoToast(`${message}. ${warnings.join(' ')}`, undoToken);
     } else if (outcome === 'created') {
       AccessibilityInfo.announceForAccessibility(message);
     } else {
@@ -52,12 +54,12 @@ export function useAddEntries(list, { onAdded, onPriceNeeded, onError }) {
   const { mutate } = useDatabaseMutation(
     (database, variables) => writeEntries(database, list.id, variables),
     {
-      onSuccess(result, { entries, isInCart }) {
+      onSuccess(result, variables) {
         const [item] = result.items;
         setAddedItemId(item.id);
         onAdded(item);
-        reportOutcome(result, entries);
-        if (isInCart && (item.unitPriceMinor === null || item.isPriceRecalled)) {
+        reportOutcome(result, variables);
+        if (variables.isInCart && (item.unitPriceMinor === null || item.isPriceRecalled)) {
           onPriceNeeded(item.id);
         }
         if (result.outcome === 'created' && item.source === 'manual') {

@@ -71,7 +71,7 @@ export function useQuickAdd(list, { section, assigneeId, onAdded, onPriceNeeded 
     }
   }
 
-  function submitEntries(newEntries, { isInCart = false } = {}) {
+  function submitEntries(newEntries, { isInCart = false, skippedNames = [] } = {}) {
     const message = findError(newEntries);
     if (message) {
       setError(message);
@@ -86,9 +86,17 @@ export function useQuickAdd(list, { section, assigneeId, onAdded, onPriceNeeded 
           ...entry,
         })),
         isInCart,
+        skippedNames,
         typedText: text,
       });
     }
+  }
+
+  /** Submits the typed entries, except those that are ticked in the text and not `chosenEntry`. */
+  function submitText(chosenEntry) {
+    const isAdded = (entry) => !entry.isSkipped || entry === chosenEntry;
+    const skippedNames = entries.filter((entry) => !isAdded(entry)).map(({ name }) => name);
+    submitEntries(entries.filter(isAdded), { skippedNames });
   }
 
   return {
@@ -101,6 +109,7 @@ export function useQuickAdd(list, { section, assigneeId, onAdded, onPriceNeeded 
     finishTyping,
     keepDateText: () => setKeepsDateText(true),
     submitEntries,
+    submitText,
     switchBasis: (index) =>
       setBasisByIndex({ ...basisByIndex, [index]: OTHER_BASIS[entries[index].priceBasis] }),
   };

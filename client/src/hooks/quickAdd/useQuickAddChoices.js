@@ -22,7 +22,7 @@ export function useQuickAddChoices(list, items, entries) {
     .slice(0, MAX_MATCH_COUNT);
   const hasDetails =
     entry.hasAmount || entry.unitPriceMinor !== null || entry.foreignPrice || entry.dueDate;
-  const isPreviewed = hasDetails || matches.length + suggestions.length === 0;
+  const isPreviewed = hasDetails || entry.isSkipped || matches.length + suggestions.length === 0;
   const offeredKeys = [
     ...matches.filter((item) => !item.checked).map((item) => item.normalizedName),
     isPreviewed && getProductKey(entry.name),

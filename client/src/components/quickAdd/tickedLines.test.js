@@ -1,0 +1,30 @@
+import { screen } from '@testing-library/react-native';
+import { pressControl, renderList, typeText } from '../../../test/renderApp.js';
+import { listItems } from '../../database/items/items.js';
+
+const PASTED_TEXT = '[ ] tea\n[x] jam\n[ ] rice';
+
+async function listNames({ database, list }) {
+  const items = await listItems(database, list.id);
+  return items.map(({ name }) => name).sort();
+}
+
+test('a ticked line is left out, and the toast names it', async () => {
+  const app = await renderList({});
+  await typeText('Add an item', PASTED_TEXT);
+
+  await pressControl('Add 2 items');
+
+  await screen.findByText('Added 2 items. Left out as already ticked: jam.');
+  expect(await listNames(app)).toEqual(['rice', 'tea']);
+});
+
+test('a tap on a ticked line adds it with the others', async () => {
+  const app = await renderList({});
+  await typeText('Add an item', PASTED_TEXT);
+
+  await pressControl(/^Add jam, .*Already ticked/);
+
+  await screen.findByText('Added 3 items');
+  expect(await listNames(app)).toEqual(['jam', 'rice', 'tea']);
+});
