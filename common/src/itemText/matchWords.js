@@ -29,13 +29,12 @@ export function splitNormalizedWords(text) {
 
 /** Returns the length of the longest of `phrases` that starts at `normalizedWords[index]`, or 0. */
 export function matchPhrase(normalizedWords, phrases, index = 0) {
+  const endIndex = Math.min(normalizedWords.length, index + MAX_PHRASE_WORD_COUNT);
   let matchLength = 0;
-  let phrase = '';
-  for (const [offset, word] of normalizedWords
-    .slice(index, index + MAX_PHRASE_WORD_COUNT)
-    .entries()) {
-    phrase = offset === 0 ? word : `${phrase} ${word}`;
-    matchLength = phrases.has(phrase) ? offset + 1 : matchLength;
+  let phrase = normalizedWords[index];
+  for (let nextIndex = index + 1; nextIndex <= endIndex; nextIndex += 1) {
+    matchLength = phrases.has(phrase) ? nextIndex - index : matchLength;
+    phrase += ` ${normalizedWords[nextIndex]}`;
   }
   return matchLength;
 }

@@ -12,34 +12,29 @@ const ITEMS_PER_DOZEN = 12;
 const RAISED_FRACTION = / ?([⁰¹²³⁴-⁹]{1,2})[/⁄]([₀-₉]{1,2})/g;
 /** "1€20" is how French writes 1,20 €. */
 const INNER_EURO_SIGN = /(\d)€(\d\d)\b/g;
+/** India ends a whole price with "/-", and Sweden with ":-". */
+const WHOLE_PRICE_MARK = /(?<=\d)[/:]-(?!\d)/g;
 const SPACED_THOUSANDS = /(?<![\d.,/])([1-9]\d{0,2}) (\d{3})(?!\d)/g;
 
 function normalizeNumbers(text, options) {
   const plainText = text
     .replace(RAISED_FRACTION, (match, top, bottom) => ` ${top}/${bottom}`.normalize('NFKC'))
     .replace(INNER_EURO_SIGN, '$1,$2€')
+    .replace(WHOLE_PRICE_MARK, '.00')
     .trim();
   const isGrouped = /\d \d/.test(text) && isSpaceGrouped(options.locale);
-  return convertSpokenPrices(
-    isGrouped ? plainText.replace(SPACED_THOUSANDS, '$1$2') : plainText,
-    options,
-  );
+  return isGrouped ? plainText.replace(SPACED_THOUSANDS, '$1$2') : plainText;
 }
 
-function createEntry(name, amount) {
-  const { quantity = 1, unit = null, notes = [] } = amount ?? {};
+function createEntry(text, amount) {
+  const { name = text, quantity = 1, unit = null, notes = [] } = amount ?? {};
   const note = joinNotes(notes);
   const price = { unitPriceMinor: null, priceBasis: getDefaultPriceBasis(unit) };
   return { name, quantity, unit, hasAmount: amount !== null, ...price, ...(note && { note }) };
 }
 
-function readUnpricedText(text, options) {
-  const amount = splitAmount(text, options);
-  return createEntry(amount?.name ?? text, amount);
-}
-
 function getImpliedBasis(entry, { hasAtSign }) {
-  const unit = findUnit(entry.unit ?? '');
+  const unit = findUnit(entry.unit);
   // No shop prices goods by a small measure, so "500 g flour @1.20" is the price of the 500 g.
   const isSmallMeasure = unit?.priceBasis === 'total';
   if (hasAtSign && !isSmallMeasure) {
@@ -87,12 +82,10 @@ export function parseItemText(text, { currency, locale, listType } = {}) {
   if (!getListTraits(listType).hasAmounts) {
     return createEntry(itemText, null);
   }
-  const phrase = normalizeNumbers(itemText, options);
+  const phrase = convertSpokenPrices(normalizeNumbers(itemText, options), options);
   const price = splitPrice(phrase, options);
-  const pricedEntry =
-    price &&
-    containsLetterOrEmoji(price.rest) &&
-    applyPrice(readUnpricedText(price.rest, options), price);
-  const entry = pricedEntry || readUnpricedText(phrase, options);
-  return convertDozens(pricedEntry || entry.hasAmount ? entry : createEntry(itemText, null));
+  const isPriced = price && containsLetterOrEmoji(price.rest);
+  const entry =
+    isPriced && applyPrice(createEntry(price.rest, splitAmount(price.rest, options)), price);
+  return convertDozens(entry || createEntry(itemText, splitAmount(phrase, options)));
 }

@@ -123,6 +123,33 @@ test.each([
   expect(parseItemText(text, OPTIONS)).toMatchObject({ unitPriceMinor: 250, priceBasis });
 });
 
+test.each([
+  ['paneer Rs 90/-', { locale: 'en-IN', currency: 'INR' }, 9000],
+  ['ost 89:-', { locale: 'sv-SE', currency: 'SEK' }, 8900],
+  ['2 baguettes à 1,10 €', { locale: 'fr-FR', currency: 'EUR' }, 110],
+  ['3 Joghurt je 0,59 €', { locale: 'de-DE', currency: 'EUR' }, 59],
+])('the local wording of the price in %j is not part of the name', (text, options, price) => {
+  expect(parseItemText(text, options)).toMatchObject({
+    name: expect.stringMatching(/^\w+$/),
+    unitPriceMinor: price,
+  });
+});
+
+test.each(['cake for twenty five', 'crisp five dollar bill', 'about two pounds of ham'])(
+  'the number in %j is not a spoken price',
+  (text) => {
+    expect(parseItemText(text, OPTIONS).unitPriceMinor).toBeNull();
+  },
+);
+
+test('"6 pack of" is one pack', () => {
+  expect(parseItemText('6 pack of beer', OPTIONS)).toMatchObject({ quantity: 1, note: '6 pack' });
+});
+
+test('a measure with no name after it is the name', () => {
+  expect(parseItemText('20 cups', OPTIONS)).toMatchObject({ name: 'cups', quantity: 20 });
+});
+
 test('a short word before a price is not part of its currency symbol', () => {
   expect(parseItemText('green tea $2', OPTIONS).name).toBe('green tea');
 });

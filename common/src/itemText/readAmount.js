@@ -7,10 +7,10 @@ import { findUnit } from './units.js';
  * as `rest`, or null. `rest` keeps its leading space, so that "9V" differs from "9 V".
  */
 
-const NUMBER_START = /^[.,]?\p{N}/u;
-const MIXED_NUMBER = /^(\p{Nd}{1,3})(?: and | & |[ -])(\p{Nd}{1,2}[/⁄]\p{Nd}{1,2}|[¼-¾⅐-⅞])/u;
-const FRACTION = /^(?:\p{Nd}{1,2}[/⁄]\p{Nd}{1,2}|\p{Nd}{0,3}[¼-¾⅐-⅞])/u;
-const DECIMAL = /^[.,]?\p{Nd}+(?:[.,'’٫．]\p{Nd}+)*/u;
+const MIXED_NUMBER = /(\p{Nd}{1,3})(?: and | & |[ -])(\p{Nd}{1,2}[/⁄]\p{Nd}{1,2}|[¼-¾⅐-⅞])/u;
+const FRACTION = /(\p{Nd}{1,2}[/⁄]\p{Nd}{1,2})|\p{Nd}{0,3}[¼-¾⅐-⅞]/u;
+const DECIMAL = /[.,]?\p{Nd}+(?:[.,'’٫．]\p{Nd}+)*/u;
+const NUMBER = new RegExp(`^(?:${MIXED_NUMBER.source}|${FRACTION.source}|${DECIMAL.source})`, 'u');
 const RANGE_SEPARATOR = /^(?: ?[-–—~] ?|-? (?:to|or) )/i;
 const MULTIPLIER = /^ ?(?:[×*]|x(?![\p{L}-])) ?/iu;
 const UNIT_WORDS = /^ ?(\p{L}+\.?)( ?\p{L}+\.?)?/u;
@@ -19,20 +19,11 @@ const SPOON_LETTER = /^ ?(t)\.?(?= (?!shirt|bone))/i;
 const UNIT_END = /^(?:$|[ ,;:()/+])/;
 
 function readNumber(text, options) {
-  if (!NUMBER_START.test(text)) {
-    return null;
-  }
-  const mixedMatch = MIXED_NUMBER.exec(text);
-  const fractionMatch = FRACTION.exec(text);
-  const match = mixedMatch ?? fractionMatch ?? DECIMAL.exec(text);
-  if (!match) {
-    return null;
-  }
-  const numberText = mixedMatch ? `${mixedMatch[1]} ${mixedMatch[2]}` : match[0];
-  const quantity = parseQuantity(numberText, options);
+  const [match, whole, fraction, slashedFraction] = NUMBER.exec(text) ?? [];
+  const quantity = match ? parseQuantity(whole ? `${whole} ${fraction}` : match, options) : null;
   // "80/20" and "50/50" are ratios in a product's name.
-  const isRatio = match === fractionMatch && /[/⁄]/.test(numberText) && quantity >= 1;
-  return quantity === null || isRatio ? null : { quantity, rest: text.slice(match[0].length) };
+  const isRatio = slashedFraction && quantity >= 1;
+  return quantity === null || isRatio ? null : { quantity, rest: text.slice(match.length) };
 }
 
 export function isValidQuantity(quantity) {
@@ -54,11 +45,7 @@ export function readUnit(text) {
     const unit = findUnit(letter === 'T' ? 'tbsp' : 'tsp');
     return { unit, spelling: letter, rest: text.slice(spoonText.length) };
   }
-  const match = UNIT_WORDS.exec(text);
-  if (!match) {
-    return null;
-  }
-  const [, firstWord, secondWord = ''] = match;
+  const [, firstWord = '', secondWord = ''] = UNIT_WORDS.exec(text) ?? [];
   for (const spelling of [firstWord + secondWord, firstWord]) {
     const unit = findUnit(spelling);
     const rest = text.trimStart().slice(spelling.length);
@@ -101,9 +88,7 @@ export function readCount(text, options) {
     return { quantity, hasMultiplier: true, ...packSize };
   }
   // "2x4" and "8 x 10 frame" are dimensions, but "2 x 9V battery" and "2 × 7 Up" are counts.
-  const isDimension =
-    /^\d/.test(afterSuffix) &&
-    (!suffix.endsWith(' ') || (suffix === ' x ' && /^\d+(?: |$)/.test(afterSuffix)));
+  const isDimension = /^(?: ?[x×*]\d| x \d+(?: |$))/i.test(number.rest);
   const rest = afterSuffix && ` ${afterSuffix}`;
   return isDimension ? null : { quantity, unit: null, hasMultiplier: true, rest };
 }

@@ -3,22 +3,18 @@ import { formatQuantity } from '../money/quantities.js';
 import { matchPhrase, normalizeWord } from './matchWords.js';
 
 const MAX_NUMBER_WORD_COUNT = 12;
+const ARTICLE = /^an?$/;
 const ONES_WORDS = `zero one two three four five six seven eight nine ten eleven twelve thirteen
   fourteen fifteen sixteen seventeen eighteen nineteen`.split(/\s+/);
 const TENS_WORDS = 'twenty thirty forty fifty sixty seventy eighty ninety'.split(' ');
 
 /** Every number below 100, as "twenty-five" and as "twenty five". */
-const CARDINAL_VALUES = new Map([
-  ...ONES_WORDS.map((word, value) => [word, value]),
-  ...TENS_WORDS.flatMap((tens, index) =>
-    ONES_WORDS.slice(0, 10).flatMap((ones, value) =>
-      (value ? [`${tens}-${ones}`, `${tens} ${ones}`] : [tens]).map((phrase) => [
-        phrase,
-        (index + 2) * 10 + value,
-      ]),
-    ),
-  ),
-]);
+export const CARDINAL_VALUES = new Map(ONES_WORDS.map((word, value) => [word, value]));
+for (let value = 20; value < 100; value += 1) {
+  const tens = TENS_WORDS[Math.floor(value / 10) - 2];
+  const phrase = value % 10 === 0 ? tens : `${tens} ${ONES_WORDS[value % 10]}`;
+  CARDINAL_VALUES.set(phrase, value).set(phrase.replace(' ', '-'), value);
+}
 const SCALE_VALUES = new Map(Object.entries({ hundred: 100, thousand: 1000 }));
 /** Phrases that are a whole amount by themselves. */
 const PHRASE_VALUES = new Map(
@@ -34,26 +30,19 @@ const PHRASE_VALUES = new Map(
 
 /* Each reader takes normalized words and an index, and returns `{ value, endIndex }` or null. */
 
-function isArticle(word) {
-  return word === 'a' || word === 'an';
-}
-
 function readValue(words, index, values) {
   const endIndex = index + matchPhrase(words, values, index);
-  return endIndex > index
-    ? { value: values.get(words.slice(index, endIndex).join(' ')), endIndex }
-    : null;
+  const value = values.get(words.slice(index, endIndex).join(' '));
+  return endIndex > index ? { value, endIndex } : null;
 }
 
 /** Reads "25", "a", "twenty five" or "two hundred and fifty". */
 export function readInteger(words, index, maxScale = Infinity) {
-  if (maxScale === Infinity && /^\d{1,4}$/.test(words[index])) {
+  if (/^\d{1,4}$/.test(words[index])) {
     return { value: Number(words[index]), endIndex: index + 1 };
   }
-  const isOne = isArticle(words[index]) && maxScale === Infinity;
-  const number = isOne
-    ? { value: 1, endIndex: index + 1 }
-    : readValue(words, index, CARDINAL_VALUES);
+  const one = ARTICLE.test(words[index]) && maxScale === Infinity;
+  const number = one ? { value: 1, endIndex: index + 1 } : readValue(words, index, CARDINAL_VALUES);
   const scale = SCALE_VALUES.get(words[number?.endIndex]);
   if (!(scale < maxScale)) {
     return number;
@@ -70,7 +59,7 @@ function readNumberPhrase(words, index) {
     return null;
   }
   const articleIndex = number.endIndex + (words[number.endIndex] === 'of' ? 1 : 0);
-  return { ...number, endIndex: articleIndex + (isArticle(words[articleIndex]) ? 1 : 0) };
+  return { ...number, endIndex: articleIndex + (ARTICLE.test(words[articleIndex]) ? 1 : 0) };
 }
 
 /** Reads "and a half" or "point five". */

@@ -27,22 +27,19 @@ export function parseAmount(text, options) {
   if (!count || !isValidQuantity(count.quantity)) {
     return null;
   }
-  const { quantity } = count;
+  const { quantity, unit, hasMultiplier } = count;
   if (count.rest === '') {
-    const isPlainNumber = !count.hasMultiplier && !text.startsWith('(');
-    return { quantity, unit: count.unit, isPlainNumber };
+    return { quantity, unit, isPlainNumber: !hasMultiplier && !text.startsWith('(') };
   }
-  const unitMatch = count.unit === null ? readUnit(count.rest) : null;
+  const unitMatch = unit === null ? readUnit(count.rest) : null;
   // "6 pack" is one pack of six.
   const isPackSize = quantity > 1 && /^(?:pack|pk)$/i.test(unitMatch?.spelling);
-  return unitMatch?.rest === '' && !isPackSize
-    ? { quantity, unit: unitMatch.unit.name, isPlainNumber: false }
-    : null;
+  return unitMatch?.rest === '' && !isPackSize ? { quantity, unit: unitMatch.unit.name } : null;
 }
 
 function isTrailingAmount({ quantity, isPlainNumber }, nameText, amountText) {
   const previousWord = nameText.slice(nameText.lastIndexOf(' ') + 1).toLowerCase();
-  if (LINK_WORDS.has(previousWord)) {
+  if (LINK_WORDS.has(previousWord) || !containsLetterOrEmoji(nameText)) {
     return false;
   }
   if (!isPlainNumber || /[-–—:,=]$/.test(previousWord)) {
@@ -58,19 +55,12 @@ function isTrailingAmount({ quantity, isPlainNumber }, nameText, amountText) {
 
 function splitTrailingAmount(text, options) {
   const words = text.split(' ');
-  for (
-    let index = Math.max(1, words.length - MAX_AMOUNT_WORD_COUNT);
-    index < words.length;
-    index += 1
-  ) {
+  const firstIndex = Math.max(1, words.length - MAX_AMOUNT_WORD_COUNT);
+  for (let index = firstIndex; index < words.length; index += 1) {
     const amountText = words.slice(index).join(' ');
     const amount = parseAmount(amountText, options);
     const nameText = amount && words.slice(0, index).join(' ');
-    if (
-      amount &&
-      isTrailingAmount(amount, nameText, amountText) &&
-      containsLetterOrEmoji(nameText)
-    ) {
+    if (amount && isTrailingAmount(amount, nameText, amountText)) {
       const name = nameText.replace(/(?: [-–—=]|[:,])$/, '');
       return { name, quantity: amount.quantity, unit: amount.unit, notes: [] };
     }
@@ -103,7 +93,7 @@ export function splitAmount(text, options) {
   }
   // A second measure is a pack size or a conversion: "2 milk 1 l", "1 cup milk 250 ml".
   const size = /\p{N}/u.test(amount.name) ? splitTrailingAmount(amount.name, options) : null;
-  return findUnit(size?.unit ?? '')?.isMeasure
+  return findUnit(size?.unit)?.isMeasure
     ? { ...amount, name: size.name, notes: [...amount.notes, formatAmount(size, options)] }
     : amount;
 }

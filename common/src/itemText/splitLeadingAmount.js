@@ -5,35 +5,26 @@ import { MEASURE_ADJECTIVES, SIZE_WORDS } from './descriptionWords.js';
 import { containsLetterOrEmoji, createWordSet, normalizeWord } from './matchWords.js';
 import { isValidQuantity, readCount, readQuantity, readUnit } from './readAmount.js';
 import { convertSpokenNumber, readSpokenFraction } from './readSpokenNumber.js';
-import { getUnitRatio } from './units.js';
+import { findUnit, getUnitRatio } from './units.js';
 
 const MAX_QUALIFIER_COUNT = 6;
 const BRACKETS = /^ ?[([](?:[^()[\]]|\([^()]*\)){0,80}[)\]]/;
+const ADJECTIVE = [...SIZE_WORDS, ...MEASURE_ADJECTIVES].join('|');
+const UNIT_QUALIFIER = new RegExp(`${BRACKETS.source}|^ ?(?:${ADJECTIVE})[.,]?(?= )`, 'i');
 const LENGTH_UNIT = /^[ -]?(?:inch(?:es)?|in\b\.?|cm|mm|["”])(?:[ -](?:thick|long|wide))?/i;
 const MEASURE_SEPARATOR = /^ ?(?:[/|+–-]|or |plus |and ) ?/i;
 const NAME_PREFIX = /^[ ,:–—-]*(?:more )?(?:of |de |di )?(?:an? |the )?/i;
-const YEAR = /^(?:19[5-9]\d|20[1-9]\d) /;
 
 /** A number before one of these words describes the product: "9 volt battery". */
 const ATTRIBUTE_WORDS = createWordSet(`
-  % percent v volt w watt amp mah gb tb mm cm in inch ft foot ply pack pk count ct grain spice seed
+  percent v volt w watt amp mah gb tb mm cm in inch ft foot ply pack pk count ct grain spice seed
   cheese bean berry way day hour minute year person man tier speed gauge grit island piece
 `);
-const NUMBERED_BRAND = /^(?:7 up|3 musketeers|9 lives|5 gum|5 guys|4 loko)\b/i;
+/** A year, a percentage or a brand. */
+const NUMBERED_NAME =
+  /^\d+ %|^(?:20[1-9]\d|19[5-9]\d|409|7 up|3 musketeers|9 lives|5 gum|5 guys|4 loko)\b/i;
 
-/* Each of these takes text and returns the unread text after its match, or null. */
-
-function skipAdjective(text) {
-  const [word] = text.trimStart().split(' ', 1);
-  const isAdjective = [SIZE_WORDS, MEASURE_ADJECTIVES].some((set) => set.has(normalizeWord(word)));
-  return isAdjective ? text.trimStart().slice(word.length) : null;
-}
-
-function skipBrackets(text) {
-  return BRACKETS.test(text) ? text.replace(BRACKETS, '') : null;
-}
-
-/** Skips "2cm", "1-inch", "400g", "14-ounce" or "/7oz". */
+/** Returns the text after "2cm", "1-inch", "400g", "14-ounce" or "/7oz", or null. */
 function skipSize(text, options) {
   const number = readQuantity(text.replace(/^ ?(?:\/|x |by )? ?/, ''), options);
   if (number && LENGTH_UNIT.test(number.rest)) {
@@ -43,11 +34,11 @@ function skipSize(text, options) {
   return unitMatch?.unit.isMeasure ? unitMatch.rest : null;
 }
 
-/** Splits off the words between a number and its unit: "2 [large (14 oz)] cans". */
-function splitQualifiers(text, options, skipWord = skipAdjective) {
+/** Splits off the sizes after a number, and what `pattern` matches: "2 [large (14 oz)] cans". */
+function splitQualifiers(text, pattern, options) {
   let rest = text;
   for (let count = 0; count < MAX_QUALIFIER_COUNT; count += 1) {
-    rest = skipBrackets(rest) ?? skipWord(rest) ?? skipSize(rest, options) ?? rest;
+    rest = pattern.test(rest) ? rest.replace(pattern, '') : (skipSize(rest, options) ?? rest);
   }
   return { note: text.slice(0, text.length - rest.length).replace(/[()[\]]/g, ''), rest };
 }
@@ -64,8 +55,8 @@ function readSecondMeasures(amount, options) {
     const separator = MEASURE_SEPARATOR.exec(rest)?.[0] ?? '';
     const number = readQuantity(rest.slice(separator.length).trimStart(), options);
     const unitMatch = number && readUnit(number.rest);
-    const nextRest = unitMatch?.rest ?? skipBrackets(rest);
-    if (nextRest === null || !containsLetterOrEmoji(nextRest)) {
+    const nextRest = unitMatch?.rest ?? rest.replace(BRACKETS, '');
+    if (nextRest === rest || !containsLetterOrEmoji(nextRest)) {
       break;
     }
     isConversion ||= separator !== '' && !/plus|\+|and/i.test(separator);
@@ -97,7 +88,7 @@ function readUnitBeforeName(text, quantity) {
 }
 
 function readUnitAmount(count, options) {
-  const { note, rest: unitText } = splitQualifiers(count.rest, options);
+  const { note, rest: unitText } = splitQualifiers(count.rest, UNIT_QUALIFIER, options);
   const unitMatch = readUnitBeforeName(unitText, count.quantity ?? (note ? 1 : null));
   if (!unitMatch) {
     return null;
@@ -105,15 +96,10 @@ function readUnitAmount(count, options) {
   // "A kilo and a half".
   const words = unitMatch.rest.trimStart().split(' ');
   const fraction = readSpokenFraction(words.map(normalizeWord), 0);
-  const amount = readSecondMeasures(
-    {
-      quantity: addQuantities(count.quantity ?? 1, fraction?.value ?? 0),
-      unit: unitMatch.unit.name,
-      notes: [note, count.unit],
-      rest: fraction ? ` ${words.slice(fraction.endIndex).join(' ')}` : unitMatch.rest,
-    },
-    options,
-  );
+  const quantity = addQuantities(count.quantity ?? 1, fraction?.value ?? 0);
+  const rest = fraction ? ` ${words.slice(fraction.endIndex).join(' ')}` : unitMatch.rest;
+  const unit = unitMatch.unit.name;
+  const amount = readSecondMeasures({ quantity, unit, notes: [note, count.unit], rest }, options);
   // "6 pack of beer" is one pack of six.
   if (unitMatch.spelling.toLowerCase() === 'pack' && amount.quantity > 1) {
     return { ...amount, quantity: 1, notes: [`${amount.quantity} pack`] };
@@ -129,18 +115,15 @@ function readUnitAmount(count, options) {
 
 function isAttributeNumber(text, count) {
   const [firstWord, nextWord] = count.rest.trim().toLowerCase().split(' ', 2);
-  const isAttribute =
-    ATTRIBUTE_WORDS.has(firstWord) &&
-    nextWord !== undefined &&
-    (firstWord === '%' || !findCatalogEntry(count.rest));
-  return isAttribute || YEAR.test(text) || NUMBERED_BRAND.test(text);
+  const isAttribute = ATTRIBUTE_WORDS.has(firstWord) && nextWord && !findCatalogEntry(count.rest);
+  return isAttribute || NUMBERED_NAME.test(text);
 }
 
 function readPlainCount(text, count, options) {
   if (!/^[ (]/.test(count.rest) || (!count.hasMultiplier && isAttributeNumber(text, count))) {
     return null;
   }
-  const { note, rest } = splitQualifiers(count.rest, options, () => null);
+  const { note, rest } = splitQualifiers(count.rest, BRACKETS, options);
   return { quantity: count.quantity, unit: count.unit, notes: [note], rest };
 }
 
@@ -156,14 +139,10 @@ export function splitLeadingAmount(text, options) {
     count && !isLength
       ? (readUnitAmount(count, options) ?? readPlainCount(digitText, count, options))
       : readUnitAmount({ quantity: null, unit: null, rest: digitText }, options);
-  // "500 g" has no name, and "7 rolls" has no unit.
-  const nameUnit = amount && readUnit(amount.rest);
-  const isOnlyMeasure =
-    nameUnit?.rest === '' && nameUnit.unit.isMeasure && !nameUnit.unit.isPortion;
-  if (!amount || isOnlyMeasure || !isValidQuantity(amount.quantity)) {
-    return null;
-  }
-  const { rest, ...fields } = amount;
+  const { rest = '', ...fields } = amount ?? {};
   const name = rest.replace(NAME_PREFIX, '');
-  return containsLetterOrEmoji(name) ? { name, ...fields } : null;
+  // "500 g" has no name, and "7 rolls" and "20 cups" have no unit.
+  const isMeasure = findUnit(name)?.isMeasure && !findUnit(name).isPortion;
+  const isName = containsLetterOrEmoji(name) && !isMeasure;
+  return isName && isValidQuantity(fields.quantity) ? { name, ...fields } : null;
 }

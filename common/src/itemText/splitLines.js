@@ -1,10 +1,8 @@
 import { findCatalogEntry } from '../catalog/catalogEntries.js';
 import { LIMITS } from '../limits.js';
 import { getListTraits } from '../listTraits.js';
-import { NOTE_PREFIXES, isModifierText } from './descriptionWords.js';
-import { containsLetterOrEmoji, matchPhrase, splitNormalizedWords } from './matchWords.js';
-import { parseAmount } from './splitAmount.js';
-import { splitPrice } from './splitPrice.js';
+import { containsLetterOrEmoji } from './matchWords.js';
+import { readPart } from './splitPhrases.js';
 
 const LINE_END = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 /** Control characters except the tab, and format characters that no writing system requires. */
@@ -41,30 +39,17 @@ export function splitMarker(line) {
     : { marker, text };
 }
 
-/** Returns whether the text after a colon describes the item before it: "Milk: 2", "Hat: for sun". */
-function isRemark(label, content, options) {
-  const [firstPart] = (splitPrice(`- ${content}`, options)?.rest ?? content)
-    .replace(/^- /, '')
-    .split(/, | \(/, 1);
-  const words = splitNormalizedWords(firstPart);
-  const isProduct = findCatalogEntry(firstPart) || findCatalogEntry(words.at(-1) ?? '');
-  return (
-    !containsLetterOrEmoji(firstPart) ||
-    parseAmount(firstPart, options) !== null ||
-    isModifierText(firstPart) ||
-    matchPhrase(words, NOTE_PREFIXES) > 0 ||
-    (findCatalogEntry(label) !== null && !/^\d/.test(content) && !isProduct)
-  );
-}
-
 /** Splits the person, bag or aisle from "Mia: 2 swimsuits". Returns `{ label, text }`. */
 export function splitLabel(line, options) {
   const [, label, content = ''] = LABELED_TEXT.exec(line) ?? [];
-  const isLabel =
-    label !== undefined &&
-    containsLetterOrEmoji(label) &&
-    (content === '' || !isRemark(label, content, options));
-  return isLabel ? { label, text: content } : { label: null, text: line };
+  if (!label || !containsLetterOrEmoji(label)) {
+    return { label: null, text: line };
+  }
+  // The text after the colon can describe an item: "Milk: 2", "Hat: for sun", "Tea: the big box".
+  const part = readPart(content.split(/, | \(/, 1)[0], options);
+  const isOtherItem = part.amount || part.endsWithProduct || !findCatalogEntry(label);
+  const isRemark = content !== '' && (part.isRemark || !isOtherItem);
+  return isRemark ? { label: null, text: line } : { label, text: content };
 }
 
 /** Returns `label` as the section of an item, or null when the list type has no sections. */

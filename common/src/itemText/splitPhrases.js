@@ -26,8 +26,6 @@ const NOTE_STARTS = createWordSet(`
   any as additional depending each either enough including left less more no not of only over out per
   unless until use very when which reserve save discard remove keep whatever whichever just
 `);
-/** These also start the name of a product: "no sugar yogurt". */
-const QUALIFIER_STARTS = createWordSet('no on over very out less');
 /** A part that contains one of these words is a note: "shrimp, shells removed". */
 const NOTE_WORDS = createWordSet(`
   attached discarded intact kept lengthwise crosswise only optional removed reserved taste
@@ -56,47 +54,37 @@ function splitAtSeparators(text) {
 function isAmountText(text, options) {
   const rest = (splitPrice(`- ${text}`, options)?.rest ?? text).replace(/^- | \([^()]*\)$/g, '');
   const amount = parseAmount(rest, options);
-  const unit = findUnit(amount?.unit ?? '');
-  return amount
-    ? !unit || unit.isMeasure || !findCatalogEntry(unit.plural)
-    : !containsLetterOrEmoji(rest);
+  const unit = findUnit(amount?.unit);
+  const isProduct = unit && !unit.isMeasure && findCatalogEntry(unit.plural);
+  return amount ? !isProduct : !containsLetterOrEmoji(rest);
 }
 
-function readPart(text, options) {
+/** Returns the traits of the text after a comma or a colon. With `isRemark`, it names no item. */
+export function readPart(text, options) {
   const words = splitNormalizedWords(text.split('(', 1)[0]);
   if (!/^\p{N}/u.test(text) && findCatalogEntry(words.join(' '))) {
-    return { text, words, isInCatalog: true };
+    return { text, words, isInCatalog: true, endsWithProduct: true };
   }
   const amount = splitLeadingAmount(text, options);
-  const isDescription = isModifierText(amount?.name ?? text);
-  return {
-    text,
-    words,
-    isAmount: isAmountText(text, options),
-    isDescription,
-    hasAmount: amount !== null,
-  };
+  const isAmount = isAmountText(text, options);
+  const isNameMissing = isAmount || isModifierText(amount?.name ?? text);
+  const isRemark = isNameMissing || matchPhrase(words, NOTE_PREFIXES) > 0;
+  const endsWithProduct = !isModifier(words.at(-1)) && findCatalogEntry(words.at(-1) ?? '');
+  return { text, words, amount, isAmount, isNameMissing, isRemark, endsWithProduct };
 }
 
 /** Returns whether a part after a comma describes the item before it. */
-function isNote({ words, isInCatalog, isAmount, isDescription, hasAmount }, followsAmount) {
-  if (isInCatalog || isAmount || isDescription || words.length === 0) {
+function isNote({ words, isInCatalog, isRemark, amount, endsWithProduct }, followsAmount) {
+  if (isInCatalog || isRemark || words.length === 0) {
     return !isInCatalog;
   }
-  const endsWithProduct = !isModifier(words.at(-1)) && findCatalogEntry(words.at(-1)) !== null;
-  if (QUALIFIER_STARTS.has(words[0]) && endsWithProduct && !words.includes('the')) {
-    return findCatalogEntry(words.slice(1).join(' ')) !== null;
-  }
-  if (
-    NOTE_STARTS.has(words[0]) ||
-    NOTE_PREPOSITIONS.has(words[0]) ||
-    matchPhrase(words, NOTE_PREFIXES)
-  ) {
-    return true;
+  if (NOTE_STARTS.has(words[0]) || NOTE_PREPOSITIONS.has(words[0])) {
+    // "No sugar yogurt" is a product, and "no nuts" is a note.
+    return !(words[0] === 'no' && words.length > 2 && endsWithProduct);
   }
   const hasLink = words.some((word) => word === 'and' || word === 'into');
-  if (hasAmount || (endsWithProduct && !hasLink)) {
-    return hasAmount && words.includes('each');
+  if (amount || (endsWithProduct && !hasLink)) {
+    return amount && words.includes('each');
   }
   // After "milk", "sliced kabanos" is an unknown product. After "2 leeks" it would be a preparation.
   const startsWithPreparation =
@@ -124,16 +112,16 @@ export function splitPhrases(text, { isIngredient, ...options }) {
     const phrase = phrases.at(-1);
     const followsAmount = parts[index - 1]?.isAmount;
     const isUnit = followsAmount && findUnit(part.text)?.isMeasure;
-    const isExample = phrase?.hasExamples && !part.hasAmount;
-    const isRemark = isUnit || isExample || (isIngredient && !part.isInCatalog);
-    if (phrase && (phrase.isNameMissing || isRemark || isNote(part, phrase.hasAmount))) {
+    const isExample = phrase?.hasExamples && !part.amount;
+    const isContinuation = isUnit || isExample || (isIngredient && !part.isInCatalog);
+    if (phrase && (phrase.isNameMissing || isContinuation || isNote(part, phrase.amount))) {
       // Cells such as "flour,500,g" and "2,milk" join without their comma.
       phrase.text += (isUnit || (phrase.isNameMissing && followsAmount) ? ' ' : ', ') + part.text;
-      phrase.isNameMissing &&= isUnit || part.isDescription;
+      phrase.isNameMissing &&= isUnit || (part.isNameMissing && !part.isAmount);
       phrase.hasExamples = isExample || EXAMPLE_START.test(part.text);
     } else {
       // "2 lb boneless" has no name until ", skinless chicken" follows.
-      phrases.push({ ...part, isNameMissing: part.isDescription || part.isAmount });
+      phrases.push({ ...part });
     }
   }
   return phrases.map((phrase) => phrase.text);

@@ -15,7 +15,8 @@ const SYMBOL_BEFORE = /(?:(?:\b[A-Z]{1,3})?\p{Sc}|(?<![\p{L}'’])\p{L}{1,3}\.?)
 const SYMBOL_AFTER = /^ ?(?:\p{Sc}[A-Z]{0,2}|\p{L}{1,7}\.?)(?![\p{L}\p{Nd}])/u;
 /** "99¢", "99p" and "99c". One digit before "c" is a count of cups. */
 const CENTS = /^(?:\d\d?¢|\d\d[cp](?!\p{L}))/u;
-const CONNECTOR = /(?:(?:^| |(?<=\())(?:at|for|about|around|costs?|[-–—~·])|[,:=]| ?@)(?: ?@)? ?$/i;
+const CONNECTOR =
+  /(?:(?:^| |(?<=\())(?:at|for|about|around|costs?|à|je|[-–—~·])|[,:=]| ?@)(?: ?@)? ?$/i;
 const BASIS_SUFFIX =
   /^(?:[ /](each|ea\.?|apiece|a piece)| (in total|total|for all|for both)|(?: per | an? | ?\/ ?)(\p{L}+))(?!\p{L})/iu;
 /** What can follow a price that has no sign: the end of the text, or a remark. */
@@ -26,11 +27,9 @@ const FACE_VALUE_NOUN = /^ (?:\S+ )?(?:gift|voucher|bill|note|coin|credit|top)/i
 /** Reads "each", "total" or "per kg". Returns `{ length, priceBasis, priceUnit }` or null. */
 function readBasis(text) {
   const [match, , total, unitText] = BASIS_SUFFIX.exec(text) ?? [];
-  const priceUnit = findUnit(unitText ?? '')?.name ?? null;
-  if (!match || (unitText && !priceUnit)) {
-    return null;
-  }
-  return { length: match.length, priceBasis: total ? 'total' : 'unit', priceUnit };
+  const priceUnit = findUnit(unitText)?.name ?? null;
+  const isBasis = match && (!unitText || priceUnit);
+  return isBasis ? { length: match.length, priceBasis: total ? 'total' : 'unit', priceUnit } : null;
 }
 
 function isSymbol(text, options) {
@@ -46,10 +45,10 @@ function readMoney(text, { 0: number, index }, options) {
     return { start: index, end: index + cents.length, symbol: '¢', unitPriceMinor };
   }
   const end = index + number.length;
-  const [before, after] = [
-    SYMBOL_BEFORE.exec(text.slice(0, index)),
-    SYMBOL_AFTER.exec(text.slice(end)),
-  ].map((match) => (match && isSymbol(match[0], options) ? match[0] : ''));
+  const matches = [SYMBOL_BEFORE.exec(text.slice(0, index)), SYMBOL_AFTER.exec(text.slice(end))];
+  const [before, after] = matches.map((match) =>
+    match && isSymbol(match[0], options) ? match[0] : '',
+  );
   const unitPriceMinor = parseMoney(number, options);
   return before
     ? { start: index - before.length, end, symbol: before, unitPriceMinor }
@@ -64,7 +63,7 @@ function isUnmarkedPrice(number, textBefore, { currency = 'USD' }) {
       ? Number(number) >= MIN_UNMARKED_INTEGER_PRICE
       : /[.,](\d+)$/.exec(number)?.[1].length === decimals;
   const previousWord = /(\S+) $/.exec(textBefore)?.[1].toLowerCase();
-  return isMoneyFormat && previousWord !== undefined && !LABEL_WORDS.has(previousWord);
+  return isMoneyFormat && previousWord && !LABEL_WORDS.has(previousWord);
 }
 
 function readPrice(text, numberMatch, options) {
@@ -74,12 +73,9 @@ function readPrice(text, numberMatch, options) {
   const connector = CONNECTOR.exec(before)?.[0] ?? '';
   const hasAtSign = connector.includes('@');
   const hasSign = /\p{Sc}/u.test(symbol) && !FACE_VALUE_NOUN.test(after);
+  const isMarked = symbol !== '' || hasAtSign || basis?.priceBasis === 'total';
   const isAtEnd =
-    PRICE_END.test(after) &&
-    (symbol !== '' ||
-      hasAtSign ||
-      basis?.priceBasis === 'total' ||
-      isUnmarkedPrice(numberMatch[0], before, options));
+    PRICE_END.test(after) && (isMarked || isUnmarkedPrice(numberMatch[0], before, options));
   if (!(hasSign || isAtEnd) || unitPriceMinor === null || unitPriceMinor > LIMITS.amountMinor) {
     return null;
   }

@@ -3,10 +3,9 @@ import { normalizeWhitespace } from '../normalizeName.js';
 import { listPluralForms } from '../plurals.js';
 import { COUNT_UNITS, FREQUENT_UNIT_WORDS, LARGE_MEASURES, SMALL_MEASURES } from './unitData.js';
 
-function parseUnitLine(line) {
-  const [spellingText, tagText = ''] = line.trim().split(' | ');
+function parseUnitLine(line, tableTraits) {
+  const [spellingText, tags = ''] = line.trim().split(' | ');
   const spellings = spellingText.split(', ');
-  const tags = tagText.split(' ');
   return {
     name: spellings[0],
     plural: spellings[1],
@@ -16,17 +15,14 @@ function parseUnitLine(line) {
     isPortion: tags.includes('portion'),
     isStandalone: tags.includes('standalone'),
     canFollowName: tags.includes('trailing'),
+    ...tableTraits,
   };
 }
 
-function parseUnitTable(table, { isMeasure, priceBasis }) {
-  return table
-    .trim()
-    .split('\n')
-    .flatMap((line) => {
-      const unit = { ...parseUnitLine(line), isMeasure, priceBasis };
-      return unit.spellings.map((spelling) => [spelling, unit]);
-    });
+function parseUnitTable(table, tableTraits) {
+  const lines = table.trim().split('\n');
+  const units = lines.map((line) => parseUnitLine(line, tableTraits));
+  return units.flatMap((unit) => unit.spellings.map((spelling) => [spelling, unit]));
 }
 
 const UNITS_BY_SPELLING = new Map([
@@ -48,9 +44,9 @@ export function getUnitRatio(unit, otherUnit) {
   return sizes ? sizes.get(unit) / sizes.get(otherUnit) : null;
 }
 
-/** Returns the result of `parseUnitLine` with `{ isMeasure, priceBasis }` for `spelling`, or null. */
+/** Returns the result of `parseUnitLine` for `spelling`, which may be null, or null. */
 export function findUnit(spelling) {
-  return UNITS_BY_SPELLING.get(spelling.toLowerCase().replaceAll('.', '')) ?? null;
+  return UNITS_BY_SPELLING.get(spelling?.toLowerCase().replaceAll('.', '')) ?? null;
 }
 
 /** Returns `{ spokenSingular, spokenPlural, spellings }` for each of FREQUENT_UNIT_WORDS. */

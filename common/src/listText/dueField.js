@@ -21,11 +21,10 @@ export function formatDueField(item) {
 
 /** Returns the fields in a text from `formatDueField`, or null for any other text. */
 export function parseDueField(field) {
-  const match = DUE_FIELD.exec(field);
-  if (!match) {
+  const [, date, time, interval = 1, unit, day] = DUE_FIELD.exec(field) ?? [];
+  if (!date) {
     return null;
   }
-  const [, date, time, interval = 1, unit, day] = match;
   const result = dueSchema.safeParse({
     dueDate: date,
     ...(time && { dueTime: time }),

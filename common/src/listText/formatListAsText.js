@@ -1,3 +1,4 @@
+import { splitLines } from '../itemText/splitLines.js';
 import { groupByCategory } from '../lists/groupItems.js';
 import { groupBySection } from '../lists/sections.js';
 import { getListTraits } from '../listTraits.js';
@@ -10,8 +11,7 @@ const NOTE_INDENT = '    ';
 
 function formatItem(item, options) {
   const marker = item.checked ? CHECKED_MARKER : OPEN_MARKER;
-  const noteLines = (item.note ?? '')
-    .split(/[\n\r\u2028\u2029]/)
+  const noteLines = splitLines(item.note ?? '')
     .map(normalizeWhitespace)
     .filter((noteLine) => noteLine !== '')
     .map((noteLine) => `${NOTE_INDENT}${NOTE_MARKER} ${noteLine}`);
@@ -19,17 +19,15 @@ function formatItem(item, options) {
 }
 
 /** Returns a Map from category label to items, in aisle order. Without aisles the label is null. */
-function groupByCategoryLabel({ list, items, getCategoryLabel }) {
+function groupByCategoryLabel(items, { list, getCategoryLabel }) {
   if (!getListTraits(list.type).hasAisles) {
-    return new Map(items.length > 0 ? [[null, items]] : []);
+    return new Map([[null, items]]);
   }
-  const sections = groupByCategory(items, {
-    getCategory: (item) => ({
-      id: item.categoryId,
-      label: getCategoryLabel(item.categoryId, item),
-    }),
-    categoryOrder: list.categoryOrder,
+  const getCategory = (item) => ({
+    id: item.categoryId,
+    label: getCategoryLabel(item.categoryId, item),
   });
+  const sections = groupByCategory(items, { getCategory, categoryOrder: list.categoryOrder });
   const groups = new Map();
   for (const section of sections) {
     groups.set(section.label, [...(groups.get(section.label) ?? []), ...section.items]);
@@ -38,9 +36,8 @@ function groupByCategoryLabel({ list, items, getCategoryLabel }) {
 }
 
 function formatBlock(heading, items, options) {
-  const openItems = items.filter((item) => !item.checked);
-  const checkedItems = items.filter((item) => item.checked);
-  const itemTexts = [...openItems, ...checkedItems].map((item) => formatItem(item, options));
+  const sortedItems = [...items].sort((first, second) => !second.checked - !first.checked);
+  const itemTexts = sortedItems.map((item) => formatItem(item, options));
   return [heading, ...itemTexts].filter(Boolean).join('\n');
 }
 
@@ -51,22 +48,15 @@ function formatBlock(heading, items, options) {
  * `getCategoryLabel(categoryId, item)` returns a heading; `item` is one item of that category.
  */
 export function formatListAsText({ list, items, getCategoryLabel, locale }) {
-  const options = {
-    currency: list.currency,
-    locale,
-    hasDueDates: getListTraits(list.type).hasDueDates,
-  };
+  const { hasDueDates } = getListTraits(list.type);
+  const options = { currency: list.currency, locale, hasDueDates };
   const sections = groupBySection(items, list.sectionOrder);
-  const groups = [
-    ...groupByCategoryLabel({
-      list,
-      items: sections.find(({ name }) => name === null)?.items ?? [],
-      getCategoryLabel,
-    }),
-    ...sections
-      .filter((section) => section.name !== null && section.items.length > 0)
-      .map((section) => [`${section.name}:`, section.items]),
-  ];
-  const blocks = groups.map(([heading, groupItems]) => formatBlock(heading, groupItems, options));
+  const otherItems = sections.find(({ name }) => name === null)?.items ?? [];
+  const blocks = [
+    ...groupByCategoryLabel(otherItems, { list, getCategoryLabel }),
+    ...sections.filter(({ name }) => name).map((section) => [`${section.name}:`, section.items]),
+  ]
+    .filter(([, groupItems]) => groupItems.length > 0)
+    .map(([heading, groupItems]) => formatBlock(heading, groupItems, options));
   return [list.name, ...blocks].join('\n\n');
 }

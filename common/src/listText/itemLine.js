@@ -39,17 +39,11 @@ export function formatItemLine(item, options) {
   // A reader in another locale or currency can take any digits for an amount or a price.
   const isAmbiguous = /[·\p{N}]/u.test(name) || parseItemText(name, options).name !== name;
   const hasDatePhrase = options.hasDueDates && splitDuePhrase(name, options) !== null;
-  const fields = [name];
-  if (item.quantity !== 1 || item.unit || isAmbiguous || hasDatePhrase) {
-    fields.push(formatAmount(item, options));
-  }
-  if (typeof item.unitPriceMinor === 'number') {
-    fields.push(formatPrice(item, options));
-  }
-  if (item.dueDate) {
-    fields.push(formatDueField(item));
-  }
-  return fields.join(FIELD_SEPARATOR);
+  const hasAmount = item.quantity !== 1 || item.unit || isAmbiguous || hasDatePhrase;
+  const amount = hasAmount && formatAmount(item, options);
+  const price = typeof item.unitPriceMinor === 'number' && formatPrice(item, options);
+  const due = item.dueDate && formatDueField(item);
+  return [name, amount, price, due].filter(Boolean).join(FIELD_SEPARATOR);
 }
 
 /** The sender's locale is not known, but `formatMoney` writes all the decimals of the currency. */
@@ -79,11 +73,8 @@ function parseAmountField(field) {
   const match = AMOUNT_FIELD.exec(field);
   // `formatAmount` groups no digits, so a comma is the decimal mark of the sender's locale.
   const quantity = match && parseQuantity(match[1].replace(',', '.'), { locale: 'en' });
-  if (!isValidQuantity(quantity)) {
-    return null;
-  }
-  const unit = normalizeUnit(match[2]);
-  return unit?.length > LIMITS.unitLength ? null : { quantity, unit };
+  const unit = normalizeUnit(match?.[2]);
+  return !isValidQuantity(quantity) || unit?.length > LIMITS.unitLength ? null : { quantity, unit };
 }
 
 /**
@@ -92,19 +83,16 @@ function parseAmountField(field) {
  */
 export function parseItemLine(line, options) {
   const fields = normalizeWhitespace(line).split(FIELD_SEPARATOR);
-  const due = fields.length > 1 ? parseDueField(fields.at(-1)) : null;
-  if (due) {
-    fields.pop();
-  }
-  const price = fields.length > 1 ? parsePriceField(fields.at(-1), options) : null;
-  if (price) {
-    fields.pop();
-  }
-  const amount = fields.length > 1 ? parseAmountField(fields.at(-1)) : null;
+  const popField = (parseField) => {
+    const value = fields.length > 1 ? parseField(fields.at(-1), options) : null;
+    fields.length -= value ? 1 : 0;
+    return value;
+  };
+  const [due, price, amount] = [parseDueField, parsePriceField, parseAmountField].map(popField);
+  const name = fields.join(FIELD_SEPARATOR);
   if (!amount) {
-    return { ...parseItemText(fields.join(FIELD_SEPARATOR), options), ...price, ...due };
+    return { ...parseItemText(name, options), ...price, ...due };
   }
-  const name = fields.slice(0, -1).join(FIELD_SEPARATOR);
   const priceBasis = getDefaultPriceBasis(amount.unit);
   return { name, ...amount, hasAmount: true, unitPriceMinor: null, priceBasis, ...price, ...due };
 }

@@ -2,16 +2,8 @@ import { LIMITS, trimPunctuation } from '@tallybag/common';
 
 import { categorizeName } from '../categories/categorizeName.js';
 
-const OPTIONAL_FIELDS = [
-  'section',
-  'dueDate',
-  'dueTime',
-  'repeat',
-  'repeatDay',
-  'recipeTitle',
-  'foreignPrice',
-  'skipReason',
-];
+const DUE_FIELDS = ['dueDate', 'dueTime', 'repeat', 'repeatDay'];
+const OPTIONAL_FIELDS = ['section', ...DUE_FIELDS, 'recipeTitle', 'foreignPrice'];
 const ELLIPSIS = '…';
 /** Below the threshold at which Review marks a row. */
 const UNCERTAIN_CONFIDENCE = 0.3;
@@ -42,24 +34,20 @@ export function createEntries(item, options) {
   const noteText = [name.overflow, item.note].filter(Boolean).join(', ');
   const note = splitAtLimit(noteText, LIMITS.noteLength);
 
-  const entry = { name: name.head, quantity, unit, categoryId: categorizeName(name.head, options) };
-  if (note.head) {
-    entry.note = note.head;
-  }
-  if (unitPriceMinor !== null) {
-    Object.assign(entry, { unitPriceMinor, priceBasis });
-  }
-  for (const field of OPTIONAL_FIELDS.filter((candidate) => item[candidate])) {
-    entry[field] = item[field];
-  }
-  if (item.skipReason) {
-    entry.isSkipped = true;
-  } else if (name.overflow || note.overflow) {
-    entry.confidence = UNCERTAIN_CONFIDENCE;
-  }
-  if (!note.overflow) {
-    return [entry];
-  }
-  const skipReason = item.skipReason ?? 'other';
-  return [entry, ...createEntries({ name: note.overflow, skipReason }, options)];
+  const entry = {
+    name: name.head,
+    quantity,
+    unit,
+    categoryId: categorizeName(name.head, options),
+    ...(note.head && { note: note.head }),
+    ...(unitPriceMinor !== null && { unitPriceMinor, priceBasis }),
+    ...Object.fromEntries(
+      OPTIONAL_FIELDS.filter((key) => item[key]).map((key) => [key, item[key]]),
+    ),
+    ...(item.skipReason && { skipReason: item.skipReason, isSkipped: true }),
+    ...(!item.skipReason &&
+      (name.overflow || note.overflow) && { confidence: UNCERTAIN_CONFIDENCE }),
+  };
+  const overflowItem = { name: note.overflow, skipReason: item.skipReason || 'other' };
+  return note.overflow ? [entry, ...createEntries(overflowItem, options)] : [entry];
 }

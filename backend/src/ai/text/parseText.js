@@ -4,6 +4,8 @@ import {
   getProductKey,
   getSection,
   parseItemLine,
+  splitDatedParts,
+  splitDuePhrase,
 } from '@tallybag/common';
 
 import { createEntries, createSkippedItem } from './createEntries.js';
@@ -16,18 +18,17 @@ import {
   readLineItems,
   readLineTasks,
 } from './lines/readLineItems.js';
-import { readDatedItems } from './lines/readDatedItems.js';
 import { readLines } from './lines/readLines.js';
 import { readRequest } from './requests/readRequest.js';
 
-/** Returns whether the line at `index` is in a chat, follows small talk or is among sentences. */
+const REPLACED_NAME = /^(?:instead of|not) (?:the )?(.+)/i;
+
+/** Returns whether the line at `index` is in a chat, is a full sentence or is among talk. */
 function isInMessage(lines, index) {
-  const isTalk = (line) =>
-    !line || line.kind === 'other' || ['prose', 'request'].includes(line.role);
-  const previous = lines[index - 1];
-  const request = previous?.role === 'request' && readRequest(previous.text);
-  const isAmongTalk = lines.length > 1 && isTalk(previous) && isTalk(lines[index + 1]);
-  return lines[index].isChat || (isAmongTalk && request?.text !== '');
+  const isTalk = (line) => !line || line.kind === 'other' || /prose|request/.test(line.role);
+  const isAmongTalk = isTalk(lines[index - 1]) && isTalk(lines[index + 1]);
+  const isSentence = /^\p{Lu}\S*(?: \S+){3,}[.!]$/u.test(lines[index].text);
+  return lines[index].isChat || (lines.length > 1 && (isAmongTalk || isSentence));
 }
 
 function readItemLine(line, context, options) {
@@ -37,6 +38,21 @@ function readItemLine(line, context, options) {
   return getListTraits(options.listType).hasAmounts
     ? readLineItems(line, context, options)
     : readLineTasks(line);
+}
+
+/** Returns the items of `line` with the due dates that its text gives. */
+function readDatedItems(line, context, options) {
+  if (!getListTraits(options.listType).hasAmounts) {
+    return readItemLine(line, context, options).map((task) => {
+      const dated = !task.skipReason && splitDuePhrase(task.name, options);
+      return dated ? { ...task, name: dated.text, ...dated.due } : task;
+    });
+  }
+  // The date goes first, since its numbers would be read as an amount or a price.
+  const items = splitDatedParts(line.text, options).flatMap(({ text, due }) =>
+    readItemLine({ ...line, text }, context, options).map((item) => ({ ...item, ...due })),
+  );
+  return items.every((item) => item.skipReason) ? readItemLine(line, context, options) : items;
 }
 
 function readLine(lines, index, options) {
@@ -52,7 +68,10 @@ function readLine(lines, index, options) {
   }
   const isTranscript = lines.length === 1 && /^\p{Ll}/u.test(line.text);
   const context = { isTranscript, isInMessage: isInMessage(lines, index) };
-  return readDatedItems(line, (itemLine) => readItemLine(itemLine, context, options), options);
+  // Without `options.now`, the client cannot store a date. An exported line has it in a field.
+  const readsDates =
+    getListTraits(options.listType).hasDueDates && options.now && !line.text.includes(' · ');
+  return (readsDates ? readDatedItems : readItemLine)(line, context, options);
 }
 
 /** Returns the `{ label, isDeclining, indent }` of the heading that `line` is under, or null. */
@@ -64,9 +83,9 @@ function getHeading(line, heading, previousLine) {
     return { label, isDeclining, indent: line.marker === 'bullet' ? line.indent : -1 };
   }
   const startsOtherBlock = line.startsBlock && previousLine?.kind !== 'heading';
-  return line.indent <= heading?.indent || (heading?.isDeclining && startsOtherBlock)
-    ? null
-    : heading;
+  const isAfterHeading =
+    line.indent <= heading?.indent || (heading?.isDeclining && startsOtherBlock);
+  return isAfterHeading ? null : heading;
 }
 
 /** Returns the items of all lines, each with the section and state that its position gives it. */
@@ -90,14 +109,19 @@ function readItems(lines, options) {
   return items.filter((item) => containsLetterOrEmoji(item.name));
 }
 
-/** "Forget the eggs" and "make that 12 eggs" decline the eggs that the text asked for before. */
+/**
+ * Applies what a later item says about an earlier one. "Forget the eggs", "make that 12 eggs" and
+ * "tofu instead of eggs" decline the eggs. "The eggs went off. Get some" selects them.
+ */
 function applyCorrections(items) {
   const declinedKeys = new Set();
-  for (const item of items.toReversed()) {
+  for (const [index, item] of [...items.entries()].reverse()) {
     const key = getProductKey(item.name);
-    item.skipReason ||= declinedKeys.has(key) && 'declined';
-    if (item.skipReason === 'declined' || item.isCorrection) {
-      declinedKeys.add(key);
+    const isRequested = item.isMentioned && items[index + 1]?.isReference;
+    item.skipReason = isRequested ? null : item.skipReason || (declinedKeys.has(key) && 'declined');
+    const replacedName = REPLACED_NAME.exec(item.note)?.[1];
+    if (item.skipReason === 'declined' || item.isCorrection || replacedName) {
+      declinedKeys.add(replacedName ? getProductKey(replacedName) : key);
     }
   }
   return items;
@@ -115,8 +139,6 @@ export function parseText(text, options = {}) {
     readExportedList(validText, options) ??
     applyCorrections(readItems(classifyLines(readLines(validText, options), options), options));
   const isIncluded = ({ skipReason }) => options.includeSkipped || !skipReason;
-  return items
-    .filter(isIncluded)
-    .flatMap((item) => createEntries(item, options))
-    .filter(isIncluded);
+  const entries = items.filter(isIncluded).flatMap((item) => createEntries(item, options));
+  return entries.filter(isIncluded);
 }

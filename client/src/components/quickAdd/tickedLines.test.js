@@ -23,7 +23,7 @@ test('a tap on a ticked line adds it with the others', async () => {
   const app = await renderList({});
   await typeText('Add an item', PASTED_TEXT);
 
-  await pressControl(/^Add jam, .*Already ticked/);
+  await pressControl('Add jam, Pantry, Already ticked. Tap to add it anyway.');
 
   await screen.findByText('Added 3 items');
   expect(await listNames(app)).toEqual(['jam', 'rice', 'tea']);

@@ -7,6 +7,7 @@ import { COOKING_VERBS } from '../words/headingWords.js';
 const MAX_ITEM_WORD_COUNT = 8;
 const MIN_STAPLE_POPULARITY = 0.7;
 const METHOD_ROLES = ['methodHeading', 'appendixHeading', 'step'];
+const NOT_A_TITLE = /^\p{N}|^(?:by|for) |: |[,?>›»|]/iu;
 const INLINE_INGREDIENTS = /^[^:]*: (.+,.+)$/;
 
 function hasCookingMeasure({ text }) {
@@ -18,21 +19,17 @@ function endsIngredients({ kind, role, marker }) {
   return kind !== null || isMethod || role === 'ingredientHeading' || role === 'request';
 }
 
-/** Without a method, the ingredients end with the last block that has spoons or cups. */
+/** Without a method, the ingredients end before a block that starts with no amount or "For". */
 function sliceIngredients(lines, startIndex) {
   const rest = lines.slice(startIndex);
   const length = rest.findIndex(endsIngredients);
   const run = length < 0 ? rest : rest.slice(0, length);
-  if (METHOD_ROLES.includes(rest[length]?.role) || run.every((line) => line.startsBlock)) {
-    return run;
-  }
-  const lastIndex = Math.max(
-    run.findIndex(({ role }) => role === 'product'),
-    run.findLastIndex(hasCookingMeasure),
-  );
   const startsOtherBlock = (line, index) =>
-    index > lastIndex && line.startsBlock && !/^for /i.test(line.text);
-  return run.slice(0, run.some(startsOtherBlock) ? run.findIndex(startsOtherBlock) : run.length);
+    index > 1 && line.startsBlock && !/^(?:for |\p{N})/iu.test(line.text);
+  const blockIndex = run.findIndex(startsOtherBlock);
+  return blockIndex < 0 || METHOD_ROLES.includes(rest[length]?.role)
+    ? run
+    : run.slice(0, blockIndex);
 }
 
 /**
@@ -40,47 +37,47 @@ function sliceIngredients(lines, startIndex) {
  * several spoons and cups. The menu of a page can also have the word "Ingredients".
  */
 function isRecipe(ingredients, { hasHeading, nextRole }) {
+  const hasNumber = ({ text }) => /\p{N}/u.test(text);
   const products = ingredients.filter(({ role }) => role === 'product');
   if (hasHeading) {
     const isMenu = ingredients.some(({ role }) => role === 'control');
-    return (
-      nextRole === 'methodHeading' || products.some(({ text }) => !isMenu || /\p{N}/u.test(text))
-    );
+    return nextRole === 'methodHeading' || products.some((line) => !isMenu || hasNumber(line));
   }
   const foods = products.filter(({ text }) => isFood(text));
   const measureCount = foods.filter(hasCookingMeasure).length;
-  const hasAmounts = measureCount > 0 || foods.filter(({ text }) => /\p{N}/u.test(text)).length > 1;
+  const hasAmounts = measureCount > 0 || foods.filter(hasNumber).length > 1;
   const hasMethod = nextRole === 'step' ? hasAmounts : nextRole === 'methodHeading';
   return measureCount > 1 || (hasMethod && foods.length > 0);
 }
 
 function canBeTitle({ text, role, marker }) {
   const isStaple = findCatalogEntry(text)?.popularity >= MIN_STAPLE_POPULARITY;
-  const isName =
-    !/^\p{N}|^(?:by|for) |: |[,?>›»|]/iu.test(text) && text.length <= LIMITS.itemNameLength;
-  return (
-    ['heading', 'product', 'text'].includes(role) &&
-    isName &&
-    (marker ? marker === 'heading' : !isStaple)
-  );
+  const isName = !NOT_A_TITLE.test(text) && text.length <= LIMITS.itemNameLength;
+  const isUnmarked = marker ? marker === 'heading' : !isStaple;
+  return ['heading', 'product', 'text'].includes(role) && isName && isUnmarked;
 }
 
 /** Returns the index of the first line above `index` that belongs to the recipe. */
 function findIntroductionStart(lines, index, pageStartIndex) {
-  const itemIndex = lines.slice(0, index).findLastIndex((line, lineIndex) => {
-    const isTitle = canBeTitle(line) && (line.startsBlock || line.kind === 'step');
-    const isItem = ['product', 'request'].includes(line.role) && lineIndex < pageStartIndex;
-    return (
-      (line.kind !== null && line.kind !== 'step') || (!isTitle && (isItem || line.kind === 'step'))
-    );
-  });
+  const isOutside = (line, lineIndex) => {
+    const isItem = /product|request/.test(line.role) && lineIndex < pageStartIndex;
+    const isTitle = canBeTitle(line) && (line.kind ? line.kind === 'step' : line.startsBlock);
+    return !isTitle && (isItem || line.kind !== null);
+  };
+  const startIndex = lines.slice(0, index).findLastIndex(isOutside) + 1;
   // The rest of a block of items is items too, though their names are not known.
-  const blockIndex = lines.findIndex(
-    (line, lineIndex) => lineIndex > itemIndex && line.startsBlock,
-  );
-  return lines[itemIndex]?.kind === null && blockIndex >= 0 && blockIndex <= index
-    ? blockIndex
-    : itemIndex + 1;
+  const blockOffset = lines.slice(startIndex, index + 1).findIndex((line) => line.startsBlock);
+  return lines[startIndex - 1]?.kind === null ? startIndex + Math.max(0, blockOffset) : startIndex;
+}
+
+/** Returns the index of the first line of a web page, whose menu can precede its first control. */
+function findPageStart(lines) {
+  const controlIndex = lines.findIndex(({ role }) => role === 'control');
+  const isMenuEntry = ({ text, marker }, index) =>
+    !marker && !lines[index + 1].startsBlock && /^\p{Lu}\D+$/u.test(text);
+  return controlIndex < 0
+    ? Infinity
+    : lines.slice(0, controlIndex).findLastIndex((line, index) => !isMenuEntry(line, index)) + 1;
 }
 
 /** Classifies the lines above the ingredients, and returns the title among them, if any. */
@@ -111,19 +108,12 @@ function classifyMethod(lines) {
   for (const [index, line] of lines.entries()) {
     const { text, words, role } = line;
     const followsHeading = lines[index - 1]?.kind === 'heading';
-    isInAppendix =
-      /appendixHeading|control/.test(role) ||
-      (isInAppendix && (followsHeading || !line.startsBlock));
-    const canBeStep =
-      line.marker === 'number' ||
-      words.length > MAX_ITEM_WORD_COUNT ||
-      COOKING_VERBS.has(words[0]) ||
-      /[.!]$/.test(text);
+    const continuesAppendix = isInAppendix && (followsHeading || !line.startsBlock);
+    isInAppendix = continuesAppendix || /appendixHeading|control/.test(role);
+    const isSentence = words.length > MAX_ITEM_WORD_COUNT || /[.!]$/.test(text);
+    const canBeStep = isSentence || line.marker === 'number' || COOKING_VERBS.has(words[0]);
     const isItem = role === 'product' && !canBeStep && !isInAppendix && !followsHeading;
-    if (
-      line.kind ||
-      (index > pageEndIndex && (isItem || role === 'request' || role === 'ingredientHeading'))
-    ) {
+    if (line.kind || (index > pageEndIndex && (isItem || /request|ingredientHeading/.test(role)))) {
       return;
     }
     line.kind = role.endsWith('Heading') ? 'heading' : 'step';
@@ -135,16 +125,13 @@ function classifyMethod(lines) {
  * web page, everything from the first control to the last belongs to the recipe.
  */
 export function classifyRecipes(lines) {
-  const controlIndex = lines.findIndex(({ role }) => role === 'control');
+  const pageStartIndex = findPageStart(lines);
   let recipeTitle;
   for (let index = 0; index < lines.length; index += 1) {
     const line = lines[index];
     const hasHeading = line.role === 'ingredientHeading';
-    const canStart =
-      line.kind === null &&
-      line.role === 'product' &&
-      (line.marker === 'bullet' || /^\p{N}/u.test(line.text));
-    if (!hasHeading && !canStart) {
+    const isListed = line.marker === 'bullet' || /^\p{N}/u.test(line.text);
+    if (!hasHeading && !(isListed && line.kind === null && line.role === 'product')) {
       continue;
     }
     const inlineText = hasHeading && INLINE_INGREDIENTS.exec(line.text)?.[1];
@@ -154,17 +141,16 @@ export function classifyRecipes(lines) {
     const nextRole = lines[endIndex]?.role;
     if (inlineText || isRecipe(ingredients, { hasHeading, nextRole })) {
       const headingTitle = TITLED_HEADING.exec(line.text)?.slice(1).find(Boolean);
-      const firstIndex =
-        headingTitle && controlIndex < 0
-          ? index
-          : findIntroductionStart(lines, index, controlIndex < 0 ? index : controlIndex);
-      recipeTitle =
-        classifyIntroduction(lines.slice(firstIndex, index)) ?? headingTitle ?? recipeTitle;
-      Object.assign(
-        line,
-        inlineText ? { kind: 'item', text: inlineText, recipeTitle } : { kind: 'heading' },
-        { isInRecipe: true },
-      );
+      const hasIntroduction = !headingTitle || pageStartIndex < index;
+      const firstIndex = hasIntroduction
+        ? findIntroductionStart(lines, index, pageStartIndex)
+        : index;
+      const title = classifyIntroduction(lines.slice(firstIndex, index));
+      recipeTitle = title ?? headingTitle ?? recipeTitle;
+      const fields = inlineText
+        ? { kind: 'item', text: inlineText, recipeTitle }
+        : { kind: 'heading' };
+      Object.assign(line, fields, { isInRecipe: true });
       for (const [offset, ingredient] of ingredients.entries()) {
         const kind = getIngredientKind(ingredient, ingredients[offset + 1]);
         Object.assign(ingredient, { kind, recipeTitle, isInRecipe: true });

@@ -1,46 +1,22 @@
-import {
-  getSection,
-  NOTE_MARKER,
-  normalizeWhitespace,
-  parseItemLine,
-  splitLines,
-} from '@tallybag/common';
+import { getSection, normalizeWhitespace, parseItemLine, splitLines } from '@tallybag/common';
 
-import { getLabel, isGroupName } from '../lines/lineTraits.js';
+import { isGroupName } from '../lines/lineTraits.js';
 import { INGREDIENT_HEADINGS } from '../words/headingWords.js';
 
-const ITEM_LINE = new RegExp(`^[☐☑${NOTE_MARKER}] `);
-const CHECKBOX_LINE = /^[☐☑] /;
+/** A heading, then items with their notes. A list without aisles is one block with no heading. */
+const BLOCK = /^(?:(.+)\n)?([☐☑] .+(?:\n[☐☑↳] .+)*)$/;
+const BLOCK_WITHOUT_HEADING = /^()([☐☑] .+(?:\n[☐☑↳] .+)*)$/;
 
-/** A list without aisles is one block, which has no heading. */
-function splitHeading(lines, isOnlyBlock) {
-  return isOnlyBlock && CHECKBOX_LINE.test(lines[0])
-    ? { heading: '', lines }
-    : { heading: lines[0], lines: lines.slice(1) };
-}
-
-function isExportedBlock({ heading, lines }) {
-  const isRecipe = INGREDIENT_HEADINGS.has(getLabel(heading)) && !heading.endsWith(':');
-  return !isRecipe && CHECKBOX_LINE.test(lines[0]) && lines.every((line) => ITEM_LINE.test(line));
-}
-
-function readBlock({ heading, lines }, options) {
+function readBlock([, heading = '', body], options) {
   const label = heading.replace(/:$/, '');
   const section = label === heading && isGroupName(label) ? null : getSection(label, options);
-  const items = heading ? [{ name: label, skipReason: 'heading' }] : [];
-  for (const line of lines) {
-    const [marker, text] = [line[0], line.slice(2)];
-    if (marker === NOTE_MARKER) {
-      items.at(-1).note = [items.at(-1).note, text].filter(Boolean).join('\n');
-    } else {
-      items.push({
-        ...parseItemLine(text, options),
-        section,
-        skipReason: marker === '☑' ? 'checked' : null,
-      });
-    }
-  }
-  return items;
+  const items = body.split(/\n(?!↳)/).map((itemText) => {
+    const [line, ...notes] = itemText.split('\n↳ ');
+    const skipReason = line[0] === '☑' ? 'checked' : null;
+    const item = { ...parseItemLine(line.slice(2), options), section, skipReason };
+    return { ...item, note: [item.note, ...notes].filter(Boolean).join('\n') };
+  });
+  return heading ? [{ name: label, skipReason: 'heading' }, ...items] : items;
 }
 
 /**
@@ -48,19 +24,14 @@ function readBlock({ heading, lines }, options) {
  * headings and names can be any text, so only their positions are read.
  */
 export function readExportedList(text, options) {
-  const [[title, ...linesAfterTitle], ...lineBlocks] = splitLines(text)
-    .map(normalizeWhitespace)
-    .join('\n')
-    .trim()
-    .split(/\n{2,}/)
-    .map((block) => block.split('\n'));
-  const blocks = lineBlocks.map((lines) => splitHeading(lines, lineBlocks.length === 1));
-  const isExport =
-    linesAfterTitle.length === 0 && blocks.length > 0 && blocks.every(isExportedBlock);
-  return isExport
-    ? [
-        { name: title, skipReason: 'title' },
-        ...blocks.flatMap((block) => readBlock(block, options)),
-      ]
-    : null;
+  const spacedText = splitLines(text).map(normalizeWhitespace).join('\n');
+  const [title, ...blockTexts] = spacedText.trim().split(/\n{2,}/);
+  const onlyBlock = blockTexts.length === 1 && BLOCK_WITHOUT_HEADING.exec(blockTexts[0]);
+  const blocks = onlyBlock ? [onlyBlock] : blockTexts.map((blockText) => BLOCK.exec(blockText));
+  const isExported = (block) => block && !INGREDIENT_HEADINGS.has(block[1]?.toLowerCase());
+  if (title.includes('\n') || blocks.length === 0 || !blocks.every(isExported)) {
+    return null;
+  }
+  const items = blocks.flatMap((block) => readBlock(block, options));
+  return [{ name: title, skipReason: 'title' }, ...items];
 }

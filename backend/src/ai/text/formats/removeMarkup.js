@@ -7,10 +7,11 @@ const MAX_MARKUP_LENGTH = 1000;
 const MARKUP_CHARACTER = /[*_`~<[{\\&]|''/;
 /** Front matter and the comments of Markdown, HTML and Obsidian, which no viewer displays. */
 const HIDDEN_TEXT =
-  /^\s*(?:---|\+{3})\n([\w-]+ ?[:=][^]*?)\n(?:---|\+{3})|\[(?:\/\/|comment)\]: (.*)|<!--([^]*?)-->|%%([^%]+)%%/g;
+  /^\s*(?:---|\+{3})\n([\w-]+ ?[:=][^]*?)\n(?:---|\+{3})|\[[^\][\n]+\]: ((?:#|<>|https?:).*)|<!--([^]*?)-->|%%([^%]+)%%/g;
 const LINE_BREAK_TAG = /<(?:br|[ou]l|\/p|\/div|\/h\d|\/li)\s*\/?>(?!.*\|)\n?/gi;
 const WIKI_LINK = /\[\[(?:[^[\]|]*\|)?([^[\]|]*)\]\]/g;
 const WIKI_MEASURE = /\{\{convert\|([^|]+)\|([^|}]+)[^}]*\}\}/g;
+const WIKI_FRACTION = /\{\{s?frac\|(?:(\d+)\|)?(\d+)\|(\d+)\}\}/g;
 /** In "milk <the blue one>", the angle brackets are not a tag. */
 const BRACKETED_WORDS = /^<[^=/]+ [^=/]+>$/;
 
@@ -28,16 +29,13 @@ export function separateHiddenText(text) {
 }
 
 function getTokenText(token) {
-  if (token.type === 'html') {
+  if (token.type === 'html' && !BRACKETED_WORDS.test(token.raw)) {
     // The space keeps "2<sup>1</sup>⁄<sub>4</sub>" from becoming 21⁄4.
-    return BRACKETED_WORDS.test(token.raw)
-      ? token.raw
-      : token.raw.replace(/^<(sup|br)?.*/is, (tag, name) => (name ? ' ' : ''));
+    return /^<(?:sup|br)/i.test(token.raw) ? ' ' : '';
   }
-  if (token.type === 'image') {
-    return '';
-  }
-  return token.tokens?.map(getTokenText).join('') ?? token.text ?? '';
+  return token.type === 'image'
+    ? ''
+    : (token.tokens?.map(getTokenText).join('') ?? token.text ?? '');
 }
 
 /** Returns one line as a viewer displays it: without Markdown, HTML, entities or wiki links. */
@@ -48,8 +46,8 @@ export function removeMarkup(text) {
   const markdown = text
     .replace(WIKI_LINK, '$1')
     .replace(WIKI_MEASURE, '$1 $2')
+    .replace(WIKI_FRACTION, '$1 $2/$3')
     .replace(/'{2,3}/g, '');
-  return normalizeWhitespace(
-    decodeHTMLStrict(Lexer.lexInline(markdown).map(getTokenText).join('')),
-  );
+  const html = Lexer.lexInline(markdown).map(getTokenText).join('');
+  return normalizeWhitespace(decodeHTMLStrict(html));
 }

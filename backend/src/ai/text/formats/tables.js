@@ -18,7 +18,7 @@ import { removeMarkup } from './removeMarkup.js';
 const DELIMITERS = ['\t', '|', ';', ','];
 const CHECKED_CELL = /^(?:true|yes|y|x|1|done|completed|\[x\]|[☑✓✔✅]\ufe0f?)$/i;
 const TOTAL_ROW_NAME = /^(?:sub|grand )?total:?$/i;
-const COLUMN_HEADERS = Object.entries({
+const COLUMNS = Object.entries({
   name: `item, items, item name, name, product, product name, ingredient, ingredients, description,
     article, food, task, task name, what, content, title, gear`,
   quantity: 'quantity, qty, amount, count, how many, number',
@@ -42,7 +42,7 @@ function readHeader({ source, isBold }) {
   for (const delimiter of DELIMITERS.filter((candidate) => source.includes(candidate))) {
     const labels = splitCells(source, delimiter).map(getLabel);
     const columns = labels.map(
-      (label) => COLUMN_HEADERS.find(({ headers }) => headers.has(label))?.column,
+      (label) => COLUMNS.find(({ headers }) => headers.has(label))?.column,
     );
     // The header of a Markdown table is underlined, and can have any labels.
     const isMarkdown = isBold && delimiter === '|';
@@ -110,7 +110,7 @@ export function readRow({ text, cells, columns }, options) {
   const priceCell = getCell('price') || getCell('totalPrice');
   const { unitPriceMinor, foreignPrice } = parseItemText(`item @${priceCell}`, options);
   if (unitPriceMinor !== null) {
-    const isTotal = !getCell('price') || findUnit(item.unit ?? '')?.priceBasis === 'total';
+    const isTotal = !getCell('price') || findUnit(item.unit)?.priceBasis === 'total';
     Object.assign(item, { unitPriceMinor, priceBasis: isTotal ? 'total' : 'unit' });
   }
   const note = joinNotes([

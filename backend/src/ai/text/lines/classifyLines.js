@@ -10,61 +10,53 @@ import { getLabel, isGroupName, isSentence, isSmallTalk } from './lineTraits.js'
 
 const MAX_HEADING_WORD_COUNT = 8;
 const LIST_NAME = /^(?!add|put)[^,]*\b(?:check)?list\W*$/i;
+const OCCASION = /^\S+ (?:party|trip|holiday|weekend|wedding)\W*$|^(?:weekend|trip) (?:at|in|to) /i;
 /** The sender or the status of a message: "Read 9:43 AM". */
-const TIME_ENDING = / \d\d?:\d\d(?: ?[ap]m)?$/i;
+const TIME_ENDING = / [012]?\d:[0-5]\d(?: ?[ap]m)?$/i;
+const SIGN_OFF =
+  /^(?:(?:many )?thank|best|cheers|love|yours).{0,15},$|(?:regards|sincerely|wishes),?$/i;
 const COMPLETED_HEADING = /^\d+ (?:completed|checked) items?$/i;
+const MEASURE = /\d ?(?:k?g|m?l|lbs?|oz)\b/i;
 const CONTAINER_NAME = /\b(?:bag|box|kit|case|backpack|suitcase)$/i;
 
 function hasListMarker({ marker }) {
   return marker === 'bullet' || marker === 'number' || marker === 'checkbox';
 }
 
-/** Returns whether `line` is short, and no enumeration, amount, request or greeting. */
+/** Returns whether `line` is short, and no enumeration, amount, greeting or request for an item. */
 function canBeHeading({ text, words, marker }) {
   const isShort = words.length <= MAX_HEADING_WORD_COUNT && !/^\p{N}|,|: \S|\?$/u.test(text);
-  return !marker && isShort && !isSmallTalk(text) && !readRequest(text).intent;
+  const request = !marker && isShort && !isSmallTalk(text) && readRequest(text);
+  return request && !(request.intent && request.text);
 }
 
 /** Returns whether the first of `lines` is the title of the others. */
 function isTitle([line, ...otherLines], { listType }) {
   const { text, words, role } = line;
+  const [nextLine] = otherLines;
   const hasTitleWords =
     /^\p{L}/u.test(text) && words.every((word) => TITLE_WORDS.has(word) || /^\d/.test(word));
-  const isListName = !hasListMarker(line) && (LIST_NAME.test(text) || hasTitleWords);
-  if (role === 'text' && otherLines[0].kind === 'other' && otherLines.at(-1).kind === 'row') {
-    return true;
-  }
+  const isOccasion = OCCASION.test(text) && !startsTask(text);
+  const isListName = !hasListMarker(line) && (LIST_NAME.test(text) || hasTitleWords || isOccasion);
   if (role === 'heading' || text.endsWith(':')) {
-    const hasPeer = otherLines.some(
-      (other) => other.role === 'heading' || other.text.endsWith(':'),
-    );
-    const isAlone = !hasPeer && !isGroupName(text) && (line.marker === 'heading' || isListName);
-    return isAlone || otherLines[0].role === 'heading';
+    const isAlone = !isGroupName(text) && !otherLines.some((other) => other.role === 'heading');
+    return (isAlone && (line.marker === 'heading' || isListName)) || nextLine.role === 'heading';
   }
   // When every line follows an empty one, an empty line does not mark a title.
   const hasList = otherLines.some((other) => !other.startsBlock || /,|( \S+){3}/.test(other.text));
+  const isSetApart = (nextLine.startsBlock && hasList) || otherLines[1]?.kind === 'row';
   const isItem =
-    findCatalogEntry(text) ||
-    /\d ?(?:k?g|m?l|lbs?|oz)\b/i.test(text) ||
-    (listType === 'tasks' && startsTask(text));
-  return (
-    isListName ||
-    (otherLines[0].startsBlock && hasList && !isItem && role !== 'prose' && canBeHeading(line))
-  );
+    findCatalogEntry(text) || MEASURE.test(text) || (listType === 'tasks' && startsTask(text));
+  return isListName || (isSetApart && !isItem && role !== 'prose' && canBeHeading(line));
 }
 
 /** Matches the heading of the lines below it: "Dairy", "Mia:", "## Kitchen". */
 function isHeading(line, [previousLine, nextLine], { listType, canBeGroup }) {
   const { text, startsBlock } = line;
-  if (
-    line.marker === 'heading' ||
-    COMPLETED_HEADING.test(text) ||
-    (text.endsWith(':') && !isSentence(text) && line.marker !== 'checkbox')
-  ) {
-    return true;
-  }
-  if (!canBeHeading(line)) {
-    return false;
+  const hasColon = text.endsWith(':') && !isSentence(text) && line.marker !== 'checkbox';
+  const isExplicit = hasColon || line.marker === 'heading' || COMPLETED_HEADING.test(text);
+  if (isExplicit || !canBeHeading(line)) {
+    return isExplicit;
   }
   const isProduct = findCatalogEntry(text.replace(/ \S*\d.*/, '')) !== null && !isGroupName(text);
   if (hasListMarker(nextLine) || (line.isBold && !nextLine.isBold)) {
@@ -72,25 +64,21 @@ function isHeading(line, [previousLine, nextLine], { listType, canBeGroup }) {
     const startsGroup = startsBlock || (followsGroup && !isProduct && !startsTask(text));
     return listType === 'shopping' ? !isProduct || line.isBold : startsGroup;
   }
-  const isCapitalized = /^\P{Ll}*\p{Lu}{3}\P{Ll}*$/u.test(text) && /\p{Ll}/u.test(nextLine.text);
-  const startsGroup =
-    startsBlock &&
-    !nextLine.startsBlock &&
-    (isCapitalized || (canBeGroup && (isGroupName(text) || / (?:stuff|things)$/i.test(text))));
+  const isUpperCase = /^\P{Ll}*\p{Lu}{3}\P{Ll}*$/u.test(text) && /\p{Ll}/u.test(nextLine.text);
+  const isCapitalized = /^\p{Lu}\D+$/u.test(text) && /^\p{Ll}/u.test(nextLine.text);
+  const isGroup = isUpperCase || (canBeGroup && (isCapitalized || isGroupName(text)));
+  const startsGroup = startsBlock && !nextLine.startsBlock && isGroup && !startsTask(text);
   return AISLE_HEADINGS.has(getLabel(text)) || /^for /i.test(text) || (startsGroup && !isProduct);
 }
 
 /** Classifies a line that is indented under `parent` as its note, or makes `parent` a heading. */
 function classifyChild(line, parent, { listType }) {
-  const isRemark =
-    matchPhrase(line.words, NOTE_PREFIXES) > 0 || ['prose', 'metadata'].includes(line.role);
+  const isRemark = matchPhrase(line.words, NOTE_PREFIXES) > 0 || /prose|metadata/.test(line.role);
   const isGroup = isGroupName(parent.text) || CONTAINER_NAME.test(parent.text);
   const isParentItem = startsTask(parent.text) || (parent.role === 'product' && !isGroup);
   const isProduct = line.role === 'product' && !startsTask(line.text);
-  if (
-    parent.kind === 'item' &&
-    (isRemark || (listType !== 'tasks' && isParentItem && !isProduct))
-  ) {
+  const isDetail = listType !== 'tasks' && isParentItem && !isProduct;
+  if (parent.kind === 'item' && (isRemark || isDetail)) {
     line.kind = 'note';
   } else if (!isParentItem) {
     parent.kind = 'heading';
@@ -116,24 +104,20 @@ export function classifyLines(lines, options) {
   }
   const hasGroups = lines.filter((line) => line.startsBlock && isGroupName(line.text)).length > 1;
   const isPage = lines.filter(({ role }) => role === 'control').length > 1;
+  const signOffIndex = lines.findLastIndex(({ text }) => SIGN_OFF.test(text));
   let parents = [];
   for (const [index, line] of [...lines.entries()].filter(([, { kind }]) => kind === null)) {
-    const isStamp =
-      !hasDueDates && !line.marker && line.role === 'text' && TIME_ENDING.test(line.text);
-    const isPageText =
-      line.role === 'metadata' ||
-      isStamp ||
-      (isPage && /control|ingredientHeading/.test(line.role));
-    const isTask = listType === 'tasks' && startsTask(line.text);
-    line.kind = isPageText && !isTask && line.marker !== 'checkbox' ? 'other' : 'item';
+    const { text, role, marker } = line;
+    const isPlainText = !marker && /text|product/.test(role) && !findCatalogEntry(text);
+    const isSignature = signOffIndex > 0 && index >= signOffIndex && !/^\p{Ll}|\d/u.test(text);
+    const isStamp = !hasDueDates && role === 'text' && TIME_ENDING.test(text);
+    const isPageText = role === 'metadata' || (isPage && /control|ingredientHeading/.test(role));
+    const isItem = marker === 'checkbox' || (listType === 'tasks' && startsTask(text));
+    const isOther = isPageText || (isPlainText && (isSignature || isStamp));
+    line.kind = isOther && !isItem ? 'other' : 'item';
     parents = parents.filter(({ indent }) => indent < line.indent);
-    if (
-      lines[index + 1] &&
-      isHeading(line, [lines[index - 1], lines[index + 1]], {
-        listType,
-        canBeGroup: hasGroups || index > 0,
-      })
-    ) {
+    const context = { listType, canBeGroup: hasGroups || index > 0 };
+    if (lines[index + 1] && isHeading(line, [lines[index - 1], lines[index + 1]], context)) {
       line.kind = 'heading';
     } else if (parents.length > 0) {
       classifyChild(line, parents.at(-1), options);

@@ -11,7 +11,8 @@ export const TITLED_HEADING =
   /^ingredients(?: for (?:the |my )?(\D+?)| .*)?:?$|^(?:dry|wet|main|other|(.+?)) ingredients:?$/i;
 /** A duration, a rating, an address, the scaling buttons of a recipe, tags or a mail signature. */
 const METADATA =
-  /^(?:\d[\d /.,-]{0,8}(?:mins?|minutes|hrs?|hours?|servings|kcal|calories|ratings|reviews|comments)\b[\w ]{0,12}|(?:https?:\/\/|www\.)\S+|(?:[\d/.½]{1,3}x ?){2,5}|[★☆ ]{2}.*|(?:#\w+ ?)+|sent from my .*)$/i;
+  /^(?:\d[\d /.,-]{0,8}(?:mins?|minutes|hrs?|hours?|servings|kcal|calories|ratings|reviews|comments)\b[\w ]{0,12}|(?:https?:\/\/|www\.)\S+|(?:[\d/.½]{1,3}x ?){1,5}|[★☆ ]{2}.*|(?:#\w+ ?)+|sent from my .*|get outlook for .*)$/i;
+const PAGE_PHRASE = /©|all rights reserved|^\w+ this(?: recipe| page| post)?$/i;
 const SHOPPING_VERB = /\b(?:get|buy|grab|pick up|need|out of|low on|forget|have)\b/i;
 const COOKING_TALK = /^you|\b(?:until|into|minutes|bowl|pan|pot|oven|recipe)\b/i;
 
@@ -20,16 +21,16 @@ function hasLabel({ text, marker }, headings) {
 }
 
 function isIngredientHeading(line) {
-  const isShort = line.words.length <= MAX_LABEL_WORD_COUNT && !isSentence(line.text);
-  const isTitled =
-    isShort && (line.marker ?? 'heading') === 'heading' && TITLED_HEADING.test(line.text);
-  return hasLabel(line, headingWords.INGREDIENT_HEADINGS) || (isTitled && !isStep(line));
+  const { text, words, marker } = line;
+  const isTitled = (marker ?? 'heading') === 'heading' && TITLED_HEADING.test(text);
+  const isLabel = isTitled && words.length <= MAX_LABEL_WORD_COUNT && !isSentence(text);
+  return (isLabel && !isStep(line)) || hasLabel(line, headingWords.INGREDIENT_HEADINGS);
 }
 
 function isPageControl({ text, words }) {
   const length = matchPhrase(words, headingWords.PAGE_LABELS);
   const isLabel = length > 1 ? words.length <= MAX_LABEL_WORD_COUNT : length === words.length;
-  return (length > 0 && isLabel) || /©|all rights reserved/i.test(text);
+  return (length > 0 && isLabel) || PAGE_PHRASE.test(text);
 }
 
 function isMetadata({ text, words }) {
@@ -43,10 +44,8 @@ function isMetadata({ text, words }) {
 /** Matches "Can you also get bread?", but not the step "Get a large bowl". */
 function isShoppingRequest({ text, marker }) {
   const [sentence] = text.split(/[.!?] /, 1);
-  const isAboutItems = ({ intent, text: itemText }) =>
-    intent && (!itemText || namesProduct(itemText));
   const canBeRequest = !marker && SHOPPING_VERB.test(sentence) && !COOKING_TALK.test(sentence);
-  return canBeRequest && sentence.split(', ').map(readRequest).some(isAboutItems);
+  return canBeRequest && sentence.split(', ').some((part) => readRequest(part).intent);
 }
 
 function isProse({ text, words }) {

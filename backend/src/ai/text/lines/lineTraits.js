@@ -19,9 +19,12 @@ import {
 const MIN_SENTENCE_WORD_COUNT = 4;
 /** A subject with its verb: "dinner was late", "the kids ate all the cereal". */
 const CLAUSE_PATTERN =
-  / (?:is|was|are|were) |^(?:the|my|our) \S+ (?!for|from|with|in|on|of)\S+ (?:all|the|up) /;
+  / (?:is|was|are|were) |^(?:the|my|our) \S+ (?!for|from|with|in|on|of)\S+ (?:all|the|up) |^(?:(?:\S+ )?\w+ed (?:all|the)|thats|its|theres|were) /;
 /** Faces, hands and hearts, which no list has as items. */
 const REACTION = /^(?:[😀-🙏👍👌❤🥰🤣 ]|\p{Emoji_Modifier}|\ufe0f)+$/u;
+/** A product's name is no item in "Hi Olive," and "thanks for the flowers". */
+const ADDRESS_OR_THANKS =
+  /^(?:[Hh](?:i|ey|ello)|Dear|.*ing) (?:honey|\p{Lu}\p{Ll}+)\W*$|^[Tt]hank[\w ]+ for /u;
 const STEP_PREFIX =
   /^(?:in|meanwhile|once|when|after|while|then|next|now|finally|first|using|gently)$/;
 
@@ -66,26 +69,21 @@ export function isStep({ text, words, marker }) {
     return false;
   }
   // "Cream cheese for the party" starts with a name and not with a verb.
-  const nameLengths = getHeadWords(text).length === 1 ? [1] : [2, 3];
-  const startsWithName = nameLengths.some((length) =>
-    findCatalogEntry(words.slice(0, length).join(' ')),
-  );
+  const startsWithName = findCatalogEntry(getHeadWords(text).slice(0, 2).join(' '));
   const isNumberedSentence = marker === 'number' && words.length >= MIN_SENTENCE_WORD_COUNT;
   return !startsWithName && (hasStepWord || isNumberedSentence || /[.!]$/.test(text));
 }
 
 /** Matches "see you at six" and "that would be great", but not "IT supplies" or "Wii U". */
 export function isSentence(text) {
-  const words = getHeadWords(text.replace(/thank.you (?=card|note|gift)| U$/i, ''));
+  const words = getHeadWords(text.replace(/thank.you (?=card|note|gift)|of th[eo]se | U$/gi, ''));
   const englishWords = words.filter((word) => SENTENCE_WORDS.has(word) || GRAMMAR_WORDS.has(word));
   const isEnglish = new Set(englishWords).size > 1;
+  const isLong = words.length >= MIN_SENTENCE_WORD_COUNT && isEnglish;
+  const isClause = words.some((word) => SENTENCE_WORDS.has(word)) && (isLong || text.endsWith('?'));
   // "i" means "and" in several languages.
   const isPronoun = (word, index) =>
-    PERSONAL_PRONOUNS.has(word) &&
-    (word !== 'i' || index === 0 || isEnglish || text.includes(' I '));
-  const hasSentenceWord = words.some((word) => SENTENCE_WORDS.has(word));
-  const isLong = words.length >= MIN_SENTENCE_WORD_COUNT && isEnglish;
-  const isClause = hasSentenceWord && (isLong || (words.length > 1 && text.endsWith('?')));
+    PERSONAL_PRONOUNS.has(word) && (word !== 'i' || index === 0 || text.includes(' I '));
   return isClause || words.some(isPronoun) || CLAUSE_PATTERN.test(words.join(' '));
 }
 
@@ -98,6 +96,7 @@ export function isSmallTalk(text) {
   }
   const rest = words.slice(length).join(' ');
   const isShort = words.length <= length + 3 && !/\d/.test(rest);
-  const hasProduct = findCatalogEntry(text) || (rest !== 'honey' && namesProduct(rest));
-  return isShort && !hasProduct;
+  return (
+    isShort && !findCatalogEntry(text) && (ADDRESS_OR_THANKS.test(text) || !namesProduct(rest))
+  );
 }

@@ -1,7 +1,7 @@
 import { convertSpokenPrices, findCatalogEntry, splitLabel, splitPhrases } from '@tallybag/common';
 
 import { createSkippedItem } from '../createEntries.js';
-import { matchFruitPart, parsePhrase } from '../phrases/parsePhrase.js';
+import { parsePhrase } from '../phrases/parsePhrase.js';
 import { segmentPhrase } from '../phrases/segmentPhrase.js';
 import { readClause } from '../requests/readClause.js';
 import { readRequest } from '../requests/readRequest.js';
@@ -11,15 +11,16 @@ import { isSentence, isSmallTalk, isTask, namesProduct } from './lineTraits.js';
 
 /** The space after a sentence, outside brackets. "Tbsp." and "St." are abbreviations. */
 const SENTENCE_BREAK =
-  /(?<=[!?]|[\p{L})]{4}\.|\p{L}\.\.\.|\p{Ll}{2}\.(?= \p{Lu}))(?<!\b(?:[Tt]bsp?|[Tt]sp|oz|lbs?|[Pp]kg|[Pp]ck|[Aa]pprox|Mrs)\.|\d \p{L}+\.(?= \p{Ll})|\([^()]{0,80}) |。/u;
-/** A conjunction that starts a clause with its own intent: "we have eggs but need milk". */
+  /(?<=[!?]|[\p{L})]{4}\.|\p{L}\.\.\.|(?:\p{Ll}{2}|at \d\d?)\.(?= \p{Lu}))(?<!\b(?:[Tt]bsp?|[Tt]sp|oz|lbs?|[Pp]kg|[Pp]ck|[Aa]pprox|Mrs)\.|\d \p{L}+\.(?= \p{Ll})|\([^()]{0,80}) |。/u;
+/** A conjunction before a clause with its own intent: "we have eggs [and] I need milk". */
 const CLAUSE_BREAK =
-  /,? (?:but|so|and) (?=(?:(?:also|please|we|i|we['’]re|can you|could you|do|still) )*(?:need|get|grab|buy|add|pick up|don['’]?t|out of|not?|have|already|just|only)\b)|, (?=(?:just|no need|if you|when you) )|,? otherwise /i;
+  /,? (?:but|so|and) (?=(?:(?:also|please|still) )*(?:i|we|(?:can|could) you|need|get|grab|buy|pick up|don['’]?t|just|only|not?)\b)|, (?=(?:just|no need|if you|when you) )|,? otherwise |(?<= \w{1,20} \w{1,20}) (?=(?:can|could) (?:you|u) )|\n/i;
 const PLAIN_LINE = /^(?=.*\d)(?!.* and )[\w ./]+$/;
 const INLINE_MARKER = / (?:[-–—*]|\p{Emoji_Presentation}\ufe0f?) /u;
 const SUPPLY_VERB =
   /^(?:buy|get|pack|need|grab|add|pick up|don['’]?t|remember|i|we|also|then)\b|\b(?:bring|(?:you|to) pack)\b/i;
-const STATEMENT = /^(?:i|we|he|she|they|it|that|there)\b(?![-.]|['’]ll| will| still need)/i;
+const STATEMENT =
+  /^(?:[Ii]|[Ww]e|[Hh]e|[Ss]he|[Tt]hey|[Ii]t|[Tt]hat|[Tt]here)(?:['’](?!ll)| (?!will|still need))\p{Ll}/u;
 const TAP_WATER = /^(?:(?:cold|cool|warm|lukewarm|hot|boiling|boiled|tap|iced?|filtered) )*water$/i;
 /** The items after one of these labels or headings are not to be bought. */
 export const DECLINING_LABEL =
@@ -32,19 +33,22 @@ function replaceInlineMarkers(text) {
   return nameCount > 1 && nameCount >= parts.length / 2 ? parts.join(', ') : text;
 }
 
+/** Splits `text` at CLAUSE_BREAK, and at each "but" or "so" before any request or sentence. */
+function splitClauses(text) {
+  const markBreak = (word, rest) => (readRequest(rest).intent || isSentence(rest) ? '\n' : word);
+  return text.replace(/,? (?:but|so) (?=(.{1,80}))/gi, markBreak).split(CLAUSE_BREAK);
+}
+
 /** On a travel or event list, "Book the DJ and pay him" is one item, with its verb. */
 function isTaskItem(text, { listType }) {
-  const canBeTask = (listType === 'travel' || listType === 'event') && !SUPPLY_VERB.test(text);
+  const canBeTask = /travel|event/.test(listType) && !SUPPLY_VERB.test(text) && !isSmallTalk(text);
   return canBeTask && (isTask(text) || (startsTask(text) && / (?:the|a|my|our|all) /i.test(text)));
 }
 
 /** Returns the tasks in one line. A marked line is one task, as written. */
-export function readLineTasks({ text, marker, isChat }) {
-  const sentences = marker ? [text] : text.split(SENTENCE_BREAK);
-  const isMessage = isChat || sentences.length > 1;
-  return (marker ? sentences : sentences.flatMap(splitTasks)).map((taskText) => {
-    const isStatement = isMessage && STATEMENT.test(taskText);
-    if (!marker && (isSmallTalk(taskText) || isStatement)) {
+export function readLineTasks({ text, marker }) {
+  return (marker ? [text] : text.split(SENTENCE_BREAK).flatMap(splitTasks)).map((taskText) => {
+    if (!marker && (isSmallTalk(taskText) || STATEMENT.test(taskText))) {
       return createSkippedItem(taskText);
     }
     const name = taskText.replace(DECLINING_SUFFIX, '');
@@ -70,7 +74,7 @@ export function readLineItems(line, context, options) {
   return sentences.flatMap((sentence) => {
     const { label, text } = splitLabel(sentence, options);
     const intent = label && (DECLINING_LABEL.test(label) ? 'decline' : readRequest(label).intent);
-    const clauses = replaceInlineMarkers(text).split(CLAUSE_BREAK);
+    const clauses = splitClauses(replaceInlineMarkers(text));
     const isInMessage = (context.isInMessage || isMessage || clauses.length > 1) && !label;
     const clauseContext = { ...context, marker: line.marker, intent, isInMessage };
     const items = isTaskItem(text, options)
@@ -82,17 +86,11 @@ export function readLineItems(line, context, options) {
   });
 }
 
-/** Splits "salt and pepper, to taste", but not a name such as "leek and barley stock". */
-function splitSeasonings(phrase) {
-  const texts = matchFruitPart(phrase) ? [] : segmentPhrase(phrase, {});
-  return texts.length === 2 && findCatalogEntry(texts[0]) ? texts : [phrase];
-}
-
 /** Returns the items in one line of a recipe's ingredients, which is normally one item. */
 export function readIngredientItems(line, options) {
   const text = /^optional/i.test(line.text) ? line.text : splitLabel(line.text, options).text;
   return splitPhrases(text, { ...options, isIngredient: true })
-    .flatMap(splitSeasonings)
+    .flatMap((phrase) => segmentPhrase(phrase, {}))
     .map((phrase) => parsePhrase(phrase, options))
     .map((item) => (TAP_WATER.test(item.name) ? { ...item, skipReason: 'tapWater' } : item));
 }

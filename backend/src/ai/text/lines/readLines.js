@@ -24,6 +24,8 @@ const CHAT_HEADER =
   /^(?:[\p{L} ]{0,30}[—,] |[\p{L} ]{1,30} )?\[?(?:(?:today|yesterday)(?: at)? |[\d/.-]{6,10},? )\d\d?:\d\d(?: ?[ap]m)?\]?$|^on .{6,80} wrote:$/iu;
 /** The dots between a name and its price. */
 const DOT_LEADER = /(?<!\.)\.{4,}(?= ?[\p{Sc}\d])/u;
+/** A recipe page puts the number for one of these labels on the next line. */
+const NUMBER_LABEL = /^(?:servings|serves|yields?|makes|portions):?$/i;
 const HEADING_MARKS = /^#{1,6} | #+$|^={2,6} ?| ?={2,6}$/g;
 /** Word processors and plain notes use a letter as a bullet or a tick. */
 const LETTER_MARKER = /^([ \t]*)([oxv])[ \t]+(?=\S)/gim;
@@ -77,22 +79,19 @@ function joinAmountLines(lines, options) {
   const joinedLines = [];
   for (const line of lines) {
     const previous = joinedLines.at(-1);
-    const [amountLine, nameLine] = isNameFirst ? [line, previous] : [previous, line];
+    const followsName = isNameFirst || NUMBER_LABEL.test(previous?.text);
+    const [amountLine, nameLine] = followsName ? [line, previous] : [previous, line];
     const isPair =
-      nameLine && !line.marker && isAmount(amountLine) && !/\p{N}/u.test(nameLine.text);
+      previous && !line.marker && isAmount(amountLine) && !/\p{N}/u.test(nameLine.text);
     const joinedLine = isPair && createLine(`${previous.text} ${line.text}`, joinedLines.pop());
     joinedLines.push(joinedLine || line);
   }
   return joinedLines;
 }
 
-function normalizeMarkers(text) {
+function convertLetterMarkers(text) {
   const convertLetter = (match, indent, letter) => indent + (/x/i.test(letter) ? '✓ ' : '• ');
-  const hasLetters = text.match(LETTER_MARKER)?.length > 1;
-  return (hasLetters ? text.replace(LETTER_MARKER, convertLetter) : text).replace(
-    LONE_BULLET,
-    '$1 ',
-  );
+  return text.match(LETTER_MARKER)?.length > 1 ? text.replace(LETTER_MARKER, convertLetter) : text;
 }
 
 /**
@@ -104,18 +103,15 @@ export function readLines(text, options) {
   const { visibleText, hiddenTexts } = separateHiddenText(splitLines(text).join('\n'));
   const lines = [];
   let startsBlock = true;
-  for (const source of normalizeMarkers(visibleText).split('\n').flatMap(splitInlineNumbers)) {
+  const markedText = convertLetterMarkers(visibleText).replace(LONE_BULLET, '$1 ');
+  for (const source of markedText.split('\n').flatMap(splitInlineNumbers)) {
     const line = readLine(source);
     const isTableLine = source.includes('|');
     const hasContent = /[\p{L}\p{N}\p{So}]/u.test(line.text);
     if (hasContent) {
       lines.push({ ...line, startsBlock });
-    } else if (
-      !startsBlock &&
-      UNDERLINE.test(source) &&
-      (lines.at(-1)?.startsBlock || isTableLine)
-    ) {
-      lines.at(-1).isBold = true;
+    } else if (!startsBlock && UNDERLINE.test(source)) {
+      lines.at(-1).isBold ||= lines.at(-1).startsBlock || isTableLine;
     }
     startsBlock = !hasContent && (startsBlock || !isTableLine);
   }

@@ -25,7 +25,7 @@ const CORRECTION = /^(?=no|actually|make)(?:no,? wait,? |actually,? )?(?:make (?
 const APPROXIMATION_PHRASES = createPhraseSet(`
   about, approximately, approx, around, roughly, at least, up to, optional, a few, few, several,
   some, some more, more, a little, a bit of, a lot of, lots of, loads of, plenty of, another, a good,
-  like, the, your, our, any, enough, some of that, some of those, some of the
+  like, the, my, your, our, any, any more, enough, a new, some new, some of that, some of those, some of the
 `);
 
 /** Returns the words that name the part of a fruit at the start of `text`, or null. */
@@ -38,10 +38,8 @@ export function matchFruitPart(text) {
 /** Splits off "about", "some" or "juice of", which precede the amount. */
 function splitPrefix(text) {
   const [partText = '', part] = matchFruitPart(text) ?? [];
-  const words = text
-    .slice(partText.length)
-    .replace(/^[~≈] ?/, '')
-    .split(' ');
+  const amountText = text.slice(partText.length).replace(/^[~≈] ?/, '');
+  const words = amountText.split(' ');
   const length = matchPhrase(words.map(normalizeWord), APPROXIMATION_PHRASES);
   if (length === words.length || (length > 0 && findCatalogEntry(text))) {
     return { rest: text };
@@ -63,8 +61,7 @@ function moveTrailingUnit(item) {
     return item;
   }
   const entry = findCatalogEntry(words.at(-2));
-  const isPlantPart = entry?.categoryId === 'produce' && !isModifier(normalizeWord(words.at(-2)));
-  const isMovable = isPlantPart || (entry !== null && !findCatalogEntry(item.name));
+  const isMovable = entry?.categoryId === 'produce' || (entry && !findCatalogEntry(item.name));
   return isMovable ? { ...item, name: words.slice(0, -1).join(' '), unit: unit.name } : item;
 }
 

@@ -14,10 +14,7 @@ import {
 import { CONNECTOR_PHRASES, HESITATION_WORDS } from '../words/requestWords.js';
 
 const MAX_NAME_WORD_COUNT = 5;
-const CONNECTOR_SYMBOLS = new Set(['&', '+', '/', 'n']);
 const WORD_TYPES = new Map(Object.entries({ of: 'of', some: 'amount' }));
-/** Pairs that are two items, even when the catalog has them as one name. */
-const SEPARATE_ITEM_PAIRS = new Set(['salt and pepper', 'oil and vinegar']);
 /** "For $8.50", "$2 a kilo" or "80¢ each". */
 const PRICE =
   /^(?:(?:for|at) )?(?:[$€£][\d.]+|\d+¢|\d+\.\d\d(?= [^a-z]|$)|(?<=for )\d+\.\d\d)(?: each| per \w+| a (?:kilo|pound)(?! of))?(?![^ ])/i;
@@ -30,7 +27,7 @@ function matchName({ normalizedWords }, index) {
     const name = nameWords.join(' ');
     // The catalog ignores punctuation, so "2 milk" would match "2% milk".
     const isComparable = !/^\d+$/.test(nameWords[0]) && !nameWords.includes('');
-    const entry = isComparable && !SEPARATE_ITEM_PAIRS.has(name) && findCatalogEntry(name);
+    const entry = isComparable && findCatalogEntry(name);
     if (entry) {
       return isModifier(name) ? null : { type: 'name', length: nameWords.length, entry };
     }
@@ -41,13 +38,11 @@ function matchName({ normalizedWords }, index) {
 function matchUnit(phrase, index, previousType) {
   const { normalizedWords } = phrase;
   const unit = findUnit(normalizedWords[index]);
-  if (!unit) {
-    return null;
-  }
-  const name = matchName(phrase, index);
+  const name = unit && matchName(phrase, index);
   const isAfterAmount = previousType === 'amount' || previousType === 'unit';
   const isBeforeName = name?.length === 1 && (unit.isMeasure || matchName(phrase, index + 1));
-  if (normalizedWords[index + 1] !== 'of' && !(isAfterAmount && (!name || isBeforeName))) {
+  const isUnit = normalizedWords[index + 1] === 'of' || (isAfterAmount && (!name || isBeforeName));
+  if (!unit || !isUnit) {
     return null;
   }
   const endIndex = readSpokenFraction(normalizedWords, index + 1)?.endIndex ?? index + 1;
@@ -55,7 +50,7 @@ function matchUnit(phrase, index, previousType) {
 }
 
 function matchConnector({ words, normalizedWords }, index) {
-  if (CONNECTOR_SYMBOLS.has(words[index])) {
+  if (/^[&+/n]$/.test(words[index])) {
     return { type: 'symbol', length: 1 };
   }
   const length = matchPhrase(normalizedWords, CONNECTOR_PHRASES, index);

@@ -1,6 +1,7 @@
 import { findUnit, isPlural, LABEL_WORDS, normalizeWord } from '@tallybag/common';
 
-import * as compoundWords from '../words/compoundWords.js';
+import { COMPOUND_HEAD_WORDS, DEPENDENT_HEAD_WORDS } from '../words/compoundWords.js';
+import { matchFruitPart } from './parsePhrase.js';
 import { readTokens } from './readTokens.js';
 
 const LOOKAHEAD_TOKEN_COUNT = 5;
@@ -22,19 +23,10 @@ function isFlavor(token) {
   return FLAVOR_CATEGORY_IDS.has(token.entry?.categoryId) && !isPluralToken(token);
 }
 
-function isStaple(token) {
-  return token.entry?.popularity >= MIN_STAPLE_POPULARITY;
-}
-
 /** Returns whether two adjacent tokens are one product that the catalog does not list. */
 function isCompound(first, second) {
   const head = isPluralToken(first) ? '' : normalizeWord(second?.text ?? '');
-  const isSameKind = first.entry?.categoryId === second?.entry?.categoryId && !isStaple(first);
-  return (
-    compoundWords.DEPENDENT_HEAD_WORDS.has(head) ||
-    (isSameKind && compoundWords.HYPERNYM_WORDS.has(head)) ||
-    (isFlavor(first) && compoundWords.COMPOUND_HEAD_WORDS.has(head))
-  );
+  return DEPENDENT_HEAD_WORDS.has(head) || (isFlavor(first) && COMPOUND_HEAD_WORDS.has(head));
 }
 
 /** Returns the first token from `index` on that is not an amount, a unit or a modifier. */
@@ -52,10 +44,12 @@ function isLeadingAmount(tokens, index) {
   return isNoun(noun) && !isTrailingUnit && !LABEL_WORDS.has(normalizeWord(tokens[index - 1].text));
 }
 
-/** Returns whether two adjacent names are two items. A typed "Drinks cooler" is probably one. */
+/** Returns whether two adjacent names are two items. Typed, "lemon chicken" is probably one. */
 function areSeparateNames(first, second, isTranscript) {
-  const areStaples = isStaple(first) && isStaple(second) && !isCompound(first, second);
-  return areStaples || (isTranscript && isPluralToken(first));
+  const popularity = Math.min(first.entry.popularity, second.entry.popularity);
+  const isOneName = isCompound(first, second) || (isFlavor(first) && !isTranscript);
+  const areTwoStaples = popularity >= MIN_STAPLE_POPULARITY && !isOneName;
+  return areTwoStaples || (isTranscript && isPluralToken(first));
 }
 
 /** Returns whether the tokens are multiple items without separators. */
@@ -71,10 +65,8 @@ function isDictation(tokens, isTranscript) {
   );
   // A typed amount starts one ingredient, whose name can be long: "2 cups brown rice cereal".
   const isIngredient = /^\p{N}/u.test(tokens[0]?.text);
-  if (
-    (hasLaterAmount && !isTypedPhrase) ||
-    (!isIngredient && nameCount - countTokens('connector') >= MIN_DICTATED_NAME_COUNT)
-  ) {
+  const hasManyNames = nameCount - countTokens('connector') >= MIN_DICTATED_NAME_COUNT;
+  if ((hasLaterAmount && !isTypedPhrase) || (hasManyNames && !isIngredient)) {
     return unknownCount <= nameCount && linkCount < nameCount / 2;
   }
   const isMeasured = isIngredient && countTokens('unit') > 0 && nameCount < MIN_DICTATED_NAME_COUNT;
@@ -100,11 +92,9 @@ function isItemSeparator(tokens, index, { isEnumeration, isInNote }) {
   if (previous.type === 'modifier' || isSharedHead || isMixedNumber) {
     return false;
   }
-  if (isEnumeration || next.type === 'amount' || previous.type === 'price') {
-    return true;
-  }
   const isNextComplete = isNextInCatalog && afterNext?.type !== 'unknown';
-  return !isInNote && (isNextComplete || (previous.type === 'name' && !isNextInCatalog));
+  const isBetweenNames = !isInNote && (isNextComplete || previous.type === 'name');
+  return isEnumeration || isBetweenNames || next.type === 'amount' || previous.type === 'price';
 }
 
 /** Returns whether an item of a dictated list starts at `index`, with no word before it. */
@@ -115,18 +105,13 @@ function startsDictatedItem(tokens, index) {
   if (!isAmount(tokens[0]) && isAmount(tokens.at(-1)) && [previous, token].some(isAmount)) {
     return !isAmount(token);
   }
-  switch (token.type) {
-    case 'name':
-      return previous.type === 'name' && !isCompound(previous, token);
-    case 'amount':
-      return isNoun(previous) && isLeadingAmount(tokens, index);
-    case 'unit':
-    case 'modifier':
-      return previous.type === 'name' && findNextNoun(tokens, index)?.type === 'name';
-    default:
-      // An unknown word after a singular name usually completes it, as in "basil plant".
-      return token.type === 'unknown' && previous.type === 'name' && isPluralToken(previous);
+  if (token.type === 'amount') {
+    return isNoun(previous) && isLeadingAmount(tokens, index);
   }
+  // An unknown word after a singular name usually completes it, as in "basil plant".
+  const isNextKnown = findNextNoun(tokens, index)?.type === 'name';
+  const isName = isNextKnown || (token.type === 'unknown' && isPluralToken(previous));
+  return previous.type === 'name' && token.type !== 'of' && isName && !isCompound(previous, token);
 }
 
 /** An amount in words starts an item even among unknown names, as does a name after a price. */
@@ -136,8 +121,7 @@ function startsSpokenItem(tokens, index) {
     return isNoun(tokens[index - 2]) && noun?.type === 'name';
   }
   const isSpokenAmount = token.type === 'amount' && !/\p{N}|^an?$/iu.test(token.text);
-  const isSecondAmount =
-    previous.type === 'name' || (tokens[0].type === 'amount' && isNoun(previous));
+  const isSecondAmount = tokens[0].type === 'amount' ? isNoun(previous) : previous.type === 'name';
   return isSpokenAmount && isSecondAmount && isNoun(noun);
 }
 
@@ -169,10 +153,9 @@ function splitTokens(tokens, { canBeDictated, isTranscript, isEnumeration }) {
  */
 export function segmentPhrase(text, context) {
   const [head] = text.split(NOTE_START, 1);
-  const canBeDictated = context.canBeDictated && head === text;
-  const texts = head.includes(' ')
-    ? splitTokens(readTokens(head), { ...context, canBeDictated })
-    : [head];
+  const headContext = { ...context, canBeDictated: context.canBeDictated && head === text };
+  const canSplit = head.includes(' ') && !matchFruitPart(text);
+  const texts = canSplit ? splitTokens(readTokens(head), headContext) : [head];
   const lastText = (texts.pop() ?? '') + text.slice(head.length);
   return [...texts, lastText.trim()];
 }

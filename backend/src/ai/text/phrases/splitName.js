@@ -1,6 +1,5 @@
 import {
   CONJUNCTIONS,
-  containsLetterOrEmoji,
   findCatalogEntry,
   findUnit,
   isModifier,
@@ -18,12 +17,8 @@ import {
 const MAX_CATALOG_WORD_COUNT = 5;
 const EMOJI_RUN = String.raw`(?:[\p{Emoji_Presentation}\u2600-\u27bf ]|\ufe0f|\u200d){1,16}`;
 const OUTER_EMOJI = new RegExp(`^${EMOJI_RUN}|${EMOJI_RUN}$`, 'gu');
-/** A dash, or an alternative with its own amount: "or 1 tsp dried". */
-const NOTE_START = /^(?:[-–—=]+ |(?:or|\+|\/) (?:\p{N}|a ))/iu;
-
-function isNoteWord(word) {
-  return isPreparation(word) || SIZE_WORDS.has(word);
-}
+/** A dash, a day, or an alternative with its own amount: "or 1 tsp dried". */
+const NOTE_START = /^(?:[-–—=]+ |(?:or|\+|\/) (?:\p{N}|a )|(?:on|by) \w+day )/iu;
 
 function isNoun(word) {
   return !isModifier(word) && !CONJUNCTIONS.has(word);
@@ -33,11 +28,7 @@ function isNoun(word) {
 function startsPreparation(normalizedWords, index) {
   const nextWord = normalizedWords.slice(index, index + MAX_CATALOG_WORD_COUNT).find(isNoun);
   const isBeforeName = nextWord && !NOTE_PREPOSITIONS.has(nextWord) && !NOTE_PREFIXES.has(nextWord);
-  return (
-    isPreparation(normalizedWords[index]) &&
-    !isBeforeName &&
-    !CONJUNCTIONS.has(normalizedWords[index - 1])
-  );
+  return isPreparation(normalizedWords[index]) && !isBeforeName;
 }
 
 /** Returns the index of the first word of the note after the name, or `words.length`. */
@@ -57,23 +48,19 @@ function findNoteIndex(words) {
 /** Returns whether the word at `index`, before the noun, is a size or a preparation. */
 function isLeadingNoteWord(words, index) {
   const [previousWord, word, nextWord] = [words[index - 1], words[index], words[index + 1]];
-  if (CONJUNCTIONS.has(word)) {
-    return isNoteWord(previousWord) || isNoteWord(nextWord);
-  }
+  // "Freshly ground" is a preparation, and "ground cumin" and "lightly salted butter" are products.
   if (word === 'ground') {
-    return PREPARATION_ADVERBS.has(previousWord);
+    return isPreparation(previousWord);
   }
-  if (PREPARATION_ADVERBS.has(word)) {
-    return isNoteWord(nextWord) || nextWord === 'ground';
-  }
-  return isNoteWord(word) || (word === 'extra' && SIZE_WORDS.has(nextWord));
+  const isLinking = CONJUNCTIONS.has(word) || PREPARATION_ADVERBS.has(word) || word === 'extra';
+  const mainWord = isLinking ? nextWord : word;
+  return isPreparation(mainWord) || SIZE_WORDS.has(mainWord) || mainWord === 'ground';
 }
 
 /** Returns whether the words from `index` on are a product whose name includes that word. */
 function startsProductName(normalizedWords, index, { unit: unitName, hasAmount }) {
-  const unit = findUnit(unitName ?? '');
-  const isPackaged =
-    (unit?.isContainer && unit.name !== 'piece') || normalizedWords[0] === 'frozen';
+  const unit = findUnit(unitName);
+  const isPackaged = unit?.isContainer || normalizedWords[0] === 'frozen';
   const nameWords = normalizedWords.slice(index);
   // A recipe's "minced garlic" is garlic to mince, but its "toasted sesame oil" is a product.
   const isSpecific = !unit?.isMeasure || nameWords.length > 2;
@@ -94,13 +81,6 @@ function splitLeadingNote(words, amount) {
   return { name, note: words.filter(isNote).join(' ') };
 }
 
-/** Removes punctuation and leading or trailing emoji, unless the name consists only of emoji. */
-function trimName(text) {
-  const name = trimPunctuation(text);
-  const hasEmojiAndLetters = /\p{So}/u.test(name) && /\p{L}/u.test(name);
-  return hasEmojiAndLetters ? trimPunctuation(name.replace(OUTER_EMOJI, '')) : name;
-}
-
 /**
  * Splits "finely chopped red onion, to serve" into `{ name, notes }`. A product such as "sliced
  * bread" keeps its preparation word, as does any name whose `amount.unit` is a container.
@@ -110,7 +90,9 @@ export function splitName(text, amount) {
   const isWholeProduct = !/[,:]| - /.test(text) && findCatalogEntry(text) !== null;
   const noteIndex = isWholeProduct ? words.length : findNoteIndex(words);
   const { name, note } = splitLeadingNote(words.slice(0, noteIndex), amount);
-  return containsLetterOrEmoji(name)
-    ? { name: trimName(name), notes: [note, words.slice(noteIndex).join(' ')] }
-    : { name: trimPunctuation(text), notes: [] };
+  if (!/\p{L}/u.test(name)) {
+    return { name: trimPunctuation(text), notes: [] };
+  }
+  const plainName = trimPunctuation(trimPunctuation(name).replace(OUTER_EMOJI, ''));
+  return { name: plainName, notes: [note, words.slice(noteIndex).join(' ')] };
 }

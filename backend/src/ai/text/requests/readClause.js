@@ -2,10 +2,11 @@ import { containsLetterOrEmoji, findCatalogEntry, joinNotes, splitPhrases } from
 
 import { createSkippedItem } from '../createEntries.js';
 import { findProductNames, isSentence, isSmallTalk, namesProduct } from '../lines/lineTraits.js';
-import { matchFruitPart, parsePhrase } from '../phrases/parsePhrase.js';
+import { parsePhrase } from '../phrases/parsePhrase.js';
 import { segmentPhrase } from '../phrases/segmentPhrase.js';
 import { readRequest } from './readRequest.js';
 
+const MAX_NAME_WORD_COUNT = 3;
 /** In a list, everything after "Lip balm:" or "Hat, in case" is a remark, with any commas. */
 const REMARK = /^[^,]+(?:: [^:]+$|(?:,| [-–—]) (?:for|to|in case|because|so|if|just in case)\b)/i;
 /** "Bread [if they have it]". */
@@ -14,6 +15,11 @@ const SUBORDINATE_CLAUSE =
 /** The request that joins two dictated items, unlike the question "do we need rice". */
 const INNER_REQUEST = /(?<!\b(?:do|did|if)) (?:(?:i|we) (?:also )?need|what else)\b/gi;
 
+/** Returns the skipped item for a request that names no item, such as "get some". */
+function createRequestItem(text, { isReference }, intent) {
+  return { ...createSkippedItem(text), isReference: isReference && intent === 'request' };
+}
+
 /** The products of any other sentence are offered by name, and selected only if it is a request. */
 function readSentence(text, intent, options) {
   const [, head, clause] = SUBORDINATE_CLAUSE.exec(text) ?? [];
@@ -21,13 +27,9 @@ function readSentence(text, intent, options) {
   if (item && (intent || findCatalogEntry(item.name))) {
     return [{ ...item, note: joinNotes([item.note, clause]) }];
   }
-  const skipReason = intent === 'request' ? null : 'other';
-  const items = findProductNames(text).map((name, index) => ({
-    name,
-    note: index === 0 ? text : '',
-    skipReason,
-  }));
-  return items.length > 0 ? items : [createSkippedItem(text)];
+  const fields = intent === 'request' ? {} : { skipReason: 'other', isMentioned: true };
+  const [firstItem, ...items] = findProductNames(text).map((name) => ({ name, ...fields }));
+  return firstItem ? [{ ...firstItem, note: text }, ...items] : [createSkippedItem(text)];
 }
 
 function readItemText(text, { marker, intent, isInMessage }, options) {
@@ -38,29 +40,25 @@ function readItemText(text, { marker, intent, isInMessage }, options) {
   if (isSentence(text)) {
     return readSentence(text, intent, options);
   }
-  const isKnown = item.hasAmount || [item.name, item.name.split(' ').at(-1)].some(findCatalogEntry);
-  return isSmallTalk(text) || (isInMessage && !intent && !isKnown)
-    ? [createSkippedItem(text)]
-    : [item];
+  const words = item.name.split(' ');
+  const endsWithProduct = words.length <= MAX_NAME_WORD_COUNT && findCatalogEntry(words.at(-1));
+  const isKnown = item.hasAmount || endsWithProduct || findCatalogEntry(item.name);
+  const isTalk = isSmallTalk(text) || (isInMessage && !intent && !isKnown);
+  return [isTalk ? createSkippedItem(text) : item];
 }
 
 /** Splits the text of one request at "and" and between dictated items, and reads each part. */
 function readRequestText(requestText, context, options) {
   const isOneSentence = !context.marker && isSentence(requestText.replace(INNER_REQUEST, ''));
-  const isWhole = matchFruitPart(requestText) || (isOneSentence && !context.intent);
+  const isWhole = isOneSentence && !context.intent;
   const canBeDictated = !context.marker && !isOneSentence;
   const texts = isWhole ? [requestText] : segmentPhrase(requestText, { ...context, canBeDictated });
   return texts.flatMap((part) => {
     const request = texts.length === 1 ? { text: part } : readRequest(part);
     const intent = request.intent ?? context.intent;
-    const partContext = {
-      ...context,
-      intent,
-      isInMessage: context.isInMessage && texts.length === 1,
-    };
     const items = request.text
-      ? readItemText(request.text, partContext, options)
-      : [createSkippedItem(part)];
+      ? readItemText(request.text, { ...context, intent }, options)
+      : [createRequestItem(part, request, intent)];
     return items.map((item) => (intent === 'decline' ? { skipReason: 'declined', ...item } : item));
   });
 }
@@ -77,24 +75,19 @@ export function readClause(clause, context, options) {
   return requests.flatMap((request, index) => {
     // The name of a person, as in "Robin, add milk" and "Thanks, Robin".
     const canBePerson =
-      index === 0 ? requests[1]?.intent : isSmallTalk(phrases[index - 1]) && !hasProducts;
+      index === 0 ? requests[1]?.intent : !hasProducts && isSmallTalk(phrases[index - 1]);
     const isPerson = canBePerson && !request.intent && !namesProduct(request.text);
     intent = request.intent ?? (/^not /i.test(phrases[index - 1]) ? null : intent);
     if (isPerson || !containsLetterOrEmoji(request.text) || isSmallTalk(phrases[index])) {
-      return [createSkippedItem(phrases[index])];
+      return [createRequestItem(phrases[index], request, intent)];
     }
     const isEnumeration = Boolean(intent) || phrases.length > 1;
-    const partContext = {
-      ...context,
-      intent,
-      isEnumeration,
-      isInMessage: context.isInMessage && !hasProducts,
-    };
+    const isInMessage = context.isInMessage && !hasProducts;
+    const partContext = { ...context, intent, isEnumeration, isInMessage };
     const items = request.isTask
       ? [{ name: request.text }]
       : readRequestText(request.text, partContext, options);
-    return /\bmake (?:that|it) /i.test(phrases[index])
-      ? items.map((item) => ({ ...item, isCorrection: true }))
-      : items;
+    const isCorrection = /\bmake (?:that|it) /i.test(phrases[index]);
+    return items.map((item) => ({ ...item, isCorrection }));
   });
 }

@@ -1,11 +1,6 @@
-import {
-  findCatalogEntry,
-  matchPhrase,
-  normalizeWord,
-  splitNormalizedWords,
-} from '@tallybag/common';
+import { findCatalogEntry, matchPhrase, normalizeWord } from '@tallybag/common';
 
-import { isTask, namesProduct } from '../lines/lineTraits.js';
+import { namesProduct } from '../lines/lineTraits.js';
 import {
   DECLINING_PREFIXES,
   DECLINING_SUFFIX,
@@ -31,14 +26,20 @@ const ITEM_PREFIXES = new Set([...REQUEST_VERBS, ...REQUEST_PREFIXES, ...REMINDE
 const LIST_ITEM_PREFIXES = new Set([...ITEM_PREFIXES, ...LIST_REQUEST_PREFIXES]);
 const SUFFIXES = new Set([...REQUEST_SUFFIXES, ...FILLER_SUFFIXES]);
 const LIST_SUFFIXES = new Set([...SUFFIXES, ...LIST_FILLER_SUFFIXES]);
-const QUESTION = /^(?:do|did|does|should|shall) (?:we|i|they|you(?! mind| think))\b/i;
-/** "No eggs" declines a product, and "no sugar yogurt" is one. */
-const NEGATED_NAME = /^(?:(?:actually|oh|but|and) )*(?:no|(not)) (?:the )?(.+)$/i;
-/** After a name alone, other verbs make a request only before a catalog product. */
-const UNAMBIGUOUS_VERB = /^(?:add|needs?|wants?|out|low|should|must)$/;
+const QUESTION = /^(?:what )?(?:do|did|does|should|shall) (?:we|i|they|you(?! mind| think))\b/i;
+/** "No eggs" and "have rice" decline a product, and "no sugar yogurt" is one. */
+const NEGATED_NAME =
+  /^(?:(?:actually|oh|but|and|sorry) )*(?:no|have|(not)) (?:the )?(.+?)(,? please)?[.!]*$/i;
+/** "No milk left", "not enough milk" and "the milk's nearly gone" request it. */
+const SHORTAGE =
+  /^(?:no (.+) left|(?:not enough|.*everything except) (.+)|(.+?)(?:['’]s| is| are| has| have)(?: all| almost| nearly)? (?:gone(?: off| bad)?|finished|expired|run(?:ning)? (?:out|low)|low))(?=$| ?[^\w ]| (?:too|again|so|add|put|can|please)\b)/i;
+/** The word before this is no item, though the catalog has it: "Lily needs glue". */
+const SUBJECT_VERB = /^(?:needs|wants|is out of|is low on) (?!to )/;
 const NEGATION = /^(?:dont|doesnt|didnt|wont|not|no|never)$/;
 /** Words that address a listener, and that the catalog also has as items. */
 const VOCATIVE = /^(?:computer|honey|phone|baby)$/;
+/** A placeholder that ends like this stands for a product that was mentioned before. */
+const REFERENCE = /(?:^| )(?:it|them|that|some|more|few|couple|ones?)$/;
 const DAY = String.raw`(?:(?:mon|tues|wednes|thurs|fri|satur|sun|to)day|tomorrow|tonight)`;
 const PERIOD = '(?:morning|afternoon|evening|night|week|weekend|month|time|trip|shop)';
 /** The time that ends a request: "on friday", "tomorrow morning", "at 6 pm", "in two hours". */
@@ -53,10 +54,9 @@ export function isCatalogProduct(text) {
 
 /** Returns whether a product such as "order forms" or "get well card" starts at `index`. */
 function startsProductName(words, index) {
-  const isCatalogName = (length) =>
-    index + length <= words.length &&
-    isCatalogProduct(words.slice(index, index + length).join(' '));
-  return matchPhrase(words, PRODUCT_NAME_PREFIXES, index) > 0 || [2, 3].some(isCatalogName);
+  const names = [2, 3].map((length) => words.slice(index, index + length).join(' '));
+  const isCatalogName = index < words.length - 1 && names.some(isCatalogProduct);
+  return isCatalogName || matchPhrase(words, PRODUCT_NAME_PREFIXES, index) > 0;
 }
 
 /** Returns `{ intent, length }` for the longest prefix at `index`. A filler has no intent. */
@@ -71,27 +71,22 @@ function matchPrefix(words, index, requestPrefixes) {
 }
 
 /** Returns the index of the verb in "if you go out [get] milk", or -1. No item may precede it. */
-function findVerbIndex(words, startIndex, hasList) {
+function findVerbIndex(words, startIndex) {
   // In the dictation "kabanos we need milk", the first word is an unknown item.
   const startsWithName = startIndex === 0 && words[1] === 'we' && !SENTENCE_WORDS.has(words[0]);
   const endIndex = startsWithName ? 0 : Math.min(words.length - 1, MAX_PREAMBLE_WORD_COUNT);
   let isClause = startIndex > 0;
   for (let index = startIndex; index < endIndex && !startsProductName(words, index); index += 1) {
     const word = words[index];
-    const canBeVerb = isClause || hasList || UNAMBIGUOUS_VERB.test(word);
-    const isRequest =
-      matchPhrase(words, REQUEST_VERBS, index) > 0 &&
-      (canBeVerb || namesProduct(words.slice(index + 1).join(' ')));
-    if (isRequest || (isClause && matchPhrase(words, DECLINING_PREFIXES, index) > 0)) {
+    const isDeclining = isClause && matchPhrase(words, DECLINING_PREFIXES, index) > 0;
+    if (isDeclining || matchPhrase(words, REQUEST_VERBS, index) > 0) {
       return index;
     }
-    if (
-      word === 'and' ||
-      (namesProduct(word) && !VOCATIVE.test(word) && words[index - 1] !== 'at')
-    ) {
+    const isItem = namesProduct(word) && !VOCATIVE.test(word) && words[index - 1] !== 'at';
+    if (word === 'and' || (isItem && !SUBJECT_VERB.test(words.slice(index + 1).join(' ')))) {
       break;
     }
-    isClause ||= SENTENCE_WORDS.has(word) || PERSONAL_PRONOUNS.has(word) || word === 'to';
+    isClause ||= SENTENCE_WORDS.has(word) || PERSONAL_PRONOUNS.has(word);
   }
   return -1;
 }
@@ -102,7 +97,7 @@ function skipPrefixes(words, hasList) {
   let intent = null;
   while (index < words.length) {
     const prefix = matchPrefix(words, index, hasList ? LIST_ITEM_PREFIXES : ITEM_PREFIXES);
-    const verbIndex = prefix || intent ? -1 : findVerbIndex(words, index, hasList);
+    const verbIndex = prefix || intent ? -1 : findVerbIndex(words, index);
     if (prefix) {
       intent = intent === 'decline' ? intent : (prefix.intent ?? intent);
       index += prefix.length;
@@ -124,7 +119,7 @@ function removeSuffixes(text, suffixes) {
   const lastWords = words.slice(-MAX_SUFFIX_WORD_COUNT).map(normalizeWord);
   const endings = lastWords.map((word, index) => lastWords.slice(index).join(' '));
   const suffix = endings.find((ending) => suffixes.has(ending));
-  if (!suffix || isCatalogProduct(text)) {
+  if (!suffix || text.endsWith(')') || isCatalogProduct(text)) {
     return { text, isRequest: false };
   }
   const rest = removeSuffixes(words.slice(0, -suffix.split(' ').length).join(' '), suffixes);
@@ -137,55 +132,45 @@ function removeWording(clause, hasList) {
   const { index, intent } = skipPrefixes(normalizedWords, hasList);
   const suffixes = hasList ? LIST_SUFFIXES : SUFFIXES;
   const rest = removeSuffixes(words.slice(index).join(' '), suffixes);
-  const hasIntent = intent !== null || hasList;
-  const text = hasIntent
-    ? removeSuffixes(rest.text.replace(TIME_SUFFIX, ''), suffixes).text
-    : rest.text;
-  const isListCommand =
-    hasList &&
-    !intent &&
-    NON_ADDING_VERBS.has(normalizedWords[index]) &&
-    !(text.includes(' ') && isTask(text));
-  // "Put the kettle on" and "cancel the gym" are tasks, whose verb is part of the name.
-  const isVerbInName =
-    !hasList && /^(?:put|cancel|remove)$/.test(normalizedWords[0]) && !namesProduct(text);
-  if (isVerbInName) {
-    return { text: clause, intent: null };
-  }
+  const untimedText = intent || hasList ? rest.text.replace(TIME_SUFFIX, '') : rest.text;
+  const { text } = removeSuffixes(untimedText, suffixes);
+  const phrase = text.split(' ').map(normalizeWord).join(' ');
+  const isListCommand = hasList && !intent && NON_ADDING_VERBS.has(normalizedWords[index]);
+  const isPlaceholder = PLACEHOLDER.test(phrase);
   return {
-    text: isListCommand || PLACEHOLDER.test(splitNormalizedWords(text).join(' ')) ? '' : text,
+    text: isListCommand || isPlaceholder ? '' : text,
     intent: intent ?? (hasList || rest.isRequest ? 'request' : null),
+    isReference: isPlaceholder && REFERENCE.test(phrase),
   };
 }
 
 /**
  * Removes the wording of a request from one clause: "please add [milk] to my list". Returns
- * `{ text, intent, isTask }`. `intent` is 'request', 'decline' ("we still have eggs") or null, and
- * `text` is empty when the clause names no item.
+ * `{ text, intent, isTask, isReference }`. `intent` is 'request', 'decline' ("we still have eggs")
+ * or null, and `text` is empty when the clause names no item, as in the reference "get some".
  */
-export function readRequest(clause) {
-  if (isCatalogProduct(clause) || QUESTION.test(clause)) {
-    return { text: clause, intent: null };
+export function readRequest(text) {
+  if (isCatalogProduct(text) || QUESTION.test(text)) {
+    return { text, intent: null };
   }
+  const [shortage] = SHORTAGE.exec(text) ?? [];
+  const clause = shortage && namesProduct(shortage) ? text.replace(SHORTAGE, 'need $1$2$3') : text;
   const reference = splitListReference(clause);
   if (!reference) {
-    const [, not, negatedName = ''] = NEGATED_NAME.exec(clause) ?? [];
-    const name =
-      not || findCatalogEntry(negatedName) ? negatedName : clause.replace(DECLINING_SUFFIX, '');
-    return name === clause
-      ? removeWording(clause.replace(/^no (.+) left\b/i, 'need $1'), false)
-      : { text: name, intent: 'decline' };
+    const [, not, negatedName = '', please] = NEGATED_NAME.exec(clause) ?? [];
+    const isNegated = not || please || findCatalogEntry(negatedName);
+    const name = isNegated ? negatedName : clause.replace(DECLINING_SUFFIX, '');
+    return name === clause ? removeWording(clause, false) : { text: name, intent: 'decline' };
   }
   const task = /^(?:.* )??(?:add|put|include|write) (.+)$/i.exec(reference.before)?.[1];
   if (reference.isTaskList && task && removeWording(task, true).text !== '') {
     return { text: task, intent: 'request', isTask: true };
   }
-  const [before, after] = [reference.before, reference.after].map((text) =>
-    removeWording(text, true),
-  );
+  const before = removeWording(reference.before, true);
+  const after = removeWording(reference.after, true);
   if (reference.isRemoval) {
     return after.text ? after : { text: before.text.replace(/^take /i, ''), intent: 'decline' };
   }
-  const texts = [reference.hasPreposition ? before.text : '', after.text].filter(Boolean);
-  return { text: texts.join(' and '), intent: before.intent };
+  const texts = [reference.hasPreposition && before.text, after.text].filter(Boolean);
+  return { ...before, text: texts.join(' and ') };
 }

@@ -1,9 +1,4 @@
-import {
-  findCatalogEntry,
-  matchPhrase,
-  normalizeWord,
-  splitNormalizedWords,
-} from '@tallybag/common';
+import { findCatalogEntry, matchPhrase, splitNormalizedWords } from '@tallybag/common';
 
 import { TASK_PREFIXES, VERBS } from '../../speech/grammar/taskPhrases.js';
 import { FILLER_PREFIXES, REMINDER_PREFIXES } from '../words/requestWords.js';
@@ -15,6 +10,7 @@ const TASK_START_PHRASES = new Set(
   [...TASK_PREFIXES, ...VERBS].map((phrase) => splitNormalizedWords(phrase).join(' ')),
 );
 const REQUEST_WORDING = new Set([...FILLER_PREFIXES, ...REMINDER_PREFIXES]);
+const REQUEST_PREAMBLE = /^(?:before|when|if|while) you [\w ]{1,30},? (?=(?:can|could) you )/i;
 const SEPARATOR = /([,;]? (?:and then|and after that|then) |[,;] (?:and also |and |also )?| and )/i;
 
 export function startsTask(text) {
@@ -23,18 +19,18 @@ export function startsTask(text) {
 }
 
 /** Returns the task in "can you [call Ana]?" or "add [call Ana] to my list", else `text`. */
-function readTask(text) {
+function readTask(sentence) {
+  const text = sentence.replace(REQUEST_PREAMBLE, '');
   const words = text.split(' ');
-  const length = matchPhrase(words.map(normalizeWord), REQUEST_WORDING);
+  const length = matchPhrase(splitNormalizedWords(text), REQUEST_WORDING);
   const rest = words.slice(length).join(' ');
   if (length > 0 && rest !== '' && !/^make sure/i.test(text)) {
     const task = readTask(rest.replace(/(?:,? please)?[?!.]*$/i, ''));
     return startsTask(task) || task !== rest || words[length - 1] === 'to' ? task : text;
   }
-  const reference = splitListReference(text);
-  const task =
-    reference?.hasPreposition && /^(?:add|put|include|write) (.+)$/i.exec(reference.before)?.[1];
-  return task ? task + reference.after.replace(/^please$/i, '').replace(/^(?=\w)/, ' ') : text;
+  const { hasPreposition, before, after } = splitListReference(text) ?? {};
+  const task = hasPreposition && /^(?:add|put|include|write) (.+)$/i.exec(before)?.[1];
+  return task ? task + after.replace(/^please$/i, '').replace(/^(?=\w)/, ' ') : text;
 }
 
 /**

@@ -23,18 +23,18 @@ export const METADATA_LABELS = createPhraseSet(`
   yields, makes, calories, difficulty, course, cuisine, author, source, rating, tags, step, total,
   subtotal, grand total, budget, date, subject, from, to, cc, sent, updated, published, created,
   title, category, categories, keywords, description, nutritional info, tax, sales tax, vat, tip,
-  delivery, delivery fee, service fee, shipping, discount, savings, baking time, resting time
+  delivery, delivery fee, service fee, shipping, discount, savings, baking time, resting time, guests
 `);
 
 /** Menus and buttons that are copied with a web page. */
 export const PAGE_LABELS = createPhraseSet(`
-  jump to, skip to, print, print recipe, pin recipe, pin it, save, save recipe, share, share this, rate,
-  rate this, advertisement, ad, us customary, metric, cook mode, prevent your screen, keep screen,
-  keep the screen, add to shopping list, add all ingredients, add ingredients to, get ingredients,
-  shop ingredients, select all, deselect all, original recipe, scale, units, optional, home, menu, search, recipes, about, about us,
-  contact, contact us, log in, login, sign in, sign up, subscribe, newsletter, my account,
-  privacy policy, terms of, cookie policy, cookie settings, accept cookies, accept all, careers,
-  follow us, follow for, link in bio, read more, leave a comment, leave a reply, you may also, you might also, back to top
+  jump to, skip to, print, print recipe, pin recipe, pin it, save, save recipe, share, rate, ad,
+  advertisement, us customary, metric, cook mode, prevent your screen, keep screen, keep the screen,
+  add to, add all, add ingredients to, get ingredients, shop ingredients, select all, deselect all,
+  original recipe, scale, units, optional, home, menu, search, recipes, about, about us, contact,
+  contact us, log in, login, sign in, sign up, subscribe, newsletter, my account, privacy policy,
+  terms of, cookie policy, cookie settings, accept cookies, accept all, careers, follow us, follow for,
+  local offers, link in bio, read more, leave a comment, leave a reply, you may also, you might also, back to top
 `);
 
 /** Headings that cannot be items. */
@@ -43,7 +43,8 @@ export const AISLE_HEADINGS = createPhraseSet(`
   hardware, garden, office, electronics, clothing, travel, other, misc, miscellaneous, dry goods,
   canned goods, frozen foods, dairy and eggs, meat and seafood, meat and fish, fruit and veg,
   fruits and vegetables, fruit and vegetables, fish and seafood, herbs and spices, snacks and sweets,
-  beer wine and spirits, office and school, cleaning, baking, fridge, freezer, tasks
+  beer wine and spirits, office and school, cleaning, baking, fridge, freezer, tasks, to do, today,
+  tomorrow, this week, next week, monday, tuesday, wednesday, thursday, friday, saturday, sunday
 `);
 
 /** With AISLE_HEADINGS, these include every built-in category's label. They can be items too. */
@@ -52,13 +53,13 @@ export const GROUP_HEADINGS = new Set([
   ...createWordSet(`
     meat meats seafood fish fruit fruits veg veggies vegetables spices snacks drinks beverages alcohol
     toiletries clothes documents tech food decorations condiments party breakfast lunch dinner dessert
-    sauce dough filling topping toppings marinade dressing garnish crust frosting icing glaze batter base
+    protein treats sauce dough filling topping toppings marinade dressing garnish crust frosting icing glaze batter base
   `),
 ]);
 
 /** A first line made only of these words is a title. */
 export const TITLE_WORDS = createWordSet(`
-  a and the my our for to of this new blank fresh next do dos buy get pack bring need needed things
+  a and the i we my our for to of this new blank fresh next do dos buy get pack bring need needed things
   stuff items list lists checklist shopping shop grocery groceries supermarket market store run
   packing supplies budget errands todo to-do todos tasks chores weekly monthly daily big week weeks weekend
   today todays tomorrow tonight party birthday bbq picnic camping beach trip holiday vacation

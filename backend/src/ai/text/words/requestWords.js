@@ -4,17 +4,16 @@ import { createPhraseSet, createWordSet } from '@tallybag/common';
 
 /** Prefixes that contain no item and do not by themselves make a request. */
 export const FILLER_PREFIXES = createPhraseSet(`
-  please, pls, plz, hey, hi, hello, ok, okay, oh, um, uh, er, hmm, so, and, also, but, then, yes,
-  yeah, maybe, just, actually, alexa, siri, hey google, ok google, hey honey, hi honey, babe, btw, ps,
-  p.s, lets see, kindly, go ahead and, on your way home, on the way home, on your way back, if you can,
-  while youre there, can you, could you, would you, will you, can u, could u, can we, can i, could we,
-  would you mind, do you mind, lets, i think, i guess, i have to, we have to, i should, we should,
-  i must, i want you to, i need you to, id like you to, i would like you to, i need to, we need to,
-  need to, i want to, i would like to, id like to, id like to have, make sure to, make sure you,
-  make sure, be sure to, help me, wait, wait no, oops, i forgot, almost forgot, one more thing, only,
-  got to, ive got to, weve got to, gotta, i gotta, hey there, oh yeah, by the way, alright, all right,
-  basically, you know, i mean, when you get a chance, can someone, can everyone,
-  first, finally, after that
+  please, pls, plz, hey, hi, hello, ok, okay, oh, ooh, um, uh, er, hmm, so, and, also, but, then, yes,
+  yeah, maybe, just, only, actually, alexa, siri, hey google, ok google, hey honey, hi honey, babe, btw,
+  ps, p.s, lets see, kindly, go ahead and, on your way home, on the way home, on your way back,
+  if you can, if not, while youre there, can you, could you, would you, will you, can u, could u,
+  can we, can i, could we, would you mind, do you mind, lets, i think, i guess, i have to, we have to,
+  i should, we should, i must, i want you to, i need you to, id like you to, i would like you to,
+  i need to, we need to, need to, i want to, i would like to, id like to, id like to have, make sure to,
+  make sure you, make sure, be sure to, help me, wait, wait no, oops, i forgot, try to,
+  one more thing, got to, ive got to, weve got to, gotta, i gotta, hey there, by the way, alright,
+  basically, you know, i mean, can someone, can everyone, first, finally, after that
 `);
 
 /** Prefixes after which the rest of the sentence is a task. */
@@ -26,14 +25,14 @@ export const REMINDER_PREFIXES = createPhraseSet(`
 /** Verbs that request items, also after other words: "if you go out get milk". */
 export const REQUEST_VERBS = createPhraseSet(`
   add, adding, put, putting, include, buy, buying, get, getting, grab, grabbing, pick up, picking up,
-  need, needs, want, wants, out of, low on, short on, dont forget, the last of, store for, shop for,
+  need, needs, want, wants, out of, low on, short on, dont forget, forgot, the last of, store for, shop for,
   shops for, asked for, asking for, would like, craving, could use, good to have, nice to have,
   should bring, must bring, could bring, to bring, should pack, out for
 `);
 
 /** Other prefixes after which the rest of the sentence names items. */
 export const REQUEST_PREFIXES = createPhraseSet(`
-  put down, insert, append, write down, note down, jot down, buy me, get me, get us, grab me, grab us,
+  put down, find, insert, append, write down, note down, jot down, buy me, get me, get us, grab me, grab us,
   pick me up, fetch, order, reorder, purchase, bring, bring me, bring home, pack, restock, stock up on,
   id like, i would like, we could use, we could do with, can i have, could i have, ill have,
   do not forget, dont let me forget, id love, gimme, make me, make us, brew a, brew me, pour me,
@@ -53,7 +52,7 @@ export const LIST_REQUEST_PREFIXES = createPhraseSet(`
 export const DECLINING_PREFIXES = createPhraseSet(`
   dont get, dont buy, dont add, dont bring, dont pack, do not bring, do not pack, do not get, do not buy, do not add, dont need,
   do not need, dont want, wont need, no need for, no need to get, no need to buy, dont bother with,
-  dont bother getting, dont worry about, never mind, nevermind, forget, forget about, scratch, skip,
+  dont bother getting, dont worry about, never mind, nevermind, forget, forget about, scratch, scrap, skip,
   cancel, remove, delete, erase, cross off, take off, leave out, hold off on, we have, i have,
   weve got, ive got, we got, i got, i bought, we bought, i picked up, already have, already got,
   already bought, already packed, still have, still got, have enough, have plenty of, got enough,
@@ -63,22 +62,20 @@ export const DECLINING_PREFIXES = createPhraseSet(`
 
 /** Phrases after a name that decline it: "eggs - already have". */
 export const DECLINING_SUFFIX = new RegExp(
-  String.raw`(?:[ (,:–—-]+(?:(?:we |i )?already (?:have|got|bought|packed)(?: (?:some|it|them|one|this|that|these|those|enough|plenty))?|(?:we|i) (?:have|got) (?:some|it|them|enough|plenty)|(?:is |are )?(?:not|no longer) needed)\)?| (?:is|are) (?:fine|ok|sorted)| [(–—-] ?(?:done|bought|packed|(?:got|have)(?: it| some| them)?)\)?)[.!]*$`,
+  String.raw`(?:[ (,:–—-]+(?:(?:we |i )?already (?:have|got|bought|packed)(?: (?:some|it|them|one|this|that|these|those|enough|plenty))?|(?:we|i) (?:have|got) (?:some|it|them|enough|plenty)|(?:is |are )?(?:not|no longer) needed)\)?|(?<!,.{1,40}) (?:is|are) (?:fine|ok|sorted)| [(–—-] ?(?:done|bought|packed|(?:got|have)(?: it| some| them)?)\)?)[.!]*$`,
   'i',
 );
 
-/** Phrases after a name that request it: "milk is running low". */
+/** Phrases after a name that request it. */
 export const REQUEST_SUFFIXES = createPhraseSet(`
-  please, pls, plz, is gone, is finished, has run out, ran out, would be great, would be nice,
-  is running low, are running low, is running out, are finished, are gone,
-  is low, can you add it, can you get some
+  please, pls, plz, ran out, would be great, would be nice, would be good
 `);
 
 export const FILLER_SUFFIXES = createPhraseSet(`
-  thanks, thank you, thx, too, as well, also, for me, for us, ok, okay, later, again, i think,
+  thanks, thank you, thx, too, as well, also, for me, for us, ok, okay, later, earlier, again, i think,
   if you can, on your way home, on the way home, on your way back, on the way back, from the store,
   from the shop, from the supermarket, at the store, at the shop, while youre there, while youre out,
-  thats it, thats all, and, etc, on there, on that, to that, on it, to it, now, right now, x, xx, will you, soon, instead, though,
+  thats it, thats all, and, etc, on there, on that, to that, on it, to it, now, right now, x, xx, will you, soon, instead, though, tho,
   then, after all, after work, after school, left, anymore, period, full stop, lol
 `);
 
@@ -102,7 +99,7 @@ export const NON_ADDING_VERBS = createWordSet(`
 
 /** Matches words that stand for an item and do not name one. */
 export const PLACEHOLDER =
-  /^(?:(?:an?|the|this|that|these|those|some|few|one|more|new|another|extra|following|my|of) )*(?:something(?: else| new)?|anything|everything|stuff|it|this|that|these|those|them|items?|things?|entry|one|following|another|more|task|list|bits|some|any|loads|plenty|enough|lots)$/;
+  /^(?:(?:an?|the|this|that|these|those|some|few|couple|one|more|new|another|extra|following|my|of) )*(?:something(?: else| new)?|anything.*|everything|stuff|it|this|that|these|those|them|items?|things?|entry|ones?|few|couple|sec|minute|moment|chance|following|another|more|task|list|bits|some|any|loads|plenty|enough|lots)$/;
 
 export const PERSONAL_PRONOUNS = createWordSet(`
   i im ive ill you youre youll youve u ur we weve theyre he she hes shes
@@ -116,13 +113,12 @@ export const SENTENCE_WORDS = createWordSet(`
 `);
 
 /** With one of `SENTENCE_WORDS`, a second such word indicates that the text is English. */
-export const GRAMMAR_WORDS = createWordSet(
-  `the a an to at my your our that so not and for of in on`,
-);
+export const GRAMMAR_WORDS = createWordSet('the a an to at my your our that so not and for in on');
 
 /** A text that starts with one of these and names no product is a greeting or a reply. */
 export const SMALL_TALK_PREFIXES = createPhraseSet(`
-  hi, hey, hello, hiya, dear, yo, morning, good morning, good night, thanks, thank you, many thanks,
+  hi, hey, hello, hiya, dear, yo, morning, evening, good morning, good afternoon, good evening, good night,
+  thanks, thank you, many thanks,
   thx, ty, ta, cheers, sure, no problem, no worries, nope, yep, yes, yeah, ok, okay, np, great, cool,
   perfect, sounds good, got it, lol, haha, bye, sorry, xx, xxx, xoxo, enjoy, anything else, will do,
   on my way, see you, see ya, love, luv, lots of love, best wishes, regards, kind regards, drive safe,
