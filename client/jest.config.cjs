@@ -33,8 +33,7 @@ function createProject(platform, testMatch) {
       // Metro bundles these from source; their compiled builds contain no worklets.
       '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts',
       '^react-native-gesture-handler$': 'react-native-gesture-handler/src/index.ts',
-      '^react-native-gesture-handler/ReanimatedSwipeable$':
-        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+      '^react-native-gesture-handler/jest-utils$': 'react-native-gesture-handler/src/jestUtils',
     },
   };
 }

@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EMOJI_IMAGES } from '../../constants/emojiImages.js';
 import { useColors } from '../../hooks/common/useColors.js';
@@ -6,7 +7,7 @@ import { useColors } from '../../hooks/common/useColors.js';
 const FALLBACK_EMOJI = '📦';
 
 /** A decorative illustration. `emoji` is a key of `EMOJI_IMAGES`. */
-export function Emoji({ emoji, size = 28, style }) {
+export const Emoji = memo(function Emoji({ emoji, size = 28, style }) {
   const source = EMOJI_IMAGES[emoji] ?? EMOJI_IMAGES[FALLBACK_EMOJI];
   return (
     <View aria-hidden style={style}>
@@ -18,7 +19,7 @@ export function Emoji({ emoji, size = 28, style }) {
       />
     </View>
   );
-}
+});
 
 /** An emoji on a rounded square. `color` is a colour token. */
 export function EmojiTile({ emoji, color = 'primaryContainer', size = 52 }) {

@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import { useColors } from '../../hooks/common/useColors.js';
 
 /** Paper's icon setting. `color` is a colour value. */
@@ -7,7 +8,7 @@ export function renderIonicon({ name, size, color }) {
 }
 
 /** A decorative Ionicon. `color` is a colour token. */
-export function Icon({ name, size = 22, color = 'textSecondary' }) {
+export const Icon = memo(function Icon({ name, size = 22, color = 'textSecondary' }) {
   const colors = useColors();
   return renderIonicon({ name, size, color: colors[color] });
-}
+});

@@ -1,9 +1,11 @@
-import { StyleSheet } from 'react-native';
-import { Text as PaperText } from 'react-native-paper';
-import { MAX_FONT_SCALES } from '../../constants/theme.js';
+import { StyleSheet, Text as NativeText } from 'react-native';
+import { MAX_FONT_SCALES, TYPOGRAPHY } from '../../constants/theme.js';
 import { useColors } from '../../hooks/common/useColors.js';
 
-/** `variant` is a key of `TYPOGRAPHY` and `color` a colour token. `isNumeric` aligns digits. */
+/**
+ * `variant` is a key of `TYPOGRAPHY` and `color` a colour token. `isNumeric` aligns digits.
+ * Not Paper's Text, whose extra component and inline font styles slow every row of a list.
+ */
 export function Text({
   variant = 'body',
   color = 'text',
@@ -14,11 +16,11 @@ export function Text({
 }) {
   const colors = useColors();
   return (
-    <PaperText
-      variant={variant}
+    <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       style={[
         styles.text,
+        variantStyles[variant],
         { color: colors[color] },
         isCentered && styles.centered,
         isNumeric && styles.numeric,
@@ -29,8 +31,10 @@ export function Text({
   );
 }
 
+const variantStyles = StyleSheet.create(TYPOGRAPHY);
+
 const styles = StyleSheet.create({
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, textAlign: 'left', writingDirection: 'ltr' },
   centered: { textAlign: 'center' },
   numeric: { fontVariant: ['tabular-nums'] },
 });

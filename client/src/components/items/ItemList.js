@@ -16,6 +16,16 @@ import { ReorderTasksButton } from '../tasks/ReorderTasksButton.js';
 import { GroupHeading } from './GroupHeading.js';
 import { ItemRow } from './ItemRow.js';
 
+// The distance on phones. The browser's default is twice that, and a jump renders all of it at once.
+const DRAW_DISTANCE = 250;
+// By default the first screen is rendered and measured two rows at a time.
+const OVERRIDE_PROPS = { initialDrawBatchSize: 16 };
+// Anchoring would follow a checked row to its new position in Done.
+const NO_ANCHORING = { disabled: true };
+
+const getRowKey = (row) => row.key;
+const getRowType = (row) => row.type;
+
 /**
  * The grouped rows, between a `header` and a `footer` element that scroll with them. It scrolls to
  * `scrollTargetItemId` once that is a row. With `isBelowCard`, rows scroll under the card above.
@@ -52,9 +62,9 @@ export const ItemList = memo(function ItemList({
 
   const toggleItem = useCallback(
     (item) => {
-      setSwipedItem(null);
-      pinItem(item);
       onToggle(item);
+      pinItem(item);
+      setSwipedItem(null);
     },
     [onToggle, pinItem],
   );
@@ -127,10 +137,11 @@ export const ItemList = memo(function ItemList({
         ref={listRef}
         data={rows}
         renderItem={renderRow}
-        keyExtractor={(row) => row.key}
-        getItemType={(row) => row.type}
-        // Anchoring would follow a checked row to its new position in Done.
-        maintainVisibleContentPosition={{ disabled: true }}
+        keyExtractor={getRowKey}
+        getItemType={getRowType}
+        drawDistance={DRAW_DISTANCE}
+        overrideProps={OVERRIDE_PROPS}
+        maintainVisibleContentPosition={NO_ANCHORING}
         keyboardShouldPersistTaps="handled"
         // The browser reports every scroll as a drag, also the one to an added item.
         keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}

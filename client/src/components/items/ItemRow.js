@@ -1,19 +1,11 @@
 import { calculateLineTotal } from '@tallybag/common';
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withSequence,
-  withSpring,
-  withTiming,
-} from 'react-native-reanimated';
 import { FONTS, RADIUS, SIZES, SPACING } from '../../constants/theme.js';
 import { useColors } from '../../hooks/common/useColors.js';
 import { useFormatters } from '../../hooks/common/useFormatters.js';
 import { usePriceDescription } from '../../hooks/items/usePriceDescription.js';
-import { CheckMark } from '../common/controls/CheckMark.js';
 import { Touchable } from '../common/controls/Touchable.js';
 import { Emoji } from '../common/Emoji.js';
 import { Icon } from '../common/Icon.js';
@@ -22,6 +14,7 @@ import { MemberAvatar } from '../sharing/MemberAvatar.js';
 import { DueLine } from '../tasks/DueLine.js';
 import { RowAuthor } from '../sharing/RowAuthor.js';
 import { ItemName } from './ItemName.js';
+import { RowCheckMark } from './RowCheckMark.js';
 import { SwipeableRow } from './SwipeableRow.js';
 
 const KEYBOARD_ACTIONS = { e: 'edit', Delete: 'delete' };
@@ -48,9 +41,8 @@ export const ItemRow = memo(function ItemRow({
 }) {
   const { t } = useTranslation('items');
   const colors = useColors();
-  const { formatPricedAmount, formatShortAmount } = useFormatters(currency);
-  const checkScale = useSharedValue(1);
-  const checkStyle = useAnimatedStyle(() => ({ transform: [{ scale: checkScale.get() }] }));
+  const { formatMoney, formatPricedAmount, formatShortAmount } = useFormatters(currency);
+  const [pressCount, setPressCount] = useState(0);
 
   const amount = formatShortAmount(item);
   const assigneeLabel =
@@ -75,13 +67,8 @@ export const ItemRow = memo(function ItemRow({
   const actions = { edit: () => onEdit(item), delete: () => onDelete(item) };
 
   function toggleItem() {
-    checkScale.set(
-      withSequence(
-        withTiming(0.8, { duration: 60 }),
-        withSpring(1, { duration: 300, dampingRatio: 0.5 }),
-      ),
-    );
     onToggle(item);
+    setPressCount(pressCount + 1);
   }
 
   return (
@@ -95,9 +82,10 @@ export const ItemRow = memo(function ItemRow({
         isFirst && styles.first,
         isLast && styles.last,
       ]}
+      contentStyle={[styles.row, { backgroundColor: colors.surface }]}
     >
       {(isSwiped) => (
-        <View style={[styles.row, { backgroundColor: colors.surface }]}>
+        <>
           {!isFirst && <View style={[styles.divider, { backgroundColor: colors.divider }]} />}
           <Touchable
             role="checkbox"
@@ -116,9 +104,7 @@ export const ItemRow = memo(function ItemRow({
             onLongPress={() => !isSwiped && actions.edit()}
             style={styles.toggle}
           >
-            <Animated.View style={checkStyle}>
-              <CheckMark isChecked={item.checked} />
-            </Animated.View>
+            <RowCheckMark isChecked={item.checked} pressCount={pressCount} />
             {emoji && <Emoji emoji={emoji} size={26} />}
             <View style={styles.text}>
               <ItemName name={item.name} amount={amount} isChecked={item.checked} />
@@ -134,17 +120,18 @@ export const ItemRow = memo(function ItemRow({
                 <PriceWarning price={{ ...item, ...item.mismatchedPrice }} />
               )}
             </View>
-            <RowAuthor author={author} isNew={isNew} />
+            {(author || isNew) && <RowAuthor author={author} isNew={isNew} />}
             {assignee && <MemberAvatar member={assignee} size={26} />}
           </Touchable>
           {hasPrices && (
             <PriceButton
               item={item}
-              currency={currency}
+              t={t}
+              formatMoney={formatMoney}
               onPress={() => !isSwiped && onEditPrice(item.id)}
             />
           )}
-        </View>
+        </>
       )}
     </SwipeableRow>
   );
@@ -160,9 +147,7 @@ function PriceWarning({ price }) {
   );
 }
 
-function PriceButton({ item, currency, onPress }) {
-  const { t } = useTranslation('items');
-  const { formatMoney } = useFormatters(currency);
+function PriceButton({ item, t, formatMoney, onPress }) {
   const lineTotalMinor = calculateLineTotal(item);
   const amount = lineTotalMinor === null ? null : formatMoney(lineTotalMinor);
   const unpricedLabelKey = item.mismatchedPrice ? 'row.checkPriceLabel' : 'row.addPriceLabel';

@@ -1,8 +1,8 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
 import { Text } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { swipeRow } from '../../../test/swipeRow.js';
 import { i18n } from '../../locales/i18n.js';
 import { AppThemeProvider } from '../launch/AppThemeProvider.js';
 import { SwipeableRow } from './SwipeableRow.js';
@@ -24,27 +24,38 @@ function Rows({ itemIds }) {
   );
 }
 
-function swipeRow(index) {
-  act(() =>
-    screen.UNSAFE_getAllByType(ReanimatedSwipeable)[index].props.onSwipeableOpenStartDrag(),
-  );
-}
-
-test('swiping a row closes the row that was open', () => {
+test('swiping a row closes the row that was open', async () => {
   render(<Rows itemIds={['milk', 'eggs']} />);
-  swipeRow(0);
+  await swipeRow('milk');
 
-  swipeRow(1);
+  await swipeRow('eggs');
 
   expect(screen.getByText('milk closed')).toBeOnTheScreen();
 });
 
-test('a swiped row is closed after it has been recycled and scrolled back', () => {
+test('a swiped row is closed after it has been recycled and scrolled back', async () => {
   render(<Rows itemIds={['milk']} />);
-  swipeRow(0);
+  await swipeRow('milk');
 
   screen.rerender(<Rows itemIds={['eggs']} />);
   screen.rerender(<Rows itemIds={['milk']} />);
 
   expect(screen.getByText('milk closed')).toBeOnTheScreen();
+});
+
+test('a short swipe closes again', async () => {
+  render(<Rows itemIds={['milk']} />);
+
+  await swipeRow('milk', { distance: 40 });
+
+  expect(await screen.findByText('milk closed')).toBeOnTheScreen();
+});
+
+test('a press on an open row closes it', async () => {
+  render(<Rows itemIds={['milk']} />);
+  await swipeRow('milk');
+
+  fireEvent.press(screen.getByTestId('swipe-cover'));
+
+  expect(await screen.findByText('milk closed')).toBeOnTheScreen();
 });

@@ -1,5 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { fireEvent, screen } from '@testing-library/react-native';
 import {
   findControl,
   performAction,
@@ -7,6 +6,8 @@ import {
   renderList,
   typeText,
 } from '../../../test/renderApp.js';
+import { swipeRow } from '../../../test/swipeRow.js';
+import { listItems } from '../../database/items/items.js';
 import { getList } from '../../database/lists/lists.js';
 import { listStoreAisleOrders } from '../../database/stores/itemStores.js';
 
@@ -73,10 +74,11 @@ test('an add under a chip goes to that store alone', async () => {
 });
 
 test('a swipe and a tap put an item in another store', async () => {
-  await renderList({ items: ITEMS });
+  const { database, list } = await renderList({ items: ITEMS });
+  const [apples] = await listItems(database, list.id);
   await findControl('Apples', 'checkbox');
 
-  act(() => screen.UNSAFE_getAllByType(ReanimatedSwipeable)[0].props.onSwipeableOpenStartDrag());
+  await swipeRow(apples.id);
   await pressControl('Buy Apples at Lidl');
 
   expect(await findControl('Lidl 3', 'radio')).toBeOnTheScreen();

@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton as PaperIconButton } from 'react-native-paper';
 import { RADIUS, SIZES } from '../../../constants/theme.js';
 import { useColors } from '../../../hooks/common/useColors.js';
 
 /** A round button. `color` and `background` are colour tokens; a null `background` is none. */
-export function IconButton({
+export const IconButton = memo(function IconButton({
   label,
   color = 'text',
   background = 'surface',
@@ -26,7 +27,7 @@ export function IconButton({
       {...props}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   // Clipping here would cut off the hit slop and the keyboard's focus ring.
