@@ -59,7 +59,12 @@ function createBrowserServices(apiUrl) {
 }
 
 async function openDatabaseFile() {
-  return openDatabase(await openDatabaseAsync(DATABASE_NAME), { createId: randomUUID });
+  const connection = await openDatabaseAsync(DATABASE_NAME);
+  if (Platform.OS === 'web') {
+    // A browser's files have no shared memory, without which SQLite refuses a write-ahead log.
+    await connection.execAsync('PRAGMA locking_mode = EXCLUSIVE');
+  }
+  return openDatabase(connection, { createId: randomUUID });
 }
 
 /** Returns a function that opens the database once, and retries after a failure. */
