@@ -1,4 +1,4 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { notifyManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -15,6 +15,9 @@ import { ServicesContext, useServices } from './hooks/common/useServices.js';
 import { useSetting } from './hooks/common/useSetting.js';
 import { i18n } from './locales/i18n.js';
 import { RootNavigator } from './navigation/RootNavigator.js';
+
+// With the default timer, a tap that changes both a query and a state renders twice.
+notifyManager.setScheduler(queueMicrotask);
 
 // SQLite works offline, and screens show their own offline state, so nothing waits for a network.
 const QUERY_DEFAULTS = {

@@ -1,6 +1,5 @@
 import { getListTraits, showsMoney } from '@tallybag/common';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
 import { useOverBudgetToast } from '../../hooks/items/useOverBudgetToast.js';
@@ -13,16 +12,11 @@ import { useProAccess } from '../../hooks/account/useProAccess.js';
 import { useQuickAdd } from '../../hooks/quickAdd/useQuickAdd.js';
 import { useSectionFilter } from '../../hooks/sections/useSectionFilter.js';
 import { useSheet } from '../../hooks/common/sheets/useSheet.js';
+import { useStableCallback } from '../../hooks/common/useStableCallback.js';
 import { useStoreFilter } from '../../hooks/stores/useStoreFilter.js';
 import { useToggleItem } from '../../hooks/items/useToggleItem.js';
 import { useAssigneeFilter } from '../../hooks/tasks/useAssigneeFilter.js';
-import { CalculatorSheet } from '../calculator/CalculatorSheet.js';
-import { PricePadSheet } from '../calculator/PricePadSheet.js';
-import { IconButton } from '../common/controls/IconButton.js';
 import { Pane } from '../common/layout/Screen.js';
-import { ScreenHeader } from '../common/layout/ScreenHeader.js';
-import { ReactivationSheet } from '../restock/ReactivationSheet.js';
-import { ItemEditorSheet } from '../items/ItemEditorSheet.js';
 import { SectionChips } from '../sections/SectionChips.js';
 import { ListAccessNotice } from '../sharing/ListAccessNotice.js';
 import { StoreChips } from '../stores/StoreChips.js';
@@ -31,15 +25,14 @@ import { RemovedItemsNotice } from '../sync/RemovedItemsNotice.js';
 import { EarlierShopNotice } from '../trips/EarlierShopNotice.js';
 import { FinishedShopNotice } from '../trips/FinishedShopNotice.js';
 import { FinishShopButton } from '../trips/FinishShopButton.js';
-import { FinishShopSheet } from '../trips/FinishShopSheet.js';
 import { MineChip } from '../tasks/MineChip.js';
 import { ReminderNotice } from '../tasks/ReminderNotice.js';
 import { EmptyList } from '../items/EmptyList.js';
 import { ItemList } from '../items/ItemList.js';
 import { BudgetHeader } from './BudgetHeader.js';
-import { ListSubtitle } from './ListSubtitle.js';
+import { ListPaneHeader } from './ListPaneHeader.js';
+import { ListSheets } from './ListSheets.js';
 import { MissingListPane } from './MissingListPane.js';
-import { QuickActionsSheet } from './QuickActionsSheet.js';
 import { QuickAddField } from '../quickAdd/QuickAddField.js';
 import { SuggestionPanel } from '../quickAdd/SuggestionPanel.js';
 
@@ -66,7 +59,6 @@ export function ListPane({ listId, dismissal, onDismiss, style }) {
 }
 
 function LoadedListPane({ list: storedList, items, dismissal, onDismiss, style }) {
-  const { t } = useTranslation('lists');
   const storeFilter = useStoreFilter(storedList, items);
   const { list } = storeFilter;
   const { requirePro } = useProAccess();
@@ -91,7 +83,9 @@ function LoadedListPane({ list: storedList, items, dismissal, onDismiss, style }
   useKeepScreenOn();
 
   const isTyping = quickAdd.entries.length > 0;
-  const openReactivation = () => requirePro('restock', () => reactivationSheet.open());
+  const openReactivation = useStableCallback(() =>
+    requirePro('restock', () => reactivationSheet.open()),
+  );
 
   // Memoized, so that typing in quick add does not render the rows.
   const budgetHeader = useMemo(
@@ -140,25 +134,13 @@ function LoadedListPane({ list: storedList, items, dismissal, onDismiss, style }
 
   const header = (
     <>
-      <ScreenHeader
-        title={list.name}
-        subtitle={<ListSubtitle list={list} />}
+      <ListPaneHeader
+        list={list}
         dismissal={dismissal}
         onDismiss={onDismiss}
-      >
-        {getListTraits(list.type).sharesHistory && (
-          <IconButton
-            icon="bulb-outline"
-            label={t('detail.reactivateLabel')}
-            onPress={openReactivation}
-          />
-        )}
-        <IconButton
-          icon="ellipsis-horizontal"
-          label={t('detail.quickActions')}
-          onPress={() => actionsSheet.open()}
-        />
-      </ScreenHeader>
+        onReactivate={openReactivation}
+        onOpenActions={actionsSheet.open}
+      />
       {isPinned && <View style={styles.pinnedHeader}>{budgetHeader}</View>}
     </>
   );
@@ -207,49 +189,17 @@ function LoadedListPane({ list: storedList, items, dismissal, onDismiss, style }
           onToggle={toggle.toggleItem}
         />
       )}
-
-      <QuickActionsSheet
+      <ListSheets
         list={list}
         items={items}
-        isOpen={actionsSheet.isOpen}
-        onClose={actionsSheet.close}
+        actionsSheet={actionsSheet}
+        calculatorSheet={calculatorSheet}
+        priceSheet={priceSheet}
+        editorSheet={editorSheet}
+        finishSheet={finishSheet}
+        reactivationSheet={reactivationSheet}
+        onDeleteItem={deleteItem}
         onReactivate={openReactivation}
-      />
-      <CalculatorSheet
-        list={list}
-        items={items}
-        isOpen={calculatorSheet.isOpen}
-        onClose={calculatorSheet.close}
-      />
-      <PricePadSheet
-        list={list}
-        items={items}
-        itemId={priceSheet.value}
-        isOpen={priceSheet.isOpen}
-        onSelectItem={priceSheet.open}
-        onClose={priceSheet.close}
-      />
-      <ItemEditorSheet
-        list={list}
-        items={items}
-        item={editorSheet.value}
-        isOpen={editorSheet.isOpen}
-        onClose={editorSheet.close}
-        onDelete={deleteItem}
-      />
-      <FinishShopSheet
-        selectedStore={list.selectedStore}
-        list={list}
-        items={items}
-        checkedBefore={finishSheet.value}
-        isOpen={finishSheet.isOpen}
-        onClose={finishSheet.close}
-      />
-      <ReactivationSheet
-        list={list}
-        items={items}
-        isOpen={reactivationSheet.isOpen}
-        onClose={reactivationSheet.close}
       />
     </Pane>
   );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { RADIUS, SHADOWS, SIZES, SPACING } from '../../constants/theme.js';
 import { useColors } from '../../hooks/common/useColors.js';
+import { useStableCallback } from '../../hooks/common/useStableCallback.js';
 import { useProAccess } from '../../hooks/account/useProAccess.js';
 import { FieldError } from '../common/forms/FieldError.js';
 import { Icon } from '../common/Icon.js';
@@ -23,11 +24,14 @@ export function QuickAddField({ list, items, quickAdd }) {
   const { requirePro } = useProAccess();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? colors.primary : colors.cardBorder;
-  const openVoiceAdd = () =>
-    requirePro('ai', () => navigation.navigate('VoiceAdd', { listId: list.id }));
-
   const datedEntries = entries.filter((entry) => entry.dueDate);
-  const addTypedItems = () => quickAdd.submitText();
+
+  // With these, a keystroke does not render the buttons.
+  const addTypedItems = useStableCallback(() => quickAdd.submitText());
+  const clearText = useStableCallback(() => changeText(''));
+  const openVoiceAdd = useStableCallback(() =>
+    requirePro('ai', () => navigation.navigate('VoiceAdd', { listId: list.id })),
+  );
 
   // In the browser, a multiline field that keeps its focus does not submit on Enter.
   function handleBrowserKey(event) {
@@ -39,8 +43,8 @@ export function QuickAddField({ list, items, quickAdd }) {
 
   return (
     <>
-      {isFocused && text === '' && (
-        <UsualItems list={list} items={items} onAdd={(entry) => submitEntries([entry])} />
+      {isFocused && (
+        <UsualItems list={list} items={items} isHidden={text !== ''} onAdd={submitEntries} />
       )}
       {datedEntries.length > 0 && (
         <DueChip datedEntries={datedEntries} onPress={quickAdd.keepDateText} />
@@ -58,7 +62,7 @@ export function QuickAddField({ list, items, quickAdd }) {
             label={t('quickAdd.clear')}
             color="textSecondary"
             background={null}
-            onPress={() => changeText('')}
+            onPress={clearText}
           />
         ) : (
           <View style={styles.icon}>

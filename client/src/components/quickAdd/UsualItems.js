@@ -1,6 +1,6 @@
 import { formatItemName } from '@tallybag/common';
 import { isToday } from 'date-fns/isToday';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SHADOWS, SPACING } from '../../constants/theme.js';
@@ -21,9 +21,12 @@ function selectUsualEntries(ownItems, items) {
     .map(({ name, categoryId }) => ({ name, categoryId, source: 'suggestion' }));
 }
 
-/** The user's most used items that are neither open on the list nor checked on it today. */
-export function UsualItems({ list, items, onAdd }) {
-  const { t } = useTranslation('items');
+/**
+ * The user's most used items that are neither open on the list nor checked on it today.
+ * Hiding keeps the chips mounted, so that they return at once after an add. `onAdd(entries)` must
+ * keep its identity.
+ */
+export const UsualItems = memo(function UsualItems({ list, items, isHidden, onAdd }) {
   const { formatShortAmount } = useFormatters(list.currency);
   const getEmoji = useItemEmoji(list.type);
   const ownItems = useOwnItems(list);
@@ -34,13 +37,13 @@ export function UsualItems({ list, items, onAdd }) {
     const amount = formatShortAmount({ quantity: 1, ...previews[index] });
     const label = [formatItemName(entry.name), amount].filter(Boolean).join(' ');
     return (
-      <Chip
+      <UsualChip
         key={entry.name}
+        name={entry.name}
+        categoryId={entry.categoryId}
         emoji={getEmoji(entry)}
         label={label}
-        aria-label={t('quickAdd.addUsual', { label })}
-        onPress={() => onAdd(entry)}
-        style={SHADOWS.card}
+        onAdd={onAdd}
       />
     );
   }
@@ -50,7 +53,10 @@ export function UsualItems({ list, items, onAdd }) {
   }
   return (
     // In the browser a press would otherwise blur the field, which removes the chips.
-    <View onMouseDown={(event) => event.preventDefault()} style={styles.strip}>
+    <View
+      onMouseDown={(event) => event.preventDefault()}
+      style={[styles.strip, isHidden && styles.hidden]}
+    >
       <ScrollView
         horizontal
         keyboardShouldPersistTaps="always"
@@ -61,9 +67,23 @@ export function UsualItems({ list, items, onAdd }) {
       </ScrollView>
     </View>
   );
-}
+});
+
+const UsualChip = memo(function UsualChip({ name, categoryId, emoji, label, onAdd }) {
+  const { t } = useTranslation('items');
+  return (
+    <Chip
+      emoji={emoji}
+      label={label}
+      aria-label={t('quickAdd.addUsual', { label })}
+      onPress={() => onAdd([{ name, categoryId, source: 'suggestion' }])}
+      style={SHADOWS.card}
+    />
+  );
+});
 
 const styles = StyleSheet.create({
   strip: { marginHorizontal: -SPACING.lg },
+  hidden: { display: 'none' },
   chips: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: 2 },
 });

@@ -1,6 +1,7 @@
 import { writeUndoable } from '../core/undo.js';
 import { addEntry } from './addItems.js';
 import { recordCheck } from './checkItems.js';
+import { requireItemGroup } from './itemRows.js';
 import { editItem } from './items.js';
 
 /** Applies `changes` to a row and checks it, in one transaction. */
@@ -16,6 +17,7 @@ export function addItemToCart(database, listId, entry) {
   return writeUndoable(database, async (transaction) => {
     const result = await addEntry(transaction, listId, entry);
     await recordCheck(transaction, result.item.id);
-    return result;
+    const { row } = await requireItemGroup(transaction, result.item.id);
+    return { ...result, item: row };
   });
 }

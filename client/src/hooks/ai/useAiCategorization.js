@@ -1,6 +1,6 @@
 import { getListTraits } from '@tallybag/common';
 import { applyAiCategory } from '../../database/items/items.js';
-import { useDatabaseMutation } from '../common/useDatabaseMutation.js';
+import { useDatabaseAction } from '../common/useDatabaseMutation.js';
 import { useLocale } from '../common/useLocale.js';
 import { useSession } from '../account/useSession.js';
 import { useServices } from '../common/useServices.js';
@@ -21,5 +21,5 @@ export function useAiCategorization(list) {
   }
 
   // A failure is silent, because the item already has its keyword category.
-  return useDatabaseMutation(categorizeItem, { onError: undefined }).mutate;
+  return useDatabaseAction(categorizeItem, { onError: undefined });
 }

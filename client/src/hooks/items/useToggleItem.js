@@ -5,6 +5,7 @@ import { checkItem, uncheckItem } from '../../database/items/checkItems.js';
 import { absorbSecondTap } from '../../store/useDoubleTapStore.js';
 import { useDatabaseMutation } from '../common/useDatabaseMutation.js';
 import { useServices } from '../common/useServices.js';
+import { useStableCallback } from '../common/useStableCallback.js';
 import { getItemsQueryKey } from './useItems.js';
 
 /**
@@ -24,15 +25,6 @@ export function useToggleItem(list) {
       : checkItem(database, id, { selectedStore: list.selectedStore });
 
   const mutation = useDatabaseMutation(writeToggle, {
-    async onMutate({ id, checked }) {
-      absorbSecondTap();
-      haptics.playLightImpact();
-      const changes = { checked: !checked, checkedAt: checked ? null : Date.now() };
-      await queryClient.cancelQueries({ queryKey });
-      queryClient.setQueryData(queryKey, (items) =>
-        items?.map((item) => (item.id === id ? { ...item, ...changes } : item)),
-      );
-    },
     onSuccess(_, item) {
       const messageKey = item.checked ? 'row.unchecked' : 'row.checked';
       AccessibilityInfo.announceForAccessibility(t(messageKey, { name: item.name }));
@@ -43,8 +35,21 @@ export function useToggleItem(list) {
     },
   });
 
+  const toggleItem = useStableCallback((toggledItem) => {
+    const { id, checked } = toggledItem;
+    const changes = { checked: !checked, checkedAt: checked ? null : Date.now() };
+    // Not in `onMutate`, which runs after the press has rendered, and so would render twice.
+    queryClient.cancelQueries({ queryKey });
+    queryClient.setQueryData(queryKey, (items) =>
+      items?.map((item) => (item.id === id ? { ...item, ...changes } : item)),
+    );
+    mutation.mutate(toggledItem);
+    absorbSecondTap();
+    haptics.playLightImpact();
+  });
+
   return {
-    toggleItem: mutation.mutate,
+    toggleItem,
     toggledItemId: mutation.variables?.id,
     isSaving: mutation.isPending,
   };

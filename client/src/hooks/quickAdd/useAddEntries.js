@@ -1,13 +1,15 @@
 import { formatItemName } from '@tallybag/common';
+import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { addItem, addItems } from '../../database/items/addItems.js';
 import { addItemToCart } from '../../database/items/cartItems.js';
 import { useAiCategorization } from '../ai/useAiCategorization.js';
-import { useDatabaseMutation } from '../common/useDatabaseMutation.js';
+import { useDatabaseAction } from '../common/useDatabaseMutation.js';
 import { useFormatters } from '../common/useFormatters.js';
 import { useUndoToast } from '../common/useUndoToast.js';
+import { getItemsQueryKey } from '../items/useItems.js';
 
 async function writeEntries(database, listId, { entries, isInCart }) {
   if (entries.length > 1) {
@@ -16,6 +18,14 @@ async function writeEntries(database, listId, { entries, isInCart }) {
   const writeEntry = isInCart ? addItemToCart : addItem;
   const { item, outcome, undoToken } = await writeEntry(database, listId, entries[0]);
   return { items: [item], outcome: isInCart ? 'inCart' : outcome, undoToken };
+}
+
+/** Returns `rows` with `addedRows`, which replace the rows that they joined or put back. */
+function mergeRows(rows, addedRows) {
+  const addedKeys = new Set(addedRows.map(({ rowKey }) => rowKey));
+  return [...rows.filter(({ rowKey }) => !addedKeys.has(rowKey)), ...addedRows].sort(
+    (first, second) => first.createdAt - second.createdAt,
+  );
 }
 
 /**
@@ -27,6 +37,7 @@ async function writeEntries(database, listId, { entries, isInCart }) {
 export function useAddEntries(list, { onAdded, onPriceNeeded, onError }) {
   const { t } = useTranslation('items');
   const { formatAmount } = useFormatters(list.currency);
+  const queryClient = useQueryClient();
   const showUndoToast = useUndoToast();
   const categorizeItem = useAiCategorization(list);
   const [addedItemId, setAddedItemId] = useState(null);
@@ -51,11 +62,16 @@ export function useAddEntries(list, { onAdded, onPriceNeeded, onError }) {
     }
   }
 
-  const { mutate } = useDatabaseMutation(
+  const addEntries = useDatabaseAction(
     (database, variables) => writeEntries(database, list.id, variables),
     {
       onSuccess(result, variables) {
         const [item] = result.items;
+        // The stored rows show before the whole list has been read again.
+        queryClient.setQueryData(
+          getItemsQueryKey(list.id),
+          (rows) => rows && mergeRows(rows, result.items),
+        );
         setAddedItemId(item.id);
         onAdded(item);
         reportOutcome(result, variables);
@@ -70,5 +86,5 @@ export function useAddEntries(list, { onAdded, onPriceNeeded, onError }) {
     },
   );
 
-  return { addEntries: mutate, addedItemId };
+  return { addEntries, addedItemId };
 }

@@ -15,6 +15,8 @@ export function useEntryPreviews(list, entries) {
       const previews = await previewItems(database, list.id, storeEntries);
       return new Map(entries.map((entry, index) => [JSON.stringify(entry), previews[index]]));
     },
+    enabled: entries.length > 0,
+    isLowPriority: true,
     placeholderData: keepPreviousData,
     gcTime: 0,
     // Submitting an invalid entry shows its error.

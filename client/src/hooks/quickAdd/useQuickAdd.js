@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { absorbSecondTap } from '../../store/useDoubleTapStore.js';
 import { describeWriteError } from '../common/useDatabaseMutation.js';
 import { useLocale } from '../common/useLocale.js';
+import { useStableCallback } from '../common/useStableCallback.js';
 import { createEntrySchema } from '../items/itemSchemas.js';
 import { useAddEntries } from './useAddEntries.js';
 
@@ -71,7 +72,7 @@ export function useQuickAdd(list, { section, assigneeId, onAdded, onPriceNeeded 
     }
   }
 
-  function submitEntries(newEntries, { isInCart = false, skippedNames = [] } = {}) {
+  const submitEntries = useStableCallback((newEntries, { isInCart = false, skippedNames = [] } = {}) => {
     const message = findError(newEntries);
     if (message) {
       setError(message);
@@ -90,7 +91,7 @@ export function useQuickAdd(list, { section, assigneeId, onAdded, onPriceNeeded 
         typedText: text,
       });
     }
-  }
+  });
 
   /** Submits the typed entries, except those that are ticked in the text and not `chosenEntry`. */
   function submitText(chosenEntry) {
