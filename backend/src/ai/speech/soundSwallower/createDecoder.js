@@ -15,13 +15,16 @@ const DICTIONARY_PATHS = [
 ];
 const FILE_ALIGNMENT_BYTES = 16;
 
+// A phrase's whole probability applies at its last phone. For a rare name, that is about 1e-45
+// after the grammar's weight, so a beam of the default 1e-48 can prune it there.
+const BEAM_WIDTH = 1e-65;
+
 const SEARCH_CONFIG = {
   // The grammar's weight against the acoustic score.
   lw: 9,
-  // A phrase's whole probability applies at its last phone, so the phone and word beams are wider
-  // than the defaults.
-  pbeam: 1e-65,
-  wbeam: 1e-50,
+  beam: BEAM_WIDTH,
+  pbeam: BEAM_WIDTH,
+  wbeam: BEAM_WIDTH,
   // The beams narrow above this many active HMMs per frame, which bounds the decoding time.
   maxhmmpf: 4000,
   // The grammar has its own arcs for silence, noise and alternative pronunciations.
