@@ -44,7 +44,8 @@ const CLOCK_TIME = /[ap]\.?m\b|\d\d:\d\d|\d:\d[05]|noon|midday|midnight|o.?clock
 const DAY_PART = /^this (?:morning|afternoon|evening|night)$/i;
 
 const getParser = memoizeByLocale(({ locale }) => {
-  const digits = new Date(2000, 10, 22).toLocaleDateString(locale);
+  // In UTC, because after a change of time zone Hermes's `Date` and Intl use different offsets.
+  const digits = new Date('2000-11-22T00:00Z').toLocaleDateString(locale, { timeZone: 'UTC' });
   return digits.indexOf('22') < digits.indexOf('11') ? GB : casual;
 });
 

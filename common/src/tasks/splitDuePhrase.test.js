@@ -129,6 +129,19 @@ test('reads the day first where the locale writes it first', () => {
   expect(due.dueDate).toBe('2027-04-03');
 });
 
+test('reads the month first when only Intl has moved to an earlier time zone', () => {
+  const spy = vi.spyOn(Date.prototype, 'toLocaleDateString');
+  spy.mockImplementation(function (locale, options) {
+    return new Intl.DateTimeFormat(locale, { timeZone: 'Etc/GMT+12', ...options }).format(this);
+  });
+
+  // A locale that no other test uses, because the parser is cached by locale.
+  const { due } = splitDuePhrase('Pay rent on 3/4', { locale: 'en-PH', now: NOW });
+  spy.mockRestore();
+
+  expect(due.dueDate).toBe('2027-03-04');
+});
+
 test('starts a monthly 31st on the last day of February', () => {
   const { due } = splitDuePhrase('Rent on the 31st monthly', { now: new Date(2027, 1, 10) });
 

@@ -8,6 +8,7 @@ import { useLocale } from '../../hooks/common/useLocale.js';
 import { useItemEmoji } from '../../hooks/items/useItemEmoji.js';
 import { usePriceDescription } from '../../hooks/items/usePriceDescription.js';
 import { EmojiTile } from '../common/Emoji.js';
+import { LiveText } from '../common/LiveText.js';
 import { Text } from '../common/Text.js';
 import { PriceBasis } from './PriceBasis.js';
 
@@ -46,15 +47,14 @@ export function PricePadHeader({ list, item, pad, lineTotalMinor }) {
           </Text>
         )}
       </View>
-      <Text
-        aria-live="polite"
+      <LiveText
         variant="display"
         color={isEntered ? 'text' : 'textSecondary'}
         isNumeric
         style={styles.figure}
       >
         {figure}
-      </Text>
+      </LiveText>
       {item.mismatchedPrice && (
         <Text variant="label" color="warning" style={styles.warning}>
           {t('row.checkPrice', { price: describePrice({ ...item, ...item.mismatchedPrice }) })}

@@ -6,7 +6,7 @@ import { useColors } from '../../hooks/common/useColors.js';
 import { Chip } from '../common/controls/Chip.js';
 import { IconButton } from '../common/controls/IconButton.js';
 import { SegmentedControl } from '../common/controls/SegmentedControl.js';
-import { Text } from '../common/Text.js';
+import { LiveText } from '../common/LiveText.js';
 
 const DEAL_MODES = ['multiBuy', 'freeItems'];
 
@@ -79,9 +79,9 @@ function QuantityStepper({ quantity, onChange }) {
         background={null}
         onPress={() => onChange(Math.max(1, quantity - 1))}
       />
-      <Text aria-live="polite" variant="button" isNumeric>
+      <LiveText variant="button" isNumeric>
         {quantity}
-      </Text>
+      </LiveText>
       <IconButton
         icon="add"
         label={t('editor.increase')}

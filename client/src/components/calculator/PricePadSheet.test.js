@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { findControl, pressControl, renderList } from '../../../test/renderApp.js';
 import { listItems } from '../../database/items/items.js';
 
@@ -21,6 +22,15 @@ function waitForFirstItem({ database, list }, expected) {
     expect((await listItems(database, list.id))[0]).toMatchObject(expected),
   );
 }
+
+test('iOS announces the typed price', async () => {
+  await openPad({ items: [BASIL] });
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+
+  await typeNumber('25');
+
+  expect(announce.mock.calls).toEqual([['2'], ['25']]);
+});
 
 test('"In the cart" saves the price and checks the row', async () => {
   const app = await openPad({ items: [BASIL] });

@@ -9,6 +9,12 @@ function waitForItems({ database, list }, expected) {
   return waitFor(async () => expect(await listItems(database, list.id)).toMatchObject(expected));
 }
 
+test('the field has no autocorrection, which iOS can apply after the submit', async () => {
+  await renderList({ items: [] });
+
+  expect(await screen.findByLabelText('Add an item')).toHaveProp('autoCorrect', false);
+});
+
 test('a match on the list can be checked among the suggestions', async () => {
   const app = await renderList({ items: [{ name: 'Cheddar' }] });
   await typeText('Add an item', 'ch');

@@ -12,6 +12,7 @@ import { Chip } from '../common/controls/Chip.js';
 import { EmojiTile } from '../common/Emoji.js';
 import { RowList } from '../common/controls/Row.js';
 import { SheetTitle } from '../common/layout/Sheet.js';
+import { LiveText } from '../common/LiveText.js';
 import { Text } from '../common/Text.js';
 import { ReactivationRow } from './ReactivationRow.js';
 
@@ -66,9 +67,9 @@ export function ReactivationForm({ list, items, suggestions, title, onDone }) {
       <SuggestionRows suggestions={suggestions} renderRow={renderRow} />
       <View style={styles.summary}>
         <View style={styles.selection}>
-          <Text variant="caption" color="textSecondary" isNumeric aria-live="polite">
+          <LiveText variant="caption" color="textSecondary" isNumeric>
             {t('reactivation.selected', { count: selectedCount })}
-          </Text>
+          </LiveText>
           <Chip
             label={t(reactivation.isAllSelected ? 'common:selectNone' : 'common:selectAll')}
             color="primary"

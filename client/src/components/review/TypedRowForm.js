@@ -15,6 +15,8 @@ export function TypedRowForm({ list, onSave }) {
         name="entries"
         label={t('review.addRowLabel')}
         autoFocus
+        // On iOS a correction can arrive after `onSubmitEditing`.
+        autoCorrect={false}
         onSubmitEditing={submit}
       />
       <Button label={t('review.addRowSubmit')} onPress={submit} />
