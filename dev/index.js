@@ -3,6 +3,7 @@ import { registerServiceWorker } from '@tallybag/client/src/services/web/registe
 import { registerRootComponent } from 'expo';
 import { createDevActions } from './app/createDevActions.js';
 import { createDevServices } from './app/createDevServices.js';
+import { createFontScaleSetter } from './app/createFontScaleSetter.js';
 import { DevControls } from './app/DevControls.js';
 
 // Browser tests set these options before the page loads, and call the actions directly.
@@ -14,7 +15,7 @@ const {
 } = globalThis.tallybagDevOptions ?? {};
 const services = createDevServices({ apiUrl, refusesNotifications });
 const actions = createDevActions(services);
-globalThis.tallybagDev = { services, actions };
+globalThis.tallybagDev = { services, actions, setFontScale: createFontScaleSetter() };
 if (hasServiceWorker) {
   registerServiceWorker();
 }

@@ -1,6 +1,6 @@
 import { openTab } from '../support/accountSteps.js';
 import { applyVariant, LARGEST_TEXT_VARIANT } from '../support/captureState.js';
-import { findSplitWords } from '../support/findSplitWords.js';
+import { findTextFaults } from '../support/findTextFaults.js';
 import { expect, runDevAction, tapControl, test } from '../support/fixtures.js';
 import { longPress } from '../support/gestures.js';
 import { getItemRow, openSeededList } from '../support/listSteps.js';
@@ -22,7 +22,7 @@ test('no word splits at the largest text on the smallest phone', async ({ page }
   for (const [name, openScreen] of Object.entries(SCREEN_STEPS)) {
     await openScreen(page);
     await applyVariant(page, LARGEST_TEXT_VARIANT);
-    expect.soft(await findSplitWords(page), name).toEqual([]);
+    expect.soft(await findTextFaults(page), name).toEqual([]);
   }
 });
 

@@ -1,4 +1,4 @@
-import { captureState, LARGEST_TEXT_VARIANT } from '../support/captureState.js';
+import { captureState } from '../support/captureState.js';
 import { tapControl, test } from '../support/fixtures.js';
 import { openSampleList } from '../support/listSteps.js';
 
@@ -25,7 +25,7 @@ test('price pad', async ({ page }) => {
   await captureState(page, 'price-pad-weight-over-budget');
   await tapControl(page, 'Deal', 'switch');
   await page.keyboard.type('5');
-  await captureState(page, 'price-pad-deal', [LARGEST_TEXT_VARIANT]);
+  await captureState(page, 'price-pad-deal');
   await tapControl(page, 'Some for free', 'radio');
   await page.keyboard.type('2.5');
   await tapControl(page, 'Pay for', 'radio');

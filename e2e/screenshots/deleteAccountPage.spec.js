@@ -1,10 +1,10 @@
 import { createEmail } from '../support/accountSteps.js';
-import { captureState, LARGEST_TEXT_VARIANT } from '../support/captureState.js';
+import { captureState } from '../support/captureState.js';
 import { runDevAction, tapControl, test } from '../support/fixtures.js';
 
 test('the page for deleting an account', async ({ openDevice }) => {
   const page = await openDevice({ path: '/delete-account' });
-  await captureState(page, 'delete-account-page', [LARGEST_TEXT_VARIANT]);
+  await captureState(page, 'delete-account-page');
   await runDevAction(page, 'signInPro', { email: createEmail() });
   await tapControl(page, 'Delete account');
   await tapControl(page, 'Delete my account');

@@ -1,4 +1,4 @@
-import { captureState, LARGEST_TEXT_VARIANT } from '../support/captureState.js';
+import { captureState } from '../support/captureState.js';
 import { runDevAction, tapControl, test } from '../support/fixtures.js';
 import { longPress, swipeLeft } from '../support/gestures.js';
 import { getItemRow, openSampleList, openSeededList } from '../support/listSteps.js';
@@ -27,7 +27,7 @@ test('shopping list', async ({ page }) => {
 
 test('planned over the budget', async ({ page }) => {
   await openSeededList(page, { name: 'Weekly shop', budgetMinor: 6000, items: WEEKLY_SHOP_ITEMS });
-  await captureState(page, 'list-planned-over', [LARGEST_TEXT_VARIANT]);
+  await captureState(page, 'list-planned-over');
   await tapControl(page, 'Fruit & vegetables');
   await captureState(page, 'list-aisle-collapsed');
 });
@@ -49,7 +49,7 @@ test('a price to check', async ({ page }) => {
   await openSeededList(page, { name: 'Weekly shop', items: [salmon, { name: 'Milk' }] });
   await captureState(page, 'list-price-to-check');
   await tapControl(page, 'Check the price of Salmon');
-  await captureState(page, 'price-pad-price-to-check', [LARGEST_TEXT_VARIANT]);
+  await captureState(page, 'price-pad-price-to-check');
 });
 
 test('Done expanded', async ({ page }) => {
@@ -57,13 +57,13 @@ test('Done expanded', async ({ page }) => {
   await tapControl(page, 'Done');
   await page.mouse.move(200, 500);
   await page.mouse.wheel(0, 500);
-  await captureState(page, 'list-done-expanded', [LARGEST_TEXT_VARIANT]);
+  await captureState(page, 'list-done-expanded');
 });
 
 test('quick add', async ({ page }) => {
   await openSampleList(page);
   await page.getByLabel('Add an item').fill('to');
-  await captureState(page, 'list-suggestions', [LARGEST_TEXT_VARIANT]);
+  await captureState(page, 'list-suggestions');
   await page.getByLabel('Add an item').fill('2 cheese $3.20');
   await captureState(page, 'list-quick-add-preview');
   await page.getByLabel('Add an item').fill('6 eggs @0.30, brie €4.50\nbread');
@@ -111,7 +111,7 @@ test('empty list', async ({ page }) => {
 
 test('empty list with a budget', async ({ page }) => {
   await openSeededList(page, { name: 'Saturday market', budgetMinor: 4000 });
-  await captureState(page, 'list-empty-with-budget', [LARGEST_TEXT_VARIANT]);
+  await captureState(page, 'list-empty-with-budget');
   await tapControl(page, 'Calculator');
   await captureState(page, 'calculator-no-items');
 });
@@ -141,7 +141,7 @@ test('longest names', async ({ page }) => {
 test('item editor', async ({ page }) => {
   await openSampleList(page);
   await longPress(getItemRow(page, 'Tomatoes'));
-  await captureState(page, 'item-editor', [LARGEST_TEXT_VARIANT]);
+  await captureState(page, 'item-editor');
   await tapControl(page, 'Move to another list');
   await captureState(page, 'item-editor-move');
   await page.keyboard.press('Escape');

@@ -1,4 +1,4 @@
-import { captureState, LARGEST_TEXT_VARIANT } from '../support/captureState.js';
+import { captureState } from '../support/captureState.js';
 import { tapControl, test } from '../support/fixtures.js';
 import { longPress } from '../support/gestures.js';
 import { getItemRow, openSeededList } from '../support/listSteps.js';
@@ -40,7 +40,7 @@ const PARTY = {
 
 test('packing by person', async ({ page }) => {
   await openSeededList(page, BEACH_WEEK);
-  await captureState(page, 'packing-sections', [LARGEST_TEXT_VARIANT]);
+  await captureState(page, 'packing-sections');
   await tapControl(page, 'Alex 0', 'radio');
   await tapControl(page, 'Done');
   await captureState(page, 'packing-section-done');

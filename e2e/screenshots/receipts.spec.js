@@ -1,7 +1,7 @@
 import { createReceipt } from '../../client/test/receiptFixtures.js';
 import { openTab } from '../support/accountSteps.js';
 import { createListPhoto, pickFile, signInToNewProAccount } from '../support/aiMedia.js';
-import { captureState, LARGEST_TEXT_VARIANT } from '../support/captureState.js';
+import { captureState } from '../support/captureState.js';
 import { captureWithText } from '../support/captureWithText.js';
 import { runDevAction, tapControl, test } from '../support/fixtures.js';
 import { openSeededList } from '../support/listSteps.js';
@@ -109,7 +109,7 @@ test('receipt that adds up', async ({ page }) => {
   await openScan(page);
   await scanPhoto(page, RECEIPT);
   await page.getByText('Adds up to $19.48').waitFor();
-  await captureState(page, 'receipt-adds-up', [LARGEST_TEXT_VARIANT]);
+  await captureState(page, 'receipt-adds-up');
   await tapControl(page, 'Cheddar');
   await captureState(page, 'receipt-assign');
   await tapControl(page, 'Cheddar', 'radio');

@@ -1,5 +1,5 @@
 import { openAiEntry, signInToNewProAccount } from '../support/aiMedia.js';
-import { captureState, LARGEST_TEXT_VARIANT } from '../support/captureState.js';
+import { captureState } from '../support/captureState.js';
 import { captureWithText } from '../support/captureWithText.js';
 import { runDevAction, tapControl, test } from '../support/fixtures.js';
 import { LONGEST_ITEM_NAME } from '../support/longestNames.js';
@@ -34,7 +34,7 @@ test('review of a recipe', async ({ page }) => {
   await tapControl(page, 'Import text');
   await importText(page, RECIPE);
   await page.getByText('Probably at home').waitFor();
-  await captureState(page, 'review', [LARGEST_TEXT_VARIANT]);
+  await captureState(page, 'review');
   await tapControl(page, 'Skipped text');
   await captureState(page, 'review-skipped-open');
   await tapControl(page, 'Add an item');

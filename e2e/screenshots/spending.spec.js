@@ -1,4 +1,4 @@
-import { captureState, LARGEST_TEXT_VARIANT } from '../support/captureState.js';
+import { captureState } from '../support/captureState.js';
 import { runDevAction, tapControl, test } from '../support/fixtures.js';
 import { LONGEST_ITEM_NAME, LONGEST_LIST_NAME } from '../support/longestNames.js';
 import { SHOP_ENTRIES } from '../support/sampleShop.js';
@@ -46,7 +46,7 @@ test('spending with a monthly budget', async ({ page }) => {
   await tapControl(page, 'Set a budget');
   await captureState(page, 'spending-budget-editor');
   await setMonthlyBudget(page, '950');
-  await captureState(page, 'spending', [LARGEST_TEXT_VARIANT]);
+  await captureState(page, 'spending');
   await tapControl(page, 'Edit the monthly budget');
   await setMonthlyBudget(page, '200');
   await tapControl(page, 'Me', 'radio');

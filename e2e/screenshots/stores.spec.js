@@ -1,5 +1,5 @@
 import { createEmail, openTab } from '../support/accountSteps.js';
-import { captureState, LARGEST_TEXT_VARIANT } from '../support/captureState.js';
+import { captureState } from '../support/captureState.js';
 import { runDevAction, tapControl, test } from '../support/fixtures.js';
 import { longPress, swipeLeft } from '../support/gestures.js';
 import { getItemRow, openSeededList } from '../support/listSteps.js';
@@ -61,12 +61,12 @@ test('the longest store name', async ({ page }) => {
   ];
   await openSeededList(page, { ...WEEKLY_SHOP, items });
   await swipeLeft(getItemRow(page, 'Eggs'));
-  await captureState(page, 'list-longest-store', [LARGEST_TEXT_VARIANT]);
+  await captureState(page, 'list-longest-store');
   await tapControl(page, 'Finish shop');
-  await captureState(page, 'finish-longest-store', [LARGEST_TEXT_VARIANT]);
+  await captureState(page, 'finish-longest-store');
   await tapControl(page, 'Finish');
   await page.getByRole('button', { name: 'Done', exact: true }).waitFor();
-  await captureState(page, 'finish-summary-longest-store', [LARGEST_TEXT_VARIANT]);
+  await captureState(page, 'finish-summary-longest-store');
   await tapControl(page, 'Done');
   await tapControl(page, 'Back');
   await tapControl(page, 'Spending');
@@ -105,7 +105,7 @@ test('a household', async ({ page, openDevice }) => {
   await tapControl(guestPage, 'Save');
 
   await page.getByRole('button', { name: /2 new, .*You and Alex/ }).waitFor();
-  await captureState(page, 'home-cards', [LARGEST_TEXT_VARIANT]);
+  await captureState(page, 'home-cards');
   await tapControl(page, WEEKLY_SHOP.name);
   await tapControl(guestPage, 'Back');
   await openTab(guestPage, 'Lists');
@@ -120,7 +120,7 @@ test('a household', async ({ page, openDevice }) => {
     .getByText(/^Offline/)
     .last()
     .waitFor();
-  await captureState(page, 'list-members-offline', [LARGEST_TEXT_VARIANT]);
+  await captureState(page, 'list-members-offline');
 });
 
 test("a list's icon", async ({ page }) => {

@@ -1,5 +1,5 @@
 import { formatDueDate } from '@tallybag/common';
-import { captureState, LARGEST_TEXT_VARIANT } from '../support/captureState.js';
+import { captureState } from '../support/captureState.js';
 import { captureWithText } from '../support/captureWithText.js';
 import { expect, tapControl, test } from '../support/fixtures.js';
 import { getItemRow, openSeededList } from '../support/listSteps.js';
@@ -31,7 +31,7 @@ test('tasks: overdue, repeating and assigned', async ({ page, openDevice }) => {
   await page.keyboard.press('Escape');
   await assignTask(page, 'Put the bins out', 1);
   await assignTask(page, 'Book the boiler service', 0);
-  await captureState(page, 'tasks-list', [LARGEST_TEXT_VARIANT]);
+  await captureState(page, 'tasks-list');
 
   await getItemRow(page, 'Put the bins out').press('e');
   await captureWithText(page, 'Assigned to', 'tasks-editor');

@@ -1,5 +1,5 @@
 import { createEmail } from '../support/accountSteps.js';
-import { captureState, LARGEST_TEXT_VARIANT } from '../support/captureState.js';
+import { captureState } from '../support/captureState.js';
 import { runDevAction, tapControl, test } from '../support/fixtures.js';
 import { getItemRow, openSeededList } from '../support/listSteps.js';
 import { SHOP_ENTRIES } from '../support/sampleShop.js';
@@ -26,10 +26,10 @@ test('finish shop', async ({ page }) => {
   await page.getByLabel('Total on the receipt').fill('99.50');
   await captureState(page, 'finish-below-lines');
   await page.getByLabel('Total on the receipt').fill('124.68');
-  await captureState(page, 'finish-sheet', [LARGEST_TEXT_VARIANT]);
+  await captureState(page, 'finish-sheet');
   await tapControl(page, 'Finish');
   await page.getByRole('button', { name: 'Undo' }).waitFor();
-  await captureState(page, 'finish-summary', [LARGEST_TEXT_VARIANT]);
+  await captureState(page, 'finish-summary');
 });
 
 test('finish an earlier shop without prices', async ({ page }) => {

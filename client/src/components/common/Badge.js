@@ -27,6 +27,6 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
     paddingHorizontal: 10,
     paddingVertical: 5,
-    borderRadius: RADIUS.full,
+    borderRadius: RADIUS.control,
   },
 });

@@ -1,29 +1,20 @@
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/theme.js';
 import { useColors } from '../../hooks/common/useColors.js';
+import { useIsTextLarge } from '../../hooks/common/useIsTextLarge.js';
 import { BrandMark } from './BrandMark.js';
 import { Emoji } from './Emoji.js';
 import { Text } from './Text.js';
 
 /**
  * An illustration of one to three `emojis`, a title, a message and action buttons as children. A
- * null first emoji is the brand's bag.
+ * null first emoji is the brand's bag. At large text the illustration gives its space to the rest.
  */
 export function EmptyState({ emojis, title, message, children }) {
-  const colors = useColors();
-  const [mainEmoji, leftEmoji, rightEmoji] = emojis;
+  const isTextLarge = useIsTextLarge();
   return (
     <View style={styles.container}>
-      <View
-        style={[
-          styles.circle,
-          { backgroundColor: colors.surface, borderColor: colors.primaryContainer },
-        ]}
-      >
-        {mainEmoji ? <Emoji emoji={mainEmoji} size={104} /> : <BrandMark size={112} />}
-        {leftEmoji && <Emoji emoji={leftEmoji} size={50} style={styles.leftEmoji} />}
-        {rightEmoji && <Emoji emoji={rightEmoji} size={50} style={styles.rightEmoji} />}
-      </View>
+      {!isTextLarge && <Illustration emojis={emojis} />}
       <Text role="heading" variant="headline" isCentered style={styles.text}>
         {title}
       </Text>
@@ -31,6 +22,22 @@ export function EmptyState({ emojis, title, message, children }) {
         {message}
       </Text>
       {children && <View style={styles.actions}>{children}</View>}
+    </View>
+  );
+}
+
+function Illustration({ emojis: [mainEmoji, leftEmoji, rightEmoji] }) {
+  const colors = useColors();
+  return (
+    <View
+      style={[
+        styles.circle,
+        { backgroundColor: colors.surface, borderColor: colors.primaryContainer },
+      ]}
+    >
+      {mainEmoji ? <Emoji emoji={mainEmoji} size={104} /> : <BrandMark size={112} />}
+      {leftEmoji && <Emoji emoji={leftEmoji} size={50} style={styles.leftEmoji} />}
+      {rightEmoji && <Emoji emoji={rightEmoji} size={50} style={styles.rightEmoji} />}
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/theme.js';
 import { useColors } from '../../hooks/common/useColors.js';
+import { useIsTextLarge } from '../../hooks/common/useIsTextLarge.js';
 import { Chip } from './controls/Chip.js';
 import { Emoji } from './Emoji.js';
 import { Icon } from './Icon.js';
@@ -12,13 +13,14 @@ import { Text } from './Text.js';
  */
 export function Notice({ tone = 'primary', icon, emoji, title, message, action, style, ...props }) {
   const colors = useColors();
+  const isTextLarge = useIsTextLarge();
+  const backgroundColor = colors[`${tone}Container`];
+  // The primary tint alone is almost the colour of a screen's background.
+  const borderColor = tone === 'primary' ? colors.primaryBorder : backgroundColor;
   return (
-    <View
-      style={[styles.notice, { backgroundColor: colors[`${tone}Container`] }, style]}
-      {...props}
-    >
-      {icon && <Icon name={icon} size={24} color={tone} />}
-      {emoji && <Emoji emoji={emoji} />}
+    <View style={[styles.notice, { backgroundColor, borderColor }, style]} {...props}>
+      {icon && !isTextLarge && <Icon name={icon} size={24} color={tone} />}
+      {emoji && !isTextLarge && <Emoji emoji={emoji} />}
       <View style={styles.body}>
         <View style={styles.text}>
           <Text color={tone === 'primary' ? 'text' : tone}>{title}</Text>
@@ -42,8 +44,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: 10,
+    paddingHorizontal: 15,
+    paddingVertical: 9,
+    borderWidth: 1,
     borderRadius: RADIUS.group,
   },
   body: {

@@ -144,12 +144,12 @@ test('an invalid price shows an error and stays in the field', async () => {
   expect(screen.getByLabelText('Price each')).toHaveDisplayValue('1.2.3');
 });
 
-test('closing with unsaved changes asks for confirmation', async () => {
+test.each(['Close', 'Cancel'])('%s with unsaved changes asks for confirmation', async (label) => {
   await renderList({ items: [MILK] });
   await openEditor('Milk');
   await typeText('Note', 'semi-skimmed');
 
-  await pressControl('Close');
+  await pressControl(label);
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { SIZES, SPACING } from '../../constants/theme.js';
 import { useColors } from '../../hooks/common/useColors.js';
+import { useIsTextLarge } from '../../hooks/common/useIsTextLarge.js';
 import { Touchable } from '../common/controls/Touchable.js';
 import { Emoji } from '../common/Emoji.js';
 import { Text } from '../common/Text.js';
@@ -11,12 +12,13 @@ import { Text } from '../common/Text.js';
  */
 export function ChoiceRow({ marker, emoji, title, detail, warning, children, ...props }) {
   const colors = useColors();
+  const isTextLarge = useIsTextLarge();
   return (
     <View style={styles.row}>
       <View style={[styles.divider, { backgroundColor: colors.divider }]} />
-      <Touchable style={styles.main} {...props}>
+      <Touchable style={[styles.main, isTextLarge && styles.wideMain]} {...props}>
         {marker}
-        {emoji && <Emoji emoji={emoji} size={26} />}
+        {emoji && !isTextLarge && <Emoji emoji={emoji} size={26} />}
         <View style={styles.text}>
           {title}
           {detail && (
@@ -56,6 +58,7 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.lg,
     paddingVertical: 6,
   },
+  wideMain: { flexBasis: 260, flexShrink: 1 },
   buttons: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center' },
   text: { flex: 1 },
 });

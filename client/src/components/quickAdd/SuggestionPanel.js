@@ -79,7 +79,12 @@ export function SuggestionPanel({ list, items, quickAdd, onToggle }) {
           {!isSingleEntry && typedRows}
         </ScrollView>
         {isSingleEntry ? (
-          <View style={{ backgroundColor: colors.surfaceVariant }}>{typedRows}</View>
+          <ScrollView
+            keyboardShouldPersistTaps="always"
+            style={[styles.typedRow, { backgroundColor: colors.surfaceVariant }]}
+          >
+            {typedRows}
+          </ScrollView>
         ) : (
           <Button
             variant="tonal"
@@ -110,6 +115,8 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS.group,
   },
-  rows: { flexGrow: 0 },
+  // The suggestions shrink first. The typed row scrolls only if it is taller than the panel.
+  rows: { flexGrow: 0, flexShrink: 1000 },
+  typedRow: { flexGrow: 0 },
   addAll: { borderRadius: 0 },
 });

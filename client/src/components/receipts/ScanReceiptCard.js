@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/theme.js';
+import { useIsTextLarge } from '../../hooks/common/useIsTextLarge.js';
 import { useProAccess } from '../../hooks/account/useProAccess.js';
 import { Badge } from '../common/Badge.js';
 import { PressableSurface } from '../common/controls/PressableSurface.js';
@@ -17,6 +18,7 @@ export function ScanReceiptCard({ shop, hasReceipt = false, onOpen, style }) {
   const { t } = useTranslation('receipts');
   const navigation = useNavigation();
   const { isPro, requirePro } = useProAccess();
+  const isTextLarge = useIsTextLarge();
   const title = t(hasReceipt ? 'card.titleAgain' : 'card.title');
   const subtitle = t(hasReceipt ? 'card.subtitleAgain' : 'card.subtitle');
   const badge = isPro ? null : t('card.pro');
@@ -33,7 +35,7 @@ export function ScanReceiptCard({ shop, hasReceipt = false, onOpen, style }) {
       onPress={openScan}
       style={[styles.card, style]}
     >
-      <Emoji emoji="🧾" size={40} />
+      {!isTextLarge && <Emoji emoji="🧾" size={40} />}
       <View style={styles.text}>
         <Text>{title}</Text>
         <Text variant="caption" color="textSecondary">

@@ -6,6 +6,8 @@ import { ScrollView } from 'react-native-gesture-handler';
 import { Divider } from 'react-native-paper';
 import { SIZES, SPACING } from '../../constants/theme.js';
 import { useFormatters } from '../../hooks/common/useFormatters.js';
+import { useIsTextLarge } from '../../hooks/common/useIsTextLarge.js';
+import { useItemEmoji } from '../../hooks/items/useItemEmoji.js';
 import { useReactivation } from '../../hooks/restock/useReactivation.js';
 import { Button } from '../common/controls/Button.js';
 import { Chip } from '../common/controls/Chip.js';
@@ -22,6 +24,8 @@ const MAX_ROWS_WINDOW_FRACTION = 0.44;
 export function ReactivationForm({ list, items, suggestions, title, onDone }) {
   const { t } = useTranslation('restock');
   const { formatMoney } = useFormatters(list.currency);
+  const isTextLarge = useIsTextLarge();
+  const getEmoji = useItemEmoji(list.type);
   const reactivation = useReactivation({ list, items, suggestions, onDone });
   const { selectedCount, estimate, spentReductionMinor } = reactivation;
 
@@ -50,6 +54,7 @@ export function ReactivationForm({ list, items, suggestions, title, onDone }) {
       )}
       <ReactivationRow
         suggestion={suggestion}
+        emoji={isTextLarge ? null : getEmoji(suggestion)}
         list={list}
         isSelected={reactivation.isSelected(suggestion)}
         onToggle={() => reactivation.toggleSuggestion(suggestion)}

@@ -4,11 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { SIZES, SPACING } from '../../constants/theme.js';
 import { useFormatters } from '../../hooks/common/useFormatters.js';
 import { CheckMark } from '../common/controls/CheckMark.js';
+import { Emoji } from '../common/Emoji.js';
 import { Text } from '../common/Text.js';
 import { Touchable } from '../common/controls/Touchable.js';
 import { describePurchase } from './describePurchase.js';
 
-export function ReactivationRow({ suggestion, list, isSelected, onToggle }) {
+export function ReactivationRow({ suggestion, emoji, list, isSelected, onToggle }) {
   const { t } = useTranslation('restock');
   const details = describePurchase(suggestion, useFormatters(list.currency));
   const reason = t('reactivation.reason', {
@@ -25,6 +26,7 @@ export function ReactivationRow({ suggestion, list, isSelected, onToggle }) {
       style={styles.row}
     >
       <CheckMark isChecked={isSelected} />
+      {emoji && <Emoji emoji={emoji} size={26} />}
       <View style={styles.text}>
         <View style={styles.title}>
           <Text>{formatItemName(suggestion.name)}</Text>

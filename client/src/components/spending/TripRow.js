@@ -43,7 +43,6 @@ export function TripRow({ trip, listName, accountId }) {
           <Text
             variant={hasAmount ? 'button' : 'caption'}
             color={hasAmount ? 'text' : 'textSecondary'}
-            maxFontSizeMultiplier={1.4}
             isNumeric
           >
             {total}

@@ -39,7 +39,7 @@ export function TemplatePreview({ template, onBack }) {
         role="checkbox"
         aria-label={amount ? `${item.name}, ${amount}` : item.name}
         aria-checked={isSelected}
-        leading={<CheckMark isChecked={isSelected} />}
+        marker={<CheckMark isChecked={isSelected} />}
         title={item.name}
         trailing={amount && <Badge label={amount} />}
         onPress={() => form.toggleItem(item)}

@@ -1,14 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
+import { useIsTextLarge } from '../../hooks/common/useIsTextLarge.js';
 import { Emoji } from '../common/Emoji.js';
 import { Text } from '../common/Text.js';
 
 /** A line of a receipt: a label, and an `amount` or a `trailing` element. */
 export function AmountLine({ emoji, label, amount, trailing, color = 'text' }) {
+  const isTextLarge = useIsTextLarge();
   return (
     <View accessible style={styles.line}>
-      {emoji && <Emoji emoji={emoji} size={22} />}
-      <Text variant="paragraph" color={color} style={styles.label}>
+      {emoji && !isTextLarge && <Emoji emoji={emoji} size={22} />}
+      <Text variant="paragraph" color={color} style={isTextLarge ? styles.wideLabel : styles.label}>
         {label}
       </Text>
       {trailing ?? (
@@ -23,4 +25,5 @@ export function AmountLine({ emoji, label, amount, trailing, color = 'text' }) {
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   label: { flexGrow: 1, flexBasis: 120 },
+  wideLabel: { flexGrow: 1 },
 });

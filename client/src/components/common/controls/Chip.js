@@ -43,7 +43,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 6,
     paddingVertical: SPACING.xs,
-    borderRadius: RADIUS.full,
+    borderRadius: RADIUS.card,
   },
   filled: { maxWidth: '100%', paddingHorizontal: SPACING.lg },
   // The ripple extends past the label, which stays aligned with its neighbours.

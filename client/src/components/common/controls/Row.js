@@ -2,6 +2,7 @@ import { Children, Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { RADIUS, SIZES, SPACING } from '../../../constants/theme.js';
+import { useIsTextLarge } from '../../../hooks/common/useIsTextLarge.js';
 import { Card } from '../layout/Card.js';
 import { Emoji } from '../Emoji.js';
 import { Icon } from '../Icon.js';
@@ -10,6 +11,7 @@ import { PressableSurface } from './PressableSurface.js';
 
 /**
  * A title and optional subtitle between a leading and a trailing element. A button with `onPress`.
+ * Large text omits `icon`, `emoji` and `leading`, which are decorative, and keeps `marker`.
  * Not Paper's List.Item, which reports a row without `onPress` to screen readers as disabled.
  */
 export function Row({
@@ -17,6 +19,7 @@ export function Row({
   subtitle,
   icon,
   emoji,
+  marker,
   leading,
   trailing,
   hasChevron = false,
@@ -25,12 +28,15 @@ export function Row({
   style,
   ...props
 }) {
+  const isTextLarge = useIsTextLarge();
+  const rowStyle = [styles.row, isTextLarge && styles.wrappingRow];
   const content = (
     <>
-      {leading}
-      {icon && <Icon name={icon} color={color} />}
-      {emoji && <Emoji emoji={emoji} />}
-      <View style={styles.text}>
+      {marker}
+      {!isTextLarge && leading}
+      {icon && !isTextLarge && <Icon name={icon} color={color} />}
+      {emoji && !isTextLarge && <Emoji emoji={emoji} />}
+      <View style={isTextLarge ? styles.largeText : styles.text}>
         <Text color={color}>{title}</Text>
         {Boolean(subtitle) && (
           <Text variant="caption" color="textSecondary">
@@ -44,7 +50,7 @@ export function Row({
   );
   if (!onPress) {
     return (
-      <View style={[styles.row, style]} {...props}>
+      <View style={[rowStyle, style]} {...props}>
         {content}
       </View>
     );
@@ -53,7 +59,7 @@ export function Row({
     <PressableSurface
       aria-label={subtitle ? `${title}, ${subtitle}` : title}
       onPress={onPress}
-      style={[styles.row, styles.pressable, style]}
+      style={[rowStyle, styles.pressable, style]}
       {...props}
     >
       {content}
@@ -98,6 +104,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.sm,
     borderRadius: RADIUS.control,
   },
+  wrappingRow: { flexWrap: 'wrap', alignContent: 'center', rowGap: SPACING.xs },
   text: { flex: 1 },
+  largeText: { flexGrow: 1, flexShrink: 1, flexBasis: 200 },
   group: { paddingVertical: 0, borderRadius: RADIUS.group },
 });

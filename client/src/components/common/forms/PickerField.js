@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SIZES, SPACING } from '../../../constants/theme.js';
+import { useIsTextLarge } from '../../../hooks/common/useIsTextLarge.js';
 import { Icon } from '../Icon.js';
 import { Text } from '../Text.js';
 import { PressableSurface } from '../controls/PressableSurface.js';
@@ -13,6 +14,7 @@ export function PickerField({
   onPress,
   style,
 }) {
+  const isTextLarge = useIsTextLarge();
   return (
     <PressableSurface
       aria-label={`${label}, ${value}`}
@@ -20,7 +22,7 @@ export function PickerField({
       background={background}
       style={[styles.field, style]}
     >
-      {leading}
+      {!isTextLarge && leading}
       <View style={styles.text}>
         <Text variant="caption" color="textSecondary">
           {label}

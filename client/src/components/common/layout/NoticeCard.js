@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../../constants/theme.js';
+import { useIsTextLarge } from '../../../hooks/common/useIsTextLarge.js';
 import { Button } from '../controls/Button.js';
 import { EmojiTile } from '../Emoji.js';
 import { Text } from '../Text.js';
@@ -7,11 +8,12 @@ import { Card } from './Card.js';
 
 /** A card that reports an event. Each of `actions` is the props of a `Button`, or falsy. */
 export function NoticeCard({ emoji, tone = 'warning', title, message, warning, actions, style }) {
+  const isTextLarge = useIsTextLarge();
   const buttons = actions.filter(Boolean);
   return (
     <Card style={style}>
       <View style={styles.heading}>
-        <EmojiTile emoji={emoji} color={`${tone}Container`} />
+        {!isTextLarge && <EmojiTile emoji={emoji} color={`${tone}Container`} />}
         <View role="status" style={styles.text}>
           <Text variant="title">{title}</Text>
           <Text variant="caption" color="textSecondary">

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING } from '../../../constants/theme.js';
+import { useIsTextLarge } from '../../../hooks/common/useIsTextLarge.js';
 import { IconButton } from '../controls/IconButton.js';
 import { Text } from '../Text.js';
 
@@ -26,8 +27,9 @@ export function ScreenHeader({ title, subtitle, dismissal = 'back', onDismiss, c
   const { t } = useTranslation();
   const navigation = useNavigation();
   const titleVariant = useTitleVariant(title);
+  const isTextLarge = useIsTextLarge();
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, isTextLarge && styles.tightHeader]}>
       {dismissal && (
         <IconButton
           icon={DISMISS_ICONS[dismissal]}
@@ -77,6 +79,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
   },
+  tightHeader: { gap: SPACING.xs, paddingHorizontal: SPACING.md },
   dismiss: { marginRight: SPACING.xs },
   title: { flex: 1 },
   tabHeader: {

@@ -9,6 +9,7 @@ import { RADIUS, SIZES, SPACING } from '../../../constants/theme.js';
 import { useColors } from '../../../hooks/common/useColors.js';
 import { useDismissal } from '../../../hooks/common/sheets/useDismissal.js';
 import { useFocusedInputScroll } from '../../../hooks/common/forms/useFocusedInputScroll.js';
+import { useIsTextLarge } from '../../../hooks/common/useIsTextLarge.js';
 import {
   useDialogKeyboardFocus,
   useScreenReaderFocus,
@@ -161,12 +162,13 @@ function SheetHandle() {
   );
 }
 
-/** A sheet's heading, with optional elements before and after it. */
+/** A sheet's heading, with an optional picture before it and buttons after it. */
 export function SheetTitle({ title, subtitle, leading, trailing }) {
   const titleRef = useScreenReaderFocus();
+  const isTextLarge = useIsTextLarge();
   return (
     <View style={styles.title}>
-      {leading}
+      {!isTextLarge && leading}
       <View ref={titleRef} accessible style={styles.titleText}>
         <Text role="heading" variant="headline">
           {title}
