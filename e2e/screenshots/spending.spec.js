@@ -1,4 +1,5 @@
 import { captureState } from '../support/captureState.js';
+import { captureWithText } from '../support/captureWithText.js';
 import { runDevAction, tapControl, test } from '../support/fixtures.js';
 import { LONGEST_ITEM_NAME, LONGEST_LIST_NAME } from '../support/longestNames.js';
 import { SHOP_ENTRIES } from '../support/sampleShop.js';
@@ -26,7 +27,7 @@ async function openSampleSpending(page) {
 
 test('spending in the first month', async ({ page }) => {
   await tapControl(page, 'Spending');
-  await captureState(page, 'spending-no-history');
+  await captureWithText(page, 'See where the money goes', 'spending-no-history');
   const items = SHOP_ENTRIES.slice(-3).map((entry) => ({ ...entry, checked: true }));
   await runDevAction(page, 'seedLists', [{ name: 'Weekly shop', items }]);
   await page.getByRole('group', { name: 'By category' }).waitFor();

@@ -6,7 +6,8 @@ const ZERO_AMOUNT = /\p{Nd}(?:[.,٫]\p{Nd}+)?/u;
 const LAST_DIGIT = /\p{Nd}(?=\P{Nd}*$)/u;
 
 const SCALES = [
-  { minimum: 1e7, divisor: 1e6, suffix: 'M' },
+  // From this amount, the thousands would round to five digits.
+  { minimum: 9_999_500, divisor: 1e6, suffix: 'M' },
   { minimum: 1e4, divisor: 1e3, suffix: 'K' },
   { minimum: -Infinity, divisor: 1, suffix: '' },
 ];

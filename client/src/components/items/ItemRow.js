@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { FONTS, RADIUS, SIZES, SPACING } from '../../constants/theme.js';
 import { useColors } from '../../hooks/common/useColors.js';
 import { useFormatters } from '../../hooks/common/useFormatters.js';
+import { useIsTextLarge } from '../../hooks/common/useIsTextLarge.js';
 import { usePriceDescription } from '../../hooks/items/usePriceDescription.js';
 import { Touchable } from '../common/controls/Touchable.js';
 import { Emoji } from '../common/Emoji.js';
@@ -41,6 +42,7 @@ export const ItemRow = memo(function ItemRow({
 }) {
   const { t } = useTranslation('items');
   const colors = useColors();
+  const isTextLarge = useIsTextLarge();
   const { formatMoney, formatPricedAmount, formatShortAmount } = useFormatters(currency);
   const [pressCount, setPressCount] = useState(0);
 
@@ -105,7 +107,7 @@ export const ItemRow = memo(function ItemRow({
             style={styles.toggle}
           >
             <RowCheckMark isChecked={item.checked} pressCount={pressCount} />
-            {emoji && <Emoji emoji={emoji} size={26} />}
+            {emoji && !isTextLarge && <Emoji emoji={emoji} size={26} />}
             <View style={styles.text}>
               <ItemName name={item.name} amount={amount} isChecked={item.checked} />
               {Boolean(dueText) && (

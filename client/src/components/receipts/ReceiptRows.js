@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SIZES, SPACING } from '../../constants/theme.js';
 import { useFormatters } from '../../hooks/common/useFormatters.js';
+import { useIsTextLarge } from '../../hooks/common/useIsTextLarge.js';
 import { findTarget, getLineAmount } from '../../hooks/receipts/receiptDraft.js';
 import { CheckMark } from '../common/controls/CheckMark.js';
 import { Touchable } from '../common/controls/Touchable.js';
@@ -17,6 +18,7 @@ const joinLabel = (parts) => parts.filter(Boolean).join(', ');
 export function ReceiptLineRow({ draft, line, emoji, onToggle, onAssign, onEdit }) {
   const { t } = useTranslation('receipts');
   const { formatMoney, formatShortAmount } = useFormatters(draft.currency);
+  const isTextLarge = useIsTextLarge();
   const name = line.name ?? t('line.unnamed');
   const amount = formatShortAmount(getLineAmount(draft, line));
   const price = formatMoney(line.amountMinor);
@@ -40,7 +42,7 @@ export function ReceiptLineRow({ draft, line, emoji, onToggle, onAssign, onEdit 
           onPress={onAssign}
           style={[styles.content, styles.lineContent]}
         >
-          <Emoji emoji={emoji} size={26} />
+          {!isTextLarge && <Emoji emoji={emoji} size={26} />}
           <View style={styles.text}>
             <View style={styles.name}>
               <View style={styles.nameText}>
@@ -73,6 +75,7 @@ export function ReceiptLineRow({ draft, line, emoji, onToggle, onAssign, onEdit 
 export function MissingItemRow({ target, emoji, currency, onPress }) {
   const { t } = useTranslation('receipts');
   const { formatMoney, formatShortAmount } = useFormatters(currency);
+  const isTextLarge = useIsTextLarge();
   const totalMinor = calculateLineTotal(target);
   const amount = formatShortAmount(target);
   const caption =
@@ -86,7 +89,7 @@ export function MissingItemRow({ target, emoji, currency, onPress }) {
       onPress={onPress}
       style={[styles.content, styles.missing]}
     >
-      <Emoji emoji={emoji} size={26} />
+      {!isTextLarge && <Emoji emoji={emoji} size={26} />}
       <View style={styles.text}>
         <ItemName name={target.name} amount={amount} />
         <Text variant="caption" color="textSecondary">

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SIZES, SPACING } from '../../constants/theme.js';
 import { useFormatters } from '../../hooks/common/useFormatters.js';
+import { useIsTextLarge } from '../../hooks/common/useIsTextLarge.js';
 import { removeForeignPrice } from '../../hooks/review/reviewRows.js';
 import { CheckMark } from '../common/controls/CheckMark.js';
 import { Touchable } from '../common/controls/Touchable.js';
@@ -27,6 +28,7 @@ export const ReviewRow = memo(function ReviewRow({
 }) {
   const { t } = useTranslation('ai');
   const { formatAmount, formatShortAmount, formatMoney } = useFormatters(currency);
+  const isTextLarge = useIsTextLarge();
   const pricedRow = removeForeignPrice(row, currency);
   const lineTotalMinor = calculateLineTotal(pricedRow);
   const amount = formatShortAmount(row);
@@ -62,7 +64,7 @@ export const ReviewRow = memo(function ReviewRow({
         onPress={() => onEdit(pricedRow)}
         style={styles.content}
       >
-        {emoji && <Emoji emoji={emoji} size={26} />}
+        {emoji && !isTextLarge && <Emoji emoji={emoji} size={26} />}
         <View style={styles.text}>
           <ItemName name={row.name} amount={amount} />
           {details.length > 0 && (

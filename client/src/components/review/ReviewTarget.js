@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS, SIZES, SPACING } from '../../constants/theme.js';
 import { useNewListForm } from '../../hooks/review/useNewListForm.js';
 import { useSheet } from '../../hooks/common/sheets/useSheet.js';
+import { useIsTextLarge } from '../../hooks/common/useIsTextLarge.js';
 import { formatTargetName } from '../../hooks/stores/formatTargetName.js';
 import { Button } from '../common/controls/Button.js';
 import { IconButton } from '../common/controls/IconButton.js';
@@ -22,6 +23,7 @@ export function ReviewTarget({ target, selectedStore, lists, onSelect, onEditNew
   const { t } = useTranslation('ai');
   const pickerSheet = useSheet();
   const newListSheet = useSheet();
+  const isTextLarge = useIsTextLarge();
   const isNewList = target.id === null;
   const label = t(isNewList ? 'review.addToNewList' : 'review.addTo');
   const targetName = formatTargetName({ name: target.name, selectedStore });
@@ -40,7 +42,9 @@ export function ReviewTarget({ target, selectedStore, lists, onSelect, onEditNew
           onPress={() => pickerSheet.open()}
           style={styles.picker}
         >
-          <ListTypeTile type={target.type} emoji={target.emoji} size={TILE_SIZE} />
+          {!isTextLarge && (
+            <ListTypeTile type={target.type} emoji={target.emoji} size={TILE_SIZE} />
+          )}
           <View style={styles.text}>
             <Text variant="caption" color="textSecondary" numberOfLines={1}>
               {label}

@@ -10,6 +10,7 @@ import { useSpendingDates } from '../../hooks/spending/useSpendingDates.js';
 import { Chip } from '../common/controls/Chip.js';
 import { RowIconButton } from '../common/controls/RowIconButton.js';
 import { Touchable } from '../common/controls/Touchable.js';
+import { DisplayAmount } from '../common/DisplayAmount.js';
 import { Icon } from '../common/Icon.js';
 import { HeroCard } from '../common/layout/Card.js';
 import { Text } from '../common/Text.js';
@@ -33,9 +34,7 @@ export function SpendingHero({ report, actions }) {
       <PeriodControls report={report} actions={actions} />
       <View>
         <View style={styles.total}>
-          <Text variant="display" color="onHero" isNumeric>
-            {formatMoney(month.totalMinor)}
-          </Text>
+          <DisplayAmount amount={formatMoney(month.totalMinor)} color="onHero" />
           <Touchable
             aria-label={hasBudget ? t('budget.editLabel', { budget: budgetText }) : budgetText}
             hitSlop={SPACING.xs}

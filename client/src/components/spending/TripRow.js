@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
 import { useFormatters } from '../../hooks/common/useFormatters.js';
+import { useIsTextLarge } from '../../hooks/common/useIsTextLarge.js';
 import { describeBuyer } from '../../hooks/spending/describeBuyer.js';
 import { useSpendingDates } from '../../hooks/spending/useSpendingDates.js';
 import { Row } from '../common/controls/Row.js';
@@ -17,6 +18,7 @@ export function TripRow({ trip, listName, accountId }) {
   const navigation = useNavigation();
   const { formatMoney } = useFormatters(trip.currency);
   const { formatShortDay } = useSpendingDates();
+  const isTextLarge = useIsTextLarge();
   const title = trip.storeName ?? listName ?? t('summary.title');
   const lines = t('lines', { count: trip.purchases.length });
   const subtitle = `${formatShortDay(trip.completedAt)} · ${lines}`;
@@ -27,14 +29,7 @@ export function TripRow({ trip, listName, accountId }) {
   // The avatar is outside the button, whose label would otherwise have to start with its initial.
   return (
     <View style={styles.row}>
-      {trip.buyerName === null ? (
-        <EmojiTile emoji="🛒" size={PICTURE_SIZE} />
-      ) : (
-        <MemberAvatar
-          member={{ accountId: trip.buyerId, displayName: trip.buyerName }}
-          size={PICTURE_SIZE}
-        />
-      )}
+      {!isTextLarge && <TripPicture trip={trip} />}
       <Row
         aria-label={[title, subtitle, total, buyer].filter(Boolean).join(', ')}
         title={title}
@@ -53,6 +48,15 @@ export function TripRow({ trip, listName, accountId }) {
         style={styles.button}
       />
     </View>
+  );
+}
+
+function TripPicture({ trip: { buyerId, buyerName } }) {
+  if (buyerName === null) {
+    return <EmojiTile emoji="🛒" size={PICTURE_SIZE} />;
+  }
+  return (
+    <MemberAvatar member={{ accountId: buyerId, displayName: buyerName }} size={PICTURE_SIZE} />
   );
 }
 

@@ -9,6 +9,7 @@ import { describeBuyer } from '../../hooks/spending/describeBuyer.js';
 import { useSpendingDates } from '../../hooks/spending/useSpendingDates.js';
 import { Badge } from '../common/Badge.js';
 import { BrandMark } from '../common/BrandMark.js';
+import { DisplayAmount } from '../common/DisplayAmount.js';
 import { Text } from '../common/Text.js';
 import { PriceChangeBadge } from '../spending/PriceChangeRow.js';
 import { AmountLine } from './AmountLine.js';
@@ -40,9 +41,10 @@ export function TripSummary({ summary, finishResult }) {
         <Text variant="caption" color="textSecondary" isCentered style={styles.caption}>
           {captionParts.filter(Boolean).join(' · ')}
         </Text>
-        <Text variant="display" isCentered isNumeric>
-          {hasAmount ? formatMoney(trip.totalMinor) : t('summary.noTotal')}
-        </Text>
+        <DisplayAmount
+          amount={hasAmount ? formatMoney(trip.totalMinor) : t('summary.noTotal')}
+          isCentered
+        />
         {hasBudget && hasAmount && <BudgetBadge list={list} finishResult={finishResult} />}
       </View>
       <DashedDivider />

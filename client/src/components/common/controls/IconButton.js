@@ -15,6 +15,11 @@ export const IconButton = memo(function IconButton({
   ...props
 }) {
   const colors = useColors();
+  // As on a card: in the dark theme the surface alone is almost the background's colour.
+  const borderStyle = background === 'surface' && {
+    borderWidth: 1,
+    borderColor: colors.cardBorder,
+  };
   return (
     <PaperIconButton
       accessibilityLabel={label}
@@ -22,7 +27,7 @@ export const IconButton = memo(function IconButton({
       containerColor={colors[background]}
       size={iconSize}
       hitSlop={Math.max(0, (SIZES.touchTarget - size) / 2)}
-      style={[styles.container, { width: size, height: size }, style]}
+      style={[styles.container, { width: size, height: size }, borderStyle, style]}
       contentStyle={styles.content}
       {...props}
     />
