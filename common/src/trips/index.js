@@ -1,3 +1,8 @@
 export { calculateListTotals } from './calculateListTotals.js';
 export { groupTrips } from './groupTrips.js';
-export { getPurchaseStore, isShopFinished, planListTrip } from './planTrip.js';
+export {
+  findCurrentShopStart,
+  getPurchaseStore,
+  isShopFinished,
+  planListTrip,
+} from './planTrip.js';

@@ -1,5 +1,11 @@
+import { millisecondsInHour } from 'date-fns/constants';
+import { startOfDay } from 'date-fns/startOfDay';
+
 import { getListTraits } from '../listTraits.js';
 import { getDistinctStores, isSameStore } from '../lists/stores.js';
+
+/** Checks that are at most this far apart belong to one shop, also across midnight. */
+export const MAX_CHECK_INTERVAL_MS = 2 * millisecondsInHour;
 
 /** Returns the store of a purchase's item, or else the one under whose chip it was checked. */
 export function getPurchaseStore({ store, selectedStore }) {
@@ -68,6 +74,20 @@ export function planListTrip({ list, items, purchases, checkedBefore = Infinity,
   const isInShop = ({ id, checkedAt }) => checkedAt < checkedBefore || lineItemIds.has(id);
   const isCleared = (item) => plan.clearsCheckedItems && item.checkedAt !== null && isInShop(item);
   return { ...plan, isCleared };
+}
+
+/**
+ * Returns the time at which the current shop began, given a list's `checkTimes`: the first check of
+ * today's first shop, or of one that is still going on past midnight, or else `now`. The checks
+ * before it are those of earlier shops.
+ */
+export function findCurrentShopStart(checkTimes, now) {
+  const today = startOfDay(now).getTime();
+  const times = [...checkTimes, now].sort((first, second) => first - second);
+  const isShopStart = (time, index) =>
+    index === 0 || time - times[index - 1] > MAX_CHECK_INTERVAL_MS;
+  const startTimes = times.filter(isShopStart);
+  return startTimes.find((time) => time >= today) ?? startTimes.at(-1);
 }
 
 /**

@@ -1,4 +1,4 @@
-import { isShopFinished, planTrip } from './planTrip.js';
+import { findCurrentShopStart, isShopFinished, planTrip } from './planTrip.js';
 
 const MILK = { name: 'Milk', store: 'Market', buyerId: null };
 const BEER = { name: 'Beer', store: 'Discounter', buyerId: null };
@@ -67,4 +67,20 @@ test.each([
   const shop = { listType: 'shopping', items, finishedItemIds: ['salmon'], today: TODAY };
 
   expect(isShopFinished(shop)).toBe(expected);
+});
+
+function parseLocalTime(dayAndTime) {
+  return new Date(`2027-01-${dayAndTime}`).getTime();
+}
+
+test.each([
+  ['now, after checks on an earlier day', ['18T17:00'], '19T09:00', '19T09:00'],
+  ['with the first check of today', ['18T17:00', '19T08:00', '19T15:00'], '19T18:00', '19T08:00'],
+  ['before midnight while it goes on', ['18T23:50', '19T00:01'], '19T00:05', '18T23:50'],
+  ['after an earlier shop of that day', ['18T09:00', '18T23:50'], '19T00:05', '18T23:50'],
+  ['now, hours after a shop across midnight', ['18T23:50', '19T00:01'], '19T18:00', '19T18:00'],
+])('the current shop starts %s', (_, checkTimes, now, expectedTime) => {
+  const startTime = findCurrentShopStart(checkTimes.map(parseLocalTime), parseLocalTime(now));
+
+  expect(startTime).toBe(parseLocalTime(expectedTime));
 });

@@ -1,20 +1,21 @@
-import { getListTraits } from '@tallybag/common';
+import { findCurrentShopStart, getListTraits } from '@tallybag/common';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
-import { useToday } from '../../hooks/common/useToday.js';
+import { useMinute } from '../../hooks/common/useToday.js';
 import { useSpendingDates } from '../../hooks/spending/useSpendingDates.js';
 import { useUnfinishedPurchases } from '../../hooks/trips/useUnfinishedPurchases.js';
 import { Notice } from '../common/Notice.js';
 
-/** Offers to finish the checks of earlier days. `onFinish` receives the start of today. */
+/** Offers to finish the shops of earlier days. `onFinish` receives the start of the current one. */
 export function EarlierShopNotice({ list, items, onFinish }) {
   const { t } = useTranslation('trips');
-  const today = useToday();
+  const now = useMinute();
   const { formatDay } = useSpendingDates();
-  const purchases = useUnfinishedPurchases(list, items).filter(
-    ({ completedAt }) => completedAt < today,
-  );
+  const unfinishedPurchases = useUnfinishedPurchases(list, items);
+  const checkTimes = unfinishedPurchases.map(({ completedAt }) => completedAt);
+  const currentShopStart = findCurrentShopStart(checkTimes, now);
+  const purchases = unfinishedPurchases.filter(({ completedAt }) => completedAt < currentShopStart);
   // Packing a bag over several days is not a shop.
   const isShop =
     getListTraits(list.type).tracksSpending ||
@@ -31,7 +32,7 @@ export function EarlierShopNotice({ list, items, onFinish }) {
         count: purchases.length,
         day: formatDay(purchases.at(-1).completedAt),
       })}
-      action={{ label: t('earlier.action'), onPress: () => onFinish(today) }}
+      action={{ label: t('earlier.action'), onPress: () => onFinish(currentShopStart) }}
       style={styles.notice}
     />
   );
