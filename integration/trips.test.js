@@ -147,6 +147,48 @@ test('two devices that each check one row and finish count one trip', async () =
   expect(await getTotals(phone, tablet)).toEqual([300, 300]);
 });
 
+describe('a row that two members each buy while offline', () => {
+  /** The owner pays 80.00 for Milk and Bread, and the guest then 2.00 for Milk alone. */
+  async function finishBothShops({ storeNames = [null, null], intervalMs = 0 }) {
+    const { owner, guest, list, item } = await context.createSharedDevices();
+    await checkItem(owner.database, item.id, { now: Date.now() - intervalMs });
+    await buyItem(owner.database, list, { name: 'Bread' });
+    await finishTrip(owner.database, list.id, { totalMinor: 8000, storeName: storeNames[0] });
+    await checkItem(guest.database, item.id);
+    const guestDetails = { totalMinor: 200, storeName: storeNames[1], now: Date.now() + 5000 };
+    await finishTrip(guest.database, list.id, guestDetails);
+    await syncAll(owner, guest);
+    return [owner, guest];
+  }
+
+  test.each([
+    ['in two stores', { storeNames: ['Market', 'Discounter'] }],
+    ['hours apart', { intervalMs: DAY_MS / 8 }],
+  ])('%s leaves both totals in Spending', async (_, options) => {
+    const devices = await finishBothShops(options);
+
+    expect(await getTotals(...devices)).toEqual([8200, 8200]);
+  });
+
+  test('at one time in one store makes their finishes one trip', async () => {
+    const [owner] = await finishBothShops({ storeNames: ['Market', null] });
+
+    expect(await listSpendingTrips(owner.database)).toHaveLength(1);
+  });
+});
+
+test('two devices that finish the same rows under two store names count one total', async () => {
+  const { phone, tablet, list, item } = await context.createSyncedDevices();
+  for (const [index, { database }] of [phone, tablet].entries()) {
+    await checkItem(database, item.id);
+    await finishTrip(database, list.id, { totalMinor: 300, storeName: `Market ${index}` });
+  }
+
+  await syncAll(phone, tablet);
+
+  expect(await getTotals(phone, tablet)).toEqual([300, 300]);
+});
+
 test('a row that two devices check in different months counts in one of them', async () => {
   const { phone, tablet, item } = await context.createSyncedDevices();
   const times = [Date.now() - 40 * DAY_MS, Date.now()];

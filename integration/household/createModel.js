@@ -1,6 +1,9 @@
+import { getDistinctStores } from '@tallybag/common';
 import { expect } from 'vitest';
 import { getProductId, sumLineTotals, sumValues } from './products.js';
 import { describeLine, findTripOfRow, isSameCheck } from './readView.js';
+
+const SHOP_DURATION_MS = 2 * 60 * 60 * 1000;
 
 function sumTripDifferences(trips) {
   return sumValues(trips, (trip) => trip.totalMinor - sumLineTotals(trip.purchases));
@@ -47,6 +50,18 @@ export function expectConsistentView(view) {
   expectCheckedRowsToMatchPurchases(view);
 }
 
+/** Whether two finishes each have their own check of one row, in two stores or hours apart. */
+function hasLineBoughtTwice(finish, other) {
+  const hasTwoStores = getDistinctStores([finish.storeName, other.storeName]).length === 2;
+  const isSeparateCheck = (line, otherLine) =>
+    line.id !== otherLine.id &&
+    isSameCheck(line, otherLine) &&
+    (hasTwoStores || Math.abs(line.completedAt - otherLine.completedAt) > SHOP_DURATION_MS);
+  return finish.lines.some((line) =>
+    other.lines.some((otherLine) => isSeparateCheck(line, otherLine)),
+  );
+}
+
 /** Holds what the users did, in their terms: it knows no timestamp, merge rule or stored field. */
 export function createModel() {
   // The adds that nobody has yet checked, moved or deleted, by item id.
@@ -56,7 +71,7 @@ export function createModel() {
   // For each item, how many earlier purchases of it each checking user saw. Equal counts are one check.
   const seenPurchaseCounts = new Map();
   const retractedItemIds = new Set();
-  // Each Finish shop in order, as `{ lines, totalMinor }`. The total is null if none was known.
+  // Each Finish shop in order, as `{ lines, storeName, totalMinor }`. The total is null if none was known.
   const finishes = [];
 
   const countPurchases = (view, id) => view.purchases.filter(({ itemId }) => itemId === id).length;
@@ -98,19 +113,24 @@ export function createModel() {
     expect(view.purchases.filter(({ itemId }) => !seenPurchaseCounts.has(itemId))).toEqual([]);
   }
 
-  /** Finishes with a common line are one trip, at the latest total. A retraction may lower it. */
+  /**
+   * Finishes with a common line are one trip, at the latest total. That does not hold after a
+   * retraction, or where the line was also bought in another shop.
+   */
   function expectOneTripPerShop({ trips }) {
     const hasCommonLine = (lines, others) =>
       lines.some((line) => others.some((other) => isSameCheck(line, other)));
     const hasRetraction = ({ lines }) => lines.some(({ itemId }) => retractedItemIds.has(itemId));
+    const isException = (finish) =>
+      hasRetraction(finish) || finishes.some((other) => hasLineBoughtTwice(finish, other));
 
-    for (const { lines } of finishes.filter((finish) => !hasRetraction(finish))) {
+    for (const { lines } of finishes.filter((finish) => !isException(finish))) {
       expect(trips.filter(({ purchases }) => hasCommonLine(lines, purchases))).toHaveLength(1);
     }
     for (const { purchases, totalMinor } of trips) {
       const tripFinishes = finishes.filter(({ lines }) => hasCommonLine(lines, purchases));
       const latestFinish = tripFinishes.findLast((finish) => finish.totalMinor !== null);
-      if (!tripFinishes.some(hasRetraction)) {
+      if (!tripFinishes.some(isException)) {
         expect(totalMinor).toBe(latestFinish?.totalMinor ?? sumLineTotals(purchases));
       }
     }

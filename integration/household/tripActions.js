@@ -34,7 +34,11 @@ const finishShop = createFinishAction(async ({ model, device, view, row, options
   expect(nextView.trips).toHaveLength(view.trips.length + 1);
   expect(listOpenIds(nextView)).toEqual(listOpenIds(view));
   const hasTotal = options.totalMinor !== null || linesMinor > 0;
-  model.finishes.push({ lines, totalMinor: hasTotal ? totalMinor : null });
+  model.finishes.push({
+    lines,
+    storeName: options.storeName,
+    totalMinor: hasTotal ? totalMinor : null,
+  });
 });
 
 const undoFinish = createFinishAction(async ({ device, view, result }) => {
