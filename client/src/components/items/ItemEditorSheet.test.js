@@ -164,6 +164,16 @@ test('moving to a list in another currency reports that the price was cleared', 
   expect(await screen.findByText(/Its price was cleared/)).toBeOnTheScreen();
 });
 
+test('a typed quantity of "3 for 5.00" costs its share', async () => {
+  const deal = { name: 'Yogurt', quantity: 3, unitPriceMinor: 500, priceBasis: 'total' };
+  await renderList({ items: [deal] });
+  await openEditor('Yogurt');
+
+  await typeText('Quantity', '6');
+
+  expect(await screen.findByDisplayValue('10.00')).toBeOnTheScreen();
+});
+
 test('one more of "3 for 5.00" costs its share', async () => {
   const deal = { name: 'Yogurt', quantity: 3, unitPriceMinor: 500, priceBasis: 'total' };
   await renderList({ items: [deal] });

@@ -1,7 +1,7 @@
 import { getDefaultPriceBasis, isPortionUnit, sortPricesByStore } from '@tallybag/common';
 import { isSameDay } from 'date-fns/isSameDay';
 
-import { findReusablePrice } from './itemPrices.js';
+import { findReusablePrice, prorateRow } from './itemPrices.js';
 import { getReplacedId } from './productHistories.js';
 
 /** What applied to a checked row only that time. */
@@ -56,7 +56,9 @@ export function createItemDraft(entry, history, now) {
   const { openRows, checkedRow, lastPurchase, lastPrices } = history;
   if (openRows.length > 0) {
     const store = entry.store ?? openRows[0].store;
-    const pricedLines = sortPricesByStore([...openRows, ...lastPrices], store);
+    // An unpriced add would leave the row that it joins without a price.
+    const proratedRows = openRows.map((row) => prorateRow(row, entry.quantity));
+    const pricedLines = sortPricesByStore([...proratedRows, ...lastPrices], store);
     const draft = { ...entry, ...choosePrice(entry, pricedLines), store };
     return { draft, replacedRow: null, similarItem: openRows[0] };
   }

@@ -1,4 +1,10 @@
-import { getDefaultPriceBasis, isPortionUnit, isSameStore } from '@tallybag/common';
+import {
+  getDefaultPriceBasis,
+  hasWholeAmountPrice,
+  isPortionUnit,
+  isSameStore,
+  LIMITS,
+} from '@tallybag/common';
 
 /**
  * Returns the fields that store the price of `item`, and what it was entered for. A recalled price
@@ -71,6 +77,16 @@ export function findReusablePrice(source, amount) {
     return { unitPriceMinor, priceBasis: getDefaultPriceBasis(amount.unit) };
   }
   return null;
+}
+
+/**
+ * Returns `row` at `quantity` and the same rate, if its price is for the whole amount, as in
+ * "3 for 5.00". Any other row is returned unchanged.
+ */
+export function prorateRow(row, quantity) {
+  const unitPriceMinor = Math.round((row.unitPriceMinor * quantity) / row.quantity);
+  const isProrated = hasWholeAmountPrice(row) && unitPriceMinor <= LIMITS.amountMinor;
+  return isProrated ? { ...row, quantity, unitPriceMinor } : row;
 }
 
 /** Returns the first of `lastPrices` that was paid at `store` and applies to `amount`, or null. */

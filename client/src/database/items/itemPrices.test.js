@@ -65,6 +65,21 @@ describe('a recalled price', () => {
     expect(await listItems(context.database, context.list.id)).toHaveLength(2);
   });
 
+  test.each([
+    ['4 yogurt for $6', 'yogurt', '1 yogurt', 750],
+    ['rice 5 lb $6', 'rice', 'rice 2 lb', 840],
+  ])(
+    'of "%s" keeps its rate when "%s" is followed by "%s"',
+    async (boughtText, firstText, secondText, unitPriceMinor) => {
+      const context = await createDatabaseWithList();
+      await recordPurchase(context, boughtText);
+
+      const item = await addText(context, firstText, secondText);
+
+      expect(item).toMatchObject({ unitPriceMinor, priceBasis: 'total' });
+    },
+  );
+
   test('for a whole amount doubles when that amount is added twice', async () => {
     const context = await createDatabaseWithList();
     await recordPurchase(context, '500 g flour $1.20');

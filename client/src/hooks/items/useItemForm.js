@@ -68,14 +68,18 @@ export function useItemForm({ item, currency, onSave }) {
     changeField('priceBasis', priceBasis);
   }
 
+  function adaptPriceToQuantity(quantity) {
+    // A price that was typed in this form may be meant for the quantity that is entered next.
+    const isPriceTyped = pricedLine !== originalItem;
+    const isScaled = !isPriceTyped && draft.unit === pricedLine.unit;
+    adaptPrice({ quantity, line: isScaled ? scaleLine(pricedLine, quantity) : pricedLine });
+  }
+
   function stepQuantity(step) {
     const quantity = addQuantities(draft.quantity, step);
     if (quantitySchema.safeParse(quantity).success) {
       changeField('quantity', formatQuantity(quantity, context));
-      // A price that was typed in this form may be meant for the quantity that is being stepped to.
-      const isPriceTyped = pricedLine !== originalItem;
-      const isScaled = !isPriceTyped && draft.unit === pricedLine.unit;
-      adaptPrice({ quantity, line: isScaled ? scaleLine(pricedLine, quantity) : pricedLine });
+      adaptPriceToQuantity(quantity);
     }
   }
 
@@ -90,7 +94,8 @@ export function useItemForm({ item, currency, onSave }) {
     changeField,
     changeBasis,
     stepQuantity,
-    handleQuantityText: (text) => adaptPrice({ quantity: parseQuantity(text, context) ?? 1 }),
+    handleQuantityText: (text) =>
+      adaptPriceToQuantity(parseQuantity(text, context) ?? pricedLine.quantity),
     handleUnitText: (text) => adaptPrice({ unit: normalizeUnit(text) }),
     handlePriceText: (text) =>
       setPricedLine({ ...draft, unitPriceMinor: parseMoney(text, context) }),
