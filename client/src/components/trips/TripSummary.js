@@ -15,7 +15,8 @@ import { PriceChangeBadge } from '../spending/PriceChangeRow.js';
 import { AmountLine } from './AmountLine.js';
 import { DashedDivider, ReceiptCard } from './ReceiptCard.js';
 
-const SHOWN_CATEGORY_COUNT = 3;
+/** With more aisles than this, the last line sums the remaining ones. */
+const MAX_CATEGORY_LINE_COUNT = 4;
 const SHOWN_PRICE_CHANGE_COUNT = 2;
 
 /** `summary` is from `useTrip`. `finishResult`, from `finishTrip`, adds how the budget stands. */
@@ -91,7 +92,11 @@ function Breakdown({ summary: { trip, categoryTotals } }) {
     return <AmountLine label={t('linesAllUnpriced', { lines })} color="textSecondary" />;
   }
 
-  const otherTotals = categoryTotals.slice(SHOWN_CATEGORY_COUNT);
+  const shownCount =
+    categoryTotals.length > MAX_CATEGORY_LINE_COUNT
+      ? MAX_CATEGORY_LINE_COUNT - 1
+      : MAX_CATEGORY_LINE_COUNT;
+  const otherTotals = categoryTotals.slice(shownCount);
   const taxMinor = trip.addedTaxMinor ?? 0;
   const discountMinor = trip.orderDiscountMinor ?? 0;
   const secondaryLines = [
@@ -109,7 +114,7 @@ function Breakdown({ summary: { trip, categoryTotals } }) {
 
   return (
     <>
-      {categoryTotals.slice(0, SHOWN_CATEGORY_COUNT).map(({ id, totalMinor, purchase }) => {
+      {categoryTotals.slice(0, shownCount).map(({ id, totalMinor, purchase }) => {
         const { icon, label } = getCategory(purchase);
         return <AmountLine key={id} emoji={icon} label={label} amount={formatMoney(totalMinor)} />;
       })}
