@@ -1,12 +1,11 @@
 import { getListTraits } from '@tallybag/common';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../constants/theme.js';
 import { useMembersLabel } from '../../hooks/sharing/useMembersLabel.js';
 import { Text } from '../common/Text.js';
 import { SyncIndicator } from '../sync/SyncIndicator.js';
 
-/** The line below a list's name: the length of its trip, its members and the state of sync. */
+/** The line below a list's name: a notice about sync, or else the length of its trip and its members. */
 export function ListSubtitle({ list }) {
   const { t } = useTranslation('templates');
   const hasNights = getListTraits(list.type).canPackAgain && list.nightCount !== null;
@@ -14,19 +13,19 @@ export function ListSubtitle({ list }) {
     hasNights && t('nights.count', { count: list.nightCount }),
     useMembersLabel(list.id),
   ].filter(Boolean);
+  const details = parts.length > 0 && (
+    <Text variant="caption" color="textSecondary" numberOfLines={1}>
+      {parts.join(' · ')}
+    </Text>
+  );
+  // Both do not fit in one line, and a second line would shift the rows under a finger.
   return (
     <View style={styles.line}>
-      {parts.length > 0 && (
-        <Text variant="caption" color="textSecondary" numberOfLines={1}>
-          {parts.join(' · ')}
-        </Text>
-      )}
-      <SyncIndicator isInline />
+      <SyncIndicator isInline fallback={details} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // A second line for the sync label would shift the rows under a finger.
-  line: { flexDirection: 'row', alignItems: 'center', columnGap: SPACING.sm },
+  line: { flexDirection: 'row', alignItems: 'center' },
 });

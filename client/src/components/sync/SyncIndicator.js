@@ -26,7 +26,7 @@ const NOTICE_STYLES = {
   needsConsent: { ...WARNING_COLORS, icon: 'pause-circle', isActionable: true },
 };
 
-function SyncPill({ kind, isInline }) {
+function SyncPill({ kind, isInline, fallback = null }) {
   const { t } = useTranslation('sync');
   const colors = useColors();
   const syncEngine = useSyncEngine();
@@ -40,7 +40,7 @@ function SyncPill({ kind, isInline }) {
 
   const { color, background, icon, isActionable } = NOTICE_STYLES[kind];
   if (!hasDelayElapsed && !isActionable) {
-    return null;
+    return fallback;
   }
 
   const label = t(`indicator.${kind}`);
@@ -78,16 +78,16 @@ function SyncPill({ kind, isInline }) {
 
 /**
  * A pill over the lower edge of a header. It has no layout height, so it never shifts a row. With
- * `isInline` it is a plain line, for a header's subtitle.
+ * `isInline` it is a plain line, for a header's subtitle, and renders `fallback` while it has no notice.
  */
-export function SyncIndicator({ isInline = false }) {
+export function SyncIndicator({ isInline = false, fallback = null }) {
   const status = useSyncState((state) => state.status);
   const [isEnabled] = useSetting('syncEnabled');
   const pendingCount = usePendingCount();
   const rejectedRecords = useRejectedRecords();
   const kind = getSyncNotice({ status, isEnabled, pendingCount, rejectedRecords });
   if (isInline) {
-    return kind && <SyncPill kind={kind} isInline />;
+    return kind ? <SyncPill kind={kind} isInline fallback={fallback} /> : fallback;
   }
   return (
     <View style={styles.anchor}>

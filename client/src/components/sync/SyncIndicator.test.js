@@ -14,6 +14,15 @@ test('the offline notice disappears when the pending changes are pushed', async 
   await waitFor(() => expect(screen.queryByText(/changes/)).toBeNull());
 });
 
+test("the offline notice replaces a list's subtitle", async () => {
+  const list = { type: 'travel', nightCount: 4 };
+  await renderList(list, { isPro: true, isOnline: false, routes: createSyncRoutes() });
+
+  await screen.findByText(OFFLINE_TEXT);
+
+  expect(screen.queryByText('4 nights')).toBeNull();
+});
+
 test('a rejected record is reported', async () => {
   const data = createPushResponse({ rejected: [{ index: 0, code: 'account_full' }] });
   const routes = { ...createSyncRoutes(), 'POST /sync/push': () => ({ data }) };
