@@ -3,6 +3,6 @@ export { groupTrips } from './groupTrips.js';
 export {
   findCurrentShopStart,
   getPurchaseStore,
-  isShopFinished,
   planListTrip,
+  selectFinishedItems,
 } from './planTrip.js';

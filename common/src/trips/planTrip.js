@@ -91,20 +91,21 @@ export function findCurrentShopStart(checkTimes, now) {
 }
 
 /**
- * Whether the checked rows among `items` outlast their shop: each is in a trip, and no other store
- * is still to be visited `today`, the start of the day. Two members who finish their stores at once
- * leave such rows, as does a second store that is skipped.
+ * Returns the checked rows among `items` that outlast their shop. Two members who finish their
+ * stores at once leave such rows, as does a second store that is skipped. Those checked `today`, the
+ * start of the day, belong to them only if each is in a trip and no other store is still to be visited.
  */
-export function isShopFinished({ listType, items, finishedItemIds, today }) {
+export function selectFinishedItems({ listType, items, finishedItemIds, today }) {
+  if (getListTraits(listType).checkedRowsAtFinish !== 'clear') {
+    return [];
+  }
   const finishedIds = new Set(finishedItemIds);
+  const areFinished = (rows) => rows.every(({ id }) => finishedIds.has(id));
   const checkedItems = items.filter(({ checked }) => checked);
-  const isOtherStorePending =
-    items.some(({ checked, store }) => !checked && store) &&
-    checkedItems.some(({ checkedAt }) => checkedAt >= today);
-  return (
-    getListTraits(listType).checkedRowsAtFinish === 'clear' &&
-    checkedItems.length > 0 &&
-    checkedItems.every(({ id }) => finishedIds.has(id)) &&
-    !isOtherStorePending
-  );
+  const isOtherStorePending = items.some(({ checked, store }) => !checked && store);
+  if (areFinished(checkedItems) && !isOtherStorePending) {
+    return checkedItems;
+  }
+  const earlierItems = checkedItems.filter(({ checkedAt }) => checkedAt < today);
+  return areFinished(earlierItems) ? earlierItems : [];
 }

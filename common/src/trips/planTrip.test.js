@@ -1,4 +1,4 @@
-import { findCurrentShopStart, isShopFinished, planTrip } from './planTrip.js';
+import { findCurrentShopStart, planTrip, selectFinishedItems } from './planTrip.js';
 
 const MILK = { name: 'Milk', store: 'Market', buyerId: null };
 const BEER = { name: 'Beer', store: 'Discounter', buyerId: null };
@@ -48,25 +48,21 @@ test.each([
 const TODAY = 1000;
 const CHECKED_ROW = { id: 'salmon', store: 'Market', checked: true, checkedAt: TODAY };
 const OPEN_ROW = { id: 'beer', store: 'Aldi', checked: false, checkedAt: null };
+const EARLIER_ROW = { ...CHECKED_ROW, checkedAt: 0 };
+const UNFINISHED_ROW = { ...OPEN_ROW, checked: true, checkedAt: TODAY };
 
 test.each([
-  ['every checked row is in a trip', [CHECKED_ROW], true],
-  ['another store is open today', [CHECKED_ROW, OPEN_ROW], false],
-  [
-    'another store was skipped on an earlier day',
-    [{ ...CHECKED_ROW, checkedAt: 0 }, OPEN_ROW],
-    true,
-  ],
-  [
-    'a checked row is in no trip',
-    [CHECKED_ROW, { ...OPEN_ROW, checked: true, checkedAt: 0 }],
-    false,
-  ],
-  ['no row is checked', [OPEN_ROW], false],
-])('whether the shop is finished when %s', (_, items, expected) => {
+  ['every checked row is in a trip', [CHECKED_ROW], [CHECKED_ROW]],
+  ['another store is open today', [CHECKED_ROW, OPEN_ROW], []],
+  ['another store was skipped on an earlier day', [EARLIER_ROW, OPEN_ROW], [EARLIER_ROW]],
+  ['the next shop has begun', [EARLIER_ROW, UNFINISHED_ROW], [EARLIER_ROW]],
+  ['a row of the same day is in no trip', [CHECKED_ROW, UNFINISHED_ROW], []],
+  ['an earlier row is in no trip', [EARLIER_ROW, { ...UNFINISHED_ROW, checkedAt: 0 }], []],
+  ['no row is checked', [OPEN_ROW], []],
+])('the rows that outlast their shop when %s', (_, items, expected) => {
   const shop = { listType: 'shopping', items, finishedItemIds: ['salmon'], today: TODAY };
 
-  expect(isShopFinished(shop)).toBe(expected);
+  expect(selectFinishedItems(shop)).toEqual(expected);
 });
 
 function parseLocalTime(dayAndTime) {

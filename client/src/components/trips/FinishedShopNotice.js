@@ -1,16 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
-import { useResetList } from '../../hooks/lists/useListActions.js';
-import { useIsShopFinished } from '../../hooks/trips/useIsShopFinished.js';
+import { useFinishedItems } from '../../hooks/trips/useFinishedItems.js';
 import { Notice } from '../common/Notice.js';
 
 /** Offers to clear checked rows that were kept for another store after the shop has ended. */
 export function FinishedShopNotice({ list, items }) {
   const { t } = useTranslation('trips');
-  const isShopFinished = useIsShopFinished(list, items);
-  const resetList = useResetList(list.id);
-  if (!isShopFinished) {
+  const { finishedItems, clearItems } = useFinishedItems(list, items);
+  if (finishedItems.length === 0) {
     return null;
   }
   return (
@@ -18,7 +16,7 @@ export function FinishedShopNotice({ list, items }) {
       emoji="🧾"
       title={t('finished.title')}
       message={t('finished.message')}
-      action={{ label: t('finished.action'), onPress: () => resetList('clearDone') }}
+      action={{ label: t('finished.action'), onPress: clearItems }}
       style={styles.notice}
     />
   );

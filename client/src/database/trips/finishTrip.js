@@ -140,6 +140,14 @@ export function finishTrip(database, listId, options = {}) {
   );
 }
 
+/** Clears those of the list's checked rows that are among `itemIds`, and keeps their purchases. */
+export function clearFinishedItems(database, listId, itemIds) {
+  return writeUndoable(database, async (transaction) => {
+    const items = await clearItems(transaction, listId, ({ id }) => itemIds.includes(id));
+    return { itemCount: items.length };
+  });
+}
+
 /** A purged id is dead on every device, so each item returns under a new one, with its purchases. */
 async function reinsertItems(transaction, items) {
   const newIds = new Map(items.map(({ id }) => [id, transaction.createId()]));

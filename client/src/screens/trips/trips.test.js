@@ -93,3 +93,16 @@ test("a finished store's rows can be cleared once the other store was skipped", 
 
   expect(await screen.findByText('$10.00 left')).toBeOnTheScreen();
 });
+
+test('clearing a finished shop keeps the checks of the next one', async () => {
+  const earlierMilk = { ...MILK, store: 'Aldi', checkedAt: Date.parse('2027-06-13T18:00') };
+  const basil = { ...BASIL, store: 'Lidl', unitPriceMinor: 300 };
+  await finishShop({ items: [earlierMilk, basil] }, '2.10');
+  await pressControl('Done');
+  await pressControl('Basil', 'checkbox');
+  await screen.findByText('$4.90 left');
+
+  await pressControl('Clear it');
+
+  expect(await screen.findByText('$7.00 left')).toBeOnTheScreen();
+});
