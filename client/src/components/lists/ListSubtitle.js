@@ -1,6 +1,7 @@
 import { getListTraits } from '@tallybag/common';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { TYPOGRAPHY } from '../../constants/theme.js';
 import { useMembersLabel } from '../../hooks/sharing/useMembersLabel.js';
 import { Text } from '../common/Text.js';
 import { SyncIndicator } from '../sync/SyncIndicator.js';
@@ -20,7 +21,7 @@ export function ListSubtitle({ list }) {
   );
   // Both do not fit in one line, and a second line would shift the rows under a finger.
   return (
-    <View style={styles.line}>
+    <View style={[styles.line, details && styles.captionHeight]}>
       <SyncIndicator isInline fallback={details} />
     </View>
   );
@@ -28,4 +29,5 @@ export function ListSubtitle({ list }) {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center' },
+  captionHeight: { minHeight: TYPOGRAPHY.caption.lineHeight },
 });
