@@ -32,11 +32,8 @@ export function splitMarker(line) {
   const [marker = null, pattern = ''] = MARKER_PATTERNS.find((row) => row[1].test(line)) ?? [];
   const text = line.replace(pattern, '');
   // A checkbox can follow a bullet or a number: "- [x] milk".
-  const [innerMarker, innerPattern] =
-    MARKER_PATTERNS.slice(0, 2).find((row) => row[1].test(text)) ?? [];
-  return marker && innerMarker
-    ? { marker: innerMarker, text: text.replace(innerPattern, '') }
-    : { marker, text };
+  const checkbox = marker && MARKER_PATTERNS.slice(0, 2).find((row) => row[1].test(text));
+  return checkbox ? { marker: checkbox[0], text: text.replace(checkbox[1], '') } : { marker, text };
 }
 
 /** Splits the person, bag or aisle from "Mia: 2 swimsuits". Returns `{ label, text }`. */

@@ -19,7 +19,7 @@ import {
 const MIN_SENTENCE_WORD_COUNT = 4;
 /** A subject with its verb: "dinner was late", "the kids ate all the cereal". */
 const CLAUSE_PATTERN =
-  / (?:is|was|are|were) |^(?:the|my|our) \S+ (?!for|from|with|in|on|of)\S+ (?:all|the|up) |^(?:(?:\S+ )?\w+ed (?:all|the)|thats|its|theres|were) /;
+  / (?:is|was|are|were|will be) |^(?:the|my|our) \S+ (?!for|from|with|in|on|of)\S+ (?:all|the|up) |^(?:(?:\S+ )?\w+ed (?:all|the)|thats|its|theres|were) /;
 /** Faces, hands and hearts, which no list has as items. */
 const REACTION = /^(?:[😀-🙏👍👌❤🥰🤣 ]|\p{Emoji_Modifier}|\ufe0f)+$/u;
 /** A product's name is no item in "Hi Olive," and "thanks for the flowers". */

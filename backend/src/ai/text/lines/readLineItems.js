@@ -42,7 +42,8 @@ function splitClauses(text) {
 /** On a travel or event list, "Book the DJ and pay him" is one item, with its verb. */
 function isTaskItem(text, { listType }) {
   const canBeTask = /travel|event/.test(listType) && !SUPPLY_VERB.test(text) && !isSmallTalk(text);
-  return canBeTask && (isTask(text) || (startsTask(text) && / (?:the|a|my|our|all) /i.test(text)));
+  const isCommand = () => startsTask(text) && / (?:the|a|my|our|all) /i.test(text);
+  return canBeTask && (isCommand() || (isTask(text) && (startsTask(text) || !isSentence(text))));
 }
 
 /** Returns the tasks in one line. A marked line is one task, as written. */

@@ -83,8 +83,9 @@ function joinAmountLines(lines, options) {
     const [amountLine, nameLine] = followsName ? [line, previous] : [previous, line];
     const isPair =
       previous && !line.marker && isAmount(amountLine) && !/\p{N}/u.test(nameLine.text);
-    const joinedLine = isPair && createLine(`${previous.text} ${line.text}`, joinedLines.pop());
-    joinedLines.push(joinedLine || line);
+    joinedLines.push(
+      isPair ? createLine(`${previous.text} ${line.text}`, joinedLines.pop()) : line,
+    );
   }
   return joinedLines;
 }

@@ -83,7 +83,7 @@ function getWordType({ normalizedWords }, index) {
 }
 
 /**
- * Returns the tokens `{ type, text, entry? }` of a phrase, without "um" and "uh". The types are
+ * Returns the tokens `{ type, text, length, entry? }` of a phrase, without "um" and "uh". The types are
  * 'name' (with its catalog entry), 'amount', 'unit', 'of', 'connector' ("and"), 'symbol' ("&"),
  * 'link' ("for", "with"), 'price', 'modifier' and 'unknown'.
  */
@@ -91,15 +91,13 @@ export function readTokens(text) {
   const words = text.split(' ').filter((word) => !HESITATION_WORDS.has(normalizeWord(word)));
   const phrase = { words, normalizedWords: words.map(normalizeWord) };
   const tokens = [];
-  let index = 0;
-  while (index < words.length) {
-    const { length, ...token } = matchUnit(phrase, index, tokens.at(-1)?.type) ??
+  for (let index = 0; index < words.length; index += tokens.at(-1).length) {
+    const token = matchUnit(phrase, index, tokens.at(-1)?.type) ??
       matchName(phrase, index) ??
       matchConnector(phrase, index) ??
       matchPrice(phrase, index) ??
       matchAmount(phrase, index) ?? { type: getWordType(phrase, index), length: 1 };
-    tokens.push({ ...token, text: words.slice(index, index + length).join(' ') });
-    index += length;
+    tokens.push({ ...token, text: words.slice(index, index + token.length).join(' ') });
   }
   return tokens;
 }

@@ -50,9 +50,9 @@ function readItemText(text, { marker, intent, isInMessage }, options) {
 /** Splits the text of one request at "and" and between dictated items, and reads each part. */
 function readRequestText(requestText, context, options) {
   const isOneSentence = !context.marker && isSentence(requestText.replace(INNER_REQUEST, ''));
+  const phraseContext = { ...context, canBeDictated: !context.marker && !isOneSentence };
   const isWhole = isOneSentence && !context.intent;
-  const canBeDictated = !context.marker && !isOneSentence;
-  const texts = isWhole ? [requestText] : segmentPhrase(requestText, { ...context, canBeDictated });
+  const texts = isWhole ? [requestText] : segmentPhrase(requestText, phraseContext);
   return texts.flatMap((part) => {
     const request = texts.length === 1 ? { text: part } : readRequest(part);
     const intent = request.intent ?? context.intent;

@@ -1,8 +1,8 @@
 import { createPhraseSet, createWordSet } from '@tallybag/common';
 
 export const INGREDIENT_HEADINGS = createPhraseSet(`
-  ingredients, ingredient list, ingredients list, the ingredients, what you need, what youll need, you will need,
-  youll need, what you will need, zutaten, ingrédients, ingredientes, ingredienti
+  ingredients, ingredient list, ingredients list, the ingredients, what you need, what youll need,
+  you will need, youll need, what you will need, zutaten, ingrédients, ingredientes, ingredienti
 `);
 
 export const METHOD_HEADINGS = createPhraseSet(`
@@ -13,17 +13,19 @@ export const METHOD_HEADINGS = createPhraseSet(`
 /** Headings of the other parts of a recipe, whose lines can look like items. */
 export const APPENDIX_HEADINGS = createPhraseSet(`
   notes, note, recipe notes, tips, nutrition, nutrition facts, nutrition per serving, equipment,
-  special equipment, variations, storage, comments, reviews, contribution, contributors, related recipes
+  special equipment, variations, storage, comments, reviews, contribution, contributors,
+  related recipes
 `);
 
 /** A line that starts with one of these, followed by a colon or a number, is not an item. */
 export const METADATA_LABELS = createPhraseSet(`
-  prep, prep time, preparation time, cook, cook time, cooking time, bake time, total time, active time,
-  additional time, rest time, chill time, ready in, serves, servings, serving size, portions, yield,
-  yields, makes, calories, difficulty, course, cuisine, author, source, rating, tags, step, total,
-  subtotal, grand total, budget, date, subject, from, to, cc, sent, updated, published, created,
-  title, category, categories, keywords, description, nutritional info, tax, sales tax, vat, tip,
-  delivery, delivery fee, service fee, shipping, discount, savings, baking time, resting time, guests
+  prep, prep time, preparation time, cook, cook time, cooking time, bake time, total time,
+  active time, additional time, rest time, chill time, ready in, serves, servings, serving size,
+  portions, yield, yields, makes, calories, difficulty, course, cuisine, author, source, rating,
+  tags, step, total, subtotal, grand total, budget, date, subject, from, to, cc, sent, updated,
+  published, created, title, category, categories, keywords, description, nutritional info, tax,
+  sales tax, vat, tip, delivery, delivery fee, service fee, shipping, discount, savings,
+  baking time, resting time, guests
 `);
 
 /** Menus and buttons that are copied with a web page. */
@@ -33,8 +35,9 @@ export const PAGE_LABELS = createPhraseSet(`
   add to, add all, add ingredients to, get ingredients, shop ingredients, select all, deselect all,
   original recipe, scale, units, optional, home, menu, search, recipes, about, about us, contact,
   contact us, log in, login, sign in, sign up, subscribe, newsletter, my account, privacy policy,
-  terms of, cookie policy, cookie settings, accept cookies, accept all, careers, follow us, follow for,
-  local offers, link in bio, read more, leave a comment, leave a reply, you may also, you might also, back to top
+  terms of, cookie policy, cookie settings, accept cookies, accept all, careers, follow us,
+  follow for, local offers, link in bio, read more, leave a comment, leave a reply, you may also,
+  you might also, back to top
 `);
 
 /** Headings that cannot be items. */
@@ -42,9 +45,10 @@ export const AISLE_HEADINGS = createPhraseSet(`
   produce, bakery, deli, dairy, frozen, pantry, household, personal care, pharmacy, baby, pets,
   hardware, garden, office, electronics, clothing, travel, other, misc, miscellaneous, dry goods,
   canned goods, frozen foods, dairy and eggs, meat and seafood, meat and fish, fruit and veg,
-  fruits and vegetables, fruit and vegetables, fish and seafood, herbs and spices, snacks and sweets,
-  beer wine and spirits, office and school, cleaning, baking, fridge, freezer, tasks, to do, today,
-  tomorrow, this week, next week, monday, tuesday, wednesday, thursday, friday, saturday, sunday
+  fruits and vegetables, fruit and vegetables, fish and seafood, herbs and spices,
+  snacks and sweets, beer wine and spirits, office and school, cleaning, baking, fridge, freezer,
+  tasks, to do, today, tomorrow, this week, next week, monday, tuesday, wednesday, thursday, friday,
+  saturday, sunday
 `);
 
 /** With AISLE_HEADINGS, these include every built-in category's label. They can be items too. */
@@ -59,13 +63,13 @@ export const GROUP_HEADINGS = new Set([
 
 /** A first line made only of these words is a title. */
 export const TITLE_WORDS = createWordSet(`
-  a and the i we my our for to of this new blank fresh next do dos buy get pack bring need needed things
-  stuff items list lists checklist shopping shop grocery groceries supermarket market store run
-  packing supplies budget errands todo to-do todos tasks chores weekly monthly daily big week weeks weekend
-  today todays tomorrow tonight party birthday bbq picnic camping beach trip holiday vacation
-  christmas thanksgiving dinner lunch meal plan prep monday tuesday wednesday thursday friday
-  saturday sunday january february march april may june july august september october november
-  december costco walmart target aldi lidl tesco kroger sainsburys asda ikea einkaufsliste
+  a and the i we my our for to of this new blank fresh next do dos buy get pack bring need needed
+  things stuff items list lists checklist shopping shop grocery groceries supermarket market store
+  run packing supplies budget errands todo to-do todos tasks chores weekly monthly daily big week
+  weeks weekend today todays tomorrow tonight party birthday bbq picnic camping beach trip holiday
+  vacation christmas thanksgiving dinner lunch meal plan prep monday tuesday wednesday thursday
+  friday saturday sunday january february march april may june july august september october
+  november december costco walmart target aldi lidl tesco kroger sainsburys asda ikea einkaufsliste
   einkaufszettel einkauf boodschappen boodschappenlijst lista liste de la della compra compras
   courses spesa zakupy список покупок
 `);
