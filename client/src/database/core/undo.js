@@ -10,6 +10,12 @@ import {
 
 export { UNDO_WINDOW_MS } from './records.js';
 
+// Every launch purges, and usually finds nothing, so one statement checks all tables.
+const EXPIRED_FLAG_SELECTIONS = RECORD_TYPES.map(
+  (type) => `EXISTS (SELECT 1 FROM ${RECORD_TABLES[type]} WHERE undoExpiresAt <= ?1) AS "${type}"`,
+);
+const EXPIRED_FLAGS_SQL = `SELECT ${EXPIRED_FLAG_SELECTIONS.join(', ')}`;
+
 /** Like `database.write`, and adds an `undoToken` to the object that `callback` returns. */
 export function writeUndoable(database, callback, options) {
   return database.write(async (transaction) => {
@@ -91,8 +97,9 @@ export function undoAction(database, undoToken) {
 
 /** Purges the soft-deleted records whose undo window ends by `deadline`; by default, all. */
 export async function purgeDeletedRecords(transaction, deadline = Number.MAX_SAFE_INTEGER) {
+  const expiredFlags = await transaction.getFirst(EXPIRED_FLAGS_SQL, [deadline]);
   // Lists precede items in RECORD_TYPES, so a list's items need no tombstones of their own.
-  for (const type of RECORD_TYPES) {
+  for (const type of RECORD_TYPES.filter((recordType) => expiredFlags[recordType])) {
     const ids = await selectRecordIds(transaction, type, 'undoExpiresAt <= ?', [deadline]);
     await purgeRecords(transaction, type, ids);
   }
