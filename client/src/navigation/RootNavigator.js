@@ -37,11 +37,26 @@ import { TabNavigator } from './TabNavigator.js';
 
 const Stack = createNativeStackNavigator();
 
+/** Inert under a sheet. It is its own component, so that a sheet does not render the navigator. */
+function MainContent({ children }) {
+  const hasOpenSheet = useSheetStore(({ sheetIds }) => sheetIds.length > 0);
+  return (
+    <View
+      role="main"
+      aria-hidden={hasOpenSheet}
+      inert={hasOpenSheet}
+      collapsable={false}
+      style={styles.screens}
+    >
+      {children}
+    </View>
+  );
+}
+
 /** With `getComponent` and Metro's inline requires, a screen's modules run when it first opens. */
 export function RootNavigator() {
   const { t } = useTranslation();
   const theme = LIBRARY_THEMES[useTheme().dark ? 'dark' : 'light'].navigation;
-  const hasOpenSheet = useSheetStore(({ sheetIds }) => sheetIds.length > 0);
   const isMotionReduced = useReducedMotion();
   const [isReady, setIsReady] = useState(false);
 
@@ -60,13 +75,7 @@ export function RootNavigator() {
     >
       {isReady && <Reminders />}
       <PortalProvider>
-        <View
-          role="main"
-          aria-hidden={hasOpenSheet}
-          inert={hasOpenSheet}
-          collapsable={false}
-          style={styles.screens}
-        >
+        <MainContent>
           <Stack.Navigator
             screenListeners={{ focus: absorbSecondTap }}
             screenLayout={renderScreenLayout}
@@ -101,7 +110,7 @@ export function RootNavigator() {
               <Stack.Screen name="Paywall" getComponent={() => PaywallScreen} />
             </Stack.Group>
           </Stack.Navigator>
-        </View>
+        </MainContent>
       </PortalProvider>
     </NavigationContainer>
   );

@@ -44,6 +44,7 @@ export function CalculatorItems({ items, currency, selectedItemId, onSelect }) {
         ref={listRef}
         data={items}
         keyExtractor={(item) => item.id}
+        drawDistance={2 * rowHeight}
         renderScrollComponent={ScrollView}
         nestedScrollEnabled
         persistentScrollbar

@@ -1,9 +1,11 @@
 import { getDecimalSeparator } from '@tallybag/common';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SIZES, SPACING } from '../../constants/theme.js';
 import { useBrowserKeys } from '../../hooks/common/useBrowserKeys.js';
 import { useLocale } from '../../hooks/common/useLocale.js';
+import { useStableCallback } from '../../hooks/common/useStableCallback.js';
 import { Icon } from '../common/Icon.js';
 import { Text } from '../common/Text.js';
 import { PressableSurface } from '../common/controls/PressableSurface.js';
@@ -46,6 +48,10 @@ const KEYBOARD_ALIASES = {
 };
 
 export function Keypad({ keyRows, onPressKey, onSubmit }) {
+  const { t } = useTranslation('calculator');
+  const symbols = { clear: 'C', '.': getDecimalSeparator(useLocale()) };
+  const pressKey = useStableCallback(onPressKey);
+
   useBrowserKeys((event) => {
     const key = KEYBOARD_ALIASES[event.key] ?? event.key;
     if (keyRows.flat().includes(key) && !event.ctrlKey && !event.metaKey) {
@@ -63,7 +69,13 @@ export function Keypad({ keyRows, onPressKey, onSubmit }) {
       {keyRows.map((keys) => (
         <View key={keys[0]} style={styles.row}>
           {keys.map((key) => (
-            <Key key={key} value={key} onPress={() => onPressKey(key)} />
+            <Key
+              key={key}
+              value={key}
+              symbol={symbols[key] ?? key}
+              label={KEY_NAMES[key] ? t(`keys.${KEY_NAMES[key]}`) : key}
+              onPress={pressKey}
+            />
           ))}
         </View>
       ))}
@@ -71,15 +83,13 @@ export function Keypad({ keyRows, onPressKey, onSubmit }) {
   );
 }
 
-function Key({ value, onPress }) {
-  const { t } = useTranslation('calculator');
-  const symbols = { clear: 'C', '.': getDecimalSeparator(useLocale()) };
+const Key = memo(function Key({ value, symbol, label, onPress }) {
   const isOperator = OPERATOR_KEYS.includes(value);
   const color = isOperator ? 'primary' : 'text';
   return (
     <PressableSurface
-      aria-label={KEY_NAMES[value] ? t(`keys.${KEY_NAMES[value]}`) : value}
-      onPress={onPress}
+      aria-label={label}
+      onPress={() => onPress(value)}
       color={color}
       background={isOperator ? 'primaryContainer' : 'surfaceVariant'}
       style={styles.key}
@@ -88,12 +98,12 @@ function Key({ value, onPress }) {
         <Icon name="backspace-outline" size={24} color="text" />
       ) : (
         <Text variant="headline" color={color}>
-          {symbols[value] ?? value}
+          {symbol}
         </Text>
       )}
     </PressableSurface>
   );
-}
+});
 
 const styles = StyleSheet.create({
   keypad: { gap: SPACING.sm },
