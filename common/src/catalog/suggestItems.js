@@ -29,9 +29,13 @@ export const getCatalogRecords = createLazyGetter(() =>
   })),
 );
 
-const getOwnRecords = memoizeByIdentity((ownItems) =>
-  ownItems.map((item) => ({ id: foldName(item.name), text: createSearchText(item.name), item })),
-);
+// A change to one item gives a new array, whose other items keep their identity.
+const getOwnRecord = memoizeByIdentity((item) => ({
+  id: foldName(item.name),
+  text: createSearchText(item.name),
+  item,
+}));
+const getOwnRecords = memoizeByIdentity((ownItems) => ownItems.map(getOwnRecord));
 
 function findPrefixMatches(records, words) {
   return words.reduce((candidates, word) => {

@@ -7,6 +7,7 @@ import { useLocale } from '../common/useLocale.js';
 import { useStableCallback } from '../common/useStableCallback.js';
 import { createEntrySchema } from '../items/itemSchemas.js';
 import { useAddEntries } from './useAddEntries.js';
+import { usePreparedParser } from './usePreparedParser.js';
 
 const OTHER_BASIS = { unit: 'total', total: 'unit' };
 
@@ -23,6 +24,7 @@ export function useQuickAdd(list, { section, assigneeId, onAdded, onPriceNeeded 
   const [basisByIndex, setBasisByIndex] = useState({});
   const [keepsDateText, setKeepsDateText] = useState(false);
   const isTooLong = text.length > LIMITS.importTextLength;
+  usePreparedParser({ currency: list.currency, locale, listType: list.type });
 
   const entries = useMemo(() => {
     const options = { currency: list.currency, locale, listType: list.type, keepsDateText };
@@ -72,26 +74,28 @@ export function useQuickAdd(list, { section, assigneeId, onAdded, onPriceNeeded 
     }
   }
 
-  const submitEntries = useStableCallback((newEntries, { isInCart = false, skippedNames = [] } = {}) => {
-    const message = findError(newEntries);
-    if (message) {
-      setError(message);
-    } else if (newEntries.length > 0) {
-      // The field clears before the write finishes, so that the next item can be typed at once.
-      finishTyping();
-      addEntries({
-        entries: newEntries.map((entry) => ({
-          section,
-          store: list.selectedStore,
-          assigneeId,
-          ...entry,
-        })),
-        isInCart,
-        skippedNames,
-        typedText: text,
-      });
-    }
-  });
+  const submitEntries = useStableCallback(
+    (newEntries, { isInCart = false, skippedNames = [] } = {}) => {
+      const message = findError(newEntries);
+      if (message) {
+        setError(message);
+      } else if (newEntries.length > 0) {
+        // The field clears before the write finishes, so that the next item can be typed at once.
+        finishTyping();
+        addEntries({
+          entries: newEntries.map((entry) => ({
+            section,
+            store: list.selectedStore,
+            assigneeId,
+            ...entry,
+          })),
+          isInCart,
+          skippedNames,
+          typedText: text,
+        });
+      }
+    },
+  );
 
   /** Submits the typed entries, except those that are ticked in the text and not `chosenEntry`. */
   function submitText(chosenEntry) {
