@@ -4,8 +4,8 @@ import { createWorkerPool } from './createWorkerPool.js';
 import { validatePhoto } from './ocr/validatePhoto.js';
 import { decodeWav } from './speech/decodeWav.js';
 
-// Each count lets the engine decode LIMITS.audioSeconds of noisy speech within LIMITS.aiTimeoutMs.
-const SOUNDSWALLOWER = { name: 'SoundSwallower', threadCount: 3 };
+// One Vosk thread is as fast as both of SoundSwallower's, and needs as much memory.
+const SOUNDSWALLOWER = { name: 'SoundSwallower', threadCount: 2 };
 const VOSK = { name: 'Vosk', threadCount: 1 };
 
 // This name is not in the catalog, so parsing it also loads the category classifier.
