@@ -26,7 +26,7 @@ const SEARCH_CONFIG = {
   pbeam: BEAM_WIDTH,
   wbeam: BEAM_WIDTH,
   // The beams narrow above this many active HMMs per frame, which bounds the decoding time.
-  maxhmmpf: 4000,
+  maxhmmpf: 2000,
   // The grammar has its own arcs for silence, noise and alternative pronunciations.
   fsgusefiller: false,
   fsgusealtpron: false,
