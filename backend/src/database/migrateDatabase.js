@@ -1,11 +1,14 @@
 import { fileURLToPath } from 'node:url';
 import { runner } from 'node-pg-migrate';
+import pg from 'pg';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('./migrations', import.meta.url));
 
 /** Applies the pending migrations. Processes that start together wait on an advisory lock. */
 export async function migrateDatabase(pool) {
-  const client = await pool.connect();
+  // Building an index on a large table can exceed the pool's query timeout.
+  const client = new pg.Client({ ...pool.options, query_timeout: undefined });
+  await client.connect();
   try {
     await runner({
       dbClient: client,
@@ -17,6 +20,6 @@ export async function migrateDatabase(pool) {
       log: () => {},
     });
   } finally {
-    client.release();
+    await client.end();
   }
 }
