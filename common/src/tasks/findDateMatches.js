@@ -19,7 +19,7 @@ const NAME_PATTERNS = [
   new RegExp(`(?<!${DAY_BEFORE})${MONTH}(?!${DAY_AFTER})`, 'gi'),
   /(?<!\b(?:on|by|due|this|next) )\b[Ss]un\b/g,
   new RegExp(
-    String.raw`(?<=[a-z'’] )(?<!(?:\b(?:this|the|at|today|tomorrow|tmrw?|${WEEKDAY})|${MONTH}|\d[a-z]{2}|\b[ap]m) )(?:morning|afternoon|evening|night)\b`,
+    String.raw`(?<=[a-z'\u2019] )(?<!(?:\b(?:this|the|at|today|tomorrow|tmrw?|${WEEKDAY})|${MONTH}|\d[a-z]{2}|\b[ap]m) )(?:morning|afternoon|evening|night)\b`,
     'gi',
   ),
   /\b(?:SAT|SUN)\b/g,

@@ -32,7 +32,7 @@ const REPEAT_FORMS = [
     read: (day) => ({ repeat: createRepeat('month'), dateText: `on the ${day}` }),
   },
   {
-    pattern: String.raw`(?:every|each|once (?:an?|per|every)) ${INTERVAL}(day|week|month|year)s?\b(?!['’])`,
+    pattern: String.raw`(?:every|each|once (?:an?|per|every)) ${INTERVAL}(day|week|month|year)s?\b(?!['\u2019])`,
     read: (interval, unit) => ({ repeat: createRepeat(unit, interval) }),
   },
   {
