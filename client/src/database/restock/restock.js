@@ -9,6 +9,17 @@ import {
 import { readSelectedStore } from '../stores/selectedStores.js';
 import { applyStorePrices } from './storePrices.js';
 
+/** Thousands of names leave SQLite several times faster as one JSON array than as rows. */
+async function selectOpenProducts(reader) {
+  const { namesJson } = await reader.getFirst(
+    `SELECT json_group_array(normalizedName) AS namesJson
+     FROM items JOIN lists ON lists.id = items.listId
+     WHERE lists.type IN ${SHARED_HISTORY_TYPES_SQL} AND checkedAt IS NULL
+       AND items.deletedAt IS NULL AND lists.deletedAt IS NULL`,
+  );
+  return JSON.parse(namesJson).map((normalizedName) => ({ normalizedName }));
+}
+
 function sortByPurchaseCount(lists, purchases) {
   const counts = new Map();
   for (const { listId } of purchases) {
@@ -21,10 +32,11 @@ function sortByPurchaseCount(lists, purchases) {
 /** Returns `targetList` with its `selectedStore`, and the suggestions priced for its stores. */
 async function priceForTarget(reader, list, { dueNow, dueThisWeek }, now) {
   const targetList = { ...list, selectedStore: await readSelectedStore(reader, list.id, now) };
+  const suggestions = await applyStorePrices(reader, targetList, [...dueNow, ...dueThisWeek]);
   return {
     targetList,
-    dueNow: await applyStorePrices(reader, targetList, dueNow),
-    dueThisWeek: await applyStorePrices(reader, targetList, dueThisWeek),
+    dueNow: suggestions.slice(0, dueNow.length),
+    dueThisWeek: suggestions.slice(dueNow.length),
   };
 }
 
@@ -41,11 +53,7 @@ export async function getRestock(database, { now }) {
         `completedAt >= ? AND ${SHARED_HISTORY_CONDITION}`,
         [getHistoryStart(now)],
       ),
-      openItems: await reader.getAll(
-        `SELECT DISTINCT normalizedName FROM items JOIN lists ON lists.id = items.listId
-       WHERE lists.type IN ${SHARED_HISTORY_TYPES_SQL} AND checkedAt IS NULL
-         AND items.deletedAt IS NULL AND lists.deletedAt IS NULL`,
-      ),
+      openItems: await selectOpenProducts(reader),
       dismissals: await readRestockDismissals(reader),
       targetId: await readRestockTargetId(reader),
       lists: await reader.getAll(

@@ -10,7 +10,11 @@ export async function applyStorePrices(reader, list, suggestions) {
   const productKeys = suggestions.map(({ normalizedName }) => normalizedName);
   const recalledStores = await selectRecalledStores(reader, list, productKeys);
   const getStore = ({ normalizedName }) => list.selectedStore ?? recalledStores.get(normalizedName);
-  const histories = await selectProductHistories(reader, list, suggestions.filter(getStore), []);
+  const storeSuggestions = suggestions.filter(getStore);
+  if (storeSuggestions.length === 0) {
+    return suggestions;
+  }
+  const histories = await selectProductHistories(reader, list, storeSuggestions, []);
 
   return suggestions.map((suggestion) => {
     const lastPrices = histories.get(suggestion.normalizedName)?.lastPrices ?? [];

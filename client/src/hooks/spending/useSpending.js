@@ -68,17 +68,22 @@ export function useSpending() {
     [monthOffset, selectedCurrency, spending, today],
   );
 
-  return {
-    report,
-    isOwnOnly,
-    hasBuyerChoice: isOwnOnly || Boolean(spending?.hasOtherBuyers),
-    setIsOwnOnly,
-    actions: {
+  const actions = useMemo(
+    () => ({
       selectView,
       selectCurrency,
       selectMonthIndex: (index) => setMonthOffset(pageOffset - (pageLength - 1 - index)),
       showEarlierMonths: () => setMonthOffset(pageOffset - pageLength),
       showLaterMonths: () => setMonthOffset(Math.min(0, pageOffset + pageLength)),
-    },
+    }),
+    [pageLength, pageOffset],
+  );
+
+  return {
+    report,
+    isOwnOnly,
+    hasBuyerChoice: isOwnOnly || Boolean(spending?.hasOtherBuyers),
+    setIsOwnOnly,
+    actions,
   };
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../components/common/controls/Chip.js';
 import { LoadingState } from '../../components/common/LoadingState.js';
@@ -13,9 +14,13 @@ import { useRestock, useSetRestockTarget } from '../../hooks/restock/useRestock.
 import { useSheet } from '../../hooks/common/sheets/useSheet.js';
 
 export function RestockScreen() {
+  return <RestockContent restock={useRestock()} />;
+}
+
+/** Memoized, because `useRestock` renders at each change of focus. */
+const RestockContent = memo(function RestockContent({ restock }) {
   const { t } = useTranslation('restock');
   const { isPro } = useProAccess();
-  const restock = useRestock();
   const pickerSheet = useSheet();
   const setTarget = useSetRestockTarget();
   const plainHeader = <TabHeader title={t('title')} />;
@@ -72,4 +77,4 @@ export function RestockScreen() {
       />
     </Screen>
   );
-}
+});

@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../../constants/theme.js';
 import { GroupedRow } from './GroupedRow.js';
+import { TabList } from './TabList.js';
 
 function flattenSections(sections, getValueKey) {
   return sections.flatMap((section) => [
@@ -37,12 +37,11 @@ export function SectionedList({
   }
 
   return (
-    <FlashList
+    <TabList
       data={flattenSections(sections, getValueKey)}
       renderItem={renderRow}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
