@@ -1,5 +1,5 @@
 // Fails unless every platform has a production bundle without a development or test file, or
-// Paper's default icon font.
+// Paper's default icon font, and the web's scripts are those that launch fastest.
 import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
@@ -8,6 +8,7 @@ const BUNDLE_DIRECTORY = join(import.meta.dirname, '../client/dist/_expo/static/
 const BUNDLE_EXTENSIONS = { ios: '.hbc', android: '.hbc', web: '.js' };
 const DEVELOPMENT_PATH_PATTERN = /(^|\/)(dev|test)\/|\.test\.js$/;
 const MATERIAL_ICON_FONT_PATTERN = /MaterialCommunityIcons|material-design-icons/;
+const WIDE_CHARACTER_PATTERN = /[\u{100}-\u{10ffff}].{0,40}/u;
 
 function listSources(platform, extension) {
   const directory = join(BUNDLE_DIRECTORY, platform);
@@ -34,4 +35,19 @@ for (const [platform, extension] of Object.entries(BUNDLE_EXTENSIONS)) {
     `the ${platform} bundle contains development files`,
   );
   console.log(`${platform}: ${sources.length} project files, none from dev/ or test/`);
+}
+
+const webDirectory = join(BUNDLE_DIRECTORY, 'web');
+const scriptNames = readdirSync(webDirectory).filter((name) => name.endsWith('.js'));
+// A further chunk would move the modules that it shares with another one before the entry.
+assert.deepEqual(scriptNames.map((name) => name.split('-')[0]).sort(), [
+  'deferredComponents',
+  'index',
+  'worker',
+]);
+// With one character above U+00FF, a browser holds the whole script as UTF-16 and loads it more
+// slowly. The minifier escapes them, except in String.raw.
+for (const name of scriptNames) {
+  const match = WIDE_CHARACTER_PATTERN.exec(readFileSync(join(webDirectory, name), 'utf8'));
+  assert(!match, `${name} needs a \\u escape for the first character of: ${match?.[0]}`);
 }

@@ -14,6 +14,7 @@ import { useLaunch } from './hooks/launch/useLaunch.js';
 import { ServicesContext, useServices } from './hooks/common/useServices.js';
 import { useSetting } from './hooks/common/useSetting.js';
 import { i18n } from './locales/i18n.js';
+import { DeferredComponentsProvider } from './navigation/DeferredComponentsProvider.js';
 import { RootNavigator } from './navigation/RootNavigator.js';
 
 // With the default timer, a tap that changes both a query and a state renders twice.
@@ -50,18 +51,17 @@ function LaunchGate({ services }) {
   if (!isSettled) {
     return null;
   }
-  if (!database) {
-    return (
-      <ServicesContext value={services}>
-        <DatabaseErrorView errorCode={errorCode} onRetry={retryLaunch} />
-      </ServicesContext>
-    );
-  }
   return (
     <ServicesContext value={openedServices}>
-      <ErrorBoundary>
-        <ThemedApp />
-      </ErrorBoundary>
+      <DeferredComponentsProvider>
+        {database ? (
+          <ErrorBoundary>
+            <ThemedApp />
+          </ErrorBoundary>
+        ) : (
+          <DatabaseErrorView errorCode={errorCode} onRetry={retryLaunch} />
+        )}
+      </DeferredComponentsProvider>
     </ServicesContext>
   );
 }

@@ -37,3 +37,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 2000 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 56 }),
 }));
+
+// Jest runs `import()` only with Node's experimental VM modules.
+jest.mock('../src/navigation/importDeferredComponents.js', () => ({
+  importDeferredComponents: async () => require('../src/navigation/deferredComponents.js'),
+}));

@@ -4,6 +4,8 @@ import { getItemRow, openSeededList } from '../support/listSteps.js';
 
 const GROCERIES = { name: 'Groceries', items: [{ name: 'Milk' }] };
 const INVITATION_PATH = '/join/7KQM-2XWD-9HTR-4BNC';
+const SCRIPT_PATTERN = '**/*.js';
+const DEFERRED_SCRIPT_PATTERN = '**/deferredComponents-*.js';
 
 async function openCachedApp(openDevice) {
   const page = await openDevice({ hasServiceWorker: true });
@@ -27,6 +29,42 @@ test('an open list reloads offline', async ({ openDevice }) => {
   await page.reload();
 
   await expect(getItemRow(page, 'Milk')).toBeVisible();
+});
+
+test('a screen opens for the first time after an offline reload', async ({ openDevice }) => {
+  const page = await openCachedApp(openDevice);
+  await page.context().route('**', (route) => route.abort());
+  await page.context().setOffline(true);
+  await page.reload();
+
+  await tapControl(page, 'Settings');
+
+  await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
+});
+
+test('an open tab keeps typed text and opens screens after a deployment', async ({ page }) => {
+  await openSeededList(page, GROCERIES);
+  await page.getByLabel('Add an item').fill('Oat m');
+  await page.route(SCRIPT_PATTERN, (route) => route.fulfill({ status: 404 }));
+
+  await tapControl(page, 'Quick actions');
+  await tapControl(page, 'Aisle order');
+  await expect(page.getByRole('heading', { name: 'Aisle order' })).toBeVisible();
+  await tapControl(page, 'Back');
+
+  await expect(page.getByLabel('Add an item')).toHaveValue('Oat m');
+});
+
+test('a failed download of the screens is explained, and Reload recovers', async ({ page }) => {
+  await page.route(DEFERRED_SCRIPT_PATTERN, (route) => route.fulfill({ status: 404 }));
+  await page.reload();
+  await expect(page.getByText('Tallybag didn’t finish loading')).toBeVisible();
+  await page.unroute(DEFERRED_SCRIPT_PATTERN);
+
+  await tapControl(page, 'Reload');
+  await tapControl(page, 'Settings');
+
+  await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
 });
 
 test('an online reload gets the newest release', async ({ openDevice }) => {

@@ -8,30 +8,10 @@ import { useTheme } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
 import { Reminders } from '../components/tasks/Reminders.js';
 import { LIBRARY_THEMES } from '../constants/libraryThemes.js';
-import { AccountScreen } from '../screens/account/AccountScreen.js';
-import { AisleOrderScreen } from '../screens/categories/AisleOrderScreen.js';
-import { BackupScreen } from '../screens/backup/BackupScreen.js';
-import { CategoriesScreen } from '../screens/categories/CategoriesScreen.js';
-import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen.js';
-import { ImportTextScreen } from '../screens/ai/ImportTextScreen.js';
-import { JoinListScreen } from '../screens/sharing/JoinListScreen.js';
-import { ListDetailScreen } from '../screens/lists/ListDetailScreen.js';
-import { ListEditorScreen } from '../screens/lists/ListEditorScreen.js';
-import { PaywallScreen } from '../screens/account/PaywallScreen.js';
-import { ReceiptScreen } from '../screens/receipts/ReceiptScreen.js';
-import { ReorderListsScreen } from '../screens/lists/ReorderListsScreen.js';
-import { ReorderTasksScreen } from '../screens/tasks/ReorderTasksScreen.js';
-import { ReviewScreen } from '../screens/ai/ReviewScreen.js';
-import { ScanPhotoScreen } from '../screens/ai/ScanPhotoScreen.js';
-import { ScanReceiptScreen } from '../screens/receipts/ScanReceiptScreen.js';
-import { SignInScreen } from '../screens/account/SignInScreen.js';
-import { SectionsScreen } from '../screens/sections/SectionsScreen.js';
-import { TripScreen } from '../screens/trips/TripScreen.js';
-import { TemplatesScreen } from '../screens/templates/TemplatesScreen.js';
-import { VoiceAddScreen } from '../screens/ai/VoiceAddScreen.js';
 import { absorbSecondTap } from '../store/useDoubleTapStore.js';
 import { useSheetStore } from '../store/useSheetStore.js';
 import { renderScreenLayout, SCREEN_PRESENTATION } from './browserScreens.js';
+import { DeferredScreen } from './DeferredScreen.js';
 import { LINKING } from './linking.js';
 import { TabNavigator } from './TabNavigator.js';
 
@@ -53,7 +33,6 @@ function MainContent({ children }) {
   );
 }
 
-/** With `getComponent` and Metro's inline requires, a screen's modules run when it first opens. */
 export function RootNavigator() {
   const { t } = useTranslation();
   const theme = LIBRARY_THEMES[useTheme().dark ? 'dark' : 'light'].navigation;
@@ -86,28 +65,28 @@ export function RootNavigator() {
             }}
           >
             <Stack.Screen name="Tabs" component={TabNavigator} />
-            <Stack.Screen name="ListDetail" getComponent={() => ListDetailScreen} />
-            <Stack.Screen name="Account" getComponent={() => AccountScreen} />
-            <Stack.Screen name="AisleOrder" getComponent={() => AisleOrderScreen} />
-            <Stack.Screen name="Backup" getComponent={() => BackupScreen} />
-            <Stack.Screen name="Categories" getComponent={() => CategoriesScreen} />
-            <Stack.Screen name="Receipt" getComponent={() => ReceiptScreen} />
-            <Stack.Screen name="DeleteAccount" getComponent={() => DeleteAccountScreen} />
-            <Stack.Screen name="ReorderLists" getComponent={() => ReorderListsScreen} />
-            <Stack.Screen name="Sections" getComponent={() => SectionsScreen} />
-            <Stack.Screen name="ReorderTasks" getComponent={() => ReorderTasksScreen} />
-            <Stack.Screen name="Review" getComponent={() => ReviewScreen} />
-            <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
+            <Stack.Screen name="ListDetail" component={DeferredScreen} />
+            <Stack.Screen name="Account" component={DeferredScreen} />
+            <Stack.Screen name="AisleOrder" component={DeferredScreen} />
+            <Stack.Screen name="Backup" component={DeferredScreen} />
+            <Stack.Screen name="Categories" component={DeferredScreen} />
+            <Stack.Screen name="Receipt" component={DeferredScreen} />
+            <Stack.Screen name="DeleteAccount" component={DeferredScreen} />
+            <Stack.Screen name="ReorderLists" component={DeferredScreen} />
+            <Stack.Screen name="Sections" component={DeferredScreen} />
+            <Stack.Screen name="ReorderTasks" component={DeferredScreen} />
+            <Stack.Screen name="Review" component={DeferredScreen} />
+            <Stack.Screen name="SignIn" component={DeferredScreen} />
             <Stack.Group screenOptions={modalOptions}>
-              <Stack.Screen name="ListEditor" getComponent={() => ListEditorScreen} />
-              <Stack.Screen name="Templates" getComponent={() => TemplatesScreen} />
-              <Stack.Screen name="JoinList" getComponent={() => JoinListScreen} />
-              <Stack.Screen name="VoiceAdd" getComponent={() => VoiceAddScreen} />
-              <Stack.Screen name="ImportText" getComponent={() => ImportTextScreen} />
-              <Stack.Screen name="ScanPhoto" getComponent={() => ScanPhotoScreen} />
-              <Stack.Screen name="ScanReceipt" getComponent={() => ScanReceiptScreen} />
-              <Stack.Screen name="Trip" getComponent={() => TripScreen} />
-              <Stack.Screen name="Paywall" getComponent={() => PaywallScreen} />
+              <Stack.Screen name="ListEditor" component={DeferredScreen} />
+              <Stack.Screen name="Templates" component={DeferredScreen} />
+              <Stack.Screen name="JoinList" component={DeferredScreen} />
+              <Stack.Screen name="VoiceAdd" component={DeferredScreen} />
+              <Stack.Screen name="ImportText" component={DeferredScreen} />
+              <Stack.Screen name="ScanPhoto" component={DeferredScreen} />
+              <Stack.Screen name="ScanReceipt" component={DeferredScreen} />
+              <Stack.Screen name="Trip" component={DeferredScreen} />
+              <Stack.Screen name="Paywall" component={DeferredScreen} />
             </Stack.Group>
           </Stack.Navigator>
         </MainContent>

@@ -10,7 +10,9 @@ import { Icon } from '../components/common/Icon.js';
 import { IconButton } from '../components/common/controls/IconButton.js';
 import { Text } from '../components/common/Text.js';
 import { Touchable } from '../components/common/controls/Touchable.js';
-import { CreateListSheet } from '../components/lists/CreateListSheet.js';
+import { createDeferredComponent } from '../components/launch/createDeferredComponent.js';
+
+const CreateListSheet = createDeferredComponent('CreateListSheet');
 
 const TAB_ICONS = {
   Lists: 'albums',

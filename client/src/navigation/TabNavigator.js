@@ -1,10 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { renderScreenLayout } from './browserScreens.js';
+import { DeferredScreen } from './DeferredScreen.js';
 import { TabBar } from './TabBar.js';
 import { HomeScreen } from '../screens/lists/HomeScreen.js';
-import { RestockScreen } from '../screens/restock/RestockScreen.js';
-import { SettingsScreen } from '../screens/settings/SettingsScreen.js';
-import { SpendingScreen } from '../screens/spending/SpendingScreen.js';
 
 const Tab = createBottomTabNavigator();
 
@@ -16,9 +14,9 @@ export function TabNavigator() {
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tab.Screen name="Lists" component={HomeScreen} />
-      <Tab.Screen name="Restock" getComponent={() => RestockScreen} />
-      <Tab.Screen name="Spending" getComponent={() => SpendingScreen} />
-      <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
+      <Tab.Screen name="Restock" component={DeferredScreen} />
+      <Tab.Screen name="Spending" component={DeferredScreen} />
+      <Tab.Screen name="Settings" component={DeferredScreen} />
     </Tab.Navigator>
   );
 }

@@ -68,6 +68,20 @@ export function DatabaseErrorView({ errorCode, onRetry }) {
   );
 }
 
+/** The deferred components failed to load. They hold every text field, so no typed text is lost. */
+export function LoadErrorView({ onRetry }) {
+  const { t } = useTranslation('launch');
+  const { browserTab } = useServices();
+  const context = browserTab ? 'browser' : undefined;
+  // After a deployment, only a reload learns the new file names.
+  const retry = browserTab?.reload ?? onRetry;
+  return (
+    <ErrorView emoji="💻" title={t('loadFailedTitle')} message={t('loadFailedMessage')}>
+      <Button label={t('retry', { context })} icon="refresh" onPress={() => retry()} />
+    </ErrorView>
+  );
+}
+
 export function UnexpectedErrorView({ onRestart }) {
   const { t } = useTranslation('launch');
   return (

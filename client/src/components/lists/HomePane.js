@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
@@ -10,12 +10,15 @@ import { useSheet } from '../../hooks/common/sheets/useSheet.js';
 import { Chip } from '../common/controls/Chip.js';
 import { Pane } from '../common/layout/Screen.js';
 import { TabHeader } from '../common/layout/ScreenHeader.js';
-import { RemoveListSheet } from './RemoveListSheet.js';
+import { TabList } from '../common/layout/TabList.js';
+import { createDeferredComponent } from '../launch/createDeferredComponent.js';
 import { SyncIndicator } from '../sync/SyncIndicator.js';
 import { FreeLimitBanner } from './FreeLimitBanner.js';
 import { HomeEmptyState } from './HomeEmptyState.js';
 import { HomeNotices } from './HomeNotices.js';
 import { ListCard } from './ListCard.js';
+
+const RemoveListSheet = createDeferredComponent('RemoveListSheet');
 
 const NOON_HOUR = 12;
 const EVENING_HOUR = 18;
@@ -28,8 +31,11 @@ function getDayPeriod() {
   return hour < EVENING_HOUR ? 'afternoon' : 'evening';
 }
 
-/** The lists as cards. `selectedListId` is set when that list is shown in a second pane. */
-export function HomePane({ lists, selectedListId }) {
+/**
+ * The lists as cards. `selectedListId` is set when that list is shown in a second pane.
+ * Memoized, so that leaving Home does not render it.
+ */
+export const HomePane = memo(function HomePane({ lists, selectedListId }) {
   const { t } = useTranslation('lists');
   const navigation = useNavigation();
   const { isPro } = useProAccess();
@@ -56,11 +62,10 @@ export function HomePane({ lists, selectedListId }) {
   );
 
   const cards = (
-    <FlashList
+    <TabList
       data={lists}
       extraData={selectedListId}
       keyExtractor={(list) => list.id}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.cards}
       ListHeaderComponent={HomeNotices}
       renderItem={({ item: list }) => (
@@ -105,7 +110,7 @@ export function HomePane({ lists, selectedListId }) {
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   cards: {

@@ -3,8 +3,10 @@ import { useLostListActions } from '../../hooks/sharing/useLostListActions.js';
 import { useLostLists } from '../../hooks/sharing/useLostLists.js';
 import { useSharedList } from '../../hooks/sharing/useSharedList.js';
 import { useSheet } from '../../hooks/common/sheets/useSheet.js';
-import { ConfirmSheet } from '../common/layout/ConfirmSheet.js';
+import { createDeferredComponent } from '../launch/createDeferredComponent.js';
 import { NoticeCard } from '../common/layout/NoticeCard.js';
+
+const ConfirmSheet = createDeferredComponent('ConfirmSheet');
 
 /** One card for each joined list that was lost, and each own one deleted with unsent changes. */
 export function LostAccessNotices({ style }) {

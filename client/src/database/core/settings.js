@@ -17,6 +17,12 @@ export function getSetting(database, key) {
   return database.read((reader) => readSetting(reader, key));
 }
 
+/** Returns a Map from each stored key to its value. */
+export async function getSettings(database) {
+  const rows = await database.read((reader) => reader.getAll('SELECT key, value FROM settings'));
+  return new Map(rows.map(({ key, value }) => [key, JSON.parse(value)]));
+}
+
 export function setSetting(database, key, value) {
   return database.write((transaction) => writeSetting(transaction, key, value));
 }

@@ -1,5 +1,5 @@
 import { SETTING_DEFAULTS } from '../../constants/settings.js';
-import { getSetting, setSetting } from '../../database/core/settings.js';
+import { getSetting, getSettings, setSetting } from '../../database/core/settings.js';
 import { useDatabaseMutation } from './useDatabaseMutation.js';
 import { createDatabaseQueryOptions, useDatabaseQuery } from './useDatabaseQuery.js';
 
@@ -12,12 +12,13 @@ function createSettingQuery(key) {
   };
 }
 
-export function preloadSettings(queryClient, database) {
-  return Promise.all(
-    Object.keys(SETTING_DEFAULTS).map((key) =>
-      queryClient.fetchQuery(createDatabaseQueryOptions(database, createSettingQuery(key))),
-    ),
-  );
+/** Fills the query of each setting from one read. */
+export async function preloadSettings(queryClient, database) {
+  const values = await getSettings(database);
+  for (const key of Object.keys(SETTING_DEFAULTS)) {
+    const options = createDatabaseQueryOptions(database, createSettingQuery(key));
+    await queryClient.prefetchQuery({ ...options, initialData: values.get(key) ?? null });
+  }
 }
 
 /** Returns `[value, setValue]` for a key of `SETTING_DEFAULTS`. */

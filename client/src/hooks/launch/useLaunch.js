@@ -5,6 +5,7 @@ import { FONT_ASSETS } from '../../constants/fonts.js';
 import { getErrorCode } from '../../database/core/errors.js';
 import { subscribeQueriesToDatabase } from '../common/useDatabaseQuery.js';
 import { preloadSettings } from '../common/useSetting.js';
+import { preloadListSummaries } from '../lists/useLists.js';
 
 const CATALOG_INDEX_DELAY_MS = 600;
 
@@ -12,10 +13,11 @@ async function prepareDatabase(services, queryClient) {
   const database = await services.openDatabase();
   subscribeQueriesToDatabase(queryClient, database);
   await preloadSettings(queryClient, database);
+  await preloadListSummaries(queryClient, database);
   return database;
 }
 
-/** Opens the database and loads the fonts while the splash screen is shown. */
+/** Loads the fonts, the database and Home's lists while the splash screen is shown. */
 export function useLaunch(services) {
   const { systemUi } = services;
   const queryClient = useQueryClient();

@@ -1,7 +1,18 @@
 import { getListWithTrips, listListSummaries } from '../../database/lists/lists.js';
-import { useDatabaseQuery } from '../common/useDatabaseQuery.js';
+import { createDatabaseQueryOptions, useDatabaseQuery } from '../common/useDatabaseQuery.js';
 
 export const LIST_SUMMARIES_QUERY_KEY = ['listSummaries'];
+
+const LIST_SUMMARIES_QUERY = {
+  queryKey: LIST_SUMMARIES_QUERY_KEY,
+  tables: ['lists', 'items', 'purchases', 'trips'],
+  read: listListSummaries,
+  isLowPriority: true,
+};
+
+export function preloadListSummaries(queryClient, database) {
+  return queryClient.prefetchQuery(createDatabaseQueryOptions(database, LIST_SUMMARIES_QUERY));
+}
 
 export function getListQueryKey(listId) {
   return ['list', listId];
@@ -9,12 +20,7 @@ export function getListQueryKey(listId) {
 
 /** Returns every list with its counts and spent amount, or undefined while loading. */
 export function useListSummaries() {
-  return useDatabaseQuery({
-    queryKey: LIST_SUMMARIES_QUERY_KEY,
-    tables: ['lists', 'items', 'purchases', 'trips'],
-    read: listListSummaries,
-    isLowPriority: true,
-  }).data;
+  return useDatabaseQuery(LIST_SUMMARIES_QUERY).data;
 }
 
 /** Returns the list, null when it does not exist, or undefined while loading or without an id. */

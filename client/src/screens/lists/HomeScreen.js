@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { Background } from '../../components/common/layout/Background.js';
 import { HomePane } from '../../components/lists/HomePane.js';
-import { ListPane } from '../../components/lists/ListPane.js';
+import { createDeferredComponent } from '../../components/launch/createDeferredComponent.js';
 import { PaneFrame } from '../../components/lists/PaneFrame.js';
 import { SPACING } from '../../constants/theme.js';
 import { useAndroidBack } from '../../hooks/common/useAndroidBack.js';
@@ -13,6 +13,8 @@ import {
   activateListPane,
   useSelectedListStore,
 } from '../../store/useSelectedListStore.js';
+
+const ListPane = createDeferredComponent('ListPane');
 
 /** Each pane keeps its position in the tree, so that resizing the window does not remount it. */
 export function HomeScreen() {

@@ -1,0 +1,12 @@
+import { Background } from '../components/common/layout/Background.js';
+import { useDeferredComponents } from '../hooks/launch/useDeferredComponents.js';
+
+/** Renders a route's screen from `deferredComponents.js`: `AccountScreen` for the route Account. */
+export function DeferredScreen(props) {
+  const components = useDeferredComponents();
+  if (!components) {
+    return <Background />;
+  }
+  const Screen = components[`${props.route.name}Screen`];
+  return <Screen {...props} />;
+}

@@ -1,0 +1,30 @@
+// What Home's first frame does not need. On the web it is one chunk, which loads after that frame.
+// Expo loads the modules that two chunks share before the entry, so there must be no second one.
+export { ConfirmSheet } from '../components/common/layout/ConfirmSheet.js';
+export { CreateListSheet } from '../components/lists/CreateListSheet.js';
+export { ListPane } from '../components/lists/ListPane.js';
+export { RemoveListSheet } from '../components/lists/RemoveListSheet.js';
+export { AccountScreen } from '../screens/account/AccountScreen.js';
+export { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen.js';
+export { PaywallScreen } from '../screens/account/PaywallScreen.js';
+export { SignInScreen } from '../screens/account/SignInScreen.js';
+export { ImportTextScreen } from '../screens/ai/ImportTextScreen.js';
+export { ReviewScreen } from '../screens/ai/ReviewScreen.js';
+export { ScanPhotoScreen } from '../screens/ai/ScanPhotoScreen.js';
+export { VoiceAddScreen } from '../screens/ai/VoiceAddScreen.js';
+export { BackupScreen } from '../screens/backup/BackupScreen.js';
+export { AisleOrderScreen } from '../screens/categories/AisleOrderScreen.js';
+export { CategoriesScreen } from '../screens/categories/CategoriesScreen.js';
+export { ListDetailScreen } from '../screens/lists/ListDetailScreen.js';
+export { ListEditorScreen } from '../screens/lists/ListEditorScreen.js';
+export { ReorderListsScreen } from '../screens/lists/ReorderListsScreen.js';
+export { ReceiptScreen } from '../screens/receipts/ReceiptScreen.js';
+export { ScanReceiptScreen } from '../screens/receipts/ScanReceiptScreen.js';
+export { RestockScreen } from '../screens/restock/RestockScreen.js';
+export { SectionsScreen } from '../screens/sections/SectionsScreen.js';
+export { SettingsScreen } from '../screens/settings/SettingsScreen.js';
+export { JoinListScreen } from '../screens/sharing/JoinListScreen.js';
+export { SpendingScreen } from '../screens/spending/SpendingScreen.js';
+export { ReorderTasksScreen } from '../screens/tasks/ReorderTasksScreen.js';
+export { TemplatesScreen } from '../screens/templates/TemplatesScreen.js';
+export { TripScreen } from '../screens/trips/TripScreen.js';
