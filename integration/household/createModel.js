@@ -62,6 +62,14 @@ function hasLineBoughtTwice(finish, other) {
   );
 }
 
+/** Returns the totals with the latest time, or null without any. Two sums can date from one check. */
+function listLatestTotals(finishes) {
+  const totals = finishes.filter(({ totalMinor }) => totalMinor !== null);
+  const latestTime = Math.max(...totals.map(({ totalTime }) => totalTime));
+  const latestTotals = totals.filter(({ totalTime }) => totalTime === latestTime);
+  return totals.length === 0 ? null : latestTotals.map(({ totalMinor }) => totalMinor);
+}
+
 /** Holds what the users did, in their terms: it knows no timestamp, merge rule or stored field. */
 export function createModel() {
   // The adds that nobody has yet checked, moved or deleted, by item id.
@@ -71,7 +79,8 @@ export function createModel() {
   // For each item, how many earlier purchases of it each checking user saw. Equal counts are one check.
   const seenPurchaseCounts = new Map();
   const retractedItemIds = new Set();
-  // Each Finish shop in order, as `{ lines, storeName, totalMinor }`. The total is null if none was known.
+  // Each Finish shop, as `{ lines, storeName, totalMinor, totalTime }`. The total is null if none was
+  // known. One that was not typed is the sum of the lines, and dates from their last check.
   const finishes = [];
 
   const countPurchases = (view, id) => view.purchases.filter(({ itemId }) => itemId === id).length;
@@ -129,9 +138,8 @@ export function createModel() {
     }
     for (const { purchases, totalMinor } of trips) {
       const tripFinishes = finishes.filter(({ lines }) => hasCommonLine(lines, purchases));
-      const latestFinish = tripFinishes.findLast((finish) => finish.totalMinor !== null);
       if (!tripFinishes.some(isException)) {
-        expect(totalMinor).toBe(latestFinish?.totalMinor ?? sumLineTotals(purchases));
+        expect(listLatestTotals(tripFinishes) ?? [sumLineTotals(purchases)]).toContain(totalMinor);
       }
     }
   }

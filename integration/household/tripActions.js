@@ -38,6 +38,7 @@ const finishShop = createFinishAction(async ({ model, device, view, row, options
     lines,
     storeName: options.storeName,
     totalMinor: hasTotal ? totalMinor : null,
+    totalTime: options.totalMinor === null ? lines.at(-1).completedAt : Date.now(),
   });
 });
 
