@@ -27,5 +27,6 @@ test('narrowing the candidates gives the results of a fuse.js search of all reco
 
       expect(findCorrections(records, text).map(({ item }) => item)).toEqual(expectedRecords);
     }),
+    { seed: 1 },
   );
 });

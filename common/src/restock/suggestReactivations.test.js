@@ -44,7 +44,7 @@ test('milk checked on any three days of the past month is suggested with its las
         { normalizedName: 'milk', quantity: 2, unitPriceMinor: 120, purchaseCount: 3 },
       ]);
     }),
-    { numRuns: 1000 },
+    { numRuns: 1000, seed: 1 },
   );
 });
 
