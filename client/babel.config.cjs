@@ -8,12 +8,17 @@ const WEB_CONFIG = {
   plugins: [['react-native-worklets/plugin', WEB_WORKLET_OPTIONS]],
 };
 const PHONE_CONFIG = { presets: ['babel-preset-expo'] };
+// Jest compiles as Metro does: for Hermes, and with each module loaded on first use.
+const TEST_PRESET_OPTIONS = { unstable_transformProfile: 'hermes-stable', lazyImports: () => true };
 
 module.exports = function createBabelConfig(api) {
   const isWeb = api.caller((caller) => caller?.platform === 'web');
   return {
     ...(isWeb ? WEB_CONFIG : PHONE_CONFIG),
-    // Rewrites Paper imports to single modules, so that unused components stay out of the bundles.
-    env: { production: { plugins: ['react-native-paper/babel'] } },
+    env: {
+      // Rewrites Paper imports to single modules, so that the bundles omit unused components.
+      production: { plugins: ['react-native-paper/babel'] },
+      test: { presets: [['babel-preset-expo', TEST_PRESET_OPTIONS]] },
+    },
   };
 };

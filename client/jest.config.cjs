@@ -15,6 +15,9 @@ const TRANSFORMED_PACKAGES = [
   '@lobehub',
 ];
 
+// Otherwise `waitFor` advances the clock inside `act`, which outlasts an asynchronous expectation.
+process.env.RNTL_SKIP_AUTO_DETECT_FAKE_TIMERS = 'true';
+
 function createProject(platform, testMatch) {
   return {
     displayName: platform,
@@ -26,6 +29,14 @@ function createProject(platform, testMatch) {
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup.js'],
     setupFilesAfterEnv: ['<rootDir>/test/setUpJest.js'],
+    // The clock starts at a fixed local time and advances at most 20 ms per turn of the event loop,
+    // so a slow render expires no timer.
+    fakeTimers: {
+      enableGlobally: true,
+      advanceTimers: true,
+      now: Date.parse('2027-01-12T13:00'),
+      doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'],
+    },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
     moduleNameMapper: {
       // Jest's resolver cannot match this package's two export patterns.
@@ -40,7 +51,8 @@ function createProject(platform, testMatch) {
 
 module.exports = {
   maxWorkers: Math.min(4, availableParallelism()),
-  testTimeout: 120_000,
+  // With a cold cache, the first test of a worker also compiles the modules that it loads.
+  testTimeout: 300_000,
   projects: [
     createProject('ios', ['<rootDir>/src/**/*.test.js']),
     createProject('android', ['<rootDir>/src/**/*.acceptance.test.js']),

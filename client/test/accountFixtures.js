@@ -13,6 +13,10 @@ export const OFFER = {
   portalUrl: 'https://pay.example.com/portal',
 };
 
+export function createLists(listCount) {
+  return Array.from({ length: listCount }, (_, index) => ({ name: `List ${index + 1}` }));
+}
+
 export function createProEntitlement(fields) {
   const now = Date.now();
   return {

@@ -1,9 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { SIGN_IN_CODE } from './accountFixtures.js';
-import { pressControl, typeText } from './renderApp.js';
+import { pressControl, renderApp, typeText } from './renderApp.js';
 
 export async function openTab(name) {
   fireEvent.press(await screen.findByLabelText(name));
+}
+
+export async function renderSettings(options) {
+  const app = await renderApp(options);
+  await openTab('Settings');
+  return app;
 }
 
 export async function requestCode(email = 'sam@example.com') {

@@ -4,27 +4,15 @@ import { seedLists } from '../../dev/app/seedLists.js';
 import { App } from '../src/App.js';
 import { setSetting } from '../src/database/core/settings.js';
 import { hideToast } from '../src/store/useToastStore.js';
+import { createProEntitlement } from './accountFixtures.js';
 import { createTestDatabase } from './createTestDatabase.js';
 import { createTestServices } from './createTestServices.js';
 import { findUnlabelledControls } from './findUnlabelledControls.js';
-
-const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
 
 export const TEST_ACCOUNT = {
   id: '6f1c1a52-7d0e-4c57-9a35-0c6c2f6d8a11',
   email: 'shopper@example.com',
 };
-
-function createProEntitlement() {
-  const now = Date.now();
-  return {
-    isPro: true,
-    productId: 'pro_yearly',
-    expiresAt: now + YEAR_MS,
-    willRenew: true,
-    lastVerifiedAt: now,
-  };
-}
 
 /**
  * Renders the whole app on real SQLite and waits for Home. `lists` are as in `seedLists`, `routes`
@@ -84,6 +72,11 @@ export async function performAction(name, role, actionName) {
 
 export async function typeText(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export async function submitQuickAdd(text) {
+  await typeText('Add an item', text);
+  await pressControl('Add item');
 }
 
 /** Renders the app with `list` and opens it. */

@@ -1,4 +1,3 @@
-import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
@@ -11,14 +10,6 @@ beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
 
-// The query cache's garbage collection timers must not keep Jest running.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
-  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
-  clearTimeout: (timer) => clearTimeout(timer),
-  clearInterval: (timer) => clearInterval(timer),
-});
-
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
@@ -27,8 +18,11 @@ jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
 
-// The test renderer has no native view tags, and the sheet warns about a scroll view without one.
+// The test renderer has no native view tags, and these libraries warn of a scroll view without one.
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+jest.mock('react-native-reanimated/lib/module/platformFunctions/findNodeHandle', () => ({
+  findNodeHandle: () => 1,
+}));
 
 // Jest has no layout engine, so FlashList is given a viewport and a row size.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({

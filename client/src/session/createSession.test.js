@@ -27,7 +27,6 @@ let stopSession;
 
 afterEach(() => {
   stopSession();
-  jest.useRealTimers();
   jest.restoreAllMocks();
 });
 
@@ -112,7 +111,6 @@ test('a rejected token requires a sign-in until the next one', async () => {
 
 test('a cancelled plan lapses at expiresAt without a restart or a network', async () => {
   const entitlement = createProEntitlement({ expiresAt: Date.now() + 60_000, willRenew: false });
-  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
   const { session, getState } = await startSession({ entitlement });
   expect(getState().subscriptionStatus).toBe('cancelled');
   const publishedStatuses = [];

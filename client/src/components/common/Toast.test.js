@@ -14,10 +14,6 @@ function renderToast() {
   );
 }
 
-beforeEach(() => jest.useFakeTimers());
-
-afterEach(() => jest.useRealTimers());
-
 test('the action hides its toast', () => {
   showToast({ message: 'Deleted', action: { label: 'Undo', onPress: () => {} } });
   renderToast();

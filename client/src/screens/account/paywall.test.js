@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   createAccountRoutes,
   createLapsedEntitlement,
+  createLists,
   createProEntitlement,
   OFFER,
 } from '../../../test/accountFixtures.js';
@@ -11,10 +12,6 @@ import { deleteList } from '../../database/lists/lists.js';
 import { getSetting } from '../../database/core/settings.js';
 
 const SUBSCRIBE_LABEL = 'Subscribe for $19.99 a year';
-
-function createLists(listCount) {
-  return Array.from({ length: listCount }, (_, index) => ({ name: `List ${index + 1}` }));
-}
 
 describe('the paywall', () => {
   async function renderPaywall(options) {

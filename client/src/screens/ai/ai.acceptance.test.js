@@ -1,19 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { parseText } from '../../../../backend/src/ai/text/parseText.js';
+import { openAiEntry } from '../../../test/aiSteps.js';
 import { createFakeCamera } from '../../../test/fakeMedia.js';
-import { findControl, pressControl, renderList, typeText } from '../../../test/renderApp.js';
-
-async function openEntry(title, options) {
-  await renderList({}, { isPro: true, ...options });
-  await pressControl('Quick actions');
-  await pressControl(title);
-}
+import { findControl, pressControl, typeText } from '../../../test/renderApp.js';
 
 test('acceptance 6: imported text opens Review with quantities and categories', async () => {
   const routes = {
     'POST /ai/parse-text': ({ data }) => ({ data: parseText(JSON.parse(data).text) }),
   };
-  await openEntry('Import text', { routes });
+  await openAiEntry('Import text', { routes });
 
   await typeText('Text to import', '2 eggs, flour 500 g, milk');
   await pressControl('Build list');
@@ -27,7 +22,7 @@ test('acceptance 6: imported text opens Review with quantities and categories', 
 });
 
 test('acceptance 7: offline, Import is disabled with "Needs internet"', async () => {
-  await openEntry('Import text', { isOnline: false });
+  await openAiEntry('Import text', { isOnline: false });
 
   await typeText('Text to import', 'milk');
 
@@ -36,7 +31,7 @@ test('acceptance 7: offline, Import is disabled with "Needs internet"', async ()
 });
 
 test('acceptance 10: a denied camera is explained and the library is offered', async () => {
-  await openEntry('Scan photo', { services: { camera: createFakeCamera({ status: 'denied' }) } });
+  await openAiEntry('Scan photo', { services: { camera: createFakeCamera({ status: 'denied' }) } });
 
   expect(await screen.findByText('Camera access is off')).toBeOnTheScreen();
   expect(await findControl('Choose from library')).toBeEnabled();

@@ -4,6 +4,7 @@ import {
   performAction,
   pressControl,
   renderList,
+  submitQuickAdd,
   typeText,
 } from '../../../test/renderApp.js';
 import * as swipeableRowModule from '../../components/items/SwipeableRow.js';
@@ -11,11 +12,6 @@ import { listItems } from '../../database/items/items.js';
 import { purgeExpiredDeletions, UNDO_WINDOW_MS } from '../../database/core/undo.js';
 
 const MILK = { name: 'Milk', quantity: 2, unitPriceMinor: 120 };
-
-async function submitQuickAdd(text) {
-  await typeText('Add an item', text);
-  await pressControl('Add item');
-}
 
 function failInserts(database, table) {
   const sql = `CREATE TRIGGER fail BEFORE INSERT ON ${table} BEGIN SELECT RAISE(ABORT, 'disk full'); END`;

@@ -22,8 +22,6 @@ beforeEach(() => {
   setClock('2027-06-20T12:00');
 });
 
-afterEach(() => Date.now.mockRestore());
-
 describe('the lightbulb', () => {
   test.each([
     ['the header', ['Reactivate usual items']],

@@ -1,5 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { findControl, pressControl, renderList, typeText } from '../../../test/renderApp.js';
+import {
+  findControl,
+  pressControl,
+  renderList,
+  submitQuickAdd,
+  typeText,
+} from '../../../test/renderApp.js';
 
 const TRAVEL_LIST = {
   type: 'travel',
@@ -9,11 +15,6 @@ const TRAVEL_LIST = {
     { name: 'Book', section: 'Sam' },
   ],
 };
-
-async function submitQuickAdd(text) {
-  await typeText('Add an item', text);
-  await pressControl('Add item');
-}
 
 test('a chip counts the open items of its section, and shows only them', async () => {
   await renderList(TRAVEL_LIST);

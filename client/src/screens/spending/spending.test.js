@@ -12,8 +12,6 @@ const PURCHASES = [
 
 beforeEach(() => setClock('2027-06-20T12:00'));
 
-afterEach(() => Date.now.mockRestore());
-
 test('gives each month of the chart a label with its total', async () => {
   await renderTab('Spending', { purchases: PURCHASES, isPro: false });
 

@@ -17,7 +17,6 @@ const HOUSE = { name: 'House', type: 'tasks' };
 
 // A Tuesday.
 beforeEach(() => setClock('2027-01-12T13:00'));
-afterEach(() => jest.restoreAllMocks());
 
 function expectItems({ database, list }, expected) {
   return waitFor(async () => expect(await listItems(database, list.id)).toMatchObject(expected));

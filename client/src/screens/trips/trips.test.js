@@ -8,7 +8,6 @@ const MILK = { name: 'Milk', unitPriceMinor: 150, checked: true };
 const BASIL = { name: 'Basil' };
 
 beforeEach(() => setClock('2027-06-20T12:00'));
-afterEach(() => Date.now.mockRestore());
 
 async function finishShop(list, total) {
   await renderList({ items: [MILK, BASIL], budgetMinor: 1000, ...list });

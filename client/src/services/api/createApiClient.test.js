@@ -27,8 +27,8 @@ test.each([
 });
 
 describe('a request without a response', () => {
-  beforeEach(() => jest.useFakeTimers());
-  afterEach(() => jest.useRealTimers());
+  beforeEach(() => jest.useFakeTimers({ advanceTimers: false }));
+  afterEach(() => jest.useFakeTimers());
 
   /** Like Android's XMLHttpRequest, reports the native timeout as a network error. */
   function sendUnansweredRequest({ signal, timeout }) {

@@ -30,12 +30,10 @@ async function purchaseAndRunTimers(billing) {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   openBrowserAsync.mockReset().mockResolvedValue({ type: 'cancel' });
 });
 
 afterEach(() => {
-  jest.useRealTimers();
   delete window.open;
 });
 

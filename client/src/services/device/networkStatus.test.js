@@ -40,7 +40,7 @@ describe('while NetInfo reports no connection', () => {
   async function createOfflineStatus(probeBackend) {
     const context = createNetworkStatus(probeBackend);
     // NetInfo's initial state must arrive before the event.
-    await new Promise((resolve) => setTimeout(resolve));
+    await jest.advanceTimersByTimeAsync(0);
     emitConnection(false);
     return context;
   }

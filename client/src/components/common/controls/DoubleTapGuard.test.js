@@ -10,13 +10,10 @@ import { DoubleTapGuard } from './DoubleTapGuard.js';
 const queryGuardedArea = () => screen.queryByTestId('double-tap-guard');
 
 beforeEach(() => {
-  jest.useFakeTimers();
   endDoubleTapGuard();
   recordTouch({ pageX: 100, pageY: 300 });
   render(<DoubleTapGuard />);
 });
-
-afterEach(() => jest.useRealTimers());
 
 test('absorbSecondTap covers only the area of the last touch', () => {
   act(absorbSecondTap);

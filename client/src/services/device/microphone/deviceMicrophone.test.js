@@ -12,9 +12,6 @@ function renderCapture() {
   return { stream, listeners, unmount, startCapture: () => result.current(listeners) };
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 test('a stereo buffer is reduced to its first channel', async () => {
   const { listeners, startCapture } = renderCapture();
   await startCapture();
