@@ -2,8 +2,9 @@ import { LIMITS } from '@tallybag/common';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
+import { useIsTextLarge } from '../../hooks/common/useIsTextLarge.js';
 import { HeroCard } from '../common/layout/Card.js';
-import { Emoji } from '../common/Emoji.js';
+import { BrandMark } from '../common/BrandMark.js';
 import { Row, RowGroup } from '../common/controls/Row.js';
 import { Text } from '../common/Text.js';
 
@@ -15,6 +16,7 @@ const FEATURE_EMOJIS = { lists: '📚', ai: '🎙️', restock: '💡', sync: '�
 /** The Pro features, below a heading that names the `reason` for which the paywall opened. */
 export function PaywallFeatures({ reason }) {
   const { t } = useTranslation('account');
+  const isTextLarge = useIsTextLarge();
   const isCompact = useWindowDimensions().height <= COMPACT_MAX_HEIGHT;
   return (
     <>
@@ -29,7 +31,7 @@ export function PaywallFeatures({ reason }) {
             })}
           </Text>
         </View>
-        <Emoji emoji="🛍️" size={isCompact ? 44 : 80} />
+        {!isTextLarge && <BrandMark size={isCompact ? 52 : 84} />}
       </HeroCard>
       <RowGroup>
         {Object.entries(FEATURE_EMOJIS).map(([feature, emoji]) => (

@@ -68,6 +68,13 @@ export const ItemRow = memo(function ItemRow({
     null;
   const actions = { edit: () => onEdit(item), delete: () => onDelete(item) };
 
+  const members = (
+    <>
+      {(author || isNew) && <RowAuthor author={author} isNew={isNew} />}
+      {assignee && <MemberAvatar member={assignee} size={26} />}
+    </>
+  );
+
   function toggleItem() {
     onToggle(item);
     setPressCount(pressCount + 1);
@@ -121,9 +128,9 @@ export const ItemRow = memo(function ItemRow({
               {item.mismatchedPrice && (
                 <PriceWarning price={{ ...item, ...item.mismatchedPrice }} />
               )}
+              {isTextLarge && <View style={styles.members}>{members}</View>}
             </View>
-            {(author || isNew) && <RowAuthor author={author} isNew={isNew} />}
-            {assignee && <MemberAvatar member={assignee} size={26} />}
+            {!isTextLarge && members}
           </Touchable>
           {hasPrices && (
             <PriceButton
@@ -204,6 +211,7 @@ const styles = StyleSheet.create({
     paddingVertical: 5,
   },
   text: { flex: 1 },
+  members: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   price: {
     minWidth: 56,
     maxWidth: '100%',

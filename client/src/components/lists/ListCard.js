@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
 import { useColors } from '../../hooks/common/useColors.js';
+import { useIsTextLarge } from '../../hooks/common/useIsTextLarge.js';
 import { useCardProgress } from '../../hooks/lists/useCardProgress.js';
 import { useListMembers } from '../../hooks/sharing/useListMembers.js';
 import { useMembersLabel } from '../../hooks/sharing/useMembersLabel.js';
@@ -24,6 +25,7 @@ const STATUS_COLORS = { warning: 'warning', exceeded: 'error' };
 export const ListCard = memo(function ListCard({ list, isSelected, onOpen, onRemove }) {
   const { t } = useTranslation('lists');
   const colors = useColors();
+  const isTextLarge = useIsTextLarge();
   const { bar, money } = useCardProgress(list);
   const members = useListMembers(list.id);
   const newItemCount = useNewItemCount(list.id);
@@ -61,7 +63,7 @@ export const ListCard = memo(function ListCard({ list, isSelected, onOpen, onRem
       >
         <Card style={isSelected && [styles.selected, { borderColor: colors.primary }]}>
           <View style={styles.heading}>
-            <ListTypeTile type={list.type} emoji={list.emoji} size={48} />
+            {!isTextLarge && <ListTypeTile type={list.type} emoji={list.emoji} size={48} />}
             <View style={[styles.details, { paddingRight: getAvatarsWidth(members) }]}>
               <View style={styles.titles}>
                 <Text variant="title">{list.name}</Text>

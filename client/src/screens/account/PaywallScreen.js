@@ -17,6 +17,7 @@ import { usePaywall } from '../../hooks/account/usePaywall.js';
 import { usePlans } from '../../hooks/account/usePlans.js';
 import { useAnnouncement } from '../../hooks/common/useAnnouncement.js';
 import { useLocale } from '../../hooks/common/useLocale.js';
+import { useIsTextLarge } from '../../hooks/common/useIsTextLarge.js';
 
 const TONE_ICONS = {
   primary: 'hourglass-outline',
@@ -49,6 +50,7 @@ export function PaywallScreen({ route }) {
   const { t } = useTranslation('account');
   const getErrorMessage = useErrorMessage();
   const paywall = usePaywall();
+  const isTextLarge = useIsTextLarge();
   const { data: offer, error, isLoading, refetch } = usePlans();
   const [productId, setProductId] = useState(null);
 
@@ -102,8 +104,9 @@ export function PaywallScreen({ route }) {
     </>
   );
 
+  // At large text a fixed footer would leave no room for the plans, so it scrolls with them.
   return (
-    <Screen header={<ScreenHeader dismissal="close" />} footer={footer}>
+    <Screen header={<ScreenHeader dismissal="close" />} footer={!isTextLarge && footer}>
       <PaywallFeatures reason={route.params?.reason} />
       {isLoading && <LoadingState />}
       {selectedPlan && (
@@ -119,6 +122,7 @@ export function PaywallScreen({ route }) {
           </Text>
         </>
       )}
+      {isTextLarge && footer}
       <LegalLinks />
     </Screen>
   );
