@@ -19,6 +19,8 @@ import { RowCheckMark } from './RowCheckMark.js';
 import { SwipeableRow } from './SwipeableRow.js';
 
 const KEYBOARD_ACTIONS = { e: 'edit', Delete: 'delete' };
+// At large text, such a word does not fit beside the price.
+const LONG_WORD_PATTERN = /\S{9}/;
 
 /** Memoized, so checking one item renders no other row. Every handler must keep its identity. */
 export const ItemRow = memo(function ItemRow({
@@ -67,7 +69,7 @@ export const ItemRow = memo(function ItemRow({
     [isInDone && item.section, item.note, !author && authorLabel].filter(Boolean).join(' · ') ||
     null;
   const actions = { edit: () => onEdit(item), delete: () => onDelete(item) };
-
+  const needsFullWidth = isTextLarge && LONG_WORD_PATTERN.test(item.name);
   const members = (
     <>
       {(author || isNew) && <RowAuthor author={author} isNew={isNew} />}
@@ -111,7 +113,7 @@ export const ItemRow = memo(function ItemRow({
             // With a mouse, the end of a swipe is also a press.
             onPress={() => !isSwiped && toggleItem()}
             onLongPress={() => !isSwiped && actions.edit()}
-            style={styles.toggle}
+            style={[styles.toggle, needsFullWidth && styles.wideToggle]}
           >
             <RowCheckMark isChecked={item.checked} pressCount={pressCount} />
             {emoji && !isTextLarge && <Emoji emoji={emoji} size={26} />}
@@ -210,6 +212,7 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.sm,
     paddingVertical: 5,
   },
+  wideToggle: { flexBasis: '100%' },
   text: { flex: 1 },
   members: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   price: {

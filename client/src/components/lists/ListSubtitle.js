@@ -6,6 +6,9 @@ import { useMembersLabel } from '../../hooks/sharing/useMembersLabel.js';
 import { Text } from '../common/Text.js';
 import { SyncIndicator } from '../sync/SyncIndicator.js';
 
+// At a larger scale the line would be larger than the title above it.
+const MAX_FONT_SCALE = 1.4;
+
 /** The line below a list's name: a notice about sync, or else the length of its trip and its members. */
 export function ListSubtitle({ list }) {
   const { t } = useTranslation('templates');
@@ -15,7 +18,12 @@ export function ListSubtitle({ list }) {
     useMembersLabel(list.id),
   ].filter(Boolean);
   const details = parts.length > 0 && (
-    <Text variant="caption" color="textSecondary" numberOfLines={1}>
+    <Text
+      variant="caption"
+      color="textSecondary"
+      numberOfLines={1}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+    >
       {parts.join(' · ')}
     </Text>
   );

@@ -87,10 +87,10 @@ export function MissingItemRow({ target, emoji, currency, onPress }) {
     <Touchable
       aria-label={joinLabel([target.name, amount, caption, t('missing.setPrice')])}
       onPress={onPress}
-      style={[styles.content, styles.missing]}
+      style={[styles.content, styles.missing, isTextLarge && styles.wrapping]}
     >
       {!isTextLarge && <Emoji emoji={emoji} size={26} />}
-      <View style={styles.text}>
+      <View style={isTextLarge ? styles.wideText : styles.text}>
         <ItemName name={target.name} amount={amount} />
         <Text variant="caption" color="textSecondary">
           {caption}
@@ -116,7 +116,9 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
   },
   lineContent: { flexGrow: 1, flexBasis: '66%' },
+  wrapping: { flexWrap: 'wrap', rowGap: 0 },
   text: { flex: 1 },
+  wideText: { width: '100%' },
   name: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   nameText: { flexShrink: 1 },
   price: {

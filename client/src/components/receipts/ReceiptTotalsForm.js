@@ -80,5 +80,5 @@ export function ReceiptTotalsForm({ draft, onSave }) {
 
 const styles = StyleSheet.create({
   parts: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
-  part: { flexGrow: 1, flexBasis: 130 },
+  part: { flexGrow: 1, flexBasis: 140 },
 });

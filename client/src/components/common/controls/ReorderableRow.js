@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 import { RADIUS, SIZES, SPACING } from '../../../constants/theme.js';
+import { useIsTextLarge } from '../../../hooks/common/useIsTextLarge.js';
 import { Card } from '../layout/Card.js';
 import { Icon } from '../Icon.js';
 import { Row } from './Row.js';
@@ -13,6 +14,7 @@ const KEY_OFFSETS = { ArrowUp: -1, ArrowDown: 1 };
 /** A row that moves by its handle, by accessibility actions and by the arrow keys. */
 export function ReorderableRow({ row, index, rowCount, onMove }) {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   const position = t('reorder.position', { position: index + 1, count: rowCount });
   const canMoveByOffset = (offset) => index + offset >= 0 && index + offset < rowCount;
   const actions = Object.keys(ACTION_OFFSETS)
@@ -48,7 +50,12 @@ export function ReorderableRow({ row, index, rowCount, onMove }) {
       onKeyDown={handleKeyDown}
       style={styles.card}
     >
-      <Row leading={row.leading} title={row.title} subtitle={row.subtitle} style={styles.row} />
+      <Row
+        leading={row.leading}
+        title={row.title}
+        subtitle={row.subtitle}
+        style={isTextLarge && row.onEdit ? styles.wideRow : styles.row}
+      />
       {row.onEdit && (
         <RowIconButton
           icon="create-outline"
@@ -68,12 +75,16 @@ export function ReorderableRow({ row, index, rowCount, onMove }) {
 const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     gap: 0,
     padding: 0,
     paddingLeft: SPACING.md,
     borderRadius: RADIUS.control,
   },
   row: { flex: 1 },
+  // Moves both buttons below the title.
+  wideRow: { width: '100%', paddingRight: SPACING.md },
   handle: { width: SIZES.row, height: SIZES.row, alignItems: 'center', justifyContent: 'center' },
 });
