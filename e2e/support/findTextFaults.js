@@ -50,8 +50,22 @@ function inspectTextNodes() {
       .map(([word]) => `split word: ${word}`);
   }
 
+  /** The bounds of the words, without the spaces that hang past the end of a line. */
+  function measureWords(node) {
+    const boxes = [...node.data.matchAll(/\S+/g)].map(({ 0: word, index }) =>
+      createRange(node, index, index + word.length).getBoundingClientRect(),
+    );
+    const getEdges = (side) => boxes.map((box) => box[side]);
+    return {
+      left: Math.min(...getEdges('left')),
+      right: Math.max(...getEdges('right')),
+      top: Math.min(...getEdges('top')),
+      bottom: Math.max(...getEdges('bottom')),
+    };
+  }
+
   function findClippedText(node) {
-    const box = createRange(node, 0, node.data.trimEnd().length).getBoundingClientRect();
+    const box = measureWords(node);
     // An ellipsis may shorten a long name or note, but not a single word or figure.
     const isPhrase = node.data.includes(' ');
     return AXES.map((axis) => getClipping(box, node.parentElement, axis))
