@@ -70,6 +70,7 @@ test('a full list and a failed member request', async ({ page: ownerPage, openDe
   await captureState(ownerPage, 'share-members-failed');
   const members = ['sam', 'ana', 'ben', 'chloe', 'dev', 'eli'].map((name, index) => ({
     accountId: name,
+    displayName: name,
     email: `${name}@example.com`,
     role: index === 0 ? 'owner' : 'guest',
   }));
