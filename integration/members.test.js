@@ -1,6 +1,7 @@
 import { addItem } from '../client/src/database/items/addItems.js';
 import { checkItem } from '../client/src/database/items/checkItems.js';
 import { listItems } from '../client/src/database/items/items.js';
+import { updateList } from '../client/src/database/lists/lists.js';
 import { getBuyerIds, selectListMembers } from '../client/src/database/sharing/listMembers.js';
 import { countNewItems, markItemsSeen } from '../client/src/database/sharing/newItems.js';
 import { createApiClient } from '../client/src/services/api/createApiClient.js';
@@ -111,6 +112,26 @@ describe('new items', () => {
 
     await markItemsSeen(owner.database, list.id);
 
+    expect(await countNewItems(owner.database)).toEqual({});
+  });
+
+  test('exclude the next occurrence of a repeating task', async () => {
+    const { owner, guest, list } = await context.createSharedDevices();
+    await updateList(owner.database, list.id, { type: 'tasks' });
+    const repeat = { unit: 'week', interval: 1 };
+    const { item: task } = await addItem(owner.database, list.id, {
+      name: 'Bins',
+      dueDate: '2027-01-12',
+      repeat,
+    });
+    await syncInOrder(owner, guest);
+    await checkItem(guest.database, task.id);
+
+    await syncInOrder(guest, owner);
+
+    expect(await listItems(owner.database, list.id)).toContainEqual(
+      expect.objectContaining({ name: 'Bins', checked: false, addedBy: null }),
+    );
     expect(await countNewItems(owner.database)).toEqual({});
   });
 

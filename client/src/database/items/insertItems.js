@@ -3,15 +3,17 @@ import { selectRecordsByIds } from '../core/recordTables.js';
 import { getSharingFields } from '../sharing/sharedHistory.js';
 import { convertToFields, convertToItem, selectProductRows } from './itemRows.js';
 
-/** Inserts an open record into `list` for each draft: an object with the fields of an item. */
-export async function insertItemRecords(transaction, list, drafts) {
+/**
+ * Inserts an open record into `list` for each draft: an object with the fields of an item.
+ * Only a record with `addedBy` is new to the other members, so one that continues a row has none.
+ */
+export async function insertItemRecords(transaction, list, drafts, { addedBy = null } = {}) {
   // Items are ordered by createdAt on every device, so each one needs a later value than the last.
   const { lastCreatedAt } = await transaction.getFirst(
     'SELECT MAX(createdAt) AS lastCreatedAt FROM items WHERE listId = ?',
     [list.id],
   );
   const firstCreatedAt = Math.max(transaction.now, (lastCreatedAt ?? -1) + 1);
-  const { buyerId: addedBy } = await getSharingFields(transaction, list.id);
   const valuesList = drafts.map((draft, index) => ({
     ...convertToFields(draft, list.currency),
     listId: list.id,
@@ -68,7 +70,8 @@ async function restoreCombinedRows(transaction, list, joins) {
  * `earlierRows` are the rows of `list` that they may join.
  */
 export async function insertItems(transaction, list, drafts, earlierRows) {
-  const records = await insertItemRecords(transaction, list, drafts);
+  const { buyerId: addedBy } = await getSharingFields(transaction, list.id);
+  const records = await insertItemRecords(transaction, list, drafts, { addedBy });
   const recordsById = new Map(records.map((record) => [record.id, record]));
   const rowsByRecordId = indexByRecordId(await selectProductRows(transaction, list, drafts));
 
