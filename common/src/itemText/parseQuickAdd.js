@@ -10,7 +10,7 @@ import { splitPhrases } from './splitPhrases.js';
  * list only lines are split. On travel and event lists, "Mia: 2 swimsuits" gives a `section`, and
  * "Mia:" alone gives it to the lines below. On tasks and event lists, a date phrase gives the
  * fields of `splitDuePhrase`, unless `keepsDateText` is set.
- * The entries of a ticked line, such as "[x] jam", have `isSkipped` and a `skipReason`.
+ * A ticked line ("[x] jam") and any other heading ("Dairy:") have `isSkipped` and a `skipReason`.
  * `options` is `{ listType, locale, currency, now, keepsDateText }`.
  */
 export function parseQuickAdd(text, options = {}) {
@@ -23,7 +23,10 @@ export function parseQuickAdd(text, options = {}) {
     const lineSection = getSection(labeled.label, options);
     heading = lineSection && labeled.text === '' ? lineSection : heading;
     const section = lineSection ?? heading;
-    const itemsText = lineSection ? labeled.text : line;
+    const isHeading = lines.length > 1 && labeled.label && labeled.text === '';
+    const lineText = isHeading ? labeled.label : line;
+    const itemsText = lineSection ? labeled.text : lineText;
+    const skipReason = marker === 'checked' ? marker : isHeading && 'heading';
     const parts = readsDates ? splitDatedParts(itemsText, options) : [{ text: itemsText }];
     return parts.flatMap((part) =>
       (hasAmounts ? splitPhrases(part.text, options) : [part.text])
@@ -32,7 +35,7 @@ export function parseQuickAdd(text, options = {}) {
           ...parseItemText(phrase, options),
           ...part.due,
           ...(section && { section }),
-          ...(marker === 'checked' && { isSkipped: true, skipReason: 'checked' }),
+          ...(skipReason && { isSkipped: true, skipReason }),
         })),
     );
   });

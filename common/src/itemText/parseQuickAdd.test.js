@@ -63,6 +63,26 @@ test.each(['shopping', 'tasks'])('a ticked line is skipped on a %s list', (listT
   expect(tickedEntry).toMatchObject({ name: 'jam', isSkipped: true, skipReason: 'checked' });
 });
 
+test.each(['jam ✓', '- jam ✅', '~jam~', '~~jam~~'])('%j is a ticked line', (text) => {
+  expect(parseQuickAdd(text, OPTIONS)).toMatchObject([{ name: 'jam', skipReason: 'checked' }]);
+});
+
+test.each(['shopping', 'tasks'])(
+  'a heading above pasted lines is skipped on a %s list',
+  (listType) => {
+    const [heading, entry] = parseQuickAdd('Home:\nmilk', { ...OPTIONS, listType });
+
+    expect(heading).toMatchObject({ name: 'Home', isSkipped: true, skipReason: 'heading' });
+    expect(entry).not.toHaveProperty('isSkipped');
+  },
+);
+
+test.each(['3/$1 limes', 'limes 3/$1'])('%j is three for one price', (text) => {
+  expect(parseQuickAdd(text, OPTIONS)).toMatchObject([
+    { name: 'limes', quantity: 3, unitPriceMinor: 100, priceBasis: 'total' },
+  ]);
+});
+
 test('a label stays in the name on a shopping list', () => {
   expect(parseNames('Mia: toothbrush')).toEqual(['Mia: toothbrush']);
 });

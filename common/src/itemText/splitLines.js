@@ -7,6 +7,8 @@ import { readPart } from './splitPhrases.js';
 const LINE_END = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 /** Control characters except the tab, and format characters that no writing system requires. */
 const IGNORED_CHARACTERS = /(?!\t)[\p{Cc}\u00ad\u200b\u2060\ufeff\u200e\u200f\u202a-\u202e]/gu;
+/** "milk ✓" and "~milk~". */
+const TICK_OR_STRIKE = /^(.+?) ?[✓✔✅]\ufe0f?$|^~~?([^~]+)~~?$/u;
 const LABELED_TEXT = /^(?!\p{N})([^:,(]{1,60}):(?: (.+))?$/u;
 
 /** The first pattern that matches gives the marker of a line. */
@@ -33,7 +35,12 @@ export function splitMarker(line) {
   const text = line.replace(pattern, '');
   // A checkbox can follow a bullet or a number: "- [x] milk".
   const checkbox = marker && MARKER_PATTERNS.slice(0, 2).find((row) => row[1].test(text));
-  return checkbox ? { marker: checkbox[0], text: text.replace(checkbox[1], '') } : { marker, text };
+  const markedText = checkbox ? text.replace(checkbox[1], '') : text;
+  const plainText = markedText.replace(TICK_OR_STRIKE, '$1$2');
+  return {
+    marker: plainText === markedText ? (checkbox?.[0] ?? marker) : 'checked',
+    text: plainText,
+  };
 }
 
 /** Splits the person, bag or aisle from "Mia: 2 swimsuits". Returns `{ label, text }`. */

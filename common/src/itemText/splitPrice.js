@@ -16,7 +16,7 @@ const SYMBOL_AFTER = /^ ?(?:\p{Sc}[A-Z]{0,2}|\p{L}{1,7}\.?)(?![\p{L}\p{Nd}])/u;
 /** "99¢", "99p" and "99c". One digit before "c" is a count of cups. */
 const CENTS = /^(?:\d\d?¢|\d\d[cp](?!\p{L}))/u;
 const CONNECTOR =
-  /(?:(?:^| |(?<=\())(?:at|for|about|around|costs?|à|je|[-–—~·])|[,:=]| ?@)(?: ?@)? ?$/i;
+  /(?:(?:^| |(?<=\())(?:at|for|about|around|costs?|à|je|[-–—~·])|[,:=]|(?<=\d)\/| ?@)(?: ?@)? ?$/i;
 const BASIS_SUFFIX =
   /^(?:[ /](each|ea\.?|apiece|a piece)| (in total|total|for all|for both)|(?: per | an? | ?\/ ?)(\p{L}+))(?!\p{L})/iu;
 /** What can follow a price that has no sign: the end of the text, or a remark. */
@@ -85,7 +85,7 @@ function readPrice(text, numberMatch, options) {
   if (symbol !== '' && symbol !== '¢' && !isOwnCurrencySymbol(symbol, options)) {
     return { rest, foreignPrice: text.slice(start, end) };
   }
-  const priceBasis = basis?.priceBasis ?? (/for|=/i.test(connector) ? 'total' : null);
+  const priceBasis = basis?.priceBasis ?? (/for|[=/]/i.test(connector) ? 'total' : null);
   return { rest, unitPriceMinor, hasAtSign, priceBasis, priceUnit: basis?.priceUnit ?? null };
 }
 

@@ -37,7 +37,7 @@ export function EntryRow({ list, preview, query, onAdd, onAddToCart, onSwitchBas
     [item.section, describeDue(item), lastPaid, item.note].filter(Boolean).join(' · ') || aisle;
   const priceWarning =
     foreignPrice && t('quickAdd.foreignPrice', { price: foreignPrice, currency: list.currency });
-  const warning = preview.isSkipped ? t('quickAdd.ticked') : priceWarning;
+  const warning = preview.isSkipped ? t(`quickAdd.skipped.${preview.skipReason}`) : priceWarning;
   const total = isTotalShown && formatMoney(totalMinor);
   const canSwitchBasis = total && item.quantity !== 1;
 

@@ -30,7 +30,7 @@ function mergeRows(rows, addedRows) {
 
 /**
  * Returns `addEntries({ entries, isInCart, skippedNames })`, which reports its outcome, and the
- * `addedItemId`. `skippedNames` are the ticked items of the text, which are not among `entries`.
+ * `addedItemId`. `skippedNames` are the ticked items and headings, which are not among `entries`.
  * `onAdded(item)` receives the first row that was added to.
  * `onPriceNeeded(itemId)` is called for an item that went in the cart without a typed price.
  */
@@ -51,7 +51,7 @@ export function useAddEntries(list, { onAdded, onPriceNeeded, onError }) {
     const price = entries.find((entry) => entry.foreignPrice)?.foreignPrice;
     const warnings = [
       price && t('quickAdd.foreignPrice', { price, currency: list.currency }),
-      skippedNames.length > 0 && t('quickAdd.tickedLeftOut', { names: skippedNames.join(', ') }),
+      skippedNames.length > 0 && t('quickAdd.leftOut', { names: skippedNames.join(', ') }),
     ].filter(Boolean);
     if (warnings.length > 0) {
       showUndoToast(`${message}. ${warnings.join(' ')}`, undoToken);

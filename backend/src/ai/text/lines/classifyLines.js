@@ -10,12 +10,16 @@ import { getLabel, isGroupName, isSentence, isSmallTalk } from './lineTraits.js'
 
 const MAX_HEADING_WORD_COUNT = 8;
 const LIST_NAME = /^(?!add|put)[^,]*\b(?:check)?list\W*$/i;
-const OCCASION = /^\S+ (?:party|trip|holiday|weekend|wedding)\W*$|^(?:weekend|trip) (?:at|in|to) /i;
+const OCCASION =
+  /^\S+ (?:\d+\w* )?(?:party|trip|holiday|weekend|wedding|birthday)\W*$|^(?:weekend|trip) (?:at|in|to) /i;
 /** The sender or the status of a message: "Read 9:43 AM". */
 const TIME_ENDING = / [012]?\d:[0-5]\d(?: ?[ap]m)?$/i;
 const SIGN_OFF =
   /^(?:(?:many )?thank|best|cheers|love|yours).{0,15},$|(?:regards|sincerely|wishes),?$/i;
 const COMPLETED_HEADING = /^\d+ (?:completed|checked) items?$/i;
+/** A day with its dish: "Mon - tacos". With commas it is that day's shopping. */
+const MEAL =
+  /^(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)?(?::| ?[-–—]) [^,]+$/i;
 const MEASURE = /\d ?(?:k?g|m?l|lbs?|oz)\b/i;
 const CONTAINER_NAME = /\b(?:bag|box|kit|case|backpack|suitcase)$/i;
 
@@ -104,6 +108,8 @@ export function classifyLines(lines, options) {
   }
   const hasGroups = lines.filter((line) => line.startsBlock && isGroupName(line.text)).length > 1;
   const isPage = lines.filter(({ role }) => role === 'control').length > 1;
+  const isMealPlan =
+    listType === 'shopping' && lines.filter(({ text }) => MEAL.test(text)).length > 2;
   const signOffIndex = lines.findLastIndex(({ text }) => SIGN_OFF.test(text));
   let parents = [];
   for (const [index, line] of [...lines.entries()].filter(([, { kind }]) => kind === null)) {
@@ -113,7 +119,8 @@ export function classifyLines(lines, options) {
     const isStamp = !hasDueDates && role === 'text' && TIME_ENDING.test(text);
     const isPageText = role === 'metadata' || (isPage && /control|ingredientHeading/.test(role));
     const isItem = marker === 'checkbox' || (listType === 'tasks' && startsTask(text));
-    const isOther = isPageText || (isPlainText && (isSignature || isStamp));
+    const isMeal = isMealPlan && MEAL.test(text);
+    const isOther = isPageText || isMeal || (isPlainText && (isSignature || isStamp));
     line.kind = isOther && !isItem ? 'other' : 'item';
     parents = parents.filter(({ indent }) => indent < line.indent);
     const context = { listType, canBeGroup: hasGroups || index > 0 };

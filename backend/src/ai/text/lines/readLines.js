@@ -56,7 +56,7 @@ function readLine(source) {
   }
   const heading = { marker: 'heading', text: fullText.replace(HEADING_MARKS, '') };
   const { marker, text } = /^(?:#+ |==)/.test(fullText) ? heading : splitMarker(fullText);
-  const isChecked = marker === 'checked' || /^~.+~$|^<(?:s|del)>|[✓✔✅]\ufe0f?$/u.test(text);
+  const isChecked = marker === 'checked' || /^<(?:s|del)>/.test(text);
   const isBold = !marker && /^(\*\*?|__)[^*_]+\1:?$/.test(text);
   const lineMarker = marker === 'checked' ? 'bullet' : marker;
   return createLine(removeMarkup(text), { ...fields, marker: lineMarker, isChecked, isBold });

@@ -65,7 +65,8 @@ function isDictation(tokens, isTranscript) {
   );
   // A typed amount starts one ingredient, whose name can be long: "2 cups brown rice cereal".
   const isIngredient = /^\p{N}/u.test(tokens[0]?.text);
-  const hasManyNames = nameCount - countTokens('connector') >= MIN_DICTATED_NAME_COUNT;
+  const joins = tokens.filter(({ type, text }) => type === 'connector' || text === 'or');
+  const hasManyNames = nameCount - joins.length >= MIN_DICTATED_NAME_COUNT;
   if ((hasLaterAmount && !isTypedPhrase) || (hasManyNames && !isIngredient)) {
     return unknownCount <= nameCount && linkCount < nameCount / 2;
   }

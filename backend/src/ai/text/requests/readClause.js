@@ -43,7 +43,7 @@ function readItemText(text, { marker, intent, isInMessage }, options) {
   const words = item.name.split(' ');
   const endsWithProduct = words.length <= MAX_NAME_WORD_COUNT && findCatalogEntry(words.at(-1));
   const isKnown = item.hasAmount || endsWithProduct || findCatalogEntry(item.name);
-  const isTalk = isSmallTalk(text) || (isInMessage && !intent && !isKnown);
+  const isTalk = [text, item.name].some(isSmallTalk) || (isInMessage && !intent && !isKnown);
   return [isTalk ? createSkippedItem(text) : item];
 }
 

@@ -11,6 +11,9 @@ const TASK_START_PHRASES = new Set(
 );
 const REQUEST_WORDING = new Set([...FILLER_PREFIXES, ...REMINDER_PREFIXES]);
 const REQUEST_PREAMBLE = /^(?:before|when|if|while) you [\w ]{1,30},? (?=(?:can|could) you )/i;
+/** The day in "tomorrow I need to call Ana" goes after the request, where it stays with a task. */
+const LEADING_DAY =
+  /^(today|tomorrow|tonight|on \w+day),? ((?:i|we|can|please|remind) .+?)[.!?]?(?=,| and |$)/i;
 const SEPARATOR = /([,;]? (?:and then|and after that|then) |[,;] (?:and also |and |also )?| and )/i;
 
 export function startsTask(text) {
@@ -38,7 +41,7 @@ function readTask(sentence) {
  * also splits at "and": "can you call mum and pay rent". "Buy milk, eggs and bread" is one task.
  */
 export function splitTasks(text) {
-  const parts = text.split(SEPARATOR);
+  const parts = text.replace(LEADING_DAY, '$2 $1').split(SEPARATOR);
   const isNounList = /^\p{L}+(?:, [^,]{1,20}){2,}$/u.test(text) && readTask(text) === text;
   const tasks = [parts[0]];
   let isRequest = false;

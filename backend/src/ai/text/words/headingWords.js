@@ -25,7 +25,7 @@ export const METADATA_LABELS = createPhraseSet(`
   tags, step, total, subtotal, grand total, budget, date, subject, from, to, cc, sent, updated,
   published, created, title, category, categories, keywords, description, nutritional info, tax,
   sales tax, vat, tip, delivery, delivery fee, service fee, shipping, discount, savings,
-  baking time, resting time, guests
+  baking time, resting time, guests, sub total, order total, estimated total, balance, amount due
 `);
 
 /** Menus and buttons that are copied with a web page. */

@@ -79,7 +79,8 @@ export const FILLER_SUFFIXES = createPhraseSet(`
   on the way, on your way, yesterday, already, from the store, from the shop, from the supermarket,
   at the store, at the shop, while youre there, while youre out, thats it, thats all, and, etc,
   on there, on that, to that, on it, to it, now, right now, x, xx, will you, soon, instead, though,
-  tho, then, after all, after work, after school, left, anymore, period, full stop, lol
+  tho, then, after all, after work, after school, left, anymore, period, full stop, lol, on ur way,
+  on ur way home, on ur way back
 `);
 
 /** Phrases between the items and the name of a list: "milk [should go] on my list". */
