@@ -6,6 +6,7 @@ import { RADIUS, SHADOWS, SIZES, SPACING } from '../../constants/theme.js';
 import { useColors } from '../../hooks/common/useColors.js';
 import { useStableCallback } from '../../hooks/common/useStableCallback.js';
 import { useProAccess } from '../../hooks/account/useProAccess.js';
+import { useQuickAddPreparation } from '../../hooks/quickAdd/useQuickAddPreparation.js';
 import { FieldError } from '../common/forms/FieldError.js';
 import { Icon } from '../common/Icon.js';
 import { IconButton } from '../common/controls/IconButton.js';
@@ -23,6 +24,7 @@ export function QuickAddField({ list, items, quickAdd }) {
   const navigation = useNavigation();
   const { requirePro } = useProAccess();
   const [isFocused, setIsFocused] = useState(false);
+  useQuickAddPreparation(list, items);
   const validBorderColor = isFocused ? colors.primary : colors.cardBorder;
   const datedEntries = entries.filter((entry) => entry.dueDate);
 

@@ -7,7 +7,6 @@ import { useLocale } from '../common/useLocale.js';
 import { useStableCallback } from '../common/useStableCallback.js';
 import { createEntrySchema } from '../items/itemSchemas.js';
 import { useAddEntries } from './useAddEntries.js';
-import { usePreparedParser } from './usePreparedParser.js';
 
 const OTHER_BASIS = { unit: 'total', total: 'unit' };
 
@@ -24,7 +23,6 @@ export function useQuickAdd(list, { section, assigneeId, onAdded, onPriceNeeded 
   const [basisByIndex, setBasisByIndex] = useState({});
   const [keepsDateText, setKeepsDateText] = useState(false);
   const isTooLong = text.length > LIMITS.importTextLength;
-  usePreparedParser({ currency: list.currency, locale, listType: list.type });
 
   const entries = useMemo(() => {
     const options = { currency: list.currency, locale, listType: list.type, keepsDateText };
