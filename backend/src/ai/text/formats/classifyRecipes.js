@@ -116,7 +116,7 @@ function classifyMethod(lines) {
     if (line.kind || (index > pageEndIndex && (isItem || /request|ingredientHeading/.test(role)))) {
       return;
     }
-    line.kind = role.endsWith('Heading') ? 'heading' : 'step';
+    Object.assign(line, { kind: role.endsWith('Heading') ? 'heading' : 'step', isInRecipe: true });
   }
 }
 
