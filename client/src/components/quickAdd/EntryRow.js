@@ -14,6 +14,9 @@ import { Text } from '../common/Text.js';
 import { ItemName } from '../items/ItemName.js';
 import { ChoiceRow } from './ChoiceRow.js';
 
+const ADDED_ICON = { name: 'add-circle', color: 'primary' };
+const SKIPPED_ICON = { name: 'add-circle-outline', color: 'textSecondary' };
+
 /**
  * What adding a suggestion or the typed text would add. `preview` is from `useEntryPreviews`.
  * `onAddToCart` is optional. The typed text has `onSwitchBasis`, and shows its line total.
@@ -46,7 +49,7 @@ export function EntryRow({ list, preview, query, onAdd, onAddToCart, onSwitchBas
       aria-label={t('quickAdd.suggestion', {
         label: [name, amount, detail, total, warning].filter(Boolean).join(', '),
       })}
-      marker={<Icon name="add-circle" size={26} color="primary" />}
+      marker={<Icon size={26} {...(preview.isSkipped ? SKIPPED_ICON : ADDED_ICON)} />}
       emoji={getEmoji(item)}
       title={<ItemName name={name} amount={amount} query={query} />}
       detail={detail}

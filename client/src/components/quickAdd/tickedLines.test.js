@@ -28,3 +28,14 @@ test('a tap on a ticked line adds it with the others', async () => {
   await screen.findByText('Added 3 items');
   expect(await listNames(app)).toEqual(['jam', 'rice', 'tea']);
 });
+
+test('a ticked line alone gets no suggestions', async () => {
+  await renderList({});
+  await typeText('Add an item', 'jam');
+  await screen.findByRole('button', { name: /^Add Jameson/ });
+
+  await typeText('Add an item', '[x] jam');
+
+  await screen.findByText('Already ticked. Tap to add it anyway.');
+  expect(screen.queryByRole('button', { name: /^Add Jameson/ })).toBeNull();
+});

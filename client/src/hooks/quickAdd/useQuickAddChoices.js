@@ -10,7 +10,8 @@ const MAX_PREVIEW_COUNT = 20;
  * `suggestedEntries` with the typed amount and price, and the `typedEntries` that need a preview.
  */
 export function useQuickAddChoices(list, items, entries) {
-  const entry = entries.length === 1 ? entries[0] : null;
+  // A skipped entry is not being typed, so it has no matches and no completions.
+  const entry = entries.length === 1 && !entries[0].isSkipped ? entries[0] : null;
   const suggestions = useSuggestions(list, entry?.name ?? '');
   if (!entry) {
     return { matches: [], suggestedEntries: [], typedEntries: entries.slice(0, MAX_PREVIEW_COUNT) };
@@ -22,7 +23,7 @@ export function useQuickAddChoices(list, items, entries) {
     .slice(0, MAX_MATCH_COUNT);
   const hasDetails =
     entry.hasAmount || entry.unitPriceMinor !== null || entry.foreignPrice || entry.dueDate;
-  const isPreviewed = hasDetails || entry.isSkipped || matches.length + suggestions.length === 0;
+  const isPreviewed = hasDetails || matches.length + suggestions.length === 0;
   const offeredKeys = [
     ...matches.filter((item) => !item.checked).map((item) => item.normalizedName),
     isPreviewed && getProductKey(entry.name),
