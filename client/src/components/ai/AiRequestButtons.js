@@ -1,5 +1,7 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAnnouncement } from '../../hooks/common/useAnnouncement.js';
+import { absorbSecondTap } from '../../store/useDoubleTapStore.js';
 import { Button } from '../common/controls/Button.js';
 
 const BUILD_ACTION = { labelKey: 'buildList', icon: 'sparkles' };
@@ -14,9 +16,10 @@ export function AiRequestButtons({ request, isDisabled = false, submitLabel, onS
   const { t } = useTranslation('ai');
   const pendingLabel = t(`${request.kind}.pending`);
   useAnnouncement(request.isPending ? pendingLabel : null);
+  // Cancel replaces the children or the recording's stop button, under the same finger.
+  useEffect(absorbSecondTap, [request.isPending]);
 
   if (request.isPending) {
-    // Cancel is above, so that the second tap of a double tap does not press it.
     return (
       <>
         <Button label={t('common:cancel')} variant="text" onPress={request.reset} />

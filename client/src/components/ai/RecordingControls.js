@@ -1,8 +1,10 @@
 import { LIMITS } from '@tallybag/common';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/theme.js';
 import { useColors } from '../../hooks/common/useColors.js';
+import { absorbSecondTap } from '../../store/useDoubleTapStore.js';
 import { IconButton } from '../common/controls/IconButton.js';
 import { Text } from '../common/Text.js';
 import { LevelMeter } from './LevelMeter.js';
@@ -22,6 +24,8 @@ export function RecordingControls({ recording, canStart, onStart, onStop }) {
   const colors = useColors();
   const isRecording = recording.status !== 'stopped';
   const isDisabled = !isRecording && !canStart;
+  // A double tap would otherwise start the recording and stop it again.
+  useEffect(absorbSecondTap, [isRecording]);
 
   return (
     <View style={styles.controls}>

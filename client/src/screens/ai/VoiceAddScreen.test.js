@@ -8,6 +8,7 @@ import {
 } from '../../../test/aiSteps.js';
 import { createFakeMicrophone, PHRASE_BUFFERS } from '../../../test/fakeMedia.js';
 import { findControl, pressControl } from '../../../test/renderApp.js';
+import { recordTouch } from '../../store/useDoubleTapStore.js';
 
 async function dictatePhrase(routes) {
   const microphone = createFakeMicrophone();
@@ -69,6 +70,19 @@ test('offers a declined item as skipped text', async () => {
   await pressControl('Skipped text');
 
   expect(await findControl('Make an item: Milk')).toBeEnabled();
+});
+
+test('guards Cancel against the second tap on the stop button', async () => {
+  const microphone = createFakeMicrophone();
+  const routes = { 'POST /ai/parse-voice': () => new Promise(() => {}) };
+  await openAiEntry('Voice add', { routes, services: { microphone } });
+  await screen.findByText('Listening');
+  act(() => microphone.emitBuffers(PHRASE_BUFFERS));
+
+  act(() => recordTouch({ pageX: 195, pageY: 740 }));
+  await pressControl('Stop recording');
+
+  expect(await screen.findByTestId('double-tap-guard')).toBeOnTheScreen();
 });
 
 test('keeps the transcript after Cancel', async () => {
