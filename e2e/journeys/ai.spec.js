@@ -49,6 +49,17 @@ test('a to-do list from the centre button stays a list of tasks', async ({ page 
   await expect(page.getByRole('checkbox', { name: 'Book a haircut' })).toBeVisible();
 });
 
+test('a row that Review adds can be typed at once', async ({ page }) => {
+  await signInToNewProAccount(page);
+  await openAiEntry(page, 'Import text');
+  await page.getByLabel('Text to import').fill('milk');
+  await tapControl(page, 'Build list');
+
+  await tapControl(page, 'Add an item');
+
+  await expect(page.getByLabel('What else do you need?')).toBeFocused();
+});
+
 test('a photo builds a new list with the given name', async ({ page }) => {
   await signInToNewProAccount(page);
   await openAiEntry(page, 'Scan photo');

@@ -14,7 +14,6 @@ export function TypedRowForm({ list, onSave }) {
         control={control}
         name="entries"
         label={t('review.addRowLabel')}
-        autoFocus
         // On iOS a correction can arrive after `onSubmitEditing`.
         autoCorrect={false}
         onSubmitEditing={submit}

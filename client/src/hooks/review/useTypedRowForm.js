@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { parseAiEntries } from '../../services/api/parseAiEntries.js';
 import { createTextSchema } from '../common/forms/fieldSchemas.js';
+import { useSheetAutoFocus } from '../common/sheets/useSheetAutoFocus.js';
 import { useSheetForm } from '../common/sheets/useSheetForm.js';
 import { useLocale } from '../common/useLocale.js';
 
@@ -22,11 +23,12 @@ export function useTypedRowForm({ list: { type: listType, currency }, onSave }) 
   }
 
   const textSchema = createTextSchema(itemNameSchema, { t });
-  const { control, handleSubmit, formState } = useSheetForm({
+  const { control, handleSubmit, formState, setFocus } = useSheetForm({
     resolver: zodResolver(z.object({ entries: textSchema.transform(parseEntries) })),
     defaultValues: { entries: '' },
   });
   const { isSubmitSuccessful } = formState;
+  useSheetAutoFocus(setFocus, 'entries');
 
   // The sheet still takes taps while it closes.
   const submit = handleSubmit(({ entries }) => !isSubmitSuccessful && onSave(entries));
