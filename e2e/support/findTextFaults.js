@@ -40,8 +40,8 @@ function inspectTextNodes() {
   }
 
   function findSplitWords(node) {
-    // At 200% no phone fits 17 characters in a line, so such a word, like an address, may split.
-    const text = node.data.replace(/\S{17,}/g, (word) => ' '.repeat(word.length));
+    // At 200% an email address or a word of 17 characters is wider than a small phone.
+    const text = node.data.replace(/\S+@\S+|\S{17,}/g, (word) => ' '.repeat(word.length));
     return [...text.matchAll(/[\p{L}\d.,$’]+/gu)]
       .filter(({ 0: word, index }) => {
         const lineBoxes = [...createRange(node, index, index + word.length).getClientRects()];

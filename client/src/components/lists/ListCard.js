@@ -70,7 +70,7 @@ export const ListCard = memo(function ListCard({ list, isSelected, onOpen, onRem
                 <View style={styles.counts}>
                   <Text variant="caption" color="textSecondary">
                     {counts}
-                    {newLabel && ' ·'}
+                    {newLabel && '\u00A0·'}
                   </Text>
                   {newLabel && (
                     <Text variant="label" color="ai">
