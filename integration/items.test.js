@@ -154,6 +154,29 @@ describe('a bought item that two devices put back', () => {
     return devices;
   }
 
+  test('counts once after it is renamed', async () => {
+    const { phone, tablet, list } = await createDevicesWithPurchase();
+    const { item } = await typeName(phone, list);
+    await typeName(tablet, list);
+    await exchangeChanges(phone, tablet);
+
+    await updateItem(phone.database, item.id, { name: 'Cream' });
+
+    await expectRows([phone], list, [{ name: 'Cream', quantity: 2 }]);
+  });
+
+  test('keeps both quantities when two rows that showed apart get one name', async () => {
+    const { phone, tablet, list } = await createDevicesWithPurchase();
+    const { item } = await typeName(phone, list);
+    await updateItem(phone.database, item.id, { name: 'Cream' });
+    await typeName(tablet, list);
+    await exchangeChanges(phone, tablet);
+
+    await updateItem(phone.database, item.id, { name: 'milk' });
+
+    await expectRows([phone], list, [{ quantity: 4 }]);
+  });
+
   test.each([
     ['by typing', typeName, typeName],
     ['from the lightbulb', reactivate, reactivate],

@@ -48,6 +48,16 @@ export async function getStorePriceChanges(reader, { list, row }, { store, ...ot
   return price ? createPriceFields({ ...row, ...price, isPriceRecalled: true }, list.currency) : {};
 }
 
+/**
+ * A row that is renamed to another product no longer puts an item back, so it must never count as
+ * a repetition of one that does. Returns the changes for its combined record, or null.
+ */
+export function getOriginChanges({ row, records }, { name = row.name }) {
+  const hasOrigin = records.some(({ replacesId }) => replacesId !== null);
+  const isOtherProduct = getProductKey(name) !== row.normalizedName;
+  return hasOrigin && isOtherProduct && row.repeat === null ? { replacesId: null } : null;
+}
+
 /** Only a person picks a custom category, and that may have been another member of the list. */
 async function hasChosenCategory(reader, row) {
   const chosenId = await findCategoryChoice(reader, row.normalizedName);

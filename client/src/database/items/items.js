@@ -9,7 +9,12 @@ import { updatePurchasesOfItems } from '../spending/followItems.js';
 import { saveStoreChange } from '../stores/itemStores.js';
 import { markUnsentEdits } from '../sync/unsentChanges.js';
 import { insertItems } from './insertItems.js';
-import { getCategoryChanges, getPriceChanges, getStorePriceChanges } from './itemChanges.js';
+import {
+  getCategoryChanges,
+  getOriginChanges,
+  getPriceChanges,
+  getStorePriceChanges,
+} from './itemChanges.js';
 import {
   combineItemGroup,
   findItemGroup,
@@ -64,9 +69,10 @@ export async function editItem(transaction, itemId, input) {
   const isAmountChanged = amount.quantity !== row.quantity || amount.unit !== row.unit;
   const isWholeAmountPriced =
     'priceBasis' in priceChanges && hasWholeAmountPrice({ ...amount, ...priceChanges });
-  const isCombined = isAmountChanged || isWholeAmountPriced;
+  const originChanges = getOriginChanges(group, changes);
+  const isCombined = isAmountChanged || isWholeAmountPriced || originChanges !== null;
   const records = isCombined ? [await combineItemGroup(transaction, group)] : group.records;
-  const values = isCombined ? { ...fields, ...amount } : fields;
+  const values = isCombined ? { ...fields, ...amount, ...originChanges } : fields;
   await markUnsentEdits(transaction, await updateItemRecords(transaction, records, values));
   return (await requireItemGroup(transaction, row.id)).row;
 }
