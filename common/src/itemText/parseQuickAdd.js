@@ -18,7 +18,7 @@ export function parseQuickAdd(text, options = {}) {
   const readsDates = hasDueDates && !options.keepsDateText;
   const lines = splitLines(text).map((line) => splitMarker(normalizeWhitespace(line)));
   let heading = null;
-  return lines.flatMap(({ marker, text: line }) => {
+  return lines.flatMap(({ isChecked, text: line }) => {
     const labeled = splitLabel(line, options);
     const lineSection = getSection(labeled.label, options);
     heading = lineSection && labeled.text === '' ? lineSection : heading;
@@ -26,7 +26,7 @@ export function parseQuickAdd(text, options = {}) {
     const isHeading = lines.length > 1 && labeled.label && labeled.text === '';
     const lineText = isHeading ? labeled.label : line;
     const itemsText = lineSection ? labeled.text : lineText;
-    const skipReason = marker === 'checked' ? marker : isHeading && 'heading';
+    const skipReason = isChecked ? 'checked' : isHeading && 'heading';
     const parts = readsDates ? splitDatedParts(itemsText, options) : [{ text: itemsText }];
     return parts.flatMap((part) =>
       (hasAmounts ? splitPhrases(part.text, options) : [part.text])

@@ -29,7 +29,7 @@ export function splitLines(text) {
   return text.split(LINE_END).map((line) => line.replace(IGNORED_CHARACTERS, ''));
 }
 
-/** Returns `{ marker, text }` for a single-spaced line: 'checked', 'bullet', 'number' or null. */
+/** Returns `{ marker, text, isChecked }` for a single-spaced line: 'bullet', 'number' or null. */
 export function splitMarker(line) {
   const [marker = null, pattern = ''] = MARKER_PATTERNS.find((row) => row[1].test(line)) ?? [];
   const text = line.replace(pattern, '');
@@ -37,10 +37,9 @@ export function splitMarker(line) {
   const checkbox = marker && MARKER_PATTERNS.slice(0, 2).find((row) => row[1].test(text));
   const markedText = checkbox ? text.replace(checkbox[1], '') : text;
   const plainText = markedText.replace(TICK_OR_STRIKE, '$1$2');
-  return {
-    marker: plainText === markedText ? (checkbox?.[0] ?? marker) : 'checked',
-    text: plainText,
-  };
+  const lastMarker = checkbox?.[0] ?? marker;
+  const isChecked = lastMarker === 'checked' || plainText !== markedText;
+  return { marker: lastMarker === 'checked' ? 'bullet' : lastMarker, text: plainText, isChecked };
 }
 
 /** Splits the person, bag or aisle from "Mia: 2 swimsuits". Returns `{ label, text }`. */

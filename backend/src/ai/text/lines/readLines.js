@@ -55,11 +55,10 @@ function readLine(source) {
     return createLine(text, { ...fields, marker: 'checkbox', isChecked: fullText[0] === '☑' });
   }
   const heading = { marker: 'heading', text: fullText.replace(HEADING_MARKS, '') };
-  const { marker, text } = /^(?:#+ |==)/.test(fullText) ? heading : splitMarker(fullText);
-  const isChecked = marker === 'checked' || /^<(?:s|del)>/.test(text);
+  const { marker, text, ...line } = /^(?:#+ |==)/.test(fullText) ? heading : splitMarker(fullText);
+  const isChecked = line.isChecked || /^<(?:s|del)>/.test(text);
   const isBold = !marker && /^(\*\*?|__)[^*_]+\1:?$/.test(text);
-  const lineMarker = marker === 'checked' ? 'bullet' : marker;
-  return createLine(removeMarkup(text), { ...fields, marker: lineMarker, isChecked, isBold });
+  return createLine(removeMarkup(text), { ...fields, marker, isChecked, isBold });
 }
 
 /** Splits "1. milk 2. eggs" into one line for each number. */
