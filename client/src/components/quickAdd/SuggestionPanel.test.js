@@ -77,6 +77,15 @@ test('commas and pasted lines give several items', async () => {
   await waitForItems(app, [{ name: 'milk' }, { name: 'eggs', quantity: 6 }, { name: 'bread' }]);
 });
 
+test('the toast counts the rows that result', async () => {
+  await renderList({});
+  await typeText('Add an item', 'milk, eggs, 2 milk');
+
+  await pressControl('Add 3 items');
+
+  expect(await screen.findByText('Added 2 items')).toBeOnTheScreen();
+});
+
 test('the user is told of a price in another currency', async () => {
   await renderList({});
   await typeText('Add an item', 'brie €4.50');

@@ -46,7 +46,7 @@ export function useAddEntries(list, { onAdded, onPriceNeeded, onError }) {
     const message = t(`quickAdd.${outcome}`, {
       name: formatItemName(items[0].name),
       amount: formatAmount(items[0]),
-      count: entries.length,
+      count: items.length,
     });
     const price = entries.find((entry) => entry.foreignPrice)?.foreignPrice;
     const warnings = [
