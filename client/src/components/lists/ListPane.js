@@ -32,17 +32,19 @@ import { ItemList } from '../items/ItemList.js';
 import { BudgetHeader } from './BudgetHeader.js';
 import { ListPaneHeader } from './ListPaneHeader.js';
 import { ListSheets } from './ListSheets.js';
-import { MissingListPane } from './MissingListPane.js';
 import { QuickAddField } from '../quickAdd/QuickAddField.js';
 import { SuggestionPanel } from '../quickAdd/SuggestionPanel.js';
 
-/** One list, on its own screen or beside Home. `dismissal` and `onDismiss` are `ScreenHeader`'s. */
-export function ListPane({ listId, dismissal, onDismiss, style }) {
+/**
+ * One list, on its own screen or beside Home. `dismissal` and `onDismiss` are `ScreenHeader`'s.
+ * `missingPane` replaces a list that no longer exists. Home has none, as it selects another list.
+ */
+export function ListPane({ listId, missingPane, dismissal, onDismiss, style }) {
   const list = useList(listId);
   const items = useItems(listId);
 
-  if (list === null) {
-    return <MissingListPane listId={listId} style={style} />;
+  if (list === null && missingPane) {
+    return missingPane;
   }
   if (!list || !items) {
     return <Pane style={style} />;

@@ -6,12 +6,12 @@ import { EmptyState } from '../common/EmptyState.js';
 import { Pane } from '../common/layout/Screen.js';
 
 /** Replaces a list that no longer exists, and shows the reason if access to it was lost. */
-export function MissingListPane({ listId, style }) {
+export function MissingListPane({ listId }) {
   const { t } = useTranslation('lists');
   const navigation = useNavigation();
   const lostList = useLostLists().findLast((entry) => entry.listId === listId);
   return (
-    <Pane style={style}>
+    <Pane>
       <EmptyState
         emojis={['🔍']}
         title={t('detail.missingTitle')}
