@@ -5,12 +5,16 @@ export function getItemsQueryKey(listId) {
   return ['items', listId];
 }
 
-/** Returns the list's items, or undefined while loading or without an id. */
-export function useItems(listId) {
-  return useDatabaseQuery({
+export function createItemsQuery(listId) {
+  return {
     queryKey: getItemsQueryKey(listId),
     tables: ['lists', 'items'],
     read: (database) => listItems(database, listId),
-    enabled: Boolean(listId),
-  }).data;
+    isRemovedWhenStale: true,
+  };
+}
+
+/** Returns the list's items, or undefined while loading or without an id. */
+export function useItems(listId) {
+  return useDatabaseQuery({ ...createItemsQuery(listId), enabled: Boolean(listId) }).data;
 }

@@ -23,12 +23,16 @@ export function useListSummaries() {
   return useDatabaseQuery(LIST_SUMMARIES_QUERY).data;
 }
 
-/** Returns the list, null when it does not exist, or undefined while loading or without an id. */
-export function useList(listId) {
-  return useDatabaseQuery({
+export function createListQuery(listId) {
+  return {
     queryKey: getListQueryKey(listId),
     tables: ['lists', 'items', 'purchases', 'trips'],
     read: (database) => getListWithTrips(database, listId),
-    enabled: Boolean(listId),
-  }).data;
+    isRemovedWhenStale: true,
+  };
+}
+
+/** Returns the list, null when it does not exist, or undefined while loading or without an id. */
+export function useList(listId) {
+  return useDatabaseQuery({ ...createListQuery(listId), enabled: Boolean(listId) }).data;
 }

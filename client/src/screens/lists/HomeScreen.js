@@ -15,6 +15,7 @@ import {
 } from '../../store/useSelectedListStore.js';
 
 const ListPane = createDeferredComponent('ListPane');
+const ListPreloader = createDeferredComponent('ListPreloader');
 
 /** Each pane keeps its position in the tree, so that resizing the window does not remount it. */
 export function HomeScreen() {
@@ -52,6 +53,7 @@ export function HomeScreen() {
           />
         </PaneFrame>
       )}
+      {!listId && lists.length > 0 && <ListPreloader lists={lists} />}
     </Background>
   );
 }
