@@ -58,7 +58,7 @@ export const ItemList = memo(function ItemList({
   });
   const getAuthorProps = useRowAuthors(list);
   const overlap = isBelowCard ? RADIUS.group : 0;
-  useScrollToRow(listRef, rows, scrollTargetItemId);
+  const isJumping = useScrollToRow(listRef, rows, scrollTargetItemId);
 
   const toggleItem = useCallback(
     (item) => {
@@ -139,7 +139,8 @@ export const ItemList = memo(function ItemList({
         renderItem={renderRow}
         keyExtractor={getRowKey}
         getItemType={getRowType}
-        drawDistance={DRAW_DISTANCE}
+        // A jump replaces every row, so the visible ones are rendered first.
+        drawDistance={isJumping ? 0 : DRAW_DISTANCE}
         overrideProps={OVERRIDE_PROPS}
         maintainVisibleContentPosition={NO_ANCHORING}
         keyboardShouldPersistTaps="handled"

@@ -1,12 +1,17 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 const VIEW_POSITION = 0.7;
+const JUMP_DURATION_MS = 100;
 
-/** Scrolls a FlashList once to the row of `itemId`, unless that row is already in view. */
+/**
+ * Scrolls a FlashList once to the row of `itemId`, unless that row is already in view.
+ * Returns `isJumping`, which is true for the first frames after a scroll without animation.
+ */
 export function useScrollToRow(listRef, rows, itemId) {
   const isMotionReduced = useReducedMotion();
   const scrolledItemId = useRef(null);
+  const [isJumping, setIsJumping] = useState(false);
 
   useEffect(() => {
     if (itemId === scrolledItemId.current) {
@@ -23,11 +28,23 @@ export function useScrollToRow(listRef, rows, itemId) {
     const rowOffset = flashList.getFirstItemOffset() + layout.y;
     const visibleOffset = rowOffset - flashList.getAbsoluteLastScrollOffset();
     if (visibleOffset < 0 || visibleOffset + layout.height > height) {
+      const isAnimated = !isMotionReduced && Math.abs(visibleOffset) < 2 * height;
+      setIsJumping(!isAnimated);
       // Not an animated `scrollToIndex`, which renders the rows at five intermediate offsets.
       flashList.scrollToOffset({
         offset: Math.max(0, rowOffset - (height - layout.height) * VIEW_POSITION),
-        animated: !isMotionReduced && Math.abs(visibleOffset) < 2 * height,
+        animated: isAnimated,
       });
     }
   }, [isMotionReduced, listRef, itemId, rows]);
+
+  useEffect(() => {
+    if (!isJumping) {
+      return undefined;
+    }
+    const timer = setTimeout(() => setIsJumping(false), JUMP_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [isJumping]);
+
+  return isJumping;
 }
