@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { RADIUS, SHADOWS, SIZES, SPACING } from '../../constants/theme.js';
 import { useColors } from '../../hooks/common/useColors.js';
 import { useStableCallback } from '../../hooks/common/useStableCallback.js';
 import { useProAccess } from '../../hooks/account/useProAccess.js';
+import { useFieldFocus } from '../../hooks/quickAdd/useFieldFocus.js';
 import { FieldError } from '../common/forms/FieldError.js';
 import { Icon } from '../common/Icon.js';
 import { IconButton } from '../common/controls/IconButton.js';
@@ -23,7 +23,7 @@ export function QuickAddField({ list, items, quickAdd }) {
   const colors = useColors();
   const navigation = useNavigation();
   const { requirePro } = useProAccess();
-  const [isFocused, setIsFocused] = useState(false);
+  const { isFocused, wasFocusedRecently, onFocus, onBlur } = useFieldFocus();
   const validBorderColor = isFocused ? colors.primary : colors.cardBorder;
   const datedEntries = entries.filter((entry) => entry.dueDate);
 
@@ -45,7 +45,7 @@ export function QuickAddField({ list, items, quickAdd }) {
   return (
     <>
       <SuggestionPreloader list={list} items={items} />
-      {isFocused && (
+      {wasFocusedRecently && (
         <UsualItems list={list} items={items} isHidden={text !== ''} onAdd={submitEntries} />
       )}
       {datedEntries.length > 0 && (
@@ -82,8 +82,8 @@ export function QuickAddField({ list, items, quickAdd }) {
             value={text}
             onChangeText={changeText}
             onSubmitEditing={addTypedItems}
-            onFocus={() => setIsFocused(true)}
-            onBlur={() => setIsFocused(false)}
+            onFocus={onFocus}
+            onBlur={onBlur}
             onKeyPress={Platform.OS === 'web' ? handleBrowserKey : undefined}
             // A single-line field would join pasted lines.
             multiline

@@ -58,6 +58,18 @@ test('the empty, focused field offers the usual items', async () => {
   await waitForItems(app, [ROLLS]);
 });
 
+test('the usual items outlast the press that blurs the field', async () => {
+  await renderList({}, LAST_SHOP);
+  const field = screen.getByLabelText('Add an item');
+  fireEvent(field, 'focus');
+  const chip = await findControl('Add Rolls ×7');
+
+  fireEvent(field, 'blur');
+
+  expect(chip).toBeOnTheScreen();
+  await waitFor(() => expect(screen.queryByLabelText('Add Rolls ×7')).toBeNull());
+});
+
 test('one tap switches the previewed price to the whole amount', async () => {
   const app = await renderList({});
   await typeText('Add an item', '2 milk $1.20');
