@@ -3,7 +3,6 @@
 export { ConfirmSheet } from '../components/common/layout/ConfirmSheet.js';
 export { CreateListSheet } from '../components/lists/CreateListSheet.js';
 export { ListPane } from '../components/lists/ListPane.js';
-export { ListPreloader } from '../components/lists/ListPreloader.js';
 export { RemoveListSheet } from '../components/lists/RemoveListSheet.js';
 export { AccountScreen } from '../screens/account/AccountScreen.js';
 export { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen.js';

@@ -6,13 +6,13 @@ import { useColors } from '../../hooks/common/useColors.js';
 import { useStableCallback } from '../../hooks/common/useStableCallback.js';
 import { useProAccess } from '../../hooks/account/useProAccess.js';
 import { useFieldFocus } from '../../hooks/quickAdd/useFieldFocus.js';
+import { useQuickAddPreparation } from '../../hooks/quickAdd/useQuickAddPreparation.js';
 import { FieldError } from '../common/forms/FieldError.js';
 import { Icon } from '../common/Icon.js';
 import { IconButton } from '../common/controls/IconButton.js';
 import { Input } from '../common/forms/Input.js';
 import { DueChip } from '../tasks/DueChip.js';
 import { PhraseHighlight } from '../tasks/PhraseHighlight.js';
-import { SuggestionPreloader } from './SuggestionPreloader.js';
 import { UsualItems } from './UsualItems.js';
 
 const MAX_VISIBLE_LINE_COUNT = 3;
@@ -24,6 +24,7 @@ export function QuickAddField({ list, items, quickAdd }) {
   const navigation = useNavigation();
   const { requirePro } = useProAccess();
   const { isFocused, wasFocusedRecently, onFocus, onBlur } = useFieldFocus();
+  useQuickAddPreparation(list, items);
   const validBorderColor = isFocused ? colors.primary : colors.cardBorder;
   const datedEntries = entries.filter((entry) => entry.dueDate);
 
@@ -44,7 +45,6 @@ export function QuickAddField({ list, items, quickAdd }) {
 
   return (
     <>
-      <SuggestionPreloader list={list} items={items} />
       {wasFocusedRecently && (
         <UsualItems list={list} items={items} isHidden={text !== ''} onAdd={submitEntries} />
       )}

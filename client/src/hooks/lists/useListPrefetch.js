@@ -14,7 +14,7 @@ export function useListPrefetch(lists, { isEnabled }) {
   const queryClient = useQueryClient();
 
   useEffect(() => {
-    if (!isEnabled) {
+    if (!isEnabled || !lists) {
       return undefined;
     }
     function prefetchList(listId) {

@@ -7,6 +7,7 @@ import { PaneFrame } from '../../components/lists/PaneFrame.js';
 import { SPACING } from '../../constants/theme.js';
 import { useAndroidBack } from '../../hooks/common/useAndroidBack.js';
 import { useIsTwoPane } from '../../hooks/common/useIsTwoPane.js';
+import { useListPrefetch } from '../../hooks/lists/useListPrefetch.js';
 import { useListSummaries } from '../../hooks/lists/useLists.js';
 import {
   activateHomePane,
@@ -15,7 +16,6 @@ import {
 } from '../../store/useSelectedListStore.js';
 
 const ListPane = createDeferredComponent('ListPane');
-const ListPreloader = createDeferredComponent('ListPreloader');
 
 /** Each pane keeps its position in the tree, so that resizing the window does not remount it. */
 export function HomeScreen() {
@@ -27,6 +27,7 @@ export function HomeScreen() {
   const selectedList = lists?.find((list) => list.id === selectedListId);
   const isListAlone = !isTwoPane && isListPaneActive && Boolean(selectedList);
   useAndroidBack(isListAlone && isFocused, activateHomePane);
+  useListPrefetch(lists, { isEnabled: isFocused });
 
   if (!lists) {
     return <Background />;
@@ -53,7 +54,6 @@ export function HomeScreen() {
           />
         </PaneFrame>
       )}
-      {!listId && lists.length > 0 && <ListPreloader lists={lists} />}
     </Background>
   );
 }
