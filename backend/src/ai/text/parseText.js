@@ -102,11 +102,11 @@ function readItems(lines, options) {
     for (const item of readLine(lines, index, options)) {
       const lineReason = line.isChecked ? 'checked' : heading?.isDeclining && 'declined';
       const section = getSection(item.label || heading?.label, options);
-      const skipReason = item.skipReason || lineReason;
+      const skipReason = containsLetterOrEmoji(item.name) ? item.skipReason || lineReason : 'other';
       items.push({ ...item, skipReason, section, recipeTitle: line.recipeTitle });
     }
   }
-  return items.filter((item) => containsLetterOrEmoji(item.name));
+  return items.filter(({ name }) => containsLetterOrEmoji(name) || /\d/.test(name));
 }
 
 /**
