@@ -1,7 +1,7 @@
 // The files of a worker share its globals, so each file restores them for the next.
 afterAll(() => {
-  vi.useRealTimers();
   vi.restoreAllMocks();
+  vi.useRealTimers();
   vi.unstubAllEnvs();
   vi.unstubAllGlobals();
 });

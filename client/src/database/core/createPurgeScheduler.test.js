@@ -3,7 +3,11 @@ import { addItems } from '../items/addItems.js';
 import { deleteItem, listItems } from '../items/items.js';
 import { undoAction } from './undo.js';
 
-afterEach(() => vi.useRealTimers());
+afterEach(() => {
+  // In the other order, restoring a spy on setTimeout would install the fake one again.
+  vi.restoreAllMocks();
+  vi.useRealTimers();
+});
 
 async function createDatabaseWithItems(names) {
   const context = await createDatabaseWithList();
