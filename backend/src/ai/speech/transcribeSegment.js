@@ -4,6 +4,8 @@ import { createSoundSwallowerRecognizer } from './soundSwallower/createSoundSwal
 import { createVoskRecognizer } from './vosk/createVoskRecognizer.js';
 
 const MIN_PAUSE_SECONDS = 0.15;
+/** A short noise is usually decoded as one of these, which mean nothing alone between pauses. */
+const NOISE_WORDS = ['and', 'the'];
 
 let recognizer;
 let previousRecognition = Promise.resolve();
@@ -60,7 +62,8 @@ export async function transcribeSegment(segment, { listType, modelDirectory } = 
   const recognition = previousRecognition.then(() => recognizeSegment(segment, { holdsTasks }));
   previousRecognition = Promise.allSettled([recognition]);
   const phrases = (await recognition).filter(({ text }) => !HESITATION_WORDS.includes(text));
-  // A short noise is usually decoded as an isolated "and", which is redundant between pauses.
-  const texts = splitAtPauses(phrases, segment.pauseTimes).filter((text) => text !== 'and');
+  const texts = splitAtPauses(phrases, segment.pauseTimes).filter(
+    (text) => !NOISE_WORDS.includes(text),
+  );
   return { transcript: joinTranscripts(texts), words: phrases.flatMap(listWords) };
 }

@@ -190,3 +190,9 @@ describe('limits', () => {
     expect(text.replaceAll('…', '')).toBe('z'.repeat(2000));
   });
 });
+
+test('a line of digits is skipped text', () => {
+  const entries = parseText('milk\n0171 555 1234\nbread', { includeSkipped: true });
+
+  expect(entries[1]).toMatchObject({ name: '0171 555 1234', isSkipped: true });
+});
