@@ -2,6 +2,7 @@ import {
   adaptPriceToUnit,
   amountMinorSchema,
   CATEGORY_IDS,
+  deriveRecordId,
   FALLBACK_CATEGORY_ID,
   getProductKey,
   isSameStore,
@@ -49,13 +50,14 @@ export async function getStorePriceChanges(reader, { list, row }, { store, ...ot
 }
 
 /**
- * A row that is renamed to another product no longer puts an item back, so it must never count as
- * a repetition of one that does. Returns the changes for its combined record, or null.
+ * Records of one origin and product count once, so a rename could hide a row that showed apart.
+ * The records of a row that becomes another product therefore get origins derived from `rowId`.
  */
-export function getOriginChanges({ row, records }, { name = row.name }) {
-  const hasOrigin = records.some(({ replacesId }) => replacesId !== null);
-  const isOtherProduct = getProductKey(name) !== row.normalizedName;
-  return hasOrigin && isOtherProduct && row.repeat === null ? { replacesId: null } : null;
+export function getOriginChanges(record, { name = record.name }, rowId) {
+  const isOtherProduct = getProductKey(name) !== record.normalizedName;
+  return isOtherProduct && record.replacesId !== null && record.repeat === null
+    ? { replacesId: deriveRecordId(record.replacesId, rowId) }
+    : {};
 }
 
 /** Only a person picks a custom category, and that may have been another member of the list. */

@@ -40,7 +40,10 @@ export async function getItem(database, itemId) {
 }
 
 async function updateItemRecords(transaction, records, changes) {
-  const updates = records.map((record) => ({ record, changes }));
+  const updates = records.map((record) => ({
+    record,
+    changes: { ...changes, ...getOriginChanges(record, changes, records.at(-1).id) },
+  }));
   const changedRecords = await updateRecords(transaction, 'item', updates);
   const changedIds = changedRecords.map(({ id }) => id);
   await updatePurchasesOfItems(transaction, changedIds);
@@ -69,10 +72,9 @@ export async function editItem(transaction, itemId, input) {
   const isAmountChanged = amount.quantity !== row.quantity || amount.unit !== row.unit;
   const isWholeAmountPriced =
     'priceBasis' in priceChanges && hasWholeAmountPrice({ ...amount, ...priceChanges });
-  const originChanges = getOriginChanges(group, changes);
-  const isCombined = isAmountChanged || isWholeAmountPriced || originChanges !== null;
+  const isCombined = isAmountChanged || isWholeAmountPriced;
   const records = isCombined ? [await combineItemGroup(transaction, group)] : group.records;
-  const values = isCombined ? { ...fields, ...amount, ...originChanges } : fields;
+  const values = isCombined ? { ...fields, ...amount } : fields;
   await markUnsentEdits(transaction, await updateItemRecords(transaction, records, values));
   return (await requireItemGroup(transaction, row.id)).row;
 }
