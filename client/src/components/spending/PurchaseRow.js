@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SIZES, SPACING } from '../../constants/theme.js';
 import { useFormatters } from '../../hooks/common/useFormatters.js';
+import { useIsTextLarge } from '../../hooks/common/useIsTextLarge.js';
 import { RowIconButton } from '../common/controls/RowIconButton.js';
 import { Touchable } from '../common/controls/Touchable.js';
 import { Text } from '../common/Text.js';
@@ -11,6 +12,7 @@ import { Text } from '../common/Text.js';
 export function PurchaseRow({ purchase, origin, onEdit, onDelete }) {
   const { t } = useTranslation('spending');
   const { formatMoney, formatPricedAmount } = useFormatters(purchase.currency);
+  const isTextLarge = useIsTextLarge();
   const totalMinor = calculateLineTotal(purchase);
   const hasAmount = purchase.quantity !== 1 || purchase.unit !== null;
   const details = [hasAmount && formatPricedAmount(purchase), origin].filter(Boolean).join(' · ');
@@ -22,7 +24,7 @@ export function PurchaseRow({ purchase, origin, onEdit, onDelete }) {
   return (
     <View style={styles.row}>
       <Touchable aria-label={label} onPress={onEdit} style={styles.body}>
-        <View style={styles.text}>
+        <View style={isTextLarge ? styles.fullWidthText : styles.text}>
           <Text>{formatItemName(purchase.name)}</Text>
           {details !== '' && (
             <Text variant="caption" color="textSecondary">
@@ -67,4 +69,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   text: { flexGrow: 1, flexBasis: 140 },
+  fullWidthText: { width: '100%' },
 });
