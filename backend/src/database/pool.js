@@ -27,6 +27,12 @@ const CONNECTION_ERROR_MESSAGE_PREFIXES = [
 
 function ignoreError() {}
 
+async function prepareConnection(client) {
+  // The planner multiplies the cost of a batched query by 10, which must not start JIT compilation.
+  await client.query('SET jit = off');
+  await rotateOutdatedEpoch(client);
+}
+
 /** Each connection checks the sync epoch before it serves a query. */
 export function createPool(databaseUrl) {
   const pool = new pg.Pool({
@@ -36,7 +42,7 @@ export function createPool(databaseUrl) {
     keepAlive: true,
     pipeline: true,
     maxLifetimeSeconds: CONNECTION_LIFETIME_SECONDS,
-    onConnect: rotateOutdatedEpoch,
+    onConnect: prepareConnection,
   });
   // An 'error' event without a listener ends the process. A lost connection needs no handling
   // here: its queries reject, and the pool opens a new one.
@@ -76,10 +82,12 @@ export function withTransaction(pool, callback) {
  * Equivalent to `withTransaction`, with two fewer round trips: BEGIN is sent with the first
  * statement of `callback`, and COMMIT with `lastQuery`. `callback` returns `{ result, lastQuery }`,
  * where `lastQuery` is optional. If that query fails, PostgreSQL turns the COMMIT into a rollback.
+ * With `lockTimeoutMs`, a statement that waits longer for a lock fails.
  */
-export function withPipelinedTransaction(pool, callback) {
+export function withPipelinedTransaction(pool, callback, { lockTimeoutMs } = {}) {
+  const begin = lockTimeoutMs ? `BEGIN; SET LOCAL lock_timeout = ${lockTimeoutMs}` : 'BEGIN';
   return withRollback(pool, async (client) => {
-    const [, { result, lastQuery }] = await Promise.all([client.query('BEGIN'), callback(client)]);
+    const [, { result, lastQuery }] = await Promise.all([client.query(begin), callback(client)]);
     await Promise.all([lastQuery && client.query(lastQuery), client.query('COMMIT')]);
     return result;
   });

@@ -9,11 +9,16 @@ export function getStoredType({ type, isShared }) {
 }
 
 /**
- * Returns the query that stores each of `writes`, `{ record, ownerId, isAsSent }`, under a new
- * version, and makes those versions visible to `memberIds`. The pulls of `writerId` omit those with
- * `isAsSent`. `addedCounts` comes from `createRecordQuota`.
+ * Returns the query that stores `plans`, each `{ writes, memberIds, addedCounts, writerId }`, which
+ * must have no member in common. Each of `writes`, `{ record, ownerId, isAsSent }`, gets a new
+ * version, which becomes visible to `memberIds`. The pulls of `writerId` omit those with `isAsSent`.
+ * `addedCounts` comes from `createRecordQuota`.
  */
-export function createUpsertQuery({ writes, memberIds, addedCounts, writerId }) {
+export function createUpsertQuery(plans) {
+  const writes = plans.flatMap((plan) => plan.writes);
+  const members = plans.flatMap(({ memberIds, addedCounts }) =>
+    memberIds.map((id) => ({ id, addedCounts })),
+  );
   return {
     name: 'upsert-records',
     // JSON.stringify emits no line feed, and splitting on one is faster than escaping an array.
@@ -25,13 +30,13 @@ export function createUpsertQuery({ writes, memberIds, addedCounts, writerId }) 
              )
              SELECT scope_id, type, id, owner_id, record_json,
                version, CASE WHEN starts_with(type, 'shared_') THEN version END,
-               $12, CASE WHEN is_as_sent THEN version END
+               writer_id, CASE WHEN is_as_sent THEN version END
              FROM (
                SELECT *, nextval('sync_versions') AS version
                FROM unnest(
                  $1::uuid[], $2::text[], $3::text[], $4::uuid[], string_to_array($5, E'\\n'),
-                 $11::boolean[]
-               ) AS pushed (scope_id, type, id, owner_id, record_json, is_as_sent)
+                 $11::boolean[], $12::uuid[]
+               ) AS pushed (scope_id, type, id, owner_id, record_json, is_as_sent, writer_id)
              ) AS versioned
              ON CONFLICT (scope_id, type, id)
              DO UPDATE SET record_json = excluded.record_json, version = excluded.version,
@@ -55,13 +60,13 @@ export function createUpsertQuery({ writes, memberIds, addedCounts, writerId }) 
       writes.map(({ record }) => record.id),
       writes.map(({ ownerId }) => ownerId),
       writes.map(({ record }) => JSON.stringify(record)).join('\n'),
-      memberIds,
-      memberIds.map((id) => addedCounts.own.get(id) ?? 0),
-      memberIds.map((id) => addedCounts.guestByOwnerId.get(id) ?? 0),
-      [...addedCounts.guestByScopeId.keys()],
-      [...addedCounts.guestByScopeId.values()],
+      members.map(({ id }) => id),
+      members.map(({ id, addedCounts }) => addedCounts.own.get(id) ?? 0),
+      members.map(({ id, addedCounts }) => addedCounts.guestByOwnerId.get(id) ?? 0),
+      plans.flatMap(({ addedCounts }) => [...addedCounts.guestByScopeId.keys()]),
+      plans.flatMap(({ addedCounts }) => [...addedCounts.guestByScopeId.values()]),
       writes.map(({ isAsSent }) => isAsSent),
-      writerId,
+      plans.flatMap((plan) => plan.writes.map(() => plan.writerId)),
     ],
   };
 }

@@ -24,15 +24,20 @@ export async function lockScopes(client, { accountId, scopeIds, ownScopeIds = []
   return parseLockedScopes(rows[0].locked);
 }
 
-/** Does what `lockScopes` does, and adds `storedRecords`, the stored versions of `records`. */
-export async function lockRecords(client, { accountId, scopeIds, ownScopeIds, records }) {
+/**
+ * Does what `lockScopes` does for all `requests` at once. Each has the options of `lockScopes`, and
+ * `records`. The result also has `storedRecords`, the stored versions of those.
+ */
+export async function lockRecords(client, requests) {
+  const records = requests.flatMap((request) => request.records);
   const { rows } = await client.query({
     name: 'lock-records',
-    text: 'SELECT locked, stored_records FROM lock_records($1, $2, $3, $4, $5, $6)',
+    text: 'SELECT locked, stored_records FROM lock_records($1, $2, $3, $4, $5, $6, $7)',
     values: [
-      accountId,
-      scopeIds,
-      ownScopeIds,
+      requests.map(({ accountId }) => accountId),
+      requests.flatMap(({ scopeIds }) => scopeIds),
+      requests.flatMap(({ ownScopeIds }) => ownScopeIds),
+      requests.flatMap(({ accountId, ownScopeIds }) => ownScopeIds.map(() => accountId)),
       records.map(({ scopeId }) => scopeId),
       records.map(getStoredType),
       records.map(({ id }) => id),

@@ -1,3 +1,5 @@
+import { createBatchedQuery } from '../database/createBatchedQuery.js';
+
 export async function insertSession(client, { tokenHash, accountId }) {
   await client.query('INSERT INTO sessions (token_hash, account_id) VALUES ($1, $2)', [
     tokenHash,
@@ -5,19 +7,32 @@ export async function insertSession(client, { tokenHash, accountId }) {
   ]);
 }
 
-/** Returns `{ id, email, isPro }`, or null when no unexpired session has `tokenHash`. */
-export async function findSessionAccount(client, tokenHash) {
+async function findSessionAccounts(client, tokenHashes) {
   const { rows } = await client.query({
-    name: 'find-session-account',
-    text: `SELECT accounts.id, accounts.email,
-             coalesce(entitlements.expires_at > now(), false) AS "isPro"
-           FROM accounts
-           LEFT JOIN entitlements ON entitlements.account_id = accounts.id
-           WHERE accounts.id = (SELECT use_session($1))`,
-    values: [tokenHash],
+    name: 'find-session-accounts',
+    // The subquery around $1 hides its value from the planner, which then reuses one plan.
+    text: `SELECT (
+             SELECT json_build_object(
+               'id', id,
+               'email', email,
+               'isPro', EXISTS (
+                 SELECT FROM entitlements WHERE account_id = accounts.id AND expires_at > now()
+               )
+             )
+             FROM accounts WHERE id = (SELECT use_session(token_hash))
+           ) AS account
+           FROM unnest((SELECT $1::text[])) WITH ORDINALITY AS request (token_hash, index)
+           ORDER BY index`,
+    values: [tokenHashes],
   });
-  return rows[0] ?? null;
+  return rows.map(({ account }) => account);
 }
+
+/**
+ * Given `client` and `tokenHash`, returns `{ id, email, isPro }`, or null when no unexpired session
+ * has that hash.
+ */
+export const findSessionAccount = createBatchedQuery(findSessionAccounts);
 
 export async function deleteSession(client, tokenHash) {
   await client.query('DELETE FROM sessions WHERE token_hash = $1', [tokenHash]);

@@ -1,4 +1,5 @@
 import { PULL_PAGE_BYTES } from '@tallybag/common';
+import { createBatchedQuery } from '../database/createBatchedQuery.js';
 
 export const CHANGE_CHANNEL = 'account_changes';
 
@@ -56,13 +57,12 @@ const LIST_MEMBERS_COLUMN = `(
 ) AS "listMembers"`;
 
 // One more than the limit, since a candidate that is not in the page shows that another follows.
-// The subqueries around $4 and $5 hide their values from the planner, which then reuses one plan.
-const CANDIDATE_LIMIT_SQL = 'ORDER BY version LIMIT (SELECT $4::integer + 1)';
+const CANDIDATE_LIMIT_SQL = 'ORDER BY version LIMIT request.record_limit + 1';
 
 const CHANGED_RECORDS_SQL = `
   SELECT version, record_json FROM records
   WHERE version > "afterVersion" AND version <= account.version
-    AND (writer_id = (SELECT $5::uuid) AND writer_version = version) IS NOT TRUE`;
+    AND (records.writer_id = request.writer_id AND writer_version = version) IS NOT TRUE`;
 
 // A list's id can equal another account's, so the owner is compared too. IS NOT DISTINCT FROM cannot
 // use an index, which keeps the planner from reading all of the owner's records through theirs.
@@ -77,14 +77,15 @@ const OWN_AND_JOINED_CHANGES_SQL = `
   ) AS joined_changes
   WHERE account_id = "accountId" AND NOT is_paused`;
 
-// octet_length reads only the header of a large value.
-const FIND_SYNC_PAGE_SQL = `
+// The page of one row of `request`. octet_length reads only the header of a large value.
+const PAGE_SQL = `
   WITH account AS MATERIALIZED (
     SELECT ${SYNC_STATE_COLUMNS}, ${LIST_MEMBERS_COLUMN},
-      CASE WHEN $2 = (SELECT epoch::text FROM sync_epoch) AND $3 <= sync_version
-        THEN $3 ELSE 0
+      CASE WHEN request.epoch = (SELECT epoch::text FROM sync_epoch)
+        AND request.version <= sync_version
+        THEN request.version ELSE 0
       END AS "afterVersion"
-    FROM accounts WHERE id = (SELECT use_session($1))
+    FROM accounts WHERE id = (SELECT use_session(request.token_hash))
   )
   SELECT to_json(account) AS state, page.*
   FROM account, LATERAL (
@@ -94,7 +95,7 @@ const FIND_SYNC_PAGE_SQL = `
     FROM (
       SELECT changes.*,
         row_number() OVER running = 1 OR (
-          row_number() OVER running <= (SELECT $4::integer)
+          row_number() OVER running <= request.record_limit
           AND sum(octet_length(record_json)) OVER running <= ${PULL_PAGE_BYTES}
         ) AS is_in_page
       FROM (${OWN_AND_JOINED_CHANGES_SQL}) AS changes
@@ -102,6 +103,16 @@ const FIND_SYNC_PAGE_SQL = `
       ${CANDIDATE_LIMIT_SQL}
     ) AS candidates
   ) AS page`;
+
+// The subqueries hide the parameters' values from the planner, which then reuses one plan.
+const FIND_SYNC_PAGES_SQL = `
+  SELECT result.*
+  FROM unnest(
+    (SELECT $1::text[]), (SELECT $2::text[]), (SELECT $3::bigint[]), (SELECT $4::integer[]),
+    (SELECT $5::uuid[])
+  ) WITH ORDINALITY AS request (token_hash, epoch, version, record_limit, writer_id, index)
+  LEFT JOIN LATERAL (${PAGE_SQL}) AS result ON true
+  ORDER BY request.index`;
 
 /** Reads the sync state in one snapshot. Returns null when no account has `accountId`. */
 export async function findSyncState(client, accountId) {
@@ -113,27 +124,8 @@ export async function findSyncState(client, accountId) {
   return rows[0]?.state ?? null;
 }
 
-/**
- * Reads, in one snapshot, the sync state of the session's account and its first `limit` records
- * after `cursor`, `{ epoch, version }`, within `PULL_PAGE_BYTES`. `state.afterVersion` is the
- * cursor's version, or 0 if this history of the database did not issue it. Omits the records that
- * are stored as `writerId` sent them. Returns null when no session has `tokenHash`.
- */
-export async function findSyncPage(client, { tokenHash, cursor, limit, writerId }) {
-  const { rows } = await client.query({
-    name: 'find-sync-page',
-    text: FIND_SYNC_PAGE_SQL,
-    values: [tokenHash, cursor.epoch, cursor.version, limit, writerId],
-  });
-  if (rows.length === 0) {
-    return null;
-  }
-  const {
-    state,
-    record_lines: recordLines,
-    last_version: lastVersion,
-    has_more: hasMore,
-  } = rows[0];
+function parsePageRow(row) {
+  const { state, record_lines: recordLines, last_version: lastVersion, has_more: hasMore } = row;
   return {
     state,
     recordJsons: recordLines?.split('\n') ?? [],
@@ -141,6 +133,30 @@ export async function findSyncPage(client, { tokenHash, cursor, limit, writerId 
     hasMore,
   };
 }
+
+async function findSyncPages(client, queries) {
+  const { rows } = await client.query({
+    name: 'find-sync-pages',
+    text: FIND_SYNC_PAGES_SQL,
+    values: [
+      queries.map(({ tokenHash }) => tokenHash),
+      queries.map(({ cursor }) => cursor.epoch),
+      queries.map(({ cursor }) => cursor.version),
+      queries.map(({ limit }) => limit),
+      queries.map(({ writerId }) => writerId),
+    ],
+  });
+  return rows.map((row) => (row.state === null ? null : parsePageRow(row)));
+}
+
+/**
+ * Given `client` and `{ tokenHash, cursor, limit, writerId }`, reads in one snapshot the sync state
+ * of the session's account and its first `limit` records after `cursor`, `{ epoch, version }`,
+ * within `PULL_PAGE_BYTES`. `state.afterVersion` is the cursor's version, or 0 if this history of
+ * the database did not issue it. Omits the records that are stored as `writerId` sent them. Returns
+ * null when no session has `tokenHash`.
+ */
+export const findSyncPage = createBatchedQuery(findSyncPages);
 
 /** Makes the versions that this transaction has taken visible to the pulls of `accountIds`. */
 export async function advanceSyncVersions(client, accountIds) {

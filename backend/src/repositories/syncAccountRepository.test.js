@@ -41,3 +41,19 @@ test("a guest's first page reads none of the owner's other records", async () =>
 
   expect(readCount).toBeLessThan(10);
 });
+
+test('each page of a batch has its own session, cursor and limit', async () => {
+  const caller = createSyncCaller(backend, await backend.signInPro());
+  await caller.push(createListRecord(), createListRecord());
+  const [epoch, version] = (await caller.pull()).cursor.split('.');
+  const query = { tokenHash: hashToken(caller.token), cursor: { epoch, version: 0 }, limit: 500 };
+
+  const pages = await Promise.all([
+    findSyncPage(backend.pool, query),
+    findSyncPage(backend.pool, { ...query, tokenHash: hashToken('unknown') }),
+    findSyncPage(backend.pool, { ...query, limit: 1 }),
+    findSyncPage(backend.pool, { ...query, cursor: { epoch, version } }),
+  ]);
+
+  expect(pages.map((page) => page && page.recordJsons.length)).toEqual([2, null, 1, 0]);
+});

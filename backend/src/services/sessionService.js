@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { hash, randomBytes } from 'node:crypto';
 import { ApiError } from '../ApiError.js';
 import { upsertAccount } from '../repositories/accountRepository.js';
 import {
@@ -23,7 +23,7 @@ export function createUnauthorizedError() {
 }
 
 export function hashToken(token) {
-  return createHash('sha256').update(token).digest('hex');
+  return hash('sha256', token, 'hex');
 }
 
 /** Starts a session for a verified `email`. The first session creates the account. */

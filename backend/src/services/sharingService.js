@@ -25,7 +25,7 @@ import {
 import { createUpsertQuery, renewListVersions } from '../repositories/recordRepository.js';
 import { lockScopes } from '../repositories/scopeRepository.js';
 import { advanceSyncVersions, notifyAccounts } from '../repositories/syncAccountRepository.js';
-import { deleteLists } from './sync/pushRecords.js';
+import { deleteLists } from './sync/deleteLists.js';
 import { requireSyncState } from './sync/syncAccess.js';
 
 const NO_ADDED_COUNTS = { own: new Map(), guestByOwnerId: new Map(), guestByScopeId: new Map() };
@@ -172,7 +172,7 @@ export function deleteOwnList(pool, { accountId, listId }) {
     const memberIds = [accountId, ...scope.guestIds];
     const record = createTombstone({ type: 'list', id: listId, scopeId: listId }, Date.now());
     const writes = [{ record, ownerId: accountId }];
-    await client.query(createUpsertQuery({ writes, memberIds, addedCounts: NO_ADDED_COUNTS }));
+    await client.query(createUpsertQuery([{ writes, memberIds, addedCounts: NO_ADDED_COUNTS }]));
     await deleteLists(client, { ownerId: accountId, scopeIds: [listId], memberIds });
     await notifyAccounts(client, memberIds);
   });

@@ -20,7 +20,7 @@ function isStoredAsSent(storedRecord, input) {
   return id === storedRecord.id && areRecordsEqual(storedRecord, { deletedAt, values, timestamps });
 }
 
-function isListDeletion({ type, deletedAt }) {
+export function isListDeletion({ type, deletedAt }) {
   return type === 'list' && deletedAt !== null;
 }
 
