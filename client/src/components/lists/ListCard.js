@@ -5,6 +5,7 @@ import { SPACING } from '../../constants/theme.js';
 import { useColors } from '../../hooks/common/useColors.js';
 import { useIsTextLarge } from '../../hooks/common/useIsTextLarge.js';
 import { useCardProgress } from '../../hooks/lists/useCardProgress.js';
+import { usePrefetchList } from '../../hooks/lists/useListPrefetch.js';
 import { useListMembers } from '../../hooks/sharing/useListMembers.js';
 import { useMembersLabel } from '../../hooks/sharing/useMembersLabel.js';
 import { useNewItemCount } from '../../hooks/sharing/useNewItems.js';
@@ -34,6 +35,7 @@ export const ListCard = memo(function ListCard({ list, isSelected, onOpen, onRem
   const hasSharedBadge = useSharedList(list.id)?.isPaused || members.length === 0;
   const membersLabel = useMembersLabel(list.id);
   const dueBadge = useDueBadge(list.id);
+  const prefetchList = usePrefetchList();
   const counts = t('card.counts', { count: list.itemCount, openCount: list.openCount });
   const newLabel = newItemCount > 0 && t('card.new', { count: newItemCount });
   const labelParts = [
@@ -58,6 +60,8 @@ export const ListCard = memo(function ListCard({ list, isSelected, onOpen, onRem
         accessibilityActions={[{ name: 'remove', label: removeLabel }]}
         onAccessibilityAction={removeList}
         onKeyDown={(event) => event.key === 'Delete' && removeList()}
+        // A tap lasts about 100 ms, in which the list can be read.
+        onPressIn={() => prefetchList(list.id)}
         onPress={() => onOpen(list.id)}
         onLongPress={removeList}
       >

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { findControl, pressControl, renderApp } from '../../../test/renderApp.js';
 import { addItem } from '../../database/items/addItems.js';
 import * as itemsModule from '../../database/items/items.js';
@@ -21,6 +21,16 @@ test('a prefetched list opens without another read of its items', async () => {
   await pressControl('Groceries');
 
   expect(await findControl('Butter', 'checkbox')).toBeOnTheScreen();
+});
+
+test('a list below the first three is read as soon as it is touched', async () => {
+  const readSpy = jest.spyOn(itemsModule, 'listItems');
+  const lists = ['Groceries', 'Hardware', 'Pharmacy', 'Garden'].map((name) => ({ name }));
+  const app = await renderApp({ lists, isPro: true });
+
+  fireEvent(await findControl('Garden'), 'pressIn');
+
+  expect(readSpy).toHaveBeenCalledWith(app.database, app.lists[3].id);
 });
 
 test('a list that changed after its prefetch does not open with the outdated rows', async () => {
