@@ -1,11 +1,12 @@
 import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs';
 import { BlurView } from 'expo-blur';
-import { useContext } from 'react';
+import { memo, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { SHADOWS, SIZES, SPACING } from '../constants/theme.js';
 import { useSheet } from '../hooks/common/sheets/useSheet.js';
+import { useColors } from '../hooks/common/useColors.js';
 import { Icon } from '../components/common/Icon.js';
 import { IconButton } from '../components/common/controls/IconButton.js';
 import { Text } from '../components/common/Text.js';
@@ -21,20 +22,16 @@ const TAB_ICONS = {
   Settings: 'settings',
 };
 
-/** Not Paper's BottomNavigation, which has no position for the centre button. */
+/**
+ * Renders at every navigation, so its parts are memoized.
+ * Not Paper's BottomNavigation, which has no position for the centre button.
+ */
 export function TabBar({ state, navigation, insets }) {
-  const { t } = useTranslation();
-  const { colors, dark } = useTheme();
+  const colors = useColors();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
-  const createSheet = useSheet();
 
   const tabs = state.routes.map(({ key, name }, index) => (
-    <Tab
-      key={key}
-      name={name}
-      isSelected={index === state.index}
-      onPress={() => navigation.navigate(name)}
-    />
+    <Tab key={key} name={name} isSelected={index === state.index} onSelect={navigation.navigate} />
   ));
   const centerIndex = tabs.length / 2;
 
@@ -47,28 +44,45 @@ export function TabBar({ state, navigation, insets }) {
         { borderColor: colors.divider, paddingBottom: Math.max(insets.bottom, SPACING.sm) },
       ]}
     >
-      <BlurView intensity={80} tint={dark ? 'dark' : 'light'} style={StyleSheet.absoluteFill} />
-      <View style={[StyleSheet.absoluteFill, styles.tint, { backgroundColor: colors.surface }]} />
+      <BarBackground />
       {tabs.slice(0, centerIndex)}
-      <View style={styles.tab}>
-        <IconButton
-          icon="add"
-          label={t('tabs.create')}
-          color="onPrimary"
-          background="primary"
-          size={56}
-          iconSize={30}
-          onPress={() => createSheet.open()}
-          style={SHADOWS.floating}
-        />
-      </View>
+      <CreateButton />
       {tabs.slice(centerIndex)}
-      <CreateListSheet isOpen={createSheet.isOpen} onClose={createSheet.close} />
     </View>
   );
 }
 
-function Tab({ name, isSelected, onPress }) {
+const BarBackground = memo(function BarBackground() {
+  const { colors, dark } = useTheme();
+  return (
+    <>
+      <BlurView intensity={80} tint={dark ? 'dark' : 'light'} style={StyleSheet.absoluteFill} />
+      <View style={[StyleSheet.absoluteFill, styles.tint, { backgroundColor: colors.surface }]} />
+    </>
+  );
+});
+
+const CreateButton = memo(function CreateButton() {
+  const { t } = useTranslation();
+  const createSheet = useSheet();
+  return (
+    <View style={styles.tab}>
+      <IconButton
+        icon="add"
+        label={t('tabs.create')}
+        color="onPrimary"
+        background="primary"
+        size={56}
+        iconSize={30}
+        onPress={() => createSheet.open()}
+        style={SHADOWS.floating}
+      />
+      <CreateListSheet isOpen={createSheet.isOpen} onClose={createSheet.close} />
+    </View>
+  );
+});
+
+const Tab = memo(function Tab({ name, isSelected, onSelect }) {
   const { t } = useTranslation();
   const label = t(`tabs.${name}`);
   const color = isSelected ? 'primary' : 'textSecondary';
@@ -77,7 +91,7 @@ function Tab({ name, isSelected, onPress }) {
       aria-label={label}
       accessibilityState={{ selected: isSelected }}
       aria-current={isSelected && 'page'}
-      onPress={onPress}
+      onPress={() => onSelect(name)}
       style={styles.tab}
     >
       <Icon
@@ -90,7 +104,7 @@ function Tab({ name, isSelected, onPress }) {
       </Text>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: {

@@ -1,33 +1,37 @@
 import { formatItemName } from '@tallybag/common';
-import { useTranslation } from 'react-i18next';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
-import { useIntervalDescription } from '../../hooks/restock/useRestock.js';
 import { RowIconButton } from '../common/controls/RowIconButton.js';
 import { Row } from '../common/controls/Row.js';
 
-export function RestockRow({ suggestion, emoji, onOpen, onAdd }) {
-  const { t } = useTranslation('restock');
-  const describeInterval = useIntervalDescription();
+export const RestockRow = memo(function RestockRow({
+  suggestion,
+  emoji,
+  subtitle,
+  addLabel,
+  onOpen,
+  onAdd,
+}) {
   return (
     <View style={styles.row}>
       <Row
         emoji={emoji}
         title={formatItemName(suggestion.name)}
-        subtitle={describeInterval(suggestion)}
-        onPress={onOpen}
+        subtitle={subtitle}
+        onPress={() => onOpen(suggestion)}
         style={styles.details}
       />
       <RowIconButton
         icon="add-circle"
-        label={t('addItem', { name: suggestion.name })}
+        label={addLabel}
         color="primary"
         iconSize={30}
-        onPress={onAdd}
+        onPress={() => onAdd(suggestion)}
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.md },

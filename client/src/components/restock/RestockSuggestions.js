@@ -2,9 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
 import { useItemEmoji } from '../../hooks/items/useItemEmoji.js';
-import { useRestockActions } from '../../hooks/restock/useRestock.js';
+import { useIntervalDescription, useRestockActions } from '../../hooks/restock/useRestock.js';
 import { useRestockListCreation } from '../../hooks/restock/useRestockListCreation.js';
 import { useSheet } from '../../hooks/common/sheets/useSheet.js';
+import { useStableCallback } from '../../hooks/common/useStableCallback.js';
 import { absorbSecondTap } from '../../store/useDoubleTapStore.js';
 import { SectionHeading } from '../common/layout/SectionHeading.js';
 import { Text } from '../common/Text.js';
@@ -19,6 +20,7 @@ export function RestockSuggestions({ sections, list }) {
   const { addSuggestions, dismissSuggestion } = useRestockActions();
   const addToNewList = useRestockListCreation();
   const getEmoji = useItemEmoji();
+  const describeInterval = useIntervalDescription();
   const itemSheet = useSheet();
   const [firstSection] = sections;
 
@@ -31,6 +33,8 @@ export function RestockSuggestions({ sections, list }) {
       addToNewList(suggestions);
     }
   }
+
+  const addSuggestion = useStableCallback((suggestion) => addSuggestionsToList([suggestion]));
 
   function getAddLabel(count) {
     return list ? t('addAll', { count, listName: list.name }) : t('addToNewList', { count });
@@ -59,8 +63,10 @@ export function RestockSuggestions({ sections, list }) {
           <RestockRow
             suggestion={suggestion}
             emoji={getEmoji(suggestion)}
-            onOpen={() => itemSheet.open(suggestion)}
-            onAdd={() => addSuggestionsToList([suggestion])}
+            subtitle={describeInterval(suggestion)}
+            addLabel={t('addItem', { name: suggestion.name })}
+            onOpen={itemSheet.open}
+            onAdd={addSuggestion}
           />
         )}
       />
@@ -71,7 +77,7 @@ export function RestockSuggestions({ sections, list }) {
           addLabel={getAddLabel(1)}
           isOpen={itemSheet.isOpen}
           onClose={itemSheet.close}
-          onAdd={() => addSuggestionsToList([itemSheet.value])}
+          onAdd={() => addSuggestion(itemSheet.value)}
           onDismiss={() => dismissSuggestion(itemSheet.value)}
         />
       )}

@@ -25,8 +25,8 @@ export function PurchaseList({ describeOrigin, ...listProps }) {
           <PurchaseRow
             purchase={purchase}
             origin={describeOrigin(purchase)}
-            onEdit={() => editorSheet.open(purchase)}
-            onDelete={() => deleteSheet.open(purchase)}
+            onEdit={editorSheet.open}
+            onDelete={deleteSheet.open}
           />
         )}
       />

@@ -1,4 +1,5 @@
 import { calculateLineTotal, formatItemName } from '@tallybag/common';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SIZES, SPACING } from '../../constants/theme.js';
@@ -9,7 +10,7 @@ import { Touchable } from '../common/controls/Touchable.js';
 import { Text } from '../common/Text.js';
 
 /** `origin` names the purchase's list and buyer, and may be empty. */
-export function PurchaseRow({ purchase, origin, onEdit, onDelete }) {
+export const PurchaseRow = memo(function PurchaseRow({ purchase, origin, onEdit, onDelete }) {
   const { t } = useTranslation('spending');
   const { formatMoney, formatPricedAmount } = useFormatters(purchase.currency);
   const isTextLarge = useIsTextLarge();
@@ -23,7 +24,7 @@ export function PurchaseRow({ purchase, origin, onEdit, onDelete }) {
 
   return (
     <View style={styles.row}>
-      <Touchable aria-label={label} onPress={onEdit} style={styles.body}>
+      <Touchable aria-label={label} onPress={() => onEdit(purchase)} style={styles.body}>
         <View style={isTextLarge ? styles.fullWidthText : styles.text}>
           <Text>{formatItemName(purchase.name)}</Text>
           {details !== '' && (
@@ -45,11 +46,11 @@ export function PurchaseRow({ purchase, origin, onEdit, onDelete }) {
         label={t('deleteLabel', { name: purchase.name })}
         color="textSecondary"
         iconSize={18}
-        onPress={onDelete}
+        onPress={() => onDelete(purchase)}
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
@@ -13,11 +12,8 @@ import { MonthBreakdown } from './MonthBreakdown.js';
 import { PurchaseList } from './PurchaseList.js';
 import { SpendingHero } from './SpendingHero.js';
 
-/**
- * One month: the chart, the breakdown, and the purchases outside a trip by day.
- * Memoized, because `useSpending` renders at each change of focus.
- */
-export const SpendingReport = memo(function SpendingReport({ report, actions }) {
+/** One month: the chart, the breakdown, and the purchases outside a trip by day. */
+export function SpendingReport({ report, actions }) {
   const { t } = useTranslation('spending');
   const { currency, currencyCodes, month, summary, listsById, accountId } = report;
   const { formatMoney } = useFormatters(currency);
@@ -74,7 +70,7 @@ export const SpendingReport = memo(function SpendingReport({ report, actions }) 
       describeOrigin={describeOrigin}
     />
   );
-});
+}
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.md },

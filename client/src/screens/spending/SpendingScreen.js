@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/controls/Button.js';
 import { SegmentedControl } from '../../components/common/controls/SegmentedControl.js';
@@ -9,8 +10,19 @@ import { SpendingReport } from '../../components/spending/SpendingReport.js';
 import { useSpending } from '../../hooks/spending/useSpending.js';
 
 export function SpendingScreen({ navigation }) {
+  return <SpendingContent navigation={navigation} {...useSpending()} />;
+}
+
+/** Memoized, because `useSpending` renders at each change of focus. */
+const SpendingContent = memo(function SpendingContent({
+  navigation,
+  report,
+  actions,
+  isOwnOnly,
+  hasBuyerChoice,
+  setIsOwnOnly,
+}) {
   const { t } = useTranslation('spending');
-  const { report, actions, isOwnOnly, hasBuyerChoice, setIsOwnOnly } = useSpending();
   const header = (
     <TabHeader title={t('title')}>
       {hasBuyerChoice && (
@@ -57,4 +69,4 @@ export function SpendingScreen({ navigation }) {
       <SpendingReport report={report} actions={actions} />
     </Screen>
   );
-}
+});

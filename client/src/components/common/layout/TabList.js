@@ -1,11 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { Platform } from 'react-native';
 
 // The first layout renders and measures rows in passes of this size, by default 2.
 const OVERRIDE_PROPS = { initialDrawBatchSize: 6 };
-// FlashList's own defaults, which it does not restore once the prop has been set.
-const DRAW_DISTANCE = Platform.OS === 'web' ? 500 : 250;
+// FlashList's default on a phone, which it does not restore once the prop has been set.
+const DRAW_DISTANCE = 250;
 
 /**
  * The FlashList of a tab. Its first frame has only the visible rows: under a header that fills the
