@@ -2,16 +2,26 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { renderScreenLayout } from './browserScreens.js';
 import { DeferredScreen } from './DeferredScreen.js';
 import { TabBar } from './TabBar.js';
+import { TabPreloader } from './TabPreloader.js';
 import { HomeScreen } from '../screens/lists/HomeScreen.js';
 
 const Tab = createBottomTabNavigator();
+
+function renderTabBar(props) {
+  return (
+    <>
+      <TabBar {...props} />
+      <TabPreloader navigation={props.navigation} />
+    </>
+  );
+}
 
 export function TabNavigator() {
   return (
     <Tab.Navigator
       screenLayout={renderScreenLayout}
       screenOptions={{ headerShown: false }}
-      tabBar={(props) => <TabBar {...props} />}
+      tabBar={renderTabBar}
     >
       <Tab.Screen name="Lists" component={HomeScreen} />
       <Tab.Screen name="Restock" component={DeferredScreen} />

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../../constants/theme.js';
+import { useRowLimit } from '../../../hooks/common/useRowLimit.js';
 import { GroupedRow } from './GroupedRow.js';
 import { TabList } from './TabList.js';
 
@@ -25,6 +26,8 @@ export function SectionedList({
   renderHeading,
   renderValue,
 }) {
+  const rowLimit = useRowLimit();
+
   function renderRow({ item: row }) {
     if (row.type === 'heading') {
       return <View style={styles.heading}>{renderHeading(row.section)}</View>;
@@ -38,7 +41,7 @@ export function SectionedList({
 
   return (
     <TabList
-      data={flattenSections(sections, getValueKey)}
+      data={flattenSections(sections, getValueKey).slice(0, rowLimit)}
       renderItem={renderRow}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
