@@ -19,6 +19,7 @@ const SPACED_THOUSANDS = /(?<![\d.,/])([1-9]\d{0,2}) (\d{3})(?!\d)/g;
 function normalizeNumbers(text, options) {
   const plainText = text
     .replace(RAISED_FRACTION, (match, top, bottom) => ` ${top}/${bottom}`.normalize('NFKC'))
+    .replace(/[０-９．＄￥]+/g, (digits) => digits.normalize('NFKC'))
     .replace(INNER_EURO_SIGN, '$1,$2€')
     .replace(WHOLE_PRICE_MARK, '.00')
     .trim();

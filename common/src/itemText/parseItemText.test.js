@@ -17,6 +17,13 @@ test.each([
   ['flour, 500g', 'flour', 500, 'g'],
   ['3¼ cups oats', 'oats', 3.25, 'cup'],
   ['1 1/2 lbs of Ground Beef', 'Ground Beef', 1.5, 'lb'],
+  ['bananas qty 6', 'bananas', 6, null],
+  ['apples ~6', 'apples', 6, null],
+  ['dozen eggs', 'eggs', 12, null],
+  ['beef (about 2 lbs)', 'beef', 2, 'lb'],
+  ['2 litros de leche', 'leche', 2, 'l'],
+  ['3 Stk Paprika', 'Paprika', 3, 'piece'],
+  ['牛乳 2本', '牛乳', 2, 'piece'],
   ['4-6 plums', 'plums', 6, null],
   ['4 x 330 ml lemonade', 'lemonade', 4, '330 ml'],
   ['lemonade 4x330ml', 'lemonade', 4, '330 ml'],
@@ -51,6 +58,9 @@ test.each([
   '80/20 ground beef',
   '00 flour',
   '7 Up',
+  '5 spice',
+  '7 layer dip',
+  '13 gallon trash bags',
   'WD-40',
   'diapers size 4',
   'iPhone 15',
@@ -83,6 +93,7 @@ test.each([
   'milk 2 $1.20',
   'milk x2 1,20 $',
   '2 milk 1.20',
+  '2 milk １．２０',
   '$1.20 2 milk',
   '2 milk ($1.20)',
   'two milk at a dollar twenty each',
@@ -170,6 +181,14 @@ test.each(['0.5 kg pears $2.99/kg', '0.5 kg pears @2.99', '500 g pears 2.99 per 
     });
   },
 );
+
+test('a price per 100 g is stored per kg', () => {
+  expect(parseItemText('salmon 250g $3.20/100g', OPTIONS)).toMatchObject({
+    quantity: 0.25,
+    unit: 'kg',
+    unitPriceMinor: 3200,
+  });
+});
 
 test('a price per kg is not applied to a count', () => {
   expect(parseItemText('3 apples $2/kg', OPTIONS)).toMatchObject({

@@ -13,6 +13,7 @@ const DECIMAL = /[.,]?\p{Nd}+(?:[.,'’٫．]\p{Nd}+)*/u;
 const NUMBER = new RegExp(`^(?:${MIXED_NUMBER.source}|${FRACTION.source}|${DECIMAL.source})`, 'u');
 const RANGE_SEPARATOR = /^(?: ?[-–—~] ?|-? (?:to|or) )/i;
 const MULTIPLIER = /^ ?(?:[×*]|x(?![\p{L}-])) ?/iu;
+const COUNT_PREFIX = /^ ?(?:[×*~]|x|qty:?) ?/i;
 const UNIT_WORDS = /^ ?(\p{L}+\.?)( ?\p{L}+\.?)?/u;
 /** Recipes abbreviate the spoons by case alone. "2 T shirts" has no unit. */
 const SPOON_LETTER = /^ ?(t)\.?(?= (?!shirt|bone))/i;
@@ -72,7 +73,7 @@ function readPackSize(text, options) {
  * `unit` is a pack size or null. The caller reads any other unit from `rest`.
  */
 export function readCount(text, options) {
-  const prefix = MULTIPLIER.exec(text)?.[0] ?? '';
+  const prefix = COUNT_PREFIX.exec(text)?.[0] ?? '';
   const number = readQuantity(text.slice(prefix.length), options);
   if (!number) {
     return null;

@@ -18,12 +18,12 @@ export const LABEL_WORDS = createWordSet(`
   page room aisle gate wd usb hdmi heinz formula b d
 `);
 /** A number after one of these words belongs to a remark: "cut into 4 pieces". */
-const LINK_WORDS = createWordSet('of for at to by in into under and or x ×');
+const LINK_WORDS = createWordSet('of for at to by in into under before after and or x ×');
 
 /** Returns `{ quantity, unit, isPlainNumber }` when all of `text` is an amount, else null. */
 export function parseAmount(text, options) {
-  const amountText = convertSpokenNumber(text.replace(/^\((.*)\)$/, '$1'), options);
-  const count = readCount(amountText, options);
+  const amountText = text.replace(/^\((?:about |approx\.? )?(.*)\)$/, '$1');
+  const count = readCount(convertSpokenNumber(amountText, options), options);
   if (!count || !isValidQuantity(count.quantity)) {
     return null;
   }

@@ -4,7 +4,7 @@ import { addQuantities, formatQuantity } from '../money/quantities.js';
 import { MEASURE_ADJECTIVES, SIZE_WORDS } from './descriptionWords.js';
 import { containsLetterOrEmoji, createWordSet, normalizeWord } from './matchWords.js';
 import { isValidQuantity, readCount, readQuantity, readUnit } from './readAmount.js';
-import { convertSpokenNumber, readSpokenFraction } from './readSpokenNumber.js';
+import { convertSpokenNumber, ONES_WORDS, readSpokenFraction } from './readSpokenNumber.js';
 import { findUnit, getUnitRatio } from './units.js';
 
 const MAX_QUALIFIER_COUNT = 6;
@@ -12,14 +12,18 @@ const BRACKETS = /^ ?[([](?:[^()[\]]|\([^()]*\)){0,80}[)\]]/;
 const ADJECTIVE = [...SIZE_WORDS, ...MEASURE_ADJECTIVES].join('|');
 const UNIT_QUALIFIER = new RegExp(`${BRACKETS.source}|^ ?(?:${ADJECTIVE})[.,]?(?= )`, 'i');
 const LENGTH_UNIT = /^[ -]?(?:inch(?:es)?|in\b\.?|cm|mm|["”])(?:[ -](?:thick|long|wide))?/i;
+/** The measure in "13 gallon trash bags" is the size of one bag. */
+const VESSEL = /^ (?!of )(?:\S+ ){1,2}(?:bags?|bottles?|bins?|tank|pot)$/i;
 const MEASURE_SEPARATOR = /^ ?(?:[/|+–-]|or |plus |and ) ?/i;
 const NAME_PREFIX = /^[ ,:–—-]*(?:more )?(?:of |de |di )?(?:an? |the )?/i;
 
-/** A number before one of these words describes the product: "9 volt battery". */
-const ATTRIBUTE_WORDS = createWordSet(`
-  percent v volt w watt amp mah gb tb mm cm in inch ft foot ply pack pk count ct grain spice seed
-  cheese bean berry way day hour minute year person man tier speed gauge grit island piece
+/** A number before one of these words is the size of the product: "9 volt battery". */
+const SIZE_UNITS = createWordSet(`
+  percent v volt w watt amp mah gb tb mm cm in inch ft foot ply pack pk count ct gauge grit calorie
 `);
+/** Before another word, these also make a number a part of the name: "7 grain bread". */
+const ATTRIBUTE_WORD =
+  /^(?:grain|spice|seed|cheese|bean|berry|layer|way|day|hour|minute|year|season|person|man|tier|speed|island|piece)$/;
 /** A year, a percentage or a brand. */
 const NUMBERED_NAME =
   /^\d+ %|^(?:20[1-9]\d|19[5-9]\d|409|7 up|3 musketeers|9 lives|5 gum|5 guys|4 loko)\b/i;
@@ -113,10 +117,17 @@ function readUnitAmount(count, options) {
   return amount;
 }
 
-function isAttributeNumber(text, count) {
-  const [firstWord, nextWord] = count.rest.trim().toLowerCase().split(' ', 2);
-  const isAttribute = ATTRIBUTE_WORDS.has(firstWord) && nextWord && !findCatalogEntry(count.rest);
-  return isAttribute || NUMBERED_NAME.test(text);
+/** Returns whether `text` is only the size of a product: "12 pack", "9V". */
+export function isSizeText(text) {
+  return SIZE_UNITS.has(/^\d+[ -]?(\p{L}+)$/u.exec(text)?.[1].toLowerCase());
+}
+
+function isAttributeNumber(text, { quantity, rest }) {
+  const [word, nextWord] = rest.trim().toLowerCase().split(' ', 2);
+  const isAttribute = (SIZE_UNITS.has(word) || ATTRIBUTE_WORD.test(word)) && nextWord;
+  // The catalog spells "5 spice" as "five spice".
+  const isCatalogName = findCatalogEntry(ONES_WORDS[quantity] + rest);
+  return (isAttribute && !findCatalogEntry(rest)) || isCatalogName || NUMBERED_NAME.test(text);
 }
 
 function readPlainCount(text, count, options) {
@@ -134,9 +145,11 @@ function readPlainCount(text, count, options) {
 export function splitLeadingAmount(text, options) {
   const digitText = convertSpokenNumber(text, options);
   const count = readCount(digitText, options);
-  const isLength = count !== null && LENGTH_UNIT.test(count.rest);
+  const { unit, rest: nameText } = readUnit(count?.rest ?? '') ?? {};
+  const isCapacity = unit?.isMeasure && VESSEL.test(nameText) && !isFood(nameText);
+  const isSize = isCapacity || LENGTH_UNIT.test(count?.rest ?? '');
   const amount =
-    count && !isLength
+    count && !isSize
       ? (readUnitAmount(count, options) ?? readPlainCount(digitText, count, options))
       : readUnitAmount({ quantity: null, unit: null, rest: digitText }, options);
   const { rest = '', ...fields } = amount ?? {};

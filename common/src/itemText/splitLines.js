@@ -9,7 +9,7 @@ const LINE_END = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 const IGNORED_CHARACTERS = /(?!\t)[\p{Cc}\u00ad\u200b\u2060\ufeff\u200e\u200f\u202a-\u202e]/gu;
 /** "milk ✓" and "~milk~". */
 const TICK_OR_STRIKE = /^(.+?) ?[✓✔✅]\ufe0f?$|^~~?([^~]+)~~?$/u;
-const LABELED_TEXT = /^(?!\p{N})([^:,(]{1,60}):(?: (.+))?$/u;
+const LABELED_TEXT = /^(?!\p{N}(?! things))([^:,(]{1,60}):(?: (.+))?$/u;
 
 /** The first pattern that matches gives the marker of a line. */
 const MARKER_PATTERNS = [
@@ -20,7 +20,7 @@ const MARKER_PATTERNS = [
   ],
   ['bullet', /^(?:[-–—+*>]{1,2} |[-–*](?=[\p{L}\p{N}[])(?!.*\*$)|[+>](?=\p{L}))/u],
   // An emoji would hide the amount after it.
-  ['bullet', /^\p{So}\ufe0f? ?(?=\p{N})/u],
+  ['bullet', /^(?!©)\p{So}\ufe0f? ?(?=\p{N})/u],
   ['number', /^(?:\(?\d{1,3}\) ?|\d{1,3}[.、](?: |(?=\p{L}))|[a-z][.)] |\d\ufe0f?\u20e3 ?)/iu],
 ];
 

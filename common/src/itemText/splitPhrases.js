@@ -13,7 +13,7 @@ import {
   splitNormalizedWords,
 } from './matchWords.js';
 import { parseAmount } from './splitAmount.js';
-import { splitLeadingAmount } from './splitLeadingAmount.js';
+import { isSizeText, splitLeadingAmount } from './splitLeadingAmount.js';
 import { splitPrice } from './splitPrice.js';
 import { findUnit } from './units.js';
 
@@ -68,7 +68,7 @@ export function readPart(text, options) {
   const amount = splitLeadingAmount(text, options);
   const isAmount = isAmountText(text, options);
   const isNameMissing = isAmount || isModifierText(amount?.name ?? text);
-  const isRemark = isNameMissing || matchPhrase(words, NOTE_PREFIXES) > 0;
+  const isRemark = isNameMissing || isSizeText(text) || matchPhrase(words, NOTE_PREFIXES) > 0;
   const endsWithProduct = !isModifier(words.at(-1)) && findCatalogEntry(words.at(-1) ?? '');
   return { text, words, amount, isAmount, isNameMissing, isRemark, endsWithProduct };
 }

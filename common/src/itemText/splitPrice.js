@@ -18,18 +18,20 @@ const CENTS = /^(?:\d\d?¢|\d\d[cp](?!\p{L}))/u;
 const CONNECTOR =
   /(?:(?:^| |(?<=\())(?:at|for|about|around|costs?|à|je|[-–—~·])|[,:=]|(?<=\d)\/| ?@)(?: ?@)? ?$/i;
 const BASIS_SUFFIX =
-  /^(?:[ /](each|ea\.?|apiece|a piece)| (in total|total|for all|for both)|(?: per | an? | ?\/ ?)(\p{L}+))(?!\p{L})/iu;
+  /^(?:[ /](each|ea\.?|apiece|a piece)| (in total|total|for all|for both)|(?: per | an? | ?\/ ?)(100 ?(?=g|ml))?(\p{L}+))(?!\p{L})/iu;
 /** What can follow a price that has no sign: the end of the text, or a remark. */
 const PRICE_END = /^(?:$|\.$|\)|[,;] | \(| [-–—] | [x×] ?\d)/;
 /** The amount in "$20 gift card" is a face value. */
 const FACE_VALUE_NOUN = /^ (?:\S+ )?(?:gift|voucher|bill|note|coin|credit|top)/i;
 
-/** Reads "each", "total" or "per kg". Returns `{ length, priceBasis, priceUnit }` or null. */
+/** Reads "each", "total" or "per kg". Returns `{ length, priceBasis, priceUnit, scale }` or null. */
 function readBasis(text) {
-  const [match, , total, unitText] = BASIS_SUFFIX.exec(text) ?? [];
-  const priceUnit = findUnit(unitText)?.name ?? null;
-  const isBasis = match && (!unitText || priceUnit);
-  return isBasis ? { length: match.length, priceBasis: total ? 'total' : 'unit', priceUnit } : null;
+  const [match, , total, hundred, unitText] = BASIS_SUFFIX.exec(text) ?? [];
+  const unit = findUnit(unitText)?.name ?? null;
+  // A price per 100 g or 100 ml is stored per kg or l.
+  const [priceUnit, scale] = hundred ? [{ g: 'kg', ml: 'l' }[unit], 10] : [unit, 1];
+  const basis = { length: match?.length, priceBasis: total ? 'total' : 'unit', priceUnit, scale };
+  return match && (!unitText || priceUnit) ? basis : null;
 }
 
 function isSymbol(text, options) {
@@ -37,22 +39,22 @@ function isSymbol(text, options) {
   return isCurrencySymbol(text, options) && !findUnit(text.trim()) && !isWord;
 }
 
-/** Returns `{ start, end, symbol, unitPriceMinor }` for the number at `index` with its symbol. */
+/** Returns `{ start, end, symbol, amountMinor }` for the number at `index` with its symbol. */
 function readMoney(text, { 0: number, index }, options) {
   const cents = CENTS.exec(text.slice(index))?.[0];
   if (cents) {
-    const unitPriceMinor = parseMoney(`0.${number.padStart(2, '0')}`, options);
-    return { start: index, end: index + cents.length, symbol: '¢', unitPriceMinor };
+    const amountMinor = parseMoney(`0.${number.padStart(2, '0')}`, options);
+    return { start: index, end: index + cents.length, symbol: '¢', amountMinor };
   }
   const end = index + number.length;
   const matches = [SYMBOL_BEFORE.exec(text.slice(0, index)), SYMBOL_AFTER.exec(text.slice(end))];
   const [before, after] = matches.map((match) =>
     match && isSymbol(match[0], options) ? match[0] : '',
   );
-  const unitPriceMinor = parseMoney(number, options);
+  const amountMinor = parseMoney(number, options);
   return before
-    ? { start: index - before.length, end, symbol: before, unitPriceMinor }
-    : { start: index, end: end + after.length, symbol: after, unitPriceMinor };
+    ? { start: index - before.length, end, symbol: before, amountMinor }
+    : { start: index, end: end + after.length, symbol: after, amountMinor };
 }
 
 /** A number with no symbol is a price when it has exactly the decimals of the currency. */
@@ -67,8 +69,9 @@ function isUnmarkedPrice(number, textBefore, { currency = 'USD' }) {
 }
 
 function readPrice(text, numberMatch, options) {
-  const { start, end, symbol, unitPriceMinor } = readMoney(text, numberMatch, options);
+  const { start, end, symbol, amountMinor } = readMoney(text, numberMatch, options);
   const basis = readBasis(text.slice(end));
+  const unitPriceMinor = amountMinor && amountMinor * (basis?.scale ?? 1);
   const [before, after] = [text.slice(0, start), text.slice(end + (basis?.length ?? 0))];
   const connector = CONNECTOR.exec(before)?.[0] ?? '';
   const hasAtSign = connector.includes('@');

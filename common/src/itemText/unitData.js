@@ -1,6 +1,7 @@
 /*
- * Each line is one unit: its canonical spelling, its plural, then its other spellings.
- * A symbol such as "kg" is its own plural. Its tags, if any, follow a "|":
+ * A unit is its canonical spelling, its plural, its other spellings and, after a ";", those of other
+ * languages. A symbol such as "kg" is its own plural. A line without a comma lists several units
+ * with regular plurals. The tags of a line follow a "|":
  * - cooking: only recipes use it.
  * - container: it can follow a size, as in "400 g tin".
  * - portion: it measures what a recipe takes from a pack, so a price is for the pack.
@@ -11,8 +12,8 @@
 /** Small measures, whose default price basis is the whole amount. */
 export const SMALL_MEASURES = `
   mg, mg, milligram, milligrams
-  g, g, gr, gm, gms, gram, grams, gramme, grammes, г
-  ml, ml, mls, milliliter, milliliters, millilitre, millilitres, мл
+  g, g, gr, gm, gms, gram, grams, gramme, grammes; gramm, gramos, gramas, grammi, г
+  ml, ml, mls, milliliter, milliliters, millilitre, millilitres; мл
   cl, cl, centiliter, centiliters, centilitre, centilitres
   dl, dl, deciliter, deciliters, decilitre, decilitres
   oz, oz, ozs, ounce, ounces
@@ -27,72 +28,35 @@ export const SMALL_MEASURES = `
 `;
 
 export const LARGE_MEASURES = `
-  kg, kg, kgs, kilo, kilos, kilogram, kilograms, kilogramme, kilogrammes, кг
+  kg, kg, kgs, kilo, kilos, kilogram, kilograms, kilogramme, kilogrammes; кг
   lb, lb, lbs, pound, pounds
-  l, l, lt, ltr, ltrs, liter, liters, litre, litres, л
+  l, l, lt, ltr, ltrs, liter, liters, litre, litres; litro, litros, litri, л
   pint, pints, pt, pts
   quart, quarts, qt, qts
   gallon, gallons, gal, gals
   m, m, meter, meters, metre, metres
   yard, yards, yd, yds
-  dozen, dozen, dozens, doz
+  dozen, dozen, dozens, doz | standalone
 `;
 
 /** Containers and pieces. These words also occur in names: "can opener", "garlic cloves". */
 export const COUNT_UNITS = `
-  bag, bags | container
-  ball, balls
-  bar, bars | container
-  block, blocks | container
-  bottle, bottles, btl | container
-  box, boxes | container
-  bulb, bulbs | trailing
-  bunch, bunches | standalone
-  bundle, bundles
-  can, cans | container
-  carton, cartons | container
-  case, cases
-  clove, cloves | trailing portion
-  container, containers | container
-  crate, crates
-  cube, cubes | portion
-  drop, drops | standalone portion
-  ear, ears
-  envelope, envelopes | container
-  glass, glasses
-  handful, handfuls | standalone portion
-  head, heads
-  jar, jars | container
-  jug, jugs
-  knob, knobs | standalone portion
+  ball bundle case crate ear glass head jug pair ream roll sheet tray
+  bag bar block box carton container envelope jar pot pouch sachet tin tub tube | container
+  bottle, bottles, btl; flasche, flaschen, bouteille, bouteilles, botella, botellas | container
+  can, cans; dosen, lata, latas | container
   loaf, loaves | container
-  pack, packs, pk, pks | container
+  pack, packs, pk, pks; packung, packungen, paquet, paquets, paquete, paquetes | container
   package, packages, pkg, pkgs | container
   packet, packets, pkt, pkts | container
-  pair, pairs
-  piece, pieces, pc, pcs | container
-  pot, pots | container
-  pouch, pouches | container
-  punnet, punnets | container standalone
-  rasher, rashers | trailing portion
-  ream, reams
-  rib, ribs | trailing portion
-  roll, rolls
-  sachet, sachets | container
-  scoop, scoops | portion
-  sheet, sheets
-  slice, slices | trailing portion
-  splash, splashes | standalone portion
-  sprig, sprigs | standalone trailing portion
-  stalk, stalks | trailing portion
-  stem, stems | portion
-  stick, sticks | trailing
-  strip, strips | portion
-  tin, tins | container
-  tray, trays
-  tub, tubs | container
-  tube, tubes | container
-  wedge, wedges | trailing portion
+  piece, pieces, pc, pcs; stk, stück, stuks, szt, шт, 個, 本 | container
+  punnet | container standalone
+  cube scoop stem strip | portion
+  drop handful knob splash | portion standalone
+  sprig | portion standalone trailing
+  clove rasher rib slice stalk wedge | portion trailing
+  bunch | standalone
+  bulb stick | trailing
 `;
 
 /**

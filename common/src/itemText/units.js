@@ -3,13 +3,13 @@ import { normalizeWhitespace } from '../normalizeName.js';
 import { listPluralForms } from '../plurals.js';
 import { COUNT_UNITS, FREQUENT_UNIT_WORDS, LARGE_MEASURES, SMALL_MEASURES } from './unitData.js';
 
-function parseUnitLine(line, tableTraits) {
-  const [spellingText, tags = ''] = line.trim().split(' | ');
-  const spellings = spellingText.split(', ');
+function parseUnit(spellingText, tags, tableTraits) {
+  const spellings = spellingText.split('; ')[0].split(', ');
   return {
     name: spellings[0],
     plural: spellings[1],
     spellings,
+    allSpellings: spellingText.split(/[,;] /),
     isCookingMeasure: tags.includes('cooking'),
     isContainer: tags.includes('container'),
     isPortion: tags.includes('portion'),
@@ -20,9 +20,14 @@ function parseUnitLine(line, tableTraits) {
 }
 
 function parseUnitTable(table, tableTraits) {
-  const lines = table.trim().split('\n');
-  const units = lines.map((line) => parseUnitLine(line, tableTraits));
-  return units.flatMap((unit) => unit.spellings.map((spelling) => [spelling, unit]));
+  const addPlural = (name) => `${name}, ${name}${/(?:s|x|[cs]h)$/.test(name) ? 'es' : 's'}`;
+  const lines = table.trim().split(/\n */);
+  const units = lines.flatMap((line) => {
+    const [text, tags = ''] = line.split(' | ');
+    const spellingTexts = text.includes(',') ? [text] : text.split(' ').map(addPlural);
+    return spellingTexts.map((spellingText) => parseUnit(spellingText, tags, tableTraits));
+  });
+  return units.flatMap((unit) => unit.allSpellings.map((spelling) => [spelling, unit]));
 }
 
 const UNITS_BY_SPELLING = new Map([
@@ -44,7 +49,7 @@ export function getUnitRatio(unit, otherUnit) {
   return sizes ? sizes.get(unit) / sizes.get(otherUnit) : null;
 }
 
-/** Returns the result of `parseUnitLine` for `spelling`, which may be null, or null. */
+/** Returns the result of `parseUnit` for `spelling`, which may be null, or null. */
 export function findUnit(spelling) {
   return UNITS_BY_SPELLING.get(spelling?.toLowerCase().replaceAll('.', '')) ?? null;
 }

@@ -1,7 +1,6 @@
 import {
   containsLetterOrEmoji,
   getListTraits,
-  getProductKey,
   getSection,
   parseItemLine,
   splitDatedParts,
@@ -19,25 +18,27 @@ import {
   readLineTasks,
 } from './lines/readLineItems.js';
 import { readLines } from './lines/readLines.js';
+import { applyCorrections, applyFollowUps } from './requests/applyFollowUps.js';
 import { readRequest } from './requests/readRequest.js';
 
-const REPLACED_NAME = /^(?:instead of|not) (?:the )?(.+)/i;
+function isTalk(line) {
+  return !line || line.kind === 'other' || /prose|request/.test(line.role);
+}
 
 /** Returns whether the line at `index` is in a chat, is a full sentence or is among talk. */
 function isInMessage(lines, index) {
-  const isTalk = (line) => !line || line.kind === 'other' || /prose|request/.test(line.role);
   const isAmongTalk = isTalk(lines[index - 1]) && isTalk(lines[index + 1]);
   const isSentence = /^\p{Lu}\S*(?: \S+){3,}[.!]$/u.test(lines[index].text);
   return lines[index].isChat || (lines.length > 1 && (isAmongTalk || isSentence));
 }
 
 function readItemLine(line, context, options) {
-  if (line.marker === 'checkbox') {
+  if (line.marker === 'checkbox' || line.isName) {
     return [parseItemLine(line.text, options)];
   }
   return getListTraits(options.listType).hasAmounts
     ? readLineItems(line, context, options)
-    : readLineTasks(line);
+    : readLineTasks(line, context);
 }
 
 /** Returns the items of `line` with the due dates that its text gives. */
@@ -67,7 +68,8 @@ function readLine(lines, index, options) {
     return [createSkippedItem(line.text, line.kind === 'note' ? 'other' : line.kind)];
   }
   const isTranscript = lines.length === 1 && /^\p{Ll}/u.test(line.text);
-  const context = { isTranscript, isInMessage: isInMessage(lines, index) };
+  const isReply = index > 0 && (isTalk(lines[index - 1]) || lines[index - 1].text.endsWith('?'));
+  const context = { isTranscript, isReply, isInMessage: isInMessage(lines, index) };
   // Without `options.now`, the client cannot store a date. An exported line has it in a field.
   const readsDates =
     getListTraits(options.listType).hasDueDates && options.now && !line.text.includes(' · ');
@@ -106,25 +108,8 @@ function readItems(lines, options) {
       items.push({ ...item, skipReason, section, recipeTitle: line.recipeTitle });
     }
   }
-  return items.filter(({ name }) => containsLetterOrEmoji(name) || /\d/.test(name));
-}
-
-/**
- * Applies what a later item says about an earlier one. "Forget the eggs", "make that 12 eggs" and
- * "tofu instead of eggs" decline the eggs. "The eggs went off. Get some" selects them.
- */
-function applyCorrections(items) {
-  const declinedKeys = new Set();
-  for (const [index, item] of [...items.entries()].reverse()) {
-    const key = getProductKey(item.name);
-    const isRequested = item.isMentioned && items[index + 1]?.isReference;
-    item.skipReason = isRequested ? null : item.skipReason || (declinedKeys.has(key) && 'declined');
-    const replacedName = REPLACED_NAME.exec(item.note)?.[1];
-    if (item.skipReason === 'declined' || item.isCorrection || replacedName) {
-      declinedKeys.add(replacedName ? getProductKey(replacedName) : key);
-    }
-  }
-  return items;
+  const hasContent = ({ name }) => containsLetterOrEmoji(name) || /\d/.test(name);
+  return applyCorrections(applyFollowUps(items.filter(hasContent)));
 }
 
 /**
@@ -137,7 +122,7 @@ export function parseText(text, options = {}) {
   const validText = text.toWellFormed();
   const items =
     readExportedList(validText, options) ??
-    applyCorrections(readItems(classifyLines(readLines(validText, options), options), options));
+    readItems(classifyLines(readLines(validText, options), options), options);
   const isIncluded = ({ skipReason }) => options.includeSkipped || !skipReason;
   const entries = items.filter(isIncluded).flatMap((item) => createEntries(item, options));
   return entries.filter(isIncluded);

@@ -1,18 +1,13 @@
-import { findCatalogEntry, isFood, LIMITS, readCount, readUnit } from '@tallybag/common';
+import { isFood, LIMITS, readCount, readUnit } from '@tallybag/common';
 
 import { TITLED_HEADING } from '../lines/getLineRole.js';
-import { isGroupName, namesProduct } from '../lines/lineTraits.js';
+import { isGroupName, isStaple, namesProduct } from '../lines/lineTraits.js';
 import { COOKING_VERBS } from '../words/headingWords.js';
 
 const MAX_ITEM_WORD_COUNT = 8;
-const MIN_STAPLE_POPULARITY = 0.7;
 const METHOD_ROLES = ['methodHeading', 'appendixHeading', 'step'];
 const NOT_A_TITLE = /^\p{N}|^(?:by|for) |: |[,?>›»|]/iu;
 const INLINE_INGREDIENTS = /^[^:]*: (.+,.+)$/;
-
-function hasCookingMeasure({ text }) {
-  return readUnit(readCount(text)?.rest ?? '')?.unit.isCookingMeasure;
-}
 
 function endsIngredients({ kind, role, marker }) {
   const isMethod = METHOD_ROLES.includes(role) && marker !== 'bullet';
@@ -43,6 +38,8 @@ function isRecipe(ingredients, { hasHeading, nextRole }) {
     const isMenu = ingredients.some(({ role }) => role === 'control');
     return nextRole === 'methodHeading' || products.some((line) => !isMenu || hasNumber(line));
   }
+  const hasCookingMeasure = ({ text }) =>
+    readUnit(readCount(text)?.rest ?? '')?.unit.isCookingMeasure;
   const foods = products.filter(({ text }) => isFood(text));
   const measureCount = foods.filter(hasCookingMeasure).length;
   const hasAmounts = measureCount > 0 || foods.filter(hasNumber).length > 1;
@@ -51,9 +48,8 @@ function isRecipe(ingredients, { hasHeading, nextRole }) {
 }
 
 function canBeTitle({ text, role, marker }) {
-  const isStaple = findCatalogEntry(text)?.popularity >= MIN_STAPLE_POPULARITY;
   const isName = !NOT_A_TITLE.test(text) && text.length <= LIMITS.itemNameLength;
-  const isUnmarked = marker ? marker === 'heading' : !isStaple;
+  const isUnmarked = marker ? marker === 'heading' : !isStaple(text);
   return ['heading', 'product', 'text'].includes(role) && isName && isUnmarked;
 }
 

@@ -4,14 +4,12 @@ import { Lexer } from 'marked';
 
 /** The inline lexer takes quadratic time on some input, and a longer line is running text. */
 const MAX_MARKUP_LENGTH = 1000;
-const MARKUP_CHARACTER = /[*_`~<[{\\&]|''/;
+const MARKUP_CHARACTER = /[*_`~<[\\&]/;
 /** Front matter and the comments of Markdown, HTML and Obsidian, which no viewer displays. */
 const HIDDEN_TEXT =
   /^\s*(?:---|\+{3})\n([\w-]+ ?[:=][^]*?)\n(?:---|\+{3})|\[[^\][\n]+\]: ((?:#|<>|https?:).*)|<!--([^]*?)-->|%%([^%]+)%%/g;
 const LINE_BREAK_TAG = /<(?:br|[ou]l|\/p|\/div|\/h\d|\/li)\s*\/?>(?!.*\|)\n?/gi;
 const WIKI_LINK = /\[\[(?:[^[\]|]*\|)?([^[\]|]*)\]\]/g;
-const WIKI_MEASURE = /\{\{convert\|([^|]+)\|([^|}]+)[^}]*\}\}/g;
-const WIKI_FRACTION = /\{\{s?frac\|(?:(\d+)\|)?(\d+)\|(\d+)\}\}/g;
 /** In "milk <the blue one>", the angle brackets are not a tag. */
 const BRACKETED_WORDS = /^<[^=/]+ [^=/]+>$/;
 
@@ -43,11 +41,6 @@ export function removeMarkup(text) {
   if (!MARKUP_CHARACTER.test(text) || text.length > MAX_MARKUP_LENGTH) {
     return text;
   }
-  const markdown = text
-    .replace(WIKI_LINK, '$1')
-    .replace(WIKI_MEASURE, '$1 $2')
-    .replace(WIKI_FRACTION, '$1 $2/$3')
-    .replace(/'{2,3}/g, '');
-  const html = Lexer.lexInline(markdown).map(getTokenText).join('');
+  const html = Lexer.lexInline(text.replace(WIKI_LINK, '$1')).map(getTokenText).join('');
   return normalizeWhitespace(decodeHTMLStrict(html));
 }

@@ -1,6 +1,7 @@
 import {
   containsLetterOrEmoji,
   createPhraseSet,
+  findCatalogEntry,
   findUnit,
   joinNotes,
   LIMITS,
@@ -20,10 +21,10 @@ const CHECKED_CELL = /^(?:true|yes|y|x|1|done|completed|\[x\]|[☑✓✔✅]\ufe
 const TOTAL_ROW_NAME = /^(?:sub|grand )?total:?$/i;
 const COLUMNS = Object.entries({
   name: `item, items, item name, name, product, product name, ingredient, ingredients, description,
-    article, food, task, task name, what, content, title, gear`,
-  quantity: 'quantity, qty, amount, count, how many, number',
-  unit: 'unit, units, measure, uom',
-  price: 'price, unit price, price each, price per unit, cost, unit cost',
+    article, food, task, task name, what, content, title, gear, artikel, produkt, produit, producto`,
+  quantity: 'quantity, qty, amount, count, how many, number, menge, anzahl, quantité, cantidad',
+  unit: 'unit, units, measure, uom, einheit, unité, unidad',
+  price: 'price, unit price, price each, price per unit, cost, unit cost, preis, prix, precio',
   totalPrice: 'total, total price, total cost, line total, subtotal',
   note: 'note, notes, comment, comments, details, brand, size',
   checked: 'done, bought, checked, packed, purchased, completed, got it, status',
@@ -37,13 +38,19 @@ function splitCells(source, delimiter) {
   return cells.map((cell) => removeMarkup(normalizeWhitespace(cell)));
 }
 
+/** Returns the column for `label`, or with `isLoose` also for one of its two words: "Est. cost". */
+function findColumn(label, isLoose) {
+  const words = isLoose && !findCatalogEntry(label) ? label.split(' ').reverse() : [];
+  const findByLabel = (text) => COLUMNS.find(({ headers }) => headers.has(text))?.column;
+  return [label, ...(words.length === 2 ? words : [])].map(findByLabel).find(Boolean);
+}
+
 /** Returns `{ delimiter, columns }` for a row such as "Item, Qty, Price", or null. */
 function readHeader({ source, isBold }) {
   for (const delimiter of DELIMITERS.filter((candidate) => source.includes(candidate))) {
     const labels = splitCells(source, delimiter).map(getLabel);
-    const columns = labels.map(
-      (label) => COLUMNS.find(({ headers }) => headers.has(label))?.column,
-    );
+    const hasNumberColumn = labels.some((label) => /quantity|price/.test(findColumn(label, true)));
+    const columns = labels.map((label) => findColumn(label, hasNumberColumn && !/\d/.test(source)));
     // The header of a Markdown table is underlined, and can have any labels.
     const isMarkdown = isBold && delimiter === '|';
     if (isMarkdown && !columns.includes('name')) {

@@ -6,7 +6,14 @@ import { readRequest } from '../requests/readRequest.js';
 import { startsTask } from '../requests/splitTasks.js';
 import { AISLE_HEADINGS, TITLE_WORDS } from '../words/headingWords.js';
 import { getLineRole } from './getLineRole.js';
-import { getLabel, isGroupName, isSentence, isSmallTalk } from './lineTraits.js';
+import {
+  getLabel,
+  isGroupName,
+  isSentence,
+  isSmallTalk,
+  isStaple,
+  namesProduct,
+} from './lineTraits.js';
 
 const MAX_HEADING_WORD_COUNT = 8;
 const LIST_NAME = /^(?!add|put)[^,]*\b(?:check)?list\W*$/i;
@@ -15,7 +22,8 @@ const OCCASION =
 /** The sender or the status of a message: "Read 9:43 AM". */
 const TIME_ENDING = / [012]?\d:[0-5]\d(?: ?[ap]m)?$/i;
 const SIGN_OFF =
-  /^(?:(?:many )?thank|best|cheers|love|yours).{0,15},$|(?:regards|sincerely|wishes),?$/i;
+  /^(?:(?:(?:many )?thank|best|cheers|love|yours).{0,15},|(?:(?:many )?thanks|thank you|cheers|happy \w+ing)!?)$|(?:regards|sincerely|wishes),?$/i;
+const GREETING = /^(?:h(?:i|ey|ello|iya)|dear|good|morning|thanks?)\b/i;
 const COMPLETED_HEADING = /^\d+ (?:completed|checked) items?$/i;
 /** A day with its dish: "Mon - tacos". With commas it is that day's shopping. */
 const MEAL =
@@ -57,7 +65,8 @@ function isTitle([line, ...otherLines], { listType }) {
 /** Matches the heading of the lines below it: "Dairy", "Mia:", "## Kitchen". */
 function isHeading(line, [previousLine, nextLine], { listType, canBeGroup }) {
   const { text, startsBlock } = line;
-  const hasColon = text.endsWith(':') && !isSentence(text) && line.marker !== 'checkbox';
+  const isRequest = line.role !== 'heading' && namesProduct(text) && isSentence(text);
+  const hasColon = text.endsWith(':') && !isRequest && line.marker !== 'checkbox';
   const isExplicit = hasColon || line.marker === 'heading' || COMPLETED_HEADING.test(text);
   if (isExplicit || !canBeHeading(line)) {
     return isExplicit;
@@ -73,6 +82,23 @@ function isHeading(line, [previousLine, nextLine], { listType, canBeGroup }) {
   const isGroup = isUpperCase || (canBeGroup && (isCapitalized || isGroupName(text)));
   const startsGroup = startsBlock && !nextLine.startsBlock && isGroup && !startsTask(text);
   return AISLE_HEADINGS.has(getLabel(text)) || /^for /i.test(text) || (startsGroup && !isProduct);
+}
+
+/** Matches a name, a job title or an address, `offset` lines below the sign-off of a mail. */
+function isSignature({ text, isChat }, offset) {
+  const name = text.replace(/^\d+ |,.*/g, '');
+  const canBeSender = offset === 1 && name === text && !isStaple(name);
+  const isItem = (findCatalogEntry(name) && !canBeSender) || MEASURE.test(text);
+  const isPlain = !isChat && !/^\p{Ll}/u.test(name) && !startsTask(text);
+  return offset >= 0 && isPlain && !isItem && !/^p\.?s\b|^(?:oh|and|also)\b/i.test(text);
+}
+
+/** Matches a name that reads like talk, between the items of a list: "Love Hearts". */
+function isBrandName({ text, role, isChat }, [previousLine, nextLine]) {
+  const isListed = (line) => line?.kind !== 'other' && /product|text/.test(line?.role);
+  const followsItem = previousLine ? isListed(previousLine) : !GREETING.test(text);
+  const isName = role === 'prose' && !isChat && /^\p{Lu}\S* \p{Lu}\p{Ll}[^,.!?:]*$/u.test(text);
+  return isName && followsItem && isListed(nextLine) && !readRequest(text).intent;
 }
 
 /** Classifies a line that is indented under `parent` as its note, or makes `parent` a heading. */
@@ -108,24 +134,28 @@ export function classifyLines(lines, options) {
   }
   const hasGroups = lines.filter((line) => line.startsBlock && isGroupName(line.text)).length > 1;
   const isPage = lines.filter(({ role }) => role === 'control').length > 1;
-  const isMealPlan =
-    listType === 'shopping' && lines.filter(({ text }) => MEAL.test(text)).length > 2;
-  const signOffIndex = lines.findLastIndex(({ text }) => SIGN_OFF.test(text));
+  const meals = listType === 'shopping' ? lines.filter(({ text }) => MEAL.test(text)) : [];
+  const startsSignature = (line, index) =>
+    SIGN_OFF.test(line.text) && isSignature(lines[index + 1] ?? line, 1);
+  const signOffIndex = lines.findLastIndex(startsSignature);
   let parents = [];
   for (const [index, line] of [...lines.entries()].filter(([, { kind }]) => kind === null)) {
     const { text, role, marker } = line;
-    const isPlainText = !marker && /text|product/.test(role) && !findCatalogEntry(text);
-    const isSignature = signOffIndex > 0 && index >= signOffIndex && !/^\p{Ll}|\d/u.test(text);
+    const isPlainText = !marker && /text|product/.test(role);
+    const isSigned = signOffIndex > 0 && isSignature(line, index - signOffIndex);
     const isStamp = !hasDueDates && role === 'text' && TIME_ENDING.test(text);
     const isPageText = role === 'metadata' || (isPage && /control|ingredientHeading/.test(role));
-    const isItem = marker === 'checkbox' || (listType === 'tasks' && startsTask(text));
-    const isMeal = isMealPlan && MEAL.test(text);
-    const isOther = isPageText || isMeal || (isPlainText && (isSignature || isStamp));
-    line.kind = isOther && !isItem ? 'other' : 'item';
+    const isTask = listType !== 'shopping' && (startsTask(text) || /^\p{Ll}\S* \p{L}/u.test(text));
+    const isMeal = meals.length > 2 && MEAL.test(text);
+    const isOther = isPageText || isMeal || (isPlainText && (isSigned || isStamp));
+    line.kind = isOther && !isTask && marker !== 'checkbox' ? 'other' : 'item';
     parents = parents.filter(({ indent }) => indent < line.indent);
     const context = { listType, canBeGroup: hasGroups || index > 0 };
-    if (lines[index + 1] && isHeading(line, [lines[index - 1], lines[index + 1]], context)) {
+    const neighbors = [lines[index - 1], lines[index + 1]];
+    if (lines[index + 1] && isHeading(line, neighbors, context)) {
       line.kind = 'heading';
+    } else if (listType !== 'tasks' && isBrandName(line, neighbors)) {
+      line.isName = true;
     } else if (parents.length > 0) {
       classifyChild(line, parents.at(-1), options);
     }

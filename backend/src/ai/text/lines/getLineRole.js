@@ -8,11 +8,14 @@ const MAX_LABEL_WORD_COUNT = 8;
 const MIN_PROSE_WORD_COUNT = 7;
 /** "Ingredients for lasagne" and "Lasagne ingredients" also give the title of the recipe. */
 export const TITLED_HEADING =
-  /^ingredients(?: for (?:the |my )?(\D+?)| .*)?:?$|^(?:dry|wet|main|other|(.+?)) ingredients:?$/i;
+  /^(?:ingr[eé]dient(?:e?s|i)|zutaten)(?: for (?:the |my )?(\D+?)| .*)?:?$|^(?:dry|wet|main|other|(.+?)) ingredients:?$/i;
 /** A duration, a rating, an address, the scaling buttons of a recipe, tags or a mail signature. */
 const METADATA =
   /^(?:\d[\d /.,-]{0,8}(?:mins?|minutes|hrs?|hours?|servings|kcal|calories|ratings|reviews|comments)\b[\w ]{0,12}|(?:https?:\/\/|www\.)\S+|(?:[\d/.½]{1,3}x ?){1,5}|[★☆ ]{2}.*|(?:#\w+ ?)+|sent from my .*|get outlook for .*)$/i;
-const PAGE_PHRASE = /©|all rights reserved|^\w+ this(?: recipe| page| post)?$/i;
+/** The addresses, phone numbers, bylines and footers of mails and pages. */
+const CONTACT =
+  /\w@\w[\w-]*\.[a-z]{2}|^(?:(?:tel|phone|mobile|fax|[tmp])[.:]? )?\+?[\d() .-]{10,}$|^\d+ [\w ]+ (?:st|street|rd|road|ave|avenue),.* \d{5}$|©|\b(?:unsubscribe|preferences|privacy policy|all rights reserved|(?:forwarded|original) message|facebook.{1,20}instagram|this e-?mail|from \d+ (?:votes|reviews))\b|^sep=.$/i;
+const PAGE_PHRASE = /[»›].+[»›]|^\w+ this(?: recipe| page| post)?$/i;
 const SHOPPING_VERB = /\b(?:get|buy|grab|pick up|need|out of|low on|forget|have)\b/i;
 const COOKING_TALK = /^you|\b(?:until|into|minutes|bowl|pan|pot|oven|recipe)\b/i;
 
@@ -21,10 +24,9 @@ function hasLabel({ text, marker }, headings) {
 }
 
 function isIngredientHeading(line) {
-  const { text, words, marker } = line;
-  const isTitled = (marker ?? 'heading') === 'heading' && TITLED_HEADING.test(text);
-  const isLabel = isTitled && words.length <= MAX_LABEL_WORD_COUNT && !isSentence(text);
-  return (isLabel && !isStep(line)) || hasLabel(line, headingWords.INGREDIENT_HEADINGS);
+  const isTitled = (line.marker ?? 'heading') === 'heading' && TITLED_HEADING.test(line.text);
+  const isLabel = isTitled && !isSentence(line.text) && !isStep(line);
+  return isLabel || hasLabel(line, headingWords.INGREDIENT_HEADINGS);
 }
 
 function isPageControl({ text, words }) {
@@ -38,7 +40,7 @@ function isMetadata({ text, words }) {
   const isLabel =
     length > (text.includes(':') ? 0 : 1) && getLabel(text).split(' ').length === length;
   const hasNumber = length > 0 && /^(?:\d|about$)/.test(words[length]) && !text.includes('%');
-  return isLabel || hasNumber || METADATA.test(text);
+  return isLabel || hasNumber || METADATA.test(text) || CONTACT.test(text);
 }
 
 /** Matches "Can you also get bread?", but not the step "Get a large bowl". */

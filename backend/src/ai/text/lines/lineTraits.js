@@ -17,9 +17,10 @@ import {
 } from '../words/requestWords.js';
 
 const MIN_SENTENCE_WORD_COUNT = 4;
+const MIN_STAPLE_POPULARITY = 0.7;
 /** A subject with its verb: "dinner was late", "the kids ate all the cereal". */
 const CLAUSE_PATTERN =
-  / (?:is|was|are|were|will be) |^(?:the|my|our) \S+ (?!for|from|with|in|on|of)\S+ (?:all|the|up) |^(?:(?:\S+ )?\w+ed (?:all|the)|thats|its|theres|were) /;
+  / (?:is|was|are|were|will be) |^(?:the|my|our) \S+ (?!for|from|with|in|on|of)\S+ (?:all|the|up) |^(?:(?:\S+ )?(?:\w+ed|ate|drank) (?:all|the)|thats|its|theres|were|what|which|who|how m\w+|making) /;
 /** Faces, hands and hearts, which no list has as items. */
 const REACTION = /^(?:[😀-🙏👍👌❤🥰🤣 ]|\p{Emoji_Modifier}|\ufe0f)+$/u;
 /** A product's name is no item in "Hi Olive," and "thanks for the flowers". */
@@ -52,6 +53,10 @@ export function namesProduct(text) {
 
 export function isTask(text) {
   return findCategoryMatch(text)?.categoryId === 'tasks';
+}
+
+export function isStaple(text) {
+  return findCatalogEntry(text)?.popularity >= MIN_STAPLE_POPULARITY;
 }
 
 /** Returns whether `text` names an aisle, a meal or a part of a recipe. */

@@ -1,4 +1,10 @@
-import { convertSpokenPrices, findCatalogEntry, splitLabel, splitPhrases } from '@tallybag/common';
+import {
+  convertSpokenPrices,
+  findCatalogEntry,
+  findUnit,
+  splitLabel,
+  splitPhrases,
+} from '@tallybag/common';
 
 import { createSkippedItem } from '../createEntries.js';
 import { parsePhrase } from '../phrases/parsePhrase.js';
@@ -9,18 +15,21 @@ import { splitTasks, startsTask } from '../requests/splitTasks.js';
 import { DECLINING_SUFFIX } from '../words/requestWords.js';
 import { isSentence, isSmallTalk, isTask, namesProduct } from './lineTraits.js';
 
-/** The space after a sentence, outside brackets. "Tbsp." and "St." are abbreviations. */
-const SENTENCE_BREAK =
-  /(?<=[!?]|[\p{L})]{4}\.|\p{L}\.\.\.|(?:\p{Ll}{2}|at \d\d?)\.(?= \p{Lu}))(?<!\b(?:[Tt]bsp?|[Tt]sp|oz|lbs?|[Pp]kg|[Pp]ck|[Aa]pprox|Mrs)\.|\d \p{L}+\.(?= \p{Ll})|\([^()]{0,80}) |。/u;
+const SENTENCE_END = String.raw`[!?😀-🙏]|[\p{L})]{4}\.|\p{L}\.\.\.|(?:\p{L}\p{Ll}|\d)\.(?= \p{Lu})|\p{L}{2}\.(?= (?:and|also|but|oh|i|we|could|get|need|anything) )`;
+const ABBREVIATION = String.raw`\b(?:[Tt]bsp?|[Tt]sp|[Oo]z|[Ll]bs?|[Pp]kg|[Pp]ck|[Aa]pprox|Mrs?|Ms|Dr|St|Mt|Vit|Fr|Rs)\.|\d \p{L}+\.(?= \p{Ll})|\d ?\p{Lu}\p{Ll}\.`;
+/** The space after a sentence, outside brackets. */
+const SENTENCE_BREAK = RegExp(`(?<=${SENTENCE_END})(?<!${ABBREVIATION}|\\([^()]{0,80}) |。`, 'u');
 /** A conjunction before a clause with its own intent: "we have eggs [and] I need milk". */
 const CLAUSE_BREAK =
-  /,? (?:but|so|and) (?=(?:(?:also|please|still) )*(?:i|we|(?:can|could) you|need|get|grab|buy|pick up|don['’]?t|just|only|not?)\b)|, (?=(?:just|no need|if you|when you) )|,? otherwise |(?<= \w{1,20} \w{1,20}) (?=(?:can|could) (?:you|u) )|\n/i;
+  /,? (?:but|so|and) (?=(?:(?:also|please|still) )*(?:i|we|(?:can|could) you|need|get|grab|buy|pick up|don['’]?t|just|only|not?)\b)|, (?=(?:get|grab|buy|actually|make it|plus(?! more| extra| \d)|just|no need|if you|when you) )|,? otherwise |(?<= \w{1,20} \w{1,20}) (?=(?:can|could) (?:you|u) )|,? (?=no,? wait )|(?<!actually),? (?=(?:actually )?make that )|\n/i;
 const PLAIN_LINE = /^(?=.*\d)(?!.* and )[\w ./]+$/;
 const INLINE_MARKER = / (?:[-–—*]|\p{Emoji_Presentation}\ufe0f?) /u;
 const SUPPLY_VERB =
   /^(?:buy|get|pack|need|grab|add|pick up|don['’]?t|remember|i|we|also|then)\b|\b(?:bring|(?:you|to) pack)\b/i;
 const STATEMENT =
   /^(?:[Ii]|[Ww]e|[Hh]e|[Ss]he|[Tt]hey|[Ii]t|[Tt]hat|[Tt]here)(?:['’](?!ll)| (?!will|still need))\p{Ll}/u;
+/** In a message these are talk. Alone or in a list, "The tap is leaking" is a task. */
+const REMARK = /^(?:the|my|our|your) [\w ]{1,30} (?:is|are|was|will) |^(?:wh\w+|how) .*\?$/i;
 const TAP_WATER = /^(?:(?:cold|cool|warm|lukewarm|hot|boiling|boiled|tap|iced?|filtered) )*water$/i;
 /** The items after one of these labels or headings are not to be bought. */
 export const DECLINING_LABEL =
@@ -33,23 +42,35 @@ function replaceInlineMarkers(text) {
   return nameCount > 1 && nameCount >= parts.length / 2 ? parts.join(', ') : text;
 }
 
-/** Splits `text` at CLAUSE_BREAK, and at each "but" or "so" before any request or sentence. */
+/**
+ * Splits `text` at CLAUSE_BREAK, at each "but" or "so" before any request or sentence, and between
+ * a product and a verb: "if they have figs [get] 3".
+ */
 function splitClauses(text) {
-  const markBreak = (word, rest) => (readRequest(rest).intent || isSentence(rest) ? '\n' : word);
-  return text.replace(/,? (?:but|so) (?=(.{1,80}))/gi, markBreak).split(CLAUSE_BREAK);
+  const startsClause = (word, rest) =>
+    readRequest(rest).intent || isSentence(rest) || (/so/i.test(word) && namesProduct(rest));
+  const markClause = (word, rest) => (startsClause(word, rest) ? '\n' : word);
+  const markVerb = (space, word) => (namesProduct(word) ? '\n' : space);
+  return text
+    .replace(/,? (?:but|so) (?=(.{1,80}))/gi, markClause)
+    .replace(/ (?=(?:get|grab|buy) )(?<= (\p{L}+) )/gu, markVerb)
+    .split(CLAUSE_BREAK);
 }
 
 /** On a travel or event list, "Book the DJ and pay him" is one item, with its verb. */
 function isTaskItem(text, { listType }) {
   const canBeTask = /travel|event/.test(listType) && !SUPPLY_VERB.test(text) && !isSmallTalk(text);
-  const isCommand = () => startsTask(text) && / (?:the|a|my|our|all) /i.test(text);
-  return canBeTask && (isCommand() || (isTask(text) && (startsTask(text) || !isSentence(text))));
+  const isCommand = () =>
+    startsTask(text) && (isTask(text) || / (?:the|a|my|our|all) /i.test(text));
+  return canBeTask && (isCommand() || (isTask(text) && !isSentence(text)));
 }
 
 /** Returns the tasks in one line. A marked line is one task, as written. */
-export function readLineTasks({ text, marker }) {
-  return (marker ? [text] : text.split(SENTENCE_BREAK).flatMap(splitTasks)).map((taskText) => {
-    if (!marker && (isSmallTalk(taskText) || STATEMENT.test(taskText))) {
+export function readLineTasks({ text, marker }, { isInMessage }) {
+  const sentences = text.split(SENTENCE_BREAK);
+  return (marker ? [text] : sentences.flatMap(splitTasks)).map((taskText) => {
+    const isRemark = (isInMessage || sentences.length > 1) && REMARK.test(taskText);
+    if (!marker && (isRemark || isSmallTalk(taskText) || STATEMENT.test(taskText))) {
       return createSkippedItem(taskText);
     }
     const name = taskText.replace(DECLINING_SUFFIX, '');
@@ -66,7 +87,8 @@ export function readLineTasks({ text, marker }) {
 export function readLineItems(line, context, options) {
   // Most lines of a list are one amount and one catalog name, and need no further analysis.
   const lineItem = PLAIN_LINE.test(line.text) && parsePhrase(line.text, options);
-  if (lineItem?.hasAmount && !lineItem.note && findCatalogEntry(lineItem.name)) {
+  const name = lineItem?.hasAmount && !lineItem.note && lineItem.name;
+  if (name && findCatalogEntry(name) && !findUnit(name)) {
     return [lineItem];
   }
   const sentences = convertSpokenPrices(line.text, options).split(SENTENCE_BREAK);
@@ -83,7 +105,8 @@ export function readLineItems(line, context, options) {
       : clauses.flatMap((clause) => readClause(clause, clauseContext, options));
     const labelItems =
       label && (namesProduct(label) || !text) ? [createSkippedItem(label, 'heading')] : [];
-    return [...labelItems, ...items.map((item) => ({ ...item, label: intent ? null : label }))];
+    const fields = { label: intent ? null : label, isInMessage };
+    return [...labelItems, ...items.map((item) => ({ ...item, ...fields }))];
   });
 }
 

@@ -8,6 +8,7 @@ import {
 } from '@tallybag/common';
 
 import { removeMarkup, separateHiddenText } from '../formats/removeMarkup.js';
+import { isSentence, isSmallTalk } from './lineTraits.js';
 
 const INLINE_NUMBER_BREAK = /\s(?=\d{1,2}[.)]\s?\p{L})/u;
 const CHAT_TIME = String.raw`[\d/.,\- ]{0,14}\d[:.]\d\d(?::\d\d)?(?: ?[ap]\.?m\.?)?[\d/., ]{0,14}`;
@@ -16,14 +17,15 @@ const CHAT_PREFIX = new RegExp(
   `^(?:\\[${CHAT_TIME}\\]|(?=\\S+[/.-]\\d+[/.-])${CHAT_TIME} -) ([^:]{1,40}: )?`,
   'i',
 );
+const SENDER = /^[\p{L} ]{1,20}: /u;
 const CHAT_NOTICE =
-  /^<?(?:\w+ omitted|attached: .*|(?:this message was|you) deleted.*|null|missed \w+ call.*|messages and calls are .*)>?$/i;
+  /^<?(?:\w+ omitted|attached: .*|(?:this message was|you) deleted.*|null|(?:liked|loved|laughed at) (?:[“"].*|an image)|missed \w+ call.*|messages and calls are .*)>?$/i;
 const CHAT_EDIT_MARK = / ?<this message was edited>$/i;
 /** The line above a message in other chat apps: "Ana — Today at 5:02 PM". */
 const CHAT_HEADER =
   /^(?:[\p{L} ]{0,30}[—,] |[\p{L} ]{1,30} )?\[?(?:(?:today|yesterday)(?: at)? |[\d/.-]{6,10},? )\d\d?:\d\d(?: ?[ap]m)?\]?$|^on .{6,80} wrote:$/iu;
-/** The dots between a name and its price. */
-const DOT_LEADER = /(?<!\.)\.{4,}(?= ?[\p{Sc}\d])/u;
+/** The dots between a name and its price, or the empty cells after the title of a sheet. */
+const PADDING = /(?<!\.)\.{4,}(?= ?[\p{Sc}\d])|[,;]{2,30}$/u;
 /** A recipe page puts the number for one of these labels on the next line. */
 const NUMBER_LABEL = /^(?:servings|serves|yields?|makes|portions):?$/i;
 const HEADING_MARKS = /^#{1,6} | #+$|^={2,6} ?| ?={2,6}$/g;
@@ -38,9 +40,19 @@ function createLine(text, fields) {
   return { kind: null, ...fields, text, words: splitNormalizedWords(text) };
 }
 
-function readLine(source) {
-  const spacedText = normalizeWhitespace(source.replace(DOT_LEADER, ' '));
-  const [chatPrefix = '', sender] = CHAT_PREFIX.exec(spacedText) ?? [];
+/** Returns whether `sources` are a chat without times: a sender writes twice, and someone talks. */
+function hasSenders(sources) {
+  const messages = sources.filter((source) => SENDER.test(source));
+  const senders = new Set(messages.map((source) => SENDER.exec(source)[0]));
+  const isTalk = (text) => isSentence(text) || isSmallTalk(text);
+  const isDialog = senders.size < messages.length && messages.length > sources.length / 2;
+  return isDialog && messages.some((source) => isTalk(source.replace(SENDER, '')));
+}
+
+function readLine(source, canHaveSender) {
+  const spacedText = normalizeWhitespace(source.replace(PADDING, ' '));
+  const label = canHaveSender && SENDER.exec(spacedText)?.[0];
+  const [chatPrefix = '', sender] = label ? [label, label] : (CHAT_PREFIX.exec(spacedText) ?? []);
   const fullText = spacedText.slice(chatPrefix.length).replace(CHAT_EDIT_MARK, '');
   const fields = { source, indent: source.search(/\S/), isChat: chatPrefix !== '' };
   if ((chatPrefix && !sender) || CHAT_NOTICE.test(fullText) || CHAT_HEADER.test(fullText)) {
@@ -73,7 +85,9 @@ function splitInlineNumbers(source) {
  * the two on separate lines. The amounts follow their names when the text ends with one.
  */
 function joinAmountLines(lines, options) {
-  const isAmount = (line) => /^\p{N}/u.test(line?.text) && parseAmount(line.text, options) !== null;
+  const answers = new Set(lines.filter((line, index) => lines[index - 1]?.text.endsWith('?')));
+  const isAmount = (line) =>
+    /^\p{N}/u.test(line?.text) && !answers.has(line) && parseAmount(line.text, options) !== null;
   const isNameFirst = isAmount(lines.at(-1));
   const joinedLines = [];
   for (const line of lines) {
@@ -81,7 +95,11 @@ function joinAmountLines(lines, options) {
     const followsName = isNameFirst || NUMBER_LABEL.test(previous?.text);
     const [amountLine, nameLine] = followsName ? [line, previous] : [previous, line];
     const isPair =
-      previous && !line.marker && isAmount(amountLine) && !/\p{N}/u.test(nameLine.text);
+      previous &&
+      !line.marker &&
+      !line.isChat &&
+      isAmount(amountLine) &&
+      !/\p{N}/u.test(nameLine.text);
     joinedLines.push(
       isPair ? createLine(`${previous.text} ${line.text}`, joinedLines.pop()) : line,
     );
@@ -104,8 +122,12 @@ export function readLines(text, options) {
   const lines = [];
   let startsBlock = true;
   const markedText = convertLetterMarkers(visibleText).replace(LONE_BULLET, '$1 ');
-  for (const source of markedText.split('\n').flatMap(splitInlineNumbers)) {
-    const line = readLine(source);
+  const sources = markedText.split('\n').flatMap(splitInlineNumbers);
+  // On other lists, "Mia:" gives a section or an assignee.
+  const isChat =
+    (options.listType ?? 'shopping') === 'shopping' && hasSenders(sources.filter(Boolean));
+  for (const source of sources) {
+    const line = readLine(source, isChat);
     const isTableLine = source.includes('|');
     const hasContent = /[\p{L}\p{N}\p{So}]/u.test(line.text);
     if (hasContent) {

@@ -8,7 +8,6 @@ import {
   matchPhrase,
   normalizeWhitespace,
   normalizeWord,
-  parseAmount,
   parseItemText,
 } from '@tallybag/common';
 
@@ -21,7 +20,6 @@ const BRACKETS = /[([（]((?:[^()[\]（）]|\([^()]*\))*)(?:[)\]）]|$)/g;
 /** The words before the fruit in "finely grated zest and juice of 2 lemons". */
 const FRUIT_PART =
   /^(?:the )?((?:[a-z]+ ){0,2}?(?:juice|zest|rind|peel|seeds|leaves)(?: (?:and|&) (?:[a-z]+ ){0,2}?(?:juice|zest|rind))?) (?:of|from) /i;
-const CORRECTION = /^(?=no|actually|make)(?:no,? wait,? |actually,? )?(?:make (?:that|it) )?(.+)$/i;
 const APPROXIMATION_PHRASES = createPhraseSet(`
   about, approximately, approx, around, roughly, at least, up to, optional, a few, few, several,
   some, some more, more, a little, a bit of, a lot of, lots of, loads of, plenty of, another, a good,
@@ -65,19 +63,12 @@ function moveTrailingUnit(item) {
   return isMovable ? { ...item, name: words.slice(0, -1).join(' '), unit: unit.name } : item;
 }
 
-/** Reads "2 onions, no wait 3" as 3 onions. */
-function correctAmount(item, options) {
-  const amountText = CORRECTION.exec(item.note)?.[1];
-  const { quantity, unit } = (amountText && parseAmount(amountText, options)) ?? {};
-  return quantity ? { ...item, quantity, unit: unit ?? item.unit, note: '' } : item;
-}
-
 /** Reads one item as `parseItemText` does, and moves its size, preparation and remarks to `note`. */
 export function parsePhrase(text, options) {
   const prefix = splitPrefix(text.replace(ENCLOSING_QUOTES, '$1').replace(PLURAL_SUFFIX, '$1'));
-  const item = parseItemText(prefix.rest.replace(/(?<!\p{N})[.!?]{1,3}$/u, ''), options);
+  const item = parseItemText(prefix.rest.replace(/[.!?]{1,3}$/, ''), options);
   const brackets = splitBrackets(item.name);
   const { name, notes } = splitName(brackets.rest, item);
   const note = joinNotes([prefix.note, item.note, ...notes, ...brackets.notes]);
-  return moveTrailingUnit(correctAmount({ ...item, name, note }, options));
+  return moveTrailingUnit({ ...item, name, note });
 }

@@ -1,12 +1,12 @@
 import { findUnit, isPlural, LABEL_WORDS, normalizeWord } from '@tallybag/common';
 
+import { isStaple } from '../lines/lineTraits.js';
 import { COMPOUND_HEAD_WORDS, DEPENDENT_HEAD_WORDS } from '../words/compoundWords.js';
 import { matchFruitPart } from './parsePhrase.js';
 import { readTokens } from './readTokens.js';
 
 const LOOKAHEAD_TOKEN_COUNT = 5;
 const MIN_DICTATED_NAME_COUNT = 3;
-const MIN_STAPLE_POPULARITY = 0.7;
 /** Categories whose names can also be a flavor modifier: "mango chutney", "lamb stew". */
 const FLAVOR_CATEGORY_IDS = new Set(['produce', 'spices', 'meat', 'seafood', 'pantry', 'snacks']);
 const NOTE_START = / ?[,(]| [-–—] /;
@@ -46,9 +46,8 @@ function isLeadingAmount(tokens, index) {
 
 /** Returns whether two adjacent names are two items. Typed, "lemon chicken" is probably one. */
 function areSeparateNames(first, second, isTranscript) {
-  const popularity = Math.min(first.entry.popularity, second.entry.popularity);
   const isOneName = isCompound(first, second) || (isFlavor(first) && !isTranscript);
-  const areTwoStaples = popularity >= MIN_STAPLE_POPULARITY && !isOneName;
+  const areTwoStaples = isStaple(first.text) && isStaple(second.text) && !isOneName;
   return areTwoStaples || (isTranscript && isPluralToken(first));
 }
 
@@ -65,7 +64,11 @@ function isDictation(tokens, isTranscript) {
   );
   // A typed amount starts one ingredient, whose name can be long: "2 cups brown rice cereal".
   const isIngredient = /^\p{N}/u.test(tokens[0]?.text);
-  const joins = tokens.filter(({ type, text }) => type === 'connector' || text === 'or');
+  const isJoin = ({ type, text }, index) =>
+    type === 'connector' ||
+    text === 'or' ||
+    (type === 'link' && findNextNoun(tokens, index + 1)?.entry);
+  const joins = tokens.filter(isJoin);
   const hasManyNames = nameCount - joins.length >= MIN_DICTATED_NAME_COUNT;
   if ((hasLaterAmount && !isTypedPhrase) || (hasManyNames && !isIngredient)) {
     return unknownCount <= nameCount && linkCount < nameCount / 2;
@@ -83,15 +86,17 @@ function isItemSeparator(tokens, index, { isEnumeration, isInNote }) {
     return true;
   }
   const isNextInCatalog = findNextNoun(tokens, index + 1)?.type === 'name';
-  // "Ben & Jerry's" is one name, and "milk & eggs" is two.
-  if (connector.type === 'symbol') {
-    return previous.type === 'name' && isNextInCatalog && !isInNote;
-  }
   // "Sweet and sour sauce" and "salt and vinegar chips" share their last word.
   const isSharedHead = isFlavor(previous) && next.type === 'name' && isCompound(next, afterNext);
   const isMixedNumber = previous.type === 'amount' && /^(?:\d\/\d|\p{No})$/u.test(next.text);
   if (previous.type === 'modifier' || isSharedHead || isMixedNumber) {
     return false;
+  }
+  // "Ben & Jerry's" is one name, and "milk & eggs" and "stove + gas" are two.
+  if (connector.type === 'symbol') {
+    const isWord = /[+n]/.test(connector.text) && next.type !== 'amount';
+    const hasName = tokens.slice(0, index).some(({ entry }) => entry);
+    return !isInNote && (isWord ? hasName : previous.type === 'name' && isNextInCatalog);
   }
   const isNextComplete = isNextInCatalog && afterNext?.type !== 'unknown';
   const isBetweenNames = !isInNote && (isNextComplete || previous.type === 'name');

@@ -4,6 +4,7 @@ import { createSkippedItem } from '../createEntries.js';
 import { findProductNames, isSentence, isSmallTalk, namesProduct } from '../lines/lineTraits.js';
 import { parsePhrase } from '../phrases/parsePhrase.js';
 import { segmentPhrase } from '../phrases/segmentPhrase.js';
+import { readFollowUp } from './applyFollowUps.js';
 import { readRequest } from './readRequest.js';
 
 const MAX_NAME_WORD_COUNT = 3;
@@ -15,19 +16,14 @@ const SUBORDINATE_CLAUSE =
 /** The request that joins two dictated items, unlike the question "do we need rice". */
 const INNER_REQUEST = /(?<!\b(?:do|did|if)) (?:(?:i|we) (?:also )?need|what else)\b/gi;
 
-/** Returns the skipped item for a request that names no item, such as "get some". */
-function createRequestItem(text, { isReference }, intent) {
-  return { ...createSkippedItem(text), isReference: isReference && intent === 'request' };
-}
-
 /** The products of any other sentence are offered by name, and selected only if it is a request. */
 function readSentence(text, intent, options) {
   const [, head, clause] = SUBORDINATE_CLAUSE.exec(text) ?? [];
-  const item = head && !isSentence(head) && parsePhrase(head, options);
-  if (item && (intent || findCatalogEntry(item.name))) {
+  const item = head && !isSentence(head) && parsePhrase(readRequest(head).text, options);
+  if (item?.name && (intent || findCatalogEntry(item.name))) {
     return [{ ...item, note: joinNotes([item.note, clause]) }];
   }
-  const fields = intent === 'request' ? {} : { skipReason: 'other', isMentioned: true };
+  const fields = intent === 'request' ? {} : { skipReason: 'other', sentence: text };
   const [firstItem, ...items] = findProductNames(text).map((name) => ({ name, ...fields }));
   return firstItem ? [{ ...firstItem, note: text }, ...items] : [createSkippedItem(text)];
 }
@@ -56,38 +52,41 @@ function readRequestText(requestText, context, options) {
   return texts.flatMap((part) => {
     const request = texts.length === 1 ? { text: part } : readRequest(part);
     const intent = request.intent ?? context.intent;
-    const items = request.text
-      ? readItemText(request.text, { ...context, intent }, options)
-      : [createRequestItem(part, request, intent)];
+    if (!request.text) {
+      const followUp = readFollowUp(part, { ...request, intent }, context, options);
+      return [{ ...createSkippedItem(part), followUp }];
+    }
+    const items = readItemText(request.text, { ...context, intent }, options);
     return items.map((item) => (intent === 'decline' ? { skipReason: 'declined', ...item } : item));
   });
 }
 
 /**
  * Returns the items in the comma parts of one clause. A part without its own intent has that of the
- * part before. `context` is `{ marker, intent, isInMessage, isTranscript }`.
+ * part before. `context` is `{ marker, intent, isInMessage, isReply, isTranscript }`.
  */
 export function readClause(clause, context, options) {
   const phrases = context.marker && REMARK.test(clause) ? [clause] : splitPhrases(clause, options);
   const requests = phrases.map(readRequest);
   const hasProducts = phrases.length > 1 && phrases.filter(namesProduct).length > 1;
+  // The unknown name in "Robin, add milk" and "Thanks, Robin" is a person.
+  const isAddress = Boolean(requests[1]?.intent) || (phrases.length > 1 && isSmallTalk(phrases[0]));
+  const isInMessage = (context.isInMessage || isAddress) && !hasProducts;
   let { intent } = context;
   return requests.flatMap((request, index) => {
-    // The name of a person, as in "Robin, add milk" and "Thanks, Robin".
-    const canBePerson =
-      index === 0 ? requests[1]?.intent : !hasProducts && isSmallTalk(phrases[index - 1]);
-    const isPerson = canBePerson && !request.intent && !namesProduct(request.text);
+    const phrase = phrases[index];
     intent = request.intent ?? (/^not /i.test(phrases[index - 1]) ? null : intent);
-    if (isPerson || !containsLetterOrEmoji(request.text) || isSmallTalk(phrases[index])) {
-      return [createRequestItem(phrases[index], request, intent)];
+    const followUp =
+      !context.marker && readFollowUp(phrase, { ...request, intent }, context, options);
+    if (!containsLetterOrEmoji(request.text) || isSmallTalk(phrase)) {
+      return [{ ...createSkippedItem(phrase), followUp }];
     }
     const isEnumeration = Boolean(intent) || phrases.length > 1;
-    const isInMessage = context.isInMessage && !hasProducts;
     const partContext = { ...context, intent, isEnumeration, isInMessage };
     const items = request.isTask
       ? [{ name: request.text }]
       : readRequestText(request.text, partContext, options);
-    const isCorrection = /\bmake (?:that|it) /i.test(phrases[index]);
-    return items.map((item) => ({ ...item, isCorrection }));
+    const isCorrection = /\b(?:make (?:that|it)|no wait|i meant) /i.test(phrase);
+    return items.with(0, { followUp, ...items[0], isCorrection });
   });
 }

@@ -10,7 +10,8 @@ const TASK_START_PHRASES = new Set(
   [...TASK_PREFIXES, ...VERBS].map((phrase) => splitNormalizedWords(phrase).join(' ')),
 );
 const REQUEST_WORDING = new Set([...FILLER_PREFIXES, ...REMINDER_PREFIXES]);
-const REQUEST_PREAMBLE = /^(?:before|when|if|while) you [\w ]{1,30},? (?=(?:can|could) you )/i;
+const REQUEST_PREAMBLE =
+  /^(?:before|when|if|while) you [\w ]{1,30},? (?=(?:can|could) you )|^[^:]{0,30}\bthings?\b[^:]{0,30}: /i;
 /** The day in "tomorrow I need to call Ana" goes after the request, where it stays with a task. */
 const LEADING_DAY =
   /^(today|tomorrow|tonight|on \w+day),? ((?:i|we|can|please|remind) .+?)[.!?]?(?=,| and |$)/i;

@@ -34,9 +34,9 @@ export const PAGE_LABELS = createPhraseSet(`
   advertisement, us customary, metric, cook mode, prevent your screen, keep screen, keep the screen,
   add to, add all, add ingredients to, get ingredients, shop ingredients, select all, deselect all,
   original recipe, scale, units, optional, home, menu, search, recipes, about, about us, contact,
-  contact us, log in, login, sign in, sign up, subscribe, newsletter, my account, privacy policy,
-  terms of, cookie policy, cookie settings, accept cookies, accept all, careers, follow us,
-  follow for, local offers, link in bio, read more, leave a comment, leave a reply, you may also,
+  contact us, log in, login, sign in, sign up, subscribe, newsletter, my account, terms of,
+  cookie policy, cookie settings, accept cookies, accept all, careers, follow us, follow for,
+  local offers, link in bio, read more, leave a comment, leave a reply, you may also,
   you might also, back to top
 `);
 
@@ -86,9 +86,7 @@ export const COOKING_VERBS = createWordSet(`
   taste throw toast top toss transfer trim turn use wait warm wash whip whisk wrap
 `);
 
-/**
- * Words that indicate that a cooking verb starts a sentence and not a name such as "roast beef".
- */
+/** With one of these, a cooking verb starts a sentence and not a name such as "roast beef". */
 export const STEP_WORDS = createWordSet(`
   the until into together over onto well oven minutes minute min mins hours hour degrees bowl pan
   pot skillet everything all it them aside immediately thoroughly gently

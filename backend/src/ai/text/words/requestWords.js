@@ -14,7 +14,7 @@ export const FILLER_PREFIXES = createPhraseSet(`
   id like to have, make sure to, make sure you, make sure, be sure to, help me, wait, wait no, oops,
   i forgot, try to, one more thing, got to, ive got to, weve got to, gotta, i gotta, hey there,
   by the way, alright, basically, you know, i mean, can someone, can everyone, first, finally,
-  after that
+  after that, sorry, no wait, i meant, forgot to say, plus, like, nvm
 `);
 
 /** Prefixes after which the rest of the sentence is a task. */
@@ -28,19 +28,20 @@ export const REQUEST_VERBS = createPhraseSet(`
   add, adding, put, putting, include, buy, buying, get, getting, grab, grabbing, pick up,
   picking up, need, needs, want, wants, out of, low on, short on, dont forget, forgot, the last of,
   store for, shop for, shops for, asked for, asking for, would like, craving, could use,
-  good to have, nice to have, should bring, must bring, could bring, to bring, should pack, out for,
-  please bring, please pack, do bring, someone bring, somebody bring, same for
+  could do with, calls for, good to have, nice to have, should bring, must bring, could bring,
+  to bring, should pack, out for, please bring, please pack, do bring, someone bring,
+  somebody bring, same for
 `);
 
 /** Other prefixes after which the rest of the sentence names items. */
 export const REQUEST_PREFIXES = createPhraseSet(`
   put down, find, insert, append, write down, note down, jot down, buy me, get me, get us, grab me,
   grab us, pick me up, fetch, order, reorder, purchase, bring, bring me, bring home, pack, restock,
-  stock up on, id like, we could do with, can i have, could i have, ill have, do not forget,
-  dont let me forget, id love, gimme, make me, make us, brew a, brew me, pour me, remember,
-  we have no, theres no, there is no, no more, remind me about, all thats left is, we dont have any,
-  we dont have, i dont have any, we havent got any, there arent any, there isnt any, we finished,
-  i finished, we used up, i used up, make that, make it, give me, may i have, ill take
+  stock up on, id like, can i have, could i have, ill have, do not forget, dont let me forget,
+  id love, gimme, make me, make us, brew a, brew me, pour me, remember, we have no, theres no,
+  there is no, no more, remind me about, all thats left is, we dont have any, we dont have,
+  i dont have any, we havent got any, there arent any, there isnt any, we finished, i finished,
+  we used up, i used up, make that, make it, give me, may i have, ill take
 `);
 
 /** Verbs that also start names ("note pad"), and so request items only when a list is named. */
@@ -48,7 +49,7 @@ export const LIST_REQUEST_PREFIXES = createPhraseSet(`
   an item called, a new item called, the item, an entry for, enter, throw in, stick, pop, chuck,
   throw, place, list, write, note, make a note, add a note, set a reminder, make a note of,
   make a note to, save, to get, to buy, to add, with, by, including, containing, to include,
-  that has, should have, should include, to have, plus, have
+  that has, should have, should include, to have, have
 `);
 
 /** Prefixes of items that are not to be bought. So is a negation before one of REQUEST_VERBS. */
@@ -59,14 +60,12 @@ export const DECLINING_PREFIXES = createPhraseSet(`
   hold off on, we have, i have, weve got, ive got, we got, i got, i bought, we bought, i picked up,
   already have, already got, already bought, already packed, still have, still got, have enough,
   have plenty of, got enough, theres still, there is still, theres plenty of, were good on,
-  were fine for, were ok for, i found, got, bought, found
+  were fine for, were ok for, i found, got, bought, found, we should have
 `);
 
 /** Phrases after a name that decline it: "eggs - already have". */
-export const DECLINING_SUFFIX = new RegExp(
-  String.raw`(?:[ (,:–—-]+(?:(?:we |i )?already (?:have|got|bought|packed)(?: (?:some|it|them|one|this|that|these|those|enough|plenty))?|(?:we|i) (?:have|got) (?:some|it|them|enough|plenty)|(?:is |are )?(?:not|no longer) needed)\)?|(?<!,.{1,40}) (?:is|are) (?:fine|ok|sorted)| [(–—-] ?(?:done|bought|packed|(?:got|have)(?: it| some| them)?)\)?)[.!]*$`,
-  'i',
-);
+export const DECLINING_SUFFIX =
+  /(?:[ (,:–—-]+(?:(?:we |i )?already (?:have|got|bought|packed)(?: (?:some|it|them|one|this|that|these|those|enough|plenty))?|(?:we|i) (?:have|got) (?:some|it|them|enough|plenty)|(?:is |are )?(?:not|no longer) needed)\)?|(?<!,.{1,40}) (?:is|are) (?:fine|ok|sorted)| [(–—-] ?(?:done|bought|packed|(?:got|have)(?: it| some| them)?)\)?)[.!]*$/i;
 
 /** Phrases after a name that request it. */
 export const REQUEST_SUFFIXES = createPhraseSet(`
@@ -85,9 +84,9 @@ export const FILLER_SUFFIXES = createPhraseSet(`
 
 /** Phrases between the items and the name of a list: "milk [should go] on my list". */
 export const LIST_FILLER_SUFFIXES = createPhraseSet(`
-  is, are, added, be, gets added, to be, needs to be, need to be, should be, should go,
-  needs to go, included, put, written, down, as an item, as a new item, add it, add them, add that,
-  put it, put them, put that, so, can you, could you, gets, goes
+  is, are, added, be, gets added, to be, needs to be, need to be, should be, should go, needs to go,
+  included, put, written, down, as an item, as a new item, add it, add them, add that, put it,
+  put them, put that, so, can you, could you, gets, goes
 `);
 
 /** Names of products that start like a request. */
@@ -103,7 +102,7 @@ export const NON_ADDING_VERBS = createWordSet(`
 
 /** Matches words that stand for an item and do not name one. */
 export const PLACEHOLDER =
-  /^(?:(?:an?|the|this|that|these|those|some|few|couple|one|more|new|another|extra|following|my|of) )*(?:something(?: else| new)?|anything.*|everything|stuff|it|this|that|these|those|them|items?|things?|entry|ones?|few|couple|sec|minute|moment|chance|following|another|more|task|list|bits|some|any|loads|plenty|enough|lots)$/;
+  /^(?:(?:an?|the|this|that|these|those|some|few|couple|one|more|new|another|extra|following|my|of) )*(?:something(?: else| new)?|anything.*|everything|stuff|it|this|that|these|those|them|items?|things?|entry|ones?|few|couple|sec|minute|moment|chance|following|another|more|task|list|bits|some|any|loads|plenty|enough|lots|what|\d+ (?:kids|people|adults|guests))$/;
 
 export const PERSONAL_PRONOUNS = createWordSet(`
   i im ive ill you youre youll youve u ur we weve theyre he she hes shes
@@ -122,11 +121,12 @@ export const GRAMMAR_WORDS = createWordSet('the a an to at my your our that so n
 /** A text that starts with one of these and names no product is a greeting or a reply. */
 export const SMALL_TALK_PREFIXES = createPhraseSet(`
   hi, hey, hello, hiya, dear, yo, morning, evening, good morning, good afternoon, good evening,
-  good night, thanks, thank you, many thanks, thx, ty, ta, cheers, sure, no problem, no worries,
-  nope, yep, yes, yeah, ok, okay, np, great, cool, perfect, sounds good, got it, lol, haha, bye,
-  sorry, xx, xxx, xoxo, enjoy, anything else, will do, on my way, see you, see ya, love, luv,
-  lots of love, best wishes, regards, kind regards, drive safe, take care, talk soon, running late,
-  k, omw, please, um, uh, oh, actually, delivered, hope, nothing
+  good night, thanks, thank, thank you, many thanks, thx, ty, ta, cheers, sure, no problem,
+  no worries, nope, yep, yes, yeah, ok, okay, np, great, cool, perfect, sounds good, got it, lol,
+  haha, bye, sorry, xx, xxx, xoxo, enjoy, anything else, will do, on my way, see you, see ya, love,
+  luv, lots of love, best wishes, regards, kind regards, drive safe, take care, talk soon,
+  running late, k, omw, please, um, uh, oh, actually, delivered, hope, nothing, have a good,
+  have fun, good luck
 `);
 
 /** Phrases that separate two spoken items. */
