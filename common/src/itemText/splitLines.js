@@ -9,7 +9,7 @@ const LINE_END = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 const IGNORED_CHARACTERS = /(?!\t)[\p{Cc}\u00ad\u200b\u2060\ufeff\u200e\u200f\u202a-\u202e]/gu;
 /** "milk ✓" and "~milk~". */
 const TICK_OR_STRIKE = /^(.+?) ?[✓✔✅]\ufe0f?$|^~~?([^~]+)~~?$/u;
-const LABELED_TEXT = /^(?!\p{N}(?! things))([^:,(]{1,60}):(?: (.+))?$/u;
+const LABELED_TEXT = /^(?!\p{N}(?! things))([^:,(]{1,60}?)(:| [-–—](?= .+,))(?: (.+))?$/u;
 
 /** The first pattern that matches gives the marker of a line. */
 const MARKER_PATTERNS = [
@@ -42,16 +42,17 @@ export function splitMarker(line) {
   return { marker: lastMarker === 'checked' ? 'bullet' : lastMarker, text: plainText, isChecked };
 }
 
-/** Splits the person, bag or aisle from "Mia: 2 swimsuits". Returns `{ label, text }`. */
+/** Splits the person or aisle from "Mia: hat" or "Mia - hat, bib". Returns `{ label, text }`. */
 export function splitLabel(line, options) {
-  const [, label, content = ''] = LABELED_TEXT.exec(line) ?? [];
+  const [, label, mark, content = ''] = LABELED_TEXT.exec(line) ?? [];
   if (!label || !containsLetterOrEmoji(label)) {
     return { label: null, text: line };
   }
   // The text after the colon can describe an item: "Milk: 2", "Hat: for sun", "Tea: the big box".
   const part = readPart(content.split(/, | \(/, 1)[0], options);
   const isOtherItem = part.amount || part.endsWithProduct || !findCatalogEntry(label);
-  const isRemark = content !== '' && (part.isRemark || !isOtherItem);
+  const isDashNote = mark !== ':' && !(part.isInCatalog && !findCatalogEntry(label));
+  const isRemark = isDashNote || (content !== '' && (part.isRemark || !isOtherItem));
   return isRemark ? { label: null, text: line } : { label, text: content };
 }
 

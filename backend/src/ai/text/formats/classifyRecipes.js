@@ -1,4 +1,4 @@
-import { isFood, LIMITS, readCount, readUnit } from '@tallybag/common';
+import { isFood, isPreparation, LIMITS, readCount, readUnit } from '@tallybag/common';
 
 import { TITLED_HEADING } from '../lines/getLineRole.js';
 import { isGroupName, isStaple, namesProduct } from '../lines/lineTraits.js';
@@ -94,7 +94,8 @@ function getIngredientKind({ text, words, role, marker }, nextLine) {
   if (role === 'heading' || isPartName || /^to (?:serve|garnish|finish|decorate)$/i.test(text)) {
     return 'heading';
   }
-  return role === 'control' || role === 'metadata' || isSentence ? 'other' : 'ingredient';
+  const itemKind = words.length > 0 && words.every(isPreparation) ? 'note' : 'ingredient';
+  return role === 'control' || role === 'metadata' || isSentence ? 'other' : itemKind;
 }
 
 /** Classifies `lines` as the method, up to a request or an item after the end of the page. */

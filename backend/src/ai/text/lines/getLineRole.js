@@ -12,7 +12,7 @@ export const TITLED_HEADING =
 /** A duration, a rating, an address, the scaling buttons of a recipe, tags or a mail signature. */
 const METADATA =
   /^(?:\d[\d /.,-]{0,8}(?:mins?|minutes|hrs?|hours?|servings|kcal|calories|ratings|reviews|comments)\b[\w ]{0,12}|(?:https?:\/\/|www\.)\S+|(?:[\d/.½]{1,3}x ?){1,5}|[★☆ ]{2}.*|(?:#\w+ ?)+|sent from my .*|get outlook for .*)$/i;
-/** The addresses, phone numbers, bylines and footers of mails and pages. */
+/** The addresses, phone numbers and footers of mails and pages. */
 const CONTACT =
   /\w@\w[\w-]*\.[a-z]{2}|^(?:(?:tel|phone|mobile|fax|[tmp])[.:]? )?\+?[\d() .-]{10,}$|^\d+ [\w ]+ (?:st|street|rd|road|ave|avenue),.* \d{5}$|©|\b(?:unsubscribe|preferences|privacy policy|all rights reserved|(?:forwarded|original) message|facebook.{1,20}instagram|this e-?mail|from \d+ (?:votes|reviews))\b|^sep=.$/i;
 const PAGE_PHRASE = /[»›].+[»›]|^\w+ this(?: recipe| page| post)?$/i;

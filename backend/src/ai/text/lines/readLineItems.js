@@ -15,19 +15,19 @@ import { splitTasks, startsTask } from '../requests/splitTasks.js';
 import { DECLINING_SUFFIX } from '../words/requestWords.js';
 import { isSentence, isSmallTalk, isTask, namesProduct } from './lineTraits.js';
 
-const SENTENCE_END = String.raw`[!?😀-🙏]|[\p{L})]{4}\.|\p{L}\.\.\.|(?:\p{L}\p{Ll}|\d)\.(?= \p{Lu})|\p{L}{2}\.(?= (?:and|also|but|oh|i|we|could|get|need|anything) )`;
+const SENTENCE_END = String.raw`[!?😀-🙏🤐-🤯🥰-🥺]|[\p{L})]{4}\.|\p{L}\.\.\.|(?:\p{L}\p{Ll}|\d)\.(?= \p{Lu})|\p{L}{2}\.(?= (?:and|also|but|oh|i|we|could|get|need|anything) )`;
 const ABBREVIATION = String.raw`\b(?:[Tt]bsp?|[Tt]sp|[Oo]z|[Ll]bs?|[Pp]kg|[Pp]ck|[Aa]pprox|Mrs?|Ms|Dr|St|Mt|Vit|Fr|Rs)\.|\d \p{L}+\.(?= \p{Ll})|\d ?\p{Lu}\p{Ll}\.`;
 /** The space after a sentence, outside brackets. */
 const SENTENCE_BREAK = RegExp(`(?<=${SENTENCE_END})(?<!${ABBREVIATION}|\\([^()]{0,80}) |。`, 'u');
 /** A conjunction before a clause with its own intent: "we have eggs [and] I need milk". */
 const CLAUSE_BREAK =
-  /,? (?:but|so|and) (?=(?:(?:also|please|still) )*(?:i|we|(?:can|could) you|need|get|grab|buy|pick up|don['’]?t|just|only|not?)\b)|, (?=(?:get|grab|buy|actually|make it|plus(?! more| extra| \d)|just|no need|if you|when you) )|,? otherwise |(?<= \w{1,20} \w{1,20}) (?=(?:can|could) (?:you|u) )|,? (?=no,? wait )|(?<!actually),? (?=(?:actually )?make that )|\n/i;
+  /,? (?:but|so|and) (?=(?:(?:also|please|still) )*(?:i|we|(?:can|could) you|need|get|grab|buy|pick up|don['’]?t|just|only|not?)\b)|, (?=(?:get|grab|buy|actually|make it|plus(?! more| extra| \d)|just|no need|if you|when you) )|,? otherwise |(?<= \w{1,20} \w{1,20}) (?=(?:can|could) (?:you|u) )|,? (?=no,? wait |actually (?:\d|(?:two|three|four|five|six|ten) ))|(?<!actually),? (?=(?:actually )?make that )|\n/i;
 const PLAIN_LINE = /^(?=.*\d)(?!.* and )[\w ./]+$/;
 const INLINE_MARKER = / (?:[-–—*]|\p{Emoji_Presentation}\ufe0f?) /u;
 const SUPPLY_VERB =
   /^(?:buy|get|pack|need|grab|add|pick up|don['’]?t|remember|i|we|also|then)\b|\b(?:bring|(?:you|to) pack)\b/i;
 const STATEMENT =
-  /^(?:[Ii]|[Ww]e|[Hh]e|[Ss]he|[Tt]hey|[Ii]t|[Tt]hat|[Tt]here)(?:['’](?!ll)| (?!will|still need))\p{Ll}/u;
+  /^(?:[Ii]|[Ww]e|[Hh]e|[Ss]he|[Tt]hey|[Ii]t|[Tt]hat|[Tt]here)(?:['’](?!ll(?! be ))| (?!will|still need))\p{Ll}/u;
 /** In a message these are talk. Alone or in a list, "The tap is leaking" is a task. */
 const REMARK = /^(?:the|my|our|your) [\w ]{1,30} (?:is|are|was|will) |^(?:wh\w+|how) .*\?$/i;
 const TAP_WATER = /^(?:(?:cold|cool|warm|lukewarm|hot|boiling|boiled|tap|iced?|filtered) )*water$/i;

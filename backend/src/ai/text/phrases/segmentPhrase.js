@@ -68,8 +68,7 @@ function isDictation(tokens, isTranscript) {
     type === 'connector' ||
     text === 'or' ||
     (type === 'link' && findNextNoun(tokens, index + 1)?.entry);
-  const joins = tokens.filter(isJoin);
-  const hasManyNames = nameCount - joins.length >= MIN_DICTATED_NAME_COUNT;
+  const hasManyNames = nameCount - tokens.filter(isJoin).length >= MIN_DICTATED_NAME_COUNT;
   if ((hasLaterAmount && !isTypedPhrase) || (hasManyNames && !isIngredient)) {
     return unknownCount <= nameCount && linkCount < nameCount / 2;
   }
@@ -100,7 +99,8 @@ function isItemSeparator(tokens, index, { isEnumeration, isInNote }) {
   }
   const isNextComplete = isNextInCatalog && afterNext?.type !== 'unknown';
   const isBetweenNames = !isInNote && (isNextComplete || previous.type === 'name');
-  return isEnumeration || isBetweenNames || next.type === 'amount' || previous.type === 'price';
+  const isAfterAmount = previous.type === 'price' || (previous.type === 'amount' && index === 1);
+  return isEnumeration || isBetweenNames || next.type === 'amount' || isAfterAmount;
 }
 
 /** Returns whether an item of a dictated list starts at `index`, with no word before it. */

@@ -68,21 +68,22 @@ function readRequestText(requestText, context, options) {
 export function readClause(clause, context, options) {
   const phrases = context.marker && REMARK.test(clause) ? [clause] : splitPhrases(clause, options);
   const requests = phrases.map(readRequest);
-  const hasProducts = phrases.length > 1 && phrases.filter(namesProduct).length > 1;
+  const hasProducts =
+    phrases.length > 1 &&
+    (phrases.some(findCatalogEntry) || phrases.filter(namesProduct).length > 1);
   // The unknown name in "Robin, add milk" and "Thanks, Robin" is a person.
   const isAddress = Boolean(requests[1]?.intent) || (phrases.length > 1 && isSmallTalk(phrases[0]));
-  const isInMessage = (context.isInMessage || isAddress) && !hasProducts;
+  const isTalk = (context.isInMessage || isAddress) && !hasProducts;
   let { intent } = context;
   return requests.flatMap((request, index) => {
     const phrase = phrases[index];
     intent = request.intent ?? (/^not /i.test(phrases[index - 1]) ? null : intent);
-    const followUp =
-      !context.marker && readFollowUp(phrase, { ...request, intent }, context, options);
+    const followUp = readFollowUp(phrase, { ...request, intent }, context, options);
     if (!containsLetterOrEmoji(request.text) || isSmallTalk(phrase)) {
       return [{ ...createSkippedItem(phrase), followUp }];
     }
     const isEnumeration = Boolean(intent) || phrases.length > 1;
-    const partContext = { ...context, intent, isEnumeration, isInMessage };
+    const partContext = { ...context, intent, isEnumeration, isInMessage: isTalk && !followUp };
     const items = request.isTask
       ? [{ name: request.text }]
       : readRequestText(request.text, partContext, options);

@@ -4,7 +4,7 @@ const PREPOSITION = String.raw`(?:(?:at|to) the \w+ of|on to|in to|to(?![ -]do)|
 const LIST_NAME = String.raw`(?:to[ -](?:do|buy|get|pack) |(?!(?:${DETERMINER}|to|on|onto|in|into|and|add|put|make|create|start) )[^ ,]+ ){0,4}?`;
 const LIST_NOUN = '(?:lists?|checklist|wishlist|playlist)';
 /** Nouns that name a list only after a determiner: "my basket", but not "laundry basket". */
-const AMBIGUOUS_NOUN = String.raw`(?:(?:my|the|our) (?:\w+ )?(?:cart|basket|order|shopping|shop(?<!the shop))|(?:${DETERMINER} )?(?:groceries|to[ -]?dos?|reminders|tasks))(?!.{0,20} list)`;
+const AMBIGUOUS_NOUN = String.raw`(?:(?:my|the|our|\w+['’]s) (?:\w+ )?(?:cart|basket|order|shopping|shop(?<!the shop))|(?:${DETERMINER} )?(?:groceries|to[ -]?dos?|reminders|tasks))(?!.{0,20} list)`;
 const WORD_END = String.raw`(?![\w-])[:.!?]*`;
 
 const LIST_AFTER_PREPOSITION = new RegExp(

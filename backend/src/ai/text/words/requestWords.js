@@ -102,7 +102,7 @@ export const NON_ADDING_VERBS = createWordSet(`
 
 /** Matches words that stand for an item and do not name one. */
 export const PLACEHOLDER =
-  /^(?:(?:an?|the|this|that|these|those|some|few|couple|one|more|new|another|extra|following|my|of) )*(?:something(?: else| new)?|anything.*|everything|stuff|it|this|that|these|those|them|items?|things?|entry|ones?|few|couple|sec|minute|moment|chance|following|another|more|task|list|bits|some|any|loads|plenty|enough|lots|what|\d+ (?:kids|people|adults|guests))$/;
+  /^(?:(?:an?|the|this|that|these|those|some|few|couple|one|more|new|another|extra|following|my|of|list) )*(?:something(?: else| new)?|anything.*|everything|stuff|it|this|that|these|those|them|items?|things?|entry|ones?|few|couple|sec|minute|moment|chance|following|another|more|task|list|bits|some|any|loads|plenty|enough|lots|what|\d+ (?:kids|people|adults|guests))$/;
 
 export const PERSONAL_PRONOUNS = createWordSet(`
   i im ive ill you youre youll youve u ur we weve theyre he she hes shes
