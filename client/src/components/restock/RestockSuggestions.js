@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
@@ -15,7 +16,7 @@ import { RestockItemSheet } from './RestockItemSheet.js';
 import { RestockRow } from './RestockRow.js';
 
 /** Adds suggestions to `list`. Without one, adding creates a shopping list that holds them. */
-export function RestockSuggestions({ sections, list }) {
+export const RestockSuggestions = memo(function RestockSuggestions({ sections, list }) {
   const { t } = useTranslation('restock');
   const { addSuggestions, dismissSuggestion } = useRestockActions();
   const addToNewList = useRestockListCreation();
@@ -83,7 +84,7 @@ export function RestockSuggestions({ sections, list }) {
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   hint: { paddingTop: SPACING.lg },

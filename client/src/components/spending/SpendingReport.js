@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
@@ -13,7 +14,7 @@ import { PurchaseList } from './PurchaseList.js';
 import { SpendingHero } from './SpendingHero.js';
 
 /** One month: the chart, the breakdown, and the purchases outside a trip by day. */
-export function SpendingReport({ report, actions }) {
+export const SpendingReport = memo(function SpendingReport({ report, actions }) {
   const { t } = useTranslation('spending');
   const { currency, currencyCodes, month, summary, listsById, accountId } = report;
   const { formatMoney } = useFormatters(currency);
@@ -70,7 +71,7 @@ export function SpendingReport({ report, actions }) {
       describeOrigin={describeOrigin}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.md },

@@ -5,14 +5,14 @@ import { useDatabaseQuery } from './useDatabaseQuery.js';
 import { useToday } from './useToday.js';
 
 /**
- * Returns the result of `read(database, { now })` for the current day, or undefined while loading.
- * A preloaded tab reads once. While a tab is unfocused, a commit only marks the result as stale, and
- * a result that became stale before the tab's first focus is withheld until it has been read again.
+ * Returns as `data` the result of `read(database, { now })` for the current day, or undefined while
+ * loading. A preloaded tab reads once, and while a tab is unfocused a commit only marks the result
+ * as stale. With `isOutdated`, the preloaded result is being read again and must not be shown.
  */
 export function useTabQuery({ name, tables, read }) {
   const isFocused = useIsFocused();
   const today = useToday();
-  const [hasShownResult, setHasShownResult] = useState(false);
+  const [hasShownData, setHasShownData] = useState(false);
   const { data, isStale } = useDatabaseQuery({
     queryKey: [name, today],
     tables,
@@ -25,14 +25,11 @@ export function useTabQuery({ name, tables, read }) {
   // React renders a deferred value in short slices, between which it handles taps.
   const deferredData = useDeferredValue(data);
 
-  if (!isFocused) {
-    return deferredData;
+  if (isFocused && !isStale && !hasShownData) {
+    setHasShownData(true);
   }
-  if (!hasShownResult) {
-    if (isStale) {
-      return undefined;
-    }
-    setHasShownResult(true);
-  }
-  return data;
+  return {
+    data: isFocused ? data : deferredData,
+    isOutdated: isFocused && isStale && !hasShownData,
+  };
 }

@@ -9,13 +9,14 @@ import { useLocale } from '../common/useLocale.js';
 import { useUndoToast } from '../common/useUndoToast.js';
 import { formatTargetName } from '../stores/formatTargetName.js';
 
-/** Returns the result of `getRestock`, or undefined while loading. */
+/** Returns `restock`, the result of `getRestock`, and `isOutdated`, as from `useTabQuery`. */
 export function useRestock() {
-  return useTabQuery({
+  const { data: restock, isOutdated } = useTabQuery({
     name: 'restock',
     tables: ['purchases', 'items', 'lists', 'preferences'],
     read: getRestock,
   });
+  return { restock, isOutdated };
 }
 
 /** Returns the function that makes Restock add to the list with a given id. */

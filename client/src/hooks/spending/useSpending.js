@@ -52,7 +52,10 @@ function createReport(spending, { selectedCurrency, monthOffset, today }) {
   };
 }
 
-/** Holds what Spending shows. `report` is undefined while loading, and null without any history. */
+/**
+ * Holds what Spending shows. `report` is undefined while loading, and null without any history.
+ * `isOutdated` is as from `useTabQuery`.
+ */
 export function useSpending() {
   const today = useToday();
   const [view, selectView] = useState('weeks');
@@ -61,7 +64,7 @@ export function useSpending() {
   const [isOwnOnly, setIsOwnOnly] = useState(false);
   const pageLength = VIEW_MONTH_COUNTS[view];
   const pageOffset = monthOffset - (monthOffset % pageLength);
-  const spending = useSpendingQuery({ view, pageOffset, isOwnOnly });
+  const { data: spending, isOutdated } = useSpendingQuery({ view, pageOffset, isOwnOnly });
   const report = useMemo(
     () =>
       spending?.firstPurchase && createReport(spending, { selectedCurrency, monthOffset, today }),
@@ -81,6 +84,7 @@ export function useSpending() {
 
   return {
     report,
+    isOutdated,
     isOwnOnly,
     hasBuyerChoice: isOwnOnly || Boolean(spending?.hasOtherBuyers),
     setIsOwnOnly,

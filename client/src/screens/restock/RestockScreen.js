@@ -1,6 +1,7 @@
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../components/common/controls/Chip.js';
+import { LoadingCover } from '../../components/common/LoadingCover.js';
 import { LoadingState } from '../../components/common/LoadingState.js';
 import { Screen } from '../../components/common/layout/Screen.js';
 import { TabHeader } from '../../components/common/layout/ScreenHeader.js';
@@ -14,18 +15,20 @@ import { useRestock, useSetRestockTarget } from '../../hooks/restock/useRestock.
 import { useSheet } from '../../hooks/common/sheets/useSheet.js';
 
 export function RestockScreen() {
-  return <RestockContent restock={useRestock()} />;
+  return <RestockContent {...useRestock()} />;
 }
 
 /** Memoized, because `useRestock` renders at each change of focus. */
-const RestockContent = memo(function RestockContent({ restock }) {
+const RestockContent = memo(function RestockContent({ restock, isOutdated }) {
   const { t } = useTranslation('restock');
   const { isPro } = useProAccess();
   const pickerSheet = useSheet();
   const setTarget = useSetRestockTarget();
   const plainHeader = <TabHeader title={t('title')} />;
+  const sections = useMemo(() => (restock ? createRestockSections(restock) : []), [restock]);
+  const hasSuggestionList = isPro && sections.length > 0;
 
-  if (!restock) {
+  if (!restock || (isOutdated && !hasSuggestionList)) {
     return (
       <Screen header={plainHeader}>
         <LoadingState />
@@ -33,7 +36,6 @@ const RestockContent = memo(function RestockContent({ restock }) {
     );
   }
 
-  const sections = createRestockSections(restock);
   const list = restock.targetList;
 
   if (!isPro) {
@@ -66,7 +68,9 @@ const RestockContent = memo(function RestockContent({ restock }) {
 
   return (
     <Screen header={header} isScrollable={false}>
-      <RestockSuggestions sections={sections} list={list} />
+      <LoadingCover isLoading={isOutdated}>
+        <RestockSuggestions sections={sections} list={list} />
+      </LoadingCover>
       <ListPickerSheet
         isOpen={pickerSheet.isOpen}
         onClose={pickerSheet.close}

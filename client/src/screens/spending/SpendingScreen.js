@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/controls/Button.js';
 import { SegmentedControl } from '../../components/common/controls/SegmentedControl.js';
 import { EmptyState } from '../../components/common/EmptyState.js';
+import { LoadingCover } from '../../components/common/LoadingCover.js';
 import { LoadingState } from '../../components/common/LoadingState.js';
 import { Screen } from '../../components/common/layout/Screen.js';
 import { TabHeader } from '../../components/common/layout/ScreenHeader.js';
@@ -17,6 +18,7 @@ export function SpendingScreen({ navigation }) {
 const SpendingContent = memo(function SpendingContent({
   navigation,
   report,
+  isOutdated,
   actions,
   isOwnOnly,
   hasBuyerChoice,
@@ -40,7 +42,7 @@ const SpendingContent = memo(function SpendingContent({
     </TabHeader>
   );
 
-  if (report === undefined) {
+  if (report === undefined || (report === null && isOutdated)) {
     return (
       <Screen header={header}>
         <LoadingState />
@@ -66,7 +68,9 @@ const SpendingContent = memo(function SpendingContent({
   }
   return (
     <Screen header={header} isScrollable={false}>
-      <SpendingReport report={report} actions={actions} />
+      <LoadingCover isLoading={isOutdated}>
+        <SpendingReport report={report} actions={actions} />
+      </LoadingCover>
     </Screen>
   );
 });
