@@ -1,8 +1,6 @@
 import { notifyManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { SessionProvider } from './components/account/SessionProvider.js';
 import { DoubleTapGuard } from './components/common/controls/DoubleTapGuard.js';
@@ -29,18 +27,17 @@ const QUERY_DEFAULTS = {
 /** `services` is the app's whole access to the device and the backend: see `createServices`. */
 export function App({ services }) {
   const [queryClient] = useState(() => new QueryClient({ defaultOptions: QUERY_DEFAULTS }));
+  const { PlatformProviders } = services;
   return (
-    <GestureHandlerRootView>
+    <PlatformProviders>
       <SafeAreaProvider>
-        <KeyboardProvider>
-          <I18nextProvider i18n={i18n}>
-            <QueryClientProvider client={queryClient}>
-              <LaunchGate services={services} />
-            </QueryClientProvider>
-          </I18nextProvider>
-        </KeyboardProvider>
+        <I18nextProvider i18n={i18n}>
+          <QueryClientProvider client={queryClient}>
+            <LaunchGate services={services} />
+          </QueryClientProvider>
+        </I18nextProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </PlatformProviders>
   );
 }
 

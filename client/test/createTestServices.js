@@ -2,6 +2,7 @@ import { createFakeBilling } from '../../dev/app/createFakeBilling.js';
 import { createApiClient } from '../src/services/api/createApiClient.js';
 import { appState } from '../src/services/device/appState.js';
 import { clipboard } from '../src/services/device/clipboard.js';
+import { DeviceProviders } from '../src/services/device/DeviceProviders.js';
 import { haptics } from '../src/services/device/haptics.js';
 import { keepAwake } from '../src/services/device/keepAwake.js';
 import { linking } from '../src/services/device/linking.js';
@@ -16,6 +17,7 @@ const DEVICE_SERVICES = {
   haptics,
   keepAwake,
   linking,
+  PlatformProviders: DeviceProviders,
   systemUi: createSystemUi(),
 };
 

@@ -5,9 +5,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { useReducedMotion } from 'react-native-reanimated';
 import { Reminders } from '../components/tasks/Reminders.js';
 import { LIBRARY_THEMES } from '../constants/libraryThemes.js';
+import { useIsMotionReduced } from '../hooks/common/useIsMotionReduced.js';
 import { absorbSecondTap } from '../store/useDoubleTapStore.js';
 import { useSheetStore } from '../store/useSheetStore.js';
 import { renderScreenLayout, SCREEN_PRESENTATION } from './browserScreens.js';
@@ -36,7 +36,7 @@ function MainContent({ children }) {
 export function RootNavigator() {
   const { t } = useTranslation();
   const theme = LIBRARY_THEMES[useTheme().dark ? 'dark' : 'light'].navigation;
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   const [isReady, setIsReady] = useState(false);
 
   // Modals are cards that slide up: a native iOS modal would cover the sheets that it opens.

@@ -6,56 +6,20 @@ import { openDatabase } from '../database/core/openDatabase.js';
 import { createApiClient } from './api/createApiClient.js';
 import { createBilling } from './billing/billing.js';
 import { appState } from './device/appState.js';
-import { createInAppBrowser, createTabBrowser } from './device/browser.js';
 import { createCamera } from './device/camera.js';
 import { clipboard } from './device/clipboard.js';
-import { AndroidDatePicker, BrowserDatePicker, IosDatePicker } from './device/datePickers.js';
-import { createBrowserFiles, createDeviceFiles } from './device/files.js';
 import { haptics } from './device/haptics.js';
 import { keepAwake } from './device/keepAwake.js';
 import { linking } from './device/linking.js';
-import { createBrowserMicrophone } from './device/microphone/browserMicrophone.js';
-import { createDeviceMicrophone } from './device/microphone/deviceMicrophone.js';
-import { createBrowserNetworkStatus, createDeviceNetworkStatus } from './device/networkStatus.js';
-import { createNotifications } from './device/notifications.js';
-import { createBrowserShareSheet, createDeviceShareSheet } from './device/shareSheets.js';
 import { createSystemUi } from './device/systemUi.js';
-import { createBrowserTokenStore, createSecureTokenStore } from './device/tokenStores.js';
-import { createBrowserTab } from './web/createBrowserTab.js';
 
 const DATABASE_NAME = 'tallybag.db';
 
-function createDeviceServices(apiUrl) {
-  const { sendRequest } = createApiClient({ baseUrl: apiUrl });
-  const probeBackend = () => sendRequest({ method: 'GET', url: '/health', token: null });
-  return {
-    apiUrl,
-    browser: createInAppBrowser(),
-    browserTab: null,
-    DatePicker: Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker,
-    files: createDeviceFiles(),
-    microphone: createDeviceMicrophone(),
-    networkStatus: createDeviceNetworkStatus({ appState, probeBackend }),
-    notifications: createNotifications(),
-    shareSheet: createDeviceShareSheet(),
-    tokenStore: createSecureTokenStore(),
-  };
-}
-
-function createBrowserServices(apiUrl) {
-  return {
-    // By default the backend serves the web build itself.
-    apiUrl: apiUrl || window.location.origin,
-    browser: createTabBrowser(),
-    browserTab: createBrowserTab(),
-    DatePicker: BrowserDatePicker,
-    files: createBrowserFiles(),
-    microphone: createBrowserMicrophone(),
-    networkStatus: createBrowserNetworkStatus(),
-    notifications: null,
-    shareSheet: createBrowserShareSheet(),
-    tokenStore: createBrowserTokenStore(),
-  };
+/** Metro omits the other platform's `require`, so a browser loads no library that only phones use. */
+function createPlatformServices(apiUrl) {
+  return Platform.OS === 'web'
+    ? require('./createBrowserServices.js').createBrowserServices(apiUrl)
+    : require('./createDeviceServices.js').createDeviceServices(apiUrl);
 }
 
 async function openDatabaseFile() {
@@ -82,8 +46,7 @@ function createDatabaseOpener(browserTab) {
 
 /** Creates everything through which the app reaches the device and the backend. */
 export function createServices({ apiUrl = process.env.EXPO_PUBLIC_API_URL } = {}) {
-  const platformServices =
-    Platform.OS === 'web' ? createBrowserServices(apiUrl) : createDeviceServices(apiUrl);
+  const platformServices = createPlatformServices(apiUrl);
   const apiClient = createApiClient({
     baseUrl: platformServices.apiUrl,
     getToken: platformServices.tokenStore.getToken,

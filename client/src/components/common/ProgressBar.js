@@ -1,7 +1,13 @@
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { RADIUS } from '../../constants/theme.js';
 import { useColors } from '../../hooks/common/useColors.js';
+import { createDeferredComponent } from '../launch/createDeferredComponent.js';
+
+function FixedWidthView({ width, style, testID }) {
+  return <View testID={testID} style={[style, { width }]} />;
+}
+
+const AnimatedWidthView = createDeferredComponent('AnimatedWidthView', FixedWidthView);
 
 /**
  * A decorative bar: the text beside it carries the meaning. It is solid up to `fraction`, and
@@ -28,11 +34,11 @@ export function ProgressBar({
 function Fill({ fraction, color, testID }) {
   const colors = useColors();
   const percent = Math.min(1, Math.max(0, fraction)) * 100;
-  const widthStyle = useAnimatedStyle(() => ({ width: withTiming(`${percent}%`) }));
   return (
-    <Animated.View
+    <AnimatedWidthView
       testID={testID}
-      style={[styles.fill, { backgroundColor: colors[color] }, widthStyle]}
+      width={`${percent}%`}
+      style={[styles.fill, { backgroundColor: colors[color] }]}
     />
   );
 }

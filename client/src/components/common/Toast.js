@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
-import { useReducedMotion } from 'react-native-reanimated';
 import { MAX_FONT_SCALES, RADIUS, SHADOWS, SIZES, SPACING } from '../../constants/theme.js';
 import { useAnnouncement } from '../../hooks/common/useAnnouncement.js';
+import { useIsMotionReduced } from '../../hooks/common/useIsMotionReduced.js';
 import { dismissToast, expireToast, useToastStore } from '../../store/useToastStore.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
@@ -16,7 +16,7 @@ const MIN_MESSAGE_WIDTH = 170;
 /** Shows the current toast. Only the focused screen or the top sheet renders one. */
 export function Toast({ style }) {
   const toast = useToastStore((state) => state.toast);
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   useAnnouncement(toast?.message);
 
   useEffect(() => {

@@ -1,9 +1,12 @@
 import { useDeferredComponents } from '../../hooks/launch/useDeferredComponents.js';
 
-/** Returns a component that renders the export `name` of `deferredComponents.js` once it loads. */
-export function createDeferredComponent(name) {
+/**
+ * Returns a component that renders the export `name` of `deferredComponents.js` once it loads, and
+ * the optional `Fallback` until then.
+ */
+export function createDeferredComponent(name, Fallback) {
   return function DeferredComponent(props) {
-    const Component = useDeferredComponents()?.[name];
+    const Component = useDeferredComponents()?.[name] ?? Fallback;
     return Component ? <Component {...props} /> : null;
   };
 }

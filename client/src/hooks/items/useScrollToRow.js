@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useIsMotionReduced } from '../common/useIsMotionReduced.js';
 
 const VIEW_POSITION = 0.7;
 const JUMP_DURATION_MS = 100;
@@ -9,7 +9,7 @@ const JUMP_DURATION_MS = 100;
  * Returns `isJumping`, which is true for the first frames after a scroll without animation.
  */
 export function useScrollToRow(listRef, rows, itemId) {
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   const scrolledItemId = useRef(null);
   const [isJumping, setIsJumping] = useState(false);
 

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { RADIUS } from '../../../constants/theme.js';
+import { useIsMotionReduced } from '../../../hooks/common/useIsMotionReduced.js';
 import { useColors } from '../../../hooks/common/useColors.js';
 import { Row } from './Row.js';
 
@@ -13,7 +14,7 @@ const THUMB_TRANSITION = { transitionProperty: 'transform', transitionDuration: 
  */
 export function SwitchRow({ value, onValueChange, ...props }) {
   const colors = useColors();
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   const thumbStyle = {
     backgroundColor: colors.surface,
     transform: [{ translateX: value ? THUMB_TRAVEL : 0 }],

@@ -2,15 +2,16 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { useContext } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZES, SPACING } from '../../../constants/theme.js';
 import { useFocusedInputScroll } from '../../../hooks/common/forms/useFocusedInputScroll.js';
 import { useSheetStore } from '../../../store/useSheetStore.js';
+import { createDeferredComponent } from '../../launch/createDeferredComponent.js';
 import { Background } from './Background.js';
 import { ScrollFade } from './ScrollFade.js';
 import { Toast } from '../Toast.js';
+
+const KeyboardSpacer = createDeferredComponent('KeyboardSpacer');
 
 /** A whole screen: one `Pane` on the background. */
 export function Screen(props) {
@@ -40,10 +41,6 @@ export function Pane({
   const insets = useSafeAreaInsets();
   const bottomInset = useContext(BottomTabBarHeightContext) ?? insets.bottom;
   const { scrollRef, contentRef, handleLayout } = useFocusedInputScroll();
-  const { height: keyboardOffset } = useReanimatedKeyboardAnimation();
-  const bottomStyle = useAnimatedStyle(() => ({
-    height: Math.max(bottomInset, -keyboardOffset.get()),
-  }));
 
   return (
     <View style={[styles.pane, style]}>
@@ -66,7 +63,8 @@ export function Pane({
         {hasToast && isFocused && !hasOpenSheet && <Toast style={{ [toastEdge]: SPACING.sm }} />}
       </View>
       {footer && <View style={styles.footer}>{footer}</View>}
-      <Animated.View style={bottomStyle} />
+      {/* A hidden pane ignores the keyboard, each frame of which would lay out its list again. */}
+      <View style={{ minHeight: bottomInset }}>{isFocused && <KeyboardSpacer />}</View>
     </View>
   );
 }
