@@ -8,6 +8,7 @@ const BUNDLE_DIRECTORY = join(import.meta.dirname, '../client/dist/_expo/static/
 const BUNDLE_EXTENSIONS = { ios: '.hbc', android: '.hbc', web: '.js' };
 const DEVELOPMENT_PATH_PATTERN = /(^|\/)(dev|test)\/|\.test\.js$/;
 const MATERIAL_ICON_FONT_PATTERN = /MaterialCommunityIcons|material-design-icons/;
+const DEFERRED_LIBRARY_PATTERN = /node_modules\/react-native-(reanimated|gesture-handler)\//;
 const WIDE_CHARACTER_PATTERN = /[\u{100}-\u{10ffff}].{0,40}/u;
 
 function listSources(platform, extension) {
@@ -45,6 +46,12 @@ assert.deepEqual(scriptNames.map((name) => name.split('-')[0]).sort(), [
   'index',
   'worker',
 ]);
+const entryName = scriptNames.find((name) => name.startsWith('index-'));
+const entryMap = JSON.parse(readFileSync(join(webDirectory, `${entryName}.map`), 'utf8'));
+assert(
+  !entryMap.sources.some((path) => DEFERRED_LIBRARY_PATTERN.test(path)),
+  `${entryName} contains Reanimated or Gesture Handler, which belong in deferredComponents.js`,
+);
 // With one character above U+00FF, a browser holds the whole script as UTF-16 and loads it more
 // slowly. The minifier escapes them, except in String.raw.
 for (const name of scriptNames) {

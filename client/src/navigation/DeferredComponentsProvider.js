@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { LoadErrorView } from '../components/launch/LaunchErrorViews.js';
-import { DeferredComponentsContext } from '../hooks/launch/useDeferredComponents.js';
+import { DeferredComponentsContext } from '../hooks/common/useDeferredComponents.js';
 import { importDeferredComponents } from './importDeferredComponents.js';
 
 /**

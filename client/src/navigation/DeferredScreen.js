@@ -1,5 +1,5 @@
 import { Background } from '../components/common/layout/Background.js';
-import { useDeferredComponents } from '../hooks/launch/useDeferredComponents.js';
+import { useDeferredComponents } from '../hooks/common/useDeferredComponents.js';
 
 /** Renders a route's screen from `deferredComponents.js`: `AccountScreen` for the route Account. */
 export function DeferredScreen(props) {

@@ -11,7 +11,7 @@ import { Icon } from '../components/common/Icon.js';
 import { IconButton } from '../components/common/controls/IconButton.js';
 import { Text } from '../components/common/Text.js';
 import { Touchable } from '../components/common/controls/Touchable.js';
-import { createDeferredComponent } from '../components/launch/createDeferredComponent.js';
+import { createDeferredComponent } from '../components/common/createDeferredComponent.js';
 
 const CreateListSheet = createDeferredComponent('CreateListSheet');
 

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useIsFetching } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useIdleCallback } from '../hooks/common/useIdleCallback.js';
-import { useDeferredComponents } from '../hooks/launch/useDeferredComponents.js';
+import { useDeferredComponents } from '../hooks/common/useDeferredComponents.js';
 
 const PRELOADED_TAB_NAMES = ['Restock', 'Spending'];
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { RADIUS } from '../../constants/theme.js';
 import { useColors } from '../../hooks/common/useColors.js';
-import { createDeferredComponent } from '../launch/createDeferredComponent.js';
+import { createDeferredComponent } from './createDeferredComponent.js';
 
 function FixedWidthView({ width, style, testID }) {
   return <View testID={testID} style={[style, { width }]} />;

@@ -11,7 +11,7 @@ import { Chip } from '../common/controls/Chip.js';
 import { Pane } from '../common/layout/Screen.js';
 import { TabHeader } from '../common/layout/ScreenHeader.js';
 import { TabList } from '../common/layout/TabList.js';
-import { createDeferredComponent } from '../launch/createDeferredComponent.js';
+import { createDeferredComponent } from '../common/createDeferredComponent.js';
 import { SyncIndicator } from '../sync/SyncIndicator.js';
 import { FreeLimitBanner } from './FreeLimitBanner.js';
 import { HomeEmptyState } from './HomeEmptyState.js';

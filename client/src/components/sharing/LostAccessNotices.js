@@ -3,7 +3,7 @@ import { useLostListActions } from '../../hooks/sharing/useLostListActions.js';
 import { useLostLists } from '../../hooks/sharing/useLostLists.js';
 import { useSharedList } from '../../hooks/sharing/useSharedList.js';
 import { useSheet } from '../../hooks/common/sheets/useSheet.js';
-import { createDeferredComponent } from '../launch/createDeferredComponent.js';
+import { createDeferredComponent } from '../common/createDeferredComponent.js';
 import { NoticeCard } from '../common/layout/NoticeCard.js';
 
 const ConfirmSheet = createDeferredComponent('ConfirmSheet');

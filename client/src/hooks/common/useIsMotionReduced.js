@@ -1,13 +1,11 @@
-import { useQuery } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 /** Not Reanimated's `useReducedMotion`, because Home loads without that library on the web. */
 export function useIsMotionReduced() {
-  const { data } = useQuery({
-    queryKey: ['isMotionReduced'],
-    queryFn: () => AccessibilityInfo.isReduceMotionEnabled(),
-    placeholderData: false,
-    staleTime: Infinity,
-  });
-  return data;
+  const [isMotionReduced, setIsMotionReduced] = useState(false);
+  useEffect(() => {
+    AccessibilityInfo.isReduceMotionEnabled().then(setIsMotionReduced);
+  }, []);
+  return isMotionReduced;
 }

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { Background } from '../../components/common/layout/Background.js';
 import { HomePane } from '../../components/lists/HomePane.js';
-import { createDeferredComponent } from '../../components/launch/createDeferredComponent.js';
+import { createDeferredComponent } from '../../components/common/createDeferredComponent.js';
 import { PaneFrame } from '../../components/lists/PaneFrame.js';
 import { SPACING } from '../../constants/theme.js';
 import { useAndroidBack } from '../../hooks/common/useAndroidBack.js';

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZES, SPACING } from '../../../constants/theme.js';
 import { useFocusedInputScroll } from '../../../hooks/common/forms/useFocusedInputScroll.js';
 import { useSheetStore } from '../../../store/useSheetStore.js';
-import { createDeferredComponent } from '../../launch/createDeferredComponent.js';
+import { createDeferredComponent } from '../createDeferredComponent.js';
 import { Background } from './Background.js';
 import { ScrollFade } from './ScrollFade.js';
 import { Toast } from '../Toast.js';

@@ -1,4 +1,4 @@
-import { useDeferredComponents } from '../../hooks/launch/useDeferredComponents.js';
+import { useDeferredComponents } from '../../hooks/common/useDeferredComponents.js';
 
 /**
  * Returns a component that renders the export `name` of `deferredComponents.js` once it loads, and
