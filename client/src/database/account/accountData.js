@@ -7,6 +7,7 @@ import { selectLiveRecords } from '../core/selectLiveRecords.js';
 import { readSetting, writeSetting } from '../core/settings.js';
 import { selectListSnapshot } from '../sharing/lostLists.js';
 import { markEverythingPending, resetServerState } from '../sync/serverState.js';
+import { countPurchases } from '../spending/selectPurchaseRows.js';
 
 const SERVER_STATE_TABLES = ['uploaded_lists', 'rejected_records', 'shared_lists'];
 // The tables whose rows have the ids under which one account knows its records.
@@ -168,10 +169,8 @@ export function summarizeLocalOnlyData(database) {
       '(SELECT count(*) FROM removed_items)',
       '(SELECT coalesce(sum(unsyncedCount), 0) FROM lost_lists)',
     ];
-    const { changeCount, purchaseCount } = await reader.getFirst(
-      `SELECT ${counts.join(' + ')} AS changeCount, count(*) AS purchaseCount
-       FROM purchases WHERE pendingVersion > 0 AND deletedAt IS NULL`,
-    );
+    const { changeCount } = await reader.getFirst(`SELECT ${counts.join(' + ')} AS changeCount`);
+    const purchaseCount = await countPurchases(reader, 'pendingVersion > 0');
     const lostLists = await reader.getAll('SELECT name FROM lost_lists ORDER BY rowid');
     const listNames = [...lists, ...lostLists].map(({ name }) => name);
     return { listNames, changeCount, purchaseCount, hasData: await hasUserData(reader) };

@@ -10,6 +10,7 @@ import { copyRecords } from '../core/copyRecords.js';
 import { RECORD_TABLES, selectRecordIds } from '../core/recordTables.js';
 import { readSetting } from '../core/settings.js';
 import { purgeDeletedRecords } from '../core/undo.js';
+import { countWrites } from './countRecords.js';
 import { markRestored } from './restoredRecords.js';
 
 const KNOWN_IDS_SQL = [...Object.values(RECORD_TABLES), 'tombstones']
@@ -56,15 +57,10 @@ async function createIdChooser(reader, backup) {
   return (record, type) => (type === 'list' ? chooseListId(record) : chooseIndependentId(record));
 }
 
-function countWrites(writes) {
-  const countType = (type) => writes.filter((write) => write.type === type).length;
-  return Object.fromEntries(RECORD_TYPES.map((type) => [`${type}Count`, countType(type)]));
-}
-
 /**
  * Merges a backup into the database: missing records are added, and the later value of each field
- * wins. Returns how many records it added or updated, as `{ listCount, itemCount, … }`. Rejects with
- * a `BackupError`, and changes nothing, if `text` is not a valid backup.
+ * wins. Returns how much it added or updated, as from `countWrites`. Rejects with a `BackupError`,
+ * and changes nothing, if `text` is not a valid backup.
  */
 export async function restoreBackup(database, text) {
   const backup = await parseBackup(text);
@@ -79,6 +75,6 @@ export async function restoreBackup(database, text) {
       referringTypes: INDEPENDENT_TYPES,
     });
     await markRestored(transaction, writes);
-    return countWrites(writes);
+    return countWrites(transaction, writes);
   });
 }

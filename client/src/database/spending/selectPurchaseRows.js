@@ -19,6 +19,16 @@ export function selectPurchaseRows(reader, condition, parameters) {
   return selectRecordValues(reader, 'purchase', `deletedAt IS NULL AND ${condition}`, parameters);
 }
 
+/** Returns how many purchases `selectCountedPurchases` keeps of those that match `condition`. */
+export async function countPurchases(reader, condition = 'true', parameters = []) {
+  const { purchaseCount } = await reader.getFirst(
+    `SELECT count(DISTINCT coalesce(itemId || ' ' || checkCount, id)) AS purchaseCount
+     FROM purchases WHERE NOT isReversed AND deletedAt IS NULL AND ${condition}`,
+    parameters,
+  );
+  return purchaseCount;
+}
+
 /** Returns the last purchase for each comparable price in the 120 days before `end`, oldest first. */
 export function selectEarlierPrices(reader, end) {
   // With max(), SQLite takes the other columns from the row that has the maximum.

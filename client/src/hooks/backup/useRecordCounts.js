@@ -3,7 +3,7 @@ import { countRecords } from '../../database/backup/countRecords.js';
 import { RECORD_TABLES } from '../../database/core/recordTables.js';
 import { useDatabaseQuery } from '../common/useDatabaseQuery.js';
 
-/** Returns the number of records of each type on this device, or undefined while loading. */
+/** Returns the result of `countRecords`, or undefined while loading. */
 export function useRecordCounts() {
   return useDatabaseQuery({
     queryKey: ['recordCounts'],
