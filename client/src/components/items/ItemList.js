@@ -48,7 +48,6 @@ export const ItemList = memo(function ItemList({
   const { t } = useTranslation('items');
   const getEmoji = useItemEmoji(list.type);
   const getTaskDetails = useTaskDetails(list);
-  const listRef = useRef(null);
   const { pinnedCheckedAt, pinItem, touchHandlers } = usePinnedItems();
   const { rows, toggleGroup } = useListRows({
     list,
@@ -58,7 +57,6 @@ export const ItemList = memo(function ItemList({
   });
   const getAuthorProps = useRowAuthors(list);
   const overlap = isBelowCard ? RADIUS.group : 0;
-  const isJumping = useScrollToRow(listRef, rows, scrollTargetItemId);
 
   const toggleItem = useCallback(
     (item) => {
@@ -133,14 +131,12 @@ export const ItemList = memo(function ItemList({
 
   return (
     <View style={[styles.container, { marginTop: -overlap }]} {...touchHandlers}>
-      <FlashList
-        ref={listRef}
+      <ScrollingList
         data={rows}
+        scrollTargetItemId={scrollTargetItemId}
         renderItem={renderRow}
         keyExtractor={getRowKey}
         getItemType={getRowType}
-        // A jump replaces every row, so the visible ones are rendered first.
-        drawDistance={isJumping ? 0 : DRAW_DISTANCE}
         overrideProps={OVERRIDE_PROPS}
         maintainVisibleContentPosition={NO_ANCHORING}
         keyboardShouldPersistTaps="handled"
@@ -155,6 +151,14 @@ export const ItemList = memo(function ItemList({
     </View>
   );
 });
+
+/** Its own component, so that the start and end of a jump keep `renderItem` and render no row. */
+function ScrollingList({ scrollTargetItemId, ...props }) {
+  const listRef = useRef(null);
+  const isJumping = useScrollToRow(listRef, props.data, scrollTargetItemId);
+  // A jump replaces every row, so the visible ones are rendered first.
+  return <FlashList ref={listRef} drawDistance={isJumping ? 0 : DRAW_DISTANCE} {...props} />;
+}
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
