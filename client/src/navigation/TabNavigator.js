@@ -5,13 +5,17 @@ import { TabBar } from './TabBar.js';
 import { TabPreloader } from './TabPreloader.js';
 import { HomeScreen } from '../screens/lists/HomeScreen.js';
 
+// Long enough for one tab to finish rendering before the next starts.
+const PRELOAD_INTERVAL_MS = 500;
+
 const Tab = createBottomTabNavigator();
 
 function renderTabBar(props) {
   return (
     <>
       <TabBar {...props} />
-      <TabPreloader navigation={props.navigation} />
+      <TabPreloader navigation={props.navigation} name="Restock" delayMs={0} />
+      <TabPreloader navigation={props.navigation} name="Spending" delayMs={PRELOAD_INTERVAL_MS} />
     </>
   );
 }

@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData } from '@tanstack/react-query';
-import { useDeferredValue, useState } from 'react';
+import { startTransition, useState } from 'react';
 import { useDatabaseQuery } from './useDatabaseQuery.js';
+import { useIdleCallback } from './useIdleCallback.js';
 import { useToday } from './useToday.js';
 
 /**
@@ -13,6 +14,7 @@ export function useTabQuery({ name, tables, read }) {
   const isFocused = useIsFocused();
   const today = useToday();
   const [hasShownData, setHasShownData] = useState(false);
+  const [preloadedData, setPreloadedData] = useState(undefined);
   const { data, isStale } = useDatabaseQuery({
     queryKey: [name, today],
     tables,
@@ -22,14 +24,18 @@ export function useTabQuery({ name, tables, read }) {
     // Comparing thousands of purchases costs more than rendering the visible rows again.
     structuralSharing: false,
   });
-  // React renders a deferred value in short slices, between which it handles taps.
-  const deferredData = useDeferredValue(data);
+
+  const isPreloading = !isFocused && !hasShownData;
+  // React renders a transition in short slices, between which it handles taps.
+  useIdleCallback(() => startTransition(() => setPreloadedData(data)), {
+    isEnabled: isPreloading && preloadedData !== data,
+  });
 
   if (isFocused && !isStale && !hasShownData) {
     setHasShownData(true);
   }
   return {
-    data: isFocused ? data : deferredData,
+    data: isPreloading ? preloadedData : data,
     isOutdated: isFocused && isStale && !hasShownData,
   };
 }
