@@ -87,8 +87,12 @@ function createDatabase(connection, { createId, getNow }) {
   const database = {
     getNow,
 
-    /** Runs `callback(reader)` while no write is in progress. Calls must not be nested. */
-    read: (callback) => mutex.runExclusive(() => callback(reader)),
+    /**
+     * Runs `callback(reader)` while no write is in progress. Calls must not be nested. With
+     * `isHighPriority` it runs before the calls that are waiting, so it may miss a queued write.
+     */
+    read: (callback, { isHighPriority = false } = {}) =>
+      mutex.runExclusive(() => callback(reader), isHighPriority ? 1 : 0),
 
     /** Runs `callback(transaction)` in one transaction. Calls must not be nested. */
     async write(callback, { now = getNow(), isRemote = false } = {}) {

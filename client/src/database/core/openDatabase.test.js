@@ -106,3 +106,16 @@ test.each([[false], [0], ['dark'], [{ isPro: true }]])('a setting stores %j', as
 
   expect(await getSetting(database, 'key')).toEqual(value);
 });
+
+test('a high-priority read runs before the calls that are waiting', async () => {
+  const database = await createTestDatabase();
+  const callNames = [];
+
+  await Promise.all([
+    database.read(() => callNames.push('running')),
+    database.read(() => callNames.push('waiting')),
+    database.read(() => callNames.push('high priority'), { isHighPriority: true }),
+  ]);
+
+  expect(callNames).toEqual(['running', 'high priority', 'waiting']);
+});

@@ -40,35 +40,35 @@ async function priceForTarget(reader, list, { dueNow, dueThisWeek }, now) {
   };
 }
 
-/**
- * Returns `dueNow` and `dueThisWeek` from the history of shopping lists, without the items that are
- * open on one. `lists` are the shopping lists, the most used first. `targetList` is the one that
- * the user chose, or else the first, or null.
- */
-export async function getRestock(database, { now }) {
-  const { purchases, openItems, dismissals, targetId, lists } = await database.read(
-    async (reader) => ({
-      purchases: await selectPurchaseRows(
-        reader,
-        `completedAt >= ? AND ${SHARED_HISTORY_CONDITION}`,
-        [getHistoryStart(now)],
-      ),
-      openItems: await selectOpenProducts(reader),
-      dismissals: await readRestockDismissals(reader),
-      targetId: await readRestockTargetId(reader),
-      lists: await reader.getAll(
-        `SELECT id, name, type, emoji, currency FROM lists
-       WHERE type IN ${SHARED_HISTORY_TYPES_SQL} AND deletedAt IS NULL
-       ORDER BY COALESCE(homePosition, sortOrder)`,
-      ),
-    }),
+async function selectRestock(reader, now) {
+  const purchases = await selectPurchaseRows(
+    reader,
+    `completedAt >= ? AND ${SHARED_HISTORY_CONDITION}`,
+    [getHistoryStart(now)],
+  );
+  const openItems = await selectOpenProducts(reader);
+  const dismissals = await readRestockDismissals(reader);
+  const targetId = await readRestockTargetId(reader);
+  const lists = await reader.getAll(
+    `SELECT id, name, type, emoji, currency FROM lists
+     WHERE type IN ${SHARED_HISTORY_TYPES_SQL} AND deletedAt IS NULL
+     ORDER BY COALESCE(homePosition, sortOrder)`,
   );
 
   const sortedLists = sortByPurchaseCount(lists, purchases);
   const list = sortedLists.find(({ id }) => id === targetId) ?? sortedLists[0];
   const suggestions = suggestRestock({ purchases, openItems, dismissals, now });
   const target = list
-    ? await database.read((reader) => priceForTarget(reader, list, suggestions, now))
+    ? await priceForTarget(reader, list, suggestions, now)
     : { ...suggestions, targetList: null };
   return { ...target, lists: sortedLists, hasHistory: purchases.length > 0 };
+}
+
+/**
+ * Returns `dueNow` and `dueThisWeek` from the history of shopping lists, without the items that are
+ * open on one. `lists` are the shopping lists, the most used first. `targetList` is the one that
+ * the user chose, or else the first, or null.
+ */
+export function getRestock(database, { now }) {
+  return database.read((reader) => selectRestock(reader, now), { isHighPriority: true });
 }

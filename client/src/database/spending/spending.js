@@ -18,6 +18,35 @@ const FIRST_PURCHASE_SQL = `
       OR id IN (SELECT purchaseId FROM trip_lines))
   ORDER BY completedAt LIMIT 1`;
 
+async function selectSpendingHistory(reader, { now, monthCount, isOwnOnly = false }) {
+  const months = listSpendingMonths(now, monthCount);
+  const { start } = months[0];
+  const history = await selectHistory(reader, { start, end: months.at(-1).end });
+  const earlierPrices = await selectEarlierPrices(reader, start);
+  const lists = await reader.getAll(
+    'SELECT id, name, type, emoji FROM lists WHERE deletedAt IS NULL',
+  );
+  const listsById = new Map(lists.map((list) => [list.id, list]));
+  const resolveCategory = await createCategoryResolver(reader);
+  const accountId = await readSetting(reader, 'dataAccountId');
+  const isOwnBuyer = (buyerId) => buyerId === null || buyerId === accountId;
+
+  const records = [...history.purchases, ...history.tripRecords];
+  for (const record of records.filter(({ listId }) => !listsById.has(listId))) {
+    record.listId = null;
+  }
+  history.purchases.forEach((purchase) => Object.assign(purchase, resolveCategory(purchase)));
+
+  const isIncludedBuyer = (buyerId) => !isOwnOnly || isOwnBuyer(buyerId);
+  return {
+    currencies: summarizeSpending({ ...history, months, earlierPrices, isIncludedBuyer }),
+    listsById,
+    accountId,
+    hasOtherBuyers: records.some(({ buyerId }) => !isOwnBuyer(buyerId)),
+    firstPurchase: (await reader.getFirst(FIRST_PURCHASE_SQL, [SPENDING_LIST_TYPES_JSON])) ?? null,
+  };
+}
+
 /**
  * Reads the `monthCount` months up to the one of `now`; with `isOwnOnly`, without other members'
  * spending. Returns:
@@ -26,34 +55,8 @@ const FIRST_PURCHASE_SQL = `
  * - `hasOtherBuyers`, whether those months have a record of another member.
  * - `firstPurchase`, the `{ completedAt, currency }` with which all history starts, or null.
  */
-export function getSpending(database, { now, monthCount, isOwnOnly = false }) {
-  return database.read(async (reader) => {
-    const months = listSpendingMonths(now, monthCount);
-    const { start } = months[0];
-    const history = await selectHistory(reader, { start, end: months.at(-1).end });
-    const earlierPrices = await selectEarlierPrices(reader, start);
-    const lists = await reader.getAll(
-      'SELECT id, name, type, emoji FROM lists WHERE deletedAt IS NULL',
-    );
-    const listsById = new Map(lists.map((list) => [list.id, list]));
-    const resolveCategory = await createCategoryResolver(reader);
-    const accountId = await readSetting(reader, 'dataAccountId');
-    const isOwnBuyer = (buyerId) => buyerId === null || buyerId === accountId;
-
-    const records = [...history.purchases, ...history.tripRecords];
-    for (const record of records.filter(({ listId }) => !listsById.has(listId))) {
-      record.listId = null;
-    }
-    history.purchases.forEach((purchase) => Object.assign(purchase, resolveCategory(purchase)));
-
-    const isIncludedBuyer = (buyerId) => !isOwnOnly || isOwnBuyer(buyerId);
-    return {
-      currencies: summarizeSpending({ ...history, months, earlierPrices, isIncludedBuyer }),
-      listsById,
-      accountId,
-      hasOtherBuyers: records.some(({ buyerId }) => !isOwnBuyer(buyerId)),
-      firstPurchase:
-        (await reader.getFirst(FIRST_PURCHASE_SQL, [SPENDING_LIST_TYPES_JSON])) ?? null,
-    };
+export function getSpending(database, options) {
+  return database.read((reader) => selectSpendingHistory(reader, options), {
+    isHighPriority: true,
   });
 }
