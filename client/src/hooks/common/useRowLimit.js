@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useIdleCallback } from './useIdleCallback.js';
 
-const BATCH_ROW_COUNT = 3;
-// A phone's screen and FlashList's draw distance hold fewer, so later rows cost nothing.
-const BATCHED_ROW_COUNT = 18;
+const BATCH_ROW_COUNT = 4;
+// A phone's screen holds no more.
+const BATCHED_ROW_COUNT = 12;
 
 /**
  * Returns how many rows to give a FlashList, which renders all visible rows in one task. On a

@@ -42,6 +42,7 @@ export function SectionedList({
   return (
     <TabList
       data={flattenSections(sections, getValueKey).slice(0, rowLimit)}
+      isPartial={rowLimit < Infinity}
       renderItem={renderRow}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
