@@ -67,3 +67,17 @@ test('a tab that changed after its preload shows the current rows', async () => 
   expect(await findControl('Add Tea')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Add Eggs')).toBeNull();
 });
+
+test('a tab that changed after a visit does not open again with the outdated rows', async () => {
+  const { database, lists, restockSpy } = await renderPreloadedTabs();
+  restockSpy.mockReturnValue(new Promise(() => {}));
+  await pressControl('Restock');
+  await findControl('Add Eggs');
+  await pressControl('Lists');
+  await addItem(database, lists[0].id, { name: 'Eggs' });
+
+  await pressControl('Restock');
+
+  await waitFor(() => expect(restockSpy).toHaveBeenCalled());
+  expect(screen.queryByLabelText('Add Eggs')).toBeNull();
+});
