@@ -31,9 +31,8 @@ function getTokenText(token) {
     // The space keeps "2<sup>1</sup>⁄<sub>4</sub>" from becoming 21⁄4.
     return /^<(?:sup|br)/i.test(token.raw) ? ' ' : '';
   }
-  return token.type === 'image'
-    ? ''
-    : (token.tokens?.map(getTokenText).join('') ?? token.text ?? '');
+  const text = token.tokens?.map(getTokenText).join('') ?? token.text ?? '';
+  return token.type === 'image' ? '' : text;
 }
 
 /** Returns one line as a viewer displays it: without Markdown, HTML, entities or wiki links. */

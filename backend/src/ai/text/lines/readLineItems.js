@@ -12,8 +12,9 @@ import { segmentPhrase } from '../phrases/segmentPhrase.js';
 import { readClause } from '../requests/readClause.js';
 import { readRequest } from '../requests/readRequest.js';
 import { splitTasks, startsTask } from '../requests/splitTasks.js';
+import { AISLE_HEADINGS, GROUP_HEADINGS } from '../words/headingWords.js';
 import { DECLINING_SUFFIX } from '../words/requestWords.js';
-import { isSentence, isSmallTalk, isTask, namesProduct } from './lineTraits.js';
+import { getLabel, isSentence, isSmallTalk, isTask, namesProduct } from './lineTraits.js';
 
 const SENTENCE_END = String.raw`[!?😀-🙏🤐-🤯🥰-🥺]|[\p{L})]{4}\.|\p{L}\.\.\.|(?:\p{L}\p{Ll}|\d)\.(?= \p{Lu})|\p{L}{2}\.(?= (?:and|also|but|oh|i|we|could|get|need|anything) )`;
 const ABBREVIATION = String.raw`\b(?:[Tt]bsp?|[Tt]sp|[Oo]z|[Ll]bs?|[Pp]kg|[Pp]ck|[Aa]pprox|Mrs?|Ms|Dr|St|Mt|Vit|Fr|Rs)\.|\d \p{L}+\.(?= \p{Ll})|\d ?\p{Lu}\p{Ll}\.`;
@@ -34,6 +35,13 @@ const TAP_WATER = /^(?:(?:cold|cool|warm|lukewarm|hot|boiling|boiled|tap|iced?|f
 /** The items after one of these labels or headings are not to be bought. */
 export const DECLINING_LABEL =
   /^(?:(?:we |i )?(?:already|still have|have|got|don['’]?t (?:need|get|buy))\b.*|done|bought|packed|not needed|(?:\d+ )?(?:completed|checked|crossed.off)(?: items?)?)$/i;
+
+/** The dash ends a label in "Dairy - milk" and "Fruit - figs, pears", but not in "Sauce - tomato". */
+function replaceLabelDash(text) {
+  const labels = text.includes(',') ? GROUP_HEADINGS : AISLE_HEADINGS;
+  const replaceDash = (match, label) => (labels.has(getLabel(label)) ? `${label}: ` : match);
+  return text.replace(/^([\p{L} &]+) [-–—] (?!.* [-–—] )/u, replaceDash);
+}
 
 /** In "milk - eggs - jam" and "🥛 milk 🥚 eggs", the marks separate items and start no note. */
 function replaceInlineMarkers(text) {
@@ -74,9 +82,8 @@ export function readLineTasks({ text, marker }, { isInMessage }) {
       return createSkippedItem(taskText);
     }
     const name = taskText.replace(DECLINING_SUFFIX, '');
-    return name === taskText
-      ? { name: name.replace(/(?<=\p{L}{4})\.$/u, '') }
-      : createSkippedItem(name, 'checked');
+    const task = { name: name.replace(/(?<=\p{L}{4})\.$/u, '') };
+    return name === taskText ? task : createSkippedItem(name, 'checked');
   });
 }
 
@@ -95,14 +102,13 @@ export function readLineItems(line, context, options) {
   const isMessage =
     sentences.length > 1 && sentences.some((text) => isSentence(text) || readRequest(text).intent);
   return sentences.flatMap((sentence) => {
-    const { label, text } = splitLabel(sentence, options);
+    const { label, text } = splitLabel(replaceLabelDash(sentence), options);
     const intent = label && (DECLINING_LABEL.test(label) ? 'decline' : readRequest(label).intent);
     const clauses = splitClauses(replaceInlineMarkers(text));
     const isInMessage = (context.isInMessage || isMessage || clauses.length > 1) && !label;
     const clauseContext = { ...context, marker: line.marker, intent, isInMessage };
-    const items = isTaskItem(text, options)
-      ? [{ name: text }]
-      : clauses.flatMap((clause) => readClause(clause, clauseContext, options));
+    const readItems = (clause) => readClause(clause, clauseContext, options);
+    const items = isTaskItem(text, options) ? [{ name: text }] : clauses.flatMap(readItems);
     const labelItems =
       label && (namesProduct(label) || !text) ? [createSkippedItem(label, 'heading')] : [];
     const fields = { label: intent ? null : label, isInMessage };

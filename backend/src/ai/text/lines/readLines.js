@@ -94,15 +94,10 @@ function joinAmountLines(lines, options) {
     const previous = joinedLines.at(-1);
     const followsName = isNameFirst || NUMBER_LABEL.test(previous?.text);
     const [amountLine, nameLine] = followsName ? [line, previous] : [previous, line];
-    const isPair =
-      previous &&
-      !line.marker &&
-      !line.isChat &&
-      isAmount(amountLine) &&
-      !/\p{N}/u.test(nameLine.text);
-    joinedLines.push(
-      isPair ? createLine(`${previous.text} ${line.text}`, joinedLines.pop()) : line,
-    );
+    const canJoin = previous && !line.marker && !line.isChat;
+    const isPair = canJoin && isAmount(amountLine) && !/\p{N}/u.test(nameLine.text);
+    const nextLine = isPair ? createLine(`${previous.text} ${line.text}`, joinedLines.pop()) : line;
+    joinedLines.push(nextLine);
   }
   return joinedLines;
 }
