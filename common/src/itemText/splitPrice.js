@@ -16,7 +16,7 @@ const SYMBOL_AFTER = /^ ?(?:\p{Sc}[A-Z]{0,2}|\p{L}{1,7}\.?)(?![\p{L}\p{Nd}])/u;
 /** "99¢", "99p" and "99c". One digit before "c" is a count of cups. */
 const CENTS = /^(?:\d\d?¢|\d\d[cp](?!\p{L}))/u;
 const CONNECTOR =
-  /(?:(?:^| |(?<=\())(?:at|for|about|around|costs?|à|je|[-–—~·])|[,:=]|(?<=\d)\/| ?@)(?: ?@)? ?$/i;
+  /(?:(?:^| |(?<=\())(?:(?:and )?(?:at|for)(?:,| about| around)?|about|around|costs?|à|je|[-–—~·])|[,:=]|(?<=\d)\/| ?@)(?: ?@)? ?$/i;
 const BASIS_SUFFIX =
   /^(?:[ /](each|ea\.?|apiece|a piece)| (in total|total|for all|for both)|(?: per | an? | ?\/ ?)(100 ?(?=g|ml))?(\p{L}+))(?!\p{L})/iu;
 /** What can follow a price that has no sign: the end of the text, or a remark. */
@@ -60,10 +60,8 @@ function readMoney(text, { 0: number, index }, options) {
 /** A number with no symbol is a price when it has exactly the decimals of the currency. */
 function isUnmarkedPrice(number, textBefore, { currency = 'USD' }) {
   const decimals = getCurrencyDecimals(currency);
-  const isMoneyFormat =
-    decimals === 0
-      ? Number(number) >= MIN_UNMARKED_INTEGER_PRICE
-      : /[.,](\d+)$/.exec(number)?.[1].length === decimals;
+  const hasDecimals = /[.,](\d+)$/.exec(number)?.[1].length === decimals;
+  const isMoneyFormat = decimals === 0 ? Number(number) >= MIN_UNMARKED_INTEGER_PRICE : hasDecimals;
   const previousWord = /(\S+) $/.exec(textBefore)?.[1].toLowerCase();
   return isMoneyFormat && previousWord && !LABEL_WORDS.has(previousWord);
 }

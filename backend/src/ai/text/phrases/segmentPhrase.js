@@ -88,7 +88,8 @@ function isItemSeparator(tokens, index, { isEnumeration, isInNote }) {
   // "Sweet and sour sauce" and "salt and vinegar chips" share their last word.
   const isSharedHead = isFlavor(previous) && next.type === 'name' && isCompound(next, afterNext);
   const isMixedNumber = previous.type === 'amount' && /^(?:\d\/\d|\p{No})$/u.test(next.text);
-  if (previous.type === 'modifier' || isSharedHead || isMixedNumber) {
+  const isBeforePrice = next.type === 'price' && !afterNext;
+  if (previous.type === 'modifier' || isSharedHead || isMixedNumber || isBeforePrice) {
     return false;
   }
   // "Ben & Jerry's" is one name, and "milk & eggs" and "stove + gas" are two.
