@@ -108,6 +108,35 @@ test('a tapped reminder opens its list', async () => {
   expect(await screen.findByLabelText('Add an item')).toBeTruthy();
 });
 
+describe("a reminder tapped over another list's unsaved editor", () => {
+  beforeEach(async () => {
+    const notifications = createFakeNotifications();
+    const { lists } = await renderApp({
+      lists: [
+        { ...HOUSE, items: [{ name: 'Bins' }] },
+        { name: 'Groceries', items: [{ name: 'Milk' }] },
+      ],
+      services: { notifications },
+    });
+    await pressControl('Groceries');
+    await performAction('Milk', 'checkbox', 'edit');
+    await typeText('Note', 'the blue one');
+    act(() => notifications.tapReminder({ listId: lists[0].id }));
+  });
+
+  test('keeps the input if the user keeps editing', async () => {
+    await pressControl('Keep editing');
+
+    expect(await screen.findByDisplayValue('the blue one')).toBeTruthy();
+  });
+
+  test('opens its list if the user discards the input', async () => {
+    await pressControl('Discard');
+
+    expect(await findControl('Bins', 'checkbox')).toBeTruthy();
+  });
+});
+
 test('a refused permission is explained, and the date is kept', async () => {
   const notifications = createFakeNotifications({ willAllow: false });
   const app = await renderList(HOUSE, { services: { notifications } });

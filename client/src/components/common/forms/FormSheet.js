@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../../constants/theme.js';
+import { useDiscardGuard } from '../../../hooks/common/forms/useDiscardGuard.js';
 import { useSheet } from '../../../hooks/common/sheets/useSheet.js';
 import { DirtyListenerContext } from '../../../hooks/common/sheets/useSheetForm.js';
 import { IconButton } from '../controls/IconButton.js';
@@ -16,6 +17,8 @@ export function FormSheet({ isOpen, onClose, title, renderActions, children }) {
   const { t } = useTranslation();
   const [isDirty, setIsDirty] = useState(false);
   const discardSheet = useSheet();
+  // A tapped reminder or the browser's Back button can remove the screen under the sheet.
+  const removalGuard = useDiscardGuard(isOpen && isDirty);
   const requestClose = isDirty ? () => discardSheet.open() : onClose;
   // A tall form with unsaved input covers the backdrop and cannot be dragged away.
   const actions = (
@@ -37,6 +40,7 @@ export function FormSheet({ isOpen, onClose, title, renderActions, children }) {
         <DirtyListenerContext value={setIsDirty}>{children}</DirtyListenerContext>
       </Sheet>
       <DiscardSheet isOpen={discardSheet.isOpen} onClose={discardSheet.close} onConfirm={onClose} />
+      <DiscardSheet {...removalGuard.sheetProps} />
     </>
   );
 }
