@@ -49,6 +49,14 @@ describe.each([
     expect(await getCounts(context.database)).toMatchObject({ purchaseCount: 0 });
   });
 
+  test('does not count a checked task as a purchase', async () => {
+    const tasks = await createDatabaseWithList({ type: 'tasks' });
+    const task = await addText(tasks, 'call the dentist');
+    await checkItem(tasks.database, task.id);
+
+    expect(await getCounts(tasks.database)).toMatchObject({ purchaseCount: 0 });
+  });
+
   test('counts the records of one check as one purchase', async () => {
     const item = await addText(context, 'milk');
     await checkItem(context.database, item.id);

@@ -14,16 +14,23 @@ export const SHARED_HISTORY_TYPES_SQL = `('${SHARED_HISTORY_TYPES.join("', '")}'
 export const SHARED_HISTORY_CONDITION = `listType IN ${SHARED_HISTORY_TYPES_SQL}
   AND listId NOT IN (SELECT id FROM lists WHERE type NOT IN ${SHARED_HISTORY_TYPES_SQL})`;
 
+const SPENDING_TYPES = LIST_TYPES.filter((type) => getListTraits(type).tracksSpending);
+
+/** Matches a purchase that is spending. An unpriced check on another type of list needs a trip. */
+export const SPENDING_CONDITION = `deletedAt IS NULL AND NOT isReversed
+  AND (unitPriceMinor IS NOT NULL OR listType IN ('${SPENDING_TYPES.join("', '")}')
+    OR id IN (SELECT purchaseId FROM trip_lines))`;
+
 /** Returns the live purchases that match `condition`, without their sync columns. */
 export function selectPurchaseRows(reader, condition, parameters) {
   return selectRecordValues(reader, 'purchase', `deletedAt IS NULL AND ${condition}`, parameters);
 }
 
-/** Returns how many purchases `selectCountedPurchases` keeps of those that match `condition`. */
+/** Returns how many of Spending's purchases match `condition`. The records of a check count once. */
 export async function countPurchases(reader, condition = 'true', parameters = []) {
   const { purchaseCount } = await reader.getFirst(
     `SELECT count(DISTINCT coalesce(itemId || ' ' || checkCount, id)) AS purchaseCount
-     FROM purchases WHERE NOT isReversed AND deletedAt IS NULL AND ${condition}`,
+     FROM purchases WHERE ${SPENDING_CONDITION} AND ${condition}`,
     parameters,
   );
   return purchaseCount;

@@ -1,21 +1,12 @@
-import { getListTraits, LIST_TYPES, listSpendingMonths, summarizeSpending } from '@tallybag/common';
+import { listSpendingMonths, summarizeSpending } from '@tallybag/common';
 
-import { JSON_ARRAY_SQL } from '../core/recordTables.js';
 import { readSetting } from '../core/settings.js';
 import { selectHistory } from '../trips/selectHistory.js';
 import { createCategoryResolver } from './purchaseCategories.js';
-import { selectEarlierPrices } from './selectPurchaseRows.js';
+import { selectEarlierPrices, SPENDING_CONDITION } from './selectPurchaseRows.js';
 
-const SPENDING_LIST_TYPES_JSON = JSON.stringify(
-  LIST_TYPES.filter((type) => getListTraits(type).tracksSpending),
-);
-
-// An unpriced check on another type of list is spending only as part of a trip.
 const FIRST_PURCHASE_SQL = `
-  SELECT completedAt, currency FROM purchases
-  WHERE deletedAt IS NULL AND NOT isReversed
-    AND (unitPriceMinor IS NOT NULL OR listType IN ${JSON_ARRAY_SQL}
-      OR id IN (SELECT purchaseId FROM trip_lines))
+  SELECT completedAt, currency FROM purchases WHERE ${SPENDING_CONDITION}
   ORDER BY completedAt LIMIT 1`;
 
 async function selectSpendingHistory(reader, { now, monthCount, isOwnOnly = false }) {
@@ -43,7 +34,7 @@ async function selectSpendingHistory(reader, { now, monthCount, isOwnOnly = fals
     listsById,
     accountId,
     hasOtherBuyers: records.some(({ buyerId }) => !isOwnBuyer(buyerId)),
-    firstPurchase: (await reader.getFirst(FIRST_PURCHASE_SQL, [SPENDING_LIST_TYPES_JSON])) ?? null,
+    firstPurchase: (await reader.getFirst(FIRST_PURCHASE_SQL)) ?? null,
   };
 }
 
