@@ -1,3 +1,4 @@
+import { countRecords } from '../client/src/database/backup/countRecords.js';
 import { exportBackup } from '../client/src/database/backup/exportBackup.js';
 import { restoreBackup } from '../client/src/database/backup/restoreBackup.js';
 import { checkItem } from '../client/src/database/items/checkItems.js';
@@ -189,4 +190,12 @@ test("a backup includes a lost list's unsent changes", async () => {
 
   const [copy] = await listListSummaries(newPhone.database);
   expect(await newPhone.getItemNames(copy.id)).toEqual(['Oat milk']);
+});
+
+test("the backup's summary counts a lost list", async () => {
+  const { owner, guest, list } = await context.createSharedDevices();
+  await owner.engine.removeMember(list.id, guest.account.accountId);
+  await guest.sync();
+
+  expect(await countRecords(guest.database)).toMatchObject({ listCount: 1, itemCount: 1 });
 });
