@@ -43,6 +43,21 @@ test.each([
 });
 
 describe('a recalled price', () => {
+  test.each([
+    ['Eggs $4', 'a dozen eggs', null],
+    ['bread rolls $3', '6 bread rolls', null],
+    ['chips $3', '2 chips', 300],
+    ['yogurt $0.80', '6 yogurts', 80],
+    ['3 lemons $0.60', '6 lemons', 60],
+  ])('after "%s", for "%s", is %s', async (boughtText, text, expectedPriceMinor) => {
+    const context = await createDatabaseWithList();
+    await recordPurchase(context, boughtText);
+
+    const item = await addText(context, text);
+
+    expect(item.unitPriceMinor).toBe(expectedPriceMinor);
+  });
+
   test('gives way to a typed price in one row', async () => {
     const context = await createDatabaseWithList();
     await recordPurchase(context, 'milk $1.20');

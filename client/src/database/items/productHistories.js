@@ -9,7 +9,7 @@ const PURCHASE_CONDITION = `normalizedName IN ${JSON_ARRAY_SQL} AND NOT isRevers
 
 // With a single MAX aggregate, SQLite takes the other columns from the row that has the maximum.
 const LAST_PRICES_SQL = `
-  SELECT normalizedName, quantity, unit, unitPriceMinor, priceBasis,
+  SELECT normalizedName, name AS purchaseName, quantity, unit, unitPriceMinor, priceBasis,
     COALESCE(store, selectedStore) AS store, MAX(completedAt) AS completedAt
   FROM purchases WHERE ${PURCHASE_CONDITION} AND currency = ? AND unitPriceMinor IS NOT NULL
   GROUP BY normalizedName, unit, IIF(priceBasis = 'total', quantity, NULL),
