@@ -105,6 +105,7 @@ test('speech is transcribed while recording and reviewed on stop', async ({ open
       'Bananas, 2, Fruit & vegetables',
       'Milk, 1, Dairy & eggs',
       'Bread, 1, Bakery',
-      'Eggs, 12, Dairy & eggs',
+      // This word's confidence is near the threshold, and varies with the start of the capture.
+      expect.stringMatching(/^Eggs, 12, Dairy & eggs(, May be misread)?$/),
     ]);
 });
