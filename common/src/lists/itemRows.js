@@ -2,6 +2,7 @@ import { isPortionUnit } from '../itemText/units.js';
 import { LIMITS } from '../limits.js';
 import { getListTraits } from '../listTraits.js';
 import { addQuantities } from '../money/quantities.js';
+import { isPackPriceForPieces } from './packPrices.js';
 import { getSectionKey } from './sections.js';
 
 /** Open items share a row only if these fields are equal. */
@@ -61,11 +62,20 @@ function joinGroup(group, item) {
   }
 }
 
+/** Returns the first of `items` whose recalled price per unit applies to the unpriced ones too. */
+function findRecalledPriceItem(items) {
+  const unpricedItems = items.filter((item) => item.unitPriceMinor === null);
+  return items.find(
+    (item) =>
+      item.unitPriceMinor !== null &&
+      !hasWholeAmountPrice(item) &&
+      !unpricedItems.some((unpricedItem) => isPackPriceForPieces(item, unpricedItem)),
+  );
+}
+
 /** A typed price wins. Recalled whole-amount prices count only if they cover every item. */
 function getGroupPrice({ items, pricedItem }) {
-  const source = hasTypedPrice(pricedItem)
-    ? pricedItem
-    : items.find((item) => item.unitPriceMinor !== null && !hasWholeAmountPrice(item));
+  const source = hasTypedPrice(pricedItem) ? pricedItem : findRecalledPriceItem(items);
   if (source) {
     const { unitPriceMinor, priceBasis, isPriceRecalled } = source;
     return { unitPriceMinor, priceBasis, isPriceRecalled, mismatchedPrice: null };

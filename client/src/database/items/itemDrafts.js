@@ -1,4 +1,9 @@
-import { getDefaultPriceBasis, isPortionUnit, sortPricesByStore } from '@tallybag/common';
+import {
+  getDefaultPriceBasis,
+  isPortionUnit,
+  isPricedAsPack,
+  sortPricesByStore,
+} from '@tallybag/common';
 import { isSameDay } from 'date-fns/isSameDay';
 
 import { findReusablePrice, prorateRow } from './itemPrices.js';
@@ -21,8 +26,11 @@ function getRestoredFields(entry, boughtItem) {
   if (entry.hasAmount || isPortionUnit(boughtItem.unit)) {
     return { note };
   }
-  // "rolls $3", after 7 rolls for $2, is the new price of all 7.
-  const isWholeAmount = entry.priceBasis === 'total' || boughtItem.priceBasis === 'total';
+  // "rolls $3" is the price of all 7, after 7 rolls for $2 and after 7 rolls without a price.
+  const isFirstPrice = entry.unitPriceMinor !== null && boughtItem.unitPriceMinor === null;
+  const isWholeAmount =
+    [entry.priceBasis, boughtItem.priceBasis].includes('total') ||
+    (isFirstPrice && isPricedAsPack(entry.name, boughtItem));
   const { quantity, unit } = boughtItem;
   return { note, quantity, unit, priceBasis: isWholeAmount ? 'total' : 'unit' };
 }

@@ -1,15 +1,11 @@
 import {
   getDefaultPriceBasis,
   hasWholeAmountPrice,
-  isPlural,
+  isPackPriceForPieces,
   isPortionUnit,
   isSameStore,
   LIMITS,
-  normalizeName,
 } from '@tallybag/common';
-
-/** A smaller count, as in "2 chips", may be of packs. */
-const MIN_PIECE_COUNT = 6;
 
 /**
  * Returns the fields that store the price of `item`, and what it was entered for. A recalled price
@@ -66,19 +62,10 @@ function hasPackPrice(line) {
   return isOnePack(line) && (line.unit === null || line.priceBasis === 'total');
 }
 
-/** Whether `amount` counts the pieces of a pack that was bought: "12 eggs", after a plain "eggs". */
-function countsPieces(amount, { purchaseName, quantity, unit }) {
-  if (!purchaseName || quantity !== 1 || unit !== null) {
-    return false;
-  }
-  const lastWord = normalizeName(purchaseName).split(' ').at(-1);
-  return amount.unit === null && amount.quantity >= MIN_PIECE_COUNT && isPlural(lastWord);
-}
-
 /** Returns the price of `source` as it applies to `amount`, or null if it does not apply. */
 export function findReusablePrice(source, amount) {
   const { unitPriceMinor, priceBasis } = source;
-  if (unitPriceMinor === null || countsPieces(amount, source)) {
+  if (unitPriceMinor === null || isPackPriceForPieces(source, amount)) {
     return null;
   }
   if (

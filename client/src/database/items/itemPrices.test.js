@@ -42,9 +42,33 @@ test.each([
   expect(calculateLineTotal(item)).toBe(expectedMinor);
 });
 
+test.each([
+  ['12 eggs', 'eggs $4', 400],
+  ['3 lemons $0.60', 'lemons $0.70', 210],
+  ['2 milk', 'milk $1.20', 240],
+  ['2 chips', 'chips $3', 600],
+])('after "%s", "%s" restores the count and costs %d', async (boughtText, text, expectedMinor) => {
+  const context = await createDatabaseWithList();
+  await recordPurchase(context, boughtText);
+
+  const item = await addText(context, text);
+
+  expect(calculateLineTotal(item)).toBe(expectedMinor);
+});
+
 describe('a recalled price', () => {
   test.each([
     ['Eggs $4', 'a dozen eggs', null],
+    ['eggs $4', '3 eggs', null],
+    ['eggs $4', '1 egg', null],
+    ['eggs $4', 'eggs', 400],
+    ['eggs (free range) $4', '3 eggs (free range)', null],
+    ['2 eggs $4', '12 eggs', null],
+    ['2 eggs $4', 'eggs', 400],
+    ['apples $5', '2 apples', null],
+    ['onions $2', '0.5 onion', null],
+    ['lemon $0.60', '3 lemons', 60],
+    ['milk $1.20', '2 milk', 120],
     ['bread rolls $3', '6 bread rolls', null],
     ['chips $3', '2 chips', 300],
     ['yogurt $0.80', '6 yogurts', 80],
@@ -56,6 +80,24 @@ describe('a recalled price', () => {
     const item = await addText(context, text);
 
     expect(item.unitPriceMinor).toBe(expectedPriceMinor);
+  });
+
+  test('of a pack leaves a row that a count of its pieces joins', async () => {
+    const context = await createDatabaseWithList();
+    await recordPurchase(context, 'eggs $4');
+
+    const item = await addText(context, 'eggs', '3 eggs');
+
+    expect(item).toMatchObject({ quantity: 4, unitPriceMinor: null });
+  });
+
+  test('of a pack stays when the pack is added twice', async () => {
+    const context = await createDatabaseWithList();
+    await recordPurchase(context, 'eggs $4');
+
+    const item = await addText(context, 'eggs', 'eggs');
+
+    expect(calculateLineTotal(item)).toBe(800);
   });
 
   test('gives way to a typed price in one row', async () => {

@@ -9,7 +9,7 @@ const PURCHASE_CONDITION = `normalizedName IN ${JSON_ARRAY_SQL} AND NOT isRevers
 
 // With a single MAX aggregate, SQLite takes the other columns from the row that has the maximum.
 const LAST_PRICES_SQL = `
-  SELECT normalizedName, name AS purchaseName, quantity, unit, unitPriceMinor, priceBasis,
+  SELECT normalizedName, name, quantity, unit, unitPriceMinor, priceBasis,
     COALESCE(store, selectedStore) AS store, MAX(completedAt) AS completedAt
   FROM purchases WHERE ${PURCHASE_CONDITION} AND currency = ? AND unitPriceMinor IS NOT NULL
   GROUP BY normalizedName, unit, IIF(priceBasis = 'total', quantity, NULL),
@@ -18,7 +18,8 @@ const LAST_PRICES_SQL = `
 
 // As for the lightbulb, a shopping list draws on all shopping lists, and any other on itself.
 const LAST_PURCHASES_SQL = `
-  SELECT normalizedName, listId, itemId, quantity, unit, priceBasis, note, MAX(completedAt)
+  SELECT normalizedName, listId, itemId, quantity, unit, unitPriceMinor, priceBasis, note,
+    MAX(completedAt)
   FROM purchases
   WHERE ${PURCHASE_CONDITION}
     AND (listId = ? OR listType IN ${SHARED_HISTORY_TYPES_SQL} AND listType = ?)
