@@ -29,6 +29,11 @@ const VARIANTS = [
   { name: 'tablet', viewport: { width: 900, height: 844 }, colorScheme: 'light', textScale: 1 },
 ];
 
+// SCREENSHOT_VARIANTS is a comma-separated list of variant names, such as "light,small".
+const SELECTED_VARIANTS = VARIANTS.filter(
+  ({ name }) => process.env.SCREENSHOT_VARIANTS?.split(',').includes(name) ?? true,
+);
+
 const MAX_SCALES_BY_FONT_SIZE = Object.fromEntries(
   Object.entries(MAX_FONT_SCALES).map(([variant, scale]) => [TYPOGRAPHY[variant].fontSize, scale]),
 );
@@ -124,14 +129,14 @@ async function writeOverview(path, images) {
 }
 
 /**
- * Saves the page's current state in every variant as screenshots/`name`/VARIANT.png, and side by
- * side as screenshots/`name`.png. Fails the test on a split word, on text that is cut off, and on
- * a serious accessibility violation.
+ * Saves the page's current state in each selected variant as screenshots/`name`/VARIANT.png, and
+ * side by side as screenshots/`name`.png. Fails the test on a split word, on text that is cut off,
+ * and on a serious accessibility violation.
  */
 export async function captureState(page, name) {
   await mkdir(join(OUTPUT_DIRECTORY, name), { recursive: true });
   const images = [];
-  for (const variant of VARIANTS) {
+  for (const variant of SELECTED_VARIANTS) {
     await applyVariant(page, variant);
     const input = await page.screenshot({ scale: 'css' });
     await writeFile(join(OUTPUT_DIRECTORY, name, `${variant.name}.png`), input);
