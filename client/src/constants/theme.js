@@ -154,6 +154,7 @@ export const SIZES = {
   button: 52,
   row: 56,
   itemRow: 48,
+  topFade: 12,
   // The window width that a row's picture, text and figure need at 100% text.
   rowMinWidth: 240,
   contentMaxWidth: 640,

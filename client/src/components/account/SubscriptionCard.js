@@ -4,12 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
 import { useLocale } from '../../hooks/common/useLocale.js';
 import { useSessionState } from '../../hooks/account/useSession.js';
+import { BrandMark } from '../common/BrandMark.js';
 import { Button } from '../common/controls/Button.js';
 import { HeroCard } from '../common/layout/Card.js';
 import { Emoji } from '../common/Emoji.js';
 import { Text } from '../common/Text.js';
 
-const STATUS_EMOJIS = { free: '🛍️', active: '✨', cancelled: '✨', lapsed: '⏰', pending: '💳' };
+const STATUS_EMOJIS = { active: '✨', cancelled: '✨', lapsed: '⏰', pending: '💳' };
 const DATE_FORMAT = { day: 'numeric', month: 'long', year: 'numeric' };
 
 export function SubscriptionCard() {
@@ -26,7 +27,11 @@ export function SubscriptionCard() {
   return (
     <HeroCard>
       <View style={styles.summary}>
-        <Emoji emoji={STATUS_EMOJIS[status]} size={40} />
+        {status === 'free' ? (
+          <BrandMark size={40} />
+        ) : (
+          <Emoji emoji={STATUS_EMOJIS[status]} size={40} />
+        )}
         <View style={styles.text}>
           <Text variant="title" color="onHero">
             {t(`subscription.${status}.title`)}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { SPACING } from '../../constants/theme.js';
+import { SIZES, SPACING } from '../../constants/theme.js';
 import { Chip } from '../common/controls/Chip.js';
 import { EmptyState } from '../common/EmptyState.js';
 import { ScrollFade } from '../common/layout/ScrollFade.js';
@@ -38,13 +38,19 @@ export function EmptyList({ list, header, onAdd }) {
           </View>
         </EmptyState>
       </ScrollView>
-      <ScrollFade />
+      <ScrollFade edge="top" />
+      <ScrollFade edge="bottom" />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SIZES.topFade,
+    paddingBottom: SPACING.lg,
+  },
   chips: {
     alignSelf: 'stretch',
     flexDirection: 'row',

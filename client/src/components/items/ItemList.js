@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { memo, useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
-import { RADIUS, SPACING } from '../../constants/theme.js';
+import { RADIUS, SIZES, SPACING } from '../../constants/theme.js';
 import { useItemEmoji } from '../../hooks/items/useItemEmoji.js';
 import { useListRows } from '../../hooks/items/useListRows.js';
 import { usePinnedItems } from '../../hooks/items/usePinnedItems.js';
@@ -56,7 +56,8 @@ export const ItemList = memo(function ItemList({
     revealedItemId: scrollTargetItemId,
   });
   const getAuthorProps = useRowAuthors(list);
-  const overlap = isBelowCard ? RADIUS.group : 0;
+  const overlap = isBelowCard ? RADIUS.group : SPACING.sm;
+  const paddingTop = isBelowCard ? overlap : SIZES.topFade;
 
   const toggleItem = useCallback(
     (item) => {
@@ -143,11 +144,12 @@ export const ItemList = memo(function ItemList({
         // The browser reports every scroll as a drag, also the one to an added item.
         keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
         onScrollBeginDrag={() => setSwipedItem(null)}
-        contentContainerStyle={{ ...styles.content, paddingTop: overlap }}
+        contentContainerStyle={{ ...styles.content, paddingTop }}
         ListHeaderComponent={header}
         ListFooterComponent={footer}
       />
-      <ScrollFade />
+      {!isBelowCard && <ScrollFade edge="top" />}
+      <ScrollFade edge="bottom" />
     </View>
   );
 });

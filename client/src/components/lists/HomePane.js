@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../constants/theme.js';
+import { SIZES, SPACING } from '../../constants/theme.js';
 import { useListLimit } from '../../hooks/lists/useListLimit.js';
 import { useOpenList } from '../../hooks/lists/useOpenList.js';
 import { useProAccess } from '../../hooks/account/useProAccess.js';
@@ -115,7 +115,7 @@ export const HomePane = memo(function HomePane({ lists, selectedListId }) {
 const styles = StyleSheet.create({
   cards: {
     paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.xs,
+    paddingTop: SIZES.topFade,
     paddingBottom: SPACING.xxxl + SPACING.xl,
   },
   card: { paddingBottom: SPACING.md },

@@ -156,6 +156,7 @@ function LoadedListPane({ list: storedList, items, dismissal, onDismiss, style }
         </StoreMoveBar>
       }
       isScrollable={false}
+      hasFades={false}
       // At the bottom, a toast's Undo would cover the add button of the last suggestion.
       toastEdge={isTyping ? 'top' : 'bottom'}
       style={style}

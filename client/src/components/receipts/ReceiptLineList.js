@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { matchCategory } from '@tallybag/common';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { SPACING } from '../../constants/theme.js';
+import { SIZES, SPACING } from '../../constants/theme.js';
 import { useItemEmoji } from '../../hooks/items/useItemEmoji.js';
 import { createMissingLine, findTarget, groupLines } from '../../hooks/receipts/receiptDraft.js';
 import { CardCell, ReviewHeading } from '../review/ReviewCells.js';
@@ -75,5 +75,5 @@ export function ReceiptLineList({ draft, header, onToggle, onAssign, onEdit }) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xl },
+  content: { paddingHorizontal: SPACING.lg, paddingTop: SIZES.topFade, paddingBottom: SPACING.xl },
 });

@@ -10,7 +10,6 @@ import { FormSheet } from '../common/forms/FormSheet.js';
 import { ConfirmSheet, DiscardSheet } from '../common/layout/ConfirmSheet.js';
 import { Screen } from '../common/layout/Screen.js';
 import { ScreenHeader } from '../common/layout/ScreenHeader.js';
-import { ScrollFade } from '../common/layout/ScrollFade.js';
 import { AssignLineForm } from './AssignLineForm.js';
 import { LinePriceForm } from './LinePriceForm.js';
 import { ReceiptLineList } from './ReceiptLineList.js';
@@ -65,7 +64,6 @@ export function ReceiptReview({ initialDraft }) {
           onAssign={assignSheet.open}
           onEdit={priceSheet.open}
         />
-        <ScrollFade />
       </Screen>
       <FormSheet isOpen={assignSheet.isOpen} onClose={assignSheet.close} title={t('assign.title')}>
         <AssignLineForm

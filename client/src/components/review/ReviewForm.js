@@ -14,7 +14,6 @@ import { FormSheet } from '../common/forms/FormSheet.js';
 import { DiscardSheet } from '../common/layout/ConfirmSheet.js';
 import { Screen } from '../common/layout/Screen.js';
 import { ScreenHeader } from '../common/layout/ScreenHeader.js';
-import { ScrollFade } from '../common/layout/ScrollFade.js';
 import { ItemForm } from '../items/ItemForm.js';
 import { ReviewList } from './ReviewList.js';
 import { RowNotices, TargetNotice } from './ReviewNotices.js';
@@ -114,7 +113,6 @@ export function ReviewForm({ result, lists }) {
           onEditRow={editorSheet.open}
           onAddRow={() => typedRowSheet.open()}
         />
-        <ScrollFade />
       </Screen>
       <FormSheet
         isOpen={editorSheet.isOpen}

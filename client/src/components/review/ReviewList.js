@@ -3,7 +3,7 @@ import { formatItemName, getListTraits } from '@tallybag/common';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { SPACING } from '../../constants/theme.js';
+import { SIZES, SPACING } from '../../constants/theme.js';
 import { useCategories } from '../../hooks/categories/useCategories.js';
 import { useFormatters } from '../../hooks/common/useFormatters.js';
 import { useToday } from '../../hooks/common/useToday.js';
@@ -108,5 +108,5 @@ export function ReviewList({ review, list, header, onEditRow, onAddRow }) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xl },
+  content: { paddingHorizontal: SPACING.lg, paddingTop: SIZES.topFade, paddingBottom: SPACING.xl },
 });

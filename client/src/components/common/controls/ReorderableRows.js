@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
-import { SPACING } from '../../../constants/theme.js';
+import { SIZES, SPACING } from '../../../constants/theme.js';
 import { Text } from '../Text.js';
 import { ReorderableRow } from './ReorderableRow.js';
 
@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
   content: {
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.xs,
+    paddingTop: SIZES.topFade,
     paddingBottom: SPACING.xl,
   },
 });

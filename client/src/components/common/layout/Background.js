@@ -4,6 +4,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../../constants/theme.js';
 import { useColors } from '../../../hooks/common/useColors.js';
 
+const GRADIENT_HEIGHT = 320;
+// The tint is solid behind a header, where the top `ScrollFade` has to match it.
+const SOLID_TINT_HEIGHT = 96;
+
 /** The gradient behind every screen. Its children, side by side, clear the top and side insets. */
 export function Background({ children }) {
   const colors = useColors();
@@ -15,7 +19,11 @@ export function Background({ children }) {
   };
   return (
     <View style={[styles.background, { backgroundColor: colors.background }]}>
-      <LinearGradient colors={[colors.backgroundTint, colors.background]} style={styles.gradient} />
+      <LinearGradient
+        colors={[colors.backgroundTint, colors.background]}
+        locations={[(insetStyle.paddingTop + SOLID_TINT_HEIGHT) / GRADIENT_HEIGHT, 1]}
+        style={styles.gradient}
+      />
       <View style={[styles.content, insetStyle]}>{children}</View>
     </View>
   );
@@ -23,6 +31,6 @@ export function Background({ children }) {
 
 const styles = StyleSheet.create({
   background: { flex: 1 },
-  gradient: { position: 'absolute', top: 0, left: 0, right: 0, height: 320 },
+  gradient: { position: 'absolute', top: 0, left: 0, right: 0, height: GRADIENT_HEIGHT },
   content: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
 });

@@ -24,13 +24,15 @@ export function Screen(props) {
 
 /**
  * A column of a fixed `header`, a body and a fixed `footer` that stays above the keyboard, the tab
- * bar and the home indicator. Pass `isScrollable={false}` when the body is its own list.
+ * bar and the home indicator. Pass `isScrollable={false}` when the body is its own list,
+ * and `hasFades={false}` when that list draws its own `ScrollFade`s.
  * `toastEdge` is the edge of the body, 'top' or 'bottom', at which toasts appear.
  */
 export function Pane({
   header,
   footer,
   isScrollable = true,
+  hasFades = true,
   hasToast = true,
   toastEdge = 'bottom',
   style,
@@ -45,7 +47,7 @@ export function Pane({
   return (
     <View style={[styles.pane, style]}>
       {header}
-      <View style={styles.body}>
+      <View style={[styles.body, hasFades && styles.fadedBody]}>
         {isScrollable ? (
           <ScrollView
             ref={scrollRef}
@@ -59,7 +61,8 @@ export function Pane({
         ) : (
           children
         )}
-        {isScrollable && footer && <ScrollFade />}
+        {hasFades && <ScrollFade edge="top" />}
+        {hasFades && <ScrollFade edge="bottom" />}
         {hasToast && isFocused && !hasOpenSheet && <Toast style={{ [toastEdge]: SPACING.sm }} />}
       </View>
       {footer && <View style={styles.footer}>{footer}</View>}
@@ -72,11 +75,13 @@ export function Pane({
 const styles = StyleSheet.create({
   pane: { flex: 1, maxWidth: SIZES.contentMaxWidth },
   body: { flex: 1 },
+  // The top fade starts in the header's bottom padding.
+  fadedBody: { marginTop: -SPACING.sm },
   scrollContent: {
     flexGrow: 1,
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.xs,
+    paddingTop: SIZES.topFade,
     paddingBottom: SPACING.xl,
   },
   footer: {

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../../constants/theme.js';
+import { SIZES, SPACING } from '../../../constants/theme.js';
 import { useRowLimit } from '../../../hooks/common/useRowLimit.js';
 import { GroupedRow } from './GroupedRow.js';
 import { TabList } from './TabList.js';
@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
   // The bottom padding keeps the last row clear of a toast.
   content: {
     paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.xs,
+    paddingTop: SIZES.topFade,
     paddingBottom: SPACING.xxxl + SPACING.xl,
   },
   heading: { paddingTop: SPACING.md, paddingBottom: SPACING.sm },
