@@ -61,7 +61,7 @@ test('review with a changed list type', async ({ page }) => {
   await page.route('**/ai/parse-text*', (route) => route.abort(), { times: 1 });
   await tapControl(page, 'Add to a new list');
   await tapControl(page, 'Around the house', 'radio');
-  await captureWithText(page, 'It couldn’t be read again', 'review-type-failed');
+  await captureWithText(page, 'Couldn’t adapt the items', 'review-type-failed');
   await tapControl(page, 'Try again');
   await captureWithText(page, 'Book a haircut', 'review-type-changed');
 });

@@ -65,10 +65,10 @@ export function CalculatorItems({ items, currency, selectedItemId, onSelect }) {
 function CalculatorRow({ item, currency, isSelected, onPress }) {
   const { t } = useTranslation('calculator');
   const colors = useColors();
-  const { formatMoney, formatAmount, formatPricedAmount } = useFormatters(currency);
+  const { formatMoney, formatShortAmount, formatPricedAmount } = useFormatters(currency);
   const lineTotalMinor = calculateLineTotal(item);
-  const amount =
-    lineTotalMinor === null ? `${formatAmount(item)} × ${t('noPrice')}` : formatPricedAmount(item);
+  const unpricedAmount = [formatShortAmount(item), t('noPrice')].filter(Boolean).join(' · ');
+  const amount = lineTotalMinor === null ? unpricedAmount : formatPricedAmount(item);
   const total = lineTotalMinor === null ? null : formatMoney(lineTotalMinor);
   return (
     <Touchable

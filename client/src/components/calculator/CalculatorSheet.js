@@ -7,7 +7,6 @@ import { useCalculator } from '../../hooks/calculator/useCalculator.js';
 import { useColors } from '../../hooks/common/useColors.js';
 import { useFormatters } from '../../hooks/common/useFormatters.js';
 import { Button } from '../common/controls/Button.js';
-import { IconButton } from '../common/controls/IconButton.js';
 import { Sheet, SheetTitle } from '../common/layout/Sheet.js';
 import { Text } from '../common/Text.js';
 import { CalculatorDisplay } from './CalculatorDisplay.js';
@@ -18,18 +17,7 @@ export function CalculatorSheet({ isOpen, onClose, ...props }) {
   const { t } = useTranslation('calculator');
   return (
     <Sheet isOpen={isOpen} onClose={onClose} hasNestedScroll label={t('title')}>
-      <SheetTitle
-        title={t('title')}
-        trailing={
-          <IconButton
-            icon="close"
-            label={t('common:done')}
-            background="surfaceVariant"
-            size={40}
-            onPress={onClose}
-          />
-        }
-      />
+      <SheetTitle title={t('title')} closeLabel={t('common:done')} onClose={onClose} />
       <Calculator {...props} />
     </Sheet>
   );

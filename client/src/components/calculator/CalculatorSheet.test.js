@@ -44,7 +44,7 @@ test('lists the items in aisle order, with their checks', async () => {
 
   const rows = await screen.findAllByRole('radio');
   expect(rows.map((row) => row.props.accessibilityLabel)).toEqual([
-    'Apples, 1 × no price',
+    'Apples, No price',
     'Milk, 2 × $1.20, $2.40, Checked',
   ]);
 });

@@ -13,7 +13,7 @@ export function CategoryPickerSheet({ isOpen, onClose, categories, value, onChan
 
   return (
     <Sheet isOpen={isOpen} onClose={onClose} label={t('editor.category')}>
-      <SheetTitle title={t('editor.category')} />
+      <SheetTitle title={t('editor.category')} onClose={onClose} />
       <RowList role="radiogroup" aria-label={t('editor.category')}>
         {categories.map(({ id, label, icon }) => (
           <OptionRow

@@ -23,7 +23,7 @@ export function CreateListSheet({ isOpen, onClose }) {
 
   return (
     <Sheet isOpen={isOpen} onClose={onClose} label={t('create.title')}>
-      <SheetTitle title={t('create.title')} />
+      <SheetTitle title={t('create.title')} onClose={onClose} />
       <ActionGrid>
         <ActionTile
           emoji="📝"

@@ -30,7 +30,7 @@ export function CurrencyPickerSheet({ isOpen, onClose, value, onChange }) {
 
   return (
     <Sheet isOpen={isOpen} onClose={onClose} label={t('currencyPicker.title')}>
-      <SheetTitle title={t('currencyPicker.title')} />
+      <SheetTitle title={t('currencyPicker.title')} onClose={onClose} />
       <CurrencySearch value={value} onSelect={selectCurrency} />
     </Sheet>
   );
@@ -43,6 +43,7 @@ function CurrencySearch({ value, onSelect }) {
   return (
     <>
       <TextField
+        isSearch
         label={t('currencyPicker.search')}
         value={query}
         onChangeText={setQuery}

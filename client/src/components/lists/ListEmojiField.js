@@ -33,7 +33,7 @@ export function ListEmojiField({ type, value, onChange }) {
         onPress={() => sheet.open()}
       />
       <Sheet isOpen={sheet.isOpen} onClose={sheet.close} label={t('editor.emoji')}>
-        <SheetTitle title={t('editor.emoji')} />
+        <SheetTitle title={t('editor.emoji')} onClose={sheet.close} />
         <EmojiPicker
           label={t('editor.emoji')}
           options={[typeOption, ...options]}

@@ -26,7 +26,7 @@ export function ListPickerSheet({
 
   return (
     <Sheet isOpen={isOpen} onClose={onClose} label={title}>
-      <SheetTitle title={title} />
+      <SheetTitle title={title} onClose={onClose} />
       <RowList role="radiogroup" aria-label={title}>
         {lists.map((list) => (
           <OptionRow

@@ -48,7 +48,7 @@ export function QuickActionsSheet({ list, items, isOpen, onClose, onReactivate }
   return (
     <>
       <Sheet isOpen={isOpen} onClose={onClose} label={t('detail.quickActions')}>
-        <SheetTitle title={t('detail.quickActions')} />
+        <SheetTitle title={t('detail.quickActions')} onClose={onClose} />
         <RowList>
           {canPackAgain && items.length > 0 && (
             <Row

@@ -15,7 +15,8 @@ import { DueChip } from '../tasks/DueChip.js';
 import { PhraseHighlight } from '../tasks/PhraseHighlight.js';
 import { UsualItems } from './UsualItems.js';
 
-const MAX_VISIBLE_LINE_COUNT = 3;
+// Four lines, or two at the largest text size.
+const MAX_INPUT_HEIGHT = 112;
 
 export function QuickAddField({ list, items, quickAdd }) {
   const { inputRef, text, entries, error, changeText, submitEntries } = quickAdd;
@@ -87,14 +88,15 @@ export function QuickAddField({ list, items, quickAdd }) {
             onKeyPress={Platform.OS === 'web' ? handleBrowserKey : undefined}
             // A single-line field would join pasted lines.
             multiline
-            rows={Math.min(text.split('\n').length, MAX_VISIBLE_LINE_COUNT)}
+            // A phone grows the field by itself, as does a browser with `field-sizing`.
+            rows={Platform.OS === 'web' ? text.split('\n').length : undefined}
             // The keyboard stays open for the next item.
             submitBehavior="submit"
             returnKeyType="done"
             autoComplete="off"
             // On iOS a correction can arrive after `onSubmitEditing`.
             autoCorrect={false}
-            style={styles.input}
+            style={[styles.input, styles.growingInput]}
           />
         </View>
         {entries.length > 0 ? (
@@ -135,4 +137,8 @@ const styles = StyleSheet.create({
   text: { flex: 1 },
   // A browser paints the highlight over an input that is not positioned.
   input: { position: 'relative', paddingTop: 14, paddingBottom: 14, textAlignVertical: 'center' },
+  growingInput: {
+    maxHeight: MAX_INPUT_HEIGHT,
+    ...Platform.select({ web: { fieldSizing: 'content' } }),
+  },
 });

@@ -50,6 +50,7 @@ export function AssignLineForm({ draft, line, onAssign }) {
       <FormField
         control={form.control}
         name="name"
+        isSearch
         label={t('assign.search')}
         returnKeyType="done"
         onSubmitEditing={form.submit}

@@ -68,7 +68,14 @@ export function ReactivationForm({ list, items, suggestions, title, onDone }) {
         leading={<EmojiTile emoji="💡" color="warningContainer" />}
         title={title}
         subtitle={t('reactivation.subtitle')}
+        onClose={onDone}
       />
+      {/* The sheet grows upwards, so above the rows this text comes and goes without moving them. */}
+      {spentReductionMinor > 0 && (
+        <Text variant="caption" color="warning">
+          {t('reactivation.spentReduction', { amount: formatMoney(spentReductionMinor) })}
+        </Text>
+      )}
       <SuggestionRows suggestions={suggestions} renderRow={renderRow} />
       <View style={styles.summary}>
         <View style={styles.selection}>
@@ -95,11 +102,6 @@ export function ReactivationForm({ list, items, suggestions, title, onDone }) {
           </View>
         )}
       </View>
-      {spentReductionMinor > 0 && (
-        <Text variant="caption" color="warning">
-          {t('reactivation.spentReduction', { amount: formatMoney(spentReductionMinor) })}
-        </Text>
-      )}
       <Button
         label={t('reactivation.confirm')}
         isDisabled={selectedCount === 0}

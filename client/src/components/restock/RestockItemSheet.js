@@ -33,6 +33,7 @@ export function RestockItemSheet({
         leading={<EmojiTile emoji={emoji} />}
         title={formatItemName(suggestion.name)}
         subtitle={describeInterval(suggestion)}
+        onClose={onClose}
       />
       {details !== null && <Row icon="receipt-outline" title={t('lastPurchase', { details })} />}
       <Button label={addLabel} onPress={() => selectAction(onAdd)} />

@@ -55,7 +55,7 @@ export function ReviewTarget({ target, selectedStore, lists, onSelect, onEditNew
         </PressableSurface>
         {isNewList && (
           <IconButton
-            icon="pencil"
+            icon="create-outline"
             label={t('review.newListName')}
             background="surface"
             onPress={() => newListSheet.open()}

@@ -7,7 +7,11 @@ import { MemberAvatar } from './MemberAvatar.js';
 /** `onRemove` is given only when the user may remove this member. */
 export function MemberRow({ member, isSelf, isRemoving, onRemove }) {
   const { t } = useTranslation('sharing');
-  const roleLabel = t(isSelf ? `members.${member.role}Self` : `members.${member.role}`);
+  const details = [
+    isSelf && t('members.self'),
+    member.role === 'owner' && t('members.owner'),
+    member.email,
+  ];
   const removeButton = onRemove && (
     <IconButton
       icon="person-remove-outline"
@@ -22,7 +26,7 @@ export function MemberRow({ member, isSelf, isRemoving, onRemove }) {
     <Row
       leading={<MemberAvatar member={member} size={40} />}
       title={member.displayName}
-      subtitle={`${roleLabel}\n${member.email}`}
+      subtitle={details.filter(Boolean).join(' · ')}
       trailing={isRemoving ? <ActivityIndicator aria-label={t('common:loading')} /> : removeButton}
     />
   );

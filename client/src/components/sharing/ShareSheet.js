@@ -49,6 +49,8 @@ export function ShareSheet({ list, items, isOpen, onClose }) {
           title={t('title')}
           subtitle={list.name}
           leading={<ListTypeTile type={list.type} emoji={list.emoji} />}
+          closeLabel={t('common:done')}
+          onClose={sharing.closeSheet}
         />
         {!isOnline && (
           <Notice

@@ -14,7 +14,7 @@ export function PackAgainSheet({ list, items, isOpen, onClose }) {
   const { t } = useTranslation('templates');
   return (
     <Sheet isOpen={isOpen} onClose={onClose} label={t('packAgain.title')}>
-      <SheetTitle title={t('packAgain.title')} />
+      <SheetTitle title={t('packAgain.title')} onClose={onClose} />
       <PackAgainForm list={list} items={items} onSaved={onClose} />
     </Sheet>
   );

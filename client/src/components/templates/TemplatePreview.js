@@ -7,7 +7,7 @@ import { SPACING } from '../../constants/theme.js';
 import { useTemplateForm } from '../../hooks/templates/useTemplateForm.js';
 import { useDismissal } from '../../hooks/common/sheets/useDismissal.js';
 import { useFormatters } from '../../hooks/common/useFormatters.js';
-import { Badge } from '../common/Badge.js';
+import { useItemEmoji } from '../../hooks/items/useItemEmoji.js';
 import { Button } from '../common/controls/Button.js';
 import { HeroCard } from '../common/layout/Card.js';
 import { CheckMark } from '../common/controls/CheckMark.js';
@@ -18,30 +18,31 @@ import { Screen } from '../common/layout/Screen.js';
 import { ScreenHeader } from '../common/layout/ScreenHeader.js';
 import { SectionHeading } from '../common/layout/SectionHeading.js';
 import { Text } from '../common/Text.js';
+import { ItemName } from '../items/ItemName.js';
 import { TravelQuestions } from './TravelQuestions.js';
 
 /** A template's items, all selected at first, and the button that creates the list. */
 export function TemplatePreview({ template, onBack }) {
   const { t } = useTranslation('templates');
   const form = useTemplateForm(template);
-  const { formatAmount } = useFormatters();
+  const { formatAmount, formatShortAmount } = useFormatters();
+  const getEmoji = useItemEmoji(template.type);
   const selectedCount = form.selectedItems.length;
   useDismissal(useIsFocused(), onBack);
 
   function renderItem(item) {
     const isSelected = form.selectedItems.includes(item);
     const quantity = getTemplateQuantity(item, form.nightCount);
-    const amount =
-      quantity !== 1 || item.unit !== null ? formatAmount({ ...item, quantity }) : null;
+    const amount = formatShortAmount({ ...item, quantity });
     return (
       <Row
         key={item.name}
         role="checkbox"
-        aria-label={amount ? `${item.name}, ${amount}` : item.name}
+        aria-label={amount ? `${item.name}, ${formatAmount({ ...item, quantity })}` : item.name}
         aria-checked={isSelected}
         marker={<CheckMark isChecked={isSelected} />}
-        title={item.name}
-        trailing={amount && <Badge label={amount} />}
+        emoji={getEmoji(item)}
+        title={<ItemName name={item.name} amount={amount} />}
         onPress={() => form.toggleItem(item)}
       />
     );

@@ -113,7 +113,7 @@ describe('a changed list type', () => {
 
     await chooseNewTasksList();
 
-    await screen.findByText('It couldn’t be read again for this list');
+    await screen.findByText('Couldn’t adapt the items');
     expect(await findControl('Milk', 'checkbox')).toBeChecked();
   });
 });

@@ -21,7 +21,7 @@ function getButtonColors(variant, isDisabled) {
   if (!isDisabled) {
     return variantColors;
   }
-  return { background: variantColors.background && 'divider', content: 'textSecondary' };
+  return { background: variantColors.background && 'disabledContainer', content: 'textSecondary' };
 }
 
 /** Not Paper's Button, which truncates its label to one line at large text sizes. */

@@ -4,11 +4,13 @@ import { MAX_FONT_SCALES, RADIUS, SIZES, SPACING, TYPOGRAPHY } from '../../../co
 import { useColors } from '../../../hooks/common/useColors.js';
 import { FieldError } from './FieldError.js';
 import { Input } from './Input.js';
+import { Icon } from '../Icon.js';
 import { Text } from '../Text.js';
 
 /**
- * A labelled input with its error below, and `prefix`, such as "$", before its text. Other props go
- * to the input. Not Paper's TextInput, whose floating label is truncated to one line.
+ * A labelled input with its error below, and `prefix`, such as "$", before its text. With `isSearch`,
+ * the label is the placeholder, after a magnifier. Other props go to the input.
+ * Not Paper's TextInput, whose floating label is truncated to one line.
  */
 export function TextField({
   ref,
@@ -19,6 +21,7 @@ export function TextField({
   trailing,
   textVariant = 'body',
   isCentered = false,
+  isSearch = false,
   onBlur,
   style,
   frameStyle,
@@ -41,16 +44,18 @@ export function TextField({
           frameStyle,
         ]}
       >
-        {leading}
+        {isSearch ? <Icon name="search" size={20} /> : leading}
         <Pressable
           accessible={false}
           tabIndex={-1}
           onPress={() => inputRef.current?.focus()}
-          style={styles.content}
+          style={[styles.content, isSearch && styles.searchContent]}
         >
-          <Text variant="caption" color="textSecondary" isCentered={isCentered} aria-hidden>
-            {label}
-          </Text>
+          {!isSearch && (
+            <Text variant="caption" color="textSecondary" isCentered={isCentered} aria-hidden>
+              {label}
+            </Text>
+          )}
           <View style={styles.value}>
             {prefix && (
               <Text variant={textVariant} color="textSecondary" aria-hidden>
@@ -60,6 +65,7 @@ export function TextField({
             <Input
               ref={inputRef}
               aria-label={label}
+              placeholder={isSearch ? label : undefined}
               onFocus={() => setIsFocused(true)}
               onBlur={() => {
                 setIsFocused(false);
@@ -93,6 +99,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
   },
   content: { flex: 1, paddingVertical: 7 },
+  searchContent: { paddingVertical: 14, paddingLeft: SPACING.sm },
   value: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   input: { flex: 1, minHeight: 22 },
   centered: { textAlign: 'center' },

@@ -16,8 +16,10 @@ import {
 } from '../../../hooks/common/sheets/useSheetFocus.js';
 import { absorbSecondTap } from '../../../store/useDoubleTapStore.js';
 import { registerSheet, useSheetStore } from '../../../store/useSheetStore.js';
+import { IconButton } from '../controls/IconButton.js';
 import { Text } from '../Text.js';
 import { Toast } from '../Toast.js';
+import { ScrollFade } from './ScrollFade.js';
 
 const ANIMATION = { duration: 220 };
 const BACKDROP_OPACITY = 0.5;
@@ -142,6 +144,7 @@ function SheetOverlay({
             <IsInSheetContext value>{children}</IsInSheetContext>
           </View>
         </BottomSheetScrollView>
+        <ScrollFade edge="top" color="surface" />
       </BottomSheet>
       {isTopSheet && <Toast style={{ top: insets.top + SPACING.sm, marginHorizontal }} />}
     </View>
@@ -162,8 +165,12 @@ function SheetHandle() {
   );
 }
 
-/** A sheet's heading, with an optional picture before it and buttons after it. */
-export function SheetTitle({ title, subtitle, leading, trailing }) {
+/**
+ * A sheet's heading, with an optional picture before it and `actions` after it. With `onClose` it
+ * ends in a close button, since a tall sheet leaves no backdrop to tap.
+ */
+export function SheetTitle({ title, subtitle, leading, actions, closeLabel, onClose }) {
+  const { t } = useTranslation();
   const titleRef = useScreenReaderFocus();
   const isTextLarge = useIsTextLarge();
   return (
@@ -179,7 +186,18 @@ export function SheetTitle({ title, subtitle, leading, trailing }) {
           </Text>
         )}
       </View>
-      {trailing}
+      {onClose && (
+        <View style={styles.actions}>
+          {actions}
+          <IconButton
+            icon="close"
+            label={closeLabel ?? t('cancel')}
+            color="textSecondary"
+            background={null}
+            onPress={() => onClose()}
+          />
+        </View>
+      )}
     </View>
   );
 }
@@ -189,9 +207,10 @@ const styles = StyleSheet.create({
   // The second tap of a double tap reaches neither the sheet's buttons nor the screen below.
   closing: { pointerEvents: 'box-only' },
   background: { borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
-  handleArea: { alignItems: 'center', paddingTop: 10, paddingBottom: SPACING.md },
+  handleArea: { alignItems: 'center', paddingTop: 10, paddingBottom: 2 },
   handle: { width: 40, height: 4, borderRadius: RADIUS.full, opacity: 0.5 },
-  content: { gap: SPACING.md, paddingHorizontal: 20 },
+  content: { gap: SPACING.md, paddingHorizontal: 20, paddingTop: SIZES.topFade },
   title: { minHeight: 40, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   titleText: { flex: 1 },
+  actions: { flexDirection: 'row', gap: SPACING.xs, marginRight: -SPACING.sm, marginVertical: -2 },
 });
