@@ -10,6 +10,9 @@ const DUE_CONDITION = `
 export async function selectDueRows(reader) {
   const lists = await selectRecordValues(reader, 'list', 'deletedAt IS NULL');
   const datedLists = lists.filter((list) => getListTraits(list.type).hasDueDates);
+  if (datedLists.length === 0) {
+    return [];
+  }
   const recordsByListId = new Map(datedLists.map(({ id }) => [id, []]));
   for (const record of await selectRecordValues(reader, 'item', DUE_CONDITION)) {
     recordsByListId.get(record.listId)?.push(record);

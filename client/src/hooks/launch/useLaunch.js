@@ -6,6 +6,7 @@ import { getErrorCode } from '../../database/core/errors.js';
 import { subscribeQueriesToDatabase } from '../common/useDatabaseQuery.js';
 import { preloadSettings } from '../common/useSetting.js';
 import { preloadListSummaries } from '../lists/useLists.js';
+import { preloadDueCounts } from '../tasks/useDueBadge.js';
 
 const CATALOG_INDEX_DELAY_MS = 600;
 
@@ -14,6 +15,7 @@ async function prepareDatabase(services, queryClient) {
   subscribeQueriesToDatabase(queryClient, database);
   await preloadSettings(queryClient, database);
   await preloadListSummaries(queryClient, database);
+  await preloadDueCounts(queryClient, database);
   return database;
 }
 

@@ -99,6 +99,22 @@ test('Home shows what is due today', async () => {
   expect(await screen.findByText('1 due today')).toBeTruthy();
 });
 
+/** Once Home is rendered, a read of `database` never resolves. */
+function blockReadsAfterLaunch(database) {
+  const { read } = database;
+  const isHomeRendered = () => screen.queryByText('Your lists') !== null;
+  database.read = (...args) => (isHomeRendered() ? new Promise(() => {}) : read(...args));
+}
+
+test('a card has its due badge from its first frame', async () => {
+  await renderApp({
+    lists: [{ ...HOUSE, items: [{ name: 'Bins', dueDate: '2027-01-12' }] }],
+    prepareDatabase: blockReadsAfterLaunch,
+  });
+
+  expect(await screen.findByText('1 due today')).toBeTruthy();
+});
+
 test('a tapped reminder opens its list', async () => {
   const notifications = createFakeNotifications();
   const { lists } = await renderApp({ lists: [HOUSE], services: { notifications } });
