@@ -1,9 +1,3 @@
-import { registerRootComponent } from 'expo';
-import { App } from './src/App.js';
-import { createServices } from './src/services/createServices.js';
-import { registerServiceWorker } from './src/services/web/registerServiceWorker.js';
+import { launchApp } from './src/launchApp.js';
 
-const services = createServices();
-registerServiceWorker();
-
-registerRootComponent(() => <App services={services} />);
+launchApp(() => require('./main.js'));

@@ -1,28 +1,8 @@
-import { App } from '@tallybag/client/src/App.js';
-import { registerServiceWorker } from '@tallybag/client/src/services/web/registerServiceWorker.js';
-import { registerRootComponent } from 'expo';
-import { createDevActions } from './app/createDevActions.js';
-import { createDevServices } from './app/createDevServices.js';
-import { createFontScaleSetter } from './app/createFontScaleSetter.js';
-import { DevControls } from './app/DevControls.js';
+import { launchApp } from '@tallybag/client/src/launchApp.js';
 
-// Browser tests set these options before the page loads, and call the actions directly.
-const {
-  apiUrl,
-  hasControls = true,
-  hasServiceWorker = false,
-  refusesNotifications,
-} = globalThis.tallybagDevOptions ?? {};
-const services = createDevServices({ apiUrl, refusesNotifications });
-const actions = createDevActions(services);
-globalThis.tallybagDev = { services, actions, setFontScale: createFontScaleSetter() };
-if (hasServiceWorker) {
-  registerServiceWorker();
-}
+const requireMainModule = () => require('./main.js');
 
-registerRootComponent(() => (
-  <>
-    <App services={services} />
-    {hasControls && <DevControls actions={actions} />}
-  </>
-));
+// A browser test may read this as soon as the page has loaded, before `launchApp` has run main.js.
+Object.defineProperty(globalThis, 'tallybagDev', { get: () => requireMainModule().testHooks });
+
+launchApp(requireMainModule);

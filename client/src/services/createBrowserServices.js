@@ -6,14 +6,12 @@ import { createBrowserMicrophone } from './device/microphone/browserMicrophone.j
 import { createBrowserNetworkStatus } from './device/networkStatus.js';
 import { createBrowserShareSheet } from './device/shareSheets.js';
 import { createBrowserTokenStore } from './device/tokenStores.js';
-import { createBrowserTab } from './web/createBrowserTab.js';
 
 export function createBrowserServices(apiUrl) {
   return {
     // By default the backend serves the web build itself.
     apiUrl: apiUrl || window.location.origin,
     browser: createTabBrowser(),
-    browserTab: createBrowserTab(),
     DatePicker: BrowserDatePicker,
     files: createBrowserFiles(),
     microphone: createBrowserMicrophone(),

@@ -17,7 +17,6 @@ export function createDeviceServices(apiUrl) {
   return {
     apiUrl,
     browser: createInAppBrowser(),
-    browserTab: null,
     DatePicker: Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker,
     files: createDeviceFiles(),
     microphone: createDeviceMicrophone(),

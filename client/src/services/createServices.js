@@ -1,10 +1,10 @@
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
-import { openDatabaseAsync } from 'expo-sqlite';
 import { Platform } from 'react-native';
 import { openDatabase } from '../database/core/openDatabase.js';
 import { createApiClient } from './api/createApiClient.js';
 import { createBilling } from './billing/billing.js';
+import { browserTab, takeConnection } from './databaseFile.js';
 import { appState } from './device/appState.js';
 import { createCamera } from './device/camera.js';
 import { clipboard } from './device/clipboard.js';
@@ -12,8 +12,6 @@ import { haptics } from './device/haptics.js';
 import { keepAwake } from './device/keepAwake.js';
 import { linking } from './device/linking.js';
 import { createSystemUi } from './device/systemUi.js';
-
-const DATABASE_NAME = 'tallybag.db';
 
 /** Metro omits the other platform's `require`, so a browser loads no library that only phones use. */
 function createPlatformServices(apiUrl) {
@@ -23,20 +21,16 @@ function createPlatformServices(apiUrl) {
 }
 
 async function openDatabaseFile() {
-  const connection = await openDatabaseAsync(DATABASE_NAME);
-  if (Platform.OS === 'web') {
-    // A browser's files have no shared memory, without which SQLite refuses a write-ahead log.
-    await connection.execAsync('PRAGMA locking_mode = EXCLUSIVE');
-  }
-  return openDatabase(connection, { createId: randomUUID });
+  const database = await openDatabase(await takeConnection(), { createId: randomUUID });
+  browserTab?.releaseOnTakeover(database);
+  return database;
 }
 
 /** Returns a function that opens the database once, and retries after a failure. */
-function createDatabaseOpener(browserTab) {
-  const open = browserTab ? () => browserTab.openExclusively(openDatabaseFile) : openDatabaseFile;
+function createDatabaseOpener() {
   let databasePromise = null;
   return function openSharedDatabase() {
-    databasePromise ??= open().catch((error) => {
+    databasePromise ??= openDatabaseFile().catch((error) => {
       databasePromise = null;
       throw error;
     });
@@ -56,6 +50,7 @@ export function createServices({ apiUrl = process.env.EXPO_PUBLIC_API_URL } = {}
     apiClient,
     appState,
     billing: createBilling({ apiClient, browser: platformServices.browser }),
+    browserTab,
     camera: createCamera(),
     clipboard,
     createWebSocket: (url) => new WebSocket(url),
@@ -67,7 +62,7 @@ export function createServices({ apiUrl = process.env.EXPO_PUBLIC_API_URL } = {}
       terms: process.env.EXPO_PUBLIC_TERMS_URL,
     },
     linking,
-    openDatabase: createDatabaseOpener(platformServices.browserTab),
+    openDatabase: createDatabaseOpener(),
     systemUi: createSystemUi(),
   };
 }

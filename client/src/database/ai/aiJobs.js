@@ -42,11 +42,9 @@ export async function finishAiJob(database, jobId, { error = null } = {}) {
   );
 }
 
-export async function failPendingAiJobs(database) {
-  await database.write((transaction) =>
-    transaction.modifyTable(
-      'ai_jobs',
-      `UPDATE ai_jobs SET status = 'failed', error = 'interrupted' WHERE status = 'pending'`,
-    ),
+export async function failPendingAiJobs(transaction) {
+  await transaction.modifyTable(
+    'ai_jobs',
+    `UPDATE ai_jobs SET status = 'failed', error = 'interrupted' WHERE status = 'pending'`,
   );
 }

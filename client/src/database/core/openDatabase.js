@@ -6,12 +6,6 @@ import { RepositoryError } from './errors.js';
 import { MIGRATIONS } from './migrations/index.js';
 import { purgeDeletedRecords, purgeExpiredDeletions, UNDO_WINDOW_MS } from './undo.js';
 
-// File access is slow in a browser, so sorts stay in memory and the page cache may reach 16 MB.
-const CONNECTION_PRAGMAS_SQL = `
-  PRAGMA journal_mode = WAL;
-  PRAGMA temp_store = MEMORY;
-  PRAGMA cache_size = -16000;`;
-
 // expo-sqlite's withTransactionAsync mixes overlapping calls and its exclusive variant throws in
 // browsers, so transactions are plain statements that the mutex serializes.
 async function runInTransaction(connection, callback) {
@@ -130,10 +124,11 @@ function createDatabase(connection, { createId, getNow }) {
  * the app interrupted.
  */
 export async function openDatabase(connection, { createId, getNow = Date.now }) {
-  await connection.execAsync(CONNECTION_PRAGMAS_SQL);
   await migrateSchema(connection);
   const database = createDatabase(connection, { createId, getNow });
-  await database.write((transaction) => purgeDeletedRecords(transaction));
-  await failPendingAiJobs(database);
+  await database.write(async (transaction) => {
+    await purgeDeletedRecords(transaction);
+    await failPendingAiJobs(transaction);
+  });
   return database;
 }

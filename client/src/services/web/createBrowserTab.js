@@ -36,30 +36,29 @@ export function createBrowserTab() {
   let hasLock = false;
   const reload = () => window.location.reload();
 
-  function releaseOnTakeover(database) {
-    // Only unloading ends the SQLite worker, which keeps the file handles after `close`.
-    new BroadcastChannel(TAKEOVER_CHANNEL_NAME).onmessage = () => database.close().finally(reload);
-  }
-
   return {
     reload,
     getPath: () => window.location.pathname,
 
     /**
-     * Returns the result of `openDatabase()`. Rejects with the code 'insecure_context',
-     * 'storage_blocked' or 'open_elsewhere' if this tab cannot have the file.
+     * Rejects with the code 'insecure_context', 'storage_blocked' or 'open_elsewhere' if this tab
+     * cannot have the file.
      */
-    async openExclusively(openDatabase) {
+    async lockDatabase() {
       await assertStorageAvailable();
       hasLock ||= await acquireLock(LAUNCH_TIMEOUT_MS);
       if (!hasLock) {
         throw createStorageError('open_elsewhere', `another tab holds the lock ${LOCK_NAME}`);
       }
-      const database = await openDatabase();
-      releaseOnTakeover(database);
       // Without this permission the browser may evict the file when the disk is nearly full.
       navigator.storage.persist();
-      return database;
+    },
+
+    /** Closes `database` and reloads when another tab asks for the file. */
+    releaseOnTakeover(database) {
+      // Only unloading ends the SQLite worker, which keeps the file handles after `close`.
+      new BroadcastChannel(TAKEOVER_CHANNEL_NAME).onmessage = () =>
+        database.close().finally(reload);
     },
 
     /** Asks the tab that has the file to release it. Resolves to whether this tab got the lock. */
