@@ -54,7 +54,7 @@ test('members', async ({ page: ownerPage, openDevice }) => {
   await ownerPage.getByText(email).waitFor();
   await captureState(ownerPage, 'share-members-owner');
   await openShareSheet(guestPage);
-  await guestPage.getByText(/^You · /).waitFor();
+  await guestPage.getByText(/^You\s+alexandra/).waitFor();
   await captureState(guestPage, 'share-members-guest');
   await tapControl(guestPage, 'Leave list');
   await captureState(guestPage, 'share-leave');

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
+import { useIsTextLarge } from '../../hooks/common/useIsTextLarge.js';
 import { useLocale } from '../../hooks/common/useLocale.js';
 import { useSessionState } from '../../hooks/account/useSession.js';
 import { BrandMark } from '../common/BrandMark.js';
@@ -17,6 +18,7 @@ export function SubscriptionCard() {
   const { t } = useTranslation('account');
   const navigation = useNavigation();
   const locale = useLocale();
+  const isTextLarge = useIsTextLarge();
   const status = useSessionState((state) =>
     state.isPaymentPending ? 'pending' : state.subscriptionStatus,
   );
@@ -27,11 +29,7 @@ export function SubscriptionCard() {
   return (
     <HeroCard>
       <View style={styles.summary}>
-        {status === 'free' ? (
-          <BrandMark size={40} />
-        ) : (
-          <Emoji emoji={STATUS_EMOJIS[status]} size={40} />
-        )}
+        {!isTextLarge && <StatusPicture status={status} />}
         <View style={styles.text}>
           <Text variant="title" color="onHero">
             {t(`subscription.${status}.title`)}
@@ -49,6 +47,14 @@ export function SubscriptionCard() {
         />
       )}
     </HeroCard>
+  );
+}
+
+function StatusPicture({ status }) {
+  return status === 'free' ? (
+    <BrandMark size={40} />
+  ) : (
+    <Emoji emoji={STATUS_EMOJIS[status]} size={40} />
   );
 }
 

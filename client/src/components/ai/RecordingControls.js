@@ -42,7 +42,7 @@ export function RecordingControls({ recording, canStart, onStart, onStop }) {
           icon={isRecording ? 'stop' : 'mic'}
           label={t(isRecording ? 'voice.stop' : 'voice.start')}
           color={isDisabled ? 'textSecondary' : 'onAi'}
-          background={isDisabled ? 'divider' : 'ai'}
+          background={isDisabled ? 'disabledContainer' : 'ai'}
           size={BUTTON_SIZE}
           iconSize={isRecording ? 28 : 34}
           disabled={isDisabled}

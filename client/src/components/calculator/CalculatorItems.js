@@ -67,9 +67,9 @@ function CalculatorRow({ item, currency, isSelected, onPress }) {
   const colors = useColors();
   const { formatMoney, formatShortAmount, formatPricedAmount } = useFormatters(currency);
   const lineTotalMinor = calculateLineTotal(item);
-  const unpricedAmount = [formatShortAmount(item), t('noPrice')].filter(Boolean).join(' · ');
-  const amount = lineTotalMinor === null ? unpricedAmount : formatPricedAmount(item);
-  const total = lineTotalMinor === null ? null : formatMoney(lineTotalMinor);
+  const isPriced = lineTotalMinor !== null;
+  const amount = isPriced ? formatPricedAmount(item) : formatShortAmount(item);
+  const total = isPriced ? formatMoney(lineTotalMinor) : t('noPrice');
   return (
     <Touchable
       role="radio"
@@ -91,8 +91,13 @@ function CalculatorRow({ item, currency, isSelected, onPress }) {
       <Text variant="caption" color="textSecondary" isNumeric>
         {amount}
       </Text>
-      <Text variant="button" isNumeric style={styles.total}>
-        {total ?? '–'}
+      <Text
+        variant={isPriced ? 'button' : 'caption'}
+        color={isPriced ? 'text' : 'textSecondary'}
+        isNumeric
+        style={styles.total}
+      >
+        {total}
       </Text>
     </Touchable>
   );

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
 import { useLastPrice } from '../../hooks/calculator/useLastPrice.js';
 import { useScreenReaderFocus } from '../../hooks/common/sheets/useSheetFocus.js';
+import { useIsTextLarge } from '../../hooks/common/useIsTextLarge.js';
 import { useLocale } from '../../hooks/common/useLocale.js';
 import { useItemEmoji } from '../../hooks/items/useItemEmoji.js';
 import { usePriceDescription } from '../../hooks/items/usePriceDescription.js';
@@ -20,6 +21,7 @@ export function PricePadHeader({ list, item, pad, lineTotalMinor }) {
   const describePrice = usePriceDescription(list.currency);
   const lastPrice = useLastPrice(list, item);
   const titleRef = useScreenReaderFocus();
+  const isTextLarge = useIsTextLarge();
   const isPlainPrice = pad.mode === 'price';
   const figure = isPlainPrice
     ? (pad.texts.price || '0').replace('.', getDecimalSeparator(locale))
@@ -28,7 +30,7 @@ export function PricePadHeader({ list, item, pad, lineTotalMinor }) {
 
   return (
     <View style={styles.header}>
-      <EmojiTile emoji={getEmoji(item)} size={48} />
+      {!isTextLarge && <EmojiTile emoji={getEmoji(item)} size={48} />}
       <View style={styles.details}>
         <View ref={titleRef} accessible>
           <Text role="heading" variant="title" numberOfLines={2}>

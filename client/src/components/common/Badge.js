@@ -22,6 +22,7 @@ export function Badge({ label, icon, color = 'text', background = 'surfaceVarian
 
 const styles = StyleSheet.create({
   badge: {
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,

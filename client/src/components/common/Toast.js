@@ -4,6 +4,7 @@ import { Snackbar } from 'react-native-paper';
 import { MAX_FONT_SCALES, RADIUS, SHADOWS, SIZES, SPACING } from '../../constants/theme.js';
 import { useAnnouncement } from '../../hooks/common/useAnnouncement.js';
 import { useIsMotionReduced } from '../../hooks/common/useIsMotionReduced.js';
+import { useIsTextLarge } from '../../hooks/common/useIsTextLarge.js';
 import { dismissToast, expireToast, useToastStore } from '../../store/useToastStore.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
@@ -17,6 +18,7 @@ const MIN_MESSAGE_WIDTH = 170;
 export function Toast({ style }) {
   const toast = useToastStore((state) => state.toast);
   const isMotionReduced = useIsMotionReduced();
+  const isTextLarge = useIsTextLarge();
   useAnnouncement(toast?.message);
 
   useEffect(() => {
@@ -58,7 +60,7 @@ export function Toast({ style }) {
         contentStyle={styles.content}
       >
         <View style={styles.message}>
-          <Icon name={toast.icon} color="onInverseSurface" />
+          {!isTextLarge && <Icon name={toast.icon} color="onInverseSurface" />}
           <Text variant="label" color="onInverseSurface" numberOfLines={MAX_LINE_COUNT}>
             {toast.message}
           </Text>

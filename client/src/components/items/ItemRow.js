@@ -210,7 +210,8 @@ const styles = StyleSheet.create({
     gap: 10,
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.sm,
-    paddingVertical: 5,
+    // A row with a note is as tall as one without: FlashList leaves a gap where they differ by 1 px.
+    paddingVertical: SPACING.xs,
   },
   wideToggle: { flexBasis: '100%' },
   text: { flex: 1 },

@@ -53,7 +53,10 @@ export function SuggestionPanel({ list, items, quickAdd, onToggle }) {
   return (
     <View style={styles.overlay}>
       <View
-        style={[styles.panel, { backgroundColor: colors.surface, borderColor: colors.divider }]}
+        style={[
+          styles.panel,
+          { backgroundColor: colors.surface, borderColor: colors.overlayBorder },
+        ]}
       >
         <ScrollView keyboardShouldPersistTaps="always" style={styles.rows}>
           {matches.map((item) => (

@@ -33,6 +33,14 @@ export function ReactivationForm({ list, items, suggestions, title, onDone }) {
   const firstOnceIndex = suggestions.findIndex(isBoughtOnce);
   const firstOnceSuggestion = firstOnceIndex > 0 ? suggestions[firstOnceIndex] : null;
 
+  // It follows the selection and must not move the rows. It is above them while the sheet can grow
+  // upwards, and below them at large text, where the sheet fills the screen.
+  const spentWarning = spentReductionMinor > 0 && (
+    <Text variant="caption" color="warning">
+      {t('reactivation.spentReduction', { amount: formatMoney(spentReductionMinor) })}
+    </Text>
+  );
+
   const renderRow = (suggestion) => (
     <>
       {suggestion === firstOnceSuggestion && (
@@ -70,12 +78,7 @@ export function ReactivationForm({ list, items, suggestions, title, onDone }) {
         subtitle={t('reactivation.subtitle')}
         onClose={onDone}
       />
-      {/* The sheet grows upwards, so above the rows this text comes and goes without moving them. */}
-      {spentReductionMinor > 0 && (
-        <Text variant="caption" color="warning">
-          {t('reactivation.spentReduction', { amount: formatMoney(spentReductionMinor) })}
-        </Text>
-      )}
+      {!isTextLarge && spentWarning}
       <SuggestionRows suggestions={suggestions} renderRow={renderRow} />
       <View style={styles.summary}>
         <View style={styles.selection}>
@@ -102,6 +105,7 @@ export function ReactivationForm({ list, items, suggestions, title, onDone }) {
           </View>
         )}
       </View>
+      {isTextLarge && spentWarning}
       <Button
         label={t('reactivation.confirm')}
         isDisabled={selectedCount === 0}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
 import { useFormatters } from '../../hooks/common/useFormatters.js';
+import { useIsTextLarge } from '../../hooks/common/useIsTextLarge.js';
 import { Button } from '../common/controls/Button.js';
 import { HeroCard } from '../common/layout/Card.js';
 import { Emoji } from '../common/Emoji.js';
@@ -11,6 +12,7 @@ import { Text } from '../common/Text.js';
 /** The count of a `section` of suggestions and its cost on `list`, above the tab's main action. */
 export function RestockHero({ section, list, actionLabel, onAction }) {
   const { t } = useTranslation('restock');
+  const isTextLarge = useIsTextLarge();
   const currency = list?.currency ?? section.values[0].currency;
   const { formatMoney } = useFormatters(currency);
   const { totalMinor, unpricedCount } = calculateTotals(
@@ -32,7 +34,7 @@ export function RestockHero({ section, list, actionLabel, onAction }) {
             {totalMinor > 0 ? estimateParts.filter(Boolean).join(' · ') : t('noEstimate')}
           </Text>
         </View>
-        <Emoji emoji="💡" size={46} />
+        {!isTextLarge && <Emoji emoji="💡" size={46} />}
       </View>
       <Button variant="hero" label={actionLabel} onPress={onAction} />
     </HeroCard>

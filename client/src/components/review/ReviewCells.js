@@ -94,7 +94,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    paddingTop: 6,
+    paddingTop: 10,
+    paddingBottom: SPACING.xs,
     paddingHorizontal: 6,
   },
   button: {

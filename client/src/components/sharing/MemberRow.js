@@ -7,11 +7,9 @@ import { MemberAvatar } from './MemberAvatar.js';
 /** `onRemove` is given only when the user may remove this member. */
 export function MemberRow({ member, isSelf, isRemoving, onRemove }) {
   const { t } = useTranslation('sharing');
-  const details = [
-    isSelf && t('members.self'),
-    member.role === 'owner' && t('members.owner'),
-    member.email,
-  ];
+  const roleLabel = [isSelf && t('members.self'), member.role === 'owner' && t('members.owner')]
+    .filter(Boolean)
+    .join(' · ');
   const removeButton = onRemove && (
     <IconButton
       icon="person-remove-outline"
@@ -26,7 +24,7 @@ export function MemberRow({ member, isSelf, isRemoving, onRemove }) {
     <Row
       leading={<MemberAvatar member={member} size={40} />}
       title={member.displayName}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={roleLabel ? `${roleLabel}\n${member.email}` : member.email}
       trailing={isRemoving ? <ActivityIndicator aria-label={t('common:loading')} /> : removeButton}
     />
   );

@@ -7,6 +7,7 @@ import { SPACING } from '../../constants/theme.js';
 import { useTemplateForm } from '../../hooks/templates/useTemplateForm.js';
 import { useDismissal } from '../../hooks/common/sheets/useDismissal.js';
 import { useFormatters } from '../../hooks/common/useFormatters.js';
+import { useIsTextLarge } from '../../hooks/common/useIsTextLarge.js';
 import { useItemEmoji } from '../../hooks/items/useItemEmoji.js';
 import { Button } from '../common/controls/Button.js';
 import { HeroCard } from '../common/layout/Card.js';
@@ -27,6 +28,7 @@ export function TemplatePreview({ template, onBack }) {
   const form = useTemplateForm(template);
   const { formatAmount, formatShortAmount } = useFormatters();
   const getEmoji = useItemEmoji(template.type);
+  const isTextLarge = useIsTextLarge();
   const selectedCount = form.selectedItems.length;
   useDismissal(useIsFocused(), onBack);
 
@@ -75,7 +77,7 @@ export function TemplatePreview({ template, onBack }) {
             style={styles.toggleAll}
           />
         </View>
-        <Emoji emoji={template.emoji} size={80} />
+        {!isTextLarge && <Emoji emoji={template.emoji} size={80} />}
       </HeroCard>
       {form.hasQuestions && <TravelQuestions control={form.control} />}
       {form.groups.map((group) => (

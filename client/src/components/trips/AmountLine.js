@@ -23,7 +23,13 @@ export function AmountLine({ emoji, label, amount, trailing, color = 'text' }) {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.sm,
+  },
   label: { flexGrow: 1, flexBasis: 120 },
   wideLabel: { flexGrow: 1 },
 });

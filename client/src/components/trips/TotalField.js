@@ -27,14 +27,8 @@ export function TotalField({ form, lines, currency }) {
     return t(key, { lines: count, count: unpricedCount });
   }
 
-  function getHint() {
-    if (!hasPrices) {
-      return t('noPricesHint');
-    }
-    return differenceMinor < 0 ? t('lowerTotalHint') : null;
-  }
-
-  const hint = getHint();
+  // A total is lower while its first digits are typed, so that state must not add a line.
+  const differenceLabel = t(differenceMinor < 0 ? 'negativeDifference' : 'difference');
   return (
     <>
       <FormField
@@ -49,12 +43,11 @@ export function TotalField({ form, lines, currency }) {
       />
       <View style={styles.lines}>
         <AmountLine label={describeLines()} amount={hasPrices ? formatMoney(linesMinor) : null} />
-        {hasPrices && (
-          <AmountLine label={t('difference')} amount={formatSignedMoney(differenceMinor)} />
-        )}
-        {hint && (
+        {hasPrices ? (
+          <AmountLine label={differenceLabel} amount={formatSignedMoney(differenceMinor)} />
+        ) : (
           <Text variant="caption" color="textSecondary">
-            {hint}
+            {t('noPricesHint')}
           </Text>
         )}
       </View>

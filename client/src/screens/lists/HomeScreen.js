@@ -60,6 +60,6 @@ export function HomeScreen() {
 
 const styles = StyleSheet.create({
   homePane: { maxWidth: 400 },
-  listFrame: { flex: 1.5, maxWidth: 760, paddingTop: SPACING.xl },
+  listFrame: { flex: 1.5, maxWidth: 760, paddingTop: SPACING.xxl },
   listPane: { maxWidth: '100%' },
 });

@@ -159,6 +159,6 @@ test('a refused permission is explained, and the date is kept', async () => {
 
   await addTypedText('Dentist tomorrow 3pm');
 
-  expect(await findControl('Open Settings')).toBeTruthy();
+  expect(await findControl('Open settings')).toBeTruthy();
   await expectItems(app, [{ dueDate: '2027-01-13', dueTime: '15:00' }]);
 });

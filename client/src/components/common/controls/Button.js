@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { RADIUS, SIZES, SPACING } from '../../../constants/theme.js';
 import { useColors } from '../../../hooks/common/useColors.js';
+import { useIsTextLarge } from '../../../hooks/common/useIsTextLarge.js';
 import { Icon } from '../Icon.js';
 import { Text } from '../Text.js';
 import { PressableSurface } from './PressableSurface.js';
@@ -35,6 +36,7 @@ export function Button({
   ...props
 }) {
   const colors = useColors();
+  const isTextLarge = useIsTextLarge();
   const { background, content } = getButtonColors(variant, isDisabled);
   return (
     <PressableSurface
@@ -47,7 +49,7 @@ export function Button({
       {...props}
     >
       {isLoading && <ActivityIndicator size={18} color={colors[content]} aria-hidden />}
-      {icon && !isLoading && <Icon name={icon} size={20} color={content} />}
+      {icon && !isLoading && !isTextLarge && <Icon name={icon} size={20} color={content} />}
       <Text variant="button" color={content} isCentered>
         {label}
       </Text>

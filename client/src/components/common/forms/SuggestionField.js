@@ -20,8 +20,8 @@ export function SuggestionField({ form, name, suggestions, suggestionsLabel, ...
         role="radio"
         aria-checked={isSelected}
         label={suggestion}
-        color={isSelected ? 'onInverseSurface' : 'text'}
-        background={isSelected ? 'inverseSurface' : 'surfaceVariant'}
+        color={isSelected ? 'onPrimary' : 'text'}
+        background={isSelected ? 'primary' : 'surfaceVariant'}
         onPress={() => changeField(name, isSelected ? '' : suggestion)}
       />
     );

@@ -6,7 +6,7 @@ import { useColors } from '../../../hooks/common/useColors.js';
 
 const GRADIENT_HEIGHT = 320;
 // The tint is solid behind a header, where the top `ScrollFade` has to match it.
-const SOLID_TINT_HEIGHT = 96;
+const SOLID_TINT_HEIGHT = 112;
 
 /** The gradient behind every screen. Its children, side by side, clear the top and side insets. */
 export function Background({ children }) {

@@ -51,12 +51,13 @@ export function ScreenHeader({ title, subtitle, dismissal = 'back', onDismiss, c
   );
 }
 
-/** The large header of a tab. Children are actions. */
+/** The large header of a tab. Children are actions. Large text omits the decorative `caption`. */
 export function TabHeader({ title, caption, children }) {
+  const isTextLarge = useIsTextLarge();
   return (
     <View style={styles.tabHeader}>
       <View style={styles.tabTitle}>
-        {Boolean(caption) && (
+        {Boolean(caption) && !isTextLarge && (
           <Text variant="paragraph" color="textSecondary">
             {caption}
           </Text>

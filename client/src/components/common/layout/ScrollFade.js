@@ -12,12 +12,16 @@ const BACKGROUND_COLORS = { top: 'backgroundTint', bottom: 'background' };
  * that no row is cut square. Content under a top fade needs a top padding of `SIZES.topFade`.
  * `color` is the colour token behind the content, by default that of the screen at `edge`.
  */
-export const ScrollFade = memo(function ScrollFade({ edge, color = BACKGROUND_COLORS[edge] }) {
+export const ScrollFade = memo(function ScrollFade({
+  edge,
+  color = BACKGROUND_COLORS[edge],
+  style,
+}) {
   const opaqueColor = useColors()[color];
   const transparentColor = opaqueColor + TRANSPARENT_ALPHA;
   const gradientColors =
     edge === 'top' ? [opaqueColor, transparentColor] : [transparentColor, opaqueColor];
-  return <LinearGradient colors={gradientColors} style={[styles.fade, styles[edge]]} />;
+  return <LinearGradient colors={gradientColors} style={[styles.fade, styles[edge], style]} />;
 });
 
 const styles = StyleSheet.create({

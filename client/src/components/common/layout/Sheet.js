@@ -144,7 +144,7 @@ function SheetOverlay({
             <IsInSheetContext value>{children}</IsInSheetContext>
           </View>
         </BottomSheetScrollView>
-        <ScrollFade edge="top" color="surface" />
+        <ScrollFade edge="top" color="surface" style={styles.fade} />
       </BottomSheet>
       {isTopSheet && <Toast style={{ top: insets.top + SPACING.sm, marginHorizontal }} />}
     </View>
@@ -210,7 +210,15 @@ const styles = StyleSheet.create({
   handleArea: { alignItems: 'center', paddingTop: 10, paddingBottom: 2 },
   handle: { width: 40, height: 4, borderRadius: RADIUS.full, opacity: 0.5 },
   content: { gap: SPACING.md, paddingHorizontal: 20, paddingTop: SIZES.topFade },
+  // The margin keeps it inside the rounded corners.
+  fade: { marginHorizontal: SPACING.md },
   title: { minHeight: 40, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   titleText: { flex: 1 },
-  actions: { flexDirection: 'row', gap: SPACING.xs, marginRight: -SPACING.sm, marginVertical: -2 },
+  actions: {
+    alignSelf: 'flex-start',
+    flexDirection: 'row',
+    gap: SPACING.xs,
+    marginRight: -SPACING.sm,
+    marginVertical: -2,
+  },
 });
