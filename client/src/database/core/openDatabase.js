@@ -72,6 +72,8 @@ function createTransaction(connection, { now, createId }) {
   };
 }
 
+const HIGH_PRIORITY = 1;
+
 function createDatabase(connection, { createId, getNow }) {
   const mutex = new Mutex();
   const listeners = new Set();
@@ -83,16 +85,20 @@ function createDatabase(connection, { createId, getNow }) {
 
     /**
      * Runs `callback(reader)` while no write is in progress. Calls must not be nested. With
-     * `isHighPriority` it runs before the calls that are waiting, so it may miss a queued write.
+     * `isHighPriority` it runs before the other reads that are waiting.
      */
     read: (callback, { isHighPriority = false } = {}) =>
-      mutex.runExclusive(() => callback(reader), isHighPriority ? 1 : 0),
+      mutex.runExclusive(() => callback(reader), isHighPriority ? HIGH_PRIORITY : 0),
 
-    /** Runs `callback(transaction)` in one transaction. Calls must not be nested. */
+    /**
+     * Runs `callback(transaction)` in one transaction, before the ordinary reads that are waiting,
+     * whose results it would outdate. Calls must not be nested.
+     */
     async write(callback, { now = getNow(), isRemote = false } = {}) {
       const transaction = createTransaction(connection, { now, createId });
-      const result = await mutex.runExclusive(() =>
-        runInTransaction(connection, () => callback(transaction)),
+      const result = await mutex.runExclusive(
+        () => runInTransaction(connection, () => callback(transaction)),
+        HIGH_PRIORITY,
       );
       if (transaction.undoJournal.some(({ operation }) => operation === 'delete')) {
         purgeScheduler.schedulePurge(now + UNDO_WINDOW_MS);

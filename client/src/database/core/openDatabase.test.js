@@ -107,7 +107,7 @@ test.each([[false], [0], ['dark'], [{ isPro: true }]])('a setting stores %j', as
   expect(await getSetting(database, 'key')).toEqual(value);
 });
 
-test('a high-priority read runs before the calls that are waiting', async () => {
+test('a high-priority read runs before the reads that are waiting', async () => {
   const database = await createTestDatabase();
   const callNames = [];
 
@@ -118,4 +118,17 @@ test('a high-priority read runs before the calls that are waiting', async () => 
   ]);
 
   expect(callNames).toEqual(['running', 'high priority', 'waiting']);
+});
+
+test('a write runs before the reads that are waiting', async () => {
+  const database = await createTestDatabase();
+  const callNames = [];
+
+  await Promise.all([
+    database.read(() => callNames.push('running')),
+    database.read(() => callNames.push('waiting')),
+    database.write(() => callNames.push('write')),
+  ]);
+
+  expect(callNames).toEqual(['running', 'write', 'waiting']);
 });
