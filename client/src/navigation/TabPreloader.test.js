@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createHistoryOptions } from '../../test/purchaseSteps.js';
-import { findControl, pressControl, renderApp } from '../../test/renderApp.js';
+import { findControl, pressControl, renderApp, submitQuickAdd } from '../../test/renderApp.js';
 import { setClock } from '../../test/setClock.js';
 import { addItem } from '../database/items/addItems.js';
 import * as restockRepository from '../database/restock/restock.js';
@@ -44,6 +44,31 @@ test('a write does not make a hidden tab read again', async () => {
   await addItem(database, lists[0].id, { name: 'Eggs' });
 
   await screen.findByText('1 open · 1 item');
+  expect(restockSpy).not.toHaveBeenCalled();
+});
+
+test('a write in an open list does not make a hidden tab read again', async () => {
+  const { restockSpy } = await renderPreloadedTabs();
+  await pressControl('Groceries');
+
+  await submitQuickAdd('Eggs');
+
+  await findControl('Eggs', 'checkbox');
+  expect(restockSpy).not.toHaveBeenCalled();
+});
+
+test('after a changed list is closed, a tab opens with the current rows and no read', async () => {
+  const { restockSpy } = await renderPreloadedTabs();
+  await pressControl('Groceries');
+  await submitQuickAdd('Eggs');
+  await findControl('Eggs', 'checkbox');
+  await pressControl('Back');
+  await waitFor(() => expect(screen.queryByLabelText('Add Eggs', HIDDEN)).toBeNull());
+  restockSpy.mockClear();
+
+  await pressControl('Restock');
+
+  expect(screen.getByLabelText('Add Tea')).toBeOnTheScreen();
   expect(restockSpy).not.toHaveBeenCalled();
 });
 
