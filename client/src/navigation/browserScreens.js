@@ -10,7 +10,12 @@ export const SCREEN_PRESENTATION = IS_BROWSER ? 'transparentModal' : 'card';
 
 function BrowserScreen({ children }) {
   const isFocused = useIsFocused();
-  return <View style={[styles.screen, !isFocused && styles.covered]}>{children}</View>;
+  // An open sheet makes all screens inert, and the browser need not restyle one that already is.
+  return (
+    <View inert={!isFocused} style={[styles.screen, !isFocused && styles.covered]}>
+      {children}
+    </View>
+  );
 }
 
 /** The `screenLayout` of every navigator. */

@@ -1,8 +1,8 @@
 import { getListTraits, listSectionNames } from '@tallybag/common';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useItemForm } from '../../hooks/items/useItemForm.js';
+import { useItemForm, useItemFormStore } from '../../hooks/items/useItemForm.js';
 import { Button } from '../common/controls/Button.js';
 import { Chip } from '../common/controls/Chip.js';
 import { FormField } from '../common/forms/FormField.js';
@@ -18,7 +18,14 @@ import { PriceFields } from './editor/PriceFields.js';
  * The fields that an item of `listType` has, for use inside a sheet. `listItems` are the rows of its
  * list, and `hasPrices` tells that the list shows money. `onSave` receives the changed values.
  */
-export function ItemForm({
+export function ItemForm(props) {
+  const formStore = useItemFormStore(props);
+  return <ItemFields formStore={formStore} {...props} />;
+}
+
+/** Memoized, because react-hook-form renders the owner of a form again as soon as it has mounted. */
+const ItemFields = memo(function ItemFields({
+  formStore,
   item,
   listType,
   listItems = [],
@@ -30,7 +37,7 @@ export function ItemForm({
 }) {
   const { t } = useTranslation('items');
   const traits = getListTraits(listType);
-  const form = useItemForm({ item, currency, onSave });
+  const form = useItemForm({ formStore, currency, onSave });
   const { control, submit } = form;
   const [isPriceRequested, setIsPriceRequested] = useState(false);
   // An item that came from another type of list keeps its amount, which must stay editable.
@@ -66,7 +73,7 @@ export function ItemForm({
       <Button label={t('common:save')} onPress={submit} />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   addPrice: { alignSelf: 'flex-start' },

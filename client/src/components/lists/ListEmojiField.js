@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LIST_EMOJIS } from '../../constants/listEmojis.js';
 import { LIST_TYPE_ICONS } from '../../constants/listTypes.js';
@@ -8,7 +9,7 @@ import { Sheet, SheetTitle } from '../common/layout/Sheet.js';
 import { ListTypeTile } from './ListTypeTile.js';
 
 /** Picks the emoji of a list of `type`. A null `value` is the type's own icon. */
-export function ListEmojiField({ type, value, onChange }) {
+export const ListEmojiField = memo(function ListEmojiField({ type, value, onChange }) {
   const { t } = useTranslation('lists');
   const sheet = useSheet();
   const typeOption = { value: null, emoji: LIST_TYPE_ICONS[type].emoji, label: t('emojis.type') };
@@ -43,4 +44,4 @@ export function ListEmojiField({ type, value, onChange }) {
       </Sheet>
     </>
   );
-}
+});

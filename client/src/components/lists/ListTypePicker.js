@@ -1,4 +1,5 @@
 import { LIST_TYPES } from '@tallybag/common';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { LIST_TYPE_ICONS } from '../../constants/listTypes.js';
@@ -10,7 +11,7 @@ import { PressableSurface } from '../common/controls/PressableSurface.js';
 
 const FOUR_COLUMN_MIN_WIDTH = 380;
 
-export function ListTypePicker({ value, onChange }) {
+export const ListTypePicker = memo(function ListTypePicker({ value, onChange }) {
   const { t } = useTranslation('lists');
   const colors = useColors();
   const { width, fontScale } = useWindowDimensions();
@@ -38,7 +39,7 @@ export function ListTypePicker({ value, onChange }) {
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   options: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },

@@ -10,8 +10,8 @@ import {
   quantitySchema,
   scaleLine,
 } from '@tallybag/common';
-import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useMemo, useState } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSheetForm } from '../common/sheets/useSheetForm.js';
 import { useLocale } from '../common/useLocale.js';
@@ -22,17 +22,15 @@ import { createItemFormSchema } from './itemSchemas.js';
 const DEPENDENT_FIELDS = ['unit', 'unitPriceMinor', 'priceBasis'];
 const EMPTY_TASK_FIELDS = { dueDate: null, dueTime: null, repeat: null, assigneeId: null };
 
-/** The item editor's form. `onSave` receives only the values that differ from `item`. */
-export function useItemForm({ item, currency, onSave }) {
+/** Returns the store of the item editor's values, for `useItemForm`. It keeps its identity. */
+export function useItemFormStore({ item, currency }) {
   const { t } = useTranslation();
   const context = { t, currency, locale: useLocale() };
   // A purchase or a Review row lacks some of an item's fields, which must not count as changed.
   const [originalItem] = useState({ section: null, store: null, ...EMPTY_TASK_FIELDS, ...item });
-  // The line as it was when its price was last entered. Each new amount adapts this price, so the
-  // result depends neither on the order of the edits nor on partly typed units.
-  const [pricedLine, setPricedLine] = useState(originalItem);
-  const { control, handleSubmit, setValue, formState } = useSheetForm({
-    resolver: zodResolver(createItemFormSchema(context)),
+  const { control, handleSubmit, setValue } = useSheetForm({
+    // Building the schema is slow, and most renders are not followed by a validation.
+    resolver: (...parameters) => zodResolver(createItemFormSchema(context))(...parameters),
     defaultValues: {
       name: item.name,
       quantity: formatQuantity(item.quantity, context),
@@ -46,9 +44,23 @@ export function useItemForm({ item, currency, onSave }) {
       ...pickFields(originalItem, Object.keys(EMPTY_TASK_FIELDS)),
     },
   });
+  return useMemo(
+    () => ({ control, handleSubmit, setValue, originalItem }),
+    [control, handleSubmit, originalItem, setValue],
+  );
+}
+
+/** The item editor's form. `onSave` receives only the values that differ from the original item. */
+export function useItemForm({ formStore, currency, onSave }) {
+  const { control, handleSubmit, setValue, originalItem } = formStore;
+  const context = { currency, locale: useLocale() };
+  // The line as it was when its price was last entered. Each new amount adapts this price, so the
+  // result depends neither on the order of the edits nor on partly typed units.
+  const [pricedLine, setPricedLine] = useState(originalItem);
+  const { isSubmitted } = useFormState({ control });
   const fields = useWatch({ control });
   const changeField = (name, value) =>
-    setValue(name, value, { shouldDirty: true, shouldValidate: formState.isSubmitted });
+    setValue(name, value, { shouldDirty: true, shouldValidate: isSubmitted });
 
   // The fields' current parsed values, for the labels and the line total.
   const draft = {

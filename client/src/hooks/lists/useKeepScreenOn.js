@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useServices } from '../common/useServices.js';
 import { useSetting } from '../common/useSetting.js';
 
@@ -7,12 +7,11 @@ import { useSetting } from '../common/useSetting.js';
 export function useKeepScreenOn() {
   const { keepAwake } = useServices();
   const [isEnabled] = useSetting('isKeepAwakeEnabled');
-  const isFocused = useIsFocused();
 
-  useEffect(() => {
-    if (!isEnabled || !isFocused) {
-      return undefined;
-    }
-    return keepAwake.acquireWakeLock();
-  }, [isEnabled, isFocused, keepAwake]);
+  useFocusEffect(
+    useCallback(
+      () => (isEnabled ? keepAwake.acquireWakeLock() : undefined),
+      [isEnabled, keepAwake],
+    ),
+  );
 }

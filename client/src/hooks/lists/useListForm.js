@@ -15,6 +15,7 @@ import { useDatabaseMutation } from '../common/useDatabaseMutation.js';
 import { useDefaultCurrency } from './useDefaultCurrency.js';
 import { useListCreation } from './useListLimit.js';
 import { useLocale } from '../common/useLocale.js';
+import { useStableCallback } from '../common/useStableCallback.js';
 import { useUndoToast } from '../common/useUndoToast.js';
 import {
   createAmountTextSchema,
@@ -61,6 +62,8 @@ export function useListForm({ list, onSaved }) {
   });
   const fields = useWatch({ control });
   const changeField = (name, value) => setValue(name, value, { shouldDirty: true });
+  const changeType = useStableCallback((type) => changeField('type', type));
+  const changeEmoji = useStableCallback((emoji) => changeField('emoji', emoji));
 
   const createMutation = useListCreation(createList, { onSuccess: onSaved });
   const updateMutation = useDatabaseMutation(
@@ -114,8 +117,8 @@ export function useListForm({ list, onSaved }) {
     fields,
     isDirty: formState.isDirty,
     isSaving,
-    changeType: (type) => changeField('type', type),
-    changeEmoji: (emoji) => changeField('emoji', emoji),
+    changeType,
+    changeEmoji,
     changeCurrency,
     submit: submitForm,
   };

@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { countNewItems, markItemsSeen } from '../../database/sharing/newItems.js';
 import { useDatabaseMutation } from '../common/useDatabaseMutation.js';
 import { useDatabaseQuery } from '../common/useDatabaseQuery.js';
@@ -17,18 +17,19 @@ export function useNewItemCount(listId) {
 
 /** Marks an open list's new items as seen, and returns their ids for as long as it stays open. */
 export function useNewItemIds(listId) {
-  const isFocused = useIsFocused();
   const newItemCount = useNewItemCount(listId);
   const [newItemIds, setNewItemIds] = useState(new Set());
   const { mutate: markSeen } = useDatabaseMutation((database) => markItemsSeen(database, listId), {
     onSuccess: (itemIds) => setNewItemIds((earlierIds) => new Set([...earlierIds, ...itemIds])),
   });
 
-  useEffect(() => {
-    if (isFocused && newItemCount > 0) {
-      markSeen();
-    }
-  }, [isFocused, markSeen, newItemCount]);
+  useFocusEffect(
+    useCallback(() => {
+      if (newItemCount > 0) {
+        markSeen();
+      }
+    }, [markSeen, newItemCount]),
+  );
 
   return newItemIds;
 }

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
-import { useContext } from 'react';
+import { memo, useContext } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZES, SPACING } from '../../../constants/theme.js';
@@ -38,10 +38,6 @@ export function Pane({
   style,
   children,
 }) {
-  const isFocused = useIsFocused();
-  const hasOpenSheet = useSheetStore(({ sheetIds }) => sheetIds.length > 0);
-  const insets = useSafeAreaInsets();
-  const bottomInset = useContext(BottomTabBarHeightContext) ?? insets.bottom;
   const { scrollRef, contentRef, handleLayout } = useFocusedInputScroll();
 
   return (
@@ -63,14 +59,28 @@ export function Pane({
         )}
         {hasFades && <ScrollFade edge="top" />}
         {hasFades && <ScrollFade edge="bottom" />}
-        {hasToast && isFocused && !hasOpenSheet && <Toast style={{ [toastEdge]: SPACING.sm }} />}
+        {hasToast && <PaneToast edge={toastEdge} />}
       </View>
       {footer && <View style={styles.footer}>{footer}</View>}
-      {/* A hidden pane ignores the keyboard, each frame of which would lay out its list again. */}
-      <View style={{ minHeight: bottomInset }}>{isFocused && <KeyboardSpacer />}</View>
+      <BottomSpacer />
     </View>
   );
 }
+
+/** Its own component, so that opening a sheet does not render every mounted pane. */
+const PaneToast = memo(function PaneToast({ edge }) {
+  const isFocused = useIsFocused();
+  const hasOpenSheet = useSheetStore(({ sheetIds }) => sheetIds.length > 0);
+  return isFocused && !hasOpenSheet && <Toast style={{ [edge]: SPACING.sm }} />;
+});
+
+const BottomSpacer = memo(function BottomSpacer() {
+  const isFocused = useIsFocused();
+  const insets = useSafeAreaInsets();
+  const bottomInset = useContext(BottomTabBarHeightContext) ?? insets.bottom;
+  // A hidden pane ignores the keyboard, each frame of which would lay out its list again.
+  return <View style={{ minHeight: bottomInset }}>{isFocused && <KeyboardSpacer />}</View>;
+});
 
 const styles = StyleSheet.create({
   pane: { flex: 1, maxWidth: SIZES.contentMaxWidth },

@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import { createContext, useEffect, useId, useRef, useState } from 'react';
+import { createContext, memo, useEffect, useId, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -60,14 +60,7 @@ export function Sheet({ isOpen, ...props }) {
   );
 }
 
-function SheetOverlay({
-  isOpen,
-  onClose,
-  label,
-  isDraggable = true,
-  hasNestedScroll = false,
-  children,
-}) {
+function SheetOverlay({ isOpen, onClose, label, ...panelProps }) {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -78,7 +71,6 @@ function SheetOverlay({
   const backdropOpacity = useSharedValue(0);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: backdropOpacity.get() }));
   const dialogRef = useDialogKeyboardFocus({ isOpen, isActive: isTopSheet });
-  const { scrollRef, contentRef, handleLayout } = useFocusedInputScroll();
   useDismissal(isTopSheet, onClose);
 
   useEffect(() => {
@@ -116,40 +108,63 @@ function SheetOverlay({
         onPress={onClose}
         style={StyleSheet.absoluteFill}
       />
-      <BottomSheet
-        ref={sheetRef}
-        accessible={false}
-        accessibilityRole="none"
-        accessibilityLabel={null}
-        animationConfigs={ANIMATION}
-        topInset={insets.top + SPACING.sm}
-        enablePanDownToClose={isDraggable}
-        // Changing this prop remounts the content, so it cannot follow `isDraggable`.
-        enableContentPanningGesture={!hasNestedScroll}
-        keyboardBlurBehavior="restore"
-        onClose={() => isOpen && onClose()}
-        handleComponent={SheetHandle}
-        backgroundComponent={SheetBackground}
-        style={{ marginHorizontal }}
-      >
-        <BottomSheetScrollView
-          ref={scrollRef}
-          keyboardShouldPersistTaps="handled"
-          onLayout={handleLayout}
-        >
-          <View
-            ref={contentRef}
-            style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
-          >
-            <IsInSheetContext value>{children}</IsInSheetContext>
-          </View>
-        </BottomSheetScrollView>
-        <ScrollFade edge="top" color="surface" style={styles.fade} />
-      </BottomSheet>
+      <SheetPanel
+        sheetRef={sheetRef}
+        isOpen={isOpen}
+        onClose={onClose}
+        marginHorizontal={marginHorizontal}
+        {...panelProps}
+      />
       {isTopSheet && <Toast style={{ top: insets.top + SPACING.sm, marginHorizontal }} />}
     </View>
   );
 }
+
+/** Memoized, because `SheetOverlay` renders again as soon as it has become the top sheet. */
+const SheetPanel = memo(function SheetPanel({
+  sheetRef,
+  isOpen,
+  onClose,
+  marginHorizontal,
+  isDraggable = true,
+  hasNestedScroll = false,
+  children,
+}) {
+  const insets = useSafeAreaInsets();
+  const { scrollRef, contentRef, handleLayout } = useFocusedInputScroll();
+  return (
+    <BottomSheet
+      ref={sheetRef}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      animationConfigs={ANIMATION}
+      topInset={insets.top + SPACING.sm}
+      enablePanDownToClose={isDraggable}
+      // Changing this prop remounts the content, so it cannot follow `isDraggable`.
+      enableContentPanningGesture={!hasNestedScroll}
+      keyboardBlurBehavior="restore"
+      onClose={() => isOpen && onClose()}
+      handleComponent={SheetHandle}
+      backgroundComponent={SheetBackground}
+      style={{ marginHorizontal }}
+    >
+      <BottomSheetScrollView
+        ref={scrollRef}
+        keyboardShouldPersistTaps="handled"
+        onLayout={handleLayout}
+      >
+        <View
+          ref={contentRef}
+          style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
+        >
+          <IsInSheetContext value>{children}</IsInSheetContext>
+        </View>
+      </BottomSheetScrollView>
+      <ScrollFade edge="top" color="surface" style={styles.fade} />
+    </BottomSheet>
+  );
+});
 
 function SheetBackground({ style }) {
   const colors = useColors();
