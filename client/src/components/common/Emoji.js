@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { EMOJI_IMAGES } from '../../constants/emojiImages.js';
 import { useColors } from '../../hooks/common/useColors.js';
 
@@ -11,12 +11,12 @@ export const Emoji = memo(function Emoji({ emoji, size = 28, style }) {
   const source = EMOJI_IMAGES[emoji] ?? EMOJI_IMAGES[FALLBACK_EMOJI];
   return (
     <View aria-hidden style={style}>
-      <Image
-        source={source}
-        style={{ width: size, height: size }}
-        loading="eager"
-        accessibilityLabel=""
-      />
+      {Platform.OS === 'web' ? (
+        // In a browser, expo-image forces a layout and takes three commits for each new source.
+        <img src={source.uri} width={size} height={size} alt="" />
+      ) : (
+        <Image source={source} style={{ width: size, height: size }} accessibilityLabel="" />
+      )}
     </View>
   );
 });

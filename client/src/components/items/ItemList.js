@@ -81,12 +81,12 @@ export const ItemList = memo(function ItemList({
     switch (row.type) {
       case 'heading':
         return (
-          <GroupHeading
+          <OpenGroupHeading
+            groupKey={row.key}
             title={row.title}
-            label={t('list.groupLabel', { title: row.title, count: row.itemCount })}
             itemCount={row.itemCount}
             isExpanded={row.isExpanded}
-            onPress={() => toggleGroup(row.key)}
+            onToggle={toggleGroup}
           />
         );
       case 'doneHeading':
@@ -114,7 +114,7 @@ export const ItemList = memo(function ItemList({
           <ItemRow
             item={row.item}
             {...getTaskDetails(row.item)}
-            emoji={getEmoji(row.item)}
+            getEmoji={getEmoji}
             isFirst={row.isFirst}
             isLast={row.isLast}
             isInDone={row.isInDone}
@@ -152,6 +152,12 @@ export const ItemList = memo(function ItemList({
       <ScrollFade edge="bottom" />
     </View>
   );
+});
+
+const OpenGroupHeading = memo(function OpenGroupHeading({ groupKey, onToggle, ...props }) {
+  const { t } = useTranslation('items');
+  const label = t('list.groupLabel', { title: props.title, count: props.itemCount });
+  return <GroupHeading label={label} onPress={() => onToggle(groupKey)} {...props} />;
 });
 
 /** Its own component, so that the start and end of a jump keep `renderItem` and render no row. */

@@ -1,5 +1,5 @@
 import { calculateLineTotal } from '@tallybag/common';
-import { memo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FONTS, RADIUS, SIZES, SPACING } from '../../constants/theme.js';
@@ -18,6 +18,7 @@ import { ItemName } from './ItemName.js';
 import { RowCheckMark } from './RowCheckMark.js';
 import { SwipeableRow } from './SwipeableRow.js';
 
+const ACTION_NAMES = ['edit', 'delete'];
 const KEYBOARD_ACTIONS = { e: 'edit', Delete: 'delete' };
 // At large text, such a word does not fit beside the price.
 const LONG_WORD_PATTERN = /\S{9}/;
@@ -25,7 +26,7 @@ const LONG_WORD_PATTERN = /\S{9}/;
 /** Memoized, so checking one item renders no other row. Every handler must keep its identity. */
 export const ItemRow = memo(function ItemRow({
   item,
-  emoji,
+  getEmoji,
   dueText,
   isOverdue,
   assignee,
@@ -48,6 +49,12 @@ export const ItemRow = memo(function ItemRow({
   const { formatMoney, formatPricedAmount, formatShortAmount } = useFormatters(currency);
   const [pressCount, setPressCount] = useState(0);
 
+  const accessibilityActions = useMemo(
+    () => ACTION_NAMES.map((name) => ({ name, label: t(`common:${name}`) })),
+    [t],
+  );
+
+  const emoji = getEmoji(item);
   const amount = formatShortAmount(item);
   const assigneeLabel =
     assignee &&
@@ -97,17 +104,14 @@ export const ItemRow = memo(function ItemRow({
     >
       {(isSwiped) => (
         <>
-          {!isFirst && <View style={[styles.divider, { backgroundColor: colors.divider }]} />}
+          {!isFirst && <RowDivider />}
           <Touchable
             role="checkbox"
             aria-label={[item.name, details, isNew && t('sharing:row.new'), authorLabel]
               .filter(Boolean)
               .join(', ')}
             aria-checked={item.checked}
-            accessibilityActions={Object.keys(actions).map((name) => ({
-              name,
-              label: t(`common:${name}`),
-            }))}
+            accessibilityActions={accessibilityActions}
             onAccessibilityAction={({ nativeEvent }) => actions[nativeEvent.actionName]()}
             onKeyDown={(event) => actions[KEYBOARD_ACTIONS[event.key]]?.()}
             // With a mouse, the end of a swipe is also a press.
@@ -146,6 +150,11 @@ export const ItemRow = memo(function ItemRow({
       )}
     </SwipeableRow>
   );
+});
+
+const RowDivider = memo(function RowDivider() {
+  const colors = useColors();
+  return <View style={[styles.divider, { backgroundColor: colors.divider }]} />;
 });
 
 function PriceWarning({ price }) {

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -9,10 +9,10 @@ import Animated, {
 import { CheckMark } from '../common/controls/CheckMark.js';
 
 /** Bounces each time `pressCount` grows. A row that was never pressed has no animated view. */
-export function RowCheckMark({ isChecked, pressCount }) {
+export const RowCheckMark = memo(function RowCheckMark({ isChecked, pressCount }) {
   const checkMark = <CheckMark isChecked={isChecked} />;
   return pressCount === 0 ? checkMark : <Bounce bounceCount={pressCount}>{checkMark}</Bounce>;
-}
+});
 
 function Bounce({ bounceCount, children }) {
   const scale = useSharedValue(1);

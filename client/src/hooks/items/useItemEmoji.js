@@ -1,4 +1,5 @@
 import { findItemEmoji, getListTraits } from '@tallybag/common';
+import { useCallback } from 'react';
 import { useCategories } from '../categories/useCategories.js';
 
 /**
@@ -8,5 +9,8 @@ import { useCategories } from '../categories/useCategories.js';
 export function useItemEmoji(listType) {
   const { getCategory } = useCategories();
   const { hasAisles } = getListTraits(listType);
-  return (item) => (hasAisles ? (findItemEmoji(item.name) ?? getCategory(item).icon) : null);
+  return useCallback(
+    (item) => (hasAisles ? (findItemEmoji(item.name) ?? getCategory(item).icon) : null),
+    [getCategory, hasAisles],
+  );
 }

@@ -1,5 +1,5 @@
 import { findItemRow, getListTraits, groupItems } from '@tallybag/common';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCategories } from '../categories/useCategories.js';
 import { useToday } from '../common/useToday.js';
@@ -75,11 +75,11 @@ export function useListRows({ list, items, pinnedCheckedAt, revealedItemId }) {
     return aisles.length === 0 ? [{ type: 'allDone', key: 'allDone' }, ...groupRows] : groupRows;
   }, [collapsedKeys, getCategory, items, list, pinnedCheckedAt, t, today]);
 
-  function toggleGroup(groupKey) {
+  const toggleGroup = useCallback((groupKey) => {
     setCollapsedKeys((keys) =>
       keys.includes(groupKey) ? keys.filter((key) => key !== groupKey) : [...keys, groupKey],
     );
-  }
+  }, []);
 
   return { rows, toggleGroup };
 }
