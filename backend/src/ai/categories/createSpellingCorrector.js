@@ -19,6 +19,14 @@ function listSingleEdits(word) {
   });
 }
 
+/** Returns `word` and its single deletions. Two words that are one edit apart share one of these. */
+function listNeighborKeys(word) {
+  return Array.from(
+    { length: word.length + 1 },
+    (_, index) => word.slice(0, index) + word.slice(index + 1),
+  );
+}
+
 function splitCompound(word, wordCounts) {
   const lastIndex = word.length - MIN_COMPOUND_PART_LENGTH;
   for (let index = MIN_COMPOUND_PART_LENGTH; index <= lastIndex; index += 1) {
@@ -39,11 +47,13 @@ export function createSpellingCorrector(vocabulary) {
   for (const word of vocabulary) {
     addWeight(wordCounts, word, 1);
   }
+  const neighborKeys = new Set([...wordCounts.keys()].flatMap(listNeighborKeys));
   return (word) => {
     if (wordCounts.has(word) || word.length < MIN_WORD_LENGTH || word.length > MAX_WORD_LENGTH) {
       return word;
     }
-    const [correction] = listSingleEdits(word)
+    const canHaveNeighbor = listNeighborKeys(word).some((key) => neighborKeys.has(key));
+    const [correction] = (canHaveNeighbor ? listSingleEdits(word) : [])
       .filter((candidate) => wordCounts.has(candidate))
       .sort((first, second) => wordCounts.get(second) - wordCounts.get(first));
     return correction ?? splitCompound(word, wordCounts) ?? word;
