@@ -1,5 +1,5 @@
 import { CATALOG_DATA } from './data/index.js';
-import { foldName } from './foldName.js';
+import { foldName, splitStems } from './foldName.js';
 import { createLazyGetter } from './memoize.js';
 
 const TIER_POPULARITY = { staple: 1, common: 0.5, occasional: 0.2 };
@@ -40,6 +40,19 @@ export const getCatalogEntries = createLazyGetter(() =>
 export const getEntriesById = createLazyGetter(
   () => new Map(getCatalogEntries().map((entry) => [entry.id, entry])),
 );
+
+const getMaxWordCountsByStem = createLazyGetter(() => {
+  const wordCounts = new Map();
+  for (const stems of getCatalogEntries().map(({ id }) => id.split(' '))) {
+    wordCounts.set(stems[0], Math.max(stems.length, wordCounts.get(stems[0]) ?? 0));
+  }
+  return wordCounts;
+});
+
+/** Returns the word count of the longest catalog name that starts with `word`, or 0. */
+export function getMaxNameWordCount(word = '') {
+  return getMaxWordCountsByStem().get(splitStems(word)[0]) ?? 0;
+}
 
 /** Returns the entry for `name`, ignoring accents, case, punctuation and plurals, or null. */
 export function findCatalogEntry(name) {

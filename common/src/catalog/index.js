@@ -1,4 +1,4 @@
-export { findCatalogEntry, getCatalogEntries } from './catalogEntries.js';
+export { findCatalogEntry, getCatalogEntries, getMaxNameWordCount } from './catalogEntries.js';
 export { findItemEmoji } from './findItemEmoji.js';
 export { foldName, splitWords } from './foldName.js';
 export { findCategoryMatch, isFood, matchCategory } from './matchCategory.js';

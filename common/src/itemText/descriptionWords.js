@@ -1,16 +1,11 @@
-import { createPhraseSet, createWordSet, splitNormalizedWords } from './matchWords.js';
+import { createPhraseSet, createWordSet, matchPhrase, splitNormalizedWords } from './matchWords.js';
 
 /** The size of an item or of a measure. These words move to the note. */
 export const SIZE_WORDS = createWordSet(`
   large medium small big little jumbo huge tiny extra-large x-large xl lg med sm smallish largish
   medium-size medium-sized medium-large medium-small small-medium large-size large-sized good-size
   good-sized bite-size bite-sized thick thin thick-cut thin-cut thumb-sized thumb-size
-`);
-
-/** Adjectives of a measure. These words occur only before a unit. */
-export const MEASURE_ADJECTIVES = createWordSet(`
-  heaping heaped level rounded scant generous good full packed loosely firmly lightly tightly very
-  extra healthy hefty whole
+  heaping heaped rounded scant generous hefty
 `);
 
 /** Preparation participles. These words move to the note. */
@@ -44,7 +39,7 @@ export const DESCRIPTOR_WORDS = createWordSet(`
 `);
 
 /** After a name, these phrases start its note: "oil for frying". */
-export const NOTE_PREFIXES = createPhraseSet(`
+const NOTE_PREFIXES = createPhraseSet(`
   for, to taste, to serve, to garnish, to decorate, to finish, to dust, to coat, to cover, to thin,
   to make, to top, to glaze, to drizzle, to sprinkle, to grease, to season, to fry, to yield,
   as needed, as much, which, as required, as desired, as necessary, as a, as garnish, if, such as, like, plus,
@@ -54,8 +49,34 @@ export const NOTE_PREFIXES = createPhraseSet(`
   weighing, not, instead of, rather than, no wait, actually
 `);
 
-export const NOTE_PREPOSITIONS = createWordSet(`or with without in into on at from to`);
+/** Headings that cannot be items. */
+export const AISLE_HEADINGS = createPhraseSet(`
+  produce, bakery, deli, dairy, frozen, pantry, household, personal care, pharmacy, baby, pets,
+  hardware, garden, office, electronics, clothing, travel, other, misc, miscellaneous, dry goods,
+  canned goods, frozen foods, dairy and eggs, meat and seafood, meat and fish, fruit and veg,
+  fruits and vegetables, fruit and vegetables, fish and seafood, herbs and spices,
+  snacks and sweets, beer wine and spirits, office and school, cleaning, baking, fridge, freezer,
+  tasks, to do, today, tomorrow, this week, next week, monday, tuesday, wednesday, thursday, friday,
+  saturday, sunday
+`);
+
+/** With AISLE_HEADINGS, these include every built-in category's label. They can be items too. */
+export const GROUP_HEADINGS = new Set([
+  ...AISLE_HEADINGS,
+  ...createWordSet(`
+    meat meats seafood fish fruit fruits veg veggies vegetables spices snacks drinks beverages alcohol
+    toiletries clothes documents tech food decorations condiments party breakfast lunch dinner dessert
+    protein treats sauce dough filling topping toppings marinade dressing garnish crust frosting icing glaze batter base
+  `),
+]);
+
+export const PREPOSITIONS = createWordSet(`or with without in into on at from to`);
 export const CONJUNCTIONS = createWordSet(`and or to then`);
+
+/** Returns whether one of NOTE_PREFIXES starts at `normalizedWords[index]`. */
+export function startsNote(normalizedWords, index = 0) {
+  return matchPhrase(normalizedWords, NOTE_PREFIXES, index) > 0;
+}
 
 export function isPreparation(word) {
   return PREPARATION_WORDS.has(word) || PREPARATION_ADVERBS.has(word);

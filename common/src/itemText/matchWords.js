@@ -12,6 +12,12 @@ export function createPhraseSet(text) {
   return new Set(text.trim().split(/,\s+/));
 }
 
+/** Returns a pattern with `flags` that matches any value of `patterns`, whose keys describe them. */
+export function joinPatterns(flags, patterns) {
+  const sources = Object.values(patterns).map(({ source }) => source);
+  return new RegExp(sources.join('|'), flags);
+}
+
 /** Returns `word` as the word sets spell it: lower case, no apostrophes or outer punctuation. */
 export function normalizeWord(word) {
   if (PLAIN_WORD.test(word)) {

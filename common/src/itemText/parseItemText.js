@@ -4,7 +4,7 @@ import { normalizeWhitespace } from '../normalizeName.js';
 import { convertSpokenPrices } from './convertSpokenPrices.js';
 import { containsLetterOrEmoji, joinNotes } from './matchWords.js';
 import { isValidQuantity } from './readAmount.js';
-import { splitAmount } from './splitAmount.js';
+import { LABEL_WORDS, parseAmount, splitAmount } from './splitAmount.js';
 import { splitPrice } from './splitPrice.js';
 import { findUnit, getDefaultPriceBasis, getUnitRatio } from './units.js';
 
@@ -14,6 +14,11 @@ const RAISED_FRACTION = / ?([⁰¹²³⁴-⁹]{1,2})[/⁄]([₀-₉]{1,2})/g;
 const INNER_EURO_SIGN = /(\d)€(\d\d)\b/g;
 /** India ends a whole price with "/-", and Sweden with ":-". */
 const WHOLE_PRICE_MARK = /(?<=\d)[/:]-(?!\d)/g;
+const PRICE_RANGE = /(\p{Sc})[\d.,]+[-–]\p{Sc}?(?=\d)/u;
+const COUNT_LAST = /(\p{Sc}[\d.,]+) for (\d\d?)(?=\)?$)/u;
+/** The item, the count and the price in "3 limes 2 for $1" and "3 limes (2/$1)". */
+const OFFER =
+  /^(.+?)(?:,| at| [-–—@])? \(?(\d\d?(?: ?[a-z]+)?|two|three)(?: for |\/)(.{1,12}?)\)?$/;
 const SPACED_THOUSANDS = /(?<![\d.,/])([1-9]\d{0,2}) (\d{3})(?!\d)/g;
 
 function normalizeNumbers(text, options) {
@@ -22,6 +27,7 @@ function normalizeNumbers(text, options) {
     .replace(/[０-９．＄￥]+/g, (digits) => digits.normalize('NFKC'))
     .replace(INNER_EURO_SIGN, '$1,$2€')
     .replace(WHOLE_PRICE_MARK, '.00')
+    .replace(PRICE_RANGE, '$1')
     .trim();
   const isGrouped = /\d \d/.test(text) && isSpaceGrouped(options.locale);
   return isGrouped ? plainText.replace(SPACED_THOUSANDS, '$1$2') : plainText;
@@ -34,14 +40,27 @@ function createEntry(text, amount) {
   return { name, quantity, unit, hasAmount: amount !== null, ...price, ...(note && { note }) };
 }
 
-function getImpliedBasis(entry, { hasAtSign }) {
-  const unit = findUnit(entry.unit);
-  // No shop prices goods by a small measure, so "500 g flour @1.20" is the price of the 500 g.
-  const isSmallMeasure = unit?.priceBasis === 'total';
-  if (hasAtSign && !isSmallMeasure) {
-    return 'unit';
+/** Returns what `splitPrice` does for a count beside a multi-buy offer, at that rate, or null. */
+function splitOffer(text, options) {
+  const [, itemText, offerText, priceText] =
+    OFFER.exec(text.replace(COUNT_LAST, '$2 for $1')) ?? [];
+  const amount = itemText && splitAmount(itemText, options);
+  const offer =
+    amount && !LABEL_WORDS.has(itemText.split(' ').pop()) && parseAmount(offerText, options);
+  const getMeasure = ({ unit }) => (findUnit(unit)?.isMeasure ? unit : null);
+  const price = offer && splitPrice(`${itemText} for ${priceText}`, options);
+  if (!price || getMeasure(offer) !== getMeasure(amount)) {
+    return null;
   }
-  return unit?.isMeasure ? 'total' : getDefaultPriceBasis(entry.unit);
+  const totalMinor = (price.unitPriceMinor * amount.quantity) / offer.quantity;
+  return { ...price, unitPriceMinor: Math.round(totalMinor) };
+}
+
+function getImpliedBasis(entry, { hasAtSign }) {
+  // No shop prices goods by a small measure, so "500 g flour @1.20" is the price of the 500 g.
+  const { isMeasure, priceBasis = 'unit' } = findUnit(entry.unit) ?? {};
+  const unmarkedBasis = isMeasure ? 'total' : getDefaultPriceBasis(entry.unit);
+  return hasAtSign ? priceBasis : unmarkedBasis;
 }
 
 /** Returns `entry` with `price`, or null when the price is per a unit that the amount is not in. */
@@ -84,7 +103,7 @@ export function parseItemText(text, { currency, locale, listType } = {}) {
     return createEntry(itemText, null);
   }
   const phrase = convertSpokenPrices(normalizeNumbers(itemText, options), options);
-  const price = splitPrice(phrase, options);
+  const price = splitOffer(phrase, options) ?? splitPrice(phrase, options);
   const isPriced = price && containsLetterOrEmoji(price.rest);
   const entry =
     isPriced && applyPrice(createEntry(price.rest, splitAmount(price.rest, options)), price);

@@ -1,6 +1,7 @@
 import { getListTraits } from '../listTraits.js';
 import { normalizeWhitespace } from '../normalizeName.js';
 import { splitDatedParts } from '../tasks/splitDuePhrase.js';
+import { GROUP_HEADINGS, isModifier } from './descriptionWords.js';
 import { parseItemText } from './parseItemText.js';
 import { getSection, splitLabel, splitLines, splitMarker } from './splitLines.js';
 import { splitPhrases } from './splitPhrases.js';
@@ -25,7 +26,10 @@ export function parseQuickAdd(text, options = {}) {
     const section = lineSection ?? heading;
     const isHeading = lines.length > 1 && labeled.label && labeled.text === '';
     const lineText = isHeading ? labeled.label : line;
-    const itemsText = lineSection ? labeled.text : lineText;
+    // "Drinks - cola" is cola, but "Frozen - peas" needs its label.
+    const label = hasAmounts && labeled.text ? labeled.label?.toLowerCase() : null;
+    const isAisle = GROUP_HEADINGS.has(label) && !isModifier(label);
+    const itemsText = lineSection || isAisle ? labeled.text : lineText;
     const skipReason = isChecked ? 'checked' : isHeading && 'heading';
     const parts = readsDates ? splitDatedParts(itemsText, options) : [{ text: itemsText }];
     return parts.flatMap((part) =>

@@ -83,6 +83,22 @@ test.each(['3/$1 limes', 'limes 3/$1'])('%j is three for one price', (text) => {
   ]);
 });
 
+test.each([
+  ['Drinks - cola', ['cola']],
+  ['Snacks: pretzels, popcorn', ['pretzels', 'popcorn']],
+  ['Frozen - peas', ['Frozen - peas']],
+  ['Sauce - tomato', ['Sauce - tomato']],
+])('an aisle is left out of %j only if the name is complete without it', (text, expectedNames) => {
+  expect(parseNames(text)).toEqual(expectedNames);
+});
+
+test('a day before a dash is a date on an event list, and no section', () => {
+  const [entry] = parseQuickAdd('Tomorrow - cake', { ...OPTIONS, listType: 'event' });
+
+  expect(entry).toHaveProperty('dueDate');
+  expect(entry).not.toHaveProperty('section');
+});
+
 test('a label stays in the name on a shopping list', () => {
   expect(parseNames('Mia: toothbrush')).toEqual(['Mia: toothbrush']);
 });

@@ -1,3 +1,4 @@
+import { isFood } from '../catalog/matchCategory.js';
 import { LIMITS } from '../limits.js';
 import { formatQuantity, parseQuantity } from '../money/quantities.js';
 import { findUnit } from './units.js';
@@ -11,9 +12,11 @@ const MIXED_NUMBER = /(\p{Nd}{1,3})(?: and | & |[ -])(\p{Nd}{1,2}[/⁄]\p{Nd}{1,
 const FRACTION = /(\p{Nd}{1,2}[/⁄]\p{Nd}{1,2})|\p{Nd}{0,3}[¼-¾⅐-⅞]/u;
 const DECIMAL = /[.,]?\p{Nd}+(?:[.,'’٫．]\p{Nd}+)*/u;
 const NUMBER = new RegExp(`^(?:${MIXED_NUMBER.source}|${FRACTION.source}|${DECIMAL.source})`, 'u');
+/** "3M hooks" and "5G router". An L is litres, an X is a count, and "2T sugar" has an amount. */
+const BRAND = /^(?:\d[A-KM-WYZ]\b|3m(?= .+s$))(\D*)/;
 const RANGE_SEPARATOR = /^(?: ?[-–—~] ?|-? (?:to|or) )/i;
 const MULTIPLIER = /^ ?(?:[×*]|x(?![\p{L}-])) ?/iu;
-const COUNT_PREFIX = /^ ?(?:[×*~]|x|qty:?) ?/i;
+const COUNT_PREFIX = /^ ?(?:[×*~≈]|x|qty:?) ?/i;
 const UNIT_WORDS = /^ ?(\p{L}+\.?)( ?\p{L}+\.?)?/u;
 /** Recipes abbreviate the spoons by case alone. "2 T shirts" has no unit. */
 const SPOON_LETTER = /^ ?(t)\.?(?= (?!shirt|bone))/i;
@@ -24,7 +27,10 @@ function readNumber(text, options) {
   const quantity = match ? parseQuantity(whole ? `${whole} ${fraction}` : match, options) : null;
   // "80/20" and "50/50" are ratios in a product's name.
   const isRatio = slashedFraction && quantity >= 1;
-  return quantity === null || isRatio ? null : { quantity, rest: text.slice(match.length) };
+  const isBrand = BRAND.test(text) && !isFood(BRAND.exec(text)[1]);
+  return quantity === null || isRatio || isBrand
+    ? null
+    : { quantity, rest: text.slice(match.length) };
 }
 
 export function isValidQuantity(quantity) {

@@ -4,8 +4,7 @@ import { matchPhrase, normalizeWord } from './matchWords.js';
 
 const MAX_NUMBER_WORD_COUNT = 12;
 const ARTICLE = /^an?$/;
-export const ONES_WORDS =
-  `zero one two three four five six seven eight nine ten eleven twelve thirteen
+const ONES_WORDS = `zero one two three four five six seven eight nine ten eleven twelve thirteen
   fourteen fifteen sixteen seventeen eighteen nineteen`.split(/\s+/);
 const TENS_WORDS = 'twenty thirty forty fifty sixty seventy eighty ninety'.split(' ');
 

@@ -7,15 +7,16 @@ import { findUnit, formatAmount } from './units.js';
 
 const MAX_AMOUNT_WORD_COUNT = 5;
 const MAX_REMARK_COUNT = 3;
+const STRENGTH_UNIT = 'mg';
 /** A larger number after a name is more often a model or a grade: "Xbox 360". */
 const MAX_PLAIN_TRAILING_NUMBER = 99;
-const REMARK_START = /, | \(| [-–—] /g;
+const REMARK_OR_END = /, | \(| [-–—] |$/g;
 
 /** A number after one of these words identifies the product: "diapers size 4". */
 export const LABEL_WORDS = createWordSet(`
   size no no. nr number # type stage step age aged grade level spf factor omega vitamin model version
   iphone ipad pixel galaxy playstation ps xbox switch windows series season part volume vol chapter
-  page room aisle gate wd usb hdmi heinz formula b d
+  page room row seat aisle gate wd usb hdmi heinz formula b d
 `);
 /** A number after one of these words belongs to a remark: "cut into 4 pieces". */
 const LINK_WORDS = createWordSet('of for at to by in into under before after and or x ×');
@@ -37,9 +38,9 @@ export function parseAmount(text, options) {
   return unitMatch?.rest === '' && !isPackSize ? { quantity, unit: unitMatch.unit.name } : null;
 }
 
-function isTrailingAmount({ quantity, isPlainNumber }, nameText, amountText) {
+function isTrailingAmount({ quantity, unit, isPlainNumber }, nameText, amountText) {
   const previousWord = nameText.slice(nameText.lastIndexOf(' ') + 1).toLowerCase();
-  if (LINK_WORDS.has(previousWord) || !containsLetterOrEmoji(nameText)) {
+  if (LINK_WORDS.has(previousWord) || unit === STRENGTH_UNIT || !containsLetterOrEmoji(nameText)) {
     return false;
   }
   if (!isPlainNumber || /[-–—:,=]$/.test(previousWord)) {
@@ -53,31 +54,25 @@ function isTrailingAmount({ quantity, isPlainNumber }, nameText, amountText) {
   return (isCount || quantity < 1) && !LABEL_WORDS.has(previousWord);
 }
 
-function splitTrailingAmount(text, options) {
-  const words = text.split(' ');
+/** Reads the amount that ends at `endIndex`: "flour [500 g]", "eggs, [6], large". */
+function splitTrailingAmount(text, endIndex, options) {
+  const words = text.slice(0, endIndex).split(' ');
   const firstIndex = Math.max(1, words.length - MAX_AMOUNT_WORD_COUNT);
   for (let index = firstIndex; index < words.length; index += 1) {
     const amountText = words.slice(index).join(' ');
     const amount = parseAmount(amountText, options);
     const nameText = amount && words.slice(0, index).join(' ');
     if (amount && isTrailingAmount(amount, nameText, amountText)) {
-      const name = nameText.replace(/(?: [-–—=]|[:,])$/, '');
+      const name = nameText.replace(/(?: [-–—=]|[:,])$/, '') + text.slice(endIndex);
       return { name, quantity: amount.quantity, unit: amount.unit, notes: [] };
     }
   }
   return null;
 }
 
-/** Reads the amount of "flour 500 g", "flour 500 g (sifted)" or "eggs, 6, large". */
 function splitAmountAfterName(text, options) {
-  const remarkIndexes = [...text.matchAll(REMARK_START)].map(({ index }) => index);
-  for (const endIndex of [...remarkIndexes.slice(0, MAX_REMARK_COUNT), text.length]) {
-    const amount = splitTrailingAmount(text.slice(0, endIndex), options);
-    if (amount) {
-      return { ...amount, name: amount.name + text.slice(endIndex) };
-    }
-  }
-  return null;
+  const ends = [...text.matchAll(REMARK_OR_END)].slice(0, MAX_REMARK_COUNT + 1);
+  return ends.map(({ index }) => splitTrailingAmount(text, index, options)).find(Boolean) ?? null;
 }
 
 /** Returns `{ name, quantity, unit, notes }` for single-spaced `text`, or null without an amount. */
@@ -92,7 +87,7 @@ export function splitAmount(text, options) {
     return splitAmountAfterName(text, options);
   }
   // A second measure is a pack size or a conversion: "2 milk 1 l", "1 cup milk 250 ml".
-  const size = /\p{N}/u.test(amount.name) ? splitTrailingAmount(amount.name, options) : null;
+  const size = /\p{N}/u.test(amount.name) ? splitAmountAfterName(amount.name, options) : null;
   return findUnit(size?.unit)?.isMeasure
     ? { ...amount, name: size.name, notes: [...amount.notes, formatAmount(size, options)] }
     : amount;

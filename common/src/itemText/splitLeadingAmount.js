@@ -1,20 +1,22 @@
 import { findCatalogEntry } from '../catalog/catalogEntries.js';
 import { isFood } from '../catalog/matchCategory.js';
 import { addQuantities, formatQuantity } from '../money/quantities.js';
-import { MEASURE_ADJECTIVES, SIZE_WORDS } from './descriptionWords.js';
+import { PREPARATION_ADVERBS, SIZE_WORDS } from './descriptionWords.js';
 import { containsLetterOrEmoji, createWordSet, normalizeWord } from './matchWords.js';
 import { isValidQuantity, readCount, readQuantity, readUnit } from './readAmount.js';
-import { convertSpokenNumber, ONES_WORDS, readSpokenFraction } from './readSpokenNumber.js';
+import { convertSpokenNumber, readSpokenFraction } from './readSpokenNumber.js';
 import { findUnit, getUnitRatio } from './units.js';
 
 const MAX_QUALIFIER_COUNT = 6;
 const BRACKETS = /^ ?[([](?:[^()[\]]|\([^()]*\)){0,80}[)\]]/;
-const ADJECTIVE = [...SIZE_WORDS, ...MEASURE_ADJECTIVES].join('|');
+const MEASURE_ADJECTIVES = ['level', 'good', 'full', 'packed', 'extra', 'healthy', 'whole'];
+const ADJECTIVE = [...SIZE_WORDS, ...PREPARATION_ADVERBS, ...MEASURE_ADJECTIVES].join('|');
 const UNIT_QUALIFIER = new RegExp(`${BRACKETS.source}|^ ?(?:${ADJECTIVE})[.,]?(?= )`, 'i');
 const LENGTH_UNIT = /^[ -]?(?:inch(?:es)?|in\b\.?|cm|mm|["”])(?:[ -](?:thick|long|wide))?/i;
 /** The measure in "13 gallon trash bags" is the size of one bag. */
-const VESSEL = /^ (?!of )(?:\S+ ){1,2}(?:bags?|bottles?|bins?|tank|pot)$/i;
-const MEASURE_SEPARATOR = /^ ?(?:[/|+–-]|or |plus |and ) ?/i;
+const VESSEL = /^ (?!of )(?:(?:\S+ ){1,2}(?:bags?|bottles?|bins?|tank|pot)|buckets?)$/i;
+const ADDITION = /^ ?(?:\+|plus |and |x |by )? ?/i;
+const CONVERSION = /^ ?(?:[/|–-]|or ) ?/i;
 const NAME_PREFIX = /^[ ,:–—-]*(?:more )?(?:of |de |di )?(?:an? |the )?/i;
 
 /** A number before one of these words is the size of the product: "9 volt battery". */
@@ -26,22 +28,25 @@ const ATTRIBUTE_WORD =
   /^(?:grain|spice|seed|cheese|bean|berry|layer|way|day|hour|minute|year|season|person|man|tier|speed|island|piece)$/;
 /** A year, a percentage or a brand. */
 const NUMBERED_NAME =
-  /^\d+ %|^(?:20[1-9]\d|19[5-9]\d|409|7 up|3 musketeers|9 lives|5 gum|5 guys|4 loko)\b/i;
+  /^\d+ %|^(?:20[1-9]\d|19[5-9]\d|409|7 up|3 musketeers|9 lives|5 spice|5 gum|5 guys|4 loko)\b/i;
 
-/** Returns the text after "2cm", "1-inch", "400g", "14-ounce" or "/7oz", or null. */
+/** Returns the text after "2cm", "14-ounce", "x 400g", "/1 stick" or "plus 2 tbsp", or null. */
 function skipSize(text, options) {
-  const number = readQuantity(text.replace(/^ ?(?:\/|x |by )? ?/, ''), options);
+  const numberText = text.replace(CONVERSION, '').replace(ADDITION, '');
+  const number = readQuantity(numberText, options);
   if (number && LENGTH_UNIT.test(number.rest)) {
     return number.rest.replace(LENGTH_UNIT, '');
   }
   const unitMatch = number && readUnit(number.rest.replace(/^-/, ''));
-  return unitMatch?.unit.isMeasure ? unitMatch.rest : null;
+  const isSize = unitMatch && (unitMatch.unit.isMeasure || numberText !== text.trimStart());
+  return isSize ? unitMatch.rest : null;
 }
 
 /** Splits off the sizes after a number, and what `pattern` matches: "2 [large (14 oz)] cans". */
 function splitQualifiers(text, pattern, options) {
+  const hasQualifier = (rest) => pattern.test(rest) || /\p{N}/u.test(rest);
   let rest = text;
-  for (let count = 0; count < MAX_QUALIFIER_COUNT; count += 1) {
+  for (let count = 0; count < MAX_QUALIFIER_COUNT && hasQualifier(rest); count += 1) {
     rest = pattern.test(rest) ? rest.replace(pattern, '') : (skipSize(rest, options) ?? rest);
   }
   return { note: text.slice(0, text.length - rest.length).replace(/[()[\]]/g, ''), rest };
@@ -52,27 +57,13 @@ function splitQualifiers(text, pattern, options) {
  * ("/7oz") is dropped, and an addition ("plus 2 tbsp") or a bracket becomes a note.
  */
 function readSecondMeasures(amount, options) {
-  let { quantity, rest } = amount;
-  const notes = [...amount.notes];
-  let isConversion = false;
-  for (let count = 0; count < MAX_QUALIFIER_COUNT; count += 1) {
-    const separator = MEASURE_SEPARATOR.exec(rest)?.[0] ?? '';
-    const number = readQuantity(rest.slice(separator.length).trimStart(), options);
-    const unitMatch = number && readUnit(number.rest);
-    const nextRest = unitMatch?.rest ?? rest.replace(BRACKETS, '');
-    if (nextRest === rest || !containsLetterOrEmoji(nextRest)) {
-      break;
-    }
-    isConversion ||= separator !== '' && !/plus|\+|and/i.test(separator);
-    const part = number?.quantity * getUnitRatio(unitMatch?.unit.name, amount.unit);
-    if (!isConversion && part > 0 && part < 1 && Number.isInteger(quantity)) {
-      quantity = addQuantities(quantity, Number(part.toFixed(3)));
-    } else if (!isConversion) {
-      notes.push(rest.slice(0, rest.length - nextRest.length).replace(/[()[\]]/g, ''));
-    }
-    rest = nextRest;
-  }
-  return { ...amount, quantity, notes, rest };
+  const { note, rest } = splitQualifiers(amount.rest, BRACKETS, options);
+  const number = readQuantity(amount.rest.replace(ADDITION, ''), options);
+  const ratio = number && getUnitRatio(readUnit(number.rest)?.unit.name, amount.unit);
+  const part = ratio ? Number((number.quantity * ratio).toFixed(3)) : 0;
+  const addend = part < 1 && Number.isInteger(amount.quantity) ? part : 0;
+  const notes = [...amount.notes, addend || CONVERSION.test(amount.rest) ? '' : note];
+  return { ...amount, quantity: addQuantities(amount.quantity, addend), notes, rest };
 }
 
 /** Reads a unit that a name follows. In "2 can openers" and "dash cam", it is part of the name. */
@@ -122,12 +113,10 @@ export function isSizeText(text) {
   return SIZE_UNITS.has(/^\d+[ -]?(\p{L}+)$/u.exec(text)?.[1].toLowerCase());
 }
 
-function isAttributeNumber(text, { quantity, rest }) {
+function isAttributeNumber(text, { rest }) {
   const [word, nextWord] = rest.trim().toLowerCase().split(' ', 2);
   const isAttribute = (SIZE_UNITS.has(word) || ATTRIBUTE_WORD.test(word)) && nextWord;
-  // The catalog spells "5 spice" as "five spice".
-  const isCatalogName = findCatalogEntry(ONES_WORDS[quantity] + rest);
-  return (isAttribute && !findCatalogEntry(rest)) || isCatalogName || NUMBERED_NAME.test(text);
+  return (isAttribute && !findCatalogEntry(rest)) || NUMBERED_NAME.test(text);
 }
 
 function readPlainCount(text, count, options) {

@@ -1,7 +1,8 @@
 import { findCatalogEntry } from '../catalog/catalogEntries.js';
 import { LIMITS } from '../limits.js';
 import { getListTraits } from '../listTraits.js';
-import { containsLetterOrEmoji } from './matchWords.js';
+import { AISLE_HEADINGS, GROUP_HEADINGS } from './descriptionWords.js';
+import { containsLetterOrEmoji, splitNormalizedWords } from './matchWords.js';
 import { readPart } from './splitPhrases.js';
 
 const LINE_END = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
@@ -9,7 +10,8 @@ const LINE_END = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 const IGNORED_CHARACTERS = /(?!\t)[\p{Cc}\u00ad\u200b\u2060\ufeff\u200e\u200f\u202a-\u202e]/gu;
 /** "milk ✓" and "~milk~". */
 const TICK_OR_STRIKE = /^(.+?) ?[✓✔✅]\ufe0f?$|^~~?([^~]+)~~?$/u;
-const LABELED_TEXT = /^(?!\p{N}(?! things))([^:,(]{1,60}?)(:| [-–—](?= .+,))(?: (.+))?$/u;
+const LABELED_TEXT =
+  /^(?!\p{N}(?! things))([^:,(]{1,60}?)(:| [-–—](?= [^:]+$)(?!.* [-–—] ))(?: (.+))?$/u;
 
 /** The first pattern that matches gives the marker of a line. */
 const MARKER_PATTERNS = [
@@ -42,7 +44,18 @@ export function splitMarker(line) {
   return { marker: lastMarker === 'checked' ? 'bullet' : lastMarker, text: plainText, isChecked };
 }
 
-/** Splits the person or aisle from "Mia: hat" or "Mia - hat, bib". Returns `{ label, text }`. */
+/** The dash ends a label in "Drinks - cola" and "Mia - hat, bib", but not in "Sauce - tomato". */
+function isDashLabel(label, content, { amount, endsWithProduct }, { listType }) {
+  const heading = splitNormalizedWords(label).join(' ');
+  const isEnumeration = content.includes(',');
+  const isProduct = (amount || endsWithProduct) && !findCatalogEntry(`${content} ${label}`);
+  const isGroup = (isProduct || isEnumeration ? GROUP_HEADINGS : AISLE_HEADINGS).has(heading);
+  const isOwner = isEnumeration && isProduct && !findCatalogEntry(label);
+  const isDueDate = getListTraits(listType).hasDueDates && /day$|tomorrow|week/.test(heading);
+  return (isGroup && !isDueDate) || isOwner;
+}
+
+/** Splits the person or aisle from "Mia: hat" or "Dairy - milk". Returns `{ label, text }`. */
 export function splitLabel(line, options) {
   const [, label, mark, content = ''] = LABELED_TEXT.exec(line) ?? [];
   if (!label || !containsLetterOrEmoji(label)) {
@@ -51,7 +64,7 @@ export function splitLabel(line, options) {
   // The text after the colon can describe an item: "Milk: 2", "Hat: for sun", "Tea: the big box".
   const part = readPart(content.split(/, | \(/, 1)[0], options);
   const isOtherItem = part.amount || part.endsWithProduct || !findCatalogEntry(label);
-  const isDashNote = mark !== ':' && !(part.isInCatalog && !findCatalogEntry(label));
+  const isDashNote = mark !== ':' && !isDashLabel(label, content, part, options);
   const isRemark = isDashNote || (content !== '' && (part.isRemark || !isOtherItem));
   return isRemark ? { label: null, text: line } : { label, text: content };
 }

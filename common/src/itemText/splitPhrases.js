@@ -1,24 +1,15 @@
 import { findCatalogEntry } from '../catalog/catalogEntries.js';
-import {
-  isModifier,
-  isModifierText,
-  NOTE_PREFIXES,
-  NOTE_PREPOSITIONS,
-  PREPARATION_WORDS,
-} from './descriptionWords.js';
-import {
-  containsLetterOrEmoji,
-  createWordSet,
-  matchPhrase,
-  splitNormalizedWords,
-} from './matchWords.js';
+import { isModifierText, PREPARATION_WORDS, PREPOSITIONS, startsNote } from './descriptionWords.js';
+import { containsLetterOrEmoji, createWordSet, splitNormalizedWords } from './matchWords.js';
 import { parseAmount } from './splitAmount.js';
 import { isSizeText, splitLeadingAmount } from './splitLeadingAmount.js';
 import { splitPrice } from './splitPrice.js';
 import { findUnit } from './units.js';
 
-/** Brackets and list separators. A comma between two digits is a decimal or grouping mark. */
-const DELIMITER = /([()[\]]|(?<!\p{Nd}),|,(?![\p{Nd}-])|[;，、；،•|]| · )/u;
+/** A comma between two digits is a decimal or grouping mark, and no separator. */
+const SEPARATOR = /(?<!\p{Nd}),|,(?![\p{Nd}-])|[;，、；،•|]| · /u;
+const OPEN_BRACKET = /[([](?:[^()[\]]|\([^()]*\)){0,200}/;
+const PART_BREAK = RegExp(` ?(?:${SEPARATOR.source})(?<!${OPEN_BRACKET.source}) ?`, 'u');
 const PARTICIPLE_OR_ADVERB = /^\p{L}{3,}(?:[^e]ed|ly|ways|wise)$/u;
 
 /** After a comma, these words start a note and not another item: "tuna, not in oil". */
@@ -33,22 +24,6 @@ const NOTE_WORDS = createWordSet(`
 `);
 /** These start a note that can contain its own enumeration: "such as cod, hake or bass". */
 const EXAMPLE_START = /^(?:such as|like|preferably|ideally|e\.g|for example|either)\b/i;
-
-/** Splits `text` at the separators that are not in brackets. */
-function splitAtSeparators(text) {
-  const parts = [''];
-  let depth = 0;
-  for (const [index, piece] of text.split(DELIMITER).entries()) {
-    const isBracket = /^[()[\]]$/.test(piece);
-    depth = isBracket ? Math.max(0, depth + ('(['.includes(piece) ? 1 : -1)) : depth;
-    if (index % 2 === 1 && !isBracket && depth === 0) {
-      parts.push('');
-    } else {
-      parts[parts.length - 1] += piece;
-    }
-  }
-  return parts.map((part) => part.trim()).filter(Boolean);
-}
 
 /** Returns whether `text` is only an amount or a price. "7 rolls" is an item. */
 function isAmountText(text, options) {
@@ -68,8 +43,9 @@ export function readPart(text, options) {
   const amount = splitLeadingAmount(text, options);
   const isAmount = isAmountText(text, options);
   const isNameMissing = isAmount || isModifierText(amount?.name ?? text);
-  const isRemark = isNameMissing || isSizeText(text) || matchPhrase(words, NOTE_PREFIXES) > 0;
-  const endsWithProduct = !isModifier(words.at(-1)) && findCatalogEntry(words.at(-1) ?? '');
+  const isRemark = isNameMissing || isSizeText(text) || startsNote(words);
+  const lastWord = words.at(-1) ?? '';
+  const endsWithProduct = !isModifierText(lastWord) && findCatalogEntry(lastWord);
   return { text, words, amount, isAmount, isNameMissing, isRemark, endsWithProduct };
 }
 
@@ -78,7 +54,7 @@ function isNote({ words, isInCatalog, isRemark, amount, endsWithProduct }, follo
   if (isInCatalog || isRemark || words.length === 0) {
     return !isInCatalog;
   }
-  if (NOTE_STARTS.has(words[0]) || NOTE_PREPOSITIONS.has(words[0])) {
+  if (NOTE_STARTS.has(words[0]) || PREPOSITIONS.has(words[0])) {
     // "No sugar yogurt" is a product, and "no nuts" is a note.
     return !(words[0] === 'no' && words.length > 2 && endsWithProduct);
   }
@@ -102,7 +78,7 @@ function isNote({ words, isInCatalog, isRemark, amount, endsWithProduct }, follo
  * a catalog name.
  */
 export function splitPhrases(text, { isIngredient, ...options }) {
-  const texts = splitAtSeparators(text);
+  const texts = text.trim().split(PART_BREAK).filter(Boolean);
   if (texts.length <= 1) {
     return texts;
   }

@@ -16,13 +16,13 @@ const SYMBOL_AFTER = /^ ?(?:\p{Sc}[A-Z]{0,2}|\p{L}{1,7}\.?)(?![\p{L}\p{Nd}])/u;
 /** "99¢", "99p" and "99c". One digit before "c" is a count of cups. */
 const CENTS = /^(?:\d\d?¢|\d\d[cp](?!\p{L}))/u;
 const CONNECTOR =
-  /(?:(?:^| |(?<=\())(?:(?:and )?(?:at|for)(?:,| about| around)?|about|around|costs?|à|je|[-–—~·])|[,:=]|(?<=\d)\/| ?@)(?: ?@)? ?$/i;
+  /(?:(?:^| |(?<=\())(?:(?:and )?(?:at|for)(?:,| about| around)?|about|around|under|costs?|à|je|[-–—~·])|[,:=]|(?<=\d)\/| ?@)(?: ?@)? ?$/i;
 const BASIS_SUFFIX =
-  /^(?:[ /](each|ea\.?|apiece|a piece)| (in total|total|for all|for both)|(?: per | an? | ?\/ ?)(100 ?(?=g|ml))?(\p{L}+))(?!\p{L})/iu;
+  /^(?:[ /](each|ea\.?|apiece|a piece)| ((?:in )?total|for (?:all|both|the (?:lot|box|pack|bag)))|(?: per | an? | ?\/ ?)(100 ?(?=g|ml))?(\p{L}+))(?!\p{L})/iu;
 /** What can follow a price that has no sign: the end of the text, or a remark. */
 const PRICE_END = /^(?:$|\.$|\)|[,;] | \(| [-–—] | [x×] ?\d)/;
 /** The amount in "$20 gift card" is a face value. */
-const FACE_VALUE_NOUN = /^ (?:\S+ )?(?:gift|voucher|bill|note|coin|credit|top)/i;
+const FACE_VALUE_NOUN = /^ (?:\S+ )?(?:gift|voucher|bill|note|coin|credit|top|off\b)/i;
 
 /** Reads "each", "total" or "per kg". Returns `{ length, priceBasis, priceUnit, scale }` or null. */
 function readBasis(text) {
@@ -97,11 +97,6 @@ function readPrice(text, numberMatch, options) {
  */
 export function splitPrice(text, options) {
   const numberMatches = text.length > MAX_PRICE_TEXT_LENGTH ? [] : [...text.matchAll(NUMBER)];
-  for (const numberMatch of numberMatches.reverse()) {
-    const price = readPrice(text, numberMatch, options);
-    if (price) {
-      return price;
-    }
-  }
-  return null;
+  const prices = numberMatches.map((numberMatch) => readPrice(text, numberMatch, options));
+  return prices.filter(Boolean).pop() ?? null;
 }

@@ -2,7 +2,6 @@
  * A unit is its canonical spelling, its plural, its other spellings and, after a ";", those of other
  * languages. A symbol such as "kg" is its own plural. A line without a comma lists several units
  * with regular plurals. The tags of a line follow a "|":
- * - cooking: only recipes use it.
  * - container: it can follow a size, as in "400 g tin".
  * - portion: it measures what a recipe takes from a pack, so a price is for the pack.
  * - standalone: it needs neither a number nor "of", as in "pinch salt".
@@ -18,13 +17,13 @@ export const SMALL_MEASURES = `
   dl, dl, deciliter, deciliters, decilitre, decilitres
   oz, oz, ozs, ounce, ounces
   fl oz, fl oz, floz, fluid ounce, fluid ounces, fluid oz
-  cup, cups, c, cupful, cupfuls | cooking portion
-  tbsp, tbsp, tbsps, tbs, tbl, tblsp, tb, tablespoon, tablespoons, tablespoonful, table spoon | cooking portion
-  tsp, tsp, tsps, teaspoon, teaspoons, teaspoonful, tea spoon | cooking portion
-  dessertspoon, dessertspoons, dsp, dstspn | cooking portion
+  cup, cups, c, cupful, cupfuls | portion
+  tbsp, tbsp, tbsps, tbs, tbl, tblsp, tb, tablespoon, tablespoons, tablespoonful, table spoon | portion
+  tsp, tsp, tsps, teaspoon, teaspoons, teaspoonful, tea spoon | portion
+  dessertspoon, dessertspoons, dsp, dstspn | portion
   spoon, spoons, spoonful, spoonfuls | portion
-  pinch, pinches | cooking standalone portion
-  dash, dashes | cooking standalone portion
+  pinch, pinches | standalone portion
+  dash, dashes | standalone portion
 `;
 
 export const LARGE_MEASURES = `

@@ -10,7 +10,7 @@ function parseUnit(spellingText, tags, tableTraits) {
     plural: spellings[1],
     spellings,
     allSpellings: spellingText.split(/[,;] /),
-    isCookingMeasure: tags.includes('cooking'),
+    isCookingMeasure: tableTraits.isMeasure && tags.includes('portion'),
     isContainer: tags.includes('container'),
     isPortion: tags.includes('portion'),
     isStandalone: tags.includes('standalone'),

@@ -11,15 +11,11 @@ import { createEntries, createSkippedItem } from './createEntries.js';
 import { readExportedList } from './formats/readExportedList.js';
 import { readRow } from './formats/tables.js';
 import { classifyLines } from './lines/classifyLines.js';
-import {
-  DECLINING_LABEL,
-  readIngredientItems,
-  readLineItems,
-  readLineTasks,
-} from './lines/readLineItems.js';
+import { readIngredientItems, readLineItems, readLineTasks } from './lines/readLineItems.js';
 import { readLines } from './lines/readLines.js';
-import { applyCorrections, applyFollowUps } from './requests/applyFollowUps.js';
+import { applyCorrections, applyFollowUps, skipRepetitions } from './requests/applyFollowUps.js';
 import { readRequest } from './requests/readRequest.js';
+import { DECLINING_LABEL } from './words/requestWords.js';
 
 function isTalk(line) {
   return !line || line.kind === 'other' || /prose|request/.test(line.role);
@@ -109,7 +105,7 @@ function readItems(lines, options) {
     }
   }
   const hasContent = ({ name }) => containsLetterOrEmoji(name) || /\d/.test(name);
-  return applyCorrections(applyFollowUps(items.filter(hasContent)));
+  return skipRepetitions(applyCorrections(applyFollowUps(items.filter(hasContent))));
 }
 
 /**

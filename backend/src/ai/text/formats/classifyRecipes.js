@@ -38,10 +38,9 @@ function isRecipe(ingredients, { hasHeading, nextRole }) {
     const isMenu = ingredients.some(({ role }) => role === 'control');
     return nextRole === 'methodHeading' || products.some((line) => !isMenu || hasNumber(line));
   }
-  const hasCookingMeasure = ({ text }) =>
-    readUnit(readCount(text)?.rest ?? '')?.unit.isCookingMeasure;
   const foods = products.filter(({ text }) => isFood(text));
-  const measureCount = foods.filter(hasCookingMeasure).length;
+  const units = foods.map(({ text }) => readUnit(readCount(text)?.rest ?? '')?.unit);
+  const measureCount = units.filter((unit) => unit?.isCookingMeasure).length;
   const hasAmounts = measureCount > 0 || foods.filter(hasNumber).length > 1;
   const hasMethod = nextRole === 'step' ? hasAmounts : nextRole === 'methodHeading';
   return measureCount > 1 || (hasMethod && foods.length > 0);

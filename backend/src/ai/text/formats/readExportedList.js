@@ -4,8 +4,7 @@ import { isGroupName } from '../lines/lineTraits.js';
 import { INGREDIENT_HEADINGS } from '../words/headingWords.js';
 
 /** A heading, then items with their notes. A list without aisles is one block with no heading. */
-const BLOCK = /^(?:(.+)\n)?([☐☑] .+(?:\n[☐☑↳] .+)*)$/;
-const BLOCK_WITHOUT_HEADING = /^()([☐☑] .+(?:\n[☐☑↳] .+)*)$/;
+const BLOCK = /^(?:(.+)\n)??([☐☑] .+(?:\n[☐☑↳] .+)*)$/;
 
 function readBlock([, heading = '', body], options) {
   const label = heading.replace(/:$/, '');
@@ -26,8 +25,7 @@ function readBlock([, heading = '', body], options) {
 export function readExportedList(text, options) {
   const spacedText = splitLines(text).map(normalizeWhitespace).join('\n');
   const [title, ...blockTexts] = spacedText.trim().split(/\n{2,}/);
-  const onlyBlock = blockTexts.length === 1 && BLOCK_WITHOUT_HEADING.exec(blockTexts[0]);
-  const blocks = onlyBlock ? [onlyBlock] : blockTexts.map((blockText) => BLOCK.exec(blockText));
+  const blocks = blockTexts.map((blockText) => BLOCK.exec(blockText));
   const isExported = (block) => block && !INGREDIENT_HEADINGS.has(block[1]?.toLowerCase());
   if (title.includes('\n') || blocks.length === 0 || !blocks.every(isExported)) {
     return null;

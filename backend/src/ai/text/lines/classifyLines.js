@@ -1,19 +1,12 @@
-import { findCatalogEntry, getListTraits, matchPhrase, NOTE_PREFIXES } from '@tallybag/common';
+import { AISLE_HEADINGS, findCatalogEntry, getListTraits, startsNote } from '@tallybag/common';
 
 import { classifyRecipes } from '../formats/classifyRecipes.js';
 import { classifyTables } from '../formats/tables.js';
 import { readRequest } from '../requests/readRequest.js';
 import { startsTask } from '../requests/splitTasks.js';
-import { AISLE_HEADINGS, TITLE_WORDS } from '../words/headingWords.js';
+import { TITLE_WORDS } from '../words/headingWords.js';
 import { getLineRole } from './getLineRole.js';
-import {
-  getLabel,
-  isGroupName,
-  isSentence,
-  isSmallTalk,
-  isStaple,
-  namesProduct,
-} from './lineTraits.js';
+import { getLabel, isGroupName, isSmallTalk, isStaple, namesProduct } from './lineTraits.js';
 
 const MAX_HEADING_WORD_COUNT = 8;
 const LIST_NAME = /^(?!add|put)[^,]*\b(?:check)?list\W*$/i;
@@ -23,6 +16,7 @@ const OCCASION =
 const TIME_ENDING = / [012]?\d:[0-5]\d(?: ?[ap]m)?$/i;
 const SIGN_OFF =
   /^(?:(?:(?:many )?thank|best|cheers|love|yours).{0,15},|(?:(?:many )?thanks|thank you|cheers|happy \w+ing)!?)$|(?:regards|sincerely|wishes),?$/i;
+const PERSON_NAME = /^\p{Lu}[\p{Ll}.]*(?: \p{Lu}[\p{Ll}.]*)?(?: [xo]+)?$/u;
 const GREETING = /^(?:h(?:i|ey|ello|iya)|dear|good|morning|thanks?)\b/i;
 const COMPLETED_HEADING = /^\d+ (?:completed|checked) items?$/i;
 /** A day with its dish: "Mon - tacos". With commas it is that day's shopping. */
@@ -65,7 +59,7 @@ function isTitle([line, ...otherLines], { listType }) {
 /** Matches the heading of the lines below it: "Dairy", "Mia:", "## Kitchen". */
 function isHeading(line, [previousLine, nextLine], { listType, canBeGroup }) {
   const { text, startsBlock } = line;
-  const isRequest = line.role !== 'heading' && namesProduct(text) && isSentence(text);
+  const isRequest = /request|prose/.test(line.role) && namesProduct(text);
   const hasColon = text.endsWith(':') && !isRequest && line.marker !== 'checkbox';
   const isExplicit = hasColon || line.marker === 'heading' || COMPLETED_HEADING.test(text);
   if (isExplicit || !canBeHeading(line)) {
@@ -93,6 +87,14 @@ function isSignature({ text, isChat }, offset) {
   return offset >= 0 && isPlain && !isItem && !/^p\.?s\b|^(?:oh|and|also)\b/i.test(text);
 }
 
+/** Matches the name that ends a message without a sign-off: "- Sam", "Sam x", or after a gap. */
+function isSender({ text, role, marker, startsBlock }, previousLine, isMessage) {
+  const isOutsideList = previousLine?.role === 'product' && previousLine.marker !== marker;
+  const isSetApart = (isOutsideList || (startsBlock && !marker)) && (isMessage || marker);
+  const isName = role === 'text' && PERSON_NAME.test(text) && !startsTask(text);
+  return isName && (isSetApart || / [xo]+$/.test(text));
+}
+
 /** Matches a name that reads like talk, between the items of a list: "Love Hearts". */
 function isBrandName({ text, role, isChat }, [previousLine, nextLine]) {
   const isListed = (line) => line?.kind !== 'other' && /product|text/.test(line?.role);
@@ -103,7 +105,7 @@ function isBrandName({ text, role, isChat }, [previousLine, nextLine]) {
 
 /** Classifies a line that is indented under `parent` as its note, or makes `parent` a heading. */
 function classifyChild(line, parent, { listType }) {
-  const isRemark = matchPhrase(line.words, NOTE_PREFIXES) > 0 || /prose|metadata/.test(line.role);
+  const isRemark = startsNote(line.words) || /prose|metadata/.test(line.role);
   const isGroup = isGroupName(parent.text) || CONTAINER_NAME.test(parent.text);
   const isParentItem = startsTask(parent.text) || (parent.role === 'product' && !isGroup);
   const isProduct = line.role === 'product' && !startsTask(line.text);
@@ -138,6 +140,8 @@ export function classifyLines(lines, options) {
   const startsSignature = (line, index) =>
     SIGN_OFF.test(line.text) && isSignature(lines[index + 1] ?? line, 1);
   const signOffIndex = lines.findLastIndex(startsSignature);
+  const isMessage = lines.some(({ role }) => role === 'prose' || role === 'request');
+  const lastLine = lines.findLast(({ role }) => role !== 'metadata');
   let parents = [];
   for (const [index, line] of [...lines.entries()].filter(([, { kind }]) => kind === null)) {
     const { text, role, marker } = line;
@@ -147,7 +151,8 @@ export function classifyLines(lines, options) {
     const isPageText = role === 'metadata' || (isPage && /control|ingredientHeading/.test(role));
     const isTask = listType !== 'shopping' && (startsTask(text) || /^\p{Ll}\S* \p{L}/u.test(text));
     const isMeal = meals.length > 2 && MEAL.test(text);
-    const isOther = isPageText || isMeal || (isPlainText && (isSigned || isStamp));
+    const isSenderName = line === lastLine && isSender(line, lines[index - 1], isMessage);
+    const isOther = isPageText || isMeal || isSenderName || (isPlainText && (isSigned || isStamp));
     line.kind = isOther && !isTask && marker !== 'checkbox' ? 'other' : 'item';
     parents = parents.filter(({ indent }) => indent < line.indent);
     const context = { listType, canBeGroup: hasGroups || index > 0 };

@@ -1,4 +1,4 @@
-import { matchPhrase } from '@tallybag/common';
+import { joinPatterns, matchPhrase } from '@tallybag/common';
 
 import { readRequest } from '../requests/readRequest.js';
 import * as headingWords from '../words/headingWords.js';
@@ -7,15 +7,27 @@ import { getLabel, isSentence, isSmallTalk, isStep, namesProduct } from './lineT
 const MAX_LABEL_WORD_COUNT = 8;
 const MIN_PROSE_WORD_COUNT = 7;
 /** "Ingredients for lasagne" and "Lasagne ingredients" also give the title of the recipe. */
-export const TITLED_HEADING =
-  /^(?:ingr[eé]dient(?:e?s|i)|zutaten)(?: for (?:the |my )?(\D+?)| .*)?:?$|^(?:dry|wet|main|other|(.+?)) ingredients:?$/i;
-/** A duration, a rating, an address, the scaling buttons of a recipe, tags or a mail signature. */
-const METADATA =
-  /^(?:\d[\d /.,-]{0,8}(?:mins?|minutes|hrs?|hours?|servings|kcal|calories|ratings|reviews|comments)\b[\w ]{0,12}|(?:https?:\/\/|www\.)\S+|(?:[\d/.½]{1,3}x ?){1,5}|[★☆ ]{2}.*|(?:#\w+ ?)+|sent from my .*|get outlook for .*)$/i;
-/** The addresses, phone numbers and footers of mails and pages. */
-const CONTACT =
-  /\w@\w[\w-]*\.[a-z]{2}|^(?:(?:tel|phone|mobile|fax|[tmp])[.:]? )?\+?[\d() .-]{10,}$|^\d+ [\w ]+ (?:st|street|rd|road|ave|avenue),.* \d{5}$|©|\b(?:unsubscribe|preferences|privacy policy|all rights reserved|(?:forwarded|original) message|facebook.{1,20}instagram|this e-?mail|from \d+ (?:votes|reviews))\b|^sep=.$/i;
-const PAGE_PHRASE = /[»›].+[»›]|^\w+ this(?: recipe| page| post)?$/i;
+export const TITLED_HEADING = joinPatterns('i', {
+  titleAfter: /^(?:ingr[eé]dient(?:e?s|i)|zutaten)(?: for (?:the |my )?(\D+?)| .*)?:?$/,
+  titleBefore: /^(?:the|dry|wet|main|other|(.+?)) ingredients:?$/,
+});
+const METADATA = joinPatterns('i', {
+  duration: /^\d[\d /.,-]{0,8}(?:mins?|minutes|hrs?|hours?)\b[\w ]{0,12}$/,
+  statistic: /^\d[\d /.,-]{0,8}(?:servings|kcal|calories|ratings|reviews|comments)\b[\w ]{0,12}$/,
+  rating: /^[★☆ ]{2}|\bfrom \d+ (?:votes|reviews)\b/,
+  scaleButtons: /^(?:[\d/.½]{1,3}x ?){1,5}$/,
+  hashtags: /^(?:#\w+ ?)+$/,
+  webAddress: /^(?:https?:\/\/|www\.)\S+$/,
+  mailAddress: /\w@\w[\w-]*\.[a-z]{2}/,
+  phoneNumber: /^(?:(?:tel|phone|mobile|fax|[tmp])[.:]? )?\+?[\d() .-]{10,}$/,
+  streetAddress: /^\d+ [\w ]+ (?:st|street|rd|road|ave|avenue),.* \d{5}$/,
+  mailNotice: /^(?:sent from my|get outlook for) |\b(?:forwarded|original) message\b/,
+  footer: /©|\b(?:unsubscribe|preferences|privacy policy|all rights reserved|this e-?mail)\b/,
+  socialLinks: /\bfacebook.{1,20}instagram\b/,
+  csvSeparator: /^sep=.$/,
+});
+const BREADCRUMBS = /[»›].+[»›]/;
+const PAGE_BUTTON = /^\w+ this(?: recipe| page| post)?$/i;
 const SHOPPING_VERB = /\b(?:get|buy|grab|pick up|need|out of|low on|forget|have)\b/i;
 const COOKING_TALK = /^you|\b(?:until|into|minutes|bowl|pan|pot|oven|recipe)\b/i;
 
@@ -32,15 +44,16 @@ function isIngredientHeading(line) {
 function isPageControl({ text, words }) {
   const length = matchPhrase(words, headingWords.PAGE_LABELS);
   const isLabel = length > 1 ? words.length <= MAX_LABEL_WORD_COUNT : length === words.length;
-  return (length > 0 && isLabel) || PAGE_PHRASE.test(text);
+  return (length > 0 && isLabel) || BREADCRUMBS.test(text) || PAGE_BUTTON.test(text);
 }
 
 function isMetadata({ text, words }) {
   const length = matchPhrase(words, headingWords.METADATA_LABELS);
-  const isLabel =
-    length > (text.includes(':') ? 0 : 1) && getLabel(text).split(' ').length === length;
+  // "Prep: 5 min", "Total time" and "Serves 4", but not "Total 2% yogurt".
+  const isWholeLabel = getLabel(text).split(' ').length === length;
+  const isLabel = isWholeLabel && (text.includes(':') || length > 1);
   const hasNumber = length > 0 && /^(?:\d|about$)/.test(words[length]) && !text.includes('%');
-  return isLabel || hasNumber || METADATA.test(text) || CONTACT.test(text);
+  return isLabel || hasNumber || METADATA.test(text);
 }
 
 /** Matches "Can you also get bread?", but not the step "Get a large bowl". */

@@ -1,6 +1,6 @@
 import {
   findCatalogEntry,
-  findCategoryMatch,
+  GROUP_HEADINGS,
   matchPhrase,
   readCount,
   splitNormalizedWords,
@@ -8,7 +8,7 @@ import {
 } from '@tallybag/common';
 
 import { readTokens } from '../phrases/readTokens.js';
-import { COOKING_VERBS, GROUP_HEADINGS, STEP_WORDS } from '../words/headingWords.js';
+import { COOKING_VERBS, STEP_WORDS } from '../words/headingWords.js';
 import {
   GRAMMAR_WORDS,
   PERSONAL_PRONOUNS,
@@ -49,10 +49,6 @@ export function findProductNames(text) {
 /** Returns whether `text` starts with an amount or contains a catalog name. */
 export function namesProduct(text) {
   return readCount(text) !== null || findProductNames(text).length > 0;
-}
-
-export function isTask(text) {
-  return findCategoryMatch(text)?.categoryId === 'tasks';
 }
 
 export function isStaple(text) {

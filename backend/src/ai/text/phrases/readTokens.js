@@ -1,19 +1,20 @@
 import {
   findCatalogEntry,
   findUnit,
+  getMaxNameWordCount,
   isModifier,
   matchPhrase,
   normalizeWord,
-  NOTE_PREFIXES,
-  NOTE_PREPOSITIONS,
+  PREPOSITIONS,
   readCount,
   readSpokenFraction,
   readSpokenNumber,
+  startsNote,
 } from '@tallybag/common';
 
 import { CONNECTOR_PHRASES, HESITATION_WORDS } from '../words/requestWords.js';
 
-const MAX_NAME_WORD_COUNT = 5;
+const MAX_PRICE_WORD_COUNT = 5;
 const WORD_TYPES = new Map(Object.entries({ of: 'of', some: 'amount' }));
 /** "For $8.50", "$2 a kilo" or "80¢ each". */
 const PRICE =
@@ -21,8 +22,8 @@ const PRICE =
 
 /* Each matcher returns `{ type, length }` for the words that start at `index`, or null. */
 
-function matchName({ normalizedWords }, index) {
-  const nameWords = normalizedWords.slice(index, index + MAX_NAME_WORD_COUNT);
+function matchName({ normalizedWords: words }, index) {
+  const nameWords = words.slice(index, index + getMaxNameWordCount(words[index]));
   for (; nameWords.length > 0; nameWords.pop()) {
     const name = nameWords.join(' ');
     // The catalog ignores punctuation, so "2 milk" would match "2% milk".
@@ -58,14 +59,14 @@ function matchConnector({ words, normalizedWords }, index) {
 }
 
 function matchPrice({ words }, index) {
-  const price = PRICE.exec(words.slice(index, index + MAX_NAME_WORD_COUNT).join(' '))?.[0];
+  const price = PRICE.exec(words.slice(index, index + MAX_PRICE_WORD_COUNT).join(' '))?.[0];
   return price ? { type: 'price', length: price.split(' ').length } : null;
 }
 
 function matchAmount({ words, normalizedWords }, index) {
   const number = readSpokenNumber(normalizedWords, index);
   const length = number ? number.endIndex - index : 1;
-  if (normalizedWords[index + length] === 'percent') {
+  if (/^(?:percent|grit|gauge|watt|volt|ply)$/.test(normalizedWords[index + length])) {
     return { type: 'modifier', length: length + 1 };
   }
   const count = readCount(words[index]);
@@ -76,7 +77,7 @@ function matchAmount({ words, normalizedWords }, index) {
 
 function getWordType({ normalizedWords }, index) {
   const word = normalizedWords[index];
-  if (NOTE_PREPOSITIONS.has(word) || matchPhrase(normalizedWords, NOTE_PREFIXES, index) > 0) {
+  if (PREPOSITIONS.has(word) || startsNote(normalizedWords, index)) {
     return 'link';
   }
   return WORD_TYPES.get(word) ?? (isModifier(word) ? 'modifier' : 'unknown');

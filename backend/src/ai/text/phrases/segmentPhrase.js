@@ -1,14 +1,23 @@
-import { findUnit, isPlural, LABEL_WORDS, normalizeWord } from '@tallybag/common';
+import { createWordSet, findUnit, isPlural, LABEL_WORDS, normalizeWord } from '@tallybag/common';
 
 import { isStaple } from '../lines/lineTraits.js';
-import { COMPOUND_HEAD_WORDS, DEPENDENT_HEAD_WORDS } from '../words/compoundWords.js';
-import { matchFruitPart } from './parsePhrase.js';
+import { FRUIT_PARTS } from './parsePhrase.js';
 import { readTokens } from './readTokens.js';
 
 const LOOKAHEAD_TOKEN_COUNT = 5;
 const MIN_DICTATED_NAME_COUNT = 3;
 /** Categories whose names can also be a flavor modifier: "mango chutney", "lamb stew". */
 const FLAVOR_CATEGORY_IDS = new Set(['produce', 'spices', 'meat', 'seafood', 'pantry', 'snacks']);
+/** Nouns that name a product together with the food before them: "mango chutney". */
+const COMPOUND_HEAD_WORDS = createWordSet(`
+  bar bars bread broth burgers butter cake cakes candy chips chutney cookies crackers cream crisps
+  curry dip dough dressing fillet fillets flour gravy jam jelly juice liqueur marmalade muffins
+  noodles oil pesto pie pizza pudding puree relish rolls salad salsa salt sandwich sauce sausage
+  sausages seasoning seeds smoothie soda soup spread steak steaks stew stock sugar syrup tart tea
+  vinegar water wine wraps yoghurt yogurt
+`);
+/** Nouns that are rarely an item by themselves, and so complete any name: "watch charger". */
+const DEPENDENT_HEAD = /^(?:box|bowl|brush|cable|charger|cleaner|dish|knife|pan|pot|sauce|tray)$/;
 const NOTE_START = / ?[,(]| [-–—] /;
 
 function isNoun(token) {
@@ -26,7 +35,7 @@ function isFlavor(token) {
 /** Returns whether two adjacent tokens are one product that the catalog does not list. */
 function isCompound(first, second) {
   const head = isPluralToken(first) ? '' : normalizeWord(second?.text ?? '');
-  return DEPENDENT_HEAD_WORDS.has(head) || (isFlavor(first) && COMPOUND_HEAD_WORDS.has(head));
+  return DEPENDENT_HEAD.test(head) || (isFlavor(first) && COMPOUND_HEAD_WORDS.has(head));
 }
 
 /** Returns the first token from `index` on that is not an amount, a unit or a modifier. */
@@ -161,7 +170,7 @@ function splitTokens(tokens, { canBeDictated, isTranscript, isEnumeration }) {
 export function segmentPhrase(text, context) {
   const [head] = text.split(NOTE_START, 1);
   const headContext = { ...context, canBeDictated: context.canBeDictated && head === text };
-  const canSplit = head.includes(' ') && !matchFruitPart(text);
+  const canSplit = head.includes(' ') && !FRUIT_PARTS.test(text);
   const texts = canSplit ? splitTokens(readTokens(head), headContext) : [head];
   const lastText = (texts.pop() ?? '') + text.slice(head.length);
   return [...texts, lastText.trim()];

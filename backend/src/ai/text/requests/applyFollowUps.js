@@ -58,42 +58,58 @@ function findSubject(items) {
   return items.findLast((item) => !item.skipReason && getProductKey(item.name) === key) ?? topic;
 }
 
-/** Applies each follow-up to its product. "The eggs went off. Get 6" selects 6 eggs. */
-export function applyFollowUps(items) {
-  for (const [index, item] of [...items.entries()].filter(([, { followUp }]) => followUp)) {
-    const { amount, note, question } = item.followUp;
-    const earlierItems = items.slice(Math.max(0, index - MAX_SUBJECT_DISTANCE), index);
-    const subject = findSubject(earlierItems);
-    const isRequest = item.followUp.isRequest || question?.test(subject?.sentence);
-    item.skipReason = subject || !isRequest ? 'other' : item.skipReason;
-    if (subject && (isRequest || !subject.skipReason)) {
-      const isMentioned = ({ sentence }) => sentence && sentence === subject.sentence;
-      earlierItems.filter(isMentioned).forEach((product) => delete product.skipReason);
-      Object.assign(subject, amount, { unit: amount?.unit ?? subject.unit });
-      subject.note = note ? joinNotes([subject.note, note]) : subject.note;
-    }
+/** Returns `item` as a follow-up about `subject` leaves it. It selects all of the same sentence. */
+function updateItem(item, subject, { amount, note }) {
+  if (item === subject) {
+    const unit = amount?.unit ?? item.unit;
+    const fullNote = note ? joinNotes([item.note, note]) : item.note;
+    return { ...item, ...amount, unit, note: fullNote, skipReason: null };
   }
-  return items;
+  return item.sentence && item.sentence === subject.sentence ? { ...item, skipReason: null } : item;
 }
 
-/**
- * Declines each item that a later one replaces or declines: "forget the eggs", "make that 12 eggs"
- * and "tofu instead of eggs". A message that only repeats a name adds nothing.
- */
+/** Returns `earlierItems` with the follow-up of `item` applied, and then `item`. */
+function applyFollowUp(earlierItems, item) {
+  const { followUp } = item;
+  const subject = findSubject(earlierItems.slice(-MAX_SUBJECT_DISTANCE));
+  const isRequest = followUp.isRequest || followUp.question?.test(subject?.sentence);
+  const isApplied = subject && (isRequest || !subject.skipReason);
+  const update = (earlierItem) => updateItem(earlierItem, subject, followUp);
+  // A request that follows no product keeps its own reading: "get 2 rolls".
+  const skipReason = isRequest && !subject ? item.skipReason : 'other';
+  return [...(isApplied ? earlierItems.map(update) : earlierItems), { ...item, skipReason }];
+}
+
+/** Applies each follow-up to its product. "The eggs went off. Get 6" selects 6 eggs. */
+export function applyFollowUps(items) {
+  const addItem = (results, item) =>
+    item.followUp ? applyFollowUp(results, item) : [...results, item];
+  return items.reduce(addItem, []);
+}
+
+/** Returns the key of the product that `item` declines or replaces, or null. */
+function getDeclinedKey({ name, note, skipReason, isCorrection }) {
+  const replacedName = REPLACED_NAME.exec(note)?.[1];
+  const isDeclining = replacedName || isCorrection || skipReason === 'declined';
+  return isDeclining ? getProductKey(replacedName ?? name) : null;
+}
+
+/** Declines what a later item cancels: "forget the eggs", "make that 12 eggs", "tofu, not eggs". */
 export function applyCorrections(items) {
-  const declinedKeys = new Set();
-  const repetitions = new Map();
-  for (const item of items.toReversed()) {
-    const key = getProductKey(item.name);
-    item.skipReason ||= declinedKeys.has(key) && 'declined';
-    const replacedName = REPLACED_NAME.exec(item.note)?.[1];
-    if (item.skipReason === 'declined' || item.isCorrection || replacedName) {
-      declinedKeys.add(replacedName ? getProductKey(replacedName) : key);
-    }
-    if (!item.skipReason) {
-      Object.assign(repetitions.get(key) ?? {}, { skipReason: 'other' });
-      repetitions.set(key, item.isInMessage && !item.hasAmount && !item.note ? item : null);
-    }
-  }
-  return items;
+  const declinedKeys = items.map(getDeclinedKey);
+  return items.map((item, index) => {
+    const isDeclined = declinedKeys.includes(getProductKey(item.name), index + 1);
+    return isDeclined && !item.skipReason ? { ...item, skipReason: 'declined' } : item;
+  });
+}
+
+/** Skips each item of a message that only repeats the name of an earlier one. */
+export function skipRepetitions(items) {
+  const keys = items.map(({ name, skipReason }) => (skipReason ? null : getProductKey(name)));
+  return items.map((item, index) => {
+    const isNameOnly = !item.skipReason && item.isInMessage && !item.hasAmount && !item.note;
+    return isNameOnly && keys.indexOf(keys[index]) < index
+      ? { ...item, skipReason: 'other' }
+      : item;
+  });
 }

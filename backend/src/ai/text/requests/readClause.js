@@ -84,9 +84,7 @@ export function readClause(clause, context, options) {
     }
     const isEnumeration = Boolean(intent) || phrases.length > 1;
     const partContext = { ...context, intent, isEnumeration, isInMessage: isTalk && !followUp };
-    const items = request.isTask
-      ? [{ name: request.text }]
-      : readRequestText(request.text, partContext, options);
+    const items = readRequestText(request.text, partContext, options);
     const isCorrection = /\b(?:make (?:that|it)|no wait|i meant) /i.test(phrase);
     return items.with(0, { followUp, ...items[0], isCorrection });
   });

@@ -1,31 +1,15 @@
 import { findCatalogEntry, matchPhrase, normalizeWord } from '@tallybag/common';
 
 import { namesProduct } from '../lines/lineTraits.js';
-import {
-  DECLINING_PREFIXES,
-  DECLINING_SUFFIX,
-  FILLER_PREFIXES,
-  FILLER_SUFFIXES,
-  LIST_FILLER_SUFFIXES,
-  LIST_REQUEST_PREFIXES,
-  NON_ADDING_VERBS,
-  PERSONAL_PRONOUNS,
-  PLACEHOLDER,
-  PRODUCT_NAME_PREFIXES,
-  REMINDER_PREFIXES,
-  REQUEST_PREFIXES,
-  REQUEST_SUFFIXES,
-  REQUEST_VERBS,
-  SENTENCE_WORDS,
-} from '../words/requestWords.js';
+import * as wording from '../words/requestWords.js';
 import { splitListReference } from './splitListReference.js';
 
 const MAX_PREAMBLE_WORD_COUNT = 12;
 const MAX_SUFFIX_WORD_COUNT = 5;
-const ITEM_PREFIXES = new Set([...REQUEST_VERBS, ...REQUEST_PREFIXES, ...REMINDER_PREFIXES]);
-const LIST_ITEM_PREFIXES = new Set([...ITEM_PREFIXES, ...LIST_REQUEST_PREFIXES]);
-const SUFFIXES = new Set([...REQUEST_SUFFIXES, ...FILLER_SUFFIXES]);
-const LIST_SUFFIXES = new Set([...SUFFIXES, ...LIST_FILLER_SUFFIXES]);
+const ITEM_PREFIXES = new Set([...wording.REQUEST_VERBS, ...wording.REQUEST_PREFIXES]);
+const LIST_ITEM_PREFIXES = new Set([...ITEM_PREFIXES, ...wording.LIST_REQUEST_PREFIXES]);
+const SUFFIXES = new Set([...wording.REQUEST_SUFFIXES, ...wording.FILLER_SUFFIXES]);
+const LIST_SUFFIXES = new Set([...SUFFIXES, ...wording.LIST_FILLER_SUFFIXES]);
 const QUESTION = /^(?:what )?(?:do|did|does|should|shall) (?:we|i|they|you(?! mind| think))\b/i;
 /** "No eggs" and "have rice" decline a product, and "no sugar yogurt" is one. */
 const NEGATED_NAME =
@@ -56,15 +40,15 @@ export function isCatalogProduct(text) {
 function startsProductName(words, index) {
   const names = [2, 3].map((length) => words.slice(index, index + length).join(' '));
   const isCatalogName = index < words.length - 1 && names.some(isCatalogProduct);
-  return isCatalogName || matchPhrase(words, PRODUCT_NAME_PREFIXES, index) > 0;
+  return isCatalogName || matchPhrase(words, wording.PRODUCT_NAME_PREFIXES, index) > 0;
 }
 
 /** Returns `{ intent, length }` for the longest prefix at `index`. A filler has no intent. */
 function matchPrefix(words, index, requestPrefixes) {
   const matches = [
-    { intent: null, length: matchPhrase(words, FILLER_PREFIXES, index) },
+    { intent: null, length: matchPhrase(words, wording.FILLER_PREFIXES, index) },
     { intent: 'request', length: matchPhrase(words, requestPrefixes, index) },
-    { intent: 'decline', length: matchPhrase(words, DECLINING_PREFIXES, index) },
+    { intent: 'decline', length: matchPhrase(words, wording.DECLINING_PREFIXES, index) },
   ];
   const match = matches.reduce((longest, next) => (next.length > longest.length ? next : longest));
   return match.length > 0 && !startsProductName(words, index) ? match : null;
@@ -73,20 +57,21 @@ function matchPrefix(words, index, requestPrefixes) {
 /** Returns the index of the verb in "if you go out [get] milk", or -1. No item may precede it. */
 function findVerbIndex(words, startIndex) {
   // In the dictation "kabanos we need milk", the first word is an unknown item.
-  const startsWithName = startIndex === 0 && words[1] === 'we' && !SENTENCE_WORDS.has(words[0]);
+  const startsWithName =
+    startIndex === 0 && words[1] === 'we' && !wording.SENTENCE_WORDS.has(words[0]);
   const endIndex = startsWithName ? 0 : Math.min(words.length - 1, MAX_PREAMBLE_WORD_COUNT);
   let isClause = startIndex > 0;
   for (let index = startIndex; index < endIndex && !startsProductName(words, index); index += 1) {
     const word = words[index];
-    const isDeclining = isClause && matchPhrase(words, DECLINING_PREFIXES, index) > 0;
-    if (isDeclining || matchPhrase(words, REQUEST_VERBS, index) > 0) {
+    const isDeclining = isClause && matchPhrase(words, wording.DECLINING_PREFIXES, index) > 0;
+    if (isDeclining || matchPhrase(words, wording.REQUEST_VERBS, index) > 0) {
       return index;
     }
     const isItem = namesProduct(word) && !VOCATIVE.test(word) && words[index - 1] !== 'at';
     if (word === 'and' || (isItem && !SUBJECT_VERB.test(words.slice(index + 1).join(' ')))) {
       break;
     }
-    isClause ||= SENTENCE_WORDS.has(word) || PERSONAL_PRONOUNS.has(word);
+    isClause ||= wording.SENTENCE_WORDS.has(word) || wording.PERSONAL_PRONOUNS.has(word);
   }
   return -1;
 }
@@ -123,7 +108,7 @@ function removeSuffixes(text, suffixes) {
     return { text, isRequest: false };
   }
   const rest = removeSuffixes(words.slice(0, -suffix.split(' ').length).join(' '), suffixes);
-  return { text: rest.text, isRequest: rest.isRequest || REQUEST_SUFFIXES.has(suffix) };
+  return { text: rest.text, isRequest: rest.isRequest || wording.REQUEST_SUFFIXES.has(suffix) };
 }
 
 function removeWording(clause, hasList) {
@@ -135,8 +120,8 @@ function removeWording(clause, hasList) {
   const untimedText = intent || hasList ? rest.text.replace(TIME_SUFFIX, '') : rest.text;
   const { text } = removeSuffixes(untimedText, suffixes);
   const phrase = text.split(' ').map(normalizeWord).join(' ');
-  const isListCommand = hasList && !intent && NON_ADDING_VERBS.has(normalizedWords[index]);
-  const isPlaceholder = PLACEHOLDER.test(phrase);
+  const isListCommand = hasList && !intent && wording.NON_ADDING_VERBS.has(normalizedWords[index]);
+  const isPlaceholder = wording.PLACEHOLDER.test(phrase);
   return {
     text: isListCommand || isPlaceholder ? '' : text,
     intent: intent ?? (hasList || rest.isRequest ? 'request' : null),
@@ -146,8 +131,8 @@ function removeWording(clause, hasList) {
 
 /**
  * Removes the wording of a request from one clause: "please add [milk] to my list". Returns
- * `{ text, intent, isTask, isReference }`. `intent` is 'request', 'decline' ("we still have eggs")
- * or null, and `text` is empty when the clause names no item, as in the reference "get some".
+ * `{ text, intent, isReference }`. `intent` is 'request', 'decline' ("we still have eggs") or
+ * null, and `text` is empty when the clause names no item, as in the reference "get some".
  */
 export function readRequest(text) {
   if (isCatalogProduct(text) || QUESTION.test(text)) {
@@ -159,18 +144,15 @@ export function readRequest(text) {
   if (!reference) {
     const [, not, negatedName = '', please] = NEGATED_NAME.exec(clause) ?? [];
     const isNegated = not || please || findCatalogEntry(negatedName);
-    const name = isNegated ? negatedName : clause.replace(DECLINING_SUFFIX, '');
+    const name = isNegated ? negatedName : clause.replace(wording.DECLINING_SUFFIX, '');
     return name === clause ? removeWording(clause, false) : { text: name, intent: 'decline' };
   }
   const task = /^(?:.* )??(?:add|put|include|write) (.+)$/i.exec(reference.before)?.[1];
   if (reference.isTaskList && task && removeWording(task, true).text !== '') {
-    return { text: task, intent: 'request', isTask: true };
+    return { text: task, intent: 'request' };
   }
   const before = removeWording(reference.before, true);
   const after = removeWording(reference.after, true);
-  if (reference.isRemoval) {
-    return after.text ? after : { text: before.text.replace(/^take /i, ''), intent: 'decline' };
-  }
   const texts = [reference.hasPreposition && before.text, after.text].filter(Boolean);
   return { ...before, text: texts.join(' and ') };
 }

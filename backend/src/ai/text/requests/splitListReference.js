@@ -23,7 +23,7 @@ const TASK_LIST = /\b(?:to[ -]?dos?|tasks?|chores?|errands?|reminders)\b/i;
 
 /**
  * Finds the words that name a list, such as "to my grocery list". Returns `{ before, after,
- * hasPreposition, isRemoval, isTaskList }` with the text on each side of them, or null.
+ * hasPreposition, isTaskList }` with the text on each side of them, or null.
  */
 export function splitListReference(text) {
   const match = LIST_AFTER_PREPOSITION.exec(text) ?? LIST_ALONE.exec(text);
@@ -37,7 +37,6 @@ export function splitListReference(text) {
     before: text.slice(0, match.index),
     after: rest.replace(isEnumeration || /^to /i.test(rest) ? /^\w+ / : NAME_AFTER_NOUN, '').trim(),
     hasPreposition: match[1] !== undefined,
-    isRemoval: /^(?:off|from)/i.test(match[1] ?? ''),
     isTaskList: TASK_LIST.test(match[0]),
   };
 }

@@ -1,15 +1,14 @@
 import { findCatalogEntry, matchPhrase, splitNormalizedWords } from '@tallybag/common';
 
 import { TASK_PREFIXES, VERBS } from '../../speech/grammar/taskPhrases.js';
-import { FILLER_PREFIXES, REMINDER_PREFIXES } from '../words/requestWords.js';
+import { FILLER_PREFIXES } from '../words/requestWords.js';
 import { isCatalogProduct } from './readRequest.js';
 import { splitListReference } from './splitListReference.js';
 
+const normalizePhrase = (phrase) => splitNormalizedWords(phrase).join(' ');
 // The speech grammar starts every task with one of these, or with a task from the catalog.
-const TASK_START_PHRASES = new Set(
-  [...TASK_PREFIXES, ...VERBS].map((phrase) => splitNormalizedWords(phrase).join(' ')),
-);
-const REQUEST_WORDING = new Set([...FILLER_PREFIXES, ...REMINDER_PREFIXES]);
+const TASK_START_PHRASES = new Set([...TASK_PREFIXES, ...VERBS].map(normalizePhrase));
+const REQUEST_WORDING = new Set([...FILLER_PREFIXES, ...TASK_PREFIXES.map(normalizePhrase)]);
 const REQUEST_PREAMBLE =
   /^(?:before|when|if|while) you [\w ]{1,30},? (?=(?:can|could) you )|^[^:]{0,30}\bthings?\b[^:]{0,30}: /i;
 /** The day in "tomorrow I need to call Ana" goes after the request, where it stays with a task. */

@@ -1,8 +1,7 @@
 import { createPhraseSet, createWordSet } from '@tallybag/common';
 
 export const INGREDIENT_HEADINGS = createPhraseSet(`
-  ingredients, ingredient list, ingredients list, the ingredients, what you need, what youll need,
-  you will need, youll need, what you will need, zutaten, ingrédients, ingredientes, ingredienti
+  ingredients, what you need, what youll need, you will need, youll need, what you will need
 `);
 
 export const METHOD_HEADINGS = createPhraseSet(`
@@ -40,27 +39,6 @@ export const PAGE_LABELS = createPhraseSet(`
   you might also, back to top
 `);
 
-/** Headings that cannot be items. */
-export const AISLE_HEADINGS = createPhraseSet(`
-  produce, bakery, deli, dairy, frozen, pantry, household, personal care, pharmacy, baby, pets,
-  hardware, garden, office, electronics, clothing, travel, other, misc, miscellaneous, dry goods,
-  canned goods, frozen foods, dairy and eggs, meat and seafood, meat and fish, fruit and veg,
-  fruits and vegetables, fruit and vegetables, fish and seafood, herbs and spices,
-  snacks and sweets, beer wine and spirits, office and school, cleaning, baking, fridge, freezer,
-  tasks, to do, today, tomorrow, this week, next week, monday, tuesday, wednesday, thursday, friday,
-  saturday, sunday
-`);
-
-/** With AISLE_HEADINGS, these include every built-in category's label. They can be items too. */
-export const GROUP_HEADINGS = new Set([
-  ...AISLE_HEADINGS,
-  ...createWordSet(`
-    meat meats seafood fish fruit fruits veg veggies vegetables spices snacks drinks beverages alcohol
-    toiletries clothes documents tech food decorations condiments party breakfast lunch dinner dessert
-    protein treats sauce dough filling topping toppings marinade dressing garnish crust frosting icing glaze batter base
-  `),
-]);
-
 /** A first line made only of these words is a title. */
 export const TITLE_WORDS = createWordSet(`
   a and the i we my our for to of this new blank fresh next do dos buy get pack bring need needed
@@ -69,9 +47,9 @@ export const TITLE_WORDS = createWordSet(`
   weeks weekend today todays tomorrow tonight party birthday bbq picnic camping beach trip holiday
   vacation christmas thanksgiving dinner lunch meal plan prep monday tuesday wednesday thursday
   friday saturday sunday january february march april may june july august september october
-  november december costco walmart target aldi lidl tesco kroger sainsburys asda ikea einkaufsliste
-  einkaufszettel einkauf boodschappen boodschappenlijst lista liste de la della compra compras
-  courses spesa zakupy список покупок
+  november december costco walmart target aldi lidl tesco kroger sainsburys asda ikea home depot
+  lowes einkaufsliste einkaufszettel einkauf boodschappen boodschappenlijst lista liste de la della
+  compra compras courses spesa zakupy список покупок
 `);
 
 /** Verbs that start a method step. */

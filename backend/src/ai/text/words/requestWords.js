@@ -1,4 +1,4 @@
-import { createPhraseSet, createWordSet } from '@tallybag/common';
+import { createPhraseSet, createWordSet, joinPatterns } from '@tallybag/common';
 
 /* Phrases are in lower case and without apostrophes. */
 
@@ -14,13 +14,8 @@ export const FILLER_PREFIXES = createPhraseSet(`
   id like to have, make sure to, make sure you, make sure, be sure to, help me, wait, wait no, oops,
   i forgot, try to, one more thing, got to, ive got to, weve got to, gotta, i gotta, hey there,
   by the way, alright, basically, you know, i mean, can someone, can everyone, first, finally,
-  after that, sorry, no wait, i meant, forgot to say, plus, like, nvm
-`);
-
-/** Prefixes after which the rest of the sentence is a task. */
-export const REMINDER_PREFIXES = createPhraseSet(`
-  remind me to, remember to, dont forget to, do not forget to, dont let me forget to,
-  set a reminder to, add a reminder to
+  after that, sorry, no wait, i meant, forgot to say, plus, like, nvm, do not forget to,
+  dont let me forget to, set a reminder to, add a reminder to
 `);
 
 /** Verbs that request items, also after other words: "if you go out get milk". */
@@ -41,7 +36,7 @@ export const REQUEST_PREFIXES = createPhraseSet(`
   id love, gimme, make me, make us, brew a, brew me, pour me, remember, we have no, theres no,
   there is no, no more, remind me about, all thats left is, we dont have any, we dont have,
   i dont have any, we havent got any, there arent any, there isnt any, we finished, i finished,
-  we used up, i used up, make that, make it, give me, may i have, ill take
+  we used up, i used up, make that, make it, give me, may i have, ill take, remind me to
 `);
 
 /** Verbs that also start names ("note pad"), and so request items only when a list is named. */
@@ -63,6 +58,13 @@ export const DECLINING_PREFIXES = createPhraseSet(`
   were fine for, were ok for, i found, got, bought, found, we should have
 `);
 
+/** The items after one of these labels or headings are not to be bought. */
+export const DECLINING_LABEL = joinPatterns('i', {
+  inStock: /^(?:we |i )?(?:already|still have|have|got)\b(?! to )/,
+  notNeeded: /^(?:we |i )?don['’]?t (?:need|get|buy)\b|^not needed$/,
+  done: /^(?:\d+ )?(?:done|bought|packed|completed|checked|crossed.off)(?: items?)?$/,
+});
+
 /** Phrases after a name that decline it: "eggs - already have". */
 export const DECLINING_SUFFIX =
   /(?:[ (,:–—-]+(?:(?:we |i )?already (?:have|got|bought|packed)(?: (?:some|it|them|one|this|that|these|those|enough|plenty))?|(?:we|i) (?:have|got) (?:some|it|them|enough|plenty)|(?:is |are )?(?:not|no longer) needed)\)?|(?<!,.{1,40}) (?:is|are) (?:fine|ok|sorted)| [(–—-] ?(?:done|bought|packed|(?:got|have)(?: it| some| them)?)\)?)[.!]*$/i;
@@ -73,7 +75,7 @@ export const REQUEST_SUFFIXES = createPhraseSet(`
 `);
 
 export const FILLER_SUFFIXES = createPhraseSet(`
-  thanks, thank you, thx, too, as well, also, for me, for us, ok, okay, later, earlier, again,
+  thanks, thank you, thx, ty, too, as well, also, for me, for us, ok, okay, later, earlier, again,
   i think, if you can, on your way home, on the way home, on your way back, on the way back,
   on the way, on your way, yesterday, already, from the store, from the shop, from the supermarket,
   at the store, at the shop, while youre there, while youre out, thats it, thats all, and, etc,
