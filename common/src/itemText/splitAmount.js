@@ -7,7 +7,6 @@ import { findUnit, formatAmount } from './units.js';
 
 const MAX_AMOUNT_WORD_COUNT = 5;
 const MAX_REMARK_COUNT = 3;
-const STRENGTH_UNIT = 'mg';
 /** A larger number after a name is more often a model or a grade: "Xbox 360". */
 const MAX_PLAIN_TRAILING_NUMBER = 99;
 const REMARK_OR_END = /, | \(| [-–—] |$/g;
@@ -40,7 +39,7 @@ export function parseAmount(text, options) {
 
 function isTrailingAmount({ quantity, unit, isPlainNumber }, nameText, amountText) {
   const previousWord = nameText.slice(nameText.lastIndexOf(' ') + 1).toLowerCase();
-  if (LINK_WORDS.has(previousWord) || unit === STRENGTH_UNIT || !containsLetterOrEmoji(nameText)) {
+  if (LINK_WORDS.has(previousWord) || unit === 'mg' || !containsLetterOrEmoji(nameText)) {
     return false;
   }
   if (!isPlainNumber || /[-–—:,=]$/.test(previousWord)) {
@@ -87,7 +86,8 @@ export function splitAmount(text, options) {
     return splitAmountAfterName(text, options);
   }
   // A second measure is a pack size or a conversion: "2 milk 1 l", "1 cup milk 250 ml".
-  const size = /\p{N}/u.test(amount.name) ? splitAmountAfterName(amount.name, options) : null;
+  const { name } = amount;
+  const size = /\p{N}/u.test(name) ? splitTrailingAmount(name, name.length, options) : null;
   return findUnit(size?.unit)?.isMeasure
     ? { ...amount, name: size.name, notes: [...amount.notes, formatAmount(size, options)] }
     : amount;
