@@ -31,6 +31,8 @@ async function advanceClock(page, durationMs) {
 /** Unlike `locator.tap`, the second tap does not wait until its target can receive it. */
 async function tapInSuccession(firstLocator, secondLocator = firstLocator) {
   const page = firstLocator.page();
+  // An earlier tap's guard has a real timer, which the installed clock could not cancel.
+  await expect(page.getByTestId('double-tap-guard')).toHaveCount(0);
   await page.clock.install();
   const [firstPoint, secondPoint] = [await getCenter(firstLocator), await getCenter(secondLocator)];
   await page.clock.pauseAt(Date.now() + PAUSE_MARGIN_MS);
