@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/theme.js';
 import { useColors } from '../../hooks/common/useColors.js';
+import { useIsTextLarge } from '../../hooks/common/useIsTextLarge.js';
 import { absorbSecondTap } from '../../store/useDoubleTapStore.js';
 import { IconButton } from '../common/controls/IconButton.js';
 import { Text } from '../common/Text.js';
@@ -22,6 +23,7 @@ function formatDuration(seconds) {
 export function RecordingControls({ recording, canStart, onStart, onStop }) {
   const { t } = useTranslation('ai');
   const colors = useColors();
+  const isTextLarge = useIsTextLarge();
   const isRecording = recording.status !== 'stopped';
   const isDisabled = !isRecording && !canStart;
   // A double tap would otherwise start the recording and stop it again.
@@ -49,15 +51,18 @@ export function RecordingControls({ recording, canStart, onStart, onStop }) {
           onPress={isRecording ? onStop : onStart}
         />
       </View>
-      <Text
-        variant="paragraph"
-        color="textSecondary"
-        isCentered
-        aria-hidden
-        style={isDisabled && styles.invisible}
-      >
-        {t(isRecording ? 'voice.stopHint' : 'voice.startHint')}
-      </Text>
+      {/* At large text the transcript needs the room. */}
+      {!isTextLarge && (
+        <Text
+          variant="paragraph"
+          color="textSecondary"
+          isCentered
+          aria-hidden
+          style={isDisabled && styles.invisible}
+        >
+          {t(isRecording ? 'voice.stopHint' : 'voice.startHint')}
+        </Text>
+      )}
     </View>
   );
 }

@@ -1,9 +1,10 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { FONTS, SPACING } from '../../constants/theme.js';
+import { FONTS, SIZES, SPACING } from '../../constants/theme.js';
 import { Badge } from '../common/Badge.js';
 import { Card } from '../common/layout/Card.js';
+import { ScrollFade } from '../common/layout/ScrollFade.js';
 import { Chip } from '../common/controls/Chip.js';
 import { Text } from '../common/Text.js';
 
@@ -43,30 +44,34 @@ export function TranscriptCard({ recording, onClear }) {
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <Badge label={t(`voice.status.${status}`)} {...BADGES[status]} style={styles.badge} />
+        <Badge label={t(`voice.status.${status}`)} {...BADGES[status]} />
         {isStopped && recording.elapsedSeconds > 0 && (
           <Chip label={t('voice.startOver')} color="primary" background={null} onPress={onClear} />
         )}
       </View>
-      <ScrollView
-        ref={scrollRef}
-        nestedScrollEnabled
-        tabIndex={0}
-        onContentSizeChange={scrollToEnd}
-        onLayout={scrollToEnd}
-        style={styles.scroll}
-      >
-        {transcript ? (
-          <Text variant="headline" style={styles.transcript}>
-            {transcript[0].toUpperCase() + transcript.slice(1)}
-            {isIncomplete && '…'}
-          </Text>
-        ) : (
-          <Text variant="headline" color="textSecondary" style={styles.example}>
-            {t(placeholderKey)}
-          </Text>
-        )}
-      </ScrollView>
+      <View style={styles.scrollFrame}>
+        <ScrollView
+          ref={scrollRef}
+          nestedScrollEnabled
+          tabIndex={0}
+          onContentSizeChange={scrollToEnd}
+          onLayout={scrollToEnd}
+          style={styles.scroll}
+          contentContainerStyle={styles.scrollContent}
+        >
+          {transcript ? (
+            <Text variant="headline" style={styles.transcript}>
+              {transcript[0].toUpperCase() + transcript.slice(1)}
+              {isIncomplete && '…'}
+            </Text>
+          ) : (
+            <Text variant="headline" color="textSecondary" style={styles.example}>
+              {t(placeholderKey)}
+            </Text>
+          )}
+        </ScrollView>
+        <ScrollFade edge="top" color="surface" />
+      </View>
       {failedCount > 0 && (
         <Text variant="caption" color="warning">
           {t('voice.untranscribed')}
@@ -87,8 +92,9 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
-  badge: { maxWidth: '100%' },
-  scroll: { height: 102 },
+  scrollFrame: { flexGrow: 1, marginTop: -SPACING.sm },
+  scroll: { height: 102 + SIZES.topFade },
+  scrollContent: { paddingTop: SIZES.topFade },
   transcript: { fontFamily: FONTS.bold, lineHeight: 34 },
   example: { fontFamily: FONTS.medium, lineHeight: 34 },
 });

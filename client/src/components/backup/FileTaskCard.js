@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
+import { useIsTextLarge } from '../../hooks/common/useIsTextLarge.js';
 import { Button } from '../common/controls/Button.js';
 import { Card } from '../common/layout/Card.js';
 import { EmojiTile } from '../common/Emoji.js';
@@ -18,10 +19,11 @@ export function FileTaskCard({
   isDisabled = false,
 }) {
   const { t } = useTranslation('backup');
+  const isTextLarge = useIsTextLarge();
   return (
     <Card>
       <View style={styles.heading}>
-        <EmojiTile emoji={emoji} color={tileColor} />
+        {!isTextLarge && <EmojiTile emoji={emoji} color={tileColor} />}
         <View style={styles.text}>
           <Text role="heading" variant="title">
             {t(`${name}.title`)}

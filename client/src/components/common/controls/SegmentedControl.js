@@ -19,7 +19,7 @@ export function SegmentedControl({ label, options, value, onChange, isCompact = 
       style={[
         styles.track,
         isCompact && styles.compactTrack,
-        { backgroundColor: colors.surfaceVariant },
+        { backgroundColor: colors.surfaceVariant, borderColor: colors.divider },
       ]}
     >
       {options.map((option) => {
@@ -51,7 +51,8 @@ const styles = StyleSheet.create({
   track: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    padding: SPACING.xs,
+    padding: 3,
+    borderWidth: 1,
     borderRadius: RADIUS.control,
   },
   segment: {
@@ -62,6 +63,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.sm,
     borderRadius: 12,
   },
-  compactTrack: { maxWidth: '100%', padding: 2, borderRadius: RADIUS.card },
+  compactTrack: { maxWidth: '100%', padding: 1, borderRadius: RADIUS.card },
   compactSegment: { minWidth: SIZES.touchTarget, paddingHorizontal: 10, borderRadius: RADIUS.full },
 });

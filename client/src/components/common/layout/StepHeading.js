@@ -1,13 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../../constants/theme.js';
+import { useIsTextLarge } from '../../../hooks/common/useIsTextLarge.js';
 import { Emoji } from '../Emoji.js';
 import { Text } from '../Text.js';
 
 /** The illustration and wording above one step of a flow. `emphasis` follows `message` in bold. */
 export function StepHeading({ emoji, title, message, emphasis }) {
+  const isTextLarge = useIsTextLarge();
   return (
     <View style={styles.heading}>
-      <Emoji emoji={emoji} size={80} style={styles.emoji} />
+      {!isTextLarge && <Emoji emoji={emoji} size={80} style={styles.emoji} />}
       <Text role="heading" variant="headline" isCentered>
         {title}
       </Text>
