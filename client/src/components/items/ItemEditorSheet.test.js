@@ -154,6 +154,17 @@ test.each(['Close', 'Cancel'])('%s with unsaved changes asks for confirmation', 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
 
+test('Cancel in the category picker returns to the editor', async () => {
+  await renderList({ items: [MILK] });
+  await openEditor('Milk');
+  await pressControl('Category, Dairy & eggs');
+  await findControl('Bakery', 'radio');
+
+  await pressControl('Cancel');
+
+  expect(await findControl('Category, Dairy & eggs')).toBeOnTheScreen();
+});
+
 test('moving to a list in another currency reports that the price was cleared', async () => {
   await renderList({ items: [MILK] }, { lists: [{ name: 'Paris', currency: 'EUR' }] });
   await openEditor('Milk');

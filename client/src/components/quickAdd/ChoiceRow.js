@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.lg,
     paddingVertical: 6,
   },
-  wideMain: { flexBasis: 228, flexShrink: 1 },
+  wideMain: { flexBasis: 260, flexShrink: 1 },
   buttons: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center' },
   text: { flex: 1 },
 });
