@@ -26,6 +26,12 @@ function canShareRow(items) {
   return hasOnePrice && !(firstPriced && hasWholeAmountPrice(firstPriced));
 }
 
+/** Whether the typed price of `pricedItem`, as in "eggs $4", would multiply the count of "12 eggs". */
+function hasPackPriceConflict(pricedItem, item) {
+  const hasSamePrice = item.unitPriceMinor === pricedItem.unitPriceMinor;
+  return hasTypedPrice(pricedItem) && !hasSamePrice && isPackPriceForPieces(pricedItem, item);
+}
+
 function joinNotes(notes) {
   return [...notes].filter(Boolean).join('\n') || null;
 }
@@ -48,6 +54,8 @@ function canJoinGroup(group, item, sectionKey) {
     sectionKey === group.sectionKey &&
     ROW_FIELDS.every((field) => item[field] === group.items[0][field]) &&
     canShareRow([group.pricedItem, item]) &&
+    !hasPackPriceConflict(group.pricedItem, item) &&
+    !group.items.some((earlierItem) => hasPackPriceConflict(item, earlierItem)) &&
     addQuantities(group.quantity, item.quantity) <= LIMITS.maxQuantity &&
     (joinNotes(new Set([...group.notes, item.note])) ?? '').length <= LIMITS.noteLength
   );
@@ -159,8 +167,8 @@ export function findRepeatedItems(items) {
 
 /**
  * Returns the rows that the user sees for `items`, the records of one list in creation order. Open
- * items of one product, unit, section, date and assignee are one row, unless their typed prices differ or the sum
- * passes a limit. Tasks never merge. A row has the fields of an item, and:
+ * items of one product, unit, section, date and assignee are one row, unless a typed price does not
+ * apply to all of them or the sum passes a limit. Tasks never merge. A row has the fields of an item, and:
  * - `recordIds`: the ids of its records, oldest first. Any of them names the row.
  * - `id`: the newest of them, which remains when the records are combined.
  * - `rowKey`: unique in the list, and unchanged when an add joins the row or the row is checked.

@@ -27,6 +27,33 @@ test('two prices of one product cost 41.00 in two rows', async () => {
 });
 
 test.each([
+  ['eggs $4', '12 eggs', 400],
+  ['3 eggs', 'eggs $4', 400],
+  ['apples $5', '2 apples', 500],
+  ['eggs $4', 'eggs', 800],
+  ['chips $3', '2 chips', 900],
+  ['lemon $0.60', '3 lemons', 240],
+])('"%s" and then "%s" are planned at %d', async (firstText, secondText, expectedMinor) => {
+  const context = await createDatabaseWithList();
+
+  await addText(context, firstText, secondText);
+
+  const rows = await listItems(context.database, context.list.id);
+  expect(calculateTotals(rows).totalMinor).toBe(expectedMinor);
+});
+
+test('a price from the editor keeps a pack and its pieces in one row', async () => {
+  const context = await createDatabaseWithList();
+  const item = await addText(context, 'apples', '2 apples');
+
+  await updateItem(context.database, item.id, { unitPriceMinor: 50 });
+
+  expect(await listItems(context.database, context.list.id)).toMatchObject([
+    { quantity: 3, unitPriceMinor: 50 },
+  ]);
+});
+
+test.each([
   ['6 beer for $9', [{ unit: 'cans' }], 900],
   ['0.5 kg salmon $12/kg', [{ quantity: 500, unit: 'g' }], 600],
   ['0.5 kg salmon $12/kg', [{ unit: 'g' }, { quantity: 500 }], 600],
