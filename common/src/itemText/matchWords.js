@@ -20,12 +20,9 @@ export function joinPatterns(flags, patterns) {
 
 /** Returns `word` as the word sets spell it: lower case, no apostrophes or outer punctuation. */
 export function normalizeWord(word) {
-  if (PLAIN_WORD.test(word)) {
-    return word.toLowerCase();
-  }
-  return word === '&'
-    ? 'and'
-    : word.toLowerCase().replace(/['’]/g, '').replace(EDGE_PUNCTUATION, '');
+  const lowerWord = word === '&' ? 'and' : word.toLowerCase();
+  const isPlain = PLAIN_WORD.test(lowerWord);
+  return isPlain ? lowerWord : lowerWord.replace(/['’]/g, '').replace(EDGE_PUNCTUATION, '');
 }
 
 /** Returns the normalized words of single-spaced `text`, without punctuation and emoji. */

@@ -6,8 +6,8 @@ import { isSizeText, splitLeadingAmount } from './splitLeadingAmount.js';
 import { splitPrice } from './splitPrice.js';
 import { findUnit } from './units.js';
 
-/** A comma between two digits is a decimal or grouping mark, and no separator. */
-const SEPARATOR = /(?<!\p{Nd}),|,(?![\p{Nd}-])|[;，、；،•|]| · /u;
+/** A comma between two digits is part of a number. After a note in brackets, "and" is a separator. */
+const SEPARATOR = /(?<!\p{Nd}),|,(?![\p{Nd}-])|[;，、；،•|]| · |(?<=\) )(?:and|&) /u;
 const OPEN_BRACKET = /[([](?:[^()[\]]|\([^()]*\)){0,200}/;
 const PART_BREAK = RegExp(` ?(?:${SEPARATOR.source})(?<!${OPEN_BRACKET.source}) ?`, 'u');
 const PARTICIPLE_OR_ADVERB = /^\p{L}{3,}(?:[^e]ed|ly|ways|wise)$/u;
@@ -60,7 +60,8 @@ function isNote({ words, isInCatalog, isRemark, amount, endsWithProduct }, follo
   }
   const hasLink = words.some((word) => word === 'and' || word === 'into');
   if (amount || (endsWithProduct && !hasLink)) {
-    return amount && words.includes('each');
+    // "6 oz each" describes the item before it, and "2 lemons at 60c each" is another one.
+    return amount && /^(?:\S+ )?each\b/.test(amount.name) && !words.slice(1).some(findCatalogEntry);
   }
   // After "milk", "sliced kabanos" is an unknown product. After "2 leeks" it would be a preparation.
   const startsWithPreparation =

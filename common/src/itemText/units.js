@@ -56,8 +56,7 @@ export function findUnit(spelling) {
 
 /** Returns `{ spokenSingular, spokenPlural, spellings }` for each of FREQUENT_UNIT_WORDS. */
 export function listFrequentUnits() {
-  const words = FREQUENT_UNIT_WORDS.trim().split(/\s+/);
-  return words.map((spokenSingular) => {
+  return FREQUENT_UNIT_WORDS.match(/\S+/g).map((spokenSingular) => {
     const { spellings } = findUnit(spokenSingular);
     const spokenPlural = listPluralForms(spokenSingular).find((form) => spellings.includes(form));
     return { spokenSingular, spokenPlural, spellings };

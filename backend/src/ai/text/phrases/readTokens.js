@@ -39,7 +39,8 @@ function matchName({ normalizedWords: words }, index) {
 function matchUnit(phrase, index, previousType) {
   const { normalizedWords } = phrase;
   const unit = findUnit(normalizedWords[index]);
-  const name = unit && matchName(phrase, index);
+  // The catalog knows "pack" as a backpack, which "beer 6 pack" does not count.
+  const name = unit && normalizedWords[index] !== 'pack' && matchName(phrase, index);
   const isAfterAmount = previousType === 'amount' || previousType === 'unit';
   const isBeforeName = name?.length === 1 && (unit.isMeasure || matchName(phrase, index + 1));
   const isUnit = normalizedWords[index + 1] === 'of' || (isAfterAmount && (!name || isBeforeName));

@@ -49,7 +49,7 @@ function findNextNoun(tokens, index) {
 function isLeadingAmount(tokens, index) {
   const noun = tokens[index].type === 'amount' && findNextNoun(tokens, index);
   const isTrailingUnit =
-    tokens[0].type !== 'amount' && noun === tokens.at(-1) && findUnit(noun.text);
+    tokens[0].type !== 'amount' && noun === tokens.findLast(isNoun) && findUnit(noun.text);
   return isNoun(noun) && !isTrailingUnit && !LABEL_WORDS.has(normalizeWord(tokens[index - 1].text));
 }
 
@@ -151,10 +151,9 @@ function splitTokens(tokens, { canBeDictated, isTranscript, isEnumeration }) {
     const isSpoken = canBeDictated && index > 0 && startsSpokenItem(tokens, index);
     const startsItem = isSpoken || (isDictated && index > 0 && startsDictatedItem(tokens, index));
     if (isSeparator || startsItem) {
-      groups.push([]);
+      groups.push(isSeparator ? [] : [token.text]);
       isInNote = false;
-    }
-    if (!isSeparator) {
+    } else {
       groups.at(-1).push(token.text);
     }
     isInNote ||= token.type === 'link';
