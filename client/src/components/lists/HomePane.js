@@ -14,22 +14,12 @@ import { TabList } from '../common/layout/TabList.js';
 import { createDeferredComponent } from '../common/createDeferredComponent.js';
 import { SyncIndicator } from '../sync/SyncIndicator.js';
 import { FreeLimitBanner } from './FreeLimitBanner.js';
+import { Greeting } from './Greeting.js';
 import { HomeEmptyState } from './HomeEmptyState.js';
 import { HomeNotices } from './HomeNotices.js';
 import { ListCard } from './ListCard.js';
 
 const RemoveListSheet = createDeferredComponent('RemoveListSheet');
-
-const NOON_HOUR = 12;
-const EVENING_HOUR = 18;
-
-function getDayPeriod() {
-  const hour = new Date().getHours();
-  if (hour < NOON_HOUR) {
-    return 'morning';
-  }
-  return hour < EVENING_HOUR ? 'afternoon' : 'evening';
-}
 
 /**
  * The lists as cards. `selectedListId` is set when that list is shown in a second pane.
@@ -45,13 +35,12 @@ export const HomePane = memo(function HomePane({ lists, selectedListId }) {
   const ownedListCount = lists.filter((list) => list.role === 'owner').length;
   const createList = () => requireListCapacity(() => navigation.navigate('ListEditor'));
 
+  // A second pane shows the notice under its list's name.
+  const caption = selectedListId ? <Greeting /> : <SyncIndicator fallback={<Greeting />} />;
   const header = (
-    <>
-      <TabHeader title={t('home.title')} caption={t(`home.greeting.${getDayPeriod()}`)}>
-        <Chip icon="add" label={t('home.newList')} color="primary" onPress={createList} />
-      </TabHeader>
-      {!selectedListId && <SyncIndicator />}
-    </>
+    <TabHeader title={t('home.title')} caption={caption}>
+      <Chip icon="add" label={t('home.newList')} color="primary" onPress={createList} />
+    </TabHeader>
   );
 
   const emptyState = (

@@ -30,7 +30,7 @@ export function ListSubtitle({ list }) {
   // Both do not fit in one line, and a second line would shift the rows under a finger.
   return (
     <View style={[styles.line, details && styles.captionHeight]}>
-      <SyncIndicator isInline fallback={details} />
+      <SyncIndicator fallback={details} />
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { SPACING } from '../../../constants/theme.js';
+import { SPACING, TYPOGRAPHY } from '../../../constants/theme.js';
 import { useIsTextLarge } from '../../../hooks/common/useIsTextLarge.js';
 import { IconButton } from '../controls/IconButton.js';
 import { Text } from '../Text.js';
@@ -51,17 +51,12 @@ export function ScreenHeader({ title, subtitle, dismissal = 'back', onDismiss, c
   );
 }
 
-/** The large header of a tab. Children are actions. Large text omits the decorative `caption`. */
+/** The large header of a tab. `caption` is an element for the line above it. Children are actions. */
 export function TabHeader({ title, caption, children }) {
-  const isTextLarge = useIsTextLarge();
   return (
     <View style={styles.tabHeader}>
+      {caption && <View style={styles.tabCaption}>{caption}</View>}
       <View style={styles.tabTitle}>
-        {Boolean(caption) && !isTextLarge && (
-          <Text variant="paragraph" color="textSecondary">
-            {caption}
-          </Text>
-        )}
         <Text role="heading" variant="display">
           {title}
         </Text>
@@ -92,6 +87,15 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
+  },
+  // Its height is fixed, so that a change of caption shifts no row.
+  tabCaption: {
+    width: '100%',
+    minHeight: TYPOGRAPHY.paragraph.lineHeight,
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginBottom: -SPACING.md,
+    paddingLeft: SPACING.xs,
   },
   tabTitle: { flexGrow: 1, maxWidth: '100%', paddingLeft: SPACING.xs },
 });
