@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { Background } from '../../components/common/layout/Background.js';
-import { HomePane } from '../../components/lists/HomePane.js';
+import { HomePane } from '../../components/lists/home/HomePane.js';
 import { createDeferredComponent } from '../../components/common/createDeferredComponent.js';
 import { PaneFrame } from '../../components/lists/PaneFrame.js';
 import { SPACING } from '../../constants/theme.js';

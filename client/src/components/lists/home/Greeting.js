@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useIsTextLarge } from '../../hooks/common/useIsTextLarge.js';
-import { Text } from '../common/Text.js';
+import { useIsTextLarge } from '../../../hooks/common/useIsTextLarge.js';
+import { Text } from '../../common/Text.js';
 
 const NOON_HOUR = 12;
 const EVENING_HOUR = 18;

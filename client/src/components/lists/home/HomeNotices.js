@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
-import { SPACING } from '../../constants/theme.js';
-import { DeletedAccountNotice } from '../account/DeletedAccountNotice.js';
-import { LapseNotice } from '../account/LapseNotice.js';
-import { DepartureNotices } from '../sharing/DepartureNotices.js';
-import { LostAccessNotices } from '../sharing/LostAccessNotices.js';
+import { SPACING } from '../../../constants/theme.js';
+import { DeletedAccountNotice } from '../../account/DeletedAccountNotice.js';
+import { LapseNotice } from '../../account/LapseNotice.js';
+import { DepartureNotices } from '../../sharing/DepartureNotices.js';
+import { LostAccessNotices } from '../../sharing/LostAccessNotices.js';
 
 /** What has happened to the account and its shared lists. */
 export function HomeNotices() {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { pressControl, renderApp, typeText } from '../../../test/renderApp.js';
-import { listListSummaries } from '../../database/lists/lists.js';
+import { pressControl, renderApp, typeText } from '../../../../test/renderApp.js';
+import { listListSummaries } from '../../../database/lists/lists.js';
 
 const ITEMS = [
   { name: 'Milk', unitPriceMinor: 400, checked: true },

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { LIMITS } from '@tallybag/common';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../common/Notice.js';
+import { Notice } from '../../common/Notice.js';
 
 export function FreeLimitBanner({ listCount }) {
   const { t } = useTranslation('lists');

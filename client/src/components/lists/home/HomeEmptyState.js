@@ -1,10 +1,10 @@
 import { LIMITS } from '@tallybag/common';
 import { useTranslation } from 'react-i18next';
-import { useLapseNotice } from '../../hooks/account/useLapseNotice.js';
-import { useProAccess } from '../../hooks/account/useProAccess.js';
-import { Button } from '../common/controls/Button.js';
-import { EmptyState } from '../common/EmptyState.js';
-import { Text } from '../common/Text.js';
+import { useLapseNotice } from '../../../hooks/account/useLapseNotice.js';
+import { useProAccess } from '../../../hooks/account/useProAccess.js';
+import { Button } from '../../common/controls/Button.js';
+import { EmptyState } from '../../common/EmptyState.js';
+import { Text } from '../../common/Text.js';
 
 /** Renders nothing while the account's lists have yet to arrive, which `LapseNotice` reports. */
 export function HomeEmptyState({ onCreateList }) {
