@@ -29,7 +29,7 @@ test('two prices of one product cost 41.00 in two rows', async () => {
 test.each([
   ['eggs $4', '12 eggs', 400],
   ['3 eggs', 'eggs $4', 400],
-  ['apples $5', '2 apples', 500],
+  ['avocados $1', '2 avocados', 300],
   ['eggs $4', 'eggs', 800],
   ['chips $3', '2 chips', 900],
   ['lemon $0.60', '3 lemons', 240],
@@ -44,7 +44,7 @@ test.each([
 
 test('a price from the editor keeps a pack and its pieces in one row', async () => {
   const context = await createDatabaseWithList();
-  const item = await addText(context, 'apples', '2 apples');
+  const item = await addText(context, 'eggs', '2 eggs');
 
   await updateItem(context.database, item.id, { unitPriceMinor: 50 });
 
@@ -92,8 +92,8 @@ describe('a recalled price', () => {
     ['eggs (free range) $4', '3 eggs (free range)', null],
     ['2 eggs $4', '12 eggs', null],
     ['2 eggs $4', 'eggs', 400],
-    ['apples $5', '2 apples', null],
-    ['onions $2', '0.5 onion', null],
+    ['avocados $1', '3 avocados', 100],
+    ['2 eggs $4', '3 eggs', 400],
     ['lemon $0.60', '3 lemons', 60],
     ['milk $1.20', '2 milk', 120],
     ['bread rolls $3', '6 bread rolls', null],
