@@ -198,7 +198,7 @@ describe('the share sheet', () => {
     expect(await screen.findByText(CODE)).toBeOnTheScreen();
   });
 
-  test('Cancel removes the invitation’s code', async () => {
+  test('Revoke removes the invitation’s code', async () => {
     await openShareSheet({
       isPro: true,
       listRoutes: {
@@ -210,9 +210,9 @@ describe('the share sheet', () => {
     await pressControl('Invite people');
     await screen.findByText(CODE);
 
-    await pressControl('Cancel invitations');
+    await pressControl('Revoke invitations');
 
-    await screen.findByText(/^Cancelled/);
+    await screen.findByText(/^Revoked/);
     await waitFor(() => expect(screen.queryByText(CODE)).toBeNull());
   });
 
@@ -221,7 +221,7 @@ describe('the share sheet', () => {
 
     await pressControl('Invite people');
 
-    expect(await findControl('Cancel invitations')).toBeEnabled();
+    expect(await findControl('Revoke invitations')).toBeEnabled();
   });
 
   test('a signed-out member is asked to sign in to see the others', async () => {
