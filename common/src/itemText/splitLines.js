@@ -10,8 +10,8 @@ const LINE_END = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 const IGNORED_CHARACTERS = /(?!\t)[\p{Cc}\u00ad\u200b\u2060\ufeff\u200e\u200f\u202a-\u202e]/gu;
 /** "milk ✓" and "~milk~". */
 const TICK_OR_STRIKE = /^(.+?) ?[✓✔✅]\ufe0f?$|^~~?([^~]+)~~?$/u;
-/** The amount or price after a product under a heading: "Fruit - apples x6", "Meat: mince £4". */
-const TRAILING_FIGURES = /(?<=\p{L}) [x×\p{Sc}]?\d.*/u;
+/** The text around a product's name under a heading: "Fruit - apples x6", "Meat: the mince". */
+const AROUND_NAME = /^the |(?<=\p{L}) [x×]?\d.*/gu;
 const LABELED_TEXT =
   /^(?!\p{N}(?! things))([^:,(]{1,60}?)(:| [-–—](?= [^:]+$)(?!.* [-–—] ))(?: (.+))?$/u;
 
@@ -64,9 +64,10 @@ export function splitLabel(line, options) {
     return { label: null, text: line };
   }
   // The text after the colon can describe an item: "Milk: 2", "Hat: for sun", "Tea: the big box".
-  const ignoredText = GROUP_HEADINGS.has(label.toLowerCase()) ? TRAILING_FIGURES : '';
+  const ignoredText = GROUP_HEADINGS.has(label.toLowerCase()) ? AROUND_NAME : '';
   const part = readPart(content.split(/, | \(/, 1)[0].replace(ignoredText, ''), options);
-  const isOtherItem = part.amount || part.endsWithProduct || !findCatalogEntry(label);
+  const isProduct = part.amount || (part.endsWithProduct && part.words[0] !== 'the');
+  const isOtherItem = isProduct || !findCatalogEntry(label);
   const isDashNote = mark !== ':' && !isDashLabel(label, content, part, options);
   const isRemark = isDashNote || (content !== '' && (part.isRemark || !isOtherItem));
   return isRemark ? { label: null, text: line } : { label, text: content };

@@ -36,13 +36,14 @@ function isAmountText(text, options) {
 
 /** Returns the traits of the text after a comma or a colon. With `isRemark`, it names no item. */
 export function readPart(text, options) {
-  const words = splitNormalizedWords(text.split('(', 1)[0]);
+  const unpricedText = splitPrice(text, options)?.rest || text;
+  const words = splitNormalizedWords(unpricedText.split('(', 1)[0]);
   if (!/^\p{N}/u.test(text) && findCatalogEntry(words.join(' '))) {
     return { text, words, isInCatalog: true, endsWithProduct: true };
   }
   const amount = splitLeadingAmount(text, options);
   const isAmount = isAmountText(text, options);
-  const isNameMissing = isAmount || isModifierText(amount?.name ?? text);
+  const isNameMissing = isAmount || isModifierText(amount?.name ?? unpricedText);
   const isRemark = isNameMissing || isSizeText(text) || startsNote(words);
   const lastWord = words.at(-1) ?? '';
   const endsWithProduct = !isModifierText(lastWord) && findCatalogEntry(lastWord);
@@ -55,19 +56,18 @@ function isNote({ words, isInCatalog, isRemark, amount, endsWithProduct }, follo
     return !isInCatalog;
   }
   if (NOTE_STARTS.has(words[0]) || PREPOSITIONS.has(words[0])) {
-    // "No sugar yogurt" is a product, and "no nuts" is a note.
-    return !(words[0] === 'no' && words.length > 2 && endsWithProduct);
+    // "No sugar yogurt" and "more milk" are products, and "no nuts" is a note.
+    return !(endsWithProduct && (words[0] === 'more' || (words[0] === 'no' && words.length > 2)));
   }
   const hasLink = words.some((word) => word === 'and' || word === 'into');
   if (amount || (endsWithProduct && !hasLink)) {
-    // "6 oz each" describes the item before it, and "2 lemons at 60c each" is another one.
-    return amount && /^(?:\S+ )?each\b/.test(amount.name) && !words.slice(1).some(findCatalogEntry);
+    // "6 oz each" describes the item before it, and "2 towels each" is another one.
+    return amount && words.includes('each') && !words.slice(1).some(findCatalogEntry);
   }
   // After "milk", "sliced kabanos" is an unknown product. After "2 leeks" it would be a preparation.
-  const startsWithPreparation =
-    PREPARATION_WORDS.has(words[0]) || PARTICIPLE_OR_ADVERB.test(words[0]);
+  const isPreparation = PREPARATION_WORDS.has(words[0]) || PARTICIPLE_OR_ADVERB.test(words[0]);
   return (
-    (startsWithPreparation && (followsAmount || hasLink || words.length === 1)) ||
+    (isPreparation && (followsAmount || hasLink || words.length === 1)) ||
     /^(?:on|off)$/.test(words.at(-1)) ||
     words.slice(1).some((word) => NOTE_WORDS.has(word) || (PREPARATION_WORDS.has(word) && !hasLink))
   );

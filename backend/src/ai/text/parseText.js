@@ -81,9 +81,8 @@ function getHeading(line, heading, previousLine) {
     return { label, isDeclining, indent: line.marker === 'bullet' ? line.indent : -1 };
   }
   const startsOtherBlock = line.startsBlock && previousLine?.kind !== 'heading';
-  const isAfterHeading =
-    line.indent <= heading?.indent || (heading?.isDeclining && startsOtherBlock);
-  return isAfterHeading ? null : heading;
+  const isOutdented = line.indent <= heading?.indent;
+  return isOutdented || (heading?.isDeclining && startsOtherBlock) ? null : heading;
 }
 
 /** Returns the items of all lines, each with the section and state that its position gives it. */
