@@ -1,3 +1,4 @@
+import { deferRequests } from '../support/accountSteps.js';
 import { blockStorage } from '../support/browserSteps.js';
 import { expect, runDevAction, tapControl, test } from '../support/fixtures.js';
 import { getItemRow, openSeededList } from '../support/listSteps.js';
@@ -53,6 +54,17 @@ test('an open tab keeps typed text and opens screens after a deployment', async 
   await tapControl(page, 'Back');
 
   await expect(page.getByLabel('Add an item')).toHaveValue('Oat m');
+});
+
+test('a screen shows that it is loading during a slow download', async ({ page }) => {
+  const resumeRequests = await deferRequests(page, DEFERRED_SCRIPT_PATTERN);
+  await page.reload({ waitUntil: 'commit' });
+
+  await tapControl(page, 'New list');
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  resumeRequests();
+
+  await expect(page.getByRole('heading', { name: 'New list' })).toBeVisible();
 });
 
 test('a failed download of the screens is explained, and Reload recovers', async ({ page }) => {
