@@ -1,7 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { memo, useContext } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZES, SPACING } from '../../../constants/theme.js';
 import { useFocusedInputScroll } from '../../../hooks/common/forms/useFocusedInputScroll.js';
@@ -12,6 +12,8 @@ import { ScrollFade } from './ScrollFade.js';
 import { Toast } from '../Toast.js';
 
 const KeyboardSpacer = createDeferredComponent('KeyboardSpacer');
+// A browser has no `KeyboardProvider`, without which each spacer would log a warning.
+const TRACKS_KEYBOARD = Platform.OS !== 'web';
 
 /** A whole screen: one `Pane` on the background. */
 export function Screen(props) {
@@ -79,7 +81,8 @@ const BottomSpacer = memo(function BottomSpacer() {
   const insets = useSafeAreaInsets();
   const bottomInset = useContext(BottomTabBarHeightContext) ?? insets.bottom;
   // A hidden pane ignores the keyboard, each frame of which would lay out its list again.
-  return <View style={{ minHeight: bottomInset }}>{isFocused && <KeyboardSpacer />}</View>;
+  const hasSpacer = TRACKS_KEYBOARD && isFocused;
+  return <View style={{ minHeight: bottomInset }}>{hasSpacer && <KeyboardSpacer />}</View>;
 });
 
 const styles = StyleSheet.create({
