@@ -43,7 +43,7 @@ export function readPart(text, options) {
   }
   const amount = splitLeadingAmount(text, options);
   const isAmount = isAmountText(text, options);
-  const isNameMissing = isAmount || isModifierText(amount?.name ?? unpricedText);
+  const isNameMissing = isAmount || isModifierText(amount?.name ?? text);
   const isRemark = isNameMissing || isSizeText(text) || startsNote(words);
   const lastWord = words.at(-1) ?? '';
   const endsWithProduct = !isModifierText(lastWord) && findCatalogEntry(lastWord);
@@ -57,11 +57,11 @@ function isNote({ words, isInCatalog, isRemark, amount, endsWithProduct }, follo
   }
   if (NOTE_STARTS.has(words[0]) || PREPOSITIONS.has(words[0])) {
     // "No sugar yogurt" and "more milk" are products, and "no nuts" is a note.
-    return !(endsWithProduct && (words[0] === 'more' || (words[0] === 'no' && words.length > 2)));
+    const isMore = words[0] === 'more' && findCatalogEntry(words.slice(1).join(' '));
+    return !(isMore || (words[0] === 'no' && words.length > 2 && endsWithProduct));
   }
   const hasLink = words.some((word) => word === 'and' || word === 'into');
   if (amount || (endsWithProduct && !hasLink)) {
-    // "6 oz each" describes the item before it, and "2 towels each" is another one.
     return amount && words.includes('each') && !words.slice(1).some(findCatalogEntry);
   }
   // After "milk", "sliced kabanos" is an unknown product. After "2 leeks" it would be a preparation.
