@@ -16,6 +16,7 @@ const INNER_EURO_SIGN = /(\d)€(\d\d)\b/g;
 const WHOLE_PRICE_MARK = /(?<=\d)[/:]-(?!\d)/g;
 const PRICE_RANGE = /(\p{Sc})[\d.,]+[-–]\p{Sc}?(?=\d)/u;
 const COUNT_LAST = /(\p{Sc}[\d.,]+) for (\d\d?)(?=\)?$)/u;
+const COUNT_AFTER_OFFER = /( \S{1,12}(?: for |\/)\S{1,12})( [x×] ?\d+)$/;
 /** The item, the count and the price in "3 limes 2 for $1" and "3 limes (2/$1)". */
 const OFFER =
   /^(.+?)(?:,| at| [-–—@])? \(?(\d\d?(?: ?[a-z]+)?|two|three)(?: for |\/)(.{1,12}?)\)?$/;
@@ -42,8 +43,8 @@ function createEntry(text, amount) {
 
 /** Returns what `splitPrice` does for a count beside a multi-buy offer, at that rate, or null. */
 function splitOffer(text, options) {
-  const [, itemText, offerText, priceText] =
-    OFFER.exec(text.replace(COUNT_LAST, '$2 for $1')) ?? [];
+  const orderedText = text.replace(COUNT_AFTER_OFFER, '$2$1').replace(COUNT_LAST, '$2 for $1');
+  const [, itemText, offerText, priceText] = OFFER.exec(orderedText) ?? [];
   const amount = itemText && splitAmount(itemText, options);
   const offer =
     amount && !LABEL_WORDS.has(itemText.split(' ').pop()) && parseAmount(offerText, options);
@@ -96,8 +97,7 @@ function convertDozens(entry) {
  * `hasAmount` is false when the quantity of 1 is only the default, `note` is a pack size, and
  * `foreignPrice` is the text of a price in another currency, which is not applied.
  */
-export function parseItemText(text, { currency, locale, listType } = {}) {
-  const options = { currency, locale };
+export function parseItemText(text, { listType, ...options } = {}) {
   const itemText = normalizeWhitespace(text);
   if (!getListTraits(listType).hasAmounts) {
     return createEntry(itemText, null);

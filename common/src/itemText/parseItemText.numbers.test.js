@@ -7,6 +7,8 @@ test.each([
   ['3 limes (2/$1)', 'limes', 3, 150],
   ['limes x3 @ 2 for $1', 'limes', 3, 150],
   ['3 limes $1 for 2', 'limes', 3, 150],
+  ['limes (2 for $1) x3', 'limes', 3, 150],
+  ['limes $1 for 2 x3', 'limes', 3, 150],
   ['three limes at two for a dollar', 'limes', 3, 150],
   ['4 cans soup, 2 for $3', 'soup', 4, 600],
   ['2 lb apples 3 lb for $6', 'apples', 2, 400],
