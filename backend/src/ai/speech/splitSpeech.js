@@ -1,12 +1,16 @@
 import { calculateSum } from '../statistics.js';
 import { detectSpeech, FRAME_SECONDS, measureLevels } from './detectSpeech.js';
-import { isVoice } from './isVoice.js';
+import { measureVoicing } from './measureVoicing.js';
 
 /**
  * A longer segment has a more stable cepstral mean, but less parallelism and slower cancellation.
  */
 const MAX_SEGMENT_FRAME_COUNT = 1000;
 const PADDING_FRAME_COUNT = 15;
+/** A region with less voicing is noise, for which a recognizer would still output words. */
+const MIN_SPEECH_VOICING = { seconds: 0.02, ratio: 0.05 };
+/** A region with less voicing can be a short, flat word as well as a hum or a rattle. */
+const MIN_CERTAIN_VOICING = { seconds: 0.08, ratio: 0.4 };
 
 function mixChannels({ samples, channelCount }) {
   if (channelCount === 1) {
@@ -19,23 +23,32 @@ function mixChannels({ samples, channelCount }) {
   return monoSamples;
 }
 
-function padRegion({ start, end }, frameCount) {
+function hasMinVoicing(voicing, minVoicing) {
+  return voicing.seconds >= minVoicing.seconds && voicing.ratio >= minVoicing.ratio;
+}
+
+function padRegion(region, frameCount) {
   return {
-    start: Math.max(0, start - PADDING_FRAME_COUNT),
-    end: Math.min(frameCount, end + PADDING_FRAME_COUNT),
+    ...region,
+    start: Math.max(0, region.start - PADDING_FRAME_COUNT),
+    end: Math.min(frameCount, region.end + PADDING_FRAME_COUNT),
   };
 }
 
 /** Splits a region that has no pause at its lowest level, the most probable word boundary. */
-function splitLongRegion({ start, end }, levels) {
+function splitLongRegion(region, levels) {
+  const { start, end } = region;
   if (end - start <= MAX_SEGMENT_FRAME_COUNT) {
-    return [{ start, end }];
+    return [region];
   }
   const searchStart = start + MAX_SEGMENT_FRAME_COUNT / 4;
   const searchEnd = Math.min(start + MAX_SEGMENT_FRAME_COUNT, end - MAX_SEGMENT_FRAME_COUNT / 4);
   const candidateLevels = levels.subarray(searchStart, searchEnd);
   const splitIndex = searchStart + candidateLevels.indexOf(Math.min(...candidateLevels));
-  return [{ start, end: splitIndex }, ...splitLongRegion({ start: splitIndex, end }, levels)];
+  return [
+    { ...region, end: splitIndex },
+    ...splitLongRegion({ ...region, start: splitIndex }, levels),
+  ];
 }
 
 /** Returns the window of PADDING_FRAME_COUNT frames with the lowest maximum level. */
@@ -80,10 +93,23 @@ function concatenateRegions(regions, samples, frameLength) {
   return segmentSamples;
 }
 
+function createSegment(regions, samples, sampleRate) {
+  const getOffset = (index) => countFrames(regions.slice(0, index)) * FRAME_SECONDS;
+  return {
+    sampleRate,
+    samples: concatenateRegions(regions, samples, Math.round(sampleRate * FRAME_SECONDS)),
+    pauseTimes: regions.map((_, index) => getOffset(index)),
+    uncertainRanges: regions.flatMap(({ isUncertain }, index) =>
+      isUncertain ? [{ start: getOffset(index), end: getOffset(index + 1) }] : [],
+    ),
+  };
+}
+
 /**
- * Splits the result of decodeWav into mono `{ sampleRate, samples, pauseTimes }` segments of at
- * most 10 seconds. Long pauses are shortened, and `pauseTimes` has their offsets in seconds.
- * Silence, noise and tones give no segments.
+ * Splits the result of decodeWav into mono `{ sampleRate, samples, pauseTimes, uncertainRanges }`
+ * segments of at most 10 seconds. Long pauses are shortened, and `pauseTimes` has their offsets in
+ * seconds. Silence, noise and tones are removed, and `uncertainRanges` has the `{ start, end }`
+ * offsets of the sounds that can be either speech or noise.
  */
 export function splitSpeech(audio) {
   const { sampleRate } = audio;
@@ -91,9 +117,11 @@ export function splitSpeech(audio) {
   const frameLength = Math.round(sampleRate * FRAME_SECONDS);
   const levels = measureLevels(samples, sampleRate);
   const regions = detectSpeech(levels)
-    .filter(({ start, end }) => {
+    .flatMap(({ start, end }) => {
       const regionSamples = samples.subarray(start * frameLength, end * frameLength);
-      return isVoice(regionSamples, sampleRate);
+      const voicing = measureVoicing(regionSamples, sampleRate);
+      const isUncertain = !hasMinVoicing(voicing, MIN_CERTAIN_VOICING);
+      return hasMinVoicing(voicing, MIN_SPEECH_VOICING) ? [{ start, end, isUncertain }] : [];
     })
     .map((region) => padRegion(region, levels.length))
     .flatMap((region) => splitLongRegion(region, levels));
@@ -102,9 +130,5 @@ export function splitSpeech(audio) {
   if (regions[0]?.start === 0) {
     regions.unshift(findBackgroundRegion(levels));
   }
-  return groupRegions(regions).map((group) => ({
-    sampleRate,
-    samples: concatenateRegions(group, samples, frameLength),
-    pauseTimes: group.map((_, index) => countFrames(group.slice(0, index)) * FRAME_SECONDS),
-  }));
+  return groupRegions(regions).map((group) => createSegment(group, samples, sampleRate));
 }

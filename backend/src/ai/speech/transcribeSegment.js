@@ -6,6 +6,8 @@ import { createVoskRecognizer } from './vosk/createVoskRecognizer.js';
 const MIN_PAUSE_SECONDS = 0.15;
 /** A short noise is usually decoded as one of these, which mean nothing alone between pauses. */
 const NOISE_WORDS = ['and', 'the'];
+/** Low enough that Review marks the row. */
+const MAX_UNCERTAIN_CONFIDENCE = 0.5;
 
 let recognizer;
 let previousRecognition = Promise.resolve();
@@ -32,6 +34,14 @@ function splitAtPauses(phrases, pauseTimes) {
     groups.at(-1).push(phrase.text);
   });
   return groups.map((group) => group.join(' '));
+}
+
+/** A recognizer's confidence can be high for noise, so it is limited in the `uncertainRanges`. */
+function limitConfidence(phrase, uncertainRanges) {
+  const midpoint = getMidpoint(phrase);
+  const isUncertain = uncertainRanges.some(({ start, end }) => midpoint >= start && midpoint < end);
+  const maxConfidence = isUncertain ? MAX_UNCERTAIN_CONFIDENCE : 1;
+  return { ...phrase, confidence: Math.min(phrase.confidence, maxConfidence) };
 }
 
 function listWords({ text, confidence }) {
@@ -61,7 +71,9 @@ export async function transcribeSegment(segment, { listType, modelDirectory } = 
   // A recognizer handles one segment at a time, so overlapping calls in a thread run in sequence.
   const recognition = previousRecognition.then(() => recognizeSegment(segment, { holdsTasks }));
   previousRecognition = Promise.allSettled([recognition]);
-  const phrases = (await recognition).filter(({ text }) => !HESITATION_WORDS.includes(text));
+  const phrases = (await recognition)
+    .filter(({ text }) => !HESITATION_WORDS.includes(text))
+    .map((phrase) => limitConfidence(phrase, segment.uncertainRanges));
   const texts = splitAtPauses(phrases, segment.pauseTimes).filter(
     (text) => !NOISE_WORDS.includes(text),
   );

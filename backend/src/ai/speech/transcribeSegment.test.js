@@ -114,6 +114,18 @@ test.each([
   expect(await transcribeAudio(audio)).toBe('');
 });
 
+test('a word in an uncertain range has a low confidence, and the others keep theirs', async () => {
+  const [segment] = splitSpeech(readFixture('spokenRequest.wav'));
+  const options = { modelDirectory: process.env.SPEECH_MODEL_DIRECTORY };
+  const uncertainRanges = [{ start: 0, end: 1.5 }];
+
+  const certain = await transcribeSegment(segment, options);
+  const uncertain = await transcribeSegment({ ...segment, uncertainRanges }, options);
+
+  expect(uncertain.words[0]).toEqual({ text: 'please', confidence: 0.5 });
+  expect(uncertain.words.at(-1)).toEqual(certain.words.at(-1));
+});
+
 test('overlapping calls at different sample rates do not affect each other', async () => {
   const transcripts = await Promise.all([
     transcribeAudio(readFixture('spokenRequest.wav', 48_000)),
