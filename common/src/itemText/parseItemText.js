@@ -48,9 +48,9 @@ function splitOffer(text, options) {
   const amount = itemText && splitAmount(itemText, options);
   const offer =
     amount && !LABEL_WORDS.has(itemText.split(' ').pop()) && parseAmount(offerText, options);
-  const getMeasure = ({ unit }) => (findUnit(unit)?.isMeasure ? unit : null);
+  const isSameUnit = offer?.unit ? offer.unit === amount.unit : !findUnit(amount?.unit)?.isMeasure;
   const price = offer && splitPrice(`${itemText} for ${priceText}`, options);
-  if (!price || getMeasure(offer) !== getMeasure(amount)) {
+  if (!price || price.rest !== itemText || price.priceBasis === 'unit' || !isSameUnit) {
     return null;
   }
   const totalMinor = (price.unitPriceMinor * amount.quantity) / offer.quantity;

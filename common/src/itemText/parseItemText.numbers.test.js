@@ -22,9 +22,18 @@ test.each([
   ['2 diapers size 4 for $20', 2000],
   ['2 eggs (12) for $7', 700],
   ['cola 2 l 3 for $5', 500],
+  ['2 coke 12 cans for $14', 1400],
   ['6 eggs $1.80 for the box', 180],
 ])('%j has no offer, and its price is for the whole amount', (text, unitPriceMinor) => {
   expect(parseItemText(text, OPTIONS)).toMatchObject({ unitPriceMinor, priceBasis: 'total' });
+});
+
+test.each([
+  ['2 milk 1/2 gallon $3', 300],
+  ['2 shirts 15 for Tom $20', 2000],
+  ['2 beer 12 for $30 each', 3000],
+])('%j has no offer, and its price is for each', (text, unitPriceMinor) => {
+  expect(parseItemText(text, OPTIONS)).toMatchObject({ unitPriceMinor, priceBasis: 'unit' });
 });
 
 test.each([
