@@ -16,7 +16,7 @@ const PRAGMAS_SQL = `
 /** Null on a phone. */
 export const browserTab = Platform.OS === 'web' ? createBrowserTab() : null;
 
-let preopenedConnection = null;
+let preopenedPromise = null;
 
 async function lockDatabase() {
   await browserTab?.lockDatabase();
@@ -34,14 +34,14 @@ async function openConnection() {
  */
 export async function preopenConnection() {
   const lock = lockDatabase();
-  preopenedConnection = lock.then(openConnection);
-  preopenedConnection.catch(() => {});
+  preopenedPromise = lock.then(openConnection);
+  preopenedPromise.catch(() => {});
   await lock.catch(() => {});
 }
 
 /** Resolves to the preopened SQLite connection on the first call, and to a new one on a retry. */
 export function takeConnection() {
-  const connection = preopenedConnection ?? lockDatabase().then(openConnection);
-  preopenedConnection = null;
+  const connection = preopenedPromise ?? lockDatabase().then(openConnection);
+  preopenedPromise = null;
   return connection;
 }

@@ -43,7 +43,7 @@ export function isPackPriceForPieces(pricedLine, item) {
   if (pricedLine.quantity === 1) {
     return countsPieces(item) && (isPlural(noun) || PACKAGED_NOUNS.has(noun));
   }
-  // Whoever has typed "2 eggs $4" counts packs, so only a large count is of pieces.
+  // The quantity of "2 eggs $4" counts packs, so only a large `item.quantity` counts pieces.
   return hasLargeCount(item) && PACKAGED_NOUNS.has(noun);
 }
 

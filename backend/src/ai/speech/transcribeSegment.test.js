@@ -114,16 +114,25 @@ test.each([
   expect(await transcribeAudio(audio)).toBe('');
 });
 
-test('a word in an uncertain range has a low confidence, and the others keep theirs', async () => {
+async function transcribeWithUncertainRanges(uncertainRanges) {
   const [segment] = splitSpeech(readFixture('spokenRequest.wav'));
   const options = { modelDirectory: process.env.SPEECH_MODEL_DIRECTORY };
-  const uncertainRanges = [{ start: 0, end: 1.5 }];
+  const { words } = await transcribeSegment({ ...segment, uncertainRanges }, options);
+  return words;
+}
 
-  const certain = await transcribeSegment(segment, options);
-  const uncertain = await transcribeSegment({ ...segment, uncertainRanges }, options);
+test('a word in an uncertain range has a low confidence', async () => {
+  const words = await transcribeWithUncertainRanges([{ start: 0, end: 1.5 }]);
 
-  expect(uncertain.words[0]).toEqual({ text: 'please', confidence: 0.5 });
-  expect(uncertain.words.at(-1)).toEqual(certain.words.at(-1));
+  expect(words[0]).toEqual({ text: 'please', confidence: 0.5 });
+});
+
+test('a word outside the uncertain ranges keeps its confidence', async () => {
+  const expectedWords = await transcribeWithUncertainRanges([]);
+
+  const words = await transcribeWithUncertainRanges([{ start: 0, end: 1.5 }]);
+
+  expect(words.at(-1)).toEqual(expectedWords.at(-1));
 });
 
 test('overlapping calls at different sample rates do not affect each other', async () => {
