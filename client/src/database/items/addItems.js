@@ -95,9 +95,15 @@ export function addItems(database, listId, entries) {
   });
 }
 
-/** Returns, for each of `inputs` on its own, the amount, price and note that adding it would add. */
-export function previewItems(database, listId, inputs) {
+/**
+ * Returns, for each of `inputs` on its own, the amount, price and note that adding it would add.
+ * It returns none if `signal` is aborted while the read waits for its turn.
+ */
+export function previewItems(database, listId, inputs, { signal } = {}) {
   return database.read(async (reader) => {
+    if (signal?.aborted) {
+      return [];
+    }
     const entries = inputs.map(parseEntry);
     const list = await requireLiveRecord(reader, 'list', listId);
     const rows = await selectProductRows(reader, list, entries);
