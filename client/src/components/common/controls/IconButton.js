@@ -1,16 +1,22 @@
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
-import { IconButton as PaperIconButton } from 'react-native-paper';
+import { StyleSheet, View } from 'react-native';
 import { RADIUS, SIZES } from '../../../constants/theme.js';
 import { useColors } from '../../../hooks/common/useColors.js';
+import { Icon } from '../Icon.js';
+import { PressableSurface } from './PressableSurface.js';
 
-/** A round button. `color` and `background` are colour tokens; a null `background` is none. */
+/**
+ * A round button. `color` and `background` are colour tokens; a null `background` is none.
+ * Not Paper's IconButton, whose animated surface is slow to mount.
+ */
 export const IconButton = memo(function IconButton({
+  icon,
   label,
   color = 'text',
   background = 'surface',
   size = 44,
   iconSize = 22,
+  disabled,
   style,
   ...props
 }) {
@@ -21,21 +27,31 @@ export const IconButton = memo(function IconButton({
     borderColor: colors.cardBorder,
   };
   return (
-    <PaperIconButton
-      accessibilityLabel={label}
-      iconColor={colors[color]}
-      containerColor={colors[background]}
-      size={iconSize}
-      hitSlop={Math.max(0, (SIZES.touchTarget - size) / 2)}
-      style={[styles.container, { width: size, height: size }, borderStyle, style]}
-      contentStyle={styles.content}
-      {...props}
-    />
+    <View
+      style={[
+        styles.container,
+        { width: size, height: size, backgroundColor: colors[background] },
+        borderStyle,
+        style,
+      ]}
+    >
+      <PressableSurface
+        aria-label={label}
+        centered
+        color={color}
+        disabled={disabled}
+        hitSlop={Math.max(0, (SIZES.touchTarget - size) / 2)}
+        style={styles.content}
+        {...props}
+      >
+        <Icon name={icon} size={iconSize} color={disabled ? 'textSecondary' : color} />
+      </PressableSurface>
+    </View>
   );
 });
 
 const styles = StyleSheet.create({
-  // Clipping here would cut off the hit slop and the keyboard's focus ring.
-  container: { margin: 0, overflow: 'visible', borderRadius: RADIUS.full },
-  content: { borderRadius: RADIUS.full },
+  // The background is here, so that a browser's hover tint shows above it.
+  container: { borderRadius: RADIUS.full },
+  content: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.full },
 });
