@@ -5,20 +5,20 @@ import { EMOJI_IMAGES } from '../../constants/emojiImages.js';
 import { useColors } from '../../hooks/common/useColors.js';
 
 const FALLBACK_EMOJI = '📦';
+// A browser paints an image that is not positioned below the views before it.
+const IMG_STYLE = { position: 'relative' };
 
 /** A decorative illustration. `emoji` is a key of `EMOJI_IMAGES`. */
 export const Emoji = memo(function Emoji({ emoji, size = 28, style }) {
   const source = EMOJI_IMAGES[emoji] ?? EMOJI_IMAGES[FALLBACK_EMOJI];
-  return (
-    <View aria-hidden style={style}>
-      {Platform.OS === 'web' ? (
-        // In a browser, expo-image forces a layout and takes three commits for each new source.
-        <img src={source.uri} width={size} height={size} alt="" />
-      ) : (
-        <Image source={source} style={{ width: size, height: size }} accessibilityLabel="" />
-      )}
-    </View>
-  );
+  const image =
+    Platform.OS === 'web' ? (
+      // In a browser, expo-image forces a layout and takes three commits for each new source.
+      <img aria-hidden src={source.uri} width={size} height={size} alt="" style={IMG_STYLE} />
+    ) : (
+      <Image accessible={false} source={source} style={{ width: size, height: size }} />
+    );
+  return style ? <View style={style}>{image}</View> : image;
 });
 
 /** An emoji on a rounded square. `color` is a colour token. */

@@ -1,6 +1,6 @@
 import { StyleSheet, Text as NativeText } from 'react-native';
 import { MAX_FONT_SCALES, TYPOGRAPHY } from '../../constants/theme.js';
-import { useColors } from '../../hooks/common/useColors.js';
+import { createThemedStyles } from '../../hooks/common/createThemedStyles.js';
 
 /**
  * `variant` is a key of `TYPOGRAPHY` and `color` a colour token. `isNumeric` aligns digits.
@@ -14,14 +14,14 @@ export function Text({
   style,
   ...props
 }) {
-  const colors = useColors();
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       style={[
         styles.text,
         variantStyles[variant],
-        { color: colors[color] },
+        colorStyles[color],
         isCentered && styles.centered,
         isNumeric && styles.numeric,
         style,
@@ -30,6 +30,10 @@ export function Text({
     />
   );
 }
+
+const useColorStyles = createThemedStyles((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([token, color]) => [token, { color }])),
+);
 
 const variantStyles = StyleSheet.create(TYPOGRAPHY);
 

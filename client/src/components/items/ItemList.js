@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { memo, useCallback, useRef } from 'react';
+import { memo, useCallback, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { RADIUS, SIZES, SPACING } from '../../constants/theme.js';
@@ -22,6 +22,7 @@ const DRAW_DISTANCE = 250;
 const OVERRIDE_PROPS = { initialDrawBatchSize: 16 };
 // Anchoring would follow a checked row to its new position in Done.
 const NO_ANCHORING = { disabled: true };
+const ROW_ACTION_NAMES = ['edit', 'delete'];
 
 const getRowKey = (row) => row.key;
 const getRowType = (row) => row.type;
@@ -58,6 +59,11 @@ export const ItemList = memo(function ItemList({
   const getAuthorProps = useRowAuthors(list);
   const overlap = isBelowCard ? RADIUS.group : SPACING.sm;
   const paddingTop = isBelowCard ? overlap : SIZES.topFade;
+
+  const rowActions = useMemo(
+    () => ROW_ACTION_NAMES.map((name) => ({ name, label: t(`common:${name}`) })),
+    [t],
+  );
 
   const toggleItem = useCallback(
     (item) => {
@@ -113,6 +119,8 @@ export const ItemList = memo(function ItemList({
         return (
           <ItemRow
             item={row.item}
+            t={t}
+            accessibilityActions={rowActions}
             {...getTaskDetails(row.item)}
             getEmoji={getEmoji}
             isFirst={row.isFirst}

@@ -1,9 +1,9 @@
 import { calculateLineTotal } from '@tallybag/common';
-import { memo, useMemo, useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FONTS, RADIUS, SIZES, SPACING } from '../../constants/theme.js';
-import { useColors } from '../../hooks/common/useColors.js';
+import { createThemedStyles } from '../../hooks/common/createThemedStyles.js';
 import { useFormatters } from '../../hooks/common/useFormatters.js';
 import { useIsTextLarge } from '../../hooks/common/useIsTextLarge.js';
 import { usePriceDescription } from '../../hooks/items/usePriceDescription.js';
@@ -18,14 +18,18 @@ import { ItemName } from './ItemName.js';
 import { RowCheckMark } from './RowCheckMark.js';
 import { SwipeableRow } from './SwipeableRow.js';
 
-const ACTION_NAMES = ['edit', 'delete'];
 const KEYBOARD_ACTIONS = { e: 'edit', Delete: 'delete' };
 // At large text, such a word does not fit beside the price.
 const LONG_WORD_PATTERN = /\S{9}/;
 
-/** Memoized, so checking one item renders no other row. Every handler must keep its identity. */
+/**
+ * Memoized, so checking one item renders no other row. Every handler must keep its identity.
+ * All rows share the list's `t` and `accessibilityActions`, which would be slow to create for each.
+ */
 export const ItemRow = memo(function ItemRow({
   item,
+  t,
+  accessibilityActions,
   getEmoji,
   dueText,
   isOverdue,
@@ -43,16 +47,10 @@ export const ItemRow = memo(function ItemRow({
   onDelete,
   onEditPrice,
 }) {
-  const { t } = useTranslation('items');
-  const colors = useColors();
+  const themedStyles = useThemedStyles();
   const isTextLarge = useIsTextLarge();
   const { formatMoney, formatPricedAmount, formatShortAmount } = useFormatters(currency);
   const [pressCount, setPressCount] = useState(0);
-
-  const accessibilityActions = useMemo(
-    () => ACTION_NAMES.map((name) => ({ name, label: t(`common:${name}`) })),
-    [t],
-  );
 
   const emoji = getEmoji(item);
   const amount = formatShortAmount(item);
@@ -94,17 +92,12 @@ export const ItemRow = memo(function ItemRow({
       itemId={item.id}
       onEdit={actions.edit}
       onDelete={actions.delete}
-      style={[
-        styles.frame,
-        { backgroundColor: colors.surface, borderColor: colors.cardBorder },
-        isFirst && styles.first,
-        isLast && styles.last,
-      ]}
-      contentStyle={[styles.row, { backgroundColor: colors.surface }]}
+      style={[styles.frame, themedStyles.frame, isFirst && styles.first, isLast && styles.last]}
+      contentStyle={[styles.row, themedStyles.row]}
     >
       {(isSwiped) => (
         <>
-          {!isFirst && <RowDivider />}
+          {!isFirst && <View style={[styles.divider, themedStyles.divider]} />}
           <Touchable
             role="checkbox"
             aria-label={[item.name, details, isNew && t('sharing:row.new'), authorLabel]
@@ -152,11 +145,6 @@ export const ItemRow = memo(function ItemRow({
   );
 });
 
-const RowDivider = memo(function RowDivider() {
-  const colors = useColors();
-  return <View style={[styles.divider, { backgroundColor: colors.divider }]} />;
-});
-
 function PriceWarning({ price }) {
   const { t } = useTranslation('items');
   const describePrice = usePriceDescription(price.currency);
@@ -191,6 +179,12 @@ function PriceButton({ item, t, formatMoney, onPress }) {
     </Touchable>
   );
 }
+
+const useThemedStyles = createThemedStyles((colors) => ({
+  frame: { backgroundColor: colors.surface, borderColor: colors.cardBorder },
+  row: { backgroundColor: colors.surface },
+  divider: { backgroundColor: colors.divider },
+}));
 
 const styles = StyleSheet.create({
   frame: { borderLeftWidth: 1, borderRightWidth: 1 },

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SHADOWS, SPACING } from '../../constants/theme.js';
 import { useColors } from '../../hooks/common/useColors.js';
+import { useStableCallback } from '../../hooks/common/useStableCallback.js';
 import { useListProgress } from '../../hooks/lists/useListProgress.js';
 import { IconButton } from '../common/controls/IconButton.js';
 import { Card, HeroCard } from '../common/layout/Card.js';
@@ -31,6 +32,7 @@ const PROGRESS_PALETTE = {
 export function BudgetHeader({ list, items, onOpenCalculator, onLayout }) {
   const { t } = useTranslation('lists');
   const progress = useListProgress(list, items);
+  const openCalculator = useStableCallback(() => onOpenCalculator());
   const { plan } = progress;
   const { tracksSpending } = getListTraits(list.type);
   const Container = tracksSpending ? HeroCard : ProgressCard;
@@ -67,7 +69,7 @@ export function BudgetHeader({ list, items, onOpenCalculator, onLayout }) {
             label={t('detail.calculator')}
             color={palette.text}
             background={palette.control}
-            onPress={() => onOpenCalculator()}
+            onPress={openCalculator}
           />
         )}
       </View>

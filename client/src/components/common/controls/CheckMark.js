@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useColors } from '../../../hooks/common/useColors.js';
+import { createThemedStyles } from '../../../hooks/common/createThemedStyles.js';
 import { Icon } from '../Icon.js';
 
 const CHECK_COLORS = { primary: 'onPrimary', ai: 'onAi' };
@@ -9,16 +9,19 @@ const CHECK_COLORS = { primary: 'onPrimary', ai: 'onAi' };
  * Not Paper's Checkbox, which ignores the icon setting and needs the Material icon font.
  */
 export function CheckMark({ isChecked, tone = 'primary' }) {
-  const colors = useColors();
-  const colorStyle = isChecked
-    ? { backgroundColor: colors[tone], borderColor: colors[tone] }
-    : { borderColor: colors.outline };
+  const colorStyles = useColorStyles();
   return (
-    <View style={[styles.box, colorStyle]}>
+    <View style={[styles.box, colorStyles[isChecked ? tone : 'unchecked']]}>
       {isChecked && <Icon name="checkmark" size={18} color={CHECK_COLORS[tone]} />}
     </View>
   );
 }
+
+const useColorStyles = createThemedStyles((colors) => ({
+  primary: { backgroundColor: colors.primary, borderColor: colors.primary },
+  ai: { backgroundColor: colors.ai, borderColor: colors.ai },
+  unchecked: { borderColor: colors.outline },
+}));
 
 const styles = StyleSheet.create({
   box: {
