@@ -1,7 +1,7 @@
 import { noop, useMutation, useQueryClient } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import { getErrorCode } from '../../database/core/errors.js';
 import { showErrorToast } from '../../store/useToastStore.js';
+import { useEventTranslation } from './useEventTranslation.js';
 import { useServices } from './useServices.js';
 import { useStableCallback } from './useStableCallback.js';
 
@@ -12,7 +12,7 @@ export function describeWriteError(error, t) {
 
 function useMutationOptions(write, options) {
   const { database } = useServices();
-  const { t } = useTranslation();
+  const t = useEventTranslation();
   return {
     mutationFn: (variables) => write(database, variables),
     onError: (error) => showErrorToast(describeWriteError(error, t)),

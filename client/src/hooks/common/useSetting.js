@@ -1,6 +1,6 @@
 import { SETTING_DEFAULTS } from '../../constants/settings.js';
 import { getSetting, getSettings, setSetting } from '../../database/core/settings.js';
-import { useDatabaseMutation } from './useDatabaseMutation.js';
+import { useDatabaseAction } from './useDatabaseMutation.js';
 import { createDatabaseQueryOptions, useDatabaseQuery } from './useDatabaseQuery.js';
 
 function createSettingQuery(key) {
@@ -24,6 +24,6 @@ export async function preloadSettings(queryClient, database) {
 /** Returns `[value, setValue]` for a key of `SETTING_DEFAULTS`. */
 export function useSetting(key) {
   const { data } = useDatabaseQuery(createSettingQuery(key));
-  const { mutate } = useDatabaseMutation((database, value) => setSetting(database, key, value));
-  return [data ?? SETTING_DEFAULTS[key], mutate];
+  const setValue = useDatabaseAction((database, value) => setSetting(database, key, value));
+  return [data ?? SETTING_DEFAULTS[key], setValue];
 }

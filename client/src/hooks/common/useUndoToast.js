@@ -1,8 +1,8 @@
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { undoAction, UNDO_WINDOW_MS } from '../../database/core/undo.js';
 import { showErrorToast, showToast, useToastStore } from '../../store/useToastStore.js';
-import { useDatabaseMutation } from './useDatabaseMutation.js';
+import { useDatabaseAction } from './useDatabaseMutation.js';
+import { useEventTranslation } from './useEventTranslation.js';
 
 /** Reverts the newest action first. Returns false if any of them could no longer be reverted. */
 async function undoActions(database, undoTokens) {
@@ -31,8 +31,8 @@ function createDeletionToast(deletions, { t, undo }) {
  * visible toast, whose Undo then reverts them all.
  */
 export function useUndoToast() {
-  const { t } = useTranslation();
-  const { mutate: undo } = useDatabaseMutation(undoActions, {
+  const t = useEventTranslation();
+  const undo = useDatabaseAction(undoActions, {
     onSuccess(isUndone) {
       if (!isUndone) {
         showErrorToast(t('undoExpired'));

@@ -1,15 +1,15 @@
 import { formatItemName } from '@tallybag/common';
-import { useTranslation } from 'react-i18next';
 import { putItemInCart } from '../../database/items/cartItems.js';
 import { deleteItem, moveItem, updateItem } from '../../database/items/items.js';
-import { useDatabaseMutation } from '../common/useDatabaseMutation.js';
+import { useDatabaseAction, useDatabaseMutation } from '../common/useDatabaseMutation.js';
+import { useEventTranslation } from '../common/useEventTranslation.js';
 import { useUndoToast } from '../common/useUndoToast.js';
 
 /** Returns `deleteItem(item)`, which offers Undo and keeps its identity between renders. */
 export function useDeleteItem() {
-  const { t } = useTranslation('items');
+  const t = useEventTranslation('items');
   const showUndoToast = useUndoToast();
-  return useDatabaseMutation((database, item) => deleteItem(database, item.id), {
+  return useDatabaseAction((database, item) => deleteItem(database, item.id), {
     onSuccess({ isDeleted, undoToken }, { name }) {
       // The second tap of a double tap deletes nothing, and must not replace the first one's Undo.
       if (isDeleted) {
@@ -17,7 +17,7 @@ export function useDeleteItem() {
         showUndoToast(message, undoToken, { isDeletion: true });
       }
     },
-  }).mutate;
+  });
 }
 
 /** A mutation that takes `{ itemId, changes }`. */
@@ -36,7 +36,7 @@ export function usePutItemInCart({ selectedStore }) {
 
 /** Returns `moveItem({ item, targetList })`, which offers Undo. */
 export function useMoveItem() {
-  const { t } = useTranslation('items');
+  const t = useEventTranslation('items');
   const showUndoToast = useUndoToast();
   return useDatabaseMutation(
     (database, { item, targetList }) => moveItem(database, item.id, targetList.id),

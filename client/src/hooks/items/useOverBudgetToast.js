@@ -1,7 +1,7 @@
 import { calculateListTotals } from '@tallybag/common';
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { dismissToast, showToast } from '../../store/useToastStore.js';
+import { useEventTranslation } from '../common/useEventTranslation.js';
 import { useFormatters } from '../common/useFormatters.js';
 
 function findCheckedItem(items, itemId) {
@@ -13,7 +13,7 @@ function findCheckedItem(items, itemId) {
  * `toggle` is the result of `useToggleItem`: a check made with it can be undone from the toast.
  */
 export function useOverBudgetToast(list, items, { toggleItem, toggledItemId, isSaving }) {
-  const { t } = useTranslation('items');
+  const t = useEventTranslation('items');
   const { formatMoney } = useFormatters(list.currency);
   const previousItemsRef = useRef(items);
   const toastRef = useRef(null);

@@ -1,9 +1,9 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { checkItem, uncheckItem } from '../../database/items/checkItems.js';
 import { absorbSecondTap } from '../../store/useDoubleTapStore.js';
 import { useDatabaseMutation } from '../common/useDatabaseMutation.js';
+import { useEventTranslation } from '../common/useEventTranslation.js';
 import { useServices } from '../common/useServices.js';
 import { useStableCallback } from '../common/useStableCallback.js';
 import { getItemsQueryKey } from './useItems.js';
@@ -14,7 +14,7 @@ import { getItemsQueryKey } from './useItems.js';
  * state if it fails. A double tap toggles once.
  */
 export function useToggleItem(list) {
-  const { t } = useTranslation('items');
+  const t = useEventTranslation('items');
   const { haptics } = useServices();
   const queryClient = useQueryClient();
   const queryKey = getItemsQueryKey(list.id);

@@ -13,14 +13,14 @@ export function useBudgetStatus({ spentMinor, budgetMinor, currency }) {
   const status = getBudgetStatus({ spentMinor, budgetMinor });
   const remainingMinor = budgetMinor - spentMinor;
   const amount = formatMoney(Math.abs(remainingMinor));
-  const labels = {
-    normal: t('budget.left', { amount }),
-    warning: t(remainingMinor === 0 ? 'budget.left' : 'budget.onlyLeft', { amount }),
-    exceeded: t('budget.over', { amount }),
+  const labelKeys = {
+    normal: 'budget.left',
+    warning: remainingMinor === 0 ? 'budget.left' : 'budget.onlyLeft',
+    exceeded: 'budget.over',
   };
   return {
     status,
-    label: labels[status],
+    label: t(labelKeys[status], { amount }),
     fraction: remainingMinor <= 0 ? 1 : spentMinor / budgetMinor,
   };
 }

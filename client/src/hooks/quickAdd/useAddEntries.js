@@ -1,12 +1,12 @@
 import { formatItemName } from '@tallybag/common';
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { addItem, addItems } from '../../database/items/addItems.js';
 import { addItemToCart } from '../../database/items/cartItems.js';
 import { useAiCategorization } from '../ai/useAiCategorization.js';
 import { useDatabaseAction } from '../common/useDatabaseMutation.js';
+import { useEventTranslation } from '../common/useEventTranslation.js';
 import { useFormatters } from '../common/useFormatters.js';
 import { useUndoToast } from '../common/useUndoToast.js';
 import { getItemsQueryKey } from '../items/useItems.js';
@@ -35,7 +35,7 @@ function mergeRows(rows, addedRows) {
  * `onPriceNeeded(itemId)` is called for an item that went in the cart without a typed price.
  */
 export function useAddEntries(list, { onAdded, onPriceNeeded, onError }) {
-  const { t } = useTranslation('items');
+  const t = useEventTranslation('items');
   const { formatAmount } = useFormatters(list.currency);
   const queryClient = useQueryClient();
   const showUndoToast = useUndoToast();

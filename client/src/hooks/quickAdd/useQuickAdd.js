@@ -25,8 +25,11 @@ export function useQuickAdd(list, { section, assigneeId, onAdded, onPriceNeeded 
   const isTooLong = text.length > LIMITS.importTextLength;
 
   const entries = useMemo(() => {
+    if (text === '' || isTooLong) {
+      return [];
+    }
     const options = { currency: list.currency, locale, listType: list.type, keepsDateText };
-    return parseQuickAdd(isTooLong ? '' : text, options).map((entry, index) => ({
+    return parseQuickAdd(text, options).map((entry, index) => ({
       section,
       ...entry,
       priceBasis: basisByIndex[index] ?? entry.priceBasis,

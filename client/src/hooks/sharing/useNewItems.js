@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { countNewItems, markItemsSeen } from '../../database/sharing/newItems.js';
-import { useDatabaseMutation } from '../common/useDatabaseMutation.js';
+import { useDatabaseAction } from '../common/useDatabaseMutation.js';
 import { useDatabaseQuery } from '../common/useDatabaseQuery.js';
 
 /** Returns how many items other members have added since the list was last open on this device. */
@@ -19,7 +19,7 @@ export function useNewItemCount(listId) {
 export function useNewItemIds(listId) {
   const newItemCount = useNewItemCount(listId);
   const [newItemIds, setNewItemIds] = useState(new Set());
-  const { mutate: markSeen } = useDatabaseMutation((database) => markItemsSeen(database, listId), {
+  const markSeen = useDatabaseAction((database) => markItemsSeen(database, listId), {
     onSuccess: (itemIds) => setNewItemIds((earlierIds) => new Set([...earlierIds, ...itemIds])),
   });
 

@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { findSelectedStore, setSelectedStore } from '../../database/stores/selectedStores.js';
-import { useDatabaseMutation } from '../common/useDatabaseMutation.js';
+import { useDatabaseAction } from '../common/useDatabaseMutation.js';
 import { useSetting } from '../common/useSetting.js';
 import { useToday } from '../common/useToday.js';
 
@@ -13,9 +13,9 @@ export function useSelectedStore(listId) {
 /** Returns `saveSelectedStore(storeName)` for the list `listId`. */
 export function useSaveSelectedStore(listId) {
   const queryClient = useQueryClient();
-  return useDatabaseMutation(
+  return useDatabaseAction(
     (database, storeName) => setSelectedStore(database, listId, storeName),
     // Restock does not watch the settings table, which every sync writes to.
     { onSuccess: () => queryClient.invalidateQueries({ queryKey: ['restock'] }) },
-  ).mutate;
+  );
 }

@@ -5,7 +5,7 @@ import {
   restoreRemovedItems,
 } from '../../database/sync/removedItems.js';
 import { absorbSecondTap } from '../../store/useDoubleTapStore.js';
-import { useDatabaseMutation } from '../common/useDatabaseMutation.js';
+import { useDatabaseAction } from '../common/useDatabaseMutation.js';
 import { useDatabaseQuery } from '../common/useDatabaseQuery.js';
 
 /** Returns the `names` of a list's items that are offered back, and the two answers to the offer. */
@@ -17,13 +17,13 @@ export function useRemovedItems(listId) {
   });
   // The rows move into the place of the offer.
   const options = { onMutate: absorbSecondTap };
-  const restoration = useDatabaseMutation(restoreRemovedItems, options);
-  const dismissal = useDatabaseMutation(discardRemovedItems, options);
+  const restoreItems = useDatabaseAction(restoreRemovedItems, options);
+  const discardItems = useDatabaseAction(discardRemovedItems, options);
   const ids = items.map(({ id }) => id);
 
   return {
     names: [...new Set(items.map(({ name }) => formatItemName(name)))],
-    restoreItems: () => restoration.mutate(ids),
-    discardItems: () => dismissal.mutate(ids),
+    restoreItems: () => restoreItems(ids),
+    discardItems: () => discardItems(ids),
   };
 }
