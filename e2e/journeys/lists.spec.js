@@ -147,3 +147,35 @@ test('a computer adds, checks and edits with the keyboard', async ({ openDevice 
   await expect(page.getByRole('button', { name: /^Groceries, 0 open/ })).toBeVisible();
   await expect(page.getByText('Planned $1.20').last()).toBeVisible();
 });
+
+for (const width of [320, 360, 390]) {
+  test(`the budget card keeps its height as items are checked at ${width} dp`, async ({ page }) => {
+    await page.setViewportSize({ width, height: 844 });
+    const items = [
+      { name: 'Bread', unitPriceMinor: 300 },
+      { name: 'Salmon', unitPriceMinor: 7200 },
+      { name: 'Wine', unitPriceMinor: 3700 },
+      { name: 'Milk' },
+    ];
+    await openSeededList(page, { name: 'Party', budgetMinor: 8000, items });
+    const readCardBottom = async () => {
+      const { y, height } = await page
+        .getByText(/^Planned/)
+        .last()
+        .boundingBox();
+      return y + height;
+    };
+    await expect(page.getByText('$80.00 left', { exact: true })).toBeVisible();
+    const initialBottom = await readCardBottom();
+
+    for (const [name, status] of [
+      ['Bread', '$77.00 left'],
+      ['Salmon', 'Only $5.00 left'],
+      ['Wine', '$32.00 over budget'],
+    ]) {
+      await getItemRow(page, name).tap();
+      await expect(page.getByText(status, { exact: true }).last()).toBeVisible();
+      expect(await readCardBottom(), status).toBe(initialBottom);
+    }
+  });
+}

@@ -1,6 +1,6 @@
 import { getListTraits } from '@tallybag/common';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RADIUS, SHADOWS, SPACING } from '../../constants/theme.js';
 import { useColors } from '../../hooks/common/useColors.js';
 import { useStableCallback } from '../../hooks/common/useStableCallback.js';
@@ -9,6 +9,9 @@ import { IconButton } from '../common/controls/IconButton.js';
 import { Card, HeroCard } from '../common/layout/Card.js';
 import { ProgressBar } from '../common/ProgressBar.js';
 import { Text } from '../common/Text.js';
+
+// In a narrower window at 100% text, the status fits beside the main figure only in some wordings.
+const NARROW_WINDOW_WIDTH = 384;
 
 const SPENDING_PALETTE = {
   text: 'onHero',
@@ -28,15 +31,28 @@ const PROGRESS_PALETTE = {
   control: 'surface',
 };
 
-/** The main figure of a list: Spent on an emerald card, or its progress on a blue one. */
+/**
+ * The main figure of a list: Spent on an emerald card, or its progress on a blue one. In a narrow
+ * window the status has its own line, so that a check does not change the height and move the rows.
+ */
 export function BudgetHeader({ list, items, onOpenCalculator, onLayout }) {
   const { t } = useTranslation('lists');
-  const progress = useListProgress(list, items);
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width < NARROW_WINDOW_WIDTH * fontScale;
+  const progress = useListProgress(list, items, { isNarrow });
   const openCalculator = useStableCallback(() => onOpenCalculator());
   const { plan } = progress;
   const { tracksSpending } = getListTraits(list.type);
   const Container = tracksSpending ? HeroCard : ProgressCard;
   const palette = tracksSpending ? SPENDING_PALETTE : PROGRESS_PALETTE;
+  const status = progress.statusLabel && (
+    <Caption variant="label" color={palette.text} style={isNarrow && styles.suffix}>
+      {progress.statusLabel}
+    </Caption>
+  );
+  const unpricedNote = plan?.unpricedLabel && (
+    <Caption color={palette.secondaryText}>{plan.unpricedLabel}</Caption>
+  );
   return (
     <Container onLayout={onLayout} style={[styles.card, !plan && styles.cardWithoutMoney]}>
       <View style={styles.main}>
@@ -48,11 +64,7 @@ export function BudgetHeader({ list, items, onOpenCalculator, onLayout }) {
             <Caption color={palette.secondaryText} style={styles.suffix}>
               {progress.suffix}
             </Caption>
-            {progress.statusLabel && (
-              <Caption variant="label" color={palette.text}>
-                {progress.statusLabel}
-              </Caption>
-            )}
+            {!isNarrow && status}
           </View>
           <ProgressBar
             testID="budget-bar"
@@ -73,7 +85,17 @@ export function BudgetHeader({ list, items, onOpenCalculator, onLayout }) {
           />
         )}
       </View>
-      {plan && <PlanLine plan={plan} palette={palette} />}
+      {isNarrow && status && (
+        <View accessible style={styles.line}>
+          {status}
+          {unpricedNote}
+        </View>
+      )}
+      {plan && (
+        <PlanLine plan={plan} palette={palette}>
+          {!isNarrow && unpricedNote}
+        </PlanLine>
+      )}
     </Container>
   );
 }
@@ -83,7 +105,7 @@ function ProgressCard({ style, ...props }) {
   return <Card style={[style, { backgroundColor: aiContainer, borderWidth: 0 }]} {...props} />;
 }
 
-function PlanLine({ plan, palette }) {
+function PlanLine({ plan, palette, children }) {
   return (
     <View accessible style={styles.line}>
       <Caption
@@ -93,7 +115,7 @@ function PlanLine({ plan, palette }) {
       >
         {plan.label}
       </Caption>
-      {plan.unpricedLabel && <Caption color={palette.secondaryText}>{plan.unpricedLabel}</Caption>}
+      {children}
     </View>
   );
 }

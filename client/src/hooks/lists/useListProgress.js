@@ -12,8 +12,9 @@ function getFraction(part, whole) {
 /**
  * Returns the values of a list's header. The main figure is Spent, or the progress on a travel or
  * tasks list. `plan` describes Planned, and is null on a list that shows no money.
+ * With `isNarrow` the suffix is always the short one.
  */
-export function useListProgress(list, items) {
+export function useListProgress(list, items, { isNarrow }) {
   const { t } = useTranslation('lists');
   const { formatMoney, formatShortMoney } = useFormatters(list.currency);
   const { spentMinor, totalMinor, unpricedCount } = useMemo(
@@ -54,7 +55,7 @@ export function useListProgress(list, items) {
     };
   }
   // A warning's label is longer, and a shorter suffix keeps both on one line.
-  const budgetSuffix = t(status === 'normal' ? 'budget.spentOf' : 'budget.of', {
+  const budgetSuffix = t(status === 'normal' && !isNarrow ? 'budget.spentOf' : 'budget.of', {
     amount: formatShortMoney(scaleMinor),
   });
   return {
