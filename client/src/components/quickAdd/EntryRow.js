@@ -34,10 +34,13 @@ export function EntryRow({ list, preview, query, onAdd, onAddToCart, onSwitchBas
   const amount = formatShortAmount(item);
   const totalMinor = calculateLineTotal(item);
   const isTotalShown = onSwitchBasis && totalMinor !== null && !item.isPriceRecalled;
-  const lastPaid = item.isPriceRecalled && t('quickAdd.lastPaid', { amount: describePrice(item) });
+  const recalledPriceKey = item.isPricePaid ? 'quickAdd.lastPaid' : 'quickAdd.listedPrice';
+  const recalledPrice =
+    item.isPriceRecalled && t(recalledPriceKey, { amount: describePrice(item) });
   const aisle = getListTraits(list.type).hasAisles ? getCategory(item).label : null;
   const detail =
-    [item.section, describeDue(item), lastPaid, item.note].filter(Boolean).join(' · ') || aisle;
+    [item.section, describeDue(item), recalledPrice, item.note].filter(Boolean).join(' · ') ||
+    aisle;
   const priceWarning =
     foreignPrice && t('quickAdd.foreignPrice', { price: foreignPrice, currency: list.currency });
   const warning = preview.isSkipped ? t(`quickAdd.skipped.${preview.skipReason}`) : priceWarning;

@@ -41,6 +41,14 @@ test('the rows stay visible behind the suggestions', async () => {
   expect(await findControl('Cheddar', 'checkbox')).toBeVisible();
 });
 
+test('a price that comes from an open row is not called last paid', async () => {
+  await renderList({ items: [{ name: 'Cheddar', unitPriceMinor: 400 }] });
+
+  await typeText('Add an item', '2 cheddar');
+
+  expect(await screen.findByText('$4.00 each, as on your list')).toBeOnTheScreen();
+});
+
 test('a suggestion shows the amount and price with which it returns', async () => {
   await renderList({}, LAST_SHOP);
 

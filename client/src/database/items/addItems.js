@@ -11,6 +11,7 @@ import { selectListMembers } from '../sharing/listMembers.js';
 import { resolveAssigneeMention } from '../tasks/assignees.js';
 import { insertItems } from './insertItems.js';
 import { createItemDraft } from './itemDrafts.js';
+import { hasPaidPrice } from './itemPrices.js';
 import { selectProductRows } from './itemRows.js';
 import { parseEntry } from './itemSchemas.js';
 import { getEntryHistory, selectProductHistories } from './productHistories.js';
@@ -97,6 +98,7 @@ export function addItems(database, listId, entries) {
 
 /**
  * Returns, for each of `inputs` on its own, the amount, price and note that adding it would add.
+ * A recalled price without `isPricePaid` is that of an open row.
  * It returns none if `signal` is aborted while the read waits for its turn.
  */
 export function previewItems(database, listId, inputs, { signal } = {}) {
@@ -112,7 +114,8 @@ export function previewItems(database, listId, inputs, { signal } = {}) {
       const history = getEntryHistory(histories, entry);
       const { draft } = createItemDraft(entry, history, database.getNow());
       const { quantity, unit, unitPriceMinor, priceBasis, isPriceRecalled, note = null } = draft;
-      return { quantity, unit, unitPriceMinor, priceBasis, isPriceRecalled, note };
+      const isPricePaid = hasPaidPrice(draft, history.lastPrices);
+      return { quantity, unit, unitPriceMinor, priceBasis, isPriceRecalled, isPricePaid, note };
     });
   });
 }

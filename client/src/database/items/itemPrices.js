@@ -95,3 +95,11 @@ export function findStorePrice(lastPrices, store, amount) {
   const storeLines = lastPrices.filter((line) => isSameStore(line.store, store));
   return storeLines.map((line) => findReusablePrice(line, amount)).find(Boolean) ?? null;
 }
+
+/** Whether one of `lastPrices` gives the price of `item`. */
+export function hasPaidPrice(item, lastPrices) {
+  return lastPrices.some((line) => {
+    const price = findReusablePrice(line, item);
+    return price?.unitPriceMinor === item.unitPriceMinor && price.priceBasis === item.priceBasis;
+  });
+}
