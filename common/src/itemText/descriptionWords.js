@@ -10,15 +10,13 @@ export const SIZE_WORDS = createWordSet(`
 
 /** Preparation participles. These words move to the note. */
 export const PREPARATION_WORDS = createWordSet(`
-  beaten boned broken bruised chilled chopped cleaned cooked cooled cored cracked crumbled crushed
-  cubed cut de-seeded de-veined deboned defrosted deseeded destemmed deveined diced dissolved
-  divided drained filleted fresh-ground fresh-grated fresh-squeezed grated halved hulled husked
-  juiced julienned leveled levelled melted milled minced packed pared peeled picked pounded pressed
-  pureed puréed quartered rinsed scalded scored scraped scrubbed seeded segmented separated shaved
-  shelled shredded shucked sieved sifted skinned sliced slivered smashed snipped soaked softened
-  spooned squeezed steamed stemmed stoned strained thawed toasted torn trimmed warmed washed whisked
-  zested room-temperature hard-boiled soft-boiled julienne lukewarm pulverized reconstituted stirred
-  tied
+  beaten boned broken chilled chopped cleaned cooked cooled cored cracked crumbled crushed cubed cut
+  de-seeded de-veined defrosted deseeded deveined diced dissolved divided drained filleted
+  fresh-ground grated halved hulled husked juiced julienned leveled melted milled minced packed
+  peeled picked pounded pureed puréed quartered rinsed scalded scraped scrubbed seeded segmented
+  separated shaved shelled shredded shucked sieved sifted skinned sliced slivered smashed snipped
+  soaked softened spooned squeezed steamed stemmed strained thawed toasted torn trimmed warmed
+  washed whisked zested hard-boiled julienne lukewarm pulverized reconstituted stirred tied stoned
 `);
 
 export const PREPARATION_ADVERBS = createWordSet(`
@@ -30,34 +28,32 @@ export const PREPARATION_ADVERBS = createWordSet(`
 export const DESCRIPTOR_WORDS = createWordSet(`
   baby black blue bone-in boneless brown canned cheap clean coarse cold creamy crisp crunchy crusty
   dark decaf diet dried dry extra fat-free fine firm flat free-range fresh frozen full-fat
-  gluten-free golden good good-quality green grey ground hard heavy high-quality hot lean light long
-  low-fat low-sodium lukewarm meaty mild mini mixed natural new nice non-fat nonfat organic pink
-  plain plump pure purple raw red regular ripe roasted salted seedless semi-skimmed sharp short
-  skimmed skin-on skinless smoked smooth soft sour spicy stale strong sugar-free sweet sweetened
-  tart tender tinned unbleached uncooked unpeeled unsalted unsweetened unwaxed vegan warm white
-  whole wild yellow young blanched boiled boiling flaked mashed pitted split
+  gluten-free golden good good-quality green grey ground hard heavy hot lean light long low-fat
+  low-sodium lukewarm mild mini mixed natural new nice non-fat nonfat organic pink plain pure purple
+  raw red regular ripe roasted salted seedless semi-skimmed sharp short skimmed skin-on skinless
+  smoked smooth soft sour spicy stale strong sugar-free sweet sweetened tart tender tinned
+  unbleached uncooked unpeeled unsalted unsweetened unwaxed vegan warm white whole wild yellow young
+  blanched boiled boiling flaked mashed pitted split high-quality meaty plump
 `);
 
 /** After a name, these phrases start its note: "oil for frying". */
 const NOTE_PREFIXES = createPhraseSet(`
-  for, to taste, to serve, to garnish, to decorate, to finish, to dust, to coat, to cover, to thin,
-  to make, to top, to glaze, to drizzle, to sprinkle, to grease, to season, to fry, to yield,
-  as needed, as much, which, as required, as desired, as necessary, as a, as garnish, if, such as, like, plus,
-  preferably, ideally, optional, about, approximately, approx, at room temperature,
-  room temperature, or to, or more, or as, or less, or other, or another, or any, or similar, e.g,
-  eg, i.e, see, mixed with, stirred together, combined with, of your choice, of choice, but,
-  weighing, not, instead of, rather than, no wait, actually
+  for, to taste/serve/garnish/decorate/finish/dust/coat/cover/thin/make/top/glaze/drizzle,
+  to sprinkle/grease/season/fry/yield, as needed/much/required/desired/necessary/a/garnish, which,
+  if, such as, like, plus, preferably, ideally, optional, about, approximately, approx,
+  at room temperature, room temperature, or to/more/as/less/other/another/any/similar, e.g, eg, i.e,
+  see, mixed/combined with, stirred together, of your choice, of choice, but, weighing, not,
+  instead of, rather than, no wait, actually
 `);
 
 /** Headings that cannot be items. */
 export const AISLE_HEADINGS = createPhraseSet(`
   produce, bakery, deli, dairy, frozen, pantry, household, personal care, pharmacy, baby, pets,
-  hardware, garden, office, electronics, clothing, travel, other, misc, miscellaneous, dry goods,
-  canned goods, frozen foods, dairy and eggs, meat and seafood, meat and fish, fruit and veg,
-  fruits and vegetables, fruit and vegetables, fish and seafood, herbs and spices,
-  snacks and sweets, beer wine and spirits, office and school, cleaning, baking, fridge, freezer,
-  tasks, to do, today, tomorrow, this week, next week, monday, tuesday, wednesday, thursday, friday,
-  saturday, sunday
+  hardware, garden, office, electronics, clothing, travel, other, misc, miscellaneous,
+  dry/canned goods, frozen foods, dairy and eggs, meat/fish and seafood, meat and fish,
+  fruit/fruits and veg/vegetables, herbs and spices, snacks and sweets, beer wine and spirits,
+  office and school, cleaning, baking, fridge, freezer, tasks, to do, today, tomorrow,
+  this/next week, monday, tuesday, wednesday, thursday, friday, saturday, sunday
 `);
 
 /** With AISLE_HEADINGS, these include every built-in category's label. They can be items too. */
@@ -73,7 +69,6 @@ export const GROUP_HEADINGS = new Set([
 export const PREPOSITIONS = createWordSet(`or with without in into on at from to`);
 export const CONJUNCTIONS = createWordSet(`and or to then`);
 
-/** Returns whether one of NOTE_PREFIXES starts at `normalizedWords[index]`. */
 export function startsNote(normalizedWords, index = 0) {
   return matchPhrase(normalizedWords, NOTE_PREFIXES, index) > 0;
 }
@@ -86,10 +81,12 @@ export function isModifier(word) {
   return isPreparation(word) || SIZE_WORDS.has(word) || DESCRIPTOR_WORDS.has(word);
 }
 
+export function canBeNoun(word) {
+  return !isModifier(word) && !CONJUNCTIONS.has(word);
+}
+
 /** Returns whether `text` only describes a product: "boneless", "peeled and diced". */
 export function isModifierText(text) {
   const words = splitNormalizedWords(text);
-  return (
-    words.some(isModifier) && words.every((word) => isModifier(word) || CONJUNCTIONS.has(word))
-  );
+  return words.some(isModifier) && !words.some(canBeNoun);
 }

@@ -9,5 +9,4 @@ export { LABEL_WORDS, parseAmount } from './splitAmount.js';
 export { isSizeText } from './splitLeadingAmount.js';
 export { getSection, splitLabel, splitLines, splitMarker } from './splitLines.js';
 export { splitPhrases } from './splitPhrases.js';
-export { splitPrice } from './splitPrice.js';
 export * from './units.js';

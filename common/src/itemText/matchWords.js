@@ -2,14 +2,18 @@ const MAX_PHRASE_WORD_COUNT = 6;
 const EDGE_PUNCTUATION = /^[^\p{L}\p{N}]{1,8}|[^\p{L}\p{N}\p{M}]{1,8}$/gu;
 const PLAIN_WORD = /^[a-z\d]*$/i;
 
-/** Returns the set of the whitespace-separated words in `text`. */
 export function createWordSet(text) {
   return new Set(text.trim().split(/\s+/));
 }
 
-/** Returns the set of the comma-separated phrases in `text`. */
+function expandPhrase(phrase) {
+  const [choice] = /\S+\/\S+/.exec(phrase) ?? [];
+  return choice?.split('/').flatMap((word) => expandPhrase(phrase.replace(choice, word))) ?? phrase;
+}
+
+/** Returns the set of the comma-separated phrases in `text`. "can/could you" is two phrases. */
 export function createPhraseSet(text) {
-  return new Set(text.trim().split(/,\s+/));
+  return new Set(text.trim().split(/,\s+/).flatMap(expandPhrase));
 }
 
 /** Returns a pattern with `flags` that matches any value of `patterns`, whose keys describe them. */
@@ -42,6 +46,13 @@ export function matchPhrase(normalizedWords, phrases, index = 0) {
   return matchLength;
 }
 
+/** Returns `{ value, endIndex }` for the longest key of the Map `values` at `index`, or null. */
+export function readPhrase(normalizedWords, values, index) {
+  const endIndex = index + matchPhrase(normalizedWords, values, index);
+  const value = values.get(normalizedWords.slice(index, endIndex).join(' '));
+  return endIndex > index ? { value, endIndex } : null;
+}
+
 /** Returns whether `text` can be a name: it has a letter, in any script, or an emoji. */
 export function containsLetterOrEmoji(text) {
   return /[\p{L}\p{So}]/u.test(text);
@@ -51,7 +62,6 @@ export function trimPunctuation(text) {
   return text.replace(/^[ ,;:*=–—-]{1,8}|[ ,;:.!?。*=–—-]{1,8}$/g, '');
 }
 
-/** Returns the non-empty `notes` as one note. */
 export function joinNotes(notes) {
   return notes.filter(Boolean).map(trimPunctuation).filter(Boolean).join(', ');
 }

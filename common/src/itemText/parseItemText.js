@@ -4,7 +4,8 @@ import { normalizeWhitespace } from '../normalizeName.js';
 import { convertSpokenPrices } from './convertSpokenPrices.js';
 import { containsLetterOrEmoji, joinNotes } from './matchWords.js';
 import { isValidQuantity } from './readAmount.js';
-import { LABEL_WORDS, parseAmount, splitAmount } from './splitAmount.js';
+import { splitAmount } from './splitAmount.js';
+import { applyFreeOffer, splitMultiBuy } from './splitOffer.js';
 import { splitPrice } from './splitPrice.js';
 import { findUnit, getDefaultPriceBasis, getUnitRatio } from './units.js';
 
@@ -14,12 +15,8 @@ const RAISED_FRACTION = / ?([⁰¹²³⁴-⁹]{1,2})[/⁄]([₀-₉]{1,2})/g;
 const INNER_EURO_SIGN = /(\d)€(\d\d)\b/g;
 /** India ends a whole price with "/-", and Sweden with ":-". */
 const WHOLE_PRICE_MARK = /(?<=\d)[/:]-(?!\d)/g;
-const PRICE_RANGE = /(\p{Sc})[\d.,]+[-–]\p{Sc}?(?=\d)/u;
-const COUNT_LAST = /(\p{Sc}[\d.,]+) for (\d\d?)(?=\)?$)/u;
-const COUNT_AFTER_OFFER = /( \S{1,12}(?: for |\/)\S{1,12})( [x×] ?\d+)$/;
-/** The item, the count and the price in "3 limes 2 for $1" and "3 limes (2/$1)". */
-const OFFER =
-  /^(.+?)(?:,| at| [-–—@])? \(?(\d\d?(?: ?[a-z]+)?|two|three)(?: for |\/)(.{1,12}?)\)?$/;
+/** The lower bound in "$5-7", but not the price in "$5-2 bottles". */
+const PRICE_RANGE = /(\p{Sc})[\d.,]+[-–]\p{Sc}?(?=[\d.,]+(?![\d.,]| \p{L}+s\b))/u;
 const SPACED_THOUSANDS = /(?<![\d.,/])([1-9]\d{0,2}) (\d{3})(?!\d)/g;
 
 function normalizeNumbers(text, options) {
@@ -29,32 +26,16 @@ function normalizeNumbers(text, options) {
     .replace(INNER_EURO_SIGN, '$1,$2€')
     .replace(WHOLE_PRICE_MARK, '.00')
     .replace(PRICE_RANGE, '$1')
-    .trim();
+    .replace(/^ |(?<=[\d)\p{Sc}]|each|total|all)\.$/gu, '');
   const isGrouped = /\d \d/.test(text) && isSpaceGrouped(options.locale);
   return isGrouped ? plainText.replace(SPACED_THOUSANDS, '$1$2') : plainText;
 }
 
-function createEntry(text, amount) {
+function createEntry(text, amount, remark) {
   const { name = text, quantity = 1, unit = null, notes = [] } = amount ?? {};
-  const note = joinNotes(notes);
+  const note = joinNotes([...notes, remark]);
   const price = { unitPriceMinor: null, priceBasis: getDefaultPriceBasis(unit) };
   return { name, quantity, unit, hasAmount: amount !== null, ...price, ...(note && { note }) };
-}
-
-/** Returns what `splitPrice` does for a count beside a multi-buy offer, at that rate, or null. */
-function splitOffer(text, options) {
-  const orderedText = text.replace(COUNT_AFTER_OFFER, '$2$1').replace(COUNT_LAST, '$2 for $1');
-  const [, itemText, offerText, priceText] = OFFER.exec(orderedText) ?? [];
-  const amount = itemText && splitAmount(itemText, options);
-  const offer =
-    amount && !LABEL_WORDS.has(itemText.split(' ').pop()) && parseAmount(offerText, options);
-  const isSameUnit = offer?.unit ? offer.unit === amount.unit : !findUnit(amount?.unit)?.isMeasure;
-  const price = offer && splitPrice(`${itemText} for ${priceText}`, options);
-  if (!price || price.rest !== itemText || price.priceBasis === 'unit' || !isSameUnit) {
-    return null;
-  }
-  const totalMinor = (price.unitPriceMinor * amount.quantity) / offer.quantity;
-  return { ...price, unitPriceMinor: Math.round(totalMinor) };
 }
 
 function getImpliedBasis(entry, { hasAtSign }) {
@@ -67,8 +48,8 @@ function getImpliedBasis(entry, { hasAtSign }) {
 /** Returns `entry` with `price`, or null when the price is per a unit that the amount is not in. */
 function applyPrice(entry, price) {
   const { foreignPrice, unitPriceMinor, priceUnit } = price;
-  if (foreignPrice) {
-    return { ...entry, foreignPrice };
+  if (foreignPrice || price.isUnpaid) {
+    return { ...entry, ...(foreignPrice && { foreignPrice }) };
   }
   const priceBasis = price.priceBasis ?? getImpliedBasis(entry, price);
   if (priceUnit === null || priceUnit === entry.unit) {
@@ -78,9 +59,8 @@ function applyPrice(entry, price) {
   const isOneUnit = entry.unit === null && (entry.quantity === 1 || !findUnit(priceUnit).isMeasure);
   const ratio = isOneUnit ? 1 : getUnitRatio(entry.unit, priceUnit);
   const quantity = Number((entry.quantity * ratio).toFixed(3));
-  return isValidQuantity(quantity)
-    ? { ...entry, quantity, unit: priceUnit, unitPriceMinor, priceBasis }
-    : null;
+  const convertedEntry = { ...entry, quantity, unit: priceUnit, unitPriceMinor, priceBasis };
+  return isValidQuantity(quantity) ? convertedEntry : null;
 }
 
 function convertDozens(entry) {
@@ -94,8 +74,8 @@ function convertDozens(entry) {
  * Reads the amount and the price in the text of one item: "2 milk $1.20", "half a pound of ham".
  * Other text stays in `name` as written, as does all of the text when `listType` is 'tasks'.
  * Returns `{ name, quantity, unit, hasAmount, unitPriceMinor, priceBasis, note?, foreignPrice? }`.
- * `hasAmount` is false when the quantity of 1 is only the default, `note` is a pack size, and
- * `foreignPrice` is the text of a price in another currency, which is not applied.
+ * `hasAmount` is false when the quantity of 1 is only the default, `note` is a pack size or a remark
+ * on the price, and `foreignPrice` is the text of a price in another currency, which is left out.
  */
 export function parseItemText(text, { listType, ...options } = {}) {
   const itemText = normalizeWhitespace(text);
@@ -103,9 +83,10 @@ export function parseItemText(text, { listType, ...options } = {}) {
     return createEntry(itemText, null);
   }
   const phrase = convertSpokenPrices(normalizeNumbers(itemText, options), options);
-  const price = splitOffer(phrase, options) ?? splitPrice(phrase, options);
+  const price = splitMultiBuy(phrase, options) ?? splitPrice(phrase, options);
   const isPriced = price && containsLetterOrEmoji(price.rest);
-  const entry =
-    isPriced && applyPrice(createEntry(price.rest, splitAmount(price.rest, options)), price);
-  return convertDozens(entry || createEntry(itemText, splitAmount(phrase, options)));
+  const entry = isPriced && createEntry(price.rest, splitAmount(price.rest, options), price.note);
+  const pricedEntry = entry && applyPrice(entry, price);
+  const fullEntry = pricedEntry || createEntry(itemText, splitAmount(phrase, options));
+  return convertDozens(applyFreeOffer(fullEntry, itemText));
 }

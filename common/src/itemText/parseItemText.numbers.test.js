@@ -45,6 +45,7 @@ test.each([
   ['5 gallon bucket', '5 gallon bucket', 1, null],
   ['ibuprofen 200mg', 'ibuprofen 200mg', 1, null],
   ['3m rope', 'rope', 3, 'm'],
+  ['5M rope', 'rope', 5, 'm'],
   ['2T sugar', 'sugar', 2, 'tbsp'],
 ])('the name in %j is %j', (text, name, quantity, unit) => {
   expect(parseItemText(text, OPTIONS)).toMatchObject({ name, quantity, unit });
@@ -59,4 +60,80 @@ test('a range of prices gives its upper bound', () => {
 
 test('a discount is not a price', () => {
   expect(parseItemText('chips $1 off coupon', OPTIONS).unitPriceMinor).toBeNull();
+});
+
+test.each([
+  ['2 eggs 12 for $7', 700],
+  ['6 chops pack of 4 for $9', 900],
+])('the pack size in %j is not the count of an offer', (text, unitPriceMinor) => {
+  expect(parseItemText(text, OPTIONS)).toMatchObject({ unitPriceMinor, priceBasis: 'total' });
+});
+
+test.each([
+  ['2 shampoo $4 buy 1 get 1 free', 400],
+  ['3 shampoo $4 BOGO', 800],
+  ['3 yogurt $1 (buy two get one free)', 200],
+])('the free pieces in %j are not paid for', (text, unitPriceMinor) => {
+  expect(parseItemText(text, OPTIONS)).toMatchObject({ unitPriceMinor, priceBasis: 'total' });
+});
+
+test('too few pieces for a free one keep their price', () => {
+  expect(parseItemText('2 yogurt $1 buy 2 get 1 free', OPTIONS)).toMatchObject({
+    unitPriceMinor: 100,
+    priceBasis: 'unit',
+  });
+});
+
+test.each(['under $15', 'max $15', 'up to $15', 'no more than $15'])(
+  'the limit %j is a note and no price',
+  (note) => {
+    const expected = { name: 'wine', unitPriceMinor: null, note };
+
+    expect(parseItemText(`wine ${note}`, OPTIONS)).toMatchObject(expected);
+  },
+);
+
+test.each([
+  'coffee $8 (was $11)',
+  'coffee was $11 now $8',
+  'coffee $8 save $3',
+  'coffee $8 with $1 coupon',
+  'coffee 200g $8 ($40/kg)',
+])('the price paid in %j is 8.00', (text) => {
+  expect(parseItemText(text, OPTIONS).unitPriceMinor).toBe(800);
+});
+
+test.each(['3 yogurts total $4', 'yogurts 3 @ $1.50 = $4', 'yogurts $1.50 x 3 = $4'])(
+  '%j has a line total',
+  (text) => {
+    const expected = { name: 'yogurts', quantity: 3, unitPriceMinor: 400, priceBasis: 'total' };
+
+    expect(parseItemText(text, OPTIONS)).toMatchObject(expected);
+  },
+);
+
+test('a remark after the price does not hide the amount before it', () => {
+  expect(parseItemText('gravy x4 $2 at Aldi', OPTIONS)).toMatchObject({
+    name: 'gravy',
+    quantity: 4,
+    unitPriceMinor: 200,
+    note: 'at Aldi',
+  });
+});
+
+test.each(['tv $2k', 'buy 3 pâtés'])('the number in %j is not a price', (text) => {
+  expect(parseItemText(text, OPTIONS).unitPriceMinor).toBeNull();
+});
+
+test.each([
+  ['4 rolls 330 ml', 4],
+  ['2 rolls (organic)', 2],
+  ['4 cheese (200 g)', 4],
+  ['pizza, 2 large', 2],
+])('the count in %j is %d', (text, quantity) => {
+  expect(parseItemText(text, OPTIONS)).toMatchObject({ quantity, unit: null });
+});
+
+test.each(['3 LIMES 2 FOR $1', '3 limes 2 for $1.'])('%j is read as its plain form', (text) => {
+  expect(parseItemText(text, OPTIONS)).toMatchObject({ quantity: 3, unitPriceMinor: 150 });
 });

@@ -28,6 +28,12 @@ test.each([
   '7 rolls, 2.00 for all',
   '2 onions, finely diced',
   'yogurt (plain, no sugar)',
+  'chips, large $3',
+  'chips, large $3 (on sale)',
+  'eggs, 24 pack $6 each',
+  'soup, 3 boxes $2 each',
+  'cola, 6 pack 2 for $5',
+  '2 shampoo $4, buy 1 get 1 free',
 ])('the comma in %j does not separate items', (text) => {
   expect(parseNames(text)).toHaveLength(1);
 });
@@ -105,4 +111,11 @@ test('a label stays in the name on a shopping list', () => {
 
 test.each(['', ' \n', ', ,'])('%j has no entries', (text) => {
   expect(parseNames(text)).toEqual([]);
+});
+
+test('a price ends its item when another priced product follows', () => {
+  expect(parseQuickAdd('milk $3 eggs $4', OPTIONS)).toMatchObject([
+    { name: 'milk', unitPriceMinor: 300 },
+    { name: 'eggs', unitPriceMinor: 400 },
+  ]);
 });

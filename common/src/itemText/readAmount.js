@@ -12,8 +12,8 @@ const MIXED_NUMBER = /(\p{Nd}{1,3})(?: and | & |[ -])(\p{Nd}{1,2}[/⁄]\p{Nd}{1,
 const FRACTION = /(\p{Nd}{1,2}[/⁄]\p{Nd}{1,2})|\p{Nd}{0,3}[¼-¾⅐-⅞]/u;
 const DECIMAL = /[.,]?\p{Nd}+(?:[.,'’٫．]\p{Nd}+)*/u;
 const NUMBER = new RegExp(`^(?:${MIXED_NUMBER.source}|${FRACTION.source}|${DECIMAL.source})`, 'u');
-/** "3M hooks" and "5G router". An L is litres, an X is a count, and "2T sugar" has an amount. */
-const BRAND = /^(?:\d[A-KM-WYZ]\b|3m(?= .+s$))(\D*)/;
+/** "3M hooks" and "5G router". An L or another M is a unit, an X a count, and "2T sugar" spoons. */
+const BRAND = /^(?:\d[A-KN-WYZ]\b|3M\b|3m(?= .+s$))(\D*)/;
 const RANGE_SEPARATOR = /^(?: ?[-–—~] ?|-? (?:to|or) )/i;
 const MULTIPLIER = /^ ?(?:[×*]|x(?![\p{L}-])) ?/iu;
 const COUNT_PREFIX = /^ ?(?:[×*~≈]|x|qty:?) ?/i;

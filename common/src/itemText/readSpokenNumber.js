@@ -1,6 +1,6 @@
 import { findCatalogEntry } from '../catalog/catalogEntries.js';
 import { formatQuantity } from '../money/quantities.js';
-import { matchPhrase, normalizeWord } from './matchWords.js';
+import { normalizeWord, readPhrase } from './matchWords.js';
 
 const MAX_NUMBER_WORD_COUNT = 12;
 const ARTICLE = /^an?$/;
@@ -9,11 +9,11 @@ const ONES_WORDS = `zero one two three four five six seven eight nine ten eleven
 const TENS_WORDS = 'twenty thirty forty fifty sixty seventy eighty ninety'.split(' ');
 
 /** Every number below 100, as "twenty-five" and as "twenty five". */
-export const CARDINAL_VALUES = new Map(ONES_WORDS.map((word, value) => [word, value]));
+export const CARDINALS = new Map(ONES_WORDS.map((word, value) => [word, value]));
 for (let value = 20; value < 100; value += 1) {
   const tens = TENS_WORDS[Math.floor(value / 10) - 2];
   const phrase = value % 10 === 0 ? tens : `${tens} ${ONES_WORDS[value % 10]}`;
-  CARDINAL_VALUES.set(phrase, value).set(phrase.replace(' ', '-'), value);
+  CARDINALS.set(phrase, value).set(phrase.replace(' ', '-'), value);
 }
 const SCALE_VALUES = new Map(Object.entries({ hundred: 100, thousand: 1000 }));
 /** Phrases that are a whole amount by themselves. */
@@ -30,19 +30,13 @@ const PHRASE_VALUES = new Map(
 
 /* Each reader takes normalized words and an index, and returns `{ value, endIndex }` or null. */
 
-function readValue(words, index, values) {
-  const endIndex = index + matchPhrase(words, values, index);
-  const value = values.get(words.slice(index, endIndex).join(' '));
-  return endIndex > index ? { value, endIndex } : null;
-}
-
 /** Reads "25", "a", "twenty five" or "two hundred and fifty". */
 export function readInteger(words, index, maxScale = Infinity) {
   if (/^\d{1,4}$/.test(words[index])) {
     return { value: Number(words[index]), endIndex: index + 1 };
   }
   const one = ARTICLE.test(words[index]) && maxScale === Infinity;
-  const number = one ? { value: 1, endIndex: index + 1 } : readValue(words, index, CARDINAL_VALUES);
+  const number = one ? { value: 1, endIndex: index + 1 } : readPhrase(words, CARDINALS, index);
   const scale = SCALE_VALUES.get(words[number?.endIndex]);
   if (!(scale < maxScale)) {
     return number;
@@ -54,7 +48,7 @@ export function readInteger(words, index, maxScale = Infinity) {
 
 /** Reads "half a", "three quarters of a" or "a couple of". */
 function readNumberPhrase(words, index) {
-  const number = readValue(words, index, PHRASE_VALUES);
+  const number = readPhrase(words, PHRASE_VALUES, index);
   if (!number || words[number.endIndex] === 'and') {
     return null;
   }
@@ -69,8 +63,8 @@ export function readSpokenFraction(words, index) {
     return fraction?.value < 1 ? fraction : null;
   }
   let digits = '';
-  while (words[index] === 'point' && CARDINAL_VALUES.get(words[index + 1 + digits.length]) < 10) {
-    digits += CARDINAL_VALUES.get(words[index + 1 + digits.length]);
+  while (words[index] === 'point' && CARDINALS.get(words[index + 1 + digits.length]) < 10) {
+    digits += CARDINALS.get(words[index + 1 + digits.length]);
   }
   return digits ? { value: Number(`0.${digits}`), endIndex: index + 1 + digits.length } : null;
 }

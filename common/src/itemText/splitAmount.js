@@ -1,4 +1,5 @@
 import { findCatalogEntry } from '../catalog/catalogEntries.js';
+import { isModifierText } from './descriptionWords.js';
 import { containsLetterOrEmoji, createWordSet } from './matchWords.js';
 import { isValidQuantity, readCount, readUnit } from './readAmount.js';
 import { convertSpokenNumber } from './readSpokenNumber.js';
@@ -70,6 +71,12 @@ function splitTrailingAmount(text, endIndex, options) {
 }
 
 function splitAmountAfterName(text, options) {
+  // The words after the amount in "pizza, 2 large" are a note.
+  const [, name, partText] = /^([^,]+?)(?:,| [-–—]) (\d.*?)(?: ones)?$/.exec(text) ?? [];
+  const part = partText && splitLeadingAmount(partText, options);
+  if (part && isModifierText(part.name)) {
+    return { ...part, name, notes: [...part.notes, part.name] };
+  }
   const ends = [...text.matchAll(REMARK_OR_END)].slice(0, MAX_REMARK_COUNT + 1);
   return ends.map(({ index }) => splitTrailingAmount(text, index, options)).find(Boolean) ?? null;
 }

@@ -13,8 +13,9 @@ const MEASURE_ADJECTIVES = ['level', 'good', 'full', 'packed', 'extra', 'healthy
 const ADJECTIVE = [...SIZE_WORDS, ...PREPARATION_ADVERBS, ...MEASURE_ADJECTIVES].join('|');
 const UNIT_QUALIFIER = new RegExp(`${BRACKETS.source}|^ ?(?:${ADJECTIVE})[.,]?(?= )`, 'i');
 const LENGTH_UNIT = /^[ -]?(?:inch(?:es)?|in\b\.?|cm|mm|["”])(?:[ -](?:thick|long|wide))?/i;
-/** The measure in "13 gallon trash bags" is the size of one bag. */
 const VESSEL = /^ (?!of )(?:(?:\S+ ){1,2}(?:bags?|bottles?|bins?|tank|pot)|buckets?)$/i;
+/** What follows a unit that is itself the product: "6 rolls for Tom", "6 rolls (white)". */
+const REMARK_ONLY = /^(?:,| (?:for|with|and|or|in) \D| \([^()]*\)$| \d[\d.,]*[ -]?\p{L}+$)/iu;
 const ADDITION = /^ ?(?:\+|plus |and |x |by )? ?/i;
 const CONVERSION = /^ ?(?:[/|–-]|or ) ?/i;
 const NAME_PREFIX = /^[ ,:–—-]*(?:more )?(?:of |de |di )?(?:an? |the )?/i;
@@ -74,14 +75,29 @@ function readUnitBeforeName(text, quantity) {
   }
   const { unit, spelling, rest } = unitMatch;
   const isSingular = spelling.toLowerCase() === unit.name && unit.name !== unit.plural;
-  const isPartOfName =
-    (quantity === null && !(unit.isStandalone && isFood(rest))) ||
-    (isSingular && findCatalogEntry(text) !== null) ||
-    (isSingular && quantity > 1 && !unit.isMeasure && (unit.name === 'pack' || !isFood(rest))) ||
-    (!unit.isMeasure && /^(?:,| (?:for|with|and|or|in) \D)/i.test(rest));
+  const lacksNumber = quantity === null && !(unit.isStandalone && isFood(rest));
+  const lacksName = !unit.isMeasure && REMARK_ONLY.test(rest);
+  const lacksPlural = isSingular && quantity > 1 && !unit.isMeasure;
+  const startsName = lacksPlural && (unit.name === 'pack' || !isFood(rest));
+  const isProduct = isSingular && findCatalogEntry(text) !== null;
+  const isPartOfName = lacksNumber || lacksName || startsName || isProduct;
   return isPartOfName && !/^ of /i.test(rest) ? null : unitMatch;
 }
 
+/** In "6 pack of beer" and "400g tin tomatoes", the amount is the size of one container. */
+function convertSizeToContainer(amount, { unit, spelling }, options) {
+  if (spelling.toLowerCase() === 'pack' && amount.quantity > 1) {
+    return { ...amount, quantity: 1, notes: [`${amount.quantity} pack`] };
+  }
+  const container = unit.isMeasure ? readUnitBeforeName(amount.rest, 1) : null;
+  if (container?.unit.isContainer && container.spelling.toLowerCase() === container.unit.name) {
+    const size = `${formatQuantity(amount.quantity, options)} ${amount.unit}`;
+    return { quantity: 1, unit: container.unit.name, notes: [size], rest: container.rest };
+  }
+  return amount;
+}
+
+/** Reads the unit after `count`, whose quantity is null when the text starts with no number. */
 function readUnitAmount(count, options) {
   const { note, rest: unitText } = splitQualifiers(count.rest, UNIT_QUALIFIER, options);
   const unitMatch = readUnitBeforeName(unitText, count.quantity ?? (note ? 1 : null));
@@ -93,19 +109,8 @@ function readUnitAmount(count, options) {
   const fraction = readSpokenFraction(words.map(normalizeWord), 0);
   const quantity = addQuantities(count.quantity ?? 1, fraction?.value ?? 0);
   const rest = fraction ? ` ${words.slice(fraction.endIndex).join(' ')}` : unitMatch.rest;
-  const unit = unitMatch.unit.name;
-  const amount = readSecondMeasures({ quantity, unit, notes: [note, count.unit], rest }, options);
-  // "6 pack of beer" is one pack of six.
-  if (unitMatch.spelling.toLowerCase() === 'pack' && amount.quantity > 1) {
-    return { ...amount, quantity: 1, notes: [`${amount.quantity} pack`] };
-  }
-  // In "400g tin tomatoes" the weight is the size of one container.
-  const container = unitMatch.unit.isMeasure ? readUnitBeforeName(amount.rest, 1) : null;
-  if (container?.unit.isContainer && container.spelling.toLowerCase() === container.unit.name) {
-    const size = `${formatQuantity(amount.quantity, options)} ${amount.unit}`;
-    return { quantity: 1, unit: container.unit.name, notes: [size], rest: container.rest };
-  }
-  return amount;
+  const amount = { quantity, unit: unitMatch.unit.name, notes: [note, count.unit], rest };
+  return convertSizeToContainer(readSecondMeasures(amount, options), unitMatch, options);
 }
 
 /** Returns whether `text` is only the size of a product: "12 pack", "9V". */
@@ -113,9 +118,17 @@ export function isSizeText(text) {
   return SIZE_UNITS.has(/^\d+[ -]?(\p{L}+)$/u.exec(text)?.[1].toLowerCase());
 }
 
+/** Returns whether `count` is the length or the capacity of one product: "13 gallon trash bags". */
+function isDimension({ rest }) {
+  const { unit, rest: name } = readUnit(rest) ?? {};
+  const isCapacity = unit?.isMeasure && VESSEL.test(name) && !isFood(name);
+  return (isCapacity && !findCatalogEntry(rest)) || LENGTH_UNIT.test(rest);
+}
+
 function isAttributeNumber(text, { rest }) {
-  const [word, nextWord] = rest.trim().toLowerCase().split(' ', 2);
-  const isAttribute = (SIZE_UNITS.has(word) || ATTRIBUTE_WORD.test(word)) && nextWord;
+  const [word, nextWord = ''] = rest.trim().toLowerCase().split(' ', 2);
+  const hasName = /^[^(]/.test(nextWord) && nextWord !== 'for';
+  const isAttribute = (SIZE_UNITS.has(word) || ATTRIBUTE_WORD.test(word)) && hasName;
   return (isAttribute && !findCatalogEntry(rest)) || NUMBERED_NAME.test(text);
 }
 
@@ -134,11 +147,8 @@ function readPlainCount(text, count, options) {
 export function splitLeadingAmount(text, options) {
   const digitText = convertSpokenNumber(text, options);
   const count = readCount(digitText, options);
-  const { unit, rest: nameText } = readUnit(count?.rest ?? '') ?? {};
-  const isCapacity = unit?.isMeasure && VESSEL.test(nameText) && !isFood(nameText);
-  const isSize = isCapacity || LENGTH_UNIT.test(count?.rest ?? '');
   const amount =
-    count && !isSize
+    count && !isDimension(count)
       ? (readUnitAmount(count, options) ?? readPlainCount(digitText, count, options))
       : readUnitAmount({ quantity: null, unit: null, rest: digitText }, options);
   const { rest = '', ...fields } = amount ?? {};

@@ -10,6 +10,12 @@ import { findUnit } from './units.js';
 const SEPARATOR = /(?<!\p{Nd}),|,(?![\p{Nd}-])|[;，、；،•|]| · |(?<=\) )(?:and|&) /u;
 const OPEN_BRACKET = /[([](?:[^()[\]]|\([^()]*\)){0,200}/;
 const PART_BREAK = RegExp(` ?(?:${SEPARATOR.source})(?<!${OPEN_BRACKET.source}) ?`, 'u');
+/** The space after the first price in "milk $3 eggs $4", with the name that follows it. */
+const PRICE_BREAK = /(?<=\p{Sc}[\d.,]{1,9}(?: each)?) (?=(?:\d+ )?([\p{L} ]{1,40}) \p{Sc}\d)/gu;
+/** The dash that `readPart` adds, and the count of an offer: "- large [2] for $5". */
+const AROUND_PART = /^- ?|(?<=\p{L})(?: @)? \d\d?$/gu;
+/** Units that are items when no name follows them: "7 rolls". */
+const PRODUCT_UNIT = /^(?:roll|glass|sheet|tray|clove|rib|bulb|ball|jug|knob|rasher)$/;
 const PARTICIPLE_OR_ADVERB = /^\p{L}{3,}(?:[^e]ed|ly|ways|wise)$/u;
 
 /** After a comma, these words start a note and not another item: "tuna, not in oil". */
@@ -25,34 +31,26 @@ const NOTE_WORDS = createWordSet(`
 /** These start a note that can contain its own enumeration: "such as cod, hake or bass". */
 const EXAMPLE_START = /^(?:such as|like|preferably|ideally|e\.g|for example|either)\b/i;
 
-/** Returns whether `text` is only an amount or a price. "7 rolls" is an item. */
-function isAmountText(text, options) {
-  const rest = (splitPrice(`- ${text}`, options)?.rest ?? text).replace(/^- | \([^()]*\)$/g, '');
-  const amount = parseAmount(rest, options);
-  const unit = findUnit(amount?.unit);
-  const isProduct = unit && !unit.isMeasure && findCatalogEntry(unit.plural);
-  return amount ? !isProduct : !containsLetterOrEmoji(rest);
-}
-
 /** Returns the traits of the text after a comma or a colon. With `isRemark`, it names no item. */
 export function readPart(text, options) {
-  const unpricedText = splitPrice(text, options)?.rest || text;
-  const words = splitNormalizedWords(unpricedText.split('(', 1)[0]);
-  if (!/^\p{N}/u.test(text) && findCatalogEntry(words.join(' '))) {
-    return { text, words, isInCatalog: true, endsWithProduct: true };
-  }
-  const amount = splitLeadingAmount(text, options);
-  const isAmount = isAmountText(text, options);
-  const isNameMissing = isAmount || isModifierText(amount?.name ?? text);
-  const isRemark = isNameMissing || isSizeText(text) || startsNote(words);
+  // The dash stands for the item before the part, which a price without a sign needs.
+  const unpricedText = splitPrice(`- ${text}`, options)?.rest.replace(AROUND_PART, '') ?? text;
+  const head = unpricedText.replace(/ \([^()]*\)$/, '');
+  const words = splitNormalizedWords(head.split('(', 1)[0]);
+  const isInCatalog = !/^\p{N}/u.test(text) && findCatalogEntry(words.join(' ')) !== null;
+  const amount = isInCatalog ? null : splitLeadingAmount(head, options);
+  const unit = parseAmount(head, options)?.unit;
+  const isAmount = unit === undefined ? !containsLetterOrEmoji(head) : !PRODUCT_UNIT.test(unit);
+  const isNameMissing = !isInCatalog && (isAmount || isModifierText(amount?.name ?? head));
+  const isRemark = isNameMissing || isSizeText(head) || (!isInCatalog && startsNote(words));
   const lastWord = words.at(-1) ?? '';
-  const endsWithProduct = !isModifierText(lastWord) && findCatalogEntry(lastWord);
-  return { text, words, amount, isAmount, isNameMissing, isRemark, endsWithProduct };
+  const endsWithProduct = isInCatalog || (!isModifierText(lastWord) && findCatalogEntry(lastWord));
+  return { text, words, amount, isInCatalog, isAmount, isNameMissing, isRemark, endsWithProduct };
 }
 
 /** Returns whether a part after a comma describes the item before it. */
 function isNote({ words, isInCatalog, isRemark, amount, endsWithProduct }, followsAmount) {
-  if (isInCatalog || isRemark || words.length === 0) {
+  if (isInCatalog || isRemark || words.length === 0 || words.at(-1) === 'free') {
     return !isInCatalog;
   }
   if (NOTE_STARTS.has(words[0]) || PREPOSITIONS.has(words[0])) {
@@ -79,7 +77,8 @@ function isNote({ words, isInCatalog, isRemark, amount, endsWithProduct }, follo
  * a catalog name.
  */
 export function splitPhrases(text, { isIngredient, ...options }) {
-  const texts = text.trim().split(PART_BREAK).filter(Boolean);
+  const addComma = (space, name) => (findCatalogEntry(name) ? ', ' : space);
+  const texts = text.trim().replace(PRICE_BREAK, addComma).split(PART_BREAK).filter(Boolean);
   if (texts.length <= 1) {
     return texts;
   }

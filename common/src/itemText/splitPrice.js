@@ -16,11 +16,16 @@ const SYMBOL_AFTER = /^ ?(?:\p{Sc}[A-Z]{0,2}|\p{L}{1,7}\.?)(?![\p{L}\p{Nd}])/u;
 /** "99¢", "99p" and "99c". One digit before "c" is a count of cups. */
 const CENTS = /^(?:\d\d?¢|\d\d[cp](?!\p{L}))/u;
 const CONNECTOR =
-  /(?:(?:^| |(?<=\())(?:(?:and )?(?:at|for)(?:,| about| around)?|about|around|under|costs?|à|je|[-–—~·])|[,:=]|(?<=\d)\/| ?@)(?: ?@)? ?$/i;
+  /(?:(?:^| |(?<=\())(?:(?:and )?(?:at|for)(?:,| about| around)?|about|around|costs?|now|(?<=[ (])(?<!sub |grand )total:?|à|je|[-–—~·])|[,:=]|(?<=\d)\/| ?@)(?: ?@)? ?$/i;
 const BASIS_SUFFIX =
-  /^(?:[ /](each|ea\.?|apiece|a piece)| ((?:in )?total|for (?:all|both|the (?:lot|box|pack|bag)))|(?: per | an? | ?\/ ?)(100 ?(?=g|ml))?(\p{L}+))(?!\p{L})/iu;
+  /^(?:[ /]?(each|ea\.?|apiece|a piece)| ((?:in )?total|for (?:all|both|the (?:lot|box|pack|bag)))|(?: per | an? | ?\/ ?)(100 ?(?=g|ml))?(\p{L}+))(?!\p{L})/iu;
+/** The words before a limit, a former price or a saving, none of which is the price paid. */
+const UNPAID_PREFIX =
+  /(?:^|,? |(?<=\())((?:under|below|max\.?|up to|at most|(?:less|not? more) than|was|save) |< ?)$/i;
 /** What can follow a price that has no sign: the end of the text, or a remark. */
-const PRICE_END = /^(?:$|\.$|\)|[,;] | \(| [-–—] | [x×] ?\d)/;
+const PRICE_END = /^(?:$|\.$|\)|[,;] | \(| [-–—=] | [x×] ?\d)/;
+/** After a price, this is no part of the name: "butter $3 at Aldi". */
+const REMARK = /^,? (?:(?:at|from|in|on|with|if|or|not|instead|save|buy|\+) \S|bogo)/i;
 /** The amount in "$20 gift card" is a face value. */
 const FACE_VALUE_NOUN = /^ (?:\S+ )?(?:gift|voucher|bill|note|coin|credit|top|off\b)/i;
 
@@ -66,37 +71,52 @@ function isUnmarkedPrice(number, textBefore, { currency = 'USD' }) {
   return isMoneyFormat && previousWord && !LABEL_WORDS.has(previousWord);
 }
 
+/** Returns whether the number is money. A sign makes it so anywhere, unless it starts a word. */
+function isMoney({ number, symbol, basis, connector, before, after }, options) {
+  if (/\p{Sc}/u.test(symbol) && !FACE_VALUE_NOUN.test(after) && !/^[a-z]/i.test(after)) {
+    return true;
+  }
+  const isMarked = symbol !== '' || connector.includes('@') || basis?.priceBasis === 'total';
+  const isAtEnd = PRICE_END.test(after) || (symbol !== '' && REMARK.test(after));
+  return isAtEnd && (isMarked || isUnmarkedPrice(number, before, options));
+}
+
 function readPrice(text, numberMatch, options) {
   const { start, end, symbol, amountMinor } = readMoney(text, numberMatch, options);
   const basis = readBasis(text.slice(end));
   const unitPriceMinor = amountMinor && amountMinor * (basis?.scale ?? 1);
   const [before, after] = [text.slice(0, start), text.slice(end + (basis?.length ?? 0))];
-  const connector = CONNECTOR.exec(before)?.[0] ?? '';
-  const hasAtSign = connector.includes('@');
-  const hasSign = /\p{Sc}/u.test(symbol) && !FACE_VALUE_NOUN.test(after);
-  const isMarked = symbol !== '' || hasAtSign || basis?.priceBasis === 'total';
-  const isAtEnd =
-    PRICE_END.test(after) && (isMarked || isUnmarkedPrice(numberMatch[0], before, options));
-  if (!(hasSign || isAtEnd) || unitPriceMinor === null || unitPriceMinor > LIMITS.amountMinor) {
+  const [connector = '', unpaidPrefix] = UNPAID_PREFIX.exec(before) ?? CONNECTOR.exec(before) ?? [];
+  const parts = { number: numberMatch[0], symbol, basis, connector, before, after };
+  if (!isMoney(parts, options) || unitPriceMinor === null || unitPriceMinor > LIMITS.amountMinor) {
     return null;
   }
-  const rest = (before.slice(0, before.length - connector.length).trim() + after)
-    .replace(/ ?\(\)|(?<=\()[,;]? /, '')
-    .trim();
-  if (symbol !== '' && symbol !== '¢' && !isOwnCurrencySymbol(symbol, options)) {
-    return { rest, foreignPrice: text.slice(start, end) };
+  const head = before.slice(0, before.length - connector.length).trim();
+  const remark = head && REMARK.test(after) ? after : '';
+  const rest = (remark ? head : head + after).replace(/ ?\(\)|(?<=\()[,;]? /, '').trim();
+  if (unpaidPrefix) {
+    return { rest, note: unpaidPrefix + text.slice(start, end) + remark, isUnpaid: true };
   }
-  const priceBasis = basis?.priceBasis ?? (/for|[=/]/i.test(connector) ? 'total' : null);
-  return { rest, unitPriceMinor, hasAtSign, priceBasis, priceUnit: basis?.priceUnit ?? null };
+  if (symbol !== '' && symbol !== '¢' && !isOwnCurrencySymbol(symbol, options)) {
+    return { rest, note: remark, foreignPrice: text.slice(start, end) };
+  }
+  const priceBasis = basis?.priceBasis ?? (/for|total|[=/]/i.test(connector) ? 'total' : null);
+  const marks = { hasAtSign: connector.includes('@'), isLineTotal: /total|=/i.test(connector) };
+  const price = { unitPriceMinor, priceBasis, priceUnit: basis?.priceUnit ?? null };
+  return { rest, note: remark, ...marks, ...price };
 }
 
 /**
- * Removes the last price from single-spaced `text`. Returns null, `{ rest, foreignPrice }` for a
- * price in another currency, or `{ rest, unitPriceMinor, hasAtSign, priceBasis, priceUnit }`. The
- * last two are null unless the text names them.
+ * Removes the price from single-spaced `text`: the line total in "3 @ $2 = $6", else the first one
+ * paid. Returns null, or `{ rest, note }` with `isUnpaid` ("under $15"), with `foreignPrice`, or with
+ * `{ unitPriceMinor, hasAtSign, priceBasis, priceUnit }`. The last two are null unless named.
  */
 export function splitPrice(text, options) {
   const numberMatches = text.length > MAX_PRICE_TEXT_LENGTH ? [] : [...text.matchAll(NUMBER)];
-  const prices = numberMatches.map((numberMatch) => readPrice(text, numberMatch, options));
-  return prices.filter(Boolean).pop() ?? null;
+  const prices = numberMatches.map((match) => readPrice(text, match, options)).filter(Boolean);
+  const lineTotal = prices.length === 2 && prices.find(({ isLineTotal }) => isLineTotal);
+  if (lineTotal) {
+    return { ...lineTotal, rest: splitPrice(lineTotal.rest, options)?.rest ?? lineTotal.rest };
+  }
+  return prices.find(({ isUnpaid }) => !isUnpaid) ?? prices[0] ?? null;
 }

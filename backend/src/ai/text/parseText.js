@@ -13,7 +13,7 @@ import { readRow } from './formats/tables.js';
 import { classifyLines } from './lines/classifyLines.js';
 import { readIngredientItems, readLineItems, readLineTasks } from './lines/readLineItems.js';
 import { readLines } from './lines/readLines.js';
-import { applyCorrections, applyFollowUps, skipRepetitions } from './requests/applyFollowUps.js';
+import { applyCorrections, applyFollowUps } from './requests/applyFollowUps.js';
 import { readRequest } from './requests/readRequest.js';
 import { DECLINING_LABEL } from './words/requestWords.js';
 
@@ -28,28 +28,20 @@ function isInMessage(lines, index) {
   return lines[index].isChat || (lines.length > 1 && (isAmongTalk || isSentence));
 }
 
-function readItemLine(line, context, options) {
-  if (line.marker === 'checkbox' || line.isName) {
-    return [parseItemLine(line.text, options)];
-  }
-  return getListTraits(options.listType).hasAmounts
-    ? readLineItems(line, context, options)
-    : readLineTasks(line, context);
+/** Returns the tasks of `line`, with `readsDates` also the due dates that its text gives. */
+function readTasks(line, context, options) {
+  return readLineTasks(line, context).map((task) => {
+    const dated = context.readsDates && !task.skipReason && splitDuePhrase(task.name, options);
+    return dated ? { ...task, name: dated.text, ...dated.due } : task;
+  });
 }
 
-/** Returns the items of `line` with the due dates that its text gives. */
+/** Reads the dates of `line` first, since their numbers would be read as an amount or a price. */
 function readDatedItems(line, context, options) {
-  if (!getListTraits(options.listType).hasAmounts) {
-    return readItemLine(line, context, options).map((task) => {
-      const dated = !task.skipReason && splitDuePhrase(task.name, options);
-      return dated ? { ...task, name: dated.text, ...dated.due } : task;
-    });
-  }
-  // The date goes first, since its numbers would be read as an amount or a price.
   const items = splitDatedParts(line.text, options).flatMap(({ text, due }) =>
-    readItemLine({ ...line, text }, context, options).map((item) => ({ ...item, ...due })),
+    readLineItems({ ...line, text }, context, options).map((item) => ({ ...item, ...due })),
   );
-  return items.every((item) => item.skipReason) ? readItemLine(line, context, options) : items;
+  return items.every((item) => item.skipReason) ? readLineItems(line, context, options) : items;
 }
 
 function readLine(lines, index, options) {
@@ -63,13 +55,17 @@ function readLine(lines, index, options) {
   if (line.kind !== 'item') {
     return [createSkippedItem(line.text, line.kind === 'note' ? 'other' : line.kind)];
   }
+  if (line.isName) {
+    return [parseItemLine(line.text, options)];
+  }
+  const { hasAmounts, hasDueDates } = getListTraits(options.listType);
   const isTranscript = lines.length === 1 && /^\p{Ll}/u.test(line.text);
   const isReply = index > 0 && (isTalk(lines[index - 1]) || lines[index - 1].text.endsWith('?'));
-  const context = { isTranscript, isReply, isInMessage: isInMessage(lines, index) };
-  // Without `options.now`, the client cannot store a date. An exported line has it in a field.
-  const readsDates =
-    getListTraits(options.listType).hasDueDates && options.now && !line.text.includes(' · ');
-  return (readsDates ? readDatedItems : readItemLine)(line, context, options);
+  // Without `options.now`, the client cannot store a date.
+  const readsDates = hasDueDates && options.now;
+  const context = { isTranscript, isReply, readsDates, isInMessage: isInMessage(lines, index) };
+  const readSupplies = readsDates ? readDatedItems : readLineItems;
+  return hasAmounts ? readSupplies(line, context, options) : readTasks(line, context, options);
 }
 
 /** Returns the `{ label, isDeclining, indent }` of the heading that `line` is under, or null. */
@@ -104,7 +100,7 @@ function readItems(lines, options) {
     }
   }
   const hasContent = ({ name }) => containsLetterOrEmoji(name) || /\d/.test(name);
-  return skipRepetitions(applyCorrections(applyFollowUps(items.filter(hasContent))));
+  return applyCorrections(applyFollowUps(items.filter(hasContent)));
 }
 
 /**

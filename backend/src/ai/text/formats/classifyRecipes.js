@@ -4,9 +4,9 @@ import { TITLED_HEADING } from '../lines/getLineRole.js';
 import { isGroupName, isStaple, namesProduct } from '../lines/lineTraits.js';
 import { COOKING_VERBS } from '../words/headingWords.js';
 
-const MAX_ITEM_WORD_COUNT = 8;
 const METHOD_ROLES = ['methodHeading', 'appendixHeading', 'step'];
 const NOT_A_TITLE = /^\p{N}|^(?:by|for) |: |[,?>›»|]/iu;
+const SENTENCE = /[.!]$|(?: \S+){8}/;
 const INLINE_INGREDIENTS = /^[^:]*: (.+,.+)$/;
 
 function endsIngredients({ kind, role, marker }) {
@@ -21,10 +21,9 @@ function sliceIngredients(lines, startIndex) {
   const run = length < 0 ? rest : rest.slice(0, length);
   const startsOtherBlock = (line, index) =>
     index > 1 && line.startsBlock && !/^(?:for |\p{N})/iu.test(line.text);
-  const blockIndex = run.findIndex(startsOtherBlock);
-  return blockIndex < 0 || METHOD_ROLES.includes(rest[length]?.role)
-    ? run
-    : run.slice(0, blockIndex);
+  const hasMethod = METHOD_ROLES.includes(rest[length]?.role);
+  const blockIndex = hasMethod ? -1 : run.findIndex(startsOtherBlock);
+  return blockIndex < 0 ? run : run.slice(0, blockIndex);
 }
 
 /**
@@ -75,15 +74,20 @@ function findPageStart(lines) {
     : lines.slice(0, controlIndex).findLastIndex((line, index) => !isMenuEntry(line, index)) + 1;
 }
 
-/** Classifies the lines above the ingredients, and returns the title among them, if any. */
-function classifyIntroduction(lines) {
-  const titles = lines.filter(canBeTitle);
-  const title =
-    titles.findLast(({ text, words }) => words.length > 1 && isFood(text)) ?? titles.at(-1);
-  for (const line of lines) {
+/** Classifies the lines above the ingredients at `index`, and returns the recipe's title, if any. */
+function classifyIntroduction(lines, index, pageStartIndex) {
+  const headingTitle = TITLED_HEADING.exec(lines[index].text)?.slice(1).find(Boolean);
+  if (headingTitle && pageStartIndex > index) {
+    return headingTitle;
+  }
+  const introduction = lines.slice(findIntroductionStart(lines, index, pageStartIndex), index);
+  const titles = introduction.filter(canBeTitle);
+  const dish = titles.findLast(({ text, words }) => words.length > 1 && isFood(text));
+  const title = dish ?? titles.at(-1);
+  for (const line of introduction) {
     line.kind = line === title ? 'title' : 'other';
   }
-  return title?.text.replace(/:$/, '');
+  return title?.text.replace(/:$/, '') ?? headingTitle;
 }
 
 function getIngredientKind({ text, words, role, marker }, nextLine) {
@@ -102,24 +106,20 @@ function classifyMethod(lines) {
   const pageEndIndex = lines.findLastIndex(({ role }) => role === 'control');
   let isInAppendix = false;
   for (const [index, line] of lines.entries()) {
-    const { text, words, role } = line;
-    const followsHeading = lines[index - 1]?.kind === 'heading';
-    const continuesAppendix = isInAppendix && (followsHeading || !line.startsBlock);
-    isInAppendix = continuesAppendix || /appendixHeading|control/.test(role);
-    const isSentence = words.length > MAX_ITEM_WORD_COUNT || /[.!]$/.test(text);
-    const canBeStep = isSentence || line.marker === 'number' || COOKING_VERBS.has(words[0]);
-    const isItem = role === 'product' && !canBeStep && !isInAppendix && !followsHeading;
-    if (line.kind || (index > pageEndIndex && (isItem || /request|ingredientHeading/.test(role)))) {
+    const { text, words, role, marker } = line;
+    const startsSection = line.startsBlock && lines[index - 1]?.kind !== 'heading';
+    isInAppendix = (isInAppendix && !startsSection) || /appendixHeading|control/.test(role);
+    const canBeStep = marker === 'number' || COOKING_VERBS.has(words[0]) || SENTENCE.test(text);
+    const isItem = role === 'product' && !canBeStep && lines[index - 1]?.kind !== 'heading';
+    const endsMethod = (isItem && !isInAppendix) || /request|ingredientHeading/.test(role);
+    if (line.kind || (index > pageEndIndex && endsMethod)) {
       return;
     }
     Object.assign(line, { kind: role.endsWith('Heading') ? 'heading' : 'step', isInRecipe: true });
   }
 }
 
-/**
- * Gives a kind to the lines of each recipe: its title, introduction, ingredients and method. On a
- * web page, everything from the first control to the last belongs to the recipe.
- */
+/** Gives a kind to the lines of each recipe: its title, introduction, ingredients and method. */
 export function classifyRecipes(lines) {
   const pageStartIndex = findPageStart(lines);
   let recipeTitle;
@@ -136,17 +136,9 @@ export function classifyRecipes(lines) {
     const endIndex = startIndex + ingredients.length;
     const nextRole = lines[endIndex]?.role;
     if (inlineText || isRecipe(ingredients, { hasHeading, nextRole })) {
-      const headingTitle = TITLED_HEADING.exec(line.text)?.slice(1).find(Boolean);
-      const hasIntroduction = !headingTitle || pageStartIndex < index;
-      const firstIndex = hasIntroduction
-        ? findIntroductionStart(lines, index, pageStartIndex)
-        : index;
-      const title = classifyIntroduction(lines.slice(firstIndex, index));
-      recipeTitle = title ?? headingTitle ?? recipeTitle;
-      const fields = inlineText
-        ? { kind: 'item', text: inlineText, recipeTitle }
-        : { kind: 'heading' };
-      Object.assign(line, fields, { isInRecipe: true });
+      recipeTitle = classifyIntroduction(lines, index, pageStartIndex) ?? recipeTitle;
+      const fields = inlineText ? { kind: 'item', text: inlineText } : { kind: 'heading' };
+      Object.assign(line, fields, { isInRecipe: true }, inlineText && { recipeTitle });
       for (const [offset, ingredient] of ingredients.entries()) {
         const kind = getIngredientKind(ingredient, ingredients[offset + 1]);
         Object.assign(ingredient, { kind, recipeTitle, isInRecipe: true });

@@ -1,7 +1,6 @@
 import { getSection, normalizeWhitespace, parseItemLine, splitLines } from '@tallybag/common';
 
 import { isGroupName } from '../lines/lineTraits.js';
-import { INGREDIENT_HEADINGS } from '../words/headingWords.js';
 
 /** A heading, then items with their notes. A list without aisles is one block with no heading. */
 const BLOCK = /^(?:(.+)\n)??([☐☑] .+(?:\n[☐☑↳] .+)*)$/;
@@ -26,8 +25,7 @@ export function readExportedList(text, options) {
   const spacedText = splitLines(text).map(normalizeWhitespace).join('\n');
   const [title, ...blockTexts] = spacedText.trim().split(/\n{2,}/);
   const blocks = blockTexts.map((blockText) => BLOCK.exec(blockText));
-  const isExported = (block) => block && !INGREDIENT_HEADINGS.has(block[1]?.toLowerCase());
-  if (title.includes('\n') || blocks.length === 0 || !blocks.every(isExported)) {
+  if (title.includes('\n') || blocks.length === 0 || blocks.includes(null)) {
     return null;
   }
   const items = blocks.flatMap((block) => readBlock(block, options));

@@ -12,7 +12,7 @@ import {
 } from '@tallybag/common';
 import Papa from 'papaparse';
 
-import { getLabel, isGroupName } from '../lines/lineTraits.js';
+import { getLabel } from '../lines/lineTraits.js';
 import { parsePhrase } from '../phrases/parsePhrase.js';
 import { removeMarkup } from './removeMarkup.js';
 
@@ -70,17 +70,11 @@ function spliceQuotedLines(lines, index) {
   return lines.splice(index + 1, isOpen ? lines.slice(index + 1).findIndex(hasOpenQuote) + 1 : 0);
 }
 
-/** Without a header, the cells are read as the comma parts of a line, less a checkbox or aisle. */
-function joinCells(cells) {
-  const isText = (cell, index) => !/^(?:|true|false)$/i.test(cell) && !(index && isGroupName(cell));
-  return { text: cells.filter(isText).join(', '), isChecked: cells.includes('TRUE') };
-}
-
 /** Gives the kind 'row', with `cells` and `columns`, to each line of a table. */
 export function classifyTables(lines) {
   let table = null;
   for (const [index, line] of lines.entries()) {
-    if (line.kind || line.marker === 'checkbox') {
+    if (line.kind || line.isName) {
       continue;
     }
     const header = readHeader(line);
@@ -94,7 +88,7 @@ export function classifyTables(lines) {
       const isRow = missingCount === 0 || (missingCount > 0 && !line.startsBlock);
       Object.assign(line, isRow ? { kind: 'row', cells, ...table } : { text: cells.join(', ') });
     } else if (!line.marker && line.source.trim().includes('\t')) {
-      Object.assign(line, joinCells(splitCells(line.source, '\t')));
+      line.text = splitCells(line.source, '\t').filter(Boolean).join(', ');
     }
   }
 }

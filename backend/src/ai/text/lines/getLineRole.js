@@ -16,14 +16,12 @@ const METADATA = joinPatterns('i', {
   statistic: /^\d[\d /.,-]{0,8}(?:servings|kcal|calories|ratings|reviews|comments)\b[\w ]{0,12}$/,
   rating: /^[★☆ ]{2}|\bfrom \d+ (?:votes|reviews)\b/,
   scaleButtons: /^(?:[\d/.½]{1,3}x ?){1,5}$/,
-  hashtags: /^(?:#\w+ ?)+$/,
-  webAddress: /^(?:https?:\/\/|www\.)\S+$/,
+  links: /^(?:(?:https?:\/\/|www\.|#)\S+(?: |$))+$/,
   mailAddress: /\w@\w[\w-]*\.[a-z]{2}/,
   phoneNumber: /^(?:(?:tel|phone|mobile|fax|[tmp])[.:]? )?\+?[\d() .-]{10,}$/,
   streetAddress: /^\d+ [\w ]+ (?:st|street|rd|road|ave|avenue),.* \d{5}$/,
   mailNotice: /^(?:sent from my|get outlook for) |\b(?:forwarded|original) message\b/,
   footer: /©|\b(?:unsubscribe|preferences|privacy policy|all rights reserved|this e-?mail)\b/,
-  socialLinks: /\bfacebook.{1,20}instagram\b/,
   csvSeparator: /^sep=.$/,
 });
 const BREADCRUMBS = /[»›].+[»›]/;
@@ -32,7 +30,7 @@ const SHOPPING_VERB = /\b(?:get|buy|grab|pick up|need|out of|low on|forget|have)
 const COOKING_TALK = /^you|\b(?:until|into|minutes|bowl|pan|pot|oven|recipe)\b/i;
 
 function hasLabel({ text, marker }, headings) {
-  return marker !== 'bullet' && marker !== 'checkbox' && headings.has(getLabel(text));
+  return marker !== 'bullet' && headings.has(getLabel(text));
 }
 
 function isIngredientHeading(line) {

@@ -9,15 +9,12 @@ import {
 
 import { readTokens } from '../phrases/readTokens.js';
 import { COOKING_VERBS, STEP_WORDS } from '../words/headingWords.js';
-import {
-  GRAMMAR_WORDS,
-  PERSONAL_PRONOUNS,
-  SENTENCE_WORDS,
-  SMALL_TALK_PREFIXES,
-} from '../words/requestWords.js';
+import { PERSONAL_PRONOUNS, SENTENCE_WORDS, SMALL_TALK_PREFIXES } from '../words/requestWords.js';
 
 const MIN_SENTENCE_WORD_COUNT = 4;
 const MIN_STAPLE_POPULARITY = 0.7;
+/** With one of `SENTENCE_WORDS`, a second such word indicates that the text is English. */
+const GRAMMAR_WORD = /^(?:the|an?|to|at|my|your|our|that|so|not|and|for|in|on)$/;
 /** A subject with its verb: "dinner was late", "the kids ate all the cereal". */
 const CLAUSE_PATTERN =
   / (?:is|was|are|were|will be) |^(?:the|my|our) \S+ (?!for|from|with|in|on|of)\S+ (?:all|the|up) |^(?:(?:\S+ )?(?:\w+ed|ate|drank) (?:all|the)|thats|its|theres|were|what|which|who|how m\w+|making) /;
@@ -26,8 +23,6 @@ const REACTION = /^(?:[😀-🙏👍👌❤🥰🤣 ]|\p{Emoji_Modifier}|\ufe0f)
 /** A product's name is no item in "Hi Olive," and "thanks for the flowers". */
 const ADDRESS_OR_THANKS =
   /^(?:[Hh](?:i|ey|ello)|Dear|.*ing) (?:honey|\p{Lu}\p{Ll}+)\W*$|^[Tt]hank[\w ]+ for /u;
-const STEP_PREFIX =
-  /^(?:in|meanwhile|once|when|after|while|then|next|now|finally|first|using|gently)$/;
 
 /** Returns the normalized words before the first bracket, comma or dash, which contain the name. */
 function getHeadWords(text) {
@@ -51,6 +46,10 @@ export function namesProduct(text) {
   return readCount(text) !== null || findProductNames(text).length > 0;
 }
 
+export function isCatalogProduct(text) {
+  return (findCatalogEntry(text)?.categoryId ?? 'tasks') !== 'tasks';
+}
+
 export function isStaple(text) {
   return findCatalogEntry(text)?.popularity >= MIN_STAPLE_POPULARITY;
 }
@@ -60,17 +59,14 @@ export function isGroupName(text) {
   return GROUP_HEADINGS.has(getLabel(text));
 }
 
-/** Matches an instruction such as "Whisk the eggs" or "In a bowl, mix everything". */
+/** Matches an instruction such as "Whisk the eggs". */
 export function isStep({ text, words, marker }) {
-  const hasStepWord = words.some((word) => STEP_WORDS.has(word));
-  if (STEP_PREFIX.test(words[0])) {
-    return hasStepWord && words.some((word) => COOKING_VERBS.has(word));
-  }
-  if (!COOKING_VERBS.has(words[0]) || words[1] === 'of' || words.includes('list')) {
+  if (!COOKING_VERBS.has(words[0]) || words.includes('list')) {
     return false;
   }
   // "Cream cheese for the party" starts with a name and not with a verb.
   const startsWithName = findCatalogEntry(getHeadWords(text).slice(0, 2).join(' '));
+  const hasStepWord = words.some((word) => STEP_WORDS.has(word));
   const isNumberedSentence = marker === 'number' && words.length >= MIN_SENTENCE_WORD_COUNT;
   return !startsWithName && (hasStepWord || isNumberedSentence || /[.!]$/.test(text));
 }
@@ -78,7 +74,7 @@ export function isStep({ text, words, marker }) {
 /** Matches "see you at six" and "that would be great", but not "IT supplies" or "Wii U". */
 export function isSentence(text) {
   const words = getHeadWords(text.replace(/thank.you (?=card|note|gift)|of th[eo]se | U$/gi, ''));
-  const englishWords = words.filter((word) => SENTENCE_WORDS.has(word) || GRAMMAR_WORDS.has(word));
+  const englishWords = words.filter((word) => SENTENCE_WORDS.has(word) || GRAMMAR_WORD.test(word));
   const isEnglish = new Set(englishWords).size > 1;
   const isLong = words.length >= MIN_SENTENCE_WORD_COUNT && isEnglish;
   const isClause = words.some((word) => SENTENCE_WORDS.has(word)) && (isLong || text.endsWith('?'));
@@ -96,8 +92,6 @@ export function isSmallTalk(text) {
     return words.join('') === 'x' || REACTION.test(text);
   }
   const rest = words.slice(length).join(' ');
-  const isShort = words.length <= length + 3 && !/\d/.test(rest);
-  return (
-    isShort && !findCatalogEntry(text) && (ADDRESS_OR_THANKS.test(text) || !namesProduct(rest))
-  );
+  const isShort = words.length <= length + 3 && !/\d/.test(rest) && !findCatalogEntry(text);
+  return isShort && (ADDRESS_OR_THANKS.test(text) || !namesProduct(rest));
 }

@@ -2,7 +2,6 @@ import {
   convertSpokenPrices,
   findCatalogEntry,
   findCategoryMatch,
-  findUnit,
   splitLabel,
   splitPhrases,
 } from '@tallybag/common';
@@ -14,10 +13,9 @@ import { readClause } from '../requests/readClause.js';
 import { readRequest } from '../requests/readRequest.js';
 import { splitTasks, startsTask } from '../requests/splitTasks.js';
 import { DECLINING_LABEL, DECLINING_SUFFIX } from '../words/requestWords.js';
-import { isSentence, isSmallTalk, namesProduct } from './lineTraits.js';
+import { isSentence, isSmallTalk } from './lineTraits.js';
 import { splitClauses, splitSentences } from './splitSentences.js';
 
-const PLAIN_LINE = /^(?=.*\d)(?!.* and )[\w ./]+$/;
 const INLINE_MARKER = / (?:[-–—*]|\p{Emoji_Presentation}\ufe0f?) |(?<=\p{L})\/(?=\p{L})/u;
 /** These make a line a request for supplies, though it has a verb like a task. */
 const SUPPLY_START = /^(?:buy|get|pack|need|grab|add|pick up|don['’]?t|remember|i|we|also|then)\b/i;
@@ -25,9 +23,8 @@ const SUPPLY_VERB = /\b(?:bring|you pack|to pack)\b/i;
 /** "We are out tonight" is no task, unlike the plan "I'll call Ana". */
 const SUBJECT = /^(?:[Ii]|[Ww]e|[Hh]e|[Ss]he|[Tt]hey|[Ii]t|[Tt]hat|[Tt]here)['’ ]\p{Ll}/u;
 const PLAN = /^\w+(?:['’]ll(?! be )| will| still need)/;
-/** These two are talk in a message. Alone or in a list, "The tap is leaking" is a task. */
-const DESCRIPTION = /^(?:the|my|our|your) [\w ]{1,30} (?:is|are|was|will) /i;
-const QUESTION = /^(?:wh\w+|how) .*\?$/i;
+/** This is talk in a message. Alone or in a list, "The tap is leaking" is a task. */
+const REMARK = /^(?:the|my|our|your) [\w ]{1,30} (?:is|are|was|will) |^(?:wh\w+|how) .*\?$/i;
 const TAP_WATER = /^(?:(?:cold|cool|warm|lukewarm|hot|boiling|boiled|tap|iced?|filtered) )*water$/i;
 
 /** In "milk - eggs - jam", "milk/eggs/jam" and "🥛 milk 🥚 eggs", the marks separate items. */
@@ -52,9 +49,8 @@ function isTaskItem(text, { listType }) {
 export function readLineTasks({ text, marker }, { isInMessage }) {
   const sentences = splitSentences(text);
   return (marker ? [text] : sentences.flatMap(splitTasks)).map((taskText) => {
-    const isRemark = DESCRIPTION.test(taskText) || QUESTION.test(taskText);
     const isStatement = SUBJECT.test(taskText) && !PLAN.test(taskText);
-    const isTalk = isStatement || (isRemark && (isInMessage || sentences.length > 1));
+    const isTalk = isStatement || (REMARK.test(taskText) && (isInMessage || sentences.length > 1));
     if (!marker && (isTalk || isSmallTalk(taskText))) {
       return createSkippedItem(taskText);
     }
@@ -69,12 +65,6 @@ export function readLineTasks({ text, marker }, { isInMessage }) {
  * `skipReason`. With `context.isInMessage`, an unknown name is an item only when it is requested.
  */
 export function readLineItems(line, context, options) {
-  // Most lines of a list are one amount and one catalog name, and need no further analysis.
-  const lineItem = PLAIN_LINE.test(line.text) && parsePhrase(line.text, options);
-  const name = lineItem?.hasAmount && !lineItem.note && lineItem.name;
-  if (name && findCatalogEntry(name) && !findUnit(name)) {
-    return [lineItem];
-  }
   const sentences = splitSentences(convertSpokenPrices(line.text, options));
   const isMessage =
     sentences.length > 1 && sentences.some((text) => isSentence(text) || readRequest(text).intent);
@@ -86,8 +76,7 @@ export function readLineItems(line, context, options) {
     const clauseContext = { ...context, marker: line.marker, intent, isInMessage };
     const readItems = (clause) => readClause(clause, clauseContext, options);
     const items = isTaskItem(text, options) ? [{ name: text }] : clauses.flatMap(readItems);
-    const labelItems =
-      label && (namesProduct(label) || !text) ? [createSkippedItem(label, 'heading')] : [];
+    const labelItems = label ? [{ ...createSkippedItem(label, 'heading'), isLabel: true }] : [];
     const fields = { label: intent ? null : label, isInMessage };
     return [...labelItems, ...items.map((item) => ({ ...item, ...fields }))];
   });

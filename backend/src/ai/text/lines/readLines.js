@@ -8,6 +8,7 @@ import {
 } from '@tallybag/common';
 
 import { removeMarkup, separateHiddenText } from '../formats/removeMarkup.js';
+import { METADATA_LABELS } from '../words/headingWords.js';
 import { isSentence, isSmallTalk } from './lineTraits.js';
 
 const INLINE_NUMBER_BREAK = /\s(?=\d{1,2}[.)]\s?\p{L})/u;
@@ -20,19 +21,16 @@ const CHAT_PREFIX = new RegExp(
 const SENDER = /^[\p{L} ]{1,20}: /u;
 const CHAT_NOTICE =
   /^<?(?:\w+ omitted|attached: .*|(?:this message was|you) deleted.*|null|(?:liked|loved|laughed at) (?:[“"].*|an image)|missed \w+ call.*|messages and calls are .*)>?$/i;
-const CHAT_EDIT_MARK = / ?<this message was edited>$/i;
 /** The line above a message in other chat apps: "Ana — Today at 5:02 PM". */
 const CHAT_HEADER =
   /^(?:[\p{L} ]{0,30}[—,] |[\p{L} ]{1,30} )?\[?(?:(?:today|yesterday)(?: at)? |[\d/.-]{6,10},? )\d\d?:\d\d(?: ?[ap]m)?\]?$|^on .{6,80} wrote:$/iu;
-/** The dots between a name and its price, or the empty cells after the title of a sheet. */
-const PADDING = /(?<!\.)\.{4,}(?= ?[\p{Sc}\d])|[,;]{2,30}$/u;
-/** A recipe page puts the number for one of these labels on the next line. */
-const NUMBER_LABEL = /^(?:servings|serves|yields?|makes|portions):?$/i;
+/** The dots before a price, the empty cells after the title of a sheet, and a chat's edit mark. */
+const PADDING = /(?<!\.)\.{4,}(?= ?[\p{Sc}\d])|[,;]{2,30}$|<this message was edited>\s*$/iu;
+/** A line from Send as text, whose name is exact: "☐ Salt and vinegar · 2". */
+const EXPORTED_FIELDS = /^[☐☑].* · /;
 const HEADING_MARKS = /^#{1,6} | #+$|^={2,6} ?| ?={2,6}$/g;
 /** Word processors and plain notes use a letter as a bullet or a tick. */
 const LETTER_MARKER = /^([ \t]*)([oxv])[ \t]+(?=\S)/gim;
-/** A page can put a bullet on its own line, above its text. */
-const LONE_BULLET = /^([▢•]) *\n+/gm;
 /** The line below a heading, or below the header of a Markdown table. */
 const UNDERLINE = /^(?=.*[-=]{2})[-=|: ]+$/;
 
@@ -53,24 +51,20 @@ function readLine(source, canHaveSender) {
   const spacedText = normalizeWhitespace(source.replace(PADDING, ' '));
   const label = canHaveSender && SENDER.exec(spacedText)?.[0];
   const [chatPrefix = '', sender] = label ? [label, label] : (CHAT_PREFIX.exec(spacedText) ?? []);
-  const fullText = spacedText.slice(chatPrefix.length).replace(CHAT_EDIT_MARK, '');
+  const fullText = spacedText.slice(chatPrefix.length);
   const fields = { source, indent: source.search(/\S/), isChat: chatPrefix !== '' };
   if ((chatPrefix && !sender) || CHAT_NOTICE.test(fullText) || CHAT_HEADER.test(fullText)) {
     return createLine(fullText, { ...fields, kind: 'other' });
   }
-  // Tallybag exports these three markers, and the text after them is exact.
   if (fullText.startsWith(NOTE_MARKER)) {
     return createLine(fullText.slice(1).trim(), { ...fields, kind: 'note' });
-  }
-  if (/^[☐☑]/.test(fullText)) {
-    const text = fullText.replace(/^.\ufe0f? ?/, '');
-    return createLine(text, { ...fields, marker: 'checkbox', isChecked: fullText[0] === '☑' });
   }
   const heading = { marker: 'heading', text: fullText.replace(HEADING_MARKS, '') };
   const { marker, text, ...line } = /^(?:#+ |==)/.test(fullText) ? heading : splitMarker(fullText);
   const isChecked = line.isChecked || /^<(?:s|del)>/.test(text);
   const isBold = !marker && /^(\*\*?|__)[^*_]+\1:?$/.test(text);
-  return createLine(removeMarkup(text), { ...fields, marker, isChecked, isBold });
+  const isName = EXPORTED_FIELDS.test(fullText);
+  return createLine(removeMarkup(text), { ...fields, marker, isChecked, isBold, isName });
 }
 
 /** Splits "1. milk 2. eggs" into one line for each number. */
@@ -92,7 +86,7 @@ function joinAmountLines(lines, options) {
   const joinedLines = [];
   for (const line of lines) {
     const previous = joinedLines.at(-1);
-    const followsName = isNameFirst || NUMBER_LABEL.test(previous?.text);
+    const followsName = isNameFirst || METADATA_LABELS.has(previous?.words.join(' '));
     const [amountLine, nameLine] = followsName ? [line, previous] : [previous, line];
     const canJoin = previous && !line.marker && !line.isChat;
     const isPair = canJoin && isAmount(amountLine) && !/\p{N}/u.test(nameLine.text);
@@ -109,15 +103,14 @@ function convertLetterMarkers(text) {
 
 /**
  * Returns the non-empty lines of `text` as `{ kind, source, text, words, marker, indent,
- * startsBlock, isChecked, isBold, isChat }`. `text` is single-spaced and has no marker or markup,
+ * startsBlock, isChecked, isBold, isChat, isName }`. `text` is single-spaced and has no marker or markup,
  * `startsBlock` is true after an empty line, and `kind` is null until the line is classified.
  */
 export function readLines(text, options) {
   const { visibleText, hiddenTexts } = separateHiddenText(splitLines(text).join('\n'));
   const lines = [];
   let startsBlock = true;
-  const markedText = convertLetterMarkers(visibleText).replace(LONE_BULLET, '$1 ');
-  const sources = markedText.split('\n').flatMap(splitInlineNumbers);
+  const sources = convertLetterMarkers(visibleText).split('\n').flatMap(splitInlineNumbers);
   // On other lists, "Mia:" gives a section or an assignee.
   const isChat =
     (options.listType ?? 'shopping') === 'shopping' && hasSenders(sources.filter(Boolean));

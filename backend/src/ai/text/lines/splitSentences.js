@@ -23,10 +23,11 @@ const SUBJECT_OR_VERB =
 /** The words between two clauses, each with its own intent: "we have eggs [and] I need milk". */
 const CLAUSE_BREAK = joinPatterns('i', {
   conjunction: RegExp(`,? (?:but|so|and) (?=(?:also |please |still )*${SUBJECT_OR_VERB}\\b)`),
-  commaBeforeRequest: /, (?=(?:get|grab|buy|actually|make it|just|no need|if you|when you) )/,
+  commaBeforeRequest:
+    /, (?!(?:buy \w+,? )?get \w+ free)(?=(?:get|grab|buy|actually|make it|just|no need|if you|when you) )/,
   commaBeforeAddition: /, (?=plus (?!more|extra|\d))/,
   alternative: /,? otherwise /,
-  spaceBeforeQuestion: /(?<= \w{1,20} \w{1,20}) (?=(?:can|could) (?:you|u) )/,
+  spaceBeforeQuestion: /(?<= \w{1,20} \w{1,20}) (?=(?:can|could|will|would) (?:you|u) )/,
   beforeNewAmount: /,? (?=no,? wait |actually (?:\d|(?:two|three|four|five|six|ten) ))/,
   beforeCorrection: /(?<!actually),? (?=(?:actually )?make that )/,
 });
@@ -35,7 +36,6 @@ export function splitSentences(text) {
   return text.split(SENTENCE_BREAK);
 }
 
-/** Splits `text` at CLAUSE_BREAK, and at the words that are a break only in some contexts. */
 export function splitClauses(text) {
   // "We have rice [but] the oil is gone", and not "mild but tasty cheddar".
   const startsClause = (word, rest) =>
@@ -45,6 +45,6 @@ export function splitClauses(text) {
   const markVerb = (space, previousWord) => (namesProduct(previousWord) ? '\n' : space);
   const markedText = text
     .replace(/,? (?:but|so) (?=(.{1,80}))/gi, markConjunction)
-    .replace(/ (?=(?:get|grab|buy) )(?<= (\p{L}+) )/gu, markVerb);
+    .replace(/ (?=(?:get|grab|buy) (?!\w+,? get ))(?<= (\p{L}+) )/gu, markVerb);
   return markedText.split('\n').flatMap((clause) => clause.split(CLAUSE_BREAK));
 }

@@ -18,7 +18,7 @@ const MAX_PRICE_WORD_COUNT = 5;
 const WORD_TYPES = new Map(Object.entries({ of: 'of', some: 'amount' }));
 /** "For $8.50", "$2 a kilo" or "80¢ each". */
 const PRICE =
-  /^(?:(?:for|at) )?(?:[$€£][\d.]+|\d+¢|\d+\.\d\d(?= [^a-z]|$)|(?<=for )\d+\.\d\d)(?: each| per \w+| a (?:kilo|pound)(?! of))?(?![^ ])/i;
+  /^(?:(?:for|at) )?(?:[$€£@][\d.]+|\d+¢|\d+\.\d\d)(?: each| per \w+| a (?:kilo|pound)(?! of))?(?![^ ])/i;
 
 /* Each matcher returns `{ type, length }` for the words that start at `index`, or null. */
 
@@ -40,7 +40,8 @@ function matchUnit(phrase, index, previousType) {
   const { normalizedWords } = phrase;
   const unit = findUnit(normalizedWords[index]);
   // The catalog knows "pack" as a backpack, which "beer 6 pack" does not count.
-  const name = unit && normalizedWords[index] !== 'pack' && matchName(phrase, index);
+  const match = unit && matchName(phrase, index);
+  const name = match?.length === 1 && normalizedWords[index] === 'pack' ? null : match;
   const isAfterAmount = previousType === 'amount' || previousType === 'unit';
   const isBeforeName = name?.length === 1 && (unit.isMeasure || matchName(phrase, index + 1));
   const isUnit = normalizedWords[index + 1] === 'of' || (isAfterAmount && (!name || isBeforeName));
@@ -61,7 +62,8 @@ function matchConnector({ words, normalizedWords }, index) {
 
 function matchPrice({ words }, index) {
   const price = PRICE.exec(words.slice(index, index + MAX_PRICE_WORD_COUNT).join(' '))?.[0];
-  return price ? { type: 'price', length: price.split(' ').length } : null;
+  const isMeasured = /^[\d.]+$/.test(price) && findUnit(words[index + 1]) !== null;
+  return price && !isMeasured ? { type: 'price', length: price.split(' ').length } : null;
 }
 
 function matchAmount({ words, normalizedWords }, index) {

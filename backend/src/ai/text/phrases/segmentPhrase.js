@@ -11,13 +11,10 @@ const FLAVOR_CATEGORY_IDS = new Set(['produce', 'spices', 'meat', 'seafood', 'pa
 /** Nouns that name a product together with the food before them: "mango chutney". */
 const COMPOUND_HEAD_WORDS = createWordSet(`
   bar bars bread broth burgers butter cake cakes candy chips chutney cookies crackers cream crisps
-  curry dip dough dressing fillet fillets flour gravy jam jelly juice liqueur marmalade muffins
-  noodles oil pesto pie pizza pudding puree relish rolls salad salsa salt sandwich sauce sausage
-  sausages seasoning seeds smoothie soda soup spread steak steaks stew stock sugar syrup tart tea
-  vinegar water wine wraps yoghurt yogurt
+  curry dip dough dressing fillet fillets flour jam jelly juice muffins noodles oil pesto pie pizza
+  pudding rolls salad salsa salt sandwich sauce sausage sausages seasoning seeds smoothie soda soup
+  spread steak steaks stew stock sugar syrup tart tea vinegar water wine wraps yoghurt yogurt
 `);
-/** Nouns that are rarely an item by themselves, and so complete any name: "watch charger". */
-const DEPENDENT_HEAD = /^(?:box|bowl|brush|cable|charger|cleaner|dish|knife|pan|pot|sauce|tray)$/;
 const NOTE_START = / ?[,(]| [-–—] /;
 
 function isNoun(token) {
@@ -34,8 +31,7 @@ function isFlavor(token) {
 
 /** Returns whether two adjacent tokens are one product that the catalog does not list. */
 function isCompound(first, second) {
-  const head = isPluralToken(first) ? '' : normalizeWord(second?.text ?? '');
-  return DEPENDENT_HEAD.test(head) || (isFlavor(first) && COMPOUND_HEAD_WORDS.has(head));
+  return isFlavor(first) && COMPOUND_HEAD_WORDS.has(normalizeWord(second?.text ?? ''));
 }
 
 /** Returns the first token from `index` on that is not an amount, a unit or a modifier. */
@@ -48,14 +44,14 @@ function findNextNoun(tokens, index) {
 /** Returns whether an amount counts the name after it, unlike in "iPhone 15 case" and "AA 4 pack". */
 function isLeadingAmount(tokens, index) {
   const noun = tokens[index].type === 'amount' && findNextNoun(tokens, index);
-  const isTrailingUnit =
-    tokens[0].type !== 'amount' && noun === tokens.findLast(isNoun) && findUnit(noun.text);
+  const lastName = tokens.findLast(({ entry }) => entry);
+  const isTrailingUnit = tokens[0].type !== 'amount' && noun === lastName && findUnit(noun.text);
   return isNoun(noun) && !isTrailingUnit && !LABEL_WORDS.has(normalizeWord(tokens[index - 1].text));
 }
 
 /** Returns whether two adjacent names are two items. Typed, "lemon chicken" is probably one. */
 function areSeparateNames(first, second, isTranscript) {
-  const isOneName = isCompound(first, second) || (isFlavor(first) && !isTranscript);
+  const isOneName = isTranscript ? isCompound(first, second) : isFlavor(first);
   const areTwoStaples = isStaple(first.text) && isStaple(second.text) && !isOneName;
   return areTwoStaples || (isTranscript && isPluralToken(first));
 }
@@ -73,15 +69,11 @@ function isDictation(tokens, isTranscript) {
   );
   // A typed amount starts one ingredient, whose name can be long: "2 cups brown rice cereal".
   const isIngredient = /^\p{N}/u.test(tokens[0]?.text);
-  const isJoin = ({ type, text }, index) =>
-    type === 'connector' ||
-    text === 'or' ||
-    (type === 'link' && findNextNoun(tokens, index + 1)?.entry);
-  const hasManyNames = nameCount - tokens.filter(isJoin).length >= MIN_DICTATED_NAME_COUNT;
+  const hasManyNames = nameCount - countTokens('connector') - linkCount >= MIN_DICTATED_NAME_COUNT;
   if ((hasLaterAmount && !isTypedPhrase) || (hasManyNames && !isIngredient)) {
     return unknownCount <= nameCount && linkCount < nameCount / 2;
   }
-  const isMeasured = isIngredient && countTokens('unit') > 0 && nameCount < MIN_DICTATED_NAME_COUNT;
+  const isMeasured = isIngredient && countTokens('unit') > 0;
   const isSeparate = (token, index) =>
     token.entry && areSeparateNames(tokens[index - 1], token, isTranscript);
   return unknownCount + linkCount === 0 && !isMeasured && followsName(isSeparate);
@@ -90,7 +82,7 @@ function isDictation(tokens, isTranscript) {
 /** Returns whether the "and" or "&" at `index` separates two items. */
 function isItemSeparator(tokens, index, { isEnumeration, isInNote }) {
   const [previous, connector, next, afterNext] = [-1, 0, 1, 2].map((step) => tokens[index + step]);
-  if (!previous || !next || [previous.type, next.type].includes('connector')) {
+  if (!previous || !next || next.type === 'connector' || previous.type === 'connector') {
     return true;
   }
   const isNextInCatalog = findNextNoun(tokens, index + 1)?.type === 'name';

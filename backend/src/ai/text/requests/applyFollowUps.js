@@ -15,7 +15,7 @@ const AMOUNT_QUALIFIER =
   / (?:more|extra|new|big|large|small|of (?:them|those|that|it)|and (?!a half).*)\b/gi;
 /** Units that are more often items: "20 cups", "4 glasses". */
 const PRODUCT_UNIT = /^(?:cup|spoon|tsp|glass|roll|sheet|tray|clove|rib)$/;
-const VARIANT = /^the (?:\S+ ){1,3}(?:ones?|kind)$/i;
+const VARIANT = /^the (?:\S+ ){1,3}(?:ones?|kind|size|tub|pack|bottle|jar|carton)$/i;
 const ANSWER = /^(?:(no|nope|nah|none)|yes|yeah|yep|yup|please|fine|nice)(?:,? please| left)?\W*$/i;
 /** "No" to the first question and "yes" to the second request the products in it. */
 const STOCK_QUESTION = /\b(?:(?:do|have) we (?:still )?(?:have|got)|(?:is|are) there)\b/i;
@@ -48,9 +48,9 @@ export function readFollowUp(phrase, request, { marker, isInMessage, isReply }, 
 
 /** Returns the last product in `items`, unless another topic follows it. A request comes first. */
 function findSubject(items) {
-  const isTopic = ({ name, skipReason, sentence, followUp }) =>
-    !followUp && (skipReason !== 'other' || sentence || isSentence(name.replace(/^how m.*/i, '')));
-  const topic = items.findLast(isTopic);
+  const isTopic = ({ name, skipReason, sentence }) =>
+    skipReason !== 'other' || sentence || isSentence(name.replace(/^how m.*/i, ''));
+  const topic = items.filter((item) => !item.followUp && !item.isLabel).findLast(isTopic);
   if (!topic?.sentence) {
     return topic?.skipReason ? null : topic;
   }
@@ -58,58 +58,48 @@ function findSubject(items) {
   return items.findLast((item) => !item.skipReason && getProductKey(item.name) === key) ?? topic;
 }
 
-/** Returns `item` as a follow-up about `subject` leaves it. It selects all of the same sentence. */
-function updateItem(item, subject, { amount, note }) {
-  if (item === subject) {
-    const unit = amount?.unit ?? item.unit;
-    const fullNote = note ? joinNotes([item.note, note]) : item.note;
-    return { ...item, ...amount, unit, note: fullNote, skipReason: null };
+/** Selects `subject` with the other `items` of its sentence, and sets its amount and note. */
+function updateSubject(subject, items, { amount, note }) {
+  for (const item of items.filter(({ sentence }) => sentence && sentence === subject.sentence)) {
+    item.skipReason = null;
   }
-  return item.sentence && item.sentence === subject.sentence ? { ...item, skipReason: null } : item;
+  const fields = { unit: amount?.unit ?? subject.unit, skipReason: null };
+  Object.assign(subject, amount, fields, note && { note: joinNotes([subject.note, note]) });
 }
 
-/** Returns `earlierItems` with the follow-up of `item` applied, and then `item`. */
-function applyFollowUp(earlierItems, item) {
-  const { followUp } = item;
-  const subject = findSubject(earlierItems.slice(-MAX_SUBJECT_DISTANCE));
-  const isRequest = followUp.isRequest || followUp.question?.test(subject?.sentence);
-  const isApplied = subject && (isRequest || !subject.skipReason);
-  const update = (earlierItem) => updateItem(earlierItem, subject, followUp);
-  // A request that follows no product keeps its own reading: "get 2 rolls".
-  const skipReason = isRequest && !subject ? item.skipReason : 'other';
-  return [...(isApplied ? earlierItems.map(update) : earlierItems), { ...item, skipReason }];
-}
-
-/** Applies each follow-up to its product. "The eggs went off. Get 6" selects 6 eggs. */
+/** Applies each follow-up in `items` to its product. "The eggs went off. Get 6" selects 6 eggs. */
 export function applyFollowUps(items) {
-  const addItem = (results, item) =>
-    item.followUp ? applyFollowUp(results, item) : [...results, item];
-  return items.reduce(addItem, []);
+  for (const [index, item] of [...items.entries()].filter(([, { followUp }]) => followUp)) {
+    const earlierItems = items.slice(Math.max(0, index - MAX_SUBJECT_DISTANCE), index);
+    const subject = findSubject(earlierItems);
+    const isRequest = item.followUp.isRequest || item.followUp.question?.test(subject?.sentence);
+    if (subject && (isRequest || !subject.skipReason)) {
+      updateSubject(subject, earlierItems, item.followUp);
+    }
+    // A request that follows no product keeps its own reading: "get 2 rolls".
+    item.skipReason = isRequest && !subject ? item.skipReason : 'other';
+  }
+  return items;
 }
 
-/** Returns the key of the product that `item` declines or replaces, or null. */
-function getDeclinedKey({ name, note, skipReason, isCorrection }) {
-  const replacedName = REPLACED_NAME.exec(note)?.[1];
-  const isDeclining = replacedName || isCorrection || skipReason === 'declined';
-  return isDeclining ? getProductKey(replacedName ?? name) : null;
-}
-
-/** Declines what a later item cancels: "forget the eggs", "make that 12 eggs", "tofu, not eggs". */
+/**
+ * Skips each of `items` that only repeats a name in a message, or that a later one cancels:
+ * "forget the eggs", "make that 12 eggs", "tofu, not eggs".
+ */
 export function applyCorrections(items) {
-  const declinedKeys = items.map(getDeclinedKey);
-  return items.map((item, index) => {
-    const isDeclined = declinedKeys.includes(getProductKey(item.name), index + 1);
-    return isDeclined && !item.skipReason ? { ...item, skipReason: 'declined' } : item;
-  });
-}
-
-/** Skips each item of a message that only repeats the name of an earlier one. */
-export function skipRepetitions(items) {
-  const keys = items.map(({ name, skipReason }) => (skipReason ? null : getProductKey(name)));
-  return items.map((item, index) => {
-    const isNameOnly = !item.skipReason && item.isInMessage && !item.hasAmount && !item.note;
-    return isNameOnly && keys.indexOf(keys[index]) < index
-      ? { ...item, skipReason: 'other' }
-      : item;
-  });
+  const selectedByKey = new Map();
+  for (const item of items) {
+    const replacedName = REPLACED_NAME.exec(item.note)?.[1];
+    if (replacedName || item.isCorrection || item.skipReason === 'declined') {
+      const cancelledItems = selectedByKey.get(getProductKey(replacedName ?? item.name)) ?? [];
+      cancelledItems.splice(0).forEach((cancelled) => (cancelled.skipReason = 'declined'));
+    }
+    const key = getProductKey(item.name);
+    const sameItems = selectedByKey.get(key) ?? [];
+    if (sameItems.length > 0 && item.isInMessage && !item.hasAmount && !item.note) {
+      item.skipReason ||= 'other';
+    }
+    selectedByKey.set(key, item.skipReason ? sameItems : [...sameItems, item]);
+  }
+  return items;
 }

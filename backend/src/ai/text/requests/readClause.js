@@ -10,6 +10,8 @@ import { readRequest } from './readRequest.js';
 const MAX_NAME_WORD_COUNT = 3;
 /** In a list, everything after "Lip balm:" or "Hat, in case" is a remark, with any commas. */
 const REMARK = /^[^,]+(?:: [^:]+$|(?:,| [-–—]) (?:for|to|in case|because|so|if|just in case)\b)/i;
+/** "[Before dinner] can you get milk" and "[for dessert] get ice cream" name no item. */
+const OCCASION = /^(?:before|after|during|for|at|on|by) /i;
 /** "Bread [if they have it]". */
 const SUBORDINATE_CLAUSE =
   /^(?:that )?(.+?) ((?:i|you|we|he|she|they|when|if|because|cause|since|so|that|which|before|after|while)\b.*)$/i;
@@ -39,8 +41,8 @@ function readItemText(text, { marker, intent, isInMessage }, options) {
   const words = item.name.split(' ');
   const endsWithProduct = words.length <= MAX_NAME_WORD_COUNT && findCatalogEntry(words.at(-1));
   const isKnown = item.hasAmount || endsWithProduct || findCatalogEntry(item.name);
-  const isTalk = [text, item.name].some(isSmallTalk) || (isInMessage && !intent && !isKnown);
-  return [isTalk ? createSkippedItem(text) : item];
+  const isTalk = isInMessage && !intent && (!isKnown || OCCASION.test(text));
+  return [isTalk || [text, item.name].some(isSmallTalk) ? createSkippedItem(text) : item];
 }
 
 /** Splits the text of one request at "and" and between dictated items, and reads each part. */
@@ -68,9 +70,7 @@ function readRequestText(requestText, context, options) {
 export function readClause(clause, context, options) {
   const phrases = context.marker && REMARK.test(clause) ? [clause] : splitPhrases(clause, options);
   const requests = phrases.map(readRequest);
-  const hasProducts =
-    phrases.length > 1 &&
-    (phrases.some(findCatalogEntry) || phrases.filter(namesProduct).length > 1);
+  const hasProducts = phrases.filter(namesProduct).length > 1;
   // The unknown name in "Robin, add milk" and "Thanks, Robin" is a person.
   const isAddress = Boolean(requests[1]?.intent) || (phrases.length > 1 && isSmallTalk(phrases[0]));
   const isTalk = (context.isInMessage || isAddress) && !hasProducts;

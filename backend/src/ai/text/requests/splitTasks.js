@@ -1,9 +1,8 @@
 import { findCatalogEntry, matchPhrase, splitNormalizedWords } from '@tallybag/common';
 
 import { TASK_PREFIXES, VERBS } from '../../speech/grammar/taskPhrases.js';
+import { isCatalogProduct } from '../lines/lineTraits.js';
 import { FILLER_PREFIXES } from '../words/requestWords.js';
-import { isCatalogProduct } from './readRequest.js';
-import { splitListReference } from './splitListReference.js';
 
 const normalizePhrase = (phrase) => splitNormalizedWords(phrase).join(' ');
 // The speech grammar starts every task with one of these, or with a task from the catalog.
@@ -13,7 +12,8 @@ const REQUEST_PREAMBLE =
   /^(?:before|when|if|while) you [\w ]{1,30},? (?=(?:can|could) you )|^[^:]{0,30}\bthings?\b[^:]{0,30}: /i;
 /** The day in "tomorrow I need to call Ana" goes after the request, where it stays with a task. */
 const LEADING_DAY =
-  /^(today|tomorrow|tonight|on \w+day),? ((?:i|we|can|please|remind) .+?)[.!?]?(?=,| and |$)/i;
+  /(?<=^|^h\w+ \w+, )(today|tomorrow|tonight|(?:on|by|before) \w+day),? ((?:i|we|can|could|please|remind) .+?)[.!?]?(?=,| and |$)/i;
+const LIST_ADDITION = /^(?:add|put) (.+?) (?:to|on) (?:my|the|our) [\w -]{0,20}list\b(?: please)?/i;
 const SEPARATOR = /([,;]? (?:and then|and after that|then) |[,;] (?:and also |and |also )?| and )/i;
 
 export function startsTask(text) {
@@ -31,9 +31,7 @@ function readTask(sentence) {
     const task = readTask(rest.replace(/(?:,? please)?[?!.]*$/i, ''));
     return startsTask(task) || task !== rest || words[length - 1] === 'to' ? task : text;
   }
-  const { hasPreposition, before, after } = splitListReference(text) ?? {};
-  const task = hasPreposition && /^(?:add|put|include|write) (.+)$/i.exec(before)?.[1];
-  return task ? task + after.replace(/^please$/i, '').replace(/^(?=\w)/, ' ') : text;
+  return text.replace(LIST_ADDITION, '$1');
 }
 
 /**
@@ -53,7 +51,8 @@ export function splitTasks(text) {
     const canSplit =
       separator !== ' and ' ||
       (isRequest && !TASK_START_PHRASES.has(previousTask) && !isCatalogProduct(part));
-    const isNewTask = canSplit && (isNounList || startsTask(readTask(part)));
+    const followsWording = REQUEST_WORDING.has(normalizePhrase(tasks.at(-1)));
+    const isNewTask = canSplit && !followsWording && (isNounList || startsTask(readTask(part)));
     tasks.push(isNewTask ? part : tasks.pop() + separator + part);
   }
   return tasks.map(readTask).map((task) => (isRequest ? task.replace(/[?!.]$/, '') : task));

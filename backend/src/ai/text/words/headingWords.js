@@ -11,57 +11,45 @@ export const METHOD_HEADINGS = createPhraseSet(`
 
 /** Headings of the other parts of a recipe, whose lines can look like items. */
 export const APPENDIX_HEADINGS = createPhraseSet(`
-  notes, note, recipe notes, tips, nutrition, nutrition facts, nutrition per serving, equipment,
-  special equipment, variations, storage, comments, reviews, contribution, contributors,
-  related recipes
+  notes, note, recipe notes, tips, nutrition, nutrition facts, equipment, special equipment,
+  variations, storage, comments, reviews, contribution, contributors, related recipes
 `);
 
 /** A line that starts with one of these, followed by a colon or a number, is not an item. */
 export const METADATA_LABELS = createPhraseSet(`
-  prep, prep time, preparation time, cook, cook time, cooking time, bake time, total time,
-  active time, additional time, rest time, chill time, ready in, serves, servings, serving size,
-  portions, yield, yields, makes, calories, difficulty, course, cuisine, author, source, rating,
-  tags, step, total, subtotal, grand total, budget, date, subject, from, to, cc, sent, updated,
-  published, created, title, category, categories, keywords, description, nutritional info, tax,
-  sales tax, vat, tip, delivery, delivery fee, service fee, shipping, discount, savings,
-  baking time, resting time, guests, sub total, order total, estimated total, balance, amount due
+  prep, cook, prep/preparation/cook/cooking/bake/baking/total/active/additional/rest/chill time,
+  ready in, serves, servings, serving size, portions, yield, yields, makes, calories, difficulty,
+  course, cuisine, author, source, rating, tags, step, total, subtotal,
+  grand/sub/order/estimated total, budget, date, subject, from, to, cc, sent, updated, published,
+  title, category, categories, keywords, description, nutritional info, tax, sales tax, vat, tip,
+  delivery, delivery/service fee, shipping, discount, savings, guests, balance, created, amount due
 `);
 
 /** Menus and buttons that are copied with a web page. */
 export const PAGE_LABELS = createPhraseSet(`
-  jump to, skip to, print, print recipe, pin recipe, pin it, save, save recipe, share, rate, ad,
-  advertisement, us customary, metric, cook mode, prevent your screen, keep screen, keep the screen,
-  add to, add all, add ingredients to, get ingredients, shop ingredients, select all, deselect all,
-  original recipe, scale, units, optional, home, menu, search, recipes, about, about us, contact,
-  contact us, log in, login, sign in, sign up, subscribe, newsletter, my account, terms of,
-  cookie policy, cookie settings, accept cookies, accept all, careers, follow us, follow for,
-  local offers, link in bio, read more, leave a comment, leave a reply, you may also,
-  you might also, back to top
+  jump/skip/add to, print, save, share, rate, print/pin/save/original recipe, ad, advertisement,
+  us customary, metric, cook mode, prevent/keep your/the screen, add/select/deselect/accept all,
+  add/get/shop ingredients, scale, optional, home, menu, search, recipes, about/contact/follow us,
+  about, log in, sign in/up, login, subscribe, newsletter, my account, terms of, cookie policy,
+  accept cookies, careers, follow for, local offers, leave a comment/reply, you may/might also
 `);
 
 /** A first line made only of these words is a title. */
 export const TITLE_WORDS = createWordSet(`
-  a and the i we my our for to of this new blank fresh next do dos buy get pack bring need needed
-  things stuff items list lists checklist shopping shop grocery groceries supermarket market store
-  run packing supplies budget errands todo to-do todos tasks chores weekly monthly daily big week
-  weeks weekend today todays tomorrow tonight party birthday bbq picnic camping beach trip holiday
-  vacation christmas thanksgiving dinner lunch meal plan prep monday tuesday wednesday thursday
-  friday saturday sunday january february march april may june july august september october
-  november december costco walmart target aldi lidl tesco kroger sainsburys asda ikea home depot
-  lowes einkaufsliste einkaufszettel einkauf boodschappen boodschappenlijst lista liste de la della
-  compra compras courses spesa zakupy список покупок
+  a and the i we my our for to of this new fresh next do buy get pack bring need needed things stuff
+  items list lists checklist shopping shop grocery groceries supermarket market store run packing
+  supplies budget todo to-do todos tasks chores weekly big week weekend today tomorrow tonight party
+  birthday bbq picnic camping beach trip holiday vacation christmas thanksgiving dinner lunch meal
+  plan prep monday tuesday wednesday thursday friday saturday sunday costco walmart target aldi lidl
+  tesco kroger sainsburys asda ikea home depot lowes einkaufsliste lista liste de la compra courses
 `);
 
-/** Verbs that start a method step. */
 export const COOKING_VERBS = createWordSet(`
-  add allow arrange assemble bake baste beat blanch blend boil bring broil brown brush carve check
-  chill chop coat combine continue cook cool cover crack cream crush cut deglaze dice dip discard
-  dissolve divide drain drizzle drop dust enjoy fill finish flip fold form fry garnish grate grease
-  grill grind heat keep knead ladle lay layer leave let line lower make marinate mash melt microwave
-  mince mix pat peel place poach pour preheat prepare press put reduce refrigerate remove repeat
-  reserve rest return rinse roast roll rub saute sauté scoop sear season serve set shake shape shred
-  sift simmer slice soak spoon spread sprinkle squeeze start steam stir store strain stuff take
-  taste throw toast top toss transfer trim turn use wait warm wash whip whisk wrap
+  add bake beat blend boil bring brown brush check chill chop coat combine cook cool cover crack
+  cream crush cut dice divide drain drizzle enjoy fill finish flip fold fry grate grease grill heat
+  knead leave let line make marinate mash melt mince mix peel place pour preheat prepare put reduce
+  refrigerate remove return rinse roast roll rub saute sauté season serve set sift simmer slice soak
+  spread sprinkle start stir strain take taste toast top toss transfer turn use warm wash whisk
 `);
 
 /** With one of these, a cooking verb starts a sentence and not a name such as "roast beef". */
