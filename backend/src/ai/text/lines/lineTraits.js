@@ -41,7 +41,6 @@ export function findProductNames(text) {
   return names.filter((name) => !SENTENCE_WORDS.has(name.toLowerCase()));
 }
 
-/** Returns whether `text` starts with an amount or contains a catalog name. */
 export function namesProduct(text) {
   return readCount(text) !== null || findProductNames(text).length > 0;
 }

@@ -82,7 +82,6 @@ export function readLineItems(line, context, options) {
   });
 }
 
-/** Returns the items in one line of a recipe's ingredients, which is normally one item. */
 export function readIngredientItems(line, options) {
   const text = /^optional/i.test(line.text) ? line.text : splitLabel(line.text, options).text;
   return splitPhrases(text, { ...options, isIngredient: true })

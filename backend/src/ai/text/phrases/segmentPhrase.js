@@ -15,7 +15,7 @@ const COMPOUND_HEAD_WORDS = createWordSet(`
   pudding rolls salad salsa salt sandwich sauce sausage sausages seasoning seeds smoothie soda soup
   spread steak steaks stew stock sugar syrup tart tea vinegar water wine wraps yoghurt yogurt
 `);
-const NOTE_START = / ?[,(]| [-–—] /;
+const NOTE_START = / ?[,(]| [-–—] | buy \w+ get /i;
 
 function isNoun(token) {
   return token?.type === 'name' || token?.type === 'unknown';

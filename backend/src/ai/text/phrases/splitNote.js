@@ -23,7 +23,6 @@ function startsPreparation(normalizedWords, index) {
   return isPreparation(normalizedWords[index]) && !isBeforeName;
 }
 
-/** Returns the index of the first word of the note after the name, or `words.length`. */
 function findNoteIndex(words) {
   const normalizedWords = words.map(normalizeWord);
   const nounIndex = normalizedWords.findIndex(canBeNoun);

@@ -40,16 +40,19 @@ export const TITLE_WORDS = createWordSet(`
   items list lists checklist shopping shop grocery groceries supermarket market store run packing
   supplies budget todo to-do todos tasks chores weekly big week weekend today tomorrow tonight party
   birthday bbq picnic camping beach trip holiday vacation christmas thanksgiving dinner lunch meal
-  plan prep monday tuesday wednesday thursday friday saturday sunday costco walmart target aldi lidl
+  plan prep monday tuesday wednesday thursday friday saturday sunday january february march april
+  may june july august september october november december errands costco walmart target aldi lidl
   tesco kroger sainsburys asda ikea home depot lowes einkaufsliste lista liste de la compra courses
 `);
 
 export const COOKING_VERBS = createWordSet(`
-  add bake beat blend boil bring brown brush check chill chop coat combine cook cool cover crack
-  cream crush cut dice divide drain drizzle enjoy fill finish flip fold fry grate grease grill heat
-  knead leave let line make marinate mash melt mince mix peel place pour preheat prepare put reduce
-  refrigerate remove return rinse roast roll rub saute sauté season serve set sift simmer slice soak
-  spread sprinkle start stir strain take taste toast top toss transfer turn use warm wash whisk
+  add allow arrange assemble bake beat blanch blend boil bring broil brown brush check chill chop
+  coat combine cook cool cover crack cream crush cut dice dip discard dissolve divide drain drizzle
+  drop dust enjoy fill finish flip fold form fry garnish grate grease grill grind heat keep knead
+  lay layer leave let line lower make marinate mash melt microwave mince mix pat peel place poach
+  pour preheat prepare press put reduce refrigerate remove repeat return rinse roast roll rub saute
+  sauté scoop sear season serve set shake shape shred sift simmer slice soak spoon spread sprinkle
+  squeeze start steam stir strain take taste toast top toss transfer trim turn use warm wash whisk
 `);
 
 /** With one of these, a cooking verb starts a sentence and not a name such as "roast beef". */
