@@ -30,6 +30,7 @@ test.each([
   'yogurt (plain, no sugar)',
   'chips, large $3',
   'chips, large $3 (on sale)',
+  'chips, large $3 (on sale).',
   'eggs, 24 pack $6 each',
   'soup, 3 boxes $2 each',
   'cola, 6 pack 2 for $5',

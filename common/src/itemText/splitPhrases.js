@@ -13,7 +13,7 @@ const PART_BREAK = RegExp(` ?(?:${SEPARATOR.source})(?<!${OPEN_BRACKET.source}) 
 /** The space after the first price in "milk $3 eggs $4", with the name that follows it. */
 const PRICE_BREAK = /(?<=\p{Sc}[\d.,]{1,9}(?: each)?) (?=(?:\d+ )?([\p{L} ]{1,40}) \p{Sc}\d)/gu;
 /** The dash that `readPart` adds, and the count of an offer: "- large [2] for $5". */
-const AROUND_PART = /^- ?|(?<=\p{L})(?: @)? \d\d?$/gu;
+const AROUND_PART = /^- ?|(?<=\p{L})(?: @)? \d\d?\.?$/gu;
 /** Units that are items when no name follows them: "7 rolls". */
 const PRODUCT_UNIT = /^(?:roll|glass|sheet|tray|clove|rib|bulb|ball|jug|knob|rasher)$/;
 const PARTICIPLE_OR_ADVERB = /^\p{L}{3,}(?:[^e]ed|ly|ways|wise)$/u;
@@ -35,7 +35,7 @@ const EXAMPLE_START = /^(?:such as|like|preferably|ideally|e\.g|for example|eith
 export function readPart(text, options) {
   // The dash stands for the item before the part, which a price without a sign needs.
   const unpricedText = splitPrice(`- ${text}`, options)?.rest.replace(AROUND_PART, '') ?? text;
-  const head = unpricedText.replace(/ \([^()]*\)$/, '');
+  const head = unpricedText.replace(/(?: \([^()]*\))?\.?$/, '');
   const words = splitNormalizedWords(head.split('(', 1)[0]);
   const isInCatalog = !/^\p{N}/u.test(text) && findCatalogEntry(words.join(' ')) !== null;
   const amount = isInCatalog ? null : splitLeadingAmount(head, options);

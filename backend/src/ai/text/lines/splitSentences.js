@@ -27,7 +27,7 @@ const CLAUSE_BREAK = joinPatterns('i', {
     /, (?!(?:buy \w+,? )?get \w+ free)(?=(?:get|grab|buy|actually|make it|just|no need|if you|when you) )/,
   commaBeforeAddition: /, (?=plus (?!more|extra|\d))/,
   alternative: /,? otherwise /,
-  spaceBeforeQuestion: /(?<= \w{1,20} \w{1,20}) (?=(?:can|could|will|would) (?:you|u) )/,
+  spaceBeforeQuestion: /(?<=\w \w{1,20}) (?=(?:can|could|will|would) (?:you|u) )/,
   beforeNewAmount: /,? (?=no,? wait |actually (?:\d|(?:two|three|four|five|six|ten) ))/,
   beforeCorrection: /(?<!actually),? (?=(?:actually )?make that )/,
 });
