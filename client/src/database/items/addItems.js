@@ -2,6 +2,7 @@ import { getListTraits } from '@tallybag/common';
 
 import { resolveEntryCategory, saveCategoryChoice } from '../categories/itemCategories.js';
 import { readPreferences } from '../core/preferences.js';
+import { readAbortably } from '../core/readAbortably.js';
 import { deleteRecords } from '../core/records.js';
 import { requireLiveRecord } from '../core/recordTables.js';
 import { writeUndoable } from '../core/undo.js';
@@ -99,13 +100,10 @@ export function addItems(database, listId, entries) {
 /**
  * Returns, for each of `inputs` on its own, the amount, price and note that adding it would add.
  * A recalled price without `isPricePaid` is that of an open row.
- * It returns none if `signal` is aborted while the read waits for its turn.
+ * It rejects once `signal` is aborted.
  */
 export function previewItems(database, listId, inputs, { signal } = {}) {
-  return database.read(async (reader) => {
-    if (signal?.aborted) {
-      return [];
-    }
+  return readAbortably(database, signal, async (reader) => {
     const entries = inputs.map(parseEntry);
     const list = await requireLiveRecord(reader, 'list', listId);
     const rows = await selectProductRows(reader, list, entries);

@@ -92,12 +92,12 @@ test('a preview tells what each entry would add', async () => {
   expect(previews).toMatchObject([ROLLS, { quantity: 2, unitPriceMinor: null }]);
 });
 
-test('a preview whose signal is aborted is empty', async () => {
+test('a preview whose signal is aborted rejects', async () => {
   const { database, list } = await createDatabaseWithBoughtRolls();
 
-  const previews = await previewItems(database, list.id, [parseText('rolls')], {
+  const preview = previewItems(database, list.id, [parseText('rolls')], {
     signal: AbortSignal.abort(),
   });
 
-  expect(previews).toEqual([]);
+  await expect(preview).rejects.toThrow('aborted');
 });

@@ -12,7 +12,7 @@ export function useEntryPreviews(list, entries) {
   const { data: previewsByEntry } = useDatabaseQuery({
     queryKey: ['entryPreviews', list.id, list.selectedStore, entries],
     tables: ['lists', 'items', 'purchases', 'preferences'],
-    // With `signal`, the reads for earlier keystrokes are skipped, and do not delay the add.
+    // With `signal`, a read ends when its text has changed, and does not delay the add.
     async queryFn({ signal }) {
       const storeEntries = entries.map((entry) => ({ store: list.selectedStore, ...entry }));
       const previews = await previewItems(database, list.id, storeEntries, { signal });
