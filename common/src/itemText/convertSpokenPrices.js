@@ -5,7 +5,7 @@ const CARDINAL = `(?:${[...CARDINALS.keys()].reverse().join('|')})`;
 const INTEGER = String.raw`(?:\d{1,4}|(?:an?|${CARDINAL})(?: hundred(?: and)?(?: ${CARDINAL})?)?)`;
 /** A number before any other word is the amount of the next item: "five dollars twelve eggs". */
 const END = String.raw`(?=$|[,;.!?]| (?:each|per|an?|apiece|total|and|then|also|please|thanks)\b)`;
-const CENTS = String.raw`(?: and)? (\d\d?|${CARDINAL}) (?:cents?|pence|p)(?![\wÀ-ž-])`;
+const CENTS = String.raw`(?: and)? (\d\d?|${CARDINAL}) (?:cents?|pence|p)(?![\w\u00C0-\u017E-])`;
 /** Without the word "cents", they are at least 10: "for twenty five" is not 20.05. */
 const BARE_CENTS = String.raw` (\d\d|(?=ten|eleven|twelve|\w+teen|\w+ty)${CARDINAL})${END}`;
 
