@@ -16,6 +16,11 @@ function isListWord({ text }) {
   return Boolean(findCatalogEntry(text)) || SPOKEN_NUMBERS.includes(text);
 }
 
+/** The general search can output "pm" for the letters "p m". */
+function isSpelling(letters, words) {
+  return joinWords(letters) === [...joinWords(words)].join(' ');
+}
+
 /** The searches' word boundaries differ by a frame or two, so half of the shorter word must overlap. */
 function isOverlapping(first, second) {
   const overlapSeconds = Math.min(first.end, second.end) - Math.max(first.start, second.start);
@@ -55,6 +60,9 @@ function mergeSpan({ grammar, general }) {
       ...word,
       confidence: Math.max(word.confidence, general[index].confidence),
     }));
+  }
+  if (isSpelling(grammar, general)) {
+    return grammar;
   }
   const isGrammarBetter = grammar.some(isListWord) && scoreWords(grammar) >= scoreWords(general);
   const words = isGrammarBetter ? grammar : general;

@@ -15,6 +15,7 @@ test.each([
   ['celery', 'salary', 'celery'],
   ['salmon', 'sam and', 'salmon'],
   ['four apples', 'for apples', 'four apples'],
+  ['p m', 'pm', 'p m'],
   ['american out', 'americano', 'americano'],
 ])('"%s" from the grammar and "%s" merge to "%s"', (grammarText, generalText, expectedText) => {
   const words = mergeHypotheses(createWords(grammarText, 1), createWords(generalText, 1));
