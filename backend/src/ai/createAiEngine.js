@@ -3,6 +3,7 @@ import sharp from 'sharp';
 import { createWorkerPool } from './createWorkerPool.js';
 import { validatePhoto } from './ocr/validatePhoto.js';
 import { decodeWav } from './speech/decodeWav.js';
+import { formatSpeakerProfile } from './speech/speakerProfile.js';
 
 // One Vosk thread is as fast as both of SoundSwallower's, and needs as much memory.
 const SOUNDSWALLOWER = { name: 'SoundSwallower', threadCount: 2 };
@@ -80,18 +81,24 @@ export function createAiEngine({ speechModelDirectory: modelDirectory } = {}) {
     await Promise.all(
       Array.from({ length: speechEngine.threadCount }, transcribeRemainingSegments),
     );
+    const speakerProfile = results.at(-1)?.speakerProfile;
     return {
       transcript: joinTranscripts(results.map(({ transcript }) => transcript)),
       words: results.flatMap(({ words }) => words),
+      speakerProfile: speakerProfile && formatSpeakerProfile(speakerProfile),
     };
   }
 
   function parseVoice(bytes, options, signal) {
     return speechPool.admitRequest(async () => {
       const segments = await speechPool.runTask('splitSpeech', { input: decodeWav(bytes), signal });
-      const { transcript, words } = await transcribeSegments(segments, options, signal);
+      const { transcript, words, speakerProfile } = await transcribeSegments(
+        segments,
+        options,
+        signal,
+      );
       const items = await textPool.runTask('parseText', { input: transcript, options, signal });
-      return { transcript, words, items: applyWordConfidences(items, words) };
+      return { transcript, words, items: applyWordConfidences(items, words), speakerProfile };
     });
   }
 

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import sharp from 'sharp';
 import { repeatWav } from '../../test/repeatWav.js';
 import { createAiEngine } from './createAiEngine.js';
+import { speakerProfileSchema } from './speech/speakerProfile.js';
 
 // "Two bananas, milk, bread, and a dozen eggs."
 const SPOKEN_LIST = readFileSync(new URL('../../test/fixtures/spokenList.wav', import.meta.url));
@@ -39,6 +40,16 @@ test('a recording gives items with a confidence', async () => {
     categoryId: 'produce',
     confidence: expect.any(Number),
   });
+});
+
+test("a recording's speaker profile is added to the one that was sent", async () => {
+  const firstResult = await engine.parseVoice(SPOKEN_LIST, {});
+  const speakerProfile = speakerProfileSchema.parse(firstResult.speakerProfile);
+
+  const secondResult = await engine.parseVoice(SPOKEN_LIST, { speakerProfile });
+
+  const { frameCount } = speakerProfileSchema.parse(secondResult.speakerProfile);
+  expect(frameCount).toBe(2 * speakerProfile.frameCount);
 });
 
 test('every segment of a long recording is transcribed once', async () => {

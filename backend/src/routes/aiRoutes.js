@@ -1,5 +1,6 @@
 import { CURRENCY_CODES, LIMITS, LIST_TYPES } from '@tallybag/common';
 import { z } from 'zod';
+import { speakerProfileSchema } from '../ai/speech/speakerProfile.js';
 import { ApiError, createRequestCancelledError } from '../ApiError.js';
 import { createRateLimit } from '../services/createRateLimit.js';
 import { createConcurrencyGuard } from './createConcurrencyGuard.js';
@@ -29,6 +30,7 @@ const querySchema = z.object({
     .optional(),
   includeSkipped: z.stringbool().optional(),
 });
+const voiceQuerySchema = querySchema.extend({ speakerProfile: speakerProfileSchema.optional() });
 const textRequestSchema = z.object({ text: z.string().max(LIMITS.importTextLength) });
 const namesRequestSchema = z.object({
   names: z
@@ -83,7 +85,13 @@ export async function addAiRoutes(app, { pool, aiEngine, config }) {
   }
 
   /** Each media route has its own scope, in which any other content type fails with 415. */
-  function registerMediaRoute({ path, contentTypes, bodyLimit, runEngine }) {
+  function registerMediaRoute({
+    path,
+    contentTypes,
+    bodyLimit,
+    querystring = querySchema,
+    runEngine,
+  }) {
     app.register(async (scope) => {
       scope.removeAllContentTypeParsers();
       scope.addContentTypeParser(contentTypes, { parseAs: 'buffer' }, async (_, body) => body);
@@ -91,7 +99,7 @@ export async function addAiRoutes(app, { pool, aiEngine, config }) {
         bodyLimit,
         config: { bodyLimitErrorCode: 'media_too_large' },
         schema: {
-          querystring: querySchema,
+          querystring,
           body: z.instanceof(Buffer, { error: 'Expected media' }),
         },
         handler: createHandler(runEngine),
@@ -143,6 +151,7 @@ export async function addAiRoutes(app, { pool, aiEngine, config }) {
     path: '/ai/parse-voice',
     contentTypes: WAV_CONTENT_TYPES,
     bodyLimit: LIMITS.audioBytes,
+    querystring: voiceQuerySchema,
     runEngine: aiEngine.parseVoice,
   });
 }

@@ -138,6 +138,20 @@ test('a photo sent as image/png is read as a PNG', async () => {
   expect(aiEngine.parsePhoto.mock.lastCall[1]).toEqual({ format: 'PNG' });
 });
 
+test('a speaker profile reaches the speech engine', async () => {
+  const cepstralMean = Array(13).fill(2);
+
+  await postAiRequest(`/ai/parse-voice?speakerProfile=16000,90,${cepstralMean}`);
+
+  expect(aiEngine.parseVoice.mock.lastCall[1]).toEqual({
+    speakerProfile: { sampleRate: 16_000, frameCount: 90, cepstralMean },
+  });
+});
+
+test('a malformed speaker profile returns 400', async () => {
+  expect((await postAiRequest('/ai/parse-voice?speakerProfile=16000,90')).statusCode).toBe(400);
+});
+
 test('audio sent to the photo route returns 415', async () => {
   const response = await postAiRequest('/ai/parse-photo', { headers: WAV_HEADERS });
 

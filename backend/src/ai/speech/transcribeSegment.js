@@ -50,9 +50,10 @@ function listWords({ text, confidence }) {
 }
 
 /**
- * Resolves to this thread's `recognizeSegment(segment, { holdsTasks })`, which resolves to
- * `{ text, start, end, confidence }` phrases with times in seconds. The first call selects the
- * engine: Vosk if it has a `modelDirectory`, and otherwise SoundSwallower.
+ * Resolves to this thread's `recognizeSegment(segment, { holdsTasks, speakerProfile })`, which
+ * resolves to `{ phrases, speakerProfile }`. A phrase is `{ text, start, end, confidence }`, with
+ * times in seconds. The first call selects the engine: Vosk if it has a `modelDirectory`, and
+ * otherwise SoundSwallower. Only SoundSwallower uses and returns a speaker profile.
  */
 export async function prepareRecognizer({ modelDirectory }) {
   recognizer ??= modelDirectory
@@ -63,19 +64,29 @@ export async function prepareRecognizer({ modelDirectory }) {
 
 /**
  * Returns the lower-case `transcript` of one segment from splitSpeech, with commas at its pauses,
- * and its `words` as `{ text, confidence }`.
+ * its `words` as `{ text, confidence }`, and the `speakerProfile` with this segment added.
  */
-export async function transcribeSegment(segment, { listType, modelDirectory } = {}) {
+export async function transcribeSegment(
+  segment,
+  { listType, modelDirectory, speakerProfile } = {},
+) {
   const recognizeSegment = await prepareRecognizer({ modelDirectory });
   const { holdsTasks } = getListTraits(listType);
   // A recognizer handles one segment at a time, so overlapping calls in a thread run in sequence.
-  const recognition = previousRecognition.then(() => recognizeSegment(segment, { holdsTasks }));
+  const recognition = previousRecognition.then(() =>
+    recognizeSegment(segment, { holdsTasks, speakerProfile }),
+  );
   previousRecognition = Promise.allSettled([recognition]);
-  const phrases = (await recognition)
+  const result = await recognition;
+  const phrases = result.phrases
     .filter(({ text }) => !HESITATION_WORDS.includes(text))
     .map((phrase) => limitConfidence(phrase, segment.uncertainRanges));
   const texts = splitAtPauses(phrases, segment.pauseTimes).filter(
     (text) => !NOISE_WORDS.includes(text),
   );
-  return { transcript: joinTranscripts(texts), words: phrases.flatMap(listWords) };
+  return {
+    transcript: joinTranscripts(texts),
+    words: phrases.flatMap(listWords),
+    speakerProfile: result.speakerProfile,
+  };
 }

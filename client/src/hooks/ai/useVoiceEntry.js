@@ -17,10 +17,18 @@ function useVoiceRecorder() {
   const { listType: newListType } = useAiTarget();
   const readAiOptions = useAiOptions();
 
-  async function transcribePhrase(wavBuffer, signal, requestedListType) {
+  async function transcribePhrase(
+    wavBuffer,
+    { signal, listType: requestedListType, speakerProfile },
+  ) {
     const options = await readAiOptions();
     const listType = requestedListType ?? options.listType;
-    const result = await apiClient.ai.parseVoice(wavBuffer, { ...options, listType, signal });
+    const result = await apiClient.ai.parseVoice(wavBuffer, {
+      ...options,
+      listType,
+      speakerProfile,
+      signal,
+    });
     return { ...result, listType };
   }
 

@@ -8,13 +8,13 @@ function getImageType(imageBuffer) {
 
 export function createAiApi(sendRequest) {
   function postInput(url, data, contentType, options = {}) {
-    const { signal, listType, locale, currency, now, includeSkipped } = options;
+    const { signal, listType, locale, currency, now, includeSkipped, speakerProfile } = options;
     return sendRequest({
       method: 'POST',
       url,
       data,
       headers: { 'Content-Type': contentType },
-      params: { listType, locale, currency, now, includeSkipped },
+      params: { listType, locale, currency, now, includeSkipped, speakerProfile },
       timeout: LIMITS.aiTimeoutMs,
       signal,
     });

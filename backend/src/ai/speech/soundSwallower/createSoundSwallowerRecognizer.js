@@ -2,9 +2,11 @@ import { clamp } from '../../statistics.js';
 import { createRandom } from '../createRandom.js';
 import { measureSignalToNoise } from '../detectSpeech.js';
 import { NON_SPEECH_TOKENS } from '../grammar/createGrammar.js';
+import { mergeSpeakerProfiles } from '../speakerProfile.js';
 import { getTokenPhrase } from './compileGrammar.js';
 import { createDecoder } from './createDecoder.js';
 import { createDenoiser } from './createDenoiser.js';
+import { measureSpeakerProfile } from './measureSpeakerProfile.js';
 
 const NON_WORD_TOKENS = [...NON_SPEECH_TOKENS, '(NULL)'];
 const PEAK_AMPLITUDE = 0.5;
@@ -34,13 +36,15 @@ function calculateConfidence(probability, seconds) {
   return clamp((MAX_COST - cost) / (MAX_COST - MIN_COST), 0, 1);
 }
 
-async function decodeAudio(decoder, { samples, sampleRate }) {
+async function decodeAudio(decoder, { samples, sampleRate }, { cepstralMean }) {
   decoder.set_config('samprate', sampleRate);
+  // In live mode, audio that is processed as a whole utterance is normalized by `cmninit` alone.
+  decoder.set_config('cmn', 'live');
+  decoder.set_config('cmninit', cepstralMean.join(','));
   await decoder.reinitialize_audio();
 
   decoder.start();
-  // As a whole utterance, the segment is normalized by its own cepstral mean and no earlier one.
-  decoder.process_audio(normalizeSamples(samples), false, true);
+  decoder.process_audio(samples, false, true);
   decoder.stop();
   const tokens = decoder.get_alignment().w.filter(({ t }) => !NON_WORD_TOKENS.includes(t));
   return tokens.map(({ t: token, b: start, d: seconds, p: probability }) => ({
@@ -57,12 +61,17 @@ export async function createSoundSwallowerRecognizer() {
   const itemDecoder = await createDecoder({ holdsTasks: false });
   let taskDecoder;
 
-  return async function recognizeSegment(segment, { holdsTasks }) {
+  return async function recognizeSegment(segment, { holdsTasks, speakerProfile: earlierProfile }) {
     if (holdsTasks) {
       taskDecoder ??= await createDecoder({ holdsTasks });
     }
     const isNoisy = measureSignalToNoise(segment) < MAX_NOISY_SEGMENT_DB;
-    const audio = isNoisy ? await denoiseAudio(segment) : segment;
-    return decodeAudio(holdsTasks ? taskDecoder : itemDecoder, audio);
+    const { samples, sampleRate } = isNoisy ? await denoiseAudio(segment) : segment;
+    const audio = { samples: normalizeSamples(samples), sampleRate };
+    const decoder = holdsTasks ? taskDecoder : itemDecoder;
+    // The mean of one word alone has as much of its vowels as of the voice and the microphone.
+    const segmentProfile = await measureSpeakerProfile(decoder, audio);
+    const speakerProfile = mergeSpeakerProfiles(segmentProfile, earlierProfile);
+    return { phrases: await decodeAudio(decoder, audio, speakerProfile), speakerProfile };
   };
 }

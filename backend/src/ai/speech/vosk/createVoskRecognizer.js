@@ -73,6 +73,6 @@ export function createVoskRecognizer(modelDirectory) {
       searchTasks ??= createGrammarSearch(vosk, model, { holdsTasks });
     }
     const searchGrammar = holdsTasks ? searchTasks : searchItems;
-    return mergeHypotheses(searchGrammar(samples), searchGeneral(samples));
+    return { phrases: mergeHypotheses(searchGrammar(samples), searchGeneral(samples)) };
   };
 }

@@ -2,9 +2,9 @@ import { joinTranscripts } from '@tallybag/common';
 
 /**
  * Transcribes phrases as they arrive and joins their text in spoken order.
- * `transcribePhrase(wavBuffer, signal, listType)` resolves to a phrase's `{ transcript, words }` and
- * the `listType` that it used, which is its own default if none is given. `onChange` receives
- * `{ transcript, pendingCount, failedCount }`.
+ * `transcribePhrase(wavBuffer, { signal, listType, speakerProfile })` resolves to a phrase's
+ * `{ transcript, words, speakerProfile }` and the `listType` that it used, which is its own default
+ * if none is given. `onChange` receives `{ transcript, pendingCount, failedCount }`.
  */
 export function createTranscriber({ transcribePhrase, onChange }) {
   let phrases = [];
@@ -15,6 +15,11 @@ export function createTranscriber({ transcribePhrase, onChange }) {
 
   function listPhrases(status) {
     return phrases.filter((phrase) => phrase.status === status);
+  }
+
+  /** The backend adapts to the voice from the profile that it returned for the earlier phrases. */
+  function getSpeakerProfile() {
+    return phrases.findLast(({ speakerProfile }) => speakerProfile)?.speakerProfile;
   }
 
   function reportChange() {
@@ -37,9 +42,10 @@ export function createTranscriber({ transcribePhrase, onChange }) {
         reportChange();
       }
     }
-    phrase.request = transcribePhrase(phrase.wavBuffer, controller.signal, listType).then(
-      ({ transcript, words = [], listType: usedListType }) =>
-        storeResult({ status: 'done', transcript, words, listType: usedListType }),
+    const options = { signal: controller.signal, listType, speakerProfile: getSpeakerProfile() };
+    phrase.request = transcribePhrase(phrase.wavBuffer, options).then(
+      ({ transcript, words = [], speakerProfile, listType: usedListType }) =>
+        storeResult({ status: 'done', transcript, words, speakerProfile, listType: usedListType }),
       (error) => storeResult({ status: 'failed', error }),
     );
     reportChange();

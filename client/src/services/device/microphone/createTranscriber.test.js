@@ -78,7 +78,7 @@ test('the words of all phrases are returned in order', async () => {
 
 test('a phrase that was heard for another list type is heard again', async () => {
   const transcriber = createTranscriber({
-    transcribePhrase: async (audio, _, listType = 'shopping') => ({
+    transcribePhrase: async (audio, { listType = 'shopping' }) => ({
       transcript: listType === 'tasks' ? 'book a haircut' : 'tater tot',
       listType,
     }),
@@ -89,4 +89,35 @@ test('a phrase that was heard for another list type is heard again', async () =>
   expect(await transcriber.fetchFullTranscript(signal, 'tasks')).toMatchObject({
     transcript: 'book a haircut',
   });
+});
+
+/** In these tests a phrase's speaker profile is named after its audio. Silence has none. */
+async function startProfiledTranscriber(phrases) {
+  const transcribePhrase = jest.fn(async (audio) => ({
+    transcript: audio,
+    speakerProfile: audio ? `${audio} profile` : undefined,
+  }));
+  const transcriber = createTranscriber({ transcribePhrase, onChange: () => {} });
+  for (const phrase of phrases) {
+    transcriber.addPhrase(phrase);
+    await transcriber.fetchFullTranscript(signal);
+  }
+  return { transcriber, getSentProfile: () => transcribePhrase.mock.lastCall[1].speakerProfile };
+}
+
+test('a phrase is sent with the latest speaker profile', async () => {
+  const { transcriber, getSentProfile } = await startProfiledTranscriber(['milk', 'eggs', '']);
+
+  transcriber.addPhrase('jam');
+
+  expect(getSentProfile()).toBe('eggs profile');
+});
+
+test('the first phrase after clearing is sent without a speaker profile', async () => {
+  const { transcriber, getSentProfile } = await startProfiledTranscriber(['milk']);
+  transcriber.clear();
+
+  transcriber.addPhrase('jam');
+
+  expect(getSentProfile()).toBeUndefined();
 });
