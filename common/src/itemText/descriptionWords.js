@@ -1,5 +1,6 @@
 import { createPhraseSet, createWordSet, matchPhrase, splitNormalizedWords } from './matchWords.js';
 
+const MAX_LOOKAHEAD_WORD_COUNT = 5;
 /** The size of an item or of a measure. These words move to the note. */
 export const SIZE_WORDS = createWordSet(`
   large medium small big little jumbo huge tiny extra-large x-large xl lg med sm smallish largish
@@ -17,6 +18,7 @@ export const PREPARATION_WORDS = createWordSet(`
   separated shaved shelled shredded shucked sieved sifted skinned sliced slivered smashed snipped
   soaked softened spooned squeezed steamed stemmed strained thawed toasted torn trimmed warmed
   washed whisked zested hard-boiled julienne lukewarm pulverized reconstituted stirred tied stoned
+  bruised deboned destemmed fresh-grated fresh-squeezed levelled pared pressed room-temperature
 `);
 
 export const PREPARATION_ADVERBS = createWordSet(`
@@ -89,4 +91,23 @@ export function canBeNoun(word) {
 export function isModifierText(text) {
   const words = splitNormalizedWords(text);
   return words.some(isModifier) && !words.some(canBeNoun);
+}
+
+/** "Onion finely chopped" ends in a preparation, and "Italian peeled tomatoes" does not. */
+export function startsPreparation(normalizedWords, index) {
+  const nextWord = normalizedWords.slice(index, index + MAX_LOOKAHEAD_WORD_COUNT).find(canBeNoun);
+  const isBeforeName = nextWord && !PREPOSITIONS.has(nextWord) && !startsNote([nextWord]);
+  return isPreparation(normalizedWords[index]) && !isBeforeName;
+}
+
+/** Returns whether the word at `index`, before the noun, is a size or a preparation. */
+export function isLeadingNoteWord(words, index) {
+  const [previousWord, word, nextWord] = [words[index - 1], words[index], words[index + 1]];
+  // "Freshly ground" is a preparation, and "ground cumin" and "lightly salted butter" are products.
+  if (word === 'ground') {
+    return isPreparation(previousWord);
+  }
+  const isLinking = CONJUNCTIONS.has(word) || PREPARATION_ADVERBS.has(word) || word === 'extra';
+  const mainWord = isLinking ? nextWord : word;
+  return isPreparation(mainWord) || SIZE_WORDS.has(mainWord) || mainWord === 'ground';
 }

@@ -17,6 +17,7 @@ const INNER_EURO_SIGN = /(\d)€(\d\d)\b/g;
 const WHOLE_PRICE_MARK = /(?<=\d)[/:]-(?!\d)/g;
 /** The lower bound in "$5-7", but not the price in "$5-2 bottles". */
 const PRICE_RANGE = /(\p{Sc})[\d.,]+[-–]\p{Sc}?(?=[\d.,]+(?![\d.,]| \p{L}+s\b))/u;
+const FOREIGN_FOR = / (?:f[üö]r|pour|voor|por) (?=\p{Sc}|[\d.,]+ ?(?:\p{Sc}|kr)|\d+[.,]\d\d$)/iu;
 const SPACED_THOUSANDS = /(?<![\d.,/])([1-9]\d{0,2}) (\d{3})(?!\d)/g;
 
 function normalizeNumbers(text, options) {
@@ -25,6 +26,7 @@ function normalizeNumbers(text, options) {
     .replace(/[０-９．＄￥]+/g, (digits) => digits.normalize('NFKC'))
     .replace(INNER_EURO_SIGN, '$1,$2€')
     .replace(WHOLE_PRICE_MARK, '.00')
+    .replace(FOREIGN_FOR, ' for ')
     .replace(PRICE_RANGE, '$1')
     .replace(/^ |(?<=[\d)\p{Sc}]|each|total|all)\.$/gu, '');
   const isGrouped = /\d \d/.test(text) && isSpaceGrouped(options.locale);

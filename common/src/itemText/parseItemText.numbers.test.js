@@ -137,3 +137,30 @@ test.each([
 test.each(['3 LIMES 2 FOR $1', '3 limes 2 for $1.'])('%j is read as its plain form', (text) => {
   expect(parseItemText(text, OPTIONS)).toMatchObject({ quantity: 3, unitPriceMinor: 150 });
 });
+
+test.each([
+  ['2 x 12 pack coke $5.99', '12 pack coke', 2],
+  ['2x6 eggs', '6 eggs', 2],
+  ['8 x 10 frame', '8 x 10 frame', 1],
+])('%j is %j with a quantity of %d', (text, name, quantity) => {
+  expect(parseItemText(text, OPTIONS)).toMatchObject({ name, quantity });
+});
+
+test.each(['butter was $5 now $3.50', 'butter $3.50 (was $5)', 'butter, was $5, now $3.50'])(
+  'the former price in %j moves to the note',
+  (text) => {
+    const expected = { name: 'butter', note: 'was $5', unitPriceMinor: 350 };
+
+    expect(parseItemText(text, OPTIONS)).toMatchObject(expected);
+  },
+);
+
+test.each([
+  ['6 Joghurt 3 für 2€', 'de-DE', 400],
+  ['6 yaourts pour 2,50 €', 'fr-FR', 250],
+  ['4 appels 2 voor €1', 'nl-NL', 200],
+])('%j in %s costs %d in total', (text, locale, unitPriceMinor) => {
+  const expected = { unitPriceMinor, priceBasis: 'total' };
+
+  expect(parseItemText(text, { currency: 'EUR', locale })).toMatchObject(expected);
+});

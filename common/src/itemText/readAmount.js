@@ -16,6 +16,8 @@ const NUMBER = new RegExp(`^(?:${MIXED_NUMBER.source}|${FRACTION.source}|${DECIM
 const BRAND = /^(?:\d[A-KN-WYZ]\b|3M\b|3m(?= .+s$))(\D*)/;
 const RANGE_SEPARATOR = /^(?: ?[-–—~] ?|-? (?:to|or) )/i;
 const MULTIPLIER = /^ ?(?:[×*]|x(?![\p{L}-])) ?/iu;
+/** "2x4" and "8 x 10 frame", but not the counts "2 x 9V battery" and "2 x 12 pack cola". */
+const DIMENSION = /^(?!\D+\d+ ?(?:pack|pk|cans|bottles|rolls|eggs))(?: ?[x×*]\d| x \d+(?: |$))/i;
 const COUNT_PREFIX = /^ ?(?:[×*~≈]|x|qty:?) ?/i;
 const UNIT_WORDS = /^ ?(\p{L}+\.?)( ?\p{L}+\.?)?/u;
 /** Recipes abbreviate the spoons by case alone. "2 T shirts" has no unit. */
@@ -94,8 +96,6 @@ export function readCount(text, options) {
   if (packSize) {
     return { quantity, hasMultiplier: true, ...packSize };
   }
-  // "2x4" and "8 x 10 frame" are dimensions, but "2 x 9V battery" and "2 × 7 Up" are counts.
-  const isDimension = /^(?: ?[x×*]\d| x \d+(?: |$))/i.test(number.rest);
   const rest = afterSuffix && ` ${afterSuffix}`;
-  return isDimension ? null : { quantity, unit: null, hasMultiplier: true, rest };
+  return DIMENSION.test(number.rest) ? null : { quantity, unit: null, hasMultiplier: true, rest };
 }

@@ -16,6 +16,8 @@ const PRICE_BREAK = /(?<=\p{Sc}[\d.,]{1,9}(?: each)?) (?=(?:\d+ )?([\p{L} ]{1,40
 const AROUND_PART = /^- ?|(?<=\p{L})(?: @)? \d\d?\.?$/gu;
 /** Units that are items when no name follows them: "7 rolls". */
 const PRODUCT_UNIT = /^(?:roll|glass|sheet|tray|clove|rib|bulb|ball|jug|knob|rasher)$/;
+/** "Peeled and cut" and "sliced in rings" are notes, though they can end with a product. */
+const PREPARATION_LINK = /\b(?:and|into)\b|(?:ed|cut|ly) (?:in|on|with|as|if|using|according) /;
 const PARTICIPLE_OR_ADVERB = /^\p{L}{3,}(?:[^e]ed|ly|ways|wise)$/u;
 
 /** After a comma, these words start a note and not another item: "tuna, not in oil". */
@@ -58,7 +60,7 @@ function isNote({ words, isInCatalog, isRemark, amount, endsWithProduct }, follo
     const isMore = words[0] === 'more' && findCatalogEntry(words.slice(1).join(' '));
     return !(isMore || (words[0] === 'no' && words.length > 2 && endsWithProduct));
   }
-  const hasLink = words.some((word) => word === 'and' || word === 'into');
+  const hasLink = PREPARATION_LINK.test(words.join(' '));
   if (amount || (endsWithProduct && !hasLink)) {
     return amount && words.includes('each') && !words.slice(1).some(findCatalogEntry);
   }

@@ -114,9 +114,9 @@ function readPrice(text, numberMatch, options) {
 export function splitPrice(text, options) {
   const numberMatches = text.length > MAX_PRICE_TEXT_LENGTH ? [] : [...text.matchAll(NUMBER)];
   const prices = numberMatches.map((match) => readPrice(text, match, options)).filter(Boolean);
-  const lineTotal = prices.length === 2 && prices.find(({ isLineTotal }) => isLineTotal);
-  if (lineTotal) {
-    return { ...lineTotal, rest: splitPrice(lineTotal.rest, options)?.rest ?? lineTotal.rest };
-  }
-  return prices.find(({ isUnpaid }) => !isUnpaid) ?? prices[0] ?? null;
+  const lineTotal = prices.length === 2 ? prices.find(({ isLineTotal }) => isLineTotal) : null;
+  const price = lineTotal ?? prices.find(({ isUnpaid }) => !isUnpaid) ?? prices[0] ?? null;
+  const other = prices.length === 2 && splitPrice(price.rest.replace(/,$/, ''), options);
+  const isRemoved = other && (other.isUnpaid || lineTotal);
+  return isRemoved ? { ...price, rest: other.rest, note: price.note + other.note } : price;
 }

@@ -76,8 +76,7 @@ export function isPortionUnit(unit) {
 
 /** Returns 'total' for small measures such as g and for portions such as cloves, else 'unit'. */
 export function getDefaultPriceBasis(unit) {
-  const knownUnit = findUnit(normalizeWhitespace(unit ?? ''));
-  return knownUnit?.isPortion ? 'total' : (knownUnit?.priceBasis ?? 'unit');
+  return isPortionUnit(unit) ? 'total' : (findUnit(normalizeUnit(unit))?.priceBasis ?? 'unit');
 }
 
 /** Returns an amount for display: "2", "0.5 kg", "1.5 cups" or "4 × 330 ml". */

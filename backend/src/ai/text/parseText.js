@@ -1,11 +1,4 @@
-import {
-  containsLetterOrEmoji,
-  getListTraits,
-  getSection,
-  parseItemLine,
-  splitDatedParts,
-  splitDuePhrase,
-} from '@tallybag/common';
+import { containsLetterOrEmoji, getListTraits, getSection, parseItemLine } from '@tallybag/common';
 
 import { createEntries, createSkippedItem } from './createEntries.js';
 import { readExportedList } from './formats/readExportedList.js';
@@ -28,22 +21,6 @@ function isInMessage(lines, index) {
   return lines[index].isChat || (lines.length > 1 && (isAmongTalk || isSentence));
 }
 
-/** Returns the tasks of `line`, with `readsDates` also the due dates that its text gives. */
-function readTasks(line, context, options) {
-  return readLineTasks(line, context).map((task) => {
-    const dated = context.readsDates && !task.skipReason && splitDuePhrase(task.name, options);
-    return dated ? { ...task, name: dated.text, ...dated.due } : task;
-  });
-}
-
-/** Reads the dates of `line` first, since their numbers would be read as an amount or a price. */
-function readDatedItems(line, context, options) {
-  const items = splitDatedParts(line.text, options).flatMap(({ text, due }) =>
-    readLineItems({ ...line, text }, context, options).map((item) => ({ ...item, ...due })),
-  );
-  return items.every((item) => item.skipReason) ? readLineItems(line, context, options) : items;
-}
-
 function readLine(lines, index, options) {
   const line = lines[index];
   if (line.kind === 'row') {
@@ -64,8 +41,7 @@ function readLine(lines, index, options) {
   // Without `options.now`, the client cannot store a date.
   const readsDates = hasDueDates && options.now;
   const context = { isTranscript, isReply, readsDates, isInMessage: isInMessage(lines, index) };
-  const readSupplies = readsDates ? readDatedItems : readLineItems;
-  return hasAmounts ? readSupplies(line, context, options) : readTasks(line, context, options);
+  return (hasAmounts ? readLineItems : readLineTasks)(line, context, options);
 }
 
 /** Returns the `{ label, isDeclining, indent }` of the heading that `line` is under, or null. */

@@ -3,7 +3,7 @@ import { getSection, normalizeWhitespace, parseItemLine, splitLines } from '@tal
 import { isGroupName } from '../lines/lineTraits.js';
 
 /** A heading, then items with their notes. A list without aisles is one block with no heading. */
-const BLOCK = /^(?:(.+)\n)??([☐☑] .+(?:\n[☐☑↳] .+)*)$/;
+const BLOCK = /^(?:(?!ingredients\n)(.+)\n)??([☐☑] .+(?:\n[☐☑↳] .+)*)$/i;
 
 function readBlock([, heading = '', body], options) {
   const label = heading.replace(/:$/, '');

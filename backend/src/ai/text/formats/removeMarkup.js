@@ -1,4 +1,4 @@
-import { normalizeWhitespace } from '@tallybag/common';
+import { normalizeWhitespace, splitLines } from '@tallybag/common';
 import { decodeHTMLStrict } from 'entities';
 import { parseInline } from 'marked';
 
@@ -16,7 +16,8 @@ const SEPARATING_TAG = /<(?:sup|br)\b[^<>]*>/gi;
 const TAG = /<(?![^=/<>]+ [^=/<>]+>)[^<>]*>/g;
 
 /** Returns `{ visibleText, hiddenTexts }`, with a line break for each tag that ends a line. */
-export function separateHiddenText(text) {
+export function separateHiddenText(source) {
+  const text = splitLines(source).join('\n');
   const matches = [...text.matchAll(HIDDEN_TEXT)];
   const hiddenTexts = matches.map(([, ...groups]) => normalizeWhitespace(groups.join('')));
   const visibleText = text

@@ -12,7 +12,7 @@ import {
 } from '@tallybag/common';
 import Papa from 'papaparse';
 
-import { getLabel } from '../lines/lineTraits.js';
+import { getLabel, isGroupName } from '../lines/lineTraits.js';
 import { parsePhrase } from '../phrases/parsePhrase.js';
 import { removeMarkup } from './removeMarkup.js';
 
@@ -88,7 +88,10 @@ export function classifyTables(lines) {
       const isRow = missingCount === 0 || (missingCount > 0 && !line.startsBlock);
       Object.assign(line, isRow ? { kind: 'row', cells, ...table } : { text: cells.join(', ') });
     } else if (!line.marker && line.source.trim().includes('\t')) {
-      line.text = splitCells(line.source, '\t').filter(Boolean).join(', ');
+      // Without a header, the cells are the comma parts of a line, less a checkbox or an aisle.
+      const cells = splitCells(line.source, '\t').filter((cell) => !/^(?:|TRUE|FALSE)$/.test(cell));
+      line.text = cells.filter((cell, offset) => offset === 0 || !isGroupName(cell)).join(', ');
+      line.isChecked ||= /\bTRUE\b/.test(line.source);
     }
   }
 }

@@ -1,4 +1,4 @@
-import { getListTraits, startsNote } from '@tallybag/common';
+import { getListTraits, splitNormalizedWords, startsNote } from '@tallybag/common';
 
 import { classifyRecipes } from '../formats/classifyRecipes.js';
 import { classifyTables } from '../formats/tables.js';
@@ -72,12 +72,13 @@ function classifyListLines(lines, listType) {
 }
 
 /**
- * Sets the `role` of every line, and then from its context its `kind`: 'item', 'ingredient', 'row'
- * (of a table), 'note' (of the item above), 'title', 'heading', 'step' or 'other'.
+ * Sets the `words` and `role` of every line, then from its context its `kind`: 'item', 'ingredient',
+ * 'row' (of a table), 'note' (of the item above), 'title', 'heading', 'step' or 'other'.
  */
 export function classifyLines(lines, { listType = 'shopping' }) {
   classifyTables(lines);
   for (const line of lines) {
+    line.words = splitNormalizedWords(line.text);
     line.role = line.kind ? 'text' : getLineRole(line);
   }
   if (getListTraits(listType).hasRecipes) {

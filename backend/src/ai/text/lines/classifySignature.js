@@ -1,7 +1,7 @@
 import { findCatalogEntry } from '@tallybag/common';
 
 import { startsTask } from '../requests/splitTasks.js';
-import { isStaple } from './lineTraits.js';
+import { isSmallTalk, isStaple, namesProduct } from './lineTraits.js';
 
 const SIGN_OFF =
   /^(?:(?:(?:many )?thank|best|cheers|love|yours).{0,15},|(?:(?:many )?thanks|thank you|cheers|happy \w+ing)!?)$|(?:regards|sincerely|wishes),?$/i;
@@ -21,7 +21,9 @@ function findSender(lines) {
   const index = lines.findLastIndex(({ role }) => role !== 'metadata');
   const { text, role, marker, startsBlock } = lines[index] ?? {};
   const isMessage = lines.some((line) => /prose|request/.test(line.role));
-  const isOutsideList = lines[index - 1]?.role === 'product' && lines[index - 1].marker !== marker;
+  const above = lines[index - 1];
+  const followsContent = above && (namesProduct(above.text) || isSmallTalk(above.text));
+  const isOutsideList = followsContent && above.marker !== marker && !above.text.endsWith(':');
   const isSetApart = (isOutsideList || (startsBlock && !marker)) && (isMessage || marker);
   const isName = role === 'text' && PERSON_NAME.test(text) && !startsTask(text);
   return isName && (isSetApart || / [xo]+$/.test(text)) ? lines[index] : null;

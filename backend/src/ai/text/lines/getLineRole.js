@@ -16,7 +16,7 @@ const METADATA = joinPatterns('i', {
   statistic: /^\d[\d /.,-]{0,8}(?:servings|kcal|calories|ratings|reviews|comments)\b[\w ]{0,12}$/,
   rating: /^[★☆ ]{2}|\bfrom \d+ (?:votes|reviews)\b/,
   scaleButtons: /^(?:[\d/.½]{1,3}x ?){1,5}$/,
-  links: /^(?:(?:https?:\/\/|www\.|#)\S+(?: |$))+$/,
+  links: /^(?:(?:https?:\/\/|www\.|#)\S+(?: |$))+$|\bfacebook.{1,20}instagram\b/,
   mailAddress: /\w@\w[\w-]*\.[a-z]{2}/,
   phoneNumber: /^(?:(?:tel|phone|mobile|fax|[tmp])[.:]? )?\+?[\d() .-]{10,}$/,
   streetAddress: /^\d+ [\w ]+ (?:st|street|rd|road|ave|avenue),.* \d{5}$/,

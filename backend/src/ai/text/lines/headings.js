@@ -20,7 +20,7 @@ function canBeHeading({ text, words, marker }) {
 
 /** Matches "Shopping list", "Costco run" and "Mia's birthday". */
 function isListName({ text, words }) {
-  const hasTitleWords = words.every((word) => TITLE_WORDS.has(word) || /^\d/.test(word));
+  const hasTitleWords = words.every((word) => TITLE_WORDS.has(word) || /^\d|days?$/.test(word));
   const isOccasion = OCCASION.test(text) && !startsTask(text);
   return LIST_NAME.test(text) || isOccasion || (hasTitleWords && /^\p{L}/u.test(text));
 }
@@ -40,9 +40,10 @@ export function isTitle([line, ...otherLines], { listType }) {
   return isName || (isSetApart && !isItem && role !== 'prose' && canBeHeading(line));
 }
 
-/** Matches "milk" and "milk 2 l", but not the aisle "meat". */
+/** Matches "milk", "milk 2" and "kabanos 500 g", but not the aisle "meat". */
 function startsWithProduct(text) {
-  return findCatalogEntry(text.replace(/ \S*\d.*/, '')) !== null && !isGroupName(text);
+  const isKnown = findCatalogEntry(text.replace(/ \S*\d.*/, '')) !== null;
+  return (isKnown || /\d ?(?:k?g|m?l|lbs?|oz)\b/i.test(text)) && !isGroupName(text);
 }
 
 /** Matches a line that starts a block and differs from the next in case: "CAMPING", then "tent". */

@@ -18,11 +18,13 @@ const GRAMMAR_WORD = /^(?:the|an?|to|at|my|your|our|that|so|not|and|for|in|on)$/
 /** A subject with its verb: "dinner was late", "the kids ate all the cereal". */
 const CLAUSE_PATTERN =
   / (?:is|was|are|were|will be) |^(?:the|my|our) \S+ (?!for|from|with|in|on|of)\S+ (?:all|the|up) |^(?:(?:\S+ )?(?:\w+ed|ate|drank) (?:all|the)|thats|its|theres|were|what|which|who|how m\w+|making) /;
+const WORDS_IN_NAMES = /thank.you (?=card|note|gift)|of th[eo]se | U$|was \S+ now |(?<=\d) was/gi;
 /** Faces, hands and hearts, which no list has as items. */
 const REACTION = /^(?:[😀-🙏👍👌❤🥰🤣 ]|\p{Emoji_Modifier}|\ufe0f)+$/u;
 /** A product's name is no item in "Hi Olive," and "thanks for the flowers". */
 const ADDRESS_OR_THANKS =
   /^(?:[Hh](?:i|ey|ello)|Dear|.*ing) (?:honey|\p{Lu}\p{Ll}+)\W*$|^[Tt]hank[\w ]+ for /u;
+const STEP_PREFIX = /^(?:(?:in an?|using an?|once) [^,]+,|meanwhile,?|gently) /i;
 
 /** Returns the normalized words before the first bracket, comma or dash, which contain the name. */
 function getHeadWords(text) {
@@ -58,9 +60,10 @@ export function isGroupName(text) {
   return GROUP_HEADINGS.has(getLabel(text));
 }
 
-/** Matches an instruction such as "Whisk the eggs". */
+/** Matches an instruction such as "Whisk the eggs" or "In a bowl, mix everything". */
 export function isStep({ text, words, marker }) {
-  if (!COOKING_VERBS.has(words[0]) || words.includes('list')) {
+  const [verb] = splitNormalizedWords(text.replace(STEP_PREFIX, ''));
+  if (!COOKING_VERBS.has(verb) || words.includes('list')) {
     return false;
   }
   // "Cream cheese for the party" starts with a name and not with a verb.
@@ -72,7 +75,7 @@ export function isStep({ text, words, marker }) {
 
 /** Matches "see you at six" and "that would be great", but not "IT supplies" or "Wii U". */
 export function isSentence(text) {
-  const words = getHeadWords(text.replace(/thank.you (?=card|note|gift)|of th[eo]se | U$/gi, ''));
+  const words = getHeadWords(text.replace(WORDS_IN_NAMES, ''));
   const englishWords = words.filter((word) => SENTENCE_WORDS.has(word) || GRAMMAR_WORD.test(word));
   const isEnglish = new Set(englishWords).size > 1;
   const isLong = words.length >= MIN_SENTENCE_WORD_COUNT && isEnglish;

@@ -2,6 +2,8 @@ import {
   convertSpokenPrices,
   findCatalogEntry,
   findCategoryMatch,
+  splitDatedParts,
+  splitDuePhrase,
   splitLabel,
   splitPhrases,
 } from '@tallybag/common';
@@ -16,6 +18,7 @@ import { DECLINING_LABEL, DECLINING_SUFFIX } from '../words/requestWords.js';
 import { isSentence, isSmallTalk } from './lineTraits.js';
 import { splitClauses, splitSentences } from './splitSentences.js';
 
+const PLAIN_LINE = /^(?=.*\d)(?!.* (?:and|for|pack)\b)[\w ./]+$/;
 const INLINE_MARKER = / (?:[-–—*]|\p{Emoji_Presentation}\ufe0f?) |(?<=\p{L})\/(?=\p{L})/u;
 /** These make a line a request for supplies, though it has a verb like a task. */
 const SUPPLY_START = /^(?:buy|get|pack|need|grab|add|pick up|don['’]?t|remember|i|we|also|then)\b/i;
@@ -46,7 +49,7 @@ function isTaskItem(text, { listType }) {
 }
 
 /** Returns the tasks in one line. A marked line is one task, as written. */
-export function readLineTasks({ text, marker }, { isInMessage }) {
+export function readLineTasks({ text, marker }, { isInMessage, readsDates }, options) {
   const sentences = splitSentences(text);
   return (marker ? [text] : sentences.flatMap(splitTasks)).map((taskText) => {
     const isStatement = SUBJECT.test(taskText) && !PLAN.test(taskText);
@@ -55,16 +58,20 @@ export function readLineTasks({ text, marker }, { isInMessage }) {
       return createSkippedItem(taskText);
     }
     const name = taskText.replace(DECLINING_SUFFIX, '');
-    const task = { name: name.replace(/(?<=\p{L}{4})\.$/u, '') };
+    const plainName = name.replace(/(?<=\p{L}{4})\.$/u, '');
+    const dated = readsDates && splitDuePhrase(plainName, options);
+    const task = dated ? { name: dated.text, ...dated.due } : { name: plainName };
     return name === taskText ? task : createSkippedItem(name, 'checked');
   });
 }
 
-/**
- * Returns the items in one line of a list, a message or a transcript. Text that is no item has a
- * `skipReason`. With `context.isInMessage`, an unknown name is an item only when it is requested.
- */
-export function readLineItems(line, context, options) {
+function readUndatedItems(line, context, options) {
+  // Most lines of a list are one amount and one catalog name, and need no further analysis.
+  const canBePlain = !context.isInMessage && !context.isReply && PLAIN_LINE.test(line.text);
+  const lineItem = canBePlain && parsePhrase(line.text, options);
+  if (lineItem?.hasAmount && !lineItem.note && findCatalogEntry(lineItem.name)) {
+    return [lineItem];
+  }
   const sentences = splitSentences(convertSpokenPrices(line.text, options));
   const isMessage =
     sentences.length > 1 && sentences.some((text) => isSentence(text) || readRequest(text).intent);
@@ -80,6 +87,19 @@ export function readLineItems(line, context, options) {
     const fields = { label: intent ? null : label, isInMessage };
     return [...labelItems, ...items.map((item) => ({ ...item, ...fields }))];
   });
+}
+
+/**
+ * Returns the items in one line of a list, a message or a transcript. Text that is no item has a
+ * `skipReason`. With `context.isInMessage`, an unknown name is an item only when it is requested.
+ */
+export function readLineItems(line, context, options) {
+  // The dates are read first, since their numbers would be read as an amount or a price.
+  const parts = context.readsDates ? splitDatedParts(line.text, options) : [];
+  const items = parts.flatMap(({ text, due }) =>
+    readUndatedItems({ ...line, text }, context, options).map((item) => ({ ...item, ...due })),
+  );
+  return items.every((item) => item.skipReason) ? readUndatedItems(line, context, options) : items;
 }
 
 export function readIngredientItems(line, options) {

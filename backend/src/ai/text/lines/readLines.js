@@ -1,15 +1,8 @@
-import {
-  normalizeWhitespace,
-  NOTE_MARKER,
-  parseAmount,
-  splitLines,
-  splitMarker,
-  splitNormalizedWords,
-} from '@tallybag/common';
+import { normalizeWhitespace, NOTE_MARKER, parseAmount, splitMarker } from '@tallybag/common';
 
 import { removeMarkup, separateHiddenText } from '../formats/removeMarkup.js';
 import { METADATA_LABELS } from '../words/headingWords.js';
-import { isSentence, isSmallTalk } from './lineTraits.js';
+import { getLabel, isSentence, isSmallTalk } from './lineTraits.js';
 
 const INLINE_NUMBER_BREAK = /\s(?=\d{1,2}[.)]\s?\p{L})/u;
 const CHAT_TIME = String.raw`[\d/.,\- ]{0,14}\d[:.]\d\d(?::\d\d)?(?: ?[ap]\.?m\.?)?[\d/., ]{0,14}`;
@@ -34,10 +27,6 @@ const LETTER_MARKER = /^([ \t]*)([oxv])[ \t]+(?=\S)/gim;
 /** The line below a heading, or below the header of a Markdown table. */
 const UNDERLINE = /^(?=.*[-=]{2})[-=|: ]+$/;
 
-function createLine(text, fields) {
-  return { kind: null, ...fields, text, words: splitNormalizedWords(text) };
-}
-
 /** Returns whether `sources` are a chat without times: a sender writes twice, and someone talks. */
 function hasSenders(sources) {
   const messages = sources.filter((source) => SENDER.test(source));
@@ -54,17 +43,17 @@ function readLine(source, canHaveSender) {
   const fullText = spacedText.slice(chatPrefix.length);
   const fields = { source, indent: source.search(/\S/), isChat: chatPrefix !== '' };
   if ((chatPrefix && !sender) || CHAT_NOTICE.test(fullText) || CHAT_HEADER.test(fullText)) {
-    return createLine(fullText, { ...fields, kind: 'other' });
+    return { ...fields, kind: 'other', text: fullText };
   }
   if (fullText.startsWith(NOTE_MARKER)) {
-    return createLine(fullText.slice(1).trim(), { ...fields, kind: 'note' });
+    return { ...fields, kind: 'note', text: fullText.slice(1).trim() };
   }
   const heading = { marker: 'heading', text: fullText.replace(HEADING_MARKS, '') };
   const { marker, text, ...line } = /^(?:#+ |==)/.test(fullText) ? heading : splitMarker(fullText);
   const isChecked = line.isChecked || /^<(?:s|del)>/.test(text);
   const isBold = !marker && /^(\*\*?|__)[^*_]+\1:?$/.test(text);
   const isName = EXPORTED_FIELDS.test(fullText);
-  return createLine(removeMarkup(text), { ...fields, marker, isChecked, isBold, isName });
+  return { ...fields, kind: null, text: removeMarkup(text), marker, isChecked, isBold, isName };
 }
 
 /** Splits "1. milk 2. eggs" into one line for each number. */
@@ -86,12 +75,12 @@ function joinAmountLines(lines, options) {
   const joinedLines = [];
   for (const line of lines) {
     const previous = joinedLines.at(-1);
-    const followsName = isNameFirst || METADATA_LABELS.has(previous?.words.join(' '));
+    const followsName = isNameFirst || METADATA_LABELS.has(getLabel(previous?.text ?? ''));
     const [amountLine, nameLine] = followsName ? [line, previous] : [previous, line];
     const canJoin = previous && !line.marker && !line.isChat;
     const isPair = canJoin && isAmount(amountLine) && !/\p{N}/u.test(nameLine.text);
-    const nextLine = isPair ? createLine(`${previous.text} ${line.text}`, joinedLines.pop()) : line;
-    joinedLines.push(nextLine);
+    const text = isPair ? `${previous.text} ${line.text}` : line.text;
+    joinedLines.push(isPair ? { ...joinedLines.pop(), text } : line);
   }
   return joinedLines;
 }
@@ -102,12 +91,12 @@ function convertLetterMarkers(text) {
 }
 
 /**
- * Returns the non-empty lines of `text` as `{ kind, source, text, words, marker, indent,
- * startsBlock, isChecked, isBold, isChat, isName }`. `text` is single-spaced and has no marker or markup,
+ * Returns the non-empty lines of `text` as `{ kind, source, text, marker, indent, startsBlock,
+ * isChecked, isBold, isChat, isName }`. `text` is single-spaced and has no marker or markup,
  * `startsBlock` is true after an empty line, and `kind` is null until the line is classified.
  */
 export function readLines(text, options) {
-  const { visibleText, hiddenTexts } = separateHiddenText(splitLines(text).join('\n'));
+  const { visibleText, hiddenTexts } = separateHiddenText(text);
   const lines = [];
   let startsBlock = true;
   const sources = convertLetterMarkers(visibleText).split('\n').flatMap(splitInlineNumbers);
@@ -125,6 +114,6 @@ export function readLines(text, options) {
     }
     startsBlock = !hasContent && (startsBlock || !isTableLine);
   }
-  const hiddenLines = hiddenTexts.map((hidden) => createLine(hidden, { kind: 'other' }));
+  const hiddenLines = hiddenTexts.map((hidden) => ({ kind: 'other', text: hidden }));
   return [...joinAmountLines(lines, options), ...hiddenLines];
 }

@@ -16,6 +16,7 @@ import { splitNote } from './splitNote.js';
 const EMOJI_RUN = String.raw`(?:[\p{Emoji_Presentation}\u2600-\u27bf ]|\ufe0f|\u200d){1,16}`;
 const OUTER_EMOJI = new RegExp(`^${EMOJI_RUN}|${EMOJI_RUN}$`, 'gu');
 const ENCLOSING_QUOTES = /^["“]([^"“”]+)["”]$/;
+const PLURAL_SUFFIX = /(?<=\p{L})\((e?s)\)/giu;
 /** A bracket with at most one level of brackets inside. An unclosed one ends with the text. */
 const BRACKETS = /[([（]((?:[^()[\]（）]|\([^()]*\))*)(?:[)\]）]|$)/g;
 const FRUIT_PART = '(?:[a-z]+ ){0,2}?(?:juice|zest|rind|peel|seeds|leaves)';
@@ -62,7 +63,7 @@ function moveTrailingUnit(item) {
 
 /** Reads one item as `parseItemText` does, and moves its size, preparation and remarks to `note`. */
 export function parsePhrase(text, options) {
-  const prefix = splitPrefix(text.replace(ENCLOSING_QUOTES, '$1'));
+  const prefix = splitPrefix(text.replace(ENCLOSING_QUOTES, '$1').replace(PLURAL_SUFFIX, '$1'));
   const item = parseItemText(prefix.rest.replace(/[.!?]{1,3}$/, ''), options);
   const brackets = splitBrackets(item.name);
   const { name, notes } = splitNote(brackets.rest, item);

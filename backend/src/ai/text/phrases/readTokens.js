@@ -12,9 +12,10 @@ import {
   startsNote,
 } from '@tallybag/common';
 
-import { CONNECTOR_PHRASES, HESITATION_WORDS } from '../words/requestWords.js';
+import { CONNECTOR_PHRASES } from '../words/requestWords.js';
 
 const MAX_PRICE_WORD_COUNT = 5;
+const HESITATION = /^(?:umm?|uhm?|erm?|hmm)$/;
 const WORD_TYPES = new Map(Object.entries({ of: 'of', some: 'amount' }));
 /** "For $8.50", "$2 a kilo" or "80¢ each". */
 const PRICE =
@@ -92,7 +93,7 @@ function getWordType({ normalizedWords }, index) {
  * 'link' ("for", "with"), 'price', 'modifier' and 'unknown'.
  */
 export function readTokens(text) {
-  const words = text.split(' ').filter((word) => !HESITATION_WORDS.has(normalizeWord(word)));
+  const words = text.split(' ').filter((word) => !HESITATION.test(normalizeWord(word)));
   const phrase = { words, normalizedWords: words.map(normalizeWord) };
   const tokens = [];
   for (let index = 0; index < words.length; index += tokens.at(-1).length) {

@@ -10,11 +10,13 @@ const MIN_DICTATED_NAME_COUNT = 3;
 const FLAVOR_CATEGORY_IDS = new Set(['produce', 'spices', 'meat', 'seafood', 'pantry', 'snacks']);
 /** Nouns that name a product together with the food before them: "mango chutney". */
 const COMPOUND_HEAD_WORDS = createWordSet(`
-  bar bars bread broth burgers butter cake cakes candy chips chutney cookies crackers cream crisps
-  curry dip dough dressing fillet fillets flour jam jelly juice muffins noodles oil pesto pie pizza
-  pudding rolls salad salsa salt sandwich sauce sausage sausages seasoning seeds smoothie soda soup
-  spread steak steaks stew stock sugar syrup tart tea vinegar water wine wraps yoghurt yogurt
+  bar bread broth burger butter cake candy chip chutney cookie cracker cream crisp curry dip dough
+  dressing fillet flour gravy jam jelly juice marmalade muffin noodle oil pesto pie pizza pudding
+  puree relish roll salad salsa salt sandwich sauce sausage seasoning seed smoothie soda soup spread
+  steak stew stock sugar syrup tart tea vinegar water wine wrap yoghurt yogurt
 `);
+/** Nouns that are rarely an item by themselves, and so complete any name: "watch charger". */
+const DEPENDENT_HEAD = /^(?:box|bowl|brush|cable|charger|cleaner|dish|knife|pan|pot|sauce|tray)$/;
 const NOTE_START = / ?[,(]| [-–—] | buy \w+ get /i;
 
 function isNoun(token) {
@@ -31,7 +33,8 @@ function isFlavor(token) {
 
 /** Returns whether two adjacent tokens are one product that the catalog does not list. */
 function isCompound(first, second) {
-  return isFlavor(first) && COMPOUND_HEAD_WORDS.has(normalizeWord(second?.text ?? ''));
+  const head = isPluralToken(first) ? '' : normalizeWord(second?.text ?? '').replace(/s$/, '');
+  return DEPENDENT_HEAD.test(head) || (isFlavor(first) && COMPOUND_HEAD_WORDS.has(head));
 }
 
 /** Returns the first token from `index` on that is not an amount, a unit or a modifier. */
@@ -51,7 +54,7 @@ function isLeadingAmount(tokens, index) {
 
 /** Returns whether two adjacent names are two items. Typed, "lemon chicken" is probably one. */
 function areSeparateNames(first, second, isTranscript) {
-  const isOneName = isTranscript ? isCompound(first, second) : isFlavor(first);
+  const isOneName = isCompound(first, second) || (isFlavor(first) && !isTranscript);
   const areTwoStaples = isStaple(first.text) && isStaple(second.text) && !isOneName;
   return areTwoStaples || (isTranscript && isPluralToken(first));
 }

@@ -4,7 +4,7 @@ import { createSkippedItem } from '../createEntries.js';
 import { findProductNames, isSentence, isSmallTalk, namesProduct } from '../lines/lineTraits.js';
 import { parsePhrase } from '../phrases/parsePhrase.js';
 import { segmentPhrase } from '../phrases/segmentPhrase.js';
-import { readFollowUp } from './applyFollowUps.js';
+import { readFollowUp } from './readFollowUp.js';
 import { readRequest } from './readRequest.js';
 
 const MAX_NAME_WORD_COUNT = 3;
@@ -86,6 +86,6 @@ export function readClause(clause, context, options) {
     const partContext = { ...context, intent, isEnumeration, isInMessage: isTalk && !followUp };
     const items = readRequestText(request.text, partContext, options);
     const isCorrection = /\b(?:make (?:that|it)|no wait|i meant) /i.test(phrase);
-    return items.with(0, { followUp, ...items[0], isCorrection });
+    return items.with(0, { followUp, ...items[0], isCorrection, isNegated: /^no /i.test(phrase) });
   });
 }

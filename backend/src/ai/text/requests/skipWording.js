@@ -24,11 +24,6 @@ function startsProductName(words, index) {
   return isCatalogName || matchPhrase(words, wording.PRODUCT_NAME_PREFIXES, index) > 0;
 }
 
-function isItemWord(word, index, words) {
-  const isPerson = VOCATIVE.test(word) || SUBJECT_VERB.test(words.slice(index + 1).join(' '));
-  return namesProduct(word) && !isPerson && words[index - 1] !== 'at';
-}
-
 /** Returns the index of the verb in "if you go out [get] milk", or -1. No item may precede it. */
 function findVerbIndex(words, startIndex) {
   // In the dictation "kabanos we need milk", the first word is an unknown item.
@@ -41,7 +36,9 @@ function findVerbIndex(words, startIndex) {
     if (isDeclining || matchPhrase(words, wording.REQUEST_VERBS, index) > 0) {
       return index;
     }
-    if (word === 'and' || isItemWord(word, index, words) || (index === 0 && startsWithName)) {
+    const isPerson = VOCATIVE.test(word) || SUBJECT_VERB.test(words.slice(index + 1).join(' '));
+    const isItem = namesProduct(word) && !isPerson && words[index - 1] !== 'at';
+    if (word === 'and' || isItem || (index === 0 && startsWithName)) {
       break;
     }
     isClause ||= wording.SENTENCE_WORDS.has(word) || wording.PERSONAL_PRONOUNS.has(word);

@@ -1,19 +1,19 @@
 import { findCatalogEntry, matchPhrase, splitNormalizedWords } from '@tallybag/common';
 
 import { TASK_PREFIXES, VERBS } from '../../speech/grammar/taskPhrases.js';
-import { isCatalogProduct } from '../lines/lineTraits.js';
+import { getLabel, isCatalogProduct } from '../lines/lineTraits.js';
 import { FILLER_PREFIXES } from '../words/requestWords.js';
 
-const normalizePhrase = (phrase) => splitNormalizedWords(phrase).join(' ');
 // The speech grammar starts every task with one of these, or with a task from the catalog.
-const TASK_START_PHRASES = new Set([...TASK_PREFIXES, ...VERBS].map(normalizePhrase));
-const REQUEST_WORDING = new Set([...FILLER_PREFIXES, ...TASK_PREFIXES.map(normalizePhrase)]);
+const TASK_START_PHRASES = new Set([...TASK_PREFIXES, ...VERBS].map(getLabel));
+const REQUEST_WORDING = new Set([...FILLER_PREFIXES, ...TASK_PREFIXES.map(getLabel)]);
 const REQUEST_PREAMBLE =
   /^(?:before|when|if|while) you [\w ]{1,30},? (?=(?:can|could) you )|^[^:]{0,30}\bthings?\b[^:]{0,30}: /i;
 /** The day in "tomorrow I need to call Ana" goes after the request, where it stays with a task. */
 const LEADING_DAY =
   /(?<=^|^h\w+ \w+, )(today|tomorrow|tonight|(?:on|by|before) \w+day),? ((?:i|we|can|could|please|remind) .+?)[.!?]?(?=,| and |$)/i;
-const LIST_ADDITION = /^(?:add|put) (.+?) (?:to|on) (?:my|the|our) [\w -]{0,20}list\b(?: please)?/i;
+const LIST_ADDITION =
+  /^(?:add|put|include|write) (.+?) (?:to|on|in) (?:(?:(?:my|the|our) [\w -]{0,20})?list|my (?:to.?dos|tasks|reminders))\b(?: please)?/i;
 const SEPARATOR = /([,;]? (?:and then|and after that|then) |[,;] (?:and also |and |also )?| and )/i;
 
 export function startsTask(text) {
@@ -51,7 +51,7 @@ export function splitTasks(text) {
     const canSplit =
       separator !== ' and ' ||
       (isRequest && !TASK_START_PHRASES.has(previousTask) && !isCatalogProduct(part));
-    const followsWording = REQUEST_WORDING.has(normalizePhrase(tasks.at(-1)));
+    const followsWording = REQUEST_WORDING.has(getLabel(tasks.at(-1)));
     const isNewTask = canSplit && !followsWording && (isNounList || startsTask(readTask(part)));
     tasks.push(isNewTask ? part : tasks.pop() + separator + part);
   }

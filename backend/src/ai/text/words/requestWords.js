@@ -16,10 +16,10 @@ export const FILLER_PREFIXES = createPhraseSet(`
 
 /** Verbs that request items, also after other words: "if you go out get milk". */
 export const REQUEST_VERBS = createPhraseSet(`
-  add, adding, put, include, buy, buying, get, getting, grab, grabbing, pick/picking up, need,
-  needs, want, wants, out of, low/short on, dont forget, forgot, the last of,
-  store/shop/shops/out/asked/asking/calls/same for, would like, could use, could do with,
-  should/must/could/to/please/do/someone/somebody bring, should/please pack, putting, craving
+  add, adding, put, putting, include, buy, buying, get, getting, grab, grabbing, pick/picking up,
+  need, needs, want, wants, craving, out of, low/short on, dont forget, forgot, nice/good to have,
+  store/shop/shops/out/asked/asking/calls/same for, would/hed/shed/wed/theyd like/love, the last of,
+  could do with, should/must/could/to/please/do/someone/somebody bring, should/please pack, could use
 `);
 
 /** Other prefixes after which the rest of the sentence names items. */
@@ -34,7 +34,8 @@ export const REQUEST_PREFIXES = createPhraseSet(`
 /** Verbs that also start names ("note pad"), and so request items only when a list is named. */
 export const LIST_VERBS = createPhraseSet(`
   enter, throw in, stick, pop, place, list, write, note, make/add a note, set a reminder,
-  make a note of/to, save, to get/buy/add/include/have, with, including, should have/include, have
+  make a note of/to, save, to get/buy/add/include/have, with, including, should have/include, have,
+  throw, chuck, containing, that has, the item, an item called, a new item called, an entry for
 `);
 
 /** Prefixes of items that are not to be bought. So is a negation before one of REQUEST_VERBS. */
@@ -117,5 +118,3 @@ export const CONNECTOR_PHRASES = createPhraseSet(`
   and, and maybe, oh and/yeah, also, then, as well as, along with, i/we need, i/we also need, comma,
   with some, with a little, with a bit of, what else, finally
 `);
-
-export const HESITATION_WORDS = createWordSet(`um umm uh uhm er erm hmm`);
