@@ -7,6 +7,7 @@ import { Avatar } from '../common/Avatar.js';
 import { Badge } from '../common/Badge.js';
 import { HeroCard } from '../common/layout/Card.js';
 import { Text } from '../common/Text.js';
+import { addEmailBreaks } from './addEmailBreaks.js';
 
 export function AccountCard({ account }) {
   const { t } = useTranslation('account');
@@ -24,7 +25,7 @@ export function AccountCard({ account }) {
         background="heroPrimaryFill"
       />
       <Text variant="title" color="onHero" isCentered style={styles.email}>
-        {account.email}
+        {addEmailBreaks(account.email)}
       </Text>
       <Badge
         label={t(`account.status.${status}`)}

@@ -6,6 +6,7 @@ import { useRestore } from '../../hooks/account/useRestore.js';
 import { useSyncSettings } from '../../hooks/sync/useSyncSettings.js';
 import { useAccount } from '../../hooks/account/useAccount.js';
 import { showErrorToast, showToast } from '../../store/useToastStore.js';
+import { addEmailBreaks } from './addEmailBreaks.js';
 import { PortalRow } from './PortalRow.js';
 import { Row, RowGroup } from '../common/controls/Row.js';
 import { SwitchRow } from '../common/controls/SwitchRow.js';
@@ -66,7 +67,7 @@ export function AccountRows() {
       <Row
         icon="person-outline"
         title={t(account ? 'settingsRow.account' : 'settingsRow.signIn')}
-        subtitle={account?.email ?? t('settingsRow.signInDetail')}
+        subtitle={account ? addEmailBreaks(account.email) : t('settingsRow.signInDetail')}
         hasChevron
         onPress={() => (account ? navigation.navigate('Account') : requireSignIn())}
       />

@@ -7,6 +7,7 @@ import { FieldError } from '../common/forms/FieldError.js';
 import { TextField } from '../common/forms/TextField.js';
 import { Screen } from '../common/layout/Screen.js';
 import { ScreenHeader } from '../common/layout/ScreenHeader.js';
+import { addEmailBreaks } from './addEmailBreaks.js';
 import { CodeField } from './CodeField.js';
 import { StepHeading } from '../common/layout/StepHeading.js';
 
@@ -74,7 +75,7 @@ export function CodeStep({ email, isLongCodeSent, onChangeEmail, onSignedIn }) {
         message={t(form.isLongCode ? 'signIn.longCodeMessage' : 'signIn.codeMessage', {
           length: form.codeLength,
         })}
-        emphasis={email}
+        emphasis={addEmailBreaks(email)}
       />
       <CodeInput form={form} />
       <CodeAction form={form} />

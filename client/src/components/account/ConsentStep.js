@@ -7,6 +7,7 @@ import { Button } from '../common/controls/Button.js';
 import { RowGroup } from '../common/controls/Row.js';
 import { Screen } from '../common/layout/Screen.js';
 import { ScreenHeader } from '../common/layout/ScreenHeader.js';
+import { addEmailBreaks } from './addEmailBreaks.js';
 import { DataOption, LocalOnlyNotice } from './DataChoice.js';
 import { StepHeading } from '../common/layout/StepHeading.js';
 
@@ -27,7 +28,7 @@ export function ConsentStep({ email, onResolved }) {
       <StepHeading
         emoji="📚"
         title={t('otherAccount.title')}
-        message={t('otherAccount.message', { email })}
+        message={t('otherAccount.message', { email: addEmailBreaks(email) })}
       />
       <RowGroup role="radiogroup" aria-label={t('otherAccount.title')}>
         <DataOption

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useLocalOnlySummary } from '../../hooks/account/useAccountActions.js';
 import { useSetting } from '../../hooks/common/useSetting.js';
 import { NoticeCard } from '../common/layout/NoticeCard.js';
+import { addEmailBreaks } from './addEmailBreaks.js';
 
 function DeletedAccountCard({ email, onDismiss, style }) {
   const { t } = useTranslation('account');
@@ -12,7 +13,7 @@ function DeletedAccountCard({ email, onDismiss, style }) {
     <NoticeCard
       emoji="🔑"
       title={t('deleted.title')}
-      message={t('deleted.message', { email })}
+      message={t('deleted.message', { email: addEmailBreaks(email) })}
       warning={hasData && t('deleted.lastCopy')}
       actions={[
         hasData && { label: t('deleted.backUp'), onPress: () => navigation.navigate('Backup') },

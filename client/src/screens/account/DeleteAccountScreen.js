@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { addEmailBreaks } from '../../components/account/addEmailBreaks.js';
 import { DeleteAccountSheet } from '../../components/account/DeleteAccountSheet.js';
 import { LegalLinks } from '../../components/account/LegalLinks.js';
 import { Button } from '../../components/common/controls/Button.js';
@@ -31,7 +32,11 @@ export function DeleteAccountScreen() {
         <EmptyState emojis={['✅']} title={t('deletion.done')} message={t('deletionPage.done')} />
       ) : (
         <EmptyState emojis={['🗑️']} title={t('deletionPage.title')} message={t('deletion.message')}>
-          {account && <Text isCentered>{t('deletionPage.account', { email: account.email })}</Text>}
+          {account && (
+            <Text isCentered>
+              {t('deletionPage.account', { email: addEmailBreaks(account.email) })}
+            </Text>
+          )}
           <Button
             label={t(account ? 'deletion.action' : 'deletionPage.signIn')}
             variant={account ? 'danger' : 'primary'}
