@@ -30,6 +30,15 @@ test('finishing a shop with a typed total takes 2 taps plus its digits', async (
   expect(await readTapCount()).toBe(2);
 });
 
+test('reloading the summary of a finished shop opens that shop', async ({ page }) => {
+  await openSeededList(page, { name: 'Weekly shop', items: [{ name: 'Milk', checked: true }] });
+  await finishShop(page, '7.25');
+
+  await page.reload();
+
+  await expect(page.getByRole('button', { name: 'Edit shop' })).toBeVisible();
+});
+
 async function shopAtStore(page, { store, itemName, total }) {
   await page.getByRole('radio', { name: new RegExp(`^${store}`) }).tap();
   await getItemRow(page, itemName).tap();
