@@ -1,6 +1,16 @@
 import { StyleSheet, Text as NativeText } from 'react-native';
 import { MAX_FONT_SCALES, TYPOGRAPHY } from '../../constants/theme.js';
-import { createThemedStyles } from '../../hooks/common/createThemedStyles.js';
+import { useColors } from '../../hooks/common/useColors.js';
+
+const stylesByColor = new Map();
+
+/** Creates each colour's style at its first use: all tokens of both themes would slow the launch. */
+function getColorStyle(color) {
+  if (!stylesByColor.has(color)) {
+    stylesByColor.set(color, StyleSheet.create({ text: { color } }).text);
+  }
+  return stylesByColor.get(color);
+}
 
 /**
  * `variant` is a key of `TYPOGRAPHY` and `color` a colour token. `isNumeric` aligns digits.
@@ -14,14 +24,14 @@ export function Text({
   style,
   ...props
 }) {
-  const colorStyles = useColorStyles();
+  const colors = useColors();
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       style={[
         styles.text,
         variantStyles[variant],
-        colorStyles[color],
+        getColorStyle(colors[color]),
         isCentered && styles.centered,
         isNumeric && styles.numeric,
         style,
@@ -30,10 +40,6 @@ export function Text({
     />
   );
 }
-
-const useColorStyles = createThemedStyles((colors) =>
-  Object.fromEntries(Object.entries(colors).map(([token, color]) => [token, { color }])),
-);
 
 const variantStyles = StyleSheet.create(TYPOGRAPHY);
 

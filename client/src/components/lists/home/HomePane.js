@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Dimensions, FlatList, StyleSheet, View } from 'react-native';
 import { SIZES, SPACING } from '../../../constants/theme.js';
 import { useListLimit } from '../../../hooks/lists/useListLimit.js';
 import { useOpenList } from '../../../hooks/lists/useOpenList.js';
@@ -10,7 +10,6 @@ import { useSheet } from '../../../hooks/common/sheets/useSheet.js';
 import { Chip } from '../../common/controls/Chip.js';
 import { Pane } from '../../common/layout/Screen.js';
 import { TabHeader } from '../../common/layout/ScreenHeader.js';
-import { TabList } from '../../common/layout/TabList.js';
 import { createDeferredComponent } from '../../common/createDeferredComponent.js';
 import { SyncIndicator } from '../../sync/SyncIndicator.js';
 import { FreeLimitBanner } from './FreeLimitBanner.js';
@@ -20,6 +19,8 @@ import { HomeNotices } from './HomeNotices.js';
 import { ListCard } from './ListCard.js';
 
 const RemoveListSheet = createDeferredComponent('RemoveListSheet');
+const TYPICAL_CARD_HEIGHT = 125;
+const RENDERED_SCREEN_COUNT = 3;
 
 /**
  * The lists as cards. `selectedListId` is set when that list is shown in a second pane.
@@ -50,9 +51,12 @@ export const HomePane = memo(function HomePane({ lists, selectedListId }) {
     </>
   );
 
+  // Not FlashList, whose code and measuring passes would delay the launch.
   const cards = (
-    <TabList
+    <FlatList
       data={lists}
+      initialNumToRender={Math.ceil(Dimensions.get('window').height / TYPICAL_CARD_HEIGHT)}
+      windowSize={RENDERED_SCREEN_COUNT}
       extraData={selectedListId}
       keyExtractor={(list) => list.id}
       contentContainerStyle={styles.cards}
