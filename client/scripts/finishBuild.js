@@ -1,3 +1,3 @@
-import { writeServiceWorker } from './writeServiceWorker.js';
+import { finishWebExport } from './finishWebExport.js';
 
-await writeServiceWorker('dist');
+await finishWebExport('dist');

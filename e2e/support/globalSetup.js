@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { createTemporaryDatabase } from '../../backend/test/createTemporaryDatabase.js';
-import { writeServiceWorker } from '../../client/scripts/writeServiceWorker.js';
+import { finishWebExport } from '../../client/scripts/finishWebExport.js';
 import { DEV_DIRECTORY, startBackendProcess } from './startBackendProcess.js';
 
 function exportDevApp() {
@@ -18,7 +18,7 @@ function exportDevApp() {
 export default async function setUpTests() {
   if (!process.env.E2E_APP_URL) {
     exportDevApp();
-    await writeServiceWorker(join(DEV_DIRECTORY, 'dist'));
+    await finishWebExport(join(DEV_DIRECTORY, 'dist'));
   }
   const database = await createTemporaryDatabase();
   const backend = await startBackendProcess(database.url);
