@@ -52,6 +52,10 @@ assert(
   !entryMap.sources.some((path) => DEFERRED_LIBRARY_PATTERN.test(path)),
   `${entryName} contains Reanimated or Gesture Handler, which belong in deferredComponents.js`,
 );
+assert(
+  !entryMap.sources.some((path) => path.endsWith('common/src/index.js')),
+  `${entryName} contains all of @tallybag/common: its modules must import @tallybag/common/core`,
+);
 // With one character above U+00FF, a browser holds the whole script as UTF-16 and loads it more
 // slowly. The minifier escapes them, except in String.raw.
 for (const name of scriptNames) {

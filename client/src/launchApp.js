@@ -1,24 +1,38 @@
 import { Platform } from 'react-native';
 import { preopenConnection } from './services/databaseFile.js';
 
-// A browser starts SQLite's worker only between tasks of the main thread. So the small modules run
-// first, while it starts, and the large ones while it opens the file. List only the app's own
-// modules: requiring a package could bundle its CommonJS build as well.
+// A browser starts SQLite's worker, and receives its replies, only between tasks of the main thread.
+// So the modules run in short tasks, the smallest first. List only the app's own modules: requiring
+// a package could bundle its CommonJS build as well.
 const MODULE_LOADERS = [
+  () => require('./hooks/common/useServices.js'),
   () => require('./hooks/common/useDatabaseQuery.js'),
   () => require('./locales/i18n.js'),
+  () => require('./constants/fonts.js'),
   () => require('./components/common/Text.js'),
   () => require('./navigation/browserScreens.js'),
   () => require('./components/launch/AppThemeProvider.js'),
-  () => require('./components/common/layout/TabList.js'),
+  () => require('./components/common/layout/Screen.js'),
+  () => require('./database/core/recordTables.js'),
   () => require('./services/createServices.js'),
+  () => require('./components/launch/LaunchErrorViews.js'),
+  () => require('./screens/lists/HomeScreen.js'),
   () => require('./App.js'),
 ];
+
+/** Unlike nested timers, which a browser delays by 4 ms each, a message has no minimum delay. */
+function waitForNextTask() {
+  return new Promise((resolve) => {
+    const { port1, port2 } = new MessageChannel();
+    port1.onmessage = resolve;
+    port2.postMessage(null);
+  });
+}
 
 async function launchInBrowser(requireMainModule) {
   await preopenConnection();
   for (const requireModule of [...MODULE_LOADERS, requireMainModule]) {
-    await new Promise((resolve) => setTimeout(resolve));
+    await waitForNextTask();
     requireModule();
   }
 }

@@ -1,6 +1,6 @@
 import { parseEntry } from '@tallybag/client/src/database/items/itemSchemas.js';
 import { insertRecords } from '@tallybag/client/src/database/core/records.js';
-import { matchCategory } from '@tallybag/common';
+import { matchCategory } from '@tallybag/common/core';
 
 function subtractDays(time, dayCount) {
   const date = new Date(time);

@@ -1,6 +1,6 @@
 import { listListSummaries } from '@tallybag/client/src/database/lists/lists.js';
 import { listPurchases } from '@tallybag/client/src/database/spending/purchases.js';
-import { getDayRange } from '@tallybag/common';
+import { getDayRange } from '@tallybag/common/core';
 import { SAMPLE_PURCHASES } from './sampleHistory.js';
 import { SAMPLE_LISTS } from './sampleLists.js';
 import { seedLists } from './seedLists.js';

@@ -1,5 +1,5 @@
 import { insertRecord } from '@tallybag/client/src/database/core/records.js';
-import { calculateLineTotal } from '@tallybag/common';
+import { calculateLineTotal } from '@tallybag/common/core';
 import { seedPurchases } from './seedPurchases.js';
 
 /** Records a trip of `purchases`, which are stored. `values` has its total, and maybe its store. */

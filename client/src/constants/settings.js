@@ -1,4 +1,4 @@
-import { FREE_ENTITLEMENT } from '@tallybag/common';
+import { FREE_ENTITLEMENT } from '@tallybag/common/core';
 
 /** The settings that screens read with `useSetting`. They are loaded before the first render. */
 export const SETTING_DEFAULTS = {

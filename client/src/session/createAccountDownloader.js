@@ -1,4 +1,4 @@
-import { parseBackup } from '@tallybag/common';
+import { parseBackup } from '@tallybag/common/core';
 import { isDownloadNeeded, resetDownload, storeDownload } from '../database/account/download.js';
 import { getIsSyncEnabled } from '../sync/syncSetting.js';
 

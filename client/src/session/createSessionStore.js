@@ -1,4 +1,4 @@
-import { getSubscriptionStatus, isProAt } from '@tallybag/common';
+import { getSubscriptionStatus, isProAt } from '@tallybag/common/core';
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import { readStoredSession } from './storedSession.js';

@@ -1,4 +1,4 @@
-import { parseInvitationCode } from '@tallybag/common';
+import { parseInvitationCode } from '@tallybag/common/core';
 import { removeLeftList } from '../database/sharing/lostLists.js';
 import { saveInvitation } from '../database/sharing/savedInvitations.js';
 import { addJoinedList } from '../database/sharing/sharedLists.js';

@@ -1,4 +1,4 @@
-import { FREE_ENTITLEMENT } from '@tallybag/common';
+import { FREE_ENTITLEMENT } from '@tallybag/common/core';
 import {
   copyLocalData,
   findOtherDataAccountId,

@@ -1,4 +1,4 @@
-import { FREE_ENTITLEMENT } from '@tallybag/common';
+import { FREE_ENTITLEMENT } from '@tallybag/common/core';
 import { readSetting, writeSetting } from '../database/core/settings.js';
 
 /** The part of a session that is kept in SQLite. The token is in the token store. */

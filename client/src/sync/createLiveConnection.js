@@ -1,4 +1,4 @@
-import { UNAUTHORIZED_CLOSE_CODE } from '@tallybag/common';
+import { UNAUTHORIZED_CLOSE_CODE } from '@tallybag/common/core';
 
 import { createTimer, getRetryDelayMs } from './timers.js';
 

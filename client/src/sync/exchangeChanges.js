@@ -1,4 +1,4 @@
-import { PULL_PAGE_SIZE } from '@tallybag/common';
+import { PULL_PAGE_SIZE } from '@tallybag/common/core';
 
 import { listPendingEntries } from '../database/sync/pendingRecords.js';
 import { readServerState } from '../database/sync/serverState.js';

@@ -1,4 +1,4 @@
-import { parseInvitationCode } from '@tallybag/common';
+import { parseInvitationCode } from '@tallybag/common/core';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../hooks/common/useServices.js';

@@ -1,4 +1,4 @@
-import { deriveRecordId, INDEPENDENT_TYPES, RECORD_TYPES } from '@tallybag/common';
+import { deriveRecordId, INDEPENDENT_TYPES, RECORD_TYPES } from '@tallybag/common/core';
 
 import { markRestored } from '../backup/restoredRecords.js';
 import { copyRecords } from '../core/copyRecords.js';

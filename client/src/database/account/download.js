@@ -1,4 +1,4 @@
-import { flatMapBatches, RECORD_TYPES } from '@tallybag/common';
+import { flatMapBatches, RECORD_TYPES } from '@tallybag/common/core';
 
 import { RECORD_TABLES } from '../core/recordTables.js';
 import { readSetting, setSetting, writeSetting } from '../core/settings.js';

@@ -42,6 +42,10 @@ export async function finishAiJob(database, jobId, { error = null } = {}) {
   );
 }
 
+export async function hasPendingAiJobs(reader) {
+  return Boolean(await reader.getFirst(`SELECT 1 FROM ai_jobs WHERE status = 'pending'`));
+}
+
 export async function failPendingAiJobs(transaction) {
   await transaction.modifyTable(
     'ai_jobs',

@@ -1,4 +1,9 @@
-import { deriveRecordId, flatMapBatches, LIST_CONTENT_TYPES, RECORD_TYPES } from '@tallybag/common';
+import {
+  deriveRecordId,
+  flatMapBatches,
+  LIST_CONTENT_TYPES,
+  RECORD_TYPES,
+} from '@tallybag/common/core';
 
 import { copyRecords } from '../core/copyRecords.js';
 import {

@@ -1,4 +1,4 @@
-import { CATEGORY_IDS, matchCategory } from '@tallybag/common';
+import { CATEGORY_IDS, matchCategory } from '@tallybag/common/core';
 
 import { readPreference, writePreference } from '../core/preferences.js';
 

@@ -7,7 +7,7 @@ import {
   pickFields,
   RECORD_DEFINITIONS,
   RECORD_TYPES,
-} from '@tallybag/common';
+} from '@tallybag/common/core';
 
 import { estimateServerTime, findChangedGroups } from './records.js';
 import { saveRecords, selectRecordsByIds } from './recordTables.js';

@@ -1,4 +1,4 @@
-import { LIMITS } from '@tallybag/common';
+import { LIMITS } from '@tallybag/common/core';
 
 /** An expected failure of a repository call. The app maps `code` to its own wording. */
 export class RepositoryError extends Error {

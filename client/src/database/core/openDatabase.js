@@ -1,10 +1,15 @@
 import { Mutex } from 'async-mutex';
 
-import { failPendingAiJobs } from '../ai/aiJobs.js';
+import { failPendingAiJobs, hasPendingAiJobs } from '../ai/aiJobs.js';
 import { createPurgeScheduler } from './createPurgeScheduler.js';
 import { RepositoryError } from './errors.js';
 import { MIGRATIONS } from './migrations/index.js';
-import { purgeDeletedRecords, purgeExpiredDeletions, UNDO_WINDOW_MS } from './undo.js';
+import {
+  hasUnpurgedRecords,
+  purgeDeletedRecords,
+  purgeExpiredDeletions,
+  UNDO_WINDOW_MS,
+} from './undo.js';
 
 // expo-sqlite's withTransactionAsync mixes overlapping calls and its exclusive variant throws in
 // browsers, so transactions are plain statements that the mutex serializes.
@@ -21,8 +26,12 @@ async function runInTransaction(connection, callback) {
   }
 }
 
+async function readSchemaVersion(reader) {
+  return (await reader.getFirst('PRAGMA user_version')).user_version;
+}
+
 async function migrateSchema(connection) {
-  const { user_version: version } = await connection.getFirstAsync('PRAGMA user_version', []);
+  const version = await readSchemaVersion(createReader(connection));
   if (version > MIGRATIONS.length) {
     throw new RepositoryError(
       'newer_database',
@@ -91,6 +100,15 @@ function createDatabase(connection, { createId, getNow }) {
       mutex.runExclusive(() => callback(reader), isHighPriority ? HIGH_PRIORITY : 0),
 
     /**
+     * Resolves to the results of `reads`, which are functions of a database. They share one lock,
+     * so SQLite receives their statements together, and none waits for another's round trips.
+     */
+    readConcurrently(reads) {
+      const lockedDatabase = { getNow, read: (callback) => callback(reader) };
+      return database.read(() => Promise.all(reads.map((read) => read(lockedDatabase))));
+    },
+
+    /**
      * Runs `callback(transaction)` in one transaction, before the ordinary reads that are waiting,
      * whose results it would outdate. Calls must not be nested.
      */
@@ -126,12 +144,30 @@ function createDatabase(connection, { createId, getNow }) {
 }
 
 /**
+ * Returns whether the schema is current and no work was interrupted, as on most launches. Its
+ * statements are concurrent. In another version's schema some may fail, and the result is false.
+ */
+async function isDatabaseReady(reader) {
+  const [version, hasDeletions, hasJobs] = await Promise.allSettled([
+    readSchemaVersion(reader),
+    hasUnpurgedRecords(reader),
+    hasPendingAiJobs(reader),
+  ]);
+  return (
+    version.value === MIGRATIONS.length && hasDeletions.value === false && hasJobs.value === false
+  );
+}
+
+/**
  * Migrates `connection`, which has expo-sqlite's async methods, and finishes the work that closing
  * the app interrupted.
  */
 export async function openDatabase(connection, { createId, getNow = Date.now }) {
-  await migrateSchema(connection);
   const database = createDatabase(connection, { createId, getNow });
+  if (await database.read(isDatabaseReady)) {
+    return database;
+  }
+  await migrateSchema(connection);
   await database.write(async (transaction) => {
     await purgeDeletedRecords(transaction);
     await failPendingAiJobs(transaction);

@@ -132,3 +132,27 @@ test('a write runs before the reads that are waiting', async () => {
 
   expect(callNames).toEqual(['running', 'write', 'waiting']);
 });
+
+test('concurrent reads resolve to their results in order', async () => {
+  const database = await createTestDatabase();
+  await setSetting(database, 'appearance', 'dark');
+
+  const results = await database.readConcurrently([
+    (lockedDatabase) => getSetting(lockedDatabase, 'appearance'),
+    (lockedDatabase) => getSetting(lockedDatabase, 'account'),
+  ]);
+
+  expect(results).toEqual(['dark', null]);
+});
+
+test('a write does not run between concurrent reads', async () => {
+  const database = await createTestDatabase();
+  const readAppearance = (lockedDatabase) => getSetting(lockedDatabase, 'appearance');
+
+  const [results] = await Promise.all([
+    database.readConcurrently([readAppearance, readAppearance]),
+    setSetting(database, 'appearance', 'dark'),
+  ]);
+
+  expect(results).toEqual([null, null]);
+});

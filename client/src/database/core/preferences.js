@@ -9,7 +9,7 @@ import {
   RECORD_DEFINITIONS,
   storeNameSchema,
   timestampSchema,
-} from '@tallybag/common';
+} from '@tallybag/common/core';
 
 import { updateRecord } from './records.js';
 import { findLiveRecord, JSON_ARRAY_SQL, saveRecords } from './recordTables.js';

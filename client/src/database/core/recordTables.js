@@ -3,7 +3,7 @@ import {
   RECORD_DEFINITIONS,
   RECORD_TYPES,
   SHARED_HISTORY_TYPES,
-} from '@tallybag/common';
+} from '@tallybag/common/core';
 
 import { RepositoryError } from './errors.js';
 

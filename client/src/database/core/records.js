@@ -1,4 +1,4 @@
-import { applyFieldDefaults, pickFields, RECORD_DEFINITIONS } from '@tallybag/common';
+import { applyFieldDefaults, pickFields, RECORD_DEFINITIONS } from '@tallybag/common/core';
 
 import {
   getScopeSql,

@@ -1,4 +1,4 @@
-import { flatMapBatches, RECORD_DEFINITIONS } from '@tallybag/common';
+import { flatMapBatches, RECORD_DEFINITIONS } from '@tallybag/common/core';
 
 import { updateRecords } from './records.js';
 import { JSON_ARRAY_SQL, selectRecordsByIds } from './recordTables.js';

@@ -1,4 +1,4 @@
-import { flatMapBatches, LIST_CONTENT_TYPES } from '@tallybag/common';
+import { flatMapBatches, LIST_CONTENT_TYPES } from '@tallybag/common/core';
 
 import { JSON_ARRAY_SQL, selectRecordIds, selectRecords } from './recordTables.js';
 

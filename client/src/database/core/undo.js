@@ -1,4 +1,4 @@
-import { RECORD_DEFINITIONS, RECORD_TYPES } from '@tallybag/common';
+import { RECORD_DEFINITIONS, RECORD_TYPES } from '@tallybag/common/core';
 
 import { findChangedGroups, purgeRecords, updateRecords } from './records.js';
 import {
@@ -10,7 +10,7 @@ import {
 
 export { UNDO_WINDOW_MS } from './records.js';
 
-// Every launch purges, and usually finds nothing, so one statement checks all tables.
+// Every launch checks for deletions, and usually finds none, so one statement covers all tables.
 const EXPIRED_FLAG_SELECTIONS = RECORD_TYPES.map(
   (type) => `EXISTS (SELECT 1 FROM ${RECORD_TABLES[type]} WHERE undoExpiresAt <= ?1) AS "${type}"`,
 );
@@ -93,6 +93,12 @@ export function undoAction(database, undoToken) {
     await revertWrites(transaction, undoToken);
     return true;
   });
+}
+
+/** Returns whether any record is soft-deleted and not yet purged. */
+export async function hasUnpurgedRecords(reader) {
+  const expiredFlags = await reader.getFirst(EXPIRED_FLAGS_SQL, [Number.MAX_SAFE_INTEGER]);
+  return Object.values(expiredFlags).some(Boolean);
 }
 
 /** Purges the soft-deleted records whose undo window ends by `deadline`; by default, all. */

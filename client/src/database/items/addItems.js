@@ -1,4 +1,4 @@
-import { getListTraits } from '@tallybag/common';
+import { getListTraits } from '@tallybag/common/core';
 
 import { resolveEntryCategory, saveCategoryChoice } from '../categories/itemCategories.js';
 import { readPreferences } from '../core/preferences.js';

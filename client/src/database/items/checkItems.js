@@ -1,4 +1,4 @@
-import { calculateListTotals, calculateTotals } from '@tallybag/common';
+import { calculateListTotals, calculateTotals } from '@tallybag/common/core';
 
 import { combineItemGroup, findItemGroup, selectCheckedRows } from './itemRows.js';
 import { CORRECTION_WINDOW_MS, selectCurrentPurchases } from '../spending/followItems.js';

@@ -7,7 +7,7 @@ import {
   getProductKey,
   isSameStore,
   matchCategory,
-} from '@tallybag/common';
+} from '@tallybag/common/core';
 
 import {
   findCategoryChoice,

@@ -3,7 +3,7 @@ import {
   isPortionUnit,
   isPricedAsPack,
   sortPricesByStore,
-} from '@tallybag/common';
+} from '@tallybag/common/core';
 import { isSameDay } from 'date-fns/isSameDay';
 
 import { findReusablePrice, prorateRow } from './itemPrices.js';

@@ -5,7 +5,7 @@ import {
   isPortionUnit,
   isSameStore,
   LIMITS,
-} from '@tallybag/common';
+} from '@tallybag/common/core';
 
 /**
  * Returns the fields that store the price of `item`, and what it was entered for. A recalled price

@@ -7,7 +7,7 @@ import {
   groupItemRows,
   pickFields,
   RECORD_DEFINITIONS,
-} from '@tallybag/common';
+} from '@tallybag/common/core';
 
 import { RepositoryError } from '../core/errors.js';
 import { purgeRecords, updateRecord } from '../core/records.js';

@@ -8,7 +8,7 @@ import {
   RECORD_DEFINITIONS,
   storeNameSchema,
   unitSchema,
-} from '@tallybag/common';
+} from '@tallybag/common/core';
 import { z } from 'zod';
 
 const NORMALIZING_SHAPE = {

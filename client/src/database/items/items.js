@@ -1,4 +1,4 @@
-import { CATEGORY_IDS, FALLBACK_CATEGORY_ID, hasWholeAmountPrice } from '@tallybag/common';
+import { CATEGORY_IDS, FALLBACK_CATEGORY_ID, hasWholeAmountPrice } from '@tallybag/common/core';
 
 import { createBuiltInCategoryFields, findCategoryChoice } from '../categories/itemCategories.js';
 import { RepositoryError } from '../core/errors.js';

@@ -1,4 +1,4 @@
-import { getListTraits, isSameSection } from '@tallybag/common';
+import { getListTraits, isSameSection } from '@tallybag/common/core';
 
 import { JSON_ARRAY_SQL } from '../core/recordTables.js';
 import { createNoteFilter } from '../spending/purchases.js';

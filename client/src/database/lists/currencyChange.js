@@ -1,4 +1,4 @@
-import { convertFaceValue, LIMITS } from '@tallybag/common';
+import { convertFaceValue, LIMITS } from '@tallybag/common/core';
 
 import { RepositoryError } from '../core/errors.js';
 import { deleteRecords, updateRecords } from '../core/records.js';

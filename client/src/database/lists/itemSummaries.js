@@ -1,4 +1,4 @@
-import { calculateListTotals, calculateTotals } from '@tallybag/common';
+import { calculateListTotals, calculateTotals } from '@tallybag/common/core';
 
 import { selectRecordValues } from '../core/recordTables.js';
 import { getEffectivePrice } from '../items/itemPrices.js';
@@ -43,13 +43,16 @@ function calculateGroupingChange(records, list) {
  * every row would be several times slower, so it sums the records and corrects for the grouped ones.
  */
 export async function selectItemSummaries(reader, lists) {
-  const linesByListId = new Map((await reader.getAll(LINES_SQL)).map((row) => [row.listId, row]));
+  const [lineRows, repeatedRecords, tripDifferences] = await Promise.all([
+    reader.getAll(LINES_SQL),
+    selectRecordValues(reader, 'item', REPEATED_PRODUCTS_CONDITION),
+    selectTripDifferences(reader, lists),
+  ]);
+  const linesByListId = new Map(lineRows.map((row) => [row.listId, row]));
   const repeatedRecordsByListId = new Map(lists.map(({ id }) => [id, []]));
-  for (const record of await selectRecordValues(reader, 'item', REPEATED_PRODUCTS_CONDITION)) {
+  for (const record of repeatedRecords) {
     repeatedRecordsByListId.get(record.listId)?.push(record);
   }
-
-  const tripDifferences = await selectTripDifferences(reader, lists);
 
   return lists.map((list, index) => {
     const {

@@ -3,7 +3,7 @@ import {
   LIST_CONTENT_TYPES,
   RECORD_DEFINITIONS,
   omitEarlierOccurrences,
-} from '@tallybag/common';
+} from '@tallybag/common/core';
 
 import { addEntries } from '../items/addItems.js';
 import { clearOldCheckedItems, convertAmount, convertListPrices } from './currencyChange.js';

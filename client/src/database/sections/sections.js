@@ -5,7 +5,7 @@ import {
   listSectionNames,
   sectionOrderSchema,
   sectionSchema,
-} from '@tallybag/common';
+} from '@tallybag/common/core';
 
 import { updateRecord, updateRecords } from '../core/records.js';
 import { requireLiveRecord, selectRecords } from '../core/recordTables.js';

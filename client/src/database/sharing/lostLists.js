@@ -1,4 +1,4 @@
-import { LIST_CONTENT_TYPES, SHARED_HISTORY_TYPES } from '@tallybag/common';
+import { LIST_CONTENT_TYPES, SHARED_HISTORY_TYPES } from '@tallybag/common/core';
 
 import { copyRecords } from '../core/copyRecords.js';
 import { RepositoryError } from '../core/errors.js';

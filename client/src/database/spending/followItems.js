@@ -1,4 +1,4 @@
-import { pickFields, PURCHASE_ITEM_FIELDS } from '@tallybag/common';
+import { pickFields, PURCHASE_ITEM_FIELDS } from '@tallybag/common/core';
 
 import { updateRecords } from '../core/records.js';
 import { JSON_ARRAY_SQL, selectRecordsByIds } from '../core/recordTables.js';

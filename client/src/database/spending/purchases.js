@@ -1,4 +1,4 @@
-import { getDayRange, selectCountedPurchases } from '@tallybag/common';
+import { getDayRange, selectCountedPurchases } from '@tallybag/common/core';
 
 import { deleteRecords, insertRecord } from '../core/records.js';
 import { requireLiveRecord, selectRecords } from '../core/recordTables.js';

@@ -1,4 +1,4 @@
-import { getListTraits, LIST_TYPES } from '@tallybag/common';
+import { getListTraits, LIST_TYPES } from '@tallybag/common/core';
 import { subDays } from 'date-fns/subDays';
 
 import { selectRecordValues } from '../core/recordTables.js';

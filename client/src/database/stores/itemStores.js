@@ -1,4 +1,4 @@
-import { getListTraits, getProductKey, getStoreKey, isSameStore } from '@tallybag/common';
+import { getListTraits, getProductKey, getStoreKey, isSameStore } from '@tallybag/common/core';
 
 import { readPreferences, writePreference } from '../core/preferences.js';
 import { JSON_ARRAY_SQL } from '../core/recordTables.js';

@@ -1,7 +1,7 @@
 // Combining a row adds the quantities of its records to the newest and deletes the others. Restoring
 // one of those would count its quantity twice, so its unsent edit moves to the combined record.
 
-import { hasWholeAmountPrice, LIMITS, pickFields, RECORD_DEFINITIONS } from '@tallybag/common';
+import { hasWholeAmountPrice, LIMITS, pickFields, RECORD_DEFINITIONS } from '@tallybag/common/core';
 
 import { updateRecord } from '../core/records.js';
 import { deleteRows, requireLiveRecord } from '../core/recordTables.js';

@@ -1,4 +1,4 @@
-import { createTombstone, RECORD_TYPES } from '@tallybag/common';
+import { createTombstone, RECORD_TYPES } from '@tallybag/common/core';
 
 import { getScopeSql, RECORD_TABLES, selectRecords } from '../core/recordTables.js';
 import { convertToSyncRecord } from './syncRecords.js';

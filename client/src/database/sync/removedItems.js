@@ -1,4 +1,4 @@
-import { INDEPENDENT_TYPES } from '@tallybag/common';
+import { INDEPENDENT_TYPES } from '@tallybag/common/core';
 
 import { markRestored } from '../backup/restoredRecords.js';
 import { copyRecords } from '../core/copyRecords.js';

@@ -1,4 +1,9 @@
-import { areRecordsEqual, isPrivateRecord, mergeRecords, RECORD_TYPES } from '@tallybag/common';
+import {
+  areRecordsEqual,
+  isPrivateRecord,
+  mergeRecords,
+  RECORD_TYPES,
+} from '@tallybag/common/core';
 
 import {
   JSON_ARRAY_SQL,

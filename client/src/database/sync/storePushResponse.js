@@ -1,4 +1,4 @@
-import { MAX_CLOCK_AHEAD_MS, RECORD_TYPES } from '@tallybag/common';
+import { MAX_CLOCK_AHEAD_MS, RECORD_TYPES } from '@tallybag/common/core';
 
 import {
   JSON_ARRAY_SQL,

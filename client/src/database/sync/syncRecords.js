@@ -4,7 +4,7 @@ import {
   getRecordIdentity,
   isPrivateRecord,
   RECORD_DEFINITIONS,
-} from '@tallybag/common';
+} from '@tallybag/common/core';
 
 /** Converts a row to the protocol's shape. A deletion that can still be undone counts as live. */
 export function convertToSyncRecord(type, row, accountId) {

@@ -1,4 +1,4 @@
-import { LIST_CONTENT_TYPES } from '@tallybag/common';
+import { LIST_CONTENT_TYPES } from '@tallybag/common/core';
 
 import { JSON_ARRAY_SQL, RECORD_TABLES } from '../core/recordTables.js';
 

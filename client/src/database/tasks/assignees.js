@@ -1,6 +1,6 @@
 // Text has no account ids, so an assignee travels in it as a line of the note: "@Alex".
 
-import { normalizeName } from '@tallybag/common';
+import { normalizeName } from '@tallybag/common/core';
 
 function getMention({ displayName }) {
   return `@${displayName}`;

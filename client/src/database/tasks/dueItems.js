@@ -1,4 +1,4 @@
-import { getListTraits } from '@tallybag/common';
+import { getListTraits } from '@tallybag/common/core';
 
 import { selectRecordValues } from '../core/recordTables.js';
 import { convertToRows } from '../items/itemRows.js';

@@ -1,4 +1,4 @@
-import { getDueInstant } from '@tallybag/common';
+import { getDueInstant } from '@tallybag/common/core';
 
 import { selectMembersByList } from '../sharing/listMembers.js';
 import { selectDueRows } from './dueItems.js';

@@ -1,7 +1,7 @@
 // Every later occurrence of a repeating task has the first one's id as `replacesId`. Its open
 // occurrences are therefore one row, however many devices have checked it while offline.
 
-import { getListTraits, getNextDue, getOriginId } from '@tallybag/common';
+import { getListTraits, getNextDue, getOriginId } from '@tallybag/common/core';
 
 import { deleteRecords } from '../core/records.js';
 import { selectRecords } from '../core/recordTables.js';

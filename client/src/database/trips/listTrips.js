@@ -1,4 +1,4 @@
-import { selectCountedPurchases } from '@tallybag/common';
+import { selectCountedPurchases } from '@tallybag/common/core';
 
 import { JSON_ARRAY_SQL } from '../core/recordTables.js';
 import { CHECKED_PURCHASES_SQL } from '../spending/followItems.js';

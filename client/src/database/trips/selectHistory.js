@@ -1,4 +1,4 @@
-import { getCheckKey, groupTrips } from '@tallybag/common';
+import { getCheckKey, groupTrips } from '@tallybag/common/core';
 
 import { JSON_ARRAY_SQL, selectRecordValues } from '../core/recordTables.js';
 import { selectPurchaseRows } from '../spending/selectPurchaseRows.js';

@@ -1,4 +1,4 @@
-import { calculateLineTotal, convertFaceValue } from '@tallybag/common';
+import { calculateLineTotal, convertFaceValue } from '@tallybag/common/core';
 
 import { updateRecords } from '../core/records.js';
 import { JSON_ARRAY_SQL, selectRecords } from '../core/recordTables.js';

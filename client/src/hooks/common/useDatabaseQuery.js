@@ -14,6 +14,12 @@ export function createDatabaseQueryOptions(
   };
 }
 
+/** Caches `data`, which has just been read, as the result of the `query` options. */
+export function seedDatabaseQuery(queryClient, database, query, data) {
+  const options = createDatabaseQueryOptions(database, query);
+  return queryClient.prefetchQuery({ ...options, initialData: data });
+}
+
 /**
  * Runs `read(database)` as a query that refetches after every commit to one of `tables`.
  * With `isLowPriority` it refetches after the other queries, which share one connection with it.

@@ -5,7 +5,7 @@ import {
   formatShortAmount,
   formatShortMoney,
   getCurrencySymbol,
-} from '@tallybag/common';
+} from '@tallybag/common/core';
 import { useMemo } from 'react';
 import { useLocale } from './useLocale.js';
 

@@ -1,4 +1,4 @@
-import { getNumberLocale } from '@tallybag/common';
+import { getNumberLocale } from '@tallybag/common/core';
 import { useMemo } from 'react';
 import { useServices } from './useServices.js';
 

@@ -1,55 +1,49 @@
-import { prepareCatalogIndex } from '@tallybag/common';
-import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { prepareCatalogIndex } from '@tallybag/common/core';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 import { FONT_ASSETS } from '../../constants/fonts.js';
 import { getErrorCode } from '../../database/core/errors.js';
 import { subscribeQueriesToDatabase } from '../common/useDatabaseQuery.js';
-import { preloadSettings } from '../common/useSetting.js';
-import { preloadListSummaries } from '../lists/useLists.js';
-import { preloadDueCounts } from '../tasks/useDueBadge.js';
+import { preloadHomeQueries } from './preloadHomeQueries.js';
 
 const CATALOG_INDEX_DELAY_MS = 600;
 
 async function prepareDatabase(services, queryClient) {
   const database = await services.openDatabase();
   subscribeQueriesToDatabase(queryClient, database);
-  await preloadSettings(queryClient, database);
-  await preloadListSummaries(queryClient, database);
-  await preloadDueCounts(queryClient, database);
+  await preloadHomeQueries(queryClient, database);
   return database;
 }
 
-/** Loads the fonts, the database and Home's lists while the splash screen is shown. */
+/** Resolves to `{ database }` or `{ errorCode }`. A font that fails falls back to the system's. */
+async function prepareLaunch(services, queryClient) {
+  const [result] = await Promise.allSettled([
+    prepareDatabase(services, queryClient),
+    services.systemUi.loadFonts(FONT_ASSETS),
+  ]);
+  return result.status === 'fulfilled'
+    ? { database: result.value }
+    : { errorCode: getErrorCode(result.reason) };
+}
+
+/**
+ * Loads the fonts, the database and Home's lists while the splash screen is shown. The result is
+ * state and not a query, whose synchronous render would run all effects before the first frame.
+ */
 export function useLaunch(services) {
-  const { systemUi } = services;
   const queryClient = useQueryClient();
-  const launchOptions = { staleTime: Infinity, gcTime: Infinity, structuralSharing: false };
-  const fontQuery = useQuery({
-    ...launchOptions,
-    queryKey: ['fonts'],
-    queryFn: () => systemUi.loadFonts(FONT_ASSETS).then(() => true),
-  });
-  const databaseQuery = useQuery({
-    ...launchOptions,
-    queryKey: ['database'],
-    queryFn: () => prepareDatabase(services, queryClient),
-  });
-  // A font that fails to load falls back to the system font; it does not block the app.
-  const isSettled = fontQuery.isFetched && !databaseQuery.isPending;
+  const [result, setResult] = useState(null);
+  const isSettled = result !== null;
 
   useEffect(() => {
     if (!isSettled) {
+      prepareLaunch(services, queryClient).then(setResult);
       return undefined;
     }
-    systemUi.hideSplashScreen();
+    services.systemUi.hideSplashScreen();
     const timer = setTimeout(prepareCatalogIndex, CATALOG_INDEX_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [isSettled, systemUi]);
+  }, [isSettled, queryClient, services]);
 
-  return {
-    isSettled,
-    database: databaseQuery.data,
-    errorCode: databaseQuery.error && getErrorCode(databaseQuery.error),
-    retryLaunch: databaseQuery.refetch,
-  };
+  return { ...result, isSettled, retryLaunch: () => setResult(null) };
 }

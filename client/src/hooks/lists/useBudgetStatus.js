@@ -1,4 +1,4 @@
-import { getBudgetStatus } from '@tallybag/common';
+import { getBudgetStatus } from '@tallybag/common/core';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../common/useFormatters.js';
 

@@ -1,4 +1,4 @@
-import { getListTraits } from '@tallybag/common';
+import { getListTraits } from '@tallybag/common/core';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../common/useFormatters.js';
 import { getPlanStatus } from './getPlanStatus.js';

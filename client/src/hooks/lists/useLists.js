@@ -1,18 +1,14 @@
 import { getListWithTrips, listListSummaries } from '../../database/lists/lists.js';
-import { createDatabaseQueryOptions, useDatabaseQuery } from '../common/useDatabaseQuery.js';
+import { useDatabaseQuery } from '../common/useDatabaseQuery.js';
 
 export const LIST_SUMMARIES_QUERY_KEY = ['listSummaries'];
 
-const LIST_SUMMARIES_QUERY = {
+export const LIST_SUMMARIES_QUERY = {
   queryKey: LIST_SUMMARIES_QUERY_KEY,
   tables: ['lists', 'items', 'purchases', 'trips'],
   read: listListSummaries,
   isLowPriority: true,
 };
-
-export function preloadListSummaries(queryClient, database) {
-  return queryClient.prefetchQuery(createDatabaseQueryOptions(database, LIST_SUMMARIES_QUERY));
-}
 
 export function getListQueryKey(listId) {
   return ['list', listId];

@@ -1,4 +1,4 @@
-import { LIMITS } from '@tallybag/common';
+import { LIMITS } from '@tallybag/common/core';
 import { useTranslation } from 'react-i18next';
 
 /** Returns a function that converts a failed sharing request to `{ title, message }`. */

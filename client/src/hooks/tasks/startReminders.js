@@ -1,4 +1,4 @@
-import { formatItemName } from '@tallybag/common';
+import { formatItemName } from '@tallybag/common/core';
 import { Mutex } from 'async-mutex';
 import { getSetting, setSetting } from '../../database/core/settings.js';
 import { listReminders, REMINDER_TABLES } from '../../database/tasks/reminders.js';

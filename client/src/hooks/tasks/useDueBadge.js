@@ -1,22 +1,16 @@
-import { formatDueDate } from '@tallybag/common';
+import { formatDueDate } from '@tallybag/common/core';
 import { useTranslation } from 'react-i18next';
 import { countDueItems } from '../../database/tasks/dueItems.js';
-import { createDatabaseQueryOptions, useDatabaseQuery } from '../common/useDatabaseQuery.js';
+import { useDatabaseQuery } from '../common/useDatabaseQuery.js';
 import { useToday } from '../common/useToday.js';
 
-function createDueCountsQuery(time) {
+export function createDueCountsQuery(time) {
   const today = formatDueDate(time);
   return {
     queryKey: ['dueCounts', today],
     tables: ['items', 'lists'],
     read: (database) => countDueItems(database, today),
   };
-}
-
-/** A badge can make its card taller, so Home's first frame must have it. */
-export function preloadDueCounts(queryClient, database) {
-  const query = createDueCountsQuery(Date.now());
-  return queryClient.prefetchQuery(createDatabaseQueryOptions(database, query));
 }
 
 /** Returns the `Badge` props for what a list has due by today, or null. All lists share one query. */

@@ -1,4 +1,4 @@
-import { LIMITS } from '@tallybag/common';
+import { LIMITS } from '@tallybag/common/core';
 
 const PNG_FIRST_BYTE = 0x89;
 

@@ -1,4 +1,4 @@
-import { LIMITS } from '@tallybag/common';
+import { LIMITS } from '@tallybag/common/core';
 import { toByteArray } from 'base64-js';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';

@@ -2,7 +2,7 @@
 // a new one to `onChange`, and calls `onClose` when the user has finished.
 
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { formatDueDate, formatDueTime, getDueInstant } from '@tallybag/common';
+import { formatDueDate, formatDueTime, getDueInstant } from '@tallybag/common/core';
 import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet } from 'react-native';
 import { RADIUS, SIZES, SPACING, TYPOGRAPHY } from '../../constants/theme.js';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { LIMITS } from '@tallybag/common';
+import { LIMITS } from '@tallybag/common/core';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../common/Notice.js';
 

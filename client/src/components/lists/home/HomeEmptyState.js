@@ -1,4 +1,4 @@
-import { LIMITS } from '@tallybag/common';
+import { LIMITS } from '@tallybag/common/core';
 import { useTranslation } from 'react-i18next';
 import { useLapseNotice } from '../../../hooks/account/useLapseNotice.js';
 import { useProAccess } from '../../../hooks/account/useProAccess.js';

@@ -1,4 +1,4 @@
-import { getProductKey } from '@tallybag/common';
+import { getProductKey } from '@tallybag/common/core';
 
 const KEYED_TABLES = ['items', 'purchases', 'category_choices', 'restock_dismissals'];
 
