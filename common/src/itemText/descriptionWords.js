@@ -12,12 +12,12 @@ export const SIZE_WORDS = createWordSet(`
 /** Preparation participles. These words move to the note. */
 export const PREPARATION_WORDS = createWordSet(`
   beaten boned broken chilled chopped cleaned cooked cooled cored cracked crumbled crushed cubed cut
-  de-seeded de-veined defrosted deseeded deveined diced dissolved divided drained filleted
+  de-seeded de-veined defrosted deseeded deveined diced dissolved divided drained filleted julienne
   fresh-ground grated halved hulled husked juiced julienned leveled melted milled minced packed
   peeled picked pounded pureed puréed quartered rinsed scalded scraped scrubbed seeded segmented
   separated shaved shelled shredded shucked sieved sifted skinned sliced slivered smashed snipped
   soaked softened spooned squeezed steamed stemmed strained thawed toasted torn trimmed warmed
-  washed whisked zested hard-boiled julienne lukewarm pulverized reconstituted stirred tied stoned
+  washed whisked zested hard-boiled soft-boiled lukewarm pulverized reconstituted stirred tied stoned
   bruised deboned destemmed fresh-grated fresh-squeezed levelled pared pressed room-temperature
 `);
 
