@@ -1,4 +1,4 @@
-import { getDueInstant } from '@tallybag/common';
+import { getDueInstant } from '@tallybag/common/core';
 import { getCalendars } from 'expo-localization';
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';

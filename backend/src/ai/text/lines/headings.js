@@ -47,7 +47,7 @@ function startsWithProduct(text) {
 }
 
 /** Matches a line that starts a block and differs from the next in case: "CAMPING", then "tent". */
-function standsOut({ text, startsBlock }, nextLine, canBeGroup) {
+function hasHeadingCase({ text, startsBlock }, nextLine, canBeGroup) {
   const isUpperCase = /^\P{Ll}*\p{Lu}{3}\P{Ll}*$/u.test(text) && /\p{Ll}/u.test(nextLine.text);
   const isCapitalized = /^\p{Lu}\D+$/u.test(text) && /^\p{Ll}/u.test(nextLine.text);
   const isGroup = isUpperCase || (canBeGroup && (isCapitalized || isGroupName(text)));
@@ -68,5 +68,5 @@ export function isHeading(line, nextLine, { listType, canBeGroup }) {
     return !isItem || isBold || (listType !== 'shopping' && line.startsBlock);
   }
   const isLabel = AISLE_HEADINGS.has(getLabel(text)) || /^for /i.test(text);
-  return isLabel || (!isItem && standsOut(line, nextLine, canBeGroup));
+  return isLabel || (!isItem && hasHeadingCase(line, nextLine, canBeGroup));
 }
