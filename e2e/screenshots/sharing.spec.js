@@ -51,7 +51,7 @@ test('members', async ({ page: ownerPage, openDevice }) => {
   const code = await createInvitation(ownerPage, GROCERIES);
   await captureState(ownerPage, 'share-invitation');
   const guestPage = await joinListAsGuest(openDevice, code, email);
-  await ownerPage.getByText(email).waitFor();
+  await ownerPage.getByRole('button', { name: `Remove ${email}` }).waitFor();
   await captureState(ownerPage, 'share-members-owner');
   await openShareSheet(guestPage);
   await guestPage.getByText(/^You\s+alexandra/).waitFor();

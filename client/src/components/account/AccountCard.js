@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
+import { addEmailBreaks } from '../../hooks/account/addEmailBreaks.js';
 import { useDisplayName } from '../../hooks/account/useDisplayName.js';
 import { useSessionState } from '../../hooks/account/useSession.js';
 import { Avatar } from '../common/Avatar.js';
 import { Badge } from '../common/Badge.js';
 import { HeroCard } from '../common/layout/Card.js';
 import { Text } from '../common/Text.js';
-import { addEmailBreaks } from './addEmailBreaks.js';
 
 export function AccountCard({ account }) {
   const { t } = useTranslation('account');

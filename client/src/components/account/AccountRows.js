@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native-paper';
+import { addEmailBreaks } from '../../hooks/account/addEmailBreaks.js';
 import { useBillingPortal } from '../../hooks/account/usePlans.js';
 import { useRestore } from '../../hooks/account/useRestore.js';
 import { useSyncSettings } from '../../hooks/sync/useSyncSettings.js';
 import { useAccount } from '../../hooks/account/useAccount.js';
 import { showErrorToast, showToast } from '../../store/useToastStore.js';
-import { addEmailBreaks } from './addEmailBreaks.js';
 import { PortalRow } from './PortalRow.js';
 import { Row, RowGroup } from '../common/controls/Row.js';
 import { SwitchRow } from '../common/controls/SwitchRow.js';

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { addEmailBreaks } from '../../hooks/account/addEmailBreaks.js';
 import { useCodeForm } from '../../hooks/account/useCodeForm.js';
 import { useDismissal } from '../../hooks/common/sheets/useDismissal.js';
 import { Button } from '../common/controls/Button.js';
@@ -7,7 +8,6 @@ import { FieldError } from '../common/forms/FieldError.js';
 import { TextField } from '../common/forms/TextField.js';
 import { Screen } from '../common/layout/Screen.js';
 import { ScreenHeader } from '../common/layout/ScreenHeader.js';
-import { addEmailBreaks } from './addEmailBreaks.js';
 import { CodeField } from './CodeField.js';
 import { StepHeading } from '../common/layout/StepHeading.js';
 

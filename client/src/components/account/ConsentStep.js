@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { addEmailBreaks } from '../../hooks/account/addEmailBreaks.js';
 import { useDataConsent, useLocalOnlySummary } from '../../hooks/account/useAccountActions.js';
 import { useCountsFormatter, useRecordCounts } from '../../hooks/backup/useRecordCounts.js';
 import { Button } from '../common/controls/Button.js';
 import { RowGroup } from '../common/controls/Row.js';
 import { Screen } from '../common/layout/Screen.js';
 import { ScreenHeader } from '../common/layout/ScreenHeader.js';
-import { addEmailBreaks } from './addEmailBreaks.js';
 import { DataOption, LocalOnlyNotice } from './DataChoice.js';
 import { StepHeading } from '../common/layout/StepHeading.js';
 

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { addEmailBreaks } from '../../hooks/account/addEmailBreaks.js';
 import { useLocalOnlySummary } from '../../hooks/account/useAccountActions.js';
 import { useSetting } from '../../hooks/common/useSetting.js';
 import { NoticeCard } from '../common/layout/NoticeCard.js';
-import { addEmailBreaks } from './addEmailBreaks.js';
 
 function DeletedAccountCard({ email, onDismiss, style }) {
   const { t } = useTranslation('account');

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { addEmailBreaks } from '../../hooks/account/addEmailBreaks.js';
 import { useDisplayName, useDisplayNameForm } from '../../hooks/account/useDisplayName.js';
 import { useSheet } from '../../hooks/common/sheets/useSheet.js';
 import { Button } from '../common/controls/Button.js';
@@ -17,7 +18,7 @@ export function DisplayNameRow({ account }) {
         <Row
           icon="person-outline"
           title={t('displayName.title')}
-          subtitle={displayName}
+          subtitle={addEmailBreaks(displayName)}
           hasChevron
           onPress={() => sheet.open()}
         />

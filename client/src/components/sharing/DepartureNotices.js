@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { addEmailBreaks } from '../../hooks/account/addEmailBreaks.js';
 import { useDepartureDismissal, useDepartures } from '../../hooks/sharing/useDepartures.js';
 import { useList } from '../../hooks/lists/useLists.js';
 import { NoticeCard } from '../common/layout/NoticeCard.js';
@@ -15,7 +16,10 @@ function DepartureCard({ departure: { listId, emails }, style }) {
       emoji="🏃"
       tone="primary"
       title={t('departure.title', { count: emails.length, name: list.name })}
-      message={t('departure.message', { count: emails.length, emails: emails.join(', ') })}
+      message={t('departure.message', {
+        count: emails.length,
+        emails: emails.map(addEmailBreaks).join(', '),
+      })}
       actions={[
         {
           label: t('account:notices.dismiss'),

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native-paper';
+import { addEmailBreaks } from '../../hooks/account/addEmailBreaks.js';
 import { IconButton } from '../common/controls/IconButton.js';
 import { Row } from '../common/controls/Row.js';
 import { MemberAvatar } from './MemberAvatar.js';
@@ -10,6 +11,7 @@ export function MemberRow({ member, isSelf, isRemoving, onRemove }) {
   const roleLabel = [isSelf && t('members.self'), member.role === 'owner' && t('members.owner')]
     .filter(Boolean)
     .join(' · ');
+  const emailText = addEmailBreaks(member.email);
   const removeButton = onRemove && (
     <IconButton
       icon="person-remove-outline"
@@ -23,8 +25,8 @@ export function MemberRow({ member, isSelf, isRemoving, onRemove }) {
   return (
     <Row
       leading={<MemberAvatar member={member} size={40} />}
-      title={member.displayName}
-      subtitle={roleLabel ? `${roleLabel}\n${member.email}` : member.email}
+      title={addEmailBreaks(member.displayName)}
+      subtitle={roleLabel ? `${roleLabel}\n${emailText}` : emailText}
       trailing={isRemoving ? <ActivityIndicator aria-label={t('common:loading')} /> : removeButton}
     />
   );

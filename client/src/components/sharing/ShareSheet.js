@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { addEmailBreaks } from '../../hooks/account/addEmailBreaks.js';
 import { useListSharing } from '../../hooks/sharing/useListSharing.js';
 import { useSharedList } from '../../hooks/sharing/useSharedList.js';
 import { useListMembers } from '../../hooks/sharing/useListMembers.js';
@@ -92,7 +93,9 @@ export function ShareSheet({ list, items, isOpen, onClose }) {
         onConfirm={() => sharing.removeMember(removeSheet.value)}
         emoji="🔒"
         title={t('members.removeTitle')}
-        message={t('members.removeMessage', { email: removeSheet.value?.email })}
+        message={t('members.removeMessage', {
+          email: addEmailBreaks(removeSheet.value?.email ?? ''),
+        })}
         confirmLabel={t('members.removeConfirm')}
         isDestructive
       />

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { addEmailBreaks } from './addEmailBreaks.js';
 import { useAccount } from './useAccount.js';
 import { useSession } from './useSession.js';
 import { useErrorMessage } from './useErrorMessage.js';
@@ -22,7 +23,7 @@ export function useRestore({ onRestored, onFailure }) {
         onRestored?.();
         return;
       }
-      const message = t('restore.nothingMessage', { email: account?.email });
+      const message = t('restore.nothingMessage', { email: addEmailBreaks(account?.email ?? '') });
       onFailure({ tone: 'warning', title: t('restore.nothingTitle'), message });
     },
     onError: (error) =>

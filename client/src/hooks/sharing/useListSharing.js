@@ -1,6 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { showErrorToast, showToast } from '../../store/useToastStore.js';
+import { addEmailBreaks } from '../account/addEmailBreaks.js';
 import { useAccount } from '../account/useAccount.js';
 import { useProAccess } from '../account/useProAccess.js';
 import { useRequestErrorHandler } from '../account/useRequestErrorHandler.js';
@@ -86,7 +87,8 @@ export function useListSharing(list, { isOpen, onClose }) {
 
   const removal = useMutation({
     mutationFn: (member) => sharing.removeMember(list.id, member.accountId),
-    onSuccess: (result, { email }) => handleRevocation(t('members.removed', { email })),
+    onSuccess: (result, { email }) =>
+      handleRevocation(t('members.removed', { email: addEmailBreaks(email) })),
     onError: (error, member) => handleError(error, () => removal.mutate(member)),
   });
 

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { addEmailBreaks } from '../../components/account/addEmailBreaks.js';
 import { DeleteAccountSheet } from '../../components/account/DeleteAccountSheet.js';
 import { LegalLinks } from '../../components/account/LegalLinks.js';
 import { Button } from '../../components/common/controls/Button.js';
@@ -8,6 +7,7 @@ import { EmptyState } from '../../components/common/EmptyState.js';
 import { Screen } from '../../components/common/layout/Screen.js';
 import { ScreenHeader } from '../../components/common/layout/ScreenHeader.js';
 import { Text } from '../../components/common/Text.js';
+import { addEmailBreaks } from '../../hooks/account/addEmailBreaks.js';
 import { useAccount } from '../../hooks/account/useAccount.js';
 import { useRequestErrorHandler } from '../../hooks/account/useRequestErrorHandler.js';
 import { useSheet } from '../../hooks/common/sheets/useSheet.js';

@@ -82,6 +82,14 @@ describe('the paywall', () => {
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
+  test('the address in a restore message can break at its punctuation', async () => {
+    await renderPaywall({ isSignedIn: true });
+
+    await pressControl('Restore purchases');
+
+    expect(await screen.findByText(/^shopper\u200b@example\u200b\.com has no/)).toBeOnTheScreen();
+  });
+
   test('purchases are unavailable without a checkout URL', async () => {
     const routes = { 'GET /billing/plans': () => ({ data: { ...OFFER, checkoutUrl: null } }) };
 

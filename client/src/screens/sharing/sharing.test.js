@@ -254,6 +254,18 @@ describe('the share sheet', () => {
 
     await pressControl('Try again');
 
-    expect(await screen.findByText(/member1@example.com/)).toBeOnTheScreen();
+    expect(await findControl('Remove member1@example.com')).toBeOnTheScreen();
+  });
+
+  test('a member’s long address can break at its punctuation', async () => {
+    const listMembers = () => ({ data: { members: createMembers(1), invitationCount: 0 } });
+
+    await openShareSheet({
+      isPro: true,
+      isShared: true,
+      listRoutes: { 'GET members': listMembers },
+    });
+
+    expect(await screen.findByText('member1\u200b@example\u200b.com')).toBeOnTheScreen();
   });
 });
