@@ -1,8 +1,14 @@
+import { FlashList } from '@shopify/flash-list';
+import { useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SIZES, SPACING } from '../../../constants/theme.js';
 import { useRowLimit } from '../../../hooks/common/useRowLimit.js';
 import { GroupedRow } from './GroupedRow.js';
-import { TabList } from './TabList.js';
+
+// The first layout renders and measures rows in passes of this size, by default 2.
+const OVERRIDE_PROPS = { initialDrawBatchSize: 6 };
+// FlashList's default on a phone, which it does not restore once the prop has been set.
+const DRAW_DISTANCE = 250;
 
 function flattenSections(sections, getValueKey) {
   return sections.flatMap((section) => [
@@ -27,6 +33,11 @@ export function SectionedList({
   renderValue,
 }) {
   const rowLimit = useRowLimit();
+  const [isLoaded, setIsLoaded] = useState(false);
+  const wasLimited = useDeferredValue(rowLimit < Infinity);
+  // Only the visible rows are drawn in the first frame and while `rowLimit` applies. Under a header
+  // that fills the screen, FlashList would also render all rows within its draw distance.
+  const drawDistance = isLoaded && !wasLimited ? DRAW_DISTANCE : 0;
 
   function renderRow({ item: row }) {
     if (row.type === 'heading') {
@@ -40,9 +51,12 @@ export function SectionedList({
   }
 
   return (
-    <TabList
+    <FlashList
       data={flattenSections(sections, getValueKey).slice(0, rowLimit)}
-      isPartial={rowLimit < Infinity}
+      drawDistance={drawDistance}
+      maintainVisibleContentPosition={{ disabled: true }}
+      overrideProps={OVERRIDE_PROPS}
+      onLoad={() => setIsLoaded(true)}
       renderItem={renderRow}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
