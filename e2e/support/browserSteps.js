@@ -5,3 +5,10 @@ export async function blockStorage(page) {
   });
   await page.reload();
 }
+
+/** Presses the browser's Back button. `page.goBack` would wait for a navigation that is cancelled. */
+export async function pressBrowserBack(page) {
+  const session = await page.context().newCDPSession(page);
+  const { entries, currentIndex } = await session.send('Page.getNavigationHistory');
+  await session.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+}

@@ -12,7 +12,7 @@ import { Sheet, SheetTitle } from '../layout/Sheet.js';
 export function FormSheet({ isOpen, onClose, title, renderActions, children }) {
   const [isDirty, setIsDirty] = useState(false);
   const discardSheet = useSheet();
-  // A tapped reminder or the browser's Back button can remove the screen under the sheet.
+  // A tapped reminder, or a browser's Back that cannot be cancelled, can remove the screen under the sheet.
   const removalGuard = useDiscardGuard(isOpen && isDirty);
   const requestClose = isDirty ? () => discardSheet.open() : onClose;
   return (
