@@ -92,10 +92,10 @@ export function findCurrentShopStart(checkTimes, now) {
 
 /**
  * Returns the checked rows among `items` that outlast their shop. Two members who finish their
- * stores at once leave such rows, as does a second store that is skipped. Those checked `today`, the
- * start of the day, belong to them only if each is in a trip and no other store is still to be visited.
+ * stores at once leave such rows, as does a second store that is skipped. Those of the shop that is
+ * current at `now` belong to them only if each is in a trip and no other store is still to be visited.
  */
-export function selectFinishedItems({ listType, items, finishedItemIds, today }) {
+export function selectFinishedItems({ listType, items, finishedItemIds, now }) {
   if (getListTraits(listType).checkedRowsAtFinish !== 'clear') {
     return [];
   }
@@ -106,6 +106,8 @@ export function selectFinishedItems({ listType, items, finishedItemIds, today })
   if (areFinished(checkedItems) && !isOtherStorePending) {
     return checkedItems;
   }
-  const earlierItems = checkedItems.filter(({ checkedAt }) => checkedAt < today);
+  const checkTimes = checkedItems.map(({ checkedAt }) => checkedAt);
+  const currentShopStart = findCurrentShopStart(checkTimes, now);
+  const earlierItems = checkedItems.filter(({ checkedAt }) => checkedAt < currentShopStart);
   return areFinished(earlierItems) ? earlierItems : [];
 }

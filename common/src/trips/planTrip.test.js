@@ -45,29 +45,31 @@ test.each([
   expect(planShop({ lines: [MILK], ...options }).clearsCheckedItems).toBe(isCleared);
 });
 
-const TODAY = 1000;
+function parseLocalTime(dayAndTime) {
+  return new Date(`2027-01-${dayAndTime}`).getTime();
+}
+
+const TODAY = parseLocalTime('19T00:10');
 const CHECKED_ROW = { id: 'salmon', store: 'Market', checked: true, checkedAt: TODAY };
 const OPEN_ROW = { id: 'beer', store: 'Aldi', checked: false, checkedAt: null };
 const EARLIER_ROW = { ...CHECKED_ROW, checkedAt: 0 };
+const LATE_ROW = { ...CHECKED_ROW, checkedAt: parseLocalTime('18T23:50') };
 const UNFINISHED_ROW = { ...OPEN_ROW, checked: true, checkedAt: TODAY };
 
 test.each([
   ['every checked row is in a trip', [CHECKED_ROW], [CHECKED_ROW]],
   ['another store is open today', [CHECKED_ROW, OPEN_ROW], []],
   ['another store was skipped on an earlier day', [EARLIER_ROW, OPEN_ROW], [EARLIER_ROW]],
+  ['another store is open just after midnight', [LATE_ROW, OPEN_ROW], []],
   ['the next shop has begun', [EARLIER_ROW, UNFINISHED_ROW], [EARLIER_ROW]],
   ['a row of the same day is in no trip', [CHECKED_ROW, UNFINISHED_ROW], []],
   ['an earlier row is in no trip', [EARLIER_ROW, { ...UNFINISHED_ROW, checkedAt: 0 }], []],
   ['no row is checked', [OPEN_ROW], []],
 ])('the rows that outlast their shop when %s', (_, items, expected) => {
-  const shop = { listType: 'shopping', items, finishedItemIds: ['salmon'], today: TODAY };
+  const shop = { listType: 'shopping', items, finishedItemIds: ['salmon'], now: TODAY };
 
   expect(selectFinishedItems(shop)).toEqual(expected);
 });
-
-function parseLocalTime(dayAndTime) {
-  return new Date(`2027-01-${dayAndTime}`).getTime();
-}
 
 test.each([
   ['now, after checks on an earlier day', ['18T17:00'], '19T09:00', '19T09:00'],
