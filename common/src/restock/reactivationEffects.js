@@ -1,5 +1,5 @@
 import { getSectionKey } from '../lists/sections.js';
-import { calculateTotals } from '../money/index.js';
+import { calculateRemovedSpent } from '../trips/calculateListTotals.js';
 
 /** Returns a suggestion as last bought in `currency`, or without a price if it never was. */
 export function restrictPriceToCurrency(entry, currency) {
@@ -18,11 +18,11 @@ export function listReplaceableItems(items) {
   return [...new Map(checkedItems.map((item) => [getKey(item), item])).values()];
 }
 
-/** Returns by how much reactivating `entries` lowers the spent amount of a list with `items`. */
-export function calculateSpentReduction(items, entries) {
+/** Returns by how much reactivating `entries` lowers the spent amount of `list` with `items`. */
+export function calculateSpentReduction(list, items, entries) {
   const names = new Set(entries.map((entry) => entry.normalizedName));
   const replacedItems = listReplaceableItems(items).filter((item) =>
     names.has(item.normalizedName),
   );
-  return calculateTotals(replacedItems).spentMinor;
+  return calculateRemovedSpent(list, items, replacedItems);
 }

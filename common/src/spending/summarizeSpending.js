@@ -2,6 +2,7 @@ import { startOfDay } from 'date-fns/startOfDay';
 import { subDays } from 'date-fns/subDays';
 
 import { calculateTotals } from '../money/index.js';
+import { sumDifferences } from '../trips/calculateListTotals.js';
 import { findPriceChanges } from './findPriceChanges.js';
 import { groupByDay } from './groupByDay.js';
 import { groupByKey } from './groupByKey.js';
@@ -15,10 +16,6 @@ function selectPeriod({ purchases, trips }, period) {
     purchases: purchases.filter(({ countedAt }) => isInPeriod(countedAt, period)),
     trips: trips.filter(({ completedAt }) => isInPeriod(completedAt, period)),
   };
-}
-
-function sumDifferences(trips) {
-  return trips.reduce((sum, { differenceMinor }) => sum + differenceMinor, 0);
 }
 
 function calculateSpent({ purchases, trips }) {

@@ -1,4 +1,8 @@
-export { calculateListTotals } from './calculateListTotals.js';
+export {
+  calculateListTotals,
+  calculateRemovedSpent,
+  sumDifferences,
+} from './calculateListTotals.js';
 export { groupTrips } from './groupTrips.js';
 export {
   findCurrentShopStart,

@@ -3,6 +3,7 @@ import {
   LIST_CONTENT_TYPES,
   RECORD_DEFINITIONS,
   omitEarlierOccurrences,
+  sumDifferences,
 } from '@tallybag/common/core';
 
 import { addEntries } from '../items/addItems.js';
@@ -10,7 +11,7 @@ import { clearOldCheckedItems, convertAmount, convertListPrices } from './curren
 import { ListLimitError, RepositoryError } from '../core/errors.js';
 import { insertItemRecords } from '../items/insertItems.js';
 import { selectItems } from '../items/itemRows.js';
-import { selectTripDifferences } from '../trips/listTrips.js';
+import { selectRowTrips } from '../trips/listTrips.js';
 import { selectItemSummaries } from './itemSummaries.js';
 import {
   deleteRecord,
@@ -57,15 +58,15 @@ export async function getList(database, listId) {
   return record && convertToList(record);
 }
 
-/** Like `getList`, with the `tripDifferenceMinor` that `calculateListTotals` takes. */
+/** Like `getList`, with its `rowTrips` and the `tripDifferenceMinor` for `calculateListTotals`. */
 export function getListWithTrips(database, listId) {
   return database.read(async (reader) => {
     const record = await findLiveRecord(reader, 'list', listId);
     if (!record) {
       return null;
     }
-    const [tripDifferenceMinor] = await selectTripDifferences(reader, [record]);
-    return { ...convertToList(record), tripDifferenceMinor };
+    const [rowTrips] = await selectRowTrips(reader, [record]);
+    return { ...convertToList(record), rowTrips, tripDifferenceMinor: sumDifferences(rowTrips) };
   });
 }
 

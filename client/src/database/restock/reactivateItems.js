@@ -1,5 +1,5 @@
 import {
-  calculateTotals,
+  calculateRemovedSpent,
   listReplaceableItems,
   pickFields,
   restrictPriceToCurrency,
@@ -13,7 +13,7 @@ import { requireLiveRecord } from '../core/recordTables.js';
 import { writeUndoable } from '../core/undo.js';
 import { insertItems } from '../items/insertItems.js';
 import { choosePrice, recallStore, UNSCHEDULED_FIELDS } from '../items/itemDrafts.js';
-import { selectProductRows } from '../items/itemRows.js';
+import { selectCheckedRows, selectProductRows } from '../items/itemRows.js';
 import { parseEntry } from '../items/itemSchemas.js';
 import {
   getEntryHistory,
@@ -21,6 +21,7 @@ import {
   selectProductHistories,
 } from '../items/productHistories.js';
 import { createNoteFilter } from '../spending/purchases.js';
+import { selectRowTrips } from '../trips/listTrips.js';
 
 const SECTION_ROW_FIELDS = ['quantity', 'unit', 'unitPriceMinor', 'priceBasis', 'note'];
 
@@ -37,6 +38,14 @@ function splitBySection(entry, history) {
     entry: { ...entry, ...pickFields(checkedRow, SECTION_ROW_FIELDS) },
     history: { ...history, checkedRow },
   }));
+}
+
+async function selectSpentReduction(reader, list, replacedRows) {
+  if (replacedRows.length === 0) {
+    return 0;
+  }
+  const [rowTrips] = await selectRowTrips(reader, [list]);
+  return calculateRemovedSpent({ rowTrips }, await selectCheckedRows(reader, list), replacedRows);
 }
 
 /**
@@ -91,9 +100,10 @@ export function reactivateItems(database, listId, suggestions, { selectedStore }
       }
     }
 
+    const spentReductionMinor = await selectSpentReduction(transaction, list, replacedRows);
     const replacedIds = replacedRows.map(({ id }) => id);
     await deleteRecords(transaction, 'item', replacedIds);
     const items = await insertItems(transaction, list, drafts, []);
-    return { items, spentReductionMinor: calculateTotals(replacedRows).spentMinor };
+    return { items, spentReductionMinor };
   });
 }

@@ -3,10 +3,12 @@ import {
   createDatabaseWithList,
   DAY_MS,
 } from '../../../test/databaseFixtures.js';
+import { createDatabaseWithShop } from '../../../test/tripFixtures.js';
 import { addItems } from '../items/addItems.js';
 import { checkItem } from '../items/checkItems.js';
 import { deleteItem, listItems, updateItem } from '../items/items.js';
 import { listPurchases } from '../spending/purchases.js';
+import { finishTrip } from '../trips/finishTrip.js';
 import { reactivateItems } from './reactivateItems.js';
 import { undoAction } from '../core/undo.js';
 
@@ -148,4 +150,13 @@ test('a task returns without its earlier date', async () => {
   ]);
 
   expect(rows).toMatchObject([{ checked: false, dueDate: null }]);
+});
+
+test('reopening every row of a finished shop lowers Spent by the total paid', async () => {
+  const { database, list } = await createDatabaseWithShop({ type: 'event' });
+  await finishTrip(database, list.id, { totalMinor: 1020 });
+
+  const result = await reactivateItems(database, list.id, await listPurchases(database));
+
+  expect(result.spentReductionMinor).toBe(1020);
 });

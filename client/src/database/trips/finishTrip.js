@@ -1,5 +1,6 @@
 import {
   calculateLineTotal,
+  calculateListTotals,
   calculateTotals,
   getPurchaseStore,
   LIMITS,
@@ -123,10 +124,10 @@ export async function recordTrip(transaction, listId, options = {}) {
   }
   await assignStore(transaction, plan.lines, details.storeName);
   const trip = await insertTrip(transaction, list, plan.lines, details);
-  const [differenceMinor] = await selectTripDifferences(transaction, [list]);
+  const [tripDifferenceMinor] = await selectTripDifferences(transaction, [list]);
   return {
     trip,
-    spentMinor: calculateTotals(items).spentMinor + differenceMinor,
+    spentMinor: calculateListTotals({ tripDifferenceMinor }, items).spentMinor,
     clearedItems: await clearItems(transaction, listId, plan.isCleared),
   };
 }

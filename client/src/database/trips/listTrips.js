@@ -1,4 +1,4 @@
-import { selectCountedPurchases } from '@tallybag/common/core';
+import { selectCountedPurchases, sumDifferences } from '@tallybag/common/core';
 
 import { JSON_ARRAY_SQL } from '../core/recordTables.js';
 import { CHECKED_PURCHASES_SQL } from '../spending/followItems.js';
@@ -40,17 +40,29 @@ export async function listFinishedItemIds(database, listId) {
   return links.map(({ itemId }) => itemId);
 }
 
-/** Returns, for each of `lists`, what the trips of its checked rows cost beyond their lines. */
-export async function selectTripDifferences(reader, lists) {
+/**
+ * Returns, for each of `lists`, the trips of its checked rows: the `itemIds` of those rows, and the
+ * `differenceMinor` that the trip cost beyond its lines.
+ */
+export async function selectRowTrips(reader, lists) {
   const listIds = lists.map(({ id }) => id);
   const links = await reader.getAll(FINISHED_PURCHASES_SQL, [JSON.stringify(listIds)]);
   const purchaseIds = links.map(({ id }) => id);
   const trips = purchaseIds.length === 0 ? [] : await selectTrips(reader, purchaseIds);
+  const rowIds = new Set(links.map(({ itemId }) => itemId));
   return lists.map((list) =>
     trips
       .filter(({ listId, currency }) => listId === list.id && currency === list.currency)
-      .reduce((sum, { differenceMinor }) => sum + differenceMinor, 0),
+      .map(({ purchases, differenceMinor }) => ({
+        itemIds: purchases.map(({ itemId }) => itemId).filter((id) => rowIds.has(id)),
+        differenceMinor,
+      })),
   );
+}
+
+/** Returns, for each of `lists`, what the trips of its checked rows cost beyond their lines. */
+export async function selectTripDifferences(reader, lists) {
+  return (await selectRowTrips(reader, lists)).map(sumDifferences);
 }
 
 /** Returns the stores of the latest trips of the list `listId`, newest first. */

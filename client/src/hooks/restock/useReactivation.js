@@ -65,7 +65,7 @@ export function useReactivation({ list, items, suggestions, onDone }) {
   return {
     selectedCount: selection.length,
     estimate: calculateTotals(selection),
-    spentReductionMinor: calculateSpentReduction(items, selection),
+    spentReductionMinor: calculateSpentReduction(list, items, selection),
     hasOnceSelection,
     isAllSelected,
     isSelected,

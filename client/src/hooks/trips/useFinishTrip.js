@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { finishTrip, undoFinishTrip } from '../../database/trips/finishTrip.js';
 import { listRecentStoreNames } from '../../database/trips/listTrips.js';
 import { setFinishedTrip } from '../../store/useFinishedTripStore.js';
-import { showToast } from '../../store/useToastStore.js';
+import { hideToast, showToast } from '../../store/useToastStore.js';
 import { useDatabaseMutation } from '../common/useDatabaseMutation.js';
 import { useDatabaseQuery } from '../common/useDatabaseQuery.js';
 import { useExclusiveMutation } from '../common/useExclusiveMutation.js';
@@ -14,6 +14,8 @@ export function useFinishTrip(listId, { onFinished }) {
   const navigation = useNavigation();
   return useExclusiveMutation((database, options) => finishTrip(database, listId, options), {
     onSuccess(result) {
+      // An earlier toast, such as that of an Undo of this shop, is no longer true.
+      hideToast();
       setFinishedTrip(result);
       onFinished();
       navigation.navigate('Trip', { tripId: result.trip.id, isJustFinished: true });

@@ -9,8 +9,8 @@ const BASIL = { name: 'Basil' };
 
 beforeEach(() => setClock('2027-06-20T12:00'));
 
-async function finishShop(list, total) {
-  await renderList({ items: [MILK, BASIL], budgetMinor: 1000, ...list });
+async function finishShop(list, total, options) {
+  await renderList({ items: [MILK, BASIL], budgetMinor: 1000, ...list }, options);
   await pressControl('Finish shop');
   await typeText('Total on the receipt', total);
   await pressControl('Finish');
@@ -104,4 +104,26 @@ test('clearing a finished shop keeps the checks of the next one', async () => {
   await pressControl('Clear it');
 
   expect(await screen.findByText('$7.00 left')).toBeOnTheScreen();
+});
+
+test('finishing again hides the message of an Undo', async () => {
+  await finishShop({}, '2.10');
+  await pressControl('Undo');
+  await screen.findByText('The shop is open again');
+
+  await pressControl('Finish shop');
+  await pressControl('Finish');
+
+  await findControl('Done');
+  expect(screen.queryByText('The shop is open again')).toBeNull();
+});
+
+test('the lightbulb counts the total paid in how much Spent goes down', async () => {
+  await finishShop({ type: 'event' }, '2.10', { isPro: true });
+  await pressControl('Done');
+
+  await pressControl('Quick actions');
+  await pressControl('Reactivate');
+
+  expect(await screen.findByText(/goes down by \$2\.10/)).toBeOnTheScreen();
 });
