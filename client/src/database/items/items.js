@@ -8,6 +8,7 @@ import { writeUndoable } from '../core/undo.js';
 import { updatePurchasesOfItems } from '../spending/followItems.js';
 import { saveStoreChange } from '../stores/itemStores.js';
 import { markUnsentEdits } from '../sync/unsentChanges.js';
+import { selectOtherOccurrences } from '../tasks/repeatTasks.js';
 import { insertItems } from './insertItems.js';
 import {
   getCategoryChanges,
@@ -50,6 +51,14 @@ async function updateItemRecords(transaction, records, changes) {
   return changedRecords;
 }
 
+/** Under another name, an earlier occurrence would be reopened and copied as a second task. */
+async function renameOtherOccurrences(transaction, row, { name = row.name }) {
+  const records = name === row.name ? [] : await selectOtherOccurrences(transaction, row);
+  if (records.length > 0) {
+    await updateItemRecords(transaction, records, { name });
+  }
+}
+
 /** Applies `input` to the row that holds the record `itemId`, and returns the row. */
 export async function editItem(transaction, itemId, input) {
   const group = await requireItemGroup(transaction, itemId);
@@ -76,6 +85,7 @@ export async function editItem(transaction, itemId, input) {
   const records = isCombined ? [await combineItemGroup(transaction, group)] : group.records;
   const values = isCombined ? { ...fields, ...amount } : fields;
   await markUnsentEdits(transaction, await updateItemRecords(transaction, records, values));
+  await renameOtherOccurrences(transaction, row, changes);
   return (await requireItemGroup(transaction, row.id)).row;
 }
 

@@ -43,3 +43,17 @@ export async function retractNextOccurrence(transaction, record) {
   await deleteRecords(transaction, 'item', openIds);
   return {};
 }
+
+/** Returns the records of the occurrences of `row`, done or open, apart from the row's own. */
+export async function selectOtherOccurrences(reader, row) {
+  if (!row.repeat) {
+    return [];
+  }
+  const records = await selectRecords(
+    reader,
+    'item',
+    'listId = ? AND ? IN (id, replacesId) AND deletedAt IS NULL',
+    [row.listId, getOriginId(row)],
+  );
+  return records.filter(({ id, repeat }) => repeat && !row.recordIds.includes(id));
+}
