@@ -42,8 +42,9 @@ export function useSections(list, items) {
     if (name === null) {
       addMutation.mutate(newName, options);
     } else {
-      const isJoining = names.some((other) => other !== name && isSameSection(other, newName));
-      renameMutation.mutate({ name, newName, isJoining }, options);
+      const joinedName = names.find((other) => other !== name && isSameSection(other, newName));
+      const isJoining = joinedName !== undefined;
+      renameMutation.mutate({ name, newName: joinedName ?? newName, isJoining }, options);
     }
   }
 

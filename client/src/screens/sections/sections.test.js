@@ -64,3 +64,16 @@ test('a section that the list has cannot be added again', async () => {
 
   expect(await screen.findByText('This list already has that section.')).toBeOnTheScreen();
 });
+
+test('a section that joins another takes its spelling', async () => {
+  await renderList(TRAVEL_LIST);
+  await pressControl('Quick actions');
+  await pressControl('Sections');
+  await pressControl('Edit Sam');
+
+  await typeText('Name', 'mia');
+  await pressControl('Save');
+
+  expect(await findControl('Edit Mia')).toBeOnTheScreen();
+  expect(await screen.findByText('Moved its items to “Mia”')).toBeOnTheScreen();
+});
