@@ -121,6 +121,17 @@ test('a second tab takes the lists over, and the first can take them back', asyn
   await expect(secondTab.getByText('Tallybag is open in another tab')).toBeVisible();
 });
 
+test('a second tab takes over from a tab with an unsaved form', async ({ page }) => {
+  await tapControl(page, 'New list');
+  await page.getByLabel('Name', { exact: true }).fill('Party');
+  page.on('dialog', (dialog) => dialog.dismiss());
+  const secondTab = await openSecondTab(page, '/');
+
+  await tapControl(secondTab, 'Use it here');
+
+  await expect(secondTab.getByText('No lists yet')).toBeVisible();
+});
+
 test('an invitation opens while another tab has the lists', async ({ page }) => {
   const secondTab = await openSecondTab(page, INVITATION_PATH);
 

@@ -2,6 +2,12 @@ import { pressBrowserBack } from '../support/browserSteps.js';
 import { expect, tapControl, test } from '../support/fixtures.js';
 import { getItemRow, openSeededList } from '../support/listSteps.js';
 
+/** Types key by key: `fill` returns before the form has noticed the change. */
+async function typeName(page, name) {
+  await page.getByLabel('Name', { exact: true }).clear();
+  await page.getByLabel('Name', { exact: true }).pressSequentially(name);
+}
+
 test.beforeEach(({ page }) =>
   openSeededList(page, { name: 'Groceries', items: [{ name: 'Milk' }] }),
 );
@@ -29,10 +35,25 @@ test('Back leaves the list once its sheet is closed', async ({ page }) => {
 
 test('Back asks before it drops the text in a sheet', async ({ page }) => {
   await getItemRow(page, 'Milk').press('e');
-  await page.getByLabel('Name', { exact: true }).fill('Oat milk');
+  await typeName(page, 'Oat milk');
 
   await pressBrowserBack(page);
   await tapControl(page, 'Keep editing');
 
+  await expect(page.getByLabel('Name', { exact: true })).toHaveValue('Oat milk');
+});
+
+test('Back asks before it leaves the app with text in a sheet', async ({ page }) => {
+  // Two panes show the list at Home's address, the first entry of the app's history.
+  await tapControl(page, 'Back');
+  await page.setViewportSize({ width: 900, height: 844 });
+  await tapControl(page, 'Groceries');
+  await getItemRow(page, 'Milk').press('e');
+  await typeName(page, 'Oat milk');
+  const dismissal = page.waitForEvent('dialog').then((dialog) => dialog.dismiss());
+
+  await pressBrowserBack(page);
+
+  await dismissal;
   await expect(page.getByLabel('Name', { exact: true })).toHaveValue('Oat milk');
 });

@@ -34,7 +34,15 @@ async function assertStorageAvailable() {
 /** This browser tab. Only one tab at a time can have the SQLite file open. */
 export function createBrowserTab() {
   let hasLock = false;
+  let isReleased = false;
   const reload = () => window.location.reload();
+
+  // This listener precedes those that ask about unsaved input, which would block a takeover.
+  window.addEventListener('beforeunload', (event) => {
+    if (isReleased) {
+      event.stopImmediatePropagation();
+    }
+  });
 
   return {
     reload,
@@ -57,8 +65,10 @@ export function createBrowserTab() {
     /** Closes `database` and reloads when another tab asks for the file. */
     releaseOnTakeover(database) {
       // Only unloading ends the SQLite worker, which keeps the file handles after `close`.
-      new BroadcastChannel(TAKEOVER_CHANNEL_NAME).onmessage = () =>
+      new BroadcastChannel(TAKEOVER_CHANNEL_NAME).onmessage = () => {
+        isReleased = true;
         database.close().finally(reload);
+      };
     },
 
     /** Asks the tab that has the file to release it. Resolves to whether this tab got the lock. */

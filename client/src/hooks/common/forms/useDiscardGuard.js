@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useSheet } from '../sheets/useSheet.js';
+import { useUnloadGuard } from './useUnloadGuard.js';
 
 /**
  * Asks before leaving a screen with unsaved input. Spread `sheetProps` on a `DiscardSheet`, and
@@ -10,6 +11,7 @@ export function useDiscardGuard(hasUnsavedInput) {
   const navigation = useNavigation();
   const sheet = useSheet();
   const isRemovalAllowed = useRef(false);
+  useUnloadGuard(hasUnsavedInput);
 
   usePreventRemove(hasUnsavedInput, ({ data }) => {
     if (isRemovalAllowed.current) {
