@@ -1,4 +1,9 @@
-import { assignReceiptLines, getReceiptFingerprint, storeNameSchema } from '@tallybag/common';
+import {
+  assignReceiptLines,
+  getReceiptFingerprint,
+  isSameStore,
+  storeNameSchema,
+} from '@tallybag/common';
 
 import { readPreferences } from '../core/preferences.js';
 import { selectRecordIds } from '../core/recordTables.js';
@@ -14,11 +19,23 @@ const BOUGHT_NAMES_SQL = `
     ORDER BY completedAt DESC LIMIT ${RECENT_PURCHASE_COUNT}
   ) GROUP BY normalizedName ORDER BY lastCompletedAt DESC LIMIT ${MAX_BOUGHT_NAME_COUNT}`;
 
+const STORE_NAMES_SQL = `
+  SELECT storeName AS store FROM trips WHERE deletedAt IS NULL
+  GROUP BY storeName ORDER BY max(totalSetAt) DESC`;
+
 async function findScannedTrip(reader, receiptFingerprint, currency) {
   const condition = 'receiptFingerprint = ? AND currency = ? AND deletedAt IS NULL';
   const ids = await selectRecordIds(reader, 'trip', condition, [receiptFingerprint, currency]);
   const [trip = null] = await selectTrips(reader, ids);
   return trip;
+}
+
+/** A till prints its store in capitals, so the spelling of an item or an earlier shop comes first. */
+async function spellStoreName(reader, merchant, targets) {
+  const printedName = storeNameSchema.safeParse(merchant).data ?? null;
+  const trips = await reader.getAll(STORE_NAMES_SQL);
+  const knownNames = [...targets, ...trips].map(({ store }) => store);
+  return knownNames.find((name) => name && isSameStore(name, printedName)) ?? printedName;
 }
 
 /** A checked target is a purchase, and an open one is a row. */
@@ -55,7 +72,7 @@ export function prepareReceipt(database, scope, receipt) {
         id,
         isSelected: line.name !== null && !line.isFee,
       })),
-      storeName: shop.storeName ?? storeNameSchema.safeParse(receipt.merchant).data ?? null,
+      storeName: shop.storeName ?? (await spellStoreName(reader, receipt.merchant, targets)),
       date: receipt.date,
       shopTime: shop.purchases.at(-1)?.completedAt ?? database.getNow(),
       totalMinor: receipt.totalMinor,

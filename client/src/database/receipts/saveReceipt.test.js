@@ -46,6 +46,17 @@ describe('a receipt that finishes the shop', () => {
     ]);
   });
 
+  test('names the store as an earlier shop spelled it', async () => {
+    const { database, list } = await createDatabaseWithShop();
+    await finishTrip(database, list.id, { storeName: 'Aldi' });
+    await buyItem(database, list, { name: 'Milk' });
+    const receipt = createReceipt(PLANNED_LINES, { merchant: 'ALDI' });
+
+    const draft = await prepareReceipt(database, { listId: list.id }, receipt);
+
+    expect(draft.storeName).toBe('Aldi');
+  });
+
   test('saves the printed total when the lines do not add up', async () => {
     const { database, list } = await createDatabaseWithShop();
     const receipt = createReceipt(PLANNED_LINES, { totalMinor: 1500 });
