@@ -36,14 +36,11 @@ export function splitNormalizedWords(text) {
 
 /** Returns the length of the longest of `phrases` that starts at `normalizedWords[index]`, or 0. */
 export function matchPhrase(normalizedWords, phrases, index = 0) {
-  const endIndex = Math.min(normalizedWords.length, index + MAX_PHRASE_WORD_COUNT);
-  let matchLength = 0;
-  let phrase = normalizedWords[index];
-  for (let nextIndex = index + 1; nextIndex <= endIndex; nextIndex += 1) {
-    matchLength = phrases.has(phrase) ? nextIndex - index : matchLength;
-    phrase += ` ${normalizedWords[nextIndex]}`;
+  const words = normalizedWords.slice(index, index + MAX_PHRASE_WORD_COUNT);
+  while (words.length > 0 && !phrases.has(words.join(' '))) {
+    words.pop();
   }
-  return matchLength;
+  return words.length;
 }
 
 /** Returns `{ value, endIndex }` for the longest key of the Map `values` at `index`, or null. */

@@ -30,9 +30,8 @@ function readNumber(text, options) {
   // "80/20" and "50/50" are ratios in a product's name.
   const isRatio = slashedFraction && quantity >= 1;
   const isBrand = BRAND.test(text) && !isFood(BRAND.exec(text)[1]);
-  return quantity === null || isRatio || isBrand
-    ? null
-    : { quantity, rest: text.slice(match.length) };
+  const isNumber = quantity !== null && !isRatio && !isBrand;
+  return isNumber ? { quantity, rest: text.slice(match.length) } : null;
 }
 
 export function isValidQuantity(quantity) {
@@ -49,15 +48,11 @@ export function readQuantity(text, options) {
 
 /** Reads a unit of one or two words. Returns `{ unit, spelling, rest }`; see `findUnit`. */
 export function readUnit(text) {
-  const [spoonText, letter] = SPOON_LETTER.exec(text) ?? [];
-  if (letter) {
-    const unit = findUnit(letter === 'T' ? 'tbsp' : 'tsp');
-    return { unit, spelling: letter, rest: text.slice(spoonText.length) };
-  }
-  const [, firstWord = '', secondWord = ''] = UNIT_WORDS.exec(text) ?? [];
+  const unitText = text.replace(SPOON_LETTER, (match, letter) => (letter === 'T' ? 'tbsp' : 'tsp'));
+  const [, firstWord = '', secondWord = ''] = UNIT_WORDS.exec(unitText) ?? [];
   for (const spelling of [firstWord + secondWord, firstWord]) {
     const unit = findUnit(spelling);
-    const rest = text.trimStart().slice(spelling.length);
+    const rest = unitText.trimStart().slice(spelling.length);
     if (unit && UNIT_END.test(rest)) {
       return { unit, spelling, rest };
     }
@@ -86,16 +81,12 @@ export function readCount(text, options) {
   if (!number) {
     return null;
   }
-  const { quantity } = number;
   const suffix = MULTIPLIER.exec(number.rest)?.[0];
   if (!suffix) {
-    return { quantity, unit: null, hasMultiplier: prefix !== '', rest: number.rest };
+    return { ...number, unit: null, hasMultiplier: prefix !== '' };
   }
-  const afterSuffix = number.rest.slice(suffix.length);
-  const packSize = readPackSize(afterSuffix, options);
-  if (packSize) {
-    return { quantity, hasMultiplier: true, ...packSize };
-  }
-  const rest = afterSuffix && ` ${afterSuffix}`;
-  return DIMENSION.test(number.rest) ? null : { quantity, unit: null, hasMultiplier: true, rest };
+  const rest = ` ${number.rest.slice(suffix.length)}`.trimEnd();
+  const count = { ...number, unit: null, hasMultiplier: true, rest };
+  const packSize = readPackSize(rest.trimStart(), options);
+  return packSize || !DIMENSION.test(number.rest) ? { ...count, ...packSize } : null;
 }

@@ -3,6 +3,7 @@ import { groupByCategory } from '../lists/groupItems.js';
 import { groupBySection } from '../lists/sections.js';
 import { getListTraits } from '../listTraits.js';
 import { normalizeWhitespace } from '../normalizeName.js';
+import { groupByKey } from '../spending/groupByKey.js';
 import { formatItemLine, NOTE_MARKER } from './itemLine.js';
 
 const OPEN_MARKER = '☐';
@@ -18,21 +19,17 @@ function formatItem(item, options) {
   return [`${marker} ${formatItemLine(item, options)}`, ...noteLines].join('\n');
 }
 
-/** Returns a Map from category label to items, in aisle order. Without aisles the label is null. */
+/** Returns `[label, items]` for each category, in aisle order. Without aisles the label is null. */
 function groupByCategoryLabel(items, { list, getCategoryLabel }) {
   if (!getListTraits(list.type).hasAisles) {
-    return new Map([[null, items]]);
+    return [[null, items]];
   }
-  const getCategory = (item) => ({
-    id: item.categoryId,
-    label: getCategoryLabel(item.categoryId, item),
-  });
+  const getLabel = (item) => getCategoryLabel(item.categoryId, item);
+  const getCategory = (item) => ({ id: item.categoryId, label: getLabel(item) });
   const sections = groupByCategory(items, { getCategory, categoryOrder: list.categoryOrder });
-  const groups = new Map();
-  for (const section of sections) {
-    groups.set(section.label, [...(groups.get(section.label) ?? []), ...section.items]);
-  }
-  return groups;
+  // A deleted category has the label of Other.
+  const sectionsByLabel = groupByKey(sections, ({ label }) => label);
+  return [...sectionsByLabel].map(([label, group]) => [label, group.flatMap(({ items }) => items)]);
 }
 
 function formatBlock(heading, items, options) {

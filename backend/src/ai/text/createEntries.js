@@ -3,7 +3,7 @@ import { LIMITS, trimPunctuation } from '@tallybag/common';
 import { categorizeName } from '../categories/categorizeName.js';
 
 const DUE_FIELDS = ['dueDate', 'dueTime', 'repeat', 'repeatDay'];
-const OPTIONAL_FIELDS = ['section', ...DUE_FIELDS, 'recipeTitle', 'foreignPrice'];
+const OPTIONAL_FIELDS = ['section', ...DUE_FIELDS, 'recipeTitle', 'foreignPrice', 'skipReason'];
 const ELLIPSIS = '…';
 /** Below the threshold at which Review marks a row. */
 const UNCERTAIN_CONFIDENCE = 0.3;
@@ -34,6 +34,8 @@ export function createEntries(item, options) {
   const noteText = [name.overflow, item.note].filter(Boolean).join(', ');
   const note = splitAtLimit(noteText, LIMITS.noteLength);
 
+  const optionalFields = OPTIONAL_FIELDS.filter((key) => item[key]).map((key) => [key, item[key]]);
+  const uncertainty = (name.overflow || note.overflow) && { confidence: UNCERTAIN_CONFIDENCE };
   const entry = {
     name: name.head,
     quantity,
@@ -41,12 +43,8 @@ export function createEntries(item, options) {
     categoryId: categorizeName(name.head, options),
     ...(note.head && { note: note.head }),
     ...(unitPriceMinor !== null && { unitPriceMinor, priceBasis }),
-    ...Object.fromEntries(
-      OPTIONAL_FIELDS.filter((key) => item[key]).map((key) => [key, item[key]]),
-    ),
-    ...(item.skipReason && { skipReason: item.skipReason, isSkipped: true }),
-    ...(!item.skipReason &&
-      (name.overflow || note.overflow) && { confidence: UNCERTAIN_CONFIDENCE }),
+    ...Object.fromEntries(optionalFields),
+    ...(item.skipReason ? { isSkipped: true } : uncertainty),
   };
   const overflowItem = { name: note.overflow, skipReason: item.skipReason || 'other' };
   return note.overflow ? [entry, ...createEntries(overflowItem, options)] : [entry];
