@@ -1,12 +1,7 @@
-import { z } from 'zod';
-
-import { ITEM_DEFINITION } from '../records/definitions/itemDefinition.js';
+import { itemEntrySchema } from '../records/itemEntrySchema.js';
 
 const DUE_FIELD =
   /^due (\d{4}-\d\d-\d\d)(?: (\d\d:\d\d))?(?:, every (?:(\d+) )?(day|week|month|year)s?(?: on day (\d+))?)?$/;
-
-const { dueDate, dueTime, repeat, repeatDay } = ITEM_DEFINITION.inputSchema.shape;
-const dueSchema = z.object({ dueDate, dueTime, repeat, repeatDay }).partial();
 
 /** Returns "due 2027-02-28 19:00, every 2 months on day 31", which reads alike in every locale. */
 export function formatDueField(item) {
@@ -25,11 +20,11 @@ export function parseDueField(field) {
   if (!date) {
     return null;
   }
-  const result = dueSchema.safeParse({
+  const due = {
     dueDate: date,
     ...(time && { dueTime: time }),
     ...(unit && { repeat: { unit, interval: Number(interval) } }),
     ...(day && { repeatDay: Number(day) }),
-  });
-  return result.data ?? null;
+  };
+  return itemEntrySchema.safeParse({ name: field, ...due }).success ? due : null;
 }

@@ -3,7 +3,6 @@ import { groupByCategory } from '../lists/groupItems.js';
 import { groupBySection } from '../lists/sections.js';
 import { getListTraits } from '../listTraits.js';
 import { normalizeWhitespace } from '../normalizeName.js';
-import { groupByKey } from '../spending/groupByKey.js';
 import { formatItemLine, NOTE_MARKER } from './itemLine.js';
 
 const OPEN_MARKER = '☐';
@@ -19,41 +18,28 @@ function formatItem(item, options) {
   return [`${marker} ${formatItemLine(item, options)}`, ...noteLines].join('\n');
 }
 
-/** Returns `[label, items]` for each category, in aisle order. Without aisles the label is null. */
-function groupByCategoryLabel(items, { list, getCategoryLabel }) {
-  if (!getListTraits(list.type).hasAisles) {
-    return [[null, items]];
-  }
-  const getLabel = (item) => getCategoryLabel(item.categoryId, item);
-  const getCategory = (item) => ({ id: item.categoryId, label: getLabel(item) });
-  const sections = groupByCategory(items, { getCategory, categoryOrder: list.categoryOrder });
-  // A deleted category has the label of Other.
-  const sectionsByLabel = groupByKey(sections, ({ label }) => label);
-  return [...sectionsByLabel].map(([label, group]) => [label, group.flatMap(({ items }) => items)]);
-}
-
-function formatBlock(heading, items, options) {
+/** A section has a `name`, and an aisle a `label`. */
+function formatBlock({ name, label, items }, options) {
   const sortedItems = [...items].sort((first, second) => !second.checked - !first.checked);
   const itemTexts = sortedItems.map((item) => formatItem(item, options));
-  return [heading, ...itemTexts].filter(Boolean).join('\n');
+  return [name ? `${name}:` : label, ...itemTexts].filter(Boolean).join('\n');
 }
 
 /**
  * Returns `list` as plain text for the share sheet: its name, one block for each category of the
  * items without a section, then one for each section, whose heading ends with a colon. Open items
  * come first. Import text reads the same items back.
- * `getCategoryLabel(categoryId, item)` returns a heading; `item` is one item of that category.
+ * `getCategory(item)` returns `{ id, label }`.
  */
-export function formatListAsText({ list, items, getCategoryLabel, locale }) {
-  const { hasDueDates } = getListTraits(list.type);
+export function formatListAsText({ list, items, getCategory, locale }) {
+  const { hasAisles, hasDueDates } = getListTraits(list.type);
   const options = { currency: list.currency, locale, hasDueDates };
   const sections = groupBySection(items, list.sectionOrder);
   const otherItems = sections.find(({ name }) => name === null)?.items ?? [];
-  const blocks = [
-    ...groupByCategoryLabel(otherItems, { list, getCategoryLabel }),
-    ...sections.filter(({ name }) => name).map((section) => [`${section.name}:`, section.items]),
-  ]
-    .filter(([, groupItems]) => groupItems.length > 0)
-    .map(([heading, groupItems]) => formatBlock(heading, groupItems, options));
-  return [list.name, ...blocks].join('\n\n');
+  const aisles = hasAisles
+    ? groupByCategory(otherItems, { getCategory, categoryOrder: list.categoryOrder })
+    : [{ items: otherItems }];
+  const namedSections = sections.filter(({ name }) => name);
+  const blocks = [...aisles, ...namedSections].filter((block) => block.items.length > 0);
+  return [list.name, ...blocks.map((block) => formatBlock(block, options))].join('\n\n');
 }

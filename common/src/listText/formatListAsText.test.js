@@ -6,7 +6,8 @@ function formatItems(items, list = {}) {
   return formatListAsText({
     list: { name: 'Weekly shop', currency: 'USD', categoryOrder: null, ...list },
     items: items.map((item) => ({ quantity: 1, unit: null, categoryId: 'dairy', ...item })),
-    getCategoryLabel: (categoryId) => LABELS[categoryId] ?? 'Other',
+    getCategory: ({ categoryId: id }) =>
+      LABELS[id] ? { id, label: LABELS[id] } : { id: 'other', label: 'Other' },
     locale: 'en-US',
   });
 }
@@ -38,7 +39,7 @@ test('a custom category precedes Other, as it does on screen', () => {
   expect(text).toBe('Weekly shop\n\nGifts\n☐ Scarf\n\nOther\n☐ Rope');
 });
 
-test('categories with the same label share one heading', () => {
+test('an item of a deleted category is under the heading of Other', () => {
   const text = formatItems([
     { name: 'Kite', categoryId: 'deleted-category' },
     { name: 'Rope', categoryId: 'other' },

@@ -1,6 +1,6 @@
 import { parseItemText } from '../itemText/parseItemText.js';
 import { isValidQuantity } from '../itemText/readAmount.js';
-import { formatAmount, getDefaultPriceBasis, normalizeUnit } from '../itemText/units.js';
+import { formatAmount, normalizeUnit } from '../itemText/units.js';
 import { LIMITS } from '../limits.js';
 import { getCurrencyDecimals } from '../money/currencies.js';
 import { isOwnCurrencySymbol } from '../money/currencySymbols.js';
@@ -64,9 +64,8 @@ function parsePriceField(field, options) {
   }
   const unitPriceMinor = parseFormattedNumber(number, options);
   const priceBasis = basis.toLowerCase() === 'total' ? 'total' : 'unit';
-  return unitPriceMinor === null || unitPriceMinor > LIMITS.amountMinor
-    ? null
-    : { unitPriceMinor, priceBasis };
+  const isValid = unitPriceMinor !== null && unitPriceMinor <= LIMITS.amountMinor;
+  return isValid ? { unitPriceMinor, priceBasis } : null;
 }
 
 function parseAmountField(field) {
@@ -79,7 +78,7 @@ function parseAmountField(field) {
 
 /**
  * Reads a line written by `formatItemLine`. A line with no fields, such as one from a notes app,
- * is read by `parseItemText`, whose options and result this function shares.
+ * is read by `parseItemText`, whose options and field names this function shares.
  */
 export function parseItemLine(line, options) {
   const fields = normalizeWhitespace(line).split(FIELD_SEPARATOR);
@@ -90,9 +89,6 @@ export function parseItemLine(line, options) {
   };
   const [due, price, amount] = [parseDueField, parsePriceField, parseAmountField].map(popField);
   const name = fields.join(FIELD_SEPARATOR);
-  if (!amount) {
-    return { ...parseItemText(name, options), ...price, ...due };
-  }
-  const priceBasis = getDefaultPriceBasis(amount.unit);
-  return { name, ...amount, hasAmount: true, unitPriceMinor: null, priceBasis, ...price, ...due };
+  const item = amount ? { name, ...amount, hasAmount: true } : parseItemText(name, options);
+  return { ...item, ...price, ...due };
 }

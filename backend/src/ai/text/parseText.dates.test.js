@@ -48,7 +48,11 @@ describe.each(['tasks', 'event'])('a list of type %s that is sent as text', (typ
     const defaults = { quantity: 1, unit: null, unitPriceMinor: null, categoryId: 'other' };
     const items = fieldsList.map((fields) => ({ ...defaults, ...fields }));
     const list = { name: 'Home', type, currency: 'USD' };
-    const text = formatListAsText({ list, items, getCategoryLabel: () => 'Other' });
+    const text = formatListAsText({
+      list,
+      items,
+      getCategory: () => ({ id: 'other', label: 'Other' }),
+    });
     return parseText(text, { ...OPTIONS, listType: type });
   }
 

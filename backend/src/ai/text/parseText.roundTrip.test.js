@@ -41,7 +41,7 @@ function sendAndImport(
   const text = formatListAsText({
     list: { name, currency },
     items: items.map((item) => ({ ...item, categoryId: 'clothing' })),
-    getCategoryLabel: () => 'Clothing',
+    getCategory: () => ({ id: 'clothing', label: 'Clothing' }),
     locale: senderLocale,
   });
   return parseText(text, { currency, locale, listType, includeSkipped: true });

@@ -28,8 +28,7 @@ export function useTextSharing() {
 
   function shareList(list, rows, members) {
     const items = rows.map((row) => addAssigneeMention(row, members));
-    const getCategoryLabel = (categoryId, item) => getCategory(item).label;
-    share.mutate(formatListAsText({ list, items, getCategoryLabel, locale }));
+    share.mutate(formatListAsText({ list, items, getCategory, locale }));
   }
 
   return { shareText: share.mutate, copyText: copy.mutate, shareList };
