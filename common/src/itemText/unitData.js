@@ -1,45 +1,38 @@
-/*
+/**
  * A unit is its canonical spelling, its plural, its other spellings and, after a ";", those of other
  * languages. A symbol such as "kg" is its own plural. A line without a comma lists several units
  * with regular plurals. The tags of a line follow a "|":
+ * - small, large: it is a measure. The default price of a small one is for the whole amount. Any
+ *   other unit is a container or a piece, and also occurs in names: "can opener", "garlic cloves".
  * - container: it can follow a size, as in "400 g tin".
  * - portion: it measures what a recipe takes from a pack, so a price is for the pack.
  * - standalone: it needs neither a number nor "of", as in "pinch salt".
  * - trailing: it can follow the name, as in "2 garlic cloves".
  */
-
-/** Small measures, whose default price basis is the whole amount. */
-export const SMALL_MEASURES = `
-  mg, mg, milligram, milligrams
-  g, g, gr, gm, gms, gram, grams, gramme, grammes; gramm, gramos, gramas, grammi, г
-  ml, ml, mls, milliliter, milliliters, millilitre, millilitres; мл
-  cl, cl, centiliter, centiliters, centilitre, centilitres
-  dl, dl, deciliter, deciliters, decilitre, decilitres
-  oz, oz, ozs, ounce, ounces
-  fl oz, fl oz, floz, fluid ounce, fluid ounces, fluid oz
-  cup, cups, c, cupful, cupfuls | portion
-  tbsp, tbsp, tbsps, tbs, tbl, tblsp, tb, tablespoon, tablespoons, tablespoonful, table spoon | portion
-  tsp, tsp, tsps, teaspoon, teaspoons, teaspoonful, tea spoon | portion
-  dessertspoon, dessertspoons, dsp, dstspn | portion
-  spoon, spoons, spoonful, spoonfuls | portion
-  pinch, pinches | standalone portion
-  dash, dashes | standalone portion
-`;
-
-export const LARGE_MEASURES = `
-  kg, kg, kgs, kilo, kilos, kilogram, kilograms, kilogramme, kilogrammes; кг
-  lb, lb, lbs, pound, pounds
-  l, l, lt, ltr, ltrs, liter, liters, litre, litres; litro, litros, litri, л
-  pint, pints, pt, pts
-  quart, quarts, qt, qts
-  gallon, gallons, gal, gals
-  m, m, meter, meters, metre, metres
-  yard, yards, yd, yds
-  dozen, dozen, dozens, doz | standalone
-`;
-
-/** Containers and pieces. These words also occur in names: "can opener", "garlic cloves". */
-export const COUNT_UNITS = `
+export const UNIT_TABLE = `
+  mg, mg, milligram, milligrams | small
+  g, g, gr, gm, gms, gram, grams, gramme, grammes; gramm, gramos, gramas, grammi, г | small
+  ml, ml, mls, milliliter, milliliters, millilitre, millilitres; мл | small
+  cl, cl, centiliter, centiliters, centilitre, centilitres | small
+  dl, dl, deciliter, deciliters, decilitre, decilitres | small
+  oz, oz, ozs, ounce, ounces | small
+  fl oz, fl oz, floz, fluid ounce, fluid ounces, fluid oz | small
+  cup, cups, c, cupful, cupfuls | small portion
+  tbsp, tbsp, tbsps, tbs, tbl, tblsp, tb, tablespoon, tablespoons, tablespoonful, table spoon | small portion
+  tsp, tsp, tsps, teaspoon, teaspoons, teaspoonful, tea spoon | small portion
+  dessertspoon, dessertspoons, dsp, dstspn | small portion
+  spoon, spoons, spoonful, spoonfuls | small portion
+  pinch, pinches | small standalone portion
+  dash, dashes | small standalone portion
+  kg, kg, kgs, kilo, kilos, kilogram, kilograms, kilogramme, kilogrammes; chilo, quilo, кг | large
+  lb, lb, lbs, pound, pounds | large
+  l, l, lt, ltr, ltrs, liter, liters, litre, litres; litro, litros, litri, л | large
+  pint, pints, pt, pts | large
+  quart, quarts, qt, qts | large
+  gallon, gallons, gal, gals | large
+  m, m, meter, meters, metre, metres | large
+  yard, yards, yd, yds | large
+  dozen, dozen, dozens, doz | large standalone
   ball bundle case crate ear glass head jug pair ream roll sheet tray
   bag bar block box carton container envelope jar pot pouch sachet tin tub tube | container
   bottle, bottles, btl; flasche, flaschen, bouteille, bouteilles, botella, botellas | container

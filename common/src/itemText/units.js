@@ -1,40 +1,33 @@
 import { formatQuantity } from '../money/quantities.js';
 import { normalizeWhitespace } from '../normalizeName.js';
 import { listPluralForms } from '../plurals.js';
-import { COUNT_UNITS, FREQUENT_UNIT_WORDS, LARGE_MEASURES, SMALL_MEASURES } from './unitData.js';
+import { FREQUENT_UNIT_WORDS, UNIT_TABLE } from './unitData.js';
 
-function parseUnit(spellingText, tags, tableTraits) {
+function parseUnit(spellingText, tags) {
   const spellings = spellingText.split('; ')[0].split(', ');
-  return {
+  const unit = {
     name: spellings[0],
     plural: spellings[1],
     spellings,
-    allSpellings: spellingText.split(/[,;] /),
-    isCookingMeasure: tableTraits.isMeasure && tags.includes('portion'),
+    priceBasis: tags.includes('small') ? 'total' : 'unit',
+    isMeasure: tags.includes('small') || tags.includes('large'),
+    isCookingMeasure: tags.includes('small') && tags.includes('portion'),
     isContainer: tags.includes('container'),
     isPortion: tags.includes('portion'),
     isStandalone: tags.includes('standalone'),
     canFollowName: tags.includes('trailing'),
-    ...tableTraits,
   };
+  return spellingText.split(/[,;] /).map((spelling) => [spelling, unit]);
 }
 
-function parseUnitTable(table, tableTraits) {
+function parseUnitLine(line) {
   const addPlural = (name) => `${name}, ${name}${/(?:s|x|[cs]h)$/.test(name) ? 'es' : 's'}`;
-  const lines = table.trim().split(/\n */);
-  const units = lines.flatMap((line) => {
-    const [text, tags = ''] = line.split(' | ');
-    const spellingTexts = text.includes(',') ? [text] : text.split(' ').map(addPlural);
-    return spellingTexts.map((spellingText) => parseUnit(spellingText, tags, tableTraits));
-  });
-  return units.flatMap((unit) => unit.allSpellings.map((spelling) => [spelling, unit]));
+  const [text, tags = ''] = line.split(' | ');
+  const spellingTexts = text.includes(',') ? [text] : text.split(' ').map(addPlural);
+  return spellingTexts.flatMap((spellingText) => parseUnit(spellingText, tags));
 }
 
-const UNITS_BY_SPELLING = new Map([
-  ...parseUnitTable(SMALL_MEASURES, { isMeasure: true, priceBasis: 'total' }),
-  ...parseUnitTable(LARGE_MEASURES, { isMeasure: true, priceBasis: 'unit' }),
-  ...parseUnitTable(COUNT_UNITS, { isMeasure: false, priceBasis: 'unit' }),
-]);
+const UNITS_BY_SPELLING = new Map(UNIT_TABLE.trim().split(/\n */).flatMap(parseUnitLine));
 
 /** Each table gives the size of its units as a multiple of the smallest one. */
 const UNIT_SIZE_TABLES = [
@@ -49,7 +42,7 @@ export function getUnitRatio(unit, otherUnit) {
   return sizes ? sizes.get(unit) / sizes.get(otherUnit) : null;
 }
 
-/** Returns the result of `parseUnit` for `spelling`, which may be null, or null. */
+/** Returns the `unit` from `parseUnit` for `spelling`, which may be null, or null. */
 export function findUnit(spelling) {
   return UNITS_BY_SPELLING.get(spelling?.toLowerCase().replaceAll('.', '')) ?? null;
 }
