@@ -63,7 +63,7 @@ export const GROUP_HEADINGS = new Set([
   ...AISLE_HEADINGS,
   ...createWordSet(`
     meat meats seafood fish fruit fruits veg veggies vegetables spices snacks drinks beverages alcohol
-    toiletries clothes documents tech food decorations condiments party breakfast lunch dinner dessert
+    toiletries clothes documents tech food decorations supplies condiments party breakfast lunch dinner dessert
     protein treats sauce dough filling topping toppings marinade dressing garnish crust frosting icing glaze batter base
   `),
 ]);

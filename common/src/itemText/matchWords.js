@@ -6,12 +6,18 @@ export function createWordSet(text) {
   return new Set(text.trim().split(/\s+/));
 }
 
+/** Returns one phrase for each choice among the alternatives: "can/could you" gives two. */
 function expandPhrase(phrase) {
-  const [choice] = /\S+\/\S+/.exec(phrase) ?? [];
-  return choice?.split('/').flatMap((word) => expandPhrase(phrase.replace(choice, word))) ?? phrase;
+  const alternatives = /\S+\/\S+/.exec(phrase)?.[0];
+  if (!alternatives) {
+    return [phrase];
+  }
+  return alternatives
+    .split('/')
+    .flatMap((word) => expandPhrase(phrase.replace(alternatives, word)));
 }
 
-/** Returns the set of the comma-separated phrases in `text`. "can/could you" is two phrases. */
+/** Returns the set of the comma-separated phrases in `text`. */
 export function createPhraseSet(text) {
   return new Set(text.trim().split(/,\s+/).flatMap(expandPhrase));
 }
@@ -56,7 +62,7 @@ export function containsLetterOrEmoji(text) {
 }
 
 export function trimPunctuation(text) {
-  return text.replace(/^[ ,;:*=–—-]{1,8}|[ ,;:.!?。*=–—-]{1,8}$/g, '');
+  return text.replace(/^[ ,;:*=–—-]{1,8}|[ ,;:.…!?。*=–—-]{1,8}$/g, '');
 }
 
 export function joinNotes(notes) {

@@ -18,6 +18,11 @@ const WHOLE_PRICE_MARK = /(?<=\d)[/:]-(?!\d)/g;
 /** The lower bound in "$5-7", but not the price in "$5-2 bottles". */
 const PRICE_RANGE = /(\p{Sc})[\d.,]+[-–]\p{Sc}?(?=[\d.,]+(?![\d.,]| \p{L}+s\b))/u;
 const FOREIGN_FOR = / (?:f[üö]r|pour|voor|por) (?=\p{Sc}|[\d.,]+ ?(?:\p{Sc}|kr)|\d+[.,]\d\d$)/iu;
+/** "$1.99 lb" is a price per pound. */
+const BARE_PRICE_UNIT = /(?<=\p{Sc}[\d.,]{1,9}|\d ?€) (?=(?:lb|kg|kilo)\)?$)/iu;
+const PRICE_IN_THOUSANDS = /(?<=\p{Sc})(\d+(?:\.\d)?)k\b/iu;
+/** "4 750ml" is four bottles, since 4,750 ml would be written in liters. */
+const COUNT_BEFORE_SIZE = /(?<![\d.,/])([2-9]|1[02]) (?=[1-9]\d\d ?(?:g|ml)\b)/i;
 const SPACED_THOUSANDS = /(?<![\d.,/])([1-9]\d{0,2}) (\d{3})(?!\d)/g;
 
 function normalizeNumbers(text, options) {
@@ -28,9 +33,12 @@ function normalizeNumbers(text, options) {
     .replace(WHOLE_PRICE_MARK, '.00')
     .replace(FOREIGN_FOR, ' for ')
     .replace(PRICE_RANGE, '$1')
+    .replace(BARE_PRICE_UNIT, '/')
+    .replace(PRICE_IN_THOUSANDS, (match, number) => Math.round(number * 1000))
     .replace(/^ |(?<=[\d)\p{Sc}]|each|total|all)\.$/gu, '');
-  const isGrouped = /\d \d/.test(text) && isSpaceGrouped(options.locale);
-  return isGrouped ? plainText.replace(SPACED_THOUSANDS, '$1$2') : plainText;
+  return /\d \d/.test(text) && isSpaceGrouped(options.locale)
+    ? plainText.replace(COUNT_BEFORE_SIZE, '$1 x ').replace(SPACED_THOUSANDS, '$1$2')
+    : plainText;
 }
 
 function createEntry(text, amount, remark) {
@@ -54,15 +62,13 @@ function applyPrice(entry, price) {
     return { ...entry, ...(foreignPrice && { foreignPrice }) };
   }
   const priceBasis = price.priceBasis ?? getImpliedBasis(entry, price);
-  if (priceUnit === null || priceUnit === entry.unit) {
-    return { ...entry, unitPriceMinor, priceBasis };
-  }
+  const unit = priceUnit ?? entry.unit;
   // "350 g salmon $20/kg" is 0.35 kg, and "apples $3/kg" is 1 kg.
-  const isOneUnit = entry.unit === null && (entry.quantity === 1 || !findUnit(priceUnit).isMeasure);
-  const ratio = isOneUnit ? 1 : getUnitRatio(entry.unit, priceUnit);
+  const isOneUnit = entry.unit === null && (entry.quantity === 1 || !findUnit(unit)?.isMeasure);
+  const ratio = unit === entry.unit || isOneUnit ? 1 : getUnitRatio(entry.unit, unit);
   const quantity = Number((entry.quantity * ratio).toFixed(3));
-  const convertedEntry = { ...entry, quantity, unit: priceUnit, unitPriceMinor, priceBasis };
-  return isValidQuantity(quantity) ? convertedEntry : null;
+  const pricedEntry = { ...entry, quantity, unit, unitPriceMinor, priceBasis };
+  return isValidQuantity(quantity) ? pricedEntry : null;
 }
 
 function convertDozens(entry) {

@@ -121,7 +121,7 @@ test('a remark after the price does not hide the amount before it', () => {
   });
 });
 
-test.each(['tv $2k', 'buy 3 pâtés'])('the number in %j is not a price', (text) => {
+test.each(['tv $2x', 'buy 3 pâtés'])('the number in %j is not a price', (text) => {
   expect(parseItemText(text, OPTIONS).unitPriceMinor).toBeNull();
 });
 
@@ -163,4 +163,56 @@ test.each([
   const expected = { unitPriceMinor, priceBasis: 'total' };
 
   expect(parseItemText(text, { currency: 'EUR', locale })).toMatchObject(expected);
+});
+
+test.each([
+  ['2 kg tomates 2€ el kilo', 'es-ES'],
+  ['2 kg tomates 2€ le kilo', 'fr-FR'],
+  ['2 kg tomates 2€ pro kg', 'de-DE'],
+  ['2 kg tomates 0,20 € pro 100 g', 'de-DE'],
+  ['2 kg tomates je 2€', 'de-DE'],
+  ['2 kg tomates 2€ al chilo', 'it-IT'],
+  ['2 kg tomates €2 kg', 'en-IE'],
+])('%j in %s is priced per kg', (text, locale) => {
+  const expected = { name: 'tomates', quantity: 2, unitPriceMinor: 200, priceBasis: 'unit' };
+
+  expect(parseItemText(text, { currency: 'EUR', locale })).toMatchObject(expected);
+});
+
+test.each(['pro Stück', 'la pièce', 'cada uno'])('%j marks the price of each', (words) => {
+  const item = parseItemText(`3 cans soup 2€ ${words}`, { currency: 'EUR', locale: 'de-DE' });
+
+  expect(item).toMatchObject({ name: 'soup', unitPriceMinor: 200, priceBasis: 'unit' });
+});
+
+test.each(['altogether', 'the pair', 'for two', 'zusammen'])('%j marks a total', (words) => {
+  const expected = { name: 'pizzas', unitPriceMinor: 1200, priceBasis: 'total' };
+
+  expect(parseItemText(`2 pizzas $12 ${words}`, OPTIONS)).toMatchObject(expected);
+});
+
+test.each(['half price', '20% off', '$1 off'])('%j after a price moves to the note', (note) => {
+  const expected = { name: 'wine', quantity: 1, unitPriceMinor: 800, note };
+
+  expect(parseItemText(`wine $8 ${note}`, OPTIONS)).toMatchObject(expected);
+});
+
+test.each(['half price wine', 'half fat milk'])('%j has no amount', (name) => {
+  expect(parseItemText(name, OPTIONS)).toMatchObject({ name, quantity: 1 });
+});
+
+test.each([
+  ['4 750ml vin', 4, '750 ml'],
+  ['vin 4 750ml', 4, '750 ml'],
+  ['2 000 ml vin', 2000, 'ml'],
+])('%j is %d of %j where a space groups digits', (text, quantity, unit) => {
+  expect(parseItemText(text, { locale: 'fr-FR' })).toMatchObject({ name: 'vin', quantity, unit });
+});
+
+test('"k" after a price is thousands', () => {
+  expect(parseItemText('tv $1.2k', OPTIONS).unitPriceMinor).toBe(120_000);
+});
+
+test('a spoken time is not a price in pence', () => {
+  expect(parseItemText('cake at five p m', OPTIONS).unitPriceMinor).toBeNull();
 });

@@ -46,10 +46,10 @@ export function readInteger(words, index, maxScale = Infinity) {
   return { endIndex, ...remainder, value: number.value * scale + (remainder?.value ?? 0) };
 }
 
-/** Reads "half a", "three quarters of a" or "a couple of". */
+/** Reads "half a", "three quarters of a" or "a couple of", but not "half price". */
 function readNumberPhrase(words, index) {
   const number = readPhrase(words, PHRASE_VALUES, index);
-  if (!number || words[number.endIndex] === 'and') {
+  if (!number || /^(?:and|price|off|fat)$/.test(words[number.endIndex])) {
     return null;
   }
   const articleIndex = number.endIndex + (words[number.endIndex] === 'of' ? 1 : 0);

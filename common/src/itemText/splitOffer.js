@@ -5,11 +5,13 @@ import { findUnit } from './units.js';
 /** Packs hold multiples of this, so "2 eggs 12 for $7" is two packs and no offer. */
 const PACK_SIZE_STEP = 6;
 /** "$1 for 2". A larger number is more often a count of people. */
-const PRICE_BEFORE_COUNT = /(\p{Sc}[\d.,]+) for ([2-5])(?=\)?$)/u;
+const PRICE_BEFORE_COUNT = /(\p{Sc}[\d.,]+) for ([2-5]|two|three)(?=\)?$)/u;
+/** The offer and the count in "limes 2 for $1 x3". */
 const COUNT_AFTER_OFFER = /( \S{1,12}(?: for |\/)\S{1,12})( [x×] ?\d+)$/i;
-/** The item, the count and the price in "3 limes 2 for $1" and "3 limes (2/$1)". */
-const MULTI_BUY =
-  /^(.+?)(?:,| at| [-–—@])? \(?(\d\d?(?: ?[a-z]+)?|two|three)(?: for |\/)(.{1,12}?)\)?$/i;
+const OFFER_START = /(?:,| at| [-–—@])? \(?/.source;
+const OFFER_AMOUNT = /\d\d?(?: ?[a-z]+)?|two|three/.source;
+/** The item, the amount and the price in "3 limes 2 for $1" and "3 limes (2/$1)". */
+const MULTI_BUY = RegExp(`^(.+?)${OFFER_START}(${OFFER_AMOUNT})(?: for |/)(.{1,12}?)\\)?$`, 'i');
 const FREE_OFFER = /\b(?:buy ([1-9]|one|two|three),? get (?:1|one) free|bogof?)\b/i;
 
 /** Returns whether the `offer` that follows `itemText` is a rate for its `amount`, and no size. */

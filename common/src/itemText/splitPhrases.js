@@ -6,12 +6,14 @@ import { isSizeText, splitLeadingAmount } from './splitLeadingAmount.js';
 import { splitPrice } from './splitPrice.js';
 import { findUnit } from './units.js';
 
-/** A comma between two digits is part of a number. After a note in brackets, "and" is a separator. */
-const SEPARATOR = /(?<!\p{Nd}),|,(?![\p{Nd}-])|[;，、；،•|]| · |(?<=\) )(?:and|&) /u;
-const OPEN_BRACKET = /[([](?:[^()[\]]|\([^()]*\)){0,200}/;
-const PART_BREAK = RegExp(` ?(?:${SEPARATOR.source})(?<!${OPEN_BRACKET.source}) ?`, 'u');
+const COMMA_OUTSIDE_NUMBER = /(?<!\p{Nd}),|,(?![\p{Nd}-])/u.source;
+const AND_AFTER_BRACKETS = /(?<=\) )(?:and|&) /.source;
+const SEPARATOR = `${COMMA_OUTSIDE_NUMBER}|${AND_AFTER_BRACKETS}|[;，、；،•|]| · `;
+const OPEN_BRACKET = /[([](?:[^()[\]]|\([^()]*\)){0,200}/.source;
+const PART_BREAK = RegExp(` ?(?:${SEPARATOR})(?<!${OPEN_BRACKET}) ?`, 'u');
+const PRICE = String.raw`\p{Sc}[\d.,]{1,9}(?: each)?`;
 /** The space after the first price in "milk $3 eggs $4", with the name that follows it. */
-const PRICE_BREAK = /(?<=\p{Sc}[\d.,]{1,9}(?: each)?) (?=(?:\d+ )?([\p{L} ]{1,40}) \p{Sc}\d)/gu;
+const PRICE_BREAK = RegExp(String.raw`(?<=${PRICE}) (?=(?:\d+ )?([\p{L} ]{1,40}) \p{Sc}\d)`, 'gu');
 /** The dash that `readPart` adds, and the count of an offer: "- large [2] for $5". */
 const AROUND_PART = /^- ?|(?<=\p{L})(?: @)? \d\d?\.?$/gu;
 /** Units that are items when no name follows them: "7 rolls". */
@@ -66,11 +68,9 @@ function isNote({ words, isInCatalog, isRemark, amount, endsWithProduct }, follo
   }
   // After "milk", "sliced kabanos" is an unknown product. After "2 leeks" it would be a preparation.
   const isPreparation = PREPARATION_WORDS.has(words[0]) || PARTICIPLE_OR_ADVERB.test(words[0]);
-  return (
-    (isPreparation && (followsAmount || hasLink || words.length === 1)) ||
-    /^(?:on|off)$/.test(words.at(-1)) ||
-    words.slice(1).some((word) => NOTE_WORDS.has(word) || (PREPARATION_WORDS.has(word) && !hasLink))
-  );
+  const isNoteWord = (word) => NOTE_WORDS.has(word) || (PREPARATION_WORDS.has(word) && !hasLink);
+  const hasNoteWord = words.slice(1).some(isNoteWord) || /^(?:on|off|price)$/.test(words.at(-1));
+  return hasNoteWord || (isPreparation && (followsAmount || hasLink || words.length === 1));
 }
 
 /**

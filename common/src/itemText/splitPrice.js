@@ -15,23 +15,33 @@ const SYMBOL_BEFORE = /(?:(?:\b[A-Z]{1,3})?\p{Sc}|(?<![\p{L}'’])\p{L}{1,3}\.?)
 const SYMBOL_AFTER = /^ ?(?:\p{Sc}[A-Z]{0,2}|\p{L}{1,7}\.?)(?![\p{L}\p{Nd}])/u;
 /** "99¢", "99p" and "99c". One digit before "c" is a count of cups. */
 const CENTS = /^(?:\d\d?¢|\d\d[cp](?!\p{L}))/u;
-const CONNECTOR =
-  /(?:(?:^| |(?<=\())(?:(?:and )?(?:at|for)(?:,| about| around)?|about|around|costs?|now|(?<=[ (])(?<!sub |grand )total:?|à|je|[-–—~·])|[,:=]|(?<=\d)\/| ?@)(?: ?@)? ?$/i;
-const BASIS_SUFFIX =
-  /^(?:[ /]?(each|ea\.?|apiece|a piece)| ((?:in )?total|for (?:all|both|the (?:lot|box|pack|bag)))|(?: per | an? | ?\/ ?)(100 ?(?=g|ml))?(\p{L}+))(?!\p{L})/iu;
+
+const WORD_START = String.raw`(?:^| |(?<=\())`;
+const PREPOSITION = '(?:and )?(?:at|for)(?:,| about| around)?|à|je';
+const TOTAL_LABEL = '(?<=[ (])(?<!sub |grand )total:?';
+const CONNECTOR_WORD = `${WORD_START}(?:${PREPOSITION}|${TOTAL_LABEL}|about|around|costs?|now|[-–—~·])`;
+/** What stands between a name and its price: "milk [for about ]$3", "milk[: ]$3". */
+const CONNECTOR = RegExp(String.raw`(?:${CONNECTOR_WORD}|[,:=]|(?<=\d)/| ?@)(?: ?@)? ?$`, 'i');
+const EACH = 'each|ea\\.?|a ?piece|(?:pro |je |das |la )?(?:stück|pièce)|cada un[oa]|l.uno';
+const TOTAL = '(?:in |en |au )?totale?|(?:al|all )together|zusammen|insgesamt';
+const FOR_ALL = 'for (?:all|both|the (?:box|pack|bag))|(?:for )?the (?:lot|pair)';
+const PER = ' (?:per|an?|pro|je|das|les?|la|el|los|p[ao]r|al|o) | ?/ ?';
+const BASIS = `[ /]?(?:${EACH})| (${TOTAL}|${FOR_ALL})|(?:${PER})(100 ?(?=g|ml))?(\\p{L}+)`;
+const BASIS_SUFFIX = RegExp(`^(?:${BASIS})(?!\\p{L})`, 'iu');
 /** The words before a limit, a former price or a saving, none of which is the price paid. */
 const UNPAID_PREFIX =
   /(?:^|,? |(?<=\())((?:under|below|max\.?|up to|at most|(?:less|not? more) than|was|save) |< ?)$/i;
 /** What can follow a price that has no sign: the end of the text, or a remark. */
 const PRICE_END = /^(?:$|\.$|\)|[,;] | \(| [-–—=] | [x×] ?\d)/;
-/** After a price, this is no part of the name: "butter $3 at Aldi". */
-const REMARK = /^,? (?:(?:at|from|in|on|with|if|or|not|instead|save|buy|\+) \S|bogo)/i;
+/** After a price, this is no part of the name: "butter $3 at Aldi", "tea $3 20% off". */
+const REMARK =
+  /^,? (?:(?:at|from|in|on|with|if|or|not|instead|save|buy|\+) \S|bogo|half.price|\S+ off\b)/i;
 /** The amount in "$20 gift card" is a face value. */
 const FACE_VALUE_NOUN = /^ (?:\S+ )?(?:gift|voucher|bill|note|coin|credit|top|off\b)/i;
 
 /** Reads "each", "total" or "per kg". Returns `{ length, priceBasis, priceUnit, scale }` or null. */
 function readBasis(text) {
-  const [match, , total, hundred, unitText] = BASIS_SUFFIX.exec(text) ?? [];
+  const [match, total, hundred, unitText] = BASIS_SUFFIX.exec(text) ?? [];
   const unit = findUnit(unitText)?.name ?? null;
   // A price per 100 g or 100 ml is stored per kg or l.
   const [priceUnit, scale] = hundred ? [{ g: 'kg', ml: 'l' }[unit], 10] : [unit, 1];
@@ -52,14 +62,12 @@ function readMoney(text, { 0: number, index }, options) {
     return { start: index, end: index + cents.length, symbol: '¢', amountMinor };
   }
   const end = index + number.length;
-  const matches = [SYMBOL_BEFORE.exec(text.slice(0, index)), SYMBOL_AFTER.exec(text.slice(end))];
-  const [before, after] = matches.map((match) =>
-    match && isSymbol(match[0], options) ? match[0] : '',
-  );
+  const readSymbol = (match) => (match && isSymbol(match[0], options) ? match[0] : '');
+  const before = readSymbol(SYMBOL_BEFORE.exec(text.slice(0, index)));
+  const after = before ? '' : readSymbol(SYMBOL_AFTER.exec(text.slice(end)));
   const amountMinor = parseMoney(number, options);
-  return before
-    ? { start: index - before.length, end, symbol: before, amountMinor }
-    : { start: index, end: end + after.length, symbol: after, amountMinor };
+  const symbol = before || after;
+  return { start: index - before.length, end: end + after.length, symbol, amountMinor };
 }
 
 /** A number with no symbol is a price when it has exactly the decimals of the currency. */
@@ -101,7 +109,7 @@ function readPrice(text, numberMatch, options) {
     return { rest, note: remark, foreignPrice: text.slice(start, end) };
   }
   const priceBasis = basis?.priceBasis ?? (/for|total|[=/]/i.test(connector) ? 'total' : null);
-  const marks = { hasAtSign: connector.includes('@'), isLineTotal: /total|=/i.test(connector) };
+  const marks = { hasAtSign: /@|je/.test(connector), isLineTotal: /total|=/i.test(connector) };
   const price = { unitPriceMinor, priceBasis, priceUnit: basis?.priceUnit ?? null };
   return { rest, note: remark, ...marks, ...price };
 }

@@ -1,4 +1,4 @@
-import { isFood, isPreparation, LIMITS, readCount, readUnit } from '@tallybag/common';
+import { isFood, LIMITS, readCount, readUnit } from '@tallybag/common';
 
 import { TITLED_HEADING } from '../lines/getLineRole.js';
 import { isGroupName, isStaple, namesProduct } from '../lines/lineTraits.js';
@@ -7,6 +7,8 @@ import { COOKING_VERBS } from '../words/headingWords.js';
 const METHOD_ROLES = ['methodHeading', 'appendixHeading', 'step'];
 const NOT_A_TITLE = /^\p{N}|^(?:by|for) |: |[,?>›»|]/iu;
 const SENTENCE = /[.!]$|(?: \S+){8}/;
+const SERVING_LABEL = /^to (?:serve|garnish|finish|decorate)$/i;
+/** "Ingredients: flour, eggs, milk" is a whole section. */
 const INLINE_INGREDIENTS = /^[^:]*: (.+,.+)$/;
 
 function endsIngredients({ kind, role, marker }) {
@@ -17,25 +19,35 @@ function endsIngredients({ kind, role, marker }) {
 /** Without a method, the ingredients end before a block that starts with no amount or "For". */
 function sliceIngredients(lines, startIndex) {
   const rest = lines.slice(startIndex);
-  const length = rest.findIndex(endsIngredients);
-  const run = length < 0 ? rest : rest.slice(0, length);
-  const startsOtherBlock = (line, index) =>
-    index > 1 && line.startsBlock && !/^(?:for |\p{N})/iu.test(line.text);
-  const hasMethod = METHOD_ROLES.includes(rest[length]?.role);
-  const blockIndex = hasMethod ? -1 : run.findIndex(startsOtherBlock);
-  return blockIndex < 0 ? run : run.slice(0, blockIndex);
+  const hasMethod = METHOD_ROLES.includes(rest.find(endsIngredients)?.role);
+  const isNewBlock = (line, index) =>
+    !hasMethod && index > 1 && line.startsBlock && !/^(?:for |\p{N})/iu.test(line.text);
+  const length = rest.findIndex((line, index) => endsIngredients(line) || isNewBlock(line, index));
+  return length < 0 ? rest : rest.slice(0, length);
+}
+
+/** Returns the lines from `index` on that can be a recipe's ingredients, with their heading. */
+function sliceSection(lines, index) {
+  const { kind, role, marker, text } = lines[index];
+  if (role === 'ingredientHeading') {
+    const ingredients = INLINE_INGREDIENTS.test(text) ? [] : sliceIngredients(lines, index + 1);
+    return [lines[index], ...ingredients];
+  }
+  const isListed = marker === 'bullet' || /^\p{N}/u.test(text);
+  return isListed && kind === null && role === 'product' ? sliceIngredients(lines, index) : [];
 }
 
 /**
  * The evidence for a recipe is products under an ingredient heading, food above a method, or
  * several spoons and cups. The menu of a page can also have the word "Ingredients".
  */
-function isRecipe(ingredients, { hasHeading, nextRole }) {
+function isRecipe(section, nextRole) {
   const hasNumber = ({ text }) => /\p{N}/u.test(text);
-  const products = ingredients.filter(({ role }) => role === 'product');
-  if (hasHeading) {
-    const isMenu = ingredients.some(({ role }) => role === 'control');
-    return nextRole === 'methodHeading' || products.some((line) => !isMenu || hasNumber(line));
+  const products = section.filter(({ role }) => role === 'product');
+  if (section[0]?.role === 'ingredientHeading') {
+    const isMenu = section.some(({ role }) => role === 'control');
+    const hasProducts = products.some((line) => !isMenu || hasNumber(line));
+    return hasProducts || nextRole === 'methodHeading' || INLINE_INGREDIENTS.test(section[0].text);
   }
   const foods = products.filter(({ text }) => isFood(text));
   const units = foods.map(({ text }) => readUnit(readCount(text)?.rest ?? '')?.unit);
@@ -69,9 +81,8 @@ function findPageStart(lines) {
   const controlIndex = lines.findIndex(({ role }) => role === 'control');
   const isMenuEntry = ({ text, marker }, index) =>
     !marker && !lines[index + 1].startsBlock && /^\p{Lu}\D+$/u.test(text);
-  return controlIndex < 0
-    ? Infinity
-    : lines.slice(0, controlIndex).findLastIndex((line, index) => !isMenuEntry(line, index)) + 1;
+  const isAboveMenu = (line, index) => index < controlIndex && !isMenuEntry(line, index);
+  return controlIndex < 0 ? Infinity : lines.findLastIndex(isAboveMenu) + 1;
 }
 
 /** Classifies the lines above the ingredients at `index`, and returns the recipe's title, if any. */
@@ -94,11 +105,19 @@ function getIngredientKind({ text, words, role, marker }, nextLine) {
   // "Chilli if you like it hot" is an ingredient, and "I like it hot" is not.
   const isSentence = role === 'prose' && !marker && !namesProduct(words.slice(0, 2).join(' '));
   const isPartName = !marker && isGroupName(text) && /^\p{N}/u.test(nextLine?.text);
-  if (role === 'heading' || isPartName || /^to (?:serve|garnish|finish|decorate)$/i.test(text)) {
+  if (['heading', 'ingredientHeading'].includes(role) || isPartName || SERVING_LABEL.test(text)) {
     return 'heading';
   }
-  const itemKind = words.length > 0 && words.every(isPreparation) ? 'note' : 'ingredient';
+  const itemKind = role === 'preparation' ? 'note' : 'ingredient';
   return role === 'control' || role === 'metadata' || isSentence ? 'other' : itemKind;
+}
+
+function classifySection(section, recipeTitle) {
+  for (const [index, line] of section.entries()) {
+    const inlineText = line.role === 'ingredientHeading' && INLINE_INGREDIENTS.exec(line.text)?.[1];
+    const kind = inlineText ? 'item' : getIngredientKind(line, section[index + 1]);
+    Object.assign(line, { kind, text: inlineText || line.text, recipeTitle, isInRecipe: true });
+  }
 }
 
 /** Classifies `lines` as the method, up to a request or an item after the end of the page. */
@@ -123,28 +142,16 @@ function classifyMethod(lines) {
 export function classifyRecipes(lines) {
   const pageStartIndex = findPageStart(lines);
   let recipeTitle;
-  for (let index = 0; index < lines.length; index += 1) {
-    const line = lines[index];
-    const hasHeading = line.role === 'ingredientHeading';
-    const isListed = line.marker === 'bullet' || /^\p{N}/u.test(line.text);
-    if (!hasHeading && !(isListed && line.kind === null && line.role === 'product')) {
-      continue;
-    }
-    const inlineText = hasHeading && INLINE_INGREDIENTS.exec(line.text)?.[1];
-    const startIndex = hasHeading ? index + 1 : index;
-    const ingredients = inlineText ? [] : sliceIngredients(lines, startIndex);
-    const endIndex = startIndex + ingredients.length;
+  let index = 0;
+  while (index < lines.length) {
+    const section = sliceSection(lines, index);
+    const endIndex = index + section.length;
     const nextRole = lines[endIndex]?.role;
-    if (inlineText || isRecipe(ingredients, { hasHeading, nextRole })) {
+    if (isRecipe(section, nextRole)) {
       recipeTitle = classifyIntroduction(lines, index, pageStartIndex) ?? recipeTitle;
-      const fields = inlineText ? { kind: 'item', text: inlineText } : { kind: 'heading' };
-      Object.assign(line, fields, { isInRecipe: true }, inlineText && { recipeTitle });
-      for (const [offset, ingredient] of ingredients.entries()) {
-        const kind = getIngredientKind(ingredient, ingredients[offset + 1]);
-        Object.assign(ingredient, { kind, recipeTitle, isInRecipe: true });
-      }
+      classifySection(section, recipeTitle);
       classifyMethod(METHOD_ROLES.includes(nextRole) ? lines.slice(endIndex) : []);
     }
-    index = Math.max(index, endIndex - 1);
+    index = Math.max(endIndex, index + 1);
   }
 }

@@ -62,6 +62,8 @@ function classifyListLines(lines, listType) {
       line.kind = 'heading';
     } else if (listType !== 'tasks' && isBrandName(line, lines[index - 1], nextLine)) {
       line.isName = true;
+    } else if (listType !== 'tasks' && line.role === 'preparation') {
+      line.kind = line.startsBlock ? 'other' : 'note';
     } else if (parents.length > 0) {
       classifyChild(line, parents.at(-1), { listType });
     }

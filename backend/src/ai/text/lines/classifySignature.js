@@ -1,5 +1,6 @@
 import { findCatalogEntry } from '@tallybag/common';
 
+import { FIRST_NAMES } from '../../speech/grammar/taskPhrases.js';
 import { startsTask } from '../requests/splitTasks.js';
 import { isSmallTalk, isStaple, namesProduct } from './lineTraits.js';
 
@@ -23,8 +24,11 @@ function findSender(lines) {
   const isMessage = lines.some((line) => /prose|request/.test(line.role));
   const above = lines[index - 1];
   const followsContent = above && (namesProduct(above.text) || isSmallTalk(above.text));
-  const isOutsideList = followsContent && above.marker !== marker && !above.text.endsWith(':');
-  const isSetApart = (isOutsideList || (startsBlock && !marker)) && (isMessage || marker);
+  const isFirstName = FIRST_NAMES.includes(text?.toLowerCase());
+  const isUnlisted = above?.marker !== marker || isFirstName;
+  const isOutsideList = followsContent && isUnlisted && !above.text.endsWith(':');
+  const followsGap = startsBlock && (!marker || isFirstName);
+  const isSetApart = (isOutsideList || followsGap) && (isMessage || marker);
   const isName = role === 'text' && PERSON_NAME.test(text) && !startsTask(text);
   return isName && (isSetApart || / [xo]+$/.test(text)) ? lines[index] : null;
 }

@@ -1,4 +1,4 @@
-import { joinPatterns, matchPhrase } from '@tallybag/common';
+import { joinPatterns, matchPhrase, startsPreparation } from '@tallybag/common';
 
 import { readRequest } from '../requests/readRequest.js';
 import * as headingWords from '../words/headingWords.js';
@@ -26,6 +26,8 @@ const METADATA = joinPatterns('i', {
 });
 const BREADCRUMBS = /[»›].+[»›]/;
 const PAGE_BUTTON = /^\w+ this(?: recipe| page| post)?$/i;
+/** "cut in half" under an item is short, and is no sentence or heading. */
+const PREPARATION_LINE = /^(?!just)[^.:!]{1,40}$/i;
 const SHOPPING_VERB = /\b(?:get|buy|grab|pick up|need|out of|low on|forget|have)\b/i;
 const COOKING_TALK = /^you|\b(?:until|into|minutes|bowl|pan|pot|oven|recipe)\b/i;
 
@@ -73,6 +75,7 @@ const ROLE_TESTS = Object.entries({
   appendixHeading: (line) => hasLabel(line, headingWords.APPENDIX_HEADINGS),
   control: isPageControl,
   metadata: isMetadata,
+  preparation: ({ text, words }) => startsPreparation(words, 0) && PREPARATION_LINE.test(text),
   step: isStep,
   request: isShoppingRequest,
   prose: isProse,

@@ -40,7 +40,7 @@ export function getLabel(text) {
 export function findProductNames(text) {
   const tokens = readTokens(text).filter(({ entry }) => entry && entry.categoryId !== 'tasks');
   const names = tokens.map((token) => trimPunctuation(token.text));
-  return names.filter((name) => !SENTENCE_WORDS.has(name.toLowerCase()));
+  return names.filter((name) => !SENTENCE_WORDS.has(getLabel(name)));
 }
 
 export function namesProduct(text) {

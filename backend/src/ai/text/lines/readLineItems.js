@@ -2,6 +2,7 @@ import {
   convertSpokenPrices,
   findCatalogEntry,
   findCategoryMatch,
+  parseItemText,
   splitDatedParts,
   splitDuePhrase,
   splitLabel,
@@ -82,7 +83,8 @@ function readUndatedItems(line, context, options) {
     const isInMessage = (context.isInMessage || isMessage || clauses.length > 1) && !label;
     const clauseContext = { ...context, marker: line.marker, intent, isInMessage };
     const readItems = (clause) => readClause(clause, clauseContext, options);
-    const items = isTaskItem(text, options) ? [{ name: text }] : clauses.flatMap(readItems);
+    const task = /\p{Sc}/u.test(text) ? parseItemText(text, options) : { name: text };
+    const items = isTaskItem(text, options) ? [task] : clauses.flatMap(readItems);
     const labelItems = label ? [{ ...createSkippedItem(label, 'heading'), isLabel: true }] : [];
     const fields = { label: intent ? null : label, isInMessage };
     return [...labelItems, ...items.map((item) => ({ ...item, ...fields }))];

@@ -6,11 +6,9 @@ import { getLabel, isSentence, isSmallTalk } from './lineTraits.js';
 
 const INLINE_NUMBER_BREAK = /\s(?=\d{1,2}[.)]\s?\p{L})/u;
 const CHAT_TIME = String.raw`[\d/.,\- ]{0,14}\d[:.]\d\d(?::\d\d)?(?: ?[ap]\.?m\.?)?[\d/., ]{0,14}`;
+const CHAT_TIMESTAMP = String.raw`\[${CHAT_TIME}\]|(?=\S+[/.-]\d+[/.-])${CHAT_TIME} -`;
 /** "[10/01/27, 14:32] Ana: " and "10/01/27, 14:32 - Ana: ". A system line has no sender. */
-const CHAT_PREFIX = new RegExp(
-  `^(?:\\[${CHAT_TIME}\\]|(?=\\S+[/.-]\\d+[/.-])${CHAT_TIME} -) ([^:]{1,40}: )?`,
-  'i',
-);
+const CHAT_PREFIX = RegExp(`^(?:${CHAT_TIMESTAMP}) ([^:]{1,40}: )?`, 'i');
 const SENDER = /^[\p{L} ]{1,20}: /u;
 const CHAT_NOTICE =
   /^<?(?:\w+ omitted|attached: .*|(?:this message was|you) deleted.*|null|(?:liked|loved|laughed at) (?:[“"].*|an image)|missed \w+ call.*|messages and calls are .*)>?$/i;
@@ -19,8 +17,8 @@ const CHAT_HEADER =
   /^(?:[\p{L} ]{0,30}[—,] |[\p{L} ]{1,30} )?\[?(?:(?:today|yesterday)(?: at)? |[\d/.-]{6,10},? )\d\d?:\d\d(?: ?[ap]m)?\]?$|^on .{6,80} wrote:$/iu;
 /** The dots before a price, the empty cells after the title of a sheet, and a chat's edit mark. */
 const PADDING = /(?<!\.)\.{4,}(?= ?[\p{Sc}\d])|[,;]{2,30}$|<this message was edited>\s*$/iu;
-/** A line from Send as text, whose name is exact: "☐ Salt and vinegar · 2". */
-const EXPORTED_FIELDS = /^[☐☑].* · /;
+/** A line from Send as text is one item: "☐ Tea · 2", "☐ Salt and vinegar". */
+const EXPORTED_LINE = /^[☐☑](?:.* · | \p{L}+ (?:and|&) [\p{L} ]+$)/u;
 const HEADING_MARKS = /^#{1,6} | #+$|^={2,6} ?| ?={2,6}$/g;
 /** Word processors and plain notes use a letter as a bullet or a tick. */
 const LETTER_MARKER = /^([ \t]*)([oxv])[ \t]+(?=\S)/gim;
@@ -52,7 +50,7 @@ function readLine(source, canHaveSender) {
   const { marker, text, ...line } = /^(?:#+ |==)/.test(fullText) ? heading : splitMarker(fullText);
   const isChecked = line.isChecked || /^<(?:s|del)>/.test(text);
   const isBold = !marker && /^(\*\*?|__)[^*_]+\1:?$/.test(text);
-  const isName = EXPORTED_FIELDS.test(fullText);
+  const isName = EXPORTED_LINE.test(fullText);
   return { ...fields, kind: null, text: removeMarkup(text), marker, isChecked, isBold, isName };
 }
 

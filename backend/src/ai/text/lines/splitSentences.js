@@ -5,8 +5,8 @@ import { isSentence, namesProduct } from './lineTraits.js';
 
 const SENTENCE_END = joinPatterns('u', {
   markOrFace: /[!?😀-🙏🤐-🤯🥰-🥺]/u,
-  ellipsis: /\p{L}\.\.\./u,
-  stopAfterLongWord: /[\p{L})]{4}\./u,
+  ellipsis: /[\p{L})](?:\.\.\.|…)/u,
+  stopAfterLongWordOrPrice: /(?:\p{L}{4}|\)|\p{Sc}[\d.,]{0,9}\d)\./u,
   stopBeforeCapital: /(?:\p{L}\p{Ll}|\d)\.(?= \p{Lu})/u,
   stopBeforeRequest: /\p{L}{2}\.(?= (?:and|also|but|oh|i|we|could|get|need|anything) )/u,
 });
@@ -29,7 +29,7 @@ const CLAUSE_BREAK = joinPatterns('i', {
   alternative: /,? otherwise /,
   spaceBeforeQuestion: /(?<=\w \w{1,20}) (?=(?:can|could|will|would) (?:you|u) )/,
   beforeNewAmount: /,? (?=no,? wait |actually (?:\d|(?:two|three|four|five|six|ten) ))/,
-  beforeCorrection: /(?<!actually),? (?=(?:actually )?make that )/,
+  beforeCorrection: /(?<!actually),? (?:no |sorry )?(?=(?:actually )?make that )/,
 });
 
 export function splitSentences(text) {

@@ -21,11 +21,9 @@ const PLURAL_SUFFIX = /(?<=\p{L})\((e?s)\)/giu;
 const BRACKETS = /[([（]((?:[^()[\]（）]|\([^()]*\))*)(?:[)\]）]|$)/g;
 const FRUIT_PART = '(?:[a-z]+ ){0,2}?(?:juice|zest|rind|peel|seeds|leaves)';
 const COUNT = String.raw`\d|[¼-¾]|(?:an?|one|two|three|half|about) `;
+const PART_LIST = `${FRUIT_PART}(?: (?:and|&) ${FRUIT_PART})?`;
 /** The words before the count in "finely grated zest and juice of 2 lemons". */
-export const FRUIT_PARTS = RegExp(
-  `^(?:the )?(${FRUIT_PART}(?: (?:and|&) ${FRUIT_PART})?) (?:of|from) (?=${COUNT})`,
-  'i',
-);
+export const FRUIT_PARTS = RegExp(`^(?:the )?(${PART_LIST}) (?:of|from) (?=${COUNT})`, 'i');
 const APPROXIMATION_PHRASES = createPhraseSet(`
   about, approximately, approx, around, roughly, at least, up to, optional, a few/little/good/new,
   few, several, some, some/any more, more, a bit/lot of, lots/loads/plenty of, another, like, the,

@@ -12,7 +12,8 @@ import {
 } from '@tallybag/common';
 
 /** A dash, a day, an offer, or an alternative with its own amount: "or 1 tsp dried". */
-const NOTE_START = /^(?:[-–—=]+ |(?:or|\+|\/) (?:\p{N}|a )|(?:on|by) \w+day |buy \d )/iu;
+const NOTE_START =
+  /^(?:[-–—=]+ |(?:or|\+|\/) (?:\p{N}|a )|(?:on|by) \w+day |buy \d |half price |\S*\d\S* off )/iu;
 
 function findNoteIndex(words) {
   const normalizedWords = words.map(normalizeWord);
@@ -33,13 +34,12 @@ function startsProductName(normalizedWords, index, { unit: unitName, hasAmount }
   const nameWords = normalizedWords.slice(index);
   // Only food is prepared, so "packed lunch" and "cut flowers" are names.
   const isReady = unit ? unit.isContainer : !isFood(nameWords.slice(1).join(' '));
+  const isSoldPrepared = isReady || normalizedWords[0] === 'frozen';
   // A recipe's "minced garlic" is garlic to mince, but its "toasted sesame oil" is a product.
   const isSpecific = !unit?.isMeasure || nameWords.length > 2;
-  return (
-    ((isReady || normalizedWords[0] === 'frozen') && PREPARATION_WORDS.has(nameWords[0])) ||
-    (!hasAmount && SIZE_WORDS.has(nameWords[0])) ||
-    (isSpecific && findCatalogEntry(nameWords.join(' ')) !== null)
-  );
+  const isInCatalog = isSpecific && findCatalogEntry(nameWords.join(' ')) !== null;
+  const isSized = !hasAmount && SIZE_WORDS.has(nameWords[0]);
+  return isInCatalog || isSized || (isSoldPrepared && PREPARATION_WORDS.has(nameWords[0]));
 }
 
 /**

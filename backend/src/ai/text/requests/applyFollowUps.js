@@ -1,6 +1,7 @@
 import { getProductKey, joinNotes } from '@tallybag/common';
 
 import { isSentence } from '../lines/lineTraits.js';
+import { correctPrice } from './correctPrice.js';
 
 const MAX_SUBJECT_DISTANCE = 12;
 const REPLACED_NAME = /^(?:instead of|not) (?:the )?(.+)/i;
@@ -23,8 +24,9 @@ function updateSubject(subject, items, { amount, note }) {
   for (const item of items.filter(({ sentence }) => sentence && sentence === subject.sentence)) {
     item.skipReason = null;
   }
-  const fields = { unit: amount?.unit ?? subject.unit, skipReason: null };
-  Object.assign(subject, amount, fields, note && { note: joinNotes([subject.note, note]) });
+  const newAmount = amount && { ...amount, unit: amount.unit ?? subject.unit };
+  const fields = { skipReason: null, ...(note && { note: joinNotes([subject.note, note]) }) };
+  Object.assign(subject, amount && correctPrice(subject, newAmount), newAmount, fields);
 }
 
 /** Applies each follow-up in `items` to its product. "The eggs went off. Get 6" selects 6 eggs. */
@@ -52,6 +54,9 @@ export function applyCorrections(items) {
     const replacedName = REPLACED_NAME.exec(item.note)?.[1];
     if (replacedName || item.isCorrection || item.skipReason === 'declined') {
       const cancelledItems = selectedByKey.get(getProductKey(replacedName ?? item.name)) ?? [];
+      const [corrected] = item.isCorrection && !replacedName ? cancelledItems : [];
+      Object.assign(item, corrected && !item.unitPriceMinor && correctPrice(corrected, item));
+      item.note ||= corrected?.note;
       cancelledItems.splice(0).forEach((cancelled) => (cancelled.skipReason = 'declined'));
     }
     const key = getProductKey(item.name);

@@ -4,17 +4,17 @@ import { createSkippedItem } from '../createEntries.js';
 import { findProductNames, isSentence, isSmallTalk, namesProduct } from '../lines/lineTraits.js';
 import { parsePhrase } from '../phrases/parsePhrase.js';
 import { segmentPhrase } from '../phrases/segmentPhrase.js';
+import { OCCASION } from '../words/requestWords.js';
 import { readFollowUp } from './readFollowUp.js';
 import { readRequest } from './readRequest.js';
 
 const MAX_NAME_WORD_COUNT = 3;
 /** In a list, everything after "Lip balm:" or "Hat, in case" is a remark, with any commas. */
 const REMARK = /^[^,]+(?:: [^:]+$|(?:,| [-–—]) (?:for|to|in case|because|so|if|just in case)\b)/i;
-/** "[Before dinner] can you get milk" and "[for dessert] get ice cream" name no item. */
-const OCCASION = /^(?:before|after|during|for|at|on|by) /i;
+const CORRECTION = /\b(?:make (?:that|it)|no wait|i meant) |^actually\b/i;
 /** "Bread [if they have it]". */
 const SUBORDINATE_CLAUSE =
-  /^(?:that )?(.+?) ((?:i|you|we|he|she|they|when|if|because|cause|since|so|that|which|before|after|while)\b.*)$/i;
+  /^(?:that )?(?!if |when )(.+?) ((?:i|you|we|he|she|they|when|if|because|cause|since|so|that|which|before|after|while)\b.*)$/i;
 /** The request that joins two dictated items, unlike the question "do we need rice". */
 const INNER_REQUEST = /(?<!\b(?:do|did|if)) (?:(?:i|we) (?:also )?need|what else)\b/gi;
 
@@ -85,7 +85,7 @@ export function readClause(clause, context, options) {
     const isEnumeration = Boolean(intent) || phrases.length > 1;
     const partContext = { ...context, intent, isEnumeration, isInMessage: isTalk && !followUp };
     const items = readRequestText(request.text, partContext, options);
-    const isCorrection = /\b(?:make (?:that|it)|no wait|i meant) /i.test(phrase);
+    const isCorrection = items[0].hasAmount && CORRECTION.test(clause);
     return items.with(0, { followUp, ...items[0], isCorrection, isNegated: /^no /i.test(phrase) });
   });
 }

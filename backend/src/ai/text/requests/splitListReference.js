@@ -6,16 +6,12 @@ const LIST_NOUN = '(?:lists?|checklist|wishlist|playlist)';
 /** Nouns that name a list only after a determiner: "my basket", but not "laundry basket". */
 const AMBIGUOUS_NOUN = String.raw`(?:(?:my|the|our|\w+['’]s) (?:\w+ )?(?:cart|basket|order|shopping|shop(?<!the shop))|(?:${DETERMINER} )?(?:groceries|to[ -]?dos?|reminders|tasks))(?!.{0,20} list)`;
 const WORD_END = String.raw`(?![\w-])[:.!?]*`;
-
-const LIST_AFTER_PREPOSITION = new RegExp(
-  `(?:^| )(${PREPOSITION}) (?:(?:${DETERMINER} )?${LIST_NAME}${LIST_NOUN}|(?<!from )${AMBIGUOUS_NOUN})${WORD_END}`,
-  'i',
-);
+const LIST = `(?:${DETERMINER} )?${LIST_NAME}${LIST_NOUN}|(?<!from )${AMBIGUOUS_NOUN}`;
+const LIST_AFTER_PREPOSITION = RegExp(`(?:^| )(${PREPOSITION}) (?:${LIST})${WORD_END}`, 'i');
 /** Without a determiner, a verb or a common name, the noun is an item: "guest list". */
-const LIST_ALONE = new RegExp(
-  `(?:^| )(?:(?:${DETERMINER}|make|create|start|open|update|new) ${LIST_NAME}|(?:shopping|grocery|to[ -]?do) )${LIST_NOUN}${WORD_END}|(?:open|update) ${AMBIGUOUS_NOUN}`,
-  'i',
-);
+const LIST_START = `(?:${DETERMINER}|make|create|start|open|update|new) ${LIST_NAME}|(?:shopping|grocery|to[ -]?do) `;
+const NAMED_LIST = `(?:^| )(?:${LIST_START})${LIST_NOUN}${WORD_END}`;
+const LIST_ALONE = RegExp(`${NAMED_LIST}|(?:open|update) ${AMBIGUOUS_NOUN}`, 'i');
 /** After the noun, these words continue the name of the list: "a list called camping". */
 const NAME_AFTER_NOUN =
   /^(?:of|for|called|named|titled|in|on|from|at|that(?! has)|i)\b.*?(?= (?:with|and add|and put|add|including) |$)/i;

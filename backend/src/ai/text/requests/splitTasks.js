@@ -11,7 +11,7 @@ const REQUEST_PREAMBLE =
   /^(?:before|when|if|while) you [\w ]{1,30},? (?=(?:can|could) you )|^[^:]{0,30}\bthings?\b[^:]{0,30}: /i;
 /** The day in "tomorrow I need to call Ana" goes after the request, where it stays with a task. */
 const LEADING_DAY =
-  /(?<=^|^h\w+ \w+, )(today|tomorrow|tonight|(?:on|by|before) \w+day),? ((?:i|we|can|could|please|remind) .+?)[.!?]?(?=,| and |$)/i;
+  /(?<=^|^h\w+ \w+, )(today|tomorrow|tonight|(?:on|by|before) \w+day),? ((?:i|i.d|we|can|could|please|remind) .+?)[.!?]?(?=,| and |$)/i;
 const LIST_ADDITION =
   /^(?:add|put|include|write) (.+?) (?:to|on|in) (?:(?:(?:my|the|our) [\w -]{0,20})?list|my (?:to.?dos|tasks|reminders))\b(?: please)?/i;
 const SEPARATOR = /([,;]? (?:and then|and after that|then) |[,;] (?:and also |and |also )?| and )/i;
@@ -48,9 +48,8 @@ export function splitTasks(text) {
     const previousTask = readTask(tasks.at(-1));
     isRequest ||= previousTask !== tasks.at(-1);
     // "Wash and fold the sheets" and "buy bread and water bottles" are one task each.
-    const canSplit =
-      separator !== ' and ' ||
-      (isRequest && !TASK_START_PHRASES.has(previousTask) && !isCatalogProduct(part));
+    const isOwnTask = isRequest && !TASK_START_PHRASES.has(previousTask) && !isCatalogProduct(part);
+    const canSplit = separator !== ' and ' || isOwnTask;
     const followsWording = REQUEST_WORDING.has(getLabel(tasks.at(-1)));
     const isNewTask = canSplit && !followsWording && (isNounList || startsTask(readTask(part)));
     tasks.push(isNewTask ? part : tasks.pop() + separator + part);

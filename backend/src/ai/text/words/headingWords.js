@@ -22,7 +22,7 @@ export const METADATA_LABELS = createPhraseSet(`
   difficulty, course, cuisine, author, source, rating, tags, step, total, subtotal, amount due,
   grand/sub/order/estimated total, budget, date, subject, from, to, cc, sent, updated, published,
   title, category, categories, keywords, description, nutritional info, tax, sales tax, vat, tip,
-  delivery, delivery/service fee, shipping, discount, savings, guests, balance, created
+  delivery, delivery/service fee, shipping, discount, savings, guests, balance, created, estimated
 `);
 
 /** Menus and buttons that are copied with a web page. */
@@ -43,8 +43,8 @@ export const TITLE_WORDS = createWordSet(`
   tomorrow tonight party bbq picnic camping beach trip vacation christmas thanksgiving dinner lunch
   meal plan prep january february march april may june july august september october november
   december errands costco walmart target aldi lidl tesco kroger sainsburys asda ikea home depot
-  lowes einkaufsliste einkaufszettel einkauf boodschappen boodschappenlijst lista liste de della la
-  compra compras courses spesa zakupy список покупок
+  lowes potluck einkaufsliste einkaufszettel einkauf boodschappen boodschappenlijst lista liste de
+  della la compra compras courses spesa zakupy список покупок
 `);
 
 export const COOKING_VERBS = createWordSet(`

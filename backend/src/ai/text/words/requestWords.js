@@ -40,7 +40,7 @@ export const LIST_VERBS = createPhraseSet(`
 
 /** Prefixes of items that are not to be bought. So is a negation before one of REQUEST_VERBS. */
 export const DECLINING_PREFIXES = createPhraseSet(`
-  dont bring/pack, do not bring/pack, no need for, dont bother with/getting/packing,
+  dont bring/pack/order, do not bring/pack/order, no need for, dont bother with/getting/packing,
   dont worry about, never mind, nevermind, forget, forget about, scratch, scrap, skip, cancel,
   remove, delete, cross/take off, leave out, hold off on, we/i have/got/bought/found, weve/ive got,
   i picked up, already/still have/got/bought/packed, have/got enough, have/theres plenty of,
@@ -60,7 +60,7 @@ export const DECLINING_SUFFIX =
 
 /** Phrases after a name that request it. */
 export const REQUEST_SUFFIXES = createPhraseSet(`
-  please, pls, plz, ran out, would be great, would be nice, would be good
+  please, pls, plz, ran out, would be great/nice/good/lovely/amazing
 `);
 
 export const FILLER_SUFFIXES = createPhraseSet(`
@@ -76,6 +76,10 @@ export const LIST_FILLER_SUFFIXES = createPhraseSet(`
   is, are, added, be, to be, needs/need to be/go, should be/go, included, put, written, down,
   as an item, add/put it/them/that, so, can/could you, gets, goes, as a new item
 `);
+
+/** The start of a time or a purpose, which is no item: "[before dinner] can you get milk". */
+export const OCCASION =
+  /^(?:before|after|during|for|at|on|by|next|this week\w*|to(?:day|night|morrow)) /i;
 
 /** Names of products that start like a request. */
 export const PRODUCT_NAME_PREFIXES = createPhraseSet(`
