@@ -3,18 +3,25 @@ import { getListTraits } from '@tallybag/common/core';
 import { selectRecordValues } from '../core/recordTables.js';
 import { convertToRows } from '../items/itemRows.js';
 
-const DUE_CONDITION = `
-  dueDate IS NOT NULL AND checkedAt IS NULL AND deletedAt IS NULL ORDER BY +createdAt, id`;
+const DUE_CONDITION = 'dueDate IS NOT NULL AND checkedAt IS NULL AND deletedAt IS NULL';
 
-/** Returns `{ list, rows }` for each list that shows dates, with its open rows that have one. */
+const DATED_LISTS_CONDITION = `deletedAt IS NULL
+  AND id IN (SELECT listId FROM items INDEXED BY items_by_due_date WHERE ${DUE_CONDITION})`;
+
+/** Returns `{ list, rows }` for each list that shows dates and has open rows with one. */
 export async function selectDueRows(reader) {
-  const lists = await selectRecordValues(reader, 'list', 'deletedAt IS NULL');
+  const lists = await selectRecordValues(reader, 'list', DATED_LISTS_CONDITION);
   const datedLists = lists.filter((list) => getListTraits(list.type).hasDueDates);
   if (datedLists.length === 0) {
     return [];
   }
+  const records = await selectRecordValues(
+    reader,
+    'item',
+    `${DUE_CONDITION} ORDER BY +createdAt, id`,
+  );
   const recordsByListId = new Map(datedLists.map(({ id }) => [id, []]));
-  for (const record of await selectRecordValues(reader, 'item', DUE_CONDITION)) {
+  for (const record of records) {
     recordsByListId.get(record.listId)?.push(record);
   }
   return datedLists.map((list) => ({

@@ -12,6 +12,7 @@ import { CREATE_TRIPS_SQL } from './011_createTrips.js';
 import { ADD_STORES_AND_MEMBERS_SQL } from './012_addStoresAndMembers.js';
 import { ADD_DUE_DATES_SQL } from './013_addDueDates.js';
 import { ADD_RETRACTED_CHECKS_SQL } from './014_addRetractedChecks.js';
+import { INDEX_ITEM_TOTALS_SQL } from './015_indexItemTotals.js';
 
 /**
  * Each migration is SQL, or an async function of the connection. `PRAGMA user_version` is the number
@@ -32,4 +33,5 @@ export const MIGRATIONS = [
   ADD_STORES_AND_MEMBERS_SQL,
   ADD_DUE_DATES_SQL,
   ADD_RETRACTED_CHECKS_SQL,
+  INDEX_ITEM_TOTALS_SQL,
 ];
