@@ -1,7 +1,9 @@
+import { copyFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { generateSW } from 'workbox-build';
 
 const MAX_FILE_BYTES = 32 * 1024 * 1024;
+const ROUTES_SCRIPT = 'staticRoutes.js';
 
 /** Workbox copies this function's source into the service worker, so it can use no outer name. */
 async function handleNavigation({ request }) {
@@ -22,6 +24,7 @@ async function handleNavigation({ request }) {
  * else. A navigation tries the network first, so a reload gets the newest release.
  */
 export async function writeServiceWorker(webDirectory) {
+  await copyFile(join(import.meta.dirname, ROUTES_SCRIPT), join(webDirectory, ROUTES_SCRIPT));
   const { warnings } = await generateSW({
     swDest: join(webDirectory, 'sw.js'),
     globDirectory: webDirectory,
@@ -37,6 +40,7 @@ export async function writeServiceWorker(webDirectory) {
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
     // Otherwise the precache would handle "/" before `handleNavigation` does.
     directoryIndex: '',
+    importScripts: [ROUTES_SCRIPT],
     runtimeCaching: [
       { urlPattern: ({ request }) => request.mode === 'navigate', handler: handleNavigation },
     ],

@@ -45,6 +45,8 @@ export function launchApp(requireMainModule) {
   if (Platform.OS === 'web') {
     launchInBrowser(requireMainModule);
   } else {
+    // Hermes has no Intl.PluralRules, which i18next needs.
+    require('intl-pluralrules');
     requireMainModule();
   }
 }

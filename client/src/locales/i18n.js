@@ -1,5 +1,3 @@
-// Hermes has no Intl.PluralRules, which i18next needs.
-import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import account from './en/account.json';
 import ai from './en/ai.json';

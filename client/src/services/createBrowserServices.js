@@ -1,11 +1,11 @@
 import { Fragment } from 'react';
-import { createTabBrowser } from './device/browser.js';
-import { BrowserDatePicker } from './device/datePickers.js';
-import { createBrowserFiles } from './device/files.js';
-import { createBrowserMicrophone } from './device/microphone/browserMicrophone.js';
-import { createBrowserNetworkStatus } from './device/networkStatus.js';
-import { createBrowserShareSheet } from './device/shareSheets.js';
-import { createBrowserTokenStore } from './device/tokenStores.js';
+import { createTabBrowser } from './web/browser.js';
+import { BrowserDatePicker } from './web/BrowserDatePicker.js';
+import { createBrowserFiles } from './web/files.js';
+import { createBrowserMicrophone } from './web/microphone.js';
+import { createBrowserNetworkStatus } from './web/networkStatus.js';
+import { createBrowserShareSheet } from './web/shareSheet.js';
+import { createBrowserTokenStore } from './web/tokenStore.js';
 
 export function createBrowserServices(apiUrl) {
   return {

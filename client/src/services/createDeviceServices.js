@@ -8,8 +8,8 @@ import { createDeviceFiles } from './device/files.js';
 import { createDeviceMicrophone } from './device/microphone/deviceMicrophone.js';
 import { createDeviceNetworkStatus } from './device/networkStatus.js';
 import { createNotifications } from './device/notifications.js';
-import { createDeviceShareSheet } from './device/shareSheets.js';
-import { createSecureTokenStore } from './device/tokenStores.js';
+import { createDeviceShareSheet } from './device/shareSheet.js';
+import { createSecureTokenStore } from './device/tokenStore.js';
 
 export function createDeviceServices(apiUrl) {
   const { sendRequest } = createApiClient({ baseUrl: apiUrl });

@@ -7,11 +7,13 @@ const DATABASE_NAME = 'tallybag.db';
 
 // A browser's files have no shared memory, without which SQLite refuses a write-ahead log unless
 // its lock is exclusive. Their access is slow, so sorts stay in memory and the page cache is 16 MB.
-// An app is rarely closed cleanly, so each launch replays the log: it is kept to about 100 pages.
+// An app is rarely closed cleanly, so each launch replays the log: it is kept to about 100 pages,
+// and its file shrinks to 1 MB after a large write.
 const PRAGMAS_SQL = `
   PRAGMA locking_mode = ${Platform.OS === 'web' ? 'EXCLUSIVE' : 'NORMAL'};
   PRAGMA journal_mode = WAL;
   PRAGMA wal_autocheckpoint = 100;
+  PRAGMA journal_size_limit = 1000000;
   PRAGMA temp_store = MEMORY;
   PRAGMA cache_size = -16000;`;
 

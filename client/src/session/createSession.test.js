@@ -14,7 +14,7 @@ import { createTestServices } from '../../test/createTestServices.js';
 import { removeLocalData } from '../database/account/accountData.js';
 import { listListSummaries } from '../database/lists/lists.js';
 import { createApiClient } from '../services/api/createApiClient.js';
-import { createSecureTokenStore } from '../services/device/tokenStores.js';
+import { createSecureTokenStore } from '../services/device/tokenStore.js';
 import { createSession } from './createSession.js';
 import { readStoredSession, writeStoredSession } from './storedSession.js';
 

@@ -1,8 +1,10 @@
-import { Image } from 'expo-image';
 import { memo } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { EMOJI_IMAGES } from '../../constants/emojiImages.js';
 import { useColors } from '../../hooks/common/useColors.js';
+
+// Metro omits this `require` on the web, which then loads the library only after Home.
+const Image = Platform.OS === 'web' ? null : require('expo-image').Image;
 
 const FALLBACK_EMOJI = '📦';
 // A browser paints an image that is not positioned below the views before it.

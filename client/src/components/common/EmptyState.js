@@ -2,9 +2,11 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/theme.js';
 import { useColors } from '../../hooks/common/useColors.js';
 import { useIsTextLarge } from '../../hooks/common/useIsTextLarge.js';
-import { BrandMark } from './BrandMark.js';
+import { createDeferredComponent } from './createDeferredComponent.js';
 import { Emoji } from './Emoji.js';
 import { Text } from './Text.js';
+
+const BrandMark = createDeferredComponent('BrandMark');
 
 /**
  * An illustration of one to three `emojis`, a title, a message and action buttons as children. A

@@ -2,6 +2,7 @@ import { getListTraits } from '@tallybag/common';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TYPOGRAPHY } from '../../constants/theme.js';
+import { useListMembers } from '../../hooks/sharing/useListMembers.js';
 import { useMembersLabel } from '../../hooks/sharing/useMembersLabel.js';
 import { Text } from '../common/Text.js';
 import { SyncIndicator } from '../sync/SyncIndicator.js';
@@ -12,10 +13,11 @@ const MAX_FONT_SCALE = 1.4;
 /** The line below a list's name: a notice about sync, or else the length of its trip and its members. */
 export function ListSubtitle({ list }) {
   const { t } = useTranslation('templates');
+  const members = useListMembers(list.id);
   const hasNights = getListTraits(list.type).canPackAgain && list.nightCount !== null;
   const parts = [
     hasNights && t('nights.count', { count: list.nightCount }),
-    useMembersLabel(list.id),
+    useMembersLabel(members),
   ].filter(Boolean);
   const details = parts.length > 0 && (
     <Text

@@ -1,17 +1,11 @@
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
-import { useSharedLabel, useSharedList } from '../../hooks/sharing/useSharedList.js';
 import { Badge } from '../common/Badge.js';
 
 const ACTIVE_STYLE = { icon: 'people', color: 'primary', background: 'primaryContainer' };
 const PAUSED_STYLE = { icon: 'pause-circle', color: 'warning', background: 'warningContainer' };
 
-export function SharedBadge({ list }) {
-  const label = useSharedLabel(list);
-  const isPaused = useSharedList(list.id)?.isPaused;
-  if (!label) {
-    return null;
-  }
+export function SharedBadge({ label, isPaused }) {
   return <Badge label={label} style={styles.badge} {...(isPaused ? PAUSED_STYLE : ACTIVE_STYLE)} />;
 }
 

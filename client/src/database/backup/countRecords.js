@@ -4,7 +4,7 @@ import { RECORD_TYPES } from '@tallybag/common';
 
 import { JSON_ARRAY_SQL, RECORD_TABLES, selectRecordValues } from '../core/recordTables.js';
 import { convertToRows, selectItems } from '../items/itemRows.js';
-import { selectItemSummaries } from '../lists/itemSummaries.js';
+import { readItemSummaries } from '../lists/itemSummaries.js';
 import { countPurchases } from '../spending/selectPurchaseRows.js';
 
 function selectLiveLists(reader) {
@@ -22,7 +22,7 @@ async function countLiveRecords(reader, type) {
 export function countRecords(database) {
   return database.read(async (reader) => {
     const lists = await selectLiveLists(reader);
-    const summaries = await selectItemSummaries(reader, lists);
+    const summaries = lists.map(await readItemSummaries(reader));
     const lostRows = await reader.getAll('SELECT snapshot FROM lost_lists');
     const lostItemCounts = lostRows
       .map(({ snapshot }) => JSON.parse(snapshot))

@@ -5,7 +5,7 @@ import { CORRECTION_WINDOW_MS, selectCurrentPurchases } from '../spending/follow
 import { insertPurchase } from '../spending/purchases.js';
 import { shareReversal } from '../spending/sharedReversals.js';
 import { markUnsentEdits } from '../sync/unsentChanges.js';
-import { selectTripDifferences } from '../trips/listTrips.js';
+import { selectTripDifference } from '../trips/listTrips.js';
 import { storeLineTotals } from '../trips/tripLines.js';
 import { insertNextOccurrence, retractNextOccurrence } from '../tasks/repeatTasks.js';
 import { deleteRecords, purgeRecords, updateRecord, updateRecords } from '../core/records.js';
@@ -53,7 +53,7 @@ async function calculateOverBudget(reader, { list, row }) {
   if (row.checked || row.unitPriceMinor === null || list.budgetMinor === null) {
     return null;
   }
-  const [tripDifferenceMinor] = await selectTripDifferences(reader, [list]);
+  const tripDifferenceMinor = await selectTripDifference(reader, list);
   const checkedRows = await selectCheckedRows(reader, list);
   const { spentMinor } = calculateListTotals({ tripDifferenceMinor }, checkedRows);
   const excessMinor = spentMinor + calculateTotals([row]).totalMinor - list.budgetMinor;

@@ -25,11 +25,15 @@ export function createPriceFields(item, listCurrency) {
 }
 
 /**
- * Returns the price of an item record in a list with `currency`. A merge can pair a price with
- * another device's unit or currency; the item then reads as unpriced.
+ * Returns whether the price of an item record counts in a list with `currency`. A merge can pair a
+ * price with another device's unit or currency; the item then reads as unpriced.
  */
+export function isPriceCounted(record, currency) {
+  return record.priceUnit === record.unit && record.priceCurrency === currency;
+}
+
 export function getEffectivePrice(record, currency) {
-  if (record.priceUnit === record.unit && record.priceCurrency === currency) {
+  if (isPriceCounted(record, currency)) {
     return { unitPriceMinor: record.unitPriceMinor, priceBasis: record.priceBasis };
   }
   return { unitPriceMinor: null, priceBasis: getDefaultPriceBasis(record.unit) };

@@ -1,9 +1,9 @@
-import { calculateListTotals, calculateTotals } from '@tallybag/common/core';
+import { calculateListTotals, calculateTotals, sumDifferences } from '@tallybag/common/core';
 
 import { selectRecordValues } from '../core/recordTables.js';
-import { getEffectivePrice } from '../items/itemPrices.js';
+import { isPriceCounted } from '../items/itemPrices.js';
 import { convertToItem, convertToRows } from '../items/itemRows.js';
-import { selectTripDifferences } from '../trips/listTrips.js';
+import { filterListTrips, selectAllRowTrips } from '../trips/listTrips.js';
 
 // Only a product with several records on its list can have fewer rows than records.
 const REPEATED_PRODUCTS_CONDITION = `
@@ -11,22 +11,19 @@ const REPEATED_PRODUCTS_CONDITION = `
     SELECT listId, normalizedName FROM items GROUP BY listId, normalizedName HAVING COUNT(*) > 1
   ) AND deletedAt IS NULL AND checkedAt IS NULL ORDER BY +createdAt, id`;
 
-// Each list's records leave SQLite as one JSON array of the few columns that a total needs.
+// Each list's priced records leave SQLite as one JSON array. `items_by_name` has all these columns.
 const LINES_SQL = `
   SELECT listId, COUNT(*) AS recordCount, COUNT(checkedAt) AS checkedCount,
     json_group_array(
-      json_array(quantity, unit, unitPriceMinor, priceBasis, priceUnit, priceCurrency, checkedAt)
+      json_object(
+        'quantity', quantity, 'unit', unit, 'checked', checkedAt IS NOT NULL,
+        'unitPriceMinor', unitPriceMinor, 'priceBasis', priceBasis,
+        'priceUnit', priceUnit, 'priceCurrency', priceCurrency
+      )
     ) FILTER (WHERE unitPriceMinor IS NOT NULL) AS linesJson
   FROM items WHERE deletedAt IS NULL GROUP BY listId`;
 
-function parseLines(linesJson, currency) {
-  return JSON.parse(linesJson).map((columns) => {
-    const [quantity, unit, unitPriceMinor, priceBasis, priceUnit, priceCurrency, checkedAt] =
-      columns;
-    const record = { unit, unitPriceMinor, priceBasis, priceUnit, priceCurrency };
-    return { quantity, checked: checkedAt !== null, ...getEffectivePrice(record, currency) };
-  });
-}
+const NO_LINES = { recordCount: 0, checkedCount: 0, linesJson: '[]' };
 
 /** Returns by how much grouping `records`, open items of `list`, changes their count and total. */
 function calculateGroupingChange(records, list) {
@@ -39,32 +36,26 @@ function calculateGroupingChange(records, list) {
 }
 
 /**
- * Returns `{ itemCount, openCount, spentMinor, totalMinor }` for the rows of each of `lists`. Reading
- * every row would be several times slower, so it sums the records and corrects for the grouped ones.
+ * Returns `getSummary(list)`, which gives `{ itemCount, openCount, spentMinor, totalMinor }` for the
+ * rows of `list`. Reading every row would be several times slower, so it sums the records and
+ * corrects for the grouped ones.
  */
-export async function selectItemSummaries(reader, lists) {
-  const [lineRows, repeatedRecords, tripDifferences] = await Promise.all([
+export async function readItemSummaries(reader) {
+  const [lineRows, repeatedRecords, trips] = await Promise.all([
     reader.getAll(LINES_SQL),
     selectRecordValues(reader, 'item', REPEATED_PRODUCTS_CONDITION),
-    selectTripDifferences(reader, lists),
+    selectAllRowTrips(reader),
   ]);
   const linesByListId = new Map(lineRows.map((row) => [row.listId, row]));
-  const repeatedRecordsByListId = new Map(lists.map(({ id }) => [id, []]));
-  for (const record of repeatedRecords) {
-    repeatedRecordsByListId.get(record.listId)?.push(record);
-  }
 
-  return lists.map((list, index) => {
-    const {
-      recordCount = 0,
-      checkedCount = 0,
-      linesJson = '[]',
-    } = linesByListId.get(list.id) ?? {};
+  return function getSummary(list) {
+    const { recordCount, checkedCount, linesJson } = linesByListId.get(list.id) ?? NO_LINES;
     const { spentMinor, totalMinor } = calculateListTotals(
-      { tripDifferenceMinor: tripDifferences[index] },
-      parseLines(linesJson, list.currency),
+      { tripDifferenceMinor: sumDifferences(filterListTrips(trips, list)) },
+      JSON.parse(linesJson).filter((line) => isPriceCounted(line, list.currency)),
     );
-    const change = calculateGroupingChange(repeatedRecordsByListId.get(list.id), list);
+    const listRecords = repeatedRecords.filter(({ listId }) => listId === list.id);
+    const change = calculateGroupingChange(listRecords, list);
     const itemCount = recordCount + change.count;
     return {
       itemCount,
@@ -72,5 +63,5 @@ export async function selectItemSummaries(reader, lists) {
       spentMinor,
       totalMinor: totalMinor + change.totalMinor,
     };
-  });
+  };
 }

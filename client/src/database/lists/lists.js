@@ -12,7 +12,7 @@ import { ListLimitError, RepositoryError } from '../core/errors.js';
 import { insertItemRecords } from '../items/insertItems.js';
 import { selectItems } from '../items/itemRows.js';
 import { selectRowTrips } from '../trips/listTrips.js';
-import { selectItemSummaries } from './itemSummaries.js';
+import { readItemSummaries } from './itemSummaries.js';
 import {
   deleteRecord,
   deleteRecords,
@@ -47,9 +47,11 @@ function selectHomeLists(reader) {
 /** Returns every list in Home order, with the counts and totals of its rows. */
 export function listListSummaries(database) {
   return database.read(async (reader) => {
-    const records = await selectHomeLists(reader);
-    const summaries = await selectItemSummaries(reader, records);
-    return records.map((record, index) => ({ ...convertToList(record), ...summaries[index] }));
+    const [records, getSummary] = await Promise.all([
+      selectHomeLists(reader),
+      readItemSummaries(reader),
+    ]);
+    return records.map((record) => ({ ...convertToList(record), ...getSummary(record) }));
   });
 }
 
@@ -65,7 +67,7 @@ export function getListWithTrips(database, listId) {
     if (!record) {
       return null;
     }
-    const [rowTrips] = await selectRowTrips(reader, [record]);
+    const rowTrips = await selectRowTrips(reader, record);
     return { ...convertToList(record), rowTrips, tripDifferenceMinor: sumDifferences(rowTrips) };
   });
 }

@@ -44,7 +44,7 @@ async function selectSpentReduction(reader, list, replacedRows) {
   if (replacedRows.length === 0) {
     return 0;
   }
-  const [rowTrips] = await selectRowTrips(reader, [list]);
+  const rowTrips = await selectRowTrips(reader, list);
   return calculateRemovedSpent({ rowTrips }, await selectCheckedRows(reader, list), replacedRows);
 }
 

@@ -26,7 +26,7 @@ import {
 import { revertWrites, undoAction, writeUndoable } from '../core/undo.js';
 import { selectItems } from '../items/itemRows.js';
 import { getSharingFields } from '../sharing/sharedHistory.js';
-import { selectTripDifferences, selectUnfinishedPurchases } from './listTrips.js';
+import { selectTripDifference, selectUnfinishedPurchases } from './listTrips.js';
 import { parseTripDetails } from './parseTripDetails.js';
 import { selectTrips } from './selectHistory.js';
 
@@ -124,7 +124,7 @@ export async function recordTrip(transaction, listId, options = {}) {
   }
   await assignStore(transaction, plan.lines, details.storeName);
   const trip = await insertTrip(transaction, list, plan.lines, details);
-  const [tripDifferenceMinor] = await selectTripDifferences(transaction, [list]);
+  const tripDifferenceMinor = await selectTripDifference(transaction, list);
   return {
     trip,
     spentMinor: calculateListTotals({ tripDifferenceMinor }, items).spentMinor,

@@ -1,5 +1,5 @@
 import { useSetting } from '../common/useSetting.js';
-import { useLastSyncTime } from '../sync/useSyncSettings.js';
+import { useLastSyncTime } from '../sync/useLastSyncTime.js';
 import { useSession, useSessionState } from './useSession.js';
 
 /** `kind` is 'downloading', 'notDownloaded', 'tooLarge', 'downloaded', 'paused', or null. */

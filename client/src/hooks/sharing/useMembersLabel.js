@@ -1,12 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { useListMembers } from './useListMembers.js';
 
-/** Returns text such as "You and Alex", or null unless the list has another member. */
-export function useMembersLabel(listId) {
+/** Returns text such as "You and Alex", or null unless `members` include someone else. */
+export function useMembersLabel(members) {
   const { t } = useTranslation('sharing');
-  const otherNames = useListMembers(listId)
-    .filter(({ isSelf }) => !isSelf)
-    .map(({ displayName }) => displayName);
+  const otherNames = members.filter(({ isSelf }) => !isSelf).map(({ displayName }) => displayName);
   const [first, second] = otherNames;
   if (otherNames.length > 2) {
     return t('names.many', { first, count: otherNames.length - 1 });

@@ -17,12 +17,13 @@ export function useSharedList(listId) {
   return useSharedLists((sharedLists) => sharedLists[listId]);
 }
 
-/** Returns the text of `SharedBadge`, or null for a list that is not shared. */
-export function useSharedLabel(list) {
+/** Returns the props of `SharedBadge`, `{ label, isPaused }`, or null for a list that is not shared. */
+export function useSharedBadge(list) {
   const { t } = useTranslation('sharing');
   const sharedList = useSharedList(list.id);
   if (!sharedList && list.role !== 'guest') {
     return null;
   }
-  return t(sharedList?.isPaused ? 'badge.paused' : 'badge.shared');
+  const isPaused = Boolean(sharedList?.isPaused);
+  return { label: t(isPaused ? 'badge.paused' : 'badge.shared'), isPaused };
 }

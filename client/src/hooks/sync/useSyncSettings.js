@@ -1,28 +1,18 @@
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { useTranslation } from 'react-i18next';
 import { includesJoinedList } from '../../database/sharing/sharedLists.js';
-import { getLastSyncTime } from '../../database/sync/serverState.js';
 import { useAccount } from '../account/useAccount.js';
 import { useProAccess } from '../account/useProAccess.js';
 import { useSessionState } from '../account/useSession.js';
 import { useDatabaseMutation } from '../common/useDatabaseMutation.js';
-import { useDatabaseQuery } from '../common/useDatabaseQuery.js';
 import { useSetting } from '../common/useSetting.js';
 import { useSharedLists } from '../sharing/useSharedList.js';
+import { useLastSyncTime } from './useLastSyncTime.js';
 import { useNow } from './useNow.js';
 import { useSyncEngine, useSyncState } from './useSync.js';
 
 const MINUTE_MS = 60_000;
 const CLOCK_INTERVAL_MS = 15_000;
-
-/** Returns null if the device has never synced, and undefined while the time loads. */
-export function useLastSyncTime() {
-  return useDatabaseQuery({
-    queryKey: ['lastSyncTime'],
-    tables: ['sync_state'],
-    read: getLastSyncTime,
-  }).data;
-}
 
 function describeLastSync(t, { lastSyncAt, now }) {
   if (lastSyncAt === undefined) {

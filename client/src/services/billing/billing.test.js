@@ -2,7 +2,8 @@ import { FREE_ENTITLEMENT } from '@tallybag/common';
 import { openBrowserAsync } from 'expo-web-browser';
 import { AppState } from 'react-native';
 import { createProEntitlement, OFFER } from '../../../test/accountFixtures.js';
-import { createInAppBrowser, createTabBrowser } from '../device/browser.js';
+import { createInAppBrowser } from '../device/browser.js';
+import { createTabBrowser } from '../web/browser.js';
 import { createBilling } from './billing.js';
 
 jest.mock('expo-web-browser', () => ({

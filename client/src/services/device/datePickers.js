@@ -5,7 +5,6 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { formatDueDate, formatDueTime, getDueInstant } from '@tallybag/common/core';
 import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet } from 'react-native';
-import { RADIUS, SIZES, SPACING, TYPOGRAPHY } from '../../constants/theme.js';
 
 const IOS_DISPLAYS = { date: 'inline', time: 'spinner' };
 const DAY_WITHOUT_CLOCK_CHANGE = '2025-01-15';
@@ -54,36 +53,6 @@ export function AndroidDatePicker({ mode, value, onChange, onClose }) {
     openDialog();
   }, []);
   return null;
-}
-
-/** The browser's own field, which reports only complete values. */
-export function BrowserDatePicker({ mode, value, label, theme, onChange, onClose }) {
-  const { fontFamily, fontSize } = TYPOGRAPHY.body;
-  return (
-    <input
-      type={mode}
-      aria-label={label}
-      autoFocus
-      defaultValue={value}
-      min={mode === 'date' ? '1970-01-01' : undefined}
-      max={mode === 'date' ? '9999-12-31' : undefined}
-      required
-      onChange={({ target }) => target.validity.valid && onChange(target.value)}
-      onKeyDown={({ key }) => key === 'Enter' && onClose()}
-      style={{
-        fontFamily,
-        fontSize,
-        minHeight: SIZES.touchTarget,
-        paddingInline: SPACING.lg,
-        border: `2px solid ${theme.colors.primary}`,
-        borderRadius: RADIUS.control,
-        outline: 'none',
-        color: theme.colors.text,
-        backgroundColor: theme.colors.surface,
-        colorScheme: theme.dark ? 'dark' : 'light',
-      }}
-    />
-  );
 }
 
 const styles = StyleSheet.create({

@@ -21,9 +21,6 @@ function acquireLock(timeoutMs) {
 }
 
 async function assertStorageAvailable() {
-  if (!window.isSecureContext) {
-    throw createStorageError('insecure_context', 'the file system needs HTTPS or localhost');
-  }
   try {
     await navigator.storage.getDirectory();
   } catch (error) {
@@ -44,6 +41,10 @@ export function createBrowserTab() {
     }
   });
 
+  async function requestLock() {
+    hasLock ||= await acquireLock(LAUNCH_TIMEOUT_MS);
+  }
+
   return {
     reload,
     getPath: () => window.location.pathname,
@@ -53,8 +54,10 @@ export function createBrowserTab() {
      * cannot have the file.
      */
     async lockDatabase() {
-      await assertStorageAvailable();
-      hasLock ||= await acquireLock(LAUNCH_TIMEOUT_MS);
+      if (!window.isSecureContext) {
+        throw createStorageError('insecure_context', 'the file system needs HTTPS or localhost');
+      }
+      await Promise.all([assertStorageAvailable(), requestLock()]);
       if (!hasLock) {
         throw createStorageError('open_elsewhere', `another tab holds the lock ${LOCK_NAME}`);
       }

@@ -15,9 +15,9 @@ import { SyncIndicator } from '../../sync/SyncIndicator.js';
 import { FreeLimitBanner } from './FreeLimitBanner.js';
 import { Greeting } from './Greeting.js';
 import { HomeEmptyState } from './HomeEmptyState.js';
-import { HomeNotices } from './HomeNotices.js';
 import { ListCard } from './ListCard.js';
 
+const HomeNotices = createDeferredComponent('HomeNotices');
 const RemoveListSheet = createDeferredComponent('RemoveListSheet');
 const TYPICAL_CARD_HEIGHT = 125;
 const RENDERED_SCREEN_COUNT = 3;

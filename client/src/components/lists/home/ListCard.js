@@ -9,7 +9,7 @@ import { usePrefetchList } from '../../../hooks/lists/useListPrefetch.js';
 import { useListMembers } from '../../../hooks/sharing/useListMembers.js';
 import { useMembersLabel } from '../../../hooks/sharing/useMembersLabel.js';
 import { useNewItemCount } from '../../../hooks/sharing/useNewItems.js';
-import { useSharedLabel, useSharedList } from '../../../hooks/sharing/useSharedList.js';
+import { useSharedBadge } from '../../../hooks/sharing/useSharedList.js';
 import { useDueBadge } from '../../../hooks/tasks/useDueBadge.js';
 import { Badge } from '../../common/Badge.js';
 import { Touchable } from '../../common/controls/Touchable.js';
@@ -30,10 +30,10 @@ export const ListCard = memo(function ListCard({ list, isSelected, onOpen, onRem
   const { bar, money } = useCardProgress(list);
   const members = useListMembers(list.id);
   const newItemCount = useNewItemCount(list.id);
-  const sharedLabel = useSharedLabel(list);
+  const sharedBadge = useSharedBadge(list);
   // The avatars show that a list is shared, but not that sharing is paused.
-  const hasSharedBadge = useSharedList(list.id)?.isPaused || members.length === 0;
-  const membersLabel = useMembersLabel(list.id);
+  const hasSharedBadge = sharedBadge !== null && (sharedBadge.isPaused || members.length === 0);
+  const membersLabel = useMembersLabel(members);
   const dueBadge = useDueBadge(list.id);
   const prefetchList = usePrefetchList();
   const counts = t('card.counts', { count: list.itemCount, openCount: list.openCount });
@@ -42,7 +42,7 @@ export const ListCard = memo(function ListCard({ list, isSelected, onOpen, onRem
     list.name,
     counts,
     newLabel,
-    hasSharedBadge && sharedLabel,
+    hasSharedBadge && sharedBadge.label,
     dueBadge?.label,
     money && `${money.spent} ${money.suffix}`,
     money?.planLabel,
@@ -81,7 +81,7 @@ export const ListCard = memo(function ListCard({ list, isSelected, onOpen, onRem
                       {newLabel}
                     </Text>
                   )}
-                  {hasSharedBadge && <SharedBadge list={list} />}
+                  {hasSharedBadge && <SharedBadge {...sharedBadge} />}
                 </View>
               </View>
               {dueBadge && <Badge {...dueBadge} />}

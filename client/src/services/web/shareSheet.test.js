@@ -1,5 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
-import { createBrowserShareSheet } from './shareSheets.js';
+import { createBrowserShareSheet } from './shareSheet.js';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 

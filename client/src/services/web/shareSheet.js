@@ -1,20 +1,9 @@
-import { Share } from 'react-native';
-import { clipboard } from './clipboard.js';
+import { clipboard } from '../device/clipboard.js';
 
 function ignoreCancellation(error) {
   if (error.name !== 'AbortError') {
     throw error;
   }
-}
-
-/** `shareText` resolves to how the text left the app: 'shared' or 'copied'. */
-export function createDeviceShareSheet() {
-  return {
-    async shareText(text) {
-      await Share.share({ message: text });
-      return 'shared';
-    },
-  };
 }
 
 export function createBrowserShareSheet() {
