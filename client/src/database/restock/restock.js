@@ -9,6 +9,11 @@ import {
 import { readSelectedStore } from '../stores/selectedStores.js';
 import { applyStorePrices } from './storePrices.js';
 
+const TARGET_LISTS_SQL = `
+  SELECT id, name, type, emoji, currency FROM lists
+  WHERE type IN ${SHARED_HISTORY_TYPES_SQL} AND deletedAt IS NULL
+  ORDER BY COALESCE(homePosition, sortOrder)`;
+
 /** Thousands of names leave SQLite several times faster as one JSON array than as rows. */
 async function selectOpenProducts(reader) {
   const { namesJson } = await reader.getFirst(
@@ -41,19 +46,14 @@ async function priceForTarget(reader, list, { dueNow, dueThisWeek }, now) {
 }
 
 async function selectRestock(reader, now) {
-  const purchases = await selectPurchaseRows(
-    reader,
-    `completedAt >= ? AND ${SHARED_HISTORY_CONDITION}`,
-    [getHistoryStart(now)],
-  );
-  const openItems = await selectOpenProducts(reader);
-  const dismissals = await readRestockDismissals(reader);
-  const targetId = await readRestockTargetId(reader);
-  const lists = await reader.getAll(
-    `SELECT id, name, type, emoji, currency FROM lists
-     WHERE type IN ${SHARED_HISTORY_TYPES_SQL} AND deletedAt IS NULL
-     ORDER BY COALESCE(homePosition, sortOrder)`,
-  );
+  const historyCondition = `completedAt >= ? AND ${SHARED_HISTORY_CONDITION}`;
+  const [purchases, openItems, dismissals, targetId, lists] = await Promise.all([
+    selectPurchaseRows(reader, historyCondition, [getHistoryStart(now)]),
+    selectOpenProducts(reader),
+    readRestockDismissals(reader),
+    readRestockTargetId(reader),
+    reader.getAll(TARGET_LISTS_SQL),
+  ]);
 
   const sortedLists = sortByPurchaseCount(lists, purchases);
   const list = sortedLists.find(({ id }) => id === targetId) ?? sortedLists[0];

@@ -20,6 +20,7 @@ import { ListCard } from './ListCard.js';
 const HomeNotices = createDeferredComponent('HomeNotices');
 const RemoveListSheet = createDeferredComponent('RemoveListSheet');
 const TYPICAL_CARD_HEIGHT = 125;
+const HEADER_AND_TAB_BAR_HEIGHT = 160;
 const RENDERED_SCREEN_COUNT = 3;
 
 /**
@@ -51,11 +52,12 @@ export const HomePane = memo(function HomePane({ lists, selectedListId }) {
     </>
   );
 
+  const visibleHeight = Dimensions.get('window').height - HEADER_AND_TAB_BAR_HEIGHT;
   // Not FlashList, whose code and measuring passes would delay the launch.
   const cards = (
     <FlatList
       data={lists}
-      initialNumToRender={Math.ceil(Dimensions.get('window').height / TYPICAL_CARD_HEIGHT)}
+      initialNumToRender={Math.ceil(visibleHeight / TYPICAL_CARD_HEIGHT)}
       windowSize={RENDERED_SCREEN_COUNT}
       extraData={selectedListId}
       keyExtractor={(list) => list.id}
