@@ -188,3 +188,15 @@ test('a change that does not fit on the disk is explained', async ({
   await expect(page.getByText(/This device is out of space/)).toBeVisible();
   await context.close();
 });
+
+test('a mouse wheel scrolls Home to its last list', async ({ page }) => {
+  const lists = Array.from({ length: 40 }, (_, index) => ({ name: `List ${index + 1}` }));
+  await runDevAction(page, 'seedLists', lists);
+  await page.reload();
+  await page.getByRole('button', { name: /^List 2,/ }).hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 600);
+    await expect(page.getByText('List 40')).toBeInViewport({ timeout: 400 });
+  }).toPass({ intervals: [0], timeout: 20_000 });
+});
