@@ -66,7 +66,8 @@ export function measureSignalToNoise({ samples, sampleRate }) {
   return peakLevel - noiseLevel;
 }
 
-function getThresholds(levels) {
+/** Returns the levels in dB that the edges and the peak of a speech region exceed. */
+export function getThresholds(levels) {
   const { noiseLevel, peakLevel } = getLevelRange(levels.filter((level) => level > SILENCE_DB));
   return {
     edgeThreshold: Math.max(noiseLevel + EDGE_MARGIN_DB, peakLevel - EDGE_RANGE_DB),

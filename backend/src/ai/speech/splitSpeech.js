@@ -1,5 +1,5 @@
 import { calculateSum } from '../statistics.js';
-import { detectSpeech, FRAME_SECONDS, measureLevels } from './detectSpeech.js';
+import { detectSpeech, FRAME_SECONDS, getThresholds, measureLevels } from './detectSpeech.js';
 import { measureVoicing } from './measureVoicing.js';
 
 /**
@@ -51,10 +51,13 @@ function splitLongRegion(region, levels) {
   ];
 }
 
-/** Returns the window of PADDING_FRAME_COUNT frames with the lowest maximum level. */
+/**
+ * Returns the window of PADDING_FRAME_COUNT frames with the lowest maximum level. If every window
+ * has speech, returns the one after the end of the clip, which is silent.
+ */
 function findBackgroundRegion(levels) {
-  let background = { start: 0, end: 0 };
-  let backgroundLevel = Infinity;
+  let background = { start: levels.length, end: levels.length + PADDING_FRAME_COUNT };
+  let backgroundLevel = getThresholds(levels).edgeThreshold;
   for (let end = PADDING_FRAME_COUNT; end <= levels.length; end += 1) {
     const start = end - PADDING_FRAME_COUNT;
     const level = Math.max(...levels.subarray(start, end));

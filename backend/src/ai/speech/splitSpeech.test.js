@@ -52,6 +52,20 @@ test('splitting speech without pauses preserves its duration', () => {
   expect(durations.reduce((sum, duration) => sum + duration)).toBeGreaterThanOrEqual(29);
 });
 
+test('speech at the first sample is preceded by the background of the clip', () => {
+  const background = new Int16Array(SAMPLE_RATE).fill(3);
+
+  const [{ samples }] = splitSpeech(createAudio([CONTINUOUS_SPEECH, background]));
+
+  expect(new Set(samples.subarray(0, 0.15 * SAMPLE_RATE))).toEqual(new Set([3]));
+});
+
+test('speech at the first sample is preceded by silence if the clip has no background', () => {
+  const [{ samples }] = splitSpeech(createAudio([CONTINUOUS_SPEECH]));
+
+  expect(new Set(samples.subarray(0, 0.15 * SAMPLE_RATE))).toEqual(new Set([0]));
+});
+
 test('stereo gives the same segments as mono', () => {
   const stereoAudio = {
     ...createAudio([...SPEECH].map((sample) => [sample, sample])),
