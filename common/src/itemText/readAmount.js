@@ -77,16 +77,16 @@ function readPackSize(text, options) {
  */
 export function readCount(text, options) {
   const prefix = COUNT_PREFIX.exec(text)?.[0] ?? '';
-  const number = readQuantity(text.slice(prefix.length), options);
-  if (!number) {
+  const { quantity = null, rest } = readQuantity(text.slice(prefix.length), options) ?? {};
+  if (quantity === null) {
     return null;
   }
-  const suffix = MULTIPLIER.exec(number.rest)?.[0];
+  const suffix = MULTIPLIER.exec(rest)?.[0];
   if (!suffix) {
-    return { ...number, unit: null, hasMultiplier: prefix !== '' };
+    return { quantity, unit: null, hasMultiplier: prefix !== '', rest };
   }
-  const rest = ` ${number.rest.slice(suffix.length)}`.trimEnd();
-  const count = { ...number, unit: null, hasMultiplier: true, rest };
-  const packSize = readPackSize(rest.trimStart(), options);
-  return packSize || !DIMENSION.test(number.rest) ? { ...count, ...packSize } : null;
+  const afterSuffix = rest.slice(suffix.length);
+  const packSize = readPackSize(afterSuffix, options);
+  const count = { quantity, unit: null, hasMultiplier: true, rest: ` ${afterSuffix}`.trimEnd() };
+  return packSize || !DIMENSION.test(rest) ? { ...count, ...packSize } : null;
 }

@@ -19,11 +19,10 @@ const SHORTAGE =
 const REFERENCE = /(?:^| )(?:it|them|that|some|more|few|couple|ones?)$/;
 const DAY = String.raw`(?:(?:mon|tues|wednes|thurs|fri|satur|sun|to)day|tomorrow|tonight)`;
 const PERIOD = '(?:morning|afternoon|evening|night|week|weekend|month|time|trip|shop)';
+const DATE = `(?:(?:on|by|for|before|in) )?(?:(?:this |next )?${DAY}(?: ${PERIOD})?|(?:this|the|(?:the |my |your )?next) ${PERIOD})`;
+const TIME = String.raw`in \w+ (?:minute|hour|day|week)s?|(?:at|by|before) (?:\d\d?|noon|\w+(?= ?[ap]\.?m| o))(?: ?[ap]\.?m| o.?clock)?`;
 /** The time that ends a request: "on friday", "tomorrow morning", "at 6 pm", "in two hours". */
-const TIME_SUFFIX = new RegExp(
-  String.raw` (?:(?:(?:on|by|for|before|in) )?(?:(?:this |next )?${DAY}(?: ${PERIOD})?|(?:this|the|(?:the |my |your )?next) ${PERIOD})|in \w+ (?:minute|hour|day|week)s?|(?:at|by|before) (?:\d\d?|noon|\w+(?= ?[ap]\.?m| o))(?: ?[ap]\.?m| o.?clock)?)[.!?]*$`,
-  'i',
-);
+const TIME_SUFFIX = RegExp(` (?:${DATE}|${TIME})[.!?]*$`, 'i');
 
 /** Returns `{ text, isRequest }` for `text` without "please", "too" and the like at its end. */
 function removeSuffixes(text, suffixes) {

@@ -29,14 +29,14 @@ function findVerbIndex(words, startIndex) {
   // In the dictation "kabanos we need milk", the first word is an unknown item.
   const startsWithName = words[1] === 'we' && !wording.SENTENCE_WORDS.has(words[0]);
   const endIndex = Math.min(words.length - 1, MAX_PREAMBLE_WORD_COUNT);
-  // After "before Friday", any wording can follow: "I'd like you to order".
   const hasOccasion = wording.OCCASION.test(words.slice(startIndex, endIndex).join(' '));
-  const verbs = hasOccasion ? PREFIXES : wording.REQUEST_VERBS;
   let isClause = startIndex > 0;
   for (let index = startIndex; index < endIndex && !startsProductName(words, index); index += 1) {
     const word = words[index];
     const isDeclining = isClause && matchPhrase(words, wording.DECLINING_PREFIXES, index) > 0;
-    if (isDeclining || (word !== 'and' && matchPhrase(words, verbs, index) > 0)) {
+    // Any wording can follow "before Friday", except a filler such as "also", which joins items.
+    const verbs = hasOccasion && PREFIXES.get(word) !== null ? PREFIXES : wording.REQUEST_VERBS;
+    if (isDeclining || matchPhrase(words, verbs, index) > 0) {
       return index;
     }
     const isPerson = VOCATIVE.test(word) || SUBJECT_VERB.test(words.slice(index + 1).join(' '));

@@ -19,7 +19,8 @@ export const REQUEST_VERBS = createPhraseSet(`
   add, adding, put, putting, include, buy, buying, get, getting, grab, grabbing, pick/picking up,
   need, needs, want, wants, craving, out of, low/short on, dont forget, forgot, nice/good to have,
   store/shop/shops/out/asked/asking/calls/same for, would/hed/shed/wed/theyd like/love, the last of,
-  could do with, should/must/could/to/please/do/someone/somebody bring, should/please pack, could use
+  could do with, should/must/could/to/please/do/someone/somebody bring, should/please pack, could use,
+  to/by costco/walmart/target/aldi/lidl/tesco/kroger/sainsburys/asda for, to the pharmacy for
 `);
 
 /** Other prefixes after which the rest of the sentence names items. */
@@ -83,7 +84,7 @@ export const OCCASION =
 
 /** Names of products that start like a request. */
 export const PRODUCT_NAME_PREFIXES = createPhraseSet(`
-  get well, pack of, order of, hi vis, just for men, special needs, best buy, forget me
+  get well, pack of/and, order of, hi vis, just for men, special needs, best buy, forget me
 `);
 
 /** Verbs of requests that name a list and add no item to it. */
