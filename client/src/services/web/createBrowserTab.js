@@ -21,6 +21,9 @@ function acquireLock(timeoutMs) {
 }
 
 async function assertStorageAvailable() {
+  if (!window.isSecureContext) {
+    throw createStorageError('insecure_context', 'the file system needs HTTPS or localhost');
+  }
   try {
     await navigator.storage.getDirectory();
   } catch (error) {
@@ -41,10 +44,6 @@ export function createBrowserTab() {
     }
   });
 
-  async function requestLock() {
-    hasLock ||= await acquireLock(LAUNCH_TIMEOUT_MS);
-  }
-
   return {
     reload,
     getPath: () => window.location.pathname,
@@ -54,10 +53,8 @@ export function createBrowserTab() {
      * cannot have the file.
      */
     async lockDatabase() {
-      if (!window.isSecureContext) {
-        throw createStorageError('insecure_context', 'the file system needs HTTPS or localhost');
-      }
-      await Promise.all([assertStorageAvailable(), requestLock()]);
+      await assertStorageAvailable();
+      hasLock ||= await acquireLock(LAUNCH_TIMEOUT_MS);
       if (!hasLock) {
         throw createStorageError('open_elsewhere', `another tab holds the lock ${LOCK_NAME}`);
       }
