@@ -32,7 +32,8 @@ export function TripSummary({ summary, finishResult }) {
     describeBuyer(trip, { accountId, t }),
   ];
   const hasAmount = trip.hasTotal || trip.totalMinor > 0;
-  const hasBudget = Boolean(finishResult && list) && list.budgetMinor !== null;
+  const hasBudget =
+    Boolean(finishResult) && list?.currency === trip.currency && list.budgetMinor !== null;
   const monthKey = isInPeriod(today, month) ? 'summary.monthSoFar' : 'summary.monthTotal';
 
   return (
@@ -46,7 +47,9 @@ export function TripSummary({ summary, finishResult }) {
           amount={hasAmount ? formatMoney(trip.totalMinor) : t('summary.noTotal')}
           isCentered
         />
-        {hasBudget && hasAmount && <BudgetBadge list={list} finishResult={finishResult} />}
+        {hasBudget && hasAmount && (
+          <BudgetBadge list={list} trip={trip} finishResult={finishResult} />
+        )}
       </View>
       <DashedDivider />
       <Breakdown summary={summary} />
@@ -68,10 +71,12 @@ export function TripSummary({ summary, finishResult }) {
   );
 }
 
-function BudgetBadge({ list, finishResult }) {
+function BudgetBadge({ list, trip, finishResult }) {
   const { t } = useTranslation('trips');
   const { formatMoney } = useFormatters(list.currency);
-  const remainingMinor = list.budgetMinor - finishResult.spentMinor;
+  // The cleared rows cannot be summed again, and another device may have changed the total since.
+  const spentMinor = finishResult.spentMinor + trip.totalMinor - finishResult.trip.totalMinor;
+  const remainingMinor = list.budgetMinor - spentMinor;
   const amount = formatMoney(Math.abs(remainingMinor));
   if (remainingMinor < 0) {
     const label = t('summary.overBudget', { amount });

@@ -1,8 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { seedTrips } from '../../../../dev/app/seedTrips.js';
 import { renderTab } from '../../../test/purchaseSteps.js';
 import { findControl, pressControl, renderList, typeText } from '../../../test/renderApp.js';
 import { setClock } from '../../../test/setClock.js';
+import { updateList } from '../../database/lists/lists.js';
+import { updateTrip } from '../../database/trips/trips.js';
+import { useFinishedTripStore } from '../../store/useFinishedTripStore.js';
 
 const MILK = { name: 'Milk', unitPriceMinor: 150, checked: true };
 const BASIL = { name: 'Basil' };
@@ -10,16 +13,35 @@ const BASIL = { name: 'Basil' };
 beforeEach(() => setClock('2027-06-20T12:00'));
 
 async function finishShop(list, total, options) {
-  await renderList({ items: [MILK, BASIL], budgetMinor: 1000, ...list }, options);
+  const app = await renderList({ items: [MILK, BASIL], budgetMinor: 1000, ...list }, options);
   await pressControl('Finish shop');
   await typeText('Total on the receipt', total);
   await pressControl('Finish');
+  return app;
 }
 
 test('the summary compares the typed total with the budget', async () => {
   await finishShop({}, '2.10');
 
   expect(await screen.findByText('$7.90 under budget')).toBeOnTheScreen();
+});
+
+test('the budget on the summary follows a total that changes while it is open', async () => {
+  const { database } = await finishShop({}, '2.10');
+  await screen.findByText('$7.90 under budget');
+
+  await updateTrip(database, useFinishedTripStore.getState().result.trip.id, { totalMinor: 1250 });
+
+  expect(await screen.findByText('$2.50 over budget')).toBeOnTheScreen();
+});
+
+test('the summary omits a budget in another currency than the shop’s', async () => {
+  const { database, list } = await finishShop({}, '2.10');
+  await screen.findByText('$7.90 under budget');
+
+  await updateList(database, list.id, { currency: 'EUR' });
+
+  await waitFor(() => expect(screen.queryByText(/under budget/)).toBeNull());
 });
 
 test('an unreadable total is refused', async () => {
