@@ -4,6 +4,7 @@ import {
   filterItemsByStore,
   findItemRow,
 } from '@tallybag/common';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
@@ -12,6 +13,7 @@ import {
   useItemsInAisleOrder,
 } from '../../hooks/calculator/useItemsInAisleOrder.js';
 import { usePricePad } from '../../hooks/calculator/usePricePad.js';
+import { useUnsavedPrice } from '../../hooks/calculator/useUnsavedPrice.js';
 import { useFormatters } from '../../hooks/common/useFormatters.js';
 import { useServices } from '../../hooks/common/useServices.js';
 import { usePutItemInCart, useUpdateItem } from '../../hooks/items/useItemActions.js';
@@ -31,14 +33,22 @@ const STATUS_COLORS = { normal: 'textSecondary', warning: 'warning', exceeded: '
 export function PricePadSheet({ list, items, itemId, isOpen, onSelectItem, onClose }) {
   const { t } = useTranslation('calculator');
   const item = itemId && findItemRow(items, itemId);
+  const { setUnsavedPrice, offerUnsavedPrice } = useUnsavedPrice(list.currency);
+
+  function dismissPad() {
+    onClose();
+    offerUnsavedPrice();
+  }
+
   return (
-    <Sheet isOpen={isOpen && Boolean(item)} onClose={onClose} label={t('pad.title')}>
+    <Sheet isOpen={isOpen && Boolean(item)} onClose={dismissPad} label={t('pad.title')}>
       {item && (
         <PricePad
           key={itemId}
           list={list}
           items={items}
           item={item}
+          onInput={setUnsavedPrice}
           onSelectItem={onSelectItem}
           onClose={onClose}
         />
@@ -47,7 +57,7 @@ export function PricePadSheet({ list, items, itemId, isOpen, onSelectItem, onClo
   );
 }
 
-function PricePad({ list, items, item, onSelectItem, onClose }) {
+function PricePad({ list, items, item, onInput, onSelectItem, onClose }) {
   const { t } = useTranslation('calculator');
   const { haptics } = useServices();
   const { formatMoney } = useFormatters(list.currency);
@@ -64,6 +74,11 @@ function PricePad({ list, items, item, onSelectItem, onClose }) {
     items.map((row) => (row === item ? draft : row)),
   );
   const budget = useBudgetStatus({ ...list, spentMinor });
+
+  const typedChanges = pad.hasTypedText && !isSaving ? pad.changes : undefined;
+  useEffect(() => {
+    onInput(typedChanges ? { item, changes: typedChanges } : null);
+  }, [item, onInput, typedChanges]);
 
   function handleApplied() {
     AccessibilityInfo.announceForAccessibility(

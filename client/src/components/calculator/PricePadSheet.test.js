@@ -49,6 +49,28 @@ test('"In the cart" checks a row without a price', async () => {
   await waitForFirstItem(app, { unitPriceMinor: null, checked: true });
 });
 
+test('closing the pad offers to save the typed price', async () => {
+  const app = await openPad({ items: [BASIL] });
+  await typeNumber('2.99');
+  await pressControl('Close');
+  await screen.findByText('$2.99 for Basil wasn’t saved');
+
+  await pressControl('Save');
+
+  await waitForFirstItem(app, { unitPriceMinor: 299, checked: false });
+});
+
+test('closing the pad after Apply offers nothing', async () => {
+  await openPad({ items: [BASIL, { name: 'Milk' }] });
+  await typeNumber('3');
+  await pressControl('Apply');
+  await screen.findByRole('heading', { name: 'Milk' });
+
+  await pressControl('Close');
+
+  expect(screen.queryByText(/wasn’t saved/)).toBeNull();
+});
+
 test('Apply moves to the next unpriced row in aisle order', async () => {
   await openPad({ items: [BASIL, { name: 'Rice' }, { name: 'Milk' }] });
   await typeNumber('3');

@@ -35,7 +35,8 @@ export function usePricePad(item, currency) {
     { mode, texts, quantity, priceBasis, weightUnit },
     currency,
   );
-  const isBlank = error === 'empty' && Object.values(typedTexts).every((text) => text === '');
+  const hasTypedText = Object.values(typedTexts).some((text) => text !== '');
+  const isBlank = error === 'empty' && !hasTypedText;
 
   function pressKey(key) {
     setTypedTexts((currentTexts) => {
@@ -56,6 +57,7 @@ export function usePricePad(item, currency) {
     field,
     texts,
     typedTexts,
+    hasTypedText,
     quantity,
     priceBasis,
     weightUnit,
