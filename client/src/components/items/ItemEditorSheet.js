@@ -1,18 +1,21 @@
-import { showsMoney } from '@tallybag/common';
+import { formatItemName, showsMoney } from '@tallybag/common';
 import { useTranslation } from 'react-i18next';
-import { useMoveItem, useUpdateItem } from '../../hooks/items/useItemActions.js';
+import { useMoveItem, useRestoreItem, useSaveItem } from '../../hooks/items/useItemActions.js';
 import { useListSummaries } from '../../hooks/lists/useLists.js';
 import { useSheet } from '../../hooks/common/sheets/useSheet.js';
 import { useListMembers } from '../../hooks/sharing/useListMembers.js';
 import { FormSheet } from '../common/forms/FormSheet.js';
 import { IconButton } from '../common/controls/IconButton.js';
+import { ConfirmSheet } from '../common/layout/ConfirmSheet.js';
 import { ListPickerSheet } from '../lists/ListPickerSheet.js';
 import { ItemForm } from './ItemForm.js';
 
 export function ItemEditorSheet({ list, items, item, isOpen, onClose, onDelete }) {
   const { t } = useTranslation('items');
   const moveSheet = useSheet();
-  const updateMutation = useUpdateItem();
+  const restoreSheet = useSheet();
+  const saveMutation = useSaveItem({ onMissing: restoreSheet.open });
+  const restoreMutation = useRestoreItem();
   const moveItem = useMoveItem();
   const members = useListMembers(list.id);
   const otherLists = (useListSummaries() ?? []).filter(({ id }) => id !== list.id);
@@ -31,6 +34,11 @@ export function ItemEditorSheet({ list, items, item, isOpen, onClose, onDelete }
     moveItem({ item, targetList });
   }
 
+  function restoreItem() {
+    restoreMutation.mutate({ item, changes: restoreSheet.value }, { onSuccess: onClose });
+  }
+
+  const restoreValues = { count: 1, names: formatItemName(item.name) };
   const canMove = otherLists.length > 0 && !item.checked;
   // Moving would drop unsaved edits.
   const renderActions = ({ isDirty }) => (
@@ -71,10 +79,19 @@ export function ItemEditorSheet({ list, items, item, isOpen, onClose, onDelete }
           hasPrices={showsMoney(list, items)}
           currency={list.currency}
           onSave={(changes) =>
-            updateMutation.mutate({ itemId: item.id, changes }, { onSuccess: onClose })
+            saveMutation.mutate({ itemId: item.id, changes }, { onSuccess: onClose })
           }
         />
       </FormSheet>
+      <ConfirmSheet
+        isOpen={restoreSheet.isOpen}
+        onClose={restoreSheet.close}
+        onConfirm={restoreItem}
+        emoji="🗑️"
+        title={t('sync:removed.title', restoreValues)}
+        message={t('sync:removed.message', restoreValues)}
+        confirmLabel={t('sync:removed.restore', restoreValues)}
+      />
       <ListPickerSheet
         isOpen={moveSheet.isOpen}
         onClose={moveSheet.close}

@@ -17,14 +17,13 @@ import {
 } from '../core/records.js';
 import {
   findLiveRecord,
-  JSON_ARRAY_SQL,
   requireLiveRecord,
-  selectRecords,
   selectRecordsByIds,
   selectRecordValues,
 } from '../core/recordTables.js';
 import { revertWrites, undoAction, writeUndoable } from '../core/undo.js';
 import { selectItems } from '../items/itemRows.js';
+import { reinsertItems } from '../items/reinsertItems.js';
 import { getSharingFields } from '../sharing/sharedHistory.js';
 import { selectTripDifference, selectUnfinishedPurchases } from './listTrips.js';
 import { parseTripDetails } from './parseTripDetails.js';
@@ -147,21 +146,6 @@ export function clearFinishedItems(database, listId, itemIds) {
     const items = await clearItems(transaction, listId, ({ id }) => itemIds.includes(id));
     return { itemCount: items.length };
   });
-}
-
-/** A purged id is dead on every device, so each item returns under a new one, with its purchases. */
-async function reinsertItems(transaction, items) {
-  const newIds = new Map(items.map(({ id }) => [id, transaction.createId()]));
-  const valuesList = items.map((item) => ({ ...item, id: newIds.get(item.id), replacesId: null }));
-  await insertRecords(transaction, 'item', valuesList);
-  const purchases = await selectRecords(transaction, 'purchase', `itemId IN ${JSON_ARRAY_SQL}`, [
-    JSON.stringify([...newIds.keys()]),
-  ]);
-  const updates = purchases.map((record) => ({
-    record,
-    changes: { itemId: newIds.get(record.itemId) },
-  }));
-  await updateRecords(transaction, 'purchase', updates);
 }
 
 /** Reverts a result of `finishTrip`, also after the undo window of its cleared items. */

@@ -1,7 +1,13 @@
 import { formatItemName } from '@tallybag/common';
 import { putItemInCart } from '../../database/items/cartItems.js';
 import { deleteItem, moveItem, updateItem } from '../../database/items/items.js';
-import { useDatabaseAction, useDatabaseMutation } from '../common/useDatabaseMutation.js';
+import { restoreEditedItem } from '../../database/items/reinsertItems.js';
+import { showErrorToast } from '../../store/useToastStore.js';
+import {
+  describeWriteError,
+  useDatabaseAction,
+  useDatabaseMutation,
+} from '../common/useDatabaseMutation.js';
 import { useEventTranslation } from '../common/useEventTranslation.js';
 import { useUndoToast } from '../common/useUndoToast.js';
 
@@ -24,6 +30,30 @@ export function useDeleteItem() {
 export function useUpdateItem() {
   return useDatabaseMutation((database, { itemId, changes }) =>
     updateItem(database, itemId, changes),
+  );
+}
+
+/** As `useUpdateItem`, and calls `onMissing(changes)` instead of failing if the item is deleted. */
+export function useSaveItem({ onMissing }) {
+  const t = useEventTranslation();
+  return useDatabaseMutation(
+    (database, { itemId, changes }) => updateItem(database, itemId, changes),
+    {
+      onError(error, { changes }) {
+        if (error.code === 'not_found') {
+          onMissing(changes);
+        } else {
+          showErrorToast(describeWriteError(error, t));
+        }
+      },
+    },
+  );
+}
+
+/** A mutation that takes `{ item, changes }`, where `item` is the row before its deletion. */
+export function useRestoreItem() {
+  return useDatabaseMutation((database, { item, changes }) =>
+    restoreEditedItem(database, item, changes),
   );
 }
 
