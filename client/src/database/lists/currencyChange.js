@@ -1,16 +1,31 @@
-import { convertFaceValue, LIMITS } from '@tallybag/common/core';
+import { convertFaceValue, getListTraits, LIMITS } from '@tallybag/common/core';
 
 import { RepositoryError } from '../core/errors.js';
 import { deleteRecords, updateRecords } from '../core/records.js';
-import { selectRecordIds, selectRecords } from '../core/recordTables.js';
+import { findLiveRecord, selectRecords, selectRecordValues } from '../core/recordTables.js';
 import { CORRECTION_WINDOW_MS } from '../spending/followItems.js';
+import { selectFinishedItemIds } from '../trips/listTrips.js';
 import { convertTripCurrency } from '../trips/tripLines.js';
 
-function selectOldCheckedItemIds(reader, listId, now) {
-  return selectRecordIds(reader, 'item', 'listId = ? AND checkedAt < ? AND deletedAt IS NULL', [
-    listId,
-    now - CORRECTION_WINDOW_MS,
-  ]);
+/** Omits what was only packed or done, which is not in Spending and so has no currency to keep. */
+async function selectOldCheckedItemIds(reader, listId, now) {
+  const list = await findLiveRecord(reader, 'list', listId);
+  if (!list) {
+    return [];
+  }
+  const records = await selectRecordValues(
+    reader,
+    'item',
+    'listId = ? AND checkedAt < ? AND deletedAt IS NULL',
+    [listId, now - CORRECTION_WINDOW_MS],
+  );
+  const finishedIds = new Set(await selectFinishedItemIds(reader, listId));
+  const { tracksSpending } = getListTraits(list.type);
+  return records
+    .filter(
+      ({ id, unitPriceMinor }) => tracksSpending || unitPriceMinor !== null || finishedIds.has(id),
+    )
+    .map(({ id }) => id);
 }
 
 /** Returns the number of items that a change of the list's currency at `now` would clear. */
@@ -19,7 +34,7 @@ export async function countOldCheckedItems(database, listId, { now }) {
   return ids.length;
 }
 
-/** Clears the items checked over 12 hours ago, which would otherwise disagree with their purchases. */
+/** Clears the items bought over 12 hours ago, which would otherwise disagree with their purchases. */
 export async function clearOldCheckedItems(transaction, listId) {
   const ids = await selectOldCheckedItemIds(transaction, listId, transaction.now);
   await deleteRecords(transaction, 'item', ids);

@@ -4,10 +4,11 @@ import { addItem } from '../items/addItems.js';
 import { checkItem } from '../items/checkItems.js';
 import { listItems } from '../items/items.js';
 import { listPurchases } from '../spending/purchases.js';
+import { finishTrip } from '../trips/finishTrip.js';
 import { getList, updateList } from './lists.js';
 
-async function createDatabaseWithPurchase({ ageMs, unitPriceMinor = 250 }) {
-  const context = await createDatabaseWithItem({ unitPriceMinor }, { budgetMinor: 1050 });
+async function createDatabaseWithPurchase({ ageMs, unitPriceMinor = 250, type = 'shopping' }) {
+  const context = await createDatabaseWithItem({ unitPriceMinor }, { type, budgetMinor: 1050 });
   await checkItem(context.database, context.item.id);
   context.clock.now += ageMs;
   return context;
@@ -41,6 +42,39 @@ test('an older purchase with no price is unchanged, and its row is cleared', asy
   await updateList(database, list.id, { currency: 'JPY' });
 
   expect(await listPurchases(database)).toMatchObject([{ currency: 'USD' }]);
+  expect(await listItems(database, list.id)).toEqual([]);
+});
+
+test.each(['travel', 'tasks'])('an older check with no price stays on a %s list', async (type) => {
+  const { database, list } = await createDatabaseWithPurchase({
+    ageMs: DAY_MS,
+    unitPriceMinor: null,
+    type,
+  });
+
+  await updateList(database, list.id, { currency: 'JPY' });
+
+  expect(await listItems(database, list.id)).toMatchObject([{ checked: true }]);
+});
+
+test('an older purchase on a travel list is cleared', async () => {
+  const { database, list } = await createDatabaseWithPurchase({ ageMs: DAY_MS, type: 'travel' });
+
+  await updateList(database, list.id, { currency: 'JPY' });
+
+  expect(await listItems(database, list.id)).toEqual([]);
+});
+
+test('an older check with no price in a finished shop is cleared from a travel list', async () => {
+  const { database, list } = await createDatabaseWithPurchase({
+    ageMs: DAY_MS,
+    unitPriceMinor: null,
+    type: 'travel',
+  });
+  await finishTrip(database, list.id, { totalMinor: 900 });
+
+  await updateList(database, list.id, { currency: 'JPY' });
+
   expect(await listItems(database, list.id)).toEqual([]);
 });
 

@@ -34,9 +34,13 @@ export function listUnfinishedPurchases(database, list) {
 }
 
 /** Returns the ids of the checked rows of the list `listId` that are in a trip. */
-export async function listFinishedItemIds(database, listId) {
-  const links = await database.read((reader) => reader.getAll(FINISHED_PURCHASES_SQL, [listId]));
+export async function selectFinishedItemIds(reader, listId) {
+  const links = await reader.getAll(FINISHED_PURCHASES_SQL, [listId]);
   return links.map(({ itemId }) => itemId);
+}
+
+export function listFinishedItemIds(database, listId) {
+  return database.read((reader) => selectFinishedItemIds(reader, listId));
 }
 
 /** `sql` selects purchases of checked rows. Returns their trips, with the `itemIds` of those rows. */
