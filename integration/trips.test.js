@@ -230,6 +230,49 @@ test('deletions on two devices each lower the total', async () => {
   expect(await getTotals(owner, guest)).toEqual([850, 850]);
 });
 
+/** Returns the same devices after both have finished the shop before they synced. */
+async function finishOnBothDevices() {
+  const devices = await createSharedShop();
+  const { owner, guest, list } = devices;
+  const ownerResult = await finishTrip(owner.database, list.id, { totalMinor: 850 });
+  const guestResult = await finishTrip(guest.database, list.id, { totalMinor: 900 });
+  await syncAll(owner, guest);
+  return { ...devices, ownerResult, guestResult };
+}
+
+test('a late Undo on two devices returns each row once', async () => {
+  const { owner, guest, list, ownerResult, guestResult } = await finishOnBothDevices();
+
+  await undoFinishTrip(owner.database, ownerResult);
+  await undoFinishTrip(guest.database, guestResult);
+  await syncAll(owner, guest);
+
+  expect(await describeRows(owner.database, list)).toEqual(['Coffee ✓', 'Milk']);
+  expect(await getTotals(owner, guest)).toEqual([800, 800]);
+});
+
+test('a late Undo does not repeat the rows that another device’s Undo returned', async () => {
+  const { owner, guest, list, ownerResult, guestResult } = await finishOnBothDevices();
+  await undoFinishTrip(owner.database, ownerResult);
+  await syncAll(owner, guest);
+
+  await undoFinishTrip(guest.database, guestResult);
+
+  expect(await describeRows(guest.database, list)).toEqual(['Coffee ✓', 'Milk']);
+});
+
+test('Undo reports that the shop is open again', async () => {
+  const { guest, result } = await createSharedTrip();
+
+  expect(await undoFinishTrip(guest.database, result)).toEqual({ isStillFinished: false });
+});
+
+test('Undo reports that the shop stays finished by another device', async () => {
+  const { owner, ownerResult } = await finishOnBothDevices();
+
+  expect(await undoFinishTrip(owner.database, ownerResult)).toEqual({ isStillFinished: true });
+});
+
 test('a late Undo reopens the shop for every member', async () => {
   const { owner, guest, list, result } = await createSharedTrip();
 

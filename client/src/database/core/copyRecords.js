@@ -30,6 +30,12 @@ function findAvailableId(id, unavailableIds) {
   return candidateId;
 }
 
+/** Returns a map from each of `deletedIds` to the id under which every device returns its record. */
+export async function deriveRestoredIds(reader, deletedIds) {
+  const unavailableIds = new Set([...(await selectTombstoneIds(reader)), ...deletedIds]);
+  return new Map(deletedIds.map((id) => [id, findAvailableId(id, unavailableIds)]));
+}
+
 async function createIdMap(recordsByType, { chooseId, unavailableIds }) {
   const idMap = new Map();
 

@@ -148,18 +148,25 @@ export function clearFinishedItems(database, listId, itemIds) {
   });
 }
 
-/** Reverts a result of `finishTrip`, also after the undo window of its cleared items. */
-export async function undoFinishTrip(database, { trip, clearedItems, undoToken }) {
-  if (await undoAction(database, undoToken)) {
-    return;
+async function revertFinishAfterPurge(transaction, { trip, clearedItems, undoToken }) {
+  // A second Undo finds no trip, and must not insert the items again.
+  if (await findLiveRecord(transaction, 'trip', trip.id)) {
+    await requireLiveRecord(transaction, 'list', trip.listId);
+    await revertWrites(transaction, undoToken);
+    await reinsertItems(transaction, clearedItems);
+    await purgeRecords(transaction, 'trip', trip.recordIds);
   }
-  await database.write(async (transaction) => {
-    // A second Undo finds no trip, and must not insert the items again.
-    if (await findLiveRecord(transaction, 'trip', trip.id)) {
-      await requireLiveRecord(transaction, 'list', trip.listId);
-      await revertWrites(transaction, undoToken);
-      await reinsertItems(transaction, clearedItems);
-      await purgeRecords(transaction, 'trip', trip.recordIds);
-    }
-  });
+}
+
+/**
+ * Reverts a `result` of `finishTrip`, also after the undo window of its cleared items. Returns
+ * `isStillFinished`, which is true if another device has finished the same shop.
+ */
+export async function undoFinishTrip(database, result) {
+  if (!(await undoAction(database, result.undoToken))) {
+    await database.write((transaction) => revertFinishAfterPurge(transaction, result));
+  }
+  const purchaseIds = result.trip.purchases.map(({ id }) => id);
+  const otherTrips = await database.read((reader) => selectTrips(reader, purchaseIds));
+  return { isStillFinished: otherTrips.length > 0 };
 }

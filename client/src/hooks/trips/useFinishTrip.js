@@ -26,7 +26,8 @@ export function useFinishTrip(listId, { onFinished }) {
 export function useUndoFinishTrip() {
   const { t } = useTranslation('trips');
   return useDatabaseMutation(undoFinishTrip, {
-    onSuccess: () => showToast({ message: t('summary.undone') }),
+    onSuccess: ({ isStillFinished }) =>
+      showToast({ message: t(isStillFinished ? 'summary.stillFinished' : 'summary.undone') }),
   });
 }
 
