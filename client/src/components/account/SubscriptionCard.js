@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
 import { useIsTextLarge } from '../../hooks/common/useIsTextLarge.js';
-import { useLocale } from '../../hooks/common/useLocale.js';
+import { useDateLocale } from '../../hooks/common/useDateLocale.js';
 import { useSessionState } from '../../hooks/account/useSession.js';
 import { BrandMark } from '../common/BrandMark.js';
 import { Button } from '../common/controls/Button.js';
@@ -17,7 +17,7 @@ const DATE_FORMAT = { day: 'numeric', month: 'long', year: 'numeric' };
 export function SubscriptionCard() {
   const { t } = useTranslation('account');
   const navigation = useNavigation();
-  const locale = useLocale();
+  const locale = useDateLocale();
   const isTextLarge = useIsTextLarge();
   const status = useSessionState((state) =>
     state.isPaymentPending ? 'pending' : state.subscriptionStatus,

@@ -1,7 +1,7 @@
 import { LIMITS } from '@tallybag/common';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLocale } from '../common/useLocale.js';
+import { useDateLocale } from '../common/useDateLocale.js';
 import { useSelectedStore } from '../stores/useSelectedStore.js';
 
 function findTitle({ entries }) {
@@ -16,7 +16,7 @@ function findTitle({ entries }) {
 /** The list that receives the rows of `result`: one of `lists`, or a new list with a null id. */
 export function useReviewTarget({ result, lists }) {
   const { t } = useTranslation('ai');
-  const locale = useLocale();
+  const locale = useDateLocale();
   const [listId, setListId] = useState(result.listId);
   const [isEdited, setIsEdited] = useState(false);
   const [newList, setNewList] = useState(() => {

@@ -3,7 +3,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isSameYear } from 'date-fns/isSameYear';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useServices } from '../common/useServices.js';
+import { useDateLocale } from '../common/useDateLocale.js';
 import { useMinute } from '../common/useToday.js';
 
 const DAYS_PER_WEEK = 7;
@@ -63,10 +63,8 @@ function createDueLabels({ t, locale, now }) {
 
 /** Returns the functions that word a due date, as of the current minute. */
 export function useDueLabels() {
-  const { t, i18n } = useTranslation('tasks');
-  const { regionCode } = useServices().deviceLocale;
-  // Names are in the app's language. The region decides their order, and the 12- or 24-hour clock.
-  const locale = [i18n.language, regionCode].filter(Boolean).join('-');
+  const { t } = useTranslation('tasks');
+  const locale = useDateLocale();
   const now = useMinute();
   return useMemo(() => createDueLabels({ t, locale, now }), [locale, now, t]);
 }

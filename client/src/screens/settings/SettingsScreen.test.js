@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { renderSettings } from '../../../test/accountSteps.js';
 import { pressControl } from '../../../test/renderApp.js';
+import { setClock } from '../../../test/setClock.js';
 import { getSetting } from '../../database/core/settings.js';
 
 test('the Sync switch sends a free user to the paywall', async () => {
@@ -27,4 +28,13 @@ test('the chosen appearance is stored', async () => {
 
   await screen.findByRole('radio', { name: 'Dark', checked: true });
   expect(await getSetting(database, 'appearance')).toBe('dark');
+});
+
+test('the renewal date has the app’s language and the region’s order', async () => {
+  setClock('2027-06-20T12:00');
+  const deviceLocale = { languageTag: 'fr-FR', currencyCode: 'EUR', regionCode: 'FR' };
+
+  await renderSettings({ isPro: true, services: { deviceLocale } });
+
+  expect(await screen.findByText(/renews on 19 June 2028/)).toBeOnTheScreen();
 });
