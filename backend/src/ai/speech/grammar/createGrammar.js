@@ -100,14 +100,18 @@ function createTaskArcs(probability, tasks) {
   ];
 }
 
-function createItemStates({ items, tasks }, taskProbability) {
+function createItemStates({ items, tasks }, { taskProbability, hasSingleNameState }) {
   const itemProbability = 1 - taskProbability;
+  const nameProbability = itemProbability * 0.55;
+  const nameArc = hasSingleNameState
+    ? createEmptyArc('name', nameProbability)
+    : createArc('afterName', nameProbability, items);
   return {
     pause: [
       ...createPauseArcs(0.5),
       ...createTaskArcs(taskProbability, tasks),
       ...createAmountArcs(itemProbability * 0.15),
-      createArc('afterName', itemProbability * 0.55, items),
+      nameArc,
       createArc('beforeItem', itemProbability * 0.1, SPOKEN_REQUEST_PREFIXES),
       createArc('beforePrefix', 0.03, phrases.FILLER_PREFIXES),
       createArc('beforeItem', 0.08, ['and']),
@@ -236,15 +240,14 @@ function createTaskStates({ tasks, taskNouns }) {
  * Returns the weighted finite-state grammar as an object from each state to its arcs. A whole name
  * is one phrase, so "peanut butter" is far more probable than two unrelated words.
  *
- * Names leave both `pause` and `name`. The decoder models the first phone of a word with one left
- * context per state, so a state that only silence enters is a better model of words that follow a
- * pause.
+ * Names leave both `pause` and `name`. With `hasSingleNameState` they leave only `name`, and the
+ * grammar accepts the same phrases with the same probabilities.
  */
-export function createGrammar(dictionary, { holdsTasks }) {
+export function createGrammar(dictionary, { holdsTasks, hasSingleNameState = false }) {
   const vocabularies = createVocabularies(dictionary, { holdsTasks });
   const taskProbability = holdsTasks ? TASK_LIST_TASK_PROBABILITY : ITEM_LIST_TASK_PROBABILITY;
   const states = {
-    ...createItemStates(vocabularies, taskProbability),
+    ...createItemStates(vocabularies, { taskProbability, hasSingleNameState }),
     ...createPriceStates(),
     ...createTaskStates(vocabularies),
   };

@@ -53,7 +53,8 @@ export async function createDecoder({ holdsTasks }) {
   modulePromise ??= createSoundSwallower({ modelBase: MODEL_DIRECTORY });
   const soundSwallower = await modulePromise;
   const dictionary = await readDictionary();
-  const grammar = createGrammar(dictionary, { holdsTasks });
+  // The decoder builds a prefix tree for each state, and the names' tree takes about 65 MB.
+  const grammar = createGrammar(dictionary, { holdsTasks, hasSingleNameState: true });
   const { grammarText, dictionaryText } = compileGrammar(grammar, dictionary);
 
   // SoundSwallower reads an FSG only from a file.
