@@ -1,9 +1,4 @@
-import {
-  calculateLineTotal,
-  calculateListTotals,
-  filterItemsByStore,
-  findItemRow,
-} from '@tallybag/common';
+import { calculateLineTotal, calculateListTotals, filterItemsByStore } from '@tallybag/common';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
@@ -16,6 +11,7 @@ import { usePricePad } from '../../hooks/calculator/usePricePad.js';
 import { useUnsavedPrice } from '../../hooks/calculator/useUnsavedPrice.js';
 import { useFormatters } from '../../hooks/common/useFormatters.js';
 import { useServices } from '../../hooks/common/useServices.js';
+import { useFollowedRow } from '../../hooks/items/useFollowedRow.js';
 import { usePutItemInCart, useUpdateItem } from '../../hooks/items/useItemActions.js';
 import { useBudgetStatus } from '../../hooks/lists/useBudgetStatus.js';
 import { Button } from '../common/controls/Button.js';
@@ -32,7 +28,7 @@ const STATUS_COLORS = { normal: 'textSecondary', warning: 'warning', exceeded: '
 /** Prices the row that holds `itemId`. Apply moves on with `onSelectItem(nextItemId)`. */
 export function PricePadSheet({ list, items, itemId, isOpen, onSelectItem, onClose }) {
   const { t } = useTranslation('calculator');
-  const item = itemId && findItemRow(items, itemId);
+  const item = useFollowedRow(items, itemId);
   const { setUnsavedPrice, offerUnsavedPrice } = useUnsavedPrice(list.currency);
 
   function dismissPad() {

@@ -1,6 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { findControl, pressControl, renderList } from '../../../test/renderApp.js';
+import { addItem } from '../../database/items/addItems.js';
+import { checkItem } from '../../database/items/checkItems.js';
 import { listItems } from '../../database/items/items.js';
 
 const BASIL = { name: 'Basil', categoryId: 'produce' };
@@ -69,6 +71,18 @@ test('closing the pad after Apply offers nothing', async () => {
   await pressControl('Close');
 
   expect(screen.queryByText(/wasn’t saved/)).toBeNull();
+});
+
+test('the pad stays open when another device adds to its row and checks it', async () => {
+  const app = await openPad({ items: [BASIL] });
+  await typeNumber('2');
+  const { item: row } = await addItem(app.database, app.list.id, { name: 'Basil', quantity: 2 });
+  await screen.findByText('Total $6.00');
+  await checkItem(app.database, row.id);
+
+  await pressControl('Apply');
+
+  await waitForFirstItem(app, { quantity: 3, unitPriceMinor: 200, checked: true });
 });
 
 test('Apply moves to the next unpriced row in aisle order', async () => {

@@ -1,5 +1,6 @@
 import { formatItemName, showsMoney } from '@tallybag/common';
 import { useTranslation } from 'react-i18next';
+import { useFollowedRow } from '../../hooks/items/useFollowedRow.js';
 import { useMoveItem, useRestoreItem, useSaveItem } from '../../hooks/items/useItemActions.js';
 import { useListSummaries } from '../../hooks/lists/useLists.js';
 import { useSheet } from '../../hooks/common/sheets/useSheet.js';
@@ -12,6 +13,7 @@ import { ItemForm } from './ItemForm.js';
 
 export function ItemEditorSheet({ list, items, item, isOpen, onClose, onDelete }) {
   const { t } = useTranslation('items');
+  const currentRow = useFollowedRow(items, item?.id) ?? item;
   const moveSheet = useSheet();
   const restoreSheet = useSheet();
   const saveMutation = useSaveItem({ onMissing: restoreSheet.open });
@@ -26,12 +28,12 @@ export function ItemEditorSheet({ list, items, item, isOpen, onClose, onDelete }
 
   function deleteItem() {
     onClose();
-    onDelete(item);
+    onDelete(currentRow);
   }
 
   function moveItemToList(targetList) {
     onClose();
-    moveItem({ item, targetList });
+    moveItem({ item: currentRow, targetList });
   }
 
   function restoreItem() {
@@ -39,7 +41,7 @@ export function ItemEditorSheet({ list, items, item, isOpen, onClose, onDelete }
   }
 
   const restoreValues = { count: 1, names: formatItemName(item.name) };
-  const canMove = otherLists.length > 0 && !item.checked;
+  const canMove = otherLists.length > 0 && !currentRow.checked;
   // Moving would drop unsaved edits.
   const renderActions = ({ isDirty }) => (
     <>
@@ -79,7 +81,7 @@ export function ItemEditorSheet({ list, items, item, isOpen, onClose, onDelete }
           hasPrices={showsMoney(list, items)}
           currency={list.currency}
           onSave={(changes) =>
-            saveMutation.mutate({ itemId: item.id, changes }, { onSuccess: onClose })
+            saveMutation.mutate({ itemId: currentRow.id, changes }, { onSuccess: onClose })
           }
         />
       </FormSheet>

@@ -1,6 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { findControl, pressControl, renderList, typeText } from '../../../test/renderApp.js';
+import { addItem } from '../../database/items/addItems.js';
+import { checkItem } from '../../database/items/checkItems.js';
 import { deleteItem, listItems } from '../../database/items/items.js';
 
 const MILK = { name: 'Milk', quantity: 2, unitPriceMinor: 120 };
@@ -62,6 +64,21 @@ test('offers to restore an item that was deleted elsewhere, with the edit', asyn
 
   await waitFor(async () =>
     expect(await listItems(database, list.id)).toMatchObject([{ name: 'Milk', note: 'organic' }]),
+  );
+});
+
+test('saves to the row after another device has added to it and checked it', async () => {
+  const { database, list } = await renderList({ items: [MILK] });
+  await openEditor('Milk');
+  await typeText('Note', 'organic');
+  const { item: row } = await addItem(database, list.id, { name: 'Milk' });
+  await screen.findByLabelText(/^Milk, 3/, { includeHiddenElements: true });
+  await checkItem(database, row.id);
+
+  await pressControl('Save');
+
+  await waitFor(async () =>
+    expect(await listItems(database, list.id)).toMatchObject([{ quantity: 3, note: 'organic' }]),
   );
 });
 

@@ -1,8 +1,9 @@
-import { appendCalculatorKey, evaluatePrice, findItemRow } from '@tallybag/common';
+import { appendCalculatorKey, evaluatePrice } from '@tallybag/common';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { useFormatters } from '../common/useFormatters.js';
+import { useFollowedRow } from '../items/useFollowedRow.js';
 import { useUpdateItem } from '../items/useItemActions.js';
 import { findNextUnpricedItem, isUnpriced } from './useItemsInAisleOrder.js';
 
@@ -34,7 +35,7 @@ export function useCalculator({ list, items }) {
   const [selectedBasis, setSelectedBasis] = useState(null);
   const updateMutation = useUpdateItem();
 
-  const selectedItem = findItemRow(items, selectedItemId);
+  const selectedItem = useFollowedRow(items, selectedItemId);
   const priceBasis = selectedBasis ?? selectedItem?.priceBasis;
   const { priceMinor = null, error } = evaluatePrice(expression, list.currency);
   const canApply = Boolean(selectedItem) && priceMinor !== null && !updateMutation.isPending;
