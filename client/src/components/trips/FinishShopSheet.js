@@ -16,6 +16,7 @@ import { useUnfinishedPurchases } from '../../hooks/trips/useUnfinishedPurchases
 import { Button } from '../common/controls/Button.js';
 import { SwitchRow } from '../common/controls/SwitchRow.js';
 import { FormSheet } from '../common/forms/FormSheet.js';
+import { Notice } from '../common/Notice.js';
 import { Text } from '../common/Text.js';
 import { ScanReceiptCard } from '../receipts/ScanReceiptCard.js';
 import { StoreChoice } from './StoreChoice.js';
@@ -78,6 +79,11 @@ function FinishShopForm({ list, items, selectedStore, checkedBefore, onFinished 
     storeName: form.storeName,
     typedTotalMinor: form.totalMinor,
   };
+
+  const isFinishedHere = finishMutation.isPending || finishMutation.isSuccess;
+  if (purchases.length === 0 && !isFinishedHere) {
+    return <Notice emoji="🧾" title={t('nothingLeft.title')} message={t('nothingLeft.message')} />;
+  }
 
   return (
     <>

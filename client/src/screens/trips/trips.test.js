@@ -4,6 +4,7 @@ import { renderTab } from '../../../test/purchaseSteps.js';
 import { findControl, pressControl, renderList, typeText } from '../../../test/renderApp.js';
 import { setClock } from '../../../test/setClock.js';
 import { updateList } from '../../database/lists/lists.js';
+import { finishTrip } from '../../database/trips/finishTrip.js';
 import { updateTrip } from '../../database/trips/trips.js';
 import { useFinishedTripStore } from '../../store/useFinishedTripStore.js';
 
@@ -42,6 +43,16 @@ test('the summary omits a budget in another currency than the shop’s', async (
   await updateList(database, list.id, { currency: 'EUR' });
 
   await waitFor(() => expect(screen.queryByText(/under budget/)).toBeNull());
+});
+
+test('the sheet says so when another device finishes the shop', async () => {
+  const { database, list } = await renderList({ items: [MILK, BASIL] });
+  await pressControl('Finish shop');
+  await findControl('Finish');
+
+  await finishTrip(database, list.id);
+
+  expect(await screen.findByText('Nothing is left to finish')).toBeOnTheScreen();
 });
 
 test('an unreadable total is refused', async () => {
