@@ -45,7 +45,7 @@ const NOTE_PREFIXES = createPhraseSet(`
   if, such as, like, plus, preferably, ideally, optional, about, approximately, approx,
   at room temperature, room temperature, or to/more/as/less/other/another/any/similar, e.g, eg, i.e,
   see, mixed/combined with, stirred together, of your choice, of choice, but, weighing, not,
-  instead of, rather than, no wait, actually
+  instead of, rather than, no wait, actually, half/full/any/sale price
 `);
 
 /** Headings that cannot be items. */

@@ -7,6 +7,6 @@ export { readCount, readUnit } from './readAmount.js';
 export { readSpokenFraction, readSpokenNumber } from './readSpokenNumber.js';
 export { LABEL_WORDS, parseAmount } from './splitAmount.js';
 export { isSizeText } from './splitLeadingAmount.js';
-export { getSection, splitLabel, splitLines, splitMarker } from './splitLines.js';
+export { getSection, joinPrices, splitLabel, splitLines, splitMarker } from './splitLines.js';
 export { splitPhrases } from './splitPhrases.js';
 export * from './units.js';

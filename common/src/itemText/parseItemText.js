@@ -19,10 +19,10 @@ const WHOLE_PRICE_MARK = /(?<=\d)[/:]-(?!\d)/g;
 const PRICE_RANGE = /(\p{Sc})[\d.,]+[-–]\p{Sc}?(?=[\d.,]+(?![\d.,]| \p{L}+s\b))/u;
 const FOREIGN_FOR = / (?:f[üö]r|pour|voor|por) (?=\p{Sc}|[\d.,]+ ?(?:\p{Sc}|kr)|\d+[.,]\d\d$)/iu;
 /** "$1.99 lb" is a price per pound. */
-const BARE_PRICE_UNIT = /(?<=\p{Sc}[\d.,]{1,9}|\d ?€) (?=(?:lb|kg|kilo)\)?$)/iu;
-const PRICE_IN_THOUSANDS = /(?<=\p{Sc})(\d+(?:\.\d)?)k\b/iu;
-/** "4 750ml" is four bottles, since 4,750 ml would be written in liters. */
-const COUNT_BEFORE_SIZE = /(?<![\d.,/])([2-9]|1[02]) (?=[1-9]\d\d ?(?:g|ml)\b)/i;
+const BARE_PRICE_UNIT = /(?<=\p{Sc}[\d.,]{1,9}|\d ?€) (?=(?:lb|kg|kilo)(?:$|[).,]| at | x\d))/iu;
+const PRICE_IN_THOUSANDS = /(?<=\p{Sc})(\d+(?:\.\d\d?)?)k(?![\w-]| cup)/iu;
+/** "4 750ml" and "6 330 ml" are counts of packs, but "2 500 g" is how French writes 2,500 g. */
+const COUNT_BEFORE_SIZE = /(?<![\d.,/])([2-9]|1[02]) (?=[1-9]\d\d(?:g| ?ml)\b)/i;
 const SPACED_THOUSANDS = /(?<![\d.,/])([1-9]\d{0,2}) (\d{3})(?!\d)/g;
 
 function normalizeNumbers(text, options) {
@@ -63,9 +63,10 @@ function applyPrice(entry, price) {
   }
   const priceBasis = price.priceBasis ?? getImpliedBasis(entry, price);
   const unit = priceUnit ?? entry.unit;
-  // "350 g salmon $20/kg" is 0.35 kg, and "apples $3/kg" is 1 kg.
-  const isOneUnit = entry.unit === null && (entry.quantity === 1 || !findUnit(unit)?.isMeasure);
-  const ratio = unit === entry.unit || isOneUnit ? 1 : getUnitRatio(entry.unit, unit);
+  // "350 g salmon $20/kg" is 0.35 kg, "apples $3/kg" is 1 kg, and "apples $3/kg x2" is 2 kg.
+  const countsUnits = entry.quantity === 1 || price.isMultiplied || !findUnit(unit)?.isMeasure;
+  const isSameUnit = entry.unit ? unit === entry.unit : countsUnits;
+  const ratio = isSameUnit ? 1 : getUnitRatio(entry.unit, unit);
   const quantity = Number((entry.quantity * ratio).toFixed(3));
   const pricedEntry = { ...entry, quantity, unit, unitPriceMinor, priceBasis };
   return isValidQuantity(quantity) ? pricedEntry : null;

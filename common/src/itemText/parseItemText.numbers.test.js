@@ -205,8 +205,27 @@ test.each([
   ['4 750ml vin', 4, '750 ml'],
   ['vin 4 750ml', 4, '750 ml'],
   ['2 000 ml vin', 2000, 'ml'],
+  ['6 330 ml vin', 6, '330 ml'],
+  ['2 500 g vin', 2500, 'g'],
 ])('%j is %d of %j where a space groups digits', (text, quantity, unit) => {
   expect(parseItemText(text, { locale: 'fr-FR' })).toMatchObject({ name: 'vin', quantity, unit });
+});
+
+test.each(['coffee $8k-cups', 'venue $2K-3K'])('the "k" in %j gives no price', (text) => {
+  expect(parseItemText(text, OPTIONS)).toMatchObject({ name: text, unitPriceMinor: null });
+});
+
+test.each([
+  ['eggs $4.29/dozen x2', 'dozen', 429],
+  ['grapes $1.99 lb x2', 'lb', 199],
+])('the count in %j is of the unit of the price', (text, unit, unitPriceMinor) => {
+  const expected = { quantity: 2, unit, unitPriceMinor, priceBasis: 'unit' };
+
+  expect(parseItemText(text, OPTIONS)).toMatchObject(expected);
+});
+
+test.each(['flight for June 5', 'flight on 5'])('the date in %j is no count', (name) => {
+  expect(parseItemText(`${name} $300`, OPTIONS)).toMatchObject({ name, quantity: 1 });
 });
 
 test('"k" after a price is thousands', () => {

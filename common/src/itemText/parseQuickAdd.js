@@ -3,7 +3,7 @@ import { normalizeWhitespace } from '../normalizeName.js';
 import { splitDatedParts } from '../tasks/splitDuePhrase.js';
 import { GROUP_HEADINGS, isModifier } from './descriptionWords.js';
 import { parseItemText } from './parseItemText.js';
-import { getSection, splitLabel, splitLines, splitMarker } from './splitLines.js';
+import { getSection, joinPrices, splitLabel, splitLines, splitMarker } from './splitLines.js';
 import { splitPhrases } from './splitPhrases.js';
 
 /**
@@ -17,7 +17,7 @@ import { splitPhrases } from './splitPhrases.js';
 export function parseQuickAdd(text, options = {}) {
   const { hasAmounts, hasDueDates } = getListTraits(options.listType);
   const readsDates = hasDueDates && !options.keepsDateText;
-  const lines = splitLines(text).map((line) => splitMarker(normalizeWhitespace(line)));
+  const lines = splitLines(joinPrices(text)).map(normalizeWhitespace).map(splitMarker);
   let heading = null;
   return lines.flatMap(({ isChecked, text: line }) => {
     const labeled = splitLabel(line, options);

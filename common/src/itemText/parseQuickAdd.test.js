@@ -120,3 +120,14 @@ test('a price ends its item when another priced product follows', () => {
     { name: 'eggs', unitPriceMinor: 400 },
   ]);
 });
+
+test('a line that is only a price belongs to the line above', () => {
+  expect(parseQuickAdd('2 milk\r\n$1.20 each\r\nbread', OPTIONS)).toMatchObject([
+    { name: 'milk', quantity: 2, unitPriceMinor: 120, priceBasis: 'unit' },
+    { name: 'bread', unitPriceMinor: null },
+  ]);
+});
+
+test('a brand that ends with "Price" is an item', () => {
+  expect(parseNames('milk, Fisher Price')).toEqual(['milk', 'Fisher Price']);
+});

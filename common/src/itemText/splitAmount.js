@@ -12,14 +12,15 @@ const MAX_REMARK_COUNT = 3;
 const MAX_PLAIN_TRAILING_NUMBER = 99;
 const REMARK_OR_END = /, | \(| [-–—] |$/g;
 
-/** A number after one of these words identifies the product: "diapers size 4". */
+/** A number after one of these words is no amount: "diapers size 4", "flight on June 5". */
 export const LABEL_WORDS = createWordSet(`
   size no no. nr number # type stage step age aged grade level spf factor omega vitamin model version
   iphone ipad pixel galaxy playstation ps xbox switch windows series season part volume vol chapter
   page room row seat aisle gate wd usb hdmi heinz formula b d
+  january february march april may june july august september october november december
 `);
 /** A number after one of these words belongs to a remark: "cut into 4 pieces". */
-const LINK_WORDS = createWordSet('of for at to by in into under before after and or x ×');
+const LINK_WORDS = createWordSet('of for at to by on in into under before after and or x ×');
 
 /** Returns `{ quantity, unit, isPlainNumber }` when all of `text` is an amount, else null. */
 export function parseAmount(text, options) {

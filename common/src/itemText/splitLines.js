@@ -3,7 +3,7 @@ import { LIMITS } from '../limits.js';
 import { getListTraits } from '../listTraits.js';
 import { AISLE_HEADINGS, GROUP_HEADINGS } from './descriptionWords.js';
 import { containsLetterOrEmoji, splitNormalizedWords } from './matchWords.js';
-import { readPart, splitPhrases } from './splitPhrases.js';
+import { PRICE, readPart, splitPhrases } from './splitPhrases.js';
 
 const LINE_END = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 /** Control characters except the tab, and format characters that no writing system requires. */
@@ -22,6 +22,15 @@ const TYPED_BULLET = /^(?:[-–—+*>]{1,2} |[-–*](?=[\p{L}\p{N}[])(?!.*\*$)|[
 const EMOJI_BEFORE_AMOUNT = /^(?!©)\p{So}\ufe0f? ?(?=\p{N})/u;
 const ORDINAL = /^(?:\(?\d{1,3}\) ?|\d{1,3}[.、](?: |(?=\p{L}))|[a-z][.)] |\d\ufe0f?\u20e3 ?)/iu;
 const MARKERS = [CHECKED_BOX, BULLET, TYPED_BULLET, EMOJI_BEFORE_AMOUNT, ORDINAL];
+/** The end of a line or sentence that has no price, and is no label, before one that is a price. */
+const AFTER_UNPRICED = String.raw`(?=[\s.!?])(?<=(?:^|[.!?] )[^\p{Sc}\n]{0,200}[^\p{Sc}\s:])`;
+const TEXT_END = String.raw`(?<!please|too|\.|[.,]\d\d)(?:[.!?]? ?\r?\n *|[.!?] )(?:it.s |they.re )?`;
+const PRICE_BREAK = RegExp(`${AFTER_UNPRICED}${TEXT_END}(?=${PRICE}(?:[.!] |[.! ]?$))`, 'gimu');
+
+/** Joins each line or sentence that is only a price to the one before it, unless a price is first. */
+export function joinPrices(text) {
+  return RegExp(`^\\s*${PRICE}\\s*\\n`, 'u').test(text) ? text : text.replace(PRICE_BREAK, ' ');
+}
 
 export function splitLines(text) {
   return text.split(LINE_END).map((line) => line.replace(IGNORED_CHARACTERS, ''));

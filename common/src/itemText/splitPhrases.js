@@ -11,13 +11,15 @@ const AND_AFTER_BRACKETS = /(?<=\) )(?:and|&) /.source;
 const SEPARATOR = `${COMMA_OUTSIDE_NUMBER}|${AND_AFTER_BRACKETS}|[;，、；،•|]| · `;
 const OPEN_BRACKET = /[([](?:[^()[\]]|\([^()]*\)){0,200}/.source;
 const PART_BREAK = RegExp(` ?(?:${SEPARATOR})(?<!${OPEN_BRACKET}) ?`, 'u');
-const PRICE = String.raw`\p{Sc}[\d.,]{1,9}(?: each)?`;
+const MONEY = String.raw`\p{Sc}[\d.,]{1,9}|[\d.,]{1,9} ?\p{Sc}`;
+export const PRICE = String.raw`(?:${MONEY})(?: each|(?:/| per )\w{1,9})?`;
 /** The space after the first price in "milk $3 eggs $4", with the name that follows it. */
 const PRICE_BREAK = RegExp(String.raw`(?<=${PRICE}) (?=(?:\d+ )?([\p{L} ]{1,40}) \p{Sc}\d)`, 'gu');
 /** The dash that `readPart` adds, and the count of an offer: "- large [2] for $5". */
 const AROUND_PART = /^- ?|(?<=\p{L})(?: @)? \d\d?\.?$/gu;
-/** Units that are items when no name follows them: "7 rolls". */
-const PRODUCT_UNIT = /^(?:roll|glass|sheet|tray|clove|rib|bulb|ball|jug|knob|rasher)$/;
+/** Units that are items when no name follows them: "7 rolls", and 10 or more cups or spoons. */
+const COUNTED_PRODUCT =
+  /(?:roll|glass|sheet|tray|clove|rib|bulb|ball|jug|knob|rasher)(?:e?s)?$|^\d{2,} (?:cups|spoons)$/i;
 /** "Peeled and cut" and "sliced in rings" are notes, though they can end with a product. */
 const PREPARATION_LINK = /\b(?:and|into)\b|(?:ed|cut|ly) (?:in|on|with|as|if|using|according) /;
 const PARTICIPLE_OR_ADVERB = /^\p{L}{3,}(?:[^e]ed|ly|ways|wise)$/u;
@@ -43,8 +45,8 @@ export function readPart(text, options) {
   const words = splitNormalizedWords(head.split('(', 1)[0]);
   const isInCatalog = !/^\p{N}/u.test(text) && findCatalogEntry(words.join(' ')) !== null;
   const amount = isInCatalog ? null : splitLeadingAmount(head, options);
-  const unit = parseAmount(head, options)?.unit;
-  const isAmount = unit === undefined ? !containsLetterOrEmoji(head) : !PRODUCT_UNIT.test(unit);
+  const hasNumber = parseAmount(head, options) !== null;
+  const isAmount = hasNumber ? !COUNTED_PRODUCT.test(head) : !containsLetterOrEmoji(head);
   const isNameMissing = !isInCatalog && (isAmount || isModifierText(amount?.name ?? head));
   const isRemark = isNameMissing || isSizeText(head) || (!isInCatalog && startsNote(words));
   const lastWord = words.at(-1) ?? '';
@@ -69,7 +71,7 @@ function isNote({ words, isInCatalog, isRemark, amount, endsWithProduct }, follo
   // After "milk", "sliced kabanos" is an unknown product. After "2 leeks" it would be a preparation.
   const isPreparation = PREPARATION_WORDS.has(words[0]) || PARTICIPLE_OR_ADVERB.test(words[0]);
   const isNoteWord = (word) => NOTE_WORDS.has(word) || (PREPARATION_WORDS.has(word) && !hasLink);
-  const hasNoteWord = words.slice(1).some(isNoteWord) || /^(?:on|off|price)$/.test(words.at(-1));
+  const hasNoteWord = words.slice(1).some(isNoteWord) || /^(?:on|off)$/.test(words.at(-1));
   return hasNoteWord || (isPreparation && (followsAmount || hasLink || words.length === 1));
 }
 

@@ -111,13 +111,13 @@ function readPrice(text, numberMatch, options) {
   const priceBasis = basis?.priceBasis ?? (/for|total|[=/]/i.test(connector) ? 'total' : null);
   const marks = { hasAtSign: /@|je/.test(connector), isLineTotal: /total|=/i.test(connector) };
   const price = { unitPriceMinor, priceBasis, priceUnit: basis?.priceUnit ?? null };
-  return { rest, note: remark, ...marks, ...price };
+  return { rest, note: remark, isMultiplied: /^ [x×] ?\d/.test(after), ...marks, ...price };
 }
 
 /**
  * Removes the price from single-spaced `text`: the line total in "3 @ $2 = $6", else the first one
- * paid. Returns null, or `{ rest, note }` with `isUnpaid` ("under $15"), with `foreignPrice`, or with
- * `{ unitPriceMinor, hasAtSign, priceBasis, priceUnit }`. The last two are null unless named.
+ * paid. Returns null, or `{ rest, note }` with `isUnpaid` ("under $15"), `foreignPrice`, or
+ * `unitPriceMinor` and its marks: `priceBasis`, `priceUnit` (or null), `hasAtSign`, `isMultiplied`.
  */
 export function splitPrice(text, options) {
   const numberMatches = text.length > MAX_PRICE_TEXT_LENGTH ? [] : [...text.matchAll(NUMBER)];

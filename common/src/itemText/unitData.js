@@ -22,8 +22,7 @@ export const UNIT_TABLE = `
   tsp, tsp, tsps, teaspoon, teaspoons, teaspoonful, tea spoon | small portion
   dessertspoon, dessertspoons, dsp, dstspn | small portion
   spoon, spoons, spoonful, spoonfuls | small portion
-  pinch, pinches | small standalone portion
-  dash, dashes | small standalone portion
+  pinch dash | small standalone portion
   kg, kg, kgs, kilo, kilos, kilogram, kilograms, kilogramme, kilogrammes; chilo, quilo, кг | large
   lb, lb, lbs, pound, pounds | large
   l, l, lt, ltr, ltrs, liter, liters, litre, litres; litro, litros, litri, л | large

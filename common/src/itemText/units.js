@@ -11,7 +11,6 @@ function parseUnit(spellingText, tags) {
     spellings,
     priceBasis: tags.includes('small') ? 'total' : 'unit',
     isMeasure: tags.includes('small') || tags.includes('large'),
-    isCookingMeasure: tags.includes('small') && tags.includes('portion'),
     isContainer: tags.includes('container'),
     isPortion: tags.includes('portion'),
     isStandalone: tags.includes('standalone'),

@@ -19,11 +19,11 @@ test.each([
 });
 
 test.each([
-  ['Tablespoons', { name: 'tbsp', isCookingMeasure: true, isContainer: false }],
-  ['pinches', { name: 'pinch', isCookingMeasure: true, isStandalone: true }],
+  ['Tablespoons', { name: 'tbsp', isPortion: true, isContainer: false }],
+  ['pinches', { name: 'pinch', isPortion: true, isStandalone: true }],
   ['btl', { name: 'bottle', isContainer: true, canFollowName: false }],
   ['cloves', { name: 'clove', canFollowName: true, isStandalone: false }],
-  ['kilos', { name: 'kg', isCookingMeasure: false, isContainer: false }],
+  ['kilos', { name: 'kg', isPortion: false, isContainer: false }],
 ])('the spelling %s has the tags of its unit', (spelling, expected) => {
   expect(findUnit(spelling)).toMatchObject(expected);
 });

@@ -51,7 +51,7 @@ function isRecipe(section, nextRole) {
   }
   const foods = products.filter(({ text }) => isFood(text));
   const units = foods.map(({ text }) => readUnit(readCount(text)?.rest ?? '')?.unit);
-  const measureCount = units.filter((unit) => unit?.isCookingMeasure).length;
+  const measureCount = units.filter((unit) => unit?.isMeasure && unit.isPortion).length;
   const hasAmounts = measureCount > 0 || foods.filter(hasNumber).length > 1;
   const hasMethod = nextRole === 'step' ? hasAmounts : nextRole === 'methodHeading';
   return measureCount > 1 || (hasMethod && foods.length > 0);

@@ -1,4 +1,4 @@
-import { normalizeWhitespace, splitLines } from '@tallybag/common';
+import { joinPrices, normalizeWhitespace, splitLines } from '@tallybag/common';
 import { decodeHTMLStrict } from 'entities';
 import { parseInline } from 'marked';
 
@@ -15,9 +15,9 @@ const SEPARATING_TAG = /<(?:sup|br)\b[^<>]*>/gi;
 /** In "milk <the blue one>", the angle brackets are not a tag. */
 const TAG = /<(?![^=/<>]+ [^=/<>]+>)[^<>]*>/g;
 
-/** Returns `{ visibleText, hiddenTexts }`, with a line break for each tag that ends a line. */
+/** Returns `{ visibleText, hiddenTexts }`. Tags give line breaks, and lone prices join their item. */
 export function separateHiddenText(source) {
-  const text = splitLines(source).join('\n');
+  const text = joinPrices(splitLines(source).join('\n'));
   const matches = [...text.matchAll(HIDDEN_TEXT)];
   const hiddenTexts = matches.map(([, ...groups]) => normalizeWhitespace(groups.join('')));
   const visibleText = text

@@ -20,11 +20,11 @@ function isSignature({ text, isChat }, followsSignOff) {
 /** Returns the name that ends a message without a sign-off: "- Sam", "Sam x", or after a gap. */
 function findSender(lines) {
   const index = lines.findLastIndex(({ role }) => role !== 'metadata');
-  const { text, role, marker, startsBlock } = lines[index] ?? {};
+  const { source, text, role, marker, startsBlock } = lines[index] ?? {};
   const isMessage = lines.some((line) => /prose|request/.test(line.role));
   const above = lines[index - 1];
   const followsContent = above && (namesProduct(above.text) || isSmallTalk(above.text));
-  const isFirstName = FIRST_NAMES.includes(text?.toLowerCase());
+  const isFirstName = /^[-–—]/.test(source) && FIRST_NAMES.includes(text.toLowerCase());
   const isUnlisted = above?.marker !== marker || isFirstName;
   const isOutsideList = followsContent && isUnlisted && !above.text.endsWith(':');
   const followsGap = startsBlock && (!marker || isFirstName);

@@ -17,13 +17,13 @@ import { readRequest } from '../requests/readRequest.js';
 import { splitTasks, startsTask } from '../requests/splitTasks.js';
 import { DECLINING_LABEL, DECLINING_SUFFIX } from '../words/requestWords.js';
 import { isSentence, isSmallTalk } from './lineTraits.js';
-import { splitClauses, splitSentences } from './splitSentences.js';
+import { SENTENCE_BREAK, splitClauses } from './splitSentences.js';
 
 const PLAIN_LINE = /^(?=.*\d)(?!.* (?:and|for|pack)\b)[\w ./]+$/;
 const INLINE_MARKER = / (?:[-–—*]|\p{Emoji_Presentation}\ufe0f?) |(?<=\p{L})\/(?=\p{L})/u;
 /** These make a line a request for supplies, though it has a verb like a task. */
-const SUPPLY_START = /^(?:buy|get|pack|need|grab|add|pick up|don['’]?t|remember|i|we|also|then)\b/i;
-const SUPPLY_VERB = /\b(?:bring|you pack|to pack)\b/i;
+const SUPPLY_WORDING =
+  /^(?:buy|get|pack|need|grab|add|pick up|don['’]?t|remember|i|we|also|then)\b|\b(?:bring|(?:you|to) pack)\b/i;
 /** "We are out tonight" is no task, unlike the plan "I'll call Ana". */
 const SUBJECT = /^(?:[Ii]|[Ww]e|[Hh]e|[Ss]he|[Tt]hey|[Ii]t|[Tt]hat|[Tt]here)['’ ]\p{Ll}/u;
 const PLAN = /^\w+(?:['’]ll(?! be )| will| still need)/;
@@ -40,8 +40,7 @@ function replaceInlineMarkers(text) {
 
 /** On a travel or event list, "Book the DJ and pay him" is one item, with its verb. */
 function isTaskItem(text, { listType }) {
-  const isSupply = SUPPLY_START.test(text) || SUPPLY_VERB.test(text);
-  if (!/travel|event/.test(listType) || isSupply || isSmallTalk(text)) {
+  if (!/travel|event/.test(listType) || SUPPLY_WORDING.test(text) || isSmallTalk(text)) {
     return false;
   }
   const hasObject = / (?:the|a|my|our|all) /i.test(text);
@@ -51,7 +50,7 @@ function isTaskItem(text, { listType }) {
 
 /** Returns the tasks in one line. A marked line is one task, as written. */
 export function readLineTasks({ text, marker }, { isInMessage, readsDates }, options) {
-  const sentences = splitSentences(text);
+  const sentences = text.split(SENTENCE_BREAK);
   return (marker ? [text] : sentences.flatMap(splitTasks)).map((taskText) => {
     const isStatement = SUBJECT.test(taskText) && !PLAN.test(taskText);
     const isTalk = isStatement || (REMARK.test(taskText) && (isInMessage || sentences.length > 1));
@@ -73,7 +72,7 @@ function readUndatedItems(line, context, options) {
   if (lineItem?.hasAmount && !lineItem.note && findCatalogEntry(lineItem.name)) {
     return [lineItem];
   }
-  const sentences = splitSentences(convertSpokenPrices(line.text, options));
+  const sentences = convertSpokenPrices(line.text, options).split(SENTENCE_BREAK);
   const isMessage =
     sentences.length > 1 && sentences.some((text) => isSentence(text) || readRequest(text).intent);
   return sentences.flatMap((sentence) => {

@@ -2,7 +2,7 @@ import { normalizeWhitespace, NOTE_MARKER, parseAmount, splitMarker } from '@tal
 
 import { removeMarkup, separateHiddenText } from '../formats/removeMarkup.js';
 import { METADATA_LABELS } from '../words/headingWords.js';
-import { getLabel, isSentence, isSmallTalk } from './lineTraits.js';
+import { getLabel, isSentence, isSmallTalk, isStaple } from './lineTraits.js';
 
 const INLINE_NUMBER_BREAK = /\s(?=\d{1,2}[.)]\s?\p{L})/u;
 const CHAT_TIME = String.raw`[\d/.,\- ]{0,14}\d[:.]\d\d(?::\d\d)?(?: ?[ap]\.?m\.?)?[\d/., ]{0,14}`;
@@ -17,7 +17,7 @@ const CHAT_HEADER =
   /^(?:[\p{L} ]{0,30}[—,] |[\p{L} ]{1,30} )?\[?(?:(?:today|yesterday)(?: at)? |[\d/.-]{6,10},? )\d\d?:\d\d(?: ?[ap]m)?\]?$|^on .{6,80} wrote:$/iu;
 /** The dots before a price, the empty cells after the title of a sheet, and a chat's edit mark. */
 const PADDING = /(?<!\.)\.{4,}(?= ?[\p{Sc}\d])|[,;]{2,30}$|<this message was edited>\s*$/iu;
-/** A line from Send as text is one item: "☐ Tea · 2", "☐ Salt and vinegar". */
+/** A line from Send as text is one item, unless it is two staples: "☐ Salt and vinegar". */
 const EXPORTED_LINE = /^[☐☑](?:.* · | \p{L}+ (?:and|&) [\p{L} ]+$)/u;
 const HEADING_MARKS = /^#{1,6} | #+$|^={2,6} ?| ?={2,6}$/g;
 /** Word processors and plain notes use a letter as a bullet or a tick. */
@@ -50,7 +50,7 @@ function readLine(source, canHaveSender) {
   const { marker, text, ...line } = /^(?:#+ |==)/.test(fullText) ? heading : splitMarker(fullText);
   const isChecked = line.isChecked || /^<(?:s|del)>/.test(text);
   const isBold = !marker && /^(\*\*?|__)[^*_]+\1:?$/.test(text);
-  const isName = EXPORTED_LINE.test(fullText);
+  const isName = EXPORTED_LINE.test(fullText) && !text.split(/ and | & /).every(isStaple);
   return { ...fields, kind: null, text: removeMarkup(text), marker, isChecked, isBold, isName };
 }
 

@@ -9,14 +9,14 @@ const SENTENCE_END = joinPatterns('u', {
   stopAfterLongWordOrPrice: /(?:\p{L}{4}|\)|\p{Sc}[\d.,]{0,9}\d)\./u,
   stopBeforeCapital: /(?:\p{L}\p{Ll}|\d)\.(?= \p{Lu})/u,
   stopBeforeRequest: /\p{L}{2}\.(?= (?:and|also|but|oh|i|we|could|get|need|anything) )/u,
-});
+}).source;
 const FALSE_END = joinPatterns('u', {
   unit: /\b(?:[Tt]bsp?|[Tt]sp|[Oo]z|[Ll]bs?|[Pp]kg|[Pp]ck)\./,
   otherUnit: /\d \p{L}+\.(?= \p{Ll})|\d ?\p{Lu}\p{Ll}\./u,
   abbreviation: /\b(?:[Aa]pprox|Mrs?|Ms|Dr|St|Mt|Vit|Fr|Rs)\./,
   inBrackets: /\([^()]{0,80}/,
-});
-const SENTENCE_BREAK = RegExp(`(?<=${SENTENCE_END.source})(?<!${FALSE_END.source}) |。`, 'u');
+}).source;
+export const SENTENCE_BREAK = RegExp(`(?<=${SENTENCE_END})(?<!${FALSE_END}) |。`, 'u');
 
 const SUBJECT_OR_VERB =
   "(?:i|we|(?:can|could) you|need|add|get|grab|buy|pick up|don['’]?t|just|only|not?)";
@@ -26,15 +26,12 @@ const CLAUSE_BREAK = joinPatterns('i', {
   commaBeforeRequest:
     /, (?!(?:buy \w+,? )?get \w+ free)(?=(?:get|grab|buy|actually|make it|just|no need|if you|when you) )/,
   commaBeforeAddition: /, (?=plus (?!more|extra|\d))/,
+  afterPurpose: / (?=(?:i|we|you)(?:['’]ll| will)? need )(?<=^for [^,]{1,40} )/,
   alternative: /,? otherwise /,
   spaceBeforeQuestion: /(?<=\w \w{1,20}) (?=(?:can|could|will|would) (?:you|u) )/,
   beforeNewAmount: /,? (?=no,? wait |actually (?:\d|(?:two|three|four|five|six|ten) ))/,
   beforeCorrection: /(?<!actually),? (?:no |sorry )?(?=(?:actually )?make that )/,
 });
-
-export function splitSentences(text) {
-  return text.split(SENTENCE_BREAK);
-}
 
 export function splitClauses(text) {
   // "We have rice [but] the oil is gone", and not "mild but tasty cheddar".

@@ -13,7 +13,7 @@ import {
 
 /** A dash, a day, an offer, or an alternative with its own amount: "or 1 tsp dried". */
 const NOTE_START =
-  /^(?:[-–—=]+ |(?:or|\+|\/) (?:\p{N}|a )|(?:on|by) \w+day |buy \d |half price |\S*\d\S* off )/iu;
+  /^(?:[-–—=]+ |(?:or|\+|\/) (?:\p{N}|a )|(?:on|by) \w+day |buy \d |\S*\d\S* off )/iu;
 
 function findNoteIndex(words) {
   const normalizedWords = words.map(normalizeWord);

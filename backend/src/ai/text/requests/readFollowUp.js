@@ -1,4 +1,4 @@
-import { isModifierText, isSizeText, parseAmount, trimPunctuation } from '@tallybag/common';
+import { isModifierText, isSizeText, parseAmount, parseItemText } from '@tallybag/common';
 
 /** The words to ignore in "2 [more] tubs [and some cheese]". */
 const AMOUNT_QUALIFIER =
@@ -12,7 +12,7 @@ const STOCK_QUESTION = /\b(?:(?:do|have) we (?:still )?(?:have|got)|(?:is|are) t
 const OFFER = /\b(?:do|shall|should) (?:we|i|you) (?:need|want|get|buy|grab)\b/i;
 
 /**
- * Reads a `phrase` that names no product and is about an earlier one: "get some", "make it 5",
+ * Reads a `phrase` that names no product and is about an earlier one: "get some", "make it 5 at $2",
  * "12 pack", "the blue ones", "no". Returns `{ amount?, note?, question?, isRequest? }` or null.
  */
 export function readFollowUp(phrase, request, { marker, isInMessage, isReply }, options) {
@@ -24,10 +24,12 @@ export function readFollowUp(phrase, request, { marker, isInMessage, isReply }, 
   if (marker || request.intent === 'decline' || /^(?:and|also)\b/i.test(phrase)) {
     return null;
   }
-  const text = trimPunctuation(request.text);
+  const text = request.text.replace(/[ ,;:.…!?]{1,8}$/, '');
   const isTalk = isInMessage || isReply || phrase.endsWith('?');
   const amountText = text.replace(AMOUNT_QUALIFIER, '').replace(/^(?:the|another) /i, 'a ');
-  const amount = (isTalk || isRequest) && parseAmount(amountText, options);
+  const { name, ...line } = isRequest ? parseItemText(`item, ${amountText}`, options) : {};
+  const isPriced = name === 'item' && line.hasAmount && line.unitPriceMinor !== null;
+  const amount = isPriced ? line : (isTalk || isRequest) && parseAmount(amountText, options);
   if (amount && !PRODUCT_UNIT.test(amount.unit)) {
     return { amount, isRequest };
   }

@@ -26,10 +26,10 @@ function startsProductName(words, index) {
 
 /** Returns the index of the verb in "if you go out [get] milk", or -1. No item may precede it. */
 function findVerbIndex(words, startIndex) {
-  // In the dictation "kabanos we need milk", the first word is an unknown item.
-  const startsWithName = words[1] === 'we' && !wording.SENTENCE_WORDS.has(words[0]);
   const endIndex = Math.min(words.length - 1, MAX_PREAMBLE_WORD_COUNT);
   const hasOccasion = wording.OCCASION.test(words.slice(startIndex, endIndex).join(' '));
+  // In the dictation "kabanos we need milk", the first word is an unknown item.
+  const startsWithName = words[1] === 'we' && !wording.SENTENCE_WORDS.has(words[0]) && !hasOccasion;
   let isClause = startIndex > 0;
   for (let index = startIndex; index < endIndex && !startsProductName(words, index); index += 1) {
     const word = words[index];

@@ -78,9 +78,9 @@ export const LIST_FILLER_SUFFIXES = createPhraseSet(`
   as an item, add/put it/them/that, so, can/could you, gets, goes, as a new item
 `);
 
-/** The start of a time or a purpose, which is no item: "[before dinner] can you get milk". */
+/** The start of a time or a purpose, which is no item: "before dinner", "make soup". */
 export const OCCASION =
-  /^(?:before|after|during|for|at|on|by|next|this week\w*|to(?:day|night|morrow)) /i;
+  /^(?:before|after|during|for|at|on|by|make(?! up)|cook|bake|next|this week\w*|to(?:day|night|morrow)) /i;
 
 /** Names of products that start like a request. */
 export const PRODUCT_NAME_PREFIXES = createPhraseSet(`
