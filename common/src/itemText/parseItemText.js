@@ -61,7 +61,9 @@ function applyPrice(entry, price) {
   if (foreignPrice || price.isUnpaid) {
     return { ...entry, ...(foreignPrice && { foreignPrice }) };
   }
-  const priceBasis = price.priceBasis ?? getImpliedBasis(entry, price);
+  // "$5 the pair" is the total of 2 pillows, but the price of each of 3 pairs of socks.
+  const markedBasis = price.totalUnit === entry.unit ? 'unit' : price.priceBasis;
+  const priceBasis = markedBasis ?? getImpliedBasis(entry, price);
   const unit = priceUnit ?? entry.unit;
   // "350 g salmon $20/kg" is 0.35 kg, "apples $3/kg" is 1 kg, and "apples $3/kg x2" is 2 kg.
   const countsUnits = entry.quantity === 1 || price.isMultiplied || !findUnit(unit)?.isMeasure;

@@ -185,6 +185,16 @@ test.each(['pro Stück', 'la pièce', 'cada uno'])('%j marks the price of each',
   expect(item).toMatchObject({ name: 'soup', unitPriceMinor: 200, priceBasis: 'unit' });
 });
 
+test.each(['3 pairs socks $5 the pair', '3 packs bacon $5 for the pack'])(
+  '%j is a price for each',
+  (text) => {
+    expect(parseItemText(text, { currency: 'USD' })).toMatchObject({
+      unitPriceMinor: 500,
+      priceBasis: 'unit',
+    });
+  },
+);
+
 test.each(['altogether', 'the pair', 'for two', 'zusammen'])('%j marks a total', (words) => {
   const expected = { name: 'pizzas', unitPriceMinor: 1200, priceBasis: 'total' };
 

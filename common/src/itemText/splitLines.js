@@ -26,10 +26,24 @@ const MARKERS = [CHECKED_BOX, BULLET, TYPED_BULLET, EMOJI_BEFORE_AMOUNT, ORDINAL
 const AFTER_UNPRICED = String.raw`(?=[\s.!?])(?<=(?:^|[.!?] )[^\p{Sc}\n]{0,200}[^\p{Sc}\s:])`;
 const TEXT_END = String.raw`(?<!please|too|\.|[.,]\d\d)(?:[.!?]? ?\r?\n *|[.!?] )(?:it.s |they.re )?`;
 const PRICE_BREAK = RegExp(`${AFTER_UNPRICED}${TEXT_END}(?=${PRICE}(?:[.!] |[.! ]?$))`, 'gimu');
+const PRICE_LINE = RegExp(`^${PRICE}$`, 'u');
+
+/** A price under several lines is their total, unless it is a rate or other lines have one too. */
+function endsWithTotal(lines) {
+  const isOnlyPrice = lines.findIndex((line) => PRICE_LINE.test(line)) === lines.length - 1;
+  return lines.length > 2 && isOnlyPrice && !containsLetterOrEmoji(lines.at(-1));
+}
 
 /** Joins each line or sentence that is only a price to the one before it, unless a price is first. */
 export function joinPrices(text) {
-  return RegExp(`^\\s*${PRICE}\\s*\\n`, 'u').test(text) ? text : text.replace(PRICE_BREAK, ' ');
+  const lines = splitLines(text)
+    .map((line) => line.trim())
+    .filter(Boolean);
+  if (PRICE_LINE.test(lines[0] ?? '')) {
+    return text;
+  }
+  const endIndex = endsWithTotal(lines) ? text.lastIndexOf(lines.at(-1)) : text.length;
+  return text.slice(0, endIndex).replace(PRICE_BREAK, ' ') + text.slice(endIndex);
 }
 
 export function splitLines(text) {

@@ -46,7 +46,8 @@ function readBasis(text) {
   // A price per 100 g or 100 ml is stored per kg or l.
   const [priceUnit, scale] = hundred ? [{ g: 'kg', ml: 'l' }[unit], 10] : [unit, 1];
   const basis = { length: match?.length, priceBasis: total ? 'total' : 'unit', priceUnit, scale };
-  return match && (!unitText || priceUnit) ? basis : null;
+  const totalUnit = findUnit(total?.split(' ').at(-1))?.name;
+  return match && (!unitText || priceUnit) ? { ...basis, totalUnit } : null;
 }
 
 function isSymbol(text, options) {
@@ -110,14 +111,20 @@ function readPrice(text, numberMatch, options) {
   }
   const priceBasis = basis?.priceBasis ?? (/for|total|[=/]/i.test(connector) ? 'total' : null);
   const marks = { hasAtSign: /@|je/.test(connector), isLineTotal: /total|=/i.test(connector) };
-  const price = { unitPriceMinor, priceBasis, priceUnit: basis?.priceUnit ?? null };
+  const price = {
+    unitPriceMinor,
+    priceBasis,
+    priceUnit: basis?.priceUnit ?? null,
+    totalUnit: basis?.totalUnit,
+  };
   return { rest, note: remark, isMultiplied: /^ [x×] ?\d/.test(after), ...marks, ...price };
 }
 
 /**
  * Removes the price from single-spaced `text`: the line total in "3 @ $2 = $6", else the first one
  * paid. Returns null, or `{ rest, note }` with `isUnpaid` ("under $15"), `foreignPrice`, or
- * `unitPriceMinor` and its marks: `priceBasis`, `priceUnit` (or null), `hasAtSign`, `isMultiplied`.
+ * `unitPriceMinor` and its marks: `priceBasis`, `priceUnit` (or null), `hasAtSign`, `isMultiplied`,
+ * and `totalUnit`, the unit in "for the pack".
  */
 export function splitPrice(text, options) {
   const numberMatches = text.length > MAX_PRICE_TEXT_LENGTH ? [] : [...text.matchAll(NUMBER)];

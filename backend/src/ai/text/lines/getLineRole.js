@@ -25,7 +25,8 @@ const METADATA = joinPatterns('i', {
   price: /^[$€£¥][\d.,]+(?: each| total|(?:\/| per | an? )\w+)?$/,
   csvSeparator: /^sep=.$/,
 });
-const BREADCRUMBS_OR_BUTTON = /[»›].+[»›]|^\w+ this(?: recipe| page| post)?$/i;
+const BREADCRUMBS = /[»›].+[»›]/;
+const PAGE_BUTTON = /^\w+ this(?: recipe| page| post)?$/i;
 /** "cut in half" under an item is short, and is no sentence or heading. */
 const PREPARATION_LINE = /^(?!just)[^.:!]{1,40}$/i;
 const SHOPPING_VERB = /\b(?:get|buy|grab|pick up|need|out of|low on|forget|have)\b/i;
@@ -44,7 +45,7 @@ function isIngredientHeading(line) {
 function isPageControl({ text, words }) {
   const length = matchPhrase(words, headingWords.PAGE_LABELS);
   const isLabel = length > 1 ? words.length <= MAX_LABEL_WORD_COUNT : length === words.length;
-  return (length > 0 && isLabel) || BREADCRUMBS_OR_BUTTON.test(text);
+  return (length > 0 && isLabel) || BREADCRUMBS.test(text) || PAGE_BUTTON.test(text);
 }
 
 function isMetadata({ text, words }) {

@@ -17,10 +17,6 @@ import { CONNECTOR_PHRASES } from '../words/requestWords.js';
 const MAX_PRICE_WORD_COUNT = 5;
 const HESITATION = /^(?:umm?|uhm?|erm?|hmm)$/;
 const WORD_TYPES = new Map(Object.entries({ of: 'of', some: 'amount' }));
-/** The catalog ignores punctuation, so a count ("2 milk") or an empty word would match too. */
-const CATALOG_NAMES = {
-  has: (name) => !/^\d*(?: |$)| {2}| $/.test(name) && findCatalogEntry(name),
-};
 /** "For $8.50", "$2 a kilo" or "80¢ each". */
 const PRICE =
   /^(?:(?:for|at) )?(?:[$€£@][\d.]+|\d+¢|\d+\.\d\d)(?: each| per \w+| a (?:kilo|pound)(?! of))?(?![^ ])/i;
@@ -28,10 +24,17 @@ const PRICE =
 /* Each matcher returns `{ type, length }` for the words that start at `index`, or null. */
 
 function matchName({ normalizedWords: words }, index) {
-  const candidateWords = words.slice(index, index + getMaxNameWordCount(words[index]));
-  const length = matchPhrase(candidateWords, CATALOG_NAMES);
-  const name = candidateWords.slice(0, length).join(' ');
-  return name && !isModifier(name) ? { type: 'name', length, entry: findCatalogEntry(name) } : null;
+  const nameWords = words.slice(index, index + getMaxNameWordCount(words[index]));
+  for (; nameWords.length > 0; nameWords.pop()) {
+    const name = nameWords.join(' ');
+    // The catalog ignores punctuation, so "2 milk" would match "2% milk".
+    const isComparable = !/^\d+$/.test(nameWords[0]) && !nameWords.includes('');
+    const entry = isComparable && findCatalogEntry(name);
+    if (entry) {
+      return isModifier(name) ? null : { type: 'name', length: nameWords.length, entry };
+    }
+  }
+  return null;
 }
 
 function matchUnit(phrase, index, previousType) {

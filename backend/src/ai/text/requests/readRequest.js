@@ -74,6 +74,10 @@ export function readRequest(text) {
     const name = isNegated ? negatedName : clause.replace(wording.DECLINING_SUFFIX, '');
     return name === clause ? removeWording(clause, false) : { text: name, intent: 'decline' };
   }
+  const task = /^(?:.* )??(?:add|put|include|write) (.+)$/i.exec(reference.before)?.[1];
+  if (reference.isTaskList && task && removeWording(task, true).text !== '') {
+    return { text: task, intent: 'request' };
+  }
   const before = removeWording(reference.before, true);
   const after = removeWording(reference.after, true);
   const texts = [reference.hasPreposition && before.text, after.text].filter(Boolean);

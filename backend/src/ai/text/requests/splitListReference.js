@@ -15,10 +15,11 @@ const LIST_ALONE = RegExp(`${NAMED_LIST}|(?:open|update) ${AMBIGUOUS_NOUN}`, 'i'
 /** After the noun, these words continue the name of the list: "a list called camping". */
 const NAME_AFTER_NOUN =
   /^(?:of|for|called|named|titled|in|on|from|at|that(?! has)|i)\b.*?(?= (?:with|and add|and put|add|including) |$)/i;
+const TASK_LIST = /\b(?:to[ -]?dos?|tasks?|chores?|errands?|reminders)\b/i;
 
 /**
  * Finds the words that name a list, such as "to my grocery list". Returns `{ before, after,
- * hasPreposition }` with the text on each side of them, or null.
+ * hasPreposition, isTaskList }` with the text on each side of them, or null.
  */
 export function splitListReference(text) {
   const match = LIST_AFTER_PREPOSITION.exec(text) ?? LIST_ALONE.exec(text);
@@ -32,5 +33,6 @@ export function splitListReference(text) {
     before: text.slice(0, match.index),
     after: rest.replace(isEnumeration || /^to /i.test(rest) ? /^\w+ / : NAME_AFTER_NOUN, '').trim(),
     hasPreposition: match[1] !== undefined,
+    isTaskList: TASK_LIST.test(match[0]),
   };
 }
