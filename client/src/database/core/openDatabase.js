@@ -1,4 +1,4 @@
-import { Mutex } from 'async-mutex';
+import { Semaphore } from 'async-mutex';
 
 import { failPendingAiJobs, hasPendingAiJobs } from '../ai/aiJobs.js';
 import { createPurgeScheduler } from './createPurgeScheduler.js';
@@ -12,7 +12,7 @@ import {
 } from './undo.js';
 
 // expo-sqlite's withTransactionAsync mixes overlapping calls and its exclusive variant throws in
-// browsers, so transactions are plain statements that the mutex serializes.
+// browsers, so transactions are plain statements under an exclusive lock.
 async function runInTransaction(connection, callback) {
   await connection.execAsync('BEGIN');
   try {
@@ -81,10 +81,12 @@ function createTransaction(connection, { now, createId }) {
   };
 }
 
-const HIGH_PRIORITY = 1;
+const MAX_CONCURRENT_READ_COUNT = 8;
+const WRITE_PRIORITY = 1;
 
 function createDatabase(connection, { createId, getNow }) {
-  const mutex = new Mutex();
+  // A read takes one permit, and a write all of them.
+  const semaphore = new Semaphore(MAX_CONCURRENT_READ_COUNT);
   const listeners = new Set();
   const reader = createReader(connection);
   const purgeScheduler = createPurgeScheduler((now) => purgeExpiredDeletions(database, { now }));
@@ -93,30 +95,21 @@ function createDatabase(connection, { createId, getNow }) {
     getNow,
 
     /**
-     * Runs `callback(reader)` while no write is in progress. Calls must not be nested. With
-     * `isHighPriority` it runs before the other reads that are waiting.
+     * Runs `callback(reader)` while no write is in progress. Reads overlap, so that none waits for
+     * another's round trips to SQLite. Calls must not be nested.
      */
-    read: (callback, { isHighPriority = false } = {}) =>
-      mutex.runExclusive(() => callback(reader), isHighPriority ? HIGH_PRIORITY : 0),
+    read: (callback) => semaphore.runExclusive(() => callback(reader)),
 
     /**
-     * Resolves to the results of `reads`, which are functions of a database. They share one lock,
-     * so SQLite receives their statements together, and none waits for another's round trips.
-     */
-    readConcurrently(reads) {
-      const lockedDatabase = { getNow, read: (callback) => callback(reader) };
-      return database.read(() => Promise.all(reads.map((read) => read(lockedDatabase))));
-    },
-
-    /**
-     * Runs `callback(transaction)` in one transaction, before the ordinary reads that are waiting,
+     * Runs `callback(transaction)` in one transaction, before the reads that are waiting,
      * whose results it would outdate. Calls must not be nested.
      */
     async write(callback, { now = getNow(), isRemote = false } = {}) {
       const transaction = createTransaction(connection, { now, createId });
-      const result = await mutex.runExclusive(
+      const result = await semaphore.runExclusive(
         () => runInTransaction(connection, () => callback(transaction)),
-        HIGH_PRIORITY,
+        MAX_CONCURRENT_READ_COUNT,
+        WRITE_PRIORITY,
       );
       if (transaction.undoJournal.some(({ operation }) => operation === 'delete')) {
         purgeScheduler.schedulePurge(now + UNDO_WINDOW_MS);
@@ -137,7 +130,7 @@ function createDatabase(connection, { createId, getNow }) {
 
     close() {
       purgeScheduler.stop();
-      return mutex.runExclusive(() => connection.closeAsync());
+      return semaphore.runExclusive(() => connection.closeAsync(), MAX_CONCURRENT_READ_COUNT);
     },
   };
   return database;

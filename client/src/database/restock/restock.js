@@ -70,5 +70,5 @@ async function selectRestock(reader, now) {
  * the user chose, or else the first, or null.
  */
 export function getRestock(database, { now }) {
-  return database.read((reader) => selectRestock(reader, now), { isHighPriority: true });
+  return database.read((reader) => selectRestock(reader, now));
 }

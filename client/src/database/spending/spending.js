@@ -47,7 +47,5 @@ async function selectSpendingHistory(reader, { now, monthCount, isOwnOnly = fals
  * - `firstPurchase`, the `{ completedAt, currency }` with which all history starts, or null.
  */
 export function getSpending(database, options) {
-  return database.read((reader) => selectSpendingHistory(reader, options), {
-    isHighPriority: true,
-  });
+  return database.read((reader) => selectSpendingHistory(reader, options));
 }

@@ -8,10 +8,10 @@ import { createDueCountsQuery } from '../tasks/useDueBadge.js';
 /** Reads what Home's first frame needs. That includes due badges, which can make a card taller. */
 export async function preloadHomeQueries(queryClient, database) {
   const dueCountsQuery = createDueCountsQuery(Date.now());
-  const [settings, listSummaries, dueCounts] = await database.readConcurrently([
-    getSettings,
-    LIST_SUMMARIES_QUERY.read,
-    dueCountsQuery.read,
+  const [settings, listSummaries, dueCounts] = await Promise.all([
+    getSettings(database),
+    LIST_SUMMARIES_QUERY.read(database),
+    dueCountsQuery.read(database),
   ]);
   const seedQuery = (query, data) => seedDatabaseQuery(queryClient, database, query, data);
   await Promise.all([
