@@ -30,7 +30,7 @@ export async function writeServiceWorker(webDirectory) {
     globDirectory: webDirectory,
     globPatterns: [
       'index.html',
-      'warmUp.js',
+      'assets/warmUp.*.js',
       '_expo/static/js/web/*.js',
       '**/*.{ico,png,ttf,wasm,webp}',
     ],
