@@ -1,17 +1,15 @@
 import { getListTraits } from '@tallybag/common';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { RADIUS, SHADOWS, SPACING } from '../../constants/theme.js';
 import { useColors } from '../../hooks/common/useColors.js';
 import { useStableCallback } from '../../hooks/common/useStableCallback.js';
+import { useIsNarrow } from '../../hooks/common/useIsNarrow.js';
 import { useListProgress } from '../../hooks/lists/useListProgress.js';
 import { IconButton } from '../common/controls/IconButton.js';
 import { Card, HeroCard } from '../common/layout/Card.js';
 import { ProgressBar } from '../common/ProgressBar.js';
 import { Text } from '../common/Text.js';
-
-// In a narrower window at 100% text, the status fits beside the main figure only in some wordings.
-const NARROW_WINDOW_WIDTH = 384;
 
 const SPENDING_PALETTE = {
   text: 'onHero',
@@ -37,8 +35,8 @@ const PROGRESS_PALETTE = {
  */
 export function BudgetHeader({ list, items, onOpenCalculator, onLayout }) {
   const { t } = useTranslation('lists');
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width < NARROW_WINDOW_WIDTH * fontScale;
+  // In a narrow window, the status fits beside the main figure only in some wordings.
+  const isNarrow = useIsNarrow();
   const progress = useListProgress(list, items, { isNarrow });
   const openCalculator = useStableCallback(() => onOpenCalculator());
   const { plan } = progress;
