@@ -1,7 +1,7 @@
 import { InteractionManager, Platform } from 'react-native';
 import { preopenConnection } from './services/databaseFile.js';
 
-const FRAME_MS = 16;
+const INTERACTION_DEADLINE_MS = 16;
 
 // A browser starts SQLite's worker, and receives its replies, only between tasks of the main thread.
 // So the modules run in short tasks, the smallest first. List only the app's own modules: requiring
@@ -38,7 +38,7 @@ async function launchInBrowser(requireMainModule) {
   await preopenConnection();
   // Without a deadline, FlatList draws further rows in an idle callback, which Chromium can withhold
   // for seconds while a mouse wheel turns.
-  InteractionManager.setDeadline(FRAME_MS);
+  InteractionManager.setDeadline(INTERACTION_DEADLINE_MS);
   for (const requireModule of [...MODULE_LOADERS, requireMainModule]) {
     await waitForNextTask();
     requireModule();
