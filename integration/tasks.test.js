@@ -105,6 +105,55 @@ describe('a repeating task that two offline devices check', () => {
   });
 });
 
+describe('a repeating task that is renamed while an offline device checks it', () => {
+  const NEW_NAME = { name: 'Recycling' };
+
+  test.each([
+    ['before', -1000],
+    ['after', 1000],
+  ])('goes on under the name that was given %s the check', async (_, clockErrorMs) => {
+    const { phone, tablet, item, checkOpenTask, expectAfterSync } = await createSyncedTask();
+
+    phone.clockErrorMs = clockErrorMs;
+    await updateItem(phone.database, item.id, NEW_NAME);
+    await checkOpenTask(tablet);
+
+    await expectAfterSync([{ name: 'Recycling', dueDate: '2099-01-12' }]);
+  });
+
+  test('stays one task if both devices have checked it', async () => {
+    const { phone, tablet, item, checkOpenTask, expectAfterSync } = await createSyncedTask();
+
+    await updateItem(phone.database, item.id, NEW_NAME);
+    await checkOpenTask(phone);
+    await checkOpenTask(tablet);
+    await checkOpenTask(tablet);
+
+    await expectAfterSync([{ name: 'Recycling', dueDate: '2099-01-19' }]);
+  });
+
+  test('takes the later of two new names', async () => {
+    const { phone, tablet, item, checkOpenTask, expectAfterSync } = await createSyncedTask();
+
+    await checkOpenTask(tablet);
+    await updateItem(tablet.database, item.id, { name: 'Glass' });
+    phone.clockErrorMs = 1000;
+    await updateItem(phone.database, item.id, NEW_NAME);
+
+    await expectAfterSync([{ name: 'Recycling' }]);
+  });
+
+  test('leaves another repeating task its name', async () => {
+    const { phone, tablet, item, checkOpenTask, expectAfterSync } = await createSyncedTask();
+    await addItem(phone.database, item.listId, { ...FUTURE_TASK, name: 'Plants' });
+
+    await updateItem(phone.database, item.id, NEW_NAME);
+    await checkOpenTask(tablet);
+
+    await expectAfterSync([{ name: 'Plants' }, { name: 'Recycling' }]);
+  });
+});
+
 describe('on a shared list', () => {
   async function createSharedTask(getAssigneeId) {
     const { owner, guest, list } = await context.createSharedDevices();

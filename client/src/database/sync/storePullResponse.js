@@ -18,6 +18,7 @@ import { markListsUploaded, writeResponse } from './serverState.js';
 import { replaceSharedLists } from '../sharing/sharedLists.js';
 import { storeMemberNames } from '../sharing/listMembers.js';
 import { updateOutdatedPurchases } from '../spending/followItems.js';
+import { renameOutdatedOccurrences } from '../tasks/renameOccurrences.js';
 import { reconcileRecords } from './reconcileRecords.js';
 import { convertToRow, convertToSyncRecord } from './syncRecords.js';
 
@@ -127,6 +128,7 @@ export function storePullResponse(database, { response, sentAt, signal }) {
     if (!response.hasMore) {
       await settleUnsentChanges(transaction);
       await uncheckRetractedChecks(transaction);
+      await renameOutdatedOccurrences(transaction);
       await updateOutdatedPurchases(transaction);
       await transaction.modifyTable('sync_state', 'UPDATE sync_state SET lastSyncAt = ?', [
         transaction.now,
