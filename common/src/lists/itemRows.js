@@ -211,3 +211,16 @@ export function omitEarlierOccurrences(rows) {
 export function findItemRow(rows, itemId) {
   return rows.find(({ recordIds }) => recordIds.includes(itemId)) ?? null;
 }
+
+/**
+ * Returns the row among `rows` that has replaced `row`, one of `earlierRows`, or null. An add and a
+ * check that arrive together from another device leave only a record that `earlierRows` lack.
+ */
+export function findReplacementRow(rows, row, earlierRows) {
+  const isReplacement = (candidate) =>
+    candidate.normalizedName === row.normalizedName &&
+    getSectionKey(candidate.section) === getSectionKey(row.section) &&
+    ROW_FIELDS.every((field) => candidate[field] === row[field]) &&
+    candidate.recordIds.every((id) => !findItemRow(earlierRows, id));
+  return rows.find(isReplacement) ?? null;
+}

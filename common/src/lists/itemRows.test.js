@@ -1,4 +1,4 @@
-import { findItemRow, groupItemRows } from './itemRows.js';
+import { findItemRow, findReplacementRow, groupItemRows } from './itemRows.js';
 
 const RECALLED = { isPriceRecalled: true };
 const WHOLE = { priceBasis: 'total' };
@@ -114,4 +114,30 @@ test('the id of any record finds its row', () => {
   const rows = groupItems([{ unit: 'l' }, {}, {}]);
 
   expect(findItemRow(rows, 'b')).toBe(rows[1]);
+});
+
+describe('findReplacementRow', () => {
+  test('finds a new row of the same product', () => {
+    const earlierRows = groupItems([{}]);
+    const rows = groupItems([{ id: 'b', quantity: 3, checked: true }]);
+
+    expect(findReplacementRow(rows, earlierRows[0], earlierRows)).toMatchObject({ id: 'b' });
+  });
+
+  test.each([
+    ['product', { normalizedName: 'rice' }],
+    ['unit', { unit: 'l' }],
+    ['section', { section: 'Mia' }],
+  ])('ignores a new row with another %s', (_, changes) => {
+    const earlierRows = groupItems([{}]);
+    const rows = groupItems([{ id: 'b', ...changes }]);
+
+    expect(findReplacementRow(rows, earlierRows[0], earlierRows)).toBeNull();
+  });
+
+  test('ignores a row that was there before', () => {
+    const [openRow, checkedRow] = groupItems([{}, { checked: true }]);
+
+    expect(findReplacementRow([checkedRow], openRow, [openRow, checkedRow])).toBeNull();
+  });
 });

@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { findControl, pressControl, renderList, typeText } from '../../../test/renderApp.js';
 import { addItem } from '../../database/items/addItems.js';
+import { addItemToCart } from '../../database/items/cartItems.js';
 import { checkItem } from '../../database/items/checkItems.js';
 import { deleteItem, listItems } from '../../database/items/items.js';
 
@@ -74,6 +75,20 @@ test('saves to the row after another device has added to it and checked it', asy
   const { item: row } = await addItem(database, list.id, { name: 'Milk' });
   await screen.findByLabelText(/^Milk, 3/, { includeHiddenElements: true });
   await checkItem(database, row.id);
+
+  await pressControl('Save');
+
+  await waitFor(async () =>
+    expect(await listItems(database, list.id)).toMatchObject([{ quantity: 3, note: 'organic' }]),
+  );
+});
+
+test('saves to the row when that add and check arrive in one commit', async () => {
+  const { database, list } = await renderList({ items: [MILK] });
+  await openEditor('Milk');
+  await typeText('Note', 'organic');
+  await addItemToCart(database, list.id, { name: 'Milk' });
+  await screen.findByLabelText(/^Done/, { includeHiddenElements: true });
 
   await pressControl('Save');
 
