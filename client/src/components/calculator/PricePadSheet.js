@@ -1,5 +1,5 @@
 import { calculateLineTotal, calculateListTotals, filterItemsByStore } from '@tallybag/common';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
@@ -9,6 +9,7 @@ import {
 } from '../../hooks/calculator/useItemsInAisleOrder.js';
 import { usePricePad } from '../../hooks/calculator/usePricePad.js';
 import { useUnsavedPrice } from '../../hooks/calculator/useUnsavedPrice.js';
+import { useSheet } from '../../hooks/common/sheets/useSheet.js';
 import { useFormatters } from '../../hooks/common/useFormatters.js';
 import { useServices } from '../../hooks/common/useServices.js';
 import { useFollowedRow } from '../../hooks/items/useFollowedRow.js';
@@ -16,6 +17,7 @@ import { usePutItemInCart, useUpdateItem } from '../../hooks/items/useItemAction
 import { useBudgetStatus } from '../../hooks/lists/useBudgetStatus.js';
 import { Button } from '../common/controls/Button.js';
 import { FieldError } from '../common/forms/FieldError.js';
+import { DiscardSheet } from '../common/layout/ConfirmSheet.js';
 import { Sheet } from '../common/layout/Sheet.js';
 import { Text } from '../common/Text.js';
 import { DIGIT_KEY_ROWS, Keypad } from './Keypad.js';
@@ -30,30 +32,46 @@ export function PricePadSheet({ list, items, itemId, isOpen, onSelectItem, onClo
   const { t } = useTranslation('calculator');
   const item = useFollowedRow(items, itemId);
   const { setUnsavedPrice, offerUnsavedPrice } = useUnsavedPrice(list.currency);
+  // Input that gives no price, such as a weight alone, cannot be offered for saving.
+  const [hasIncompleteInput, setHasIncompleteInput] = useState(false);
+  const discardSheet = useSheet();
 
   function dismissPad() {
+    if (hasIncompleteInput) {
+      discardSheet.open();
+      return;
+    }
     onClose();
     offerUnsavedPrice();
   }
 
   return (
-    <Sheet isOpen={isOpen && Boolean(item)} onClose={dismissPad} label={t('pad.title')}>
-      {item && (
-        <PricePad
-          key={itemId}
-          list={list}
-          items={items}
-          item={item}
-          onInput={setUnsavedPrice}
-          onSelectItem={onSelectItem}
-          onClose={onClose}
-        />
-      )}
-    </Sheet>
+    <>
+      <Sheet
+        isOpen={isOpen && Boolean(item)}
+        onClose={dismissPad}
+        isDraggable={!hasIncompleteInput}
+        label={t('pad.title')}
+      >
+        {item && (
+          <PricePad
+            key={itemId}
+            list={list}
+            items={items}
+            item={item}
+            onInput={setUnsavedPrice}
+            onIncompleteChange={setHasIncompleteInput}
+            onSelectItem={onSelectItem}
+            onClose={onClose}
+          />
+        )}
+      </Sheet>
+      <DiscardSheet isOpen={discardSheet.isOpen} onClose={discardSheet.close} onConfirm={onClose} />
+    </>
   );
 }
 
-function PricePad({ list, items, item, onInput, onSelectItem, onClose }) {
+function PricePad({ list, items, item, onInput, onIncompleteChange, onSelectItem, onClose }) {
   const { t } = useTranslation('calculator');
   const { haptics } = useServices();
   const { formatMoney } = useFormatters(list.currency);
@@ -75,6 +93,9 @@ function PricePad({ list, items, item, onInput, onSelectItem, onClose }) {
   useEffect(() => {
     onInput(typedChanges ? { item, changes: typedChanges } : null);
   }, [item, onInput, typedChanges]);
+
+  const isIncomplete = pad.hasTypedText && !pad.changes;
+  useEffect(() => onIncompleteChange(isIncomplete), [isIncomplete, onIncompleteChange]);
 
   function handleApplied() {
     AccessibilityInfo.announceForAccessibility(

@@ -2,8 +2,9 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { findControl, pressControl, renderList } from '../../../test/renderApp.js';
 import { addItem } from '../../database/items/addItems.js';
+import { addItemToCart } from '../../database/items/cartItems.js';
 import { checkItem } from '../../database/items/checkItems.js';
-import { listItems } from '../../database/items/items.js';
+import { deleteItem, listItems } from '../../database/items/items.js';
 
 const BASIL = { name: 'Basil', categoryId: 'produce' };
 
@@ -62,6 +63,32 @@ test('closing the pad offers to save the typed price', async () => {
   await waitForFirstItem(app, { unitPriceMinor: 299, checked: false });
 });
 
+test.each([
+  ['a weight without a price', 'Weight in lb'],
+  ['a price without a weight', 'Price per lb'],
+])('closing the pad asks before it drops %s', async (_, fieldLabel) => {
+  await openPad({ items: [BASIL] });
+  await pressControl('By weight', 'switch');
+  await pressControl(fieldLabel, 'radio');
+  await typeNumber('2.6');
+
+  await pressControl('Close');
+  await pressControl('Keep editing');
+
+  expect(await findControl(`${fieldLabel}, 2.6`, 'radio')).toBeOnTheScreen();
+});
+
+test('Discard closes a pad with a weight and no price', async () => {
+  await openPad({ items: [BASIL] });
+  await pressControl('By weight', 'switch');
+  await typeNumber('2.6');
+  await pressControl('Close');
+
+  await pressControl('Discard');
+
+  expect(await findControl('Add price for Basil')).toBeOnTheScreen();
+});
+
 test('closing the pad after Apply offers nothing', async () => {
   await openPad({ items: [BASIL, { name: 'Milk' }] });
   await typeNumber('3');
@@ -83,6 +110,27 @@ test('the pad stays open when another device adds to its row and checks it', asy
   await pressControl('Apply');
 
   await waitForFirstItem(app, { quantity: 3, unitPriceMinor: 200, checked: true });
+});
+
+test('the pad stays open when that add and check arrive in one commit', async () => {
+  const app = await openPad({ items: [BASIL] });
+  await typeNumber('2');
+
+  await addItemToCart(app.database, app.list.id, { name: 'Basil', quantity: 2 });
+
+  expect(await screen.findByText('Total $6.00')).toBeOnTheScreen();
+});
+
+test('the pad of a deleted row stays closed when its product is added again', async () => {
+  const app = await openPad({ items: [BASIL] });
+  const [row] = await listItems(app.database, app.list.id);
+  await deleteItem(app.database, row.id);
+  await waitFor(() => expect(screen.queryByText('In the cart')).toBeNull());
+
+  await addItem(app.database, app.list.id, BASIL);
+
+  await findControl('Add price for Basil');
+  expect(screen.queryByText('In the cart')).toBeNull();
 });
 
 test('Apply moves to the next unpriced row in aisle order', async () => {
