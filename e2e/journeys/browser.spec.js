@@ -132,6 +132,20 @@ test('a second tab takes over from a tab with an unsaved form', async ({ page })
   await expect(secondTab.getByText('No lists yet')).toBeVisible();
 });
 
+test('a second tab takes over from a tab that rejected a newer database', async ({ page }) => {
+  await page.evaluate(async () => {
+    const database = await globalThis.tallybagDev.services.openDatabase();
+    await database.write((transaction) => transaction.getAll('PRAGMA user_version = 999'));
+  });
+  await page.reload();
+  await page.getByText('Tallybag needs an update').waitFor();
+  const secondTab = await openSecondTab(page, '/');
+
+  await tapControl(secondTab, 'Use it here');
+
+  await expect(secondTab.getByText('Tallybag needs an update')).toBeVisible();
+});
+
 test('an invitation opens while another tab has the lists', async ({ page }) => {
   const secondTab = await openSecondTab(page, INVITATION_PATH);
 

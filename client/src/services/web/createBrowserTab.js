@@ -35,6 +35,7 @@ async function assertStorageAvailable() {
 export function createBrowserTab() {
   let hasLock = false;
   let isReleased = false;
+  let openedDatabase = null;
   const reload = () => window.location.reload();
 
   // This listener precedes those that ask about unsaved input, which would block a takeover.
@@ -43,6 +44,20 @@ export function createBrowserTab() {
       event.stopImmediatePropagation();
     }
   });
+
+  // A tab that could not open its database holds the lock too, and must also release it.
+  new BroadcastChannel(TAKEOVER_CHANNEL_NAME).onmessage = async () => {
+    if (!hasLock) {
+      return;
+    }
+    isReleased = true;
+    try {
+      await openedDatabase?.close();
+    } finally {
+      // Only unloading ends the SQLite worker, which keeps the file handles after `close`.
+      reload();
+    }
+  };
 
   return {
     reload,
@@ -62,13 +77,9 @@ export function createBrowserTab() {
       navigator.storage.persist();
     },
 
-    /** Closes `database` and reloads when another tab asks for the file. */
+    /** Makes a takeover by another tab finish the writes of `database` before this tab reloads. */
     releaseOnTakeover(database) {
-      // Only unloading ends the SQLite worker, which keeps the file handles after `close`.
-      new BroadcastChannel(TAKEOVER_CHANNEL_NAME).onmessage = () => {
-        isReleased = true;
-        database.close().finally(reload);
-      };
+      openedDatabase = database;
     },
 
     /** Asks the tab that has the file to release it. Resolves to whether this tab got the lock. */
