@@ -57,3 +57,17 @@ test('Back asks before it leaves the app with text in a sheet', async ({ page })
   await dismissal;
   await expect(page.getByLabel('Name', { exact: true })).toHaveValue('Oat milk');
 });
+
+test('keys do not reach a price pad under the question that Back asks', async ({ page }) => {
+  await tapControl(page, 'Add price for Milk');
+  await tapControl(page, 'By weight', 'switch');
+  await page.keyboard.type('2.6');
+  await page.getByRole('radio', { name: 'Weight in lb, 2.6' }).waitFor();
+  await pressBrowserBack(page);
+  await page.getByRole('button', { name: 'Keep editing' }).waitFor();
+
+  await page.keyboard.type('9');
+  await tapControl(page, 'Keep editing');
+
+  await expect(page.getByRole('radio', { name: /^Weight/ })).toHaveAccessibleName(/2\.6$/);
+});

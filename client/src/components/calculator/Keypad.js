@@ -1,5 +1,5 @@
 import { getDecimalSeparator } from '@tallybag/common';
-import { memo } from 'react';
+import { memo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SIZES, SPACING } from '../../constants/theme.js';
@@ -51,8 +51,13 @@ export function Keypad({ keyRows, onPressKey, onSubmit }) {
   const { t } = useTranslation('calculator');
   const symbols = { clear: 'C', '.': getDecimalSeparator(useLocale()) };
   const pressKey = useStableCallback(onPressKey);
+  const keypadRef = useRef(null);
 
   useBrowserKeys((event) => {
+    // A sheet is inert while it closes, or while another one covers it.
+    if (keypadRef.current.closest('[inert]')) {
+      return;
+    }
     const key = KEYBOARD_ALIASES[event.key] ?? event.key;
     if (keyRows.flat().includes(key) && !event.ctrlKey && !event.metaKey) {
       event.preventDefault();
@@ -65,7 +70,7 @@ export function Keypad({ keyRows, onPressKey, onSubmit }) {
   });
 
   return (
-    <View style={styles.keypad}>
+    <View ref={keypadRef} style={styles.keypad}>
       {keyRows.map((keys) => (
         <View key={keys[0]} style={styles.row}>
           {keys.map((key) => (
