@@ -12,6 +12,14 @@ async function openEditor(itemName) {
   fireEvent(await findControl(itemName, 'checkbox'), 'longPress');
 }
 
+test('Unit is not autocorrected, since iOS can apply a correction after Save', async () => {
+  await renderList({ items: [MILK] });
+
+  await openEditor('Milk');
+
+  expect(await screen.findByLabelText('Unit')).toHaveProp('autoCorrect', false);
+});
+
 test('has no string outside a Text, which a phone cannot render', async () => {
   await renderList({ items: [MILK] });
 

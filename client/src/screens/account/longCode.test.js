@@ -48,6 +48,12 @@ test('a digit deleted inside a long code does not regroup the text', async () =>
   expect(screen.getByLabelText('20-digit code')).toHaveDisplayValue('1234-578-9012');
 });
 
+test('the six-digit field keeps its caret, without which Android offers no Paste', async () => {
+  await renderCodeStep();
+
+  expect(await screen.findByLabelText('6-digit code')).not.toHaveProp('caretHidden');
+});
+
 test('a long code pasted into the six-digit field signs in', async () => {
   await renderCodeStep();
 
