@@ -4,12 +4,14 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
-import { SPACING } from '../../constants/theme.js';
+import { MAX_FONT_SCALES, SPACING } from '../../constants/theme.js';
 import { useColors } from '../../hooks/common/useColors.js';
 import { useFormatters } from '../../hooks/common/useFormatters.js';
+import { useIsTextLarge } from '../../hooks/common/useIsTextLarge.js';
 import { Icon } from '../common/Icon.js';
 import { Text } from '../common/Text.js';
 import { Touchable } from '../common/controls/Touchable.js';
+import { ScrollFade } from '../common/layout/ScrollFade.js';
 
 const ROW_HEIGHT = 44;
 // The height of the title, totals, display, keypad, button and safe-area insets.
@@ -20,7 +22,8 @@ export function CalculatorItems({ items, currency, selectedItemId, onSelect }) {
   const listRef = useRef(null);
   const [isLoaded, setIsLoaded] = useState(false);
   const { height: windowHeight, fontScale } = useWindowDimensions();
-  const rowHeight = ROW_HEIGHT * fontScale;
+  const isTextLarge = useIsTextLarge();
+  const rowHeight = ROW_HEIGHT * Math.min(fontScale, MAX_FONT_SCALES.body);
   const fittingRowCount = Math.floor((windowHeight - OTHER_CONTENT_HEIGHT) / rowHeight);
   // On the shortest phones a second row would push Apply off the screen.
   const minRowCount = windowHeight < OTHER_CONTENT_HEIGHT ? 1 : 2;
@@ -58,6 +61,8 @@ export function CalculatorItems({ items, currency, selectedItemId, onSelect }) {
           />
         )}
       />
+      {/* Rows that wrap do not end at the list's edge. */}
+      {isTextLarge && <ScrollFade edge="bottom" color="surface" />}
     </View>
   );
 }
@@ -88,17 +93,19 @@ function CalculatorRow({ item, currency, isSelected, onPress }) {
       <Text numberOfLines={1} style={styles.name}>
         {formatItemName(item.name)}
       </Text>
-      <Text variant="caption" color="textSecondary" isNumeric>
-        {amount}
-      </Text>
-      <Text
-        variant={isPriced ? 'button' : 'caption'}
-        color={isPriced ? 'text' : 'textSecondary'}
-        isNumeric
-        style={styles.total}
-      >
-        {total}
-      </Text>
+      <View style={styles.figures}>
+        <Text variant="caption" color="textSecondary" isNumeric>
+          {amount}
+        </Text>
+        <Text
+          variant={isPriced ? 'button' : 'caption'}
+          color={isPriced ? 'text' : 'textSecondary'}
+          isNumeric
+          style={styles.total}
+        >
+          {total}
+        </Text>
+      </View>
     </Touchable>
   );
 }
@@ -110,11 +117,19 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     alignContent: 'center',
-    justifyContent: 'flex-end',
     columnGap: SPACING.sm,
     paddingHorizontal: 10,
     borderRadius: 14,
   },
-  name: { flexGrow: 1, maxWidth: '88%' },
+  name: { maxWidth: '88%' },
+  figures: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.sm,
+  },
   total: { minWidth: 60, textAlign: 'right' },
 });

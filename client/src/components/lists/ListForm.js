@@ -8,6 +8,7 @@ import {
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions } from 'react-native';
+import { RADIUS } from '../../constants/theme.js';
 import { useListForm } from '../../hooks/lists/useListForm.js';
 import { useDiscardGuard } from '../../hooks/common/forms/useDiscardGuard.js';
 import { useFormatters } from '../../hooks/common/useFormatters.js';
@@ -132,7 +133,9 @@ function CurrencyChangeNotice({ list, toCurrency }) {
     clearedCount > 0 && t('editor.currencyChangeClears', { count: clearedCount, fromCurrency }),
   ];
   return (
-    <ScrollView style={{ maxHeight: windowHeight * MAX_NOTICE_HEIGHT_RATIO }}>
+    <ScrollView
+      style={{ maxHeight: windowHeight * MAX_NOTICE_HEIGHT_RATIO, borderRadius: RADIUS.group }}
+    >
       <Notice
         role="alert"
         tone="warning"

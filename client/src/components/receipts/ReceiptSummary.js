@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
 import { useAnnouncement } from '../../hooks/common/useAnnouncement.js';
 import { useFormatters } from '../../hooks/common/useFormatters.js';
+import { useIsTextLarge } from '../../hooks/common/useIsTextLarge.js';
 import { useSpendingDates } from '../../hooks/spending/useSpendingDates.js';
 import { Touchable } from '../common/controls/Touchable.js';
 import { Icon } from '../common/Icon.js';
@@ -35,6 +36,7 @@ export function ReceiptSummary({ draft, onEdit }) {
   const { t } = useTranslation('receipts');
   const { formatMoney } = useFormatters(draft.currency);
   const { formatShortDate } = useSpendingDates();
+  const isTextLarge = useIsTextLarge();
   const { storeName, shopTime, addedTaxMinor, orderDiscountMinor } = draft;
   const { title, hint } = describeBalance(draft, { t, formatMoney });
   const details = [
@@ -54,11 +56,13 @@ export function ReceiptSummary({ draft, onEdit }) {
         onPress={onEdit}
       >
         <HeroCard style={styles.hero}>
-          <Icon
-            name={hint ? 'alert-circle' : 'checkmark-circle'}
-            size={26}
-            color={hint ? 'heroWarningFill' : 'onHero'}
-          />
+          {!isTextLarge && (
+            <Icon
+              name={hint ? 'alert-circle' : 'checkmark-circle'}
+              size={26}
+              color={hint ? 'heroWarningFill' : 'onHero'}
+            />
+          )}
           <View style={styles.text}>
             <Text color={hint ? 'heroWarningFill' : 'onHero'}>{title}</Text>
             <Text variant="caption" color="onHeroSecondary">

@@ -8,6 +8,7 @@ import {
   formatAmountField,
 } from '../../hooks/common/forms/fieldSchemas.js';
 import { useFormatters } from '../../hooks/common/useFormatters.js';
+import { useIsTextLarge } from '../../hooks/common/useIsTextLarge.js';
 import { useReceiptForm } from '../../hooks/receipts/useReceiptForm.js';
 import { Button } from '../common/controls/Button.js';
 import { FormField } from '../common/forms/FormField.js';
@@ -32,6 +33,7 @@ function describeFields(draft, context) {
 /** Calls `onSave` with the total, tax, discount and store that replace those of `draft`. */
 export function ReceiptTotalsForm({ draft, onSave }) {
   const { t } = useTranslation('receipts');
+  const partStyle = useIsTextLarge() ? styles.fullWidthPart : styles.part;
   const { getCurrencySymbol } = useFormatters(draft.currency);
   const { control, submit } = useReceiptForm({
     currency: draft.currency,
@@ -58,13 +60,13 @@ export function ReceiptTotalsForm({ draft, onSave }) {
           {...amountProps}
           name="addedTaxMinor"
           label={t('totals.tax')}
-          style={styles.part}
+          style={partStyle}
         />
         <FormField
           {...amountProps}
           name="orderDiscountMinor"
           label={t('totals.discount')}
-          style={styles.part}
+          style={partStyle}
         />
       </View>
       <FormField
@@ -81,4 +83,5 @@ export function ReceiptTotalsForm({ draft, onSave }) {
 const styles = StyleSheet.create({
   parts: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
   part: { flexGrow: 1, flexBasis: 140 },
+  fullWidthPart: { width: '100%' },
 });

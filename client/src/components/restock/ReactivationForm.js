@@ -13,6 +13,7 @@ import { Button } from '../common/controls/Button.js';
 import { Chip } from '../common/controls/Chip.js';
 import { EmojiTile } from '../common/Emoji.js';
 import { RowList } from '../common/controls/Row.js';
+import { ScrollFade } from '../common/layout/ScrollFade.js';
 import { SheetTitle } from '../common/layout/Sheet.js';
 import { LiveText } from '../common/LiveText.js';
 import { Text } from '../common/Text.js';
@@ -138,6 +139,7 @@ function SuggestionRows({ suggestions, renderRow }) {
         nestedScrollEnabled
         ItemSeparatorComponent={RowSeparator}
       />
+      <ScrollFade edge="bottom" color="surface" />
       <Divider bold />
     </View>
   );

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/theme.js';
 import { useColors } from '../../hooks/common/useColors.js';
 import { useIsOnline } from '../../hooks/common/useIsOnline.js';
+import { useIsTextLarge } from '../../hooks/common/useIsTextLarge.js';
 import { useProAccess } from '../../hooks/account/useProAccess.js';
 import { Badge } from '../common/Badge.js';
 import { Button } from '../common/controls/Button.js';
@@ -17,6 +18,7 @@ export function InviteSection({ list, sharing }) {
   const { t } = useTranslation('sharing');
   const colors = useColors();
   const isOnline = useIsOnline();
+  const isTextLarge = useIsTextLarge();
   const { isPro } = useProAccess();
   const limit = LIMITS.guestCount;
   const guestCount = sharing.members.filter(({ role }) => role === 'guest').length;
@@ -32,7 +34,7 @@ export function InviteSection({ list, sharing }) {
   return (
     <View style={[styles.section, { backgroundColor: colors.primaryContainer }]}>
       <View style={styles.heading}>
-        <Emoji emoji="💌" size={36} />
+        {!isTextLarge && <Emoji emoji="💌" size={36} />}
         <Text role="heading" variant="title" style={styles.title}>
           {t('invite.title')}
         </Text>

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { addEmailBreaks } from '../../hooks/account/addEmailBreaks.js';
+import { useIsTextLarge } from '../../hooks/common/useIsTextLarge.js';
 import { IconButton } from '../common/controls/IconButton.js';
 import { Row } from '../common/controls/Row.js';
 import { MemberAvatar } from './MemberAvatar.js';
@@ -8,18 +10,21 @@ import { MemberAvatar } from './MemberAvatar.js';
 /** `onRemove` is given only when the user may remove this member. */
 export function MemberRow({ member, isSelf, isRemoving, onRemove }) {
   const { t } = useTranslation('sharing');
+  const isTextLarge = useIsTextLarge();
   const roleLabel = [isSelf && t('members.self'), member.role === 'owner' && t('members.owner')]
     .filter(Boolean)
     .join(' · ');
   const emailText = addEmailBreaks(member.email);
   const removeButton = onRemove && (
-    <IconButton
-      icon="person-remove-outline"
-      label={t('members.remove', { email: member.email })}
-      color="error"
-      background={null}
-      onPress={onRemove}
-    />
+    <View style={isTextLarge && styles.buttonLine}>
+      <IconButton
+        icon="person-remove-outline"
+        label={t('members.remove', { email: member.email })}
+        color="error"
+        background={null}
+        onPress={onRemove}
+      />
+    </View>
   );
 
   return (
@@ -31,3 +36,8 @@ export function MemberRow({ member, isSelf, isRemoving, onRemove }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Beside the button, a short address would split in the middle of a word.
+  buttonLine: { width: '100%', alignItems: 'flex-end' },
+});

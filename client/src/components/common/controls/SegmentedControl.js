@@ -6,12 +6,19 @@ import { PressableSurface } from './PressableSurface.js';
 
 /**
  * A single choice among `options`, each `{ value, label }`. With `isCompact`, each option is only
- * as wide as its label.
+ * as wide as its label, and with `isStacked` each has its own line.
  * Not Paper's SegmentedButtons, which truncates its labels and has no radio role.
  */
-export function SegmentedControl({ label, options, value, onChange, isCompact = false }) {
+export function SegmentedControl({
+  label,
+  options,
+  value,
+  onChange,
+  isCompact = false,
+  isStacked = false,
+}) {
   const colors = useColors();
-  const minWidth = `${Math.floor(100 / options.length)}%`;
+  const minWidth = isStacked ? '100%' : `${Math.floor(100 / options.length)}%`;
   return (
     <View
       role="radiogroup"

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../../constants/theme.js';
+import { useIsTextLarge } from '../../../hooks/common/useIsTextLarge.js';
 import { IconButton } from '../../common/controls/IconButton.js';
 import { FormField } from '../../common/forms/FormField.js';
 
@@ -8,6 +9,7 @@ import { FormField } from '../../common/forms/FormField.js';
 export function AmountFields({ form }) {
   const { t } = useTranslation('items');
   const { control, stepQuantity, submit } = form;
+  const isTextLarge = useIsTextLarge();
   return (
     <View style={styles.line}>
       <FormField
@@ -35,7 +37,7 @@ export function AmountFields({ form }) {
         }
         onChangeText={form.handleQuantityText}
         onSubmitEditing={submit}
-        style={styles.wideField}
+        style={isTextLarge ? styles.fullWidthField : styles.wideField}
         frameStyle={styles.stepper}
       />
       <FormField
@@ -54,6 +56,7 @@ export function AmountFields({ form }) {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  fullWidthField: { width: '100%' },
   wideField: { flexGrow: 1, flexBasis: 190 },
   narrowField: { flexGrow: 1, flexBasis: 96 },
   stepper: { paddingHorizontal: SPACING.xs },

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../../constants/theme.js';
 import { useFormatters } from '../../../hooks/common/useFormatters.js';
+import { useIsTextLarge } from '../../../hooks/common/useIsTextLarge.js';
 import { usePriceLabels } from '../../../hooks/items/usePriceLabels.js';
 import { SegmentedControl } from '../../common/controls/SegmentedControl.js';
 import { FormField } from '../../common/forms/FormField.js';
@@ -14,6 +15,7 @@ export function PriceFields({ form, currency, autoFocus }) {
   const { control, draft, submit } = form;
   const { getCurrencySymbol } = useFormatters(currency);
   const priceLabels = usePriceLabels(draft);
+  const isTextLarge = useIsTextLarge();
   return (
     <>
       <View style={styles.line}>
@@ -27,7 +29,7 @@ export function PriceFields({ form, currency, autoFocus }) {
           selectTextOnFocus
           onChangeText={form.handlePriceText}
           onSubmitEditing={submit}
-          style={styles.priceField}
+          style={isTextLarge ? styles.fullWidthField : styles.priceField}
         />
         <LineTotal draft={draft} currency={currency} />
       </View>
@@ -63,6 +65,7 @@ function LineTotal({ draft, currency }) {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  fullWidthField: { width: '100%' },
   priceField: { flexGrow: 2, flexBasis: 140 },
   lineTotal: {
     flexGrow: 1,
