@@ -32,7 +32,7 @@ test('paywall without plans', async ({ page }) => {
 test('paywall purchase', async ({ page }) => {
   await runDevAction(page, 'signInFree', { email: createEmail() });
   await openTab(page, 'Settings');
-  await captureState(page, 'settings-free');
+  await captureWithText(page, 'Free plan', 'settings-free');
   await tapControl(page, 'See Pro');
   await tapControl(page, 'Restore purchases');
   await captureWithText(page, 'Nothing to restore', 'paywall-nothing-to-restore');

@@ -1,5 +1,5 @@
 import { captureState } from '../support/captureState.js';
-import { tapControl, test } from '../support/fixtures.js';
+import { expect, tapControl, test } from '../support/fixtures.js';
 import { openSampleList } from '../support/listSteps.js';
 
 test('calculator', async ({ page }) => {
@@ -31,4 +31,19 @@ test('price pad', async ({ page }) => {
   await tapControl(page, 'Pay for', 'radio');
   await page.keyboard.type('3');
   await captureState(page, 'price-pad-invalid');
+});
+
+test('price pad closed with a typed price', async ({ page }) => {
+  await openSampleList(page);
+
+  async function showToast() {
+    await page.getByRole('button', { name: 'Add price for Basil' }).press('Enter');
+    await page.getByRole('dialog').waitFor();
+    await page.keyboard.type('2.99');
+    await page.keyboard.press('Escape');
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+    await page.getByRole('button', { name: 'Save' }).waitFor();
+  }
+
+  await captureState(page, 'price-pad-unsaved', { showToast });
 });

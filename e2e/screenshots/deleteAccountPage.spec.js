@@ -1,10 +1,11 @@
 import { createEmail } from '../support/accountSteps.js';
 import { captureState } from '../support/captureState.js';
+import { captureWithText } from '../support/captureWithText.js';
 import { runDevAction, tapControl, test } from '../support/fixtures.js';
 
 test('the page for deleting an account', async ({ openDevice }) => {
   const page = await openDevice({ path: '/delete-account' });
-  await captureState(page, 'delete-account-page');
+  await captureWithText(page, 'Delete your Tallybag account', 'delete-account-page');
   await runDevAction(page, 'signInPro', { email: createEmail() });
   await tapControl(page, 'Delete account');
   await tapControl(page, 'Delete my account');

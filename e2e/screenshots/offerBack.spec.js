@@ -58,6 +58,18 @@ test('an edited item that another device removed', async ({ openDevice }) => {
   await expect(getItemRow(phone, 'Yogurt')).toBeVisible();
 });
 
+test('an open editor whose item another device removed', async ({ openDevice }) => {
+  const { phone, tablet } = await openDevices(openDevice);
+  await tablet.context().setOffline(false);
+  await getItemRow(tablet, 'Yogurt').press('e');
+  await tablet.getByLabel('Note').fill('The large one');
+  await deleteAndSync(phone, 'Yogurt');
+  await expect(tablet.getByText('Yogurt', { exact: true })).toHaveCount(0);
+  await tapControl(tablet, 'Save');
+
+  await captureWithText(tablet, /^Yogurt was removed on another device/, 'item-editor-restore');
+});
+
 test('an edited list that another device deleted', async ({ openDevice }) => {
   const { phone, tablet } = await openDevices(openDevice);
   await addNote(tablet, 'Yogurt');

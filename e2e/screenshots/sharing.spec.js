@@ -1,6 +1,7 @@
 import { createEmail, openTab, stubResponse } from '../support/accountSteps.js';
 import { createInvitation, joinListAsGuest, openShareSheet } from '../support/sharingSteps.js';
 import { captureState } from '../support/captureState.js';
+import { captureWithText } from '../support/captureWithText.js';
 import { runDevAction, tapControl, test } from '../support/fixtures.js';
 
 const GROCERIES = {
@@ -43,7 +44,8 @@ test('joining', async ({ page }) => {
 });
 
 test('invitation link', async ({ openDevice }) => {
-  await captureState(await openDevice({ path: '/join/7KQM-2XWD-9HTB-4RNC' }), 'join-link');
+  const page = await openDevice({ path: '/join/7KQM-2XWD-9HTB-4RNC' });
+  await captureWithText(page, 'You’re invited', 'join-link');
 });
 
 test('members', async ({ page: ownerPage, openDevice }) => {

@@ -1,5 +1,6 @@
 import { createEmail } from '../support/accountSteps.js';
 import { captureState } from '../support/captureState.js';
+import { captureWithText } from '../support/captureWithText.js';
 import { runDevAction, tapControl, test } from '../support/fixtures.js';
 import { getItemRow, openSeededList } from '../support/listSteps.js';
 import { SHOP_ENTRIES } from '../support/sampleShop.js';
@@ -77,4 +78,18 @@ test('finish one store of two on a shared list', async ({ page, openDevice }) =>
   await tapControl(page, 'Finish');
   await page.getByRole('button', { name: 'Undo' }).waitFor();
   await captureState(page, 'finish-summary-one-store');
+});
+
+test('a shop that another device finished first', async ({ page, openDevice }) => {
+  const email = createEmail();
+  const otherPage = await openDevice();
+  await runDevAction(page, 'seedLists', [LIST]);
+  for (const device of [page, otherPage]) {
+    await runDevAction(device, 'signInPro', { email });
+    await tapControl(device, LIST.name);
+    await tapControl(device, 'Finish shop');
+  }
+  await tapControl(otherPage, 'Finish');
+
+  await captureWithText(page, 'Nothing is left to finish', 'finish-nothing-left');
 });

@@ -131,12 +131,14 @@ async function writeOverview(path, images) {
 /**
  * Saves the page's current state in each selected variant as screenshots/`name`/VARIANT.png, and
  * side by side as screenshots/`name`.png. Fails the test on a split word, on text that is cut off,
- * and on a serious accessibility violation.
+ * and on a serious accessibility violation. `showToast` runs before each variant, since a toast
+ * expires before all of them are captured.
  */
-export async function captureState(page, name) {
+export async function captureState(page, name, { showToast } = {}) {
   await mkdir(join(OUTPUT_DIRECTORY, name), { recursive: true });
   const images = [];
   for (const variant of SELECTED_VARIANTS) {
+    await showToast?.();
     await applyVariant(page, variant);
     const input = await page.screenshot({ scale: 'css' });
     await writeFile(join(OUTPUT_DIRECTORY, name, `${variant.name}.png`), input);
