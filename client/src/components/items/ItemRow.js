@@ -180,6 +180,9 @@ function PriceButton({ item, t, formatMoney, onPress }) {
   );
 }
 
+// The row clips its content, and would hide a keyboard's focus ring around its controls.
+const INSET_FOCUS_RING = { outlineOffset: -3, borderRadius: RADIUS.control };
+
 const useThemedStyles = createThemedStyles((colors) => ({
   frame: { backgroundColor: colors.surface, borderColor: colors.cardBorder },
   row: { backgroundColor: colors.surface },
@@ -205,6 +208,7 @@ const styles = StyleSheet.create({
   // A price too wide for the row moves below the name.
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
   toggle: {
+    ...INSET_FOCUS_RING,
     flexGrow: 1,
     flexBasis: '68%',
     minHeight: SIZES.itemRow,
@@ -220,6 +224,7 @@ const styles = StyleSheet.create({
   text: { flex: 1 },
   members: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   price: {
+    ...INSET_FOCUS_RING,
     minWidth: 56,
     maxWidth: '100%',
     minHeight: SIZES.touchTarget,

@@ -138,6 +138,7 @@ function SuggestionRows({ suggestions, renderRow }) {
         renderScrollComponent={ScrollView}
         nestedScrollEnabled
         ItemSeparatorComponent={RowSeparator}
+        contentContainerStyle={styles.scrollingRows}
       />
       <ScrollFade edge="bottom" color="surface" />
       <Divider bold />
@@ -174,5 +175,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: SPACING.md,
   },
+  // The last row ends above the fade.
+  scrollingRows: { paddingBottom: SPACING.sm },
   estimate: { flexGrow: 1, maxWidth: '100%', alignItems: 'flex-end' },
 });

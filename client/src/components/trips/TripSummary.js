@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
 import { useCategories } from '../../hooks/categories/useCategories.js';
 import { useFormatters } from '../../hooks/common/useFormatters.js';
+import { useIsTextLarge } from '../../hooks/common/useIsTextLarge.js';
 import { useToday } from '../../hooks/common/useToday.js';
 import { describeBuyer } from '../../hooks/spending/describeBuyer.js';
 import { useSpendingDates } from '../../hooks/spending/useSpendingDates.js';
@@ -24,6 +25,7 @@ export function TripSummary({ summary, finishResult }) {
   const { t } = useTranslation('trips');
   const { trip, list, month, priceChanges, accountId } = summary;
   const today = useToday();
+  const isTextLarge = useIsTextLarge();
   const { formatMoney } = useFormatters(trip.currency);
   const { formatDate, formatMonth } = useSpendingDates();
   const captionParts = [
@@ -39,7 +41,7 @@ export function TripSummary({ summary, finishResult }) {
   return (
     <ReceiptCard>
       <View accessible style={styles.heading}>
-        <BrandMark size={72} />
+        {!isTextLarge && <BrandMark size={72} />}
         <Text variant="caption" color="textSecondary" isCentered style={styles.caption}>
           {captionParts.filter(Boolean).join(' · ')}
         </Text>
