@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/theme.js';
 import { useColors } from '../../hooks/common/useColors.js';
+import { useDeferredComponents } from '../../hooks/common/useDeferredComponents.js';
 import { useIsTextLarge } from '../../hooks/common/useIsTextLarge.js';
 import { createDeferredComponent } from './createDeferredComponent.js';
 import { Emoji } from './Emoji.js';
@@ -30,11 +31,13 @@ export function EmptyState({ emojis, title, message, children }) {
 
 function Illustration({ emojis: [mainEmoji, leftEmoji, rightEmoji] }) {
   const colors = useColors();
+  const hasBrandMark = Boolean(useDeferredComponents());
   return (
     <View
       style={[
         styles.circle,
         { backgroundColor: colors.surface, borderColor: colors.primaryContainer },
+        !mainEmoji && !hasBrandMark && styles.hidden,
       ]}
     >
       {mainEmoji ? <Emoji emoji={mainEmoji} size={104} /> : <BrandMark size={112} />}
@@ -64,5 +67,7 @@ const styles = StyleSheet.create({
   leftEmoji: { position: 'absolute', top: 6, left: -24, transform: [{ rotate: '-12deg' }] },
   rightEmoji: { position: 'absolute', bottom: 6, right: -24, transform: [{ rotate: '12deg' }] },
   text: { flexShrink: 0, maxWidth: 340 },
+  // Until the bag has loaded, the circle would be empty.
+  hidden: { opacity: 0 },
   actions: { alignSelf: 'stretch', alignItems: 'center', gap: SPACING.sm, marginTop: SPACING.md },
 });
