@@ -1,9 +1,10 @@
 // What Home's first frame does not need. On the web it is one chunk, which loads after that frame.
-// Expo loads the modules that two chunks share before the entry, so there must be no second one.
+// Expo moves the modules that two chunks share into a launch script, so there must be no second one.
 export { AnimatedWidthView } from '../components/common/AnimatedWidthView.js';
 export { BrandMark } from '../components/common/BrandMark.js';
 export { ConfirmSheet } from '../components/common/layout/ConfirmSheet.js';
 export { KeyboardSpacer } from '../components/common/layout/KeyboardSpacer.js';
+export { Toast } from '../components/common/Toast.js';
 export { CreateListSheet } from '../components/lists/CreateListSheet.js';
 export { HomeNotices } from '../components/lists/home/HomeNotices.js';
 export { ListPane } from '../components/lists/ListPane.js';

@@ -9,8 +9,8 @@ import { useSheetStore } from '../../../store/useSheetStore.js';
 import { createDeferredComponent } from '../createDeferredComponent.js';
 import { Background } from './Background.js';
 import { ScrollFade } from './ScrollFade.js';
-import { Toast } from '../Toast.js';
 
+const Toast = createDeferredComponent('Toast');
 const KeyboardSpacer = createDeferredComponent('KeyboardSpacer');
 // A browser has no `KeyboardProvider`, without which each spacer would log a warning.
 const TRACKS_KEYBOARD = Platform.OS !== 'web';
