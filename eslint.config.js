@@ -43,7 +43,7 @@ const CLIENT_IMPORTS = {
   database: ['constants'],
   // openDatabase fails the AI jobs that a restart has interrupted.
   'database/core': ['database/ai/aiJobs.js', 'constants'],
-  // createServices passes the SQLite connection to openDatabase.
+  // openSharedDatabase passes the SQLite connection to openDatabase.
   services: ['database/core/openDatabase.js', 'constants'],
   store: ['constants'],
   locales: [],

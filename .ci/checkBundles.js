@@ -3,6 +3,7 @@
 import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { LAUNCH_CHUNK_NAMES } from '../client/scripts/orderLaunchScripts.js';
 
 const BUNDLE_DIRECTORY = join(import.meta.dirname, '../client/dist/_expo/static/js');
 const BUNDLE_EXTENSIONS = { ios: '.hbc', android: '.hbc', web: '.js' };
@@ -40,21 +41,34 @@ for (const [platform, extension] of Object.entries(BUNDLE_EXTENSIONS)) {
 
 const webDirectory = join(BUNDLE_DIRECTORY, 'web');
 const scriptNames = readdirSync(webDirectory).filter((name) => name.endsWith('.js'));
-// A further chunk would move the modules that it shares with another one before the entry.
-assert.deepEqual(scriptNames.map((name) => name.split('-')[0]).sort(), [
-  'deferredComponents',
-  'index',
-  'worker',
-]);
-const entryName = scriptNames.find((name) => name.startsWith('index-'));
-const entryMap = JSON.parse(readFileSync(join(webDirectory, `${entryName}.map`), 'utf8'));
-assert(
-  !entryMap.sources.some((path) => DEFERRED_LIBRARY_PATTERN.test(path)),
-  `${entryName} contains Reanimated or Gesture Handler, which belong in deferredComponents.js`,
+
+function getChunkName(scriptName) {
+  return scriptName.slice(0, scriptName.lastIndexOf('-'));
+}
+
+function listChunkSources(chunkNames) {
+  return scriptNames
+    .filter((name) => chunkNames.includes(getChunkName(name)))
+    .flatMap((name) => JSON.parse(readFileSync(join(webDirectory, `${name}.map`), 'utf8')).sources);
+}
+
+// A further chunk would move the modules that it shares with the deferred one into `__common`.
+assert.deepEqual(
+  scriptNames.map(getChunkName).sort(),
+  [...LAUNCH_CHUNK_NAMES, 'deferredComponents', 'intlWorker', 'worker'].sort(),
 );
 assert(
-  !entryMap.sources.some((path) => path.endsWith('common/src/index.js')),
-  `${entryName} contains all of @tallybag/common: its modules must import @tallybag/common/core`,
+  !listChunkSources(['index']).some((path) => path.includes('common/src/')),
+  'the index chunk contains @tallybag/common, which delays the start of the SQLite worker',
+);
+const launchSources = listChunkSources(LAUNCH_CHUNK_NAMES);
+assert(
+  !launchSources.some((path) => DEFERRED_LIBRARY_PATTERN.test(path)),
+  'a launch chunk contains Reanimated or Gesture Handler, which belong in deferredComponents.js',
+);
+assert(
+  !launchSources.some((path) => path.endsWith('common/src/index.js')),
+  'a launch chunk contains all of @tallybag/common: its modules must import @tallybag/common/core',
 );
 // With one character above U+00FF, a browser holds the whole script as UTF-16 and loads it more
 // slowly. The minifier escapes them, except in String.raw.

@@ -1,3 +1,5 @@
-import { launchApp } from './src/launchApp.js';
+import { Platform } from 'react-native';
+import { launchApp } from './src/launch/launchApp.js';
 
-launchApp(() => require('./main.js'));
+// A web build omits the `require`, which would put the whole app into its entry script.
+launchApp(() => (Platform.OS === 'web' ? import('./main.js') : require('./main.js')));

@@ -1,8 +1,5 @@
-import { launchApp } from '@tallybag/client/src/launchApp.js';
+import { launchApp } from '@tallybag/client/src/launch/launchApp.js';
+import { Platform } from 'react-native';
 
-const requireMainModule = () => require('./main.js');
-
-// A browser test may read this as soon as the page has loaded, before `launchApp` has run main.js.
-Object.defineProperty(globalThis, 'tallybagDev', { get: () => requireMainModule().testHooks });
-
-launchApp(requireMainModule);
+// A web build omits the `require`, which would put the whole app into its entry script.
+launchApp(() => (Platform.OS === 'web' ? import('./main.js') : require('./main.js')));

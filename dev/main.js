@@ -15,7 +15,7 @@ const {
 } = globalThis.tallybagDevOptions ?? {};
 const services = createDevServices({ apiUrl, refusesNotifications });
 const actions = createDevActions(services);
-export const testHooks = { services, actions, setFontScale: createFontScaleSetter() };
+globalThis.tallybagDev = { services, actions, setFontScale: createFontScaleSetter() };
 if (hasServiceWorker) {
   registerServiceWorker();
 }

@@ -28,12 +28,7 @@ export async function writeServiceWorker(webDirectory) {
   const { warnings } = await generateSW({
     swDest: join(webDirectory, 'sw.js'),
     globDirectory: webDirectory,
-    globPatterns: [
-      'index.html',
-      'assets/warmUp.*.js',
-      '_expo/static/js/web/*.js',
-      '**/*.{ico,png,ttf,wasm,webp}',
-    ],
+    globPatterns: ['index.html', '_expo/static/js/web/*.js', '**/*.{ico,png,ttf,wasm,webp}'],
     // By default Workbox ignores node_modules, which is part of the path of most assets.
     globIgnores: [],
     maximumFileSizeToCacheInBytes: MAX_FILE_BYTES,

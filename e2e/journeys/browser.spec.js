@@ -6,6 +6,7 @@ import { getItemRow, openSeededList } from '../support/listSteps.js';
 const GROCERIES = { name: 'Groceries', items: [{ name: 'Milk' }] };
 const INVITATION_PATH = '/join/7KQM-2XWD-9HTR-4BNC';
 const SCRIPT_PATTERN = '**/*.js';
+const COMMON_SCRIPT_PATTERN = '**/__common-*.js';
 const DEFERRED_SCRIPT_PATTERN = '**/deferredComponents-*.js';
 
 async function openCachedApp(openDevice) {
@@ -54,6 +55,19 @@ test('an open tab keeps typed text and opens screens after a deployment', async 
   await tapControl(page, 'Back');
 
   await expect(page.getByLabel('Add an item')).toHaveValue('Oat m');
+});
+
+test('the database starts to open while the largest script is still downloading', async ({
+  page,
+}) => {
+  const resumeRequests = await deferRequests(page, COMMON_SCRIPT_PATTERN);
+  const workerPromise = page.waitForEvent('worker', (worker) => worker.url().includes('/worker-'));
+
+  await page.reload({ waitUntil: 'commit' });
+  await workerPromise;
+  resumeRequests();
+
+  await expect(page.getByRole('button', { name: 'New list' })).toBeVisible();
 });
 
 test('a screen shows that it is loading during a slow download', async ({ page }) => {

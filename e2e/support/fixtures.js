@@ -53,7 +53,9 @@ export const test = baseTest.extend({
 export { expect };
 
 /** Runs one of the actions in dev/app/actions inside the page. */
-export function runDevAction(page, name, argument) {
+export async function runDevAction(page, name, argument) {
+  // After a navigation, dev/main.js runs later than the page's load event.
+  await page.waitForFunction(() => 'tallybagDev' in globalThis);
   return page.evaluate(
     ([actionName, value]) => globalThis.tallybagDev.actions[actionName].run(value),
     [name, argument],

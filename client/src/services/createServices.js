@@ -1,10 +1,8 @@
-import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
-import { openDatabase } from '../database/core/openDatabase.js';
 import { createApiClient } from './api/createApiClient.js';
 import { createBilling } from './billing/billing.js';
-import { browserTab, takeConnection } from './databaseFile.js';
+import { browserTab } from './databaseFile.js';
 import { appState } from './device/appState.js';
 import { createCamera } from './device/camera.js';
 import { clipboard } from './device/clipboard.js';
@@ -12,30 +10,13 @@ import { haptics } from './device/haptics.js';
 import { keepAwake } from './device/keepAwake.js';
 import { linking } from './device/linking.js';
 import { createSystemUi } from './device/systemUi.js';
+import { openSharedDatabase } from './openSharedDatabase.js';
 
 /** Metro omits the other platform's `require`, so a browser loads no library that only phones use. */
 function createPlatformServices(apiUrl) {
   return Platform.OS === 'web'
     ? require('./createBrowserServices.js').createBrowserServices(apiUrl)
     : require('./createDeviceServices.js').createDeviceServices(apiUrl);
-}
-
-async function openDatabaseFile() {
-  const database = await openDatabase(await takeConnection(), { createId: randomUUID });
-  browserTab?.releaseOnTakeover(database);
-  return database;
-}
-
-/** Returns a function that opens the database once, and retries after a failure. */
-function createDatabaseOpener() {
-  let databasePromise = null;
-  return function openSharedDatabase() {
-    databasePromise ??= openDatabaseFile().catch((error) => {
-      databasePromise = null;
-      throw error;
-    });
-    return databasePromise;
-  };
 }
 
 /** Creates everything through which the app reaches the device and the backend. */
@@ -62,7 +43,7 @@ export function createServices({ apiUrl = process.env.EXPO_PUBLIC_API_URL } = {}
       terms: process.env.EXPO_PUBLIC_TERMS_URL,
     },
     linking,
-    openDatabase: createDatabaseOpener(),
+    openDatabase: openSharedDatabase,
     systemUi: createSystemUi(),
   };
 }
