@@ -81,6 +81,17 @@ test('a screen shows that it is loading during a slow download', async ({ page }
   await expect(page.getByRole('heading', { name: 'New list' })).toBeVisible();
 });
 
+test('the empty Home hides its illustration until the bag has loaded', async ({ page }) => {
+  const resumeRequests = await deferRequests(page, DEFERRED_SCRIPT_PATTERN);
+  await page.reload({ waitUntil: 'commit' });
+  const illustration = page.getByTestId('illustration').first();
+
+  await expect(illustration).toHaveCSS('opacity', '0');
+  resumeRequests();
+
+  await expect(illustration).toHaveCSS('opacity', '1');
+});
+
 test('a failed download of the screens is explained, and Reload recovers', async ({ page }) => {
   await page.route(DEFERRED_SCRIPT_PATTERN, (route) => route.fulfill({ status: 404 }));
   await page.reload();

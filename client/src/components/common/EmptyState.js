@@ -34,6 +34,7 @@ function Illustration({ emojis: [mainEmoji, leftEmoji, rightEmoji] }) {
   const hasBrandMark = Boolean(useDeferredComponents());
   return (
     <View
+      testID="illustration"
       style={[
         styles.circle,
         { backgroundColor: colors.surface, borderColor: colors.primaryContainer },
