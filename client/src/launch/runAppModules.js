@@ -13,6 +13,7 @@ const LAUNCH_STEPS = [
   () => require('../components/common/Text.js'),
   () => require('../services/api/sendWithDeadline.js'),
   () => require('../database/core/recordTables.js'),
+  // Checks and migrates the database while the remaining modules run.
   () => require('../services/openSharedDatabase.js').preopenDatabase(),
   () => require('../services/createServices.js'),
   () => require('../components/launch/AppThemeProvider.js'),
