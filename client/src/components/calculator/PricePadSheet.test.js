@@ -112,7 +112,7 @@ test('the pad stays open when another device adds to its row and checks it', asy
   await waitForFirstItem(app, { quantity: 3, unitPriceMinor: 200, checked: true });
 });
 
-test('the pad stays open when that add and check arrive in one commit', async () => {
+test('the pad stays open when an add and a check of its product arrive in one commit', async () => {
   const app = await openPad({ items: [BASIL] });
   await typeNumber('2');
 

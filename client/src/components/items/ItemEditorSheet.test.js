@@ -91,7 +91,7 @@ test('saves to the row after another device has added to it and checked it', asy
   );
 });
 
-test('saves to the row when that add and check arrive in one commit', async () => {
+test('saves to the row when an add and a check of its product arrive in one commit', async () => {
   const { database, list } = await renderList({ items: [MILK] });
   await openEditor('Milk');
   await typeText('Note', 'organic');
